@@ -1,0 +1,62 @@
+const forbidImports = (files, group, message) => ({
+  files,
+  excludedFiles: ['*.test.*'],
+  rules: {
+    '@typescript-eslint/no-restricted-imports': [
+      'error',
+      { patterns: [{ group, message, allowTypeImports: true }] },
+    ],
+  },
+});
+
+module.exports = {
+  root: true,
+  extends: ['@react-native', 'plugin:import/typescript'],
+  plugins: ['import'],
+  ignorePatterns: ['build', 'dist', 'coverage', 'app/android', 'app/ios', 'app/vendor'],
+  settings: {
+    'import/resolver': { typescript: { project: `${__dirname}/app/tsconfig.json` } },
+    'import/ignore': ['node_modules'],
+  },
+  rules: {
+    curly: ['error', 'all'],
+    'no-empty': 'error',
+    '@typescript-eslint/no-explicit-any': 'error',
+    'import/no-cycle': ['error', { ignoreExternal: true }],
+    'import/no-restricted-paths': [
+      'error',
+      {
+        basePath: __dirname,
+        zones: [
+          { target: './domain', from: ['./app', './server', './dev'] },
+          { target: './app', from: ['./server', './dev'] },
+          { target: './server', from: ['./app', './dev'] },
+        ],
+      },
+    ],
+  },
+  overrides: [
+    {
+      files: ['*.ts', '*.tsx', '*.mts'],
+      parser: '@typescript-eslint/parser',
+      rules: {
+        '@typescript-eslint/no-unused-vars': [
+          'error',
+          { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+        ],
+      },
+    },
+    { files: ['*.js'], rules: { '@typescript-eslint/no-explicit-any': 'off' } },
+    { files: ['*.test.*'], rules: { 'jest/expect-expect': 'error' } },
+    forbidImports(
+      ['app/src/screens/**', 'app/src/components/**'],
+      ['@db/*', '@api/services/*', 'axios'],
+      'Screens reach data through hooks.',
+    ),
+    forbidImports(
+      ['app/src/db/**', 'app/src/sync/**', 'app/src/session/**'],
+      ['react', 'react-native', '@hooks/*', '@screens/*', '@components/*'],
+      'Storage, sync and the session run without React.',
+    ),
+  ],
+};

@@ -1,0 +1,6 @@
+module.exports = {
+  bracketSameLine: true,
+  singleQuote: true,
+  trailingComma: 'all',
+  printWidth: 100,
+};

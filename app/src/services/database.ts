@@ -1,0 +1,17 @@
+export type SqlValue = string | number | null;
+export type Statement = [sql: string, params: SqlValue[]];
+
+/** There is no open-ended transaction: the phone's driver commits one at its first `await`. */
+export interface Database {
+  /** Android binds a SELECT's parameters as text, so only text is taken. */
+  select<Row>(sql: string, params?: string[]): Promise<Row[]>;
+  /** Runs every statement, or none. */
+  batch(statements: Statement[]): Promise<void>;
+}
+
+export interface Databases {
+  /** Creates the file if it is missing. Opening an open database again is harmless. */
+  open(name: string): Promise<Database>;
+  /** Closes an open database and deletes its file. */
+  remove(name: string): Promise<void>;
+}

@@ -1,0 +1,26 @@
+import type { BackButton } from './backButton';
+import type { Connectivity } from './connectivity';
+import type { Databases } from './database';
+import type { DateTimePicker } from './dateTimePicker';
+import type { Files, PdfPrinter, Sharing } from './documents';
+import type { KeyValueStore } from './keyValueStore';
+import type { ReminderScheduler } from './reminderScheduler';
+
+/** Everything that the app needs from the phone. Its entry point hands these in. */
+export interface DeviceServices {
+  apiUrl: string;
+  /** Epoch milliseconds. */
+  now(): number;
+  databases: Databases;
+  /** For tokens: encrypted by the platform. */
+  keystore: KeyValueStore;
+  /** For preferences and the sync cursor. */
+  settings: KeyValueStore;
+  connectivity: Connectivity;
+  reminders: ReminderScheduler;
+  pdf: PdfPrinter;
+  files: Files;
+  sharing: Sharing;
+  backButton: BackButton;
+  DateTimePicker: DateTimePicker;
+}

@@ -1,0 +1,4 @@
+module.exports = {
+  projects: ['<rootDir>/*/jest.config.js'],
+  testTimeout: 60_000,
+};

@@ -1,0 +1,31 @@
+import { z } from 'zod';
+
+/** Every error that the API answers with, and its HTTP status. */
+export const ERROR_STATUS = {
+  invalid_request: 400,
+  wrong_code: 401,
+  token_expired: 401,
+  unauthorized: 401,
+  member_removed: 401,
+  no_facility: 403,
+  coordinator_only: 403,
+  not_found: 404,
+  wrong_join_code: 404,
+  already_member: 409,
+  last_coordinator: 409,
+  unknown_cursor: 409,
+  too_large: 413,
+  locked: 429,
+  too_many_codes: 429,
+  too_many_requests: 429,
+  server_error: 500,
+  mail_failed: 502,
+  unavailable: 503,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUS;
+
+export const errorReplySchema = z.object({
+  code: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]),
+  message: z.string(),
+});

@@ -1,0 +1,81 @@
+import { fetusNumbers } from '../records/case';
+import { isAhead, minuteOf } from '../time';
+import { withoutDeleted, type Labour } from './labour';
+import { ACTIVE_PHASE_CM, FULL_DILATION_CM } from './progress';
+import { measuredOf, type Measured, type Reading } from './readings';
+
+export type Stage = 'latent' | 'active' | 'second' | 'third' | 'fourth';
+
+/** When each turn of the labour came, in epoch milliseconds. */
+export interface Milestones {
+  admittedAt: number;
+  rupturedAt?: number;
+  /** The first examination, if it found less than 4 cm. */
+  latentAt?: number;
+  activeAt?: number;
+  fullyDilatedAt?: number;
+  firstBirthAt?: number;
+  /** Set once every baby is born. */
+  lastBirthAt?: number;
+  placentaAt?: number;
+  closedAt?: number;
+}
+
+const optionalMinute = (iso?: string) => (iso === undefined ? undefined : minuteOf(iso));
+
+/** A later finding under 10 cm shows that an earlier 10 cm was mistaken. */
+function fullyDilatedSince(dilations: Measured<'dilation'>[]): number | undefined {
+  let since: number | undefined;
+  for (const { at, cm } of dilations) {
+    since = cm === FULL_DILATION_CM ? (since ?? at) : undefined;
+  }
+  return since;
+}
+
+export function unbornFetuses(labour: Labour): number[] {
+  const born = withoutDeleted(labour.births).map(({ fetus }) => fetus);
+  const expected = fetusNumbers(labour.case);
+  return born.length >= expected.length ? [] : expected.filter((fetus) => !born.includes(fetus));
+}
+
+export function milestonesOf(labour: Labour, readings: Reading[], now: number): Milestones {
+  // An examination dated ahead must not move her to a stage that stops a check or a clock.
+  const dilations = measuredOf(readings, 'dilation').filter(({ at }) => !isAhead(at, now));
+  const [firstDilation] = dilations;
+  const birthTimes = withoutDeleted(labour.births)
+    .map(({ birthAt }) => minuteOf(birthAt))
+    .sort((a, b) => a - b);
+  const firstFluid = measuredOf(readings, 'liquor').find(({ code }) => code !== 'I');
+
+  return {
+    admittedAt: minuteOf(labour.case.admittedAt),
+    rupturedAt: optionalMinute(labour.case.ruptureAt) ?? firstFluid?.at,
+    latentAt: firstDilation && firstDilation.cm < ACTIVE_PHASE_CM ? firstDilation.at : undefined,
+    activeAt: dilations.find(({ cm }) => cm >= ACTIVE_PHASE_CM)?.at,
+    fullyDilatedAt: fullyDilatedSince(dilations),
+    firstBirthAt: birthTimes[0],
+    lastBirthAt: unbornFetuses(labour).length === 0 ? birthTimes.at(-1) : undefined,
+    placentaAt: optionalMinute(labour.deliveryNotes?.placentaAt),
+    closedAt: optionalMinute(labour.outcome?.createdAt),
+  };
+}
+
+export function stageOf({
+  activeAt,
+  fullyDilatedAt,
+  firstBirthAt,
+  lastBirthAt,
+  placentaAt,
+}: Milestones): Stage {
+  if (lastBirthAt !== undefined) {
+    return placentaAt === undefined ? 'third' : 'fourth';
+  }
+  if ((fullyDilatedAt ?? firstBirthAt) !== undefined) {
+    return 'second';
+  }
+  return activeAt === undefined ? 'latent' : 'active';
+}
+
+export function isAfterBirth(stage: Stage): boolean {
+  return stage === 'third' || stage === 'fourth';
+}

@@ -1,0 +1,31 @@
+import { isInfusion, type Medication } from '../records/medication';
+import { minuteOf } from '../time';
+import { withoutDeleted } from './labour';
+
+export interface Infusion {
+  /** The medication's id. */
+  id: string;
+  at: number;
+  /** 0 is a stop. */
+  dropsPerMin: number;
+  unitsPerL?: number;
+}
+
+/** The oldest first. Within a minute the faster drip counts as the later one. */
+export function infusionsOf(medications: Medication[]): Infusion[] {
+  return withoutDeleted(medications)
+    .filter(isInfusion)
+    .map(({ id, givenAt, dropsPerMin = 0, doseUnitsPerL }) => ({
+      id,
+      at: minuteOf(givenAt),
+      dropsPerMin,
+      unitsPerL: doseUnitsPerL,
+    }))
+    .sort((a, b) => a.at - b.at || a.dropsPerMin - b.dropsPerMin || (a.id < b.id ? -1 : 1));
+}
+
+/** The drip that was running at that time, if one was. */
+export function runningInfusion(infusions: Infusion[], time: number): Infusion | undefined {
+  const latest = infusions.filter(({ at }) => at <= time).at(-1);
+  return latest && latest.dropsPerMin > 0 ? latest : undefined;
+}

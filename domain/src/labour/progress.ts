@@ -1,0 +1,75 @@
+import { HOUR } from '../time';
+import type { Measured } from './readings';
+
+export const ACTIVE_PHASE_CM = 4;
+export const FULL_DILATION_CM = 10;
+export const ACTION_LINE_LAG = 4 * HOUR;
+
+type Dilation = Measured<'dilation'>;
+
+export interface CervixPoint {
+  at: number;
+  cm: number;
+}
+
+export interface Line {
+  from: CervixPoint;
+  to: CervixPoint;
+}
+
+/** An examination in the active phase. A lag above 0 ms is right of the alert line. */
+export type JudgedDilation = Dilation & { lag: number };
+
+export interface Progress {
+  /** The first examination of 4 cm or more. */
+  start: CervixPoint;
+  /** A woman first found fully dilated has none. */
+  lines?: { alert: Line; action: Line };
+  examinations: JudgedDilation[];
+  /** Between the last two examinations of the active phase. */
+  cmPerHour?: number;
+}
+
+/** One centimetre an hour, up to full dilation. */
+function lineFrom({ at, cm }: CervixPoint): Line {
+  return {
+    from: { at, cm },
+    to: { at: at + (FULL_DILATION_CM - cm) * HOUR, cm: FULL_DILATION_CM },
+  };
+}
+
+function lagOf({ at, cm }: CervixPoint, start: CervixPoint): number {
+  return at - start.at - Math.max(0, cm - start.cm) * HOUR;
+}
+
+function paceOf(examinations: CervixPoint[]): number | undefined {
+  const last = examinations.at(-1);
+  const previous = last && examinations.filter(({ at }) => at < last.at).at(-1);
+  return last && previous && ((last.cm - previous.cm) * HOUR) / (last.at - previous.at);
+}
+
+/** The active phase, or undefined while it has not begun. Dilations come oldest first. */
+export function progressOf(dilations: Dilation[]): Progress | undefined {
+  const first = dilations.find(({ cm }) => cm >= ACTIVE_PHASE_CM);
+  if (!first) {
+    return undefined;
+  }
+  const start = { at: first.at, cm: first.cm };
+  const active = dilations.slice(dilations.indexOf(first));
+  const repeatsFullDilation = ({ cm }: Dilation, index: number) =>
+    cm === FULL_DILATION_CM && active[index - 1]?.cm === FULL_DILATION_CM;
+  const examinations = active
+    .filter((dilation, index) => !repeatsFullDilation(dilation, index))
+    .map((dilation) => ({ ...dilation, lag: lagOf(dilation, start) }));
+  const lines = {
+    alert: lineFrom(start),
+    action: lineFrom({ ...start, at: start.at + ACTION_LINE_LAG }),
+  };
+
+  return {
+    start,
+    lines: start.cm < FULL_DILATION_CM ? lines : undefined,
+    examinations,
+    cmPerHour: paceOf(examinations),
+  };
+}

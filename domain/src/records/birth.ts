@@ -1,0 +1,31 @@
+import { v5 as uuidFromName } from 'uuid';
+import { z } from 'zod';
+import { deletedFlag, idSchema, instantSchema, numberIn, oneOf, type EntryStamp } from './fields';
+
+export const BIRTH_MODES = ['spontaneous_vaginal', 'assisted_vaginal', 'caesarean'] as const;
+export const BABY_SEXES = ['F', 'M', 'unknown'] as const;
+
+/** One tap stamps the time, so every detail may follow later. */
+export const birthFieldsSchema = z.object({
+  caseId: idSchema,
+  fetus: numberIn('fetus').default(1),
+  birthAt: instantSchema,
+  mode: oneOf(BIRTH_MODES).optional(),
+  liveBirth: z.boolean().default(true),
+  babySex: oneOf(BABY_SEXES).default('unknown'),
+  weightGrams: numberIn('weightGrams').optional(),
+  lengthCm: numberIn('lengthCm').optional(),
+  apgar1: numberIn('apgar').optional(),
+  apgar5: numberIn('apgar').optional(),
+  deleted: deletedFlag,
+});
+
+export type BirthFields = z.output<typeof birthFieldsSchema>;
+export type Birth = BirthFields & EntryStamp;
+
+const BIRTH_NAMESPACE = '6f1d3c0e-52b7-4c59-9a43-7d0be1a8c2f4';
+
+/** The same on every phone, so that two midwives who stamp one birth make one record. */
+export function birthId(caseId: string, fetus: number): string {
+  return uuidFromName(`${caseId}/${fetus}`, BIRTH_NAMESPACE);
+}

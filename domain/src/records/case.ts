@@ -1,0 +1,76 @@
+import { z } from 'zod';
+import {
+  deletedFlag,
+  instantSchema,
+  numberIn,
+  oneOf,
+  requiredText,
+  text,
+  ticksOf,
+  type Stamp,
+} from './fields';
+
+export const MEMBRANES = ['intact', 'ruptured'] as const;
+
+export const RISK_FACTORS = [
+  'previous_caesarean',
+  'bleeding',
+  'not_head_down',
+  'hypertension',
+  'severe_anaemia',
+  'infection',
+  'jaundice',
+  'large_fundal_height',
+  'cord_prolapse',
+] as const;
+
+/** Each field stands alone, because two phones' edits are merged field by field. */
+export const caseFieldsSchema = z.object({
+  patientName: requiredText('line'),
+  mrn: text('short').optional(),
+  age: numberIn('age'),
+  gravida: numberIn('gravida'),
+  para: numberIn('para'),
+  abortus: numberIn('abortus').optional(),
+  gestationWeeks: numberIn('gestationWeeks'),
+  membranes: oneOf(MEMBRANES),
+  ruptureAt: instantSchema.optional(),
+  admittedAt: instantSchema,
+  painsSince: instantSchema.optional(),
+  bed: text('short').optional(),
+  address: text('line').optional(),
+  fetusCount: numberIn('fetus').optional(),
+  riskFactors: ticksOf(RISK_FACTORS).optional(),
+  riskNotes: text('paragraph').default(''),
+  deleted: deletedFlag,
+});
+
+export type CaseFields = z.output<typeof caseFieldsSchema>;
+
+export interface Case extends CaseFields, Stamp {
+  facilityId: string;
+  createdBy: string;
+  status: 'active' | 'closed';
+  closedAt?: string;
+  activePhaseStart?: string;
+  alertStartDilation?: number;
+}
+
+export type Risk = (typeof RISK_FACTORS)[number] | 'multiple_pregnancy' | 'preterm';
+
+/** The ticked risk factors, and those that follow from the rest of the admission. */
+export function risksOf({ riskFactors = [], fetusCount = 1, gestationWeeks }: CaseFields): Risk[] {
+  const risks: Risk[] = [...riskFactors];
+  if (fetusCount > 1) {
+    risks.push('multiple_pregnancy');
+  }
+  if (gestationWeeks < 37) {
+    risks.push('preterm');
+  }
+  return risks;
+}
+
+/** `[1]` for one baby, `[1, 2]` for twins. */
+export function fetusNumbers({ fetusCount = 1 }: Pick<CaseFields, 'fetusCount'>): number[] {
+  return Array.from({ length: fetusCount }, (_, index) => index + 1);
+}

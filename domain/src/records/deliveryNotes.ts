@@ -1,0 +1,73 @@
+import { z } from 'zod';
+import { idSchema, instantSchema, oneOf, text, ticksOf, type EntryStamp } from './fields';
+
+export const BIRTH_PLACES = ['facility', 'home', 'other'] as const;
+export const COMPANIONS = ['husband', 'family', 'friend', 'traditional_attendant', 'none'] as const;
+export const FETAL_DISTRESS_CARE = ['left_side', 'breathing', 'episiotomy'] as const;
+export const SHOULDER_DYSTOCIA_CARE = ['mcroberts', 'all_fours', 'other'] as const;
+export const PLACENTA_CARE = ['manual_removal', 'referred', 'other'] as const;
+export const TEAR_DEGREES = ['0', '1', '2', '3', '4'] as const;
+export const SUTURES = ['with_anaesthetic', 'without_anaesthetic', 'none'] as const;
+export const ATONY_CARE = ['bimanual_compression', 'methylergometrine', 'oxytocin_drip'] as const;
+export const NEWBORN_CARE = [
+  'dried',
+  'warmed',
+  'airway_cleared',
+  'stimulated',
+  'ventilated',
+  'vitamin_k',
+  'eye_ointment',
+  'hepatitis_b',
+] as const;
+
+const yesOrNo = z.boolean().optional();
+const line = text('line').optional();
+
+/** What the Indonesian back sheet asks and no other record holds. Flat, to merge field by field. */
+export const deliveryNotesFieldsSchema = z.object({
+  caseId: idSchema,
+  place: oneOf(BIRTH_PLACES).optional(),
+  placeAddress: line,
+
+  stage1Problem: line,
+  stage1Management: line,
+  stage1Result: line,
+
+  episiotomy: yesOrNo,
+  episiotomyReason: line,
+  companions: ticksOf(COMPANIONS).optional(),
+  fetalDistress: yesOrNo,
+  fetalDistressCare: ticksOf(FETAL_DISTRESS_CARE).optional(),
+  shoulderDystocia: yesOrNo,
+  shoulderDystociaCare: ticksOf(SHOULDER_DYSTOCIA_CARE).optional(),
+  stage2Problem: line,
+  stage2Management: line,
+  stage2Result: line,
+
+  placentaAt: instantSchema.optional(),
+  cordTraction: yesOrNo,
+  fundalMassage: yesOrNo,
+  placentaComplete: yesOrNo,
+  placentaCare: ticksOf(PLACENTA_CARE).optional(),
+  tearDegree: oneOf(TEAR_DEGREES).optional(),
+  suture: oneOf(SUTURES).optional(),
+  atony: yesOrNo,
+  atonyCare: ticksOf(ATONY_CARE).optional(),
+  stage3Problem: line,
+  stage3Management: line,
+  stage3Result: line,
+
+  newbornCare: ticksOf(NEWBORN_CARE).optional(),
+  breastfedWithinHour: yesOrNo,
+  birthDefect: line,
+  newbornProblem: line,
+  newbornManagement: line,
+  newbornResult: line,
+
+  stage4Problem: line,
+  stage4Management: line,
+  stage4Result: line,
+});
+
+export type DeliveryNotesFields = z.output<typeof deliveryNotesFieldsSchema>;
+export type DeliveryNotes = DeliveryNotesFields & EntryStamp;

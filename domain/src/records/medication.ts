@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import {
+  deletedFlag,
+  idSchema,
+  instantSchema,
+  numberIn,
+  oneOf,
+  requiredText,
+  text,
+  type EntryStamp,
+} from './fields';
+import { problem } from './problems';
+
+/** Oxytocin is an infusion, with drops a minute, or an injection, with a dose. */
+export const medicationFieldsSchema = z
+  .object({
+    caseId: idSchema,
+    kind: oneOf(['oxytocin', 'other']),
+    name: requiredText('line'),
+    doseUnitsPerL: numberIn('oxytocinUnitsPerL').optional(),
+    dropsPerMin: numberIn('oxytocinDrops').optional(),
+    dose: text('line').optional(),
+    givenAt: instantSchema,
+    deleted: deletedFlag,
+  })
+  .refine(
+    ({ kind, dropsPerMin, dose }) => kind === 'other' || dropsPerMin !== undefined || Boolean(dose),
+    problem('required', 'dropsPerMin'),
+  );
+
+export type MedicationFields = z.output<typeof medicationFieldsSchema>;
+export type Medication = MedicationFields & EntryStamp;
+
+export function isInfusion({ kind, dose }: MedicationFields): boolean {
+  return kind === 'oxytocin' && !dose;
+}
+
+export function isOxytocinInjection({ kind, dose }: MedicationFields): boolean {
+  return kind === 'oxytocin' && Boolean(dose);
+}

@@ -1,0 +1,12 @@
+import { z } from 'zod';
+import { deletedFlag, idSchema, instantSchema, requiredText, type EntryStamp } from './fields';
+
+/** An action taken, or an addendum after closing. Its words never change; it can be struck out. */
+export const noteFieldsSchema = z.object({
+  caseId: idSchema,
+  text: requiredText('paragraph'),
+  notedAt: instantSchema,
+  deleted: deletedFlag,
+});
+
+export type Note = z.output<typeof noteFieldsSchema> & EntryStamp;

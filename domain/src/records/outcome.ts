@@ -1,0 +1,17 @@
+import { z } from 'zod';
+import { BIRTH_MODES } from './birth';
+import { idSchema, oneOf, type EntryStamp } from './fields';
+
+export const OUTCOME_MODES = [...BIRTH_MODES, 'referred_out'] as const;
+export type OutcomeMode = (typeof OUTCOME_MODES)[number];
+
+export const MOTHER_CONDITIONS = ['well', 'unwell', 'died'] as const;
+
+/** Writing it closes the case. */
+export const outcomeFieldsSchema = z.object({
+  caseId: idSchema,
+  mode: oneOf(OUTCOME_MODES),
+  motherCondition: oneOf(MOTHER_CONDITIONS).optional(),
+});
+
+export type Outcome = z.output<typeof outcomeFieldsSchema> & EntryStamp;

@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import { idSchema, instantSchema, text, ticksOf, type EntryStamp } from './fields';
+
+/** BAKSOKUDA: what goes with a woman who is referred. */
+export const REFERRAL_CHECKLIST = [
+  'escort',
+  'equipment',
+  'family',
+  'letter',
+  'drugs',
+  'transport',
+  'money',
+  'donor',
+] as const;
+
+export const referralFieldsSchema = z.object({
+  caseId: idSchema,
+  referralReason: text('paragraph').optional(),
+  icdCode: text('short').optional(),
+  icdTitle: text('line').optional(),
+  destination: text('line').optional(),
+  escort: text('line').optional(),
+  decidedAt: instantSchema.optional(),
+  leftAt: instantSchema.optional(),
+  checklist: ticksOf(REFERRAL_CHECKLIST).optional(),
+});
+
+export type ReferralFields = z.output<typeof referralFieldsSchema>;
+export type Referral = ReferralFields & EntryStamp;

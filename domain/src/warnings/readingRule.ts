@@ -1,0 +1,26 @@
+import type { Measured } from '../labour/readings';
+import type { ObservationType, OffScale } from '../records/observation';
+import type { RuleCode } from './ruleCodes';
+
+/** What else was true when a reading was taken. */
+export interface Circumstances {
+  oxytocinRunning: boolean;
+  activePhaseBegun: boolean;
+}
+
+export interface ReadingRule<Type extends ObservationType> {
+  code: RuleCode;
+  type: Type;
+  /** At other times an abnormal reading neither opens the warning nor resolves it. */
+  opensOnlyWhen?(circumstances: Circumstances): boolean;
+  isAbnormal(reading: Measured<Type>): boolean;
+  isUrgent?(reading: Measured<Type>, circumstances: Circumstances): boolean;
+  /** What resolves the warning, where that is narrower than "not abnormal". */
+  isNormal?(reading: Measured<Type>): boolean;
+  /** Higher is worse. Without it, the latest reading of a run counts as its worst. */
+  badness?(reading: Measured<Type>): number;
+  /** The codes that open the warning, as urgent, in place of a number. */
+  offScale?: OffScale[];
+}
+
+export const always = (): boolean => true;

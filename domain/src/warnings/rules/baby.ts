@@ -1,0 +1,25 @@
+import { always, type ReadingRule } from '../readingRule';
+
+const abnormalHeartRate: ReadingRule<'fhr'> = {
+  code: 'fhr_abnormal',
+  type: 'fhr',
+  isAbnormal: ({ bpm }) => bpm < 110 || bpm > 160,
+  isUrgent: ({ bpm }) => bpm < 100 || bpm > 180,
+  badness: ({ bpm }) => Math.max(110 - bpm, bpm - 160),
+  offScale: ['absent', 'below', 'above'],
+};
+
+const abnormalLiquor: ReadingRule<'liquor'> = {
+  code: 'liquor_abnormal',
+  type: 'liquor',
+  isAbnormal: ({ code }) => code === 'M' || code === 'B' || code === 'A',
+};
+
+const severeMoulding: ReadingRule<'moulding'> = {
+  code: 'moulding_severe',
+  type: 'moulding',
+  isAbnormal: ({ grade }) => grade === 3,
+  isUrgent: always,
+};
+
+export const BABY_RULES = [abnormalHeartRate, abnormalLiquor, severeMoulding];

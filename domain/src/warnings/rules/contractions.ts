@@ -1,0 +1,41 @@
+import { always, type ReadingRule } from '../readingRule';
+
+const excessiveContractions: ReadingRule<'contraction'> = {
+  code: 'contractions_excessive',
+  type: 'contraction',
+  opensOnlyWhen: ({ oxytocinRunning }) => oxytocinRunning,
+  isAbnormal: ({ count }) => count > 5,
+  isUrgent: always,
+  offScale: ['above'],
+};
+
+const frequentContractions: ReadingRule<'contraction'> = {
+  code: 'contractions_frequent',
+  type: 'contraction',
+  opensOnlyWhen: ({ oxytocinRunning }) => !oxytocinRunning,
+  isAbnormal: ({ count }) => count > 5,
+  offScale: ['above'],
+};
+
+const longContractions: ReadingRule<'contraction'> = {
+  code: 'contractions_long',
+  type: 'contraction',
+  isAbnormal: ({ seconds = 0 }) => seconds > 60,
+  isUrgent: (_, { oxytocinRunning }) => oxytocinRunning,
+  badness: ({ seconds = 0 }) => seconds,
+};
+
+const weakContractions: ReadingRule<'contraction'> = {
+  code: 'contractions_weak',
+  type: 'contraction',
+  opensOnlyWhen: ({ activePhaseBegun }) => activePhaseBegun,
+  isAbnormal: ({ count, seconds = 0 }) => count <= 2 || seconds < 20,
+  badness: ({ count, seconds = 0 }) => -count * seconds,
+};
+
+export const CONTRACTION_RULES = [
+  excessiveContractions,
+  frequentContractions,
+  longContractions,
+  weakContractions,
+];

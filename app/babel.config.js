@@ -14,6 +14,7 @@ module.exports = {
   plugins: [
     // zod uses `export * as`, which the React Native preset leaves alone.
     '@babel/plugin-transform-export-namespace-from',
-    ['module-resolver', { alias }],
+    ['module-resolver', { alias, extensions: ['.ts', '.tsx'] }],
+    ['transform-inline-environment-variables', { include: ['LAHIRA_API_URL'] }],
   ],
 };

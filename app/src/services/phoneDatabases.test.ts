@@ -1,0 +1,125 @@
+import { NativeModules } from 'react-native';
+import initSqlJs from 'sql.js';
+import { phoneDatabases } from './phoneDatabases';
+
+const files = new Map();
+const connected = new Set();
+const ADD = 'INSERT INTO readings VALUES (?, ?)';
+let database;
+
+/** Like the native modules, this runs every statement and reports each failure apart. */
+function run(file, { sql, params }) {
+  try {
+    const rows = [];
+    file.each(sql, params, (row) => rows.push(row));
+    return { type: 'success', result: { rows } };
+  } catch ({ message }) {
+    return { type: 'error', result: { message } };
+  }
+}
+
+beforeAll(async () => {
+  const { Database } = await initSqlJs();
+  NativeModules.SQLite = {
+    open: jest.fn(({ name }, done) => {
+      files.set(name, files.get(name) ?? new Database());
+      connected.add(name);
+      setTimeout(done);
+    }),
+    backgroundExecuteSqlBatch({ dbargs, executes }, done) {
+      setTimeout(() => done(executes.map((each) => run(files.get(dbargs.dbname), each))), 5);
+    },
+    close({ path }, done) {
+      connected.delete(path);
+      setTimeout(done);
+    },
+    delete({ path }, done) {
+      files.delete(path);
+      setTimeout(done);
+    },
+  };
+});
+
+beforeEach(async () => {
+  database = await phoneDatabases.open('ward');
+  await database.batch([['CREATE TABLE readings (id TEXT PRIMARY KEY, value REAL)', []]]);
+});
+
+afterEach(() => phoneDatabases.remove('ward'));
+
+it('reads back the text, numbers and nulls of a batch', async () => {
+  await database.batch([
+    [ADD, ['a', 36.8]],
+    [ADD, ['b', null]],
+  ]);
+
+  expect(await database.select('SELECT * FROM readings')).toEqual([
+    { id: 'a', value: 36.8 },
+    { id: 'b', value: null },
+  ]);
+});
+
+it('binds the parameters of a query', async () => {
+  expect(await database.select('SELECT ? AS name', ['Sari'])).toEqual([{ name: 'Sari' }]);
+});
+
+it('keeps nothing from a batch in which one statement fails', async () => {
+  const batch = database.batch([
+    [ADD, ['a', 1]],
+    [ADD, ['a', 2]],
+    [ADD, ['b', 3]],
+  ]);
+  await Promise.allSettled([batch]);
+
+  expect(await database.select('SELECT * FROM readings')).toEqual([]);
+});
+
+it('rejects a failed batch with an Error that gives the reason', async () => {
+  const batch = database.batch([['DELETE FROM missing', []]]);
+
+  await expect(batch).rejects.toStrictEqual(new Error('no such table: missing'));
+});
+
+it('rejects a failed query with an Error that gives the reason', async () => {
+  const query = database.select('SELECT * FROM missing');
+
+  await expect(query).rejects.toStrictEqual(new Error('no such table: missing'));
+});
+
+it('rejects when the file cannot be opened', async () => {
+  NativeModules.SQLite.open.mockImplementationOnce((_file, _done, fail) => setTimeout(fail));
+
+  await expect(phoneDatabases.open('broken')).rejects.toThrow('Could not open database');
+});
+
+it('keeps the file in the folder that iOS does not back up', () => {
+  expect(NativeModules.SQLite.open.mock.lastCall[0].dblocation).toBe('nosync');
+});
+
+it('gives the same records when it is opened again', async () => {
+  await database.batch([[ADD, ['a', 1]]]);
+
+  const again = await phoneDatabases.open('ward');
+
+  expect(await again.select('SELECT id FROM readings')).toEqual([{ id: 'a' }]);
+});
+
+describe('removing a database', () => {
+  it('closes it', async () => {
+    await phoneDatabases.remove('ward');
+
+    expect(connected.has('ward')).toBe(false);
+  });
+
+  it('deletes its file even while a write is under way', async () => {
+    await Promise.all([database.batch([[ADD, ['a', 1]]]), phoneDatabases.remove('ward')]);
+
+    expect(files.has('ward')).toBe(false);
+  });
+
+  it('makes a later write fail instead of waiting for ever', async () => {
+    await phoneDatabases.remove('ward');
+
+    await expect(database.batch([[ADD, ['a', 1]]])).rejects.toThrow('removed');
+  });
+});

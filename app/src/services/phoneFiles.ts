@@ -1,0 +1,29 @@
+import RNFS from 'react-native-fs';
+import type { Files } from './documents';
+
+/** In no backup, within the share sheet's reach, and where html-to-pdf writes. */
+const FOLDER = RNFS.TemporaryDirectoryPath;
+
+/** Gives the path for a document, deleting any earlier one of the same name. */
+export async function vacantPath(name: string, extension: 'pdf' | 'csv'): Promise<string> {
+  // The libraries read a path as a URL, in which "/", "#", "?" and "%" have meanings.
+  const path = `${FOLDER}/${name.replace(/\W+/g, '-')}.${extension}`;
+  if (await RNFS.exists(path)) {
+    await RNFS.unlink(path);
+  }
+  return path;
+}
+
+export const phoneFiles: Files = {
+  async writeCsv(name, content) {
+    const path = await vacantPath(name, 'csv');
+    await RNFS.writeFile(path, content, 'utf8');
+    return { path, mimeType: 'text/csv' };
+  },
+
+  async clear() {
+    const entries = await RNFS.readDir(FOLDER);
+    const documents = entries.filter(({ name }) => /\.(pdf|csv)$/.test(name));
+    await Promise.all(documents.map(({ path }) => RNFS.unlink(path)));
+  },
+};

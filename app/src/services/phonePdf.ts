@@ -1,0 +1,23 @@
+import RNFS from 'react-native-fs';
+import { generatePDF } from 'react-native-html-to-pdf';
+import type { PdfPrinter } from './documents';
+import { vacantPath } from './phoneFiles';
+
+/** In points. iOS takes no margin from `@page`, and Android ignores this one. */
+const IOS_MARGIN = 20;
+
+export const phonePdf: PdfPrinter = {
+  async print(name, html, { width, height }) {
+    const { filePath } = await generatePDF({
+      html,
+      width,
+      height,
+      padding: IOS_MARGIN,
+      bgColor: '#FFFFFF',
+    });
+    // Named afterwards, because Android adds random digits to the library's `fileName`.
+    const path = await vacantPath(name, 'pdf');
+    await RNFS.moveFile(filePath, path);
+    return { path, mimeType: 'application/pdf' };
+  },
+};

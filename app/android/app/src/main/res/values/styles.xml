@@ -1,9 +1,17 @@
 <resources>
-
-    <!-- Base application theme. -->
-    <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
-        <!-- Customize your theme here. -->
-        <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+    <style name="Theme.Lahira" parent="Theme.AppCompat.DayNight.NoActionBar">
+        <item name="android:windowBackground">@color/page</item>
+        <!-- Colours the text cursor and the date and time dialogs. -->
+        <item name="colorAccent">@color/accent</item>
+        <!-- Our fields draw their own border, so Android's underline goes. -->
+        <item name="android:editTextBackground">@android:color/transparent</item>
+        <item name="editTextBackground">@android:color/transparent</item>
     </style>
 
+    <style name="Theme.Lahira.Launch" parent="Theme.SplashScreen.IconBackground">
+        <item name="windowSplashScreenBackground">@color/page</item>
+        <item name="windowSplashScreenAnimatedIcon">@drawable/ic_launcher_foreground</item>
+        <item name="windowSplashScreenIconBackgroundColor">@color/logo_ground</item>
+        <item name="postSplashScreenTheme">@style/Theme.Lahira</item>
+    </style>
 </resources>

@@ -1,0 +1,32 @@
+// Checks all that can be checked of the phone builds without Android's or Apple's SDK.
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { checkAutolinking } from './checkAutolinking';
+import { checkCodegen } from './checkCodegen';
+import { checkAddressIsRequired, checkReleaseBundle } from './checkReleaseBundle';
+import { checkXcodeProject } from './checkXcodeProject';
+import { PLATFORMS } from './reactNativeCli';
+
+const outputFolder = mkdtempSync(path.join(tmpdir(), 'lahira-native-'));
+
+try {
+  checkXcodeProject();
+  console.log('✓ The Xcode project lists our native files and fonts');
+
+  checkAutolinking();
+  console.log('✓ Autolinking finds every native library on both platforms');
+
+  checkCodegen(outputFolder);
+  console.log('✓ Codegen writes the keystore spec for both platforms');
+
+  checkAddressIsRequired(outputFolder);
+  console.log('✓ A release is refused without an HTTPS address');
+
+  for (const platform of PLATFORMS) {
+    checkReleaseBundle(platform, outputFolder);
+    console.log(`✓ The ${platform} release bundle compiles and holds no development code`);
+  }
+} finally {
+  rmSync(outputFolder, { recursive: true });
+}

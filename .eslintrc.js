@@ -46,7 +46,11 @@ module.exports = {
         ],
       },
     },
-    { files: ['*.js'], rules: { '@typescript-eslint/no-explicit-any': 'off' } },
+    {
+      files: ['*.js'],
+      parserOptions: { requireConfigFile: false },
+      rules: { '@typescript-eslint/no-explicit-any': 'off' },
+    },
     { files: ['*.test.*'], rules: { 'jest/expect-expect': 'error' } },
     forbidImports(
       ['app/src/screens/**', 'app/src/components/**'],

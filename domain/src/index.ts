@@ -35,3 +35,7 @@ export * from './warnings/ruleCodes';
 export * from './warnings/warning';
 export type { Deadline } from './warnings/clockRuns';
 export { NEARING_ACTION_LAG } from './warnings/rules/lines';
+export * from './groupBy';
+export * from './diagnoses/diagnosis';
+export * from './diagnoses/searchDiagnoses';
+export * from './records/stampRecord';

@@ -32,7 +32,7 @@ const reportCaseSchema = caseFieldsSchema
   .pick({ patientName: true, mrn: true, admittedAt: true })
   .extend({ id: z.string(), countedIn: z.array(reportTagSchema) });
 
-const registerRowSchema = z.object({
+export const registerRowSchema = z.object({
   ...caseFieldsSchema.pick({
     patientName: true,
     mrn: true,

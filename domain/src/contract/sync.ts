@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import {
   ENTITY_NAMES,
-  type ENTITIES,
+  ENTITIES,
   type Entity,
   type RecordOf,
   type SyncedRecord,
@@ -9,11 +9,11 @@ import {
 import { idSchema, instantSchema } from '../records/fields';
 import type { RuleCode } from '../warnings/ruleCodes';
 import type { WarningState } from '../warnings/warning';
-import type { Member } from './facility';
+import { memberSchema, type Member } from './facility';
 
 export const PUSH_LIMITS = { writes: 500, bytes: 2 * 1024 * 1024 };
 
-const versionSchema = z.int32().min(0);
+const versionSchema = z.int().min(0).max(1_000_000_000);
 
 export const writeSchema = z.object({
   writeId: idSchema,
@@ -53,6 +53,8 @@ export type WriteResult =
 
 export interface PushReply {
   results: WriteResult[];
+  /** Given a cursor, the next page of a pull, so that a round takes one request. */
+  changes?: PullReply;
 }
 
 /** A warning as the server derived it after the last push. */
@@ -82,3 +84,28 @@ export interface PullReply extends RecordLists {
   warnings?: StoredWarning[];
   members?: Member[];
 }
+
+// The replies' schemas check the envelope alone. The server has checked each record, and a phone
+// must keep the fields that a newer release has added.
+const recordSchema = z.looseObject({ id: z.string(), version: z.number() });
+const listSchema = z.array(recordSchema).optional();
+
+export const pullReplySchema = z.object({
+  cursor: z.string(),
+  hasMore: z.boolean(),
+  serverTime: z.iso.datetime(),
+  ...Object.fromEntries(ENTITY_NAMES.map((entity) => [ENTITIES[entity].list, listSchema])),
+  warnings: listSchema,
+  members: z.array(memberSchema).optional(),
+}) as z.ZodType as z.ZodType<PullReply>;
+
+const resultSchema = z.discriminatedUnion('status', [
+  z.object({ writeId: z.string(), status: z.literal('ok'), version: z.number() }),
+  z.object({ writeId: z.string(), status: z.literal('conflict'), record: recordSchema }),
+  z.object({ writeId: z.string(), status: z.literal('denied'), reason: z.enum(DENIAL_REASONS) }),
+]);
+
+export const pushReplySchema = z.object({
+  results: z.array(resultSchema),
+  changes: pullReplySchema.optional(),
+}) as z.ZodType as z.ZodType<PushReply>;

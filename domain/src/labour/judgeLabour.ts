@@ -41,7 +41,7 @@ export function judgeLabour(labour: Labour, now: number, rival?: Labour): Judgem
     warnings,
     abnormalIds: new Set(own.flatMap(({ findings }) => findings.map(({ id }) => id))),
     due: isClosed ? [] : dueTimesOf(labour, course, warnings, now),
-    deadlines: isClosed ? [] : deadlinesOf(course.milestones, labour.case, now),
+    deadlines: isClosed ? [] : deadlinesOf(course.milestones, labour, now),
   };
 }
 

@@ -2,6 +2,7 @@ import type { Acknowledgement } from '../records/acknowledgement';
 import type { Birth } from '../records/birth';
 import type { Case } from '../records/case';
 import type { DeliveryNotes } from '../records/deliveryNotes';
+import type { Entity, RecordOf } from '../records/entities';
 import type { Medication } from '../records/medication';
 import type { Note } from '../records/note';
 import type { Observation } from '../records/observation';
@@ -34,4 +35,33 @@ export function isEmptyLabour({ observations, medications, births }: Labour): bo
 /** Who may delete a case. It must also be empty. */
 export function mayDeleteCase(user: Pick<User, 'id' | 'role'>, { createdBy }: Case): boolean {
   return user.role === 'coordinator' || user.id === createdBy;
+}
+
+/** A referral whose every field has been cleared was called off. */
+export function isReferred({ outcome, referral }: Labour): boolean {
+  const { referralReason, icdCode, destination, decidedAt, leftAt } = referral ?? {};
+  return (
+    outcome?.mode === 'referred_out' ||
+    [referralReason, icdCode, destination, decidedAt, leftAt].some(Boolean)
+  );
+}
+
+/** Sorts one case's records into a labour. Undefined if the case itself is not among them. */
+export function assembleLabour(records: { entity: string; record: object }[]): Labour | undefined {
+  const all = <E extends Entity>(wanted: E) =>
+    records.filter(({ entity }) => entity === wanted).map(({ record }) => record as RecordOf[E]);
+  const [patient] = all('case');
+  return (
+    patient && {
+      case: patient,
+      observations: all('observation'),
+      medications: all('medication'),
+      births: all('birth'),
+      acknowledgements: all('acknowledgement'),
+      notes: all('note'),
+      referral: all('referral')[0],
+      deliveryNotes: all('deliveryNotes')[0],
+      outcome: all('outcome')[0],
+    }
+  );
 }

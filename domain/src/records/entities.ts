@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { acknowledgementFieldsSchema, type Acknowledgement } from './acknowledgement';
 import { birthFieldsSchema, type Birth } from './birth';
 import { caseFieldsSchema, type Case } from './case';
+import type { Fields } from './changes';
 import { deliveryNotesFieldsSchema, type DeliveryNotes } from './deliveryNotes';
 import { medicationFieldsSchema, type Medication } from './medication';
 import { noteFieldsSchema, type Note } from './note';
@@ -81,7 +82,14 @@ export const ENTITY_NAMES = Object.keys(ENTITIES) as Entity[];
 /** What a phone gives to create a record. */
 export type NewFields<E extends Entity> = z.input<(typeof ENTITIES)[E]['schema']>;
 
-/** What a phone gives to change one. Null clears a field. */
-export type Changes<E extends Entity> = {
-  [Name in keyof NewFields<E>]?: NewFields<E>[Name] | null;
-};
+export function caseIdOf(record: { id: string; caseId?: string }): string {
+  return record.caseId ?? record.id;
+}
+
+/** Every field that a phone may write, with undefined for one that the record lacks. */
+export function ownFieldsOf(entity: Entity, record: object): Fields {
+  const fields: Fields = { ...record };
+  return Object.fromEntries(
+    Object.keys(ENTITIES[entity].schema.shape).map((name) => [name, fields[name]]),
+  );
+}

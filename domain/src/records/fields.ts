@@ -59,7 +59,7 @@ export interface Stamp {
   /** When it was entered, which may be long after it was measured. */
   createdAt: string;
   updatedAt: string;
-  /** Who last changed it, where that is not its author. */
+  /** Who last changed it. A record that was never changed has none. */
   updatedBy?: string;
 }
 

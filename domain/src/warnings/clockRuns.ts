@@ -1,5 +1,5 @@
+import type { Labour } from '../labour/labour';
 import type { Milestones } from '../labour/milestones';
-import type { Case } from '../records/case';
 import { isAhead } from '../time';
 import type { RuleCode } from './ruleCodes';
 import { waitsOf, type Wait } from './rules/waits';
@@ -19,24 +19,24 @@ function endOf({ until }: Wait, now: number): number {
   );
 }
 
-export function clockRuns(milestones: Milestones, patient: Case, now: number): Run[] {
+export function clockRuns(milestones: Milestones, labour: Labour, now: number): Run[] {
   const clock = milestones.closedAt ?? now;
-  return waitsOf(milestones, patient).flatMap((wait) => {
+  return waitsOf(milestones, labour).flatMap((wait) => {
     const { code, since = Infinity, opensAfter, urgentAfter = Infinity } = wait;
     const endedAt = endOf(wait, now);
     const waited = Math.min(clock, endedAt) - since;
     if (waited < opensAfter) {
       return [];
     }
-    const finding = { type: 'waiting' as const, id: patient.id, at: since + opensAfter, since };
+    const finding = { type: 'waiting' as const, id: labour.case.id, at: since + opensAfter, since };
     const run = startRun(code, finding, waited >= urgentAfter);
     return endedAt === Infinity ? run : { ...run, resolvedAt: endedAt };
   });
 }
 
 /** The deadlines of every wait that goes on, passed ones included. */
-export function deadlinesOf(milestones: Milestones, patient: Case, now: number): Deadline[] {
-  return waitsOf(milestones, patient).flatMap((wait) => {
+export function deadlinesOf(milestones: Milestones, labour: Labour, now: number): Deadline[] {
+  return waitsOf(milestones, labour).flatMap((wait) => {
     const { code, since, opensAfter, urgentAfter } = wait;
     if (since === undefined || endOf(wait, now) !== Infinity) {
       return [];

@@ -24,7 +24,7 @@ export function warningsOf(labour: Labour, course: Course, now: number): Warning
   const runs = [
     ...readingRuns(course, now),
     ...lineRuns(course, now),
-    ...clockRuns(course.milestones, labour.case, now),
+    ...clockRuns(course.milestones, labour, now),
     ...haemorrhageRuns(course),
     ...apgarRuns(labour),
   ];

@@ -1,5 +1,5 @@
+import type { Labour } from '../../labour/labour';
 import type { Milestones } from '../../labour/milestones';
-import type { Case } from '../../records/case';
 import { HOUR, MINUTE } from '../../time';
 import type { RuleCode } from '../ruleCodes';
 
@@ -17,7 +17,15 @@ export interface Wait {
 /** Times are whole minutes, so "more than" begins a minute later. */
 const moreThan = (duration: number) => duration + MINUTE;
 
-export function waitsOf(milestones: Milestones, { para }: Case): Wait[] {
+/** A birth first recorded at closing says nothing about how long its placenta took. */
+function wasBirthRecordedAtClosing({ births, outcome }: Labour): boolean {
+  return births.some(
+    ({ createdAt }) => outcome && Date.parse(outcome.createdAt) - Date.parse(createdAt) < MINUTE,
+  );
+}
+
+export function waitsOf(milestones: Milestones, labour: Labour): Wait[] {
+  const { para } = labour.case;
   const { latentAt, activeAt, rupturedAt, fullyDilatedAt, firstBirthAt, lastBirthAt, placentaAt } =
     milestones;
   return [
@@ -42,7 +50,8 @@ export function waitsOf(milestones: Milestones, { para }: Case): Wait[] {
     },
     {
       code: 'placenta_retained',
-      since: lastBirthAt,
+      since:
+        placentaAt === undefined && wasBirthRecordedAtClosing(labour) ? undefined : lastBirthAt,
       until: [placentaAt],
       opensAfter: moreThan(30 * MINUTE),
       urgentAfter: moreThan(30 * MINUTE),

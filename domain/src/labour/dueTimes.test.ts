@@ -1,0 +1,120 @@
+import {
+  admission,
+  at,
+  birth,
+  bp,
+  closing,
+  contraction,
+  dilation,
+  fhr,
+  judged,
+  labourWith,
+  ofTwin,
+  placenta,
+  pulse,
+  temp,
+  uterus,
+} from '../../test/labours';
+
+const dueOf = (type, ...entries) =>
+  judged(labourWith(...entries)).due.find((due) => due.type === type)?.at;
+
+describe('in the first stage', () => {
+  it.each([
+    ['fhr', '10:30', fhr('10:00', 140)],
+    ['contraction', '10:30', contraction('10:00', 3, 40)],
+    ['pulse', '10:30', pulse('10:00', 80)],
+    ['temp', '12:00', temp('10:00', 37)],
+    ['bp', '14:00', bp('10:00', 120, 80)],
+    ['dilation', '14:00', dilation('10:00', 5)],
+  ])('makes %s taken at 10:00 due at %s', (type, clock, entry) => {
+    expect(dueOf(type, entry)).toBe(at(clock));
+  });
+
+  it('makes what was never taken due at admission', () => {
+    expect(dueOf('fhr')).toBe(at('08:00'));
+  });
+
+  it('wants an abnormal heart rate heard again in 15 minutes', () => {
+    expect(dueOf('fhr', fhr('10:00', 170))).toBe(at('10:15'));
+  });
+
+  it('wants the cervix examined in two hours once right of the alert line', () => {
+    expect(dueOf('dilation', dilation('08:00', 4), dilation('12:00', 5))).toBe(at('14:00'));
+  });
+
+  it('is not satisfied by a reading dated ahead', () => {
+    expect(dueOf('fhr', fhr('10:00', 140), fhr('10:00+1', 140))).toBe(at('10:30'));
+  });
+
+  it('keeps the second twin due when only the first was heard', () => {
+    const { due } = judged(
+      labourWith(admission('08:00', { fetusCount: 2 }), ofTwin(1, fhr('10:00', 140))),
+    );
+
+    expect(due.filter(({ type }) => type === 'fhr')).toEqual([
+      { type: 'fhr', fetus: 2, at: at('08:00') },
+      { type: 'fhr', fetus: 1, at: at('10:30') },
+    ]);
+  });
+});
+
+describe('in the second stage', () => {
+  const fullyDilated = dilation('10:00', 10);
+
+  it('wants the heart rate every 5 minutes', () => {
+    expect(dueOf('fhr', fullyDilated, fhr('10:00', 140))).toBe(at('10:05'));
+  });
+
+  it('wants contractions every 15 minutes', () => {
+    expect(dueOf('contraction', fullyDilated, contraction('10:00', 5, 50))).toBe(at('10:15'));
+  });
+
+  it('stops asking for dilation', () => {
+    expect(dueOf('dilation', fullyDilated)).toBeUndefined();
+  });
+});
+
+describe('after the birth', () => {
+  const delivered = [birth('09:50'), placenta('10:00')];
+
+  it.each(['fhr', 'contraction', 'dilation'])('stops asking for %s', (type) => {
+    expect(dueOf(type, ...delivered)).toBeUndefined();
+  });
+
+  it.each(['bp', 'pulse', 'temp', 'uterus', 'bladder', 'blood_loss'])(
+    'first wants %s 15 minutes later',
+    (type) => {
+      expect(dueOf(type, ...delivered)).toBe(at('10:05'));
+    },
+  );
+
+  it.each([
+    ['10:45', '11:00'],
+    ['11:00', '11:30'],
+    ['11:30', '12:00'],
+    ['11:40', '12:00'],
+  ])('follows a check at %s with one at %s', (taken, next) => {
+    expect(dueOf('uterus', ...delivered, uterus(taken, 'firm'))).toBe(at(next));
+  });
+
+  it('keeps to 15 minutes for as long as the placenta is in', () => {
+    expect(dueOf('bp', birth('09:50'), bp('13:00', 120, 80))).toBe(at('13:15'));
+  });
+
+  it('wants the temperature hourly', () => {
+    expect(dueOf('temp', ...delivered, temp('10:15', 37))).toBe(at('11:15'));
+  });
+
+  it('ends the close watch two hours after the placenta', () => {
+    expect(dueOf('uterus', ...delivered, uterus('12:00', 'firm'))).toBeUndefined();
+  });
+
+  it('returns to the usual interval after the close watch', () => {
+    expect(dueOf('bp', ...delivered, bp('12:00', 120, 80))).toBe(at('16:00'));
+  });
+});
+
+it('has nothing due in a closed case', () => {
+  expect(judged(labourWith(closing('10:00'))).due).toEqual([]);
+});

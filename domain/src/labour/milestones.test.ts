@@ -1,0 +1,42 @@
+import {
+  admission,
+  at,
+  birth,
+  deleted,
+  dilation,
+  iso,
+  judged,
+  labourWith,
+  liquor,
+  placenta,
+} from '../../test/labours';
+
+const twins = admission('08:00', { fetusCount: 2 });
+
+it.each([
+  ['latent', 'before any examination', []],
+  ['latent', 'at 3.5 cm', [dilation('09:00', 3.5)]],
+  ['active', 'at 4 cm', [dilation('09:00', 4)]],
+  ['second', 'at 10 cm', [dilation('09:00', 10)]],
+  ['active', 'when 9 cm follows 10 cm', [dilation('09:00', 10), dilation('09:30', 9)]],
+  ['active', 'while a 10 cm is dated tomorrow', [dilation('09:00', 6), dilation('09:00+1', 10)]],
+  ['third', 'once the baby is born', [birth('10:00')]],
+  ['second', 'once a birth is taken back', [dilation('09:00', 10), deleted(birth('10:00'))]],
+  ['second', 'between twins', [twins, birth('10:00')]],
+  ['third', 'after both twins', [twins, birth('10:00'), birth('10:10', { fetus: 2 })]],
+  ['fourth', 'after the placenta', [birth('10:00'), placenta('10:10')]],
+])('is in the %s stage %s', (stage, _, entries) => {
+  expect(judged(labourWith(...entries)).stage).toBe(stage);
+});
+
+it('dates the rupture from the first liquor other than intact', () => {
+  const labour = labourWith(liquor('09:00', 'I'), liquor('11:00', 'C'), liquor('12:00', 'C'));
+
+  expect(judged(labour).milestones.rupturedAt).toBe(at('11:00'));
+});
+
+it('prefers the time of rupture given at admission', () => {
+  const labour = labourWith(admission('08:00', { ruptureAt: iso('05:00') }), liquor('09:00', 'C'));
+
+  expect(judged(labour).milestones.rupturedAt).toBe(at('05:00'));
+});

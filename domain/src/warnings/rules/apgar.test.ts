@@ -1,0 +1,11 @@
+import { birth, labourWith, verdictOf } from '../../../test/labours';
+
+it.each([
+  [{ apgar5: 7 }, 'none'],
+  [{ apgar5: 6 }, 'urgent'],
+  [{ apgar5: 0 }, 'urgent'],
+  [{ apgar1: 3 }, 'none'],
+  [{ apgar5: 0, liveBirth: false }, 'none'],
+])('a birth with %j is %s', (details, verdict) => {
+  expect(verdictOf('apgar_low', labourWith(birth('10:00', details)))).toBe(verdict);
+});

@@ -1,0 +1,61 @@
+import {
+  acknowledgement,
+  at,
+  birth,
+  bloodLoss,
+  bp,
+  labourWith,
+  pulse,
+  verdictOf,
+  warningOf,
+} from '../../../test/labours';
+
+const born = birth('10:00');
+const verdictWith = (...entries) => verdictOf('haemorrhage', labourWith(born, ...entries));
+
+it.each([
+  [249, 'none'],
+  [250, 'urgent'],
+])('after 250 mL, %i mL more is %s', (ml, verdict) => {
+  expect(verdictWith(bloodLoss('10:15', 250), bloodLoss('10:30', ml))).toBe(verdict);
+});
+
+it.each([
+  ['pulse 100', 'none', pulse('10:20', 100)],
+  ['pulse 101', 'urgent', pulse('10:20', 101)],
+  ['BP 100/60', 'none', bp('10:20', 100, 60)],
+  ['BP 99/60', 'urgent', bp('10:20', 99, 60)],
+  ['BP 100/59', 'urgent', bp('10:20', 100, 59)],
+  ['a BP too low to read', 'urgent', bp('10:20', 'absent')],
+  ['pulse 110 from before the birth', 'none', pulse('09:59', 110)],
+])('300 mL with %s is %s', (_, verdict, vital) => {
+  expect(verdictWith(bloodLoss('10:15', 300), vital)).toBe(verdict);
+});
+
+it('does not open at 299 mL with pulse 110', () => {
+  expect(verdictWith(bloodLoss('10:15', 299), pulse('10:15', 110))).toBe('none');
+});
+
+it('opens when the second of its two conditions is met', () => {
+  const labour = labourWith(born, bloodLoss('10:15', 300), pulse('10:30', 110));
+
+  expect(warningOf('haemorrhage', labour).first).toMatchObject({ at: at('10:30'), ml: 300 });
+});
+
+it('never resolves', () => {
+  expect(
+    verdictWith(
+      bloodLoss('10:15', 300),
+      pulse('10:15', 110),
+      pulse('10:30', 80),
+      bloodLoss('10:30', 0),
+    ),
+  ).toBe('urgent');
+});
+
+it('opens again when she bleeds more after an acknowledgement', () => {
+  const bled = bloodLoss('10:15', 500);
+  const seen = acknowledgement('10:16', 'haemorrhage', labourWith(born, bled));
+
+  expect(verdictWith(bled, seen, bloodLoss('10:30', 200))).toBe('urgent');
+});

@@ -1,0 +1,141 @@
+import { assembleLabour, DAY, judgeLabour, toIso, whatSheSaw, type Labour } from '../src';
+
+/** Builders that let a test read like the notes of a labour. Times are in Jakarta. */
+export const CASE_ID = '00000000-0000-4000-8000-000000000000';
+
+let made = 0;
+
+/** `14:05` on the day of admission, or `02:00+1` on the next. */
+export function at(clock) {
+  const [time, days = 0] = clock.split('+');
+  return Date.parse(`2027-01-07T${time}+07:00`) + Number(days) * DAY;
+}
+
+export const iso = (clock) => toIso(at(clock));
+
+function entry(entity, clock, fields) {
+  made += 1;
+  const id = `00000000-0000-4000-8000-${String(made).padStart(12, '0')}`;
+  const stamp = {
+    id,
+    caseId: CASE_ID,
+    version: 1,
+    recordedBy: 'sari',
+    createdAt: iso(clock),
+    updatedAt: iso(clock),
+  };
+  return { entity, record: { ...stamp, deleted: false, ...fields } };
+}
+
+const observation = (type, clock, values) =>
+  entry('observation', clock, { type, takenAt: iso(clock), ...values });
+
+const reading = (type) => (clock, value, valueNum2?) =>
+  observation(
+    type,
+    clock,
+    typeof value === 'string' ? { code: value } : { valueNum: value, valueNum2 },
+  );
+
+export const fhr = reading('fhr');
+export const contraction = reading('contraction');
+export const pulse = reading('pulse');
+export const bp = reading('bp');
+export const temp = reading('temp');
+export const dilation = reading('dilation');
+export const descent = reading('descent');
+export const liquor = reading('liquor');
+export const moulding = reading('moulding');
+export const uterus = reading('uterus');
+export const bladder = reading('bladder');
+export const bloodLoss = reading('blood_loss');
+export const urine = (clock, code, code2?, valueNum?) =>
+  observation('urine', clock, { code, code2, valueNum });
+
+export const oxytocin = (clock, dropsPerMin, doseUnitsPerL?) =>
+  entry('medication', clock, {
+    kind: 'oxytocin',
+    name: 'Oxytocin',
+    givenAt: iso(clock),
+    dropsPerMin,
+    doseUnitsPerL,
+  });
+export const drug = (clock, name, dose?) =>
+  entry('medication', clock, { kind: 'other', name, dose, givenAt: iso(clock) });
+export const injection = (clock) =>
+  changed(drug(clock, 'Oxytocin', '10 U IM'), { kind: 'oxytocin' });
+export const note = (clock, text) => entry('note', clock, { text, notedAt: iso(clock) });
+export const birth = (clock, details?) =>
+  entry('birth', clock, {
+    birthAt: iso(clock),
+    fetus: 1,
+    liveBirth: true,
+    babySex: 'unknown',
+    ...details,
+  });
+export const placenta = (clock, details?) =>
+  entry('deliveryNotes', clock, { id: CASE_ID, placentaAt: iso(clock), ...details });
+export const referral = (clock, details) =>
+  entry('referral', clock, { id: CASE_ID, decidedAt: iso(clock), ...details });
+export const closing = (clock, mode = 'spontaneous_vaginal') =>
+  entry('outcome', clock, { id: CASE_ID, mode });
+
+export const changed = ({ entity, record }, fields) => ({
+  entity,
+  record: { ...record, ...fields },
+});
+export const deleted = (given) => changed(given, { deleted: true });
+export const ofTwin = (fetus, given) => changed(given, { fetus });
+
+export function admission(clock, details?) {
+  const { caseId, recordedBy, ...stamp } = entry('case', clock, {}).record;
+  const woman = {
+    patientName: 'Siti Aminah',
+    age: 26,
+    gravida: 2,
+    para: 1,
+    gestationWeeks: 39,
+    membranes: 'intact',
+    riskNotes: '',
+  };
+  return {
+    entity: 'case',
+    record: {
+      ...stamp,
+      id: CASE_ID,
+      createdBy: recordedBy,
+      status: 'active',
+      ...woman,
+      admittedAt: iso(clock),
+      ...details,
+    },
+  };
+}
+
+/** She is admitted at 08:00, unless an admission is among the entries. */
+export function labourWith(...entries) {
+  return assembleLabour([...entries, admission('08:00')]) as Labour;
+}
+
+export const judged = (labour, clock = '23:00') => judgeLabour(labour, at(clock));
+
+export function openRuleCodes(labour, clock?) {
+  return judged(labour, clock)
+    .warnings.filter(({ state }) => state === 'open')
+    .map(({ ruleCode }) => ruleCode);
+}
+
+export function warningOf(ruleCode, labour, clock?) {
+  return judged(labour, clock).warnings.find((warning) => warning.ruleCode === ruleCode);
+}
+
+/** `none`, `open`, `urgent`, `acknowledged` or `resolved`. */
+export function verdictOf(ruleCode, labour, clock?) {
+  const warning = warningOf(ruleCode, labour, clock);
+  return warning?.state === 'open' && warning.urgent ? 'urgent' : (warning?.state ?? 'none');
+}
+
+export function acknowledgement(clock, ruleCode, labour) {
+  const seen = whatSheSaw(warningOf(ruleCode, labour, clock));
+  return entry('acknowledgement', clock, { ...seen, acknowledgedAt: iso(clock) });
+}

@@ -1,0 +1,34 @@
+import { apiForTests, newCoordinator } from '../../test/callers';
+import { admit, edit, observe } from '../../test/writes';
+
+const api = apiForTests();
+const admission = admit();
+const reading = observe(admission.id);
+
+async function auditAfter(...writes) {
+  const sari = await newCoordinator(api);
+  await sari.push(admission, reading, ...writes);
+  return (await sari.call(`GET /cases/${admission.id}/audit`)).body;
+}
+
+it('lists every write in order, with its author', async () => {
+  expect(await auditAfter()).toMatchObject([
+    { entity: 'case', userName: 'Sari' },
+    { entity: 'observation', userName: 'Sari' },
+  ]);
+});
+
+it('holds the old and the new value of an edit', async () => {
+  expect((await auditAfter(edit(reading, { valueNum: 150 }))).at(-1)).toMatchObject({
+    before: { valueNum: 140 },
+    fields: { valueNum: 150 },
+  });
+});
+
+it('holds a refused write, with the reason', async () => {
+  expect((await auditAfter(edit(reading, { valueNum: 999 }))).at(-1)).toMatchObject({
+    status: 'denied',
+    reason: 'invalid',
+    fields: { valueNum: 999 },
+  });
+});

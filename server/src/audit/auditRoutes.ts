@@ -1,0 +1,57 @@
+import { auditReplySchema, idSchema, writeSchema, type AuditEntry } from '@lahira/domain';
+import { z } from 'zod';
+import { requireMember } from '../auth/callers';
+import type { Routes } from '../context';
+import type { Database } from '../db/tables';
+import { ApiError } from '../http/ApiError';
+
+async function readAudit(db: Database, facilityId: string, caseId: string): Promise<AuditEntry[]> {
+  const log = await db
+    .selectFrom('writeLog')
+    .innerJoin('users', 'users.id', 'writeLog.userId')
+    .select([
+      'write',
+      'before',
+      'result',
+      'late',
+      'userId',
+      'users.name as userName',
+      'editedAt',
+      'receivedAt',
+    ])
+    .where('writeLog.facilityId', '=', facilityId)
+    .where('caseId', '=', caseId)
+    .orderBy('position')
+    .execute();
+
+  return log.map(({ write, before, result, editedAt, receivedAt, ...entry }) => {
+    const { writeId, entity, id, fields } = writeSchema.parse(JSON.parse(write));
+    return {
+      ...entry,
+      writeId,
+      entity,
+      id,
+      fields,
+      before: before ?? undefined,
+      status: result.status,
+      reason: result.status === 'denied' ? result.reason : undefined,
+      editedAt: editedAt.toISOString(),
+      receivedAt: receivedAt.toISOString(),
+    };
+  });
+}
+
+export const auditRoutes: Routes = async (server, context) => {
+  server.get(
+    '/cases/:id/audit',
+    { schema: { params: z.object({ id: idSchema }), response: { 200: auditReplySchema } } },
+    async (request) => {
+      const { facilityId } = await requireMember(context, request);
+      const entries = await readAudit(context.db, facilityId, request.params.id);
+      if (entries.length === 0) {
+        throw new ApiError('not_found');
+      }
+      return entries;
+    },
+  );
+};

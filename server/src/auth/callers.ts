@@ -1,0 +1,75 @@
+import type { Role } from '@lahira/domain';
+import type { FastifyRequest } from 'fastify';
+import type { Context } from '../context';
+import { ApiError } from '../http/ApiError';
+import { sessionIdOf } from './accessTokens';
+
+type Request = Pick<FastifyRequest, 'headers'>;
+
+export interface Caller {
+  sessionId: string;
+  authId: string;
+  /** The one membership that her session is bound to. */
+  member?: CallingMember;
+}
+
+export interface CallingMember {
+  id: string;
+  sessionId: string;
+  facilityId: string;
+  role: Role;
+  isRemoved: boolean;
+  lastSyncAt: Date | null;
+}
+
+export async function requireSession(context: Context, { headers }: Request): Promise<Caller> {
+  const sessionId = await sessionIdOf(
+    context,
+    headers.authorization?.replace(/^Bearer /i, '') ?? '',
+  );
+  const { authId, id, facilityId, role, removedAt, lastSyncAt } = await context.db
+    .selectFrom('sessions')
+    .leftJoin('users', 'users.id', 'sessions.userId')
+    .select(['sessions.authId', 'users.id', 'facilityId', 'role', 'removedAt', 'lastSyncAt'])
+    .where('sessions.id', '=', sessionId)
+    .executeTakeFirstOrThrow(() => new ApiError('unauthorized'));
+  if (!id || !facilityId || !role) {
+    return { sessionId, authId };
+  }
+  return {
+    sessionId,
+    authId,
+    member: { id, sessionId, facilityId, role, isRemoved: removedAt !== null, lastSyncAt },
+  };
+}
+
+/** Only a push takes a removed member, so that she can hand over her unsent writes. */
+export async function requirePastOrPresentMember(
+  context: Context,
+  request: Request,
+): Promise<CallingMember> {
+  const { member } = await requireSession(context, request);
+  if (!member) {
+    throw new ApiError('no_facility');
+  }
+  return member;
+}
+
+export async function requireMember(context: Context, request: Request): Promise<CallingMember> {
+  const member = await requirePastOrPresentMember(context, request);
+  if (member.isRemoved) {
+    throw new ApiError('member_removed');
+  }
+  return member;
+}
+
+export async function requireCoordinator(
+  context: Context,
+  request: Request,
+): Promise<CallingMember> {
+  const member = await requireMember(context, request);
+  if (member.role !== 'coordinator') {
+    throw new ApiError('coordinator_only');
+  }
+  return member;
+}

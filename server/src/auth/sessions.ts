@@ -1,0 +1,56 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { DAY, type VerifyReply } from '@lahira/domain';
+import type { Context } from '../context';
+import { findMembership } from '../facility/findMembership';
+import { ApiError } from '../http/ApiError';
+import { signAccessToken } from './accessTokens';
+
+const IDLE_LIMIT = 90 * DAY;
+
+function hashToken(refreshToken: string): string {
+  return createHash('sha256').update(refreshToken).digest('hex');
+}
+
+export async function startSession(context: Context, email: string): Promise<VerifyReply> {
+  const { db, now } = context;
+  const account = await db
+    .insertInto('accounts')
+    .values({ email })
+    .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  const { user = null, facility = null } = (await findMembership(db, account.id)) ?? {};
+  const refreshToken = randomBytes(32).toString('base64url');
+  const session = await db
+    .insertInto('sessions')
+    .values({
+      authId: account.id,
+      userId: user?.id,
+      refreshHash: hashToken(refreshToken),
+      lastUsedAt: new Date(now()),
+    })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  const accessToken = await signAccessToken(context, session.id, user?.role);
+  return { accessToken, refreshToken, user, facility };
+}
+
+/** The refresh token does not rotate, since a lost reply would sign her out in mid-labour. */
+export async function refreshSession(context: Context, refreshToken: string): Promise<string> {
+  const { db, now } = context;
+  const session = await db
+    .updateTable('sessions')
+    .set({ lastUsedAt: new Date(now()) })
+    .where('refreshHash', '=', hashToken(refreshToken))
+    .where('lastUsedAt', '>', new Date(now() - IDLE_LIMIT))
+    .returning(({ selectFrom }) => [
+      'id',
+      selectFrom('users').select('role').whereRef('users.id', '=', 'sessions.userId').as('role'),
+    ])
+    .executeTakeFirstOrThrow(() => new ApiError('unauthorized'));
+  return signAccessToken(context, session.id, session.role ?? undefined);
+}
+
+export async function endSession({ db }: Context, refreshToken: string): Promise<void> {
+  await db.deleteFrom('sessions').where('refreshHash', '=', hashToken(refreshToken)).execute();
+}

@@ -1,0 +1,123 @@
+import { DAY, MINUTE } from '@lahira/domain';
+import { apiForTests, call, newEmail, signIn } from '../../test/callers';
+import { startApiProcess } from '../../test/startApiProcess';
+
+const api = apiForTests();
+let email;
+
+const askForCode = () => call(api, 'POST /auth/code', { email });
+const verify = (code = api.inbox.codeFor(email), server = api) =>
+  call(server, 'POST /auth/verify', { email, code });
+const wrongCode = () => (api.inbox.codeFor(email) === '000000' ? '111111' : '000000');
+const times = (count, action) =>
+  Promise.all(Array.from({ length: count }, (_, index) => action(index)));
+const guessWrong = (count) => times(count, () => verify(wrongCode()));
+
+beforeEach(async () => {
+  email = newEmail();
+  await askForCode();
+});
+
+it('signs in with the code that came by SMTP', async () => {
+  expect((await verify()).body).toEqual({
+    accessToken: expect.any(String),
+    refreshToken: expect.any(String),
+    user: null,
+    facility: null,
+  });
+});
+
+it('takes the address and the code as people type them', async () => {
+  const code = api.inbox.codeFor(email).replace(/^.../, ' $& ');
+
+  expect(
+    (await call(api, 'POST /auth/verify', { email: ` ${email.toUpperCase()} `, code })).status,
+  ).toBe(200);
+});
+
+it('stores only a hash of the code', async () => {
+  const stored = await api.db
+    .selectFrom('signInCodes')
+    .selectAll()
+    .where('email', '=', email)
+    .executeTakeFirst();
+
+  expect(Object.values(stored)).not.toContain(api.inbox.codeFor(email));
+});
+
+it('takes a code once', async () => {
+  await verify();
+
+  expect((await verify()).body.code).toBe('wrong_code');
+});
+
+it.each([
+  [9, 200],
+  [10, 401],
+])('answers a code that is %i minutes old with %i', async (minutes, status) => {
+  api.clock.ahead = minutes * MINUTE;
+
+  expect((await verify()).status).toBe(status);
+});
+
+it.each([
+  [4, 200],
+  [5, 429],
+])('answers the right code after %i wrong ones with %i', async (wrong, status) => {
+  await guessWrong(wrong);
+
+  expect((await verify()).status).toBe(status);
+});
+
+it('keeps counting wrong codes when she asks for a new one', async () => {
+  await guessWrong(4);
+  await askForCode();
+  await guessWrong(1);
+
+  expect((await verify()).body.code).toBe('locked');
+});
+
+it('voids the code when it locks', async () => {
+  await guessWrong(5);
+  await api.db.updateTable('signInCodes').set({ lockedUntil: null }).execute();
+
+  expect((await verify()).body.code).toBe('wrong_code');
+});
+
+it('lifts the lock after 15 minutes', async () => {
+  await guessWrong(5);
+  api.clock.ahead = 15 * MINUTE;
+  await askForCode();
+
+  expect((await verify()).status).toBe(200);
+});
+
+it('ends no session when it locks', async () => {
+  const { refreshToken } = await signIn(api, email);
+  await guessWrong(5);
+
+  expect((await call(api, 'POST /auth/refresh', { refreshToken })).status).toBe(200);
+});
+
+it('locks at five when wrong codes reach two API processes all at once', async () => {
+  const second = await startApiProcess(api);
+
+  const replies = await times(30, (index) => verify(wrongCode(), index % 2 ? api : second)).finally(
+    second.stop,
+  );
+
+  expect(replies.map(({ body }) => body.code).sort()).toEqual([
+    ...Array(25).fill('locked'),
+    ...Array(5).fill('wrong_code'),
+  ]);
+});
+
+it.each([
+  [0, 429],
+  [DAY, 204],
+])('answers an eleventh unused code, %i ms later, with %i', async (later, status) => {
+  await times(9, askForCode);
+  api.clock.ahead = later;
+
+  expect((await askForCode()).status).toBe(status);
+});

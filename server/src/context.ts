@@ -1,0 +1,15 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import type { Mailer } from './auth/mailer';
+import type { Database } from './db/tables';
+
+/** What the server is built from. */
+export interface Context {
+  db: Database;
+  mailer: Mailer;
+  /** Epoch milliseconds. */
+  now(): number;
+  /** Signs access tokens and keys the hashes of sign-in codes. */
+  secret: string;
+}
+
+export type Routes = FastifyPluginAsyncZod<Context>;

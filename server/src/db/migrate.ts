@@ -1,0 +1,15 @@
+import { Migrator } from 'kysely';
+import { firstTables } from './migrations/001-firstTables';
+import type { Database } from './tables';
+
+/** A released migration never changes. Add the next one here. */
+const MIGRATIONS = { '001-firstTables': firstTables };
+
+/** Safe to run from several processes at once: Kysely holds a lock while it migrates. */
+export async function migrate(db: Database): Promise<void> {
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
+  const { error } = await migrator.migrateToLatest();
+  if (error) {
+    throw error;
+  }
+}

@@ -1,0 +1,89 @@
+import type {
+  Entity,
+  Facility,
+  Fields,
+  Role,
+  StoredWarning,
+  SyncedRecord,
+  WriteResult,
+} from '@lahira/domain';
+import type { Generated, Kysely } from 'kysely';
+
+/** Who last set a field of a record that is merged field by field, and when. */
+export interface FieldEdit {
+  at: number;
+  version: number;
+  sessionId: string;
+}
+
+/** What merging needs to know about a record, and phones do not. */
+export interface MergeState {
+  lastSessionId?: string;
+  fieldEdits?: Record<string, FieldEdit>;
+  /** On a case: the version that closing gave it. */
+  closedVersion?: number;
+}
+
+export interface Tables {
+  accounts: { id: Generated<string>; email: string };
+  signInCodes: {
+    email: string;
+    codeHash: string | null;
+    expiresAt: Date;
+    wrongCount: Generated<number>;
+    lockedUntil: Date | null;
+  };
+  attempts: { key: string; count: number; resetsAt: Date };
+  sessions: {
+    id: Generated<string>;
+    authId: string;
+    userId: string | null;
+    refreshHash: string;
+    lastUsedAt: Date;
+  };
+  facilities: Pick<Facility, 'name' | 'type' | 'timeZone'> & {
+    id: Generated<string>;
+    joinCode: string;
+    createdAt: Date;
+    counter: Generated<number>;
+    commitId: Generated<string>;
+  };
+  commits: { facilityId: string; id: string };
+  users: {
+    id: Generated<string>;
+    authId: string;
+    facilityId: string;
+    name: string;
+    regNumber: string | null;
+    role: Role;
+    createdAt: Date;
+    removedAt: Date | null;
+    lastSyncAt: Date | null;
+    seq: number;
+  };
+  records: {
+    facilityId: string;
+    entity: Entity | 'warning';
+    id: string;
+    caseId: string;
+    seq: number;
+    record: SyncedRecord | StoredWarning;
+    merge: MergeState;
+  };
+  writeLog: {
+    position: Generated<number>;
+    facilityId: string;
+    /** Null where the write was too malformed to have one. */
+    writeId: string | null;
+    caseId: string | null;
+    userId: string;
+    editedAt: Date;
+    receivedAt: Date;
+    write: string;
+    before: Fields | null;
+    result: WriteResult;
+    late: boolean;
+  };
+}
+
+export type Database = Kysely<Tables>;

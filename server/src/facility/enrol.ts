@@ -1,0 +1,94 @@
+import type {
+  CreateFacilityRequest,
+  JoinFacilityRequest,
+  MembershipReply,
+  User,
+} from '@lahira/domain';
+import { signAccessToken } from '../auth/accessTokens';
+import { refundAttempt, spendAttempt } from '../auth/attempts';
+import type { Caller } from '../auth/callers';
+import type { Context } from '../context';
+import type { Database } from '../db/tables';
+import { ApiError } from '../http/ApiError';
+import { takeNumber } from '../sync/counter';
+import { findMembership } from './findMembership';
+import { facilityIdByJoinCode, unusedJoinCode } from './joinCodes';
+
+type NewUser = Omit<User, 'id' | 'createdAt'> & { createdAt: Date };
+
+async function addUser(transaction: Database, user: NewUser): Promise<void> {
+  await transaction
+    .insertInto('users')
+    .values({ ...user, seq: await takeNumber(transaction, user.facilityId) })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirstOrThrow(() => new ApiError('already_member'));
+}
+
+export function createFacility(
+  { db, now }: Context,
+  { authId }: Caller,
+  { facility, ...profile }: CreateFacilityRequest,
+): Promise<void> {
+  const createdAt = new Date(now());
+  return db.transaction().execute(async (transaction) => {
+    const { id } = await transaction
+      .insertInto('facilities')
+      .values({ ...facility, joinCode: await unusedJoinCode(transaction), createdAt })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    await addUser(transaction, {
+      ...profile,
+      authId,
+      facilityId: id,
+      role: 'coordinator',
+      createdAt,
+    });
+  });
+}
+
+export async function joinFacility(
+  context: Context,
+  { authId }: Caller,
+  { joinCode, ...profile }: JoinFacilityRequest,
+  network: string,
+): Promise<void> {
+  await spendAttempt(context, 'wrongJoinCodesByAccount', authId);
+  await spendAttempt(context, 'wrongJoinCodesByNetwork', network);
+  const facilityId = await facilityIdByJoinCode(context.db, joinCode);
+  if (!facilityId) {
+    throw new ApiError('wrong_join_code');
+  }
+  await refundAttempt(context, 'wrongJoinCodesByAccount', authId);
+  await refundAttempt(context, 'wrongJoinCodesByNetwork', network);
+
+  const user: NewUser = {
+    ...profile,
+    authId,
+    facilityId,
+    role: 'midwife',
+    createdAt: new Date(context.now()),
+  };
+  await context.db.transaction().execute((transaction) => addUser(transaction, user));
+}
+
+/** Binds the session to the account's membership, for good. */
+export async function claimMembership(
+  context: Context,
+  { authId, sessionId }: Caller,
+): Promise<MembershipReply> {
+  const membership = await findMembership(context.db, authId);
+  if (!membership) {
+    throw new ApiError('no_facility');
+  }
+  await context.db
+    .updateTable('sessions')
+    .set({ userId: membership.user.id })
+    .where('id', '=', sessionId)
+    .where('userId', 'is', null)
+    .execute();
+  return {
+    ...membership,
+    accessToken: await signAccessToken(context, sessionId, membership.user.role),
+  };
+}

@@ -1,0 +1,47 @@
+import {
+  createFacilityRequestSchema,
+  joinFacilityRequestSchema,
+  membershipReplySchema,
+} from '@lahira/domain';
+import type { FastifyRequest } from 'fastify';
+import { requireSession, type Caller } from '../auth/callers';
+import type { Routes } from '../context';
+import { ApiError } from '../http/ApiError';
+import { claimMembership, createFacility, joinFacility } from './enrol';
+
+export const facilityRoutes: Routes = async (server, context) => {
+  const response = { 200: membershipReplySchema };
+
+  /** A removed member signs in afresh, so that her old phone cannot sync into a new facility. */
+  async function requireLiveSession(request: FastifyRequest): Promise<Caller> {
+    const caller = await requireSession(context, request);
+    if (caller.member?.isRemoved) {
+      throw new ApiError('member_removed');
+    }
+    return caller;
+  }
+
+  server.get('/facility', { schema: { response } }, async (request) =>
+    claimMembership(context, await requireLiveSession(request)),
+  );
+
+  server.post(
+    '/facility',
+    { schema: { body: createFacilityRequestSchema, response } },
+    async (request) => {
+      const caller = await requireLiveSession(request);
+      await createFacility(context, caller, request.body);
+      return claimMembership(context, caller);
+    },
+  );
+
+  server.post(
+    '/facility/join',
+    { schema: { body: joinFacilityRequestSchema, response } },
+    async (request) => {
+      const caller = await requireLiveSession(request);
+      await joinFacility(context, caller, request.body, request.ip);
+      return claimMembership(context, caller);
+    },
+  );
+};

@@ -1,0 +1,35 @@
+import type { Facility, User } from '@lahira/domain';
+import type { Database } from '../db/tables';
+
+/** The facility that the account belongs to now, if it has one. */
+export async function findMembership(
+  db: Database,
+  authId: string,
+): Promise<{ user: User; facility: Facility } | undefined> {
+  const user = await db
+    .selectFrom('users')
+    .select(['id', 'authId', 'name', 'regNumber', 'facilityId', 'role', 'createdAt'])
+    .where('authId', '=', authId)
+    .where('removedAt', 'is', null)
+    .executeTakeFirst();
+  if (!user) {
+    return undefined;
+  }
+  const facility = await db
+    .selectFrom('facilities')
+    .select(['id', 'name', 'type', 'timeZone', 'joinCode', 'createdAt'])
+    .where('id', '=', user.facilityId)
+    .executeTakeFirstOrThrow();
+  return {
+    user: {
+      ...user,
+      regNumber: user.regNumber ?? undefined,
+      createdAt: user.createdAt.toISOString(),
+    },
+    facility: {
+      ...facility,
+      joinCode: user.role === 'coordinator' ? facility.joinCode : undefined,
+      createdAt: facility.createdAt.toISOString(),
+    },
+  };
+}

@@ -1,0 +1,84 @@
+import { apiForTests, newCoordinator } from '../../test/callers';
+import { admit, close, create, edit, observe } from '../../test/writes';
+
+const api = apiForTests();
+const admission = admit({ patientName: 'Rahasia', admittedAt: '2027-01-07T03:00:00Z' });
+const reading = observe(admission.id, { valueNum: 173 });
+let owner;
+let outsider;
+let cursor;
+
+beforeEach(async () => {
+  owner = await newCoordinator(api);
+  outsider = await newCoordinator(api);
+  await owner.push(admission, reading, edit(reading, { valueNum: 174 }));
+  ({ cursor } = await owner.pull());
+});
+
+const FOREIGN_WRITES = Object.entries({
+  'an edit of the case': edit(admission, { age: 40 }),
+  'a new reading': observe(admission.id),
+  'a stale edit, whose conflict would carry a copy': edit(reading, { valueNum: 150 }),
+  'a referral': create('referral', { caseId: admission.id, destination: 'RSUD' }),
+  'a closing': close(admission.id),
+});
+
+it.each(FOREIGN_WRITES)("knows no other facility's record in %s", async (_, write) => {
+  expect(await outsider.push(write)).toEqual([
+    { writeId: write.writeId, status: 'denied', reason: 'unknown_record' },
+  ]);
+});
+
+it("does not replay another facility's answer for the same write id", async () => {
+  expect(await outsider.push(reading)).toMatchObject([{ status: 'denied' }]);
+});
+
+it('changes nothing of theirs, even from a case made under the same id', async () => {
+  await outsider.push(admission, reading, ...FOREIGN_WRITES.map(([, write]) => write));
+
+  expect(await owner.pull(cursor)).toEqual({
+    cursor,
+    hasMore: false,
+    serverTime: expect.any(String),
+  });
+});
+
+it('pulls nothing of theirs', async () => {
+  expect(Object.keys(await outsider.pull())).toEqual([
+    'cursor',
+    'hasMore',
+    'serverTime',
+    'members',
+  ]);
+});
+
+it('does not know their cursor', async () => {
+  expect((await outsider.pull(cursor)).code).toBe('unknown_cursor');
+});
+
+it("does not find their case's audit", async () => {
+  expect((await outsider.call(`GET /cases/${admission.id}/audit`)).status).toBe(404);
+});
+
+it.each([
+  ['DELETE', undefined],
+  ['PATCH', { role: 'midwife' }],
+])('does not find their member to %s', async (method, body) => {
+  expect((await outsider.call(`${method} /facility/members/${owner.user.id}`, body)).status).toBe(
+    404,
+  );
+});
+
+it('lists none of their members', async () => {
+  expect((await outsider.call('GET /facility/members')).body.members).toMatchObject([
+    { id: outsider.user.id },
+  ]);
+});
+
+it('reports none of their cases', async () => {
+  const { body } = await outsider.call(
+    `GET /facility/report?month=2027-01&facilityId=${owner.facility.id}`,
+  );
+
+  expect(body).toMatchObject({ cases: 0, caseList: [] });
+});

@@ -1,0 +1,50 @@
+import {
+  changeRoleRequestSchema,
+  idSchema,
+  joinCodeReplySchema,
+  membersReplySchema,
+} from '@lahira/domain';
+import { z } from 'zod';
+import { requireCoordinator } from '../auth/callers';
+import type { Routes } from '../context';
+import { replaceJoinCode } from './joinCodes';
+import { changeRole, listMembers, removeMember } from './members';
+
+export const memberRoutes: Routes = async (server, context) => {
+  const { db, now } = context;
+  const oneMember = { params: z.object({ id: idSchema }), response: { 204: z.undefined() } };
+
+  server.get(
+    '/facility/members',
+    { schema: { response: { 200: membersReplySchema } } },
+    async (request) => {
+      const { facilityId } = await requireCoordinator(context, request);
+      return listMembers(db, facilityId);
+    },
+  );
+
+  server.post(
+    '/facility/join-code',
+    { schema: { response: { 200: joinCodeReplySchema } } },
+    async (request) => {
+      const { facilityId } = await requireCoordinator(context, request);
+      return { joinCode: await replaceJoinCode(db, facilityId) };
+    },
+  );
+
+  server.patch(
+    '/facility/members/:id',
+    { schema: { ...oneMember, body: changeRoleRequestSchema } },
+    async (request, reply) => {
+      const { facilityId } = await requireCoordinator(context, request);
+      await changeRole(db, facilityId, request.params.id, request.body.role);
+      return reply.status(204).send();
+    },
+  );
+
+  server.delete('/facility/members/:id', { schema: oneMember }, async (request, reply) => {
+    const { facilityId } = await requireCoordinator(context, request);
+    await removeMember(db, facilityId, request.params.id, new Date(now()));
+    return reply.status(204).send();
+  });
+};

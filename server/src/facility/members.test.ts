@@ -1,0 +1,144 @@
+import { toIso } from '@lahira/domain';
+import {
+  apiForTests,
+  NEW_FACILITY,
+  newColleague,
+  newCoordinator,
+  signIn,
+} from '../../test/callers';
+import { admit, observe } from '../../test/writes';
+
+const api = apiForTests();
+let sari;
+let dewi;
+
+beforeEach(async () => {
+  sari = await newCoordinator(api);
+  dewi = await newColleague(api, sari);
+});
+
+const members = async () => (await sari.call('GET /facility/members')).body;
+
+it('lists each member with her role and last sync', async () => {
+  await dewi.pull();
+
+  expect((await members()).members).toEqual([
+    { id: dewi.user.id, name: 'Dewi', role: 'midwife', lastSyncAt: expect.any(String) },
+    { id: sari.user.id, name: 'Sari', role: 'coordinator' },
+  ]);
+});
+
+it.each([
+  ['GET /facility/members', undefined],
+  ['POST /facility/join-code', undefined],
+  ['GET /facility/report?month=2027-01', undefined],
+  ['DELETE /facility/members/:id', undefined],
+  ['PATCH /facility/members/:id', { role: 'coordinator' }],
+])('answers a midwife 403 on %s', async (request, body) => {
+  expect((await dewi.call(request.replace(':id', dewi.user.id), body)).status).toBe(403);
+});
+
+it('stops taking a join code that was replaced', async () => {
+  await sari.call('POST /facility/join-code');
+
+  expect((await newColleague(api, sari)).code).toBe('wrong_join_code');
+});
+
+it('honours a new role without a new token', async () => {
+  await sari.call(`PATCH /facility/members/${dewi.user.id}`, { role: 'coordinator' });
+
+  expect((await dewi.call('GET /facility/members')).status).toBe(200);
+});
+
+it('tells her phone of a new role at its next sync', async () => {
+  const { cursor } = await dewi.pull();
+  await sari.call(`PATCH /facility/members/${dewi.user.id}`, { role: 'coordinator' });
+
+  expect((await dewi.pull(cursor)).members).toMatchObject([
+    { id: dewi.user.id, role: 'coordinator' },
+  ]);
+});
+
+it.each([
+  ['DELETE', undefined],
+  ['PATCH', { role: 'midwife' }],
+])('refuses to %s the last coordinator', async (method, body) => {
+  expect((await sari.call(`${method} /facility/members/${sari.user.id}`, body)).status).toBe(409);
+});
+
+it('keeps a coordinator when two remove each other at once', async () => {
+  await sari.call(`PATCH /facility/members/${dewi.user.id}`, { role: 'coordinator' });
+
+  const replies = await Promise.all([
+    sari.call(`DELETE /facility/members/${dewi.user.id}`),
+    dewi.call(`DELETE /facility/members/${sari.user.id}`),
+  ]);
+
+  expect(replies.filter(({ status }) => status === 204)).toHaveLength(1);
+});
+
+describe('a removed member', () => {
+  const admission = admit();
+  const handOver = () =>
+    dewi.call('POST /sync', { sentAt: toIso(Date.now()), writes: [observe(admission.id)] });
+
+  beforeEach(async () => {
+    await sari.push(admission);
+    await sari.call(`DELETE /facility/members/${dewi.user.id}`);
+  });
+
+  it('gets 401 on her next pull', async () => {
+    expect(await dewi.call('GET /sync')).toMatchObject({
+      status: 401,
+      body: { code: 'member_removed' },
+    });
+  });
+
+  it('takes the join code with her', async () => {
+    expect((await members()).joinCode).not.toBe(sari.facility.joinCode);
+  });
+
+  it('has her unsent writes logged for the audit', async () => {
+    await handOver();
+
+    const { body } = await sari.call(`GET /cases/${admission.id}/audit`);
+    expect(body.at(-1)).toMatchObject({
+      userName: 'Dewi',
+      reason: 'member_removed',
+      fields: { valueNum: 140 },
+    });
+  });
+
+  it('does not have them applied', async () => {
+    await handOver();
+
+    expect((await sari.pull()).observations).toBeUndefined();
+  });
+
+  it('keeps her name on every phone', async () => {
+    expect((await sari.pull()).members).toContainEqual({
+      id: dewi.user.id,
+      name: 'Dewi',
+      role: 'midwife',
+      removed: true,
+    });
+  });
+
+  it('sees nothing of the old facility from a new one', async () => {
+    const afresh = await signIn(api, dewi.email);
+    await afresh.call('POST /facility', NEW_FACILITY);
+
+    expect(Object.keys(await afresh.pull())).toEqual([
+      'cursor',
+      'hasMore',
+      'serverTime',
+      'members',
+    ]);
+  });
+
+  it('cannot sync into her new facility from her old session', async () => {
+    await (await signIn(api, dewi.email)).call('POST /facility', NEW_FACILITY);
+
+    expect((await handOver()).body.code).toBe('member_removed');
+  });
+});

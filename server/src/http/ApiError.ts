@@ -1,0 +1,35 @@
+import { ERROR_STATUS, type ErrorCode } from '@lahira/domain';
+
+/** For developers. The app shows its own words for each code. */
+const MESSAGES: Record<ErrorCode, string> = {
+  invalid_request: 'The request is not valid.',
+  wrong_code: 'The code is wrong or has expired.',
+  token_expired: 'The access token has expired.',
+  unauthorized: 'Sign in again.',
+  member_removed: 'This member was removed from the facility.',
+  no_facility: 'Create or join a facility first.',
+  coordinator_only: 'Only a coordinator may do this.',
+  not_found: 'There is no such thing here.',
+  wrong_join_code: 'No facility has this join code.',
+  already_member: 'This account already belongs to a facility.',
+  last_coordinator: 'A facility must keep one coordinator.',
+  unknown_cursor: 'The cursor is not known. Send the kept writes again and pull from the start.',
+  too_large: 'The request body is too large.',
+  locked: 'Five wrong codes have locked this address for 15 minutes.',
+  too_many_codes: 'This address has had ten unused codes in a day.',
+  too_many_requests: 'Too many requests. Try again later.',
+  server_error: 'The server failed. Try again.',
+  mail_failed: 'The e-mail could not be sent.',
+  unavailable: 'The database does not answer.',
+};
+
+export class ApiError extends Error {
+  readonly code: ErrorCode;
+  readonly statusCode: number;
+
+  constructor(code: ErrorCode, details: { message?: string; cause?: unknown } = {}) {
+    super(details.message ?? MESSAGES[code], { cause: details.cause });
+    this.code = code;
+    this.statusCode = ERROR_STATUS[code];
+  }
+}

@@ -1,0 +1,116 @@
+import { apiForTests, newCoordinator } from '../../test/callers';
+import { admit, close, create, edit, observe } from '../../test/writes';
+
+const api = apiForTests();
+const admission = admit({ admittedAt: '2026-02-01T00:30:00+07:00' });
+const caseId = admission.id;
+const dilation = (clock, valueNum) =>
+  observe(caseId, { type: 'dilation', valueNum, takenAt: `2026-02-01T${clock}:00+07:00` });
+const birth = (fields?) =>
+  create('birth', { caseId, birthAt: '2026-02-01T12:00:00+07:00', ...fields });
+
+async function reportAfter(writes, month = '2026-02') {
+  const sari = await newCoordinator(api);
+  await sari.push(admission, ...writes);
+  return (await sari.call(`GET /facility/report?month=${month}`)).body;
+}
+
+it.each([
+  ['2026-01', 0],
+  ['2026-02', 1],
+])('counts an admission on 1 February at 00:30 in Jakarta in %s %i times', async (month, cases) => {
+  expect((await reportAfter([], month)).cases).toBe(cases);
+});
+
+it('leaves out a deleted case', async () => {
+  expect((await reportAfter([edit(admission, { deleted: true })])).cases).toBe(0);
+});
+
+it('counts a case that crossed the alert line twice once', async () => {
+  const twice = [
+    dilation('01:00', 4),
+    dilation('03:00', 5),
+    dilation('04:00', 7),
+    dilation('06:00', 8),
+  ];
+
+  expect(await reportAfter(twice)).toMatchObject({ alertLine: 1, actionLine: 0 });
+});
+
+it('does not count a crossing that was corrected', async () => {
+  const sari = await newCoordinator(api);
+  const mistyped = dilation('05:00', 5);
+  await sari.push(admission, dilation('01:00', 4), mistyped);
+  await sari.push(edit(mistyped, { valueNum: 8 }));
+
+  expect((await sari.call('GET /facility/report?month=2026-02')).body.alertLine).toBe(0);
+});
+
+it('counts a woman who gave birth and was then referred in both', async () => {
+  const report = await reportAfter([
+    birth(),
+    create('referral', { caseId, destination: 'RSUD' }),
+    close(caseId),
+  ]);
+
+  expect(report).toMatchObject({
+    referrals: 1,
+    outcomes: { spontaneous_vaginal: 1, referred_out: 0 },
+  });
+});
+
+it('counts twins as two babies in one case', async () => {
+  const twins = [
+    birth({ weightGrams: 2499 }),
+    birth({ fetus: 2, liveBirth: false, weightGrams: 1900 }),
+  ];
+
+  expect(await reportAfter(twins)).toMatchObject({
+    cases: 1,
+    liveBirths: 1,
+    stillbirths: 1,
+    lowBirthWeight: 1,
+  });
+});
+
+it('lists each case under the counts that it is in', async () => {
+  const bled = observe(caseId, { type: 'blood_loss', valueNum: 1500 });
+
+  const { caseList } = await reportAfter([
+    bled,
+    close(caseId, { mode: 'referred_out', motherCondition: 'died' }),
+  ]);
+
+  expect(caseList).toMatchObject([
+    {
+      id: caseId,
+      countedIn: ['cases', 'referrals', 'haemorrhages', 'maternalDeaths', 'referred_out'],
+    },
+  ]);
+});
+
+it('puts a baby in the register of the month of its birth', async () => {
+  const report = await reportAfter([birth({ birthAt: '2026-03-01T00:10:00+07:00' })], '2026-03');
+
+  expect(report).toMatchObject({
+    cases: 0,
+    register: [{ patientName: 'Siti Aminah', attendant: 'Sari' }],
+  });
+});
+
+it('gives the last six months, across a new year', async () => {
+  const { trend } = await reportAfter([], '2026-03');
+
+  expect(trend.map(({ month, cases }) => `${month}: ${cases}`)).toEqual([
+    '2025-10: 0',
+    '2025-11: 0',
+    '2025-12: 0',
+    '2026-01: 0',
+    '2026-02: 1',
+    '2026-03: 0',
+  ]);
+});
+
+it('refuses a month that does not exist', async () => {
+  expect((await reportAfter([], '2026-13')).code).toBe('invalid_request');
+});

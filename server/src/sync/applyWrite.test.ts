@@ -1,0 +1,156 @@
+import { MINUTE, toIso } from '@lahira/domain';
+import { apiForTests, newColleague, newCoordinator } from '../../test/callers';
+import { admit, close, create, edit, observe } from '../../test/writes';
+
+const api = apiForTests();
+let sari;
+let dewi;
+let admission;
+let reading;
+
+beforeAll(async () => {
+  sari = await newCoordinator(api);
+  dewi = await newColleague(api, sari);
+});
+
+beforeEach(async () => {
+  admission = { ...admit(), ...minutesAgo(60) };
+  reading = observe(admission.id);
+  await sari.push(admission);
+});
+
+const minutesAgo = (minutes) => ({ editedAt: toIso(Date.now() - minutes * MINUTE) });
+const stored = async (list, { id }) => (await sari.pull())[list].find((record) => record.id === id);
+const newNote = (envelope?) =>
+  create('note', { caseId: admission.id, text: 'Infus RL', notedAt: toIso(Date.now()) }, envelope);
+
+describe('two writers of one reading', () => {
+  beforeEach(() => sari.push(reading, edit(reading, { valueNum: 150 })));
+
+  it("answers the second with the server's copy", async () => {
+    expect(await dewi.push(edit(reading, { valueNum: 130 }))).toMatchObject([
+      { status: 'conflict', record: { valueNum: 150, version: 2 } },
+    ]);
+  });
+
+  it('counts a deletion against an edit as a conflict', async () => {
+    expect(await dewi.push(edit(reading, { deleted: true }))).toMatchObject([
+      { status: 'conflict' },
+    ]);
+  });
+
+  it("never sets a phone's run of offline edits against itself", async () => {
+    expect(await sari.push(edit(reading, { valueNum: 130 }, { baseVersion: 0 }))).toMatchObject([
+      { status: 'ok', version: 3 },
+    ]);
+  });
+});
+
+describe('two writers of one case', () => {
+  it('keeps edits to different fields', async () => {
+    await sari.push(edit(admission, { bed: '3' }));
+    await dewi.push(edit(admission, { age: 31 }));
+
+    expect(await stored('cases', admission)).toMatchObject({ bed: '3', age: 31 });
+  });
+
+  it('keeps the newer edit of a field although it arrived first', async () => {
+    await sari.push(edit(admission, { bed: 'newer' }, minutesAgo(5)));
+    await dewi.push(edit(admission, { bed: 'older' }, minutesAgo(10)));
+
+    expect((await stored('cases', admission)).bed).toBe('newer');
+  });
+
+  it('takes an edit of a value that she saw, whatever her clock said', async () => {
+    await dewi.push(edit(admission, { age: 31 }, { editedAt: '1970-01-01T00:00:00Z' }));
+
+    expect((await stored('cases', admission)).age).toBe(31);
+  });
+});
+
+describe('deleting a case', () => {
+  it('is not for a midwife who did not create it', async () => {
+    expect(await dewi.push(edit(admission, { deleted: true }))).toMatchObject([
+      { reason: 'not_allowed' },
+    ]);
+  });
+
+  it('is refused once it has a reading', async () => {
+    await dewi.push(reading);
+
+    expect(await sari.push(edit(admission, { deleted: true }))).toMatchObject([
+      { reason: 'case_not_empty' },
+    ]);
+  });
+
+  it('is undone by a reading that arrives afterwards', async () => {
+    await sari.push(edit(admission, { deleted: true }));
+    await dewi.push(reading);
+
+    expect(await stored('cases', admission)).toMatchObject({ deleted: false, version: 3 });
+  });
+});
+
+describe('a note', () => {
+  it('cannot be reworded', async () => {
+    const note = newNote();
+
+    expect((await sari.push(note, edit(note, { text: 'Other' })))[1].reason).toBe('not_allowed');
+  });
+
+  it('cannot be struck out by someone else', async () => {
+    const note = newNote();
+    await sari.push(note);
+
+    expect(await dewi.push(edit(note, { deleted: true }))).toMatchObject([
+      { reason: 'not_allowed' },
+    ]);
+  });
+});
+
+describe('a closed case', () => {
+  const knowingOfIt = { caseVersion: 2 };
+
+  beforeEach(() => sari.push(reading, close(admission.id)));
+
+  it('is marked closed, with the time', async () => {
+    expect(await stored('cases', admission)).toMatchObject({
+      status: 'closed',
+      closedAt: expect.any(String),
+      version: 2,
+    });
+  });
+
+  it('takes a reading from a phone that did not know, marked late', async () => {
+    const late = observe(admission.id);
+    await dewi.push(late);
+
+    expect((await stored('observations', late)).late).toBe(true);
+  });
+
+  it('refuses an edit from a phone that knew it was closed', async () => {
+    expect(await dewi.push(edit(reading, { valueNum: 150 }, knowingOfIt))).toMatchObject([
+      { reason: 'case_closed' },
+    ]);
+  });
+
+  it('refuses a reading from the phone that closed it', async () => {
+    expect(await sari.push(observe(admission.id))).toMatchObject([{ reason: 'case_closed' }]);
+  });
+
+  it('keeps its first outcome', async () => {
+    await dewi.push(close(admission.id, { mode: 'caesarean' }));
+
+    expect((await stored('outcomes', admission)).mode).toBe('spontaneous_vaginal');
+  });
+
+  it('takes a note', async () => {
+    expect(await dewi.push(newNote(knowingOfIt))).toMatchObject([{ status: 'ok' }]);
+  });
+
+  it('takes a referral', async () => {
+    expect(
+      await dewi.push(create('referral', { caseId: admission.id, icdCode: 'O66.9' }, knowingOfIt)),
+    ).toMatchObject([{ status: 'ok' }]);
+  });
+});

@@ -1,0 +1,86 @@
+import { apiForTests, newCoordinator } from '../../test/callers';
+import { admit, close, observe } from '../../test/writes';
+
+const api = apiForTests();
+const admission = admit();
+let sari;
+
+beforeEach(async () => {
+  sari = await newCoordinator(api);
+  await sari.push(admission);
+});
+
+async function pullPages(since?) {
+  const page = await sari.pull(since);
+  return page.hasMore ? [page, ...(await pullPages(page.cursor))] : [page];
+}
+
+const idsOf = (records) => records.map(({ id }) => id).sort();
+const listed = (pages, list) => pages.flatMap((page) => page[list] ?? []);
+
+it('gives only what changed since the cursor', async () => {
+  const { cursor } = await sari.pull();
+  await sari.push(observe(admission.id));
+
+  expect(Object.keys(await sari.pull(cursor))).toEqual([
+    'cursor',
+    'hasMore',
+    'serverTime',
+    'observations',
+  ]);
+});
+
+it('gives a back-dated reading that follows a pull', async () => {
+  const { cursor } = await sari.pull();
+  const yesterday = '2020-01-01T00:00:00.000Z';
+  await sari.push(observe(admission.id, { takenAt: yesterday }, { editedAt: yesterday }));
+
+  expect((await sari.pull(cursor)).observations).toMatchObject([{ takenAt: yesterday }]);
+});
+
+it('skips no row when pulls fall between pushes that would commit out of order', async () => {
+  const batches = Array.from({ length: 40 }, (_, index) =>
+    Array.from({ length: index % 4 === 0 ? 60 : 1 }, () => observe(admission.id)),
+  );
+  const pages = await pullPages();
+  let isPushing = true;
+
+  const pushes = Promise.all(batches.map((batch) => sari.push(...batch))).finally(() => {
+    isPushing = false;
+  });
+  while (isPushing) {
+    pages.push(await sari.pull(pages.at(-1).cursor));
+  }
+  await pushes;
+  pages.push(...(await pullPages(pages.at(-1).cursor)));
+
+  expect(idsOf(listed(pages, 'observations'))).toEqual(idsOf(batches.flat()));
+});
+
+describe('a first pull', () => {
+  const closed = Array.from({ length: 45 }, () => admit());
+  const newest = observe(admission.id);
+
+  beforeEach(() =>
+    sari.push(...closed.flatMap((old) => [old, observe(old.id), close(old.id)]), newest),
+  );
+
+  it('starts with every active case, whole', async () => {
+    expect(idsOf((await sari.pull()).observations)).toContain(newest.id);
+  });
+
+  it('goes on to give every case once', async () => {
+    expect(idsOf(listed(await pullPages(), 'cases'))).toEqual(idsOf([admission, ...closed]));
+  });
+
+  it('brings a new reading before the history is through', async () => {
+    const { cursor } = await sari.pull();
+    const live = observe(admission.id);
+    await sari.push(live);
+
+    expect(await sari.pull(cursor)).toMatchObject({
+      hasMore: true,
+      observations: expect.arrayContaining([expect.objectContaining({ id: live.id })]),
+    });
+  });
+});

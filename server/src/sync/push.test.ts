@@ -1,0 +1,93 @@
+import { PUSH_LIMITS, toIso } from '@lahira/domain';
+import { apiForTests, newCoordinator } from '../../test/callers';
+import { admit, edit, observe } from '../../test/writes';
+
+const api = apiForTests();
+const admission = admit({ mrn: 'RM-1' });
+const statuses = (results) => results.map(({ status, reason }) => reason ?? status);
+let sari;
+
+beforeEach(async () => {
+  sari = await newCoordinator(api);
+  await sari.push(admission);
+});
+
+const send = (request) => sari.call('POST /sync', { sentAt: toIso(Date.now()), ...request });
+
+it('sets the author itself', async () => {
+  await sari.push(observe(admission.id, { recordedBy: 'someone else' }));
+
+  expect((await sari.pull()).observations).toMatchObject([
+    { recordedBy: sari.user.id, version: 1 },
+  ]);
+});
+
+it('ignores a derived field in a write', async () => {
+  await sari.push(edit(admission, { status: 'closed', facilityId: 'another' }));
+
+  expect((await sari.pull()).cases).toMatchObject([
+    { status: 'active', facilityId: sari.facility.id },
+  ]);
+});
+
+it('clears a field that is set to null', async () => {
+  await sari.push(edit(admission, { mrn: null }));
+
+  expect((await sari.pull()).cases[0]).not.toHaveProperty('mrn');
+});
+
+it('applies a write once, however often and however close together it comes', async () => {
+  const reading = observe(admission.id);
+
+  const replies = await Promise.all([sari.push(reading, reading), sari.push(reading)]);
+
+  expect(replies.flat()).toEqual(
+    Array(3).fill({ writeId: reading.writeId, status: 'ok', version: 1 }),
+  );
+});
+
+it.each([
+  ['a value out of range', observe(admission.id, { valueNum: 400 })],
+  ['a NUL in a code', observe(admission.id, { code: '\u0000' })],
+  ['an unknown entity', { ...observe(admission.id), entity: 'warning' }],
+  ['a write id that is half an emoji', { ...observe(admission.id), writeId: '\ud83d' }],
+  ['a time in the year 0', observe(admission.id, { takenAt: '0000-01-01T00:00:00Z' })],
+  ['no write at all', null],
+])('refuses %s alone', async (_, bad) => {
+  expect(statuses(await sari.push(observe(admission.id), bad, observe(admission.id)))).toEqual([
+    'ok',
+    'invalid',
+    'ok',
+  ]);
+});
+
+it('cleans a pasted name', async () => {
+  await sari.push(edit(admission, { patientName: " Ni\u0000 Luh'; -- \ud83d" }));
+
+  expect((await sari.pull()).cases[0].patientName).toBe("Ni Luh'; --");
+});
+
+it.each(['1970-01-01T00:10:00Z', '2099-01-01T00:00:00Z'])(
+  'keeps a reading dated %s by a wrong clock',
+  async (takenAt) => {
+    expect(statuses(await sari.push(observe(admission.id, { takenAt })))).toEqual(['ok']);
+  },
+);
+
+it('answers with what changed since the cursor', async () => {
+  const { cursor } = await sari.pull();
+
+  const { body } = await send({ cursor, writes: [observe(admission.id)] });
+
+  expect(body.changes).toMatchObject({ hasMore: false, observations: [{ valueNum: 140 }] });
+});
+
+it('refuses a push with a cursor that it does not know', async () => {
+  expect((await send({ cursor: '2.neverGivenOut', writes: [observe(admission.id)] })).status).toBe(
+    409,
+  );
+});
+
+it('refuses a batch past the limit', async () => {
+  expect((await send({ writes: Array(PUSH_LIMITS.writes + 1).fill({}) })).status).toBe(400);
+});

@@ -1,0 +1,60 @@
+import {
+  changedFields,
+  judgeLabour,
+  toIso,
+  type StoredWarning,
+  type Warning,
+} from '@lahira/domain';
+import { v5 as uuidFromName } from 'uuid';
+import type { Casebook } from '../sync/Casebook';
+
+const WARNING_NAMESPACE = 'b2a4f0d6-7c1e-4e83-8f5a-3d96c0e7a1b8';
+
+function differs(before: object, after: object): boolean {
+  return Object.keys(changedFields(before, after)).length > 0;
+}
+
+function toStoredWarning(caseId: string, warning: Warning): Omit<StoredWarning, 'version'> {
+  const { ruleCode, first, state, urgent, acknowledgement } = warning;
+  const { id, at, type, ...worstValues } = warning.worst;
+  return {
+    id: uuidFromName(`${caseId}/${ruleCode}/${first.id}`, WARNING_NAMESPACE),
+    caseId,
+    ruleCode,
+    message: `${ruleCode} ${JSON.stringify(worstValues)}`,
+    triggeredAt: toIso(first.at),
+    sourceId: first.id,
+    state,
+    urgent,
+    ackBy: acknowledgement?.recordedBy,
+    ackNote: acknowledgement?.note,
+    deleted: false,
+  };
+}
+
+/** Stores what follows from a case's records: where its lines start, and its warnings. */
+export function deriveCase(casebook: Casebook, caseId: string, now: number): void {
+  const labour = casebook.labourOf(caseId);
+  const { progress, warnings } = judgeLabour(labour, now);
+
+  const activePhase = {
+    activePhaseStart: progress && toIso(progress.start.at),
+    alertStartDilation: progress?.start.cm,
+  };
+  if (differs(labour.case, activePhase)) {
+    casebook.put('case', { ...labour.case, ...activePhase });
+  }
+
+  const current = warnings.map((warning) => toStoredWarning(caseId, warning));
+  const currentIds = new Set(current.map(({ id }) => id));
+  const correctedAway = casebook
+    .warningsOf(caseId)
+    .filter(({ id }) => !currentIds.has(id))
+    .map((warning) => ({ ...warning, deleted: true }));
+  for (const warning of [...current, ...correctedAway]) {
+    const stored = casebook.find('warning', warning.id)?.record;
+    if (differs(stored ?? {}, warning)) {
+      casebook.put('warning', { ...warning, version: (stored?.version ?? 0) + 1 });
+    }
+  }
+}

@@ -1,0 +1,35 @@
+import { randomBytes } from 'node:crypto';
+import pg from 'pg';
+
+const SERVER_URL =
+  process.env.DATABASE_URL ?? 'postgres://postgres:postgres@127.0.0.1:5432/postgres';
+
+export interface ScratchDatabase {
+  name: string;
+  url: string;
+  drop(): Promise<void>;
+}
+
+/** Runs one statement outside any scratch database. */
+export async function administer(statement: string): Promise<void> {
+  const client = new pg.Client({ connectionString: SERVER_URL, connectionTimeoutMillis: 10_000 });
+  await client.connect().catch((error: NodeJS.ErrnoException) => {
+    throw new Error(
+      `PostgreSQL at ${client.host}:${client.port} did not let us in (${error.message || error.code}): ` +
+        'start it, or set DATABASE_URL to a user who may create databases.',
+    );
+  });
+  await client.query(statement).finally(() => client.end());
+}
+
+/** An empty database on the server that DATABASE_URL names. One of the same name is replaced. */
+export async function createScratchDatabase(
+  name = `lahira_test_${randomBytes(6).toString('hex')}`,
+): Promise<ScratchDatabase> {
+  const drop = () => administer(`drop database if exists ${name} with (force)`);
+  await drop();
+  await administer(`create database ${name}`);
+  const url = new URL(SERVER_URL);
+  url.pathname = name;
+  return { name, url: url.href, drop };
+}

@@ -1,0 +1,34 @@
+import { buildServer, connectDatabase, migrate, smtpMailer } from '../src';
+import { createScratchDatabase } from './scratchDatabase';
+import { startInbox } from './startInbox';
+
+export const TEST_SECRET = 'a secret that only the tests know of';
+
+export type TestApi = Awaited<ReturnType<typeof startApi>>;
+
+/** The real server on a free local port, with its own database, an inbox and a clock to set. */
+export async function startApi(options?: Parameters<typeof buildServer>[1]) {
+  const database = await createScratchDatabase();
+  const inbox = await startInbox();
+  const droppedConnections: Error[] = [];
+  const db = connectDatabase(database.url, (error) => droppedConnections.push(error));
+  const clock = { ahead: 0, now: () => Date.now() + clock.ahead };
+  const mailer = smtpMailer(inbox.url, 'lahira@clinic.test');
+  const server = await buildServer({ db, mailer, now: clock.now, secret: TEST_SECRET }, options);
+  await migrate(db);
+
+  return {
+    url: await server.listen({ host: '127.0.0.1', port: 0 }),
+    server,
+    db,
+    database,
+    inbox,
+    clock,
+    droppedConnections,
+    async stop() {
+      await server.close();
+      await db.destroy();
+      await Promise.all([inbox.close(), database.drop()]);
+    },
+  };
+}

@@ -1,0 +1,42 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+import { TEST_SECRET, type TestApi } from './startApi';
+
+export function spawnServer(settings: Record<string, string>) {
+  return spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
+    cwd: path.join(__dirname, '..'),
+    env: settings,
+  });
+}
+
+/** A second copy of the API on the same database, started as it is in production. */
+export async function startApiProcess({ database, inbox }: TestApi) {
+  const child = spawnServer({
+    DATABASE_URL: database.url,
+    SMTP_URL: inbox.url,
+    MAIL_FROM: 'lahira@clinic.test',
+    JWT_SECRET: TEST_SECRET,
+    PORT: '0',
+  });
+  const exit = once(child, 'exit');
+  const url = await new Promise<string>((resolve, reject) => {
+    createInterface(child.stdout).on('line', (line) => {
+      const address = /listening at (http[^"]+)/.exec(line)?.[1];
+      if (address) {
+        resolve(address);
+      }
+    });
+    child.once('exit', (code) => reject(new Error(`The API exited with ${code}`)));
+  });
+
+  return {
+    url,
+    /** Gives the exit code. */
+    async stop(): Promise<number> {
+      child.kill('SIGTERM');
+      return (await exit)[0];
+    },
+  };
+}

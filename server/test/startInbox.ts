@@ -1,0 +1,37 @@
+import type { AddressInfo } from 'node:net';
+import { text } from 'node:stream/consumers';
+import { SMTPServer } from 'smtp-server';
+
+export interface Inbox {
+  url: string;
+  /** The sign-in code in the last mail to that address. */
+  codeFor(email: string): string;
+  close(): Promise<void>;
+}
+
+/** A real SMTP server on a free local port. */
+export async function startInbox(): Promise<Inbox> {
+  const lastMail = new Map<string, string>();
+  const smtp = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    async onData(stream, { envelope }, accept) {
+      const mail = await text(stream);
+      envelope.rcptTo.forEach(({ address }) => lastMail.set(address, mail));
+      accept();
+    },
+  });
+  await new Promise<void>((resolve) => smtp.listen(0, '127.0.0.1', resolve));
+
+  return {
+    url: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
+    codeFor(email) {
+      const code = lastMail.get(email)?.match(/^\d{6}$/m)?.[0];
+      if (!code) {
+        throw new Error(`No code was mailed to ${email}`);
+      }
+      return code;
+    },
+    close: () => new Promise((resolve) => smtp.close(resolve)),
+  };
+}

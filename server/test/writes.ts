@@ -1,0 +1,45 @@
+import { randomUUID } from 'node:crypto';
+import { ENTITIES, toIso, type Entity, type Fields, type Write } from '@lahira/domain';
+
+const justNow = () => toIso(Date.now());
+
+export function create(entity: Entity, fields: Fields, envelope?: Partial<Write>): Write {
+  const id =
+    entity !== 'case' && ENTITIES[entity].onePerCase ? String(fields.caseId) : randomUUID();
+  return {
+    writeId: randomUUID(),
+    entity,
+    id,
+    baseVersion: 0,
+    caseVersion: 1,
+    editedAt: justNow(),
+    fields,
+    ...envelope,
+  };
+}
+
+export function edit({ entity, id }: Write, fields: Fields, envelope?: Partial<Write>): Write {
+  return create(entity, fields, { id, baseVersion: 1, ...envelope });
+}
+
+export const WOMAN = {
+  patientName: 'Siti Aminah',
+  age: 26,
+  gravida: 2,
+  para: 1,
+  gestationWeeks: 39,
+  membranes: 'intact',
+} as const;
+
+export const admit = (fields?: Fields) =>
+  create('case', { ...WOMAN, admittedAt: justNow(), ...fields });
+
+export const observe = (caseId: string, fields?: Fields, envelope?: Partial<Write>) =>
+  create(
+    'observation',
+    { caseId, type: 'fhr', valueNum: 140, takenAt: justNow(), ...fields },
+    envelope,
+  );
+
+export const close = (caseId: string, fields?: Fields) =>
+  create('outcome', { caseId, mode: 'spontaneous_vaginal', ...fields });

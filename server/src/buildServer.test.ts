@@ -1,6 +1,7 @@
 import { PUSH_LIMITS } from '@lahira/domain';
 import { sql } from 'kysely';
-import { apiForTests, call, newCoordinator } from '../test/callers';
+import { apiForTests } from '../test/apiForTests';
+import { call, newCoordinator } from '../test/callers';
 import { startApi } from '../test/startApi';
 import { admit, observe } from '../test/writes';
 

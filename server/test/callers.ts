@@ -1,48 +1,64 @@
 import { randomUUID } from 'node:crypto';
-import { toIso } from '@lahira/domain';
-import { startApi, type TestApi } from './startApi';
+import {
+  toIso,
+  type MembershipReply,
+  type PullReply,
+  type PushReply,
+  type VerifyReply,
+  type Write,
+} from '@lahira/domain';
 
-/** One API for the test file, with its clock put right before each test. */
-export function apiForTests(options?) {
-  const api = {} as TestApi;
-  beforeAll(async () => Object.assign(api, await startApi(options)));
-  beforeEach(() => {
-    api.clock.ahead = 0;
-  });
-  afterAll(() => api.stop());
-  return api;
+export interface Reachable {
+  url: string;
+  inbox: { codeFor(email: string): string | undefined };
 }
 
-export async function call({ url }, request, body?, headers = {}) {
+type Headers = Record<string, string>;
+
+/** `request` is a method and a path, such as `GET /health`. */
+export async function call<Reply>(
+  { url }: Pick<Reachable, 'url'>,
+  request: string,
+  body?: object,
+  headers?: Headers,
+) {
   const [method, path] = request.split(' ');
   const response = await fetch(url + path, {
     method,
     headers: { ...(body && { 'content-type': 'application/json' }), ...headers },
     body: body && JSON.stringify(body),
   });
+  const { status } = response;
   return {
-    status: response.status,
+    status,
     headers: response.headers,
-    body: response.status === 204 ? undefined : await response.json(),
+    body: (status === 204 ? undefined : await response.json()) as Reply,
   };
 }
 
 export const newEmail = () => `${randomUUID()}@clinic.test`;
 
-export async function signIn(api, email = newEmail()) {
+export async function signIn(api: Reachable, email = newEmail()) {
   await call(api, 'POST /auth/code', { email });
-  const { body: session } = await call(api, 'POST /auth/verify', {
+  const { body: session } = await call<VerifyReply>(api, 'POST /auth/verify', {
     email,
     code: api.inbox.codeFor(email),
   });
+
+  const callAsHer = <Reply>(
+    request: string,
+    body?: object,
+    headers?: Headers,
+  ): ReturnType<typeof call<Reply>> =>
+    call<Reply>(api, request, body, { authorization: `Bearer ${caller.accessToken}`, ...headers });
   const caller = {
     ...session,
     email,
-    call: (request, body?, headers?) =>
-      call(api, request, body, { authorization: `Bearer ${caller.accessToken}`, ...headers }),
-    push: async (...writes) =>
-      (await caller.call('POST /sync', { sentAt: toIso(Date.now()), writes })).body.results,
-    pull: async (since = '') => (await caller.call(`GET /sync?since=${since}`)).body,
+    call: callAsHer,
+    push: async (...writes: Write[]) =>
+      (await callAsHer<PushReply>('POST /sync', { sentAt: toIso(Date.now()), writes })).body
+        .results,
+    pull: async (since = '') => (await callAsHer<PullReply>(`GET /sync?since=${since}`)).body,
   };
   return caller;
 }
@@ -50,18 +66,21 @@ export async function signIn(api, email = newEmail()) {
 export const NEW_FACILITY = {
   name: 'Sari',
   facility: { name: 'Puskesmas Melati', type: 'health_centre', timeZone: 'Asia/Jakarta' },
-};
+} as const;
 
-export async function newCoordinator(api) {
-  const caller = await signIn(api);
-  return Object.assign(caller, (await caller.call('POST /facility', NEW_FACILITY)).body);
+export async function newMember(
+  api: Reachable,
+  request: string,
+  enrolment: object,
+  email?: string,
+) {
+  const caller = await signIn(api, email);
+  return Object.assign(caller, (await caller.call<MembershipReply>(request, enrolment)).body);
 }
 
-export async function newColleague(api, { facility }) {
-  const caller = await signIn(api);
-  const joined = await caller.call('POST /facility/join', {
-    name: 'Dewi',
-    joinCode: facility.joinCode,
-  });
-  return Object.assign(caller, joined.body);
-}
+export type ApiMember = Awaited<ReturnType<typeof newMember>>;
+
+export const newCoordinator = (api: Reachable) => newMember(api, 'POST /facility', NEW_FACILITY);
+
+export const newColleague = (api: Reachable, { facility }: MembershipReply) =>
+  newMember(api, 'POST /facility/join', { name: 'Dewi', joinCode: facility.joinCode });

@@ -7,11 +7,11 @@ const SERVER_URL =
 export interface ScratchDatabase {
   name: string;
   url: string;
-  drop(): Promise<void>;
+  drop(): Promise<unknown>;
 }
 
 /** Runs one statement outside any scratch database. */
-export async function administer(statement: string): Promise<void> {
+export async function administer(statement: string): Promise<pg.QueryResult> {
   const client = new pg.Client({ connectionString: SERVER_URL, connectionTimeoutMillis: 10_000 });
   await client.connect().catch((error: NodeJS.ErrnoException) => {
     throw new Error(
@@ -19,7 +19,13 @@ export async function administer(statement: string): Promise<void> {
         'start it, or set DATABASE_URL to a user who may create databases.',
     );
   });
-  await client.query(statement).finally(() => client.end());
+  return client.query(statement).finally(() => client.end());
+}
+
+export function urlOfDatabase(name: string): string {
+  const url = new URL(SERVER_URL);
+  url.pathname = name;
+  return url.href;
 }
 
 /** An empty database on the server that DATABASE_URL names. One of the same name is replaced. */
@@ -29,7 +35,5 @@ export async function createScratchDatabase(
   const drop = () => administer(`drop database if exists ${name} with (force)`);
   await drop();
   await administer(`create database ${name}`);
-  const url = new URL(SERVER_URL);
-  url.pathname = name;
-  return { name, url: url.href, drop };
+  return { name, url: urlOfDatabase(name), drop };
 }

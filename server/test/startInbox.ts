@@ -9,6 +9,10 @@ export interface Inbox {
   close(): Promise<void>;
 }
 
+export function codeIn(mail: string): string | undefined {
+  return /^\d{6}$/m.exec(mail)?.[0];
+}
+
 /** A real SMTP server on a free local port. */
 export async function startInbox(): Promise<Inbox> {
   const lastMail = new Map<string, string>();
@@ -26,7 +30,7 @@ export async function startInbox(): Promise<Inbox> {
   return {
     url: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
     codeFor(email) {
-      const code = lastMail.get(email)?.match(/^\d{6}$/m)?.[0];
+      const code = codeIn(lastMail.get(email) ?? '');
       if (!code) {
         throw new Error(`No code was mailed to ${email}`);
       }

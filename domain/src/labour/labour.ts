@@ -7,7 +7,7 @@ import type { Medication } from '../records/medication';
 import type { Note } from '../records/note';
 import type { Observation } from '../records/observation';
 import type { Outcome } from '../records/outcome';
-import type { Referral } from '../records/referral';
+import { hasReferralDetails, type Referral } from '../records/referral';
 import type { User } from '../contract/facility';
 
 /** A case with all of its records, deleted ones included, in any order. */
@@ -37,13 +37,8 @@ export function mayDeleteCase(user: Pick<User, 'id' | 'role'>, { createdBy }: Ca
   return user.role === 'coordinator' || user.id === createdBy;
 }
 
-/** A referral whose every field has been cleared was called off. */
 export function isReferred({ outcome, referral }: Labour): boolean {
-  const { referralReason, icdCode, destination, decidedAt, leftAt } = referral ?? {};
-  return (
-    outcome?.mode === 'referred_out' ||
-    [referralReason, icdCode, destination, decidedAt, leftAt].some(Boolean)
-  );
+  return outcome?.mode === 'referred_out' || hasReferralDetails(referral);
 }
 
 /** Sorts one case's records into a labour. Undefined if the case itself is not among them. */

@@ -31,7 +31,7 @@ export interface Progress {
 }
 
 /** One centimetre an hour, up to full dilation. */
-function lineFrom({ at, cm }: CervixPoint): Line {
+export function lineFrom({ at, cm }: CervixPoint): Line {
   return {
     from: { at, cm },
     to: { at: at + (FULL_DILATION_CM - cm) * HOUR, cm: FULL_DILATION_CM },

@@ -74,3 +74,11 @@ export function risksOf({ riskFactors = [], fetusCount = 1, gestationWeeks }: Ca
 export function fetusNumbers({ fetusCount = 1 }: Pick<CaseFields, 'fetusCount'>): number[] {
   return Array.from({ length: fetusCount }, (_, index) => index + 1);
 }
+
+/** The baby's number where there are several, and so where it is worth saying. */
+export function twinOf(
+  { fetusCount = 1 }: Pick<CaseFields, 'fetusCount'>,
+  fetus: number,
+): number | undefined {
+  return fetusCount > 1 ? fetus : undefined;
+}

@@ -93,3 +93,8 @@ export function ownFieldsOf(entity: Entity, record: object): Fields {
     Object.keys(ENTITIES[entity].schema.shape).map((name) => [name, fields[name]]),
   );
 }
+
+/** A closed case is read-only, but for its referral and new notes. */
+export function isTakenAfterClosing(entity: Entity, isNew: boolean): boolean {
+  return entity === 'referral' || (entity === 'note' && isNew);
+}

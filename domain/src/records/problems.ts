@@ -10,6 +10,7 @@ export type PlainProblem =
   | 'births_exceed_pregnancies'
   | 'time_ahead'
   | 'time_before_admission'
+  | 'time_after_first_entry'
   | 'time_before_birth';
 
 /** What a schema gives as an issue's message. The app turns the code into words. */

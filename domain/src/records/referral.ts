@@ -27,3 +27,19 @@ export const referralFieldsSchema = z.object({
 
 export type ReferralFields = z.output<typeof referralFieldsSchema>;
 export type Referral = ReferralFields & EntryStamp;
+
+/** A referral whose fields have all been cleared was called off. */
+export function hasReferralDetails(referral?: ReferralFields): boolean {
+  const {
+    referralReason,
+    icdCode,
+    destination,
+    escort,
+    decidedAt,
+    leftAt,
+    checklist = [],
+  } = referral ?? {};
+  return [referralReason, icdCode, destination, escort, decidedAt, leftAt, ...checklist].some(
+    Boolean,
+  );
+}

@@ -35,3 +35,7 @@ export function stampRecord(
     updatedBy: writer.id,
   } as SyncedRecord;
 }
+
+export function lastWriterOf(record: SyncedRecord): string {
+  return record.updatedBy ?? ('createdBy' in record ? record.createdBy : record.recordedBy);
+}

@@ -1,5 +1,6 @@
 import { DAY, MINUTE } from '@lahira/domain';
-import { apiForTests, call, newCoordinator, signIn } from '../../test/callers';
+import { apiForTests } from '../../test/apiForTests';
+import { call, newCoordinator, signIn } from '../../test/callers';
 import { signAccessToken } from './accessTokens';
 
 const api = apiForTests();

@@ -1,5 +1,6 @@
 import { DAY, MINUTE } from '@lahira/domain';
-import { apiForTests, call, newEmail, signIn } from '../../test/callers';
+import { apiForTests } from '../../test/apiForTests';
+import { call, newEmail, signIn } from '../../test/callers';
 import { startApiProcess } from '../../test/startApiProcess';
 
 const api = apiForTests();

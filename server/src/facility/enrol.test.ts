@@ -1,4 +1,5 @@
-import { apiForTests, NEW_FACILITY, newCoordinator, signIn } from '../../test/callers';
+import { apiForTests } from '../../test/apiForTests';
+import { NEW_FACILITY, newCoordinator, signIn } from '../../test/callers';
 
 const api = apiForTests({ trustProxy: '127.0.0.1' });
 

@@ -1,11 +1,6 @@
 import { toIso } from '@lahira/domain';
-import {
-  apiForTests,
-  NEW_FACILITY,
-  newColleague,
-  newCoordinator,
-  signIn,
-} from '../../test/callers';
+import { apiForTests } from '../../test/apiForTests';
+import { NEW_FACILITY, newColleague, newCoordinator, signIn } from '../../test/callers';
 import { admit, observe } from '../../test/writes';
 
 const api = apiForTests();

@@ -1,4 +1,5 @@
-import { apiForTests, newCoordinator } from '../../test/callers';
+import { apiForTests } from '../../test/apiForTests';
+import { newCoordinator } from '../../test/callers';
 import { admit, close, create, edit, observe } from '../../test/writes';
 
 const api = apiForTests();

@@ -1,5 +1,6 @@
 import { MINUTE, toIso } from '@lahira/domain';
-import { apiForTests, newColleague, newCoordinator } from '../../test/callers';
+import { apiForTests } from '../../test/apiForTests';
+import { newColleague, newCoordinator } from '../../test/callers';
 import { admit, close, create, edit, observe } from '../../test/writes';
 
 const api = apiForTests();

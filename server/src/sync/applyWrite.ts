@@ -1,6 +1,7 @@
 import {
   applyChanges,
   ENTITIES,
+  isTakenAfterClosing,
   stampRecord,
   toIso,
   type SyncedRecord,
@@ -12,11 +13,9 @@ import type { Casebook } from './Casebook';
 import { mergeFields } from './mergeFields';
 import { refusalOf } from './refusalOf';
 
-/** Notes and referral fields belong after closing too, so they are never late. */
-export function arrivesLate({ entity }: Write, caseId: string, casebook: Casebook): boolean {
-  return (
-    entity !== 'note' && entity !== 'referral' && casebook.find('outcome', caseId) !== undefined
-  );
+export function arrivesLate({ entity, id }: Write, caseId: string, casebook: Casebook): boolean {
+  const isClosed = casebook.find('outcome', caseId) !== undefined;
+  return isClosed && !isTakenAfterClosing(entity, !casebook.find(entity, id));
 }
 
 /** An outcome closes its case, and any entry revives a case that was deleted as empty. */

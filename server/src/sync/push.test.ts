@@ -1,5 +1,6 @@
 import { PUSH_LIMITS, toIso } from '@lahira/domain';
-import { apiForTests, newCoordinator } from '../../test/callers';
+import { apiForTests } from '../../test/apiForTests';
+import { newCoordinator } from '../../test/callers';
 import { admit, edit, observe } from '../../test/writes';
 
 const api = apiForTests();

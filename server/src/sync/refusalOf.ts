@@ -1,6 +1,7 @@
 import {
   ENTITIES,
   isEmptyLabour,
+  isTakenAfterClosing,
   mayDeleteCase,
   type DenialReason,
   type Write,
@@ -20,8 +21,7 @@ function refusalIfUnknown({ entity, id, baseVersion }: Write, caseId: string, ca
 
 function refusalIfClosed(write: Write, caseId: string, casebook: Casebook, writer: CallingMember) {
   const outcome = casebook.find('outcome', caseId);
-  const isNewNote = write.entity === 'note' && !casebook.find('note', write.id);
-  if (!outcome || isNewNote || write.entity === 'referral') {
+  if (!outcome || isTakenAfterClosing(write.entity, !casebook.find(write.entity, write.id))) {
     return undefined;
   }
   const closedVersion = casebook.find('case', caseId)?.merge.closedVersion ?? 0;

@@ -1,5 +1,6 @@
 import { assembleLabour, judgeLabour, toIso, whatSheSaw } from '@lahira/domain';
-import { apiForTests, newCoordinator } from '../../test/callers';
+import { apiForTests } from '../../test/apiForTests';
+import { newCoordinator } from '../../test/callers';
 import { admit, create, edit, observe } from '../../test/writes';
 
 const api = apiForTests();

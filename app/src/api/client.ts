@@ -1,0 +1,91 @@
+import { errorReplySchema, refreshReplySchema } from '@lahira/domain';
+import axios, { type AxiosError, type AxiosInstance, type AxiosResponse } from 'axios';
+import { jwtDecode } from 'jwt-decode';
+import type { z } from 'zod';
+import type { DeviceServices } from '@services/deviceServices';
+import { Failure } from './Failure';
+
+export type ApiClient = AxiosInstance;
+
+export interface Tokens {
+  accessToken: string;
+  refreshToken: string;
+}
+
+const TIME_OUT = 20_000;
+
+/** Anything that is not in our shape, such as a Wi-Fi login page, means that we are offline. */
+function toFailure(error: AxiosError): Failure {
+  return new Failure(
+    errorReplySchema.safeParse(error.response?.data).data?.code ?? 'unreachable',
+    error,
+  );
+}
+
+export async function replyOf<Reply>(
+  schema: z.ZodType<Reply>,
+  request: Promise<AxiosResponse>,
+): Promise<Reply> {
+  const reply = schema.safeParse((await request).data);
+  if (!reply.success) {
+    throw new Failure('unreachable', reply.error);
+  }
+  return reply.data;
+}
+
+export async function noReply(request: Promise<AxiosResponse>): Promise<void> {
+  if ((await request).status !== 204) {
+    throw new Failure('unreachable');
+  }
+}
+
+export function createPublicClient(apiUrl: string, signal?: AbortSignal): ApiClient {
+  const client = axios.create({
+    baseURL: apiUrl,
+    timeout: TIME_OUT,
+    signal,
+    headers: { Accept: 'application/json' },
+  });
+  client.interceptors.response.use(undefined, (error: AxiosError) =>
+    Promise.reject(toFailure(error)),
+  );
+  return client;
+}
+
+/** Bound to one session, so that a call still under way can never go out as the next user. */
+export function createSessionClient(
+  { apiUrl, now }: DeviceServices,
+  tokens: Tokens,
+  signal?: AbortSignal,
+): ApiClient {
+  const withoutToken = createPublicClient(apiUrl, signal);
+  const client = createPublicClient(apiUrl, signal);
+  let { accessToken } = tokens;
+
+  async function refresh(): Promise<void> {
+    const request = withoutToken.post('/auth/refresh', { refreshToken: tokens.refreshToken });
+    ({ accessToken } = await replyOf(refreshReplySchema, request));
+  }
+
+  client.interceptors.request.use(async (request) => {
+    if (jwtDecode<{ exp: number }>(accessToken).exp * 1000 <= now()) {
+      await refresh();
+    }
+    request.headers.setAuthorization(`Bearer ${accessToken}`);
+    return request;
+  });
+
+  // A phone whose clock is slow learns of the expiry only from the server.
+  client.interceptors.response.use(undefined, async (failure: Failure) => {
+    if (failure.code !== 'token_expired') {
+      throw failure;
+    }
+    await refresh();
+    const { config } = failure.cause as AxiosError;
+    return withoutToken({
+      ...config,
+      headers: { ...config?.headers, Authorization: `Bearer ${accessToken}` },
+    });
+  });
+  return client;
+}

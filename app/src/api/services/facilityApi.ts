@@ -1,0 +1,51 @@
+import {
+  joinCodeReplySchema,
+  membershipReplySchema,
+  membersReplySchema,
+  reportSchema,
+  type CreateFacilityRequest,
+  type JoinFacilityRequest,
+  type MembershipReply,
+  type MembersReply,
+  type Report,
+  type Role,
+} from '@lahira/domain';
+import { noReply, replyOf, type ApiClient } from '../client';
+import { failureCodeOf } from '../Failure';
+
+export type Enrolment = CreateFacilityRequest | JoinFacilityRequest;
+
+export async function enrol(client: ApiClient, enrolment: Enrolment): Promise<MembershipReply> {
+  try {
+    return await replyOf(
+      membershipReplySchema,
+      client.post('joinCode' in enrolment ? '/facility/join' : '/facility', enrolment),
+    );
+  } catch (error) {
+    if (failureCodeOf(error) !== 'already_member') {
+      throw error;
+    }
+    // An earlier try went through, and its reply was lost.
+    return replyOf(membershipReplySchema, client.get('/facility'));
+  }
+}
+
+export function fetchMembers(client: ApiClient): Promise<MembersReply> {
+  return replyOf(membersReplySchema, client.get('/facility/members'));
+}
+
+export function replaceJoinCode(client: ApiClient): Promise<{ joinCode: string }> {
+  return replyOf(joinCodeReplySchema, client.post('/facility/join-code', {}));
+}
+
+export function changeRole(client: ApiClient, memberId: string, role: Role): Promise<void> {
+  return noReply(client.patch(`/facility/members/${memberId}`, { role }));
+}
+
+export function removeMember(client: ApiClient, memberId: string): Promise<void> {
+  return noReply(client.delete(`/facility/members/${memberId}`));
+}
+
+export function fetchReport(client: ApiClient, month: string): Promise<Report> {
+  return replyOf(reportSchema, client.get('/facility/report', { params: { month } }));
+}

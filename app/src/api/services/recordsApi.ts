@@ -1,0 +1,28 @@
+import {
+  auditReplySchema,
+  pullReplySchema,
+  pushReplySchema,
+  type AuditEntry,
+  type PullReply,
+  type PushReply,
+  type Write,
+} from '@lahira/domain';
+import { replyOf, type ApiClient } from '../client';
+
+export function pushWrites(
+  client: ApiClient,
+  push: { sentAt: string; cursor?: string; writes: Write[] },
+): Promise<PushReply> {
+  const answersEach = pushReplySchema.refine(({ results }) =>
+    push.writes.every(({ writeId }, index) => results[index]?.writeId === writeId),
+  );
+  return replyOf(answersEach, client.post('/sync', push));
+}
+
+export function pullChanges(client: ApiClient, since?: string): Promise<PullReply> {
+  return replyOf(pullReplySchema, client.get('/sync', { params: { since } }));
+}
+
+export function fetchAudit(client: ApiClient, caseId: string): Promise<AuditEntry[]> {
+  return replyOf(auditReplySchema, client.get(`/cases/${caseId}/audit`));
+}

@@ -1,0 +1,37 @@
+import { cervixPanel } from './panels/cervix';
+import { contractionsPanel } from './panels/contractions';
+import { drugsPanel } from './panels/drugs';
+import { heartRatePanel } from './panels/heartRate';
+import { timePanel } from './panels/time';
+import { vitalsPanel } from './panels/vitals';
+import { liquorPanel, oxytocinPanel, temperaturePanel, urinePanel } from './panels/writtenPanels';
+import type { Scene } from './scene';
+import type { Panel } from './shapes';
+
+/** How far left of the panels their labels reach. */
+export const LABEL_WIDTH = 66;
+
+const PANELS = [
+  heartRatePanel,
+  liquorPanel,
+  cervixPanel,
+  timePanel,
+  contractionsPanel,
+  oxytocinPanel,
+  drugsPanel,
+  vitalsPanel,
+  temperaturePanel,
+  urinePanel,
+];
+
+export type PlacedPanel = Panel & { top: number };
+
+/** The partograph as plain shapes, from the top down. Screen and paper both draw these. */
+export function drawPanels(scene: Scene): PlacedPanel[] {
+  let bottom = 0;
+  return PANELS.map((draw) => {
+    const panel = { ...draw(scene), top: bottom };
+    bottom += panel.height;
+    return panel;
+  });
+}

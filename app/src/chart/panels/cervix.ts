@@ -1,0 +1,139 @@
+import { measuredOf, type CervixPoint, type Line } from '@lahira/domain';
+import { AXIS_MARGIN, xOf } from '../axis';
+import { graph, marginLabel, type Graph } from '../grid';
+import { box, circle, cross, line } from '../marks';
+import type { Scene } from '../scene';
+import {
+  backdrop,
+  combine,
+  label,
+  path,
+  type Drawing,
+  type Ink,
+  type Panel,
+  type Point,
+  type Shape,
+} from '../shapes';
+
+type Locate = (point: CervixPoint) => Point;
+
+const crosses = (points: Point[]) => path(points.map(cross), { stroke: 'text', width: 2 });
+const rings = (points: Point[]) =>
+  path(
+    points.map((point) => circle(point, 4)),
+    { stroke: 'action', fill: 'card', width: 1.6 },
+  );
+
+function guideLine({ from, to }: Line, name: string, ink: Ink, locate: Locate): Shape[] {
+  const start = locate(from);
+  const end = locate(to);
+  const rotation = (Math.atan2(end.y - start.y, end.x - start.x) * 180) / Math.PI;
+  const middle = { x: (start.x + end.x) / 2, y: (start.y + end.y) / 2 + 9 };
+  return [
+    ...path([line([start, end])], { stroke: ink, width: 2 }),
+    label(name, middle, { ink, rotation }),
+  ];
+}
+
+function latentShading({ axis, latentUntil, locale }: Scene, { yOf }: Graph): Shape[] {
+  if (latentUntil === undefined) {
+    return [];
+  }
+  const corner = { x: AXIS_MARGIN, y: yOf(10) };
+  return [
+    ...path([box(corner, xOf(axis, latentUntil) - corner.x, yOf(0) - corner.y)], {
+      fill: 'sunken',
+    }),
+    label(
+      locale.words.chart.latent,
+      { x: corner.x + 3, y: yOf(9.5) },
+      { anchor: 'start', ink: 'textSoft' },
+    ),
+  ];
+}
+
+function births({ axis, entries, locale: { words, format } }: Scene, { yOf }: Graph): Drawing {
+  const marks = entries
+    .filter((entry) => entry.entity === 'birth')
+    .map(({ at, record }) => ({
+      at,
+      x: xOf(axis, at),
+      y: yOf(7.5 - record.fetus),
+      ids: [record.id],
+    }));
+  const uprights = marks.map(({ x }) =>
+    line([
+      { x, y: yOf(10) },
+      { x, y: yOf(0) },
+    ]),
+  );
+  return {
+    shapes: [
+      ...path(uprights, { stroke: 'action', width: 2 }),
+      ...marks.map(({ at, x, y }) =>
+        label(
+          `${words.chart.born} ${format.clock(at)}`,
+          { x: x + 4, y },
+          { anchor: 'start', ink: 'action' },
+        ),
+      ),
+    ],
+    targets: marks,
+  };
+}
+
+function examinations({ readings, abnormalIds }: Scene, locate: Locate): Drawing {
+  const dilations = measuredOf(readings, 'dilation').map(({ id, at, cm }) => ({
+    ...locate({ at, cm }),
+    ids: [id],
+    isAbnormal: abnormalIds.has(id),
+  }));
+  const descents = measuredOf(readings, 'descent').map(({ id, at, fifths }) => ({
+    ...locate({ at, cm: fifths }),
+    ids: [id],
+  }));
+  return {
+    shapes: [
+      ...path([line(descents)], { stroke: 'action', width: 1.4 }),
+      ...rings(descents),
+      ...path([line(dilations)], { stroke: 'text', width: 1.4 }),
+      ...crosses(dilations.filter(({ isAbnormal }) => !isAbnormal)),
+      ...path(dilations.filter(({ isAbnormal }) => isAbnormal).map(cross), {
+        stroke: 'danger',
+        width: 3,
+      }),
+    ],
+    targets: [...dilations, ...descents],
+  };
+}
+
+export function cervixPanel(scene: Scene): Panel {
+  const { axis, gridStep, lines } = scene;
+  const { chart } = scene.locale.words;
+  const cervix = graph(axis, { min: 0, max: 10, perLine: 1 }, gridStep * 1.5);
+  const { yOf } = cervix;
+  const locate: Locate = ({ at, cm }) => ({ x: xOf(axis, at), y: yOf(cm) });
+  const guides = lines
+    ? [
+        ...guideLine(lines.alert, chart.alert, 'caution', locate),
+        ...guideLine(lines.action, chart.action, 'danger', locate),
+      ]
+    : [];
+
+  return {
+    name: 'cervix',
+    height: cervix.height,
+    labels: [
+      marginLabel(chart.cervix, yOf(8.5), true),
+      ...crosses([{ x: -36, y: yOf(7.2) }]),
+      marginLabel(chart.descent, yOf(3), true),
+      ...rings([{ x: -36, y: yOf(1.7) }]),
+      ...cervix.numbers,
+    ],
+    ...combine(
+      backdrop(latentShading(scene, cervix), cervix.grid, guides),
+      births(scene, cervix),
+      examinations(scene, locate),
+    ),
+  };
+}

@@ -1,0 +1,133 @@
+import { isMeasured, series } from '@lahira/domain';
+import { cellsOf, foldsOf } from '../cells';
+import { grid, marginLabel, scaleNumber } from '../grid';
+import { box, dotted, hatched } from '../marks';
+import type { Scene } from '../scene';
+import { label, path, type Ink, type Panel, type Point, type Shape } from '../shapes';
+
+const ROWS = 5;
+const SQUARE_HEIGHT = 13;
+
+/** Room above the squares for the number of a count that does not fit. */
+const TOP = 12;
+
+/** Contractions too many to count have no duration, so their squares stay empty. */
+type Shading = 'dotted' | 'hatched' | 'solid' | 'empty';
+
+interface Square {
+  corner: Point;
+  width: number;
+  height: number;
+  shading: Shading;
+}
+
+function shadingOf(seconds = 0): Shading {
+  if (seconds < 20) {
+    return 'dotted';
+  }
+  return seconds <= 40 ? 'hatched' : 'solid';
+}
+
+const topOf = (count: number) => TOP + (ROWS - Math.min(count, ROWS)) * SQUARE_HEIGHT;
+
+function shade(squares: Square[], ink: Ink): Shape[] {
+  const drawn = (draw: typeof box, ...shadings: Shading[]) =>
+    squares
+      .filter(({ shading }) => shadings.includes(shading))
+      .map(({ corner, width, height }) => draw(corner, width, height));
+  return [
+    ...path(drawn(dotted, 'dotted'), { stroke: ink, width: 2.2 }),
+    ...path([...drawn(hatched, 'hatched'), ...drawn(box, 'dotted', 'hatched', 'empty')], {
+      stroke: ink,
+      width: 0.8,
+    }),
+    ...path(drawn(box, 'solid'), { fill: ink, stroke: 'card', width: 0.8 }),
+  ];
+}
+
+function legend({ locale: { words } }: Scene): Shape[] {
+  const bands = [
+    { text: '<20', seconds: 15 },
+    { text: '20-40', seconds: 30 },
+    { text: '>40', seconds: 45 },
+  ];
+  const middleOf = (band: number) => topOf(3 - band);
+  const keys = bands.map(({ seconds }, band) => ({
+    corner: { x: -28, y: middleOf(band) - 5 },
+    width: 16,
+    height: 10,
+    shading: shadingOf(seconds),
+  }));
+  return [
+    marginLabel(words.chart.contractions, TOP / 2),
+    label(
+      words.chart.seconds,
+      { x: -12, y: middleOf(-1) },
+      { anchor: 'end', size: 9, ink: 'textSoft' },
+    ),
+    ...shade(keys, 'action'),
+    ...bands.map(({ text }, band) =>
+      label(text, { x: -31, y: middleOf(band) }, { anchor: 'end', size: 9, ink: 'textSoft' }),
+    ),
+  ];
+}
+
+export function contractionsPanel(scene: Scene): Panel {
+  const { axis, readings, abnormalIds } = scene;
+  const contractions = readings
+    .filter(({ type }) => type === 'contraction')
+    .map((reading) => {
+      const { id, at } = reading;
+      const counted = isMeasured(reading, 'contraction') ? reading : undefined;
+      const count = counted?.count ?? Infinity;
+      const shading = counted ? shadingOf(counted.seconds) : 'empty';
+      return {
+        id,
+        at,
+        count,
+        shading,
+        isAbnormal: abnormalIds.has(id),
+        concern: Math.abs(count - 3),
+      };
+    });
+  const cells = cellsOf(axis, contractions);
+  const squaresOf = (isAbnormal: boolean) =>
+    cells
+      .filter(({ shown }) => shown.isAbnormal === isAbnormal)
+      .flatMap(({ x, width, shown: { count, shading } }) =>
+        series(Math.min(count, ROWS), 1).map((row) => ({
+          corner: { x, y: topOf(row) },
+          width,
+          height: SQUARE_HEIGHT,
+          shading,
+        })),
+      );
+  const numbers = cells
+    .filter(({ shown }) => shown.count === 0 || shown.count > ROWS)
+    .map(({ x, width, shown: { count, isAbnormal } }) =>
+      label(
+        count === Infinity ? '>6' : String(count),
+        { x: x + width / 2, y: topOf(count) - 6 },
+        { ink: isAbnormal ? 'danger' : 'text' },
+      ),
+    );
+
+  return {
+    name: 'contractions',
+    height: topOf(0) + 4,
+    labels: [...legend(scene), ...series(ROWS, 1).map((row) => scaleNumber(row, topOf(row - 0.5)))],
+    shapes: [
+      ...grid(axis, TOP, ROWS, SQUARE_HEIGHT),
+      ...shade(squaresOf(false), 'action'),
+      ...shade(squaresOf(true), 'danger'),
+      ...numbers,
+      ...path(foldsOf(cells, TOP - 7), { fill: 'textSoft' }),
+    ],
+    targets: cells.map(({ x, width, shown, ids }) => ({
+      x: x + width / 2,
+      y: topOf(shown.count),
+      bottom: topOf(0),
+      ids,
+    })),
+  };
+}

@@ -1,0 +1,58 @@
+import { isInfusion, type Entry } from '@lahira/domain';
+import { describeRecord } from '@i18n/describeRecord';
+import { cellsOf, foldsOf } from '../cells';
+import { grid, marginLabel } from '../grid';
+import type { Scene } from '../scene';
+import { label, path, type Panel } from '../shapes';
+
+const TOP = 2;
+const BOTTOM = 80;
+const MOST_LETTERS = 13;
+
+/** An entry in words. The chart has room only for its start. */
+export function isWrittenOut({ entity, record }: Entry): boolean {
+  return entity === 'note' || (entity === 'medication' && !isInfusion(record));
+}
+
+/** It cuts between words where it can, since half of a dose would read as another dose. */
+function shorten(text: string): string {
+  const letters = [...text.replace(/\s+/g, ' ')];
+  const start = letters.slice(0, MOST_LETTERS + 1).join('');
+  return letters.length > MOST_LETTERS ? `${start.replace(/ \S*$/, '')}…` : start;
+}
+
+export function drugsPanel({ axis, entries, locale }: Scene): Panel {
+  const given = entries.filter(isWrittenOut).map((entry) => ({
+    id: entry.record.id,
+    at: entry.at,
+    text: entry.entity === 'note' ? entry.record.text : describeRecord(entry, locale),
+    concern: entry.entity === 'note' ? 0 : 1,
+  }));
+  const cells = cellsOf(axis, given);
+
+  return {
+    name: 'drugs',
+    height: BOTTOM + 2,
+    labels: [
+      marginLabel(locale.words.chart.drugs, BOTTOM / 2 - 6),
+      marginLabel(locale.words.chart.notes, BOTTOM / 2 + 6),
+    ],
+    shapes: [
+      ...grid(axis, TOP, 1, BOTTOM - TOP),
+      ...cells.map(({ x, width, shown }) =>
+        label(
+          shorten(shown.text),
+          { x: x + width / 2 + 3, y: BOTTOM - 6 },
+          { anchor: 'start', rotation: -90, size: 9 },
+        ),
+      ),
+      ...path(foldsOf(cells, TOP), { fill: 'textSoft' }),
+    ],
+    targets: cells.map(({ x, width, ids }) => ({
+      x: x + width / 2,
+      y: TOP + 8,
+      bottom: BOTTOM,
+      ids,
+    })),
+  };
+}

@@ -1,0 +1,44 @@
+import { HOUR, series } from '@lahira/domain';
+import { xOf } from '../axis';
+import { grid, marginLabel, ROW_HEIGHT } from '../grid';
+import type { Scene } from '../scene';
+import { backdrop, label, type Panel, type TextShape } from '../shapes';
+
+const HOURS_ROW = 1 + ROW_HEIGHT / 2;
+const CLOCK_ROW = HOURS_ROW + ROW_HEIGHT;
+
+/** Each hour's clock time, just right of its line, as on paper. */
+export function clockTimes(
+  { axis, locale }: Pick<Scene, 'axis' | 'locale'>,
+  y: number,
+): TextShape[] {
+  return series(axis.hours, axis.start, HOUR).map((time) =>
+    label(locale.format.clock(time), { x: xOf(axis, time) + 2, y }, { anchor: 'start' }),
+  );
+}
+
+export function timePanel(scene: Scene): Panel {
+  const { axis, locale } = scene;
+  const { hoursBefore = 0 } = axis;
+  const hourNumbers = series(axis.hours, 1).map((hour) => {
+    const x = xOf(axis, axis.start + hour * HOUR) - 3;
+    return label(
+      String(hoursBefore + hour),
+      { x, y: HOURS_ROW },
+      { anchor: 'end', ink: 'textSoft' },
+    );
+  });
+  return {
+    name: 'time',
+    height: 2 * ROW_HEIGHT + 4,
+    labels: [
+      marginLabel(locale.words.chart.hours, HOURS_ROW),
+      marginLabel(locale.words.chart.time, CLOCK_ROW),
+    ],
+    ...backdrop(
+      grid(axis, 1, 2, ROW_HEIGHT, HOUR),
+      hourNumbers,
+      axis.isUntimed ? [] : clockTimes(scene, CLOCK_ROW),
+    ),
+  };
+}

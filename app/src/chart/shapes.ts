@@ -1,0 +1,91 @@
+/** Theme colours by name. Print has a grey for each. */
+export type Ink =
+  | 'text'
+  | 'textSoft'
+  | 'hairline'
+  | 'outline'
+  | 'sunken'
+  | 'card'
+  | 'action'
+  | 'actionSoft'
+  | 'danger'
+  | 'caution'
+  | 'notice';
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface PathShape {
+  kind: 'path';
+  d: string;
+  stroke?: Ink;
+  fill?: Ink;
+  width?: number;
+  isDashed?: boolean;
+}
+
+export interface TextShape extends Point {
+  kind: 'text';
+  text: string;
+  ink: Ink;
+  size: number;
+  anchor: 'start' | 'middle' | 'end';
+  /** Degrees, clockwise. */
+  rotation?: number;
+}
+
+export type Shape = PathShape | TextShape;
+
+/** Where entries are drawn, so that a tap can find them. A bar reaches from `y` to `bottom`. */
+export interface Target extends Point {
+  bottom?: number;
+  ids: string[];
+}
+
+export interface Drawing {
+  shapes: Shape[];
+  targets: Target[];
+}
+
+export interface Panel extends Drawing {
+  name: string;
+  height: number;
+  /** Drawn left of x = 0, where they stay while the chart scrolls. */
+  labels: Shape[];
+}
+
+const TEXT_SIZE = 10;
+
+/** Many marks as one path, because each shape costs the phone a native view. */
+export function path(parts: string[], style: Omit<PathShape, 'kind' | 'd'>): PathShape[] {
+  const d = parts.join('');
+  return d ? [{ kind: 'path', d, ...style }] : [];
+}
+
+/** Text whose middle is level with the point. */
+export function label(text: string, { x, y }: Point, style: Partial<TextShape> = {}): TextShape {
+  const { size = TEXT_SIZE } = style;
+  return {
+    kind: 'text',
+    text,
+    x,
+    y: y + size * 0.36,
+    ink: 'text',
+    size,
+    anchor: 'middle',
+    ...style,
+  };
+}
+
+export function combine(...drawings: Drawing[]): Drawing {
+  return {
+    shapes: drawings.flatMap(({ shapes }) => shapes),
+    targets: drawings.flatMap(({ targets }) => targets),
+  };
+}
+
+export function backdrop(...shapes: Shape[][]): Drawing {
+  return { shapes: shapes.flat(), targets: [] };
+}

@@ -1,0 +1,26 @@
+import type { Ink, PathShape, TextShape } from './shapes';
+
+export type Palette = Record<Ink, string>;
+
+export function pathAttributes({ d, stroke, fill, width, isDashed }: PathShape, palette: Palette) {
+  return {
+    d,
+    fill: fill ? palette[fill] : 'none',
+    stroke: stroke && palette[stroke],
+    strokeWidth: width,
+    strokeLinecap: 'round',
+    strokeLinejoin: 'round',
+    strokeDasharray: isDashed ? '3 3' : undefined,
+  } as const;
+}
+
+export function textAttributes({ x, y, ink, size, anchor, rotation }: TextShape, palette: Palette) {
+  return {
+    x,
+    y,
+    fill: palette[ink],
+    fontSize: size,
+    textAnchor: anchor,
+    transform: rotation ? `rotate(${rotation} ${x} ${y})` : undefined,
+  };
+}

@@ -1,0 +1,23 @@
+import type { SyncState } from '@db/localLabour';
+import type { PlacedPanel } from './drawPanels';
+import { circle } from './marks';
+import { label, path } from './shapes';
+
+/** A dashed ring round an entry that is not sent yet, and a queried one where she must decide. */
+export function withSyncMarks(panel: PlacedPanel, states: Map<string, SyncState>): PlacedPanel {
+  const marked = (...wanted: (SyncState | undefined)[]) =>
+    panel.targets.filter(({ ids }) => ids.some((id) => wanted.includes(states.get(id))));
+  const undecided = marked('conflict', 'denied');
+  const marks = [
+    ...path(
+      marked('pending').map((target) => circle(target, 8)),
+      { stroke: 'textSoft', width: 1, isDashed: true },
+    ),
+    ...path(
+      undecided.map((target) => circle(target, 9)),
+      { stroke: 'notice', width: 2 },
+    ),
+    ...undecided.map(({ x, y }) => label('?', { x: x + 15, y }, { ink: 'notice', size: 14 })),
+  ];
+  return { ...panel, shapes: [...panel.shapes, ...marks] };
+}

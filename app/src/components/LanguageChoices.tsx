@@ -1,0 +1,18 @@
+import { useLocale } from '@hooks/useLocale';
+import { useChangePreferences } from '@hooks/usePreference';
+import { LANGUAGE_NAMES, LANGUAGES } from '@i18n/locale';
+import { Choices } from './ui/Choices';
+
+export function LanguageChoices() {
+  const locale = useLocale();
+  const change = useChangePreferences();
+  return (
+    <Choices
+      label={locale.words.settings.language}
+      options={LANGUAGES}
+      labelOf={(language) => LANGUAGE_NAMES[language]}
+      chosen={[locale.language]}
+      onPress={(language) => change({ language })}
+    />
+  );
+}

@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useOpenLabours } from '@hooks/queries/useLabours';
+import { useLocale } from '@hooks/useLocale';
+import { useHasClockGoneBack, useSyncStatus } from '@hooks/useSyncStatus';
+import { useTheme } from '@hooks/useTheme';
+import { TONES, type Tone } from '@theme/colors';
+import type { IconName } from '@theme/icons';
+import { layout } from '@theme/layout';
+import { space } from '@theme/metrics';
+import { Icon } from './ui/Icon';
+import { Text } from './ui/Text';
+import { Touch } from './ui/Touch';
+
+interface StripProps {
+  message: string;
+  icon: IconName;
+  tone?: Tone;
+  onPress?(): void;
+}
+
+function Strip({ message, icon, tone = 'notice', onPress }: StripProps) {
+  const { colors } = useTheme();
+  const { ground, ink } = TONES[tone];
+  const style = [layout.row, styles.strip, { backgroundColor: colors[ground] }];
+  const content = (
+    <>
+      <Icon name={icon} color={ink} size={14} />
+      <Text role="status" variant="caption" color={ink} style={layout.fill}>
+        {message}
+      </Text>
+      {onPress && <Icon name="forward" color={ink} size={16} />}
+    </>
+  );
+  return onPress ? (
+    <Touch onPress={onPress} style={style}>
+      {content}
+    </Touch>
+  ) : (
+    <View style={style}>{content}</View>
+  );
+}
+
+/** Whatever she should know about the connection, the clock and her unsettled entries. */
+export function SyncBanner() {
+  const { navigate } = useNavigation();
+  const { words } = useLocale();
+  const failure = useSyncStatus('failure');
+  const isOffline = !useSyncStatus('isOnline') || failure === 'unreachable';
+  const hasClockGoneBack = useHasClockGoneBack();
+  const isClockWrong = useSyncStatus('isClockWrong') || hasClockGoneBack;
+  const undecided = (useOpenLabours().data ?? []).flatMap(({ conflicts, refusals }) => [
+    ...conflicts,
+    ...refusals,
+  ]).length;
+  const isFailing = !isOffline && failure !== undefined && failure !== 'unauthorized';
+
+  return (
+    <>
+      {undecided > 0 && (
+        <Strip
+          icon="conflict"
+          message={words.sync.needsYou(undecided)}
+          onPress={() => navigate('SyncStatus')}
+        />
+      )}
+      {failure === 'unauthorized' && (
+        <Strip
+          icon="denied"
+          message={words.errors.unauthorized}
+          onPress={() => navigate('SignInAgain')}
+        />
+      )}
+      {isClockWrong && <Strip icon="time" message={words.sync.clockWrong} />}
+      {isOffline && <Strip icon="offline" tone="inverse" message={words.sync.offline} />}
+      {isFailing && <Strip icon="sync" tone="inverse" message={words.sync.failing} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { paddingHorizontal: space.gutter, paddingVertical: space.xs },
+});

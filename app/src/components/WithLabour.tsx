@@ -1,0 +1,42 @@
+import type { ComponentType, ReactNode } from 'react';
+import type { LocalLabour } from '@db/localLabour';
+import { useLabour } from '@hooks/queries/useLabours';
+import { useLocale } from '@hooks/useLocale';
+import { Header } from './ui/Header';
+import { Loaded } from './ui/Loaded';
+import { Placard } from './ui/Placard';
+import { Screen } from './ui/Screen';
+
+interface Props {
+  caseId: string;
+  children(labour: LocalLabour): ReactNode;
+}
+
+/** Gives a screen or a sheet its labour, kept up to date, and stands in until that is read. */
+export function WithLabour({ caseId, children }: Props) {
+  const query = useLabour(caseId);
+  const { partograph } = useLocale().words;
+  if (query.data && !query.error) {
+    return children(query.data);
+  }
+  return (
+    <Screen header={<Header title={partograph.title} />}>
+      <Loaded query={query}>{() => <Placard icon="sync" message={partograph.notOnPhone} />}</Loaded>
+    </Screen>
+  );
+}
+
+export interface LabourProps {
+  labour: LocalLabour;
+}
+
+/** A screen about one case: its route names the case, and it is given the labour. */
+export function caseScreen(Content: ComponentType<LabourProps>) {
+  return function CaseScreen({ route }: { route: { params: { caseId: string } } }) {
+    return (
+      <WithLabour caseId={route.params.caseId}>
+        {(labour) => <Content key={labour.case.id} labour={labour} />}
+      </WithLabour>
+    );
+  };
+}

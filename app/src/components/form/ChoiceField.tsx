@@ -1,0 +1,46 @@
+import { useController } from 'react-hook-form';
+import { useLocale } from '@hooks/useLocale';
+import { describeFieldValue } from '@i18n/describeField';
+import { Choices } from '../ui/Choices';
+
+interface Props<Value> {
+  name: string;
+  label: string;
+  options: readonly Value[];
+  labelOf?(option: Value): string;
+}
+
+function useChoices<Value>({ name, label, options, labelOf }: Props<Value>) {
+  const locale = useLocale();
+  const { field, fieldState } = useController({ name });
+  const describe = labelOf ?? ((option: Value) => describeFieldValue(option, locale));
+  return {
+    field,
+    choices: { label, options, labelOf: describe, problem: fieldState.error?.message },
+  };
+}
+
+/** One of a few. In an optional field, a second tap takes the choice back. */
+export function ChoiceField<Value>({
+  isOptional,
+  ...props
+}: Props<Value> & { isOptional?: boolean }) {
+  const { field, choices } = useChoices(props);
+  return (
+    <Choices
+      {...choices}
+      chosen={[field.value]}
+      onPress={(option) => field.onChange(isOptional && option === field.value ? '' : option)}
+    />
+  );
+}
+
+export function TickField<Value>(props: Props<Value>) {
+  const { field, choices } = useChoices(props);
+  const ticked: Value[] = field.value || [];
+  const toggle = (pressed: Value) =>
+    field.onChange(
+      props.options.filter((option) => ticked.includes(option) !== (option === pressed)),
+    );
+  return <Choices {...choices} allowsMany chosen={ticked} onPress={toggle} />;
+}

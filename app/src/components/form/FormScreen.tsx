@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren } from 'react';
+import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useLeaveGuard } from '@hooks/useLeaveGuard';
+import { useLocale } from '@hooks/useLocale';
+import { useSubmit } from '@hooks/useSubmit';
+import { Button } from '../ui/Button';
+import { Header } from '../ui/Header';
+import { Screen } from '../ui/Screen';
+
+interface Props<Typed extends FieldValues, Checked> extends PropsWithChildren {
+  form: UseFormReturn<Typed, unknown, Checked>;
+  title: string;
+  subtitle?: string;
+  submitLabel?: string;
+  /** A last question before saving. False keeps her on the form. */
+  confirm?(values: Checked): Promise<boolean>;
+  onSave(values: Checked): Promise<unknown>;
+  /** Goes back, unless told otherwise. */
+  onSaved?(): void;
+}
+
+export function FormScreen<Typed extends FieldValues, Checked>({
+  form,
+  title,
+  subtitle,
+  submitLabel,
+  confirm,
+  onSave,
+  onSaved,
+  children,
+}: Props<Typed, Checked>) {
+  const { words } = useLocale();
+  const { goBack } = useNavigation();
+  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  const submit = useSubmit(form, async (values) => {
+    if (!confirm || (await confirm(values))) {
+      await onSave(values);
+      allowLeaving();
+      (onSaved ?? goBack)();
+    }
+  });
+
+  return (
+    <FormProvider {...form}>
+      <Screen
+        header={<Header title={title} subtitle={subtitle} />}
+        footer={<Button grows label={submitLabel ?? words.common.save} onPress={submit.run} />}>
+        {children}
+      </Screen>
+    </FormProvider>
+  );
+}

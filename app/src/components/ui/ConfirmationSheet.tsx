@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useLocale } from '@hooks/useLocale';
+import { layout } from '@theme/layout';
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+export interface Confirmation {
+  title: string;
+  subtitle?: string;
+  message: string;
+  details?: ReactNode;
+  yes: string;
+  no?: string;
+}
+
+export function ConfirmationSheet({
+  title,
+  subtitle,
+  message,
+  details,
+  yes,
+  no,
+  onAnswer,
+}: Confirmation & { onAnswer(isConfirmed: boolean): void }) {
+  const { words } = useLocale();
+  const buttons = (
+    <View style={layout.columns}>
+      <Button
+        grows
+        tone="neutral"
+        label={no ?? words.common.cancel}
+        onPress={() => onAnswer(false)}
+      />
+      <Button grows label={yes} onPress={() => onAnswer(true)} />
+    </View>
+  );
+  return (
+    <Sheet title={title} subtitle={subtitle} footer={buttons} onClose={() => onAnswer(false)}>
+      {details}
+      <Text>{message}</Text>
+    </Sheet>
+  );
+}

@@ -1,0 +1,66 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '@hooks/useTheme';
+import { TONES, type Tone } from '@theme/colors';
+import { radius, size } from '@theme/metrics';
+import { Text } from './Text';
+import { Touch } from './Touch';
+
+export interface Key {
+  label: string;
+  isChosen: boolean;
+  isDisabled?: boolean;
+  onPress(): void;
+}
+
+interface Props {
+  label: string;
+  showsLabel?: boolean;
+  keys: Key[];
+  columns: number;
+  tone?: Tone;
+}
+
+export function KeyPad({ label, showsLabel, keys, columns, tone = 'neutral' }: Props) {
+  const { colors } = useTheme();
+  const variant = keys.some((key) => key.label.length > 4) ? 'label' : 'value';
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.pad}>
+      {showsLabel && (
+        <Text variant="caption" color="textSoft" style={styles.label}>
+          {label}
+        </Text>
+      )}
+      {keys.map((key) => {
+        const { ground, ink } = TONES[key.isChosen ? 'action' : tone];
+        return (
+          <Touch
+            key={key.label}
+            role="radio"
+            aria-checked={key.isChosen}
+            disabled={key.isDisabled}
+            onPress={key.onPress}
+            style={[styles.key, { width: `${Math.floor(1000 / columns) / 10}%` }]}>
+            <View style={[styles.face, { backgroundColor: colors[ground] }]}>
+              <Text variant={variant} color={ink} align="center">
+                {key.label}
+              </Text>
+            </View>
+          </Touch>
+        );
+      })}
+    </View>
+  );
+}
+
+// The gap between keys belongs to them, so that seven fit across a 360 dp phone at full size.
+const styles = StyleSheet.create({
+  pad: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -5 },
+  label: { width: '100%', paddingHorizontal: 5 },
+  key: { padding: 2 },
+  face: {
+    flexGrow: 1,
+    minHeight: size.touch - 4,
+    justifyContent: 'center',
+    borderRadius: radius.control,
+  },
+});

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { IconName } from '@theme/icons';
+import { layout } from '@theme/layout';
+import { size, space } from '@theme/metrics';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touch } from './Touch';
+
+interface Props {
+  title: string;
+  detail?: string;
+  icon?: IconName;
+  trailing?: ReactNode;
+  onPress?(): void;
+}
+
+export function ListRow({ title, detail, icon, trailing, onPress }: Props) {
+  const content = (
+    <>
+      {icon && <Icon name={icon} color="action" />}
+      <View style={layout.fill}>
+        <Text>{title}</Text>
+        {detail ? (
+          <Text variant="small" color="textSoft">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {trailing}
+      {onPress && <Icon name="forward" color="textSoft" size={18} />}
+    </>
+  );
+  return onPress ? (
+    <Touch onPress={onPress} style={styles.row}>
+      {content}
+    </Touch>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.touch,
+    paddingVertical: space.xs,
+  },
+});

@@ -1,0 +1,56 @@
+import { useEffect, useState, type PropsWithChildren } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { usePhone } from '@context/PhoneContext';
+import { useOverlays } from '@hooks/useOverlays';
+import { layout } from '@theme/layout';
+import { ToastView } from './ToastView';
+
+/** Android's and iOS's own limit for the gap in a double tap. */
+const DOUBLE_TAP_GAP = 300;
+
+function DoubleTapShield() {
+  const sceneChanges = useStore(usePhone().overlays, (overlays) => overlays.sceneChanges);
+  const [settled, setSettled] = useState(sceneChanges);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(sceneChanges), DOUBLE_TAP_GAP);
+    return () => clearTimeout(timer);
+  }, [sceneChanges]);
+  return settled === sceneChanges ? null : (
+    <View collapsable={false} style={StyleSheet.absoluteFill} />
+  );
+}
+
+/** Draws sheets and the toast over the screens. They go with it, and so with the user they were for. */
+export function OverlayHost({ children }: PropsWithChildren) {
+  const sheets = useStore(usePhone().overlays, (overlays) => overlays.sheets);
+  const { closeAllSheets, hideToast } = useOverlays();
+  const top = sheets.at(-1);
+
+  useEffect(() => closeAllSheets, [closeAllSheets]);
+  useEffect(() => hideToast, [hideToast]);
+  useEffect(() => {
+    if (top) {
+      Keyboard.dismiss();
+    }
+  }, [top]);
+
+  return (
+    <View style={layout.fill}>
+      <View aria-hidden={top !== undefined} collapsable={false} style={layout.fill}>
+        {children}
+      </View>
+      {sheets.map((sheet) => (
+        <View
+          key={sheet.id}
+          aria-hidden={sheet !== top}
+          collapsable={false}
+          style={StyleSheet.absoluteFill}>
+          {sheet.content}
+        </View>
+      ))}
+      <ToastView />
+      <DoubleTapShield />
+    </View>
+  );
+}

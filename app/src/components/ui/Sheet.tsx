@@ -1,0 +1,78 @@
+import { useEffect, useEffectEvent, type PropsWithChildren, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLocale } from '@hooks/useLocale';
+import { useServices } from '@hooks/useServices';
+import { useTheme } from '@hooks/useTheme';
+import { layout } from '@theme/layout';
+import { radius, space } from '@theme/metrics';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface Props extends PropsWithChildren {
+  title: string;
+  subtitle?: string;
+  footer?: ReactNode;
+  onClose(): void;
+}
+
+/** Open one with `openSheet`. It is no native modal, so toasts and other sheets can lie over it. */
+export function Sheet({ title, subtitle, footer, onClose, children }: Props) {
+  const { colors } = useTheme();
+  const { words } = useLocale();
+  const { backButton } = useServices();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+
+  const onBack = useEffectEvent(onClose);
+  useEffect(() => backButton.take(() => onBack()), [backButton]);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[
+        styles.scene,
+        { backgroundColor: colors.scrim, paddingTop: top, paddingLeft: left, paddingRight: right },
+      ]}>
+      <Pressable aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} />
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        style={[
+          layout.column,
+          styles.sheet,
+          { backgroundColor: colors.card, paddingBottom: bottom },
+        ]}>
+        <View style={styles.header}>
+          <View style={layout.fill}>
+            <Text variant="heading" role="heading">
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="small" color="textSoft" numberOfLines={1}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          <IconButton icon="close" label={words.common.close} onPress={onClose} />
+        </View>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+          {children}
+        </ScrollView>
+        {footer && <View style={styles.body}>{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scene: { flex: 1, justifyContent: 'flex-end' },
+  sheet: { flexShrink: 1, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: space.sm,
+    paddingLeft: space.gutter,
+  },
+  body: { paddingHorizontal: space.gutter, paddingBottom: space.sm, gap: space.sm },
+});

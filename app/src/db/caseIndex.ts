@@ -1,0 +1,39 @@
+import type { Case } from '@lahira/domain';
+import type { Database, Statement } from '@services/database';
+import { IS_UNSETTLED } from './outbox';
+
+/** Leaves out case, accents, spaces and punctuation, so that `rm 01` finds `RM-01`. */
+export function toSearchText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f\s.,'’`"/-]/g, '');
+}
+
+export function indexCase({
+  id,
+  status,
+  deleted,
+  admittedAt,
+  patientName,
+  mrn = '',
+}: Case): Statement {
+  return [
+    'INSERT OR REPLACE INTO caseIndex (id, status, admittedAt, searchText) VALUES (?, ?, ?, ?)',
+    [
+      id,
+      deleted ? 'deleted' : status,
+      admittedAt,
+      `${toSearchText(patientName)} ${toSearchText(mrn)}`,
+    ],
+  ];
+}
+
+/** The cases that are active on the server, and any that she has unsettled writes in. */
+export async function openCaseIds(db: Database): Promise<string[]> {
+  const rows = await db.select<{ id: string }>(
+    `SELECT id FROM caseIndex WHERE status = 'active'
+     UNION SELECT caseId FROM outbox WHERE ${IS_UNSETTLED}`,
+  );
+  return rows.map(({ id }) => id);
+}

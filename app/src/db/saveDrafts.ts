@@ -1,0 +1,72 @@
+import {
+  changedFields,
+  ENTITIES,
+  isTakenAfterClosing,
+  ownFieldsOf,
+  stampRecord,
+  toIso,
+  type Case,
+  type Entity,
+  type NewFields,
+  type RecordOf,
+  type SyncedRecord,
+  type User,
+} from '@lahira/domain';
+import { v4 as uuid } from 'uuid';
+import { Failure } from '@api/Failure';
+import type { Database, Statement } from '@services/database';
+import { indexCase } from './caseIndex';
+import { queueWrite } from './outbox';
+import { readLabourOutline } from './readLabour';
+
+/** A new record or, with `before`, a change to the one that she saw. Undefined clears a field. */
+export type Draft = {
+  [E in Entity]: { entity: E; id?: string; before?: RecordOf[E]; fields: Partial<NewFields<E>> };
+}[Entity];
+
+export interface Save {
+  caseId: string;
+  drafts: Draft[];
+  author: User;
+  now: number;
+}
+
+function prepare(
+  { entity, before, ...draft }: Draft,
+  { caseId, author, now }: Save,
+  caseVersion: number,
+) {
+  const { schema, onePerCase } = ENTITIES[entity];
+  const id = before?.id ?? draft.id ?? (onePerCase ? caseId : uuid());
+  const editedAt = toIso(now);
+  const checked = schema.parse({ ...before, ...draft.fields, caseId });
+  const copy = stampRecord({ entity, id, fields: checked, editedAt }, author, before);
+  const fields = changedFields(before ?? { deleted: false }, ownFieldsOf(entity, checked));
+
+  const statements: Statement[] = [];
+  if (Object.keys(fields).length > 0) {
+    statements.push(
+      queueWrite({ entity, id, baseVersion: copy.version, caseVersion, editedAt, fields }, copy),
+    );
+  }
+  if (entity === 'case') {
+    statements.push(indexCase(copy as Case));
+  }
+  return { copy, statements };
+}
+
+/** Stores every draft or none, and gives each record as it now stands. */
+export async function saveDrafts(db: Database, save: Save): Promise<SyncedRecord[]> {
+  const labour = await readLabourOutline(db, save.caseId);
+  if (
+    labour?.outcome &&
+    !save.drafts.every(({ entity, before }) => isTakenAfterClosing(entity, !before))
+  ) {
+    throw new Failure('case_closed');
+  }
+  const prepared = save.drafts.map((draft) => prepare(draft, save, labour?.case.version ?? 0));
+  await db.batch(prepared.flatMap(({ statements }) => statements)).catch((cause: unknown) => {
+    throw new Failure('not_saved', cause);
+  });
+  return prepared.map(({ copy }) => copy);
+}

@@ -1,0 +1,47 @@
+import Mustache from 'mustache';
+import type { Signatory } from '../dossier';
+
+export interface Fact {
+  label: string;
+  value: string;
+  /** Boxes to tick, in place of a value. */
+  ticks?: { name: string; isTicked: boolean }[];
+}
+
+export interface FactSection {
+  title: string;
+  facts: Fact[];
+}
+
+const TICKS =
+  '{{#ticks}}<span class="tick"><i>{{#isTicked}}X{{/isTicked}}</i>{{name}}</span>{{/ticks}}';
+const VALUE = `<td{{^value}}{{^ticks}} class="blank"{{/ticks}}{{/value}}>{{value}}${TICKS}</td>`;
+const FACTS = `<h2>{{title}}</h2><table class="facts">{{#facts}}<tr><th>{{label}}</th>${VALUE}</tr>{{/facts}}</table>`;
+
+const TABLE = `<h2>{{title}}</h2><table class="ruled">
+<thead><tr>{{#heads}}<th>{{.}}</th>{{/heads}}</tr></thead>
+{{#rows}}<tr>{{#.}}<td>{{.}}</td>{{/.}}</tr>{{/rows}}
+</table>`;
+
+export function titleHtml(title: string, subtitle: string): string {
+  return Mustache.render('<h1>{{title}}</h1><p class="centred">{{subtitle}}</p>', {
+    title,
+    subtitle,
+  });
+}
+
+export function factsHtml(section: FactSection): string {
+  return Mustache.render(FACTS, section);
+}
+
+export function tableHtml(title: string, heads: string[], rows: string[][]): string {
+  return Mustache.render(TABLE, { title, heads, rows });
+}
+
+export function signatureHtml(role: string, { name, regNumber }: Signatory): string {
+  return Mustache.render('<div class="signature">{{role}}<b>{{name}}</b>{{regNumber}}</div>', {
+    role,
+    name,
+    regNumber,
+  });
+}

@@ -1,0 +1,42 @@
+import Mustache from 'mustache';
+import { widthOf, type Axis } from '@chart/axis';
+import { LABEL_WIDTH, type PlacedPanel } from '@chart/drawPanels';
+import type { Shape } from '@chart/shapes';
+import { pathAttributes, textAttributes, type Palette } from '@chart/svgAttributes';
+
+/** Most clinics print in black and white, so shapes alone mark what is abnormal. */
+const GREYS: Palette = {
+  text: '#000',
+  action: '#000',
+  danger: '#000',
+  caution: '#000',
+  notice: '#000',
+  textSoft: '#222',
+  outline: '#000',
+  hairline: '#aaa',
+  sunken: '#eee',
+  actionSoft: '#f0f0f0',
+  card: '#fff',
+};
+
+function attributesOf(attributes: Record<string, string | number | undefined>): string {
+  return Object.entries(attributes)
+    .filter(([, value]) => value !== undefined)
+    .map(([name, value]) => `${name.replace(/[A-Z]/g, '-$&').toLowerCase()}="${value}"`)
+    .join(' ');
+}
+
+function shapeSvg(shape: Shape): string {
+  return shape.kind === 'path'
+    ? `<path ${attributesOf(pathAttributes(shape, GREYS))}/>`
+    : `<text ${attributesOf(textAttributes(shape, GREYS))}>${Mustache.escape(shape.text)}</text>`;
+}
+
+export function chartSvg(panels: PlacedPanel[], axis: Axis): string {
+  const height = panels.reduce((sum, panel) => sum + panel.height, 0);
+  const groups = panels.map(
+    ({ top, labels, shapes }) =>
+      `<g transform="translate(${LABEL_WIDTH} ${top})">${[...labels, ...shapes].map(shapeSvg).join('')}</g>`,
+  );
+  return `<svg viewBox="0 0 ${LABEL_WIDTH + widthOf(axis)} ${height}">${groups.join('')}</svg>`;
+}

@@ -1,0 +1,49 @@
+import Mustache from 'mustache';
+import type { PaperSize } from '@services/documents';
+import type { Dossier } from '../dossier';
+
+// Mustache escapes {{this}}. Only markup that we have built goes in {{{this}}}.
+const DOCUMENT = `<!doctype html>
+<html lang="{{language}}">
+<head>
+<meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
+<title>{{title}}</title>
+<style>
+  @page { size: {{paper.width}}pt {{paper.height}}pt; margin: 26pt 30pt; }
+  * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
+  body { margin: 0; font: 8.5pt/1.3 Roboto, Helvetica, Arial, sans-serif; color: #000; overflow-wrap: anywhere; }
+  h1 { margin: 0 0 4pt; font-size: 13pt; text-align: center; text-transform: uppercase; }
+  h2 { margin: 7pt 0 2pt; border-bottom: 0.7pt solid #000; font-size: 9pt; text-transform: uppercase; page-break-after: avoid; }
+  p { margin: 0 0 3pt; }
+  svg { display: block; width: 100%; page-break-inside: avoid; }
+  table { width: 100%; border-collapse: collapse; }
+  tr, .signature { page-break-inside: avoid; }
+  th, td { padding: 0.8pt 3pt 0.8pt 0; text-align: left; vertical-align: top; white-space: pre-line; }
+  .facts th { width: 30%; font-weight: normal; }
+  .facts td { font-weight: bold; }
+  .ruled th, .ruled td { height: 13pt; padding: 1pt 3pt; border: 0.5pt solid #000; }
+  .tick { margin-right: 6pt; font-weight: normal; white-space: nowrap; display: inline-block; }
+  .tick i { display: inline-block; width: 8pt; height: 8pt; margin-right: 2pt; border: 0.6pt solid #000; font: bold 7pt/7pt Arial, sans-serif; text-align: center; vertical-align: middle; }
+  .blank { border-bottom: 0.5pt dotted #777; }
+  .letter { font-size: 10pt; }
+  .back { font-size: 8pt; line-height: 1.15; }
+  .ruled td:first-child { width: 1%; white-space: nowrap; }
+  .centred { text-align: center; }
+  .signature { width: 40%; margin: 6pt 0 0 auto; text-align: center; }
+  .signature b { display: block; margin-top: 26pt; border-top: 0.5pt solid #000; }
+  section + section { page-break-before: always; }
+</style>
+</head>
+<body>{{#pages}}<section>{{{.}}}</section>{{/pages}}</body>
+</html>`;
+
+/** Each of `pages` starts a new sheet. It loads nothing, so it prints with no signal. */
+export function htmlDocument(
+  title: string,
+  pages: string[],
+  { locale }: Dossier,
+  paper: PaperSize,
+): string {
+  return Mustache.render(DOCUMENT, { title, pages, paper, language: locale.language });
+}

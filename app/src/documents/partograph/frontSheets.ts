@@ -1,0 +1,75 @@
+import {
+  ACTION_LINE_LAG,
+  ACTIVE_PHASE_CM,
+  HOUR,
+  lineFrom,
+  series,
+  type Entry,
+} from '@lahira/domain';
+import { endOf, isPlausible, type Axis } from '@chart/axis';
+import { drawPanels, type PlacedPanel } from '@chart/drawPanels';
+import { isWrittenOut } from '@chart/panels/drugs';
+import { plotOf } from '@chart/scene';
+import type { Dossier } from '../dossier';
+
+const SHEET_HOURS = 16;
+const HOUR_WIDTH = 37;
+const GRID_STEP = 12;
+
+export interface FrontSheet {
+  axis: Axis;
+  panels: PlacedPanel[];
+}
+
+/**
+ * The active phase on the form's 16-hour sheets. Its lines are fixed, so the clock is set to put
+ * the first examination on the alert line. Before the active phase there is one empty sheet.
+ */
+export function frontSheetsOf({ labour, judgement, locale }: Dossier): FrontSheet[] {
+  const plot = plotOf(labour);
+  const { admittedAt, lastBirthAt = Infinity } = judgement.milestones;
+  const first = judgement.progress?.start;
+  const start = first ? first.at - (first.cm - ACTIVE_PHASE_CM) * HOUR : admittedAt;
+  const isCharted = (at: number) =>
+    first !== undefined && at >= first.at && at <= lastBirthAt && isPlausible(at, first.at);
+  const lastCharted = plot.entries.filter(({ at }) => isCharted(at)).at(-1)?.at ?? start;
+  const lines = {
+    alert: lineFrom({ at: start, cm: ACTIVE_PHASE_CM }),
+    action: lineFrom({ at: start + ACTION_LINE_LAG, cm: ACTIVE_PHASE_CM }),
+  };
+
+  return series(Math.floor((lastCharted - start) / HOUR / SHEET_HOURS) + 1, 0, SHEET_HOURS).map(
+    (hoursBefore) => {
+      const axis = {
+        start: start + hoursBefore * HOUR,
+        hours: SHEET_HOURS,
+        hourWidth: HOUR_WIDTH,
+        hoursBefore,
+        isUntimed: !first,
+      };
+      const isOnSheet = ({ at }: { at: number }) =>
+        isCharted(at) && at >= axis.start && at < endOf(axis);
+      const panels = drawPanels({
+        readings: plot.readings.filter(isOnSheet),
+        infusions: plot.infusions.filter(isOnSheet),
+        entries: plot.entries.filter(isOnSheet),
+        abnormalIds: plot.abnormalIds,
+        lines: hoursBefore === 0 ? lines : undefined,
+        axis,
+        gridStep: GRID_STEP,
+        locale,
+      });
+      return { axis, panels };
+    },
+  );
+}
+
+/** The entries that no sheet shows in full: off the sheets, sharing a cell, or cut short. */
+export function entriesNotShown(entries: Entry[], sheets: FrontSheet[]): Entry[] {
+  const targets = sheets.flatMap(({ panels }) => panels.flatMap((panel) => panel.targets));
+  const drawn = new Set(targets.flatMap(({ ids }) => ids));
+  const crowded = new Set(targets.flatMap(({ ids }) => (ids.length > 1 ? ids : [])));
+  return entries.filter(
+    (entry) => !drawn.has(entry.record.id) || crowded.has(entry.record.id) || isWrittenOut(entry),
+  );
+}

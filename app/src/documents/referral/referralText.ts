@@ -1,0 +1,29 @@
+import { joinParts } from '@i18n/joinParts';
+import type { Dossier } from '../dossier';
+import { filled, summarise } from './summarise';
+
+/** A message holds only the last few drugs. The PDF has them all. */
+const MOST_DRUGS = 5;
+
+/** For a chat or an SMS to the receiving hospital. */
+export function referralText(dossier: Dossier): string {
+  const {
+    facility,
+    midwife,
+    locale: { words },
+  } = dossier;
+  const { referral, patient, openWarnings, observations, births, given } = summarise(dossier);
+  const earlier = given.facts.length - MOST_DRUGS;
+  const lastGiven = {
+    title: joinParts([given.title, earlier > 0 && words.referral.earlier(earlier)], ', '),
+    facts: given.facts.slice(-MOST_DRUGS),
+  };
+
+  const paragraphs = filled([referral, patient, openWarnings, observations, births, lastGiven]).map(
+    ({ title, facts }) =>
+      [title.toUpperCase(), ...facts.map(({ label, value }) => `${label}: ${value}`)].join('\n'),
+  );
+  return [...paragraphs, joinParts([midwife.name, midwife.regNumber, facility.name], ', ')].join(
+    '\n\n',
+  );
+}

@@ -1,0 +1,19 @@
+import type { User } from '@lahira/domain';
+import { useQuery } from '@tanstack/react-query';
+import { queryKeys } from '@api/queryKeys';
+import { useWard } from '@context/WardContext';
+import { readMembers } from '@db/members';
+import { useLocale } from '../useLocale';
+
+/** The members as the last sync brought them. */
+export function useColleagues() {
+  const { db, user } = useWard();
+  const { words } = useLocale();
+  const { data = [] } = useQuery({
+    queryKey: queryKeys.colleagues,
+    queryFn: () => readMembers(db),
+  });
+  const find = (userId: string) => [...data, user].find(({ id }) => id === userId);
+  const me: User = { ...user, ...find(user.id) };
+  return { me, find, nameOf: (userId: string) => find(userId)?.name ?? words.common.unknownPerson };
+}

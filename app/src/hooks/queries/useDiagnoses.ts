@@ -1,0 +1,19 @@
+import { searchDiagnoses, type Diagnosis } from '@lahira/domain';
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { queryKeys } from '@api/queryKeys';
+import { fetchDiagnoses } from '@api/services/diagnosesApi';
+import { useWard } from '@context/WardContext';
+
+/** The phone's own list answers at once. The server's, which may be newer, replaces it if it can. */
+export function useDiagnoses(query: string): Diagnosis[] {
+  const { client } = useWard();
+  const onPhone = useMemo(() => searchDiagnoses(query), [query]);
+  const { data } = useQuery({
+    queryKey: queryKeys.diagnoses(query),
+    queryFn: ({ signal }) => fetchDiagnoses(client, query, signal),
+    enabled: query.trim() !== '',
+    gcTime: 0,
+  });
+  return data ?? onPhone;
+}

@@ -1,0 +1,57 @@
+import { queryOptions, useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
+import { queryKeys } from '@api/queryKeys';
+import type { Loadable } from '@components/ui/Loaded';
+import { useWard } from '@context/WardContext';
+import { openCaseIds } from '@db/caseIndex';
+import type { LocalLabour } from '@db/localLabour';
+import { readLabour } from '@db/readLabour';
+import type { Database } from '@services/database';
+
+function labourQuery(db: Database, caseId: string) {
+  return queryOptions({
+    queryKey: queryKeys.labour(caseId),
+    queryFn: async () => (await readLabour(db, caseId)) ?? null,
+  });
+}
+
+/** Null where the phone does not have the case. */
+export function useLabour(caseId: string) {
+  return useQuery(labourQuery(useWard().db, caseId));
+}
+
+function combineLabours(results: UseQueryResult<LocalLabour | null>[]) {
+  return {
+    labours: results.some(({ data }) => data === undefined)
+      ? undefined
+      : results.flatMap(({ data }) => data ?? []),
+    failed: results.find(({ error }) => error),
+  };
+}
+
+/** Active labours and those with unsettled writes. Each is its own query, so a save reads one. */
+export function useOpenLabours(): Loadable<LocalLabour[]> {
+  const { db } = useWard();
+  const ids = useQuery({ queryKey: queryKeys.openCaseIds, queryFn: () => openCaseIds(db) });
+  const { labours, failed } = useQueries({
+    queries: (ids.data ?? []).map((id) => labourQuery(db, id)),
+    combine: combineLabours,
+  });
+
+  // While a newly arrived case is being read, the others stay on screen.
+  const [shown, setShown] = useState<LocalLabour[]>();
+  if (ids.data && labours && labours !== shown) {
+    setShown(labours);
+  }
+  const { error, refetch } = failed ?? ids;
+  return { data: shown, error, refetch };
+}
+
+export function useActiveLabours(): Loadable<LocalLabour[]> {
+  const open = useOpenLabours();
+  const data = useMemo(
+    () => open.data?.filter((labour) => !labour.outcome && !labour.case.deleted),
+    [open.data],
+  );
+  return { ...open, data };
+}

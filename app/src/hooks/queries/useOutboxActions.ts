@@ -1,0 +1,31 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useWard } from '@context/WardContext';
+import type { Conflict } from '@db/localLabour';
+import { countUnsent, dismissDenied } from '@db/outbox';
+import { settleConflict, type Choice } from '@db/settleConflict';
+import { caseIdOf } from '@lahira/domain';
+import { useServices } from '../useServices';
+import { refreshCases } from './refreshCases';
+
+export function useOutboxActions() {
+  const { db, sync } = useWard();
+  const { now } = useServices();
+  const queryClient = useQueryClient();
+
+  return {
+    async choose(conflict: Conflict, choice: Choice): Promise<void> {
+      await settleConflict(db, conflict, choice, now());
+      await refreshCases(queryClient, [caseIdOf(conflict.mine)]);
+      sync.syncNow();
+    },
+    async dismiss(caseId: string, writeId: string): Promise<void> {
+      await dismissDenied(db, writeId);
+      await refreshCases(queryClient, [caseId]);
+    },
+    /** Gives how many writes are still unsent afterwards. */
+    async sendAll(): Promise<number> {
+      await sync.syncNow();
+      return countUnsent(db);
+    },
+  };
+}

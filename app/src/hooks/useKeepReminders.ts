@@ -1,0 +1,44 @@
+import { startOfMinute } from '@lahira/domain';
+import { useEffect, useMemo } from 'react';
+import { useWard } from '@context/WardContext';
+import { useActiveLabours } from './queries/useLabours';
+import { useRingObstacles } from './queries/useRingObstacles';
+import { judgementOf } from './useJudgement';
+import { useLocale } from './useLocale';
+import { useIsSheetOpen, useOverlays } from './useOverlays';
+import { usePreference } from './usePreference';
+import { useServices } from './useServices';
+
+/** Plans the reminders again at start, and whenever a save or a sync has changed a labour. */
+export function useKeepReminders(): void {
+  const { reminders } = useWard();
+  const { now } = useServices();
+  const { showToast } = useOverlays();
+  const { reminders: words } = useLocale().words;
+  const { data: labours } = useActiveLabours();
+  const obstacles = useRingObstacles().data?.join() ?? '';
+  const remindersOn = usePreference('remindersOn');
+  const isEntering = useIsSheetOpen();
+
+  // An alarm set while an obstacle stood is silent or inexact, so lifting one sets them all again.
+  const setUp = useMemo(() => {
+    const { overdueTitle, warningTitle, body, channel } = words;
+    return {
+      overdue: { title: overdueTitle, body, channel },
+      warning: { title: warningTitle, body, channel },
+      obstacles,
+    };
+  }, [words, obstacles]);
+
+  useEffect(() => {
+    if (labours) {
+      const watched = labours.map((labour) => ({
+        caseId: labour.case.id,
+        ...judgementOf(labour, startOfMinute(now())),
+      }));
+      reminders
+        .update(remindersOn ? watched : [], setUp, isEntering)
+        .catch(() => showToast(words.failed));
+    }
+  }, [labours, remindersOn, setUp, isEntering, reminders, now, showToast, words]);
+}

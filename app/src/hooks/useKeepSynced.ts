@@ -1,0 +1,36 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useWard } from '@context/WardContext';
+import { refreshCases } from './queries/refreshCases';
+import { useIsInFront } from './useIsInFront';
+import { useLocale } from './useLocale';
+import { useOverlays } from './useOverlays';
+import { useServices } from './useServices';
+
+/** Ties the sync loop to the connection, the app's state, the screens and the failure toast. */
+export function useKeepSynced(): void {
+  const { sync, arrivals } = useWard();
+  const { connectivity } = useServices();
+  const { showToastIfFree } = useOverlays();
+  const { words } = useLocale();
+  const queryClient = useQueryClient();
+  const isInFront = useIsInFront();
+
+  useEffect(
+    () => arrivals.subscribe(({ caseIds }) => refreshCases(queryClient, caseIds)),
+    [arrivals, queryClient],
+  );
+  useEffect(() => connectivity.watch(sync.setOnline), [connectivity, sync]);
+  useEffect(() => sync.setInFront(isInFront), [sync, isInFront]);
+
+  // Once for a run of failures, and not when the banner already says that there is no connection.
+  useEffect(
+    () =>
+      sync.status.subscribe(({ failure, isOnline }, before) => {
+        if (failure && failure !== 'member_removed' && !before.failure && isOnline) {
+          showToastIfFree(words.sync.failed);
+        }
+      }),
+    [sync, showToastIfFree, words],
+  );
+}

@@ -1,0 +1,5 @@
+import { useLook } from '@context/LookContext';
+
+export function useTheme() {
+  return useLook().theme;
+}

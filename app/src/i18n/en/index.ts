@@ -1,0 +1,17 @@
+import { accountWords } from './account';
+import { birthWords } from './birth';
+import { clinicalWords } from './clinical';
+import { commonWords } from './common';
+import { documentsWords } from './documents';
+import { labourWords } from './labour';
+import { recordWords } from './record';
+
+export const english = {
+  ...accountWords,
+  ...birthWords,
+  ...clinicalWords,
+  ...commonWords,
+  ...documentsWords,
+  ...labourWords,
+  ...recordWords,
+};

@@ -1,0 +1,18 @@
+import { accountWords } from './account';
+import { birthWords } from './birth';
+import { clinicalWords } from './clinical';
+import { commonWords } from './common';
+import { documentsWords } from './documents';
+import { labourWords } from './labour';
+import { recordWords } from './record';
+
+/** Model-written, from the terms on the Indonesian partograph form. */
+export const indonesian = {
+  ...accountWords,
+  ...birthWords,
+  ...clinicalWords,
+  ...commonWords,
+  ...documentsWords,
+  ...labourWords,
+  ...recordWords,
+};

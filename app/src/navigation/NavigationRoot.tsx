@@ -1,0 +1,67 @@
+import {
+  NavigationContainer,
+  StackActions,
+  useNavigationContainerRef,
+  type Theme,
+} from '@react-navigation/native';
+import { useEffect, useMemo, useState, type PropsWithChildren } from 'react';
+import { OverlayHost } from '@components/ui/OverlayHost';
+import { useIsSheetOpen } from '@hooks/useOverlays';
+import { useServices } from '@hooks/useServices';
+import { useTheme } from '@hooks/useTheme';
+import { TEST_REMINDER } from '@reminders/planReminders';
+import { fonts } from '@theme/typography';
+
+function useNavigationTheme(): Theme {
+  const { isDark, colors } = useTheme();
+  return useMemo(() => {
+    const { action, page, card, text, hairline, danger } = colors;
+    const font = { fontFamily: fonts.semiBold, fontWeight: 'normal' } as const;
+    return {
+      dark: isDark,
+      colors: {
+        primary: action,
+        background: page,
+        card,
+        text,
+        border: hairline,
+        notification: danger,
+      },
+      fonts: { regular: font, medium: font, bold: font, heavy: font },
+    };
+  }, [isDark, colors]);
+}
+
+export function NavigationRoot({
+  opensReminders,
+  children,
+}: PropsWithChildren<{ opensReminders?: boolean }>) {
+  const navigation = useNavigationContainerRef();
+  const { reminders } = useServices();
+  const [isReady, setIsReady] = useState(false);
+  // A tap waits while a sheet is open, or one woman's sheet would lie over another's chart.
+  const canOpen = !useIsSheetOpen() && isReady && opensReminders;
+
+  useEffect(() => {
+    if (!canOpen) {
+      return undefined;
+    }
+    return reminders.watchTaps((caseId) => {
+      const { name, params } = navigation.getCurrentRoute() ?? {};
+      const isShown =
+        name === 'Partograph' && params && 'caseId' in params && params.caseId === caseId;
+      if (caseId !== TEST_REMINDER && !isShown) {
+        navigation.dispatch(StackActions.push('Partograph', { caseId }));
+      }
+    });
+  }, [canOpen, reminders, navigation]);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={useNavigationTheme()}
+      onReady={() => setIsReady(true)}>
+      <OverlayHost>{children}</OverlayHost>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,56 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { caseScreen } from '@components/WithLabour';
+import { useColleagues } from '@hooks/queries/useColleagues';
+import { AuditScreen } from '@screens/audit/AuditScreen';
+import { BirthScreen } from '@screens/birth/BirthScreen';
+import { DeliveryNotesScreen } from '@screens/birth/DeliveryNotesScreen';
+import { EditCaseScreen } from '@screens/caseForm/EditCaseScreen';
+import { NewCaseScreen } from '@screens/caseForm/NewCaseScreen';
+import { CloseCaseScreen } from '@screens/closeCase/CloseCaseScreen';
+import { MembersScreen } from '@screens/members/MembersScreen';
+import { PartographScreen } from '@screens/partograph/PartographScreen';
+import { ReferralScreen } from '@screens/referral/ReferralScreen';
+import { ReportCasesScreen } from '@screens/report/ReportCasesScreen';
+import { ReportScreen } from '@screens/report/ReportScreen';
+import { SignInScreen } from '@screens/signIn/SignInScreen';
+import { SyncStatusScreen } from '@screens/sync/SyncStatusScreen';
+import { WarningsScreen } from '@screens/warnings/WarningsScreen';
+import type { Routes } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+const CASE_SCREENS = (
+  <>
+    <Stack.Screen name="Partograph" component={caseScreen(PartographScreen)} />
+    <Stack.Screen name="EditCase" component={caseScreen(EditCaseScreen)} />
+    <Stack.Screen name="Warnings" component={caseScreen(WarningsScreen)} />
+    <Stack.Screen name="Birth" component={caseScreen(BirthScreen)} />
+    <Stack.Screen name="DeliveryNotes" component={caseScreen(DeliveryNotesScreen)} />
+    <Stack.Screen name="CloseCase" component={caseScreen(CloseCaseScreen)} />
+    <Stack.Screen name="Referral" component={caseScreen(ReferralScreen)} />
+    <Stack.Screen name="Audit" component={caseScreen(AuditScreen)} />
+  </>
+);
+
+const COORDINATOR_SCREENS = (
+  <>
+    <Stack.Screen name="Members" component={MembersScreen} />
+    <Stack.Screen name="Report" component={ReportScreen} />
+    <Stack.Screen name="ReportCases" component={ReportCasesScreen} />
+  </>
+);
+
+export function SignedInNavigator() {
+  const { me } = useColleagues();
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="NewCase" component={NewCaseScreen} />
+      <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
+      <Stack.Screen name="SignInAgain" component={SignInScreen} />
+      {CASE_SCREENS}
+      {me.role === 'coordinator' && COORDINATOR_SCREENS}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,20 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useSession } from '@hooks/useSession';
+import { SetUpScreen } from '@screens/signIn/SetUpScreen';
+import { SignInScreen } from '@screens/signIn/SignInScreen';
+import type { SignedOutRoutes } from './routes';
+
+const Stack = createNativeStackNavigator<SignedOutRoutes>();
+
+export function SignedOutNavigator() {
+  const { credentials } = useSession();
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {credentials ? (
+        <Stack.Screen name="SetUp" component={SetUpScreen} />
+      ) : (
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+      )}
+    </Stack.Navigator>
+  );
+}

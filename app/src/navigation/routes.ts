@@ -1,0 +1,25 @@
+import type { ReportTag } from '@lahira/domain';
+
+export type CaseRoute =
+  'Partograph' | 'EditCase' | 'Warnings' | 'DeliveryNotes' | 'CloseCase' | 'Referral' | 'Audit';
+
+export type Routes = Record<CaseRoute, { caseId: string }> & {
+  Tabs: undefined;
+  NewCase: undefined;
+  Birth: { caseId: string; fetus: number };
+  SyncStatus: undefined;
+  SignInAgain: undefined;
+  Members: undefined;
+  Report: undefined;
+  ReportCases: { month: string; tag: ReportTag; label: string };
+};
+
+export type TabRoutes = { CaseList: undefined; History: undefined; Settings: undefined };
+
+export type SignedOutRoutes = { SignIn: undefined; SetUp: undefined };
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends Routes {}
+  }
+}

@@ -1,0 +1,81 @@
+import { FlatList, View } from 'react-native';
+import { SyncMark } from '@components/SyncMark';
+import { Card } from '@components/ui/Card';
+import { Header } from '@components/ui/Header';
+import { Loaded } from '@components/ui/Loaded';
+import { Notice } from '@components/ui/Notice';
+import { Pill } from '@components/ui/Pill';
+import { Screen } from '@components/ui/Screen';
+import { Text } from '@components/ui/Text';
+import type { LabourProps } from '@components/WithLabour';
+import { useAudit } from '@hooks/queries/useAudit';
+import { useColleagues } from '@hooks/queries/useColleagues';
+import { useLocale } from '@hooks/useLocale';
+import { describeWoman } from '@i18n/describeWoman';
+import { layout } from '@theme/layout';
+import { heldLines, loggedLines, unsentLines, type AuditLine } from './auditLines';
+import { describeWrite } from './describeWrite';
+
+function AuditCard({ line, author }: { line: AuditLine; author: string }) {
+  const locale = useLocale();
+  const { words, format } = locale;
+  const { action, title, details } = describeWrite(line, locale);
+  return (
+    <Card accessible testID="audit-line" style={layout.stack}>
+      <View style={layout.wrap}>
+        <Pill label={action} />
+        {line.late && <Pill icon="time" label={words.entry.late} />}
+        {line.state !== 'synced' && <SyncMark state={line.state} />}
+      </View>
+      <View>
+        <Text variant="strong">{title}</Text>
+        {details.length > 0 && <Text variant="small">{details.join('\n')}</Text>}
+        {line.reason && (
+          <Text variant="label" color="notice">
+            {words.denials[line.reason]}
+          </Text>
+        )}
+        <Text variant="small" color="textSoft">
+          {words.audit.entered(author, format.dateTime(line.editedAt))}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+export function AuditScreen({ labour }: LabourProps) {
+  const { words } = useLocale();
+  const { me, nameOf } = useColleagues();
+  const { data: log, error, refetch } = useAudit(labour.case.id);
+  const lines = error
+    ? heldLines(labour, me.id)
+    : log && [...loggedLines(log), ...unsentLines(labour, me.id, ['pending'])];
+  const retry = { label: words.common.retry, onPress: refetch };
+
+  return (
+    <Screen
+      scrollsItself
+      header={<Header title={words.audit.title} subtitle={describeWoman(labour.case, words)} />}>
+      <Loaded query={{ data: lines, error: null, refetch }}>
+        {(oldestFirst) => (
+          <FlatList
+            data={[...oldestFirst].reverse()}
+            keyExtractor={({ key, state }) => key + state}
+            renderItem={({ item }) => <AuditCard line={item} author={nameOf(item.userId)} />}
+            ListHeaderComponent={
+              error && (
+                <Notice
+                  tone="inverse"
+                  icon="offline"
+                  message={words.audit.offline}
+                  action={retry}
+                />
+              )
+            }
+            contentContainerStyle={[layout.column, layout.page]}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

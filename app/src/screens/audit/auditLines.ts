@@ -1,0 +1,62 @@
+import { lastWriterOf, ownFieldsOf, recordsOf, type AuditEntry } from '@lahira/domain';
+import type { LocalLabour, SyncState } from '@db/localLabour';
+
+/** One write, whether the server's log or the phone tells of it. */
+export interface AuditLine extends Pick<
+  AuditEntry,
+  'entity' | 'fields' | 'before' | 'userId' | 'editedAt' | 'reason'
+> {
+  key: string;
+  state: SyncState;
+  late?: boolean;
+}
+
+export function loggedLines(log: AuditEntry[]): AuditLine[] {
+  return log.map((entry) => ({
+    ...entry,
+    key: entry.writeId,
+    state: entry.status === 'ok' ? 'synced' : entry.status,
+  }));
+}
+
+export function unsentLines(
+  { ownWrites }: LocalLabour,
+  userId: string,
+  states: SyncState[],
+): AuditLine[] {
+  return states.flatMap((state) =>
+    ownWrites
+      .filter((own) => own.state === state)
+      .map(({ write: { writeId, entity, editedAt }, copy, reason }) => ({
+        key: writeId,
+        entity,
+        fields: ownFieldsOf(entity, copy),
+        userId,
+        editedAt,
+        reason,
+        state,
+      })),
+  );
+}
+
+/** With no server: each record as it now stands, deleted ones included, and her unsettled writes. */
+export function heldLines(labour: LocalLabour, userId: string): AuditLine[] {
+  const unsent = labour.ownWrites.filter(({ state }) => state !== 'answered');
+  const held = recordsOf(labour)
+    .filter(
+      ({ entity, record }) =>
+        !unsent.some(({ write }) => write.entity === entity && write.id === record.id),
+    )
+    .map(({ entity, record }): AuditLine => ({
+      key: entity + record.id,
+      entity,
+      fields: ownFieldsOf(entity, record),
+      userId: lastWriterOf(record),
+      editedAt: record.updatedAt,
+      late: 'late' in record && record.late,
+      state: 'synced',
+    }));
+  return [...held, ...unsentLines(labour, userId, ['pending', 'conflict', 'denied'])].sort(
+    (a, b) => Date.parse(a.editedAt) - Date.parse(b.editedAt),
+  );
+}

@@ -1,0 +1,75 @@
+import {
+  applyChanges,
+  ENTITIES,
+  toEntry,
+  type Entity,
+  type Fields,
+  type Tagged,
+} from '@lahira/domain';
+import { describeFieldValue, labelOfField } from '@i18n/describeField';
+import { describeRecord } from '@i18n/describeRecord';
+import type { Locale, Words } from '@i18n/locale';
+import type { AuditLine } from './auditLines';
+
+type Written = Pick<AuditLine, 'entity' | 'fields' | 'before'>;
+
+function toRecord(entity: Entity, fields?: Fields): Tagged | undefined {
+  const record = ENTITIES[entity].schema.safeParse(fields).data;
+  return record && ({ entity, record } as Tagged);
+}
+
+function actionOf({ fields, before }: Written, { audit }: Words): string {
+  if (fields.deleted === true) {
+    return audit.deleted;
+  }
+  if (!before) {
+    return audit.added;
+  }
+  return fields.deleted === false && before.deleted ? audit.restored : audit.edited;
+}
+
+function oldAndNew(old: string | undefined, now: string): string {
+  return old && old !== now ? `${old} → ${now || '–'}` : now;
+}
+
+function describeEachField({ fields, before }: Written, locale: Locale): string[] {
+  return Object.entries(fields).flatMap(([name, value]) => {
+    const change = oldAndNew(
+      describeFieldValue(before?.[name], locale),
+      describeFieldValue(value, locale),
+    );
+    return change && name !== 'caseId' && name !== 'deleted'
+      ? `${labelOfField(name, locale.words)}: ${change}`
+      : [];
+  });
+}
+
+/** What a write did, with the old and the new value of whatever it changed. */
+export function describeWrite(
+  write: Written,
+  locale: Locale,
+): { action: string; title: string; details: string[] } {
+  const { words, format } = locale;
+  const action = actionOf(write, words);
+  const before = toRecord(write.entity, write.before);
+  const after = toRecord(write.entity, applyChanges(write.before ?? {}, write.fields));
+  // A form has too many fields for one line, and a refused write may make no record at all.
+  if (!after || ENTITIES[write.entity].onePerCase) {
+    return {
+      action,
+      title: words.entities[write.entity],
+      details: describeEachField(write, locale),
+    };
+  }
+
+  const timeOf = (record?: Tagged) => {
+    const entry = record && toEntry(record);
+    return entry ? format.dateTime(entry.at) : '';
+  };
+  const measured = oldAndNew(timeOf(before), timeOf(after));
+  return {
+    action,
+    title: oldAndNew(before && describeRecord(before, locale), describeRecord(after, locale)),
+    details: measured ? [words.audit.measured(measured)] : [],
+  };
+}

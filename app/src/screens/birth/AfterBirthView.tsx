@@ -1,0 +1,124 @@
+import { isOxytocinInjection, twinOf, withoutDeleted } from '@lahira/domain';
+import { useNavigation } from '@react-navigation/native';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Button } from '@components/ui/Button';
+import { Card } from '@components/ui/Card';
+import { ListRow } from '@components/ui/ListRow';
+import { Text } from '@components/ui/Text';
+import { useJudgement } from '@hooks/useJudgement';
+import { useLocale } from '@hooks/useLocale';
+import { describeBaby, nameOfBirth } from '@i18n/describeRecord';
+import { layout } from '@theme/layout';
+import { space } from '@theme/metrics';
+import { OXYTOCIN } from '../entry/readEntry';
+import { useOpenEntry } from '../entry/useOpenEntry';
+import type { LabourViewProps } from '../partograph/LabourViewProps';
+import { ChecksTable } from './ChecksTable';
+import { useStamp } from './useStamp';
+
+/** The third and fourth stage: what has been done, and the six checks. */
+export function AfterBirthView({ labour, onTapEntries }: LabourViewProps) {
+  const locale = useLocale();
+  const { words, format } = locale;
+  const { navigate } = useNavigation();
+  const {
+    bloodLossMl,
+    milestones: { placentaAt },
+  } = useJudgement(labour);
+  const caseId = labour.case.id;
+  const { add } = useOpenEntry(caseId);
+  const isActive = !labour.outcome;
+  const injections = withoutDeleted(labour.medications)
+    .filter(isOxytocinInjection)
+    .sort((a, b) => a.givenAt.localeCompare(b.givenAt));
+
+  const stampInjection = useStamp(labour, words.birth.injection, (givenAt) => ({
+    entity: 'medication',
+    fields: { kind: 'oxytocin', name: OXYTOCIN, dose: '10 U IM', givenAt },
+  }));
+  const stampPlacenta = useStamp(labour, words.fields.placentaAt, (time) => ({
+    entity: 'deliveryNotes',
+    before: labour.deliveryNotes,
+    fields: { placentaAt: time },
+  }));
+
+  const action = (title: string, label: string, onPress: () => void, isDone = false) =>
+    isActive && (
+      <Button
+        isSmall
+        tone={isDone ? 'calm' : 'action'}
+        label={label}
+        aria-label={`${title}: ${label}`}
+        onPress={onPress}
+      />
+    );
+
+  return (
+    <ScrollView contentContainerStyle={[layout.column, styles.view]}>
+      <Card isList>
+        {withoutDeleted(labour.births)
+          .sort((a, b) => a.fetus - b.fetus)
+          .map((birth) => (
+            <ListRow
+              key={birth.id}
+              title={nameOfBirth(twinOf(labour.case, birth.fetus), words)}
+              detail={
+                describeBaby(birth, locale) || (isActive ? words.birth.addDetails : undefined)
+              }
+              trailing={<Text variant="value">{format.clock(birth.birthAt)}</Text>}
+              onPress={() =>
+                isActive
+                  ? navigate('Birth', { caseId, fetus: birth.fetus })
+                  : onTapEntries([birth.id])
+              }
+            />
+          ))}
+        <ListRow
+          title={words.birth.injection}
+          detail={
+            injections.map(({ givenAt }) => format.clock(givenAt)).join(', ') ||
+            words.common.notRecorded
+          }
+          trailing={action(
+            words.birth.injection,
+            injections.length > 0 ? words.birth.givenAgain : words.birth.given,
+            stampInjection,
+            injections.length > 0,
+          )}
+        />
+        {placentaAt === undefined ? (
+          <ListRow
+            title={words.birth.placenta}
+            detail={words.common.notRecorded}
+            trailing={action(words.birth.placenta, words.birth.delivered, stampPlacenta)}
+          />
+        ) : (
+          <ListRow
+            title={words.fields.placentaAt}
+            trailing={<Text variant="value">{format.clock(placentaAt)}</Text>}
+            onPress={() => navigate('DeliveryNotes', { caseId })}
+          />
+        )}
+        <ListRow
+          title={words.birth.totalLoss}
+          detail={
+            bloodLossMl === undefined
+              ? words.common.notRecorded
+              : `${format.number(bloodLossMl)} mL`
+          }
+          trailing={action(words.types.blood_loss, words.birth.add, () => add('blood_loss'), true)}
+        />
+      </Card>
+      <ChecksTable labour={labour} onTapEntries={onTapEntries} />
+      <Card isList>
+        <ListRow
+          icon="exam"
+          title={words.entities.deliveryNotes}
+          onPress={() => navigate('DeliveryNotes', { caseId })}
+        />
+      </Card>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ view: { padding: space.sm, paddingTop: 0, gap: space.sm } });

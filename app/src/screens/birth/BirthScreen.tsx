@@ -1,0 +1,43 @@
+import { twinOf } from '@lahira/domain';
+import { useRoute, type RouteProp } from '@react-navigation/native';
+import { useState } from 'react';
+import { FormScreen } from '@components/form/FormScreen';
+import { useRecordForm } from '@components/form/useRecordForm';
+import { Card } from '@components/ui/Card';
+import type { LabourProps } from '@components/WithLabour';
+import { useSave } from '@hooks/queries/useSave';
+import { useLocale } from '@hooks/useLocale';
+import { useServices } from '@hooks/useServices';
+import { nameOfBirth } from '@i18n/describeRecord';
+import { describeWoman } from '@i18n/describeWoman';
+import type { Routes } from '@navigation/routes';
+import { BabyFields } from './BabyFields';
+import { babySchema } from './babySchema';
+import { birthDraft } from './birthDraft';
+import { useConfirmWeight } from './useConfirmWeight';
+
+export function BirthScreen({ labour }: LabourProps) {
+  const { words } = useLocale();
+  const { now } = useServices();
+  const { fetus } = useRoute<RouteProp<Routes, 'Birth'>>().params;
+  const { save } = useSave(labour.case.id);
+  const confirmWeight = useConfirmWeight(labour);
+  const [asOpened] = useState(labour);
+  const form = useRecordForm(
+    babySchema(labour.case, now),
+    asOpened.births.find((birth) => birth.fetus === fetus),
+  );
+
+  return (
+    <FormScreen
+      form={form}
+      title={nameOfBirth(twinOf(labour.case, fetus), words)}
+      subtitle={describeWoman(labour.case, words)}
+      confirm={({ weightGrams }) => confirmWeight(weightGrams)}
+      onSave={(baby) => save(birthDraft(asOpened, fetus, baby))}>
+      <Card>
+        <BabyFields />
+      </Card>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,72 @@
+import { CHECKS_WANTED, countChecksDone } from '@lahira/domain';
+import { useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Card } from '@components/ui/Card';
+import { Text } from '@components/ui/Text';
+import { Touch } from '@components/ui/Touch';
+import { useJudgement } from '@hooks/useJudgement';
+import { useLocale } from '@hooks/useLocale';
+import { useTheme } from '@hooks/useTheme';
+import { describeChecks } from '@i18n/describeChecks';
+import { joinParts } from '@i18n/joinParts';
+import type { ColorName } from '@theme/colors';
+import { space } from '@theme/metrics';
+import type { LabourViewProps } from '../partograph/LabourViewProps';
+
+/** A column for each check, with the newest in view. */
+export function ChecksTable({ labour, onTapEntries }: LabourViewProps) {
+  const locale = useLocale();
+  const { colors } = useTheme();
+  const judgement = useJudgement(labour);
+  const scrollView = useRef<ScrollView>(null);
+  const { titles, checks } = describeChecks(judgement, locale);
+  const done = Math.min(countChecksDone(judgement), CHECKS_WANTED);
+
+  const cell = (text: string, color: ColorName, key?: number) => (
+    <View key={key} style={[styles.cell, { borderColor: colors.hairline }]}>
+      <Text variant="caption" color={color} numberOfLines={2} maxFontSizeMultiplier={1.1}>
+        {text}
+      </Text>
+    </View>
+  );
+
+  return (
+    <Card testID="checks" title={`${locale.words.birth.checks} · ${done}/${CHECKS_WANTED}`}>
+      <View style={styles.table}>
+        <View>
+          {[locale.words.chart.time, ...titles].map((title, row) => cell(title, 'textSoft', row))}
+        </View>
+        <ScrollView
+          horizontal
+          ref={scrollView}
+          onContentSizeChange={() => scrollView.current?.scrollToEnd({ animated: false })}>
+          {checks.map(({ time, ids, cells }) => (
+            <Touch
+              key={ids.join()}
+              aria-label={joinParts(
+                [time, ...cells.map(({ text }, row) => text && `${titles[row]} ${text}`)],
+                ', ',
+              )}
+              onPress={() => onTapEntries(ids)}>
+              {cell(time, 'action')}
+              {cells.map(({ text, isAbnormal }, row) =>
+                cell(text, isAbnormal ? 'danger' : 'text', row),
+              )}
+            </Touch>
+          ))}
+        </ScrollView>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  table: { flexDirection: 'row' },
+  cell: {
+    width: 79,
+    height: 38,
+    justifyContent: 'center',
+    paddingRight: space.xs,
+    borderTopWidth: 1,
+  },
+});

@@ -1,0 +1,99 @@
+import {
+  DELIVERY_SECTIONS,
+  deliveryNotesFieldsSchema,
+  isAhead,
+  minuteOf,
+  problem,
+} from '@lahira/domain';
+import { useState } from 'react';
+import { FormScreen } from '@components/form/FormScreen';
+import { useRecordForm } from '@components/form/useRecordForm';
+import { Card } from '@components/ui/Card';
+import { Fact } from '@components/ui/Fact';
+import { Header } from '@components/ui/Header';
+import { Screen } from '@components/ui/Screen';
+import { Text } from '@components/ui/Text';
+import type { LabourProps } from '@components/WithLabour';
+import { useSave } from '@hooks/queries/useSave';
+import { useJudgement } from '@hooks/useJudgement';
+import { useLocale } from '@hooks/useLocale';
+import { useLatestPossibleTime } from '@hooks/useSyncStatus';
+import { describeFieldValue, labelOfField } from '@i18n/describeField';
+import { describeWoman } from '@i18n/describeWoman';
+import { DeliveryQuestion } from './DeliveryQuestion';
+
+function notesSchema(now: () => number, firstBirthAt = -Infinity) {
+  return deliveryNotesFieldsSchema
+    .omit({ caseId: true })
+    .refine(
+      ({ placentaAt }) => !placentaAt || !isAhead(minuteOf(placentaAt), now()),
+      problem('time_ahead', 'placentaAt'),
+    )
+    .refine(
+      ({ placentaAt }) => !placentaAt || minuteOf(placentaAt) >= firstBirthAt,
+      problem('time_before_birth', 'placentaAt'),
+    );
+}
+
+function NotesForm({ labour }: LabourProps) {
+  const { words } = useLocale();
+  const { save } = useSave(labour.case.id);
+  const { milestones } = useJudgement(labour);
+  const [before] = useState(labour.deliveryNotes);
+  const form = useRecordForm(notesSchema(useLatestPossibleTime(), milestones.firstBirthAt), before);
+
+  return (
+    <FormScreen
+      form={form}
+      title={words.entities.deliveryNotes}
+      subtitle={describeWoman(labour.case, words)}
+      onSave={(fields) => save({ entity: 'deliveryNotes', before, fields })}>
+      <Text variant="small" color="textSoft">
+        {words.deliveryNotes.hint}
+      </Text>
+      {DELIVERY_SECTIONS.map(({ section, fields }) => (
+        <Card key={section} title={words.deliveryNotes[section]}>
+          {fields.map((name) => (
+            <DeliveryQuestion key={name} name={name} />
+          ))}
+        </Card>
+      ))}
+    </FormScreen>
+  );
+}
+
+function ClosedNotes({ labour }: LabourProps) {
+  const locale = useLocale();
+  const { words } = locale;
+  return (
+    <Screen
+      header={
+        <Header title={words.entities.deliveryNotes} subtitle={describeWoman(labour.case, words)} />
+      }>
+      {DELIVERY_SECTIONS.map(({ section, fields }) => {
+        const answered = fields
+          .map((name) => ({
+            name,
+            value: describeFieldValue(labour.deliveryNotes?.[name], locale),
+          }))
+          .filter(({ value }) => value);
+        return (
+          <Card key={section} title={words.deliveryNotes[section]}>
+            {answered.map(({ name, value }) => (
+              <Fact key={name} label={labelOfField(name, words)} value={value} />
+            ))}
+            {answered.length === 0 && (
+              <Text variant="small" color="textSoft">
+                {words.common.notRecorded}
+              </Text>
+            )}
+          </Card>
+        );
+      })}
+    </Screen>
+  );
+}
+
+export function DeliveryNotesScreen({ labour }: LabourProps) {
+  return labour.outcome ? <ClosedNotes labour={labour} /> : <NotesForm labour={labour} />;
+}

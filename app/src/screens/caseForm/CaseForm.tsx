@@ -1,0 +1,90 @@
+import { MEMBRANES, RISK_FACTORS, type CaseFields } from '@lahira/domain';
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { ChoiceField, TickField } from '@components/form/ChoiceField';
+import { FormScreen } from '@components/form/FormScreen';
+import { NumberField, TextField } from '@components/form/TextField';
+import { TimeField } from '@components/form/TimeField';
+import { useRecordForm } from '@components/form/useRecordForm';
+import { Card } from '@components/ui/Card';
+import { useLocale } from '@hooks/useLocale';
+import { useLatestPossibleTime } from '@hooks/useSyncStatus';
+import { layout } from '@theme/layout';
+import { admissionSchema } from './admissionSchema';
+
+interface Props {
+  title: string;
+  submitLabel: string;
+  startingFrom: Partial<CaseFields>;
+  firstEntryAt?: number;
+  onSave(fields: Omit<CaseFields, 'deleted'>): Promise<unknown>;
+  onSaved?(): void;
+}
+
+export function CaseForm({ startingFrom, firstEntryAt, ...screen }: Props) {
+  const { fields, units, caseForm } = useLocale().words;
+  const form = useRecordForm(
+    admissionSchema({ now: useLatestPossibleTime(), firstEntryAt }),
+    startingFrom,
+  );
+  const membranes = useWatch({ control: form.control, name: 'membranes' });
+  const thenFocus = (next: string) =>
+    ({
+      returnKeyType: 'next',
+      submitBehavior: 'submit',
+      onSubmitEditing: () => form.setFocus(next),
+    }) as const;
+
+  return (
+    <FormScreen form={form} {...screen}>
+      <Card>
+        <TextField
+          name="patientName"
+          label={fields.patientName}
+          autoCapitalize="words"
+          {...thenFocus('age')}
+        />
+        <View style={layout.columns}>
+          <NumberField
+            name="age"
+            label={fields.age}
+            unit={units.years}
+            {...thenFocus('gestationWeeks')}
+          />
+          <NumberField
+            name="gestationWeeks"
+            label={fields.gestationWeeks}
+            unit={units.weeks}
+            {...thenFocus('gravida')}
+          />
+        </View>
+        <View style={layout.columns}>
+          <NumberField name="gravida" label={fields.gravida} {...thenFocus('para')} />
+          <NumberField name="para" label={fields.para} {...thenFocus('abortus')} />
+          <NumberField name="abortus" label={fields.abortus} />
+        </View>
+      </Card>
+      <Card>
+        <ChoiceField name="membranes" label={fields.membranes} options={MEMBRANES} />
+        {membranes === 'ruptured' && <TimeField name="ruptureAt" label={fields.ruptureAt} />}
+        <TimeField name="admittedAt" label={fields.admittedAt} />
+      </Card>
+      <Card title={caseForm.extras}>
+        <View style={layout.columns}>
+          <TextField grows name="bed" label={fields.bed} />
+          <TextField grows name="mrn" label={fields.mrn} autoCapitalize="characters" />
+        </View>
+        <ChoiceField
+          isOptional
+          name="fetusCount"
+          label={fields.fetusCount}
+          options={['1', '2', '3', '4']}
+        />
+        <TimeField canClear name="painsSince" label={fields.painsSince} />
+        <TextField name="address" label={fields.address} autoCapitalize="words" />
+        <TickField name="riskFactors" label={fields.riskFactors} options={RISK_FACTORS} />
+        <TextField multiline name="riskNotes" label={fields.riskNotes} />
+      </Card>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,24 @@
+import { entriesOf, minuteOf } from '@lahira/domain';
+import { useState } from 'react';
+import type { LabourProps } from '@components/WithLabour';
+import { useSave } from '@hooks/queries/useSave';
+import { useLocale } from '@hooks/useLocale';
+import { CaseForm } from './CaseForm';
+
+export function EditCaseScreen({ labour }: LabourProps) {
+  const { words } = useLocale();
+  const { save } = useSave(labour.case.id);
+  // Only what she changes from this copy is sent, so a colleague's edit meanwhile survives.
+  const [before] = useState(labour.case);
+  const firstEntry = entriesOf(labour).find(({ at }) => at >= minuteOf(before.admittedAt));
+
+  return (
+    <CaseForm
+      title={words.caseForm.editTitle}
+      submitLabel={words.common.save}
+      startingFrom={before}
+      firstEntryAt={firstEntry?.at}
+      onSave={(fields) => save({ entity: 'case', before, fields })}
+    />
+  );
+}

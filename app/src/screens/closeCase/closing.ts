@@ -1,0 +1,69 @@
+import {
+  fetusNumbers,
+  isReferred,
+  outcomeFieldsSchema,
+  withoutDeleted,
+  type Fields,
+  type Labour,
+} from '@lahira/domain';
+import { z } from 'zod';
+import { asTyped, toFormValues } from '@components/form/formValues';
+import type { Draft } from '@db/saveDrafts';
+import type { Format } from '@i18n/createFormat';
+import { babyFieldsSchema, babySchema } from '../birth/babySchema';
+import { birthDraft } from '../birth/birthDraft';
+
+const outcomeSchema = outcomeFieldsSchema.omit({ caseId: true });
+
+export interface ClosingValues {
+  outcome: Fields;
+  babies: Fields[];
+}
+
+const isBlank = ({ liveBirth, ...details }: Fields) =>
+  liveBirth && Object.values(details).every((value) => value === '');
+
+/** A woman who was referred out may not have given birth. Otherwise each baby needs its time. */
+function withoutUnborn({ outcome, babies }: ClosingValues) {
+  return {
+    outcome,
+    babies: babies.map((baby) => (outcome.mode === 'referred_out' && isBlank(baby) ? null : baby)),
+  };
+}
+
+export function closingSchema(labour: Labour, now: () => number) {
+  const checked = z.object({
+    outcome: asTyped(outcomeSchema),
+    babies: z.array(asTyped(babySchema(labour.case, now)).nullable()),
+  });
+  return z.custom<ClosingValues>().transform(withoutUnborn).pipe(checked);
+}
+
+export type Closing = z.output<ReturnType<typeof closingSchema>>;
+
+/** The form, filled from what is already recorded. */
+export function closingValues(labour: Labour, format: Format): ClosingValues {
+  const births = withoutDeleted(labour.births);
+  const recordedMode = births.find(({ mode }) => mode)?.mode;
+  const mode = births.length === 0 && isReferred(labour) ? 'referred_out' : recordedMode;
+  return {
+    outcome: toFormValues(outcomeSchema, { mode }, format),
+    babies: fetusNumbers(labour.case).map((fetus) =>
+      toFormValues(
+        babyFieldsSchema,
+        births.find((birth) => birth.fetus === fetus) ?? { liveBirth: true },
+        format,
+      ),
+    ),
+  };
+}
+
+/** The outcome comes last, because nothing can be written after it. */
+export function closingDrafts(labour: Labour, { outcome, babies }: Closing): Draft[] {
+  const outcomeMode = outcome.mode === 'referred_out' ? undefined : outcome.mode;
+  const births = babies.flatMap((baby, index) => {
+    const mode = babies.length > 1 ? (baby?.mode ?? outcomeMode) : (outcomeMode ?? baby?.mode);
+    return baby ? birthDraft(labour, index + 1, { ...baby, mode }) : [];
+  });
+  return [...births, { entity: 'outcome', fields: outcome }];
+}

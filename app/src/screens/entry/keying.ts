@@ -1,0 +1,24 @@
+import { clamp, RANGES } from '@lahira/domain';
+import type { NumberInput } from './inputs';
+
+const toTenths = (value: number) => Math.round(value * 10) / 10;
+
+/** The value after a press of + or −. An empty or unreadable one goes to the midpoint. */
+export function stepped(value: number | undefined, input: NumberInput, direction: 1 | -1): number {
+  const { min, max, step } = RANGES[input.range];
+  if (value === undefined || Number.isNaN(value)) {
+    return input.midpoint;
+  }
+  const onStep = Math.round(value / step) * step;
+  return clamp(toTenths(onStep + direction * (input.stride ?? step)), min, max);
+}
+
+/** The two keys that make a value: 140 and 4 for 144, or 36 and 8 for 36.8. */
+export function splitIntoKeys(value: number, lastDigit: number): { first: number; digit: number } {
+  const digit = Math.round(value / lastDigit) % 10;
+  return { first: toTenths(value - digit * lastDigit), digit };
+}
+
+export function withLastDigit(value: number, digit: number, lastDigit: number): number {
+  return toTenths(splitIntoKeys(value, lastDigit).first + digit * lastDigit);
+}

@@ -1,0 +1,89 @@
+import { ENTITIES, readTypedNumber, toIso, type Tagged } from '@lahira/domain';
+import type { Draft } from '@db/saveDrafts';
+import type { Format } from '@i18n/createFormat';
+import type { Typed } from './inputs';
+import type { EditableEntry, Step } from './steps';
+
+/** The name under which oxytocin is stored. Screens show it in her language. */
+export const OXYTOCIN = 'Oxytocin';
+
+function unitsPerLitre(units: number | undefined, bagMl = 1000): number | undefined {
+  return units === undefined ? undefined : (units * 1000) / bagMl;
+}
+
+export function draftOf(
+  { kind, fetus }: Step,
+  typed: Typed,
+  time: number,
+  editing?: EditableEntry,
+): Draft {
+  const at = toIso(time);
+  const number = (name: string) => readTypedNumber(typed[name] ?? '');
+  const text = (name: string) => typed[name]?.trim() || undefined;
+  const before = editing?.entity === 'medication' ? editing.record : undefined;
+
+  switch (kind) {
+    case 'note':
+      return { entity: 'note', fields: { text: text('text'), notedAt: at } };
+    case 'oxytocin': {
+      const drip = {
+        doseUnitsPerL: unitsPerLitre(number('doseUnitsPerL'), number('bagMl')),
+        dropsPerMin: number('dropsPerMin'),
+      };
+      return {
+        entity: 'medication',
+        before,
+        fields: { kind, name: OXYTOCIN, ...drip, givenAt: at },
+      };
+    }
+    case 'drug': {
+      const given = { name: text('name'), dose: text('dose'), givenAt: at };
+      const isStillOxytocin =
+        before?.kind === 'oxytocin' && given.name === before.name && given.dose;
+      return {
+        entity: 'medication',
+        before,
+        fields: { kind: isStillOxytocin ? 'oxytocin' : 'other', ...given },
+      };
+    }
+    default: {
+      const valueNum = number('valueNum');
+      const valueNum2 = kind === 'contraction' && valueNum === 0 ? undefined : number('valueNum2');
+      return {
+        entity: 'observation',
+        before: editing?.entity === 'observation' ? editing.record : undefined,
+        fields: {
+          type: kind,
+          fetus,
+          valueNum,
+          valueNum2,
+          code: text('code'),
+          code2: text('code2'),
+          takenAt: at,
+        },
+      };
+    }
+  }
+}
+
+type Checked = { entry: Tagged } | { entry?: undefined; field: string; problem: string };
+
+/** The entry that the draft would make, or the first thing wrong with it. */
+export function checkDraft({ entity, fields }: Draft, caseId: string): Checked {
+  const { data, error } = ENTITIES[entity].schema.safeParse({ ...fields, caseId });
+  const [issue] = error?.issues ?? [];
+  return issue
+    ? { field: issue.path.join(), problem: issue.message }
+    : { entry: { entity, record: data } as Tagged };
+}
+
+/** An entry's own values, for correcting it. A new entry always starts empty. */
+export function typedOf({ entity, record }: EditableEntry, format: Format): Typed {
+  const show = (value?: number) => (value === undefined ? '' : format.plainNumber(value));
+  if (entity === 'medication') {
+    const { name, dose, doseUnitsPerL, dropsPerMin } = record;
+    return { name, dose, doseUnitsPerL: show(doseUnitsPerL), dropsPerMin: show(dropsPerMin) };
+  }
+  const { valueNum, valueNum2, code, code2 } = record;
+  return { valueNum: show(valueNum), valueNum2: show(valueNum2), code, code2 };
+}

@@ -1,0 +1,78 @@
+import {
+  AFTER_BIRTH_CHECK,
+  fetusNumbers,
+  isAfterBirth,
+  isInfusion,
+  LABOUR_TYPES,
+  MINUTE,
+  OBSERVATION_TYPES,
+  runningInfusion,
+  twinOf,
+  unbornFetuses,
+  type Entry,
+  type Judgement,
+  type Labour,
+} from '@lahira/domain';
+import type { EntryKind } from './inputs';
+
+/** One sheet of a chain. */
+export interface Step {
+  kind: EntryKind;
+  /** Which twin's heart. */
+  fetus?: number;
+}
+
+export type Chain = 'round' | 'fullExam' | EntryKind;
+
+const ROUND: EntryKind[] = ['fhr', 'contraction', 'pulse'];
+
+/** What falls due this soon joins the round, to save her coming back for it. */
+const NEARLY_DUE = 5 * MINUTE;
+
+function kindsOf(chain: Chain, { stage, due }: Judgement, now: number): readonly EntryKind[] {
+  if (chain === 'fullExam') {
+    return LABOUR_TYPES;
+  }
+  if (chain === 'round') {
+    const dueTypes = OBSERVATION_TYPES.filter((type) =>
+      due.some((next) => next.type === type && next.at <= now + NEARLY_DUE),
+    );
+    return [...new Set([...(isAfterBirth(stage) ? AFTER_BIRTH_CHECK : ROUND), ...dueTypes])];
+  }
+  return [chain];
+}
+
+export function stepsOf(chain: Chain, labour: Labour, judgement: Judgement, now: number): Step[] {
+  // After the birth a heart rate can only be a late entry, and may be any baby's.
+  const fetuses = isAfterBirth(judgement.stage) ? fetusNumbers(labour.case) : unbornFetuses(labour);
+  return kindsOf(chain, judgement, now).flatMap((kind): Step[] =>
+    kind === 'fhr'
+      ? fetuses.map((fetus) => ({ kind, fetus: twinOf(labour.case, fetus) }))
+      : [{ kind }],
+  );
+}
+
+export type EditableEntry = Extract<Entry, { entity: 'observation' | 'medication' }>;
+
+export function stepOfEntry({ entity, record }: EditableEntry): Step {
+  if (entity === 'observation') {
+    return { kind: record.type, fetus: record.fetus };
+  }
+  return { kind: isInfusion(record) ? 'oxytocin' : 'drug' };
+}
+
+/** The times of the entries that a new one of this step must count as later than. */
+export function followedTimes(
+  { kind, fetus = 1 }: Step,
+  { readings, infusions }: Judgement,
+): number[] {
+  if (kind !== 'oxytocin') {
+    return readings
+      .filter((reading) => reading.type === kind && reading.fetus === fetus)
+      .map(({ at }) => at);
+  }
+  // A stop in the minute of the contractions that caused it would say that no drip was running.
+  const isRunning = runningInfusion(infusions, Infinity) !== undefined;
+  const contractions = readings.filter(({ type }) => isRunning && type === 'contraction');
+  return [...infusions, ...contractions].map(({ at }) => at);
+}

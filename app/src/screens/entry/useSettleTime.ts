@@ -1,0 +1,69 @@
+import { checkEntryTime, entriesOf, toIso } from '@lahira/domain';
+import type { LocalLabour } from '@db/localLabour';
+import type { Draft } from '@db/saveDrafts';
+import { useAsk } from '@hooks/useAsk';
+import { useLocale } from '@hooks/useLocale';
+import { useOverlays } from '@hooks/useOverlays';
+import { useServices } from '@hooks/useServices';
+import { describeWoman } from '@i18n/describeWoman';
+
+interface SettledTime {
+  time: number;
+  /** To be saved with the entry: the move of her admission, if she agreed to one. */
+  drafts: Draft[];
+}
+
+/** Checks an entry's time, and asks her what to do if it is wrong. Undefined means do not save. */
+export function useSettleTime(labour: LocalLabour) {
+  const { words, format } = useLocale();
+  const { now } = useServices();
+  const { showToast } = useOverlays();
+  const ask = useAsk();
+  const admittedAt = Date.parse(labour.case.admittedAt);
+  const subtitle = describeWoman(labour.case, words);
+
+  async function offerToMoveAdmission(time: number): Promise<SettledTime | undefined> {
+    const agrees = await ask.toConfirm({
+      title: words.entry.moveAdmissionTitle,
+      subtitle,
+      message: words.entry.moveAdmissionMessage(
+        format.moment(admittedAt, now()),
+        format.moment(time, now()),
+      ),
+      yes: words.entry.moveAdmission,
+    });
+    const move: Draft = {
+      entity: 'case',
+      before: labour.case,
+      fields: { admittedAt: toIso(time) },
+    };
+    return agrees ? { time, drafts: [move] } : undefined;
+  }
+
+  async function askForTrueTime(): Promise<SettledTime | undefined> {
+    const title = words.entry.clockBackTitle;
+    const message = words.entry.clockBackMessage(format.dateTime(now()));
+    const lastKnown = Math.max(admittedAt, entriesOf(labour).at(-1)?.at ?? admittedAt);
+    const agrees = await ask.toConfirm({ title, subtitle, message, yes: words.common.pickTime });
+    const picked = agrees
+      ? await ask.forTime({ mode: 'datetime', title, value: lastKnown })
+      : undefined;
+    return picked === undefined ? undefined : settle(picked);
+  }
+
+  async function settle(time: number): Promise<SettledTime | undefined> {
+    switch (checkEntryTime(time, admittedAt, now())) {
+      case 'fine':
+        return { time, drafts: [] };
+      case 'before_admission':
+        return offerToMoveAdmission(time);
+      case 'clock_gone_back':
+        return askForTrueTime();
+      case 'ahead':
+        showToast(words.problems.time_ahead);
+        return undefined;
+    }
+  }
+
+  return settle;
+}

@@ -1,0 +1,55 @@
+import { isReferred, withoutDeleted, type RuleCode } from '@lahira/domain';
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { SyncMark } from '@components/SyncMark';
+import { Card } from '@components/ui/Card';
+import { Pill } from '@components/ui/Pill';
+import { Text } from '@components/ui/Text';
+import { Touch } from '@components/ui/Touch';
+import type { LabourProps } from '@components/WithLabour';
+import { useLocale } from '@hooks/useLocale';
+import { describeBaby } from '@i18n/describeRecord';
+import { joinParts } from '@i18n/joinParts';
+import { layout } from '@theme/layout';
+
+const MARKED_RULES: RuleCode[] = ['haemorrhage', 'action_line', 'alert_line'];
+
+export const HistoryCard = memo(({ labour }: LabourProps) => {
+  const locale = useLocale();
+  const { words, format } = locale;
+  const { navigate } = useNavigation();
+  const { id, patientName, mrn, admittedAt } = labour.case;
+  const mode = labour.outcome?.mode;
+  const marks = MARKED_RULES.filter((code) =>
+    labour.storedWarnings.some(({ ruleCode }) => ruleCode === code),
+  );
+  const babies = withoutDeleted(labour.births).map(({ liveBirth, babySex, weightGrams }) =>
+    describeBaby({ liveBirth, babySex, weightGrams }, locale),
+  );
+
+  return (
+    <Touch testID="history-card" onPress={() => navigate('Partograph', { caseId: id })}>
+      <Card>
+        <View>
+          <Text variant="strong" numberOfLines={2}>
+            {patientName}
+          </Text>
+          <Text variant="small" color="textSoft">
+            {joinParts([joinParts([format.date(admittedAt), mrn]), ...babies], '\n')}
+          </Text>
+        </View>
+        <View style={layout.wrap}>
+          {mode && mode !== 'referred_out' && <Pill tone="calm" label={words.codes[mode]} />}
+          {isReferred(labour) && <Pill icon="refer" label={words.codes.referred} />}
+          {marks.map((code) => (
+            <Pill key={code} tone="caution" icon="warning" label={words.rules[code]} />
+          ))}
+          {labour.ownWrites.some(({ state }) => state === 'pending') && (
+            <SyncMark state="pending" />
+          )}
+        </View>
+      </Card>
+    </Touch>
+  );
+});

@@ -1,0 +1,47 @@
+import type { Member } from '@lahira/domain';
+import { ListRow } from '@components/ui/ListRow';
+import { Sheet } from '@components/ui/Sheet';
+import { useMemberChanges } from '@hooks/queries/useMembers';
+import { useAsk } from '@hooks/useAsk';
+import { useLocale } from '@hooks/useLocale';
+
+interface Props {
+  member: Pick<Member, 'id' | 'name' | 'role'>;
+  close(): void;
+}
+
+export function MemberSheet({ member: { id, name, role }, close }: Props) {
+  const { members: words, codes } = useLocale().words;
+  const changes = useMemberChanges();
+  const ask = useAsk();
+  const isCoordinator = role === 'coordinator';
+
+  function swapRole(): void {
+    changes.changeRole(id, isCoordinator ? 'midwife' : 'coordinator');
+    close();
+  }
+
+  async function remove(): Promise<void> {
+    if (
+      await ask.toConfirm({
+        title: words.remove,
+        message: words.removeMessage(name),
+        yes: words.removeNow,
+      })
+    ) {
+      changes.remove(id);
+      close();
+    }
+  }
+
+  return (
+    <Sheet title={name} subtitle={codes[role]} onClose={close}>
+      <ListRow
+        icon="members"
+        title={isCoordinator ? words.demote : words.appoint}
+        onPress={swapRole}
+      />
+      <ListRow icon="denied" title={words.remove} onPress={remove} />
+    </Sheet>
+  );
+}

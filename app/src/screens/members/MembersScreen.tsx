@@ -1,0 +1,45 @@
+import { Card } from '@components/ui/Card';
+import { Header } from '@components/ui/Header';
+import { ListRow } from '@components/ui/ListRow';
+import { Loaded } from '@components/ui/Loaded';
+import { Screen } from '@components/ui/Screen';
+import { useWard } from '@context/WardContext';
+import { useMembers } from '@hooks/queries/useMembers';
+import { useLocale } from '@hooks/useLocale';
+import { useNow } from '@hooks/useNow';
+import { useOverlays } from '@hooks/useOverlays';
+import { describeLastSync } from '@i18n/describeAge';
+import { JoinCodeCard } from './JoinCodeCard';
+import { MemberSheet } from './MemberSheet';
+
+export function MembersScreen() {
+  const locale = useLocale();
+  const { words } = locale;
+  const { user, facility } = useWard();
+  const { openSheet } = useOverlays();
+  const now = useNow();
+
+  return (
+    <Screen header={<Header title={words.members.title} subtitle={facility.name} />}>
+      <Loaded query={useMembers()}>
+        {({ members, joinCode }) => (
+          <>
+            <JoinCodeCard joinCode={joinCode} />
+            <Card isList>
+              {members.map((member) => (
+                <ListRow
+                  key={member.id}
+                  title={member.id === user.id ? words.members.you(member.name) : member.name}
+                  detail={`${words.codes[member.role]}\n${describeLastSync(member.lastSyncAt, now, locale)}`}
+                  onPress={() =>
+                    openSheet((close) => <MemberSheet member={member} close={close} />)
+                  }
+                />
+              ))}
+            </Card>
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,106 @@
+import type { Entry } from '@lahira/domain';
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { SyncMark } from '@components/SyncMark';
+import { Button } from '@components/ui/Button';
+import { Card } from '@components/ui/Card';
+import { Fact } from '@components/ui/Fact';
+import { Pill } from '@components/ui/Pill';
+import type { LabourProps } from '@components/WithLabour';
+import { syncStatesOf } from '@db/localLabour';
+import type { Draft } from '@db/saveDrafts';
+import { useColleagues } from '@hooks/queries/useColleagues';
+import { useSave } from '@hooks/queries/useSave';
+import { useAction } from '@hooks/useAction';
+import { useAsk } from '@hooks/useAsk';
+import { useLocale } from '@hooks/useLocale';
+import { describeRecord } from '@i18n/describeRecord';
+import { layout } from '@theme/layout';
+import { useOpenEntry } from '../entry/useOpenEntry';
+
+interface Props extends LabourProps {
+  entry: Entry;
+  close(): void;
+}
+
+export function EntryCard({ labour, entry, close }: Props) {
+  const locale = useLocale();
+  const { words, format } = locale;
+  const { navigate } = useNavigation();
+  const { me, nameOf } = useColleagues();
+  const caseId = labour.case.id;
+  const { save, offerUndo } = useSave(caseId);
+  const openEntry = useOpenEntry(caseId);
+  const ask = useAsk();
+
+  const { id, recordedBy, updatedBy, late } = entry.record;
+  const description = describeRecord(entry, locale);
+  const syncState = syncStatesOf(labour).get(id);
+  const needsDecision = syncState === 'conflict' || syncState === 'denied';
+  const mayChange =
+    !labour.outcome && !needsDecision && (entry.entity !== 'note' || recordedBy === me.id);
+
+  function edit(): void {
+    close();
+    if (entry.entity === 'birth') {
+      navigate('Birth', { caseId, fetus: entry.record.fetus });
+    } else if (entry.entity !== 'note') {
+      openEntry.edit(entry);
+    }
+  }
+
+  function decide(): void {
+    close();
+    navigate('SyncStatus');
+  }
+
+  const remove = useAction(async () => {
+    if (
+      await ask.toConfirm({
+        title: words.entry.deleteTitle,
+        subtitle: description,
+        message: words.entry.deleteMessage,
+        yes: words.common.delete,
+      })
+    ) {
+      const saved = await save({
+        entity: entry.entity,
+        before: entry.record,
+        fields: { deleted: true },
+      } as Draft);
+      close();
+      offerUndo(words.entry.deleted(description), saved);
+    }
+  });
+
+  return (
+    <Card title={description}>
+      <View>
+        <Fact label={words.entry.time} value={format.dateTime(entry.at)} />
+        <Fact label={words.entry.recordedBy} value={nameOf(recordedBy)} />
+        {updatedBy !== undefined && (
+          <Fact label={words.entry.changedBy} value={nameOf(updatedBy)} />
+        )}
+      </View>
+      <View style={layout.wrap}>
+        <SyncMark state={syncState} />
+        {late && <Pill label={words.entry.late} />}
+      </View>
+      {needsDecision && <Button tone="notice" label={words.sync.title} onPress={decide} />}
+      {mayChange && (
+        <View style={layout.columns}>
+          <Button
+            grows
+            tone="neutral"
+            icon="delete"
+            label={words.common.delete}
+            onPress={remove.run}
+          />
+          {entry.entity !== 'note' && (
+            <Button grows tone="calm" icon="edit" label={words.common.edit} onPress={edit} />
+          )}
+        </View>
+      )}
+    </Card>
+  );
+}

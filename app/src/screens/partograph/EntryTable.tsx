@@ -1,0 +1,70 @@
+import { entriesOf, groupBy } from '@lahira/domain';
+import { SectionList, StyleSheet, View } from 'react-native';
+import { Icon } from '@components/ui/Icon';
+import { Placard } from '@components/ui/Placard';
+import { Text } from '@components/ui/Text';
+import { Touch } from '@components/ui/Touch';
+import { syncStatesOf } from '@db/localLabour';
+import { useColleagues } from '@hooks/queries/useColleagues';
+import { useJudgement } from '@hooks/useJudgement';
+import { useLocale } from '@hooks/useLocale';
+import { useNow } from '@hooks/useNow';
+import { useTheme } from '@hooks/useTheme';
+import { flagged } from '@i18n/describeReading';
+import { describeRecord } from '@i18n/describeRecord';
+import { joinParts } from '@i18n/joinParts';
+import { layout } from '@theme/layout';
+import { space } from '@theme/metrics';
+import type { LabourViewProps } from './LabourViewProps';
+
+/** The chart's entries in words, the newest first: for a screen reader, and for a hand-over. */
+export function EntryTable({ labour, onTapEntries }: LabourViewProps) {
+  const locale = useLocale();
+  const { words, format } = locale;
+  const { colors } = useTheme();
+  const { nameOf } = useColleagues();
+  const { abnormalIds } = useJudgement(labour);
+  const now = useNow();
+  const syncStates = syncStatesOf(labour);
+  const sections = [...groupBy(entriesOf(labour), ({ at }) => at)]
+    .reverse()
+    .map(([at, data]) => ({ key: String(at), at, data }));
+
+  return (
+    <SectionList
+      sections={sections}
+      keyExtractor={({ record }) => record.id}
+      style={{ backgroundColor: colors.card }}
+      ListEmptyComponent={<Placard icon="table" message={words.partograph.noObservations} />}
+      renderSectionHeader={({ section }) => (
+        <Text
+          role="heading"
+          variant="label"
+          style={[styles.line, { backgroundColor: colors.sunken }]}>
+          {format.moment(section.at, now)}
+        </Text>
+      )}
+      renderItem={({ item: entry }) => {
+        const { id, recordedBy, late } = entry.record;
+        const state = syncStates.get(id) ?? 'synced';
+        return (
+          <Touch onPress={() => onTapEntries([id])} style={[layout.row, styles.line]}>
+            <View style={layout.fill}>
+              <Text variant="label" color={abnormalIds.has(id) ? 'danger' : 'text'}>
+                {flagged(describeRecord(entry, locale), abnormalIds.has(id))}
+              </Text>
+              <Text variant="caption" color="textSoft">
+                {joinParts([nameOf(recordedBy), late && words.entry.late, words.syncStates[state]])}
+              </Text>
+            </View>
+            <Icon name={state} color={state === 'synced' ? 'action' : 'notice'} size={18} />
+          </Touch>
+        );
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { paddingHorizontal: space.gutter, paddingVertical: space.xs },
+});

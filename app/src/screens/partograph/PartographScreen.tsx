@@ -1,0 +1,104 @@
+import { isAfterBirth } from '@lahira/domain';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { SyncBanner } from '@components/SyncBanner';
+import { IconButton } from '@components/ui/IconButton';
+import { Screen } from '@components/ui/Screen';
+import { Text } from '@components/ui/Text';
+import type { LabourProps } from '@components/WithLabour';
+import { useJudgement } from '@hooks/useJudgement';
+import { useLocale } from '@hooks/useLocale';
+import { useNow } from '@hooks/useNow';
+import { layout } from '@theme/layout';
+import { space } from '@theme/metrics';
+import { AfterBirthView } from '../birth/AfterBirthView';
+import { LiveChart } from './chart/LiveChart';
+import { describeTrend } from './describeTrend';
+import { EntryTable } from './EntryTable';
+import { LatestValues } from './LatestValues';
+import { PartographHeader } from './PartographHeader';
+import { QuickAddBar } from './QuickAddBar';
+import { useShowEntries } from './useShowEntries';
+import { WarningBar } from './WarningBar';
+
+const VIEWS = {
+  chart: { Content: LiveChart, icon: 'chart' },
+  table: { Content: EntryTable, icon: 'table' },
+  afterBirth: { Content: AfterBirthView, icon: 'birth' },
+} as const;
+
+type ViewName = keyof typeof VIEWS;
+
+export function PartographScreen({ labour }: LabourProps) {
+  const locale = useLocale();
+  const judgement = useJudgement(labour);
+  const now = useNow();
+  const showEntries = useShowEntries(labour.case.id);
+  const { width, height } = useSafeAreaFrame();
+
+  // Her choice of view holds until the birth, when the screen moves on with the labour.
+  const isDelivered = isAfterBirth(judgement.stage);
+  const [choice, setChoice] = useState<{ view: ViewName; isDelivered: boolean }>();
+  const offered = isDelivered
+    ? (['afterBirth', 'chart', 'table'] as const)
+    : (['chart', 'table'] as const);
+  const view = choice?.isDelivered === isDelivered ? choice.view : offered[0];
+  const { Content } = VIEWS[view];
+
+  const summary = (
+    <View style={styles.summary}>
+      <WarningBar labour={labour} />
+      {!labour.outcome && <LatestValues labour={labour} />}
+      <View style={styles.trend}>
+        <Text variant="caption" color="textSoft" style={layout.fill}>
+          {describeTrend(labour, judgement, now, locale)}
+        </Text>
+        {offered
+          .filter((other) => other !== view)
+          .map((other) => (
+            <IconButton
+              key={other}
+              icon={VIEWS[other].icon}
+              color="action"
+              label={locale.words.partograph[other]}
+              onPress={() => setChoice({ view: other, isDelivered })}
+            />
+          ))}
+      </View>
+    </View>
+  );
+  const content = (
+    <View style={layout.fill}>
+      <Content labour={labour} onTapEntries={showEntries} />
+    </View>
+  );
+  const isSideways = width > height;
+
+  return (
+    <Screen scrollsItself>
+      <View style={styles.panes}>
+        <View style={isSideways ? styles.sidePane : layout.fill}>
+          <PartographHeader labour={labour} />
+          {isSideways ? <ScrollView>{summary}</ScrollView> : summary}
+          {!isSideways && content}
+          <SyncBanner />
+          <QuickAddBar labour={labour} />
+        </View>
+        {isSideways && content}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  sidePane: { width: 290 },
+  summary: { paddingHorizontal: space.sm },
+  trend: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.sm,
+    marginRight: -space.sm,
+  },
+});

@@ -1,0 +1,108 @@
+import { isAfterBirth, LABOUR_TYPES } from '@lahira/domain';
+import { useNavigation } from '@react-navigation/native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from '@components/ui/Button';
+import type { LabourProps } from '@components/WithLabour';
+import { useJudgement } from '@hooks/useJudgement';
+import { useLocale } from '@hooks/useLocale';
+import { useTheme } from '@hooks/useTheme';
+import { space } from '@theme/metrics';
+import { BabyBornButton } from '../birth/BabyBornButton';
+import type { EntryKind } from '../entry/inputs';
+import { useOpenEntry } from '../entry/useOpenEntry';
+
+const ALWAYS: EntryKind[] = ['oxytocin', 'drug', 'note'];
+const IN_LABOUR: EntryKind[] = [...LABOUR_TYPES, ...ALWAYS];
+const AFTER_BIRTH: EntryKind[] = [
+  'blood_loss',
+  'bp',
+  'pulse',
+  'uterus',
+  'bladder',
+  'temp',
+  'urine',
+  ...ALWAYS,
+];
+
+export function QuickAddBar({ labour }: LabourProps) {
+  const { words } = useLocale();
+  const { colors } = useTheme();
+  const { navigate } = useNavigation();
+  const { stage } = useJudgement(labour);
+  const caseId = labour.case.id;
+  const { add } = useOpenEntry(caseId);
+  const isDelivered = isAfterBirth(stage);
+  const isFirstStage = stage === 'latent' || stage === 'active';
+  const bar = [styles.bar, { borderColor: colors.hairline }];
+
+  if (labour.outcome) {
+    return (
+      <View style={[bar, styles.row]}>
+        <Button
+          grows
+          tone="calm"
+          icon="add"
+          label={words.shortTypes.note}
+          aria-label={words.entry.add(words.shortTypes.note)}
+          onPress={() => add('note')}
+        />
+        <Button
+          grows
+          tone="calm"
+          icon="refer"
+          label={words.referral.title}
+          onPress={() => navigate('Referral', { caseId })}
+        />
+      </View>
+    );
+  }
+  return (
+    <View style={bar}>
+      <ScrollView
+        key={String(isDelivered)}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.row}>
+        {(isDelivered ? AFTER_BIRTH : IN_LABOUR).map((kind) => (
+          <Button
+            key={kind}
+            isSmall
+            tone="neutral"
+            label={`+ ${words.shortTypes[kind]}`}
+            aria-label={words.entry.add(words.shortTypes[kind])}
+            onPress={() => add(kind)}
+          />
+        ))}
+        {isFirstStage && <BabyBornButton labour={labour} isSmall />}
+        {stage === 'second' && (
+          <Button
+            isSmall
+            tone="calm"
+            label={words.entry.fullExam}
+            onPress={() => add('fullExam')}
+          />
+        )}
+      </ScrollView>
+      <View style={styles.row}>
+        {isFirstStage && (
+          <Button grows tone="calm" label={words.entry.fullExam} onPress={() => add('fullExam')} />
+        )}
+        {stage === 'second' && <BabyBornButton labour={labour} />}
+        {isDelivered && (
+          <Button
+            grows
+            tone="calm"
+            label={words.closeCase.title}
+            onPress={() => navigate('CloseCase', { caseId })}
+          />
+        )}
+        <Button grows icon="round" label={words.entry.round} onPress={() => add('round')} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: 1, paddingVertical: space.xs, gap: space.xs },
+  row: { flexDirection: 'row', gap: space.xs, paddingHorizontal: space.sm },
+});

@@ -1,0 +1,31 @@
+import { series } from '@lahira/domain';
+import { StyleSheet, View } from 'react-native';
+import type { Panel } from '@chart/shapes';
+import { PanelStack } from '@components/chart/PanelStack';
+import { TILE_WIDTH } from './useTimeScroll';
+
+interface Props {
+  panels: Panel[];
+  width: number;
+  firstInView: number;
+}
+
+/** The panels in tiles of a bounded width. Only those in or beside the view are drawn. */
+export function ChartTiles({ panels, width, firstInView }: Props) {
+  return (
+    <View style={styles.tiles}>
+      {series(Math.ceil(width / TILE_WIDTH)).map((tile) => {
+        const left = tile * TILE_WIDTH;
+        const tileWidth = Math.min(TILE_WIDTH, width - left);
+        const isNear = tile >= firstInView - 1 && tile <= firstInView + 2;
+        return isNear ? (
+          <PanelStack key={tile} panels={panels} left={left} width={tileWidth} />
+        ) : (
+          <View key={tile} style={{ width: tileWidth }} />
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ tiles: { flexDirection: 'row', pointerEvents: 'none' } });

@@ -1,0 +1,119 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Animated, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { widthOf, xOf } from '@chart/axis';
+import { LABEL_WIDTH } from '@chart/drawPanels';
+import { idsNear } from '@chart/idsNear';
+import { PanelLabels } from '@components/chart/PanelLabels';
+import { Button } from '@components/ui/Button';
+import { Pill } from '@components/ui/Pill';
+import { useIsInFront } from '@hooks/useIsInFront';
+import { useLocale } from '@hooks/useLocale';
+import { useTheme } from '@hooks/useTheme';
+import { layout } from '@theme/layout';
+import type { LabourViewProps } from '../LabourViewProps';
+import { ChartTiles } from './ChartTiles';
+import { ClockStrip } from './ClockStrip';
+import { useChart } from './useChart';
+import { useChartGestures, ZOOMS } from './useChartGestures';
+import { useTimeScroll } from './useTimeScroll';
+
+export function LiveChart({ labour, onTapEntries }: LabourViewProps) {
+  const { partograph: words } = useLocale().words;
+  const { colors } = useTheme();
+  const [zoom, setZoom] = useState(1);
+  const { axis, panels, present, lastEntryAt } = useChart(labour, zoom);
+  const { scrollView, offset, firstTile, onScroll, scrollTo } = useTimeScroll(
+    axis,
+    useSafeAreaFrame().width - LABEL_WIDTH,
+    present,
+  );
+  const gesture = useChartGestures(zoom, setZoom, (point) => onTapEntries(idsNear(panels, point)));
+  const stepZoom = (steps: number) => setZoom(ZOOMS[ZOOMS.indexOf(zoom) + steps] ?? zoom);
+
+  // A new reading, or a return after hours away, brings the present back into view.
+  const isInFront = useIsInFront();
+  const showPresent = useEffectEvent(() => scrollTo(present));
+  useEffect(() => showPresent(), [lastEntryAt, isInFront]);
+
+  return (
+    <View
+      style={[
+        layout.fill,
+        styles.chart,
+        { backgroundColor: colors.card, borderColor: colors.hairline },
+      ]}>
+      <ClockStrip axis={axis} offset={offset} firstTile={firstTile} />
+      <ScrollView>
+        <View accessible role="img" aria-label={words.title} style={styles.panels}>
+          <PanelLabels panels={panels} />
+          <Animated.ScrollView
+            horizontal
+            ref={scrollView}
+            onScroll={onScroll}
+            scrollEventThrottle={16}
+            onContentSizeChange={() => scrollTo()}>
+            <GestureDetector gesture={gesture} touchAction="manipulation">
+              <View collapsable={false}>
+                <ChartTiles panels={panels} width={widthOf(axis)} firstInView={firstTile} />
+                {!labour.outcome && (
+                  <View
+                    style={[
+                      styles.nowLine,
+                      { left: xOf(axis, present), backgroundColor: colors.action },
+                    ]}
+                  />
+                )}
+              </View>
+            </GestureDetector>
+          </Animated.ScrollView>
+        </View>
+        {lastEntryAt === undefined && (
+          <View style={styles.emptyLabel}>
+            <Pill label={words.noObservations} />
+          </View>
+        )}
+        <View style={layout.row}>
+          <Button
+            grows
+            isSmall
+            tone="link"
+            icon="zoomOut"
+            label={words.zoomOut}
+            onPress={() => stepZoom(-1)}
+          />
+          <Button
+            grows
+            isSmall
+            tone="link"
+            icon="zoomIn"
+            label={words.zoomIn}
+            onPress={() => stepZoom(1)}
+          />
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { borderTopWidth: 1 },
+  panels: { flexDirection: 'row' },
+  nowLine: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: 1,
+    opacity: 0.5,
+    pointerEvents: 'none',
+  },
+  emptyLabel: {
+    position: 'absolute',
+    top: 44,
+    left: LABEL_WIDTH,
+    right: 0,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+});

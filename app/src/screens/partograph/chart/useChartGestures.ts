@@ -1,0 +1,41 @@
+import { useRef } from 'react';
+import { useCompetingGestures, usePinchGesture, useTapGesture } from 'react-native-gesture-handler';
+import type { Point } from '@chart/shapes';
+
+/** A few fixed steps, so that a pinch redraws the chart a few times and not on every frame. */
+export const ZOOMS = [0.75, 1, 1.5, 2, 3];
+
+function nearestZoom(wanted: number): number {
+  return ZOOMS.reduce((best, zoom) =>
+    Math.abs(zoom - wanted) < Math.abs(best - wanted) ? zoom : best,
+  );
+}
+
+export function useChartGestures(
+  zoom: number,
+  onZoom: (zoom: number) => void,
+  onTap: (point: Point) => void,
+) {
+  const zoomAtStart = useRef(zoom);
+  const usedTwoFingers = useRef(false);
+
+  const pinch = usePinchGesture({
+    onActivate() {
+      zoomAtStart.current = zoom;
+    },
+    onUpdate: ({ scale }) => onZoom(nearestZoom(zoomAtStart.current * scale)),
+  });
+  const tap = useTapGesture({
+    maxDistance: 12,
+    // A small pinch ends as a tap too.
+    onTouchesDown({ numberOfTouches }) {
+      usedTwoFingers.current = numberOfTouches > 1;
+    },
+    onActivate({ x, y }) {
+      if (!usedTwoFingers.current) {
+        onTap({ x, y });
+      }
+    },
+  });
+  return useCompetingGestures(pinch, tap);
+}

@@ -1,0 +1,40 @@
+import { useMemo, useRef, useState } from 'react';
+import { Animated, type NativeScrollEvent, type ScrollView } from 'react-native';
+import { timeAt, xOf, type Axis } from '@chart/axis';
+
+/** Android draws each Svg into one bitmap, and a very wide one crashes. */
+export const TILE_WIDTH = 1100;
+
+/** Where in the view the time of interest sits: most of what matters lies before it. */
+const FOCUS = 0.8;
+
+/** Sideways scrolling that keeps its place in time when the chart is zoomed. */
+export function useTimeScroll(axis: Axis, viewWidth: number, openAt: number) {
+  const scrollView = useRef<ScrollView>(null);
+  const [offset] = useState(() => new Animated.Value(0));
+  const offsetOf = (time: number) => Math.max(0, xOf(axis, time) - viewWidth * FOCUS);
+  const [firstTile, setFirstTile] = useState(() => Math.floor(offsetOf(openAt) / TILE_WIDTH));
+  const focus = useRef({ time: openAt, axis });
+
+  const onScroll = useMemo(
+    () =>
+      Animated.event<NativeScrollEvent>([{ nativeEvent: { contentOffset: { x: offset } } }], {
+        useNativeDriver: true,
+        listener({ nativeEvent: { contentOffset } }) {
+          // Until the new width is laid out, an offset still belongs to the old axis.
+          if (focus.current.axis === axis) {
+            focus.current.time = timeAt(axis, contentOffset.x + viewWidth * FOCUS);
+          }
+          setFirstTile(Math.max(0, Math.floor(contentOffset.x / TILE_WIDTH)));
+        },
+      }),
+    [offset, axis, viewWidth],
+  );
+
+  function scrollTo(time = focus.current.time): void {
+    focus.current = { time, axis };
+    scrollView.current?.scrollTo({ x: offsetOf(time), animated: false });
+  }
+
+  return { scrollView, offset, firstTile, onScroll, scrollTo };
+}

@@ -1,0 +1,70 @@
+import { TEXT_LIMITS } from '@lahira/domain';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+import { FieldFrame } from '@components/ui/FieldFrame';
+import { IconButton } from '@components/ui/IconButton';
+import { ListRow } from '@components/ui/ListRow';
+import { Text } from '@components/ui/Text';
+import { TextBox } from '@components/ui/TextBox';
+import { useDiagnoses } from '@hooks/queries/useDiagnoses';
+import { useLocale } from '@hooks/useLocale';
+
+const MOST_SHOWN = 8;
+
+export function DiagnosisField() {
+  const { words, language } = useLocale();
+  const { field: icdCode } = useController({ name: 'icdCode' });
+  const { field: icdTitle } = useController({ name: 'icdTitle' });
+  const [query, setQuery] = useState('');
+  const found = useDiagnoses(query);
+
+  function choose(code: string, title: string): void {
+    icdCode.onChange(code);
+    icdTitle.onChange(title);
+    setQuery('');
+  }
+
+  if (icdCode.value) {
+    const clear = (
+      <IconButton
+        icon="close"
+        label={words.common.clear(words.fields.icdTitle)}
+        onPress={() => choose('', '')}
+      />
+    );
+    return (
+      <FieldFrame label={words.fields.icdTitle}>
+        <ListRow title={icdTitle.value} detail={icdCode.value} trailing={clear} />
+      </FieldFrame>
+    );
+  }
+  return (
+    <View>
+      <TextBox
+        icon="search"
+        label={words.referral.searchDiagnosis}
+        value={query}
+        onChangeText={setQuery}
+        maxLength={TEXT_LIMITS.line}
+        autoCapitalize="none"
+      />
+      {found.slice(0, MOST_SHOWN).map(({ code, title: english, titleId }) => {
+        const title = language === 'id' ? titleId : english;
+        return (
+          <ListRow key={code} title={title} detail={code} onPress={() => choose(code, title)} />
+        );
+      })}
+      {found.length > MOST_SHOWN && (
+        <Text variant="small" color="textSoft">
+          {words.referral.moreDiagnoses}
+        </Text>
+      )}
+      {found.length === 0 && query.trim() !== '' && (
+        <Text variant="small" color="textSoft">
+          {words.referral.noDiagnosis}
+        </Text>
+      )}
+    </View>
+  );
+}

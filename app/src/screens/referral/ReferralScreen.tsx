@@ -1,0 +1,96 @@
+import { hasReferralDetails, REFERRAL_CHECKLIST } from '@lahira/domain';
+import { FormProvider } from 'react-hook-form';
+import { TickField } from '@components/form/ChoiceField';
+import { TextField } from '@components/form/TextField';
+import { TimeField } from '@components/form/TimeField';
+import { Button } from '@components/ui/Button';
+import { Card } from '@components/ui/Card';
+import { Header } from '@components/ui/Header';
+import { Screen } from '@components/ui/Screen';
+import type { LabourProps } from '@components/WithLabour';
+import { referralHtml } from '@documents/referral/referralHtml';
+import { referralText } from '@documents/referral/referralText';
+import { useAction } from '@hooks/useAction';
+import { useAsk } from '@hooks/useAsk';
+import { useDossier } from '@hooks/useDossier';
+import { useLeaveGuard } from '@hooks/useLeaveGuard';
+import { useOverlays } from '@hooks/useOverlays';
+import { useShare } from '@hooks/useShare';
+import { useSubmit } from '@hooks/useSubmit';
+import { describeWoman } from '@i18n/describeWoman';
+import { DiagnosisField } from './DiagnosisField';
+import { ReferralPreview } from './ReferralPreview';
+import { useReferralForm } from './useReferralForm';
+
+export function ReferralScreen({ labour }: LabourProps) {
+  const dossier = useDossier(labour);
+  const { words } = dossier.locale;
+  const { fields, referral } = words;
+  const { showToast } = useOverlays();
+  const ask = useAsk();
+  const share = useShare();
+  const { form, store, callOff } = useReferralForm(dossier);
+  useLeaveGuard(form.formState.isDirty);
+
+  // Each saves first, so a share that fails loses nothing.
+  const save = useSubmit(form, (answers) =>
+    store(answers).then(() => showToast(words.common.saved)),
+  );
+  const shareText = useSubmit(form, async (answers) =>
+    share.text(referralText(await store(answers))),
+  );
+  const sharePdf = useSubmit(form, async (answers) => {
+    const saved = await store(answers);
+    await share.pdf(referral.title, (paper) => referralHtml(saved, paper));
+  });
+  const askToCallOff = useAction(async () => {
+    if (
+      await ask.toConfirm({
+        title: referral.callOff,
+        message: referral.callOffMessage,
+        yes: words.common.yes,
+        no: words.common.no,
+      })
+    ) {
+      await callOff();
+    }
+  });
+
+  const header = (
+    <Header title={referral.title} subtitle={describeWoman(labour.case, words)}>
+      <Button isSmall tone="link" label={words.common.save} onPress={save.run} />
+    </Header>
+  );
+  const footer = (
+    <>
+      <Button tone="calm" label={referral.shareText} onPress={shareText.run} />
+      <Button
+        grows
+        icon="share"
+        label={referral.sharePdf}
+        isBusy={sharePdf.isRunning}
+        onPress={sharePdf.run}
+      />
+    </>
+  );
+
+  return (
+    <FormProvider {...form}>
+      <Screen header={header} footer={footer}>
+        <Card>
+          <TextField name="destination" label={fields.destination} autoCapitalize="words" />
+          <DiagnosisField />
+          <TextField multiline name="referralReason" label={fields.referralReason} />
+          <TextField name="escort" label={fields.escort} autoCapitalize="words" />
+          <TimeField canClear name="decidedAt" label={fields.decidedAt} />
+          <TimeField canClear name="leftAt" label={fields.leftAt} />
+          <TickField name="checklist" label={fields.checklist} options={REFERRAL_CHECKLIST} />
+        </Card>
+        <ReferralPreview labour={labour} />
+        {hasReferralDetails(labour.referral) && (
+          <Button tone="neutral" label={referral.callOff} onPress={askToCallOff.run} />
+        )}
+      </Screen>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { LanguageChoices } from '@components/LanguageChoices';
+import { Card } from '@components/ui/Card';
+import { Choices } from '@components/ui/Choices';
+import { TopHeader } from '@components/ui/Header';
+import { ListRow } from '@components/ui/ListRow';
+import { Screen } from '@components/ui/Screen';
+import { useWard } from '@context/WardContext';
+import { PAPERS } from '@documents/paper';
+import { useColleagues } from '@hooks/queries/useColleagues';
+import { useLocale } from '@hooks/useLocale';
+import { useNow } from '@hooks/useNow';
+import { useChangePreferences, usePreference } from '@hooks/usePreference';
+import { useSyncStatus } from '@hooks/useSyncStatus';
+import { describeLastSync } from '@i18n/describeAge';
+import { joinParts } from '@i18n/joinParts';
+import { THEME_CHOICES } from '@store/createPreferenceStore';
+import { ReminderSettings } from './ReminderSettings';
+import { SignOutButton } from './SignOutButton';
+
+export function SettingsScreen() {
+  const locale = useLocale();
+  const { words } = locale;
+  const { navigate } = useNavigation();
+  const { facility } = useWard();
+  const { me } = useColleagues();
+  const change = useChangePreferences();
+  const chosenTheme = usePreference('theme');
+  const chosenPaper = usePreference('paper');
+  const lastSync = describeLastSync(useSyncStatus('syncedAt'), useNow(), locale);
+
+  return (
+    <Screen isTab header={<TopHeader title={words.settings.title} />}>
+      <Card isList>
+        <ListRow
+          icon="round"
+          title={me.name}
+          detail={joinParts([words.codes[me.role], facility.name])}
+        />
+        <ListRow
+          icon="sync"
+          title={words.sync.title}
+          detail={lastSync}
+          onPress={() => navigate('SyncStatus')}
+        />
+        {me.role === 'coordinator' && (
+          <>
+            <ListRow icon="report" title={words.report.title} onPress={() => navigate('Report')} />
+            <ListRow
+              icon="members"
+              title={words.members.title}
+              onPress={() => navigate('Members')}
+            />
+          </>
+        )}
+      </Card>
+      <ReminderSettings />
+      <Card>
+        <LanguageChoices />
+        <Choices
+          label={words.settings.theme}
+          options={THEME_CHOICES}
+          labelOf={(theme) => words.settings[theme]}
+          chosen={[chosenTheme]}
+          onPress={(theme) => change({ theme })}
+        />
+        <Choices
+          label={words.settings.paper}
+          options={PAPERS}
+          labelOf={String}
+          chosen={[chosenPaper]}
+          onPress={(paper) => change({ paper })}
+        />
+      </Card>
+      <SignOutButton />
+    </Screen>
+  );
+}

@@ -1,0 +1,89 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  createFacilityRequestSchema,
+  FACILITY_TYPES,
+  joinFacilityRequestSchema,
+  MINUTE,
+  TIME_ZONES,
+  ZONES,
+  type Fields,
+} from '@lahira/domain';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import type { z } from 'zod';
+import type { Enrolment } from '@api/services/facilityApi';
+import { ChoiceField } from '@components/form/ChoiceField';
+import { asTyped } from '@components/form/formValues';
+import { SelectField } from '@components/form/SelectField';
+import { TextField } from '@components/form/TextField';
+import { Button } from '@components/ui/Button';
+import { Choices } from '@components/ui/Choices';
+import { TopHeader } from '@components/ui/Header';
+import { Text } from '@components/ui/Text';
+import { useAction } from '@hooks/useAction';
+import { useLocale } from '@hooks/useLocale';
+import { useSession } from '@hooks/useSession';
+import { StepScreen } from './StepScreen';
+
+const WAYS = ['join', 'create'] as const;
+type Way = (typeof WAYS)[number];
+
+const SCHEMAS: Record<Way, z.ZodType<Enrolment, Fields>> = {
+  join: asTyped(joinFacilityRequestSchema),
+  create: asTyped(createFacilityRequestSchema),
+};
+
+function startingValues(): Fields {
+  const phoneOffset = -new Date().getTimezoneOffset() * MINUTE;
+  const timeZone = TIME_ZONES.find((zone) => ZONES[zone].offset === phoneOffset) ?? '';
+  return { name: '', regNumber: '', joinCode: '', facility: { name: '', type: '', timeZone } };
+}
+
+export function SetUpScreen() {
+  const { words } = useLocale();
+  const { setUp } = words;
+  const { credentials, enrol, signOut } = useSession();
+  const [way, setWay] = useState<Way>('join');
+  const form = useForm({ resolver: zodResolver(SCHEMAS[way]), defaultValues: startingValues() });
+
+  return (
+    <StepScreen
+      form={form}
+      header={<TopHeader title={setUp.title} subtitle={credentials?.email} />}
+      submitLabel={setUp.submit}
+      onSubmit={enrol}>
+      <TextField name="name" label={setUp.name} autoCapitalize="words" autoComplete="name" />
+      <TextField isOptional name="regNumber" label={setUp.regNumber} autoCapitalize="characters" />
+      <Choices
+        label={setUp.facility}
+        options={WAYS}
+        labelOf={(option) => setUp[option]}
+        chosen={[way]}
+        onPress={setWay}
+      />
+      {way === 'join' ? (
+        <TextField name="joinCode" label={words.members.joinCode} autoCapitalize="characters" />
+      ) : (
+        <>
+          <TextField name="facility.name" label={setUp.facilityName} autoCapitalize="words" />
+          <SelectField name="facility.type" label={setUp.facilityType} options={FACILITY_TYPES} />
+          <ChoiceField
+            name="facility.timeZone"
+            label={setUp.timeZone}
+            options={TIME_ZONES}
+            labelOf={(zone) => ZONES[zone].label}
+          />
+        </>
+      )}
+      <Text variant="small" color="textSoft">
+        {way === 'join' ? setUp.joinHint : setUp.createHint}
+      </Text>
+      <Button
+        isSmall
+        tone="link"
+        label={words.signIn.otherEmail}
+        onPress={useAction(signOut).run}
+      />
+    </StepScreen>
+  );
+}

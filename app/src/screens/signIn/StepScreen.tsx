@@ -1,0 +1,53 @@
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { View } from 'react-native';
+import { failureCodeOf, type FailureCode } from '@api/Failure';
+import { Button } from '@components/ui/Button';
+import { Notice } from '@components/ui/Notice';
+import { Screen } from '@components/ui/Screen';
+import { useAction } from '@hooks/useAction';
+import { useLocale } from '@hooks/useLocale';
+import { layout } from '@theme/layout';
+
+interface Props<Typed extends FieldValues, Checked> extends PropsWithChildren {
+  form: UseFormReturn<Typed, unknown, Checked>;
+  header?: ReactNode;
+  submitLabel: string;
+  onSubmit(values: Checked): Promise<void>;
+}
+
+/** One step of signing in. A failure stays on screen, with what she typed, until she tries again. */
+export function StepScreen<Typed extends FieldValues, Checked>({
+  form,
+  header,
+  submitLabel,
+  onSubmit,
+  children,
+}: Props<Typed, Checked>) {
+  const { words } = useLocale();
+  const [failure, setFailure] = useState<FailureCode>();
+  const submit = useAction(() => {
+    setFailure(undefined);
+    return form
+      .handleSubmit(onSubmit)()
+      .catch((error: unknown) => setFailure(failureCodeOf(error)));
+  });
+
+  const footer = (
+    <View style={[layout.fill, layout.stack]}>
+      {failure && <Notice message={words.errors[failure]} />}
+      <Button
+        label={failure === 'unreachable' ? words.common.retry : submitLabel}
+        isBusy={submit.isRunning}
+        onPress={submit.run}
+      />
+    </View>
+  );
+  return (
+    <FormProvider {...form}>
+      <Screen header={header} footer={footer}>
+        {children}
+      </Screen>
+    </FormProvider>
+  );
+}

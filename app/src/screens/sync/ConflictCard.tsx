@@ -1,0 +1,61 @@
+import { lastWriterOf, toEntry, type Case, type Tagged } from '@lahira/domain';
+import { View } from 'react-native';
+import { SyncMark } from '@components/SyncMark';
+import { Button } from '@components/ui/Button';
+import { Card } from '@components/ui/Card';
+import { Text } from '@components/ui/Text';
+import type { Conflict } from '@db/localLabour';
+import type { Choice } from '@db/settleConflict';
+import { useColleagues } from '@hooks/queries/useColleagues';
+import { useOutboxActions } from '@hooks/queries/useOutboxActions';
+import { useAction } from '@hooks/useAction';
+import { useLocale } from '@hooks/useLocale';
+import { useNow } from '@hooks/useNow';
+import { useOverlays } from '@hooks/useOverlays';
+import { describeWoman } from '@i18n/describeWoman';
+import { layout } from '@theme/layout';
+import { describeCopy } from './describeCopy';
+
+export function ConflictCard({ patient, conflict }: { patient: Case; conflict: Conflict }) {
+  const locale = useLocale();
+  const { words, format } = locale;
+  const { nameOf } = useColleagues();
+  const { choose } = useOutboxActions();
+  const { guardAgainstDoubleTap } = useOverlays();
+  const now = useNow();
+  const keep = useAction((choice: Choice) => choose(conflict, choice).then(guardAgainstDoubleTap));
+
+  function side(choice: Choice, label: string) {
+    const { entity, [choice]: record } = conflict;
+    const entry = toEntry({ entity, record } as Tagged);
+    return (
+      <View testID={`copy-${choice}`} style={[layout.fill, layout.stack]}>
+        <View style={layout.grow}>
+          <Text variant="value">{describeCopy(entity, record, locale)}</Text>
+          {entry && (
+            <Text variant="small">{words.audit.measured(format.moment(entry.at, now))}</Text>
+          )}
+          <Text
+            variant="small"
+            color="textSoft">{`${nameOf(lastWriterOf(record))}, ${format.moment(record.updatedAt, now)}`}</Text>
+        </View>
+        <Button isSmall tone="calm" label={label} onPress={() => keep.run(choice)} />
+      </View>
+    );
+  }
+
+  return (
+    <Card title={describeWoman(patient, words)}>
+      <View style={layout.row}>
+        <SyncMark state="conflict" />
+      </View>
+      <Text variant="small" color="textSoft">
+        {words.sync.conflictHint}
+      </Text>
+      <View style={layout.columns}>
+        {side('mine', words.sync.keepMine)}
+        {side('theirs', words.sync.keepTheirs)}
+      </View>
+    </Card>
+  );
+}

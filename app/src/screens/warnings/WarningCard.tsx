@@ -1,0 +1,103 @@
+import { isUnresolved, type Finding, type Warning } from '@lahira/domain';
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { Button } from '@components/ui/Button';
+import { Card } from '@components/ui/Card';
+import { Pill } from '@components/ui/Pill';
+import { Text } from '@components/ui/Text';
+import { warningLook } from '@components/warningLook';
+import type { LabourProps } from '@components/WithLabour';
+import { useColleagues } from '@hooks/queries/useColleagues';
+import { useLocale } from '@hooks/useLocale';
+import { useNow } from '@hooks/useNow';
+import { useOverlays } from '@hooks/useOverlays';
+import { describeFinding, titleOfWarning } from '@i18n/describeWarning';
+import { joinParts } from '@i18n/joinParts';
+import { layout } from '@theme/layout';
+import { AcknowledgeSheet } from './AcknowledgeSheet';
+
+export function WarningCard({ labour, warning }: LabourProps & { warning: Warning }) {
+  const locale = useLocale();
+  const {
+    format,
+    words: { warnings: words },
+  } = locale;
+  const { navigate } = useNavigation();
+  const { openSheet } = useOverlays();
+  const { nameOf } = useColleagues();
+  const now = useNow();
+  const { state, urgent, first, worst, latest, resolvedAt, acknowledgement } = warning;
+
+  const line = (finding: Finding, label?: string) => (
+    <Text variant="small">
+      {label !== undefined && `${label}: `}
+      <Text variant="label">{describeFinding(finding, labour.case, locale)}</Text>
+      {` · ${format.moment(finding.at, now)}`}
+    </Text>
+  );
+  const acknowledge = () =>
+    openSheet((close) => (
+      <AcknowledgeSheet patient={labour.case} warning={warning} close={close} />
+    ));
+  const canRefer = urgent && isUnresolved(warning);
+  const canAcknowledge = state === 'open' && !labour.outcome;
+
+  return (
+    <Card testID={`warning-${warning.ruleCode}`}>
+      <View style={layout.stack}>
+        <View style={layout.row}>
+          <Pill
+            {...warningLook(warning)}
+            label={joinParts([
+              words[state],
+              resolvedAt !== undefined && format.moment(resolvedAt, now),
+              canRefer && words.urgent,
+            ])}
+          />
+        </View>
+        <Text variant="strong" role="heading">
+          {titleOfWarning(warning, locale.words)}
+        </Text>
+        {first === latest ? (
+          line(first)
+        ) : (
+          <View>
+            {line(first, words.first)}
+            {worst !== first && worst !== latest && line(worst, words.worst)}
+            {line(latest, words.latest)}
+          </View>
+        )}
+        {acknowledgement && (
+          <Text variant="small" color="textSoft">
+            {joinParts(
+              [
+                words.acknowledgedBy(
+                  nameOf(acknowledgement.recordedBy),
+                  format.moment(acknowledgement.acknowledgedAt, now),
+                ),
+                acknowledgement.note,
+              ],
+              ': ',
+            )}
+          </Text>
+        )}
+      </View>
+      {(canRefer || canAcknowledge) && (
+        <View style={layout.columns}>
+          {canRefer && (
+            <Button
+              grows
+              tone="inverse"
+              icon="refer"
+              label={words.refer}
+              onPress={() => navigate('Referral', { caseId: labour.case.id })}
+            />
+          )}
+          {canAcknowledge && (
+            <Button grows tone="calm" label={words.acknowledge} onPress={acknowledge} />
+          )}
+        </View>
+      )}
+    </Card>
+  );
+}

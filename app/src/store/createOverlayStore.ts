@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { failureCodeOf, type FailureCode } from '@api/Failure';
+
+type Toast = { message: string; onUndo?(): void } | { failure: FailureCode };
+
+/** What is drawn over the screens. */
+export interface Overlays {
+  sheets: { id: number; content: ReactNode }[];
+  toast?: Toast;
+  /** Goes up whenever what lies under her finger has just changed. */
+  sceneChanges: number;
+  openSheet(render: (close: () => void) => ReactNode): void;
+  closeAllSheets(): void;
+  /** Swallows the second half of a double tap, which would land on whatever came next. */
+  guardAgainstDoubleTap(): void;
+  showToast(message: string, onUndo?: () => void): void;
+  /** For news that must not take away her chance to undo. */
+  showToastIfFree(message: string): void;
+  showFailure(error: unknown): void;
+  hideToast(): void;
+}
+
+export function createOverlayStore(): StoreApi<Overlays> {
+  return createStore<Overlays>((set, get) => {
+    const changeScene = (changes?: Partial<Overlays>) =>
+      set({ ...changes, sceneChanges: get().sceneChanges + 1 });
+    return {
+      sheets: [],
+      sceneChanges: 0,
+      openSheet(render) {
+        const id = get().sceneChanges;
+        const close = () =>
+          changeScene({ sheets: get().sheets.filter((sheet) => sheet.id !== id) });
+        changeScene({
+          sheets: [...get().sheets, { id, content: render(close) }],
+          toast: undefined,
+        });
+      },
+      closeAllSheets: () => set({ sheets: [] }),
+      guardAgainstDoubleTap: () => changeScene(),
+      showToast: (message, onUndo) => set({ toast: { message, onUndo } }),
+      showToastIfFree: (message) => set({ toast: get().toast ?? { message } }),
+      showFailure: (error) => set({ toast: { failure: failureCodeOf(error) } }),
+      hideToast: () => set({ toast: undefined }),
+    };
+  });
+}

@@ -1,0 +1,101 @@
+import { MINUTE } from '@lahira/domain';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { failureCodeOf, type FailureCode } from '@api/Failure';
+import { createQueue } from './createQueue';
+
+export interface SyncStatus {
+  isOnline: boolean;
+  isSyncing: boolean;
+  /** By the server's clock. */
+  syncedAt?: number;
+  /** Why the last try failed, if it did. */
+  failure?: FailureCode;
+  isClockWrong: boolean;
+}
+
+export interface SyncLoop {
+  status: StoreApi<SyncStatus>;
+  /** Settles after a sync that began no earlier than the call. A failure goes into `status`. */
+  syncNow(): Promise<void>;
+  setOnline(isOnline: boolean): void;
+  /** Only in front does it sync by itself. */
+  setInFront(isInFront: boolean): void;
+  stop(): Promise<void>;
+}
+
+const IDLE_INTERVAL = 15_000;
+const FIRST_RETRY = 5_000;
+const LONGEST_RETRY = 5 * MINUTE;
+const CLOCK_TOLERANCE = 2 * MINUTE;
+
+export function createSyncLoop(
+  sync: () => Promise<{ serverTime: string }>,
+  now: () => number,
+  syncedAt?: number,
+): SyncLoop {
+  const status = createStore<SyncStatus>(() => ({
+    isOnline: true,
+    isSyncing: false,
+    isClockWrong: false,
+    syncedAt,
+  }));
+  const inTurn = createQueue();
+  let waiting: Promise<void> | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let failuresInARow = 0;
+  let isInFront = false;
+  let isStopped = false;
+
+  async function run(): Promise<void> {
+    waiting = undefined;
+    clearTimeout(timer);
+    if (isStopped) {
+      return;
+    }
+    status.setState({ isSyncing: true });
+    try {
+      const serverTime = Date.parse((await sync()).serverTime);
+      const isClockWrong = Math.abs(now() - serverTime) > CLOCK_TOLERANCE;
+      failuresInARow = 0;
+      status.setState({
+        isSyncing: false,
+        isOnline: true,
+        failure: undefined,
+        syncedAt: serverTime,
+        isClockWrong,
+      });
+    } catch (error) {
+      failuresInARow += 1;
+      status.setState({ isSyncing: false, failure: isStopped ? undefined : failureCodeOf(error) });
+    }
+    if (isInFront && !isStopped) {
+      const backoff = Math.min(FIRST_RETRY * 2 ** (failuresInARow - 1), LONGEST_RETRY);
+      timer = setTimeout(syncNow, failuresInARow > 0 ? backoff : IDLE_INTERVAL);
+    }
+  }
+
+  function syncNow(): Promise<void> {
+    waiting ??= inTurn(run);
+    return waiting;
+  }
+
+  return {
+    status,
+    syncNow,
+    setOnline(isOnline) {
+      const hasReconnected = isOnline && !status.getState().isOnline;
+      status.setState({ isOnline });
+      if (hasReconnected) {
+        syncNow();
+      }
+    },
+    setInFront(inFront) {
+      isInFront = inFront;
+      syncNow();
+    },
+    stop() {
+      isStopped = true;
+      return syncNow();
+    },
+  };
+}

@@ -1,0 +1,85 @@
+import { toIso, type PullReply, type Write } from '@lahira/domain';
+import type { ApiClient } from '@api/client';
+import { failureCodeOf } from '@api/Failure';
+import { pullChanges, pushWrites } from '@api/services/recordsApi';
+import { caseIdsOfWrites, storeResults, writesToSend } from '@db/outbox';
+import { requeueSentWrites } from '@db/requeue';
+import { storePage } from '@db/storePage';
+import type { Database } from '@services/database';
+import type { Bookmark } from './bookmark';
+
+export interface SyncParts {
+  db: Database;
+  client: ApiClient;
+  bookmark: Bookmark;
+  now(): number;
+  /** Tells the screens that these cases, or the members, have changed. */
+  announce(caseIds: string[]): void;
+}
+
+/** About 30 kB, which a weak signal carries within the time-out. */
+const WRITES_PER_PUSH = 100;
+
+async function push(
+  { db, client, now, announce }: SyncParts,
+  writes: Write[],
+  cursor?: string,
+): Promise<PullReply | undefined> {
+  const { results, changes } = await pushWrites(client, {
+    sentAt: toIso(now()),
+    cursor,
+    writes,
+  }).catch((error: unknown) => {
+    if (failureCodeOf(error) !== 'member_removed') {
+      throw error;
+    }
+    // The server has logged these. The rest are handed over too, before a pull ends in the wipe.
+    const handedOver = writes.map(
+      ({ writeId }) => ({ writeId, status: 'denied', reason: 'member_removed' }) as const,
+    );
+    return { results: handedOver, changes: undefined };
+  });
+  await storeResults(db, results);
+  announce(await caseIdsOfWrites(db, writes));
+  return changes;
+}
+
+async function keep({ db, bookmark, announce }: SyncParts, page: PullReply): Promise<void> {
+  const caseIds = await storePage(db, page);
+  if (caseIds.length > 0 || page.members) {
+    announce(caseIds);
+  }
+  await bookmark.save({ cursor: page.cursor, syncedAt: Date.parse(page.serverTime) });
+}
+
+/** Her writes always go first, also between the pages of a long pull. */
+async function exchange(parts: SyncParts): Promise<PullReply> {
+  let page: PullReply | undefined;
+  let writes = await writesToSend(parts.db, WRITES_PER_PUSH);
+  while (writes.length > 0 || !page || page.hasMore) {
+    const { cursor } = await parts.bookmark.read();
+    page = await (writes.length > 0
+      ? push(parts, writes, cursor)
+      : pullChanges(parts.client, cursor));
+    if (page) {
+      await keep(parts, page);
+    }
+    writes = await writesToSend(parts.db, WRITES_PER_PUSH);
+  }
+  return page;
+}
+
+/** Pushes until the outbox is empty and pulls until nothing is left. Gives the last page. */
+export async function syncOnce(parts: SyncParts): Promise<PullReply> {
+  try {
+    return await exchange(parts);
+  } catch (error) {
+    if (failureCodeOf(error) !== 'unknown_cursor') {
+      throw error;
+    }
+    // The server was restored from a dump, and has lost what came after it.
+    await requeueSentWrites(parts.db);
+    await parts.bookmark.clear();
+    return exchange(parts);
+  }
+}

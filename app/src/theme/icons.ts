@@ -1,0 +1,92 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Ambulance from 'lucide-react-native/icons/ambulance';
+import Archive from 'lucide-react-native/icons/archive';
+import Baby from 'lucide-react-native/icons/baby';
+import Ban from 'lucide-react-native/icons/ban';
+import Bell from 'lucide-react-native/icons/bell';
+import Calendar from 'lucide-react-native/icons/calendar';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Clock from 'lucide-react-native/icons/clock';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Info from 'lucide-react-native/icons/info';
+import List from 'lucide-react-native/icons/list';
+import Lock from 'lucide-react-native/icons/lock';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Minus from 'lucide-react-native/icons/minus';
+import OctagonPause from 'lucide-react-native/icons/octagon-pause';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import Printer from 'lucide-react-native/icons/printer';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
+import Share2 from 'lucide-react-native/icons/share-2';
+import Siren from 'lucide-react-native/icons/siren';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Users from 'lucide-react-native/icons/users';
+import X from 'lucide-react-native/icons/x';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+
+/** One icon for each meaning. They are imported one by one because Metro bundles all of an index. */
+export const icons = {
+  back: ChevronLeft,
+  forward: ChevronRight,
+  expand: ChevronDown,
+  close: X,
+  add: Plus,
+  subtract: Minus,
+  menu: EllipsisVertical,
+  ticked: Check,
+  labours: HeartPulse,
+  history: Archive,
+  settings: Settings,
+  warning: TriangleAlert,
+  urgent: Siren,
+  notice: Info,
+  time: Clock,
+  late: AlarmClock,
+  date: Calendar,
+  round: Stethoscope,
+  exam: ClipboardList,
+  birth: Baby,
+  refer: Ambulance,
+  chart: ChartLine,
+  table: List,
+  zoomIn: ZoomIn,
+  zoomOut: ZoomOut,
+  edit: Pencil,
+  delete: Trash2,
+  share: Share2,
+  print: Printer,
+  audit: ScrollText,
+  closeCase: Lock,
+  report: ChartColumn,
+  members: Users,
+  reminder: Bell,
+  signOut: LogOut,
+  search: Search,
+  sync: RefreshCw,
+  synced: CloudCheck,
+  pending: CloudUpload,
+  offline: CloudOff,
+  conflict: GitCompareArrows,
+  denied: Ban,
+  stop: OctagonPause,
+};
+
+export type IconName = keyof typeof icons;

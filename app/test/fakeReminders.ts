@@ -1,0 +1,63 @@
+import type { ReminderScheduler, ReminderText, RingObstacle } from '@services/reminderScheduler';
+
+export interface FakeReminder {
+  caseId: string;
+  type: string;
+  fireAt: number;
+  text: ReminderText;
+}
+
+/** Records calls in memory, and rings on demand. */
+export class FakeReminders implements ReminderScheduler {
+  pending: FakeReminder[] = [];
+  rung: FakeReminder[] = [];
+  answer: 'granted' | 'denied' = 'granted';
+  timesAsked = 0;
+  settingsOpened: RingObstacle[] = [];
+  private readonly tapListeners = new Set<(caseId: string) => void>();
+
+  async schedule(caseId: string, type: string, fireAt: number, text: ReminderText) {
+    this.drop(caseId, type);
+    this.pending.push({ caseId, type, fireAt, text });
+  }
+
+  async cancel(caseId: string, type: string) {
+    this.drop(caseId, type);
+  }
+
+  async permission() {
+    this.timesAsked += 1;
+    return this.answer;
+  }
+
+  async obstacles(): Promise<RingObstacle[]> {
+    return this.answer === 'denied' ? ['permission'] : [];
+  }
+
+  async openSettings(obstacle: RingObstacle) {
+    this.settingsOpened.push(obstacle);
+  }
+
+  watchTaps(listener: (caseId: string) => void) {
+    this.tapListeners.add(listener);
+    return () => {
+      this.tapListeners.delete(listener);
+    };
+  }
+
+  /** Rings whatever is due by then, and gives it. */
+  ringUntil(time: number): FakeReminder[] {
+    const due = this.pending.filter(({ fireAt }) => fireAt <= time);
+    this.pending = this.pending.filter(({ fireAt }) => fireAt > time);
+    this.rung.push(...due);
+    return due;
+  }
+
+  tap(caseId: string): void {
+    this.tapListeners.forEach((listener) => listener(caseId));
+  }
+
+  private drop(caseId: string, type: string): void {
+    this.pending = this.pending.filter((old) => old.caseId !== caseId || old.type !== type);
+  }
+}

@@ -1,0 +1,79 @@
+import type { Database as SqlJs } from 'sql.js';
+import type { Databases } from '@services/database';
+import type { DateTimePickerProps } from '@services/dateTimePicker';
+import type { DeviceServices } from '@services/deviceServices';
+import type { SharedFile } from '@services/documents';
+import type { KeyValueStore } from '@services/keyValueStore';
+import { FakeBackButton } from './fakeBackButton';
+import { FakeConnectivity } from './fakeConnectivity';
+import { FakeReminders } from './fakeReminders';
+import { sqlJsDatabase } from './sqlJsDatabase';
+
+function memoryStore(): KeyValueStore & { values: Map<string, string> } {
+  const values = new Map<string, string>();
+  return {
+    values,
+    get: async (key) => values.get(key) ?? null,
+    async set(key, value) {
+      values.set(key, value);
+    },
+    async remove(key) {
+      values.delete(key);
+    },
+  };
+}
+
+function memoryDatabases(newSqlite: () => SqlJs): Databases & { files: Map<string, SqlJs> } {
+  const files = new Map<string, SqlJs>();
+  return {
+    files,
+    async open(name) {
+      const sqlite = files.get(name) ?? newSqlite();
+      files.set(name, sqlite);
+      return sqlJsDatabase(sqlite);
+    },
+    async remove(name) {
+      files.get(name)?.close();
+      files.delete(name);
+    },
+  };
+}
+
+export type FakeServices = ReturnType<typeof fakeServices>;
+
+/** A phone's services in memory, with what a test needs to look inside them. */
+export function fakeServices(apiUrl: string, now: () => number, newSqlite: () => SqlJs) {
+  const cache = new Map<string, string>();
+  const shared: string[] = [];
+  const picker: { shown?: DateTimePickerProps } = {};
+
+  async function write(path: string, content: string, mimeType: SharedFile['mimeType']) {
+    cache.set(path, content);
+    return { path, mimeType };
+  }
+  async function share(content = '') {
+    shared.push(content);
+  }
+
+  const services = {
+    apiUrl,
+    now,
+    databases: memoryDatabases(newSqlite),
+    keystore: memoryStore(),
+    settings: memoryStore(),
+    connectivity: new FakeConnectivity(),
+    reminders: new FakeReminders(),
+    pdf: { print: (name, html) => write(`${name}.pdf`, html, 'application/pdf') },
+    files: {
+      writeCsv: (name, csv) => write(`${name}.csv`, csv, 'text/csv'),
+      clear: async () => cache.clear(),
+    },
+    sharing: { shareFile: ({ path }) => share(cache.get(path)), shareText: share },
+    backButton: new FakeBackButton(),
+    DateTimePicker(props: DateTimePickerProps) {
+      picker.shown = props;
+      return null;
+    },
+  } satisfies DeviceServices;
+  return { ...services, cache, shared, picker };
+}

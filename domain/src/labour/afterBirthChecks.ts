@@ -1,0 +1,41 @@
+import type { ObservationType } from '../records/observation';
+import { MINUTE } from '../time';
+import type { Course } from './course';
+import { AFTER_BIRTH_CHECK } from './dueTimes';
+import type { Reading } from './readings';
+
+export const CHECKS_WANTED = 6;
+
+export interface AfterBirthCheck {
+  at: number;
+  readings: Partial<Record<ObservationType, Reading>>;
+}
+
+/** Checks are 15 minutes apart, and one takes a few. */
+const LONGEST_CHECK = 10 * MINUTE;
+
+/** The readings since the last birth, as the rows of the fourth-stage table. None is left out. */
+export function afterBirthChecksOf({ readings, milestones }: Course): AfterBirthCheck[] {
+  const { lastBirthAt = Infinity } = milestones;
+  const checks: AfterBirthCheck[] = [];
+  for (const reading of readings) {
+    const { at, type } = reading;
+    if (at < lastBirthAt || !(type === 'temp' || AFTER_BIRTH_CHECK.includes(type))) {
+      continue;
+    }
+    const current = checks.at(-1);
+    if (current && at - current.at < LONGEST_CHECK && !current.readings[type]) {
+      current.readings[type] = reading;
+    } else {
+      checks.push({ at, readings: { [type]: reading } });
+    }
+  }
+  return checks;
+}
+
+/** A blood loss or a temperature alone is not one of the six checks. */
+export function countChecksDone(course: Course): number {
+  return afterBirthChecksOf(course).filter(
+    ({ readings }) => readings.uterus ?? readings.bp ?? readings.pulse,
+  ).length;
+}

@@ -1,0 +1,54 @@
+import type { Entity, RecordOf } from '../records/entities';
+import { OBSERVATION_TYPES } from '../records/observation';
+import { minuteOf } from '../time';
+import type { Labour } from './labour';
+
+export type Tagged<Of extends Entity = Entity> = {
+  [E in Of]: { entity: E; record: RecordOf[E] };
+}[Of];
+
+/** Something that happened at a time, and so has a place on the chart. */
+export type Entry = Tagged<'observation' | 'medication' | 'note' | 'birth'> & { at: number };
+
+export function toEntry(tagged: Tagged): Entry | undefined {
+  switch (tagged.entity) {
+    case 'observation':
+      return { ...tagged, at: minuteOf(tagged.record.takenAt) };
+    case 'medication':
+      return { ...tagged, at: minuteOf(tagged.record.givenAt) };
+    case 'note':
+      return { ...tagged, at: minuteOf(tagged.record.notedAt) };
+    case 'birth':
+      return { ...tagged, at: minuteOf(tagged.record.birthAt) };
+    default:
+      return undefined;
+  }
+}
+
+/** Every record of the labour, deleted ones included. */
+export function recordsOf(labour: Labour): Tagged[] {
+  const lists: { [E in Entity]: (RecordOf[E] | undefined)[] } = {
+    case: [labour.case],
+    observation: labour.observations,
+    medication: labour.medications,
+    birth: labour.births,
+    note: labour.notes,
+    acknowledgement: labour.acknowledgements,
+    referral: [labour.referral],
+    deliveryNotes: [labour.deliveryNotes],
+    outcome: [labour.outcome],
+  };
+  return Object.entries(lists).flatMap(([entity, records]) =>
+    records.filter(Boolean).map((record) => ({ entity, record }) as Tagged),
+  );
+}
+
+/** The entries that stand, the oldest first. Those of one minute come in the order of a round. */
+export function entriesOf(labour: Labour): Entry[] {
+  const rankOf = ({ entity, record }: Entry) =>
+    entity === 'observation' ? OBSERVATION_TYPES.indexOf(record.type) : OBSERVATION_TYPES.length;
+  return recordsOf(labour)
+    .flatMap((tagged) => toEntry(tagged) ?? [])
+    .filter(({ record }) => !record.deleted)
+    .sort((a, b) => a.at - b.at || rankOf(a) - rankOf(b));
+}

@@ -1,0 +1,1 @@
+export const DEMO_LOGINS = { coordinator: 'koordinator@lahira.test', midwife: 'bidan@lahira.test' };

@@ -1,0 +1,32 @@
+@font-face {
+  font-family: PlusJakartaSans-Regular;
+  src: url('../../app/src/assets/fonts/PlusJakartaSans-Regular.ttf');
+}
+@font-face {
+  font-family: PlusJakartaSans-SemiBold;
+  src: url('../../app/src/assets/fonts/PlusJakartaSans-SemiBold.ttf');
+}
+@font-face {
+  font-family: PlusJakartaSans-Bold;
+  src: url('../../app/src/assets/fonts/PlusJakartaSans-Bold.ttf');
+}
+
+html,
+body,
+#phone {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+#phone {
+  display: flex;
+}
+
+/* A phone shows no scroll bars, and no ring round the box that is being typed in. */
+* {
+  scrollbar-width: none;
+}
+input,
+textarea {
+  outline: none;
+}

@@ -1,0 +1,22 @@
+import { sqlJsDatabase } from '@lahira/app/test/sqlJsDatabase';
+import { del, get, set } from 'idb-keyval';
+import initSqlJs from 'sql.js';
+import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
+import type { Databases } from '@services/database';
+
+/** SQLite that survives a reload: its file goes into IndexedDB after every batch. */
+export function browserDatabases(place: string): Databases {
+  const loading = initSqlJs({ locateFile: () => wasmUrl });
+  return {
+    async open(name) {
+      const file = `${place}/${name}`;
+      const sqlite = new (await loading).Database(await get(file));
+      const { select, batch } = sqlJsDatabase(sqlite);
+      return {
+        select,
+        batch: (statements) => batch(statements).then(() => set(file, sqlite.export())),
+      };
+    },
+    remove: (name) => del(`${place}/${name}`),
+  };
+}

@@ -1,0 +1,8 @@
+import { FakeBackButton } from '@lahira/app/test/fakeBackButton';
+import type { BackButton } from '@services/backButton';
+
+export function escapeKey(): BackButton {
+  const button = new FakeBackButton();
+  addEventListener('keyup', ({ key }) => key === 'Escape' && button.press());
+  return button;
+}

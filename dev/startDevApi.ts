@@ -1,0 +1,53 @@
+import { buildServer, connectDatabase, migrate, type Mail } from '@lahira/server';
+import {
+  administer,
+  createScratchDatabase,
+  urlOfDatabase,
+} from '@lahira/server/test/scratchDatabase';
+import { codeIn } from '@lahira/server/test/startInbox';
+import { seedDemoWard } from './demo/seedDemoWard';
+import type { PreviewBackend } from './preview/controlRoutes';
+
+const DATABASE = 'lahira_dev';
+const PORT = 4000;
+
+async function databaseId(): Promise<string | undefined> {
+  const { rows } = await administer(
+    `select oid::text from pg_database where datname = '${DATABASE}'`,
+  );
+  return rows[0]?.oid;
+}
+
+/** The real server, handed a mailer that shows the code and a clock that can be set. */
+export async function startDevApi(isFresh: boolean): Promise<PreviewBackend> {
+  if (isFresh || !(await databaseId())) {
+    await createScratchDatabase(DATABASE);
+  }
+  const db = connectDatabase(urlOfDatabase(DATABASE), console.error);
+  await migrate(db);
+
+  const codes = new Map<string, string | undefined>();
+  const clock = { ahead: 0, now: () => Date.now() + clock.ahead };
+  let isSeeding = true;
+  async function send({ to, text }: Mail): Promise<void> {
+    codes.set(to, codeIn(text));
+    if (!isSeeding) {
+      console.log(`  Code for ${to}: ${codes.get(to)}`);
+    }
+  }
+
+  const server = await buildServer({
+    db,
+    mailer: { send },
+    now: clock.now,
+    secret: 'for development only, and no secret',
+  });
+  await server.listen({ host: process.env.HOST ?? '127.0.0.1', port: PORT });
+  const url = `http://127.0.0.1:${PORT}`;
+  if (!(await db.selectFrom('facilities').select('id').executeTakeFirst())) {
+    await seedDemoWard({ url, inbox: { codeFor: (email) => codes.get(email) } }, Date.now());
+    codes.clear();
+  }
+  isSeeding = false;
+  return { url, clock, codes, databaseId: String(await databaseId()) };
+}

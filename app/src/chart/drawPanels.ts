@@ -9,7 +9,7 @@ import type { Scene } from './scene';
 import type { Panel } from './shapes';
 
 /** How far left of the panels their labels reach. */
-export const LABEL_WIDTH = 66;
+export const LABEL_WIDTH = 68;
 
 const PANELS = [
   heartRatePanel,

@@ -45,11 +45,12 @@ export function createFormat(
       }
       const hours = Math.floor(length / HOUR);
       const minutes = Math.max(0, Math.floor((length % HOUR) / MINUTE));
-      const parts = [
-        hours > 0 && `${hours} ${units.hours}`,
-        (minutes > 0 || hours <= 0) && `${minutes} ${units.minutes}`,
-      ];
-      return parts.filter(Boolean).join(' ');
+      if (hours <= 0) {
+        return `${minutes} ${units.minutes}`;
+      }
+      return minutes === 0
+        ? `${hours} ${units.hours}`
+        : `${hours}${units.hours[0]} ${minutes}${units.minutes[0]}`;
     },
   };
 }

@@ -1,6 +1,6 @@
 export const accountWords = {
   signIn: {
-    tagline: 'The partograph that keeps watch with you',
+    tagline: 'The partograph that keeps watch',
     email: 'E-mail address',
     emailHint: 'We will send you a 6-digit code. There is no password.',
     sendCode: 'Send code',

@@ -37,7 +37,7 @@ export const commonWords = {
   units: {
     minutes: 'min',
     hours: 'h',
-    days: 'd',
+    days: 'days',
     seconds: 's',
     bpm: 'bpm',
     perTenMinutes: 'in 10 min',

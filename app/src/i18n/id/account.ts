@@ -2,7 +2,7 @@ import type { accountWords as english } from '../en/account';
 
 export const accountWords: typeof english = {
   signIn: {
-    tagline: 'Partograf yang ikut berjaga bersama Anda',
+    tagline: 'Partograf yang ikut berjaga',
     email: 'Alamat e-mail',
     emailHint: 'Kami akan mengirim kode 6 angka. Tanpa kata sandi.',
     sendCode: 'Kirim kode',

@@ -38,8 +38,8 @@ export const commonWords: typeof english = {
   },
   units: {
     minutes: 'mnt',
-    hours: 'j',
-    days: 'hr',
+    hours: 'jam',
+    days: 'hari',
     seconds: 'dtk',
     bpm: 'x/menit',
     perTenMinutes: 'dalam 10 mnt',

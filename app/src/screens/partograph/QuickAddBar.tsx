@@ -12,7 +12,10 @@ import type { EntryKind } from '../entry/inputs';
 import { useOpenEntry } from '../entry/useOpenEntry';
 
 const ALWAYS: EntryKind[] = ['oxytocin', 'drug', 'note'];
-const IN_LABOUR: EntryKind[] = [...LABOUR_TYPES, ...ALWAYS];
+const IN_LABOUR: EntryKind[] = [
+  ...new Set(['fhr', 'dilation', ...LABOUR_TYPES] as const),
+  ...ALWAYS,
+];
 const AFTER_BIRTH: EntryKind[] = [
   'blood_loss',
   'bp',

@@ -23,18 +23,18 @@ export function LiveChart({ labour, onTapEntries }: LabourViewProps) {
   const { partograph: words } = useLocale().words;
   const { colors } = useTheme();
   const [zoom, setZoom] = useState(1);
-  const { axis, panels, present, lastEntryAt } = useChart(labour, zoom);
+  const { axis, panels, present, focusAt, lastEntryAt } = useChart(labour, zoom);
   const { scrollView, offset, firstTile, onScroll, scrollTo } = useTimeScroll(
     axis,
     useSafeAreaFrame().width - LABEL_WIDTH,
-    present,
+    focusAt,
   );
   const gesture = useChartGestures(zoom, setZoom, (point) => onTapEntries(idsNear(panels, point)));
   const stepZoom = (steps: number) => setZoom(ZOOMS[ZOOMS.indexOf(zoom) + steps] ?? zoom);
 
   // A new reading, or a return after hours away, brings the present back into view.
   const isInFront = useIsInFront();
-  const showPresent = useEffectEvent(() => scrollTo(present));
+  const showPresent = useEffectEvent(() => scrollTo(focusAt));
   useEffect(() => showPresent(), [lastEntryAt, isInFront]);
 
   return (

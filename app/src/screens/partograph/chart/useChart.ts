@@ -33,5 +33,11 @@ export function useChart(labour: LocalLabour, zoom: number) {
     );
   }, [labour, plot, axis, locale]);
 
-  return { axis, panels, present, lastEntryAt: times.at(-1) };
+  // Early in the active phase the view leans ahead, so that it holds both lines.
+  const focusAt = Math.max(
+    present,
+    labour.outcome ? present : (plot.lines?.action.from.at ?? present),
+  );
+
+  return { axis, panels, present, focusAt, lastEntryAt: times.at(-1) };
 }

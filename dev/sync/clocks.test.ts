@@ -1,0 +1,48 @@
+import { DAY, MINUTE } from '@lahira/domain';
+import { syncInTurn, twoPhones } from './twoPhones';
+
+const ward = twoPhones();
+
+const moveTo = async (bed, phone) =>
+  phone.change('case', (await phone.labour(ward.caseId)).case, { bed });
+
+it('lets a later edit win over one from a phone that is a day fast', async () => {
+  const { api, sari, dewi, caseId } = ward;
+  sari.clock.error = DAY;
+  await moveTo('earlier', sari);
+  api.clock.ahead = MINUTE;
+  await moveTo('later', dewi);
+
+  await syncInTurn(dewi, sari);
+
+  expect((await sari.labour(caseId)).case.bed).toBe('later');
+});
+
+it.each([
+  [1.9, false],
+  [2.1, true],
+  [-2.1, true],
+])('finds a clock that is %d minutes out wrong: %s', async (minutes, isWrong) => {
+  ward.sari.clock.error = minutes * MINUTE;
+
+  expect((await ward.sari.sync()).isClockWrong).toBe(isWrong);
+});
+
+it('loses nothing on a phone that restarts in 1970, and says that its clock is wrong', async () => {
+  const { sari, dewi, caseId } = ward;
+  await sari.observe(caseId);
+  await moveTo('before', sari);
+  sari.clock.error = -Date.now();
+  await sari.restart();
+  await sari.observe(caseId);
+  await moveTo('after', sari);
+
+  const { isClockWrong } = await sari.sync();
+  await dewi.sync();
+
+  expect({ isClockWrong, ...(await dewi.labour(caseId)) }).toMatchObject({
+    isClockWrong: true,
+    case: { bed: 'after' },
+    observations: { length: 2 },
+  });
+});

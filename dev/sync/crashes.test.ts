@@ -1,0 +1,95 @@
+import { series } from '@lahira/domain';
+import { administer } from '@lahira/server/test/scratchDatabase';
+import { whileAPushWaits } from '@lahira/server/test/whileAPushWaits';
+import { ratesOn, syncInTurn, twoPhones } from './twoPhones';
+
+const ward = twoPhones();
+
+const sqliteOf = (phone) => [...phone.services.databases.files.values()][0];
+const casesOn = async (phone) => (await phone.ward().db.select('SELECT id FROM caseIndex')).length;
+
+/** Stops the phone in mid-transaction, as it is about to index this many cases, and restarts it. */
+async function killedAtCase(count, phone, action) {
+  sqliteOf(phone).run(`CREATE TRIGGER kill BEFORE INSERT ON caseIndex
+    WHEN (SELECT count(*) FROM caseIndex) = ${count - 1} BEGIN SELECT RAISE(FAIL, 'killed'); END`);
+  await Promise.allSettled([action()]);
+  sqliteOf(phone).run('DROP TRIGGER kill');
+  await phone.restart();
+}
+
+it('keeps no half of a save that the app was killed in', async () => {
+  const { sari } = ward;
+
+  await killedAtCase(2, sari, sari.admit);
+
+  expect([await casesOn(sari), await sari.unsent()]).toEqual([1, 0]);
+});
+
+it('sends a reading that was saved just before the app was killed', async () => {
+  const { sari, dewi, caseId } = ward;
+  await sari.observe(caseId);
+  await sari.restart();
+
+  await syncInTurn(sari, dewi);
+
+  expect(await ratesOn(dewi, caseId)).toEqual([140]);
+});
+
+it('resumes a first sync that the app was killed in', async () => {
+  const { sari, dewi } = ward;
+  const { email } = dewi.session().credentials;
+  await Promise.all(series(50).map(async () => sari.closeCase((await sari.admit()).id)));
+  await sari.sync();
+  await dewi.session().signOut();
+  await dewi.signIn(email);
+  await killedAtCase(30, dewi, dewi.sync);
+  const beforeResuming = await casesOn(dewi);
+
+  await dewi.sync();
+
+  expect([beforeResuming, await casesOn(dewi)]).toEqual([21, 51]);
+});
+
+it('pulls from the start when its database is gone but its cursor is not', async () => {
+  const { dewi } = ward;
+  dewi.services.databases.files.clear();
+  await dewi.restart();
+
+  await dewi.sync();
+
+  expect(await casesOn(dewi)).toBe(1);
+});
+
+it('says that a reading was not saved when the disk is full', async () => {
+  const { sari, caseId } = ward;
+  sqliteOf(sari).run('PRAGMA max_page_count = 1');
+
+  const saves = await Promise.allSettled(series(20).map(() => sari.observe(caseId)));
+
+  const stored = (await ratesOn(sari, caseId)).length;
+  expect(saves.slice(stored).map(({ reason }) => reason.code)).toEqual(
+    Array(Math.max(1, 20 - stored)).fill('not_saved'),
+  );
+});
+
+describe('when the database drops its connections during a push', () => {
+  let status;
+
+  beforeEach(async () => {
+    const { api, sari, caseId } = ward;
+    await sari.observe(caseId);
+    status = await whileAPushWaits(api, sari.sync, (pid) =>
+      administer(`select pg_terminate_backend(${pid}, 5000)`),
+    );
+  });
+
+  it('reports a failure, and does not call the reading sent', async () => {
+    expect([status.failure, await ward.sari.unsent()]).toEqual(['server_error', 1]);
+  });
+
+  it('delivers it once at the next sync', async () => {
+    await syncInTurn(ward.sari, ward.dewi);
+
+    expect((await ward.dewi.labour(ward.caseId)).observations).toMatchObject([{ version: 1 }]);
+  });
+});

@@ -1,0 +1,108 @@
+import { series } from '@lahira/domain';
+import { fetchAudit } from '@api/services/recordsApi';
+import { removeMember } from '@api/services/facilityApi';
+import { openCaseIds } from '@db/caseIndex';
+import { ratesOn, syncInTurn, twoPhones } from './twoPhones';
+
+const ward = twoPhones();
+
+function storedOn({ services: { databases, keystore, settings } }) {
+  return [...databases.files.keys(), ...keystore.values.keys(), ...settings.values.keys()];
+}
+
+it('leaves nothing on the phone after a sign-out with everything sent', async () => {
+  await ward.dewi.session().signOut();
+
+  expect(storedOn(ward.dewi)).toEqual([]);
+});
+
+describe('when she signs out with a write waiting and someone from another facility signs in', () => {
+  let email;
+
+  beforeEach(async () => {
+    const { dewi: phone, caseId } = ward;
+    ({ email } = phone.session().credentials);
+    await phone.observe(caseId);
+    await phone.session().signOut();
+    await phone.enrol();
+  });
+
+  it('shows and sends nothing of hers', async () => {
+    const { dewi: phone } = ward;
+
+    expect([
+      await openCaseIds(phone.ward().db),
+      phone.link.requests.includes('POST /sync'),
+    ]).toEqual([[], false]);
+  });
+
+  it('sends the write when she is back', async () => {
+    const { sari, dewi: phone, caseId } = ward;
+    await phone.session().signOut();
+    await phone.signIn(email);
+
+    await syncInTurn(phone, sari);
+
+    expect(await ratesOn(sari, caseId)).toEqual([140]);
+  });
+});
+
+describe('when the server no longer knows her session', () => {
+  beforeEach(async () => {
+    await ward.api.db
+      .deleteFrom('sessions')
+      .where('userId', '=', ward.dewi.ward().user.id)
+      .execute();
+    await ward.dewi.sync();
+    await ward.dewi.observe(ward.caseId);
+  });
+
+  it('asks her to sign in again, while recording goes on', async () => {
+    expect([(await ward.dewi.sync()).failure, await ratesOn(ward.dewi, ward.caseId)]).toEqual([
+      'unauthorized',
+      [140],
+    ]);
+  });
+
+  it('sends what she recorded once she has', async () => {
+    const { sari, dewi, caseId } = ward;
+    await dewi.signIn(dewi.session().credentials.email);
+
+    await syncInTurn(dewi, sari);
+
+    expect(await ratesOn(sari, caseId)).toEqual([140]);
+  });
+});
+
+describe('when she is removed with more writes waiting than one push holds', () => {
+  beforeEach(async () => {
+    const { sari, dewi, caseId } = ward;
+    await Promise.all(series(250).map(() => dewi.observe(caseId)));
+    await removeMember(sari.ward().client, dewi.ward().user.id);
+  });
+
+  it('hands every one over to the audit', async () => {
+    await ward.dewi.sync();
+
+    const audit = await fetchAudit(ward.sari.ward().client, ward.caseId);
+    expect(audit.filter(({ reason }) => reason === 'member_removed')).toHaveLength(250);
+  });
+
+  it('wipes nothing until the last push is answered', async () => {
+    const { dewi, caseId } = ward;
+    dewi.link.inFlight = async () => {
+      dewi.link.signal = 'none';
+    };
+
+    await dewi.sync();
+
+    expect(await ratesOn(dewi, caseId)).toHaveLength(250);
+  });
+
+  it('then wipes her records, cursor and tokens', async () => {
+    await ward.dewi.sync();
+    await ward.dewi.session().resume();
+
+    expect(storedOn(ward.dewi)).toEqual([]);
+  });
+});

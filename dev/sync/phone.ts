@@ -1,0 +1,94 @@
+import { randomUUID } from 'node:crypto';
+import { fakeServices } from '@lahira/app/test/fakeServices';
+import {
+  caseIdOf,
+  toIso,
+  type Entity,
+  type Fields,
+  type Observation,
+  type SyncedRecord,
+} from '@lahira/domain';
+import { NEW_FACILITY, newEmail } from '@lahira/server/test/callers';
+import type { TestApi } from '@lahira/server/test/startApi';
+import { WOMAN } from '@lahira/server/test/writes';
+import initSqlJs from 'sql.js';
+import type { Enrolment } from '@api/services/facilityApi';
+import { countUnsent } from '@db/outbox';
+import { readLabour } from '@db/readLabour';
+import type { Draft } from '@db/saveDrafts';
+import { createSessionStore } from '@session/createSessionStore';
+import { startLink } from './link';
+
+const loadingSqlite = initSqlJs();
+
+export type TestPhone = Awaited<ReturnType<typeof startPhone>>;
+
+/** The app's real session, SQLite and sync, without its screens. It syncs only when told to. */
+export async function startPhone(api: TestApi) {
+  const { Database } = await loadingSqlite;
+  const link = await startLink(api.url);
+  const clock = { error: 0 };
+  const services = fakeServices(
+    link.url,
+    () => api.clock.now() + clock.error,
+    () => new Database(),
+  );
+  let store = createSessionStore(services);
+
+  const session = () => store.getState();
+  const ward = () => session().ward!;
+  const save = async (caseId: string, draft: object) =>
+    (await ward().save(caseId, [draft as Draft]))[0]!;
+
+  async function sync() {
+    const loop = ward().sync;
+    await loop.syncNow();
+    return loop.status.getState();
+  }
+
+  async function signIn(email = newEmail()) {
+    await session().requestCode(email);
+    await session().signIn(email, api.inbox.codeFor(email));
+  }
+
+  return {
+    link,
+    clock,
+    services,
+    session,
+    ward,
+    save,
+    sync,
+    signIn,
+    async enrol(enrolment: Enrolment = NEW_FACILITY, email?: string) {
+      await signIn(email);
+      await session().enrol(enrolment);
+      await sync();
+    },
+    /** As after the app was killed: only what was stored is left. */
+    restart() {
+      store = createSessionStore(services);
+      return session().resume();
+    },
+    admit: (fields?: Fields) =>
+      save(randomUUID(), {
+        entity: 'case',
+        fields: { ...WOMAN, admittedAt: toIso(services.now()), ...fields },
+      }),
+    observe: (caseId: string, valueNum = 140) =>
+      save(caseId, {
+        entity: 'observation',
+        fields: { type: 'fhr', valueNum, takenAt: toIso(services.now()) },
+      }) as Promise<Observation>,
+    change: (entity: Entity, before: SyncedRecord, fields: Fields) =>
+      save(caseIdOf(before), { entity, before, fields }),
+    closeCase: (caseId: string) =>
+      save(caseId, { entity: 'outcome', fields: { mode: 'referred_out' } }),
+    labour: (caseId: string) => readLabour(ward().db, caseId),
+    unsent: () => countUnsent(ward().db),
+    discard() {
+      link.close();
+      services.databases.files.forEach((sqlite) => sqlite.close());
+    },
+  };
+}

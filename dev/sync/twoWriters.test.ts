@@ -1,0 +1,131 @@
+import { birthId, judgeLabour, toIso } from '@lahira/domain';
+import { settleConflict } from '@db/settleConflict';
+import { ratesOn, syncInTurn, twoPhones } from './twoPhones';
+
+const ward = twoPhones();
+
+/** Both change one reading before either syncs. Dewi syncs second, and gets the conflict. */
+async function bothChange(sarisChange, dewisChange) {
+  const { sari, dewi, caseId } = ward;
+  await sari.observe(caseId, 140);
+  await syncInTurn(sari, dewi);
+  const [reading] = (await dewi.labour(caseId)).observations;
+  await sari.change('observation', reading, sarisChange);
+  await dewi.change('observation', reading, dewisChange);
+  await syncInTurn(sari, dewi);
+  return dewi.labour(caseId);
+}
+
+async function ratesAfterChoosing(choice, { conflicts: [conflict] }) {
+  const { sari, dewi, caseId } = ward;
+  await settleConflict(dewi.ward().db, conflict, choice, Date.now());
+  await syncInTurn(dewi, sari);
+  return [await ratesOn(sari, caseId), await ratesOn(dewi, caseId)];
+}
+
+describe('a reading that two midwives change', () => {
+  it('keeps both copies, each with its author', async () => {
+    const { conflicts } = await bothChange({ valueNum: 150 }, { valueNum: 130 });
+
+    expect(conflicts).toMatchObject([
+      {
+        mine: { valueNum: 130, updatedBy: ward.dewi.ward().user.id },
+        theirs: { valueNum: 150, updatedBy: ward.sari.ward().user.id },
+      },
+    ]);
+  });
+
+  it("warns of the colleague's copy until she chooses", async () => {
+    const labour = await bothChange({ valueNum: 100 }, { valueNum: 130 });
+
+    expect(judgeLabour(labour, Date.now(), labour.rival).warnings).toMatchObject([
+      { ruleCode: 'fhr_abnormal' },
+    ]);
+  });
+
+  it.each([
+    ['mine', 130],
+    ['theirs', 150],
+  ])('ends the same on both phones when she keeps %s', async (choice, rate) => {
+    expect(
+      await ratesAfterChoosing(choice, await bothChange({ valueNum: 150 }, { valueNum: 130 })),
+    ).toEqual([[rate], [rate]]);
+  });
+
+  it('comes back when she keeps her edit against a deletion', async () => {
+    expect(
+      await ratesAfterChoosing('mine', await bothChange({ deleted: true }, { valueNum: 130 })),
+    ).toEqual([[130], [130]]);
+  });
+
+  it('goes when she keeps her deletion against an edit', async () => {
+    expect(
+      await ratesAfterChoosing('mine', await bothChange({ valueNum: 150 }, { deleted: true })),
+    ).toEqual([[], []]);
+  });
+});
+
+it('makes one birth when both phones stamp it', async () => {
+  const { sari, dewi, caseId } = ward;
+  const stamp = (phone) =>
+    phone.save(caseId, {
+      entity: 'birth',
+      id: birthId(caseId, 1),
+      fields: { birthAt: toIso(Date.now()) },
+    });
+  await Promise.all([stamp(sari), stamp(dewi)]);
+
+  await syncInTurn(sari, dewi);
+
+  expect(await dewi.labour(caseId)).toMatchObject({
+    births: { length: 1 },
+    conflicts: { length: 1 },
+  });
+});
+
+it('keeps a case on her list when its deletion arrives while her reading waits', async () => {
+  const { sari, dewi, caseId } = ward;
+  await sari.change('case', (await sari.labour(caseId)).case, { deleted: true });
+  dewi.link.inFlight = () => {
+    dewi.link.signal = 'none';
+    return dewi.observe(caseId);
+  };
+
+  await syncInTurn(sari, dewi);
+
+  expect((await dewi.labour(caseId)).case).toMatchObject({ version: 2, deleted: false });
+});
+
+describe('a case that one phone closes', () => {
+  beforeEach(async () => {
+    await ward.sari.closeCase(ward.caseId);
+    await ward.sari.sync();
+  });
+
+  it('takes a reading that the other saved offline, marked late on both', async () => {
+    const { sari, dewi, caseId } = ward;
+    await dewi.observe(caseId);
+
+    await syncInTurn(dewi, sari);
+
+    expect([await sari.labour(caseId), await dewi.labour(caseId)]).toMatchObject(
+      Array(2).fill({ observations: [{ late: true }] }),
+    );
+  });
+
+  it('is read-only on the other once it has synced', async () => {
+    await ward.dewi.sync();
+
+    await expect(ward.dewi.observe(ward.caseId)).rejects.toMatchObject({ code: 'case_closed' });
+  });
+
+  it("shows the other's closing as refused, with the reason", async () => {
+    await ward.dewi.closeCase(ward.caseId);
+
+    await ward.dewi.sync();
+
+    expect((await ward.dewi.labour(ward.caseId)).refusals).toMatchObject([
+      { reason: 'case_closed' },
+    ]);
+  });
+});

@@ -2,7 +2,7 @@ module.exports = {
   displayName: 'app',
   preset: '@react-native/jest-preset',
   testMatch: ['**/*.test.ts?(x)'],
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', './test/setUp.js'],
   transform: { '\\.(m?js|tsx?)$': ['babel-jest', { configFile: `${__dirname}/babel.config.js` }] },
   // These ship as ES modules or with Flow types.
   transformIgnorePatterns: [

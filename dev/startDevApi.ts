@@ -1,3 +1,4 @@
+import { settableClock } from '@lahira/domain/test/settableClock';
 import { buildServer, connectDatabase, migrate, type Mail } from '@lahira/server';
 import {
   administer,
@@ -27,7 +28,7 @@ export async function startDevApi(isFresh: boolean): Promise<PreviewBackend> {
   await migrate(db);
 
   const codes = new Map<string, string | undefined>();
-  const clock = { ahead: 0, now: () => Date.now() + clock.ahead };
+  const clock = settableClock();
   let isSeeding = true;
   async function send({ to, text }: Mail): Promise<void> {
     codes.set(to, codeIn(text));

@@ -1,10 +1,11 @@
 import { text } from 'node:stream/consumers';
+import type { ClockSetting } from '@lahira/domain/test/settableClock';
 import type { Connect, Plugin } from 'vite';
 import { printPdf } from '../chromium';
 
 export interface PreviewBackend {
   url: string;
-  clock: { ahead: number };
+  clock: ClockSetting;
   /** The last sign-in code for each address. */
   codes?: Map<string, string | undefined>;
   /** Browsers keep each database's phones apart, so a fresh demo starts signed out. */
@@ -12,7 +13,7 @@ export interface PreviewBackend {
 }
 
 export interface BackendState {
-  clockAhead: number;
+  clock: ClockSetting;
   codes: [email: string, code?: string][];
   databaseId: string;
 }
@@ -22,7 +23,7 @@ export function controlRoutes({ clock, codes, databaseId }: PreviewBackend): Plu
   function addRoutes({ middlewares }: { middlewares: Connect.Server }): void {
     middlewares.use('/control/state', (_, response) => {
       const state: BackendState = {
-        clockAhead: clock.ahead,
+        clock,
         codes: [...(codes ?? [])],
         databaseId,
       };

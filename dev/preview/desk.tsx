@@ -46,7 +46,7 @@ function Phone({ name }: { name: string }) {
   );
 }
 
-function Desk({ clockAhead, codes }: BackendState) {
+function Desk({ clock: { ahead: clockAhead }, codes }: BackendState) {
   const now = Date.now() + clockAhead;
   return (
     <>
@@ -95,7 +95,7 @@ async function refresh(): Promise<void> {
   const backend = await readBackendState();
   for (const phone of PHONES.map(controlsOf)) {
     if (phone) {
-      phone.clockAhead = backend.clockAhead;
+      phone.clock.ahead = backend.clock.ahead;
     }
   }
   root.render(<Desk {...backend} />);

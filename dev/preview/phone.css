@@ -30,3 +30,17 @@ input,
 textarea {
   outline: none;
 }
+
+/* A finger on the chart scrolls it, as on a phone, and a pinch goes to the app. */
+* {
+  touch-action: pan-x pan-y !important;
+}
+
+/* The picker library draws a bare <select> in a browser, and a styled box on a phone. */
+select {
+  height: 48px;
+  border: 0;
+  background: none;
+  color: #7c8588;
+  font: 17px PlusJakartaSans-SemiBold !important;
+}

@@ -139,3 +139,15 @@ export function acknowledgement(clock, ruleCode, labour) {
   const seen = whatSheSaw(warningOf(ruleCode, labour, clock));
   return entry('acknowledgement', clock, { ...seen, acknowledgedAt: iso(clock) });
 }
+
+/** A normal reading of everything that falls due in the first stage. */
+export function everythingAt(clock) {
+  return [
+    fhr(clock, 138),
+    contraction(clock, 3, 35),
+    pulse(clock, 78),
+    bp(clock, 118, 76),
+    temp(clock, 36.6),
+    dilation(clock, 5),
+  ];
+}

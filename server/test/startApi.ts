@@ -1,3 +1,4 @@
+import { settableClock } from '@lahira/domain/test/settableClock';
 import { buildServer, connectDatabase, migrate, smtpMailer } from '../src';
 import { createScratchDatabase } from './scratchDatabase';
 import { startInbox } from './startInbox';
@@ -12,7 +13,7 @@ export async function startApi(options?: Parameters<typeof buildServer>[1]) {
   const inbox = await startInbox();
   const droppedConnections: Error[] = [];
   const db = connectDatabase(database.url, (error) => droppedConnections.push(error));
-  const clock = { ahead: 0, now: () => Date.now() + clock.ahead };
+  const clock = settableClock();
   const mailer = smtpMailer(inbox.url, 'lahira@clinic.test');
   const server = await buildServer({ db, mailer, now: clock.now, secret: TEST_SECRET }, options);
   await migrate(db);

@@ -1,10 +1,9 @@
 import type { HistoryFilter } from '@db/readHistory';
 
-/** A change to a case makes stale what is under its own key, and everything under `ward`. */
+/** A change to a case makes stale its labour, its audit and everything under `ward`. */
 export const queryKeys = {
-  ofCase: (caseId: string) => ['case', caseId] as const,
-  labour: (caseId: string) => ['case', caseId, 'labour'] as const,
-  audit: (caseId: string) => ['case', caseId, 'audit'] as const,
+  labour: (caseId: string) => ['labour', caseId] as const,
+  audit: (caseId: string) => ['audit', caseId] as const,
 
   ward: ['ward'] as const,
   openCaseIds: ['ward', 'openCaseIds'] as const,

@@ -33,7 +33,7 @@ function Strip({ message, icon, tone = 'notice', onPress }: StripProps) {
     </>
   );
   return onPress ? (
-    <Touch onPress={onPress} style={style}>
+    <Touch aria-label={message} onPress={onPress} style={style}>
       {content}
     </Touch>
   ) : (

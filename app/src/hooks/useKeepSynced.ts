@@ -21,7 +21,13 @@ export function useKeepSynced(): void {
     [arrivals, queryClient],
   );
   useEffect(() => connectivity.watch(sync.setOnline), [connectivity, sync]);
-  useEffect(() => sync.setInFront(isInFront), [sync, isInFront]);
+  useEffect(() => {
+    if (isInFront) {
+      return sync.keepSyncing();
+    }
+    // She may have put the phone away in the middle of a round.
+    sync.syncNow();
+  }, [sync, isInFront]);
 
   // Once for a run of failures, and not when the banner already says that there is no connection.
   useEffect(

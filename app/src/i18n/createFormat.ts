@@ -21,6 +21,7 @@ export function createFormat(
 ) {
   const clock = (time: Time) => localClock(toMilliseconds(time), zone).replace(':', clockMark);
   const date = (time: Time) => localDay(toMilliseconds(time), zone).split('-').reverse().join('/');
+  const dateTime = (time: Time) => `${date(time)}, ${clock(time)}`;
   /** Without a thousands mark, as it is typed. */
   const plainNumber = (value: number) =>
     String(Math.round(value * 100) / 100).replace('.', decimalMark);
@@ -31,10 +32,9 @@ export function createFormat(
     decimalMark,
     plainNumber,
     number: (value: number) => plainNumber(value).replace(/\B(?=(\d{3})+(?!\d))/g, thousandsMark),
-    dateTime: (time: Time) => `${date(time)} ${clock(time)}`,
+    dateTime,
     /** The clock alone on the same day as `now`, and with the date on any other. */
-    moment: (time: Time, now: number) =>
-      date(time) === date(now) ? clock(time) : `${date(time)} ${clock(time)}`,
+    moment: (time: Time, now: number) => (date(time) === date(now) ? clock(time) : dateTime(time)),
     month: (
       month: string,
       options: Intl.DateTimeFormatOptions = { month: 'long', year: 'numeric' },

@@ -1,4 +1,4 @@
-import { instantSchema } from '@lahira/domain';
+import { ENTITIES, instantSchema, type Entity } from '@lahira/domain';
 import type { Locale, Words } from './locale';
 
 const lookUp = (dictionary: Record<string, string>, key: string) =>
@@ -10,7 +10,7 @@ export function labelOfField(name: string, { fields }: Words): string {
   return lookUp(fields, shared ?? name) ?? name;
 }
 
-/** Any field of any record, also a malformed one from a refused write. */
+/** A code, a time, a number, a yes or no, or a list of them. */
 export function describeFieldValue(value: unknown, locale: Locale): string {
   const { words, format } = locale;
   if (Array.isArray(value)) {
@@ -28,4 +28,17 @@ export function describeFieldValue(value: unknown, locale: Locale): string {
     default:
       return value ? JSON.stringify(value) : '';
   }
+}
+
+/** Any field of any record. What she typed stays as typed: bed M is not a boy. */
+export function describeField(
+  entity: Entity,
+  name: string,
+  value: unknown,
+  locale: Locale,
+): string {
+  const [, schema] =
+    Object.entries(ENTITIES[entity].schema.shape).find(([field]) => field === name) ?? [];
+  const isFreeText = typeof value === 'string' && schema?.safeParse('any text').success;
+  return isFreeText ? value : describeFieldValue(value, locale);
 }

@@ -65,7 +65,11 @@ export function describeRecord({ entity, record }: Tagged, locale: Locale): stri
         record.note,
       ]);
     case 'outcome':
-      return `${words.entities.outcome}: ${words.codes[record.mode]}`;
+      return joinParts([
+        `${words.entities.outcome}: ${words.codes[record.mode]}`,
+        record.motherCondition &&
+          `${words.fields.motherCondition}: ${words.codes[record.motherCondition]}`,
+      ]);
     default:
       return words.entities[entity];
   }

@@ -79,10 +79,9 @@ export function planReminders(
 ): PlannedReminder[] {
   const rung = previous.filter(({ ringsAt }) => ringsAt <= now);
   const plan = cases.flatMap((watched) => planCase(watched, rung, earliestRing));
-  const pendingTimes = plan
+  const [firstTooMany] = plan
     .filter(({ ringsItself, ringsAt }) => ringsItself && ringsAt > now)
-    .map(({ ringsAt }) => ringsAt)
-    .sort((a, b) => a - b);
-  const horizon = pendingTimes[MOST_PENDING - 1] ?? Infinity;
-  return plan.filter(({ ringsAt }) => ringsAt <= horizon);
+    .sort((a, b) => a.ringsAt - b.ringsAt)
+    .slice(MOST_PENDING);
+  return plan.filter(({ ringsAt }) => ringsAt < (firstTooMany?.ringsAt ?? Infinity));
 }

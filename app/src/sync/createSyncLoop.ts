@@ -18,8 +18,8 @@ export interface SyncLoop {
   /** Settles after a sync that began no earlier than the call. A failure goes into `status`. */
   syncNow(): Promise<void>;
   setOnline(isOnline: boolean): void;
-  /** Only in front does it sync by itself. */
-  setInFront(isInFront: boolean): void;
+  /** Syncs now and from then on, backing off while it fails. Returns how to let it rest. */
+  keepSyncing(): () => void;
   stop(): Promise<void>;
 }
 
@@ -43,7 +43,7 @@ export function createSyncLoop(
   let waiting: Promise<void> | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failuresInARow = 0;
-  let isInFront = false;
+  let repeats = false;
   let isStopped = false;
 
   async function run(): Promise<void> {
@@ -68,7 +68,7 @@ export function createSyncLoop(
       failuresInARow += 1;
       status.setState({ isSyncing: false, failure: isStopped ? undefined : failureCodeOf(error) });
     }
-    if (isInFront && !isStopped) {
+    if (repeats && !isStopped) {
       const backoff = Math.min(FIRST_RETRY * 2 ** (failuresInARow - 1), LONGEST_RETRY);
       timer = setTimeout(syncNow, failuresInARow > 0 ? backoff : IDLE_INTERVAL);
     }
@@ -89,9 +89,13 @@ export function createSyncLoop(
         syncNow();
       }
     },
-    setInFront(inFront) {
-      isInFront = inFront;
+    keepSyncing() {
+      repeats = true;
       syncNow();
+      return () => {
+        repeats = false;
+        clearTimeout(timer);
+      };
     },
     stop() {
       isStopped = true;

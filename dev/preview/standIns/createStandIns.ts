@@ -1,5 +1,6 @@
 import { FakeConnectivity } from '@lahira/app/test/fakeConnectivity';
 import { FakeReminders } from '@lahira/app/test/fakeReminders';
+import { settableClock, type ClockSetting } from '@lahira/domain/test/settableClock';
 import type { DeviceServices } from '@services/deviceServices';
 import type { BackendState } from '../controlRoutes';
 import { browserDatabases } from './browserDatabases';
@@ -10,7 +11,7 @@ import { escapeKey } from './escapeKey';
 
 /** What the desk page and the browser tests can do to a phone. */
 interface PhoneControls {
-  clockAhead: number;
+  clock: ClockSetting;
   reminders: FakeReminders;
   isOffline(): boolean;
   setOffline(isOffline: boolean): void;
@@ -22,11 +23,12 @@ declare global {
   }
 }
 
-export function createStandIns(name: string, { databaseId, clockAhead }: BackendState) {
-  const place = `${databaseId}/${name}`;
+export function createStandIns(name: string, backend: BackendState) {
+  const clock = settableClock(backend.clock);
+  const place = `${backend.databaseId}/${name}`;
   const connectivity = new FakeConnectivity();
   const controls: PhoneControls = {
-    clockAhead,
+    clock,
     reminders: new FakeReminders(),
     isOffline: () => document.cookie.includes(`offline-${name}=true`),
     // The preview's proxy drops each request that comes with this cookie.
@@ -35,7 +37,7 @@ export function createStandIns(name: string, { databaseId, clockAhead }: Backend
       connectivity.set(!isOffline);
     },
   };
-  const now = () => Date.now() + controls.clockAhead;
+  const { now } = clock;
   const followBrowser = () => connectivity.set(navigator.onLine && !controls.isOffline());
 
   followBrowser();

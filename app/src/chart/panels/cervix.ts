@@ -28,10 +28,10 @@ function guideLine({ from, to }: Line, name: string, ink: Ink, locate: Locate): 
   const start = locate(from);
   const end = locate(to);
   const rotation = (Math.atan2(end.y - start.y, end.x - start.x) * 180) / Math.PI;
-  const middle = { x: (start.x + end.x) / 2, y: (start.y + end.y) / 2 + 9 };
+  const anchorPoint = { x: start.x + 12, y: start.y + 6 };
   return [
     ...path([line([start, end])], { stroke: ink, width: 2 }),
-    label(name, middle, { ink, rotation }),
+    label(name, anchorPoint, { ink, rotation, anchor: 'start' }),
   ];
 }
 
@@ -58,7 +58,7 @@ function births({ axis, entries, locale: { words, format } }: Scene, { yOf }: Gr
     .map(({ at, record }) => ({
       at,
       x: xOf(axis, at),
-      y: yOf(7.5 - record.fetus),
+      y: yOf(4.5 - record.fetus),
       ids: [record.id],
     }));
   const uprights = marks.map(({ x }) =>

@@ -32,6 +32,7 @@ export function Choices<Value>({
             role={allowsMany ? 'checkbox' : 'radio'}
             aria-checked={chosen.includes(option)}
             tone={chosen.includes(option) ? 'action' : 'neutral'}
+            icon={allowsMany && chosen.includes(option) ? 'ticked' : undefined}
             label={labelOf(option)}
             onPress={() => onPress(option)}
             grows={!allowsMany}

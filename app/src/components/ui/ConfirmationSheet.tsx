@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useLocale } from '@hooks/useLocale';
 import { layout } from '@theme/layout';
+import { space } from '@theme/metrics';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
@@ -39,7 +40,9 @@ export function ConfirmationSheet({
   return (
     <Sheet title={title} subtitle={subtitle} footer={buttons} onClose={() => onAnswer(false)}>
       {details}
-      <Text>{message}</Text>
+      <Text style={styles.message}>{message}</Text>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ message: { marginBottom: space.sm } });

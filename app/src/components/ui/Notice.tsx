@@ -3,7 +3,7 @@ import { useTheme } from '@hooks/useTheme';
 import { TONES, type Tone } from '@theme/colors';
 import type { IconName } from '@theme/icons';
 import { layout } from '@theme/layout';
-import { radius, space } from '@theme/metrics';
+import { radius, size, space } from '@theme/metrics';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touch } from './Touch';
@@ -37,7 +37,7 @@ export function Notice({ message, tone = 'notice', icon = 'notice', action }: Pr
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingHorizontal: space.md, borderRadius: radius.control },
+  notice: { minHeight: size.touch, paddingHorizontal: space.md, borderRadius: radius.control },
   message: { flex: 1, paddingVertical: space.sm },
   action: { textDecorationLine: 'underline' },
 });

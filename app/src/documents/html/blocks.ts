@@ -15,8 +15,8 @@ export interface FactSection {
 
 const TICKS =
   '{{#ticks}}<span class="tick"><i>{{#isTicked}}X{{/isTicked}}</i>{{name}}</span>{{/ticks}}';
-const VALUE = `<td{{^value}}{{^ticks}} class="blank"{{/ticks}}{{/value}}>{{value}}${TICKS}</td>`;
-const FACTS = `<h2>{{title}}</h2><table class="facts">{{#facts}}<tr><th>{{label}}</th>${VALUE}</tr>{{/facts}}</table>`;
+const FACT = `<p class="fact{{#isShort}} short{{/isShort}}"><span class="label">{{label}}</span><b{{#isBlank}} class="blank"{{/isBlank}}>{{value}}${TICKS}</b></p>`;
+const FACTS = `<h2>{{title}}</h2><div class="facts">{{#facts}}${FACT}{{/facts}}</div>`;
 
 const TABLE = `<h2>{{title}}</h2><table class="ruled">
 <thead><tr>{{#heads}}<th>{{.}}</th>{{/heads}}</tr></thead>
@@ -30,8 +30,16 @@ export function titleHtml(title: string, subtitle: string): string {
   });
 }
 
-export function factsHtml(section: FactSection): string {
-  return Mustache.render(FACTS, section);
+export function factsHtml({ title, facts }: FactSection): string {
+  const laidOut = facts.map(({ label, value, ticks = [] }) => ({
+    label,
+    value,
+    ticks,
+    isBlank: !value && ticks.length === 0,
+    // On the back sheet, two short answers share a line.
+    isShort: (value + ticks.map(({ name }) => name).join('')).length <= 24,
+  }));
+  return Mustache.render(FACTS, { title, facts: laidOut });
 }
 
 export function tableHtml(title: string, heads: string[], rows: string[][]): string {

@@ -20,15 +20,18 @@ const DOCUMENT = `<!doctype html>
   table { width: 100%; border-collapse: collapse; }
   tr, .signature { page-break-inside: avoid; }
   th, td { padding: 0.8pt 3pt 0.8pt 0; text-align: left; vertical-align: top; white-space: pre-line; }
-  .facts th { width: 30%; font-weight: normal; }
-  .facts td { font-weight: bold; }
+  .facts { display: flex; flex-wrap: wrap; }
+  .fact { display: flex; width: 100%; margin: 0; padding: 1pt 6pt 1pt 0; page-break-inside: avoid; }
+  .fact b { flex: 1; white-space: pre-line; }
+  .label { width: 27%; padding-right: 4pt; }
   .ruled th, .ruled td { height: 13pt; padding: 1pt 3pt; border: 0.5pt solid #000; }
   .tick { margin-right: 6pt; font-weight: normal; white-space: nowrap; display: inline-block; }
   .tick i { display: inline-block; width: 8pt; height: 8pt; margin-right: 2pt; border: 0.6pt solid #000; font: bold 7pt/7pt Arial, sans-serif; text-align: center; vertical-align: middle; }
   .blank { border-bottom: 0.5pt dotted #777; }
   .letter { font-size: 10pt; }
-  .back { font-size: 8pt; line-height: 1.15; }
-  .ruled td:first-child { width: 1%; white-space: nowrap; }
+  .back .short { width: 50%; }
+  .back .short .label { width: 54.6%; }
+  .ruled tr > :first-child { width: 1%; white-space: nowrap; }
   .centred { text-align: center; }
   .signature { width: 40%; margin: 6pt 0 0 auto; text-align: center; }
   .signature b { display: block; margin-top: 26pt; border-top: 0.5pt solid #000; }

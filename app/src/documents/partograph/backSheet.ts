@@ -12,7 +12,7 @@ import {
   type DeliverySection,
 } from '@lahira/domain';
 import { describeChecks } from '@i18n/describeChecks';
-import { describeFieldValue, labelOfField } from '@i18n/describeField';
+import { describeField, describeFieldValue, labelOfField } from '@i18n/describeField';
 import { describeBaby, nameOfBirth } from '@i18n/describeRecord';
 import { joinParts } from '@i18n/joinParts';
 import type { Locale } from '@i18n/locale';
@@ -33,7 +33,7 @@ function answerTo(field: DeliveryField, { labour, locale }: Dossier): Fact {
   const question = questionOf(field);
   return 'options' in question
     ? ticked(label, question.options, answer, locale)
-    : { label, value: describeFieldValue(answer, locale) };
+    : { label, value: describeField('deliveryNotes', field, answer, locale) };
 }
 
 /** What the form asks and the record already knows, so that she never enters it twice. */

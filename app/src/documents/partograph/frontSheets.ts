@@ -13,8 +13,8 @@ import { plotOf } from '@chart/scene';
 import type { Dossier } from '../dossier';
 
 const SHEET_HOURS = 16;
-const HOUR_WIDTH = 37;
-const GRID_STEP = 12;
+const HOUR_WIDTH = 38;
+const GRID_STEP = 10;
 
 export interface FrontSheet {
   axis: Axis;

@@ -1,4 +1,11 @@
-import { afterBirthChecksOf, entriesOf, groupBy, ZONES, type Entry } from '@lahira/domain';
+import {
+  afterBirthChecksOf,
+  entriesOf,
+  groupBy,
+  isOxytocinInjection,
+  ZONES,
+  type Entry,
+} from '@lahira/domain';
 import Mustache from 'mustache';
 import { flagged } from '@i18n/describeReading';
 import { describeRecord } from '@i18n/describeRecord';
@@ -57,8 +64,12 @@ function remainderHtml(sheets: FrontSheet[], dossier: Dossier): string {
       Object.values(readings).map(({ id }) => id),
     ),
   );
+  const isOnBackSheet = ({ entity, record }: Entry) =>
+    entity === 'birth' ||
+    checked.has(record.id) ||
+    (entity === 'medication' && isOxytocinInjection(record));
   const remainder = entriesNotShown(entriesOf(labour), sheets).filter(
-    ({ entity, record }) => entity !== 'birth' && !checked.has(record.id),
+    (entry) => !isOnBackSheet(entry),
   );
   const latentUntil = judgement.progress?.start.at ?? judgement.milestones.firstBirthAt ?? Infinity;
   return (

@@ -13,13 +13,18 @@ export function referralText(dossier: Dossier): string {
     locale: { words },
   } = dossier;
   const { referral, patient, openWarnings, observations, births, given } = summarise(dossier);
+  const { address, mrn, painsSince } = words.fields;
+  const briefly = {
+    ...patient,
+    facts: patient.facts.filter(({ label }) => ![address, mrn, painsSince].includes(label)),
+  };
   const earlier = given.facts.length - MOST_DRUGS;
   const lastGiven = {
     title: joinParts([given.title, earlier > 0 && words.referral.earlier(earlier)], ', '),
     facts: given.facts.slice(-MOST_DRUGS),
   };
 
-  const paragraphs = filled([referral, patient, openWarnings, observations, births, lastGiven]).map(
+  const paragraphs = filled([referral, briefly, openWarnings, observations, births, lastGiven]).map(
     ({ title, facts }) =>
       [title.toUpperCase(), ...facts.map(({ label, value }) => `${label}: ${value}`)].join('\n'),
   );

@@ -83,7 +83,7 @@ export const accountWords: typeof english = {
     lastSynced: (when: string) => `Terakhir sinkron ${when}`,
     never: 'Belum pernah sinkron',
     allSent: 'Semua data di ponsel ini sudah terkirim.',
-    offline: 'Luring. Catatan tersimpan di ponsel ini.',
+    offline: 'Offline. Catatan tersimpan di ponsel ini.',
     failed: 'Sinkron gagal. Catatan Anda aman dan akan dikirim nanti.',
     failing: 'Sinkron gagal. Catatan tersimpan di ponsel ini.',
     clockWrong: 'Jam ponsel salah. Atur tanggal dan jamnya.',

@@ -52,7 +52,7 @@ export const birthWords: typeof english = {
   audit: {
     title: 'Audit',
     offline:
-      'Luring: ini data yang ada di ponsel. Nilai lama dari catatan yang diubah ada di server.',
+      'Offline: ini data yang ada di ponsel. Nilai lama dari catatan yang diubah ada di server.',
     added: 'Dicatat',
     edited: 'Diubah',
     deleted: 'Dihapus',

@@ -86,7 +86,7 @@ export const labourWords: typeof english = {
     actionLine: 'garis bertindak',
     onLine: (line: string) => `tepat di ${line}`,
     beforeLine: (duration: string, line: string) => `${duration} sebelum ${line}`,
-    pastLine: (duration: string, line: string) => `${duration} melewati ${line}`,
+    pastLine: (duration: string, line: string) => `${duration} lewat ${line}`,
     stageFor: (stage: string, duration: string) => `${stage} sudah ${duration}`,
     print: 'Cetak partograf',
   },

@@ -1,4 +1,11 @@
-import { lastWriterOf, ownFieldsOf, recordsOf, type AuditEntry } from '@lahira/domain';
+import {
+  lastWriterOf,
+  ownFieldsOf,
+  recordsOf,
+  type AuditEntry,
+  type Entity,
+  type SyncedRecord,
+} from '@lahira/domain';
 import type { LocalLabour, SyncState } from '@db/localLabour';
 
 /** One write, whether the server's log or the phone tells of it. */
@@ -19,6 +26,11 @@ export function loggedLines(log: AuditEntry[]): AuditLine[] {
   }));
 }
 
+/** The phone knows that a record was changed, but not from what. */
+function asItStands(entity: Entity, record: SyncedRecord): Pick<AuditLine, 'fields' | 'before'> {
+  return { fields: ownFieldsOf(entity, record), before: record.updatedBy ? {} : undefined };
+}
+
 export function unsentLines(
   { ownWrites }: LocalLabour,
   userId: string,
@@ -30,7 +42,7 @@ export function unsentLines(
       .map(({ write: { writeId, entity, editedAt }, copy, reason }) => ({
         key: writeId,
         entity,
-        fields: ownFieldsOf(entity, copy),
+        ...asItStands(entity, copy),
         userId,
         editedAt,
         reason,
@@ -50,7 +62,7 @@ export function heldLines(labour: LocalLabour, userId: string): AuditLine[] {
     .map(({ entity, record }): AuditLine => ({
       key: entity + record.id,
       entity,
-      fields: ownFieldsOf(entity, record),
+      ...asItStands(entity, record),
       userId: lastWriterOf(record),
       editedAt: record.updatedAt,
       late: 'late' in record && record.late,

@@ -6,7 +6,7 @@ import {
   type Fields,
   type Tagged,
 } from '@lahira/domain';
-import { describeFieldValue, labelOfField } from '@i18n/describeField';
+import { describeField, labelOfField } from '@i18n/describeField';
 import { describeRecord } from '@i18n/describeRecord';
 import type { Locale, Words } from '@i18n/locale';
 import type { AuditLine } from './auditLines';
@@ -32,11 +32,11 @@ function oldAndNew(old: string | undefined, now: string): string {
   return old && old !== now ? `${old} → ${now || '–'}` : now;
 }
 
-function describeEachField({ fields, before }: Written, locale: Locale): string[] {
+function describeEachField({ entity, fields, before }: Written, locale: Locale): string[] {
   return Object.entries(fields).flatMap(([name, value]) => {
     const change = oldAndNew(
-      describeFieldValue(before?.[name], locale),
-      describeFieldValue(value, locale),
+      describeField(entity, name, before?.[name], locale),
+      describeField(entity, name, value, locale),
     );
     return change && name !== 'caseId' && name !== 'deleted'
       ? `${labelOfField(name, locale.words)}: ${change}`
@@ -54,7 +54,7 @@ export function describeWrite(
   const before = toRecord(write.entity, write.before);
   const after = toRecord(write.entity, applyChanges(write.before ?? {}, write.fields));
   // A form has too many fields for one line, and a refused write may make no record at all.
-  if (!after || ENTITIES[write.entity].onePerCase) {
+  if (!after || ENTITIES[write.entity].merge === 'newest_field_wins') {
     return {
       action,
       title: words.entities[write.entity],

@@ -1,4 +1,4 @@
-import { BABY_SEXES, BIRTH_MODES } from '@lahira/domain';
+import { BIRTH_MODES } from '@lahira/domain';
 import { View } from 'react-native';
 import { ChoiceField } from '@components/form/ChoiceField';
 import { NumberField } from '@components/form/TextField';
@@ -31,7 +31,7 @@ export function BabyFields({ path = '', asksMode = true, mayBeUnborn }: Props) {
         <NumberField name={`${path}apgar1`} label={fields.apgar1} />
         <NumberField name={`${path}apgar5`} label={fields.apgar5} />
       </View>
-      <ChoiceField isOptional name={`${path}babySex`} label={fields.babySex} options={BABY_SEXES} />
+      <ChoiceField isOptional name={`${path}babySex`} label={fields.babySex} options={['F', 'M']} />
       <ChoiceField
         name={`${path}liveBirth`}
         label={birth.condition}

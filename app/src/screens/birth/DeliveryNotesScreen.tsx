@@ -18,7 +18,7 @@ import { useSave } from '@hooks/queries/useSave';
 import { useJudgement } from '@hooks/useJudgement';
 import { useLocale } from '@hooks/useLocale';
 import { useLatestPossibleTime } from '@hooks/useSyncStatus';
-import { describeFieldValue, labelOfField } from '@i18n/describeField';
+import { describeField, labelOfField } from '@i18n/describeField';
 import { describeWoman } from '@i18n/describeWoman';
 import { DeliveryQuestion } from './DeliveryQuestion';
 
@@ -74,7 +74,7 @@ function ClosedNotes({ labour }: LabourProps) {
         const answered = fields
           .map((name) => ({
             name,
-            value: describeFieldValue(labour.deliveryNotes?.[name], locale),
+            value: describeField('deliveryNotes', name, labour.deliveryNotes?.[name], locale),
           }))
           .filter(({ value }) => value);
         return (

@@ -25,7 +25,7 @@ const IN_LABOUR: ObservationType[] = [
   'liquor',
   'descent',
 ];
-const AFTER_BIRTH: ObservationType[] = ['bp', 'pulse', 'temp', 'uterus'];
+const AFTER_BIRTH: ObservationType[] = ['bp', 'pulse', 'temp'];
 
 export function LatestValues({ labour }: LabourProps) {
   const locale = useLocale();

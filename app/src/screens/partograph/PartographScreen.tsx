@@ -28,6 +28,8 @@ const VIEWS = {
   afterBirth: { Content: AfterBirthView, icon: 'birth' },
 } as const;
 
+const SIDE_PANE_WIDTH = 290;
+
 type ViewName = keyof typeof VIEWS;
 
 export function PartographScreen({ labour }: LabourProps) {
@@ -36,6 +38,7 @@ export function PartographScreen({ labour }: LabourProps) {
   const now = useNow();
   const showEntries = useShowEntries(labour.case.id);
   const { width, height } = useSafeAreaFrame();
+  const isSideways = width > height;
 
   // Her choice of view holds until the birth, when the screen moves on with the labour.
   const isDelivered = isAfterBirth(judgement.stage);
@@ -70,10 +73,13 @@ export function PartographScreen({ labour }: LabourProps) {
   );
   const content = (
     <View style={layout.fill}>
-      <Content labour={labour} onTapEntries={showEntries} />
+      <Content
+        labour={labour}
+        width={isSideways ? width - SIDE_PANE_WIDTH : width}
+        onTapEntries={showEntries}
+      />
     </View>
   );
-  const isSideways = width > height;
 
   return (
     <Screen scrollsItself>
@@ -93,7 +99,7 @@ export function PartographScreen({ labour }: LabourProps) {
 
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
-  sidePane: { width: 290 },
+  sidePane: { width: SIDE_PANE_WIDTH },
   summary: { paddingHorizontal: space.sm },
   trend: {
     flexDirection: 'row',

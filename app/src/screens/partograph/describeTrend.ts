@@ -52,10 +52,13 @@ export function describeTrend(
   const pace =
     progress.cmPerHour !== undefined &&
     partograph.pace(format.number(Math.round(progress.cmPerHour * 10) / 10));
-  return joinParts([
-    stageName,
-    pace,
-    describeDistance(last.lag, partograph.alertLine, locale),
-    describeDistance(last.lag - ACTION_LINE_LAG, partograph.actionLine, locale),
-  ]);
+  const findings = joinParts(
+    [
+      pace,
+      describeDistance(last.lag, partograph.alertLine, locale),
+      describeDistance(last.lag - ACTION_LINE_LAG, partograph.actionLine, locale),
+    ],
+    ', ',
+  );
+  return `${stageName} · ${format.clock(last.at)}: ${findings}`;
 }

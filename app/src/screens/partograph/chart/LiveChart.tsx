@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
 import { widthOf, xOf } from '@chart/axis';
 import { LABEL_WIDTH } from '@chart/drawPanels';
 import { idsNear } from '@chart/idsNear';
@@ -19,26 +19,27 @@ import { useChart } from './useChart';
 import { useChartGestures, ZOOMS } from './useChartGestures';
 import { useTimeScroll } from './useTimeScroll';
 
-export function LiveChart({ labour, onTapEntries }: LabourViewProps) {
+export function LiveChart({ labour, width, onTapEntries }: LabourViewProps & { width: number }) {
   const { partograph: words } = useLocale().words;
   const { colors } = useTheme();
   const [zoom, setZoom] = useState(1);
   const { axis, panels, present, focusAt, lastEntryAt } = useChart(labour, zoom);
   const { scrollView, offset, firstTile, onScroll, scrollTo } = useTimeScroll(
     axis,
-    useSafeAreaFrame().width - LABEL_WIDTH,
+    width - LABEL_WIDTH,
     focusAt,
   );
   const gesture = useChartGestures(zoom, setZoom, (point) => onTapEntries(idsNear(panels, point)));
   const stepZoom = (steps: number) => setZoom(ZOOMS[ZOOMS.indexOf(zoom) + steps] ?? zoom);
 
-  // A new reading, or a return after hours away, brings the present back into view.
+  // A new reading, a turn of the phone or a return to the app brings the present back into view.
   const isInFront = useIsInFront();
   const showPresent = useEffectEvent(() => scrollTo(focusAt));
-  useEffect(() => showPresent(), [lastEntryAt, isInFront]);
+  useEffect(() => showPresent(), [lastEntryAt, isInFront, width]);
 
   return (
     <View
+      testID="chart"
       style={[
         layout.fill,
         styles.chart,
@@ -54,7 +55,7 @@ export function LiveChart({ labour, onTapEntries }: LabourViewProps) {
             onScroll={onScroll}
             scrollEventThrottle={16}
             onContentSizeChange={() => scrollTo()}>
-            <GestureDetector gesture={gesture} touchAction="manipulation">
+            <GestureDetector gesture={gesture}>
               <View collapsable={false}>
                 <ChartTiles panels={panels} width={widthOf(axis)} firstInView={firstTile} />
                 {!labour.outcome && (

@@ -1,0 +1,124 @@
+import {
+  at,
+  birth,
+  bp,
+  contraction,
+  descent,
+  dilation,
+  drug,
+  fhr,
+  labourWith,
+  liquor,
+  ofTwin,
+} from '@lahira/domain/test/labours';
+import { ENGLISH, INDONESIAN } from '../../test/dossierOf';
+import { spanCovering, xOf } from './axis';
+import { drawPanels } from './drawPanels';
+import { idsNear } from './idsNear';
+import { plotOf } from './scene';
+
+const axis = { start: at('08:00'), hours: 24, hourWidth: 60 };
+
+const panelsOf = (entries, locale = ENGLISH) =>
+  drawPanels({ ...plotOf(labourWith(...entries)), axis, gridStep: 10, locale });
+const panelOf = (name, entries, locale?) =>
+  panelsOf(entries, locale).find((panel) => panel.name === name);
+const textsIn = ({ shapes }) =>
+  shapes.filter(({ kind }) => kind === 'text').map(({ text }) => text);
+
+it('puts a point at its exact time', () => {
+  expect(panelOf('fhr', [fhr('09:10', 140)]).targets[0].x).toBeCloseTo(xOf(axis, at('09:00')) + 10);
+});
+
+it('puts a letter in the middle of its half-hour column', () => {
+  expect(panelOf('liquor', [liquor('09:40', 'C')]).targets[0].x).toBe(xOf(axis, at('09:45')));
+});
+
+it('shows the most abnormal of the entries in a cell', () => {
+  expect(textsIn(panelOf('liquor', [liquor('09:00', 'M'), liquor('09:20', 'C')]))).toEqual(['M']);
+});
+
+it('writes liquor in the letters of the Indonesian form', () => {
+  const entries = ['I', 'C', 'M', 'B', 'A'].map((code, hour) => liquor(`1${hour}:00`, code));
+
+  expect(textsIn(panelOf('liquor', entries, INDONESIAN))).toEqual(['U', 'J', 'M', 'D', 'K']);
+});
+
+it('sets a value off the scale at the edge, with its number', () => {
+  const panel = panelOf('fhr', [fhr('09:00', 80), fhr('10:00', 62)]);
+
+  expect([panel.targets[1].y, textsIn(panel)]).toEqual([panel.targets[0].y, ['62']]);
+});
+
+it('writes out a blood pressure that runs off the scale', () => {
+  expect(textsIn(panelOf('vitals', [bp('09:00', 200, 110), bp('10:00', 120, 80)]))).toEqual([
+    '200/110',
+  ]);
+});
+
+it.each([
+  [15, 19, true],
+  [19, 20, false],
+  [20, 40, true],
+  [40, 41, false],
+])('shades contractions of %i s and %i s alike: %s', (shorter, longer, isAlike) => {
+  const drawn = (seconds) =>
+    JSON.stringify(panelOf('contractions', [contraction('09:00', 3, seconds)]).shapes);
+
+  expect(drawn(shorter) === drawn(longer)).toBe(isAlike);
+});
+
+it('writes the number over six contractions', () => {
+  expect(
+    textsIn(panelOf('contractions', [contraction('09:00', 5, 40), contraction('10:00', 6, 40)])),
+  ).toEqual(['6']);
+});
+
+it('joins each twin by a line of its own', () => {
+  const entries = [1, 2].flatMap((twin) => [
+    ofTwin(twin, fhr('09:00', 120 + twin * 10)),
+    ofTwin(twin, fhr('10:00', 120 + twin * 10)),
+  ]);
+
+  expect(panelOf('fhr', entries).shapes.map(({ d }) => d)).toEqual(
+    expect.arrayContaining(['M68 76L128 76', 'M68 66L128 66']),
+  );
+});
+
+it('marks a birth with its time', () => {
+  expect(textsIn(panelOf('cervix', [birth('13:20')]))).toEqual(['Born 13:20']);
+});
+
+it('never cuts a dose in half', () => {
+  expect(textsIn(panelOf('drugs', [drug('09:00', 'Ampisilin', '20000 mg')]))).toEqual([
+    'Ampisilin…',
+  ]);
+});
+
+describe('a tap', () => {
+  const entries = [dilation('09:00', 4), descent('09:00', 4), dilation('12:00', 7)];
+  const panels = panelsOf(entries);
+  const {
+    top,
+    targets: [{ x, y }],
+  } = panelOf('cervix', entries);
+
+  it('finds every mark that lies under it', () => {
+    expect(idsNear(panels, { x: x + 10, y: top + y })).toEqual([
+      entries[0].record.id,
+      entries[1].record.id,
+    ]);
+  });
+
+  it('finds nothing on bare grid', () => {
+    expect(idsNear(panels, { x: x + 60, y: top + y })).toEqual([]);
+  });
+});
+
+it.each([
+  ['is 24 hours wide for a short labour', at('12:00'), 24],
+  ['grows for a long one', at('14:00+1'), 32],
+  ['does not stretch back to a reading dated 1970', 0, 24],
+])('the axis %s', (_, time, hours) => {
+  expect(spanCovering(at('08:20'), [time], 24)).toEqual({ start: at('08:00'), hours });
+});

@@ -1,0 +1,114 @@
+import { DAY, toIso } from '@lahira/domain';
+import { admission, at, CASE_ID, changed, fhr } from '@lahira/domain/test/labours';
+import { emptyDatabase, pullInto, SARI } from '../../test/oldSqlite';
+import { readMembers } from './members';
+import { caseIdsOfWrites, dismissDenied, storeResults, writesToSend } from './outbox';
+import { readLabour } from './readLabour';
+import { requeueSentWrites } from './requeue';
+import { saveDrafts } from './saveDrafts';
+import { settleConflict } from './settleConflict';
+
+const reading = fhr('09:00', 140);
+let db;
+let write;
+
+const labour = () => readLabour(db, CASE_ID);
+const shownRate = async () => (await labour()).observations[0].valueNum;
+const waiting = () => writesToSend(db, 10);
+const answer = (result) => storeResults(db, [{ writeId: write.writeId, ...result }]);
+const correctTo = (valueNum) =>
+  saveDrafts(db, {
+    caseId: CASE_ID,
+    author: SARI,
+    now: at('10:00'),
+    drafts: [{ entity: 'observation', before: reading.record, fields: { valueNum } }],
+  });
+
+beforeEach(async () => {
+  db = await emptyDatabase();
+  await pullInto(db, [admission('08:00'), reading]);
+  await correctTo(150);
+  [write] = await waiting();
+});
+
+it('queues only what changed, with the versions that she saw', () => {
+  expect(write).toMatchObject({ baseVersion: 1, caseVersion: 1 });
+  expect(write.fields).toEqual({ valueNum: 150 });
+});
+
+it('knows which case a write belongs to', async () => {
+  expect(await caseIdsOfWrites(db, [write])).toEqual([CASE_ID]);
+});
+
+it('shows an answered write until a pull has caught up', async () => {
+  await answer({ status: 'ok' });
+
+  await pullInto(db, [], { hasMore: true });
+
+  expect(await shownRate()).toBe(150);
+});
+
+it("lets a refused edit give way to the server's copy", async () => {
+  await answer({ status: 'denied', reason: 'case_closed' });
+
+  expect(await shownRate()).toBe(140);
+});
+
+it('forgets a refusal that she dismisses', async () => {
+  await answer({ status: 'denied', reason: 'case_closed' });
+
+  await dismissDenied(db, write.writeId);
+
+  expect((await labour()).refusals).toEqual([]);
+});
+
+it('sends a write that came too early again, under a new id, once its case arrives', async () => {
+  await answer({ status: 'denied', reason: 'unknown_record' });
+
+  await pullInto(db, [reading]);
+
+  expect(await waiting()).toEqual([
+    { ...write, writeId: expect.not.stringMatching(write.writeId) },
+  ]);
+});
+
+it('holds back a further edit of a copy that is in conflict', async () => {
+  await answer({ status: 'conflict' });
+
+  await correctTo(155);
+
+  expect([await waiting(), await shownRate()]).toEqual([[], 155]);
+});
+
+it("sends her copy over the server's version when she keeps it", async () => {
+  await answer({ status: 'conflict' });
+  await pullInto(db, [changed(reading, { valueNum: 130, version: 2 })]);
+
+  await settleConflict(db, (await labour()).conflicts[0], 'mine', at('10:05'));
+
+  expect(await waiting()).toMatchObject([{ baseVersion: 2, fields: { valueNum: 150 } }]);
+});
+
+it.each([
+  [29, 2],
+  [31, 1],
+])('after %i days still has %i sent writes for a restored server', async (days, count) => {
+  await answer({ status: 'ok' });
+  await pullInto(db, []);
+  await correctTo(160);
+  [write] = await waiting();
+  await answer({ status: 'ok' });
+  await pullInto(db, [], { serverTime: toIso(Date.now() + days * DAY) });
+
+  await requeueSentWrites(db);
+
+  expect(await waiting()).toHaveLength(count);
+});
+
+it('keeps the latest copy of each member', async () => {
+  await pullInto(db, [], { members: [SARI] });
+
+  await pullInto(db, [], { members: [{ ...SARI, role: 'midwife' }] });
+
+  expect(await readMembers(db)).toMatchObject([{ role: 'midwife' }]);
+});

@@ -1,0 +1,48 @@
+import {
+  at,
+  birth,
+  bp,
+  changed,
+  contraction,
+  dilation,
+  fhr,
+  pulse,
+  urine,
+} from '@lahira/domain/test/labours';
+import { dossierOf } from '../../../test/dossierOf';
+import { PAPER_SIZES } from '../paper';
+import { frontSheetsOf } from './frontSheets';
+import { partographHtml } from './partographHtml';
+
+const active = dilation('10:00', 7);
+const printed = (...entries) => partographHtml(dossierOf(active, ...entries), PAPER_SIZES.A4);
+
+it('sets the clock so that a first examination of 7 cm falls on the alert line, at hour 3', () => {
+  expect(frontSheetsOf(dossierOf(active))[0].axis.start).toBe(at('07:00'));
+});
+
+it.each([
+  ['a latent reading', [fhr('09:00', 133)], 'FHR 133'],
+  [
+    'a reading that another hides in its cell',
+    [contraction('10:00', 3, 35), contraction('10:15', 4, 45)],
+    'Contractions 3 × 35 s',
+  ],
+  [
+    'a reading after the birth that is no part of a check',
+    [birth('12:00'), urine('12:30', '1')],
+    'Urine Protein +',
+  ],
+  [
+    'a second pulse within one check',
+    [birth('12:00'), pulse('12:15', 91), pulse('12:16', 97)],
+    '<td>91</td>',
+  ],
+  [
+    'a reading dated by a wrong clock',
+    [changed(bp('11:00', 121, 77), { takenAt: '2099-01-01T00:00:00Z' })],
+    'BP 121',
+  ],
+])('does not drop %s', (_, entries, text) => {
+  expect(printed(...entries)).toContain(text);
+});

@@ -1,0 +1,76 @@
+import { admission, changed, dilation, everythingAt, fhr } from '@lahira/domain/test/labours';
+import { screen } from '@testing-library/react-native';
+import { renderApp, tap } from '../../../test/renderApp';
+import { initialsOf } from './initialsOf';
+
+function inBed(bed, ...entries) {
+  return [
+    admission('01:00', { id: bed, bed }),
+    ...entries.map((entry) => changed(entry, { caseId: bed })),
+  ];
+}
+
+const bedsInOrder = () =>
+  screen.getAllByText(/^SA · Bed/).map(({ children }) => children.join().slice(-1));
+
+it('shows initials, bed, stage, time in labour, what is due, the last findings and the warning', async () => {
+  await renderApp({ entries: inBed('3', ...everythingAt('09:40'), fhr('09:50', 105)) });
+
+  expect(await screen.findByTestId('case-card')).toHaveTextContent(
+    /SA · Bed 3.*Active phase · 9 h.*FHR in 5 min.*5 cm · FHR 105.*Abnormal FHR/,
+  );
+});
+
+it('puts urgent warnings first, then other warnings, then whoever is due soonest', async () => {
+  const entries = [
+    ...inBed('1', ...everythingAt('09:50')),
+    ...inBed('2', ...everythingAt('09:35')),
+    ...inBed('3', fhr('09:50', 105)),
+    ...inBed('4', fhr('09:50', 90)),
+  ];
+
+  await renderApp({ entries });
+  await screen.findAllByTestId('case-card');
+
+  expect(bedsInOrder()).toEqual(['4', '3', '2', '1']);
+});
+
+describe('when a warning opens while she is looking at the list', () => {
+  beforeEach(async () => {
+    const app = await renderApp({ entries: [...inBed('1'), ...inBed('2', dilation('02:01', 2))] });
+    await screen.findAllByTestId('case-card');
+    app.setClock('10:01');
+    await screen.findByText('Prolonged latent phase');
+  });
+
+  it('moves no card', () => {
+    expect(bedsInOrder()).toEqual(['1', '2']);
+  });
+
+  it('sorts again when she asks', async () => {
+    await tap('Sort again');
+
+    expect(bedsInOrder()).toEqual(['2', '1']);
+  });
+});
+
+it('says when there is no connection', async () => {
+  await renderApp();
+
+  expect(screen.getByText('Offline. Entries are kept on this phone.')).toBeVisible();
+});
+
+it('shows a toast when a sync fails despite a connection', async () => {
+  await renderApp({ prepare: ({ connectivity }) => connectivity.set(true) });
+
+  expect(await screen.findByText(/^Sync failed/)).toBeVisible();
+});
+
+it.each([
+  ['siti aminah', 'SA'],
+  ['Ny. Sri Wahyuni', 'SW'],
+  ['Nyoman Ayu', 'NA'],
+  ['Sukarti', 'S'],
+])('makes %s into %s', (name, initials) => {
+  expect(initialsOf(name)).toBe(initials);
+});

@@ -1,0 +1,70 @@
+import { admission, birth, closing, fhr, referral } from '@lahira/domain/test/labours';
+import { screen } from '@testing-library/react-native';
+import { atBedside, renderApp, tap, type } from '../../../test/renderApp';
+
+const born = birth('09:00', { mode: 'spontaneous_vaginal', apgar5: 9 });
+
+it('points out what is missing, and closes all the same', async () => {
+  const app = await atBedside([born]);
+  await tap('Close case', 'Review');
+  expect(
+    screen.getByText(
+      'Not recorded: Weight, Oxytocin injection, Placenta, Blood loss, 6 of the 6 checks after the birth',
+    ),
+  ).toBeVisible();
+
+  await tap('Close case');
+
+  expect((await app.stored()).outcome.mode).toBe('spontaneous_vaginal');
+});
+
+it.each(['3.100', '3100', '3,100'])('reads a weight of %s as 3,100 g', async (typed) => {
+  const app = await atBedside([born]);
+  await tap('Close case');
+
+  await type({ Weight: typed });
+  await tap('Review', 'Close case');
+
+  expect((await app.stored()).births).toMatchObject([{ weightGrams: 3100 }]);
+});
+
+it('names the range in grams for a weight typed in kilograms', async () => {
+  await atBedside([born]);
+  await tap('Close case');
+
+  await type({ Weight: '3,1' });
+  await tap('Review');
+
+  expect(screen.getByText('Enter a number from 200 to 7,000')).toBeVisible();
+});
+
+it('asks about an unlikely weight only once', async () => {
+  await atBedside([born]);
+  await tap('Close case');
+  await type({ Weight: '5200' });
+  await tap('Review', 'It is right', 'Cancel');
+
+  await tap('Review');
+
+  expect(screen.getByText('Close this case?')).toBeVisible();
+});
+
+it('closes a referred woman with no birth', async () => {
+  const app = await atBedside([referral('09:30', { destination: 'RSUD' })]);
+
+  await tap('More', 'Close case', 'Review', 'Close case');
+
+  expect(await app.stored()).toMatchObject({ outcome: { mode: 'referred_out' }, births: [] });
+});
+
+it('takes a signed note after closing', async () => {
+  await renderApp({
+    entries: [admission('08:00', { status: 'closed' }), fhr('09:00', 140), closing('09:30')],
+  });
+  await tap(/^History/, /^Siti Aminah/, 'Table', 'Add Note');
+
+  await type({ 'What was done or seen': 'Arrived safely' });
+  await tap('Save');
+
+  expect(await screen.findByRole('button', { name: /^Note: Arrived safely.*Sari/ })).toBeVisible();
+});

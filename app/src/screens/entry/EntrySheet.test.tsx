@@ -1,0 +1,150 @@
+import { contraction, dilation, fhr, iso, oxytocin } from '@lahira/domain/test/labours';
+import { screen } from '@testing-library/react-native';
+import { atBedside, choose, tap, type } from '../../../test/renderApp';
+
+describe('a new reading', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await atBedside([fhr('09:30', 152)]);
+    await tap('Add FHR');
+  });
+
+  it('names the woman and her bed', () => {
+    expect(screen.getByText('Bed 3 · Siti Aminah')).toBeVisible();
+  });
+
+  it('starts empty, with the last value and its age as text', () => {
+    expect(screen.getByDisplayValue('')).toBeVisible();
+    expect(screen.getByText('Last, 30 min ago')).toBeVisible();
+    expect(screen.getByText('152')).toBeVisible();
+  });
+
+  it('starts an empty stepper from a fixed midpoint, not from the last value', async () => {
+    await tap('Increase Fetal heart rate');
+
+    expect(screen.getByRole('button', { name: 'Save FHR 135' })).toBeVisible();
+  });
+
+  it('names the range of a refused value, and keeps what she entered', async () => {
+    await type({ 'Fetal heart rate': '14' });
+    await tap('Save');
+
+    expect(screen.getByText('Fetal heart rate: Enter a number from 50 to 220')).toBeVisible();
+    expect(screen.getByDisplayValue('14')).toBeVisible();
+  });
+
+  it('saves an absent heart beat with no question, and warns at once', async () => {
+    await choose('Outside the scale', 'Absent');
+    await tap('Save FHR Absent');
+
+    expect(await screen.findByText('FHR Absent · 10:00 · Urgent')).toBeVisible();
+  });
+
+  it('can be undone', async () => {
+    await choose('Fetal heart rate', '100');
+    await tap('Save FHR 100', 'Undo');
+
+    expect((await app.stored()).observations).toMatchObject([
+      { valueNum: 152 },
+      { valueNum: 100, deleted: true },
+    ]);
+  });
+
+  it("closes on Android's back button, and leaves her on the chart", async () => {
+    await app.pressBack();
+
+    expect(screen.getByRole('button', { name: 'Add FHR' })).toBeVisible();
+  });
+
+  it('asks before the back button drops a value', async () => {
+    await choose('Fetal heart rate', '140');
+    await app.pressBack();
+
+    expect(screen.getByText('Leave without saving?')).toBeVisible();
+  });
+
+  it('keeps the value on screen, and says so, when it cannot be stored', async () => {
+    app.services.databases.files.get('lahira-sari.db').run('PRAGMA query_only = 1');
+    await choose('Fetal heart rate', '140');
+    await tap('Save FHR 140');
+
+    expect(screen.getByText(/^Not saved/)).toBeVisible();
+    expect(screen.getByDisplayValue('140')).toBeVisible();
+  });
+});
+
+it('reads a temperature typed with a comma', async () => {
+  const app = await atBedside();
+  await tap('Add Temp');
+
+  await type({ Temperature: ' 36,8 ' });
+  await tap('Save Temp 36.8 °C');
+
+  expect((await app.stored()).observations).toMatchObject([{ valueNum: 36.8 }]);
+});
+
+it.each([
+  ['Save', 2],
+  ['Cancel', 1],
+])('asks about a lower dilation, and after %s holds %i', async (answer, count) => {
+  const app = await atBedside([dilation('09:00', 6)]);
+  await tap('Add Dilation');
+
+  await choose('Dilation', '5');
+  await tap('Save Dilation 5 cm', answer);
+
+  expect((await app.stored()).observations).toHaveLength(count);
+});
+
+it('turns units in a bag into units a litre', async () => {
+  const app = await atBedside();
+  await tap('Add Oxytocin');
+
+  await choose('Units are in', '500 mL');
+  await choose('Units', '5');
+  await choose('Drops a minute', '8');
+  await tap('Save Oxytocin 10 U/L, 8 drops/min');
+
+  expect((await app.stored()).medications).toMatchObject([{ doseUnitsPerL: 10, dropsPerMin: 8 }]);
+});
+
+it('keeps the warning when oxytocin is stopped in the minute of the contractions', async () => {
+  await atBedside([oxytocin('09:00', 8), contraction('10:00', 6, 40)]);
+
+  await tap('Add Oxytocin', 'Stop oxytocin');
+
+  expect(screen.getByText('Saved Oxytocin stopped')).toBeVisible();
+  expect(screen.getByText('Excessive contractions on oxytocin')).toBeVisible();
+});
+
+it('records another drug with its dose', async () => {
+  const app = await atBedside();
+  await tap('Add Drug');
+
+  await type({ 'Drug or fluid': 'RL', 'Dose and route': '500 mL IV' });
+  await tap('Save RL 500 mL IV');
+
+  expect((await app.stored()).medications).toMatchObject([
+    { kind: 'other', name: 'RL', dose: '500 mL IV' },
+  ]);
+});
+
+it('corrects a value and keeps its time', async () => {
+  const app = await atBedside([fhr('09:30', 152)]);
+  await tap('Table', /^FHR 152/, 'Edit');
+
+  await tap('Decrease Fetal heart rate', 'Save FHR 151');
+
+  expect((await app.stored()).observations).toMatchObject([
+    { valueNum: 151, takenAt: iso('09:30') },
+  ]);
+});
+
+it('keeps a deleted entry in the audit', async () => {
+  await atBedside([fhr('09:30', 152)]);
+
+  await tap('Table', /^FHR 152/, 'Delete', 'Delete', 'More', 'Audit');
+
+  expect((await screen.findAllByTestId('audit-line'))[0]).toHaveTextContent(/^Deleted.*FHR 152/);
+});

@@ -1,0 +1,38 @@
+import { admission, changed, closing } from '@lahira/domain/test/labours';
+import { screen, waitFor } from '@testing-library/react-native';
+import { renderApp, tap, type } from '../../../test/renderApp';
+
+const closedCase = (id, clock) => [
+  admission(clock, { id, patientName: id, status: 'closed' }),
+  changed(closing(clock), { id, caseId: id }),
+];
+
+const names = () =>
+  screen.queryAllByText(/^(Ani|Budiarti|Citra)$/).map(({ children }) => children.join());
+let app;
+
+beforeEach(async () => {
+  app = await renderApp({
+    entries: [
+      ...closedCase('Ani', '23:59'),
+      ...closedCase('Budiarti', '00:00+1'),
+      ...closedCase('Citra', '00:00+2'),
+    ],
+  });
+  await tap(/^History/);
+});
+
+it('narrows the list as she types', async () => {
+  await type({ 'Name or record number': 'BUDI' });
+
+  await waitFor(() => expect(names()).toEqual(['Budiarti']));
+});
+
+it("filters by whole days in the facility's time zone", async () => {
+  await tap('Admitted from: Any date');
+  await app.pick('15:00+1');
+  await tap('Until: Any date');
+  await app.pick('06:00+1');
+
+  await waitFor(() => expect(names()).toEqual(['Budiarti']));
+});

@@ -1,0 +1,56 @@
+import { series } from '@lahira/domain';
+import {
+  changed,
+  descent,
+  everythingAt,
+  fhr,
+  liquor,
+  moulding,
+  note,
+  oxytocin,
+  urine,
+} from '@lahira/domain/test/labours';
+import { isHiddenFromAccessibility, screen } from '@testing-library/react-native';
+import { atBedside, tap } from '../../../test/renderApp';
+
+it('draws a full 24-hour chart with fewer than 400 native views', async () => {
+  const halfHours = series(47, 16).map(
+    (half) =>
+      `${String(Math.floor(half / 2) % 24).padStart(2, '0')}:${half % 2 ? 30 : '00'}+${Math.floor(half / 48)}`,
+  );
+  const entries = halfHours.flatMap((clock) => [
+    ...everythingAt(clock),
+    descent(clock, 3),
+    liquor(clock, 'C'),
+    moulding(clock, '1'),
+    urine(clock, '0', '1', 150),
+    oxytocin(clock, 20, 10),
+  ]);
+
+  await atBedside(entries, { clock: '07:00+1' });
+
+  const views = screen.getByTestId('chart').findAll(({ type }) => typeof type === 'string');
+  expect(views.length).toBeLessThan(400);
+});
+
+it('gives every control a role and a label', async () => {
+  await atBedside([...everythingAt('09:00'), fhr('09:30', 90)]);
+
+  const controls = screen.root.findAll(
+    (part) =>
+      typeof part.type === 'string' && part.props.onClick && !isHiddenFromAccessibility(part),
+  );
+
+  expect(controls).toHaveLength(screen.getAllByRole('button', { name: /\S/ }).length);
+});
+
+it('shows a way back from a crash, with her data intact', async () => {
+  const reported = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const unreadable = changed(note('09:00', 'a'), { text: null });
+  await atBedside([fhr('09:30', 144), unreadable]);
+
+  await tap('Back to the case list');
+
+  expect(await screen.findByText('FHR 144')).toBeVisible();
+  reported.mockRestore();
+});

@@ -1,0 +1,47 @@
+import { isReferred } from '@lahira/domain';
+import { bp, referral } from '@lahira/domain/test/labours';
+import { screen } from '@testing-library/react-native';
+import { atBedside, tap, type } from '../../../test/renderApp';
+
+const severe = bp('09:50', 170, 112);
+
+it('shares a short text, signed with her name and registration number', async () => {
+  const { services } = await atBedside([severe]);
+
+  await tap('Refer', 'As text');
+
+  expect(services.shared).toEqual([
+    expect.stringMatching(
+      /Siti Aminah.*High blood pressure: BP 170\/112 · 09:50 · Urgent.*Sari, STR-17, Puskesmas Melati$/s,
+    ),
+  ]);
+});
+
+it('lets her go on recording after referring', async () => {
+  await atBedside([severe]);
+
+  await tap('Refer', 'As text', 'Back');
+
+  expect(screen.getByRole('button', { name: 'Add FHR' })).toBeVisible();
+});
+
+it('says so and loses nothing when sharing fails', async () => {
+  const prepare = ({ sharing }) =>
+    Object.assign(sharing, { shareText: () => Promise.reject(new Error('No app')) });
+  const app = await atBedside([severe], { prepare });
+  await tap('Refer');
+  await type({ Destination: 'RSUD Kota' });
+
+  await tap('As text');
+
+  expect(await screen.findByText(/^It could not be shared/)).toBeVisible();
+  expect((await app.stored()).referral.destination).toBe('RSUD Kota');
+});
+
+it('no longer counts a referral that she calls off', async () => {
+  const app = await atBedside([severe, referral('09:55', { destination: 'RSUD' })]);
+
+  await tap('Refer', 'Call off the referral', 'Yes');
+
+  expect(isReferred(await app.stored())).toBe(false);
+});

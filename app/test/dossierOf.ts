@@ -1,0 +1,19 @@
+import { at, judged, labourWith } from '@lahira/domain/test/labours';
+import { createLocale } from '@i18n/locale';
+import { SARI } from './oldSqlite';
+
+export const ENGLISH = createLocale('en', 'Asia/Jakarta');
+export const INDONESIAN = createLocale('id', 'Asia/Jakarta');
+
+export function dossierOf(...entries) {
+  const labour = labourWith(...entries);
+  return {
+    labour,
+    judgement: judged(labour),
+    facility: { name: 'Puskesmas Melati' },
+    midwife: SARI,
+    attendant: SARI,
+    locale: ENGLISH,
+    now: at('23:00'),
+  };
+}

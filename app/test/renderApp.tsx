@@ -1,0 +1,98 @@
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+import { admission, at, CASE_ID } from '@lahira/domain/test/labours';
+import { act, configure, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { migrate } from '@db/migrate';
+import { readLabour } from '@db/readLabour';
+import { App } from '../App';
+import { fakeServices } from './fakeServices';
+import { newOldSqlite, pullInto, SARI } from './oldSqlite';
+
+configure({ asyncUtilTimeout: 15_000 });
+
+const FACILITY = { id: SARI.facilityId, name: 'Puskesmas Melati', timeZone: 'Asia/Jakarta' };
+const accessToken = `header.${btoa(JSON.stringify({ exp: 0 }))}.signature`;
+
+/** These phones have no signal. The tests in dev/ run against the real server. */
+const deadLine = createServer((socket) => socket.resetAndDestroy());
+beforeAll(() => once(deadLine.listen(0, '127.0.0.1'), 'listening'));
+afterAll(() => once(deadLine.close(), 'close'));
+
+/** The whole app in English at 10:00, signed in unless `user` is null, holding these entries. */
+export async function renderApp({
+  entries = [],
+  clock = '10:00',
+  user = SARI,
+  prepare = (_services) => {},
+} = {}) {
+  const time = { now: typeof clock === 'string' ? at(clock) : clock };
+  const services = fakeServices(
+    `http://127.0.0.1:${deadLine.address().port}`,
+    () => time.now,
+    newOldSqlite,
+  );
+  const db = await services.databases.open(`lahira-${user?.id}.db`);
+  await migrate(db);
+  await pullInto(db, entries);
+  await services.settings.set('preferences', JSON.stringify({ language: 'en' }));
+  if (user) {
+    await services.keystore.set(
+      'credentials',
+      JSON.stringify({ accessToken, refreshToken: 'r', user, facility: FACILITY }),
+    );
+  }
+  services.connectivity.set(false);
+  prepare(services);
+
+  render(<App services={services} />);
+  await screen.findByText(user ? FACILITY.name : 'Lahira');
+  await settle();
+  return {
+    services,
+    stored: () => readLabour(db, CASE_ID),
+    pick: (picked) => settle(() => services.picker.shown.onPick(at(picked))),
+    pressBack: () => settle(() => services.backButton.press()),
+    setClock(later) {
+      time.now = at(later);
+    },
+  };
+}
+
+/** On the partograph of Siti Aminah in bed 3, admitted at 08:00 unless the entries say otherwise. */
+export async function atBedside(entries = [], options?) {
+  const app = await renderApp({
+    entries: [admission('08:00', { bed: '3' }), ...entries],
+    ...options,
+  });
+  await tap(/^SA/);
+  return app;
+}
+
+/** Lets SQLite and the queries that it feeds finish. */
+export function settle(action = () => {}) {
+  return act(async () => {
+    action();
+    await new Promise((resolve) => setTimeout(resolve, 10));
+  });
+}
+
+export async function tap(...names) {
+  for (const name of names) {
+    const button = await screen.findByRole('button', { name });
+    await settle(() => fireEvent.press(button));
+  }
+}
+
+export async function choose(group, name) {
+  const [option] = (await screen.findAllByLabelText(group)).flatMap((part) =>
+    within(part).queryAllByRole('radio', { name }),
+  );
+  await settle(() => fireEvent.press(option));
+}
+
+export async function type(values) {
+  for (const [label, text] of Object.entries(values)) {
+    const box = (await screen.findAllByLabelText(label)).find((part) => part.type === 'TextInput');
+    await settle(() => fireEvent.changeText(box, text));
+  }
+}

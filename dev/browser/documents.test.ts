@@ -1,0 +1,87 @@
+import { series } from '@lahira/domain';
+import {
+  admission,
+  birth,
+  dilation,
+  drug,
+  everythingAt,
+  fhr,
+  injection,
+  liquor,
+  placenta,
+} from '@lahira/domain/test/labours';
+import { readPdf } from './pdf';
+import { expect, test } from './ward';
+
+const NAME = '<b>Ni Luh & "Ayu"</b>';
+const admitted = admission('08:00', { patientName: NAME, riskFactors: ['previous_caesarean'] });
+
+async function printPartograph(phone) {
+  await phone.tap('More');
+  return readPdf(await phone.shared('Print partograph'));
+}
+
+test('the referral is a letter and a chart, with her text as she typed it', async ({ ward }) => {
+  const phone = await ward.atBedside(
+    admitted,
+    ...everythingAt('09:00'),
+    liquor('08:30', 'M'),
+    liquor('09:00', 'C'),
+    drug('09:10', 'RL <500 mL>'),
+  );
+  await phone.openFromMenu('Referral summary');
+
+  const { pages } = await readPdf(await phone.shared('Share PDF'));
+
+  expect(pages).toEqual([
+    expect.stringContaining(NAME),
+    expect.stringMatching(/PARTOGRAPH.*Alert.*Action/),
+  ]);
+  expect(pages[0]).toMatch(
+    /BAKSOKUDA.*Previous caesarean.*FHR 138.*RL <500 mL>.*Liquor Meconium.*Resolved 09:00.*Sari/,
+  );
+});
+
+test('an ordinary labour prints on the two sides of one A4 sheet', async ({ ward }) => {
+  const phone = await ward.atBedside(
+    admitted,
+    ...everythingAt('08:00'),
+    dilation('09:20', 10),
+    birth('09:45', { weightGrams: 3100 }),
+    injection('09:46'),
+    placenta('09:55'),
+  );
+
+  const { pages, millimetres } = await printPartograph(phone);
+
+  expect(millimetres).toEqual([210, 297]);
+  expect(pages).toEqual([
+    expect.stringContaining(NAME),
+    expect.stringMatching(/second stage 25 min.*1 min after the birth.*3,100 g/),
+  ]);
+});
+
+test('a 30-hour labour runs on to a second front sheet, on F4', async ({ ward }) => {
+  await ward.setClock('14:00+1');
+  const hours = series(31, 8).map(
+    (hour) => `${String(hour % 24).padStart(2, '0')}:00+${Math.floor(hour / 24)}`,
+  );
+  await ward.admit(
+    admitted,
+    dilation('08:00', 2),
+    dilation('14:00', 4),
+    ...hours.map((clock) => fhr(clock, 142)),
+  );
+  const phone = await ward.phoneOf(ward.sari, { paper: 'F4' });
+  await phone.openCase();
+
+  const { pages, millimetres } = await printPartograph(phone);
+
+  expect(millimetres).toEqual([215, 330]);
+  expect(pages).toEqual([
+    expect.stringMatching(/Sheet 1 of 2.*14:00.*05:00/),
+    expect.stringMatching(/Sheet 2 of 2.*06:00.*14:00/),
+    expect.stringContaining(`DELIVERY NOTES ${NAME}`),
+    expect.stringMatching(/LATENT PHASE.*08:00 FHR 142; Dilation 2 cm.*13:00 FHR 142/),
+  ]);
+});

@@ -1,0 +1,30 @@
+import { newEmail } from '@lahira/server/test/callers';
+
+export async function signIn(phone, { inbox }, email = newEmail()) {
+  const { signIn: words } = phone.words;
+  await phone.type({ [words.email]: email });
+  await phone.tap(words.sendCode);
+  await phone.box(words.code).waitFor();
+  await phone.type({ [words.code]: inbox.codeFor(email) });
+  await phone.tap(words.submit);
+}
+
+export async function createFacility(phone, name) {
+  await phone.choose('Your facility', 'Create a new one');
+  await phone.type({ 'Your name': name, 'Facility name': 'Klinik Mawar' });
+  await phone.select('Type of facility', 'Clinic');
+  await phone.tap('Continue');
+}
+
+export async function admitThroughForm(phone) {
+  await phone.tap('New case');
+  await phone.type({
+    'Patient name': 'Siti Aminah',
+    Age: '26',
+    Gestation: '39',
+    Gravida: '2',
+    Para: '1',
+  });
+  await phone.choose('Membranes', 'Intact');
+  await phone.tap('Start partograph');
+}

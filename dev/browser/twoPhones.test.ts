@@ -1,0 +1,141 @@
+import { fhr } from '@lahira/domain/test/labours';
+import { tapHeartRate } from './chart';
+import { createFacility, signIn } from './routines';
+import { expect, test } from './ward';
+
+/** Sari and Dewi, each on the partograph of one labour. Dewi has lost her signal. */
+async function bothAtBedside(ward) {
+  const sari = await ward.atBedside(fhr('09:00', 140));
+  const member = await ward.newMidwife();
+  const dewi = await ward.phoneOf(member);
+  await dewi.openCase();
+  await dewi.setOffline(true);
+  return { sari, dewi, member };
+}
+
+async function correctHeartRate(phone, tens) {
+  await tapHeartRate(phone, '09:00', 140);
+  await phone.tap('Edit');
+  await phone.enter(['Fetal heart rate', tens]);
+}
+
+const storedRates =
+  ({ sari }) =>
+  async () =>
+    (await sari.pull()).observations.map(({ valueNum }) => valueNum);
+
+test('a reading saved offline while the case was being closed ends up on both', async ({
+  ward,
+}) => {
+  const { sari, dewi } = await bothAtBedside(ward);
+  await dewi.record('pulse', '90');
+  await sari.openFromMenu('Close case');
+  await sari.select('Outcome', 'Referred out');
+  await sari.tap('Review', 'Close case');
+  await expect.poll(async () => (await ward.sari.pull()).cases[0].status).toBe('closed');
+
+  await dewi.setOffline(false);
+
+  for (const phone of [dewi, sari]) {
+    await phone.tap('Table');
+    await expect(phone.button(/Pulse 90/)).toContainText('Dewi · Arrived after closing · Synced');
+  }
+});
+
+test('a conflict is marked on the chart until she chooses between the copies', async ({ ward }) => {
+  const { sari, dewi } = await bothAtBedside(ward);
+  await correctHeartRate(dewi, '130');
+  await correctHeartRate(sari, '150');
+  await expect.poll(storedRates(ward)).toEqual([150]);
+
+  await dewi.setOffline(false);
+  await expect(dewi.part('panel-fhr')).toHaveText('?');
+  await dewi.tap(/need your decision/);
+  await expect(dewi.part('copy-mine')).toContainText(/FHR 130.*Dewi, 10:00/);
+  await expect(dewi.part('copy-theirs')).toContainText(/FHR 150.*Sari, 10:00/);
+  await dewi.tap('Keep mine');
+  await dewi.goBack();
+
+  await expect(dewi.part('panel-fhr')).toHaveText('');
+  await expect.poll(storedRates(ward)).toEqual([130]);
+});
+
+test('a removed member hands over three unsent readings, and her device ends empty', async ({
+  ward,
+}) => {
+  const { sari, dewi } = await bothAtBedside(ward);
+  await dewi.record('fhr', '150');
+  await dewi.record('pulse', '90');
+  await dewi.record('dilation', '6');
+  await sari.goBack();
+  await sari.openTab('Settings');
+  await sari.tap('Members', /^Dewi/, 'Remove from facility', 'Remove');
+  await expect(sari.text('Dewi')).toHaveCount(0);
+
+  await dewi.setOffline(false);
+
+  await expect(dewi.text('You were removed from the facility')).toBeVisible();
+  const { origins } = await dewi.page.context().storageState({ indexedDB: true });
+  expect(origins).toMatchObject([
+    {
+      localStorage: [{ name: 'stage/a/settings/preferences' }],
+      indexedDB: [{ stores: [{ records: [] }] }],
+    },
+  ]);
+  expect(await dewi.reminders('pending')).toEqual([]);
+  await sari.goBack();
+  await sari.openTab('Labours');
+  await sari.openCase();
+  await sari.openFromMenu('Audit');
+  await expect(sari.part('audit-line').filter({ hasText: /removed.*Entered by Dewi/ })).toHaveText([
+    /Dilation 6 cm/,
+    /Pulse 90/,
+    /FHR 150/,
+  ]);
+});
+
+test('a removed member who starts a facility sees nothing of the old one', async ({ ward }) => {
+  const { dewi, member } = await bothAtBedside(ward);
+  await ward.sari.call(`DELETE /facility/members/${member.user.id}`);
+  await dewi.setOffline(false);
+
+  await signIn(dewi, ward.api, member.email);
+  await createFacility(dewi, 'Dewi');
+
+  await expect(dewi.text('No active labours.')).toBeVisible();
+});
+
+test('a new role takes effect at the next sync', async ({ ward }) => {
+  const dewi = await ward.phoneOf(await ward.newMidwife());
+  await dewi.openTab('Settings');
+  const sari = await ward.phoneOf(ward.sari);
+  await sari.openTab('Settings');
+
+  await sari.tap('Members', /^Dewi/, 'Make coordinator');
+
+  await expect(dewi.button('Members')).toBeVisible();
+});
+
+test('an unsent reading survives a restart with no signal', async ({ ward }) => {
+  const { dewi } = await bothAtBedside(ward);
+  await dewi.record('fhr', '150');
+  await expect(dewi.text('Saved FHR 150')).toBeVisible();
+
+  await dewi.page.reload();
+
+  await expect(dewi.part('case-card')).toContainText('FHR 150');
+});
+
+test('a lapsed session asks her to sign in again, and then sends what she recorded', async ({
+  ward,
+}) => {
+  const { dewi, member } = await bothAtBedside(ward);
+  await dewi.record('fhr', '150');
+  await member.call('POST /auth/sign-out', { refreshToken: member.refreshToken });
+  await dewi.setOffline(false);
+
+  await dewi.tap(dewi.text('Sign in again to sync.'));
+  await signIn(dewi, ward.api, member.email);
+
+  await expect.poll(storedRates(ward)).toEqual([140, 150]);
+});

@@ -1,0 +1,48 @@
+import type { ApiMember } from '@lahira/server/test/callers';
+import { startApi } from '@lahira/server/test/startApi';
+import type { Browser } from '@playwright/test';
+import { preview } from 'vite';
+import { createLocale } from '@i18n/locale';
+import type { Preferences } from '@store/createPreferenceStore';
+import { viteConfig } from '../preview/viteConfig';
+import { Phone } from './Phone';
+
+const SMALL_PHONE = {
+  viewport: { width: 360, height: 640 },
+  deviceScaleFactor: 2,
+  hasTouch: true,
+  timezoneId: 'Asia/Jakarta',
+};
+
+export type Stage = Awaited<ReturnType<typeof startStage>>;
+
+/** The real server, with the built preview in front of it. */
+export async function startStage(browser: Browser) {
+  const api = await startApi();
+  const site = await preview(viteConfig({ url: api.url, clock: api.clock, databaseId: 'stage' }));
+
+  /** A device of its own. Given a member, it starts signed in as her. */
+  async function openPhone(
+    member?: ApiMember,
+    { language = 'en', ...preferences }: Partial<Preferences> = {},
+  ): Promise<Phone> {
+    const { origin } = new URL(String(site.resolvedUrls?.local[0]));
+    const stored = {
+      'settings/preferences': { language, ...preferences },
+      ...(member && { 'keystore/credentials': member }),
+    };
+    const localStorage = Object.entries(stored).map(([key, value]) => ({
+      name: `stage/a/${key}`,
+      value: JSON.stringify(value),
+    }));
+    const page = await browser.newPage({
+      ...SMALL_PHONE,
+      storageState: { cookies: [], origins: [{ origin, localStorage }] },
+    });
+    await page.goto(`${origin}/phone.html`);
+    await page.waitForFunction(() => window.phone !== undefined);
+    return new Phone(page, createLocale(language, 'Asia/Jakarta').words);
+  }
+
+  return { api, openPhone, stop: () => site.close().then(api.stop) };
+}

@@ -1,0 +1,104 @@
+import { closing, fhr } from '@lahira/domain/test/labours';
+import { close, edit } from '@lahira/server/test/writes';
+import { signIn } from '../browser/routines';
+import { inEveryLook } from './everyLook';
+import { delivered, slowLabour } from './women';
+
+inEveryLook('start', async ({ ward, open, shoot }) => {
+  const phone = await open();
+  const { words } = phone;
+  await shoot(phone, 'sign-in');
+  await phone.setOffline(true);
+  await phone.type({ [words.signIn.email]: 'bidan@clinic.test' });
+  await phone.tap(words.signIn.sendCode);
+  await shoot(phone, 'unreachable');
+  await phone.setOffline(false);
+  await phone.tap(words.common.retry);
+  await phone.box(words.signIn.code).waitFor();
+  await shoot(phone, 'code');
+  await phone.tap(words.signIn.otherEmail);
+  await signIn(phone, ward.api);
+  await phone.choose(words.setUp.facility, words.setUp.create);
+  await shoot(phone, 'create-facility');
+  await phone.choose(words.setUp.facility, words.setUp.join);
+  await phone.type({
+    [words.setUp.name]: 'Dewi',
+    [words.members.joinCode]: ward.sari.facility.joinCode,
+  });
+  await shoot(phone, 'join-facility');
+  await phone.tap(words.setUp.submit);
+  await shoot(phone, 'no-cases');
+  await phone.tap(words.caseList.newCase);
+  await shoot(phone, 'new-case');
+  await phone.type({ [words.fields.age]: '7' });
+  await phone.tap(words.caseForm.start);
+  await shoot(phone, 'new-case-refused');
+  await phone.box(words.fields.riskNotes).scrollIntoViewIfNeeded();
+  await shoot(phone, 'new-case-foot');
+  await phone.goBack();
+  await shoot(phone, 'discard');
+  await phone.tap(words.common.discard);
+  await phone.openTab(words.history.title);
+  await shoot(phone, 'no-history');
+});
+
+inEveryLook('coordinator', async ({ ward, open, shoot, keep }) => {
+  await ward.admit(...slowLabour());
+  await ward.admit(...delivered(), closing('10:00'));
+  await ward.newMidwife();
+  const phone = await open(ward.sari);
+  const { settings, report, members } = phone.words;
+  await phone.openTab(settings.title);
+  await shoot(phone, 'settings');
+  await phone.button(settings.signOut).scrollIntoViewIfNeeded();
+  await shoot(phone, 'settings-foot');
+  await phone.tap(report.title);
+  await shoot(phone, 'report');
+  await phone.button(/: 2$/).scrollIntoViewIfNeeded();
+  await shoot(phone, 'report-charts');
+  await keep('register.csv', await phone.shared(report.exportRegister));
+  await phone.tap(phone.part('report-count').first());
+  await shoot(phone, 'report-cases');
+  await phone.goBack();
+  await phone.setOffline(true);
+  await phone.tap(report.previous);
+  await shoot(phone, 'report-offline');
+  await phone.setOffline(false);
+  await phone.goBack();
+  await phone.tap(members.title);
+  await shoot(phone, 'members');
+  await phone.tap(/^Dewi/);
+  await shoot(phone, 'member');
+});
+
+inEveryLook('sync', async ({ ward, open, shoot }) => {
+  const caseId = await ward.admit(fhr('09:30', 140));
+  await ward.admit();
+  const phone = await open(await ward.newMidwife());
+  const { words } = phone;
+  await phone.tap(new RegExp(words.caseList.noObservations));
+  await shoot(phone, 'empty-chart');
+  await phone.goBack();
+  await phone.tap(/140/, words.partograph.table);
+  await phone.setOffline(true);
+  await phone.tap(/ 140/, words.common.edit);
+  await shoot(phone, 'edit');
+  await phone.enter([words.types.fhr, '130']);
+  await phone.openFromMenu(words.closeCase.title);
+  await phone.select(words.closeCase.outcome, words.codes.referred_out);
+  await phone.tap(words.closeCase.review, words.closeCase.title);
+  await phone.openFromMenu(words.audit.title);
+  await shoot(phone, 'audit-offline');
+
+  await phone.page.reload();
+  await phone.openTab(words.settings.title);
+  await phone.tap(words.settings.signOut);
+  await shoot(phone, 'sign-out-unsent');
+  await phone.tap(words.common.cancel, new RegExp(words.sync.title));
+  await shoot(phone, 'waiting');
+  const [{ id }] = (await ward.sari.pull()).observations;
+  await ward.sari.push(edit({ entity: 'observation', id }, { valueNum: 150 }), close(caseId));
+  await phone.setOffline(false);
+  await phone.part('copy-mine').waitFor();
+  await shoot(phone, 'conflict-and-refusal');
+});

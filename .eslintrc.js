@@ -21,6 +21,7 @@ module.exports = {
   rules: {
     curly: ['error', 'all'],
     'no-empty': 'error',
+    'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
     '@typescript-eslint/no-explicit-any': 'error',
     'import/no-cycle': ['error', { ignoreExternal: true }],
     'import/no-restricted-paths': [
@@ -37,8 +38,7 @@ module.exports = {
   },
   overrides: [
     {
-      files: ['*.ts', '*.tsx', '*.mts'],
-      parser: '@typescript-eslint/parser',
+      files: ['*.ts', '*.tsx'],
       rules: {
         '@typescript-eslint/no-unused-vars': [
           'error',
@@ -48,13 +48,13 @@ module.exports = {
     },
     {
       files: ['*.js'],
-      parserOptions: { requireConfigFile: false },
+      parserOptions: { babelOptions: { configFile: `${__dirname}/app/babel.config.js` } },
       rules: { '@typescript-eslint/no-explicit-any': 'off' },
     },
     { files: ['*.test.*'], rules: { 'jest/expect-expect': 'error' } },
     forbidImports(
       ['app/src/screens/**', 'app/src/components/**'],
-      ['@db/*', '@api/services/*', 'axios'],
+      ['@db/*', '!@db/localLabour', '@api/services/*', 'axios'],
       'Screens reach data through hooks.',
     ),
     forbidImports(

@@ -39,8 +39,6 @@ function memoryDatabases(newSqlite: () => SqlJs): Databases & { files: Map<strin
   };
 }
 
-export type FakeServices = ReturnType<typeof fakeServices>;
-
 /** A phone's services in memory, with what a test needs to look inside them. */
 export function fakeServices(apiUrl: string, now: () => number, newSqlite: () => SqlJs) {
   const cache = new Map<string, string>();

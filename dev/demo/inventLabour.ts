@@ -1,4 +1,4 @@
-import { HOUR, series, toIso, type Fields, type Write } from '@lahira/domain';
+import { HOUR, MINUTE, series, toIso, type Fields, type Write } from '@lahira/domain';
 import { admit, create } from '@lahira/server/test/writes';
 
 export interface Plan {
@@ -38,9 +38,15 @@ export function inventLabour({ admittedAt, hours, details, random }: Plan): [Wri
       { type: 'liquor', code: cm < 7 ? 'I' : 'C' },
       { type: 'moulding', code: '0' },
     ];
-    const takenAt = toIso(admittedAt + hour * HOUR);
     return [...halfHourly, ...(isEvery(2) ? twoHourly : []), ...(isEvery(4) ? fourHourly : [])].map(
-      (values) => create('observation', { caseId: admission.id, takenAt, ...values }),
+      (values) => {
+        const takenAt = toIso(admittedAt + hour * HOUR + Math.floor(random() * MINUTE));
+        return create(
+          'observation',
+          { caseId: admission.id, takenAt, ...values },
+          { editedAt: takenAt },
+        );
+      },
     );
   });
   return [admission, ...rounds];

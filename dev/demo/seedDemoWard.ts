@@ -7,7 +7,7 @@ import { pushAll } from './pushAll';
 
 const HALF_HOUR = HOUR / 2;
 
-export function fullDemoLabour(now: number) {
+function fullDemoLabour(now: number) {
   const hours = 8;
   return inventLabour({
     admittedAt: Math.floor(now / HALF_HOUR) * HALF_HOUR - hours * HOUR,

@@ -22,7 +22,7 @@ export function checkReleaseBundle(platform: Platform, outputFolder: string): vo
   assert.ok(readFileSync(file).includes(API_URL), "The bundle lacks the server's address.");
 
   const { sources }: { sources: string[] } = JSON.parse(readFileSync(`${file}.map`, 'utf8'));
-  const bundled = sources.map((source) => path.relative(ROOT, source));
+  const bundled = sources.filter(path.isAbsolute).map((source) => path.relative(ROOT, source));
   assert.ok(bundled.includes('app/index.js'), 'The source map does not list our entry point.');
   assert.deepEqual(
     bundled.filter((source) => NOT_FOR_RELEASE.test(source)),

@@ -1,13 +1,13 @@
-import { randomUUID } from 'node:crypto';
 import { ENTITIES, toIso, type Entity, type Fields, type Write } from '@lahira/domain';
+
+import { v7 as uuid } from 'uuid';
 
 const justNow = () => toIso(Date.now());
 
 export function create(entity: Entity, fields: Fields, envelope?: Partial<Write>): Write {
-  const id =
-    entity !== 'case' && ENTITIES[entity].onePerCase ? String(fields.caseId) : randomUUID();
+  const id = entity !== 'case' && ENTITIES[entity].onePerCase ? String(fields.caseId) : uuid();
   return {
-    writeId: randomUUID(),
+    writeId: uuid(),
     entity,
     id,
     baseVersion: 0,

@@ -44,7 +44,7 @@ export function createPublicClient(apiUrl: string, signal?: AbortSignal): ApiCli
     baseURL: apiUrl,
     timeout: TIME_OUT,
     signal,
-    headers: { Accept: 'application/json' },
+    headers: { Accept: false },
   });
   client.interceptors.response.use(undefined, (error: AxiosError) =>
     Promise.reject(toFailure(error)),

@@ -5,7 +5,7 @@ import {
   type Write,
   type WriteResult,
 } from '@lahira/domain';
-import { v4 as uuid } from 'uuid';
+import { v7 as uuid } from 'uuid';
 import type { Database, Statement } from '@services/database';
 
 /**

@@ -1,4 +1,4 @@
-import { v4 as uuid } from 'uuid';
+import { v7 as uuid } from 'uuid';
 import type { Database, Statement } from '@services/database';
 
 /** For a restored server. It ignores the writes that it still has, and derives its warnings anew. */

@@ -12,7 +12,7 @@ import {
   type SyncedRecord,
   type User,
 } from '@lahira/domain';
-import { v4 as uuid } from 'uuid';
+import { v7 as uuid } from 'uuid';
 import { Failure } from '@api/Failure';
 import type { Database, Statement } from '@services/database';
 import { indexCase } from './caseIndex';

@@ -44,8 +44,8 @@ export const darkColors: Colors = {
   cautionSoft: '#3B2A0E',
   notice: '#C7B2F5',
   noticeSoft: '#2D2443',
-  inverse: '#DDE3E5',
-  onInverse: '#101315',
+  inverse: '#465156',
+  onInverse: '#F4F6F7',
   scrim: 'rgba(0, 0, 0, 0.7)',
 };
 

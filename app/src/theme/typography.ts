@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 /** Each weight is its own family, so no style may set `fontWeight`. */
 export const fonts = {
@@ -10,7 +10,7 @@ export const fonts = {
 /** Past this, the entry sheet and the chart no longer fit a small phone. */
 export const LARGEST_TEXT_SCALE = 1.4;
 
-export const textStyles = {
+export const textStyles = StyleSheet.create({
   entry: { fontFamily: fonts.bold, fontSize: 42, fontVariant: ['tabular-nums'] },
   title: { fontFamily: fonts.bold, fontSize: 26, lineHeight: 34 },
   heading: { fontFamily: fonts.bold, fontSize: 19, lineHeight: 25 },
@@ -20,4 +20,4 @@ export const textStyles = {
   label: { fontFamily: fonts.semiBold, fontSize: 14, lineHeight: 19 },
   small: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 19 },
   caption: { fontFamily: fonts.semiBold, fontSize: 12, lineHeight: 16 },
-} satisfies Record<string, TextStyle>;
+});

@@ -110,7 +110,7 @@ export function readingValueOf(
   }
 }
 
-export function toReading(observation: Observation): Reading {
+function toReading(observation: Observation): Reading {
   const { id, type, takenAt, fetus = 1 } = observation;
   return {
     id,

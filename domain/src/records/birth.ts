@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { deletedFlag, idSchema, instantSchema, numberIn, oneOf, type EntryStamp } from './fields';
 
 export const BIRTH_MODES = ['spontaneous_vaginal', 'assisted_vaginal', 'caesarean'] as const;
-export const BABY_SEXES = ['F', 'M', 'unknown'] as const;
+const BABY_SEXES = ['F', 'M', 'unknown'] as const;
 
 /** One tap stamps the time, so every detail may follow later. */
 export const birthFieldsSchema = z.object({

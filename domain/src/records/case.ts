@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { series } from '../numbers';
 import {
   deletedFlag,
   instantSchema,
@@ -72,7 +73,7 @@ export function risksOf({ riskFactors = [], fetusCount = 1, gestationWeeks }: Ca
 
 /** `[1]` for one baby, `[1, 2]` for twins. */
 export function fetusNumbers({ fetusCount = 1 }: Pick<CaseFields, 'fetusCount'>): number[] {
-  return Array.from({ length: fetusCount }, (_, index) => index + 1);
+  return series(fetusCount, 1);
 }
 
 /** The baby's number where there are several, and so where it is worth saying. */

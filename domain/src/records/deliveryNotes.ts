@@ -1,15 +1,15 @@
 import { z } from 'zod';
 import { idSchema, instantSchema, oneOf, text, ticksOf, type EntryStamp } from './fields';
 
-export const BIRTH_PLACES = ['facility', 'home', 'other'] as const;
-export const COMPANIONS = ['husband', 'family', 'friend', 'traditional_attendant', 'none'] as const;
-export const FETAL_DISTRESS_CARE = ['left_side', 'breathing', 'episiotomy'] as const;
-export const SHOULDER_DYSTOCIA_CARE = ['mcroberts', 'all_fours', 'other'] as const;
-export const PLACENTA_CARE = ['manual_removal', 'referred', 'other'] as const;
-export const TEAR_DEGREES = ['0', '1', '2', '3', '4'] as const;
-export const SUTURES = ['with_anaesthetic', 'without_anaesthetic', 'none'] as const;
-export const ATONY_CARE = ['bimanual_compression', 'methylergometrine', 'oxytocin_drip'] as const;
-export const NEWBORN_CARE = [
+const BIRTH_PLACES = ['facility', 'home', 'other'] as const;
+const COMPANIONS = ['husband', 'family', 'friend', 'traditional_attendant', 'none'] as const;
+const FETAL_DISTRESS_CARE = ['left_side', 'breathing', 'episiotomy'] as const;
+const SHOULDER_DYSTOCIA_CARE = ['mcroberts', 'all_fours', 'other'] as const;
+const PLACENTA_CARE = ['manual_removal', 'referred', 'other'] as const;
+const TEAR_DEGREES = ['0', '1', '2', '3', '4'] as const;
+const SUTURES = ['with_anaesthetic', 'without_anaesthetic', 'none'] as const;
+const ATONY_CARE = ['bimanual_compression', 'methylergometrine', 'oxytocin_drip'] as const;
+const NEWBORN_CARE = [
   'dried',
   'warmed',
   'airway_cleared',

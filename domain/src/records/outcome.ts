@@ -3,7 +3,6 @@ import { BIRTH_MODES } from './birth';
 import { idSchema, oneOf, type EntryStamp } from './fields';
 
 export const OUTCOME_MODES = [...BIRTH_MODES, 'referred_out'] as const;
-export type OutcomeMode = (typeof OUTCOME_MODES)[number];
 
 export const MOTHER_CONDITIONS = ['well', 'unwell', 'died'] as const;
 

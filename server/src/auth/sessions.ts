@@ -21,17 +21,19 @@ export async function startSession(context: Context, email: string): Promise<Ver
     .executeTakeFirstOrThrow();
   const { user = null, facility = null } = (await findMembership(db, account.id)) ?? {};
   const refreshToken = randomBytes(32).toString('base64url');
-  const session = await db
+  // Short, because it travels in every request's token.
+  const id = randomBytes(12).toString('base64url');
+  await db
     .insertInto('sessions')
     .values({
+      id,
       authId: account.id,
       userId: user?.id,
       refreshHash: hashToken(refreshToken),
       lastUsedAt: new Date(now()),
     })
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  const accessToken = await signAccessToken(context, session.id, user?.role);
+    .execute();
+  const accessToken = await signAccessToken(context, id, user?.role);
   return { accessToken, refreshToken, user, facility };
 }
 

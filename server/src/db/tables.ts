@@ -35,7 +35,7 @@ export interface Tables {
   };
   attempts: { key: string; count: number; resetsAt: Date };
   sessions: {
-    id: Generated<string>;
+    id: string;
     authId: string;
     userId: string | null;
     refreshHash: string;

@@ -3,6 +3,7 @@ import {
   assembleLabour,
   groupBy,
   localMonth,
+  series,
   startOfLocalDay,
   toIso,
   type Labour,
@@ -88,8 +89,8 @@ export async function readMonth(
     .select(['id', 'name'])
     .where('facilityId', '=', facilityId)
     .execute();
-  const trendMonths = Array.from({ length: TREND_MONTHS }, (_, index) =>
-    addMonths(month, index + 1 - TREND_MONTHS),
+  const trendMonths = series(TREND_MONTHS, 1 - TREND_MONTHS).map((monthsOn) =>
+    addMonths(month, monthsOn),
   );
 
   return {

@@ -24,11 +24,17 @@ const rings = (points: Point[]) =>
     { stroke: 'action', fill: 'card', width: 1.6 },
   );
 
-function guideLine({ from, to }: Line, name: string, ink: Ink, locate: Locate): Shape[] {
+function guideLine(
+  { from, to }: Line,
+  name: string,
+  ink: Ink,
+  side: 'above' | 'below',
+  locate: Locate,
+): Shape[] {
   const start = locate(from);
   const end = locate(to);
   const rotation = (Math.atan2(end.y - start.y, end.x - start.x) * 180) / Math.PI;
-  const anchorPoint = { x: start.x + 12, y: start.y + 6 };
+  const anchorPoint = { x: start.x + 14, y: start.y + (side === 'above' ? -14 : 6) };
   return [
     ...path([line([start, end])], { stroke: ink, width: 2 }),
     label(name, anchorPoint, { ink, rotation, anchor: 'start' }),
@@ -115,8 +121,8 @@ export function cervixPanel(scene: Scene): Panel {
   const locate: Locate = ({ at, cm }) => ({ x: xOf(axis, at), y: yOf(cm) });
   const guides = lines
     ? [
-        ...guideLine(lines.alert, chart.alert, 'caution', locate),
-        ...guideLine(lines.action, chart.action, 'danger', locate),
+        ...guideLine(lines.alert, chart.alert, 'caution', 'above', locate),
+        ...guideLine(lines.action, chart.action, 'danger', 'below', locate),
       ]
     : [];
 

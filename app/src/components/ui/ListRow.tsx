@@ -46,6 +46,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.md,
     minHeight: size.touch,
-    paddingVertical: space.xs,
+    paddingVertical: space.sm,
   },
 });

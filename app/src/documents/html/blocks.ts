@@ -16,7 +16,7 @@ export interface FactSection {
 const TICKS =
   '{{#ticks}}<span class="tick"><i>{{#isTicked}}X{{/isTicked}}</i>{{name}}</span>{{/ticks}}';
 const FACT = `<p class="fact{{#isShort}} short{{/isShort}}"><span class="label">{{label}}</span><b{{#isBlank}} class="blank"{{/isBlank}}>{{value}}${TICKS}</b></p>`;
-const FACTS = `<h2>{{title}}</h2><div class="facts">{{#facts}}${FACT}{{/facts}}</div>`;
+const FACTS = `{{#title}}<h2>{{title}}</h2>{{/title}}<div class="facts">{{#facts}}${FACT}{{/facts}}</div>`;
 
 const TABLE = `<h2>{{title}}</h2><table class="ruled">
 <thead><tr>{{#heads}}<th>{{.}}</th>{{/heads}}</tr></thead>

@@ -53,7 +53,7 @@ function knownFacts({
   const { referral, outcome } = labour;
   const between = (from?: number, to?: number) =>
     from === undefined || to === undefined || to < from ? '' : format.duration(to - from);
-  const yesOrNo = (label: string, answer: boolean) => ticked(label, [true, false], answer, locale);
+  const yesOrNo = (label: string, answer?: boolean) => ticked(label, [true, false], answer, locale);
 
   const [injection = '', ...repeats] = withoutDeleted(labour.medications)
     .filter(isOxytocinInjection)
@@ -85,7 +85,7 @@ function knownFacts({
     stage1: [
       yesOrNo(
         form.alertCrossed,
-        warnings.some(({ ruleCode }) => ruleCode === 'alert_line'),
+        judgement.progress && warnings.some(({ ruleCode }) => ruleCode === 'alert_line'),
       ),
     ],
     stage2: [{ label: form.stage2Length, value: between(fullyDilatedAt, lastBirthAt) }],

@@ -13,7 +13,7 @@ import { describePregnancy } from '@i18n/describeWoman';
 import { joinParts } from '@i18n/joinParts';
 import type { PaperSize } from '@services/documents';
 import type { Dossier } from '../dossier';
-import { signatureHtml, tableHtml, titleHtml } from '../html/blocks';
+import { factsHtml, signatureHtml, tableHtml, titleHtml } from '../html/blocks';
 import { chartSvg } from '../html/chartSvg';
 import { htmlDocument } from '../html/htmlDocument';
 import { describeMembranes } from '../referral/summarise';
@@ -94,6 +94,11 @@ export function partographHtml(dossier: Dossier, paper: PaperSize): string {
   const remainder = remainderHtml(sheets, dossier);
   const whose = joinParts([labour.case.patientName, labour.case.mrn, facility.name]);
 
+  const toFillByHand = factsHtml({
+    title: '',
+    facts: [form.lastMeal, form.lastDrink].map((label) => ({ label, value: '' })),
+  });
+
   const fronts = sheets.map(({ axis, panels }, index) => {
     const subtitle = joinParts([
       facility.name,
@@ -104,6 +109,7 @@ export function partographHtml(dossier: Dossier, paper: PaperSize): string {
       titleHtml(form.title, subtitle) +
       headingHtml(dossier) +
       chartSvg(panels, axis) +
+      toFillByHand +
       signatureHtml(form.attendant, attendant)
     );
   });

@@ -26,6 +26,8 @@ export const documentsWords = {
     facility: 'Facility',
     date: 'Date',
     attendant: 'Attendant',
+    lastMeal: 'Last meal: time, what, how much',
+    lastDrink: 'Last drink: time, what, how much',
     alertCrossed: 'Alert line crossed',
     stage2Length: 'Length of second stage',
     stage3Length: 'Length of third stage',

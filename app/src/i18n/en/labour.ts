@@ -97,7 +97,7 @@ export const labourWords = {
     descent: 'Head',
     hours: 'Hours',
     time: 'Time',
-    contractions: 'Contr./10 m',
+    contractions: 'Contractions',
     seconds: 'seconds',
     oxytocin: 'Oxyt. U/L',
     drops: 'drops/min',

@@ -28,6 +28,8 @@ export const documentsWords: typeof english = {
     facility: 'Fasilitas',
     date: 'Tanggal',
     attendant: 'Penolong',
+    lastMeal: 'Makan terakhir: pukul, jenis, porsi',
+    lastDrink: 'Minum terakhir: pukul, jenis, porsi',
     alertCrossed: 'Partograf melewati garis waspada',
     stage2Length: 'Lama kala II',
     stage3Length: 'Lama kala III',

@@ -50,6 +50,7 @@ export function AfterBirthView({ labour, onTapEntries }: LabourViewProps) {
         label={label}
         aria-label={`${title}: ${label}`}
         onPress={onPress}
+        style={styles.action}
       />
     );
 
@@ -121,4 +122,7 @@ export function AfterBirthView({ labour, onTapEntries }: LabourViewProps) {
   );
 }
 
-const styles = StyleSheet.create({ view: { padding: space.sm, paddingTop: 0, gap: space.sm } });
+const styles = StyleSheet.create({
+  view: { padding: space.sm, paddingTop: 0, gap: space.sm },
+  action: { marginVertical: -space.xs },
+});

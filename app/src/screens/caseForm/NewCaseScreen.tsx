@@ -1,7 +1,7 @@
 import { toIso } from '@lahira/domain';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { v4 as uuid } from 'uuid';
+import { v7 as uuid } from 'uuid';
 import { useLiftRingObstacles } from '@hooks/queries/useRingObstacles';
 import { useSave } from '@hooks/queries/useSave';
 import { useLocale } from '@hooks/useLocale';

@@ -56,7 +56,7 @@ export const firstTables: Migration = {
       create index on users ("facilityId", seq);
 
       create table sessions (
-        id uuid primary key default gen_random_uuid(),
+        id text primary key,
         "authId" uuid not null references accounts,
         "userId" uuid references users,
         "refreshHash" text not null unique,

@@ -65,8 +65,11 @@ export async function saveDrafts(db: Database, save: Save): Promise<SyncedRecord
     throw new Failure('case_closed');
   }
   const prepared = save.drafts.map((draft) => prepare(draft, save, labour?.case.version ?? 0));
-  await db.batch(prepared.flatMap(({ statements }) => statements)).catch((cause: unknown) => {
-    throw new Failure('not_saved', cause);
-  });
+  const statements = prepared.flatMap((draft) => draft.statements);
+  if (statements.length > 0) {
+    await db.batch(statements).catch((cause: unknown) => {
+      throw new Failure('not_saved', cause);
+    });
+  }
   return prepared.map(({ copy }) => copy);
 }

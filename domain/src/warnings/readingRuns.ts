@@ -1,3 +1,4 @@
+import { groupBy } from '../groupBy';
 import type { Course } from '../labour/course';
 import { runningInfusion } from '../labour/oxytocin';
 import type { Reading } from '../labour/readings';
@@ -48,10 +49,11 @@ function verdictOn(reading: Reading, rule: Rule, course: Course): Verdict | unde
 
 /** The runs of every rule that judges one reading at a time. */
 export function readingRuns(course: Course, now: number): Run[] {
+  const byType = groupBy(course.readings, ({ type }) => type);
   return RULES.flatMap((rule) => {
-    const verdicts = course.readings
-      .filter(({ type }) => type === rule.type)
-      .flatMap((reading) => verdictOn(reading, rule, course) ?? []);
+    const verdicts = (byType.get(rule.type) ?? []).flatMap(
+      (reading) => verdictOn(reading, rule, course) ?? [],
+    );
     return collectRuns(rule.code, verdicts, now);
   });
 }

@@ -2,13 +2,14 @@ import { auditReplySchema, idSchema, writeSchema, type AuditEntry } from '@lahir
 import { z } from 'zod';
 import { requireMember } from '../auth/callers';
 import type { Routes } from '../context';
+import { ownedWithId } from '../db/ownedWithId';
 import type { Database } from '../db/tables';
 import { ApiError } from '../http/ApiError';
 
 async function readAudit(db: Database, facilityId: string, caseId: string): Promise<AuditEntry[]> {
   const log = await db
     .selectFrom('writeLog')
-    .innerJoin('users', 'users.id', 'writeLog.userId')
+    .innerJoin(db.selectFrom('users').select(['id', 'name']).as('users'), 'users.id', 'userId')
     .select([
       'write',
       'before',
@@ -19,8 +20,7 @@ async function readAudit(db: Database, facilityId: string, caseId: string): Prom
       'editedAt',
       'receivedAt',
     ])
-    .where('writeLog.facilityId', '=', facilityId)
-    .where('caseId', '=', caseId)
+    .where(ownedWithId(facilityId, 'caseId', [caseId]))
     .orderBy('position')
     .execute();
 

@@ -11,7 +11,7 @@ import {
   type TimeZone,
 } from '@lahira/domain';
 import { sql } from 'kysely';
-import { isAnyOf } from '../db/isAnyOf';
+import { ownedWithId } from '../db/ownedWithId';
 import type { Database } from '../db/tables';
 
 /** A labour with no observations but its blood losses, and the rules that ever warned in it. */
@@ -38,8 +38,7 @@ async function readLabours(
   const rows = await db
     .selectFrom('records')
     .select(['entity', 'caseId', 'record'])
-    .where('facilityId', '=', facilityId)
-    .where(isAnyOf('caseId', caseIds))
+    .where(ownedWithId(facilityId, 'caseId', caseIds))
     .where(sql<boolean>`(entity <> 'observation' or record->>'type' = 'blood_loss')`)
     .where(sql`record->>'deleted'`, 'is distinct from', 'true')
     .execute();

@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { sql, type OperationNodeSource } from 'kysely';
 import type { Database } from '../db/tables';
 
 /** How far a facility's changes have got. */
@@ -17,18 +18,22 @@ export function lockFacility(transaction: Database, facilityId: string): Promise
   return headOf(transaction, facilityId).forNoKeyUpdate().executeTakeFirstOrThrow();
 }
 
+/** Statements given `alongside` go in the same round trip to the database. */
 export async function advanceCounter(
   transaction: Database,
   facilityId: string,
   counter: number,
+  alongside: OperationNodeSource[] = [],
 ): Promise<Head> {
   const head = { counter, commitId: randomBytes(9).toString('base64url') };
-  await transaction
-    .with('committed', (db) => db.insertInto('commits').values({ facilityId, id: head.commitId }))
-    .updateTable('facilities')
-    .set(head)
-    .where('id', '=', facilityId)
-    .execute();
+  const noteCommit = transaction.insertInto('commits').values({ facilityId, id: head.commitId });
+  const steps = [noteCommit, ...alongside].map(
+    (step, index) => sql`${sql.id(`step${index}`)} as (${step})`,
+  );
+  await sql`
+    with ${sql.join(steps)}
+    update facilities set counter = ${counter}, "commitId" = ${head.commitId} where id = ${facilityId}
+  `.execute(transaction);
   return head;
 }
 

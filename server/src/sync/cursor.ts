@@ -11,6 +11,10 @@ export interface Cursor {
   historyBefore?: number;
 }
 
+export function isCaughtUp({ since, historyBefore }: Cursor, head: Head): boolean {
+  return since === head.counter && historyBefore === undefined;
+}
+
 export function writeCursor({ since, commitId, historyBefore }: Cursor): string {
   return historyBefore ? `${since}.${commitId}.${historyBefore}` : `${since}.${commitId}`;
 }

@@ -1,9 +1,9 @@
 import { ENTITIES, groupBy, toIso, type Member, type PullReply } from '@lahira/domain';
 import { sql } from 'kysely';
-import { isAnyOf } from '../db/isAnyOf';
+import { ownedWithId } from '../db/ownedWithId';
 import type { Database, Tables } from '../db/tables';
 import type { Head } from './counter';
-import { writeCursor, type Cursor } from './cursor';
+import { isCaughtUp, writeCursor, type Cursor } from './cursor';
 
 /** Small enough to arrive over a weak signal within the phone's time-out. */
 const CHANGES_PER_PAGE = 1000;
@@ -17,9 +17,10 @@ function recordsOf(db: Database, facilityId: string) {
 
 function wholeCases(db: Database, facilityId: string, cases: { id: string }[]): Promise<Row[]> {
   const ids = cases.map(({ id }) => id);
-  return recordsOf(db, facilityId)
+  return db
+    .selectFrom('records')
     .select(['entity', 'record'])
-    .where(isAnyOf('caseId', ids))
+    .where(ownedWithId(facilityId, 'caseId', ids))
     .orderBy('seq')
     .execute();
 }
@@ -85,6 +86,22 @@ function toLists(rows: Row[]): Partial<PullReply> {
   );
 }
 
+/** The page that takes a phone as far as `reached`: to the head, unless it says otherwise. */
+export function toPage(
+  rows: Row[],
+  head: Head,
+  now: number,
+  reached: Omit<Cursor, 'commitId'> = { since: head.counter },
+): PullReply {
+  const cursor = { ...reached, commitId: head.commitId };
+  return {
+    cursor: writeCursor(cursor),
+    hasMore: !isCaughtUp(cursor, head),
+    serverTime: toIso(now),
+    ...toLists(rows),
+  };
+}
+
 /**
  * One page of a pull. Without a cursor it holds every active case, whole. History then follows a
  * little on each page, beside what is new, so a long first sync never holds back a live reading.
@@ -97,6 +114,9 @@ export async function readChanges(
   cursor: Cursor | undefined,
   now: number,
 ): Promise<PullReply> {
+  if (cursor && isCaughtUp(cursor, head)) {
+    return toPage([], head, now);
+  }
   const { since, historyBefore } = cursor ?? { since: 0, historyBefore: head.counter + 1 };
   const until = cursor ? Math.min(since + CHANGES_PER_PAGE, head.counter) : head.counter;
   const rows = await (cursor
@@ -105,11 +125,9 @@ export async function readChanges(
   const history = historyBefore ? await historyPage(db, facilityId, historyBefore) : undefined;
   const members = await changedMembers(db, facilityId, since);
 
+  const reached = { since: until, historyBefore: history?.before };
   return {
-    cursor: writeCursor({ since: until, commitId: head.commitId, historyBefore: history?.before }),
-    hasMore: until < head.counter || history?.before !== undefined,
-    serverTime: toIso(now),
-    ...toLists([...rows, ...(history?.rows ?? [])]),
+    ...toPage([...rows, ...(history?.rows ?? [])], head, now, reached),
     members: members.length > 0 ? members : undefined,
   };
 }

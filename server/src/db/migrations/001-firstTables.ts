@@ -71,10 +71,10 @@ export const firstTables: Migration = {
         seq bigint not null,
         record jsonb not null,
         merge jsonb not null,
-        primary key ("facilityId", id, entity)
+        primary key (id, entity, "facilityId")
       );
       create index on records ("facilityId", seq);
-      create index on records ("facilityId", "caseId", entity);
+      create index on records ("caseId");
       create index "recordsByClosing" on records ("facilityId", seq) where entity = 'outcome';
       create index "recordsByAdmission" on records ("facilityId", (record->>'admittedAt'))
         where entity = 'case';
@@ -94,9 +94,9 @@ export const firstTables: Migration = {
         before jsonb,
         result jsonb not null,
         late boolean not null,
-        unique ("facilityId", "writeId")
+        unique ("writeId", "facilityId")
       );
-      create index on "writeLog" ("facilityId", "caseId");
+      create index on "writeLog" ("caseId");
     `.execute(db);
   },
 };

@@ -22,6 +22,18 @@ it('tells clients to use TLS, to trust the content type and to cache nothing', a
   });
 });
 
+it.each([
+  'POST /sync',
+  'GET /sync',
+  'POST /facility',
+  'GET /facility/members',
+  'GET /facility/report',
+  'GET /cases/1/audit',
+  'GET /diagnoses',
+])('answers %s without a token 401, before it looks at the request', async (request) => {
+  expect((await call(api, request)).status).toBe(401);
+});
+
 it('compresses a pull', async () => {
   const sari = await newCoordinator(api);
   const admission = admit();
@@ -37,8 +49,8 @@ it('searches the bundled diagnoses', async () => {
 });
 
 it.each([
-  ['broken JSON', '/sync', '{', 'invalid_request'],
-  ['a body past the limit', '/sync', ' '.repeat(PUSH_LIMITS.bytes + 1), 'too_large'],
+  ['broken JSON', '/auth/code', '{', 'invalid_request'],
+  ['a body past the limit', '/auth/code', ' '.repeat(PUSH_LIMITS.bytes + 1), 'too_large'],
   ['an unknown path', '/nowhere', '{}', 'not_found'],
 ])('answers %s with a code and a message', async (_, url, body, code) => {
   const reply = await fetch(api.url + url, {

@@ -1,4 +1,7 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
+
+// By default screens hear of new data a timer later, and would draw a frame without her reading.
+notifyManager.setScheduler(queueMicrotask);
 
 /** Every failed mutation is reported, unless it has an `onError` of its own. */
 export function createQueryClient(report: (error: Error) => void): QueryClient {

@@ -3,6 +3,7 @@ import { Loaded } from '@components/ui/Loaded';
 import { Screen } from '@components/ui/Screen';
 import { QueryScope } from '@context/QueryScope';
 import { WardContext } from '@context/WardContext';
+import { useAskToNotify } from '@hooks/useAskToNotify';
 import { useKeepReminders } from '@hooks/useKeepReminders';
 import { useKeepSynced } from '@hooks/useKeepSynced';
 import { useSession } from '@hooks/useSession';
@@ -15,6 +16,7 @@ import { SignedOutNavigator } from './SignedOutNavigator';
 function Upkeep() {
   useKeepSynced();
   useKeepReminders();
+  useAskToNotify();
   return null;
 }
 

@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native';
 import { useEffect, useMemo, useState, type PropsWithChildren } from 'react';
 import { OverlayHost } from '@components/ui/OverlayHost';
-import { useIsSheetOpen } from '@hooks/useOverlays';
+import { useIsSheetOpen, useOverlays } from '@hooks/useOverlays';
 import { useServices } from '@hooks/useServices';
 import { useTheme } from '@hooks/useTheme';
 import { TEST_REMINDER } from '@reminders/planReminders';
@@ -38,6 +38,7 @@ export function NavigationRoot({
 }: PropsWithChildren<{ opensReminders?: boolean }>) {
   const navigation = useNavigationContainerRef();
   const { reminders } = useServices();
+  const { withdrawUndo } = useOverlays();
   const [isReady, setIsReady] = useState(false);
   // A tap waits while a sheet is open, or one woman's sheet would lie over another's chart.
   const canOpen = !useIsSheetOpen() && isReady && opensReminders;
@@ -60,6 +61,7 @@ export function NavigationRoot({
     <NavigationContainer
       ref={navigation}
       theme={useNavigationTheme()}
+      onStateChange={withdrawUndo}
       onReady={() => setIsReady(true)}>
       <OverlayHost>{children}</OverlayHost>
     </NavigationContainer>

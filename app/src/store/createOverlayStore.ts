@@ -19,6 +19,8 @@ export interface Overlays {
   showToastIfFree(message: string): void;
   showFailure(error: unknown): void;
   hideToast(): void;
+  /** On another screen, she could take it to be about another woman. */
+  withdrawUndo(): void;
 }
 
 export function createOverlayStore(): StoreApi<Overlays> {
@@ -43,6 +45,12 @@ export function createOverlayStore(): StoreApi<Overlays> {
       showToastIfFree: (message) => set({ toast: get().toast ?? { message } }),
       showFailure: (error) => set({ toast: { failure: failureCodeOf(error) } }),
       hideToast: () => set({ toast: undefined }),
+      withdrawUndo() {
+        const { toast } = get();
+        if (toast && 'onUndo' in toast && toast.onUndo) {
+          set({ toast: undefined });
+        }
+      },
     };
   });
 }

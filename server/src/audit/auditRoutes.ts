@@ -1,6 +1,7 @@
 import { auditReplySchema, idSchema, writeSchema, type AuditEntry } from '@lahira/domain';
 import { z } from 'zod';
 import { requireMember } from '../auth/callers';
+import { guardRoutes } from '../auth/guardRoutes';
 import type { Routes } from '../context';
 import { ownedWithId } from '../db/ownedWithId';
 import type { Database } from '../db/tables';
@@ -42,11 +43,13 @@ async function readAudit(db: Database, facilityId: string, caseId: string): Prom
 }
 
 export const auditRoutes: Routes = async (server, context) => {
+  const callerOf = guardRoutes(server, (request) => requireMember(context, request));
+
   server.get(
     '/cases/:id/audit',
     { schema: { params: z.object({ id: idSchema }), response: { 200: auditReplySchema } } },
     async (request) => {
-      const { facilityId } = await requireMember(context, request);
+      const { facilityId } = callerOf(request);
       const entries = await readAudit(context.db, facilityId, request.params.id);
       if (entries.length === 0) {
         throw new ApiError('not_found');

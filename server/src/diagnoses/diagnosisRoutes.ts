@@ -1,9 +1,12 @@
 import { diagnosisSchema, searchDiagnoses, text } from '@lahira/domain';
 import { z } from 'zod';
 import { requireMember } from '../auth/callers';
+import { guardRoutes } from '../auth/guardRoutes';
 import type { Routes } from '../context';
 
 export const diagnosisRoutes: Routes = async (server, context) => {
+  guardRoutes(server, (request) => requireMember(context, request));
+
   server.get(
     '/diagnoses',
     {
@@ -13,7 +16,6 @@ export const diagnosisRoutes: Routes = async (server, context) => {
       },
     },
     async (request) => {
-      await requireMember(context, request);
       return searchDiagnoses(request.query.q);
     },
   );

@@ -3,8 +3,9 @@ import {
   joinFacilityRequestSchema,
   membershipReplySchema,
 } from '@lahira/domain';
-import type { FastifyRequest } from 'fastify';
-import { requireSession, type Caller } from '../auth/callers';
+
+import { requireSession } from '../auth/callers';
+import { guardRoutes } from '../auth/guardRoutes';
 import type { Routes } from '../context';
 import { ApiError } from '../http/ApiError';
 import { claimMembership, createFacility, joinFacility } from './enrol';
@@ -12,24 +13,24 @@ import { claimMembership, createFacility, joinFacility } from './enrol';
 export const facilityRoutes: Routes = async (server, context) => {
   const response = { 200: membershipReplySchema };
 
-  /** A removed member signs in afresh, so that her old phone cannot sync into a new facility. */
-  async function requireLiveSession(request: FastifyRequest): Promise<Caller> {
+  // A removed member signs in afresh, so that her old phone cannot sync into a new facility.
+  const callerOf = guardRoutes(server, async (request) => {
     const caller = await requireSession(context, request);
     if (caller.member?.isRemoved) {
       throw new ApiError('member_removed');
     }
     return caller;
-  }
+  });
 
   server.get('/facility', { schema: { response } }, async (request) =>
-    claimMembership(context, await requireLiveSession(request)),
+    claimMembership(context, callerOf(request)),
   );
 
   server.post(
     '/facility',
     { schema: { body: createFacilityRequestSchema, response } },
     async (request) => {
-      const caller = await requireLiveSession(request);
+      const caller = callerOf(request);
       await createFacility(context, caller, request.body);
       return claimMembership(context, caller);
     },
@@ -39,7 +40,7 @@ export const facilityRoutes: Routes = async (server, context) => {
     '/facility/join',
     { schema: { body: joinFacilityRequestSchema, response } },
     async (request) => {
-      const caller = await requireLiveSession(request);
+      const caller = callerOf(request);
       await joinFacility(context, caller, request.body, request.ip);
       return claimMembership(context, caller);
     },

@@ -6,11 +6,14 @@ import {
 } from '@lahira/domain';
 import { z } from 'zod';
 import { requireCoordinator } from '../auth/callers';
+import { guardRoutes } from '../auth/guardRoutes';
 import type { Routes } from '../context';
 import { replaceJoinCode } from './joinCodes';
 import { changeRole, listMembers, removeMember } from './members';
 
 export const memberRoutes: Routes = async (server, context) => {
+  const callerOf = guardRoutes(server, (request) => requireCoordinator(context, request));
+
   const { db, now } = context;
   const oneMember = { params: z.object({ id: idSchema }), response: { 204: z.undefined() } };
 
@@ -18,7 +21,7 @@ export const memberRoutes: Routes = async (server, context) => {
     '/facility/members',
     { schema: { response: { 200: membersReplySchema } } },
     async (request) => {
-      const { facilityId } = await requireCoordinator(context, request);
+      const { facilityId } = callerOf(request);
       return listMembers(db, facilityId);
     },
   );
@@ -27,7 +30,7 @@ export const memberRoutes: Routes = async (server, context) => {
     '/facility/join-code',
     { schema: { response: { 200: joinCodeReplySchema } } },
     async (request) => {
-      const { facilityId } = await requireCoordinator(context, request);
+      const { facilityId } = callerOf(request);
       return { joinCode: await replaceJoinCode(db, facilityId) };
     },
   );
@@ -36,14 +39,14 @@ export const memberRoutes: Routes = async (server, context) => {
     '/facility/members/:id',
     { schema: { ...oneMember, body: changeRoleRequestSchema } },
     async (request, reply) => {
-      const { facilityId } = await requireCoordinator(context, request);
+      const { facilityId } = callerOf(request);
       await changeRole(db, facilityId, request.params.id, request.body.role);
       return reply.status(204).send();
     },
   );
 
   server.delete('/facility/members/:id', { schema: oneMember }, async (request, reply) => {
-    const { facilityId } = await requireCoordinator(context, request);
+    const { facilityId } = callerOf(request);
     await removeMember(db, facilityId, request.params.id, new Date(now()));
     return reply.status(204).send();
   });

@@ -1,6 +1,7 @@
 import { MINUTE, pullReplySchema, pushReplySchema, pushRequestSchema } from '@lahira/domain';
 import { z } from 'zod';
 import { requireMember, requirePastOrPresentMember, type CallingMember } from '../auth/callers';
+import { guardRoutes } from '../auth/guardRoutes';
 import type { Context, Routes } from '../context';
 import { ApiError } from '../http/ApiError';
 import { pull } from './pull';
@@ -18,11 +19,17 @@ async function noteSync({ db, now }: Context, { id, lastSyncAt }: CallingMember)
 }
 
 export const syncRoutes: Routes = async (server, context) => {
+  const callerOf = guardRoutes(server, (request) =>
+    request.method === 'POST'
+      ? requirePastOrPresentMember(context, request)
+      : requireMember(context, request),
+  );
+
   server.post(
     '/sync',
     { schema: { body: pushRequestSchema, response: { 200: pushReplySchema } } },
     async (request) => {
-      const member = await requirePastOrPresentMember(context, request);
+      const member = callerOf(request);
       const reply = await push(context, member, request.body);
       if (member.isRemoved) {
         throw new ApiError('member_removed');
@@ -41,7 +48,7 @@ export const syncRoutes: Routes = async (server, context) => {
       },
     },
     async (request) => {
-      const member = await requireMember(context, request);
+      const member = callerOf(request);
       const reply = await pull(context, member.facilityId, request.query.since);
       await noteSync(context, member);
       return reply;

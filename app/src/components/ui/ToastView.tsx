@@ -1,21 +1,23 @@
 import { useEffect } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { usePhone } from '@context/PhoneContext';
 import { useLocale } from '@hooks/useLocale';
 import { useOverlays } from '@hooks/useOverlays';
-import { size, space } from '@theme/metrics';
+import { space } from '@theme/metrics';
 import { Notice } from './Notice';
 
 const SHOWN_FOR = 5000;
 
-/** At the top, clear of the back button: the bottom holds the keyboard and the keys she needs next. */
+/** The height of the quick-add bar, and of Case List's button with the tabs. */
+const BOTTOM_BARS = 124;
+
 export function ToastView() {
   const toast = useStore(usePhone().overlays, (overlays) => overlays.toast);
   const { hideToast } = useOverlays();
   const { words } = useLocale();
-  const { top, left, right } = useSafeAreaInsets();
+  const { top, right, bottom, left } = useSafeAreaInsets();
 
   useEffect(() => {
     const timer = toast && setTimeout(hideToast, SHOWN_FOR);
@@ -25,22 +27,39 @@ export function ToastView() {
   if (!toast) {
     return null;
   }
-  const { message, onUndo } =
-    'failure' in toast ? { message: words.errors[toast.failure], onUndo: undefined } : toast;
-  const undo = onUndo && {
-    label: words.common.undo,
-    onPress() {
-      hideToast();
-      onUndo();
-    },
-  };
+  if ('failure' in toast || !toast.onUndo) {
+    // At the top, where neither the keyboard nor a sheet's keys are.
+    return (
+      <View style={[styles.toast, styles.untouchable, { top, left, right }]}>
+        <Notice
+          tone="inverse"
+          message={'failure' in toast ? words.errors[toast.failure] : toast.message}
+        />
+      </View>
+    );
+  }
+
+  const { message, onUndo } = toast;
+  function undo(): void {
+    hideToast();
+    onUndo();
+  }
   return (
-    <Pressable accessible={false} onPress={hideToast} style={[styles.toast, { top, left, right }]}>
-      <Notice tone="inverse" icon={undo ? 'ticked' : 'notice'} message={message} action={undo} />
+    <Pressable
+      accessible={false}
+      onPress={hideToast}
+      style={[styles.toast, { bottom: bottom + BOTTOM_BARS, left, right }]}>
+      <Notice
+        tone="inverse"
+        icon="ticked"
+        message={message}
+        action={{ label: words.common.undo, onPress: undo }}
+      />
     </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
-  toast: { position: 'absolute', marginTop: space.xs, marginHorizontal: size.touch },
+  toast: { position: 'absolute', marginVertical: space.xs, marginHorizontal: space.sm },
+  untouchable: { pointerEvents: 'none' },
 });

@@ -7,7 +7,7 @@ export const labourWords: typeof english = {
     newCase: 'Kasus baru',
     noObservations: 'Belum ada observasi',
     bed: (bed: string) => `Bed ${bed}`,
-    sortAgain: 'Urutkan',
+    sortAgain: 'Susun ulang',
     noOpenWarnings: 'Tanpa peringatan',
     roundFor: (name: string) => `Pantau ${name}`,
   },

@@ -9,11 +9,16 @@ export function useSteadyOrder(wanted: string[]) {
   const isFocused = useIsFocused();
   const isInFront = useIsInFront();
   const isSheetOpen = useIsSheetOpen();
-  const [shown, setShown] = useState(wanted);
+  const isTappable = isFocused && isInFront && !isSheetOpen;
+  const [shown, setShown] = useState({ order: wanted, isTappable });
 
-  const order = isFocused && isInFront && !isSheetOpen ? keepingPlaces(shown, wanted) : wanted;
-  if (order.join() !== shown.join()) {
-    setShown(order);
+  const order = isTappable && shown.isTappable ? keepingPlaces(shown.order, wanted) : wanted;
+  if (order.join() !== shown.order.join() || isTappable !== shown.isTappable) {
+    setShown({ order, isTappable });
   }
-  return { order, isOutOfOrder: order.join() !== wanted.join(), sortAgain: () => setShown(wanted) };
+  return {
+    order,
+    isOutOfOrder: order.join() !== wanted.join(),
+    sortAgain: () => setShown({ order: wanted, isTappable }),
+  };
 }

@@ -31,6 +31,14 @@ describe('a round', () => {
     expect(screen.getByRole('heading', { name: 'Temperature' })).toBeVisible();
   });
 
+  it('takes the rest of the vaginal examination with a dilation that is due', async () => {
+    await atBedside(everythingAt('09:30').filter(({ record }) => record.type !== 'dilation'));
+
+    await tap('Round', 'Skip', 'Skip', 'Skip', 'Skip');
+
+    expect(screen.getByRole('heading', { name: 'Descent' })).toBeVisible();
+  });
+
   it('leaves a skipped item due', async () => {
     await atBedside(everythingAt('09:20'));
     await tap('Round');
@@ -134,6 +142,18 @@ describe('the time of an entry', () => {
       case: { admittedAt: iso('08:00') },
       observations: [{ takenAt: iso('10:00') }],
     });
+  });
+
+  it('corrects an admission that a fast phone dated tomorrow', async () => {
+    const app = await atBedside([admission('08:00+1')]);
+    await tap('Add FHR');
+    await saveHeartRate();
+
+    await tap('Pick a time');
+    await app.pick('10:00');
+    await tap('Move admission');
+
+    expect((await app.stored()).case.admittedAt).toBe(iso('10:00'));
   });
 
   it('steps on by 30 minutes while she copies paper notes', async () => {

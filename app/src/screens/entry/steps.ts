@@ -26,8 +26,11 @@ export type Chain = 'round' | 'fullExam' | EntryKind;
 
 const ROUND: EntryKind[] = ['fhr', 'contraction', 'pulse'];
 
+/** Found in the same vaginal examination as the dilation. */
+const WITH_DILATION: EntryKind[] = ['descent', 'liquor', 'moulding'];
+
 /** What falls due this soon joins the round, to save her coming back for it. */
-const NEARLY_DUE = 5 * MINUTE;
+const NEARLY_DUE = 15 * MINUTE;
 
 function kindsOf(chain: Chain, { stage, due }: Judgement, now: number): readonly EntryKind[] {
   if (chain === 'fullExam') {
@@ -35,9 +38,12 @@ function kindsOf(chain: Chain, { stage, due }: Judgement, now: number): readonly
   }
   if (chain === 'round') {
     const dueTypes = OBSERVATION_TYPES.filter((type) =>
-      due.some((next) => next.type === type && next.at <= now + NEARLY_DUE),
+      due.some((next) => next.type === type && next.at < now + NEARLY_DUE),
     );
-    return [...new Set([...(isAfterBirth(stage) ? AFTER_BIRTH_CHECK : ROUND), ...dueTypes])];
+    const always = isAfterBirth(stage) ? AFTER_BIRTH_CHECK : ROUND;
+    return [
+      ...new Set([...always, ...dueTypes, ...(dueTypes.includes('dilation') ? WITH_DILATION : [])]),
+    ];
   }
   return [chain];
 }

@@ -1,4 +1,4 @@
-import { checkEntryTime, entriesOf, toIso } from '@lahira/domain';
+import { checkEntryTime, entriesOf, startOfMinute, toIso } from '@lahira/domain';
 import type { LocalLabour } from '@db/localLabour';
 import type { Draft } from '@db/saveDrafts';
 import { useAsk } from '@hooks/useAsk';
@@ -48,7 +48,13 @@ export function useSettleTime(labour: LocalLabour) {
     const picked = agrees
       ? await ask.forTime({ mode: 'datetime', title, value: lastKnown })
       : undefined;
-    return picked === undefined ? undefined : settle(picked);
+    if (picked === undefined) {
+      return undefined;
+    }
+    // If she confirms an earlier time, it was the admitting phone's clock that was wrong.
+    return picked < startOfMinute(admittedAt)
+      ? offerToMoveAdmission(picked)
+      : { time: picked, drafts: [] };
   }
 
   async function settle(time: number): Promise<SettledTime | undefined> {

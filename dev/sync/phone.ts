@@ -10,7 +10,7 @@ import {
 } from '@lahira/domain';
 import { NEW_FACILITY, newEmail } from '@lahira/server/test/callers';
 import type { TestApi } from '@lahira/server/test/startApi';
-import { WOMAN } from '@lahira/server/test/writes';
+import { WOMAN } from '@lahira/domain/test/woman';
 import initSqlJs from 'sql.js';
 import type { Enrolment } from '@api/services/facilityApi';
 import { countUnsent } from '@db/outbox';

@@ -1,4 +1,5 @@
 import { assembleLabour, DAY, judgeLabour, toIso, whatSheSaw, type Labour } from '../src';
+import { WOMAN } from './woman';
 
 /** Builders that let a test read like the notes of a labour. Times are in Jakarta. */
 export const CASE_ID = '00000000-0000-4000-8000-000000000000';
@@ -89,15 +90,6 @@ export const ofTwin = (fetus, given) => changed(given, { fetus });
 
 export function admission(clock, details?) {
   const { caseId, recordedBy, ...stamp } = entry('case', clock, {}).record;
-  const woman = {
-    patientName: 'Siti Aminah',
-    age: 26,
-    gravida: 2,
-    para: 1,
-    gestationWeeks: 39,
-    membranes: 'intact',
-    riskNotes: '',
-  };
   return {
     entity: 'case',
     record: {
@@ -105,7 +97,8 @@ export function admission(clock, details?) {
       id: CASE_ID,
       createdBy: recordedBy,
       status: 'active',
-      ...woman,
+      ...WOMAN,
+      riskNotes: '',
       admittedAt: iso(clock),
       ...details,
     },

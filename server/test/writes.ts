@@ -1,5 +1,5 @@
 import { ENTITIES, toIso, type Entity, type Fields, type Write } from '@lahira/domain';
-
+import { WOMAN } from '@lahira/domain/test/woman';
 import { v7 as uuid } from 'uuid';
 
 const justNow = () => toIso(Date.now());
@@ -21,15 +21,6 @@ export function create(entity: Entity, fields: Fields, envelope?: Partial<Write>
 export function edit({ entity, id }: Write, fields: Fields, envelope?: Partial<Write>): Write {
   return create(entity, fields, { id, baseVersion: 1, ...envelope });
 }
-
-export const WOMAN = {
-  patientName: 'Siti Aminah',
-  age: 26,
-  gravida: 2,
-  para: 1,
-  gestationWeeks: 39,
-  membranes: 'intact',
-} as const;
 
 export const admit = (fields?: Fields) =>
   create('case', { ...WOMAN, admittedAt: justNow(), ...fields });

@@ -27,7 +27,7 @@ export function ConfirmationSheet({
 }: Confirmation & { onAnswer(isConfirmed: boolean): void }) {
   const { words } = useLocale();
   const buttons = (
-    <View style={layout.columns}>
+    <View style={layout.wrap}>
       <Button
         grows
         tone="neutral"

@@ -4,26 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { useLocale } from '@hooks/useLocale';
 import { space } from '@theme/metrics';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { Titles } from './Titles';
 
 interface Props extends PropsWithChildren {
   title: string;
   subtitle?: string;
-}
-
-function Titles({ title, subtitle, variant }: Props & { variant: 'title' | 'heading' }) {
-  return (
-    <View style={styles.titles}>
-      <Text variant={variant} role="heading" numberOfLines={1}>
-        {title}
-      </Text>
-      {subtitle ? (
-        <Text variant="small" color="textSoft" numberOfLines={1}>
-          {subtitle}
-        </Text>
-      ) : null}
-    </View>
-  );
 }
 
 /** For a screen that was opened from another. */
@@ -33,7 +18,7 @@ export function Header({ children, ...titles }: Props) {
   return (
     <View style={styles.header}>
       <IconButton icon="back" label={words.common.back} onPress={navigation.goBack} />
-      <Titles {...titles} variant="heading" />
+      <Titles {...titles} />
       {children}
     </View>
   );
@@ -52,5 +37,4 @@ export function TopHeader({ children, ...titles }: Props) {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', minHeight: 56 },
   top: { paddingHorizontal: space.gutter, paddingTop: space.sm },
-  titles: { flex: 1, paddingRight: space.sm },
 });

@@ -7,7 +7,7 @@ import { useTheme } from '@hooks/useTheme';
 import { layout } from '@theme/layout';
 import { radius, space } from '@theme/metrics';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { Titles } from './Titles';
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -44,16 +44,7 @@ export function Sheet({ title, subtitle, footer, onClose, children }: Props) {
           { backgroundColor: colors.card, paddingBottom: bottom },
         ]}>
         <View style={styles.header}>
-          <View style={layout.fill}>
-            <Text variant="heading" role="heading">
-              {title}
-            </Text>
-            {subtitle ? (
-              <Text variant="small" color="textSoft" numberOfLines={1}>
-                {subtitle}
-              </Text>
-            ) : null}
-          </View>
+          <Titles title={title} subtitle={subtitle} titleLines={3} />
           <IconButton icon="close" label={words.common.close} onPress={onClose} />
         </View>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>

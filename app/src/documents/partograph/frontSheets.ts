@@ -3,6 +3,7 @@ import {
   ACTIVE_PHASE_CM,
   HOUR,
   lineFrom,
+  MINUTE,
   series,
   type Entry,
 } from '@lahira/domain';
@@ -15,6 +16,9 @@ import type { Dossier } from '../dossier';
 const SHEET_HOURS = 16;
 const HOUR_WIDTH = 38;
 const GRID_STEP = 10;
+
+/** What she measured just before the first examination belongs on the chart with it. */
+const SAME_ROUND = 15 * MINUTE;
 
 export interface FrontSheet {
   axis: Axis;
@@ -31,7 +35,10 @@ export function frontSheetsOf({ labour, judgement, locale }: Dossier): FrontShee
   const first = judgement.progress?.start;
   const start = first ? first.at - (first.cm - ACTIVE_PHASE_CM) * HOUR : admittedAt;
   const isCharted = (at: number) =>
-    first !== undefined && at >= first.at && at <= lastBirthAt && isPlausible(at, first.at);
+    first !== undefined &&
+    at >= first.at - SAME_ROUND &&
+    at <= lastBirthAt &&
+    isPlausible(at, first.at);
   const lastCharted = plot.entries.filter(({ at }) => isCharted(at)).at(-1)?.at ?? start;
   const lines = {
     alert: lineFrom({ at: start, cm: ACTIVE_PHASE_CM }),
@@ -48,7 +55,7 @@ export function frontSheetsOf({ labour, judgement, locale }: Dossier): FrontShee
         isUntimed: !first,
       };
       const isOnSheet = ({ at }: { at: number }) =>
-        isCharted(at) && at >= axis.start && at < endOf(axis);
+        isCharted(at) && Math.max(at, start) >= axis.start && at < endOf(axis);
       const panels = drawPanels({
         readings: plot.readings.filter(isOnSheet),
         infusions: plot.infusions.filter(isOnSheet),

@@ -21,6 +21,10 @@ it('sets the clock so that a first examination of 7 cm falls on the alert line, 
   expect(frontSheetsOf(dossierOf(active))[0].axis.start).toBe(at('07:00'));
 });
 
+it('charts a heart rate heard just before the first examination, and needs no annex for it', () => {
+  expect(printed(fhr('09:57', 140))).not.toContain('ANNEX');
+});
+
 it.each([
   ['a latent reading', [fhr('09:00', 133)], 'FHR 133'],
   [

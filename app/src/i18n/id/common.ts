@@ -42,7 +42,7 @@ export const commonWords: typeof english = {
     days: 'hari',
     seconds: 'dtk',
     bpm: 'x/menit',
-    perTenMinutes: 'dalam 10 mnt',
+    perTenMinutes: 'per 10 mnt',
     drops: 'tetes/mnt',
     years: 'tahun',
     weeks: 'minggu',

@@ -1,6 +1,6 @@
 import { admission, changed, dilation, everythingAt, fhr } from '@lahira/domain/test/labours';
 import { screen } from '@testing-library/react-native';
-import { renderApp, tap } from '../../../test/renderApp';
+import { choose, renderApp, tap } from '../../../test/renderApp';
 import { initialsOf } from './initialsOf';
 
 function inBed(bed, ...entries) {
@@ -51,6 +51,25 @@ describe('when a warning opens while she is looking at the list', () => {
     await tap('Sort again');
 
     expect(bedsInOrder()).toEqual(['2', '1']);
+  });
+});
+
+describe('after a round whose last reading warns', () => {
+  beforeEach(async () => {
+    await renderApp({ entries: [...inBed('1'), ...inBed('2', ...everythingAt('09:40'))] });
+    await tap('Round for SA · Bed 2', 'Skip', 'Skip');
+    await choose('Pulse', '130');
+    await tap('Save Pulse 130');
+  });
+
+  it('has her first on the list', () => {
+    expect(bedsInOrder()).toEqual(['2', '1']);
+  });
+
+  it("does not offer to undo it on another woman's chart", async () => {
+    await tap(/^SA · Bed 1/);
+
+    expect(screen.queryByText('Undo')).toBeNull();
   });
 });
 

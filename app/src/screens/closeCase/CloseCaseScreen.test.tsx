@@ -66,5 +66,7 @@ it('takes a signed note after closing', async () => {
   await type({ 'What was done or seen': 'Arrived safely' });
   await tap('Save');
 
-  expect(await screen.findByRole('button', { name: /^Note: Arrived safely.*Sari/ })).toBeVisible();
+  expect(await screen.findByRole('button', { name: /^Note: Arrived safely/ })).toHaveTextContent(
+    /Sari/,
+  );
 });

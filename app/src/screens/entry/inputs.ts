@@ -104,6 +104,7 @@ export function inputsOf(kind: EntryKind, words: Words): Input[] {
           keys: series(7),
         }),
         number('valueNum2', 'contractionSeconds', readings.duration, {
+          caption: words.chart.seconds,
           midpoint: 40,
           keys: [...series(13, 10, 5), 90],
         }),

@@ -45,7 +45,7 @@ export function JoinCodeCard({ joinCode }: { joinCode: string }) {
       <Text variant="small" color="textSoft">
         {words.joinHint}
       </Text>
-      <View style={layout.columns}>
+      <View style={layout.wrap}>
         <Button grows tone="neutral" icon="sync" label={words.newCode} onPress={replace} />
         <Button grows icon="share" label={words.share} onPress={invite.run} />
       </View>

@@ -83,7 +83,7 @@ export function WarningCard({ labour, warning }: LabourProps & { warning: Warnin
         )}
       </View>
       {(canRefer || canAcknowledge) && (
-        <View style={layout.columns}>
+        <View style={layout.wrap}>
           {canRefer && (
             <Button
               grows

@@ -10,6 +10,8 @@ export interface Overlays {
   toast?: Toast;
   /** Goes up whenever what lies under her finger has just changed. */
   sceneChanges: number;
+  /** True for a moment after each change, when taps are ignored. */
+  isShielded: boolean;
   openSheet(render: (close: () => void) => ReactNode): void;
   closeAllSheets(): void;
   /** Swallows the second half of a double tap, which would land on whatever came next. */
@@ -26,10 +28,11 @@ export interface Overlays {
 export function createOverlayStore(): StoreApi<Overlays> {
   return createStore<Overlays>((set, get) => {
     const changeScene = (changes?: Partial<Overlays>) =>
-      set({ ...changes, sceneChanges: get().sceneChanges + 1 });
+      set({ ...changes, isShielded: true, sceneChanges: get().sceneChanges + 1 });
     return {
       sheets: [],
       sceneChanges: 0,
+      isShielded: false,
       openSheet(render) {
         const id = get().sceneChanges;
         const close = () =>

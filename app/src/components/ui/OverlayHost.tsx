@@ -1,4 +1,4 @@
-import { useEffect, useState, type PropsWithChildren } from 'react';
+import { useEffect, type PropsWithChildren } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { usePhone } from '@context/PhoneContext';
@@ -10,15 +10,13 @@ import { ToastView } from './ToastView';
 const DOUBLE_TAP_GAP = 300;
 
 function DoubleTapShield() {
-  const sceneChanges = useStore(usePhone().overlays, (overlays) => overlays.sceneChanges);
-  const [settled, setSettled] = useState(sceneChanges);
+  const { overlays } = usePhone();
+  const { sceneChanges, isShielded } = useStore(overlays);
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(sceneChanges), DOUBLE_TAP_GAP);
+    const timer = setTimeout(() => overlays.setState({ isShielded: false }), DOUBLE_TAP_GAP);
     return () => clearTimeout(timer);
-  }, [sceneChanges]);
-  return settled === sceneChanges ? null : (
-    <View collapsable={false} style={StyleSheet.absoluteFill} />
-  );
+  }, [overlays, sceneChanges]);
+  return isShielded && <View collapsable={false} style={StyleSheet.absoluteFill} />;
 }
 
 /** Draws sheets and the toast over the screens. They go with it, and so with the user they were for. */

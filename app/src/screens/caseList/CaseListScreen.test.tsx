@@ -1,12 +1,20 @@
-import { admission, changed, dilation, everythingAt, fhr } from '@lahira/domain/test/labours';
+import {
+  admission,
+  CASE_ID,
+  changed,
+  dilation,
+  everythingAt,
+  fhr,
+} from '@lahira/domain/test/labours';
 import { screen } from '@testing-library/react-native';
 import { choose, renderApp, tap } from '../../../test/renderApp';
 import { initialsOf } from './initialsOf';
 
 function inBed(bed, ...entries) {
+  const caseId = CASE_ID.replace(/.$/, bed);
   return [
-    admission('01:00', { id: bed, bed }),
-    ...entries.map((entry) => changed(entry, { caseId: bed })),
+    admission('01:00', { id: caseId, bed }),
+    ...entries.map((entry) => changed(entry, { caseId })),
   ];
 }
 
@@ -62,7 +70,9 @@ describe('after a round whose last reading warns', () => {
     await tap('Save Pulse 130');
   });
 
-  it('has her first on the list', () => {
+  it('has her first on the list', async () => {
+    await screen.findByText('Fast pulse');
+
     expect(bedsInOrder()).toEqual(['2', '1']);
   });
 

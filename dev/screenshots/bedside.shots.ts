@@ -1,5 +1,5 @@
 import { inEveryLook } from './everyLook';
-import { delivered, slowLabour, twinsAtRisk } from './women';
+import { delivered, secondDay, slowLabour, twinsAtRisk } from './women';
 
 inEveryLook('ward', async ({ ward, open, shoot }) => {
   for (const woman of [slowLabour, twinsAtRisk, delivered]) {
@@ -133,4 +133,14 @@ inEveryLook('referral', async ({ ward, open, shoot, keep }) => {
   await phone.goBack();
   await phone.tap(partograph.menu);
   await keep('partograph.pdf', await phone.shared(partograph.print));
+});
+
+inEveryLook('long-labour', async ({ ward, open, shoot, keep }) => {
+  await ward.setClock('07:00+1');
+  await ward.admit(...slowLabour(), ...secondDay());
+  const phone = await open(ward.sari);
+  await phone.openCase();
+  await shoot(phone, 'partograph');
+  await phone.tap(phone.words.partograph.menu);
+  await keep('partograph.pdf', await phone.shared(phone.words.partograph.print));
 });

@@ -125,3 +125,12 @@ export const delivered = () => [
     bloodLoss(clock, 40),
   ]),
 ];
+
+/** Carries `slowLabour` on to 30 hours. */
+export const secondDay = () =>
+  ['13:00', '17:00', '21:00', '01:00+1', '05:00+1', '07:00+1'].flatMap((clock, index) => [
+    dilation(clock, 6 + index / 2),
+    fhr(clock, 140 + index * 6),
+    contraction(clock, 1 + index, 30),
+    temp(clock, 37 + index / 5),
+  ]);

@@ -8,6 +8,7 @@ export const queryKeys = {
   ward: ['ward'] as const,
   openCaseIds: ['ward', 'openCaseIds'] as const,
   history: (filter: HistoryFilter) => ['ward', 'history', filter] as const,
+  undecided: ['ward', 'undecided'] as const,
   colleagues: ['ward', 'colleagues'] as const,
 
   members: ['members'] as const,

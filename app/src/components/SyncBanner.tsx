@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { useOpenLabours } from '@hooks/queries/useLabours';
+import { useUndecidedCount } from '@hooks/queries/useUndecidedCount';
 import { useLocale } from '@hooks/useLocale';
 import { useHasClockGoneBack, useSyncStatus } from '@hooks/useSyncStatus';
 import { useTheme } from '@hooks/useTheme';
@@ -49,10 +49,7 @@ export function SyncBanner() {
   const isOffline = !useSyncStatus('isOnline') || failure === 'unreachable';
   const hasClockGoneBack = useHasClockGoneBack();
   const isClockWrong = useSyncStatus('isClockWrong') || hasClockGoneBack;
-  const undecided = (useOpenLabours().data ?? []).flatMap(({ conflicts, refusals }) => [
-    ...conflicts,
-    ...refusals,
-  ]).length;
+  const undecided = useUndecidedCount();
   const isFailing = !isOffline && failure !== undefined && failure !== 'unauthorized';
 
   return (

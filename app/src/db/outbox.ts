@@ -81,6 +81,15 @@ export async function countUnsent(db: Database): Promise<number> {
   return rows.length;
 }
 
+/** Records in conflict, and refused writes. */
+export async function countUndecided(db: Database): Promise<number> {
+  const rows = await db.select(
+    `SELECT id FROM outbox WHERE state = 'conflict'
+     UNION SELECT writeId FROM outbox WHERE state = 'denied'`,
+  );
+  return rows.length;
+}
+
 export function storeResults(db: Database, results: WriteResult[]): Promise<void> {
   const taken = "CASE state WHEN 'resend' THEN 'sent' ELSE 'answered' END";
   return db.batch(

@@ -1,14 +1,13 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useActiveLabours } from './queries/useLabours';
 import { useLiftRingObstacles } from './queries/useRingObstacles';
 import { useChangePreferences, usePreference } from './usePreference';
 
 /** Asks for permission at the phone's first case, whether she or a colleague created it. */
-export function useAskToNotify(): void {
+export function useAskToNotify(hasCase: boolean): void {
   const { askPermission } = useLiftRingObstacles();
   const changePreferences = useChangePreferences();
   const hasAsked = usePreference('hasAskedToNotify');
-  const isTime = Boolean(useActiveLabours().data?.length) && !hasAsked;
+  const isTime = hasCase && !hasAsked;
 
   const ask = useEffectEvent(() => {
     askPermission();

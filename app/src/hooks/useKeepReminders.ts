@@ -1,7 +1,7 @@
 import { startOfMinute } from '@lahira/domain';
 import { useEffect, useMemo } from 'react';
 import { useWard } from '@context/WardContext';
-import { useActiveLabours } from './queries/useLabours';
+import type { LocalLabour } from '@db/localLabour';
 import { useRingObstacles } from './queries/useRingObstacles';
 import { judgementOf } from './useJudgement';
 import { useLocale } from './useLocale';
@@ -10,12 +10,11 @@ import { usePreference } from './usePreference';
 import { useServices } from './useServices';
 
 /** Plans the reminders again at start, and whenever a save or a sync has changed a labour. */
-export function useKeepReminders(): void {
+export function useKeepReminders(labours?: LocalLabour[]): void {
   const { reminders } = useWard();
   const { now } = useServices();
   const { showToast } = useOverlays();
   const { reminders: words } = useLocale().words;
-  const { data: labours } = useActiveLabours();
   const obstacles = useRingObstacles().data?.join() ?? '';
   const remindersOn = usePreference('remindersOn');
   const isEntering = useIsSheetOpen();

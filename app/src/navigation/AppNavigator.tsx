@@ -3,6 +3,7 @@ import { Loaded } from '@components/ui/Loaded';
 import { Screen } from '@components/ui/Screen';
 import { QueryScope } from '@context/QueryScope';
 import { WardContext } from '@context/WardContext';
+import { useActiveLabours } from '@hooks/queries/useLabours';
 import { useAskToNotify } from '@hooks/useAskToNotify';
 import { useKeepReminders } from '@hooks/useKeepReminders';
 import { useKeepSynced } from '@hooks/useKeepSynced';
@@ -14,9 +15,10 @@ import { SignedOutNavigator } from './SignedOutNavigator';
 
 /** Its own component, so that a sync or a save does not render the navigators again. */
 function Upkeep() {
+  const { data: labours } = useActiveLabours();
   useKeepSynced();
-  useKeepReminders();
-  useAskToNotify();
+  useKeepReminders(labours);
+  useAskToNotify(Boolean(labours?.length));
   return null;
 }
 

@@ -59,7 +59,7 @@ function legend({ locale: { words } }: Scene): Shape[] {
     shading: shadingOf(seconds),
   }));
   return [
-    marginLabel(words.chart.contractions, TOP / 2),
+    { ...marginLabel(words.chart.contractions, TOP / 2), size: 9 },
     label(
       words.chart.seconds,
       { x: -12, y: middleOf(-1) },

@@ -13,12 +13,12 @@
 
 html,
 body,
-#phone {
+#root {
   height: 100%;
   margin: 0;
   overflow: hidden;
 }
-#phone {
+#root {
   display: flex;
 }
 

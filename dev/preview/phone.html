@@ -7,7 +7,7 @@
     <link rel="icon" href="data:," />
   </head>
   <body>
-    <div id="phone"></div>
+    <div id="root"></div>
     <script type="module" src="./phone.tsx"></script>
   </body>
 </html>

@@ -9,5 +9,5 @@ const name = new URLSearchParams(location.search).get('name') ?? 'a';
 readBackendState().then((backend) => {
   const { services, controls } = createStandIns(name, backend);
   window.phone = controls;
-  createRoot(document.querySelector('#phone')!).render(<App services={services} />);
+  createRoot(document.querySelector('#root')!).render(<App services={services} />);
 });

@@ -102,3 +102,25 @@ inEveryLook('sync', async ({ ward, open, shoot }) => {
   await phone.part('copy-mine').waitFor();
   await shoot(phone, 'conflict-and-refusal');
 });
+
+inEveryLook('trouble', async ({ ward, open, shoot }) => {
+  await ward.admit(...slowLabour());
+  const phone = await open(ward.sari);
+  const { words } = phone;
+  await phone.openCase();
+  await phone.openFromMenu(words.caseForm.editTitle);
+  await shoot(phone, 'edit-admission');
+  await phone.goBack();
+
+  await phone.setOffline(true);
+  await phone.stopClockAt(0);
+  await phone.text(words.sync.clockWrong).waitFor();
+  await shoot(phone, 'wrong-clock');
+  await phone.record('fhr', '140');
+  await shoot(phone, 'true-time');
+
+  // A clock that gives no number is the one way to crash a screen from outside.
+  await phone.stopClockAt(NaN);
+  await phone.text(words.common.crashTitle).waitFor();
+  await shoot(phone, 'crash');
+});

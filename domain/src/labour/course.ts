@@ -16,9 +16,9 @@ export interface Course {
   bloodLossMl?: number;
 }
 
-export function courseOf(labour: Labour, now: number): Course {
+export function courseOf(labour: Labour): Course {
   const readings = readingsOf(labour.observations);
-  const milestones = milestonesOf(labour, readings, now);
+  const milestones = milestonesOf(labour, readings);
   const losses = measuredOf(readings, 'blood_loss');
   return {
     readings,

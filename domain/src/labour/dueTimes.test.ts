@@ -47,6 +47,10 @@ describe('in the first stage', () => {
     expect(dueOf('fhr', fhr('10:00', 140), fhr('10:00+1', 140))).toBe(at('10:30'));
   });
 
+  it('keeps asking for dilation while a 10 cm is dated ahead', () => {
+    expect(dueOf('dilation', dilation('10:00', 3), dilation('10:00+1', 10))).toBe(at('14:00'));
+  });
+
   it('keeps the second twin due when only the first was heard', () => {
     const { due } = judged(
       labourWith(admission('08:00', { fetusCount: 2 }), ofTwin(1, fhr('10:00', 140))),

@@ -86,7 +86,12 @@ export function dueTimesOf(
   warnings: Warning[],
   now: number,
 ): Due[] {
-  const { admittedAt, lastBirthAt, placentaAt = Infinity } = course.milestones;
+  const {
+    admittedAt,
+    fullyDilatedAt = now,
+    lastBirthAt,
+    placentaAt = Infinity,
+  } = course.milestones;
   const newestFirst = course.readings.filter(({ at }) => !isAhead(at, now)).reverse();
   const lastTaken: LastTaken = (type, fetus = 1) =>
     newestFirst.find((reading) => reading.type === type && reading.fetus === fetus)?.at;
@@ -97,9 +102,11 @@ export function dueTimesOf(
       return { type, fetus, at: takenAt === undefined ? admittedAt : takenAt + interval };
     });
 
+  // A 10 cm that is dated ahead must not stop the examinations.
+  const stage = isAhead(fullyDilatedAt, now) ? 'active' : course.stage;
   const due =
     lastBirthAt === undefined
-      ? labourIntervals(course.stage, warnings).flatMap(dueInLabour)
+      ? labourIntervals(stage, warnings).flatMap(dueInLabour)
       : dueAfterBirth(lastBirthAt, placentaAt, lastTaken);
   return due.sort((a, b) => a.at - b.at);
 }

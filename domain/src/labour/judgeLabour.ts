@@ -30,11 +30,9 @@ function withRivalWarnings(own: Warning[], rival: Warning[]): Warning[] {
  * labour with the other copy in its place, and either copy can open a warning.
  */
 export function judgeLabour(labour: Labour, now: number, rival?: Labour): Judgement {
-  const course = courseOf(labour, now);
+  const course = courseOf(labour);
   const own = warningsOf(labour, course, now);
-  const warnings = rival
-    ? withRivalWarnings(own, warningsOf(rival, courseOf(rival, now), now))
-    : own;
+  const warnings = rival ? withRivalWarnings(own, warningsOf(rival, courseOf(rival), now)) : own;
   const isClosed = labour.outcome !== undefined;
   return {
     ...course,

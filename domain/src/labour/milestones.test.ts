@@ -19,7 +19,7 @@ it.each([
   ['active', 'at 4 cm', [dilation('09:00', 4)]],
   ['second', 'at 10 cm', [dilation('09:00', 10)]],
   ['active', 'when 9 cm follows 10 cm', [dilation('09:00', 10), dilation('09:30', 9)]],
-  ['active', 'while a 10 cm is dated tomorrow', [dilation('09:00', 6), dilation('09:00+1', 10)]],
+  ['active', 'at 6 cm, on a phone whose clock is behind', [dilation('09:00+1', 6)]],
   ['third', 'once the baby is born', [birth('10:00')]],
   ['second', 'once a birth is taken back', [dilation('09:00', 10), deleted(birth('10:00'))]],
   ['second', 'between twins', [twins, birth('10:00')]],

@@ -1,5 +1,5 @@
 import { fetusNumbers } from '../records/case';
-import { isAhead, minuteOf } from '../time';
+import { minuteOf } from '../time';
 import { withoutDeleted, type Labour } from './labour';
 import { ACTIVE_PHASE_CM, FULL_DILATION_CM } from './progress';
 import { measuredOf, type Measured, type Reading } from './readings';
@@ -38,9 +38,8 @@ export function unbornFetuses(labour: Labour): number[] {
   return born.length >= expected.length ? [] : expected.filter((fetus) => !born.includes(fetus));
 }
 
-export function milestonesOf(labour: Labour, readings: Reading[], now: number): Milestones {
-  // An examination dated ahead must not move her to a stage that stops a check or a clock.
-  const dilations = measuredOf(readings, 'dilation').filter(({ at }) => !isAhead(at, now));
+export function milestonesOf(labour: Labour, readings: Reading[]): Milestones {
+  const dilations = measuredOf(readings, 'dilation');
   const [firstDilation] = dilations;
   const birthTimes = withoutDeleted(labour.births)
     .map(({ birthAt }) => minuteOf(birthAt))

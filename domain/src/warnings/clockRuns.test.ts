@@ -43,6 +43,12 @@ it.each([
   expect(verdictOf(ruleCode, labourWith(...entries), '12:00+1')).toBe('resolved');
 });
 
+it('is not ended by an examination dated ahead', () => {
+  const labour = labourWith(dilation('08:00', 2), dilation('09:00+1', 5));
+
+  expect(verdictOf('latent_prolonged', labour, '17:00')).toBe('open');
+});
+
 it('never opens when the wait ended in time', () => {
   expect(verdictOf('placenta_retained', labourWith(birth('09:00'), placenta('09:30')))).toBe(
     'none',

@@ -15,10 +15,7 @@ import { tallyOf } from './tallyOf';
 
 const TAGS = [...REPORT_COUNTS, ...OUTCOME_MODES];
 
-export function buildReport(
-  { month, timeZone, labours, trend, names }: MonthRecords,
-  now: number,
-): Report {
+export function buildReport({ month, timeZone, labours, trend, names }: MonthRecords): Report {
   const isInMonth = (time: string) => localMonth(Date.parse(time), timeZone) === month;
   const admitted = labours
     .filter((labour) => isInMonth(labour.case.admittedAt))
@@ -35,7 +32,7 @@ export function buildReport(
       ...labour.case,
       ...birth,
       motherCondition: labour.outcome?.motherCondition,
-      bloodLossMl: courseOf(labour, now).bloodLossMl,
+      bloodLossMl: courseOf(labour).bloodLossMl,
       referred: isReferred(labour),
       attendant: names.get(birth.recordedBy),
     });

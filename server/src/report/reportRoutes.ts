@@ -13,10 +13,7 @@ export const reportRoutes: Routes = async (server, context) => {
     { schema: { querystring: reportQuerySchema, response: { 200: reportSchema } } },
     async (request) => {
       const { facilityId } = callerOf(request);
-      return buildReport(
-        await readMonth(context.db, facilityId, request.query.month),
-        context.now(),
-      );
+      return buildReport(await readMonth(context.db, facilityId, request.query.month));
     },
   );
 };

@@ -22,7 +22,7 @@ export const commonWords = {
     more: (what: string) => `Increase ${what}`,
     less: (what: string) => `Decrease ${what}`,
     ago: (duration: string) => `${duration} ago`,
-    datedAhead: 'dated ahead',
+    wrongTime: 'wrong time',
     justNow: 'just now',
     discardTitle: 'Leave without saving?',
     discardMessage: 'What you entered here has not been saved.',

@@ -24,7 +24,7 @@ export const commonWords: typeof english = {
     more: (what: string) => `Tambah ${what}`,
     less: (what: string) => `Kurangi ${what}`,
     ago: (duration: string) => `${duration} lalu`,
-    datedAhead: 'jam keliru',
+    wrongTime: 'jam keliru',
     justNow: 'baru saja',
     discardTitle: 'Keluar tanpa menyimpan?',
     discardMessage: 'Isian di sini belum tersimpan.',

@@ -4,7 +4,7 @@ import type { LocalLabour } from '@db/localLabour';
 import { useJudgement } from '@hooks/useJudgement';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
-import { describeAge } from '@i18n/describeAge';
+import { describeAge } from '@i18n/describeTime';
 import { describeValue } from '@i18n/describeReading';
 import { describeRecord } from '@i18n/describeRecord';
 import type { Locale } from '@i18n/locale';

@@ -8,7 +8,7 @@ import { useMembers } from '@hooks/queries/useMembers';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
 import { useOverlays } from '@hooks/useOverlays';
-import { describeLastSync } from '@i18n/describeAge';
+import { describeLastSync } from '@i18n/describeTime';
 import { JoinCodeCard } from './JoinCodeCard';
 import { MemberSheet } from './MemberSheet';
 

@@ -11,7 +11,7 @@ import type { LabourProps } from '@components/WithLabour';
 import { useJudgement } from '@hooks/useJudgement';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
-import { describeAge } from '@i18n/describeAge';
+import { describeAge } from '@i18n/describeTime';
 import { describeValue, flagged, nameOfType } from '@i18n/describeReading';
 import { space } from '@theme/metrics';
 

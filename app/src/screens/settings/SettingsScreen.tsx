@@ -12,7 +12,7 @@ import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
 import { useChangePreferences, usePreference } from '@hooks/usePreference';
 import { useSyncStatus } from '@hooks/useSyncStatus';
-import { describeLastSync } from '@i18n/describeAge';
+import { describeLastSync } from '@i18n/describeTime';
 import { joinParts } from '@i18n/joinParts';
 import { THEME_CHOICES } from '@store/createPreferenceStore';
 import { ReminderSettings } from './ReminderSettings';

@@ -11,7 +11,7 @@ import { useOpenLabours } from '@hooks/queries/useLabours';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
 import { useSyncStatus } from '@hooks/useSyncStatus';
-import { describeLastSync } from '@i18n/describeAge';
+import { describeLastSync } from '@i18n/describeTime';
 import { describeWoman } from '@i18n/describeWoman';
 import { joinParts } from '@i18n/joinParts';
 import { Loaded } from '@components/ui/Loaded';

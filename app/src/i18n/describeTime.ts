@@ -1,9 +1,9 @@
-import { FUTURE_ALLOWANCE, MINUTE } from '@lahira/domain';
+import { DAY, FUTURE_ALLOWANCE, MINUTE } from '@lahira/domain';
 import type { Locale } from './locale';
 
 export function describeAge(age: number, { words, format }: Locale): string {
   if (age < -FUTURE_ALLOWANCE) {
-    return words.common.datedAhead;
+    return words.common.wrongTime;
   }
   return age < MINUTE ? words.common.justNow : words.common.ago(format.duration(age));
 }
@@ -16,4 +16,12 @@ export function describeLastSync(
   return syncedAt === undefined
     ? words.sync.never
     : words.sync.lastSynced(format.moment(syncedAt, now));
+}
+
+/** How long until something is due. Nothing is due a day from now, unless a clock is wrong. */
+export function describeWait(wait: number, { words, format }: Locale): string {
+  if (wait > 0) {
+    return wait > DAY ? words.common.wrongTime : words.due.in(format.duration(wait));
+  }
+  return wait === 0 ? words.due.now : words.due.late(format.duration(-wait));
 }

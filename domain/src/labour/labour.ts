@@ -3,7 +3,7 @@ import type { Birth } from '../records/birth';
 import type { Case } from '../records/case';
 import type { DeliveryNotes } from '../records/deliveryNotes';
 import type { Entity, RecordOf } from '../records/entities';
-import type { Medication } from '../records/medication';
+import { isOxytocinInjection, type Medication } from '../records/medication';
 import type { Note } from '../records/note';
 import type { Observation } from '../records/observation';
 import type { Outcome } from '../records/outcome';
@@ -25,6 +25,18 @@ export interface Labour {
 
 export function withoutDeleted<Entry extends { deleted: boolean }>(entries: Entry[]): Entry[] {
   return entries.filter((entry) => !entry.deleted);
+}
+
+/** The first-born first. */
+export function babiesOf({ births }: Labour): Birth[] {
+  return withoutDeleted(births).sort((a, b) => a.fetus - b.fetus);
+}
+
+/** The oxytocin injections, the earliest first. */
+export function injectionsOf({ medications }: Labour): Medication[] {
+  return withoutDeleted(medications)
+    .filter(isOxytocinInjection)
+    .sort((a, b) => Date.parse(a.givenAt) - Date.parse(b.givenAt));
 }
 
 /** Nothing has been measured, given or born. */

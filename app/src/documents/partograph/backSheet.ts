@@ -1,13 +1,13 @@
 import {
   CHECKS_WANTED,
   DELIVERY_SECTIONS,
-  isOxytocinInjection,
+  injectionsOf,
   isReferred,
   minuteOf,
   questionOf,
   series,
   twinOf,
-  withoutDeleted,
+  babiesOf,
   type DeliveryField,
   type DeliverySection,
 } from '@lahira/domain';
@@ -55,19 +55,14 @@ function knownFacts({
     from === undefined || to === undefined || to < from ? '' : format.duration(to - from);
   const yesOrNo = (label: string, answer?: boolean) => ticked(label, [true, false], answer, locale);
 
-  const [injection = '', ...repeats] = withoutDeleted(labour.medications)
-    .filter(isOxytocinInjection)
-    .sort((a, b) => a.givenAt.localeCompare(b.givenAt))
-    .map(({ dose, givenAt }) => {
-      const delay = between(lastBirthAt, minuteOf(givenAt));
-      return joinParts([dose, format.clock(givenAt), delay && form.afterBirth(delay)]);
-    });
-  const babies = withoutDeleted(labour.births)
-    .sort((a, b) => a.fetus - b.fetus)
-    .map((birth) => ({
-      label: nameOfBirth(twinOf(labour.case, birth.fetus), words),
-      value: joinParts([format.dateTime(birth.birthAt), describeBaby(birth, locale)]),
-    }));
+  const [injection = '', ...repeats] = injectionsOf(labour).map(({ dose, givenAt }) => {
+    const delay = between(lastBirthAt, minuteOf(givenAt));
+    return joinParts([dose, format.clock(givenAt), delay && form.afterBirth(delay)]);
+  });
+  const babies = babiesOf(labour).map((birth) => ({
+    label: nameOfBirth(twinOf(labour.case, birth.fetus), words),
+    value: joinParts([format.dateTime(birth.birthAt), describeBaby(birth, locale)]),
+  }));
 
   return {
     general: [

@@ -1,4 +1,4 @@
-import { isOxytocinInjection, twinOf, withoutDeleted } from '@lahira/domain';
+import { injectionsOf, twinOf, babiesOf } from '@lahira/domain';
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '@components/ui/Button';
@@ -28,9 +28,7 @@ export function AfterBirthView({ labour, onTapEntries }: LabourViewProps) {
   const caseId = labour.case.id;
   const { add } = useOpenEntry(caseId);
   const isActive = !labour.outcome;
-  const injections = withoutDeleted(labour.medications)
-    .filter(isOxytocinInjection)
-    .sort((a, b) => a.givenAt.localeCompare(b.givenAt));
+  const injections = injectionsOf(labour);
 
   const stampInjection = useStamp(labour, words.birth.injection, (givenAt) => ({
     entity: 'medication',
@@ -57,23 +55,19 @@ export function AfterBirthView({ labour, onTapEntries }: LabourViewProps) {
   return (
     <ScrollView contentContainerStyle={[layout.column, styles.view]}>
       <Card isList>
-        {withoutDeleted(labour.births)
-          .sort((a, b) => a.fetus - b.fetus)
-          .map((birth) => (
-            <ListRow
-              key={birth.id}
-              title={nameOfBirth(twinOf(labour.case, birth.fetus), words)}
-              detail={
-                describeBaby(birth, locale) || (isActive ? words.birth.addDetails : undefined)
-              }
-              trailing={<Text variant="value">{format.clock(birth.birthAt)}</Text>}
-              onPress={() =>
-                isActive
-                  ? navigate('Birth', { caseId, fetus: birth.fetus })
-                  : onTapEntries([birth.id])
-              }
-            />
-          ))}
+        {babiesOf(labour).map((birth) => (
+          <ListRow
+            key={birth.id}
+            title={nameOfBirth(twinOf(labour.case, birth.fetus), words)}
+            detail={describeBaby(birth, locale) || (isActive ? words.birth.addDetails : undefined)}
+            trailing={<Text variant="value">{format.clock(birth.birthAt)}</Text>}
+            onPress={() =>
+              isActive
+                ? navigate('Birth', { caseId, fetus: birth.fetus })
+                : onTapEntries([birth.id])
+            }
+          />
+        ))}
         <ListRow
           title={words.birth.injection}
           detail={

@@ -1,8 +1,7 @@
 import {
   CHECKS_WANTED,
   countChecksDone,
-  isOxytocinInjection,
-  withoutDeleted,
+  injectionsOf,
   type Course,
   type Labour,
 } from '@lahira/domain';
@@ -25,7 +24,7 @@ export function missingAtClosing(
     babies.some(({ weightGrams }) => weightGrams === undefined) && words.fields.weightGrams,
     babies.some(({ liveBirth, apgar5 }) => liveBirth && apgar5 === undefined) &&
       words.fields.apgar5,
-    !withoutDeleted(labour.medications).some(isOxytocinInjection) && words.form.injection,
+    injectionsOf(labour).length === 0 && words.form.injection,
     course.milestones.placentaAt === undefined && words.birth.placenta,
     course.bloodLossMl === undefined && words.types.blood_loss,
     checksDone < CHECKS_WANTED &&

@@ -12,7 +12,7 @@ export function useAction<Given extends unknown[]>(
 ): Action<Given> {
   const { showFailure } = useOverlays();
   const [isRunning, setIsRunning] = useState(false);
-  // A second tap can come before the render that disables the button.
+  // A second tap can come before the render that sets `isRunning`.
   const hasStarted = useRef(false);
 
   async function run(...given: Given): Promise<void> {

@@ -25,13 +25,16 @@ export function createFormat(
   /** Without a thousands mark, as it is typed. */
   const plainNumber = (value: number) =>
     String(Math.round(value * 100) / 100).replace('.', decimalMark);
+  const number = (value: number) =>
+    plainNumber(value).replace(/\B(?=(\d{3})+(?!\d))/g, thousandsMark);
 
   return {
     clock,
     date,
     decimalMark,
     plainNumber,
-    number: (value: number) => plainNumber(value).replace(/\B(?=(\d{3})+(?!\d))/g, thousandsMark),
+    number,
+    millilitres: (volume: number) => `${number(volume)} mL`,
     dateTime,
     /** The clock alone on the same day as `now`, and with the date on any other. */
     moment: (time: Time, now: number) => (date(time) === date(now) ? clock(time) : dateTime(time)),

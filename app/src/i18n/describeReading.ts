@@ -54,7 +54,7 @@ export function describeValue(reading: ReadingValue, { words, format }: Locale):
       const parts = [
         protein !== undefined && `${words.readings.protein} ${describeDipstick(protein)}`,
         acetone !== undefined && `${words.readings.acetone} ${describeDipstick(acetone)}`,
-        ml !== undefined && `${format.number(ml)} mL`,
+        ml !== undefined && format.millilitres(ml),
       ];
       return joinParts(parts, ', ');
     }
@@ -68,7 +68,7 @@ export function describeValue(reading: ReadingValue, { words, format }: Locale):
     case 'bladder':
       return words.codes[reading.state];
     case 'blood_loss':
-      return `${format.number(reading.ml)} mL`;
+      return format.millilitres(reading.ml);
   }
 }
 

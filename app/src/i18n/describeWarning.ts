@@ -24,7 +24,7 @@ export function describeFinding(finding: Finding, patient: Case, locale: Locale)
   const { words, format } = locale;
   switch (finding.type) {
     case 'blood_total':
-      return words.readings.inAll(`${format.number(finding.ml)} mL`);
+      return words.readings.inAll(format.millilitres(finding.ml));
     case 'waiting':
       return words.readings.since(format.moment(finding.since, finding.at));
     case 'apgar':

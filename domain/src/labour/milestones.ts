@@ -59,17 +59,17 @@ export function milestonesOf(labour: Labour, readings: Reading[]): Milestones {
   };
 }
 
-export function stageOf({
-  activeAt,
-  fullyDilatedAt,
-  firstBirthAt,
-  lastBirthAt,
-  placentaAt,
-}: Milestones): Stage {
+/** A first twin's birth shows full dilation, even if nobody examined her. */
+export function secondStageSince({ fullyDilatedAt, firstBirthAt }: Milestones): number | undefined {
+  return fullyDilatedAt ?? firstBirthAt;
+}
+
+export function stageOf(milestones: Milestones): Stage {
+  const { activeAt, lastBirthAt, placentaAt } = milestones;
   if (lastBirthAt !== undefined) {
     return placentaAt === undefined ? 'third' : 'fourth';
   }
-  if ((fullyDilatedAt ?? firstBirthAt) !== undefined) {
+  if (secondStageSince(milestones) !== undefined) {
     return 'second';
   }
   return activeAt === undefined ? 'latent' : 'active';

@@ -17,6 +17,11 @@ export interface Line {
   to: CervixPoint;
 }
 
+interface Lines {
+  alert: Line;
+  action: Line;
+}
+
 /** An examination in the active phase. A lag above 0 ms is right of the alert line. */
 export type JudgedDilation = Dilation & { lag: number };
 
@@ -24,17 +29,24 @@ export interface Progress {
   /** The first examination of 4 cm or more. */
   start: CervixPoint;
   /** A woman first found fully dilated has none. */
-  lines?: { alert: Line; action: Line };
+  lines?: Lines;
   examinations: JudgedDilation[];
   /** Between the last two examinations of the active phase. */
   cmPerHour?: number;
 }
 
 /** One centimetre an hour, up to full dilation. */
-export function lineFrom({ at, cm }: CervixPoint): Line {
+function lineFrom({ at, cm }: CervixPoint): Line {
   return {
     from: { at, cm },
     to: { at: at + (FULL_DILATION_CM - cm) * HOUR, cm: FULL_DILATION_CM },
+  };
+}
+
+export function linesFrom(start: CervixPoint): Lines {
+  return {
+    alert: lineFrom(start),
+    action: lineFrom({ ...start, at: start.at + ACTION_LINE_LAG }),
   };
 }
 
@@ -61,14 +73,10 @@ export function progressOf(dilations: Dilation[]): Progress | undefined {
   const examinations = active
     .filter((dilation, index) => !repeatsFullDilation(dilation, index))
     .map((dilation) => ({ ...dilation, lag: lagOf(dilation, start) }));
-  const lines = {
-    alert: lineFrom(start),
-    action: lineFrom({ ...start, at: start.at + ACTION_LINE_LAG }),
-  };
 
   return {
     start,
-    lines: start.cm < FULL_DILATION_CM ? lines : undefined,
+    lines: start.cm < FULL_DILATION_CM ? linesFrom(start) : undefined,
     examinations,
     cmPerHour: paceOf(examinations),
   };

@@ -1,7 +1,6 @@
 import {
   applyChanges,
   ENTITIES,
-  isTakenAfterClosing,
   stampRecord,
   toIso,
   type SyncedRecord,
@@ -11,12 +10,7 @@ import {
 import type { CallingMember } from '../auth/callers';
 import type { Casebook } from './Casebook';
 import { mergeFields } from './mergeFields';
-import { refusalOf } from './refusalOf';
-
-export function arrivesLate({ entity, id }: Write, caseId: string, casebook: Casebook): boolean {
-  const isClosed = casebook.find('outcome', caseId) !== undefined;
-  return isClosed && !isTakenAfterClosing(entity, !casebook.find(entity, id));
-}
+import { arrivesLate, refusalOf } from './refusalOf';
 
 /** An outcome closes its case, and any entry revives a case that was deleted as empty. */
 function updateCase(write: Write, entry: SyncedRecord, caseId: string, casebook: Casebook): void {

@@ -19,14 +19,18 @@ function refusalIfUnknown({ entity, id, baseVersion }: Write, caseId: string, ca
   return lacksCase || lacksRecord ? 'unknown_record' : undefined;
 }
 
+export function arrivesLate({ entity, id }: Write, caseId: string, casebook: Casebook): boolean {
+  const isClosed = casebook.find('outcome', caseId) !== undefined;
+  return isClosed && !isTakenAfterClosing(entity, !casebook.find(entity, id));
+}
+
 function refusalIfClosed(write: Write, caseId: string, casebook: Casebook, writer: CallingMember) {
-  const outcome = casebook.find('outcome', caseId);
-  if (!outcome || isTakenAfterClosing(write.entity, !casebook.find(write.entity, write.id))) {
+  if (!arrivesLate(write, caseId, casebook)) {
     return undefined;
   }
+  const closingSessionId = casebook.find('outcome', caseId)?.merge.lastSessionId;
   const closedVersion = casebook.find('case', caseId)?.merge.closedVersion ?? 0;
-  const knewOfClosing =
-    write.caseVersion >= closedVersion || outcome.merge.lastSessionId === writer.sessionId;
+  const knewOfClosing = write.caseVersion >= closedVersion || closingSessionId === writer.sessionId;
   return knewOfClosing || write.entity === 'outcome' || deletesCase(write)
     ? 'case_closed'
     : undefined;

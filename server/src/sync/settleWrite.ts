@@ -8,9 +8,10 @@ import {
 import type { Insertable } from 'kysely';
 import type { CallingMember } from '../auth/callers';
 import type { Tables } from '../db/tables';
-import { applyWrite, arrivesLate } from './applyWrite';
+import { applyWrite } from './applyWrite';
 import type { Casebook } from './Casebook';
 import { namedCaseId, type IncomingWrite } from './incomingWrite';
+import { arrivesLate } from './refusalOf';
 
 export type LogEntry = Insertable<Tables['writeLog']>;
 

@@ -88,7 +88,7 @@ function knownFacts({
       { label: form.stage3Length, value: between(lastBirthAt, placentaAt) },
       {
         label: words.birth.totalLoss,
-        value: bloodLossMl === undefined ? '' : `${format.number(bloodLossMl)} mL`,
+        value: bloodLossMl === undefined ? '' : format.millilitres(bloodLossMl),
       },
       { label: form.injection, value: injection },
       { label: form.secondInjection, value: repeats.join('; ') },

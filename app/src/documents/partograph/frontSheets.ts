@@ -1,12 +1,4 @@
-import {
-  ACTION_LINE_LAG,
-  ACTIVE_PHASE_CM,
-  HOUR,
-  lineFrom,
-  MINUTE,
-  series,
-  type Entry,
-} from '@lahira/domain';
+import { ACTIVE_PHASE_CM, HOUR, linesFrom, MINUTE, series, type Entry } from '@lahira/domain';
 import { endOf, isPlausible, type Axis } from '@chart/axis';
 import { drawPanels, type PlacedPanel } from '@chart/drawPanels';
 import { isWrittenOut } from '@chart/panels/drugs';
@@ -40,10 +32,7 @@ export function frontSheetsOf({ labour, judgement, locale }: Dossier): FrontShee
     at <= lastBirthAt &&
     isPlausible(at, first.at);
   const lastCharted = plot.entries.filter(({ at }) => isCharted(at)).at(-1)?.at ?? start;
-  const lines = {
-    alert: lineFrom({ at: start, cm: ACTIVE_PHASE_CM }),
-    action: lineFrom({ at: start + ACTION_LINE_LAG, cm: ACTIVE_PHASE_CM }),
-  };
+  const lines = linesFrom({ at: start, cm: ACTIVE_PHASE_CM });
 
   return series(Math.floor((lastCharted - start) / HOUR / SHEET_HOURS) + 1, 0, SHEET_HOURS).map(
     (hoursBefore) => {

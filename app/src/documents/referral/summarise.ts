@@ -80,10 +80,7 @@ function observationFacts({ labour, judgement, locale, now }: Dossier): Fact[] {
         ]),
       ),
     ),
-    fact(
-      words.birth.totalLoss,
-      bloodLossMl === undefined ? '' : `${format.number(bloodLossMl)} mL`,
-    ),
+    fact(words.birth.totalLoss, bloodLossMl === undefined ? '' : format.millilitres(bloodLossMl)),
   ];
 }
 

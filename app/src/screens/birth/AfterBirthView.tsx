@@ -97,9 +97,7 @@ export function AfterBirthView({ labour, onTapEntries }: LabourViewProps) {
         <ListRow
           title={words.birth.totalLoss}
           detail={
-            bloodLossMl === undefined
-              ? words.common.notRecorded
-              : `${format.number(bloodLossMl)} mL`
+            bloodLossMl === undefined ? words.common.notRecorded : format.millilitres(bloodLossMl)
           }
           trailing={action(words.types.blood_loss, words.birth.add, () => add('blood_loss'), true)}
         />

@@ -1,8 +1,8 @@
 import {
+  babiesOf,
   fetusNumbers,
   isReferred,
   outcomeFieldsSchema,
-  withoutDeleted,
   type Fields,
   type Labour,
 } from '@lahira/domain';
@@ -43,7 +43,7 @@ export type Closing = z.output<ReturnType<typeof closingSchema>>;
 
 /** The form, filled from what is already recorded. */
 export function closingValues(labour: Labour, format: Format): ClosingValues {
-  const births = withoutDeleted(labour.births);
+  const births = babiesOf(labour);
   const recordedMode = births.find(({ mode }) => mode)?.mode;
   const mode = births.length === 0 && isReferred(labour) ? 'referred_out' : recordedMode;
   return {

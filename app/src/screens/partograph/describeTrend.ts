@@ -1,4 +1,4 @@
-import { ACTION_LINE_LAG, type Judgement, type Labour } from '@lahira/domain';
+import { ACTION_LINE_LAG, secondStageSince, type Judgement, type Labour } from '@lahira/domain';
 import { joinParts } from '@i18n/joinParts';
 import type { Locale } from '@i18n/locale';
 
@@ -33,11 +33,11 @@ export function describeTrend(
     ]);
   }
 
-  const { fullyDilatedAt, firstBirthAt, lastBirthAt, placentaAt } = milestones;
+  const { lastBirthAt, placentaAt } = milestones;
   const since = {
     latent: undefined,
     active: undefined,
-    second: fullyDilatedAt ?? firstBirthAt,
+    second: secondStageSince(milestones),
     third: lastBirthAt,
     fourth: placentaAt,
   }[stage];

@@ -1,5 +1,5 @@
 import type { Labour } from '../../labour/labour';
-import type { Milestones } from '../../labour/milestones';
+import { secondStageSince, type Milestones } from '../../labour/milestones';
 import { HOUR, MINUTE } from '../../time';
 import type { RuleCode } from '../ruleCodes';
 
@@ -26,8 +26,7 @@ function wasBirthRecordedAtClosing({ births, outcome }: Labour): boolean {
 
 export function waitsOf(milestones: Milestones, labour: Labour): Wait[] {
   const { para } = labour.case;
-  const { latentAt, activeAt, rupturedAt, fullyDilatedAt, firstBirthAt, lastBirthAt, placentaAt } =
-    milestones;
+  const { latentAt, activeAt, rupturedAt, firstBirthAt, lastBirthAt, placentaAt } = milestones;
   return [
     {
       code: 'latent_prolonged',
@@ -43,7 +42,7 @@ export function waitsOf(milestones: Milestones, labour: Labour): Wait[] {
     },
     {
       code: 'second_stage_prolonged',
-      since: fullyDilatedAt ?? firstBirthAt,
+      since: secondStageSince(milestones),
       until: [lastBirthAt],
       opensAfter: para === 0 ? 2 * HOUR : HOUR,
       urgentAfter: para === 0 ? 3 * HOUR : 2 * HOUR,

@@ -31,7 +31,7 @@ export function frontSheetsOf({ labour, judgement, locale }: Dossier): FrontShee
     at >= first.at - SAME_ROUND &&
     at <= lastBirthAt &&
     isPlausible(at, first.at);
-  const lastCharted = plot.entries.filter(({ at }) => isCharted(at)).at(-1)?.at ?? start;
+  const lastCharted = Math.max(start, ...plot.entries.map(({ at }) => at).filter(isCharted));
   const lines = linesFrom({ at: start, cm: ACTIVE_PHASE_CM });
 
   return series(Math.floor((lastCharted - start) / HOUR / SHEET_HOURS) + 1, 0, SHEET_HOURS).map(

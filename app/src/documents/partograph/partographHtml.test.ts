@@ -50,3 +50,9 @@ it.each([
 ])('does not drop %s', (_, entries, text) => {
   expect(printed(...entries)).toContain(text);
 });
+
+it('prints a front sheet when the birth is dated just before the first examination', () => {
+  const dossier = dossierOf(fhr('09:50', 140), birth('09:55'), dilation('10:00', 4));
+
+  expect(frontSheetsOf(dossier)).toHaveLength(1);
+});

@@ -1,4 +1,4 @@
-import { withoutDeleted } from '@lahira/domain';
+import { babiesOf } from '@lahira/domain';
 import { useWard } from '@context/WardContext';
 import type { LocalLabour } from '@db/localLabour';
 import type { Dossier } from '@documents/dossier';
@@ -9,7 +9,7 @@ import { useNow } from './useNow';
 
 export function useDossier(labour: LocalLabour): Dossier {
   const { me, find } = useColleagues();
-  const [birth] = withoutDeleted(labour.births);
+  const [birth] = babiesOf(labour);
   return {
     labour,
     judgement: useJudgement(labour),

@@ -1,4 +1,4 @@
-import { isReferred, withoutDeleted, type RuleCode } from '@lahira/domain';
+import { babiesOf, isReferred, type RuleCode } from '@lahira/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
@@ -24,7 +24,7 @@ export const HistoryCard = memo(({ labour }: LabourProps) => {
   const marks = MARKED_RULES.filter((code) =>
     labour.storedWarnings.some(({ ruleCode }) => ruleCode === code),
   );
-  const babies = withoutDeleted(labour.births).map(({ liveBirth, babySex, weightGrams }) =>
+  const babies = babiesOf(labour).map(({ liveBirth, babySex, weightGrams }) =>
     describeBaby({ liveBirth, babySex, weightGrams }, locale),
   );
 

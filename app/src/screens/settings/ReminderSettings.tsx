@@ -18,7 +18,7 @@ const TEST_DELAY = 5000;
 
 export function ReminderSettings() {
   const { reminders: words } = useLocale().words;
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const { reminders, now } = useServices();
   const { showToast } = useOverlays();
   const { data: obstacles = [] } = useRingObstacles();
@@ -38,7 +38,7 @@ export function ReminderSettings() {
       <Switch
         value={isOn}
         trackColor={{ true: colors.action, false: colors.outline }}
-        thumbColor={colors.card}
+        thumbColor={isDark ? colors.text : colors.card}
       />
     </View>
   );

@@ -5,6 +5,6 @@ const appFolders = Object.keys(paths).map((alias) => alias.slice(1, -2));
 module.exports = {
   ...require('../jest.node'),
   displayName: 'sync',
-  roots: ['<rootDir>/sync'],
+  roots: ['<rootDir>/sync', '<rootDir>/upgrade'],
   moduleNameMapper: { [`^@(${appFolders.join('|')})/(.*)`]: '<rootDir>/../app/src/$1/$2' },
 };

@@ -65,6 +65,8 @@ export async function startPhone(api: TestApi) {
       await session().enrol(enrolment);
       await sync();
     },
+    installDatabase: (name: string, file: Uint8Array) =>
+      services.databases.files.set(name, new Database(file)),
     /** As after the app was killed: only what was stored is left. */
     restart() {
       store = createSessionStore(services);

@@ -59,6 +59,20 @@ export async function signIn(api: Reachable, email = newEmail()) {
       (await callAsHer<PushReply>('POST /sync', { sentAt: toIso(Date.now()), writes })).body
         .results,
     pull: async (since = '') => (await callAsHer<PullReply>(`GET /sync?since=${since}`)).body,
+    /** Every page of a pull from the start, with each list's records joined. */
+    async pullAll(): Promise<Record<string, unknown[]>> {
+      const lists: Record<string, unknown[]> = {};
+      let page: PullReply | undefined;
+      do {
+        page = await caller.pull(page?.cursor);
+        for (const [name, records] of Object.entries(page)) {
+          if (Array.isArray(records)) {
+            lists[name] = [...(lists[name] ?? []), ...records];
+          }
+        }
+      } while (page.hasMore);
+      return lists;
+    },
   };
   return caller;
 }

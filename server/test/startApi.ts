@@ -1,6 +1,6 @@
 import { settableClock } from '@lahira/domain/test/settableClock';
 import { buildServer, connectDatabase, migrate, smtpMailer } from '../src';
-import { createScratchDatabase } from './scratchDatabase';
+import { createScratchDatabase, type ScratchDatabase } from './scratchDatabase';
 import { startInbox } from './startInbox';
 
 export const TEST_SECRET = 'a secret that only the tests know of';
@@ -8,8 +8,11 @@ export const TEST_SECRET = 'a secret that only the tests know of';
 export type TestApi = Awaited<ReturnType<typeof startApi>>;
 
 /** The real server on a free local port, with its own database, an inbox and a clock to set. */
-export async function startApi(options?: Parameters<typeof buildServer>[1]) {
-  const database = await createScratchDatabase();
+export async function startApi(
+  options?: Parameters<typeof buildServer>[1],
+  existing?: ScratchDatabase,
+) {
+  const database = existing ?? (await createScratchDatabase());
   const inbox = await startInbox();
   const droppedConnections: Error[] = [];
   const db = connectDatabase(database.url, (error) => droppedConnections.push(error));

@@ -9,6 +9,38 @@ const forbidImports = (files, group, message) => ({
   },
 });
 
+/** The app's folders, the lowest first. Each may import only from those before it. */
+const APP_LAYERS = [
+  'utils',
+  'theme',
+  'services',
+  'errors',
+  'i18n',
+  'observations',
+  'text',
+  'api',
+  'db',
+  'sync',
+  'reminders',
+  'session',
+  'store',
+  'chart',
+  'documents',
+  'context',
+  'hooks',
+  'components',
+  'screens',
+  'navigation',
+];
+
+const layerZones = APP_LAYERS.slice(1).map((layer, index) => ({
+  from: `./app/src/${layer}`,
+  target: APP_LAYERS.slice(0, index + 1).map((lower) => `./app/src/${lower}`),
+  // A screen needs the types of the routes.
+  except: ['./routes.ts'],
+  message: 'See APP_LAYERS in .eslintrc.js.',
+}));
+
 module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:import/typescript'],
@@ -32,6 +64,7 @@ module.exports = {
           { target: './domain', from: ['./app', './server', './dev'] },
           { target: './app', from: ['./server', './dev'] },
           { target: './server', from: ['./app', './dev'] },
+          ...layerZones,
         ],
       },
     ],
@@ -58,8 +91,13 @@ module.exports = {
       'Screens reach data through hooks.',
     ),
     forbidImports(
+      ['app/src/chart/**', 'app/src/documents/**'],
+      ['@api/*', '@db/*', '@sync/*', '@reminders/*', '@session/*', '@store/*'],
+      'Charts and documents are drawn from the data that they are given.',
+    ),
+    forbidImports(
       ['app/src/db/**', 'app/src/sync/**', 'app/src/session/**'],
-      ['react', 'react-native', '@hooks/*', '@screens/*', '@components/*'],
+      ['react', 'react-native'],
       'Storage, sync and the session run without React.',
     ),
   ],

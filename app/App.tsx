@@ -1,24 +1,24 @@
 import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { CrashBoundary } from '@components/CrashBoundary';
-import { LookProvider } from '@context/LookContext';
-import { createPhone, PhoneContext } from '@context/PhoneContext';
+import { ErrorBoundary } from '@components/ErrorBoundary';
+import { AppearanceProvider } from '@context/AppearanceContext';
+import { AppContext, createAppContext } from '@context/AppContext';
 import { AppNavigator } from '@navigation/AppNavigator';
 import type { DeviceServices } from '@services/deviceServices';
 
 export function App({ services }: { services: DeviceServices }) {
-  const [phone] = useState(() => createPhone(services));
+  const [app] = useState(() => createAppContext(services));
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <PhoneContext value={phone}>
-          <LookProvider>
-            <CrashBoundary>
+        <AppContext value={app}>
+          <AppearanceProvider>
+            <ErrorBoundary>
               <AppNavigator />
-            </CrashBoundary>
-          </LookProvider>
-        </PhoneContext>
+            </ErrorBoundary>
+          </AppearanceProvider>
+        </AppContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -1,4 +1,8 @@
-import type { ReminderScheduler, ReminderText, RingObstacle } from '@services/reminderScheduler';
+import type {
+  ReminderPermission,
+  ReminderScheduler,
+  ReminderText,
+} from '@services/reminderScheduler';
 
 export interface FakeReminder {
   caseId: string;
@@ -13,7 +17,7 @@ export class FakeReminders implements ReminderScheduler {
   rung: FakeReminder[] = [];
   answer: 'granted' | 'denied' = 'granted';
   timesAsked = 0;
-  settingsOpened: RingObstacle[] = [];
+  settingsOpened: ReminderPermission[] = [];
   private readonly tapListeners = new Set<(caseId: string) => void>();
 
   async schedule(caseId: string, type: string, fireAt: number, text: ReminderText) {
@@ -30,12 +34,12 @@ export class FakeReminders implements ReminderScheduler {
     return this.answer;
   }
 
-  async obstacles(): Promise<RingObstacle[]> {
+  async missingPermissions(): Promise<ReminderPermission[]> {
     return this.answer === 'denied' ? ['permission'] : [];
   }
 
-  async openSettings(obstacle: RingObstacle) {
-    this.settingsOpened.push(obstacle);
+  async openSettings(permission: ReminderPermission) {
+    this.settingsOpened.push(permission);
   }
 
   watchTaps(listener: (caseId: string) => void) {

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
-import { admission, at, CASE_ID } from '@lahira/domain/test/labours';
+import { at, CASE_ID, caseAdmitted } from '@lahira/domain/test/labours';
 import { act, configure, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { migrate } from '@db/migrate';
 import { readLabour } from '@db/readLabour';
@@ -46,12 +46,12 @@ export async function renderApp({
 
   render(<App services={services} />);
   await screen.findByText(user ? FACILITY.name : 'Lahira');
-  await settle();
+  await flush();
   return {
     services,
     stored: () => readLabour(db, CASE_ID),
-    pick: (picked) => settle(() => services.picker.shown.onPick(at(picked))),
-    pressBack: () => settle(() => services.backButton.press()),
+    pick: (picked) => flush(() => services.picker.shown.onPick(at(picked))),
+    pressBack: () => flush(() => services.backButton.press()),
     setClock(later) {
       time.now = at(later);
     },
@@ -61,7 +61,7 @@ export async function renderApp({
 /** On the partograph of Siti Aminah in bed 3, admitted at 08:00 unless the entries say otherwise. */
 export async function atBedside(entries = [], options?) {
   const app = await renderApp({
-    entries: [admission('08:00', { bed: '3' }), ...entries],
+    entries: [caseAdmitted('08:00', { bed: '3' }), ...entries],
     ...options,
   });
   await tap(/^SA/);
@@ -69,7 +69,7 @@ export async function atBedside(entries = [], options?) {
 }
 
 /** Lets SQLite and the queries that it feeds finish. */
-export function settle(action = () => {}) {
+export function flush(action = () => {}) {
   return act(async () => {
     action();
     await new Promise((resolve) => setTimeout(resolve, 10));
@@ -79,7 +79,7 @@ export function settle(action = () => {}) {
 export async function tap(...names) {
   for (const name of names) {
     const button = await screen.findByRole('button', { name });
-    await settle(() => fireEvent.press(button));
+    await flush(() => fireEvent.press(button));
   }
 }
 
@@ -87,12 +87,12 @@ export async function choose(group, name) {
   const [option] = (await screen.findAllByLabelText(group)).flatMap((part) =>
     within(part).queryAllByRole('radio', { name }),
   );
-  await settle(() => fireEvent.press(option));
+  await flush(() => fireEvent.press(option));
 }
 
 export async function type(values) {
   for (const [label, text] of Object.entries(values)) {
     const box = (await screen.findAllByLabelText(label)).find((part) => part.type === 'TextInput');
-    await settle(() => fireEvent.changeText(box, text));
+    await flush(() => fireEvent.changeText(box, text));
   }
 }

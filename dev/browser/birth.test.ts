@@ -1,4 +1,4 @@
-import { admission, birth, dilation, placenta } from '@lahira/domain/test/labours';
+import { birth, caseAdmitted, dilation, placenta } from '@lahira/domain/test/labours';
 import { admitThroughForm } from './routines';
 import { expect, test } from './ward';
 
@@ -61,7 +61,10 @@ test('a labour runs from the first stage to closing, with nothing missing', asyn
 });
 
 test('twins are two births, and one may be stillborn', async ({ ward }) => {
-  const phone = await ward.atBedside(admission('08:00', { fetusCount: 2 }), dilation('09:40', 10));
+  const phone = await ward.atBedside(
+    caseAdmitted('08:00', { fetusCount: 2 }),
+    dilation('09:40', 10),
+  );
 
   await phone.tap('Baby 1 born', 'Baby 2 born', 'Close case');
   await phone.select('Outcome', 'Spontaneous vaginal');

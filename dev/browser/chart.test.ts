@@ -1,11 +1,11 @@
-import { admission, dilation, everythingAt, fhr } from '@lahira/domain/test/labours';
+import { caseAdmitted, dilation, everythingAt, fhr } from '@lahira/domain/test/labours';
 import { lightColors } from '@theme/colors';
 import { tapHeartRate } from './chart';
 import { expect, test } from './ward';
 
 test('a small phone shows all that matters without scrolling', async ({ ward }) => {
   const phone = await ward.atBedside(
-    admission('02:00'),
+    caseAdmitted('02:00'),
     ...everythingAt('09:30'),
     fhr('09:55', 105),
   );

@@ -1,7 +1,7 @@
 import { series } from '@lahira/domain';
 import {
-  admission,
   birth,
+  caseAdmitted,
   dilation,
   drug,
   everythingAt,
@@ -14,7 +14,7 @@ import { readPdf } from './pdf';
 import { expect, test } from './ward';
 
 const NAME = '<b>Ni Luh & "Ayu"</b>';
-const admitted = admission('08:00', { patientName: NAME, riskFactors: ['previous_caesarean'] });
+const admitted = caseAdmitted('08:00', { patientName: NAME, riskFactors: ['previous_caesarean'] });
 
 async function printPartograph(phone) {
   await phone.tap('More');

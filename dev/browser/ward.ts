@@ -1,16 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { birthId, ENTITIES } from '@lahira/domain';
-import { admission, at } from '@lahira/domain/test/labours';
+import { at, caseAdmitted } from '@lahira/domain/test/labours';
 import { call, newColleague, newCoordinator } from '@lahira/server/test/callers';
 import { create } from '@lahira/server/test/writes';
-import { test as base, expect } from '@playwright/test';
+import { expect, test as base } from '@playwright/test';
 import { pushAll } from '../demo/pushAll';
 import { startStage } from '../driver/startStage';
 
 function writesOf(entries, caseId) {
   const admitted = entries.some(({ entity }) => entity === 'case')
     ? entries
-    : [admission('08:00', { bed: '3' }), ...entries];
+    : [caseAdmitted('08:00', { bed: '3' }), ...entries];
   return admitted.map(({ entity, record }) => {
     const ownId = entity === 'birth' ? birthId(caseId, record.fetus) : randomUUID();
     return create(

@@ -11,7 +11,7 @@ export interface Plan {
 
 /** An invented labour with every half-hourly reading, which reaches 8 cm in its last hour. */
 export function inventLabour({ admittedAt, hours, details, random }: Plan): [Write, ...Write[]] {
-  const admission = admit({ admittedAt: toIso(admittedAt), ...details });
+  const caseAdmitted = admit({ admittedAt: toIso(admittedAt), ...details });
   const about = (middle: number, spread: number) =>
     middle + Math.round((random() * 2 - 1) * spread);
 
@@ -43,11 +43,11 @@ export function inventLabour({ admittedAt, hours, details, random }: Plan): [Wri
         const takenAt = toIso(admittedAt + hour * HOUR + Math.floor(random() * MINUTE));
         return create(
           'observation',
-          { caseId: admission.id, takenAt, ...values },
+          { caseId: caseAdmitted.id, takenAt, ...values },
           { editedAt: takenAt },
         );
       },
     );
   });
-  return [admission, ...rounds];
+  return [caseAdmitted, ...rounds];
 }

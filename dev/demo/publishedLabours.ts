@@ -4,7 +4,7 @@ import { admit, create } from '@lahira/server/test/writes';
 
 interface PublishedLabour {
   source: string;
-  patient: Fields & { ruptureAt?: string };
+  caseRecord: Fields & { ruptureAt?: string };
   admittedAt: string;
   entries: (Fields & { at: string; type: string })[];
 }
@@ -22,7 +22,7 @@ const INVENTED: Record<keyof typeof published, Fields> = {
 const sinceMidnight = (clock: string) => Date.parse(`1970-01-01T${clock}Z`);
 
 function writesOf(
-  { source, patient, admittedAt, entries }: PublishedLabour,
+  { source, caseRecord, admittedAt, entries }: PublishedLabour,
   invented: Fields,
   now: number,
 ): Write[] {
@@ -31,15 +31,15 @@ function writesOf(
   const shift = Math.floor((now - lastEntry) / HOUR) * HOUR;
   const timeOf = (clock: string) => toIso(sinceMidnight(clock) + shift);
 
-  const details = { ...invented, ...patient };
-  const admission = admit({
+  const details = { ...invented, ...caseRecord };
+  const caseAdmitted = admit({
     ...details,
     admittedAt: timeOf(admittedAt),
     ruptureAt: details.ruptureAt && timeOf(details.ruptureAt),
   });
-  const caseId = admission.id;
+  const caseId = caseAdmitted.id;
   return [
-    admission,
+    caseAdmitted,
     create('note', {
       caseId,
       text: `Demo. Figures from ${source}. Other details are invented.`,

@@ -1,10 +1,10 @@
 import { closing, fhr } from '@lahira/domain/test/labours';
 import { close, edit } from '@lahira/server/test/writes';
 import { signIn } from '../browser/routines';
-import { inEveryLook } from './everyLook';
+import { inEveryAppearance } from './everyAppearance';
 import { delivered, slowLabour } from './women';
 
-inEveryLook('start', async ({ ward, open, shoot }) => {
+inEveryAppearance('start', async ({ ward, open, shoot }) => {
   const phone = await open();
   const { words } = phone;
   await shoot(phone, 'sign-in');
@@ -42,7 +42,7 @@ inEveryLook('start', async ({ ward, open, shoot }) => {
   await shoot(phone, 'no-history');
 });
 
-inEveryLook('coordinator', async ({ ward, open, shoot, keep }) => {
+inEveryAppearance('coordinator', async ({ ward, open, shoot, keep }) => {
   await ward.admit(...slowLabour());
   await ward.admit(...delivered(), closing('10:00'));
   await ward.newMidwife();
@@ -71,7 +71,7 @@ inEveryLook('coordinator', async ({ ward, open, shoot, keep }) => {
   await shoot(phone, 'member');
 });
 
-inEveryLook('sync', async ({ ward, open, shoot }) => {
+inEveryAppearance('sync', async ({ ward, open, shoot }) => {
   const caseId = await ward.admit(fhr('09:30', 140));
   await ward.admit();
   const phone = await open(await ward.newMidwife());
@@ -103,7 +103,7 @@ inEveryLook('sync', async ({ ward, open, shoot }) => {
   await shoot(phone, 'conflict-and-refusal');
 });
 
-inEveryLook('trouble', async ({ ward, open, shoot }) => {
+inEveryAppearance('trouble', async ({ ward, open, shoot }) => {
   await ward.admit(...slowLabour());
   const phone = await open(ward.sari);
   const { words } = phone;

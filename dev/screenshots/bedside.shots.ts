@@ -1,7 +1,7 @@
-import { inEveryLook } from './everyLook';
+import { inEveryAppearance } from './everyAppearance';
 import { delivered, secondDay, slowLabour, twinsAtRisk } from './women';
 
-inEveryLook('ward', async ({ ward, open, shoot }) => {
+inEveryAppearance('ward', async ({ ward, open, shoot }) => {
   for (const woman of [slowLabour, twinsAtRisk, delivered]) {
     await ward.admit(...woman());
   }
@@ -33,7 +33,7 @@ inEveryLook('ward', async ({ ward, open, shoot }) => {
   await shoot(phone, 'sideways');
 });
 
-inEveryLook('entry', async ({ ward, open, shoot }) => {
+inEveryAppearance('entry', async ({ ward, open, shoot }) => {
   await ward.admit(...slowLabour());
   const phone = await open(ward.sari);
   const { entry, types, readings, common } = phone.words;
@@ -71,7 +71,7 @@ inEveryLook('entry', async ({ ward, open, shoot }) => {
   await shoot(phone, 'lower-dilation');
 });
 
-inEveryLook('birth', async ({ ward, open, shoot, keep }) => {
+inEveryAppearance('birth', async ({ ward, open, shoot, keep }) => {
   await ward.admit(...delivered());
   const phone = await open(ward.sari);
   const { words } = phone;
@@ -110,7 +110,7 @@ inEveryLook('birth', async ({ ward, open, shoot, keep }) => {
   await shoot(phone, 'history');
 });
 
-inEveryLook('referral', async ({ ward, open, shoot, keep }) => {
+inEveryAppearance('referral', async ({ ward, open, shoot, keep }) => {
   await ward.admit(...slowLabour());
   const phone = await open(ward.sari);
   const { referral, fields, codes, partograph } = phone.words;
@@ -135,7 +135,7 @@ inEveryLook('referral', async ({ ward, open, shoot, keep }) => {
   await keep('partograph.pdf', await phone.shared(partograph.print));
 });
 
-inEveryLook('long-labour', async ({ ward, open, shoot, keep }) => {
+inEveryAppearance('long-labour', async ({ ward, open, shoot, keep }) => {
   await ward.setClock('07:00+1');
   await ward.admit(...slowLabour(), ...secondDay());
   const phone = await open(ward.sari);

@@ -1,9 +1,9 @@
 import {
-  admission,
   birth,
   bladder,
   bloodLoss,
   bp,
+  caseAdmitted,
   changed,
   contraction,
   descent,
@@ -34,7 +34,7 @@ const halfHours = (from, count) =>
   );
 
 export const slowLabour = () => [
-  admission('01:00', {
+  caseAdmitted('01:00', {
     patientName: 'Siti Aminah',
     bed: '3',
     mrn: '01-24-77',
@@ -68,7 +68,7 @@ export const slowLabour = () => [
 ];
 
 export const twinsAtRisk = () => [
-  admission('07:00', {
+  caseAdmitted('07:00', {
     patientName: 'Ni Luh Putu Ayu Kartika Dewi Saraswati',
     bed: 'VK 2',
     fetusCount: 2,
@@ -87,7 +87,7 @@ export const twinsAtRisk = () => [
 ];
 
 export const delivered = () => [
-  admission('04:00', { patientName: 'Maria Kogoya', bed: '5', mrn: '01-24-80' }),
+  caseAdmitted('04:00', { patientName: 'Maria Kogoya', bed: '5', mrn: '01-24-80' }),
   ...halfHours(4, 8).flatMap((clock, index) => [
     fhr(clock, 140 - (index % 3) * 4),
     contraction(clock, 4, 35 + index * 2),

@@ -6,7 +6,8 @@ import { ratesOn, syncInTurn, twoPhones } from './twoPhones';
 const ward = twoPhones();
 
 const sqliteOf = (phone) => [...phone.services.databases.files.values()][0];
-const casesOn = async (phone) => (await phone.ward().db.select('SELECT id FROM caseIndex')).length;
+const casesOn = async (phone) =>
+  (await phone.session().db.select('SELECT id FROM caseIndex')).length;
 
 /** Stops the phone in mid-transaction, as it is about to index this many cases, and restarts it. */
 async function killedAtCase(count, phone, action) {
@@ -37,10 +38,10 @@ it('sends a reading that was saved just before the app was killed', async () => 
 
 it('resumes a first sync that the app was killed in', async () => {
   const { sari, dewi } = ward;
-  const { email } = dewi.session().credentials;
+  const { email } = dewi.auth().credentials;
   await Promise.all(series(50).map(async () => sari.closeCase((await sari.admit()).id)));
   await sari.sync();
-  await dewi.session().signOut();
+  await dewi.auth().signOut();
   await dewi.signIn(email);
   await killedAtCase(30, dewi, dewi.sync);
   const beforeResuming = await casesOn(dewi);

@@ -11,7 +11,7 @@ function storedOn({ services: { databases, keystore, settings } }) {
 }
 
 it('leaves nothing on the phone after a sign-out with everything sent', async () => {
-  await ward.dewi.session().signOut();
+  await ward.dewi.auth().signOut();
 
   expect(storedOn(ward.dewi)).toEqual([]);
 });
@@ -21,9 +21,9 @@ describe('when she signs out with a write waiting and someone from another facil
 
   beforeEach(async () => {
     const { dewi: phone, caseId } = ward;
-    ({ email } = phone.session().credentials);
+    ({ email } = phone.auth().credentials);
     await phone.observe(caseId);
-    await phone.session().signOut();
+    await phone.auth().signOut();
     await phone.enrol();
   });
 
@@ -31,14 +31,14 @@ describe('when she signs out with a write waiting and someone from another facil
     const { dewi: phone } = ward;
 
     expect([
-      await openCaseIds(phone.ward().db),
+      await openCaseIds(phone.session().db),
       phone.link.requests.includes('POST /sync'),
     ]).toEqual([[], false]);
   });
 
   it('sends the write when she is back', async () => {
     const { sari, dewi: phone, caseId } = ward;
-    await phone.session().signOut();
+    await phone.auth().signOut();
     await phone.signIn(email);
 
     await syncInTurn(phone, sari);
@@ -51,7 +51,7 @@ describe('when the server no longer knows her session', () => {
   beforeEach(async () => {
     await ward.api.db
       .deleteFrom('sessions')
-      .where('userId', '=', ward.dewi.ward().user.id)
+      .where('userId', '=', ward.dewi.session().user.id)
       .execute();
     await ward.dewi.sync();
     await ward.dewi.observe(ward.caseId);
@@ -66,7 +66,7 @@ describe('when the server no longer knows her session', () => {
 
   it('sends what she recorded once she has', async () => {
     const { sari, dewi, caseId } = ward;
-    await dewi.signIn(dewi.session().credentials.email);
+    await dewi.signIn(dewi.auth().credentials.email);
 
     await syncInTurn(dewi, sari);
 
@@ -78,13 +78,13 @@ describe('when she is removed with more writes waiting than one push holds', () 
   beforeEach(async () => {
     const { sari, dewi, caseId } = ward;
     await Promise.all(series(250).map(() => dewi.observe(caseId)));
-    await removeMember(sari.ward().client, dewi.ward().user.id);
+    await removeMember(sari.session().client, dewi.session().user.id);
   });
 
   it('hands every one over to the audit', async () => {
     await ward.dewi.sync();
 
-    const audit = await fetchAudit(ward.sari.ward().client, ward.caseId);
+    const audit = await fetchAudit(ward.sari.session().client, ward.caseId);
     expect(audit.filter(({ reason }) => reason === 'member_removed')).toHaveLength(250);
   });
 
@@ -101,7 +101,7 @@ describe('when she is removed with more writes waiting than one push holds', () 
 
   it('then wipes her records, cursor and tokens', async () => {
     await ward.dewi.sync();
-    await ward.dewi.session().resume();
+    await ward.dewi.auth().resume();
 
     expect(storedOn(ward.dewi)).toEqual([]);
   });

@@ -11,7 +11,10 @@ it('sends a round and gets it back in one request', async () => {
 
   await sari.sync();
 
-  expect([sari.link.requests, (await sari.labour(caseId)).ownWrites]).toEqual([['POST /sync'], []]);
+  expect([sari.link.requests, (await sari.labour(caseId)).queuedWrites]).toEqual([
+    ['POST /sync'],
+    [],
+  ]);
 });
 
 it('neither doubles nor contests a write when the reply to its push is lost', async () => {
@@ -25,7 +28,7 @@ it('neither doubles nor contests a write when the reply to its push is lost', as
 
   expect(await sari.labour(caseId)).toMatchObject({
     observations: [{ version: 1 }],
-    ownWrites: [],
+    queuedWrites: [],
   });
 });
 
@@ -85,9 +88,9 @@ it('drains 5,000 waiting writes past a malformed one', async () => {
     entity: 'observation',
     fields: { type: 'fhr', valueNum: 140, takenAt: toIso(Date.now()) },
   };
-  await Promise.all(caseIds.map((caseId) => sari.ward().save(caseId, Array(200).fill(reading))));
+  await Promise.all(caseIds.map((caseId) => sari.session().save(caseId, Array(200).fill(reading))));
   await sari
-    .ward()
+    .session()
     .db.batch([
       ["UPDATE outbox SET write = replace(write, 'fhr', 'oops') WHERE position = 2500", []],
     ]);

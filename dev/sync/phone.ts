@@ -10,13 +10,13 @@ import {
 } from '@lahira/domain';
 import { NEW_FACILITY, newEmail } from '@lahira/server/test/callers';
 import type { TestApi } from '@lahira/server/test/startApi';
-import { WOMAN } from '@lahira/domain/test/woman';
+import { CASE_FIELDS } from '@lahira/domain/test/caseFields';
 import initSqlJs from 'sql.js';
 import type { Enrolment } from '@api/services/facilityApi';
 import { countUnsent } from '@db/outbox';
 import { readLabour } from '@db/readLabour';
 import type { Draft } from '@db/saveDrafts';
-import { createSessionStore } from '@session/createSessionStore';
+import { createAuthStore } from '@store/createAuthStore';
 import { startLink } from './link';
 
 const loadingSqlite = initSqlJs();
@@ -33,49 +33,49 @@ export async function startPhone(api: TestApi) {
     () => api.clock.now() + clock.error,
     () => new Database(),
   );
-  let store = createSessionStore(services);
+  let store = createAuthStore(services);
 
-  const session = () => store.getState();
-  const ward = () => session().ward!;
+  const auth = () => store.getState();
+  const session = () => auth().session!;
   const save = async (caseId: string, draft: object) =>
-    (await ward().save(caseId, [draft as Draft]))[0]!;
+    (await session().save(caseId, [draft as Draft]))[0]!;
 
   async function sync() {
-    const loop = ward().sync;
+    const loop = session().sync;
     await loop.syncNow();
     return loop.status.getState();
   }
 
   async function signIn(email = newEmail()) {
-    await session().requestCode(email);
-    await session().signIn(email, api.inbox.codeFor(email));
+    await auth().requestCode(email);
+    await auth().signIn(email, api.inbox.codeFor(email));
   }
 
   return {
     link,
     clock,
     services,
+    auth,
     session,
-    ward,
     save,
     sync,
     signIn,
     async enrol(enrolment: Enrolment = NEW_FACILITY, email?: string) {
       await signIn(email);
-      await session().enrol(enrolment);
+      await auth().enrol(enrolment);
       await sync();
     },
     installDatabase: (name: string, file: Uint8Array) =>
       services.databases.files.set(name, new Database(file)),
     /** As after the app was killed: only what was stored is left. */
     restart() {
-      store = createSessionStore(services);
-      return session().resume();
+      store = createAuthStore(services);
+      return auth().resume();
     },
     admit: (fields?: Fields) =>
       save(randomUUID(), {
         entity: 'case',
-        fields: { ...WOMAN, admittedAt: toIso(services.now()), ...fields },
+        fields: { ...CASE_FIELDS, admittedAt: toIso(services.now()), ...fields },
       }),
     observe: (caseId: string, valueNum = 140) =>
       save(caseId, {
@@ -86,8 +86,8 @@ export async function startPhone(api: TestApi) {
       save(caseIdOf(before), { entity, before, fields }),
     closeCase: (caseId: string) =>
       save(caseId, { entity: 'outcome', fields: { mode: 'referred_out' } }),
-    labour: (caseId: string) => readLabour(ward().db, caseId),
-    unsent: () => countUnsent(ward().db),
+    labour: (caseId: string) => readLabour(session().db, caseId),
+    unsent: () => countUnsent(session().db),
     discard() {
       link.close();
       services.databases.files.forEach((sqlite) => sqlite.close());

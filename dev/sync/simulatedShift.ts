@@ -1,6 +1,6 @@
 import { DAY, MINUTE } from '@lahira/domain';
 import fc from 'fast-check';
-import { settleConflict } from '@db/settleConflict';
+import { resolveConflict } from '@db/resolveConflict';
 
 const pickFrom = (items, number) => items[number % items.length];
 
@@ -16,8 +16,8 @@ const CASE_ACTIONS = {
   close: (phone, labour) => phone.closeCase(labour.case.id),
   choose: (phone, { conflicts: [conflict] }, number) =>
     conflict &&
-    settleConflict(
-      phone.ward().db,
+    resolveConflict(
+      phone.session().db,
       conflict,
       pickFrom(['mine', 'theirs'], number),
       phone.services.now(),

@@ -1,8 +1,8 @@
-import { applyChanges, groupBy, judgeLabour, series } from '@lahira/domain';
+import { applyChanges, assessLabour, groupBy, series } from '@lahira/domain';
 import { apiForTests } from '@lahira/server/test/apiForTests';
 import { startApiProcess } from '@lahira/server/test/startApiProcess';
 import { dismissDenied } from '@db/outbox';
-import { settleConflict } from '@db/settleConflict';
+import { resolveConflict } from '@db/resolveConflict';
 import { startPhone } from './phone';
 import { workShift } from './simulatedShift';
 import { syncInTurn } from './twoPhones';
@@ -26,7 +26,9 @@ describe.each(SEEDS)('after the shift with seed %i', (seed) => {
   let taken;
 
   async function noteWrites(phone) {
-    for (const { writeId, write, state } of await phone.ward().db.select('SELECT * FROM outbox')) {
+    for (const { writeId, write, state } of await phone
+      .session()
+      .db.select('SELECT * FROM outbox')) {
       made.set(writeId, { ...JSON.parse(write), writeId, state });
     }
   }
@@ -37,7 +39,7 @@ describe.each(SEEDS)('after the shift with seed %i', (seed) => {
     phones = await Promise.all(series(3).map(() => startPhone(api)));
     const [first, ...others] = phones;
     await first.enrol();
-    const { id: facilityId, joinCode } = first.ward().facility;
+    const { id: facilityId, joinCode } = first.session().facility;
     await Promise.all(others.map((phone) => phone.enrol({ name: 'Dewi', joinCode })));
 
     caseIds = await workShift(
@@ -68,7 +70,7 @@ describe.each(SEEDS)('after the shift with seed %i', (seed) => {
     const byKey = (rows) =>
       Object.fromEntries(rows.map(({ entity, id, record }) => [entity + id, record]));
     const held = await Promise.all(
-      phones.map((phone) => phone.ward().db.select('SELECT * FROM records')),
+      phones.map((phone) => phone.session().db.select('SELECT * FROM records')),
     );
 
     expect(
@@ -106,15 +108,15 @@ describe.each(SEEDS)('after the shift with seed %i', (seed) => {
   it('every phone judges each labour alike once she has decided on her own writes', async () => {
     for (const phone of phones) {
       const labours = await laboursOn(phone);
-      const { db } = phone.ward();
+      const { db } = phone.session();
       await Promise.all(
         labours
           .flatMap(({ conflicts }) => conflicts)
-          .map((conflict) => settleConflict(db, conflict, 'theirs', 0)),
+          .map((conflict) => resolveConflict(db, conflict, 'theirs', 0)),
       );
       await Promise.all(
         labours
-          .flatMap(({ refusals }) => refusals)
+          .flatMap(({ deniedWrites }) => deniedWrites)
           .map(({ write }) => dismissDenied(db, write.writeId)),
       );
     }
@@ -122,7 +124,9 @@ describe.each(SEEDS)('after the shift with seed %i', (seed) => {
     const now = Date.now();
     const [first, ...others] = await Promise.all(
       phones.map(async (phone) =>
-        (await laboursOn(phone)).map((labour) => judgeLabour(labour, now, labour.rival)),
+        (await laboursOn(phone)).map((labour) =>
+          assessLabour(labour, now, labour.withServerCopies),
+        ),
       ),
     );
     expect(others).toEqual([first, first]);

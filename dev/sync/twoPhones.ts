@@ -11,7 +11,7 @@ export function twoPhones() {
     await sari.enrol();
     const { id: caseId } = await sari.admit();
     await sari.sync();
-    await dewi.enrol({ name: 'Dewi', joinCode: sari.ward().facility.joinCode });
+    await dewi.enrol({ name: 'Dewi', joinCode: sari.session().facility.joinCode });
     Object.assign(ward, { sari, dewi, caseId });
   });
   afterEach(() => [ward.sari, ward.dewi].forEach((phone) => phone.discard()));

@@ -1,5 +1,5 @@
-import { birthId, judgeLabour, toIso } from '@lahira/domain';
-import { settleConflict } from '@db/settleConflict';
+import { assessLabour, birthId, toIso } from '@lahira/domain';
+import { resolveConflict } from '@db/resolveConflict';
 import { ratesOn, syncInTurn, twoPhones } from './twoPhones';
 
 const ward = twoPhones();
@@ -18,7 +18,7 @@ async function bothChange(sarisChange, dewisChange) {
 
 async function ratesAfterChoosing(choice, { conflicts: [conflict] }) {
   const { sari, dewi, caseId } = ward;
-  await settleConflict(dewi.ward().db, conflict, choice, Date.now());
+  await resolveConflict(dewi.session().db, conflict, choice, Date.now());
   await syncInTurn(dewi, sari);
   return [await ratesOn(sari, caseId), await ratesOn(dewi, caseId)];
 }
@@ -29,8 +29,8 @@ describe('a reading that two midwives change', () => {
 
     expect(conflicts).toMatchObject([
       {
-        mine: { valueNum: 130, updatedBy: ward.dewi.ward().user.id },
-        theirs: { valueNum: 150, updatedBy: ward.sari.ward().user.id },
+        mine: { valueNum: 130, updatedBy: ward.dewi.session().user.id },
+        theirs: { valueNum: 150, updatedBy: ward.sari.session().user.id },
       },
     ]);
   });
@@ -38,7 +38,7 @@ describe('a reading that two midwives change', () => {
   it("warns of the colleague's copy until she chooses", async () => {
     const labour = await bothChange({ valueNum: 100 }, { valueNum: 130 });
 
-    expect(judgeLabour(labour, Date.now(), labour.rival).warnings).toMatchObject([
+    expect(assessLabour(labour, Date.now(), labour.withServerCopies).warnings).toMatchObject([
       { ruleCode: 'fhr_abnormal' },
     ]);
   });
@@ -124,7 +124,7 @@ describe('a case that one phone closes', () => {
 
     await ward.dewi.sync();
 
-    expect((await ward.dewi.labour(ward.caseId)).refusals).toMatchObject([
+    expect((await ward.dewi.labour(ward.caseId)).deniedWrites).toMatchObject([
       { reason: 'case_closed' },
     ]);
   });

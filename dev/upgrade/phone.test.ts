@@ -1,7 +1,7 @@
-import { judgeLabour, recordsOf } from '@lahira/domain';
+import { assessLabour, recordsOf } from '@lahira/domain';
 import { at } from '@lahira/domain/test/labours';
 import { signIn } from '@lahira/server/test/callers';
-import { settleConflict } from '@db/settleConflict';
+import { resolveConflict } from '@db/resolveConflict';
 import { createPreferenceStore } from '@store/createPreferenceStore';
 import {
   byKey,
@@ -28,7 +28,7 @@ function stop() {
 }
 
 async function warningsOn(caseId) {
-  return judgeLabour(await dewi.labour(caseId), at('10:30')).warnings;
+  return assessLabour(await dewi.labour(caseId), at('10:30')).warnings;
 }
 
 const warningOn = async (caseId, code) =>
@@ -42,7 +42,7 @@ describe.each([
   afterAll(stop);
 
   it('is still signed in', () => {
-    expect(dewi.ward().user.name).toBe('Dewi');
+    expect(dewi.session().user.name).toBe('Dewi');
   });
 
   it('keeps her preferences', async () => {
@@ -109,7 +109,7 @@ describe('the first sync of an upgraded phone', () => {
     await dewi.sync();
 
     expect((await onServer()).observations).toContainEqual(
-      expect.objectContaining({ type: 'temp', valueNum: 38.2, recordedBy: dewi.ward().user.id }),
+      expect.objectContaining({ type: 'temp', valueNum: 38.2, recordedBy: dewi.session().user.id }),
     );
   });
 
@@ -123,7 +123,7 @@ describe('the first sync of an upgraded phone', () => {
 
   it('sends her choice in the old conflict', async () => {
     const [conflict] = (await dewi.labour(OPEN_CASE)).conflicts;
-    await settleConflict(dewi.ward().db, conflict, 'mine', at('10:30'));
+    await resolveConflict(dewi.session().db, conflict, 'mine', at('10:30'));
 
     await dewi.sync();
 

@@ -1,5 +1,12 @@
-import { assembleLabour, DAY, judgeLabour, toIso, whatSheSaw, type Labour } from '../src';
-import { WOMAN } from './woman';
+import {
+  acknowledgedFindings,
+  assembleLabour,
+  assessLabour,
+  DAY,
+  toIso,
+  type Labour,
+} from '../src';
+import { CASE_FIELDS } from './caseFields';
 
 /** Builders that let a test read like the notes of a labour. Times are in Jakarta. */
 export const CASE_ID = '00000000-0000-4000-8000-000000000000';
@@ -88,7 +95,7 @@ export const changed = ({ entity, record }, fields) => ({
 export const deleted = (given) => changed(given, { deleted: true });
 export const ofTwin = (fetus, given) => changed(given, { fetus });
 
-export function admission(clock, details?) {
+export function caseAdmitted(clock, details?) {
   const { caseId, recordedBy, ...stamp } = entry('case', clock, {}).record;
   return {
     entity: 'case',
@@ -97,7 +104,7 @@ export function admission(clock, details?) {
       id: CASE_ID,
       createdBy: recordedBy,
       status: 'active',
-      ...WOMAN,
+      ...CASE_FIELDS,
       riskNotes: '',
       admittedAt: iso(clock),
       ...details,
@@ -107,29 +114,29 @@ export function admission(clock, details?) {
 
 /** She is admitted at 08:00, unless an admission is among the entries. */
 export function labourWith(...entries) {
-  return assembleLabour([...entries, admission('08:00')]) as Labour;
+  return assembleLabour([...entries, caseAdmitted('08:00')]) as Labour;
 }
 
-export const judged = (labour, clock = '23:00') => judgeLabour(labour, at(clock));
+export const assessed = (labour, clock = '23:00') => assessLabour(labour, at(clock));
 
 export function openRuleCodes(labour, clock?) {
-  return judged(labour, clock)
+  return assessed(labour, clock)
     .warnings.filter(({ state }) => state === 'open')
     .map(({ ruleCode }) => ruleCode);
 }
 
 export function warningOf(ruleCode, labour, clock?) {
-  return judged(labour, clock).warnings.find((warning) => warning.ruleCode === ruleCode);
+  return assessed(labour, clock).warnings.find((warning) => warning.ruleCode === ruleCode);
 }
 
 /** `none`, `open`, `urgent`, `acknowledged` or `resolved`. */
-export function verdictOf(ruleCode, labour, clock?) {
+export function warningStatus(ruleCode, labour, clock?) {
   const warning = warningOf(ruleCode, labour, clock);
   return warning?.state === 'open' && warning.urgent ? 'urgent' : (warning?.state ?? 'none');
 }
 
 export function acknowledgement(clock, ruleCode, labour) {
-  const seen = whatSheSaw(warningOf(ruleCode, labour, clock));
+  const seen = acknowledgedFindings(warningOf(ruleCode, labour, clock));
   return entry('acknowledgement', clock, { ...seen, acknowledgedAt: iso(clock) });
 }
 

@@ -36,8 +36,8 @@ it.each([
 
 it('compresses a pull', async () => {
   const sari = await newCoordinator(api);
-  const admission = admit();
-  await sari.push(admission, observe(admission.id));
+  const newCase = admit();
+  await sari.push(newCase, observe(newCase.id));
 
   expect((await sari.call('GET /sync')).headers.get('content-encoding')).toBe('gzip');
 });

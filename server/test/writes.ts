@@ -1,5 +1,5 @@
 import { ENTITIES, toIso, type Entity, type Fields, type Write } from '@lahira/domain';
-import { WOMAN } from '@lahira/domain/test/woman';
+import { CASE_FIELDS } from '@lahira/domain/test/caseFields';
 import { v7 as uuid } from 'uuid';
 
 const justNow = () => toIso(Date.now());
@@ -23,7 +23,7 @@ export function edit({ entity, id }: Write, fields: Fields, envelope?: Partial<W
 }
 
 export const admit = (fields?: Fields) =>
-  create('case', { ...WOMAN, admittedAt: justNow(), ...fields });
+  create('case', { ...CASE_FIELDS, admittedAt: justNow(), ...fields });
 
 export const observe = (caseId: string, fields?: Fields, envelope?: Partial<Write>) =>
   create(

@@ -3,7 +3,7 @@ import axios, { type AxiosError, type AxiosInstance, type AxiosResponse } from '
 import { jwtDecode } from 'jwt-decode';
 import type { z } from 'zod';
 import type { DeviceServices } from '@services/deviceServices';
-import { Failure } from './Failure';
+import { AppError } from '@errors/AppError';
 
 export type ApiClient = AxiosInstance;
 
@@ -15,8 +15,8 @@ export interface Tokens {
 const TIME_OUT = 20_000;
 
 /** Anything that is not in our shape, such as a Wi-Fi login page, means that we are offline. */
-function toFailure(error: AxiosError): Failure {
-  return new Failure(
+function toAppError(error: AxiosError): AppError {
+  return new AppError(
     errorReplySchema.safeParse(error.response?.data).data?.code ?? 'unreachable',
     error,
   );
@@ -28,14 +28,14 @@ export async function replyOf<Reply>(
 ): Promise<Reply> {
   const reply = schema.safeParse((await request).data);
   if (!reply.success) {
-    throw new Failure('unreachable', reply.error);
+    throw new AppError('unreachable', reply.error);
   }
   return reply.data;
 }
 
 export async function noReply(request: Promise<AxiosResponse>): Promise<void> {
   if ((await request).status !== 204) {
-    throw new Failure('unreachable');
+    throw new AppError('unreachable');
   }
 }
 
@@ -47,7 +47,7 @@ export function createPublicClient(apiUrl: string, signal?: AbortSignal): ApiCli
     headers: { Accept: false },
   });
   client.interceptors.response.use(undefined, (error: AxiosError) =>
-    Promise.reject(toFailure(error)),
+    Promise.reject(toAppError(error)),
   );
   return client;
 }
@@ -76,7 +76,7 @@ export function createSessionClient(
   });
 
   // A phone whose clock is slow learns of the expiry only from the server.
-  client.interceptors.response.use(undefined, async (failure: Failure) => {
+  client.interceptors.response.use(undefined, async (failure: AppError) => {
     if (failure.code !== 'token_expired') {
       throw failure;
     }

@@ -2,7 +2,7 @@ import type { OffScale, Reading } from '@lahira/domain';
 import { xOf } from './axis';
 import type { Graph } from './grid';
 import { circle, diamond, line } from './marks';
-import type { Scene } from './scene';
+import type { ChartModel } from './chartModel';
 import { label, path, type Drawing, type Point, type TextShape } from './shapes';
 
 /** Where a finding without a number sits, and what is written beside it. */
@@ -23,7 +23,7 @@ export function edgeNote(
   return label(
     text,
     { x: x + 6, y: y + inward },
-    { anchor: 'start', size: 9, ink: isAbnormal ? 'danger' : 'text' },
+    { anchor: 'start', size: 9, color: isAbnormal ? 'danger' : 'text' },
   );
 }
 
@@ -36,14 +36,14 @@ function rateOf(reading: Reading): { value: number; text: string } {
 }
 
 /** One heart's rate, as dots joined by a line. A later twin's is dashed, with hollow marks. */
-export function beats(scene: Scene, graph: Graph, type: 'fhr' | 'pulse', fetus = 1): Drawing {
-  const points = scene.readings
+export function beats(model: ChartModel, graph: Graph, type: 'fhr' | 'pulse', fetus = 1): Drawing {
+  const points = model.readings
     .filter((reading) => reading.type === type && reading.fetus === fetus)
     .map((reading) => {
       const { value, text } = rateOf(reading);
-      const isAbnormal = scene.abnormalIds.has(reading.id);
+      const isAbnormal = model.abnormalIds.has(reading.id);
       return {
-        x: xOf(scene.axis, reading.at),
+        x: xOf(model.axis, reading.at),
         y: graph.yOf(value),
         ids: [reading.id],
         value,
@@ -52,7 +52,7 @@ export function beats(scene: Scene, graph: Graph, type: 'fhr' | 'pulse', fetus =
       };
     });
   const isHollow = fetus > 1;
-  const ink = isHollow ? 'text' : 'action';
+  const color = isHollow ? 'text' : 'primary';
   const normal = points.filter(({ isAbnormal }) => !isAbnormal).map((point) => circle(point, 2.4));
   const abnormal = points.filter(({ isAbnormal }) => isAbnormal).map(diamond);
   const twinNumbers = isHollow
@@ -61,9 +61,9 @@ export function beats(scene: Scene, graph: Graph, type: 'fhr' | 'pulse', fetus =
 
   return {
     shapes: [
-      ...path([line(points)], { stroke: ink, width: 1.4, isDashed: isHollow }),
-      ...path(normal, { stroke: ink, fill: isHollow ? 'card' : ink, width: 1.2 }),
-      ...path(abnormal, { stroke: 'danger', fill: isHollow ? 'card' : 'danger', width: 1.2 }),
+      ...path([line(points)], { stroke: color, width: 1.4, isDashed: isHollow }),
+      ...path(normal, { stroke: color, fill: isHollow ? 'surface' : color, width: 1.2 }),
+      ...path(abnormal, { stroke: 'danger', fill: isHollow ? 'surface' : 'danger', width: 1.2 }),
       ...points
         .filter(({ value }) => !graph.holds(value))
         .map((point) => edgeNote(point.text, point, graph, point.isAbnormal)),

@@ -2,7 +2,7 @@ import { clamp, groupBy, measuredOf, type Measured, type ObservationType } from 
 import { endOf, xOf, type Axis } from './axis';
 import { HALF_HOUR, ROW_HEIGHT } from './grid';
 import { cornerFold, line } from './marks';
-import type { Scene } from './scene';
+import type { ChartModel } from './chartModel';
 import { label, path, type Drawing } from './shapes';
 
 interface CellEntry {
@@ -70,10 +70,12 @@ export function writtenRow(axis: Axis, top: number, entries: Written[], length: 
   return {
     shapes: [
       ...cells.map((cell) =>
-        label(cell.shown.text, middleOf(cell), { ink: cell.shown.isAbnormal ? 'danger' : 'text' }),
+        label(cell.shown.text, middleOf(cell), {
+          color: cell.shown.isAbnormal ? 'danger' : 'text',
+        }),
       ),
       ...path(underlines, { stroke: 'danger', width: 1.5 }),
-      ...path(foldsOf(cells, top), { fill: 'textSoft' }),
+      ...path(foldsOf(cells, top), { fill: 'textSecondary' }),
     ],
     targets: cells.map((cell) => ({ ...middleOf(cell), ids: cell.ids })),
   };
@@ -81,7 +83,7 @@ export function writtenRow(axis: Axis, top: number, entries: Written[], length: 
 
 /** What a row writes for each reading of a type. A reading that `write` skips takes no cell. */
 export function written<Type extends ObservationType>(
-  { readings, abnormalIds }: Scene,
+  { readings, abnormalIds }: ChartModel,
   type: Type,
   write: (reading: Measured<Type>) => Omit<Written, 'id' | 'at'> | undefined,
 ): Written[] {

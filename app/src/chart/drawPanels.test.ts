@@ -11,11 +11,11 @@ import {
   liquor,
   ofTwin,
 } from '@lahira/domain/test/labours';
-import { ENGLISH, INDONESIAN } from '../../test/dossierOf';
+import { ENGLISH, INDONESIAN } from '../../test/documentDataOf';
 import { spanCovering, xOf } from './axis';
 import { drawPanels } from './drawPanels';
 import { idsNear } from './idsNear';
-import { plotOf } from './scene';
+import { plotOf } from './chartModel';
 
 const axis = { start: at('08:00'), hours: 24, hourWidth: 60 };
 

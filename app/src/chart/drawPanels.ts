@@ -5,7 +5,7 @@ import { heartRatePanel } from './panels/heartRate';
 import { timePanel } from './panels/time';
 import { vitalsPanel } from './panels/vitals';
 import { liquorPanel, oxytocinPanel, temperaturePanel, urinePanel } from './panels/writtenPanels';
-import type { Scene } from './scene';
+import type { ChartModel } from './chartModel';
 import type { Panel } from './shapes';
 
 /** How far left of the panels their labels reach. */
@@ -27,10 +27,10 @@ const PANELS = [
 export type PlacedPanel = Panel & { top: number };
 
 /** The partograph as plain shapes, from the top down. Screen and paper both draw these. */
-export function drawPanels(scene: Scene): PlacedPanel[] {
+export function drawPanels(model: ChartModel): PlacedPanel[] {
   let bottom = 0;
   return PANELS.map((draw) => {
-    const panel = { ...draw(scene), top: bottom };
+    const panel = { ...draw(model), top: bottom };
     bottom += panel.height;
     return panel;
   });

@@ -36,9 +36,9 @@ export function grid(
   const innerRules = series(rows - 1, top + rowHeight, rowHeight).map((y) => ruleAcross(axis, y));
   const onTheHour = columns.filter((_, index) => (index * cellLength) % HOUR === 0);
   return [
-    ...path([...columns, ...innerRules], { stroke: 'hairline', width: 0.8 }),
+    ...path([...columns, ...innerRules], { stroke: 'border', width: 0.8 }),
     ...path([...onTheHour, ruleAcross(axis, top), ruleAcross(axis, bottom)], {
-      stroke: 'outline',
+      stroke: 'borderStrong',
       width: 0.4,
     }),
   ];
@@ -50,7 +50,7 @@ export function marginLabel(text: string, y: number, besideScale = false): TextS
 }
 
 export function scaleNumber(value: number, y: number): TextShape {
-  return label(String(value), { x: 0, y }, { anchor: 'end', ink: 'textSoft', size: 9 });
+  return label(String(value), { x: 0, y }, { anchor: 'end', color: 'textSecondary', size: 9 });
 }
 
 interface Scale {

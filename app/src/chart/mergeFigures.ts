@@ -2,7 +2,7 @@ import { groupBy } from '@lahira/domain';
 import type { Shape, TextShape } from './shapes';
 
 /** Many short figures as one text, with a place for each character. */
-export interface FigureRun extends Pick<TextShape, 'text' | 'ink' | 'size'> {
+export interface FigureRun extends Pick<TextShape, 'text' | 'color' | 'size'> {
   kind: 'figures';
   x: number[];
   y: number[];
@@ -48,8 +48,8 @@ function isFigure(shape: Shape): shape is TextShape {
 }
 
 function toRun(figures: [TextShape, ...TextShape[]]): FigureRun {
-  const [{ ink, size }] = figures;
-  const run: FigureRun = { kind: 'figures', text: '', ink, size, x: [], y: [] };
+  const [{ color, size }] = figures;
+  const run: FigureRun = { kind: 'figures', text: '', color, size, x: [], y: [] };
   for (const { text, x, y, anchor } of figures) {
     const widths = [...text].map((character) => (WIDTHS[character] ?? 0) * size);
     let left = x - widths.reduce((sum, width) => sum + width, 0) * ANCHOR_SHIFT[anchor];
@@ -65,6 +65,6 @@ function toRun(figures: [TextShape, ...TextShape[]]): FigureRun {
 
 /** A full chart holds several hundred figures, and on a phone each text is two native views. */
 export function mergeFigures(shapes: Shape[]): (Shape | FigureRun)[] {
-  const byStyle = groupBy(shapes.filter(isFigure), ({ ink, size }) => `${ink} ${size}`);
+  const byStyle = groupBy(shapes.filter(isFigure), ({ color, size }) => `${color} ${size}`);
   return [...shapes.filter((shape) => !isFigure(shape)), ...[...byStyle.values()].map(toRun)];
 }

@@ -1,16 +1,16 @@
 /** Theme colours by name. Print has a grey for each. */
-export type Ink =
+export type ChartColor =
   | 'text'
-  | 'textSoft'
-  | 'hairline'
-  | 'outline'
-  | 'sunken'
-  | 'card'
-  | 'action'
-  | 'actionSoft'
+  | 'textSecondary'
+  | 'border'
+  | 'borderStrong'
+  | 'surfaceSecondary'
+  | 'surface'
+  | 'primary'
+  | 'primaryLight'
   | 'danger'
-  | 'caution'
-  | 'notice';
+  | 'warning'
+  | 'info';
 
 export interface Point {
   x: number;
@@ -20,8 +20,8 @@ export interface Point {
 export interface PathShape {
   kind: 'path';
   d: string;
-  stroke?: Ink;
-  fill?: Ink;
+  stroke?: ChartColor;
+  fill?: ChartColor;
   width?: number;
   isDashed?: boolean;
 }
@@ -29,7 +29,7 @@ export interface PathShape {
 export interface TextShape extends Point {
   kind: 'text';
   text: string;
-  ink: Ink;
+  color: ChartColor;
   size: number;
   anchor: 'start' | 'middle' | 'end';
   /** Degrees, clockwise. */
@@ -72,7 +72,7 @@ export function label(text: string, { x, y }: Point, style: Partial<TextShape> =
     text,
     x,
     y: y + size * 0.36,
-    ink: 'text',
+    color: 'text',
     size,
     anchor: 'middle',
     ...style,

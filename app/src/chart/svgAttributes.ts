@@ -1,6 +1,6 @@
-import type { Ink, PathShape, TextShape } from './shapes';
+import type { ChartColor, PathShape, TextShape } from './shapes';
 
-export type Palette = Record<Ink, string>;
+export type Palette = Record<ChartColor, string>;
 
 export function pathAttributes({ d, stroke, fill, width, isDashed }: PathShape, palette: Palette) {
   return {
@@ -14,11 +14,14 @@ export function pathAttributes({ d, stroke, fill, width, isDashed }: PathShape, 
   } as const;
 }
 
-export function textAttributes({ x, y, ink, size, anchor, rotation }: TextShape, palette: Palette) {
+export function textAttributes(
+  { x, y, color, size, anchor, rotation }: TextShape,
+  palette: Palette,
+) {
   return {
     x,
     y,
-    fill: palette[ink],
+    fill: palette[color],
     fontSize: size,
     textAnchor: anchor,
     transform: rotation ? `rotate(${rotation} ${x} ${y})` : undefined,

@@ -11,13 +11,13 @@ export function withSyncMarks(panel: PlacedPanel, states: Map<string, SyncState>
   const marks = [
     ...path(
       marked('pending').map((target) => circle(target, 8)),
-      { stroke: 'textSoft', width: 1, isDashed: true },
+      { stroke: 'textSecondary', width: 1, isDashed: true },
     ),
     ...path(
       undecided.map((target) => circle(target, 9)),
-      { stroke: 'notice', width: 2 },
+      { stroke: 'info', width: 2 },
     ),
-    ...undecided.map(({ x, y }) => label('?', { x: x + 15, y }, { ink: 'notice', size: 14 })),
+    ...undecided.map(({ x, y }) => label('?', { x: x + 15, y }, { color: 'info', size: 14 })),
   ];
   return { ...panel, shapes: [...panel.shapes, ...marks] };
 }

@@ -1,13 +1,13 @@
 import { useLocale } from '@hooks/useLocale';
 import { useChangePreferences } from '@hooks/usePreference';
 import { LANGUAGE_NAMES, LANGUAGES } from '@i18n/locale';
-import { Choices } from './ui/Choices';
+import { ChoiceGroup } from './ui/ChoiceGroup';
 
 export function LanguageChoices() {
   const locale = useLocale();
   const change = useChangePreferences();
   return (
-    <Choices
+    <ChoiceGroup
       label={locale.words.settings.language}
       options={LANGUAGES}
       labelOf={(language) => LANGUAGE_NAMES[language]}

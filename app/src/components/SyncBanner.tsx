@@ -4,38 +4,38 @@ import { useUndecidedCount } from '@hooks/queries/useUndecidedCount';
 import { useLocale } from '@hooks/useLocale';
 import { useHasClockGoneBack, useSyncStatus } from '@hooks/useSyncStatus';
 import { useTheme } from '@hooks/useTheme';
-import { TONES, type Tone } from '@theme/colors';
+import { VARIANTS, type Variant } from '@theme/colors';
 import type { IconName } from '@theme/icons';
 import { layout } from '@theme/layout';
 import { space } from '@theme/metrics';
 import { Icon } from './ui/Icon';
 import { Text } from './ui/Text';
-import { Touch } from './ui/Touch';
+import { Touchable } from './ui/Touchable';
 
 interface StripProps {
   message: string;
   icon: IconName;
-  tone?: Tone;
+  variant?: Variant;
   onPress?(): void;
 }
 
-function Strip({ message, icon, tone = 'notice', onPress }: StripProps) {
+function Strip({ message, icon, variant = 'info', onPress }: StripProps) {
   const { colors } = useTheme();
-  const { ground, ink } = TONES[tone];
-  const style = [layout.row, styles.strip, { backgroundColor: colors[ground] }];
+  const { background, foreground } = VARIANTS[variant];
+  const style = [layout.row, styles.strip, { backgroundColor: colors[background] }];
   const content = (
     <>
-      <Icon name={icon} color={ink} size={14} />
-      <Text role="status" variant="caption" color={ink} style={layout.fill}>
+      <Icon name={icon} color={foreground} size={14} />
+      <Text role="status" variant="caption" color={foreground} style={layout.fill}>
         {message}
       </Text>
-      {onPress && <Icon name="forward" color={ink} size={16} />}
+      {onPress && <Icon name="forward" color={foreground} size={16} />}
     </>
   );
   return onPress ? (
-    <Touch aria-label={message} onPress={onPress} style={style}>
+    <Touchable aria-label={message} onPress={onPress} style={style}>
       {content}
-    </Touch>
+    </Touchable>
   ) : (
     <View style={style}>{content}</View>
   );
@@ -69,8 +69,8 @@ export function SyncBanner() {
         />
       )}
       {isClockWrong && <Strip icon="time" message={words.sync.clockWrong} />}
-      {isOffline && <Strip icon="offline" tone="inverse" message={words.sync.offline} />}
-      {isFailing && <Strip icon="sync" tone="inverse" message={words.sync.failing} />}
+      {isOffline && <Strip icon="offline" variant="inverse" message={words.sync.offline} />}
+      {isFailing && <Strip icon="sync" variant="inverse" message={words.sync.failing} />}
     </>
   );
 }

@@ -1,16 +1,16 @@
 import type { SyncState } from '@db/localLabour';
 import { useLocale } from '@hooks/useLocale';
-import type { Tone } from '@theme/colors';
-import { Pill } from './ui/Pill';
+import type { Variant } from '@theme/colors';
+import { Badge } from './ui/Badge';
 
-const TONE_OF: Record<SyncState, Tone> = {
-  synced: 'calm',
+const VARIANT_OF: Record<SyncState, Variant> = {
+  synced: 'soft',
   pending: 'neutral',
-  conflict: 'notice',
-  denied: 'notice',
+  conflict: 'info',
+  denied: 'info',
 };
 
 export function SyncMark({ state = 'synced' }: { state?: SyncState }) {
   const { words } = useLocale();
-  return <Pill tone={TONE_OF[state]} icon={state} label={words.syncStates[state]} />;
+  return <Badge variant={VARIANT_OF[state]} icon={state} label={words.syncStates[state]} />;
 }

@@ -3,8 +3,8 @@ import type { LocalLabour } from '@db/localLabour';
 import { useLabour } from '@hooks/queries/useLabours';
 import { useLocale } from '@hooks/useLocale';
 import { Header } from './ui/Header';
-import { Loaded } from './ui/Loaded';
-import { Placard } from './ui/Placard';
+import { QueryView } from './ui/QueryView';
+import { EmptyMessage } from './ui/EmptyMessage';
 import { Screen } from './ui/Screen';
 
 interface Props {
@@ -21,7 +21,9 @@ export function WithLabour({ caseId, children }: Props) {
   }
   return (
     <Screen header={<Header title={partograph.title} />}>
-      <Loaded query={query}>{() => <Placard icon="sync" message={partograph.notOnPhone} />}</Loaded>
+      <QueryView query={query}>
+        {() => <EmptyMessage icon="sync" message={partograph.notOnPhone} />}
+      </QueryView>
     </Screen>
   );
 }

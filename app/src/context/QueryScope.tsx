@@ -1,12 +1,12 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { createQueryClient } from '@api/createQueryClient';
-import { useOverlays } from '@hooks/useOverlays';
+import { useAppContext } from './AppContext';
 
 /** A cache that lives as long as this is mounted, so that none outlives the user it was for. */
 export function QueryScope({ children }: PropsWithChildren) {
-  const { showFailure } = useOverlays();
-  const [queryClient] = useState(() => createQueryClient(showFailure));
+  const { showError } = useAppContext().overlays.getState();
+  const [queryClient] = useState(() => createQueryClient(showError));
   useEffect(() => () => queryClient.clear(), [queryClient]);
   return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
 }

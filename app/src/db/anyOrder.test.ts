@@ -1,5 +1,5 @@
-import { judgeLabour, MINUTE, toIso } from '@lahira/domain';
-import { admission, at, CASE_ID, labourWith } from '@lahira/domain/test/labours';
+import { assessLabour, MINUTE, toIso } from '@lahira/domain';
+import { at, CASE_ID, caseAdmitted, labourWith } from '@lahira/domain/test/labours';
 import fc from 'fast-check';
 import { emptyDatabase, pullInto, SARI } from '../../test/oldSqlite';
 import { readLabour } from './readLabour';
@@ -66,7 +66,7 @@ async function liveThrough(db, lives, picks) {
 
 it('judges any order of entering, editing and deleting as it judges the final records alone', async () => {
   const db = await emptyDatabase();
-  await pullInto(db, [admission('08:00')]);
+  await pullInto(db, [caseAdmitted('08:00')]);
 
   const property = fc.asyncProperty(
     fc.array(life, { minLength: 5, maxLength: 25 }),
@@ -81,8 +81,8 @@ it('judges any order of entering, editing and deleting as it judges the final re
           record: Object.assign({ id: String(index) }, ...steps),
         }))
         .filter(({ record }) => !record.deleted);
-      expect(judgeLabour(await readLabour(db, CASE_ID), NOW)).toEqual(
-        judgeLabour(labourWith(...finalRecords), NOW),
+      expect(assessLabour(await readLabour(db, CASE_ID), NOW)).toEqual(
+        assessLabour(labourWith(...finalRecords), NOW),
       );
     },
   );

@@ -1,6 +1,6 @@
 import type { Case } from '@lahira/domain';
 import type { Database, Statement } from '@services/database';
-import { IS_UNSETTLED } from './outbox';
+import { IS_UNSYNCED } from './outbox';
 
 /** Leaves out case, accents, spaces and punctuation, so that `rm 01` finds `RM-01`. */
 export function toSearchText(text: string): string {
@@ -33,7 +33,7 @@ export function indexCase({
 export async function openCaseIds(db: Database): Promise<string[]> {
   const rows = await db.select<{ id: string }>(
     `SELECT id FROM caseIndex WHERE status = 'active'
-     UNION SELECT caseId FROM outbox WHERE ${IS_UNSETTLED}`,
+     UNION SELECT caseId FROM outbox WHERE ${IS_UNSYNCED}`,
   );
   return rows.map(({ id }) => id);
 }

@@ -7,7 +7,7 @@ import {
   type StoredWarning,
   type SyncedRecord,
 } from '@lahira/domain';
-import type { OwnWrite } from './outbox';
+import type { QueuedWrite } from './outbox';
 
 export type SyncState = 'synced' | 'pending' | 'conflict' | 'denied';
 
@@ -24,11 +24,11 @@ export interface Conflict {
 
 /** A labour as this phone shows it: the server's copies, with her own writes laid over them. */
 export interface LocalLabour extends Labour {
-  ownWrites: OwnWrite[];
+  queuedWrites: QueuedWrite[];
   conflicts: Conflict[];
-  refusals: OwnWrite[];
+  deniedWrites: QueuedWrite[];
   /** The labour with the other copy of each entry that is in conflict. */
-  rival?: Labour;
+  withServerCopies?: Labour;
   /** What the server derived at its last push. */
   storedWarnings: StoredWarning[];
 }
@@ -37,9 +37,9 @@ type Records = Map<string, StoredRecord>;
 
 const keyOf = (entity: string, id: string) => `${entity} ${id}`;
 
-function layOver(server: Records, ownWrites: OwnWrite[]): Records {
+function layOver(server: Records, queuedWrites: QueuedWrite[]): Records {
   const records = new Map(server);
-  for (const { write, copy } of ownWrites) {
+  for (const { write, copy } of queuedWrites) {
     const { entity, id, fields } = write;
     const below = records.get(keyOf(entity, id))?.record;
     const isMerged = below && ENTITIES[entity].merge === 'newest_field_wins';
@@ -49,11 +49,11 @@ function layOver(server: Records, ownWrites: OwnWrite[]): Records {
     });
 
     // The server will revive a case for her entry, so it must not vanish from her list meanwhile.
-    const patient = 'caseId' in copy && records.get(keyOf('case', copy.caseId));
-    if (patient && fields.deleted !== true) {
+    const caseRecord = 'caseId' in copy && records.get(keyOf('case', copy.caseId));
+    if (caseRecord && fields.deleted !== true) {
       records.set(keyOf('case', copy.caseId), {
         entity: 'case',
-        record: { ...patient.record, deleted: false },
+        record: { ...caseRecord.record, deleted: false },
       });
     }
   }
@@ -62,15 +62,16 @@ function layOver(server: Records, ownWrites: OwnWrite[]): Records {
 
 export function toLocalLabour(
   stored: StoredRecord[],
-  ownWrites: OwnWrite[],
+  queuedWrites: QueuedWrite[],
 ): LocalLabour | undefined {
   const server: Records = new Map(stored.map((row) => [keyOf(row.entity, row.record.id), row]));
-  const serverCopyOf = ({ write }: OwnWrite) =>
+  const serverCopyOf = ({ write }: QueuedWrite) =>
     server.get(keyOf(write.entity, write.id))?.record as SyncedRecord | undefined;
-  const labourWith = (writes: OwnWrite[]) => assembleLabour([...layOver(server, writes).values()]);
+  const labourWith = (writes: QueuedWrite[]) =>
+    assembleLabour([...layOver(server, writes).values()]);
 
   // A refused edit gives way to the server's copy. A refused entry has none, and stays in view.
-  const shown = ownWrites.filter((own) => own.state !== 'denied' || !serverCopyOf(own));
+  const shown = queuedWrites.filter((own) => own.state !== 'denied' || !serverCopyOf(own));
   const conflicts = new Map<string, Conflict>();
   for (const own of shown) {
     const theirs = serverCopyOf(own);
@@ -83,10 +84,10 @@ export function toLocalLabour(
   return (
     labour && {
       ...labour,
-      ownWrites,
+      queuedWrites,
       conflicts: [...conflicts.values()],
-      refusals: ownWrites.filter(({ state }) => state === 'denied'),
-      rival:
+      deniedWrites: queuedWrites.filter(({ state }) => state === 'denied'),
+      withServerCopies:
         conflicts.size > 0
           ? labourWith(shown.filter(({ state }) => state !== 'conflict'))
           : undefined,
@@ -98,9 +99,9 @@ export function toLocalLabour(
 }
 
 /** By record id. An entry that is not listed is synced. */
-export function syncStatesOf({ ownWrites }: LocalLabour): Map<string, SyncState> {
+export function syncStatesOf({ queuedWrites }: LocalLabour): Map<string, SyncState> {
   return new Map(
-    ownWrites.flatMap(({ write, state }) =>
+    queuedWrites.flatMap(({ write, state }) =>
       state === 'pending' || state === 'conflict' || state === 'denied'
         ? [[write.id, state] as const]
         : [],

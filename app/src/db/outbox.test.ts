@@ -1,12 +1,12 @@
 import { DAY, toIso } from '@lahira/domain';
-import { admission, at, CASE_ID, changed, fhr } from '@lahira/domain/test/labours';
+import { at, CASE_ID, caseAdmitted, changed, fhr } from '@lahira/domain/test/labours';
 import { emptyDatabase, pullInto, SARI } from '../../test/oldSqlite';
 import { readMembers } from './members';
 import { caseIdsOfWrites, dismissDenied, storeResults, writesToSend } from './outbox';
 import { readLabour } from './readLabour';
 import { requeueSentWrites } from './requeue';
 import { saveDrafts } from './saveDrafts';
-import { settleConflict } from './settleConflict';
+import { resolveConflict } from './resolveConflict';
 
 const reading = fhr('09:00', 140);
 let db;
@@ -26,7 +26,7 @@ const correctTo = (valueNum) =>
 
 beforeEach(async () => {
   db = await emptyDatabase();
-  await pullInto(db, [admission('08:00'), reading]);
+  await pullInto(db, [caseAdmitted('08:00'), reading]);
   await correctTo(150);
   [write] = await waiting();
 });
@@ -59,7 +59,7 @@ it('forgets a refusal that she dismisses', async () => {
 
   await dismissDenied(db, write.writeId);
 
-  expect((await labour()).refusals).toEqual([]);
+  expect((await labour()).deniedWrites).toEqual([]);
 });
 
 it('sends a write that came too early again, under a new id, once its case arrives', async () => {
@@ -84,7 +84,7 @@ it("sends her copy over the server's version when she keeps it", async () => {
   await answer({ status: 'conflict' });
   await pullInto(db, [changed(reading, { valueNum: 130, version: 2 })]);
 
-  await settleConflict(db, (await labour()).conflicts[0], 'mine', at('10:05'));
+  await resolveConflict(db, (await labour()).conflicts[0], 'mine', at('10:05'));
 
   expect(await waiting()).toMatchObject([{ baseVersion: 2, fields: { valueNum: 150 } }]);
 });

@@ -14,7 +14,7 @@ import type { Database, Statement } from '@services/database';
  */
 type WriteState = 'pending' | 'answered' | 'sent' | 'resend' | 'conflict' | 'denied';
 
-export interface OwnWrite {
+export interface QueuedWrite {
   write: Write;
   /** The whole record as she left it. */
   copy: SyncedRecord;
@@ -31,7 +31,7 @@ interface OutboxRow {
 }
 
 /** The writes that screens lay over the server's copies. */
-export const IS_UNSETTLED = "state IN ('pending', 'answered', 'conflict', 'denied')";
+export const IS_UNSYNCED = "state IN ('pending', 'answered', 'conflict', 'denied')";
 
 function writeOf({ write, writeId }: Pick<OutboxRow, 'write' | 'writeId'>): Write {
   return { writeId, ...JSON.parse(write) };
@@ -50,10 +50,10 @@ export function queueWrite(write: Omit<Write, 'writeId'>, copy: SyncedRecord): S
   ];
 }
 
-export async function unsettledWrites(db: Database, caseId: string): Promise<OwnWrite[]> {
+export async function unsyncedWrites(db: Database, caseId: string): Promise<QueuedWrite[]> {
   const rows = await db.select<OutboxRow>(
     `SELECT writeId, write, copy, state, reason FROM outbox
-     WHERE ${IS_UNSETTLED} AND caseId = ? ORDER BY position`,
+     WHERE ${IS_UNSYNCED} AND caseId = ? ORDER BY position`,
     [caseId],
   );
   return rows.map((row) => ({

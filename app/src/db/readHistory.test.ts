@@ -1,10 +1,10 @@
 import { series } from '@lahira/domain';
-import { admission, changed, closing } from '@lahira/domain/test/labours';
+import { caseAdmitted, changed, closing } from '@lahira/domain/test/labours';
 import { emptyDatabase, pullInto } from '../../test/oldSqlite';
 import { HISTORY_PAGE_SIZE, readHistory } from './readHistory';
 
 const closedCase = (id, details?) => [
-  admission('08:00', { id, status: 'closed', ...details }),
+  caseAdmitted('08:00', { id, status: 'closed', ...details }),
   changed(closing('12:00'), { id, caseId: id }),
 ];
 
@@ -27,7 +27,7 @@ it.each([
   await pullInto(db, [
     ...closedCase('a', { patientName: "Nur 'Aini", mrn: 'RM-01/24' }),
     ...closedCase('b', { patientName: 'Désirée' }),
-    admission('08:00', { patientName: 'Still Active' }),
+    caseAdmitted('08:00', { patientName: 'Still Active' }),
   ]);
 
   expect(await idsFound(db, search)).toEqual(ids);

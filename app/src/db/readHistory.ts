@@ -1,7 +1,7 @@
 import type { Database } from '@services/database';
 import { toSearchText } from './caseIndex';
 import type { LocalLabour } from './localLabour';
-import { IS_UNSETTLED } from './outbox';
+import { IS_UNSYNCED } from './outbox';
 import { readLabourOutline } from './readLabour';
 
 export interface HistoryFilter {
@@ -25,7 +25,7 @@ export async function readHistory(
     `SELECT id FROM caseIndex INDEXED BY casesByAdmission
      WHERE admittedAt >= ? AND admittedAt < ? ${'AND instr(searchText, ?) > 0 '.repeat(terms.length)}
        AND (status = 'closed'
-         OR id IN (SELECT caseId FROM outbox WHERE entity = 'outcome' AND ${IS_UNSETTLED}))
+         OR id IN (SELECT caseId FROM outbox WHERE entity = 'outcome' AND ${IS_UNSYNCED}))
      ORDER BY admittedAt DESC, id DESC
      LIMIT ${HISTORY_PAGE_SIZE} OFFSET ${page * HISTORY_PAGE_SIZE}`,
     [admittedFrom, admittedBefore, ...terms],

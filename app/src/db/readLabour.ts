@@ -1,6 +1,6 @@
 import type { Database } from '@services/database';
 import { toLocalLabour, type LocalLabour, type StoredRecord } from './localLabour';
-import { unsettledWrites } from './outbox';
+import { unsyncedWrites } from './outbox';
 
 async function readWhere(
   db: Database,
@@ -8,14 +8,14 @@ async function readWhere(
   condition: string,
 ): Promise<LocalLabour | undefined> {
   // Her writes are read first. The other way round, a pull in between would hide one from both.
-  const ownWrites = await unsettledWrites(db, caseId);
+  const queuedWrites = await unsyncedWrites(db, caseId);
   const rows = await db.select<{ entity: StoredRecord['entity']; record: string }>(
     `SELECT entity, record FROM records WHERE caseId = ? ${condition}`,
     [caseId],
   );
   return toLocalLabour(
     rows.map(({ entity, record }) => ({ entity, record: JSON.parse(record) })),
-    ownWrites,
+    queuedWrites,
   );
 }
 

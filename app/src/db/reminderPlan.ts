@@ -1,5 +1,19 @@
-import type { PlannedReminder } from '@reminders/planReminders';
 import type { Database } from '@services/database';
+
+export interface Reminder {
+  caseId: string;
+  /** An observation's type, or the rule that the clock opens. */
+  type: string;
+  kind: 'overdue' | 'warning';
+  /** When it ought to ring. */
+  wantedAt: number;
+}
+
+export interface PlannedReminder extends Reminder {
+  ringsAt: number;
+  /** False where another of her reminders rings for both. */
+  ringsItself: boolean;
+}
 
 export async function readReminderPlan(db: Database): Promise<PlannedReminder[]> {
   const [row] = await db.select<{ plan: string }>('SELECT plan FROM reminders');

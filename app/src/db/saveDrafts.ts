@@ -1,9 +1,9 @@
 import {
+  buildRecord,
   changedFields,
+  editableFieldsOf,
   ENTITIES,
-  isTakenAfterClosing,
-  ownFieldsOf,
-  stampRecord,
+  isAllowedAfterClosing,
   toIso,
   type Case,
   type Entity,
@@ -13,7 +13,7 @@ import {
   type User,
 } from '@lahira/domain';
 import { v7 as uuid } from 'uuid';
-import { Failure } from '@api/Failure';
+import { AppError } from '@errors/AppError';
 import type { Database, Statement } from '@services/database';
 import { indexCase } from './caseIndex';
 import { queueWrite } from './outbox';
@@ -40,8 +40,8 @@ function prepare(
   const id = before?.id ?? draft.id ?? (onePerCase ? caseId : uuid());
   const editedAt = toIso(now);
   const checked = schema.parse({ ...before, ...draft.fields, caseId });
-  const copy = stampRecord({ entity, id, fields: checked, editedAt }, author, before);
-  const fields = changedFields(before ?? { deleted: false }, ownFieldsOf(entity, checked));
+  const copy = buildRecord({ entity, id, fields: checked, editedAt }, author, before);
+  const fields = changedFields(before ?? { deleted: false }, editableFieldsOf(entity, checked));
 
   const statements: Statement[] = [];
   if (Object.keys(fields).length > 0) {
@@ -60,15 +60,15 @@ export async function saveDrafts(db: Database, save: Save): Promise<SyncedRecord
   const labour = await readLabourOutline(db, save.caseId);
   if (
     labour?.outcome &&
-    !save.drafts.every(({ entity, before }) => isTakenAfterClosing(entity, !before))
+    !save.drafts.every(({ entity, before }) => isAllowedAfterClosing(entity, !before))
   ) {
-    throw new Failure('case_closed');
+    throw new AppError('case_closed');
   }
   const prepared = save.drafts.map((draft) => prepare(draft, save, labour?.case.version ?? 0));
   const statements = prepared.flatMap((draft) => draft.statements);
   if (statements.length > 0) {
     await db.batch(statements).catch((cause: unknown) => {
-      throw new Failure('not_saved', cause);
+      throw new AppError('not_saved', cause);
     });
   }
   return prepared.map(({ copy }) => copy);

@@ -1,7 +1,7 @@
 import { MINUTE } from '@lahira/domain';
 import type { DeviceServices } from '@services/deviceServices';
 import type { SharedFile } from '@services/documents';
-import { createQueue } from '@sync/createQueue';
+import { createQueue } from '@utils/createQueue';
 
 export type FileSharer = (make: () => Promise<SharedFile>) => Promise<void>;
 
@@ -13,16 +13,16 @@ export function createFileSharer(
   { files, sharing }: Pick<DeviceServices, 'files' | 'sharing'>,
   report: (error: unknown) => void,
 ): FileSharer {
-  const inTurn = createQueue();
+  const enqueue = createQueue();
   let clearing: ReturnType<typeof setTimeout> | undefined;
 
   return async (make) => {
     clearTimeout(clearing);
     try {
-      await sharing.shareFile(await inTurn(make));
+      await sharing.shareFile(await enqueue(make));
     } finally {
       clearTimeout(clearing);
-      clearing = setTimeout(() => inTurn(() => files.clear()).catch(report), KEEP_FOR);
+      clearing = setTimeout(() => enqueue(() => files.clear()).catch(report), KEEP_FOR);
     }
   };
 }

@@ -10,7 +10,7 @@ export interface Action<Given extends unknown[]> {
 export function useAction<Given extends unknown[]>(
   act: (...given: Given) => Promise<unknown>,
 ): Action<Given> {
-  const { showFailure } = useOverlays();
+  const { showError } = useOverlays();
   const [isRunning, setIsRunning] = useState(false);
   // A second tap can come before the render that sets `isRunning`.
   const hasStarted = useRef(false);
@@ -21,7 +21,7 @@ export function useAction<Given extends unknown[]>(
     }
     hasStarted.current = true;
     setIsRunning(true);
-    await act(...given).catch(showFailure);
+    await act(...given).catch(showError);
     hasStarted.current = false;
     setIsRunning(false);
   }

@@ -1,6 +1,6 @@
-import { useLook } from '@context/LookContext';
+import { useAppearance } from '@context/AppearanceContext';
 import type { Locale } from '@i18n/locale';
 
 export function useLocale(): Locale {
-  return useLook().locale;
+  return useAppearance().locale;
 }

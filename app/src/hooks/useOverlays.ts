@@ -1,17 +1,20 @@
 import { useStore } from 'zustand';
-import { usePhone } from '@context/PhoneContext';
+import { useAppContext } from '@context/AppContext';
 import type { Overlays } from '@store/createOverlayStore';
 
 /** Only the actions, so that a toast does not render every caller again. */
 export function useOverlays(): Omit<Overlays, 'sheets' | 'toast' | 'sceneChanges' | 'isShielded'> {
-  return usePhone().overlays.getInitialState();
+  return useAppContext().overlays.getInitialState();
 }
 
 export function useIsSheetOpen(): boolean {
-  return useStore(usePhone().overlays, ({ sheets }) => sheets.length > 0);
+  return useStore(useAppContext().overlays, ({ sheets }) => sheets.length > 0);
 }
 
 /** Nothing on the screen itself can be tapped. */
 export function useIsScreenCovered(): boolean {
-  return useStore(usePhone().overlays, ({ sheets, isShielded }) => sheets.length > 0 || isShielded);
+  return useStore(
+    useAppContext().overlays,
+    ({ sheets, isShielded }) => sheets.length > 0 || isShielded,
+  );
 }

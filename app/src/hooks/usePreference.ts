@@ -1,14 +1,14 @@
 import { useStore } from 'zustand';
-import { usePhone } from '@context/PhoneContext';
+import { useAppContext } from '@context/AppContext';
 import type { Preferences } from '@store/createPreferenceStore';
 import { useOverlays } from './useOverlays';
 
 export function usePreference<Name extends keyof Preferences>(name: Name): Preferences[Name] {
-  return useStore(usePhone().preferences, (preferences: Preferences) => preferences[name]);
+  return useStore(useAppContext().preferences, (preferences: Preferences) => preferences[name]);
 }
 
 export function useChangePreferences(): (changes: Partial<Preferences>) => void {
-  const { change } = usePhone().preferences.getInitialState();
-  const { showFailure } = useOverlays();
-  return (changes) => change(changes).catch(showFailure);
+  const { change } = useAppContext().preferences.getInitialState();
+  const { showError } = useOverlays();
+  return (changes) => change(changes).catch(showError);
 }

@@ -1,6 +1,6 @@
-import { usePhone } from '@context/PhoneContext';
+import { useAppContext } from '@context/AppContext';
 import type { DeviceServices } from '@services/deviceServices';
 
 export function useServices(): DeviceServices {
-  return usePhone().services;
+  return useAppContext().services;
 }

@@ -1,16 +1,16 @@
-import { Failure } from '@api/Failure';
-import { PAPER_SIZES } from '@documents/paper';
+import { AppError } from '@errors/AppError';
+import { PAPER_SIZES } from '@services/paperSizes';
 import { usePreference } from './usePreference';
-import { usePhone } from '@context/PhoneContext';
+import { useAppContext } from '@context/AppContext';
 
 export function useShare() {
-  const { services, shareFile } = usePhone();
+  const { services, shareFile } = useAppContext();
   const paper = PAPER_SIZES[usePreference('paper')];
   const { pdf, files, sharing } = services;
 
   const orSaySo = (shared: Promise<void>) =>
     shared.catch((cause: unknown) => {
-      throw new Failure('not_shared', cause);
+      throw new AppError('not_shared', cause);
     });
 
   return {

@@ -4,8 +4,8 @@ import { useLocale } from './useLocale';
 import { useOverlays } from './useOverlays';
 
 /** Submits a valid form. For an invalid one it says so, since the field may be out of sight. */
-export function useSubmit<Typed extends FieldValues, Checked>(
-  form: UseFormReturn<Typed, unknown, Checked>,
+export function useSubmit<FormValues extends FieldValues, Checked>(
+  form: UseFormReturn<FormValues, unknown, Checked>,
   onValid: (values: Checked) => Promise<unknown>,
 ): Action<[]> {
   const { showToast } = useOverlays();

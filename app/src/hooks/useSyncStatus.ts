@@ -1,18 +1,18 @@
 import { isAhead } from '@lahira/domain';
 import { useStore } from 'zustand';
-import { useWard } from '@context/WardContext';
+import { useSession } from '@context/SessionContext';
 import type { SyncStatus } from '@sync/createSyncLoop';
 import { useNow } from './useNow';
 import { useServices } from './useServices';
 
 export function useSyncStatus<Name extends keyof SyncStatus>(name: Name): SyncStatus[Name] {
-  return useStore(useWard().sync.status, (status) => status[name]);
+  return useStore(useSession().sync.status, (status) => status[name]);
 }
 
 /** True even with no signal when the phone says that its last sync is yet to come. */
 export function useHasClockGoneBack(): boolean {
   const now = useNow();
-  return useStore(useWard().sync.status, ({ syncedAt = 0 }) => isAhead(syncedAt, now));
+  return useStore(useSession().sync.status, ({ syncedAt = 0 }) => isAhead(syncedAt, now));
 }
 
 /** The clock that a form checks times against. One that has gone back sets no bound. */

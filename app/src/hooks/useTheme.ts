@@ -1,5 +1,5 @@
-import { useLook } from '@context/LookContext';
+import { useAppearance } from '@context/AppearanceContext';
 
 export function useTheme() {
-  return useLook().theme;
+  return useAppearance().theme;
 }

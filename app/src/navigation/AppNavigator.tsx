@@ -1,39 +1,39 @@
-import { CrashBoundary } from '@components/CrashBoundary';
-import { Loaded } from '@components/ui/Loaded';
+import { ErrorBoundary } from '@components/ErrorBoundary';
+import { QueryView } from '@components/ui/QueryView';
 import { Screen } from '@components/ui/Screen';
 import { QueryScope } from '@context/QueryScope';
-import { WardContext } from '@context/WardContext';
+import { SessionContext } from '@context/SessionContext';
 import { useActiveLabours } from '@hooks/queries/useLabours';
 import { useAskToNotify } from '@hooks/useAskToNotify';
-import { useKeepReminders } from '@hooks/useKeepReminders';
-import { useKeepSynced } from '@hooks/useKeepSynced';
-import { useSession } from '@hooks/useSession';
+import { useScheduleReminders } from '@hooks/useScheduleReminders';
+import { useAutoSync } from '@hooks/useAutoSync';
+import { useAuth } from '@hooks/useAuth';
 import { useStartUp } from '@hooks/useStartUp';
 import { NavigationRoot } from './NavigationRoot';
 import { SignedInNavigator } from './SignedInNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
 
 /** Its own component, so that a sync or a save does not render the navigators again. */
-function Upkeep() {
+function BackgroundTasks() {
   const { data: labours } = useActiveLabours();
-  useKeepSynced();
-  useKeepReminders(labours);
+  useAutoSync();
+  useScheduleReminders(labours);
   useAskToNotify(Boolean(labours?.length));
   return null;
 }
 
 export function AppNavigator() {
   const startUp = useStartUp();
-  const { ward, credentials } = useSession();
+  const { session, credentials } = useAuth();
 
   if (!startUp.data) {
     return (
       <Screen>
-        <Loaded query={startUp}>{() => null}</Loaded>
+        <QueryView query={startUp}>{() => null}</QueryView>
       </Screen>
     );
   }
-  if (!ward) {
+  if (!session) {
     return (
       <NavigationRoot>
         <SignedOutNavigator />
@@ -41,15 +41,15 @@ export function AppNavigator() {
     );
   }
   return (
-    <WardContext key={credentials?.refreshToken} value={ward}>
+    <SessionContext key={credentials?.refreshToken} value={session}>
       <QueryScope>
-        <Upkeep />
-        <CrashBoundary>
+        <BackgroundTasks />
+        <ErrorBoundary>
           <NavigationRoot opensReminders>
             <SignedInNavigator />
           </NavigationRoot>
-        </CrashBoundary>
+        </ErrorBoundary>
       </QueryScope>
-    </WardContext>
+    </SessionContext>
   );
 }

@@ -15,17 +15,16 @@ import { fonts } from '@theme/typography';
 function useNavigationTheme(): Theme {
   const { isDark, colors } = useTheme();
   return useMemo(() => {
-    const { action, page, card, text, hairline, danger } = colors;
     const font = { fontFamily: fonts.semiBold, fontWeight: 'normal' } as const;
     return {
       dark: isDark,
       colors: {
-        primary: action,
-        background: page,
-        card,
-        text,
-        border: hairline,
-        notification: danger,
+        primary: colors.primary,
+        background: colors.background,
+        card: colors.surface,
+        text: colors.text,
+        border: colors.border,
+        notification: colors.danger,
       },
       fonts: { regular: font, medium: font, bold: font, heavy: font },
     };

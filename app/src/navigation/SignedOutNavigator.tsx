@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useSession } from '@hooks/useSession';
+import { useAuth } from '@hooks/useAuth';
 import { SetUpScreen } from '@screens/signIn/SetUpScreen';
 import { SignInScreen } from '@screens/signIn/SignInScreen';
 import type { SignedOutRoutes } from './routes';
@@ -7,7 +7,7 @@ import type { SignedOutRoutes } from './routes';
 const Stack = createNativeStackNavigator<SignedOutRoutes>();
 
 export function SignedOutNavigator() {
-  const { credentials } = useSession();
+  const { credentials } = useAuth();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       {credentials ? (

@@ -20,7 +20,7 @@ const BAR_HEIGHT = 56;
 function tab(title: string, icon: IconName): BottomTabNavigationOptions {
   return {
     title,
-    tabBarIcon: ({ focused }) => <Icon name={icon} color={focused ? 'action' : 'textSoft'} />,
+    tabBarIcon: ({ focused }) => <Icon name={icon} color={focused ? 'primary' : 'textSecondary'} />,
   };
 }
 
@@ -33,7 +33,7 @@ export function TabNavigator() {
       screenOptions={{
         headerShown: false,
         tabBarAllowFontScaling: false,
-        tabBarInactiveTintColor: colors.textSoft,
+        tabBarInactiveTintColor: colors.textSecondary,
         tabBarLabelStyle: textStyles.caption,
         tabBarStyle: { height: BAR_HEIGHT + bottom },
       }}>

@@ -1,21 +1,7 @@
-import { MINUTE, REMINDER_DELAY, type Judgement } from '@lahira/domain';
+import { MINUTE, REMINDER_DELAY, type Assessment } from '@lahira/domain';
+import type { PlannedReminder, Reminder } from '@db/reminderPlan';
 
-interface Reminder {
-  caseId: string;
-  /** An observation's type, or the rule that the clock opens. */
-  type: string;
-  kind: 'overdue' | 'warning';
-  /** When it ought to ring. */
-  wantedAt: number;
-}
-
-export interface PlannedReminder extends Reminder {
-  ringsAt: number;
-  /** False where another of her reminders rings for both. */
-  ringsItself: boolean;
-}
-
-export interface WatchedCase extends Pick<Judgement, 'due' | 'deadlines'> {
+export interface WatchedCase extends Pick<Assessment, 'due' | 'deadlines'> {
   caseId: string;
 }
 

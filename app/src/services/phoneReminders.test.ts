@@ -125,25 +125,25 @@ describe('permission', () => {
 
 describe('obstacles', () => {
   it('are none when everything is allowed', async () => {
-    expect(await phoneReminders.obstacles()).toEqual([]);
+    expect(await phoneReminders.missingPermissions()).toEqual([]);
   });
 
   it('include refused notifications', async () => {
     native.getNotificationSettings.mockResolvedValueOnce(REFUSED);
 
-    expect(await phoneReminders.obstacles()).toEqual(['permission']);
+    expect(await phoneReminders.missingPermissions()).toEqual(['permission']);
   });
 
   it('count a blocked channel as a missing permission', async () => {
     native.isChannelBlocked.mockResolvedValueOnce(true);
 
-    expect(await phoneReminders.obstacles()).toEqual(['permission']);
+    expect(await phoneReminders.missingPermissions()).toEqual(['permission']);
   });
 
   it('include exact alarms being switched off', async () => {
     native.getNotificationSettings.mockResolvedValueOnce({ ...ALLOWED, android: { alarm: 0 } });
 
-    expect(await phoneReminders.obstacles()).toEqual(['exact_alarms']);
+    expect(await phoneReminders.missingPermissions()).toEqual(['exact_alarms']);
   });
 });
 

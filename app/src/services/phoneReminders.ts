@@ -9,7 +9,7 @@ import notifee, {
   type Notification,
   type NotificationSettings,
 } from 'react-native-notify-kit';
-import type { ReminderScheduler, ReminderText, RingObstacle } from './reminderScheduler';
+import type { ReminderPermission, ReminderScheduler, ReminderText } from './reminderScheduler';
 import { watchReminderTaps } from './reminderTaps';
 
 /** Android fixes a channel's sound and importance on first use: changing them takes a new id. */
@@ -45,22 +45,22 @@ export const phoneReminders: ReminderScheduler = {
     return isAuthorized(await notifee.requestPermission()) ? 'granted' : 'denied';
   },
 
-  async obstacles() {
+  async missingPermissions() {
     const settings = await notifee.getNotificationSettings();
-    const obstacles: RingObstacle[] = [];
+    const missingPermissions: ReminderPermission[] = [];
     if (!isAuthorized(settings) || (await notifee.isChannelBlocked(CHANNEL_ID))) {
-      obstacles.push('permission');
+      missingPermissions.push('permission');
     }
     if (settings.android.alarm === AndroidNotificationSetting.DISABLED) {
-      obstacles.push('exact_alarms');
+      missingPermissions.push('exact_alarms');
     }
-    return obstacles;
+    return missingPermissions;
   },
 
-  async openSettings(obstacle) {
+  async openSettings(permission) {
     if (Platform.OS === 'ios') {
       await Linking.openSettings();
-    } else if (obstacle === 'exact_alarms') {
+    } else if (permission === 'exact_alarms') {
       await notifee.openAlarmPermissionSettings();
     } else if (await notifee.isChannelBlocked(CHANNEL_ID)) {
       await notifee.openNotificationSettings(CHANNEL_ID);

@@ -7,7 +7,7 @@ export interface ReminderText {
 }
 
 /** Why the phone would not ring, or would ring late. */
-export type RingObstacle = 'permission' | 'exact_alarms';
+export type ReminderPermission = 'permission' | 'exact_alarms';
 
 export interface ReminderScheduler {
   /** Replaces the case's reminder of that type. A time that has passed rings at once. */
@@ -16,9 +16,9 @@ export interface ReminderScheduler {
   cancel(caseId: string, type: string): Promise<void>;
   /** Asks for permission, if the phone still lets the app ask. */
   permission(): Promise<'granted' | 'denied'>;
-  obstacles(): Promise<RingObstacle[]>;
+  missingPermissions(): Promise<ReminderPermission[]>;
   /** Opens the page of the phone's settings where she can lift the obstacle. */
-  openSettings(obstacle: RingObstacle): Promise<void>;
+  openSettings(permission: ReminderPermission): Promise<void>;
   /** Reports each tapped reminder, also the one that started the app. Returns how to stop. */
   watchTaps(listener: (caseId: string) => void): () => void;
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { failureCodeOf, type FailureCode } from '@api/Failure';
+import { errorCodeOf, type AppErrorCode } from '@errors/AppError';
 
-type Toast = { message: string; onUndo?(): void } | { failure: FailureCode };
+type Toast = { message: string; onUndo?(): void } | { failure: AppErrorCode };
 
 /** What is drawn over the screens. */
 export interface Overlays {
@@ -19,7 +19,7 @@ export interface Overlays {
   showToast(message: string, onUndo?: () => void): void;
   /** For news that must not take away her chance to undo. */
   showToastIfFree(message: string): void;
-  showFailure(error: unknown): void;
+  showError(error: unknown): void;
   hideToast(): void;
   /** On another screen, she could take it to be about another woman. */
   withdrawUndo(): void;
@@ -46,7 +46,7 @@ export function createOverlayStore(): StoreApi<Overlays> {
       guardAgainstDoubleTap: () => changeScene(),
       showToast: (message, onUndo) => set({ toast: { message, onUndo } }),
       showToastIfFree: (message) => set({ toast: get().toast ?? { message } }),
-      showFailure: (error) => set({ toast: { failure: failureCodeOf(error) } }),
+      showError: (error) => set({ toast: { failure: errorCodeOf(error) } }),
       hideToast: () => set({ toast: undefined }),
       withdrawUndo() {
         const { toast } = get();

@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Paper } from '@documents/paper';
+import type { Paper } from '@services/paperSizes';
 import type { Language } from '@i18n/locale';
 import type { KeyValueStore } from '@services/keyValueStore';
 

@@ -1,5 +1,5 @@
 import { HOUR, toIso } from '@lahira/domain';
-import { Failure } from '@api/Failure';
+import { AppError } from '@errors/AppError';
 import { createSyncLoop } from './createSyncLoop';
 
 let seconds;
@@ -13,7 +13,7 @@ beforeEach(() => {
   loop = createSyncLoop(async () => {
     seconds.push(Date.now() / 1000);
     if (!isReachable) {
-      throw new Failure('unreachable');
+      throw new AppError('unreachable');
     }
     return { serverTime: toIso(Date.now()) };
   }, Date.now);

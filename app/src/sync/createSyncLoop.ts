@@ -1,7 +1,7 @@
 import { MINUTE } from '@lahira/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { failureCodeOf, type FailureCode } from '@api/Failure';
-import { createQueue } from './createQueue';
+import { errorCodeOf, type AppErrorCode } from '@errors/AppError';
+import { createQueue } from '@utils/createQueue';
 
 export interface SyncStatus {
   isOnline: boolean;
@@ -9,7 +9,7 @@ export interface SyncStatus {
   /** By the server's clock. */
   syncedAt?: number;
   /** Why the last try failed, if it did. */
-  failure?: FailureCode;
+  failure?: AppErrorCode;
   isClockWrong: boolean;
 }
 
@@ -39,7 +39,7 @@ export function createSyncLoop(
     isClockWrong: false,
     syncedAt,
   }));
-  const inTurn = createQueue();
+  const enqueue = createQueue();
   let waiting: Promise<void> | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failuresInARow = 0;
@@ -66,7 +66,7 @@ export function createSyncLoop(
       });
     } catch (error) {
       failuresInARow += 1;
-      status.setState({ isSyncing: false, failure: isStopped ? undefined : failureCodeOf(error) });
+      status.setState({ isSyncing: false, failure: isStopped ? undefined : errorCodeOf(error) });
     }
     if (repeats && !isStopped) {
       const backoff = Math.min(FIRST_RETRY * 2 ** (failuresInARow - 1), LONGEST_RETRY);
@@ -75,7 +75,7 @@ export function createSyncLoop(
   }
 
   function syncNow(): Promise<void> {
-    waiting ??= inTurn(run);
+    waiting ??= enqueue(run);
     return waiting;
   }
 

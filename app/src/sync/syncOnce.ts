@@ -1,17 +1,17 @@
 import { toIso, type PullReply, type Write } from '@lahira/domain';
 import type { ApiClient } from '@api/client';
-import { failureCodeOf } from '@api/Failure';
+import { errorCodeOf } from '@errors/AppError';
 import { pullChanges, pushWrites } from '@api/services/recordsApi';
 import { caseIdsOfWrites, storeResults, writesToSend } from '@db/outbox';
 import { requeueSentWrites } from '@db/requeue';
 import { storePage } from '@db/storePage';
 import type { Database } from '@services/database';
-import type { Bookmark } from './bookmark';
+import type { CursorStore } from './cursorStore';
 
 export interface SyncParts {
   db: Database;
   client: ApiClient;
-  bookmark: Bookmark;
+  cursorStore: CursorStore;
   now(): number;
   /** Tells the screens that these cases, or the members, have changed. */
   announce(caseIds: string[]): void;
@@ -30,7 +30,7 @@ async function push(
     cursor,
     writes,
   }).catch((error: unknown) => {
-    if (failureCodeOf(error) !== 'member_removed') {
+    if (errorCodeOf(error) !== 'member_removed') {
       throw error;
     }
     // The server has logged these. The rest are handed over too, before a pull ends in the wipe.
@@ -44,12 +44,12 @@ async function push(
   return changes;
 }
 
-async function keep({ db, bookmark, announce }: SyncParts, page: PullReply): Promise<void> {
+async function keep({ db, cursorStore, announce }: SyncParts, page: PullReply): Promise<void> {
   const caseIds = await storePage(db, page);
   if (caseIds.length > 0 || page.members) {
     announce(caseIds);
   }
-  await bookmark.save({ cursor: page.cursor, syncedAt: Date.parse(page.serverTime) });
+  await cursorStore.save({ cursor: page.cursor, syncedAt: Date.parse(page.serverTime) });
 }
 
 /** Her writes always go first, also between the pages of a long pull. */
@@ -57,7 +57,7 @@ async function exchange(parts: SyncParts): Promise<PullReply> {
   let page: PullReply | undefined;
   let writes = await writesToSend(parts.db, WRITES_PER_PUSH);
   while (writes.length > 0 || !page || page.hasMore) {
-    const { cursor } = await parts.bookmark.read();
+    const { cursor } = await parts.cursorStore.read();
     page = await (writes.length > 0
       ? push(parts, writes, cursor)
       : pullChanges(parts.client, cursor));
@@ -74,12 +74,12 @@ export async function syncOnce(parts: SyncParts): Promise<PullReply> {
   try {
     return await exchange(parts);
   } catch (error) {
-    if (failureCodeOf(error) !== 'unknown_cursor') {
+    if (errorCodeOf(error) !== 'unknown_cursor') {
       throw error;
     }
     // The server was restored from a dump, and has lost what came after it.
     await requeueSentWrites(parts.db);
-    await parts.bookmark.clear();
+    await parts.cursorStore.clear();
     return exchange(parts);
   }
 }

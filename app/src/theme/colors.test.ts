@@ -1,4 +1,4 @@
-import { darkColors, lightColors, TONES } from './colors';
+import { darkColors, lightColors, VARIANTS } from './colors';
 
 /** As WCAG 2 defines it. */
 function luminance(hex) {
@@ -14,18 +14,20 @@ function contrast(...pair) {
   return (lighter + 0.05) / (darker + 0.05);
 }
 
-const INKS = ['text', 'textSoft', 'action', 'danger', 'caution', 'notice'];
+const TEXT_COLORS = ['text', 'textSecondary', 'primary', 'danger', 'warning', 'info'];
 const PAIRS = [
-  ...Object.values(TONES),
-  ...['page', 'card'].flatMap((ground) => INKS.map((ink) => ({ ground, ink }))),
+  ...Object.values(VARIANTS),
+  ...['background', 'surface'].flatMap((background) =>
+    TEXT_COLORS.map((foreground) => ({ background, foreground })),
+  ),
 ];
 
 describe.each(Object.entries({ lightColors, darkColors }))('%s', (_, colors) => {
-  it.each(PAIRS)('$ink on $ground has a contrast of 4.5', ({ ink, ground }) => {
-    expect(contrast(colors[ink], colors[ground])).toBeGreaterThanOrEqual(4.5);
+  it.each(PAIRS)('$foreground on $background has a contrast of 4.5', ({ foreground, background }) => {
+    expect(contrast(colors[foreground], colors[background])).toBeGreaterThanOrEqual(4.5);
   });
 
   it("a field's outline has a contrast of 3", () => {
-    expect(contrast(colors.outline, colors.card)).toBeGreaterThanOrEqual(3);
+    expect(contrast(colors.borderStrong, colors.surface)).toBeGreaterThanOrEqual(3);
   });
 });

@@ -1,21 +1,21 @@
 import { z } from 'zod';
-import { problem } from '../records/problems';
+import { validationError } from '../records/validationCodes';
 import { facilitySchema, userSchema } from './facility';
 
 export const codeRequestSchema = z.object({
   email: z
-    .string(problem('required'))
+    .string(validationError('required'))
     .trim()
     .toLowerCase()
-    .max(254, { ...problem('email_invalid'), abort: true })
-    .regex(z.regexes.email, problem('email_invalid')),
+    .max(254, { ...validationError('email_invalid'), abort: true })
+    .regex(z.regexes.email, validationError('email_invalid')),
 });
 
 export const verifyRequestSchema = codeRequestSchema.extend({
   code: z
-    .string(problem('required'))
+    .string(validationError('required'))
     .overwrite((typed) => typed.replace(/[\s-]/g, ''))
-    .regex(/^\d{6}$/, problem('code_invalid')),
+    .regex(/^\d{6}$/, validationError('code_invalid')),
 });
 
 export const refreshRequestSchema = z.object({ refreshToken: z.string().min(1).max(200) });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { oneOf, requiredText, text } from '../records/fields';
-import { problem } from '../records/problems';
+import { validationError } from '../records/validationCodes';
 import { TIME_ZONES } from '../timeZones';
 
 export const ROLES = ['midwife', 'coordinator'] as const;
@@ -50,9 +50,9 @@ export type CreateFacilityRequest = z.output<typeof createFacilityRequestSchema>
 
 export const joinFacilityRequestSchema = profileSchema.extend({
   joinCode: z
-    .string(problem('required'))
+    .string(validationError('required'))
     .overwrite((typed) => typed.replace(/[\s-]/g, '').toUpperCase())
-    .regex(/^[A-Z0-9]{6}$/, problem('join_code_invalid')),
+    .regex(/^[A-Z0-9]{6}$/, validationError('join_code_invalid')),
 });
 export type JoinFacilityRequest = z.output<typeof joinFacilityRequestSchema>;
 

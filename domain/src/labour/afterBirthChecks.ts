@@ -1,10 +1,10 @@
 import type { ObservationType } from '../records/observation';
 import { MINUTE } from '../time';
-import type { Course } from './course';
+import type { Timeline } from './timeline';
 import { AFTER_BIRTH_CHECK } from './dueTimes';
 import type { Reading } from './readings';
 
-export const CHECKS_WANTED = 6;
+export const REQUIRED_CHECKS = 6;
 
 export interface AfterBirthCheck {
   at: number;
@@ -15,7 +15,7 @@ export interface AfterBirthCheck {
 const LONGEST_CHECK = 10 * MINUTE;
 
 /** The readings since the last birth, as the rows of the fourth-stage table. None is left out. */
-export function afterBirthChecksOf({ readings, milestones }: Course): AfterBirthCheck[] {
+export function afterBirthChecksOf({ readings, milestones }: Timeline): AfterBirthCheck[] {
   const { lastBirthAt = Infinity } = milestones;
   const checks: AfterBirthCheck[] = [];
   for (const reading of readings) {
@@ -34,8 +34,8 @@ export function afterBirthChecksOf({ readings, milestones }: Course): AfterBirth
 }
 
 /** A blood loss or a temperature alone is not one of the six checks. */
-export function countChecksDone(course: Course): number {
-  return afterBirthChecksOf(course).filter(
+export function countChecksDone(timeline: Timeline): number {
+  return afterBirthChecksOf(timeline).filter(
     ({ readings }) => readings.uterus ?? readings.bp ?? readings.pulse,
   ).length;
 }

@@ -1,13 +1,13 @@
 import {
-  admission,
+  assessed,
   at,
   birth,
   bp,
+  caseAdmitted,
   closing,
   contraction,
   dilation,
   fhr,
-  judged,
   labourWith,
   ofTwin,
   placenta,
@@ -17,7 +17,7 @@ import {
 } from '../../test/labours';
 
 const dueOf = (type, ...entries) =>
-  judged(labourWith(...entries)).due.find((due) => due.type === type)?.at;
+  assessed(labourWith(...entries)).due.find((due) => due.type === type)?.at;
 
 describe('in the first stage', () => {
   it.each([
@@ -52,8 +52,8 @@ describe('in the first stage', () => {
   });
 
   it('keeps the second twin due when only the first was heard', () => {
-    const { due } = judged(
-      labourWith(admission('08:00', { fetusCount: 2 }), ofTwin(1, fhr('10:00', 140))),
+    const { due } = assessed(
+      labourWith(caseAdmitted('08:00', { fetusCount: 2 }), ofTwin(1, fhr('10:00', 140))),
     );
 
     expect(due.filter(({ type }) => type === 'fhr')).toEqual([
@@ -120,5 +120,5 @@ describe('after the birth', () => {
 });
 
 it('has nothing due in a closed case', () => {
-  expect(judged(labourWith(closing('10:00'))).due).toEqual([]);
+  expect(assessed(labourWith(closing('10:00'))).due).toEqual([]);
 });

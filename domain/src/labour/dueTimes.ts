@@ -2,7 +2,7 @@ import type { ObservationType } from '../records/observation';
 import { HOUR, isAhead, MINUTE } from '../time';
 import type { RuleCode } from '../warnings/ruleCodes';
 import { isUnresolved, type Warning } from '../warnings/warning';
-import type { Course } from './course';
+import type { Timeline } from './timeline';
 import type { Labour } from './labour';
 import { unbornFetuses, type Stage } from './milestones';
 
@@ -82,7 +82,7 @@ function dueAfterBirth(birthAt: number, placentaAt: number, lastTaken: LastTaken
 /** When each observation is next due, the soonest first. */
 export function dueTimesOf(
   labour: Labour,
-  course: Course,
+  timeline: Timeline,
   warnings: Warning[],
   now: number,
 ): Due[] {
@@ -91,8 +91,8 @@ export function dueTimesOf(
     fullyDilatedAt = now,
     lastBirthAt,
     placentaAt = Infinity,
-  } = course.milestones;
-  const newestFirst = course.readings.filter(({ at }) => !isAhead(at, now)).reverse();
+  } = timeline.milestones;
+  const newestFirst = timeline.readings.filter(({ at }) => !isAhead(at, now)).reverse();
   const lastTaken: LastTaken = (type, fetus = 1) =>
     newestFirst.find((reading) => reading.type === type && reading.fetus === fetus)?.at;
 
@@ -103,7 +103,7 @@ export function dueTimesOf(
     });
 
   // A 10 cm that is dated ahead must not stop the examinations.
-  const stage = isAhead(fullyDilatedAt, now) ? 'active' : course.stage;
+  const stage = isAhead(fullyDilatedAt, now) ? 'active' : timeline.stage;
   const due =
     lastBirthAt === undefined
       ? labourIntervals(stage, warnings).flatMap(dueInLabour)

@@ -3,30 +3,30 @@ import { OBSERVATION_TYPES } from '../records/observation';
 import { minuteOf } from '../time';
 import type { Labour } from './labour';
 
-export type Tagged<Of extends Entity = Entity> = {
+export type EntityRecord<Of extends Entity = Entity> = {
   [E in Of]: { entity: E; record: RecordOf[E] };
 }[Of];
 
 /** Something that happened at a time, and so has a place on the chart. */
-export type Entry = Tagged<'observation' | 'medication' | 'note' | 'birth'> & { at: number };
+export type Entry = EntityRecord<'observation' | 'medication' | 'note' | 'birth'> & { at: number };
 
-export function toEntry(tagged: Tagged): Entry | undefined {
-  switch (tagged.entity) {
+export function toEntry(entityRecord: EntityRecord): Entry | undefined {
+  switch (entityRecord.entity) {
     case 'observation':
-      return { ...tagged, at: minuteOf(tagged.record.takenAt) };
+      return { ...entityRecord, at: minuteOf(entityRecord.record.takenAt) };
     case 'medication':
-      return { ...tagged, at: minuteOf(tagged.record.givenAt) };
+      return { ...entityRecord, at: minuteOf(entityRecord.record.givenAt) };
     case 'note':
-      return { ...tagged, at: minuteOf(tagged.record.notedAt) };
+      return { ...entityRecord, at: minuteOf(entityRecord.record.notedAt) };
     case 'birth':
-      return { ...tagged, at: minuteOf(tagged.record.birthAt) };
+      return { ...entityRecord, at: minuteOf(entityRecord.record.birthAt) };
     default:
       return undefined;
   }
 }
 
 /** Every record of the labour, deleted ones included. */
-export function recordsOf(labour: Labour): Tagged[] {
+export function recordsOf(labour: Labour): EntityRecord[] {
   const lists: { [E in Entity]: (RecordOf[E] | undefined)[] } = {
     case: [labour.case],
     observation: labour.observations,
@@ -39,7 +39,7 @@ export function recordsOf(labour: Labour): Tagged[] {
     outcome: [labour.outcome],
   };
   return Object.entries(lists).flatMap(([entity, records]) =>
-    records.filter(Boolean).map((record) => ({ entity, record }) as Tagged),
+    records.filter(Boolean).map((record) => ({ entity, record }) as EntityRecord),
   );
 }
 
@@ -48,7 +48,7 @@ export function entriesOf(labour: Labour): Entry[] {
   const rankOf = ({ entity, record }: Entry) =>
     entity === 'observation' ? OBSERVATION_TYPES.indexOf(record.type) : OBSERVATION_TYPES.length;
   return recordsOf(labour)
-    .flatMap((tagged) => toEntry(tagged) ?? [])
+    .flatMap((entityRecord) => toEntry(entityRecord) ?? [])
     .filter(({ record }) => !record.deleted)
     .sort((a, b) => a.at - b.at || rankOf(a) - rankOf(b));
 }

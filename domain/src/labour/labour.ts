@@ -57,10 +57,10 @@ export function isReferred({ outcome, referral }: Labour): boolean {
 export function assembleLabour(records: { entity: string; record: object }[]): Labour | undefined {
   const all = <E extends Entity>(wanted: E) =>
     records.filter(({ entity }) => entity === wanted).map(({ record }) => record as RecordOf[E]);
-  const [patient] = all('case');
+  const [caseRecord] = all('case');
   return (
-    patient && {
-      case: patient,
+    caseRecord && {
+      case: caseRecord,
       observations: all('observation'),
       medications: all('medication'),
       births: all('birth'),

@@ -1,17 +1,17 @@
 import {
-  admission,
+  assessed,
   at,
   birth,
+  caseAdmitted,
   deleted,
   dilation,
   iso,
-  judged,
   labourWith,
   liquor,
   placenta,
 } from '../../test/labours';
 
-const twins = admission('08:00', { fetusCount: 2 });
+const twins = caseAdmitted('08:00', { fetusCount: 2 });
 
 it.each([
   ['latent', 'before any examination', []],
@@ -26,17 +26,20 @@ it.each([
   ['third', 'after both twins', [twins, birth('10:00'), birth('10:10', { fetus: 2 })]],
   ['fourth', 'after the placenta', [birth('10:00'), placenta('10:10')]],
 ])('is in the %s stage %s', (stage, _, entries) => {
-  expect(judged(labourWith(...entries)).stage).toBe(stage);
+  expect(assessed(labourWith(...entries)).stage).toBe(stage);
 });
 
 it('dates the rupture from the first liquor other than intact', () => {
   const labour = labourWith(liquor('09:00', 'I'), liquor('11:00', 'C'), liquor('12:00', 'C'));
 
-  expect(judged(labour).milestones.rupturedAt).toBe(at('11:00'));
+  expect(assessed(labour).milestones.rupturedAt).toBe(at('11:00'));
 });
 
 it('prefers the time of rupture given at admission', () => {
-  const labour = labourWith(admission('08:00', { ruptureAt: iso('05:00') }), liquor('09:00', 'C'));
+  const labour = labourWith(
+    caseAdmitted('08:00', { ruptureAt: iso('05:00') }),
+    liquor('09:00', 'C'),
+  );
 
-  expect(judged(labour).milestones.rupturedAt).toBe(at('05:00'));
+  expect(assessed(labour).milestones.rupturedAt).toBe(at('05:00'));
 });

@@ -23,14 +23,14 @@ interface Lines {
 }
 
 /** An examination in the active phase. A lag above 0 ms is right of the alert line. */
-export type JudgedDilation = Dilation & { lag: number };
+export type ActiveDilation = Dilation & { lag: number };
 
 export interface Progress {
   /** The first examination of 4 cm or more. */
   start: CervixPoint;
   /** A woman first found fully dilated has none. */
   lines?: Lines;
-  examinations: JudgedDilation[];
+  examinations: ActiveDilation[];
   /** Between the last two examinations of the active phase. */
   cmPerHour?: number;
 }

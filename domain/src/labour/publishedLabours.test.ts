@@ -1,12 +1,12 @@
 import {
-  admission,
+  assessed,
   at,
+  caseAdmitted,
   changed,
   fhr,
-  judged,
   labourWith,
   oxytocin,
-  verdictOf,
+  warningStatus,
 } from '../../test/labours';
 import published from '../../test/publishedLabours.json';
 import { HOUR } from '../time';
@@ -19,14 +19,14 @@ function until(clock, { admittedAt, entries }) {
     .map(({ at: taken, ...values }) =>
       changed(values.type === 'oxytocin' ? oxytocin(taken) : fhr(taken), values),
     );
-  return labourWith(admission(admittedAt), ...records);
+  return labourWith(caseAdmitted(admittedAt), ...records);
 }
 
-const progressOf = (labour) => judged(until('23:00', labour)).progress;
+const progressOf = (labour) => assessed(until('23:00', labour)).progress;
 const lagsInHours = (labour) => progressOf(labour).examinations.map(({ lag }) => lag / HOUR);
 
 it('finds 3 cm latent in the Indonesian exercise, with nothing to warn of', () => {
-  expect(judged(until('13:00', published.indonesianExercise), '13:00')).toMatchObject({
+  expect(assessed(until('13:00', published.indonesianExercise), '13:00')).toMatchObject({
     stage: 'latent',
     progress: undefined,
     warnings: [],
@@ -47,7 +47,7 @@ it('keeps the normal labour left of the alert line', () => {
 });
 
 it('ends the first stage of the descent example after seven hours in the unit', () => {
-  const { admittedAt, fullyDilatedAt } = judged(until('20:00', published.whoDescent)).milestones;
+  const { admittedAt, fullyDilatedAt } = assessed(until('20:00', published.whoDescent)).milestones;
 
   expect(fullyDilatedAt - admittedAt).toBe(7 * HOUR);
 });
@@ -57,7 +57,7 @@ it('puts the oxytocin labour right of the alert line, on the action line, then b
 });
 
 it('finds the weak contractions for which oxytocin was begun', () => {
-  expect(verdictOf('contractions_weak', until('14:00', published.whoOxytocin))).toBe('open');
+  expect(warningStatus('contractions_weak', until('14:00', published.whoOxytocin))).toBe('open');
 });
 
 it('expects 10 cm by 23:00 in the exercise', () => {
@@ -65,11 +65,11 @@ it('expects 10 cm by 23:00 in the exercise', () => {
 });
 
 it('warns of 7 cm at 22:00 in the exercise', () => {
-  expect(verdictOf('alert_line', until('22:00', published.whoExercise))).toBe('open');
+  expect(warningStatus('alert_line', until('22:00', published.whoExercise))).toBe('open');
 });
 
 it('finds the latent phase prolonged at 15:00', () => {
-  expect(verdictOf('latent_prolonged', until('15:00', published.whoProlongedLatent), '15:00')).toBe(
-    'open',
-  );
+  expect(
+    warningStatus('latent_prolonged', until('15:00', published.whoProlongedLatent), '15:00'),
+  ).toBe('open');
 });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { RULE_CODES } from '../warnings/ruleCodes';
-import { idSchema, instantSchema, oneOf, text, type EntryStamp } from './fields';
+import { idSchema, instantSchema, oneOf, text, type EntryMetadata } from './fields';
 
 export const acknowledgementFieldsSchema = z.object({
   caseId: idSchema,
@@ -13,4 +13,4 @@ export const acknowledgementFieldsSchema = z.object({
 });
 
 export type AcknowledgementFields = z.output<typeof acknowledgementFieldsSchema>;
-export type Acknowledgement = AcknowledgementFields & EntryStamp;
+export type Acknowledgement = AcknowledgementFields & EntryMetadata;

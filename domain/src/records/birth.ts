@@ -1,6 +1,13 @@
 import { v5 as uuidFromName } from 'uuid';
 import { z } from 'zod';
-import { deletedFlag, idSchema, instantSchema, numberIn, oneOf, type EntryStamp } from './fields';
+import {
+  deletedFlag,
+  idSchema,
+  instantSchema,
+  numberIn,
+  oneOf,
+  type EntryMetadata,
+} from './fields';
 
 export const BIRTH_MODES = ['spontaneous_vaginal', 'assisted_vaginal', 'caesarean'] as const;
 const BABY_SEXES = ['F', 'M', 'unknown'] as const;
@@ -21,7 +28,7 @@ export const birthFieldsSchema = z.object({
 });
 
 export type BirthFields = z.output<typeof birthFieldsSchema>;
-export type Birth = BirthFields & EntryStamp;
+export type Birth = BirthFields & EntryMetadata;
 
 const BIRTH_NAMESPACE = '6f1d3c0e-52b7-4c59-9a43-7d0be1a8c2f4';
 

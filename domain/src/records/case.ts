@@ -3,12 +3,12 @@ import { series } from '../numbers';
 import {
   deletedFlag,
   instantSchema,
+  manyOf,
   numberIn,
   oneOf,
   requiredText,
   text,
-  ticksOf,
-  type Stamp,
+  type RecordMetadata,
 } from './fields';
 
 export const MEMBRANES = ['intact', 'ruptured'] as const;
@@ -41,14 +41,14 @@ export const caseFieldsSchema = z.object({
   bed: text('short').optional(),
   address: text('line').optional(),
   fetusCount: numberIn('fetus').optional(),
-  riskFactors: ticksOf(RISK_FACTORS).optional(),
+  riskFactors: manyOf(RISK_FACTORS).optional(),
   riskNotes: text('paragraph').default(''),
   deleted: deletedFlag,
 });
 
 export type CaseFields = z.output<typeof caseFieldsSchema>;
 
-export interface Case extends CaseFields, Stamp {
+export interface Case extends CaseFields, RecordMetadata {
   facilityId: string;
   createdBy: string;
   status: 'active' | 'closed';
@@ -77,7 +77,7 @@ export function fetusNumbers({ fetusCount = 1 }: Pick<CaseFields, 'fetusCount'>)
 }
 
 /** The baby's number where there are several, and so where it is worth saying. */
-export function twinOf(
+export function twinNumberOf(
   { fetusCount = 1 }: Pick<CaseFields, 'fetusCount'>,
   fetus: number,
 ): number | undefined {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, instantSchema, oneOf, text, ticksOf, type EntryStamp } from './fields';
+import { idSchema, instantSchema, manyOf, oneOf, text, type EntryMetadata } from './fields';
 
 const BIRTH_PLACES = ['facility', 'home', 'other'] as const;
 const COMPANIONS = ['husband', 'family', 'friend', 'traditional_attendant', 'none'] as const;
@@ -35,11 +35,11 @@ export const deliveryNotesFieldsSchema = z.object({
 
   episiotomy: yesOrNo,
   episiotomyReason: line,
-  companions: ticksOf(COMPANIONS).optional(),
+  companions: manyOf(COMPANIONS).optional(),
   fetalDistress: yesOrNo,
-  fetalDistressCare: ticksOf(FETAL_DISTRESS_CARE).optional(),
+  fetalDistressCare: manyOf(FETAL_DISTRESS_CARE).optional(),
   shoulderDystocia: yesOrNo,
-  shoulderDystociaCare: ticksOf(SHOULDER_DYSTOCIA_CARE).optional(),
+  shoulderDystociaCare: manyOf(SHOULDER_DYSTOCIA_CARE).optional(),
   stage2Problem: line,
   stage2Management: line,
   stage2Result: line,
@@ -48,16 +48,16 @@ export const deliveryNotesFieldsSchema = z.object({
   cordTraction: yesOrNo,
   fundalMassage: yesOrNo,
   placentaComplete: yesOrNo,
-  placentaCare: ticksOf(PLACENTA_CARE).optional(),
+  placentaCare: manyOf(PLACENTA_CARE).optional(),
   tearDegree: oneOf(TEAR_DEGREES).optional(),
   suture: oneOf(SUTURES).optional(),
   atony: yesOrNo,
-  atonyCare: ticksOf(ATONY_CARE).optional(),
+  atonyCare: manyOf(ATONY_CARE).optional(),
   stage3Problem: line,
   stage3Management: line,
   stage3Result: line,
 
-  newbornCare: ticksOf(NEWBORN_CARE).optional(),
+  newbornCare: manyOf(NEWBORN_CARE).optional(),
   breastfedWithinHour: yesOrNo,
   birthDefect: line,
   newbornProblem: line,
@@ -70,4 +70,4 @@ export const deliveryNotesFieldsSchema = z.object({
 });
 
 export type DeliveryNotesFields = z.output<typeof deliveryNotesFieldsSchema>;
-export type DeliveryNotes = DeliveryNotesFields & EntryStamp;
+export type DeliveryNotes = DeliveryNotesFields & EntryMetadata;

@@ -30,7 +30,7 @@ interface EntityRules {
   list: string;
   schema: z.ZodObject;
   /** What happens when two phones write the same record at once. */
-  merge: 'newest_field_wins' | 'she_chooses' | 'first_stands' | 'only_added';
+  merge: 'newest_field_wins' | 'user_chooses' | 'first_wins' | 'append_only';
   /** A case has at most one, under the case's own id. */
   onePerCase: boolean;
 }
@@ -40,16 +40,16 @@ export const ENTITIES = {
   observation: {
     list: 'observations',
     schema: observationFieldsSchema,
-    merge: 'she_chooses',
+    merge: 'user_chooses',
     onePerCase: false,
   },
   medication: {
     list: 'medications',
     schema: medicationFieldsSchema,
-    merge: 'she_chooses',
+    merge: 'user_chooses',
     onePerCase: false,
   },
-  birth: { list: 'births', schema: birthFieldsSchema, merge: 'she_chooses', onePerCase: false },
+  birth: { list: 'births', schema: birthFieldsSchema, merge: 'user_chooses', onePerCase: false },
   referral: {
     list: 'referrals',
     schema: referralFieldsSchema,
@@ -65,16 +65,16 @@ export const ENTITIES = {
   outcome: {
     list: 'outcomes',
     schema: outcomeFieldsSchema,
-    merge: 'first_stands',
+    merge: 'first_wins',
     onePerCase: true,
   },
   acknowledgement: {
     list: 'acknowledgements',
     schema: acknowledgementFieldsSchema,
-    merge: 'only_added',
+    merge: 'append_only',
     onePerCase: false,
   },
-  note: { list: 'notes', schema: noteFieldsSchema, merge: 'only_added', onePerCase: false },
+  note: { list: 'notes', schema: noteFieldsSchema, merge: 'append_only', onePerCase: false },
 } as const satisfies Record<Entity, EntityRules>;
 
 export const ENTITY_NAMES = Object.keys(ENTITIES) as Entity[];
@@ -87,7 +87,7 @@ export function caseIdOf(record: { id: string; caseId?: string }): string {
 }
 
 /** Every field that a phone may write, with undefined for one that the record lacks. */
-export function ownFieldsOf(entity: Entity, record: object): Fields {
+export function editableFieldsOf(entity: Entity, record: object): Fields {
   const fields: Fields = { ...record };
   return Object.fromEntries(
     Object.keys(ENTITIES[entity].schema.shape).map((name) => [name, fields[name]]),
@@ -95,6 +95,6 @@ export function ownFieldsOf(entity: Entity, record: object): Fields {
 }
 
 /** A closed case is read-only, but for its referral and new notes. */
-export function isTakenAfterClosing(entity: Entity, isNew: boolean): boolean {
+export function isAllowedAfterClosing(entity: Entity, isNew: boolean): boolean {
   return entity === 'referral' || (entity === 'note' && isNew);
 }

@@ -7,9 +7,9 @@ import {
   oneOf,
   requiredText,
   text,
-  type EntryStamp,
+  type EntryMetadata,
 } from './fields';
-import { problem } from './problems';
+import { validationError } from './validationCodes';
 
 /** Oxytocin is an infusion, with drops a minute, or an injection, with a dose. */
 export const medicationFieldsSchema = z
@@ -25,11 +25,11 @@ export const medicationFieldsSchema = z
   })
   .refine(
     ({ kind, dropsPerMin, dose }) => kind === 'other' || dropsPerMin !== undefined || Boolean(dose),
-    problem('required', 'dropsPerMin'),
+    validationError('required', 'dropsPerMin'),
   );
 
 export type MedicationFields = z.output<typeof medicationFieldsSchema>;
-export type Medication = MedicationFields & EntryStamp;
+export type Medication = MedicationFields & EntryMetadata;
 
 export function isInfusion({ kind, dose }: MedicationFields): boolean {
   return kind === 'oxytocin' && !dose;

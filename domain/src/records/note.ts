@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { deletedFlag, idSchema, instantSchema, requiredText, type EntryStamp } from './fields';
+import { deletedFlag, idSchema, instantSchema, requiredText, type EntryMetadata } from './fields';
 
 /** An action taken, or an addendum after closing. Its words never change; it can be struck out. */
 export const noteFieldsSchema = z.object({
@@ -9,4 +9,4 @@ export const noteFieldsSchema = z.object({
   deleted: deletedFlag,
 });
 
-export type Note = z.output<typeof noteFieldsSchema> & EntryStamp;
+export type Note = z.output<typeof noteFieldsSchema> & EntryMetadata;

@@ -1,6 +1,13 @@
 import { z } from 'zod';
-import { deletedFlag, idSchema, instantSchema, numberIn, oneOf, type EntryStamp } from './fields';
-import { problem } from './problems';
+import {
+  deletedFlag,
+  idSchema,
+  instantSchema,
+  numberIn,
+  oneOf,
+  type EntryMetadata,
+} from './fields';
+import { validationError } from './validationCodes';
 
 export const LABOUR_TYPES = [
   'fhr',
@@ -43,7 +50,7 @@ export function offScaleOf({
   return OFF_SCALE_CODES[type]?.find((offScale) => offScale === code);
 }
 
-const unused = z.undefined(problem('invalid')).optional();
+const unused = z.undefined(validationError('invalid')).optional();
 const noValues = z.object({ valueNum: unused, valueNum2: unused, code: unused, code2: unused });
 const offScaleValues = noValues.omit({ code: true });
 
@@ -56,18 +63,18 @@ const VALUE_SCHEMAS: Record<ObservationType, z.ZodType> = {
     })
     .refine(
       ({ valueNum, valueNum2 }) => valueNum === 0 || valueNum2 !== undefined,
-      problem('required', 'valueNum2'),
+      validationError('required', 'valueNum2'),
     )
     .refine(
       ({ valueNum, valueNum2 }) => valueNum !== 0 || valueNum2 === undefined,
-      problem('invalid', 'valueNum2'),
+      validationError('invalid', 'valueNum2'),
     ),
   pulse: noValues.extend({ valueNum: numberIn('pulse') }),
   bp: noValues
     .extend({ valueNum: numberIn('systolic'), valueNum2: numberIn('diastolic') })
     .refine(
       ({ valueNum, valueNum2 }) => valueNum > valueNum2,
-      problem('systolic_not_above_diastolic', 'valueNum'),
+      validationError('systolic_not_above_diastolic', 'valueNum'),
     ),
   temp: noValues.extend({ valueNum: numberIn('temp') }),
   dilation: noValues.extend({ valueNum: numberIn('dilation') }),
@@ -82,7 +89,7 @@ const VALUE_SCHEMAS: Record<ObservationType, z.ZodType> = {
     })
     .refine(
       ({ code, code2, valueNum }) => (code ?? code2 ?? valueNum) !== undefined,
-      problem('required', 'code'),
+      validationError('required', 'code'),
     ),
   uterus: noValues.extend({
     code: oneOf(UTERUS_CODES),
@@ -117,4 +124,4 @@ export type ObservationValues = Pick<
   ObservationFields,
   'valueNum' | 'valueNum2' | 'code' | 'code2'
 >;
-export type Observation = ObservationFields & EntryStamp;
+export type Observation = ObservationFields & EntryMetadata;

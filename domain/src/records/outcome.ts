@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { BIRTH_MODES } from './birth';
-import { idSchema, oneOf, type EntryStamp } from './fields';
+import { idSchema, oneOf, type EntryMetadata } from './fields';
 
 export const OUTCOME_MODES = [...BIRTH_MODES, 'referred_out'] as const;
 
@@ -13,4 +13,4 @@ export const outcomeFieldsSchema = z.object({
   motherCondition: oneOf(MOTHER_CONDITIONS).optional(),
 });
 
-export type Outcome = z.output<typeof outcomeFieldsSchema> & EntryStamp;
+export type Outcome = z.output<typeof outcomeFieldsSchema> & EntryMetadata;

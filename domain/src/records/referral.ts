@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, instantSchema, text, ticksOf, type EntryStamp } from './fields';
+import { idSchema, instantSchema, manyOf, text, type EntryMetadata } from './fields';
 
 /** BAKSOKUDA: what goes with a woman who is referred. */
 export const REFERRAL_CHECKLIST = [
@@ -22,11 +22,11 @@ export const referralFieldsSchema = z.object({
   escort: text('line').optional(),
   decidedAt: instantSchema.optional(),
   leftAt: instantSchema.optional(),
-  checklist: ticksOf(REFERRAL_CHECKLIST).optional(),
+  checklist: manyOf(REFERRAL_CHECKLIST).optional(),
 });
 
 export type ReferralFields = z.output<typeof referralFieldsSchema>;
-export type Referral = ReferralFields & EntryStamp;
+export type Referral = ReferralFields & EntryMetadata;
 
 /** A referral whose fields have all been cleared was called off. */
 export function hasReferralDetails(referral?: ReferralFields): boolean {

@@ -1,5 +1,5 @@
 import type { Acknowledgement, AcknowledgementFields } from '../records/acknowledgement';
-import type { Finding, Run, Warning } from './warning';
+import type { Episode, Finding, Warning } from './warning';
 
 /**
  * Changes whenever the finding's time or a value does. Acknowledgements store it, so a finding's
@@ -14,11 +14,11 @@ function fingerprint(finding: Finding): string {
 }
 
 /** What she vouches for when she acknowledges a warning as it stands. */
-export function whatSheSaw({
+export function acknowledgedFindings({
   ruleCode,
   findings,
   urgent,
-}: Run): Pick<AcknowledgementFields, 'ruleCode' | 'seen' | 'urgent'> {
+}: Episode): Pick<AcknowledgementFields, 'ruleCode' | 'seen' | 'urgent'> {
   return { ruleCode, seen: findings.map(fingerprint), urgent };
 }
 
@@ -26,17 +26,19 @@ function byTime(a: Acknowledgement, b: Acknowledgement): number {
   return Date.parse(a.acknowledgedAt) - Date.parse(b.acknowledgedAt) || (a.id < b.id ? -1 : 1);
 }
 
-export function toWarning(run: Run, acknowledgements: Acknowledgement[]): Warning {
-  const ofRule = acknowledgements.filter(({ ruleCode }) => ruleCode === run.ruleCode);
-  const prints = new Set(ofRule.length > 0 ? run.findings.map(fingerprint) : []);
-  const ofRun = ofRule.filter(({ seen }) => seen.some((print) => prints.has(print))).sort(byTime);
-  const acknowledgement = ofRun.at(-1);
-  if (run.resolvedAt !== undefined) {
-    return { ...run, state: 'resolved', acknowledgement };
+export function toWarning(episode: Episode, acknowledgements: Acknowledgement[]): Warning {
+  const ofRule = acknowledgements.filter(({ ruleCode }) => ruleCode === episode.ruleCode);
+  const prints = new Set(ofRule.length > 0 ? episode.findings.map(fingerprint) : []);
+  const ofEpisode = ofRule
+    .filter(({ seen }) => seen.some((print) => prints.has(print)))
+    .sort(byTime);
+  const acknowledgement = ofEpisode.at(-1);
+  if (episode.resolvedAt !== undefined) {
+    return { ...episode, state: 'resolved', acknowledgement };
   }
 
-  const vouching = ofRun.filter(({ urgent }) => urgent || !run.urgent);
+  const vouching = ofEpisode.filter(({ urgent }) => urgent || !episode.urgent);
   const seen = new Set(vouching.flatMap((given) => given.seen));
   const isCovered = vouching.length > 0 && [...prints].every((print) => seen.has(print));
-  return { ...run, state: isCovered ? 'acknowledged' : 'open', acknowledgement };
+  return { ...episode, state: isCovered ? 'acknowledged' : 'open', acknowledgement };
 }

@@ -18,7 +18,7 @@ export interface ReadingRule<Type extends ObservationType> {
   /** What resolves the warning, where that is narrower than "not abnormal". */
   isNormal?(reading: Measured<Type>): boolean;
   /** Higher is worse. Without it, the latest reading of a run counts as its worst. */
-  badness?(reading: Measured<Type>): number;
+  severity?(reading: Measured<Type>): number;
   /** The codes that open the warning, as urgent, in place of a number. */
   offScale?: OffScale[];
 }

@@ -1,4 +1,4 @@
-import type { JudgedDilation } from '../labour/progress';
+import type { ActiveDilation } from '../labour/progress';
 import type { Reading } from '../labour/readings';
 import type { Acknowledgement } from '../records/acknowledgement';
 import type { RuleCode } from './ruleCodes';
@@ -12,13 +12,13 @@ interface Sourced {
 /** What a warning points at. */
 export type Finding =
   | Reading
-  | JudgedDilation
+  | ActiveDilation
   | (Sourced & { type: 'blood_total'; ml: number })
   | (Sourced & { type: 'apgar'; score: number; fetus: number })
   | (Sourced & { type: 'waiting'; since: number });
 
 /** Abnormal findings in a row under one rule, the oldest first. */
-export interface Run {
+export interface Episode {
   ruleCode: RuleCode;
   findings: Finding[];
   first: Finding;
@@ -30,13 +30,13 @@ export interface Run {
 
 export type WarningState = 'open' | 'acknowledged' | 'resolved';
 
-export interface Warning extends Run {
+export interface Warning extends Episode {
   state: WarningState;
   /** The last one given for this run, also when a newer finding has opened it again. */
   acknowledgement?: Acknowledgement;
 }
 
-export function startRun(ruleCode: RuleCode, finding: Finding, urgent: boolean): Run {
+export function startEpisode(ruleCode: RuleCode, finding: Finding, urgent: boolean): Episode {
   return { ruleCode, findings: [finding], first: finding, latest: finding, worst: finding, urgent };
 }
 

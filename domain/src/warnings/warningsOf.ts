@@ -1,17 +1,17 @@
-import type { Course } from '../labour/course';
+import type { Timeline } from '../labour/timeline';
 import type { Labour } from '../labour/labour';
 import { toWarning } from './acknowledge';
-import { clockRuns } from './clockRuns';
-import { readingRuns } from './readingRuns';
+import { timeLimitEpisodes } from './timeLimitEpisodes';
+import { readingEpisodes } from './readingEpisodes';
 import { RULE_CODES } from './ruleCodes';
-import { apgarRuns } from './rules/apgar';
-import { haemorrhageRuns } from './rules/haemorrhage';
-import { lineRuns } from './rules/lines';
+import { apgarEpisodes } from './rules/apgar';
+import { haemorrhageEpisodes } from './rules/haemorrhage';
+import { lineEpisodes } from './rules/lines';
 import type { Warning, WarningState } from './warning';
 
 const STATE_ORDER: WarningState[] = ['open', 'acknowledged', 'resolved'];
 
-export function mostPressingFirst(a: Warning, b: Warning): number {
+export function byPriority(a: Warning, b: Warning): number {
   return (
     STATE_ORDER.indexOf(a.state) - STATE_ORDER.indexOf(b.state) ||
     Number(b.urgent) - Number(a.urgent) ||
@@ -20,13 +20,13 @@ export function mostPressingFirst(a: Warning, b: Warning): number {
   );
 }
 
-export function warningsOf(labour: Labour, course: Course, now: number): Warning[] {
-  const runs = [
-    ...readingRuns(course, now),
-    ...lineRuns(course, now),
-    ...clockRuns(course.milestones, labour, now),
-    ...haemorrhageRuns(course),
-    ...apgarRuns(labour),
+export function warningsOf(labour: Labour, timeline: Timeline, now: number): Warning[] {
+  const episodes = [
+    ...readingEpisodes(timeline, now),
+    ...lineEpisodes(timeline, now),
+    ...timeLimitEpisodes(timeline.milestones, labour, now),
+    ...haemorrhageEpisodes(timeline),
+    ...apgarEpisodes(labour),
   ];
-  return runs.map((run) => toWarning(run, labour.acknowledgements)).sort(mostPressingFirst);
+  return episodes.map((episode) => toWarning(episode, labour.acknowledgements)).sort(byPriority);
 }

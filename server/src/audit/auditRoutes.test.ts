@@ -3,13 +3,13 @@ import { newCoordinator } from '../../test/callers';
 import { admit, edit, observe } from '../../test/writes';
 
 const api = apiForTests();
-const admission = admit();
-const reading = observe(admission.id);
+const newCase = admit();
+const reading = observe(newCase.id);
 
 async function auditAfter(...writes) {
   const sari = await newCoordinator(api);
-  await sari.push(admission, reading, ...writes);
-  return (await sari.call(`GET /cases/${admission.id}/audit`)).body;
+  await sari.push(newCase, reading, ...writes);
+  return (await sari.call(`GET /cases/${newCase.id}/audit`)).body;
 }
 
 it('lists every write in order, with its author', async () => {

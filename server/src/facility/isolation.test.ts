@@ -3,8 +3,8 @@ import { newCoordinator } from '../../test/callers';
 import { admit, close, create, edit, observe } from '../../test/writes';
 
 const api = apiForTests();
-const admission = admit({ patientName: 'Rahasia', admittedAt: '2027-01-07T03:00:00Z' });
-const reading = observe(admission.id, { valueNum: 173 });
+const newCase = admit({ patientName: 'Rahasia', admittedAt: '2027-01-07T03:00:00Z' });
+const reading = observe(newCase.id, { valueNum: 173 });
 let owner;
 let outsider;
 let cursor;
@@ -12,16 +12,16 @@ let cursor;
 beforeEach(async () => {
   owner = await newCoordinator(api);
   outsider = await newCoordinator(api);
-  await owner.push(admission, reading, edit(reading, { valueNum: 174 }));
+  await owner.push(newCase, reading, edit(reading, { valueNum: 174 }));
   ({ cursor } = await owner.pull());
 });
 
 const FOREIGN_WRITES = Object.entries({
-  'an edit of the case': edit(admission, { age: 40 }),
-  'a new reading': observe(admission.id),
+  'an edit of the case': edit(newCase, { age: 40 }),
+  'a new reading': observe(newCase.id),
   'a stale edit, whose conflict would carry a copy': edit(reading, { valueNum: 150 }),
-  'a referral': create('referral', { caseId: admission.id, destination: 'RSUD' }),
-  'a closing': close(admission.id),
+  'a referral': create('referral', { caseId: newCase.id, destination: 'RSUD' }),
+  'a closing': close(newCase.id),
 });
 
 it.each(FOREIGN_WRITES)("knows no other facility's record in %s", async (_, write) => {
@@ -35,7 +35,7 @@ it("does not replay another facility's answer for the same write id", async () =
 });
 
 it('changes nothing of theirs, even from a case made under the same id', async () => {
-  await outsider.push(admission, reading, ...FOREIGN_WRITES.map(([, write]) => write));
+  await outsider.push(newCase, reading, ...FOREIGN_WRITES.map(([, write]) => write));
 
   expect(await owner.pull(cursor)).toEqual({
     cursor,
@@ -58,7 +58,7 @@ it('does not know their cursor', async () => {
 });
 
 it("does not find their case's audit", async () => {
-  expect((await outsider.call(`GET /cases/${admission.id}/audit`)).status).toBe(404);
+  expect((await outsider.call(`GET /cases/${newCase.id}/audit`)).status).toBe(404);
 });
 
 it.each([

@@ -73,12 +73,12 @@ it('keeps a coordinator when two remove each other at once', async () => {
 });
 
 describe('a removed member', () => {
-  const admission = admit();
+  const newCase = admit();
   const handOver = () =>
-    dewi.call('POST /sync', { sentAt: toIso(Date.now()), writes: [observe(admission.id)] });
+    dewi.call('POST /sync', { sentAt: toIso(Date.now()), writes: [observe(newCase.id)] });
 
   beforeEach(async () => {
-    await sari.push(admission);
+    await sari.push(newCase);
     await sari.call(`DELETE /facility/members/${dewi.user.id}`);
   });
 
@@ -96,7 +96,7 @@ describe('a removed member', () => {
   it('has her unsent writes logged for the audit', async () => {
     await handOver();
 
-    const { body } = await sari.call(`GET /cases/${admission.id}/audit`);
+    const { body } = await sari.call(`GET /cases/${newCase.id}/audit`);
     expect(body.at(-1)).toMatchObject({
       userName: 'Dewi',
       reason: 'member_removed',

@@ -1,10 +1,10 @@
 import {
-  courseOf,
   isReferred,
   localMonth,
   OUTCOME_MODES,
-  REPORT_COUNTS,
   registerRowSchema,
+  REPORT_COUNTS,
+  timelineOf,
   type Birth,
   type RegisterRow,
   type Report,
@@ -32,7 +32,7 @@ export function buildReport({ month, timeZone, labours, trend, names }: MonthRec
       ...labour.case,
       ...birth,
       motherCondition: labour.outcome?.motherCondition,
-      bloodLossMl: courseOf(labour).bloodLossMl,
+      bloodLossMl: timelineOf(labour).bloodLossMl,
       referred: isReferred(labour),
       attendant: names.get(birth.recordedBy),
     });

@@ -3,8 +3,8 @@ import { newCoordinator } from '../../test/callers';
 import { admit, close, create, edit, observe } from '../../test/writes';
 
 const api = apiForTests();
-const admission = admit({ admittedAt: '2026-02-01T00:30:00+07:00' });
-const caseId = admission.id;
+const newCase = admit({ admittedAt: '2026-02-01T00:30:00+07:00' });
+const caseId = newCase.id;
 const dilation = (clock, valueNum) =>
   observe(caseId, { type: 'dilation', valueNum, takenAt: `2026-02-01T${clock}:00+07:00` });
 const birth = (fields?) =>
@@ -12,7 +12,7 @@ const birth = (fields?) =>
 
 async function reportAfter(writes, month = '2026-02') {
   const sari = await newCoordinator(api);
-  await sari.push(admission, ...writes);
+  await sari.push(newCase, ...writes);
   return (await sari.call(`GET /facility/report?month=${month}`)).body;
 }
 
@@ -24,7 +24,7 @@ it.each([
 });
 
 it('leaves out a deleted case', async () => {
-  expect((await reportAfter([edit(admission, { deleted: true })])).cases).toBe(0);
+  expect((await reportAfter([edit(newCase, { deleted: true })])).cases).toBe(0);
 });
 
 it('counts a case that crossed the alert line twice once', async () => {
@@ -41,7 +41,7 @@ it('counts a case that crossed the alert line twice once', async () => {
 it('does not count a crossing that was corrected', async () => {
   const sari = await newCoordinator(api);
   const mistyped = dilation('05:00', 5);
-  await sari.push(admission, dilation('01:00', 4), mistyped);
+  await sari.push(newCase, dilation('01:00', 4), mistyped);
   await sari.push(edit(mistyped, { valueNum: 8 }));
 
   expect((await sari.call('GET /facility/report?month=2026-02')).body.alertLine).toBe(0);

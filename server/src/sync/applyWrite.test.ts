@@ -6,7 +6,7 @@ import { admit, close, create, edit, observe } from '../../test/writes';
 const api = apiForTests();
 let sari;
 let dewi;
-let admission;
+let newCase;
 let reading;
 
 beforeAll(async () => {
@@ -15,15 +15,15 @@ beforeAll(async () => {
 });
 
 beforeEach(async () => {
-  admission = { ...admit(), ...minutesAgo(60) };
-  reading = observe(admission.id);
-  await sari.push(admission);
+  newCase = { ...admit(), ...minutesAgo(60) };
+  reading = observe(newCase.id);
+  await sari.push(newCase);
 });
 
 const minutesAgo = (minutes) => ({ editedAt: toIso(Date.now() - minutes * MINUTE) });
 const stored = async (list, { id }) => (await sari.pull())[list].find((record) => record.id === id);
 const newNote = (envelope?) =>
-  create('note', { caseId: admission.id, text: 'Infus RL', notedAt: toIso(Date.now()) }, envelope);
+  create('note', { caseId: newCase.id, text: 'Infus RL', notedAt: toIso(Date.now()) }, envelope);
 
 describe('two writers of one reading', () => {
   beforeEach(() => sari.push(reading, edit(reading, { valueNum: 150 })));
@@ -49,29 +49,29 @@ describe('two writers of one reading', () => {
 
 describe('two writers of one case', () => {
   it('keeps edits to different fields', async () => {
-    await sari.push(edit(admission, { bed: '3' }));
-    await dewi.push(edit(admission, { age: 31 }));
+    await sari.push(edit(newCase, { bed: '3' }));
+    await dewi.push(edit(newCase, { age: 31 }));
 
-    expect(await stored('cases', admission)).toMatchObject({ bed: '3', age: 31 });
+    expect(await stored('cases', newCase)).toMatchObject({ bed: '3', age: 31 });
   });
 
   it('keeps the newer edit of a field although it arrived first', async () => {
-    await sari.push(edit(admission, { bed: 'newer' }, minutesAgo(5)));
-    await dewi.push(edit(admission, { bed: 'older' }, minutesAgo(10)));
+    await sari.push(edit(newCase, { bed: 'newer' }, minutesAgo(5)));
+    await dewi.push(edit(newCase, { bed: 'older' }, minutesAgo(10)));
 
-    expect((await stored('cases', admission)).bed).toBe('newer');
+    expect((await stored('cases', newCase)).bed).toBe('newer');
   });
 
   it('takes an edit of a value that she saw, whatever her clock said', async () => {
-    await dewi.push(edit(admission, { age: 31 }, { editedAt: '1970-01-01T00:00:00Z' }));
+    await dewi.push(edit(newCase, { age: 31 }, { editedAt: '1970-01-01T00:00:00Z' }));
 
-    expect((await stored('cases', admission)).age).toBe(31);
+    expect((await stored('cases', newCase)).age).toBe(31);
   });
 });
 
 describe('deleting a case', () => {
   it('is not for a midwife who did not create it', async () => {
-    expect(await dewi.push(edit(admission, { deleted: true }))).toMatchObject([
+    expect(await dewi.push(edit(newCase, { deleted: true }))).toMatchObject([
       { reason: 'not_allowed' },
     ]);
   });
@@ -79,16 +79,16 @@ describe('deleting a case', () => {
   it('is refused once it has a reading', async () => {
     await dewi.push(reading);
 
-    expect(await sari.push(edit(admission, { deleted: true }))).toMatchObject([
+    expect(await sari.push(edit(newCase, { deleted: true }))).toMatchObject([
       { reason: 'case_not_empty' },
     ]);
   });
 
   it('is undone by a reading that arrives afterwards', async () => {
-    await sari.push(edit(admission, { deleted: true }));
+    await sari.push(edit(newCase, { deleted: true }));
     await dewi.push(reading);
 
-    expect(await stored('cases', admission)).toMatchObject({ deleted: false, version: 3 });
+    expect(await stored('cases', newCase)).toMatchObject({ deleted: false, version: 3 });
   });
 });
 
@@ -112,10 +112,10 @@ describe('a note', () => {
 describe('a closed case', () => {
   const knowingOfIt = { caseVersion: 2 };
 
-  beforeEach(() => sari.push(reading, close(admission.id)));
+  beforeEach(() => sari.push(reading, close(newCase.id)));
 
   it('is marked closed, with the time', async () => {
-    expect(await stored('cases', admission)).toMatchObject({
+    expect(await stored('cases', newCase)).toMatchObject({
       status: 'closed',
       closedAt: expect.any(String),
       version: 2,
@@ -123,7 +123,7 @@ describe('a closed case', () => {
   });
 
   it('takes a reading from a phone that did not know, marked late', async () => {
-    const late = observe(admission.id);
+    const late = observe(newCase.id);
     await dewi.push(late);
 
     expect((await stored('observations', late)).late).toBe(true);
@@ -136,13 +136,13 @@ describe('a closed case', () => {
   });
 
   it('refuses a reading from the phone that closed it', async () => {
-    expect(await sari.push(observe(admission.id))).toMatchObject([{ reason: 'case_closed' }]);
+    expect(await sari.push(observe(newCase.id))).toMatchObject([{ reason: 'case_closed' }]);
   });
 
   it('keeps its first outcome', async () => {
-    await dewi.push(close(admission.id, { mode: 'caesarean' }));
+    await dewi.push(close(newCase.id, { mode: 'caesarean' }));
 
-    expect((await stored('outcomes', admission)).mode).toBe('spontaneous_vaginal');
+    expect((await stored('outcomes', newCase)).mode).toBe('spontaneous_vaginal');
   });
 
   it('takes a note', async () => {
@@ -151,7 +151,7 @@ describe('a closed case', () => {
 
   it('takes a referral', async () => {
     expect(
-      await dewi.push(create('referral', { caseId: admission.id, icdCode: 'O66.9' }, knowingOfIt)),
+      await dewi.push(create('referral', { caseId: newCase.id, icdCode: 'O66.9' }, knowingOfIt)),
     ).toMatchObject([{ status: 'ok' }]);
   });
 });

@@ -1,36 +1,36 @@
 import {
   applyChanges,
+  buildRecord,
   ENTITIES,
-  stampRecord,
   toIso,
   type SyncedRecord,
   type Write,
   type WriteResult,
 } from '@lahira/domain';
 import type { CallingMember } from '../auth/callers';
-import type { Casebook } from './Casebook';
+import type { PushRecords } from './PushRecords';
 import { mergeFields } from './mergeFields';
-import { arrivesLate, refusalOf } from './refusalOf';
+import { arrivesLate, denialReasonOf } from './denialReasonOf';
 
 /** An outcome closes its case, and any entry revives a case that was deleted as empty. */
-function updateCase(write: Write, entry: SyncedRecord, caseId: string, casebook: Casebook): void {
-  const patient = casebook.find('case', caseId)?.record;
-  if (!patient || write.entity === 'case') {
+function updateCase(write: Write, entry: SyncedRecord, caseId: string, records: PushRecords): void {
+  const caseRecord = records.find('case', caseId)?.record;
+  if (!caseRecord || write.entity === 'case') {
     return;
   }
   const next = {
-    ...patient,
+    ...caseRecord,
     deleted: false,
-    version: Math.max(patient.version, write.caseVersion) + 1,
+    version: Math.max(caseRecord.version, write.caseVersion) + 1,
   };
   if (write.entity === 'outcome') {
-    casebook.put(
+    records.put(
       'case',
       { ...next, status: 'closed', closedAt: entry.createdAt },
       { closedVersion: next.version },
     );
-  } else if (patient.deleted && write.fields.deleted !== true) {
-    casebook.put('case', next);
+  } else if (caseRecord.deleted && write.fields.deleted !== true) {
+    records.put('case', next);
   }
 }
 
@@ -39,31 +39,33 @@ export function applyWrite(
   write: Write,
   editedAt: number,
   caseId: string,
-  casebook: Casebook,
+  records: PushRecords,
   writer: CallingMember,
 ): WriteResult {
   const { writeId, entity, id, baseVersion } = write;
-  const reason = refusalOf(write, caseId, casebook, writer);
+  const reason = denialReasonOf(write, caseId, records, writer);
   if (reason) {
     return { writeId, status: 'denied', reason };
   }
 
-  const filed = casebook.find(entity, id);
+  const stored = records.find(entity, id);
   const isContested =
-    filed && filed.record.version > baseVersion && filed.merge.lastSessionId !== writer.sessionId;
-  if (isContested && ENTITIES[entity].merge === 'she_chooses') {
-    return { writeId, status: 'conflict', record: filed.record };
+    stored &&
+    stored.record.version > baseVersion &&
+    stored.merge.lastSessionId !== writer.sessionId;
+  if (isContested && ENTITIES[entity].merge === 'user_chooses') {
+    return { writeId, status: 'conflict', record: stored.record };
   }
 
   // After a restore she may have seen a higher version than the server now holds.
-  const version = Math.max(filed?.record.version ?? 0, baseVersion) + 1;
+  const version = Math.max(stored?.record.version ?? 0, baseVersion) + 1;
   const { winning, merge } = mergeFields(
     write,
     { at: editedAt, version, sessionId: writer.sessionId },
-    filed?.merge,
+    stored?.merge,
   );
   const fields = ENTITIES[entity].schema.safeParse({
-    ...applyChanges(filed?.record ?? {}, winning),
+    ...applyChanges(stored?.record ?? {}, winning),
     caseId,
   }).data;
   if (!fields) {
@@ -71,11 +73,11 @@ export function applyWrite(
   }
 
   const record = {
-    ...stampRecord({ entity, id, fields, editedAt: toIso(editedAt) }, writer, filed?.record),
+    ...buildRecord({ entity, id, fields, editedAt: toIso(editedAt) }, writer, stored?.record),
     version,
-    ...(entity !== 'case' && arrivesLate(write, caseId, casebook) && { late: true }),
+    ...(entity !== 'case' && arrivesLate(write, caseId, records) && { late: true }),
   };
-  casebook.put(entity, record, merge);
-  updateCase(write, record, caseId, casebook);
+  records.put(entity, record, merge);
+  updateCase(write, record, caseId, records);
   return { writeId, status: 'ok', version };
 }

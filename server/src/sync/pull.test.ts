@@ -3,12 +3,12 @@ import { newCoordinator } from '../../test/callers';
 import { admit, close, observe } from '../../test/writes';
 
 const api = apiForTests();
-const admission = admit();
+const newCase = admit();
 let sari;
 
 beforeEach(async () => {
   sari = await newCoordinator(api);
-  await sari.push(admission);
+  await sari.push(newCase);
 });
 
 async function pullPages(since?) {
@@ -21,7 +21,7 @@ const listed = (pages, list) => pages.flatMap((page) => page[list] ?? []);
 
 it('gives only what changed since the cursor', async () => {
   const { cursor } = await sari.pull();
-  await sari.push(observe(admission.id));
+  await sari.push(observe(newCase.id));
 
   expect(Object.keys(await sari.pull(cursor))).toEqual([
     'cursor',
@@ -34,14 +34,14 @@ it('gives only what changed since the cursor', async () => {
 it('gives a back-dated reading that follows a pull', async () => {
   const { cursor } = await sari.pull();
   const yesterday = '2020-01-01T00:00:00.000Z';
-  await sari.push(observe(admission.id, { takenAt: yesterday }, { editedAt: yesterday }));
+  await sari.push(observe(newCase.id, { takenAt: yesterday }, { editedAt: yesterday }));
 
   expect((await sari.pull(cursor)).observations).toMatchObject([{ takenAt: yesterday }]);
 });
 
 it('skips no row when pulls fall between pushes that would commit out of order', async () => {
   const batches = Array.from({ length: 40 }, (_, index) =>
-    Array.from({ length: index % 4 === 0 ? 60 : 1 }, () => observe(admission.id)),
+    Array.from({ length: index % 4 === 0 ? 60 : 1 }, () => observe(newCase.id)),
   );
   const pages = await pullPages();
   let isPushing = true;
@@ -60,7 +60,7 @@ it('skips no row when pulls fall between pushes that would commit out of order',
 
 describe('a first pull', () => {
   const closed = Array.from({ length: 45 }, () => admit());
-  const newest = observe(admission.id);
+  const newest = observe(newCase.id);
 
   beforeEach(() =>
     sari.push(...closed.flatMap((old) => [old, observe(old.id), close(old.id)]), newest),
@@ -71,12 +71,12 @@ describe('a first pull', () => {
   });
 
   it('goes on to give every case once', async () => {
-    expect(idsOf(listed(await pullPages(), 'cases'))).toEqual(idsOf([admission, ...closed]));
+    expect(idsOf(listed(await pullPages(), 'cases'))).toEqual(idsOf([newCase, ...closed]));
   });
 
   it('brings a new reading before the history is through', async () => {
     const { cursor } = await sari.pull();
-    const live = observe(admission.id);
+    const live = observe(newCase.id);
     await sari.push(live);
 
     expect(await sari.pull(cursor)).toMatchObject({

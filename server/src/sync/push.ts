@@ -9,16 +9,16 @@ import { isCaughtUp, readCursor } from './cursor';
 import { readIncomingWrite, type IncomingWrite } from './incomingWrite';
 import { readChanges, toPage } from './readChanges';
 import { readForPush } from './readForPush';
-import { settleWrite, type LogEntry } from './settleWrite';
+import { processWrite, type LogEntry } from './processWrite';
 import { storePush } from './storePush';
 
-async function settleAll(
+async function processWrites(
   transaction: Database,
   writer: CallingMember,
   incoming: IncomingWrite[],
   now: number,
 ) {
-  const { casebook, answered } = await readForPush(transaction, writer.facilityId, incoming);
+  const { records, answered } = await readForPush(transaction, writer.facilityId, incoming);
   const log: LogEntry[] = [];
 
   const results = incoming.map((write) => {
@@ -27,15 +27,15 @@ async function settleAll(
     if (earlier) {
       return earlier;
     }
-    const entry = settleWrite(write, casebook, writer, now);
+    const entry = processWrite(write, records, writer, now);
     log.push(entry);
     answered.set(write.writeId, entry.result);
     return entry.result;
   });
-  for (const caseId of new Set(casebook.changedRows().map(({ record }) => caseIdOf(record)))) {
-    deriveCase(casebook, caseId, now);
+  for (const caseId of new Set(records.changedRows().map(({ record }) => caseIdOf(record)))) {
+    deriveCase(records, caseId, now);
   }
-  return { results, log, changed: casebook.changedRows() };
+  return { results, log, changed: records.changedRows() };
 }
 
 /** One transaction: a fault on the way stores nothing, and the phone sends it all again. */
@@ -56,7 +56,7 @@ export function push(
       request.cursor &&
       !isRemoved &&
       (await readCursor(transaction, facilityId, before, request.cursor));
-    const { results, log, changed } = await settleAll(transaction, writer, incoming, now);
+    const { results, log, changed } = await processWrites(transaction, writer, incoming, now);
     const head = await storePush(transaction, facilityId, before, changed, log);
     if (!cursor) {
       return { results };

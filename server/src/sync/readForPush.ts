@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { ownedWithId } from '../db/ownedWithId';
 import type { Database } from '../db/tables';
-import { Casebook, type CasebookRow } from './Casebook';
+import { PushRecords, type RecordRow } from './PushRecords';
 import { namedCaseId, type IncomingWrite } from './incomingWrite';
 
 /** In one statement: every case that the writes touch, whole, and any answer that one got before. */
@@ -28,10 +28,10 @@ export async function readForPush(
 
   const { rows, logged } = await transaction
     .selectNoFrom([jsonArrayFrom(cases).as('rows'), jsonArrayFrom(results).as('logged')])
-    .$castTo<{ rows: CasebookRow[]; logged: { result: WriteResult }[] }>()
+    .$castTo<{ rows: RecordRow[]; logged: { result: WriteResult }[] }>()
     .executeTakeFirstOrThrow();
   return {
-    casebook: new Casebook(rows),
+    records: new PushRecords(rows),
     answered: new Map(logged.map(({ result }) => [result.writeId, result])),
   };
 }

@@ -1,16 +1,16 @@
 import { caseIdOf } from '@lahira/domain';
 import { sql } from 'kysely';
 import type { Database } from '../db/tables';
-import type { CasebookRow } from './Casebook';
+import type { RecordRow } from './PushRecords';
 import { advanceCounter, type Head } from './counter';
-import type { LogEntry } from './settleWrite';
+import type { LogEntry } from './processWrite';
 
 /** In one statement: the log's new lines, and each changed record under the facility's next number. */
 export async function storePush(
   transaction: Database,
   facilityId: string,
   head: Head,
-  changed: CasebookRow[],
+  changed: RecordRow[],
   log: LogEntry[],
 ): Promise<Head> {
   if (log.length === 0) {

@@ -1,12 +1,12 @@
 import {
+  assessLabour,
   changedFields,
-  judgeLabour,
   toIso,
   type StoredWarning,
   type Warning,
 } from '@lahira/domain';
 import { v5 as uuidFromName } from 'uuid';
-import type { Casebook } from '../sync/Casebook';
+import type { PushRecords } from '../sync/PushRecords';
 
 const WARNING_NAMESPACE = 'b2a4f0d6-7c1e-4e83-8f5a-3d96c0e7a1b8';
 
@@ -33,28 +33,28 @@ function toStoredWarning(caseId: string, warning: Warning): Omit<StoredWarning, 
 }
 
 /** Stores what follows from a case's records: where its lines start, and its warnings. */
-export function deriveCase(casebook: Casebook, caseId: string, now: number): void {
-  const labour = casebook.labourOf(caseId);
-  const { progress, warnings } = judgeLabour(labour, now);
+export function deriveCase(records: PushRecords, caseId: string, now: number): void {
+  const labour = records.labourOf(caseId);
+  const { progress, warnings } = assessLabour(labour, now);
 
   const activePhase = {
     activePhaseStart: progress && toIso(progress.start.at),
     alertStartDilation: progress?.start.cm,
   };
   if (differs(labour.case, activePhase)) {
-    casebook.put('case', { ...labour.case, ...activePhase });
+    records.put('case', { ...labour.case, ...activePhase });
   }
 
   const current = warnings.map((warning) => toStoredWarning(caseId, warning));
   const currentIds = new Set(current.map(({ id }) => id));
-  const correctedAway = casebook
+  const correctedAway = records
     .warningsOf(caseId)
     .filter(({ id }) => !currentIds.has(id))
     .map((warning) => ({ ...warning, deleted: true }));
   for (const warning of [...current, ...correctedAway]) {
-    const stored = casebook.find('warning', warning.id)?.record;
+    const stored = records.find('warning', warning.id)?.record;
     if (differs(stored ?? {}, warning)) {
-      casebook.put('warning', { ...warning, version: (stored?.version ?? 0) + 1 });
+      records.put('warning', { ...warning, version: (stored?.version ?? 0) + 1 });
     }
   }
 }

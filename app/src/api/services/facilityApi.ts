@@ -11,7 +11,7 @@ import {
   type Role,
 } from '@lahira/domain';
 import { noReply, replyOf, type ApiClient } from '../client';
-import { failureCodeOf } from '../Failure';
+import { errorCodeOf } from '@errors/AppError';
 
 export type Enrolment = CreateFacilityRequest | JoinFacilityRequest;
 
@@ -22,7 +22,7 @@ export async function enrol(client: ApiClient, enrolment: Enrolment): Promise<Me
       client.post('joinCode' in enrolment ? '/facility/join' : '/facility', enrolment),
     );
   } catch (error) {
-    if (failureCodeOf(error) !== 'already_member') {
+    if (errorCodeOf(error) !== 'already_member') {
       throw error;
     }
     // An earlier try went through, and its reply was lost.

@@ -2,14 +2,14 @@ import { measuredOf, type CervixPoint, type Line } from '@lahira/domain';
 import { AXIS_MARGIN, xOf } from '../axis';
 import { graph, marginLabel, type Graph } from '../grid';
 import { box, circle, cross, line } from '../marks';
-import type { Scene } from '../scene';
+import type { ChartModel } from '../chartModel';
 import {
   backdrop,
   combine,
   label,
   path,
+  type ChartColor,
   type Drawing,
-  type Ink,
   type Panel,
   type Point,
   type Shape,
@@ -21,13 +21,13 @@ const crosses = (points: Point[]) => path(points.map(cross), { stroke: 'text', w
 const rings = (points: Point[]) =>
   path(
     points.map((point) => circle(point, 4)),
-    { stroke: 'action', fill: 'card', width: 1.6 },
+    { stroke: 'primary', fill: 'surface', width: 1.6 },
   );
 
 function guideLine(
   { from, to }: Line,
   name: string,
-  ink: Ink,
+  color: ChartColor,
   side: 'above' | 'below',
   locate: Locate,
 ): Shape[] {
@@ -36,29 +36,29 @@ function guideLine(
   const rotation = (Math.atan2(end.y - start.y, end.x - start.x) * 180) / Math.PI;
   const anchorPoint = { x: start.x + 14, y: start.y + (side === 'above' ? -14 : 6) };
   return [
-    ...path([line([start, end])], { stroke: ink, width: 2 }),
-    label(name, anchorPoint, { ink, rotation, anchor: 'start' }),
+    ...path([line([start, end])], { stroke: color, width: 2 }),
+    label(name, anchorPoint, { color, rotation, anchor: 'start' }),
   ];
 }
 
-function latentShading({ axis, latentUntil, locale }: Scene, { yOf }: Graph): Shape[] {
+function latentShading({ axis, latentUntil, locale }: ChartModel, { yOf }: Graph): Shape[] {
   if (latentUntil === undefined) {
     return [];
   }
   const corner = { x: AXIS_MARGIN, y: yOf(10) };
   return [
     ...path([box(corner, xOf(axis, latentUntil) - corner.x, yOf(0) - corner.y)], {
-      fill: 'sunken',
+      fill: 'surfaceSecondary',
     }),
     label(
       locale.words.chart.latent,
       { x: corner.x + 3, y: yOf(9.5) },
-      { anchor: 'start', ink: 'textSoft' },
+      { anchor: 'start', color: 'textSecondary' },
     ),
   ];
 }
 
-function births({ axis, entries, locale: { words, format } }: Scene, { yOf }: Graph): Drawing {
+function births({ axis, entries, locale: { words, format } }: ChartModel, { yOf }: Graph): Drawing {
   const marks = entries
     .filter((entry) => entry.entity === 'birth')
     .map(({ at, record }) => ({
@@ -75,12 +75,12 @@ function births({ axis, entries, locale: { words, format } }: Scene, { yOf }: Gr
   );
   return {
     shapes: [
-      ...path(uprights, { stroke: 'action', width: 2 }),
+      ...path(uprights, { stroke: 'primary', width: 2 }),
       ...marks.map(({ at, x, y }) =>
         label(
           `${words.chart.born} ${format.clock(at)}`,
           { x: x + 4, y },
-          { anchor: 'start', ink: 'action' },
+          { anchor: 'start', color: 'primary' },
         ),
       ),
     ],
@@ -88,7 +88,7 @@ function births({ axis, entries, locale: { words, format } }: Scene, { yOf }: Gr
   };
 }
 
-function examinations({ readings, abnormalIds }: Scene, locate: Locate): Drawing {
+function examinations({ readings, abnormalIds }: ChartModel, locate: Locate): Drawing {
   const dilations = measuredOf(readings, 'dilation').map(({ id, at, cm }) => ({
     ...locate({ at, cm }),
     ids: [id],
@@ -100,7 +100,7 @@ function examinations({ readings, abnormalIds }: Scene, locate: Locate): Drawing
   }));
   return {
     shapes: [
-      ...path([line(descents)], { stroke: 'action', width: 1.4 }),
+      ...path([line(descents)], { stroke: 'primary', width: 1.4 }),
       ...rings(descents),
       ...path([line(dilations)], { stroke: 'text', width: 1.4 }),
       ...crosses(dilations.filter(({ isAbnormal }) => !isAbnormal)),
@@ -113,15 +113,15 @@ function examinations({ readings, abnormalIds }: Scene, locate: Locate): Drawing
   };
 }
 
-export function cervixPanel(scene: Scene): Panel {
-  const { axis, gridStep, lines } = scene;
-  const { chart } = scene.locale.words;
+export function cervixPanel(model: ChartModel): Panel {
+  const { axis, gridStep, lines } = model;
+  const { chart } = model.locale.words;
   const cervix = graph(axis, { min: 0, max: 10, perLine: 1 }, gridStep * 1.5);
   const { yOf } = cervix;
   const locate: Locate = ({ at, cm }) => ({ x: xOf(axis, at), y: yOf(cm) });
   const guides = lines
     ? [
-        ...guideLine(lines.alert, chart.alert, 'caution', 'above', locate),
+        ...guideLine(lines.alert, chart.alert, 'warning', 'above', locate),
         ...guideLine(lines.action, chart.action, 'danger', 'below', locate),
       ]
     : [];
@@ -137,9 +137,9 @@ export function cervixPanel(scene: Scene): Panel {
       ...cervix.numbers,
     ],
     ...combine(
-      backdrop(latentShading(scene, cervix), cervix.grid, guides),
-      births(scene, cervix),
-      examinations(scene, locate),
+      backdrop(latentShading(model, cervix), cervix.grid, guides),
+      births(model, cervix),
+      examinations(model, locate),
     ),
   };
 }

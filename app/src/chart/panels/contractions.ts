@@ -2,8 +2,8 @@ import { isMeasured, series } from '@lahira/domain';
 import { cellsOf, foldsOf } from '../cells';
 import { grid, marginLabel, scaleNumber } from '../grid';
 import { box, dotted, hatched } from '../marks';
-import type { Scene } from '../scene';
-import { label, path, type Ink, type Panel, type Point, type Shape } from '../shapes';
+import type { ChartModel } from '../chartModel';
+import { label, path, type ChartColor, type Panel, type Point, type Shape } from '../shapes';
 
 const ROWS = 5;
 const SQUARE_HEIGHT = 13;
@@ -30,22 +30,22 @@ function shadingOf(seconds = 0): Shading {
 
 const topOf = (count: number) => TOP + (ROWS - Math.min(count, ROWS)) * SQUARE_HEIGHT;
 
-function shade(squares: Square[], ink: Ink): Shape[] {
+function shade(squares: Square[], color: ChartColor): Shape[] {
   const drawn = (draw: typeof box, ...shadings: Shading[]) =>
     squares
       .filter(({ shading }) => shadings.includes(shading))
       .map(({ corner, width, height }) => draw(corner, width, height));
   return [
-    ...path(drawn(dotted, 'dotted'), { stroke: ink, width: 2.2 }),
+    ...path(drawn(dotted, 'dotted'), { stroke: color, width: 2.2 }),
     ...path([...drawn(hatched, 'hatched'), ...drawn(box, 'dotted', 'hatched', 'empty')], {
-      stroke: ink,
+      stroke: color,
       width: 0.8,
     }),
-    ...path(drawn(box, 'solid'), { fill: ink, stroke: 'card', width: 0.8 }),
+    ...path(drawn(box, 'solid'), { fill: color, stroke: 'surface', width: 0.8 }),
   ];
 }
 
-function legend({ locale: { words } }: Scene): Shape[] {
+function legend({ locale: { words } }: ChartModel): Shape[] {
   const bands = [
     { text: '<20', seconds: 15 },
     { text: '20-40', seconds: 30 },
@@ -63,17 +63,21 @@ function legend({ locale: { words } }: Scene): Shape[] {
     label(
       words.chart.seconds,
       { x: -12, y: middleOf(-1) },
-      { anchor: 'end', size: 9, ink: 'textSoft' },
+      { anchor: 'end', size: 9, color: 'textSecondary' },
     ),
-    ...shade(keys, 'action'),
+    ...shade(keys, 'primary'),
     ...bands.map(({ text }, band) =>
-      label(text, { x: -31, y: middleOf(band) }, { anchor: 'end', size: 9, ink: 'textSoft' }),
+      label(
+        text,
+        { x: -31, y: middleOf(band) },
+        { anchor: 'end', size: 9, color: 'textSecondary' },
+      ),
     ),
   ];
 }
 
-export function contractionsPanel(scene: Scene): Panel {
-  const { axis, readings, abnormalIds } = scene;
+export function contractionsPanel(model: ChartModel): Panel {
+  const { axis, readings, abnormalIds } = model;
   const contractions = readings
     .filter(({ type }) => type === 'contraction')
     .map((reading) => {
@@ -108,20 +112,20 @@ export function contractionsPanel(scene: Scene): Panel {
       label(
         count === Infinity ? '>6' : String(count),
         { x: x + width / 2, y: topOf(count) - 6 },
-        { ink: isAbnormal ? 'danger' : 'text' },
+        { color: isAbnormal ? 'danger' : 'text' },
       ),
     );
 
   return {
     name: 'contractions',
     height: topOf(0) + 4,
-    labels: [...legend(scene), ...series(ROWS, 1).map((row) => scaleNumber(row, topOf(row - 0.5)))],
+    labels: [...legend(model), ...series(ROWS, 1).map((row) => scaleNumber(row, topOf(row - 0.5)))],
     shapes: [
       ...grid(axis, TOP, ROWS, SQUARE_HEIGHT),
-      ...shade(squaresOf(false), 'action'),
+      ...shade(squaresOf(false), 'primary'),
       ...shade(squaresOf(true), 'danger'),
       ...numbers,
-      ...path(foldsOf(cells, TOP - 7), { fill: 'textSoft' }),
+      ...path(foldsOf(cells, TOP - 7), { fill: 'textSecondary' }),
     ],
     targets: cells.map(({ x, width, shown, ids }) => ({
       x: x + width / 2,

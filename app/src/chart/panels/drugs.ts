@@ -1,8 +1,8 @@
 import { isInfusion, type Entry } from '@lahira/domain';
-import { describeRecord } from '@i18n/describeRecord';
+import { describeRecord } from '@text/describeRecord';
 import { cellsOf, foldsOf } from '../cells';
 import { grid, marginLabel } from '../grid';
-import type { Scene } from '../scene';
+import type { ChartModel } from '../chartModel';
 import { label, path, type Panel } from '../shapes';
 
 const TOP = 2;
@@ -21,7 +21,7 @@ function shorten(text: string): string {
   return letters.length > MOST_LETTERS ? `${start.replace(/ \S*$/, '')}…` : start;
 }
 
-export function drugsPanel({ axis, entries, locale }: Scene): Panel {
+export function drugsPanel({ axis, entries, locale }: ChartModel): Panel {
   const given = entries.filter(isWrittenOut).map((entry) => ({
     id: entry.record.id,
     at: entry.at,
@@ -46,7 +46,7 @@ export function drugsPanel({ axis, entries, locale }: Scene): Panel {
           { anchor: 'start', rotation: -90, size: 9 },
         ),
       ),
-      ...path(foldsOf(cells, TOP), { fill: 'textSoft' }),
+      ...path(foldsOf(cells, TOP), { fill: 'textSecondary' }),
     ],
     targets: cells.map(({ x, width, ids }) => ({
       x: x + width / 2,

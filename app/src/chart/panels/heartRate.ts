@@ -2,11 +2,11 @@ import { AXIS_MARGIN } from '../axis';
 import { beats } from '../beats';
 import { graph, marginLabel, ruleAcross } from '../grid';
 import { box } from '../marks';
-import type { Scene } from '../scene';
+import type { ChartModel } from '../chartModel';
 import { backdrop, combine, path, type Panel } from '../shapes';
 
-export function heartRatePanel(scene: Scene): Panel {
-  const { axis, gridStep, readings, locale } = scene;
+export function heartRatePanel(model: ChartModel): Panel {
+  const { axis, gridStep, readings, locale } = model;
   const rates = graph(axis, { min: 80, max: 200, perLine: 10 }, gridStep);
   const { height, yOf } = rates;
   const normalBand = box(
@@ -22,14 +22,14 @@ export function heartRatePanel(scene: Scene): Panel {
     labels: [marginLabel(locale.words.shortTypes.fhr, yOf(150), true), ...rates.numbers],
     ...combine(
       backdrop(
-        path([normalBand], { fill: 'actionSoft' }),
+        path([normalBand], { fill: 'primaryLight' }),
         rates.grid,
         path([ruleAcross(axis, yOf(100)), ruleAcross(axis, yOf(180))], {
-          stroke: 'textSoft',
+          stroke: 'textSecondary',
           width: 1.5,
         }),
       ),
-      ...fetuses.map((fetus) => beats(scene, rates, 'fhr', fetus)),
+      ...fetuses.map((fetus) => beats(model, rates, 'fhr', fetus)),
     ),
   };
 }

@@ -1,7 +1,7 @@
 import { HOUR, series } from '@lahira/domain';
 import { xOf } from '../axis';
 import { grid, marginLabel, ROW_HEIGHT } from '../grid';
-import type { Scene } from '../scene';
+import type { ChartModel } from '../chartModel';
 import { backdrop, label, type Panel, type TextShape } from '../shapes';
 
 const HOURS_ROW = 1 + ROW_HEIGHT / 2;
@@ -9,7 +9,7 @@ const CLOCK_ROW = HOURS_ROW + ROW_HEIGHT;
 
 /** Each hour's clock time, just right of its line, as on paper. */
 export function clockTimes(
-  { axis, locale }: Pick<Scene, 'axis' | 'locale'>,
+  { axis, locale }: Pick<ChartModel, 'axis' | 'locale'>,
   y: number,
 ): TextShape[] {
   return series(axis.hours, axis.start, HOUR).map((time) =>
@@ -17,15 +17,15 @@ export function clockTimes(
   );
 }
 
-export function timePanel(scene: Scene): Panel {
-  const { axis, locale } = scene;
+export function timePanel(model: ChartModel): Panel {
+  const { axis, locale } = model;
   const { hoursBefore = 0 } = axis;
   const hourNumbers = series(axis.hours, 1).map((hour) => {
     const x = xOf(axis, axis.start + hour * HOUR) - 3;
     return label(
       String(hoursBefore + hour),
       { x, y: HOURS_ROW },
-      { anchor: 'end', ink: 'textSoft' },
+      { anchor: 'end', color: 'textSecondary' },
     );
   });
   return {
@@ -38,7 +38,7 @@ export function timePanel(scene: Scene): Panel {
     ...backdrop(
       grid(axis, 1, 2, ROW_HEIGHT, HOUR),
       hourNumbers,
-      axis.isUntimed ? [] : clockTimes(scene, CLOCK_ROW),
+      axis.isUntimed ? [] : clockTimes(model, CLOCK_ROW),
     ),
   };
 }

@@ -3,7 +3,7 @@ import { xOf } from '../axis';
 import { beats, edgeNote, OFF_SCALE } from '../beats';
 import { graph, marginLabel, type Graph } from '../grid';
 import { circle, doubleArrow } from '../marks';
-import type { Scene } from '../scene';
+import type { ChartModel } from '../chartModel';
 import { backdrop, combine, path, type Drawing, type Panel } from '../shapes';
 
 function pressureOf(reading: Reading): { high: number; low: number; text: string } | undefined {
@@ -18,7 +18,7 @@ function pressureOf(reading: Reading): { high: number; low: number; text: string
   return undefined;
 }
 
-function bloodPressures({ axis, readings, abnormalIds }: Scene, vitals: Graph): Drawing {
+function bloodPressures({ axis, readings, abnormalIds }: ChartModel, vitals: Graph): Drawing {
   const arrows = readings.flatMap((reading) => {
     const pressure = pressureOf(reading);
     if (!pressure) {
@@ -51,20 +51,20 @@ function bloodPressures({ axis, readings, abnormalIds }: Scene, vitals: Graph): 
   };
 }
 
-export function vitalsPanel(scene: Scene): Panel {
-  const { shortTypes } = scene.locale.words;
-  const vitals = graph(scene.axis, { min: 60, max: 180, perLine: 10 }, scene.gridStep);
+export function vitalsPanel(model: ChartModel): Panel {
+  const { shortTypes } = model.locale.words;
+  const vitals = graph(model.axis, { min: 60, max: 180, perLine: 10 }, model.gridStep);
   const { yOf } = vitals;
   return {
     name: 'vitals',
     height: vitals.height,
     labels: [
       marginLabel(shortTypes.pulse, yOf(170), true),
-      ...path([circle({ x: -32, y: yOf(152) }, 3)], { fill: 'action' }),
+      ...path([circle({ x: -32, y: yOf(152) }, 3)], { fill: 'primary' }),
       marginLabel(shortTypes.bp, yOf(110), true),
       ...path([doubleArrow({ x: -27, y: yOf(98) }, yOf(68))], { stroke: 'text', width: 1.5 }),
       ...vitals.numbers,
     ],
-    ...combine(backdrop(vitals.grid), bloodPressures(scene, vitals), beats(scene, vitals, 'pulse')),
+    ...combine(backdrop(vitals.grid), bloodPressures(model, vitals), beats(model, vitals, 'pulse')),
   };
 }

@@ -1,9 +1,9 @@
 import { HOUR } from '@lahira/domain';
-import { describeDipstick } from '@i18n/describeReading';
+import { describeDipstick } from '@text/describeReading';
 import type { Axis } from '../axis';
 import { written, writtenRow, type Written } from '../cells';
 import { grid, HALF_HOUR, marginLabel, ROW_HEIGHT } from '../grid';
-import type { Scene } from '../scene';
+import type { ChartModel } from '../chartModel';
 import { backdrop, combine, type Panel } from '../shapes';
 
 const GAP = 2;
@@ -26,18 +26,18 @@ function writtenPanel(
   };
 }
 
-export function liquorPanel(scene: Scene): Panel {
-  const { shortTypes, liquorLetters } = scene.locale.words;
-  return writtenPanel('liquor', scene.axis, HALF_HOUR, [
-    [shortTypes.liquor, written(scene, 'liquor', ({ code }) => ({ text: liquorLetters[code] }))],
+export function liquorPanel(model: ChartModel): Panel {
+  const { shortTypes, liquorLetters } = model.locale.words;
+  return writtenPanel('liquor', model.axis, HALF_HOUR, [
+    [shortTypes.liquor, written(model, 'liquor', ({ code }) => ({ text: liquorLetters[code] }))],
     [
       shortTypes.moulding,
-      written(scene, 'moulding', ({ grade }) => ({ text: String(grade), concern: grade })),
+      written(model, 'moulding', ({ grade }) => ({ text: String(grade), concern: grade })),
     ],
   ]);
 }
 
-export function oxytocinPanel({ axis, infusions, locale: { words, format } }: Scene): Panel {
+export function oxytocinPanel({ axis, infusions, locale: { words, format } }: ChartModel): Panel {
   const strengths = infusions.map(({ id, at, unitsPerL }) => ({
     id,
     at,
@@ -50,31 +50,31 @@ export function oxytocinPanel({ axis, infusions, locale: { words, format } }: Sc
   ]);
 }
 
-export function temperaturePanel(scene: Scene): Panel {
-  const { words, format } = scene.locale;
-  const temperatures = written(scene, 'temp', ({ celsius }) => ({
+export function temperaturePanel(model: ChartModel): Panel {
+  const { words, format } = model.locale;
+  const temperatures = written(model, 'temp', ({ celsius }) => ({
     text: format.number(celsius),
     concern: Math.abs(celsius - 36.5),
   }));
-  return writtenPanel('temp', scene.axis, HOUR, [[`${words.shortTypes.temp} °C`, temperatures]]);
+  return writtenPanel('temp', model.axis, HOUR, [[`${words.shortTypes.temp} °C`, temperatures]]);
 }
 
-export function urinePanel(scene: Scene): Panel {
-  const { readings } = scene.locale.words;
+export function urinePanel(model: ChartModel): Panel {
+  const { readings } = model.locale.words;
   const dipsticks = (test: 'protein' | 'acetone') =>
-    written(scene, 'urine', ({ id, [test]: grade }) =>
+    written(model, 'urine', ({ id, [test]: grade }) =>
       grade === undefined
         ? undefined
         : {
             text: describeDipstick(grade),
             concern: grade,
-            isAbnormal: grade > 0 && scene.abnormalIds.has(id),
+            isAbnormal: grade > 0 && model.abnormalIds.has(id),
           },
     );
-  const volumes = written(scene, 'urine', ({ ml }) =>
+  const volumes = written(model, 'urine', ({ ml }) =>
     ml === undefined ? undefined : { text: String(ml), isAbnormal: false },
   );
-  return writtenPanel('urine', scene.axis, HOUR, [
+  return writtenPanel('urine', model.axis, HOUR, [
     [readings.protein, dipsticks('protein')],
     [readings.acetone, dipsticks('acetone')],
     [readings.volume, volumes],

@@ -28,7 +28,7 @@ function draw(shape: Shape | FigureRun, key: number, colors: Colors) {
           x: shape.x.join(' '),
           y: shape.y.join(' '),
           fontSize: shape.size,
-          fill: colors[shape.ink],
+          fill: colors[shape.color],
         };
   return (
     <Text key={key} fontFamily={fonts.semiBold} {...attributes}>

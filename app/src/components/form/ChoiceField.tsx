@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { useLocale } from '@hooks/useLocale';
-import { describeFieldValue } from '@i18n/describeField';
-import { Choices } from '../ui/Choices';
+import { describeFieldValue } from '@text/describeField';
+import { ChoiceGroup } from '../ui/ChoiceGroup';
 
 interface Props<Value> {
   name: string;
@@ -16,7 +16,7 @@ function useChoices<Value>({ name, label, options, labelOf }: Props<Value>) {
   const describe = labelOf ?? ((option: Value) => describeFieldValue(option, locale));
   return {
     field,
-    choices: { label, options, labelOf: describe, problem: fieldState.error?.message },
+    choices: { label, options, labelOf: describe, error: fieldState.error?.message },
   };
 }
 
@@ -27,7 +27,7 @@ export function ChoiceField<Value>({
 }: Props<Value> & { isOptional?: boolean }) {
   const { field, choices } = useChoices(props);
   return (
-    <Choices
+    <ChoiceGroup
       {...choices}
       chosen={[field.value]}
       onPress={(option) => field.onChange(isOptional && option === field.value ? '' : option)}
@@ -35,12 +35,12 @@ export function ChoiceField<Value>({
   );
 }
 
-export function TickField<Value>(props: Props<Value>) {
+export function CheckboxField<Value>(props: Props<Value>) {
   const { field, choices } = useChoices(props);
   const ticked: Value[] = field.value || [];
   const toggle = (pressed: Value) =>
     field.onChange(
       props.options.filter((option) => ticked.includes(option) !== (option === pressed)),
     );
-  return <Choices {...choices} allowsMany chosen={ticked} onPress={toggle} />;
+  return <ChoiceGroup {...choices} allowsMany chosen={ticked} onPress={toggle} />;
 }

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { useLeaveGuard } from '@hooks/useLeaveGuard';
+import { useLeaveGuard } from './useLeaveGuard';
 import { useLocale } from '@hooks/useLocale';
 import { useSubmit } from '@hooks/useSubmit';
 import { Button } from '../ui/Button';
 import { Header } from '../ui/Header';
 import { Screen } from '../ui/Screen';
 
-interface Props<Typed extends FieldValues, Checked> extends PropsWithChildren {
-  form: UseFormReturn<Typed, unknown, Checked>;
+interface Props<FormValues extends FieldValues, Checked> extends PropsWithChildren {
+  form: UseFormReturn<FormValues, unknown, Checked>;
   title: string;
   subtitle?: string;
   submitLabel?: string;
@@ -20,7 +20,7 @@ interface Props<Typed extends FieldValues, Checked> extends PropsWithChildren {
   onSaved?(): void;
 }
 
-export function FormScreen<Typed extends FieldValues, Checked>({
+export function FormScreen<FormValues extends FieldValues, Checked>({
   form,
   title,
   subtitle,
@@ -29,7 +29,7 @@ export function FormScreen<Typed extends FieldValues, Checked>({
   onSave,
   onSaved,
   children,
-}: Props<Typed, Checked>) {
+}: Props<FormValues, Checked>) {
   const { words } = useLocale();
   const { goBack } = useNavigation();
   const allowLeaving = useLeaveGuard(form.formState.isDirty);
@@ -45,7 +45,7 @@ export function FormScreen<Typed extends FieldValues, Checked>({
     <FormProvider {...form}>
       <Screen
         header={<Header title={title} subtitle={subtitle} />}
-        footer={<Button grows label={submitLabel ?? words.common.save} onPress={submit.run} />}>
+        footer={<Button grow label={submitLabel ?? words.common.save} onPress={submit.run} />}>
         {children}
       </Screen>
     </FormProvider>

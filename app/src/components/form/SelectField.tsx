@@ -16,19 +16,19 @@ interface Props {
   options: readonly (keyof Words['codes'])[];
 }
 
-const Chevron = () => <Icon name="expand" color="textSoft" size={18} />;
+const Chevron = () => <Icon name="expand" color="textSecondary" size={18} />;
 
 /** One of several, in the phone's own picker. */
 export function SelectField({ name, label, options }: Props) {
   const { field, fieldState } = useController({ name });
   const { words } = useLocale();
   const { colors, isDark } = useTheme();
-  const problem = fieldState.error?.message;
+  const error = fieldState.error?.message;
   const input = { ...styles.input, color: colors.text };
 
   return (
-    <FieldFrame label={label} problem={problem}>
-      <View style={useFieldBox(problem)}>
+    <FieldFrame label={label} error={error}>
+      <View style={useFieldBox(error)}>
         <View style={layout.fill}>
           <PickerSelect
             value={field.value}
@@ -48,7 +48,7 @@ export function SelectField({ name, label, options }: Props) {
               inputIOS: input,
               inputAndroid: input,
               iconContainer: styles.icon,
-              placeholder: { color: colors.textSoft },
+              placeholder: { color: colors.textSecondary },
             }}
           />
         </View>

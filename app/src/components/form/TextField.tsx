@@ -1,20 +1,20 @@
 import { useController } from 'react-hook-form';
-import { TextBox, type TextBoxProps } from '../ui/TextBox';
+import { Input, type InputProps } from '../ui/Input';
 
 /** Like every field in this folder, it belongs to the `FormProvider` around it. */
-export function TextField({ name, ...box }: TextBoxProps & { name: string }) {
+export function TextField({ name, ...box }: InputProps & { name: string }) {
   const { field, fieldState } = useController({ name });
   return (
-    <TextBox
+    <Input
       ref={field.ref}
       value={field.value}
       onChangeText={field.onChange}
-      problem={fieldState.error?.message}
+      error={fieldState.error?.message}
       {...box}
     />
   );
 }
 
-export function NumberField(props: TextBoxProps & { name: string }) {
-  return <TextField grows keyboardType="number-pad" {...props} />;
+export function NumberField(props: InputProps & { name: string }) {
+  return <TextField grow keyboardType="number-pad" {...props} />;
 }

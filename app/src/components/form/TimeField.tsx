@@ -1,16 +1,16 @@
 import { useController } from 'react-hook-form';
-import { TimeBox, type TimeBoxProps } from '../ui/TimeBox';
+import { TimeInput, type TimeInputProps } from '../ui/TimeInput';
 
 export function TimeField({
   name,
   ...box
-}: Omit<TimeBoxProps, 'value' | 'onChange'> & { name: string }) {
+}: Omit<TimeInputProps, 'value' | 'onChange'> & { name: string }) {
   const { field, fieldState } = useController({ name });
   return (
-    <TimeBox
+    <TimeInput
       value={field.value}
       onChange={field.onChange}
-      problem={fieldState.error?.message}
+      error={fieldState.error?.message}
       {...box}
     />
   );

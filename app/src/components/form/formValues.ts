@@ -1,4 +1,4 @@
-import { readTypedNumber, type Fields } from '@lahira/domain';
+import { parseNumber, type Fields } from '@lahira/domain';
 import { z } from 'zod';
 import type { Format } from '@i18n/createFormat';
 
@@ -14,11 +14,11 @@ function readTyped(typed: unknown, field: z.ZodType): unknown {
   if (typeof typed !== 'string') {
     return typed;
   }
-  return isNumberField(field) ? readTypedNumber(typed) : typed.trim() || undefined;
+  return isNumberField(field) ? parseNumber(typed) : typed.trim() || undefined;
 }
 
 /** A record's schema, made to take a form's values. */
-export function asTyped<Schema extends z.ZodObject>(
+export function formSchemaOf<Schema extends z.ZodObject>(
   schema: Schema,
 ): z.ZodType<z.output<Schema>, Fields> {
   const read = (values: Fields) =>

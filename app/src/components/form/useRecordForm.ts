@@ -3,7 +3,7 @@ import type { Fields } from '@lahira/domain';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { useLocale } from '@hooks/useLocale';
-import { asTyped, toFormValues } from './formValues';
+import { formSchemaOf, toFormValues } from './formValues';
 
 /** A form with one field for each of the schema's, checked by that schema. */
 export function useRecordForm<Schema extends z.ZodObject>(
@@ -12,7 +12,7 @@ export function useRecordForm<Schema extends z.ZodObject>(
 ): UseFormReturn<Fields, unknown, z.output<Schema>> {
   const { format } = useLocale();
   return useForm({
-    resolver: zodResolver(asTyped(schema)),
+    resolver: zodResolver(formSchemaOf(schema)),
     defaultValues: toFormValues(schema, startingFrom, format),
   });
 }

@@ -1,52 +1,54 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from '@hooks/useTheme';
-import { TONES, type Tone } from '@theme/colors';
+import { VARIANTS, type Variant } from '@theme/colors';
 import type { IconName } from '@theme/icons';
 import { layout } from '@theme/layout';
 import { radius, space } from '@theme/metrics';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { Touch, type TouchProps } from './Touch';
+import { Touchable, type TouchableProps } from './Touchable';
 
-interface Props extends TouchProps {
+interface Props extends TouchableProps {
   label: string;
-  /** A link has no ground of its own. */
-  tone?: Tone | 'link';
+  /** A ghost button has no background. */
+  variant?: Variant | 'ghost';
+  size?: 'sm' | 'md';
   icon?: IconName;
-  isBusy?: boolean;
-  isSmall?: boolean;
-  /** Takes up the room that is left in its row. */
-  grows?: boolean;
+  loading?: boolean;
+  /** Fills the space that is left in its row. */
+  grow?: boolean;
 }
 
 export function Button({
   label,
-  tone = 'action',
+  variant = 'primary',
+  size = 'md',
   icon,
-  isBusy,
-  isSmall,
-  grows,
+  loading,
+  grow,
   style,
   ...props
 }: Props) {
   const { colors } = useTheme();
-  const ink = tone === 'link' ? 'action' : TONES[tone].ink;
-  const ground = tone !== 'link' && { backgroundColor: colors[TONES[tone].ground] };
+  const foreground = variant === 'ghost' ? 'primary' : VARIANTS[variant].foreground;
+  const backgroundColor = variant === 'ghost' ? undefined : colors[VARIANTS[variant].background];
+  const isSmall = size === 'sm';
   return (
-    <Touch
+    <Touchable
       aria-label={label}
-      aria-busy={isBusy}
-      style={[styles.button, ground, grows && styles.grows, style]}
+      aria-busy={loading}
+      style={[styles.button, { backgroundColor }, grow && styles.grow, style]}
       {...props}>
-      {isBusy ? (
-        <ActivityIndicator color={colors[ink]} />
-      ) : (
-        icon && <Icon name={icon} color={ink} size={isSmall ? 18 : 20} />
-      )}
-      <Text variant={isSmall ? 'label' : 'strong'} color={ink} align="center" style={layout.shrink}>
+      {loading && <ActivityIndicator color={colors[foreground]} />}
+      {!loading && icon && <Icon name={icon} color={foreground} size={isSmall ? 18 : 20} />}
+      <Text
+        variant={isSmall ? 'label' : 'strong'}
+        color={foreground}
+        align="center"
+        style={layout.shrink}>
         {label}
       </Text>
-    </Touch>
+    </Touchable>
   );
 }
 
@@ -59,5 +61,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderRadius: radius.control,
   },
-  grows: { flexGrow: 1, flexShrink: 1 },
+  grow: { flexGrow: 1, flexShrink: 1 },
 });

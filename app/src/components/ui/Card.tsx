@@ -16,7 +16,7 @@ export function Card({ title, isList, children, style, ...props }: Props) {
       style={[
         styles.card,
         isList && styles.list,
-        { backgroundColor: colors.card, borderColor: colors.hairline },
+        { backgroundColor: colors.surface, borderColor: colors.border },
         style,
       ]}
       {...props}>

@@ -29,12 +29,12 @@ export function ConfirmationSheet({
   const buttons = (
     <View style={layout.wrap}>
       <Button
-        grows
-        tone="neutral"
+        grow
+        variant="neutral"
         label={no ?? words.common.cancel}
         onPress={() => onAnswer(false)}
       />
-      <Button grows label={yes} onPress={() => onAnswer(true)} />
+      <Button grow label={yes} onPress={() => onAnswer(true)} />
     </View>
   );
   return (

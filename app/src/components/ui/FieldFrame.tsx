@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useLocale } from '@hooks/useLocale';
 import { useTheme } from '@hooks/useTheme';
-import { describeProblem } from '@i18n/describeProblem';
+import { describeValidationError } from '@text/describeValidationError';
 import { layout } from '@theme/layout';
 import { radius, size, space } from '@theme/metrics';
 import { Text } from './Text';
@@ -10,33 +10,33 @@ import { Text } from './Text';
 export interface FieldProps {
   label: string;
   /** A schema's `Problem` code. */
-  problem?: string;
+  error?: string;
   isOptional?: boolean;
   /** Shares a row with other fields. */
-  grows?: boolean;
+  grow?: boolean;
 }
 
 /** A field's label above it and its error below. */
 export function FieldFrame({
   label,
-  problem,
+  error,
   isOptional,
-  grows,
+  grow,
   children,
 }: PropsWithChildren<FieldProps>) {
   const locale = useLocale();
   return (
-    <View style={[styles.frame, grows && layout.fill]}>
+    <View style={[styles.frame, grow && layout.fill]}>
       <Text variant="label">
         {label}
         {isOptional && (
-          <Text variant="small" color="textSoft">{` (${locale.words.common.optional})`}</Text>
+          <Text variant="small" color="textSecondary">{` (${locale.words.common.optional})`}</Text>
         )}
       </Text>
       {children}
-      {problem !== undefined && (
-        <Text role="alert" aria-live="polite" variant="label" color="notice">
-          {describeProblem(problem, locale)}
+      {error !== undefined && (
+        <Text role="alert" aria-live="polite" variant="label" color="info">
+          {describeValidationError(error, locale)}
         </Text>
       )}
     </View>
@@ -44,11 +44,11 @@ export function FieldFrame({
 }
 
 /** The outline of a box that she types in or picks into. */
-export function useFieldBox(problem?: string, isFocused = false): StyleProp<ViewStyle> {
+export function useFieldBox(error?: string, isFocused = false): StyleProp<ViewStyle> {
   const { colors } = useTheme();
-  const calmBorder = isFocused ? colors.action : colors.outline;
-  const backgroundColor = problem ? colors.noticeSoft : colors.card;
-  return [styles.box, { borderColor: problem ? colors.notice : calmBorder, backgroundColor }];
+  const calmBorder = isFocused ? colors.primary : colors.borderStrong;
+  const backgroundColor = error ? colors.infoLight : colors.surface;
+  return [styles.box, { borderColor: error ? colors.info : calmBorder, backgroundColor }];
 }
 
 const styles = StyleSheet.create({

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLocale } from '@hooks/useLocale';
 import { space } from '@theme/metrics';
 import { IconButton } from './IconButton';
-import { Titles } from './Titles';
+import { TitleBlock } from './TitleBlock';
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -18,7 +18,7 @@ export function Header({ children, ...titles }: Props) {
   return (
     <View style={styles.header}>
       <IconButton icon="back" label={words.common.back} onPress={navigation.goBack} />
-      <Titles {...titles} />
+      <TitleBlock {...titles} />
       {children}
     </View>
   );
@@ -28,7 +28,7 @@ export function Header({ children, ...titles }: Props) {
 export function TopHeader({ children, ...titles }: Props) {
   return (
     <View style={[styles.header, styles.top]}>
-      <Titles {...titles} variant="title" />
+      <TitleBlock {...titles} variant="title" />
       {children}
     </View>
   );

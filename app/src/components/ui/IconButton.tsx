@@ -2,9 +2,9 @@ import { StyleSheet } from 'react-native';
 import type { ColorName } from '@theme/colors';
 import type { IconName } from '@theme/icons';
 import { Icon } from './Icon';
-import { Touch, type TouchProps } from './Touch';
+import { Touchable, type TouchableProps } from './Touchable';
 
-interface Props extends TouchProps {
+interface Props extends TouchableProps {
   icon: IconName;
   label: string;
   color?: ColorName;
@@ -12,9 +12,9 @@ interface Props extends TouchProps {
 
 export function IconButton({ icon, label, color, style, ...props }: Props) {
   return (
-    <Touch aria-label={label} style={[styles.button, style]} {...props}>
+    <Touchable aria-label={label} style={[styles.button, style]} {...props}>
       <Icon name={icon} color={color} size={24} />
-    </Touch>
+    </Touchable>
   );
 }
 

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@hooks/useTheme';
-import { TONES, type Tone } from '@theme/colors';
+import { VARIANTS, type Variant } from '@theme/colors';
 import { radius, size } from '@theme/metrics';
 import { Text } from './Text';
-import { Touch } from './Touch';
+import { Touchable } from './Touchable';
 
 export interface Key {
   label: string;
@@ -17,35 +17,35 @@ interface Props {
   showsLabel?: boolean;
   keys: Key[];
   columns: number;
-  tone?: Tone;
+  variant?: Variant;
 }
 
-export function KeyPad({ label, showsLabel, keys, columns, tone = 'neutral' }: Props) {
+export function KeyPad({ label, showsLabel, keys, columns, variant = 'neutral' }: Props) {
   const { colors } = useTheme();
-  const variant = keys.some((key) => key.label.length > 4) ? 'label' : 'value';
+  const textVariant = keys.some((key) => key.label.length > 4) ? 'label' : 'value';
   return (
     <View role="radiogroup" aria-label={label} style={styles.pad}>
       {showsLabel && (
-        <Text variant="caption" color="textSoft" style={styles.label}>
+        <Text variant="caption" color="textSecondary" style={styles.label}>
           {label}
         </Text>
       )}
       {keys.map((key) => {
-        const { ground, ink } = TONES[key.isChosen ? 'action' : tone];
+        const { background, foreground } = VARIANTS[key.isChosen ? 'primary' : variant];
         return (
-          <Touch
+          <Touchable
             key={key.label}
             role="radio"
             aria-checked={key.isChosen}
             disabled={key.isDisabled}
             onPress={key.onPress}
             style={[styles.key, { width: `${Math.floor(1000 / columns) / 10}%` }]}>
-            <View style={[styles.face, { backgroundColor: colors[ground] }]}>
-              <Text variant={variant} color={ink} align="center">
+            <View style={[styles.face, { backgroundColor: colors[background] }]}>
+              <Text variant={textVariant} color={foreground} align="center">
                 {key.label}
               </Text>
             </View>
-          </Touch>
+          </Touchable>
         );
       })}
     </View>

@@ -5,7 +5,7 @@ import { layout } from '@theme/layout';
 import { size, space } from '@theme/metrics';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { Touch } from './Touch';
+import { Touchable } from './Touchable';
 
 interface Props {
   title: string;
@@ -18,23 +18,23 @@ interface Props {
 export function ListRow({ title, detail, icon, trailing, onPress }: Props) {
   const content = (
     <>
-      {icon && <Icon name={icon} color="action" />}
+      {icon && <Icon name={icon} color="primary" />}
       <View style={layout.fill}>
         <Text>{title}</Text>
         {detail ? (
-          <Text variant="small" color="textSoft">
+          <Text variant="small" color="textSecondary">
             {detail}
           </Text>
         ) : null}
       </View>
       {trailing}
-      {onPress && <Icon name="forward" color="textSoft" size={18} />}
+      {onPress && <Icon name="forward" color="textSecondary" size={18} />}
     </>
   );
   return onPress ? (
-    <Touch onPress={onPress} style={styles.row}>
+    <Touchable onPress={onPress} style={styles.row}>
       {content}
-    </Touch>
+    </Touchable>
   ) : (
     <View style={styles.row}>{content}</View>
   );

@@ -1,36 +1,41 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@hooks/useTheme';
-import { TONES, type Tone } from '@theme/colors';
+import { VARIANTS, type Variant } from '@theme/colors';
 import type { IconName } from '@theme/icons';
 import { layout } from '@theme/layout';
 import { radius, size, space } from '@theme/metrics';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { Touch } from './Touch';
+import { Touchable } from './Touchable';
 
 interface Props {
   message: string;
-  tone?: Tone;
+  variant?: Variant;
   icon?: IconName;
   action?: { label: string; onPress(): void };
 }
 
 /** A message on a tinted ground, with at most one thing to do about it. */
-export function Notice({ message, tone = 'notice', icon = 'notice', action }: Props) {
+export function Notice({ message, variant = 'info', icon = 'notice', action }: Props) {
   const { colors } = useTheme();
-  const { ground, ink } = TONES[tone];
+  const { background, foreground } = VARIANTS[variant];
   return (
-    <View style={[layout.row, styles.notice, { backgroundColor: colors[ground] }]}>
-      <Icon name={icon} color={ink} size={18} />
-      <Text role="alert" aria-live="polite" variant="label" color={ink} style={styles.message}>
+    <View style={[layout.row, styles.notice, { backgroundColor: colors[background] }]}>
+      <Icon name={icon} color={foreground} size={18} />
+      <Text
+        role="alert"
+        aria-live="polite"
+        variant="label"
+        color={foreground}
+        style={styles.message}>
         {message}
       </Text>
       {action && (
-        <Touch onPress={action.onPress}>
-          <Text variant="label" color={ink} align="right" style={styles.action}>
+        <Touchable onPress={action.onPress}>
+          <Text variant="label" color={foreground} align="right" style={styles.action}>
             {action.label}
           </Text>
-        </Touch>
+        </Touchable>
       )}
     </View>
   );

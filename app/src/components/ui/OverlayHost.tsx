@@ -1,7 +1,7 @@
 import { useEffect, type PropsWithChildren } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { usePhone } from '@context/PhoneContext';
+import { useAppContext } from '@context/AppContext';
 import { useOverlays } from '@hooks/useOverlays';
 import { layout } from '@theme/layout';
 import { ToastView } from './ToastView';
@@ -10,7 +10,7 @@ import { ToastView } from './ToastView';
 const DOUBLE_TAP_GAP = 300;
 
 function DoubleTapShield() {
-  const { overlays } = usePhone();
+  const { overlays } = useAppContext();
   const { sceneChanges, isShielded } = useStore(overlays);
   useEffect(() => {
     const timer = setTimeout(() => overlays.setState({ isShielded: false }), DOUBLE_TAP_GAP);
@@ -21,7 +21,7 @@ function DoubleTapShield() {
 
 /** Draws sheets and the toast over the screens. They go with it, and so with the user they were for. */
 export function OverlayHost({ children }: PropsWithChildren) {
-  const sheets = useStore(usePhone().overlays, (overlays) => overlays.sheets);
+  const sheets = useStore(useAppContext().overlays, (overlays) => overlays.sheets);
   const { closeAllSheets, hideToast } = useOverlays();
   const top = sheets.at(-1);
 

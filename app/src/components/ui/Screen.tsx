@@ -31,7 +31,7 @@ export function Screen({ header, footer, banner, scrollsItself, isTab, children 
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      style={[layout.fill, { backgroundColor: colors.page }]}>
+      style={[layout.fill, { backgroundColor: colors.background }]}>
       <View style={[layout.fill, safeArea]}>
         {header}
         {scrollsItself ? (
@@ -45,7 +45,7 @@ export function Screen({ header, footer, banner, scrollsItself, isTab, children 
         )}
         {banner}
         {footer && (
-          <View style={[styles.footer, { borderColor: colors.hairline }]}>
+          <View style={[styles.footer, { borderColor: colors.border }]}>
             <View style={[layout.column, layout.columns]}>{footer}</View>
           </View>
         )}

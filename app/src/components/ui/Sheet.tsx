@@ -7,7 +7,7 @@ import { useTheme } from '@hooks/useTheme';
 import { layout } from '@theme/layout';
 import { radius, space } from '@theme/metrics';
 import { IconButton } from './IconButton';
-import { Titles } from './Titles';
+import { TitleBlock } from './TitleBlock';
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -31,7 +31,12 @@ export function Sheet({ title, subtitle, footer, onClose, children }: Props) {
       behavior="padding"
       style={[
         styles.scene,
-        { backgroundColor: colors.scrim, paddingTop: top, paddingLeft: left, paddingRight: right },
+        {
+          backgroundColor: colors.backdrop,
+          paddingTop: top,
+          paddingLeft: left,
+          paddingRight: right,
+        },
       ]}>
       <Pressable aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} />
       <View
@@ -41,10 +46,10 @@ export function Sheet({ title, subtitle, footer, onClose, children }: Props) {
         style={[
           layout.column,
           styles.sheet,
-          { backgroundColor: colors.card, paddingBottom: bottom },
+          { backgroundColor: colors.surface, paddingBottom: bottom },
         ]}>
         <View style={styles.header}>
-          <Titles title={title} subtitle={subtitle} titleLines={3} />
+          <TitleBlock title={title} subtitle={subtitle} titleLines={3} />
           <IconButton icon="close" label={words.common.close} onPress={onClose} />
         </View>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>

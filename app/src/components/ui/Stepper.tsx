@@ -25,12 +25,12 @@ interface Props {
 export function Stepper({ boxes, activeLabel, onStep }: Props) {
   const { colors } = useTheme();
   const { words } = useLocale();
-  const buttonStyle = [styles.button, { backgroundColor: colors.actionSoft }];
+  const buttonStyle = [styles.button, { backgroundColor: colors.primaryLight }];
   return (
     <View style={styles.stepper}>
       <IconButton
         icon="subtract"
-        color="action"
+        color="primary"
         label={words.common.less(activeLabel)}
         onPress={() => onStep(-1)}
         style={buttonStyle}
@@ -50,13 +50,13 @@ export function Stepper({ boxes, activeLabel, onStep }: Props) {
               styles.input,
               {
                 color: colors.text,
-                borderColor: label === activeLabel ? colors.action : colors.hairline,
+                borderColor: label === activeLabel ? colors.primary : colors.border,
               },
             ]}
           />
           <Text
             variant="caption"
-            color={label === activeLabel ? 'action' : 'textSoft'}
+            color={label === activeLabel ? 'primary' : 'textSecondary'}
             align="center"
             numberOfLines={1}>
             {caption}
@@ -65,7 +65,7 @@ export function Stepper({ boxes, activeLabel, onStep }: Props) {
       ))}
       <IconButton
         icon="add"
-        color="action"
+        color="primary"
         label={words.common.more(activeLabel)}
         onPress={() => onStep(1)}
         style={buttonStyle}

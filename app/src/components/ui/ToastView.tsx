@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { usePhone } from '@context/PhoneContext';
+import { useAppContext } from '@context/AppContext';
 import { useLocale } from '@hooks/useLocale';
 import { useOverlays } from '@hooks/useOverlays';
 import { space } from '@theme/metrics';
@@ -14,7 +14,7 @@ const SHOWN_FOR = 5000;
 const BOTTOM_BARS = 124;
 
 export function ToastView() {
-  const toast = useStore(usePhone().overlays, (overlays) => overlays.toast);
+  const toast = useStore(useAppContext().overlays, (overlays) => overlays.toast);
   const { hideToast } = useOverlays();
   const { words } = useLocale();
   const { top, right, bottom, left } = useSafeAreaInsets();
@@ -32,7 +32,7 @@ export function ToastView() {
     return (
       <View style={[styles.toast, styles.untouchable, { top, left, right }]}>
         <Notice
-          tone="inverse"
+          variant="inverse"
           message={'failure' in toast ? words.errors[toast.failure] : toast.message}
         />
       </View>
@@ -50,7 +50,7 @@ export function ToastView() {
       onPress={hideToast}
       style={[styles.toast, { bottom: bottom + BOTTOM_BARS, left, right }]}>
       <Notice
-        tone="inverse"
+        variant="inverse"
         icon="ticked"
         message={message}
         action={{ label: words.common.undo, onPress: undo }}

@@ -1,4 +1,4 @@
-import { ENGLISH, INDONESIAN } from '../../../test/dossierOf';
+import { ENGLISH, INDONESIAN } from '../../../test/documentDataOf';
 import { registerCsv } from './registerCsv';
 
 const BABY = {

@@ -1,5 +1,5 @@
 import { localClock, type RegisterRow, type Report } from '@lahira/domain';
-import { describeFieldValue } from '@i18n/describeField';
+import { describeFieldValue } from '@text/describeField';
 import type { Locale } from '@i18n/locale';
 import { toCsv, type CsvCell } from './toCsv';
 

@@ -1,5 +1,5 @@
 import type { Report } from '@lahira/domain';
-import { describeReport } from '@i18n/describeReport';
+import { describeReport } from '@text/describeReport';
 import type { Locale } from '@i18n/locale';
 import { toCsv } from './toCsv';
 

@@ -1,5 +1,5 @@
 import Mustache from 'mustache';
-import type { Signatory } from '../dossier';
+import type { Signatory } from '../documentData';
 
 export interface Fact {
   label: string;

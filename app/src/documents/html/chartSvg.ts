@@ -7,16 +7,16 @@ import { pathAttributes, textAttributes, type Palette } from '@chart/svgAttribut
 /** Most clinics print in black and white, so shapes alone mark what is abnormal. */
 const GREYS: Palette = {
   text: '#000',
-  action: '#000',
+  primary: '#000',
   danger: '#000',
-  caution: '#000',
-  notice: '#000',
-  textSoft: '#222',
-  outline: '#777',
-  hairline: '#bbb',
-  sunken: '#eee',
-  actionSoft: '#f0f0f0',
-  card: '#fff',
+  warning: '#000',
+  info: '#000',
+  textSecondary: '#222',
+  borderStrong: '#777',
+  border: '#bbb',
+  surfaceSecondary: '#eee',
+  primaryLight: '#f0f0f0',
+  surface: '#fff',
 };
 
 function attributesOf(attributes: Record<string, string | number | undefined>): string {

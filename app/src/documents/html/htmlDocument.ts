@@ -1,6 +1,6 @@
 import Mustache from 'mustache';
 import type { PaperSize } from '@services/documents';
-import type { Dossier } from '../dossier';
+import type { DocumentData } from '../documentData';
 
 // Mustache escapes {{this}}. Only markup that we have built goes in {{{this}}}.
 const DOCUMENT = `<!doctype html>
@@ -45,7 +45,7 @@ const DOCUMENT = `<!doctype html>
 export function htmlDocument(
   title: string,
   pages: string[],
-  { locale }: Dossier,
+  { locale }: DocumentData,
   paper: PaperSize,
 ): string {
   return Mustache.render(DOCUMENT, { title, pages, paper, language: locale.language });

@@ -1,22 +1,22 @@
 import {
-  CHECKS_WANTED,
+  babiesOf,
   DELIVERY_SECTIONS,
   injectionsOf,
   isReferred,
   minuteOf,
   questionOf,
+  REQUIRED_CHECKS,
   series,
-  twinOf,
-  babiesOf,
+  twinNumberOf,
   type DeliveryField,
   type DeliverySection,
 } from '@lahira/domain';
-import { describeChecks } from '@i18n/describeChecks';
-import { describeField, describeFieldValue, labelOfField } from '@i18n/describeField';
-import { describeBaby, nameOfBirth } from '@i18n/describeRecord';
-import { joinParts } from '@i18n/joinParts';
+import { describeChecks } from '@text/describeChecks';
+import { describeField, describeFieldValue, labelOfField } from '@text/describeField';
+import { describeBaby, nameOfBirth } from '@text/describeRecord';
+import { joinParts } from '@utils/joinParts';
 import type { Locale } from '@i18n/locale';
-import type { Dossier } from '../dossier';
+import type { DocumentData } from '../documentData';
 import { factsHtml, tableHtml, type Fact } from '../html/blocks';
 
 function ticked(label: string, options: readonly unknown[], answer: unknown, locale: Locale): Fact {
@@ -27,7 +27,7 @@ function ticked(label: string, options: readonly unknown[], answer: unknown, loc
   return { label, value: '', ticks };
 }
 
-function answerTo(field: DeliveryField, { labour, locale }: Dossier): Fact {
+function answerTo(field: DeliveryField, { labour, locale }: DocumentData): Fact {
   const label = labelOfField(field, locale.words);
   const answer = labour.deliveryNotes?.[field];
   const question = questionOf(field);
@@ -39,17 +39,17 @@ function answerTo(field: DeliveryField, { labour, locale }: Dossier): Fact {
 /** What the form asks and the record already knows, so that she never enters it twice. */
 function knownFacts({
   labour,
-  judgement,
+  assessment,
   attendant,
   locale,
-}: Dossier): Record<DeliverySection, Fact[]> {
+}: DocumentData): Record<DeliverySection, Fact[]> {
   const { words, format } = locale;
   const { form, fields } = words;
   const {
     bloodLossMl,
     warnings,
     milestones: { fullyDilatedAt, lastBirthAt, placentaAt },
-  } = judgement;
+  } = assessment;
   const { referral, outcome } = labour;
   const between = (from?: number, to?: number) =>
     from === undefined || to === undefined || to < from ? '' : format.duration(to - from);
@@ -60,7 +60,7 @@ function knownFacts({
     return joinParts([dose, format.clock(givenAt), delay && form.afterBirth(delay)]);
   });
   const babies = babiesOf(labour).map((birth) => ({
-    label: nameOfBirth(twinOf(labour.case, birth.fetus), words),
+    label: nameOfBirth(twinNumberOf(labour.case, birth.fetus), words),
     value: joinParts([format.dateTime(birth.birthAt), describeBaby(birth, locale)]),
   }));
 
@@ -80,7 +80,7 @@ function knownFacts({
     stage1: [
       yesOrNo(
         form.alertCrossed,
-        judgement.progress && warnings.some(({ ruleCode }) => ruleCode === 'alert_line'),
+        assessment.progress && warnings.some(({ ruleCode }) => ruleCode === 'alert_line'),
       ),
     ],
     stage2: [{ label: form.stage2Length, value: between(fullyDilatedAt, lastBirthAt) }],
@@ -103,9 +103,9 @@ function knownFacts({
   };
 }
 
-function checksHtml({ judgement, locale }: Dossier): string {
-  const { titles, checks } = describeChecks(judgement, locale);
-  const rows = series(Math.max(CHECKS_WANTED, checks.length)).map((row) => [
+function checksHtml({ assessment, locale }: DocumentData): string {
+  const { titles, checks } = describeChecks(assessment, locale);
+  const rows = series(Math.max(REQUIRED_CHECKS, checks.length)).map((row) => [
     String(row + 1),
     checks[row]?.time ?? '',
     ...titles.map((_, column) => checks[row]?.cells[column]?.text ?? ''),
@@ -113,13 +113,13 @@ function checksHtml({ judgement, locale }: Dossier): string {
   return tableHtml(locale.words.birth.checks, ['No.', locale.words.chart.time, ...titles], rows);
 }
 
-export function backSheetHtml(dossier: Dossier): string {
-  const known = knownFacts(dossier);
+export function backSheetHtml(documentData: DocumentData): string {
+  const known = knownFacts(documentData);
   const sections = DELIVERY_SECTIONS.map(({ section, fields }) =>
     factsHtml({
-      title: dossier.locale.words.deliveryNotes[section],
-      facts: [...known[section], ...fields.map((field) => answerTo(field, dossier))],
+      title: documentData.locale.words.deliveryNotes[section],
+      facts: [...known[section], ...fields.map((field) => answerTo(field, documentData))],
     }),
   );
-  return sections.join('') + checksHtml(dossier);
+  return sections.join('') + checksHtml(documentData);
 }

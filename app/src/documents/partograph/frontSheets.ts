@@ -2,8 +2,8 @@ import { ACTIVE_PHASE_CM, HOUR, linesFrom, MINUTE, series, type Entry } from '@l
 import { endOf, isPlausible, type Axis } from '@chart/axis';
 import { drawPanels, type PlacedPanel } from '@chart/drawPanels';
 import { isWrittenOut } from '@chart/panels/drugs';
-import { plotOf } from '@chart/scene';
-import type { Dossier } from '../dossier';
+import { plotOf } from '@chart/chartModel';
+import type { DocumentData } from '../documentData';
 
 const SHEET_HOURS = 16;
 const HOUR_WIDTH = 38;
@@ -21,10 +21,10 @@ export interface FrontSheet {
  * The active phase on the form's 16-hour sheets. Its lines are fixed, so the clock is set to put
  * the first examination on the alert line. Before the active phase there is one empty sheet.
  */
-export function frontSheetsOf({ labour, judgement, locale }: Dossier): FrontSheet[] {
+export function frontSheetsOf({ labour, assessment, locale }: DocumentData): FrontSheet[] {
   const plot = plotOf(labour);
-  const { admittedAt, lastBirthAt = Infinity } = judgement.milestones;
-  const first = judgement.progress?.start;
+  const { admittedAt, lastBirthAt = Infinity } = assessment.milestones;
+  const first = assessment.progress?.start;
   const start = first ? first.at - (first.cm - ACTIVE_PHASE_CM) * HOUR : admittedAt;
   const isCharted = (at: number) =>
     first !== undefined &&

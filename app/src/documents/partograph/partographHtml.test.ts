@@ -9,16 +9,16 @@ import {
   pulse,
   urine,
 } from '@lahira/domain/test/labours';
-import { dossierOf } from '../../../test/dossierOf';
-import { PAPER_SIZES } from '../paper';
+import { documentDataOf } from '../../../test/documentDataOf';
+import { PAPER_SIZES } from '@services/paperSizes';
 import { frontSheetsOf } from './frontSheets';
 import { partographHtml } from './partographHtml';
 
 const active = dilation('10:00', 7);
-const printed = (...entries) => partographHtml(dossierOf(active, ...entries), PAPER_SIZES.A4);
+const printed = (...entries) => partographHtml(documentDataOf(active, ...entries), PAPER_SIZES.A4);
 
 it('sets the clock so that a first examination of 7 cm falls on the alert line, at hour 3', () => {
-  expect(frontSheetsOf(dossierOf(active))[0].axis.start).toBe(at('07:00'));
+  expect(frontSheetsOf(documentDataOf(active))[0].axis.start).toBe(at('07:00'));
 });
 
 it('charts a heart rate heard just before the first examination, and needs no annex for it', () => {
@@ -52,7 +52,7 @@ it.each([
 });
 
 it('prints a front sheet when the birth is dated just before the first examination', () => {
-  const dossier = dossierOf(fhr('09:50', 140), birth('09:55'), dilation('10:00', 4));
+  const documentData = documentDataOf(fhr('09:50', 140), birth('09:55'), dilation('10:00', 4));
 
-  expect(frontSheetsOf(dossier)).toHaveLength(1);
+  expect(frontSheetsOf(documentData)).toHaveLength(1);
 });

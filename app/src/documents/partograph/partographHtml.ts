@@ -7,12 +7,12 @@ import {
   type Entry,
 } from '@lahira/domain';
 import Mustache from 'mustache';
-import { flagged } from '@i18n/describeReading';
-import { describeRecord } from '@i18n/describeRecord';
-import { describePregnancy } from '@i18n/describeWoman';
-import { joinParts } from '@i18n/joinParts';
+import { flagged } from '@text/describeReading';
+import { describeRecord } from '@text/describeRecord';
+import { describePregnancy } from '@text/describeCase';
+import { joinParts } from '@utils/joinParts';
 import type { PaperSize } from '@services/documents';
-import type { Dossier } from '../dossier';
+import type { DocumentData } from '../documentData';
 import { factsHtml, signatureHtml, tableHtml, titleHtml } from '../html/blocks';
 import { chartSvg } from '../html/chartSvg';
 import { htmlDocument } from '../html/htmlDocument';
@@ -24,29 +24,29 @@ const CELL = '{{label}}: <b>{{value}}</b>';
 const HEADING = `<table>{{#rows}}<tr>{{#.}}<td>${CELL}</td>{{/.}}</tr>{{/rows}}</table>
 {{#address}}<p>${CELL}</p>{{/address}}`;
 
-function headingHtml(dossier: Dossier): string {
-  const { words, format, timeZone } = dossier.locale;
+function headingHtml(documentData: DocumentData): string {
+  const { words, format, timeZone } = documentData.locale;
   const { fields } = words;
-  const patient = dossier.labour.case;
+  const caseRecord = documentData.labour.case;
   const cell = (label: string, value = '–') => ({ label, value });
   const rows = [
     [
-      cell(fields.patientName, patient.patientName),
-      cell(words.referral.pregnancy, describePregnancy(patient, words)),
-      cell(fields.mrn, patient.mrn),
+      cell(fields.patientName, caseRecord.patientName),
+      cell(words.referral.pregnancy, describePregnancy(caseRecord, words)),
+      cell(fields.mrn, caseRecord.mrn),
     ],
     [
-      cell(fields.admittedAt, `${format.dateTime(patient.admittedAt)} ${ZONES[timeZone].label}`),
-      cell(fields.membranes, describeMembranes(dossier)),
-      cell(fields.painsSince, patient.painsSince && format.dateTime(patient.painsSince)),
+      cell(fields.admittedAt, `${format.dateTime(caseRecord.admittedAt)} ${ZONES[timeZone].label}`),
+      cell(fields.membranes, describeMembranes(documentData)),
+      cell(fields.painsSince, caseRecord.painsSince && format.dateTime(caseRecord.painsSince)),
     ],
   ];
-  return Mustache.render(HEADING, { rows, address: cell(fields.address, patient.address) });
+  return Mustache.render(HEADING, { rows, address: cell(fields.address, caseRecord.address) });
 }
 
-function entryTable(title: string, entries: Entry[], { judgement, locale }: Dossier): string {
+function entryTable(title: string, entries: Entry[], { assessment, locale }: DocumentData): string {
   const describe = (entry: Entry) =>
-    flagged(describeRecord(entry, locale), judgement.abnormalIds.has(entry.record.id));
+    flagged(describeRecord(entry, locale), assessment.abnormalIds.has(entry.record.id));
   const rows = [...groupBy(entries, ({ at }) => at)].map(([at, taken]) => [
     locale.format.dateTime(at),
     taken.map(describe).join('; '),
@@ -57,10 +57,10 @@ function entryTable(title: string, entries: Entry[], { judgement, locale }: Doss
 }
 
 /** Whatever neither side shows in full, so that printing never drops a reading. */
-function remainderHtml(sheets: FrontSheet[], dossier: Dossier): string {
-  const { labour, judgement, locale } = dossier;
+function remainderHtml(sheets: FrontSheet[], documentData: DocumentData): string {
+  const { labour, assessment, locale } = documentData;
   const checked = new Set(
-    afterBirthChecksOf(judgement).flatMap(({ readings }) =>
+    afterBirthChecksOf(assessment).flatMap(({ readings }) =>
       Object.values(readings).map(({ id }) => id),
     ),
   );
@@ -71,27 +71,28 @@ function remainderHtml(sheets: FrontSheet[], dossier: Dossier): string {
   const remainder = entriesNotShown(entriesOf(labour), sheets).filter(
     (entry) => !isOnBackSheet(entry),
   );
-  const latentUntil = judgement.progress?.start.at ?? judgement.milestones.firstBirthAt ?? Infinity;
+  const latentUntil =
+    assessment.progress?.start.at ?? assessment.milestones.firstBirthAt ?? Infinity;
   return (
     entryTable(
       locale.words.form.latent,
       remainder.filter(({ at }) => at < latentUntil),
-      dossier,
+      documentData,
     ) +
     entryTable(
       locale.words.form.others,
       remainder.filter(({ at }) => at >= latentUntil),
-      dossier,
+      documentData,
     )
   );
 }
 
 /** The two-sided Indonesian form, filled from the record. */
-export function partographHtml(dossier: Dossier, paper: PaperSize): string {
-  const { labour, facility, attendant, locale } = dossier;
+export function partographHtml(documentData: DocumentData, paper: PaperSize): string {
+  const { labour, facility, attendant, locale } = documentData;
   const { form } = locale.words;
-  const sheets = frontSheetsOf(dossier);
-  const remainder = remainderHtml(sheets, dossier);
+  const sheets = frontSheetsOf(documentData);
+  const remainder = remainderHtml(sheets, documentData);
   const whose = joinParts([labour.case.patientName, labour.case.mrn, facility.name]);
 
   const toFillByHand = factsHtml({
@@ -107,18 +108,18 @@ export function partographHtml(dossier: Dossier, paper: PaperSize): string {
     ]);
     return (
       titleHtml(form.title, subtitle) +
-      headingHtml(dossier) +
+      headingHtml(documentData) +
       chartSvg(panels, axis) +
       toFillByHand +
       signatureHtml(form.attendant, attendant)
     );
   });
-  const back = titleHtml(form.backTitle, whose) + backSheetHtml(dossier);
+  const back = titleHtml(form.backTitle, whose) + backSheetHtml(documentData);
   const annex = remainder ? [titleHtml(form.annexTitle, whose) + remainder] : [];
   return htmlDocument(
     form.title,
     [...fronts, `<div class="back">${back}</div>`, ...annex],
-    dossier,
+    documentData,
     paper,
   );
 }

@@ -1,7 +1,7 @@
 import { minuteOf, type Labour } from '@lahira/domain';
 import { spanCovering } from '@chart/axis';
 import { drawPanels } from '@chart/drawPanels';
-import { plotOf } from '@chart/scene';
+import { plotOf } from '@chart/chartModel';
 import type { Locale } from '@i18n/locale';
 
 const LEAST_WIDTH = 560;

@@ -1,17 +1,17 @@
 import { REFERRAL_CHECKLIST, ZONES } from '@lahira/domain';
-import { joinParts } from '@i18n/joinParts';
+import { joinParts } from '@utils/joinParts';
 import type { PaperSize } from '@services/documents';
-import type { Dossier } from '../dossier';
+import type { DocumentData } from '../documentData';
 import { factsHtml, signatureHtml, titleHtml } from '../html/blocks';
 import { chartSvg } from '../html/chartSvg';
 import { htmlDocument } from '../html/htmlDocument';
 import { referralChart } from './referralChart';
 import { filled, summarise } from './summarise';
 
-export function referralHtml(dossier: Dossier, paper: PaperSize): string {
-  const { labour, facility, midwife, locale, now } = dossier;
+export function referralHtml(documentData: DocumentData, paper: PaperSize): string {
+  const { labour, facility, midwife, locale, now } = documentData;
   const { words, format, timeZone } = locale;
-  const { referral, ...rest } = summarise(dossier);
+  const { referral, ...rest } = summarise(documentData);
   const { axis, panels } = referralChart(labour, locale);
 
   const ticks = REFERRAL_CHECKLIST.map((item) => ({
@@ -34,7 +34,7 @@ export function referralHtml(dossier: Dossier, paper: PaperSize): string {
   return htmlDocument(
     words.referral.title,
     [`<div class="letter">${letter.join('')}</div>`, chart],
-    dossier,
+    documentData,
     paper,
   );
 }

@@ -1,18 +1,18 @@
-import { joinParts } from '@i18n/joinParts';
-import type { Dossier } from '../dossier';
+import { joinParts } from '@utils/joinParts';
+import type { DocumentData } from '../documentData';
 import { filled, summarise } from './summarise';
 
 /** A message holds only the last few drugs. The PDF has them all. */
 const MOST_DRUGS = 5;
 
 /** For a chat or an SMS to the receiving hospital. */
-export function referralText(dossier: Dossier): string {
+export function referralText(documentData: DocumentData): string {
   const {
     facility,
     midwife,
     locale: { words },
-  } = dossier;
-  const { referral, patient, openWarnings, observations, births, given } = summarise(dossier);
+  } = documentData;
+  const { referral, patient, openWarnings, observations, births, given } = summarise(documentData);
   const { address, mrn, painsSince } = words.fields;
   const briefly = {
     ...patient,

@@ -4,16 +4,16 @@ import {
   isUnresolved,
   latestReading,
   OBSERVATION_TYPES,
-  twinOf,
+  twinNumberOf,
   type Entry,
   type Warning,
 } from '@lahira/domain';
-import { describeValue, flagged, nameOfType } from '@i18n/describeReading';
-import { describeRecord } from '@i18n/describeRecord';
-import { describeFinding, titleOfWarning } from '@i18n/describeWarning';
-import { describePregnancy, describeRisks } from '@i18n/describeWoman';
-import { joinParts } from '@i18n/joinParts';
-import type { Dossier } from '../dossier';
+import { describeValue, flagged, nameOfType } from '@text/describeReading';
+import { describeRecord } from '@text/describeRecord';
+import { describeFinding, titleOfWarning } from '@text/describeWarning';
+import { describePregnancy, describeRisks } from '@text/describeCase';
+import { joinParts } from '@utils/joinParts';
+import type { DocumentData } from '../documentData';
 import type { Fact, FactSection } from '../html/blocks';
 
 const fact = (label: string, value = ''): Fact => ({ label, value });
@@ -22,7 +22,7 @@ function section(title: string, facts: Fact[]): FactSection {
   return { title, facts: facts.filter(({ value }) => value) };
 }
 
-function referralFacts({ labour: { referral }, locale: { words, format } }: Dossier): Fact[] {
+function referralFacts({ labour: { referral }, locale: { words, format } }: DocumentData): Fact[] {
   const { destination, referralReason, icdCode, icdTitle, escort, decidedAt, leftAt } =
     referral ?? {};
   const { fields } = words;
@@ -38,42 +38,42 @@ function referralFacts({ labour: { referral }, locale: { words, format } }: Doss
 
 export function describeMembranes({
   labour,
-  judgement,
+  assessment,
   locale: { words, format },
-}: Dossier): string {
-  const { rupturedAt } = judgement.milestones;
+}: DocumentData): string {
+  const { rupturedAt } = assessment.milestones;
   return rupturedAt === undefined
     ? words.codes[labour.case.membranes]
     : `${words.fields.ruptureAt} ${format.dateTime(rupturedAt)}`;
 }
 
-function patientFacts(dossier: Dossier): Fact[] {
-  const { words, format } = dossier.locale;
+function patientFacts(documentData: DocumentData): Fact[] {
+  const { words, format } = documentData.locale;
   const { fields } = words;
-  const patient = dossier.labour.case;
+  const caseRecord = documentData.labour.case;
   return [
-    fact(fields.patientName, patient.patientName),
-    fact(words.referral.pregnancy, describePregnancy(patient, words)),
-    fact(fields.mrn, patient.mrn),
-    fact(fields.address, patient.address),
-    fact(fields.admittedAt, format.dateTime(patient.admittedAt)),
-    fact(fields.painsSince, patient.painsSince && format.dateTime(patient.painsSince)),
-    fact(fields.membranes, describeMembranes(dossier)),
-    fact(words.referral.stage, words.stages[dossier.judgement.stage]),
-    fact(fields.riskFactors, describeRisks(patient, words)),
+    fact(fields.patientName, caseRecord.patientName),
+    fact(words.referral.pregnancy, describePregnancy(caseRecord, words)),
+    fact(fields.mrn, caseRecord.mrn),
+    fact(fields.address, caseRecord.address),
+    fact(fields.admittedAt, format.dateTime(caseRecord.admittedAt)),
+    fact(fields.painsSince, caseRecord.painsSince && format.dateTime(caseRecord.painsSince)),
+    fact(fields.membranes, describeMembranes(documentData)),
+    fact(words.referral.stage, words.stages[documentData.assessment.stage]),
+    fact(fields.riskFactors, describeRisks(caseRecord, words)),
   ];
 }
 
-function observationFacts({ labour, judgement, locale, now }: Dossier): Fact[] {
+function observationFacts({ labour, assessment, locale, now }: DocumentData): Fact[] {
   const { words, format } = locale;
-  const { bloodLossMl, abnormalIds } = judgement;
+  const { bloodLossMl, abnormalIds } = assessment;
   const latest = OBSERVATION_TYPES.filter((type) => type !== 'blood_loss').flatMap((type) =>
-    fetusNumbers(labour.case).flatMap((fetus) => latestReading(judgement, type, fetus) ?? []),
+    fetusNumbers(labour.case).flatMap((fetus) => latestReading(assessment, type, fetus) ?? []),
   );
   return [
     ...latest.map((reading) =>
       fact(
-        nameOfType(reading.type, words, twinOf(labour.case, reading.fetus)),
+        nameOfType(reading.type, words, twinNumberOf(labour.case, reading.fetus)),
         joinParts([
           flagged(describeValue(reading, locale), abnormalIds.has(reading.id)),
           format.moment(reading.at, now),
@@ -84,7 +84,7 @@ function observationFacts({ labour, judgement, locale, now }: Dossier): Fact[] {
   ];
 }
 
-function warningFact(warning: Warning, { labour, locale, now }: Dossier): Fact {
+function warningFact(warning: Warning, { labour, locale, now }: DocumentData): Fact {
   const { words, format } = locale;
   const { worst, urgent, resolvedAt, acknowledgement } = warning;
   const state =
@@ -103,8 +103,8 @@ function warningFact(warning: Warning, { labour, locale, now }: Dossier): Fact {
 }
 
 /** What a referral says. The screen, the PDF and the text message are all made from this. */
-export function summarise(dossier: Dossier) {
-  const { labour, judgement, locale, now } = dossier;
+export function summarise(documentData: DocumentData) {
+  const { labour, assessment, locale, now } = documentData;
   const { referral: words, entities } = locale.words;
   const entries = entriesOf(labour);
   const entryFacts = (...kinds: Entry['entity'][]) =>
@@ -112,15 +112,15 @@ export function summarise(dossier: Dossier) {
       .filter(({ entity }) => kinds.includes(entity))
       .map((entry) => fact(locale.format.moment(entry.at, now), describeRecord(entry, locale)));
   const warningFacts = (stands: boolean) =>
-    judgement.warnings
+    assessment.warnings
       .filter((warning) => isUnresolved(warning) === stands)
-      .map((warning) => warningFact(warning, dossier));
+      .map((warning) => warningFact(warning, documentData));
 
   return {
-    referral: section(entities.referral, referralFacts(dossier)),
-    patient: section(words.patient, patientFacts(dossier)),
+    referral: section(entities.referral, referralFacts(documentData)),
+    patient: section(words.patient, patientFacts(documentData)),
     openWarnings: section(words.openWarnings, warningFacts(true)),
-    observations: section(words.lastObservations, observationFacts(dossier)),
+    observations: section(words.lastObservations, observationFacts(documentData)),
     births: section(words.babies, entryFacts('birth')),
     given: section(words.given, entryFacts('medication', 'note')),
     resolvedWarnings: section(words.resolvedWarnings, warningFacts(false)),

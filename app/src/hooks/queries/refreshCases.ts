@@ -6,7 +6,7 @@ export async function refreshCases(queryClient: QueryClient, caseIds: string[]):
   // The audit comes over the network, which a save never waits for.
   caseIds.forEach((caseId) => queryClient.invalidateQueries({ queryKey: queryKeys.audit(caseId) }));
 
-  const keys = [queryKeys.ward, ...caseIds.map(queryKeys.labour)];
+  const keys = [queryKeys.lists, ...caseIds.map(queryKeys.labour)];
   await Promise.all(
     keys.map(async (queryKey) => {
       // A first read that is under way would otherwise be kept, though it may predate the change.

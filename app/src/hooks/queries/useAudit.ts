@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { queryKeys } from '@api/queryKeys';
 import { fetchAudit } from '@api/services/recordsApi';
-import { useWard } from '@context/WardContext';
+import { useSession } from '@context/SessionContext';
 
 export function useAudit(caseId: string) {
-  const { client } = useWard();
+  const { client } = useSession();
   return useQuery({
     queryKey: queryKeys.audit(caseId),
     queryFn: () => fetchAudit(client, caseId),

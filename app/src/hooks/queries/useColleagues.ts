@@ -1,13 +1,13 @@
 import type { User } from '@lahira/domain';
 import { useQuery } from '@tanstack/react-query';
 import { queryKeys } from '@api/queryKeys';
-import { useWard } from '@context/WardContext';
+import { useSession } from '@context/SessionContext';
 import { readMembers } from '@db/members';
 import { useLocale } from '../useLocale';
 
 /** The members as the last sync brought them. */
 export function useColleagues() {
-  const { db, user } = useWard();
+  const { db, user } = useSession();
   const { words } = useLocale();
   const { data = [] } = useQuery({
     queryKey: queryKeys.colleagues,

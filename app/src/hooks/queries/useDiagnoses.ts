@@ -3,11 +3,11 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { queryKeys } from '@api/queryKeys';
 import { fetchDiagnoses } from '@api/services/diagnosesApi';
-import { useWard } from '@context/WardContext';
+import { useSession } from '@context/SessionContext';
 
 /** The phone's own list answers at once. The server's, which may be newer, replaces it if it can. */
 export function useDiagnoses(query: string): Diagnosis[] {
-  const { client } = useWard();
+  const { client } = useSession();
   const onPhone = useMemo(() => searchDiagnoses(query), [query]);
   const { data } = useQuery({
     queryKey: queryKeys.diagnoses(query),

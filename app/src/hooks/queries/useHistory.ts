@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { queryKeys } from '@api/queryKeys';
-import { useWard } from '@context/WardContext';
+import { useSession } from '@context/SessionContext';
 import { HISTORY_PAGE_SIZE, readHistory, type HistoryFilter } from '@db/readHistory';
 
 export function useHistory(filter: HistoryFilter) {
-  const { db } = useWard();
+  const { db } = useSession();
   return useInfiniteQuery({
     queryKey: queryKeys.history(filter),
     queryFn: ({ pageParam }) => readHistory(db, filter, pageParam),

@@ -1,12 +1,12 @@
 import { queryOptions, useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { queryKeys } from '@api/queryKeys';
-import type { Loadable } from '@components/ui/Loaded';
-import { useWard } from '@context/WardContext';
+import { useSession } from '@context/SessionContext';
 import { openCaseIds } from '@db/caseIndex';
 import type { LocalLabour } from '@db/localLabour';
 import { readLabour } from '@db/readLabour';
 import type { Database } from '@services/database';
+import type { QueryState } from './QueryState';
 
 function labourQuery(db: Database, caseId: string) {
   return queryOptions({
@@ -17,7 +17,7 @@ function labourQuery(db: Database, caseId: string) {
 
 /** Null where the phone does not have the case. */
 export function useLabour(caseId: string) {
-  return useQuery(labourQuery(useWard().db, caseId));
+  return useQuery(labourQuery(useSession().db, caseId));
 }
 
 function combineLabours(results: UseQueryResult<LocalLabour | null>[]) {
@@ -30,8 +30,8 @@ function combineLabours(results: UseQueryResult<LocalLabour | null>[]) {
 }
 
 /** Active labours and those with unsettled writes. Each is its own query, so a save reads one. */
-export function useOpenLabours(): Loadable<LocalLabour[]> {
-  const { db } = useWard();
+export function useOpenLabours(): QueryState<LocalLabour[]> {
+  const { db } = useSession();
   const ids = useQuery({ queryKey: queryKeys.openCaseIds, queryFn: () => openCaseIds(db) });
   const { labours, failed } = useQueries({
     queries: (ids.data ?? []).map((id) => labourQuery(db, id)),
@@ -47,7 +47,7 @@ export function useOpenLabours(): Loadable<LocalLabour[]> {
   return { data: shown, error, refetch };
 }
 
-export function useActiveLabours(): Loadable<LocalLabour[]> {
+export function useActiveLabours(): QueryState<LocalLabour[]> {
   const open = useOpenLabours();
   const data = useMemo(
     () => open.data?.filter((labour) => !labour.outcome && !labour.case.deleted),

@@ -3,15 +3,15 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { ApiClient } from '@api/client';
 import { queryKeys } from '@api/queryKeys';
 import { changeRole, fetchMembers, removeMember, replaceJoinCode } from '@api/services/facilityApi';
-import { useWard } from '@context/WardContext';
+import { useSession } from '@context/SessionContext';
 
 export function useMembers() {
-  const { client } = useWard();
+  const { client } = useSession();
   return useQuery({ queryKey: queryKeys.members, queryFn: () => fetchMembers(client), gcTime: 0 });
 }
 
 export function useMemberChanges() {
-  const { client, sync } = useWard();
+  const { client, sync } = useSession();
   const queryClient = useQueryClient();
   const { mutate } = useMutation({
     mutationFn: (change: (api: ApiClient) => Promise<unknown>) => change(client),

@@ -1,20 +1,20 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useWard } from '@context/WardContext';
+import { useSession } from '@context/SessionContext';
 import type { Conflict } from '@db/localLabour';
 import { countUnsent, dismissDenied } from '@db/outbox';
-import { settleConflict, type Choice } from '@db/settleConflict';
+import { resolveConflict, type Choice } from '@db/resolveConflict';
 import { caseIdOf } from '@lahira/domain';
 import { useServices } from '../useServices';
 import { refreshCases } from './refreshCases';
 
 export function useOutboxActions() {
-  const { db, sync } = useWard();
+  const { db, sync } = useSession();
   const { now } = useServices();
   const queryClient = useQueryClient();
 
   return {
     async choose(conflict: Conflict, choice: Choice): Promise<void> {
-      await settleConflict(db, conflict, choice, now());
+      await resolveConflict(db, conflict, choice, now());
       await refreshCases(queryClient, [caseIdOf(conflict.mine)]);
       sync.syncNow();
     },

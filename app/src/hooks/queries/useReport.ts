@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { queryKeys } from '@api/queryKeys';
 import { fetchReport } from '@api/services/facilityApi';
-import { useWard } from '@context/WardContext';
+import { useSession } from '@context/SessionContext';
 
 export function useReport(month: string) {
-  const { client } = useWard();
+  const { client } = useSession();
   return useQuery({
     queryKey: queryKeys.report(month),
     queryFn: () => fetchReport(client, month),

@@ -1,41 +1,41 @@
-import type { Tagged } from '@lahira/domain';
+import type { EntityRecord } from '@lahira/domain';
 import { useQueryClient } from '@tanstack/react-query';
-import { useWard } from '@context/WardContext';
+import { useSession } from '@context/SessionContext';
 import type { Draft } from '@db/saveDrafts';
-import { undoingOf } from '@db/undoingOf';
+import { undoDrafts } from '@db/undoDrafts';
 import { useLocale } from '../useLocale';
 import { useOverlays } from '../useOverlays';
 import { refreshCases } from './refreshCases';
 
 export interface Saved {
   /** The record of the first draft, as it now stands. */
-  first: Tagged;
+  first: EntityRecord;
   undo(): Promise<unknown>;
 }
 
 /** How a screen writes to a case. Each settles once SQLite has it and the screens show it. */
 export function useSave(caseId: string) {
-  const ward = useWard();
+  const session = useSession();
   const queryClient = useQueryClient();
-  const { showToast, showFailure } = useOverlays();
+  const { showToast, showError } = useOverlays();
   const { words } = useLocale();
 
   /** Leaves the sync to the caller, so that a chain of sheets goes as one request. */
   async function store(...drafts: Draft[]): Promise<Saved> {
-    const records = await ward.save(caseId, drafts);
+    const records = await session.save(caseId, drafts);
     await refreshCases(queryClient, [caseId]);
-    const first = { entity: drafts[0]?.entity, record: records[0] } as Tagged;
-    return { first, undo: () => save(...undoingOf(drafts, records)) };
+    const first = { entity: drafts[0]?.entity, record: records[0] } as EntityRecord;
+    return { first, undo: () => save(...undoDrafts(drafts, records)) };
   }
 
   async function save(...drafts: Draft[]): Promise<Saved> {
     const saved = await store(...drafts);
-    ward.sync.syncNow();
+    session.sync.syncNow();
     return saved;
   }
 
   function offerUndo(message: string, { undo }: Saved): void {
-    showToast(message, () => undo().then(() => showToast(words.entry.undone), showFailure));
+    showToast(message, () => undo().then(() => showToast(words.entry.undone), showError));
   }
 
   return { store, save, offerUndo };

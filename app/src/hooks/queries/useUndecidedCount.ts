@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { queryKeys } from '@api/queryKeys';
-import { useWard } from '@context/WardContext';
+import { useSession } from '@context/SessionContext';
 import { countUndecided } from '@db/outbox';
 
 export function useUndecidedCount(): number {
-  const { db } = useWard();
+  const { db } = useSession();
   return useQuery({ queryKey: queryKeys.undecided, queryFn: () => countUndecided(db) }).data ?? 0;
 }

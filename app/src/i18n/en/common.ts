@@ -73,7 +73,7 @@ export const commonWords = {
     not_shared: 'It could not be shared. Nothing was lost, so try again.',
     unexpected: 'Something went wrong. Try again.',
   },
-  problems: {
+  validation: {
     required: 'This is needed',
     invalid: 'This does not fit here',
     email_invalid: 'This is not an e-mail address',

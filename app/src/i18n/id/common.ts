@@ -74,7 +74,7 @@ export const commonWords: typeof english = {
     not_shared: 'Gagal dibagikan. Tidak ada data yang hilang, silakan coba lagi.',
     unexpected: 'Terjadi kesalahan. Coba lagi.',
   },
-  problems: {
+  validation: {
     required: 'Wajib diisi',
     invalid: 'Isian ini tidak sesuai',
     email_invalid: 'Ini bukan alamat e-mail',

@@ -2,16 +2,16 @@ import { FlatList, View } from 'react-native';
 import { SyncMark } from '@components/SyncMark';
 import { Card } from '@components/ui/Card';
 import { Header } from '@components/ui/Header';
-import { Loaded } from '@components/ui/Loaded';
+import { QueryView } from '@components/ui/QueryView';
 import { Notice } from '@components/ui/Notice';
-import { Pill } from '@components/ui/Pill';
+import { Badge } from '@components/ui/Badge';
 import { Screen } from '@components/ui/Screen';
 import { Text } from '@components/ui/Text';
 import type { LabourProps } from '@components/WithLabour';
 import { useAudit } from '@hooks/queries/useAudit';
 import { useColleagues } from '@hooks/queries/useColleagues';
 import { useLocale } from '@hooks/useLocale';
-import { describeWoman } from '@i18n/describeWoman';
+import { describeCase } from '@text/describeCase';
 import { layout } from '@theme/layout';
 import { heldLines, loggedLines, unsentLines, type AuditLine } from './auditLines';
 import { describeWrite } from './describeWrite';
@@ -23,19 +23,19 @@ function AuditCard({ line, author }: { line: AuditLine; author: string }) {
   return (
     <Card accessible testID="audit-line" style={layout.stack}>
       <View style={layout.wrap}>
-        <Pill label={action} />
-        {line.late && <Pill icon="time" label={words.entry.late} />}
+        <Badge label={action} />
+        {line.late && <Badge icon="time" label={words.entry.late} />}
         {line.state !== 'synced' && <SyncMark state={line.state} />}
       </View>
       <View>
         <Text variant="strong">{title}</Text>
         {details.length > 0 && <Text variant="small">{details.join('\n')}</Text>}
         {line.reason && (
-          <Text variant="label" color="notice">
+          <Text variant="label" color="info">
             {words.denials[line.reason]}
           </Text>
         )}
-        <Text variant="small" color="textSoft">
+        <Text variant="small" color="textSecondary">
           {words.audit.entered(author, format.dateTime(line.editedAt))}
         </Text>
       </View>
@@ -55,8 +55,8 @@ export function AuditScreen({ labour }: LabourProps) {
   return (
     <Screen
       scrollsItself
-      header={<Header title={words.audit.title} subtitle={describeWoman(labour.case, words)} />}>
-      <Loaded query={{ data: lines, error: null, refetch }}>
+      header={<Header title={words.audit.title} subtitle={describeCase(labour.case, words)} />}>
+      <QueryView query={{ data: lines, error: null, refetch }}>
         {(oldestFirst) => (
           <FlatList
             data={[...oldestFirst].reverse()}
@@ -65,7 +65,7 @@ export function AuditScreen({ labour }: LabourProps) {
             ListHeaderComponent={
               error && (
                 <Notice
-                  tone="inverse"
+                  variant="inverse"
                   icon="offline"
                   message={words.audit.offline}
                   action={retry}
@@ -75,7 +75,7 @@ export function AuditScreen({ labour }: LabourProps) {
             contentContainerStyle={[layout.column, layout.page]}
           />
         )}
-      </Loaded>
+      </QueryView>
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import {
+  editableFieldsOf,
   lastWriterOf,
-  ownFieldsOf,
   recordsOf,
   type AuditEntry,
   type Entity,
@@ -28,16 +28,16 @@ export function loggedLines(log: AuditEntry[]): AuditLine[] {
 
 /** The phone knows that a record was changed, but not from what. */
 function asItStands(entity: Entity, record: SyncedRecord): Pick<AuditLine, 'fields' | 'before'> {
-  return { fields: ownFieldsOf(entity, record), before: record.updatedBy ? {} : undefined };
+  return { fields: editableFieldsOf(entity, record), before: record.updatedBy ? {} : undefined };
 }
 
 export function unsentLines(
-  { ownWrites }: LocalLabour,
+  { queuedWrites }: LocalLabour,
   userId: string,
   states: SyncState[],
 ): AuditLine[] {
   return states.flatMap((state) =>
-    ownWrites
+    queuedWrites
       .filter((own) => own.state === state)
       .map(({ write: { writeId, entity, editedAt }, copy, reason }) => ({
         key: writeId,
@@ -53,7 +53,7 @@ export function unsentLines(
 
 /** With no server: each record as it now stands, deleted ones included, and her unsettled writes. */
 export function heldLines(labour: LocalLabour, userId: string): AuditLine[] {
-  const unsent = labour.ownWrites.filter(({ state }) => state !== 'answered');
+  const unsent = labour.queuedWrites.filter(({ state }) => state !== 'answered');
   const held = recordsOf(labour)
     .filter(
       ({ entity, record }) =>

@@ -1,5 +1,5 @@
-import { admission, fhr, iso } from '@lahira/domain/test/labours';
-import { ENGLISH } from '../../../test/dossierOf';
+import { caseAdmitted, fhr, iso } from '@lahira/domain/test/labours';
+import { ENGLISH } from '../../../test/documentDataOf';
 import { describeWrite } from './describeWrite';
 
 const changeTo = ({ entity, record }, fields) =>
@@ -15,7 +15,7 @@ it('gives the old and the new value and time of a corrected reading', () => {
 
 it('lists the changed fields of an admission, with her text as typed', () => {
   expect(
-    changeTo(admission('08:00', { bed: 'F', mrn: '17' }), {
+    changeTo(caseAdmitted('08:00', { bed: 'F', mrn: '17' }), {
       bed: 'M',
       mrn: null,
       membranes: 'ruptured',

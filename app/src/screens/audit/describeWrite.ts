@@ -3,19 +3,19 @@ import {
   ENTITIES,
   toEntry,
   type Entity,
+  type EntityRecord,
   type Fields,
-  type Tagged,
 } from '@lahira/domain';
-import { describeField, labelOfField } from '@i18n/describeField';
-import { describeRecord } from '@i18n/describeRecord';
+import { describeField, labelOfField } from '@text/describeField';
+import { describeRecord } from '@text/describeRecord';
 import type { Locale, Words } from '@i18n/locale';
 import type { AuditLine } from './auditLines';
 
 type Written = Pick<AuditLine, 'entity' | 'fields' | 'before'>;
 
-function toRecord(entity: Entity, fields?: Fields): Tagged | undefined {
+function toRecord(entity: Entity, fields?: Fields): EntityRecord | undefined {
   const record = ENTITIES[entity].schema.safeParse(fields).data;
-  return record && ({ entity, record } as Tagged);
+  return record && ({ entity, record } as EntityRecord);
 }
 
 function actionOf({ fields, before }: Written, { audit }: Words): string {
@@ -62,7 +62,7 @@ export function describeWrite(
     };
   }
 
-  const timeOf = (record?: Tagged) => {
+  const timeOf = (record?: EntityRecord) => {
     const entry = record && toEntry(record);
     return entry ? format.dateTime(entry.at) : '';
   };

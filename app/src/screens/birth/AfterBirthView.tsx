@@ -1,20 +1,20 @@
-import { injectionsOf, twinOf, babiesOf } from '@lahira/domain';
+import { babiesOf, injectionsOf, twinNumberOf } from '@lahira/domain';
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '@components/ui/Button';
 import { Card } from '@components/ui/Card';
 import { ListRow } from '@components/ui/ListRow';
 import { Text } from '@components/ui/Text';
-import { useJudgement } from '@hooks/useJudgement';
+import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
-import { describeBaby, nameOfBirth } from '@i18n/describeRecord';
+import { describeBaby, nameOfBirth } from '@text/describeRecord';
 import { layout } from '@theme/layout';
 import { space } from '@theme/metrics';
 import { OXYTOCIN } from '../entry/readEntry';
 import { useOpenEntry } from '../entry/useOpenEntry';
 import type { LabourViewProps } from '../partograph/LabourViewProps';
 import { ChecksTable } from './ChecksTable';
-import { useStamp } from './useStamp';
+import { useRecordNow } from './useRecordNow';
 
 /** The third and fourth stage: what has been done, and the six checks. */
 export function AfterBirthView({ labour, onTapEntries }: LabourViewProps) {
@@ -24,17 +24,17 @@ export function AfterBirthView({ labour, onTapEntries }: LabourViewProps) {
   const {
     bloodLossMl,
     milestones: { placentaAt },
-  } = useJudgement(labour);
+  } = useAssessment(labour);
   const caseId = labour.case.id;
   const { add } = useOpenEntry(caseId);
   const isActive = !labour.outcome;
   const injections = injectionsOf(labour);
 
-  const stampInjection = useStamp(labour, words.birth.injection, (givenAt) => ({
+  const recordInjection = useRecordNow(labour, words.birth.injection, (givenAt) => ({
     entity: 'medication',
     fields: { kind: 'oxytocin', name: OXYTOCIN, dose: '10 U IM', givenAt },
   }));
-  const stampPlacenta = useStamp(labour, words.fields.placentaAt, (time) => ({
+  const recordPlacenta = useRecordNow(labour, words.fields.placentaAt, (time) => ({
     entity: 'deliveryNotes',
     before: labour.deliveryNotes,
     fields: { placentaAt: time },
@@ -43,8 +43,8 @@ export function AfterBirthView({ labour, onTapEntries }: LabourViewProps) {
   const action = (title: string, label: string, onPress: () => void, isDone = false) =>
     isActive && (
       <Button
-        isSmall
-        tone={isDone ? 'calm' : 'action'}
+        size="sm"
+        variant={isDone ? 'soft' : 'primary'}
         label={label}
         aria-label={`${title}: ${label}`}
         onPress={onPress}
@@ -58,7 +58,7 @@ export function AfterBirthView({ labour, onTapEntries }: LabourViewProps) {
         {babiesOf(labour).map((birth) => (
           <ListRow
             key={birth.id}
-            title={nameOfBirth(twinOf(labour.case, birth.fetus), words)}
+            title={nameOfBirth(twinNumberOf(labour.case, birth.fetus), words)}
             detail={describeBaby(birth, locale) || (isActive ? words.birth.addDetails : undefined)}
             trailing={<Text variant="value">{format.clock(birth.birthAt)}</Text>}
             onPress={() =>
@@ -77,7 +77,7 @@ export function AfterBirthView({ labour, onTapEntries }: LabourViewProps) {
           trailing={action(
             words.birth.injection,
             injections.length > 0 ? words.birth.givenAgain : words.birth.given,
-            stampInjection,
+            recordInjection,
             injections.length > 0,
           )}
         />
@@ -85,7 +85,7 @@ export function AfterBirthView({ labour, onTapEntries }: LabourViewProps) {
           <ListRow
             title={words.birth.placenta}
             detail={words.common.notRecorded}
-            trailing={action(words.birth.placenta, words.birth.delivered, stampPlacenta)}
+            trailing={action(words.birth.placenta, words.birth.delivered, recordPlacenta)}
           />
         ) : (
           <ListRow

@@ -1,15 +1,19 @@
-import { twinOf, unbornFetuses } from '@lahira/domain';
+import { twinNumberOf, unbornFetuses } from '@lahira/domain';
 import { Button } from '@components/ui/Button';
 import type { LabourProps } from '@components/WithLabour';
 import { useLocale } from '@hooks/useLocale';
-import { nameOfBirth } from '@i18n/describeRecord';
+import { nameOfBirth } from '@text/describeRecord';
 import { birthDraft } from './birthDraft';
-import { useStamp } from './useStamp';
+import { useRecordNow } from './useRecordNow';
 
-export function BabyBornButton({ labour, isSmall }: LabourProps & { isSmall?: boolean }) {
+export function BabyBornButton({ labour, size }: LabourProps & { size?: 'sm' }) {
   const { words } = useLocale();
   const [fetus = 1] = unbornFetuses(labour);
-  const label = nameOfBirth(twinOf(labour.case, fetus), words);
-  const stamp = useStamp(labour, label, (birthAt) => birthDraft(labour, fetus, { birthAt }));
-  return <Button grows isSmall={isSmall} tone="calm" icon="birth" label={label} onPress={stamp} />;
+  const label = nameOfBirth(twinNumberOf(labour.case, fetus), words);
+  const recordBirth = useRecordNow(labour, label, (birthAt) =>
+    birthDraft(labour, fetus, { birthAt }),
+  );
+  return (
+    <Button grow size={size} variant="soft" icon="birth" label={label} onPress={recordBirth} />
+  );
 }

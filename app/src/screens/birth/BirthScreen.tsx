@@ -1,4 +1,4 @@
-import { twinOf } from '@lahira/domain';
+import { twinNumberOf } from '@lahira/domain';
 import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useState } from 'react';
 import { FormScreen } from '@components/form/FormScreen';
@@ -8,8 +8,8 @@ import type { LabourProps } from '@components/WithLabour';
 import { useSave } from '@hooks/queries/useSave';
 import { useLocale } from '@hooks/useLocale';
 import { useServices } from '@hooks/useServices';
-import { nameOfBirth } from '@i18n/describeRecord';
-import { describeWoman } from '@i18n/describeWoman';
+import { nameOfBirth } from '@text/describeRecord';
+import { describeCase } from '@text/describeCase';
 import type { Routes } from '@navigation/routes';
 import { BabyFields } from './BabyFields';
 import { babySchema } from './babySchema';
@@ -31,8 +31,8 @@ export function BirthScreen({ labour }: LabourProps) {
   return (
     <FormScreen
       form={form}
-      title={nameOfBirth(twinOf(labour.case, fetus), words)}
-      subtitle={describeWoman(labour.case, words)}
+      title={nameOfBirth(twinNumberOf(labour.case, fetus), words)}
+      subtitle={describeCase(labour.case, words)}
       confirm={({ weightGrams }) => confirmWeight(weightGrams)}
       onSave={(baby) => save(birthDraft(asOpened, fetus, baby))}>
       <Card>

@@ -1,14 +1,14 @@
-import { CHECKS_WANTED, countChecksDone } from '@lahira/domain';
+import { countChecksDone, REQUIRED_CHECKS } from '@lahira/domain';
 import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Card } from '@components/ui/Card';
 import { Text } from '@components/ui/Text';
-import { Touch } from '@components/ui/Touch';
-import { useJudgement } from '@hooks/useJudgement';
+import { Touchable } from '@components/ui/Touchable';
+import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useTheme } from '@hooks/useTheme';
-import { describeChecks } from '@i18n/describeChecks';
-import { joinParts } from '@i18n/joinParts';
+import { describeChecks } from '@text/describeChecks';
+import { joinParts } from '@utils/joinParts';
 import type { ColorName } from '@theme/colors';
 import { space } from '@theme/metrics';
 import type { LabourViewProps } from '../partograph/LabourViewProps';
@@ -17,13 +17,13 @@ import type { LabourViewProps } from '../partograph/LabourViewProps';
 export function ChecksTable({ labour, onTapEntries }: LabourViewProps) {
   const locale = useLocale();
   const { colors } = useTheme();
-  const judgement = useJudgement(labour);
+  const assessment = useAssessment(labour);
   const scrollView = useRef<ScrollView>(null);
-  const { titles, checks } = describeChecks(judgement, locale);
-  const done = Math.min(countChecksDone(judgement), CHECKS_WANTED);
+  const { titles, checks } = describeChecks(assessment, locale);
+  const done = Math.min(countChecksDone(assessment), REQUIRED_CHECKS);
 
   const cell = (text: string, color: ColorName, key?: number) => (
-    <View key={key} style={[styles.cell, { borderColor: colors.hairline }]}>
+    <View key={key} style={[styles.cell, { borderColor: colors.border }]}>
       <Text variant="caption" color={color} numberOfLines={2} maxFontSizeMultiplier={1.1}>
         {text}
       </Text>
@@ -31,28 +31,30 @@ export function ChecksTable({ labour, onTapEntries }: LabourViewProps) {
   );
 
   return (
-    <Card testID="checks" title={`${locale.words.birth.checks} · ${done}/${CHECKS_WANTED}`}>
+    <Card testID="checks" title={`${locale.words.birth.checks} · ${done}/${REQUIRED_CHECKS}`}>
       <View style={styles.table}>
         <View>
-          {[locale.words.chart.time, ...titles].map((title, row) => cell(title, 'textSoft', row))}
+          {[locale.words.chart.time, ...titles].map((title, row) =>
+            cell(title, 'textSecondary', row),
+          )}
         </View>
         <ScrollView
           horizontal
           ref={scrollView}
           onContentSizeChange={() => scrollView.current?.scrollToEnd({ animated: false })}>
           {checks.map(({ time, ids, cells }) => (
-            <Touch
+            <Touchable
               key={ids.join()}
               aria-label={joinParts(
                 [time, ...cells.map(({ text }, row) => text && `${titles[row]} ${text}`)],
                 ', ',
               )}
               onPress={() => onTapEntries(ids)}>
-              {cell(time, 'action')}
+              {cell(time, 'primary')}
               {cells.map(({ text, isAbnormal }, row) =>
                 cell(text, isAbnormal ? 'danger' : 'text', row),
               )}
-            </Touch>
+            </Touchable>
           ))}
         </ScrollView>
       </View>

@@ -3,23 +3,23 @@ import {
   deliveryNotesFieldsSchema,
   isAhead,
   minuteOf,
-  problem,
+  validationError,
 } from '@lahira/domain';
 import { useState } from 'react';
 import { FormScreen } from '@components/form/FormScreen';
 import { useRecordForm } from '@components/form/useRecordForm';
 import { Card } from '@components/ui/Card';
-import { Fact } from '@components/ui/Fact';
+import { DetailRow } from '@components/ui/DetailRow';
 import { Header } from '@components/ui/Header';
 import { Screen } from '@components/ui/Screen';
 import { Text } from '@components/ui/Text';
 import type { LabourProps } from '@components/WithLabour';
 import { useSave } from '@hooks/queries/useSave';
-import { useJudgement } from '@hooks/useJudgement';
+import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useLatestPossibleTime } from '@hooks/useSyncStatus';
-import { describeField, labelOfField } from '@i18n/describeField';
-import { describeWoman } from '@i18n/describeWoman';
+import { describeField, labelOfField } from '@text/describeField';
+import { describeCase } from '@text/describeCase';
 import { DeliveryQuestion } from './DeliveryQuestion';
 
 function notesSchema(now: () => number, firstBirthAt = -Infinity) {
@@ -27,18 +27,18 @@ function notesSchema(now: () => number, firstBirthAt = -Infinity) {
     .omit({ caseId: true })
     .refine(
       ({ placentaAt }) => !placentaAt || !isAhead(minuteOf(placentaAt), now()),
-      problem('time_ahead', 'placentaAt'),
+      validationError('time_ahead', 'placentaAt'),
     )
     .refine(
       ({ placentaAt }) => !placentaAt || minuteOf(placentaAt) >= firstBirthAt,
-      problem('time_before_birth', 'placentaAt'),
+      validationError('time_before_birth', 'placentaAt'),
     );
 }
 
 function NotesForm({ labour }: LabourProps) {
   const { words } = useLocale();
   const { save } = useSave(labour.case.id);
-  const { milestones } = useJudgement(labour);
+  const { milestones } = useAssessment(labour);
   const [before] = useState(labour.deliveryNotes);
   const form = useRecordForm(notesSchema(useLatestPossibleTime(), milestones.firstBirthAt), before);
 
@@ -46,9 +46,9 @@ function NotesForm({ labour }: LabourProps) {
     <FormScreen
       form={form}
       title={words.entities.deliveryNotes}
-      subtitle={describeWoman(labour.case, words)}
+      subtitle={describeCase(labour.case, words)}
       onSave={(fields) => save({ entity: 'deliveryNotes', before, fields })}>
-      <Text variant="small" color="textSoft">
+      <Text variant="small" color="textSecondary">
         {words.deliveryNotes.hint}
       </Text>
       {DELIVERY_SECTIONS.map(({ section, fields }) => (
@@ -68,7 +68,7 @@ function ClosedNotes({ labour }: LabourProps) {
   return (
     <Screen
       header={
-        <Header title={words.entities.deliveryNotes} subtitle={describeWoman(labour.case, words)} />
+        <Header title={words.entities.deliveryNotes} subtitle={describeCase(labour.case, words)} />
       }>
       {DELIVERY_SECTIONS.map(({ section, fields }) => {
         const answered = fields
@@ -80,10 +80,10 @@ function ClosedNotes({ labour }: LabourProps) {
         return (
           <Card key={section} title={words.deliveryNotes[section]}>
             {answered.map(({ name, value }) => (
-              <Fact key={name} label={labelOfField(name, words)} value={value} />
+              <DetailRow key={name} label={labelOfField(name, words)} value={value} />
             ))}
             {answered.length === 0 && (
-              <Text variant="small" color="textSoft">
+              <Text variant="small" color="textSecondary">
                 {words.common.notRecorded}
               </Text>
             )}

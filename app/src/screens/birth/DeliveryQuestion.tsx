@@ -1,10 +1,10 @@
 import { questionOf, type DeliveryField } from '@lahira/domain';
 import { useWatch } from 'react-hook-form';
-import { ChoiceField, TickField } from '@components/form/ChoiceField';
+import { CheckboxField, ChoiceField } from '@components/form/ChoiceField';
 import { TextField } from '@components/form/TextField';
 import { TimeField } from '@components/form/TimeField';
 import { useLocale } from '@hooks/useLocale';
-import { labelOfField } from '@i18n/describeField';
+import { labelOfField } from '@text/describeField';
 
 /** A question that is put only once one of these has found something. */
 const FOLLOWS: Partial<Record<DeliveryField, DeliveryField[]>> = {
@@ -39,7 +39,7 @@ export function DeliveryQuestion({ name }: { name: DeliveryField }) {
     case 'choice':
       return <ChoiceField {...field} isOptional options={question.options} />;
     case 'ticks':
-      return <TickField {...field} options={question.options} />;
+      return <CheckboxField {...field} options={question.options} />;
     case 'time':
       return <TimeField {...field} canClear />;
     case 'text':

@@ -1,4 +1,4 @@
-import { birthFieldsSchema, checkEntryTime, problem, type Case } from '@lahira/domain';
+import { birthFieldsSchema, checkEntryTime, validationError, type Case } from '@lahira/domain';
 import type { z } from 'zod';
 
 export const babyFieldsSchema = birthFieldsSchema.omit({
@@ -9,13 +9,13 @@ export const babyFieldsSchema = birthFieldsSchema.omit({
 
 export type Baby = z.output<typeof babyFieldsSchema>;
 
-export function babySchema(patient: Case, now: () => number) {
+export function babySchema(caseRecord: Case, now: () => number) {
   const verdictOn = ({ birthAt }: Baby) =>
-    checkEntryTime(Date.parse(birthAt), Date.parse(patient.admittedAt), now());
+    checkEntryTime(Date.parse(birthAt), Date.parse(caseRecord.admittedAt), now());
   return babyFieldsSchema
-    .refine((baby) => verdictOn(baby) !== 'ahead', problem('time_ahead', 'birthAt'))
+    .refine((baby) => verdictOn(baby) !== 'ahead', validationError('time_ahead', 'birthAt'))
     .refine(
       (baby) => ['fine', 'ahead'].includes(verdictOn(baby)),
-      problem('time_before_admission', 'birthAt'),
+      validationError('time_before_admission', 'birthAt'),
     );
 }

@@ -1,15 +1,15 @@
 import type { Labour } from '@lahira/domain';
 import { useState } from 'react';
-import { useAsk } from '@hooks/useAsk';
+import { useDialogs } from '@components/ui/useDialogs';
 import { useLocale } from '@hooks/useLocale';
-import { describeWoman } from '@i18n/describeWoman';
+import { describeCase } from '@text/describeCase';
 
 const USUAL_GRAMS = { min: 1500, max: 4500 };
 
 /** Asks once about a weight that may be a slip of the finger. True if it stands. */
 export function useConfirmWeight(labour: Labour): (grams?: number) => Promise<boolean> {
   const { words, format } = useLocale();
-  const ask = useAsk();
+  const dialogs = useDialogs();
   const [confirmed] = useState(() => new Set(labour.births.map(({ weightGrams }) => weightGrams)));
 
   return async (grams) => {
@@ -20,9 +20,9 @@ export function useConfirmWeight(labour: Labour): (grams?: number) => Promise<bo
     ) {
       return true;
     }
-    const stands = await ask.toConfirm({
+    const stands = await dialogs.confirm({
       title: words.birth.unlikelyWeightTitle,
-      subtitle: describeWoman(labour.case, words),
+      subtitle: describeCase(labour.case, words),
       message: words.birth.unlikelyWeightMessage(`${format.number(grams)} g`),
       yes: words.birth.weightIsRight,
       no: words.common.edit,

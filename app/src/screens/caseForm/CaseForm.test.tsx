@@ -76,7 +76,7 @@ it('sends only the fields that an edit changed', async () => {
   await type({ Bed: '', Age: '27' });
   await tap('Save');
 
-  expect((await app.stored()).ownWrites.map(({ write }) => write.fields)).toEqual([
+  expect((await app.stored()).queuedWrites.map(({ write }) => write.fields)).toEqual([
     { age: 27, bed: null },
   ]);
 });

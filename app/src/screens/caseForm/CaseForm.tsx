@@ -1,7 +1,7 @@
 import { MEMBRANES, RISK_FACTORS, type CaseFields } from '@lahira/domain';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { ChoiceField, TickField } from '@components/form/ChoiceField';
+import { CheckboxField, ChoiceField } from '@components/form/ChoiceField';
 import { FormScreen } from '@components/form/FormScreen';
 import { NumberField, TextField } from '@components/form/TextField';
 import { TimeField } from '@components/form/TimeField';
@@ -10,7 +10,7 @@ import { Card } from '@components/ui/Card';
 import { useLocale } from '@hooks/useLocale';
 import { useLatestPossibleTime } from '@hooks/useSyncStatus';
 import { layout } from '@theme/layout';
-import { admissionSchema } from './admissionSchema';
+import { caseFormSchema } from './caseFormSchema';
 
 interface Props {
   title: string;
@@ -24,7 +24,7 @@ interface Props {
 export function CaseForm({ startingFrom, firstEntryAt, ...screen }: Props) {
   const { fields, units, caseForm } = useLocale().words;
   const form = useRecordForm(
-    admissionSchema({ now: useLatestPossibleTime(), firstEntryAt }),
+    caseFormSchema({ now: useLatestPossibleTime(), firstEntryAt }),
     startingFrom,
   );
   const membranes = useWatch({ control: form.control, name: 'membranes' });
@@ -71,8 +71,8 @@ export function CaseForm({ startingFrom, firstEntryAt, ...screen }: Props) {
       </Card>
       <Card title={caseForm.extras}>
         <View style={layout.columns}>
-          <TextField grows name="bed" label={fields.bed} />
-          <TextField grows name="mrn" label={fields.mrn} autoCapitalize="characters" />
+          <TextField grow name="bed" label={fields.bed} />
+          <TextField grow name="mrn" label={fields.mrn} autoCapitalize="characters" />
         </View>
         <ChoiceField
           isOptional
@@ -82,7 +82,7 @@ export function CaseForm({ startingFrom, firstEntryAt, ...screen }: Props) {
         />
         <TimeField canClear name="painsSince" label={fields.painsSince} />
         <TextField name="address" label={fields.address} autoCapitalize="words" />
-        <TickField name="riskFactors" label={fields.riskFactors} options={RISK_FACTORS} />
+        <CheckboxField name="riskFactors" label={fields.riskFactors} options={RISK_FACTORS} />
         <TextField multiline name="riskNotes" label={fields.riskNotes} />
       </Card>
     </FormScreen>

@@ -1,22 +1,22 @@
-import { isUnresolved, latestReading, twinOf, unbornFetuses } from '@lahira/domain';
+import { isUnresolved, latestReading, twinNumberOf, unbornFetuses } from '@lahira/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DueChip } from '@components/DueChip';
 import { Button } from '@components/ui/Button';
 import { Card } from '@components/ui/Card';
-import { Pill } from '@components/ui/Pill';
+import { Badge } from '@components/ui/Badge';
 import { Text } from '@components/ui/Text';
-import { Touch } from '@components/ui/Touch';
-import { warningLook } from '@components/warningLook';
+import { Touchable } from '@components/ui/Touchable';
+import { warningAppearance } from '@components/warningAppearance';
 import type { LabourProps } from '@components/WithLabour';
-import { useJudgement } from '@hooks/useJudgement';
+import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
-import { describeReading, describeValue } from '@i18n/describeReading';
-import { titleOfWarning } from '@i18n/describeWarning';
-import { describeBed } from '@i18n/describeWoman';
-import { joinParts } from '@i18n/joinParts';
+import { describeReading, describeValue } from '@text/describeReading';
+import { titleOfWarning } from '@text/describeWarning';
+import { describeBed } from '@text/describeCase';
+import { joinParts } from '@utils/joinParts';
 import { layout } from '@theme/layout';
 import { space } from '@theme/metrics';
 import { useOpenEntry } from '../entry/useOpenEntry';
@@ -27,10 +27,10 @@ export const CaseCard = memo(({ labour }: LabourProps) => {
   const locale = useLocale();
   const { words, format } = locale;
   const { navigate } = useNavigation();
-  const judgement = useJudgement(labour);
+  const assessment = useAssessment(labour);
   const now = useNow();
-  const patient = labour.case;
-  const { add } = useOpenEntry(patient.id);
+  const caseRecord = labour.case;
+  const { add } = useOpenEntry(caseRecord.id);
 
   const {
     stage,
@@ -39,13 +39,13 @@ export const CaseCard = memo(({ labour }: LabourProps) => {
     milestones,
     bloodLossMl,
     due: [nextDue],
-  } = judgement;
-  const who = joinParts([initialsOf(patient.patientName), describeBed(patient, words)]);
+  } = assessment;
+  const who = joinParts([initialsOf(caseRecord.patientName), describeBed(caseRecord, words)]);
   const worst = warnings.find(isUnresolved);
   const openCount = warnings.filter(({ state }) => state === 'open').length;
   const unborn = unbornFetuses(labour);
-  const dilation = unborn.length > 0 && latestReading(judgement, 'dilation');
-  const heartRates = unborn.flatMap((fetus) => latestReading(judgement, 'fhr', fetus) ?? []);
+  const dilation = unborn.length > 0 && latestReading(assessment, 'dilation');
+  const heartRates = unborn.flatMap((fetus) => latestReading(assessment, 'fhr', fetus) ?? []);
   const latest = joinParts([
     dilation && describeValue(dilation, locale),
     heartRates.length > 0 &&
@@ -56,42 +56,44 @@ export const CaseCard = memo(({ labour }: LabourProps) => {
 
   return (
     <Card testID="case-card" style={styles.card}>
-      <Touch onPress={() => navigate('Partograph', { caseId: patient.id })} style={styles.summary}>
+      <Touchable
+        onPress={() => navigate('Partograph', { caseId: caseRecord.id })}
+        style={styles.summary}>
         <View style={layout.row}>
           <View style={layout.fill}>
             <Text variant="heading" numberOfLines={1}>
               {who}
             </Text>
-            <Text variant="small" color="textSoft" numberOfLines={1}>
+            <Text variant="small" color="textSecondary" numberOfLines={1}>
               {joinParts([words.stages[stage], format.duration(now - milestones.admittedAt)])}
             </Text>
           </View>
-          {nextDue && <DueChip due={nextDue} patient={patient} />}
+          {nextDue && <DueChip due={nextDue} caseRecord={caseRecord} />}
         </View>
         <View style={styles.findings}>
           <Text variant="label" numberOfLines={1}>
             {latest ||
               (last
-                ? describeReading(last, locale, twinOf(patient, last.fetus))
+                ? describeReading(last, locale, twinNumberOf(caseRecord, last.fetus))
                 : words.caseList.noObservations)}
           </Text>
           <View style={layout.row}>
             {worst ? (
-              <Pill
-                {...warningLook(worst)}
+              <Badge
+                {...warningAppearance(worst)}
                 label={joinParts([
                   openCount > 1 && String(openCount),
                   titleOfWarning(worst, words),
                 ])}
               />
             ) : (
-              <Pill icon="ticked" label={words.caseList.noOpenWarnings} />
+              <Badge icon="ticked" label={words.caseList.noOpenWarnings} />
             )}
           </View>
         </View>
-      </Touch>
+      </Touchable>
       <Button
-        isSmall
+        size="sm"
         label={words.entry.round}
         aria-label={words.caseList.roundFor(who)}
         onPress={() => add('round')}

@@ -1,6 +1,6 @@
 import {
-  admission,
   CASE_ID,
+  caseAdmitted,
   changed,
   dilation,
   everythingAt,
@@ -13,7 +13,7 @@ import { initialsOf } from './initialsOf';
 function inBed(bed, ...entries) {
   const caseId = CASE_ID.replace(/.$/, bed);
   return [
-    admission('01:00', { id: caseId, bed }),
+    caseAdmitted('01:00', { id: caseId, bed }),
     ...entries.map((entry) => changed(entry, { caseId })),
   ];
 }

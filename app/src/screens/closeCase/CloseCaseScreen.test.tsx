@@ -1,4 +1,4 @@
-import { admission, birth, closing, fhr, referral } from '@lahira/domain/test/labours';
+import { birth, caseAdmitted, closing, fhr, referral } from '@lahira/domain/test/labours';
 import { screen } from '@testing-library/react-native';
 import { atBedside, renderApp, tap, type } from '../../../test/renderApp';
 
@@ -59,7 +59,7 @@ it('closes a referred woman with no birth', async () => {
 
 it('takes a signed note after closing', async () => {
   await renderApp({
-    entries: [admission('08:00', { status: 'closed' }), fhr('09:00', 140), closing('09:30')],
+    entries: [caseAdmitted('08:00', { status: 'closed' }), fhr('09:00', 140), closing('09:30')],
   });
   await tap(/^History/, /^Siti Aminah/, 'Table', 'Add Note');
 

@@ -3,7 +3,7 @@ import {
   fetusNumbers,
   MOTHER_CONDITIONS,
   OUTCOME_MODES,
-  twinOf,
+  twinNumberOf,
   unbornFetuses,
 } from '@lahira/domain';
 import { useState } from 'react';
@@ -15,11 +15,11 @@ import { Card } from '@components/ui/Card';
 import { Text } from '@components/ui/Text';
 import type { LabourProps } from '@components/WithLabour';
 import { useSave } from '@hooks/queries/useSave';
-import { useAsk } from '@hooks/useAsk';
+import { useDialogs } from '@components/ui/useDialogs';
 import { useLocale } from '@hooks/useLocale';
 import { useOverlays } from '@hooks/useOverlays';
 import { useServices } from '@hooks/useServices';
-import { describeWoman } from '@i18n/describeWoman';
+import { describeCase } from '@text/describeCase';
 import { BabyFields } from '../birth/BabyFields';
 import { useConfirmWeight } from '../birth/useConfirmWeight';
 import { closingDrafts, closingSchema, closingValues, type Closing } from './closing';
@@ -30,7 +30,7 @@ export function CloseCaseScreen({ labour }: LabourProps) {
   const { now } = useServices();
   const { showToast } = useOverlays();
   const { save } = useSave(labour.case.id);
-  const ask = useAsk();
+  const dialogs = useDialogs();
   const confirmWeight = useConfirmWeight(labour);
   const [asOpened] = useState(labour);
   const form = useForm({
@@ -39,7 +39,7 @@ export function CloseCaseScreen({ labour }: LabourProps) {
   });
   const isReferredOut =
     useWatch({ control: form.control, name: 'outcome.mode' }) === 'referred_out';
-  const subtitle = describeWoman(labour.case, words);
+  const subtitle = describeCase(labour.case, words);
 
   async function review(closing: Closing): Promise<boolean> {
     for (const baby of closing.babies) {
@@ -48,7 +48,7 @@ export function CloseCaseScreen({ labour }: LabourProps) {
       }
     }
     const { reviewTitle: title, reviewMessage: message, title: yes } = words.closeCase;
-    return ask.toConfirm({
+    return dialogs.confirm({
       title,
       subtitle,
       message,
@@ -80,7 +80,7 @@ export function CloseCaseScreen({ labour }: LabourProps) {
         />
       </Card>
       {fetusNumbers(asOpened.case).map((fetus, index) => {
-        const twin = twinOf(asOpened.case, fetus);
+        const twin = twinNumberOf(asOpened.case, fetus);
         const mayBeUnborn = isReferredOut && unbornFetuses(asOpened).includes(fetus);
         return (
           <Card
@@ -88,7 +88,7 @@ export function CloseCaseScreen({ labour }: LabourProps) {
             testID={`baby-${fetus}`}
             title={twin ? words.readings.baby(twin) : words.deliveryNotes.newborn}>
             {mayBeUnborn && (
-              <Text variant="small" color="textSoft">
+              <Text variant="small" color="textSecondary">
                 {words.closeCase.birthOptional}
               </Text>
             )}

@@ -1,11 +1,11 @@
-import { twinOf } from '@lahira/domain';
-import { Fact } from '@components/ui/Fact';
+import { twinNumberOf } from '@lahira/domain';
+import { DetailRow } from '@components/ui/DetailRow';
 import { Notice } from '@components/ui/Notice';
 import type { LabourProps } from '@components/WithLabour';
-import { useJudgement } from '@hooks/useJudgement';
+import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
-import { describeBaby, nameOfBirth } from '@i18n/describeRecord';
-import { joinParts } from '@i18n/joinParts';
+import { describeBaby, nameOfBirth } from '@text/describeRecord';
+import { joinParts } from '@utils/joinParts';
 import type { Closing } from './closing';
 import { missingAtClosing } from './missingAtClosing';
 
@@ -13,21 +13,21 @@ export function ClosingReview({ labour, closing }: LabourProps & { closing: Clos
   const locale = useLocale();
   const { words, format } = locale;
   const { mode, motherCondition } = closing.outcome;
-  const missing = missingAtClosing(labour, useJudgement(labour), closing, words);
+  const missing = missingAtClosing(labour, useAssessment(labour), closing, words);
 
   return (
     <>
-      <Fact label={words.closeCase.outcome} value={words.codes[mode]} />
-      <Fact
+      <DetailRow label={words.closeCase.outcome} value={words.codes[mode]} />
+      <DetailRow
         label={words.fields.motherCondition}
         value={motherCondition ? words.codes[motherCondition] : words.common.notRecorded}
       />
       {closing.babies.map(
         (baby, index) =>
           baby && (
-            <Fact
+            <DetailRow
               key={index}
-              label={nameOfBirth(twinOf(labour.case, index + 1), words)}
+              label={nameOfBirth(twinNumberOf(labour.case, index + 1), words)}
               value={joinParts([format.dateTime(baby.birthAt), describeBaby(baby, locale)])}
             />
           ),

@@ -7,7 +7,7 @@ import {
   type Labour,
 } from '@lahira/domain';
 import { z } from 'zod';
-import { asTyped, toFormValues } from '@components/form/formValues';
+import { formSchemaOf, toFormValues } from '@components/form/formValues';
 import type { Draft } from '@db/saveDrafts';
 import type { Format } from '@i18n/createFormat';
 import { babyFieldsSchema, babySchema } from '../birth/babySchema';
@@ -33,8 +33,8 @@ function withoutUnborn({ outcome, babies }: ClosingValues) {
 
 export function closingSchema(labour: Labour, now: () => number) {
   const checked = z.object({
-    outcome: asTyped(outcomeSchema),
-    babies: z.array(asTyped(babySchema(labour.case, now)).nullable()),
+    outcome: formSchemaOf(outcomeSchema),
+    babies: z.array(formSchemaOf(babySchema(labour.case, now)).nullable()),
   });
   return z.custom<ClosingValues>().transform(withoutUnborn).pipe(checked);
 }

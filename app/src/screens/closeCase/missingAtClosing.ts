@@ -1,9 +1,9 @@
 import {
-  CHECKS_WANTED,
   countChecksDone,
   injectionsOf,
-  type Course,
+  REQUIRED_CHECKS,
   type Labour,
+  type Timeline,
 } from '@lahira/domain';
 import type { Words } from '@i18n/locale';
 import type { Closing } from './closing';
@@ -11,7 +11,7 @@ import type { Closing } from './closing';
 /** What a full record would have and this one lacks. It is pointed out, and never blocks. */
 export function missingAtClosing(
   labour: Labour,
-  course: Course,
+  timeline: Timeline,
   closing: Closing,
   words: Words,
 ): string[] {
@@ -19,15 +19,15 @@ export function missingAtClosing(
   if (babies.length === 0) {
     return [];
   }
-  const checksDone = countChecksDone(course);
+  const checksDone = countChecksDone(timeline);
   return [
     babies.some(({ weightGrams }) => weightGrams === undefined) && words.fields.weightGrams,
     babies.some(({ liveBirth, apgar5 }) => liveBirth && apgar5 === undefined) &&
       words.fields.apgar5,
     injectionsOf(labour).length === 0 && words.form.injection,
-    course.milestones.placentaAt === undefined && words.birth.placenta,
-    course.bloodLossMl === undefined && words.types.blood_loss,
-    checksDone < CHECKS_WANTED &&
-      words.closeCase.checksMissing(CHECKS_WANTED - checksDone, CHECKS_WANTED),
+    timeline.milestones.placentaAt === undefined && words.birth.placenta,
+    timeline.bloodLossMl === undefined && words.types.blood_loss,
+    checksDone < REQUIRED_CHECKS &&
+      words.closeCase.checksMissing(REQUIRED_CHECKS - checksDone, REQUIRED_CHECKS),
   ].filter((missing) => missing !== false);
 }

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useWard } from '@context/WardContext';
+import { useSession } from '@context/SessionContext';
 import type { LocalLabour } from '@db/localLabour';
 import { useSave } from '@hooks/queries/useSave';
 import { useLocale } from '@hooks/useLocale';
 import { EntrySheet } from './EntrySheet';
-import type { Typed } from './inputs';
-import { typedOf } from './readEntry';
+import type { InputValues } from './inputs';
+import { inputValuesOf } from './readEntry';
 import { stepOfEntry, type EditableEntry } from './steps';
 import { useRecordEntry } from './useRecordEntry';
 
@@ -17,15 +17,15 @@ interface Props {
 
 export function EditSheet({ labour, entry, close }: Props) {
   const { words, format } = useLocale();
-  const { sync } = useWard();
+  const { sync } = useSession();
   const { offerUndo } = useSave(labour.case.id);
   const record = useRecordEntry(labour, entry);
   const takenAt = entry.entity === 'observation' ? entry.record.takenAt : entry.record.givenAt;
   const [time, setTime] = useState<number | undefined>(Date.parse(takenAt));
   const step = stepOfEntry(entry);
 
-  async function save(typed: Typed): Promise<void> {
-    const recorded = await record(step, typed, time);
+  async function save(values: InputValues): Promise<void> {
+    const recorded = await record(step, values, time);
     if (recorded) {
       close();
       offerUndo(words.entry.saved(recorded.description), recorded);
@@ -37,7 +37,7 @@ export function EditSheet({ labour, entry, close }: Props) {
     <EntrySheet
       labour={labour}
       step={step}
-      correcting={typedOf(entry, format)}
+      correcting={inputValuesOf(entry, format)}
       progress={words.common.edit}
       time={time}
       onChooseTime={setTime}

@@ -1,24 +1,24 @@
 import { OFF_SCALE_CODES, type OffScaleType } from '@lahira/domain';
 import { KeyPad } from '@components/ui/KeyPad';
-import { TextBox } from '@components/ui/TextBox';
+import { Input } from '@components/ui/Input';
 import { useLocale } from '@hooks/useLocale';
-import { describeOffScale } from '@i18n/describeReading';
-import type { CodeInput, EntryKind, Input, TextInput, Typed } from './inputs';
+import { describeOffScale } from '@text/describeReading';
+import type { CodeInput, EntryInput, EntryKind, InputValues, TextInput } from './inputs';
 import { NumberInputs } from './NumberInputs';
 
 interface Props {
   kind: EntryKind;
-  inputs: Input[];
-  typed: Typed;
-  onChange(changes: Typed): void;
+  inputs: EntryInput[];
+  values: InputValues;
+  onChange(changes: InputValues): void;
 }
 
-export function EntryInputs({ kind, inputs, typed, onChange }: Props) {
+export function EntryInputs({ kind, inputs, values, onChange }: Props) {
   const { words } = useLocale();
   const offScaleCodes = OFF_SCALE_CODES[kind as OffScaleType];
 
   const codeKeys = ({ name, label, options }: CodeInput) => {
-    const chosen = typed[name] ?? '';
+    const chosen = values[name] ?? '';
     const keys = options.map(([code, keyLabel]) => ({
       label: keyLabel,
       isChosen: chosen === code,
@@ -36,12 +36,12 @@ export function EntryInputs({ kind, inputs, typed, onChange }: Props) {
   };
 
   const textBox = ({ name, label, isOptional, isLong }: TextInput) => (
-    <TextBox
+    <Input
       key={name}
       label={label}
       isOptional={isOptional}
       multiline={isLong}
-      value={typed[name] ?? ''}
+      value={values[name] ?? ''}
       onChangeText={(text) => onChange({ [name]: text })}
     />
   );
@@ -53,7 +53,7 @@ export function EntryInputs({ kind, inputs, typed, onChange }: Props) {
       {inputs.filter((input) => input.control === 'text').map(textBox)}
       <NumberInputs
         inputs={inputs.filter((input) => input.control === 'number')}
-        typed={typed}
+        values={values}
         onChange={(changes) => onChange(offScaleCodes ? { ...changes, code: '' } : changes)}
       />
       {offScaleCodes && (
@@ -62,7 +62,7 @@ export function EntryInputs({ kind, inputs, typed, onChange }: Props) {
           columns={offScaleCodes.length}
           keys={offScaleCodes.map((code) => ({
             label: describeOffScale(kind as OffScaleType, code, words),
-            isChosen: typed.code === code,
+            isChosen: values.code === code,
             onPress: () => onChange({ code, valueNum: '', valueNum2: '' }),
           }))}
         />

@@ -6,16 +6,16 @@ import { Notice } from '@components/ui/Notice';
 import { Sheet } from '@components/ui/Sheet';
 import type { LocalLabour } from '@db/localLabour';
 import { useAction } from '@hooks/useAction';
-import { useAsk } from '@hooks/useAsk';
-import { useJudgement } from '@hooks/useJudgement';
+import { useDialogs } from '@components/ui/useDialogs';
+import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
-import { describeProblem } from '@i18n/describeProblem';
-import { describeRecord } from '@i18n/describeRecord';
-import { describeWoman } from '@i18n/describeWoman';
-import { joinParts } from '@i18n/joinParts';
+import { describeValidationError } from '@text/describeValidationError';
+import { describeRecord } from '@text/describeRecord';
+import { describeCase } from '@text/describeCase';
+import { joinParts } from '@utils/joinParts';
 import { layout } from '@theme/layout';
 import { EntryInputs } from './EntryInputs';
-import { inputsOf, type Typed } from './inputs';
+import { inputsOf, type InputValues } from './inputs';
 import { LastValue } from './LastValue';
 import { checkDraft, draftOf } from './readEntry';
 import type { Step } from './steps';
@@ -25,12 +25,12 @@ interface Props extends PropsWithChildren {
   labour: LocalLabour;
   step: Step;
   /** The values of the entry that she is correcting. */
-  correcting?: Typed;
+  correcting?: InputValues;
   progress?: string;
   /** Undefined means now. */
   time?: number;
   onChooseTime(time?: number): void;
-  onSave(typed: Typed): Promise<void>;
+  onSave(values: InputValues): Promise<void>;
   onSkip?(): void;
   onClose(): void;
 }
@@ -49,41 +49,41 @@ export function EntrySheet({
 }: Props) {
   const locale = useLocale();
   const { words } = locale;
-  const { infusions } = useJudgement(labour);
-  const ask = useAsk();
+  const { infusions } = useAssessment(labour);
+  const dialogs = useDialogs();
   const save = useAction(onSave);
-  const [changes, setChanges] = useState<Typed>({});
+  const [changes, setChanges] = useState<InputValues>({});
   const [wasRefused, setWasRefused] = useState(false);
 
-  const typed = { ...correcting, ...changes };
+  const values = { ...correcting, ...changes };
   const inputs = inputsOf(step.kind, words);
-  const checked = checkDraft(draftOf(step, typed, 0), labour.case.id);
+  const checked = checkDraft(draftOf(step, values, 0), labour.case.id);
   const readBack =
     checked.entry && step.kind !== 'note'
       ? words.entry.save(describeRecord(checked.entry, locale))
       : words.common.save;
   const canStop = step.kind === 'oxytocin' && !correcting && runningInfusion(infusions, Infinity);
 
-  function describeRefusal(field: string, problem: string): string {
+  function describeRefusal(field: string, error: string): string {
     const named =
-      problem === 'systolic_not_above_diastolic'
+      error === 'systolic_not_above_diastolic'
         ? undefined
         : inputs.find(({ name }) => name === field);
     const label = field === 'doseUnitsPerL' ? 'U/L' : named?.label;
-    return joinParts([label, describeProblem(problem, locale)], ': ');
+    return joinParts([label, describeValidationError(error, locale)], ': ');
   }
 
   const footer = (
     <>
       {wasRefused && !checked.entry && (
-        <Notice message={describeRefusal(checked.field, checked.problem)} />
+        <Notice message={describeRefusal(checked.field, checked.error)} />
       )}
       <View style={layout.columns}>
-        {onSkip && <Button tone="neutral" label={words.entry.skip} onPress={onSkip} />}
+        {onSkip && <Button variant="neutral" label={words.entry.skip} onPress={onSkip} />}
         <Button
-          grows
+          grow
           label={readBack}
-          onPress={() => (checked.entry ? save.run(typed) : setWasRefused(true))}
+          onPress={() => (checked.entry ? save.run(values) : setWasRefused(true))}
         />
       </View>
     </>
@@ -95,17 +95,17 @@ export function EntrySheet({
         words.types[step.kind],
         step.fetus !== undefined && words.readings.baby(step.fetus),
       ])}
-      subtitle={joinParts([progress, describeWoman(labour.case, words)])}
+      subtitle={joinParts([progress, describeCase(labour.case, words)])}
       footer={footer}
-      onClose={() => ask.beforeLeaving(Object.values(changes).some(Boolean), onClose)}>
+      onClose={() => dialogs.confirmDiscard(Object.values(changes).some(Boolean), onClose)}>
       {children}
       <View style={layout.row}>
         <View style={layout.fill}>{!correcting && <LastValue labour={labour} step={step} />}</View>
-        <TimeButton patient={labour.case} time={time} onChoose={onChooseTime} />
+        <TimeButton caseRecord={labour.case} time={time} onChoose={onChooseTime} />
       </View>
       {canStop && (
         <Button
-          tone="inverse"
+          variant="inverse"
           icon="stop"
           label={words.entry.stopOxytocin}
           onPress={() => save.run({ dropsPerMin: '0' })}
@@ -114,7 +114,7 @@ export function EntrySheet({
       <EntryInputs
         kind={step.kind}
         inputs={inputs}
-        typed={typed}
+        values={values}
         onChange={(more) => setChanges((before) => ({ ...before, ...more }))}
       />
     </Sheet>

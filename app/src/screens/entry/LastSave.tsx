@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 import { Notice } from '@components/ui/Notice';
-import { warningLook } from '@components/warningLook';
-import { useWard } from '@context/WardContext';
+import { warningAppearance } from '@components/warningAppearance';
+import { useSession } from '@context/SessionContext';
 import type { LocalLabour } from '@db/localLabour';
 import { useAction } from '@hooks/useAction';
-import { useJudgement } from '@hooks/useJudgement';
+import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
-import { titleOfWarning } from '@i18n/describeWarning';
+import { titleOfWarning } from '@text/describeWarning';
 import type { Recorded } from './useRecordEntry';
 
 interface Props {
@@ -18,9 +18,9 @@ interface Props {
 /** What the sheet before this one stored, with its warning if it raised one. */
 export function LastSave({ labour, saved, onUndo }: Props) {
   const { words } = useLocale();
-  const { sync } = useWard();
+  const { sync } = useSession();
   const undo = { label: words.common.undo, onPress: useAction(onUndo).run };
-  const warning = useJudgement(labour).warnings.find(
+  const warning = useAssessment(labour).warnings.find(
     ({ state, findings }) =>
       state === 'open' && findings.some(({ id }) => id === saved.first.record.id),
   );
@@ -35,13 +35,13 @@ export function LastSave({ labour, saved, onUndo }: Props) {
 
   return warning ? (
     <Notice
-      {...warningLook(warning)}
+      {...warningAppearance(warning)}
       message={`${titleOfWarning(warning, words)}: ${saved.description}`}
       action={undo}
     />
   ) : (
     <Notice
-      tone="calm"
+      variant="soft"
       icon="ticked"
       message={words.entry.saved(saved.description)}
       action={undo}

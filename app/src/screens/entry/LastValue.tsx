@@ -1,16 +1,21 @@
-import { entriesOf, latestReading, type Judgement } from '@lahira/domain';
+import { entriesOf, latestReading, type Assessment } from '@lahira/domain';
 import { Text } from '@components/ui/Text';
 import type { LocalLabour } from '@db/localLabour';
-import { useJudgement } from '@hooks/useJudgement';
+import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
-import { describeAge } from '@i18n/describeTime';
-import { describeValue } from '@i18n/describeReading';
-import { describeRecord } from '@i18n/describeRecord';
+import { describeAge } from '@text/describeTime';
+import { describeValue } from '@text/describeReading';
+import { describeRecord } from '@text/describeRecord';
 import type { Locale } from '@i18n/locale';
 import { stepOfEntry, type Step } from './steps';
 
-function lastOf({ kind, fetus }: Step, labour: LocalLabour, judgement: Judgement, locale: Locale) {
+function lastOf(
+  { kind, fetus }: Step,
+  labour: LocalLabour,
+  assessment: Assessment,
+  locale: Locale,
+) {
   if (kind === 'oxytocin' || kind === 'drug' || kind === 'note') {
     const last = entriesOf(labour)
       .filter(
@@ -20,7 +25,7 @@ function lastOf({ kind, fetus }: Step, labour: LocalLabour, judgement: Judgement
       .at(-1);
     return last && { at: last.at, text: describeRecord(last, locale) };
   }
-  const reading = latestReading(judgement, kind, fetus);
+  const reading = latestReading(assessment, kind, fetus);
   return reading && { at: reading.at, text: describeValue(reading, locale) };
 }
 
@@ -28,10 +33,10 @@ function lastOf({ kind, fetus }: Step, labour: LocalLabour, judgement: Judgement
 export function LastValue({ labour, step }: { labour: LocalLabour; step: Step }) {
   const locale = useLocale();
   const now = useNow();
-  const last = lastOf(step, labour, useJudgement(labour), locale);
+  const last = lastOf(step, labour, useAssessment(labour), locale);
   if (!last) {
     return (
-      <Text variant="small" color="textSoft">
+      <Text variant="small" color="textSecondary">
         {locale.words.entry.firstOne}
       </Text>
     );
@@ -40,7 +45,7 @@ export function LastValue({ labour, step }: { labour: LocalLabour; step: Step })
     <>
       <Text
         variant="caption"
-        color="textSoft">{`${locale.words.entry.last}, ${describeAge(now - last.at, locale)}`}</Text>
+        color="textSecondary">{`${locale.words.entry.last}, ${describeAge(now - last.at, locale)}`}</Text>
       <Text variant="label" numberOfLines={2}>
         {last.text}
       </Text>

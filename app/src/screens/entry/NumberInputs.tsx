@@ -1,19 +1,19 @@
-import { readTypedNumber, series } from '@lahira/domain';
+import { parseNumber, series } from '@lahira/domain';
 import { useState } from 'react';
 import { KeyPad } from '@components/ui/KeyPad';
 import { Stepper } from '@components/ui/Stepper';
 import { useLocale } from '@hooks/useLocale';
-import type { NumberInput, Typed } from './inputs';
+import type { InputValues, NumberInput } from './inputs';
 import { splitIntoKeys, stepped, withLastDigit } from './keying';
 
 interface Props {
   inputs: NumberInput[];
-  typed: Typed;
-  onChange(changes: Typed): void;
+  values: InputValues;
+  onChange(changes: InputValues): void;
 }
 
 /** One stepper for the sheet's numbers, and under it keys that reach a common value in two taps. */
-export function NumberInputs({ inputs, typed, onChange }: Props) {
+export function NumberInputs({ inputs, values, onChange }: Props) {
   const { words, format } = useLocale();
   const [activeIndex, setActiveIndex] = useState(0);
   const active = inputs[activeIndex];
@@ -21,7 +21,7 @@ export function NumberInputs({ inputs, typed, onChange }: Props) {
     return null;
   }
 
-  const valueOf = ({ name }: NumberInput) => readTypedNumber(typed[name] ?? '');
+  const valueOf = ({ name }: NumberInput) => parseNumber(values[name] ?? '');
   const enter = ({ name }: NumberInput, value: number) =>
     onChange({ [name]: format.plainNumber(value) });
 
@@ -59,13 +59,13 @@ export function NumberInputs({ inputs, typed, onChange }: Props) {
         setActiveIndex(inputs.length - 1);
       },
     }));
-    return <KeyPad label={words.entry.lastDigit} tone="calm" keys={keys} columns={5} />;
+    return <KeyPad label={words.entry.lastDigit} variant="soft" keys={keys} columns={5} />;
   }
 
   const boxes = inputs.map(({ name, label, caption }, index) => ({
     label,
     caption,
-    value: typed[name] ?? '',
+    value: values[name] ?? '',
     onChange: (text: string) => onChange({ [name]: text }),
     onFocus: () => setActiveIndex(index),
   }));

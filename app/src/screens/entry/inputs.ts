@@ -8,13 +8,13 @@ import {
   type ObservationType,
   type RangeName,
 } from '@lahira/domain';
-import { describeDipstick } from '@i18n/describeReading';
+import { describeDipstick } from '@text/describeReading';
 import type { Words } from '@i18n/locale';
 
 export type EntryKind = ObservationType | 'oxytocin' | 'drug' | 'note';
 
 /** What she has entered so far, as text, under the record's field names. */
-export type Typed = Partial<Record<string, string>>;
+export type InputValues = Partial<Record<string, string>>;
 
 export interface NumberInput {
   control: 'number';
@@ -47,7 +47,7 @@ export interface TextInput {
   isLong?: boolean;
 }
 
-export type Input = NumberInput | CodeInput | TextInput;
+export type EntryInput = NumberInput | CodeInput | TextInput;
 
 const tensFrom = (first: number) => ({ keys: series(12, first, 10), lastDigit: 1 });
 
@@ -69,7 +69,7 @@ function code<Code extends string>(
   return { control: 'code', name, label, options: codes.map((each) => [each, labelOf(each)]) };
 }
 
-export function inputsOf(kind: EntryKind, words: Words): Input[] {
+export function inputsOf(kind: EntryKind, words: Words): EntryInput[] {
   const { readings, entry, units, codes } = words;
   const title = words.types[kind];
   const dipstick = (grade: string) => describeDipstick(Number(grade));

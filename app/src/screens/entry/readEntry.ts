@@ -1,7 +1,7 @@
-import { ENTITIES, readTypedNumber, toIso, type Tagged } from '@lahira/domain';
+import { ENTITIES, parseNumber, toIso, type EntityRecord } from '@lahira/domain';
 import type { Draft } from '@db/saveDrafts';
 import type { Format } from '@i18n/createFormat';
-import type { Typed } from './inputs';
+import type { InputValues } from './inputs';
 import type { EditableEntry, Step } from './steps';
 
 /** The name under which oxytocin is stored. Screens show it in her language. */
@@ -13,13 +13,13 @@ function unitsPerLitre(units: number | undefined, bagMl = 1000): number | undefi
 
 export function draftOf(
   { kind, fetus }: Step,
-  typed: Typed,
+  values: InputValues,
   time: number,
   editing?: EditableEntry,
 ): Draft {
   const at = toIso(time);
-  const number = (name: string) => readTypedNumber(typed[name] ?? '');
-  const text = (name: string) => typed[name]?.trim() || undefined;
+  const number = (name: string) => parseNumber(values[name] ?? '');
+  const text = (name: string) => values[name]?.trim() || undefined;
   const before = editing?.entity === 'medication' ? editing.record : undefined;
 
   switch (kind) {
@@ -66,19 +66,19 @@ export function draftOf(
   }
 }
 
-type Checked = { entry: Tagged } | { entry?: undefined; field: string; problem: string };
+type Checked = { entry: EntityRecord } | { entry?: undefined; field: string; error: string };
 
 /** The entry that the draft would make, or the first thing wrong with it. */
 export function checkDraft({ entity, fields }: Draft, caseId: string): Checked {
   const { data, error } = ENTITIES[entity].schema.safeParse({ ...fields, caseId });
   const [issue] = error?.issues ?? [];
   return issue
-    ? { field: issue.path.join(), problem: issue.message }
-    : { entry: { entity, record: data } as Tagged };
+    ? { field: issue.path.join(), error: issue.message }
+    : { entry: { entity, record: data } as EntityRecord };
 }
 
 /** An entry's own values, for correcting it. A new entry always starts empty. */
-export function typedOf({ entity, record }: EditableEntry, format: Format): Typed {
+export function inputValuesOf({ entity, record }: EditableEntry, format: Format): InputValues {
   const show = (value?: number) => (value === undefined ? '' : format.plainNumber(value));
   if (entity === 'medication') {
     const { name, dose, doseUnitsPerL, dropsPerMin } = record;

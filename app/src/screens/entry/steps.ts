@@ -7,10 +7,10 @@ import {
   MINUTE,
   OBSERVATION_TYPES,
   runningInfusion,
-  twinOf,
+  twinNumberOf,
   unbornFetuses,
+  type Assessment,
   type Entry,
-  type Judgement,
   type Labour,
 } from '@lahira/domain';
 import type { EntryKind } from './inputs';
@@ -22,7 +22,7 @@ export interface Step {
   fetus?: number;
 }
 
-export type Chain = 'round' | 'fullExam' | EntryKind;
+export type EntryFlow = 'round' | 'fullExam' | EntryKind;
 
 const ROUND: EntryKind[] = ['fhr', 'contraction', 'pulse'];
 
@@ -32,11 +32,11 @@ const WITH_DILATION: EntryKind[] = ['descent', 'liquor', 'moulding'];
 /** What falls due this soon joins the round, to save her coming back for it. */
 const NEARLY_DUE = 15 * MINUTE;
 
-function kindsOf(chain: Chain, { stage, due }: Judgement, now: number): readonly EntryKind[] {
-  if (chain === 'fullExam') {
+function kindsOf(flow: EntryFlow, { stage, due }: Assessment, now: number): readonly EntryKind[] {
+  if (flow === 'fullExam') {
     return LABOUR_TYPES;
   }
-  if (chain === 'round') {
+  if (flow === 'round') {
     const dueTypes = OBSERVATION_TYPES.filter((type) =>
       due.some((next) => next.type === type && next.at < now + NEARLY_DUE),
     );
@@ -45,15 +45,22 @@ function kindsOf(chain: Chain, { stage, due }: Judgement, now: number): readonly
       ...new Set([...always, ...dueTypes, ...(dueTypes.includes('dilation') ? WITH_DILATION : [])]),
     ];
   }
-  return [chain];
+  return [flow];
 }
 
-export function stepsOf(chain: Chain, labour: Labour, judgement: Judgement, now: number): Step[] {
+export function stepsOf(
+  flow: EntryFlow,
+  labour: Labour,
+  assessment: Assessment,
+  now: number,
+): Step[] {
   // After the birth a heart rate can only be a late entry, and may be any baby's.
-  const fetuses = isAfterBirth(judgement.stage) ? fetusNumbers(labour.case) : unbornFetuses(labour);
-  return kindsOf(chain, judgement, now).flatMap((kind): Step[] =>
+  const fetuses = isAfterBirth(assessment.stage)
+    ? fetusNumbers(labour.case)
+    : unbornFetuses(labour);
+  return kindsOf(flow, assessment, now).flatMap((kind): Step[] =>
     kind === 'fhr'
-      ? fetuses.map((fetus) => ({ kind, fetus: twinOf(labour.case, fetus) }))
+      ? fetuses.map((fetus) => ({ kind, fetus: twinNumberOf(labour.case, fetus) }))
       : [{ kind }],
   );
 }
@@ -70,7 +77,7 @@ export function stepOfEntry({ entity, record }: EditableEntry): Step {
 /** The times of the entries that a new one of this step must count as later than. */
 export function followedTimes(
   { kind, fetus = 1 }: Step,
-  { readings, infusions }: Judgement,
+  { readings, infusions }: Assessment,
 ): number[] {
   if (kind !== 'oxytocin') {
     return readings

@@ -1,16 +1,16 @@
 import { WithLabour } from '@components/WithLabour';
 import { useOverlays } from '@hooks/useOverlays';
-import { ChainSheet } from './ChainSheet';
+import { EntryFlowSheet } from './EntryFlowSheet';
 import { EditSheet } from './EditSheet';
-import type { Chain, EditableEntry } from './steps';
+import type { EditableEntry, EntryFlow } from './steps';
 
 export function useOpenEntry(caseId: string) {
   const { openSheet } = useOverlays();
   return {
-    add: (chain: Chain) =>
+    add: (flow: EntryFlow) =>
       openSheet((close) => (
         <WithLabour caseId={caseId}>
-          {(labour) => <ChainSheet labour={labour} chain={chain} close={close} />}
+          {(labour) => <EntryFlowSheet labour={labour} flow={flow} close={close} />}
         </WithLabour>
       )),
     edit: (entry: EditableEntry) =>

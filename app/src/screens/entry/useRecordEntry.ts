@@ -1,17 +1,17 @@
-import { measuredOf, readTypedNumber, timeOfEntryMadeNow } from '@lahira/domain';
+import { measuredOf, parseNumber, timeOfEntryMadeNow } from '@lahira/domain';
 import type { LocalLabour } from '@db/localLabour';
 import { useSave, type Saved } from '@hooks/queries/useSave';
-import { useAsk } from '@hooks/useAsk';
-import { useJudgement } from '@hooks/useJudgement';
+import { useDialogs } from '@components/ui/useDialogs';
+import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useServices } from '@hooks/useServices';
-import { describeValue } from '@i18n/describeReading';
-import { describeRecord } from '@i18n/describeRecord';
-import { describeWoman } from '@i18n/describeWoman';
-import type { Typed } from './inputs';
+import { describeValue } from '@text/describeReading';
+import { describeRecord } from '@text/describeRecord';
+import { describeCase } from '@text/describeCase';
+import type { InputValues } from './inputs';
 import { draftOf } from './readEntry';
 import { followedTimes, type EditableEntry, type Step } from './steps';
-import { useSettleTime } from './useSettleTime';
+import { useConfirmTime } from './useConfirmTime';
 
 export interface Recorded extends Saved {
   time: number;
@@ -24,20 +24,20 @@ export function useRecordEntry(labour: LocalLabour, editing?: EditableEntry) {
   const { words, format } = locale;
   const { now } = useServices();
   const { store } = useSave(labour.case.id);
-  const judgement = useJudgement(labour);
-  const settleTime = useSettleTime(labour);
-  const ask = useAsk();
+  const assessment = useAssessment(labour);
+  const confirmTime = useConfirmTime(labour);
+  const dialogs = useDialogs();
 
-  async function standsByDilation(typed: Typed, time: number): Promise<boolean> {
-    const previous = measuredOf(judgement.readings, 'dilation')
+  async function confirmLowerDilation(values: InputValues, time: number): Promise<boolean> {
+    const previous = measuredOf(assessment.readings, 'dilation')
       .filter(({ id, at }) => at <= time && id !== editing?.record.id)
       .at(-1);
-    if (!previous || Number(readTypedNumber(typed.valueNum ?? '')) >= previous.cm) {
+    if (!previous || Number(parseNumber(values.valueNum ?? '')) >= previous.cm) {
       return true;
     }
-    return ask.toConfirm({
+    return dialogs.confirm({
       title: words.entry.lowerTitle,
-      subtitle: describeWoman(labour.case, words),
+      subtitle: describeCase(labour.case, words),
       message: words.entry.lowerMessage(
         describeValue(previous, locale),
         format.moment(previous.at, now()),
@@ -46,15 +46,22 @@ export function useRecordEntry(labour: LocalLabour, editing?: EditableEntry) {
     });
   }
 
-  return async (step: Step, typed: Typed, chosenTime?: number): Promise<Recorded | undefined> => {
-    const { admittedAt } = judgement.milestones;
-    const settled = await settleTime(
-      chosenTime ?? timeOfEntryMadeNow(now(), admittedAt, followedTimes(step, judgement)),
+  return async (
+    step: Step,
+    values: InputValues,
+    chosenTime?: number,
+  ): Promise<Recorded | undefined> => {
+    const { admittedAt } = assessment.milestones;
+    const confirmed = await confirmTime(
+      chosenTime ?? timeOfEntryMadeNow(now(), admittedAt, followedTimes(step, assessment)),
     );
-    if (!settled || (step.kind === 'dilation' && !(await standsByDilation(typed, settled.time)))) {
+    if (
+      !confirmed ||
+      (step.kind === 'dilation' && !(await confirmLowerDilation(values, confirmed.time)))
+    ) {
       return undefined;
     }
-    const saved = await store(draftOf(step, typed, settled.time, editing), ...settled.drafts);
-    return { ...saved, time: settled.time, description: describeRecord(saved.first, locale) };
+    const saved = await store(draftOf(step, values, confirmed.time, editing), ...confirmed.drafts);
+    return { ...saved, time: confirmed.time, description: describeRecord(saved.first, locale) };
   };
 }

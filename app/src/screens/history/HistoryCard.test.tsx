@@ -1,11 +1,11 @@
-import { admission, birth, closing } from '@lahira/domain/test/labours';
+import { birth, caseAdmitted, closing } from '@lahira/domain/test/labours';
 import { screen } from '@testing-library/react-native';
 import { renderApp, tap } from '../../../test/renderApp';
 
 it('lists twins by their numbers, whichever was recorded first', async () => {
   await renderApp({
     entries: [
-      admission('08:00', { fetusCount: 2, status: 'closed' }),
+      caseAdmitted('08:00', { fetusCount: 2, status: 'closed' }),
       birth('09:00', { fetus: 2, weightGrams: 2200 }),
       birth('09:10', { fetus: 1, weightGrams: 2600 }),
       closing('10:00'),

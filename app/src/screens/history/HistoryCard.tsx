@@ -4,13 +4,13 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { SyncMark } from '@components/SyncMark';
 import { Card } from '@components/ui/Card';
-import { Pill } from '@components/ui/Pill';
+import { Badge } from '@components/ui/Badge';
 import { Text } from '@components/ui/Text';
-import { Touch } from '@components/ui/Touch';
+import { Touchable } from '@components/ui/Touchable';
 import type { LabourProps } from '@components/WithLabour';
 import { useLocale } from '@hooks/useLocale';
-import { describeBaby } from '@i18n/describeRecord';
-import { joinParts } from '@i18n/joinParts';
+import { describeBaby } from '@text/describeRecord';
+import { joinParts } from '@utils/joinParts';
 import { layout } from '@theme/layout';
 
 const MARKED_RULES: RuleCode[] = ['haemorrhage', 'action_line', 'alert_line'];
@@ -29,27 +29,27 @@ export const HistoryCard = memo(({ labour }: LabourProps) => {
   );
 
   return (
-    <Touch testID="history-card" onPress={() => navigate('Partograph', { caseId: id })}>
+    <Touchable testID="history-card" onPress={() => navigate('Partograph', { caseId: id })}>
       <Card>
         <View>
           <Text variant="strong" numberOfLines={2}>
             {patientName}
           </Text>
-          <Text variant="small" color="textSoft">
+          <Text variant="small" color="textSecondary">
             {joinParts([joinParts([format.date(admittedAt), mrn]), ...babies], '\n')}
           </Text>
         </View>
         <View style={layout.wrap}>
-          {mode && mode !== 'referred_out' && <Pill tone="calm" label={words.codes[mode]} />}
-          {isReferred(labour) && <Pill icon="refer" label={words.codes.referred} />}
+          {mode && mode !== 'referred_out' && <Badge variant="soft" label={words.codes[mode]} />}
+          {isReferred(labour) && <Badge icon="refer" label={words.codes.referred} />}
           {marks.map((code) => (
-            <Pill key={code} tone="caution" icon="warning" label={words.rules[code]} />
+            <Badge key={code} variant="warning" icon="warning" label={words.rules[code]} />
           ))}
-          {labour.ownWrites.some(({ state }) => state === 'pending') && (
+          {labour.queuedWrites.some(({ state }) => state === 'pending') && (
             <SyncMark state="pending" />
           )}
         </View>
       </Card>
-    </Touch>
+    </Touchable>
   );
 });

@@ -1,9 +1,9 @@
-import { admission, changed, closing } from '@lahira/domain/test/labours';
+import { caseAdmitted, changed, closing } from '@lahira/domain/test/labours';
 import { screen, waitFor } from '@testing-library/react-native';
 import { renderApp, tap, type } from '../../../test/renderApp';
 
 const closedCase = (id, clock) => [
-  admission(clock, { id, patientName: id, status: 'closed' }),
+  caseAdmitted(clock, { id, patientName: id, status: 'closed' }),
   changed(closing(clock), { id, caseId: id }),
 ];
 

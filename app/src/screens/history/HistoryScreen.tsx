@@ -2,11 +2,11 @@ import { DAY, localDay, startOfLocalDay, TEXT_LIMITS, toIso } from '@lahira/doma
 import { useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { TopHeader } from '@components/ui/Header';
-import { Loaded } from '@components/ui/Loaded';
-import { Placard } from '@components/ui/Placard';
+import { QueryView } from '@components/ui/QueryView';
+import { EmptyMessage } from '@components/ui/EmptyMessage';
 import { Screen } from '@components/ui/Screen';
-import { TextBox } from '@components/ui/TextBox';
-import { TimeBox } from '@components/ui/TimeBox';
+import { Input } from '@components/ui/Input';
+import { TimeInput } from '@components/ui/TimeInput';
 import { useHistory } from '@hooks/queries/useHistory';
 import { useLocale } from '@hooks/useLocale';
 import { layout } from '@theme/layout';
@@ -32,14 +32,14 @@ export function HistoryScreen() {
   });
 
   const dateBox = {
-    grows: true,
+    grow: true,
     canClear: true,
     mode: 'date',
     placeholder: words.anyDate,
   } as const;
   const filters = (
     <View style={layout.stack}>
-      <TextBox
+      <Input
         icon="search"
         label={words.search}
         value={search}
@@ -48,13 +48,13 @@ export function HistoryScreen() {
         returnKeyType="search"
       />
       <View style={layout.columns}>
-        <TimeBox {...dateBox} label={words.from} value={from} onChange={setFrom} />
-        <TimeBox {...dateBox} label={words.until} value={until} onChange={setUntil} />
+        <TimeInput {...dateBox} label={words.from} value={from} onChange={setFrom} />
+        <TimeInput {...dateBox} label={words.until} value={until} onChange={setUntil} />
       </View>
     </View>
   );
   const nothing = (
-    <Placard icon="history" message={search || from || until ? words.noMatch : words.empty} />
+    <EmptyMessage icon="history" message={search || from || until ? words.noMatch : words.empty} />
   );
 
   return (
@@ -64,7 +64,7 @@ export function HistoryScreen() {
         keyExtractor={(labour) => labour.case.id}
         renderItem={({ item }) => <HistoryCard labour={item} />}
         ListHeaderComponent={filters}
-        ListEmptyComponent={<Loaded query={history}>{() => nothing}</Loaded>}
+        ListEmptyComponent={<QueryView query={history}>{() => nothing}</QueryView>}
         onEndReached={() => history.hasNextPage && !history.isFetching && history.fetchNextPage()}
         initialNumToRender={5}
         windowSize={7}

@@ -2,25 +2,25 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@components/ui/Button';
 import { Card } from '@components/ui/Card';
 import { Text } from '@components/ui/Text';
-import { useWard } from '@context/WardContext';
+import { useSession } from '@context/SessionContext';
 import { useMemberChanges } from '@hooks/queries/useMembers';
 import { useAction } from '@hooks/useAction';
-import { useAsk } from '@hooks/useAsk';
+import { useDialogs } from '@components/ui/useDialogs';
 import { useLocale } from '@hooks/useLocale';
 import { useShare } from '@hooks/useShare';
 import { layout } from '@theme/layout';
 
 export function JoinCodeCard({ joinCode }: { joinCode: string }) {
   const { members: words } = useLocale().words;
-  const { facility } = useWard();
+  const { facility } = useSession();
   const { replaceJoinCode } = useMemberChanges();
-  const ask = useAsk();
+  const dialogs = useDialogs();
   const share = useShare();
   const invite = useAction(() => share.text(words.invitation(facility.name, joinCode)));
 
   async function replace(): Promise<void> {
     if (
-      await ask.toConfirm({
+      await dialogs.confirm({
         title: words.newCode,
         message: words.newCodeMessage,
         yes: words.newCode,
@@ -36,18 +36,18 @@ export function JoinCodeCard({ joinCode }: { joinCode: string }) {
         testID="join-code"
         selectable
         variant="entry"
-        color="action"
+        color="primary"
         align="center"
         allowFontScaling={false}
         style={styles.code}>
         {joinCode}
       </Text>
-      <Text variant="small" color="textSoft">
+      <Text variant="small" color="textSecondary">
         {words.joinHint}
       </Text>
       <View style={layout.wrap}>
-        <Button grows tone="neutral" icon="sync" label={words.newCode} onPress={replace} />
-        <Button grows icon="share" label={words.share} onPress={invite.run} />
+        <Button grow variant="neutral" icon="sync" label={words.newCode} onPress={replace} />
+        <Button grow icon="share" label={words.share} onPress={invite.run} />
       </View>
     </Card>
   );

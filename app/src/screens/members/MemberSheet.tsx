@@ -2,7 +2,7 @@ import type { Member } from '@lahira/domain';
 import { ListRow } from '@components/ui/ListRow';
 import { Sheet } from '@components/ui/Sheet';
 import { useMemberChanges } from '@hooks/queries/useMembers';
-import { useAsk } from '@hooks/useAsk';
+import { useDialogs } from '@components/ui/useDialogs';
 import { useLocale } from '@hooks/useLocale';
 
 interface Props {
@@ -13,7 +13,7 @@ interface Props {
 export function MemberSheet({ member: { id, name, role }, close }: Props) {
   const { members: words, codes } = useLocale().words;
   const changes = useMemberChanges();
-  const ask = useAsk();
+  const dialogs = useDialogs();
   const isCoordinator = role === 'coordinator';
 
   function swapRole(): void {
@@ -23,7 +23,7 @@ export function MemberSheet({ member: { id, name, role }, close }: Props) {
 
   async function remove(): Promise<void> {
     if (
-      await ask.toConfirm({
+      await dialogs.confirm({
         title: words.remove,
         message: words.removeMessage(name),
         yes: words.removeNow,

@@ -1,27 +1,27 @@
 import { Card } from '@components/ui/Card';
 import { Header } from '@components/ui/Header';
 import { ListRow } from '@components/ui/ListRow';
-import { Loaded } from '@components/ui/Loaded';
+import { QueryView } from '@components/ui/QueryView';
 import { Screen } from '@components/ui/Screen';
-import { useWard } from '@context/WardContext';
+import { useSession } from '@context/SessionContext';
 import { useMembers } from '@hooks/queries/useMembers';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
 import { useOverlays } from '@hooks/useOverlays';
-import { describeLastSync } from '@i18n/describeTime';
+import { describeLastSync } from '@text/describeTime';
 import { JoinCodeCard } from './JoinCodeCard';
 import { MemberSheet } from './MemberSheet';
 
 export function MembersScreen() {
   const locale = useLocale();
   const { words } = locale;
-  const { user, facility } = useWard();
+  const { user, facility } = useSession();
   const { openSheet } = useOverlays();
   const now = useNow();
 
   return (
     <Screen header={<Header title={words.members.title} subtitle={facility.name} />}>
-      <Loaded query={useMembers()}>
+      <QueryView query={useMembers()}>
         {({ members, joinCode }) => (
           <>
             <JoinCodeCard joinCode={joinCode} />
@@ -39,7 +39,7 @@ export function MembersScreen() {
             </Card>
           </>
         )}
-      </Loaded>
+      </QueryView>
     </Screen>
   );
 }

@@ -9,50 +9,53 @@ import { partographHtml } from '@documents/partograph/partographHtml';
 import { useColleagues } from '@hooks/queries/useColleagues';
 import { useSave } from '@hooks/queries/useSave';
 import { useAction } from '@hooks/useAction';
-import { useAsk } from '@hooks/useAsk';
-import { useDossier } from '@hooks/useDossier';
+import { useDialogs } from '@components/ui/useDialogs';
+import { useDocumentData } from '@hooks/useDocumentData';
 import { useLocale } from '@hooks/useLocale';
 import { useShare } from '@hooks/useShare';
-import { describePregnancy, describeRisks } from '@i18n/describeWoman';
+import { describePregnancy, describeRisks } from '@text/describeCase';
 import type { CaseRoute } from '@navigation/routes';
 
 export function CaseMenu({ labour, close }: LabourProps & { close(): void }) {
   const { words } = useLocale();
   const navigation = useNavigation();
   const { me } = useColleagues();
-  const ask = useAsk();
+  const dialogs = useDialogs();
   const share = useShare();
-  const dossier = useDossier(labour);
-  const patient = labour.case;
-  const { save } = useSave(patient.id);
+  const documentData = useDocumentData(labour);
+  const caseRecord = labour.case;
+  const { save } = useSave(caseRecord.id);
   const isActive = !labour.outcome;
-  const risks = describeRisks(patient, words);
+  const risks = describeRisks(caseRecord, words);
 
   const goTo = (route: CaseRoute) => () => {
     close();
-    navigation.navigate(route, { caseId: patient.id });
+    navigation.navigate(route, { caseId: caseRecord.id });
   };
 
   const print = useAction(() =>
-    share.pdf(words.partograph.title, (paper) => partographHtml(dossier, paper)).then(close),
+    share.pdf(words.partograph.title, (paper) => partographHtml(documentData, paper)).then(close),
   );
 
   const deleteCase = useAction(async () => {
     const question = {
       title: words.caseForm.deleteCase,
-      message: words.caseForm.deleteMessage(patient.patientName),
+      message: words.caseForm.deleteMessage(caseRecord.patientName),
       yes: words.common.delete,
     };
-    if (await ask.toConfirm(question)) {
-      await save({ entity: 'case', before: patient, fields: { deleted: true } });
+    if (await dialogs.confirm(question)) {
+      await save({ entity: 'case', before: caseRecord, fields: { deleted: true } });
       close();
       navigation.goBack();
     }
   });
 
   return (
-    <Sheet title={patient.patientName} subtitle={describePregnancy(patient, words)} onClose={close}>
-      {risks !== '' && <Notice tone="caution" icon="warning" message={risks} />}
+    <Sheet
+      title={caseRecord.patientName}
+      subtitle={describePregnancy(caseRecord, words)}
+      onClose={close}>
+      {risks !== '' && <Notice variant="warning" icon="warning" message={risks} />}
       <View>
         {isActive && (
           <ListRow icon="edit" title={words.caseForm.editTitle} onPress={goTo('EditCase')} />
@@ -70,7 +73,7 @@ export function CaseMenu({ labour, close }: LabourProps & { close(): void }) {
         {isActive && (
           <ListRow icon="closeCase" title={words.closeCase.title} onPress={goTo('CloseCase')} />
         )}
-        {isActive && isEmptyLabour(labour) && mayDeleteCase(me, patient) && (
+        {isActive && isEmptyLabour(labour) && mayDeleteCase(me, caseRecord) && (
           <ListRow icon="delete" title={words.caseForm.deleteCase} onPress={deleteCase.run} />
         )}
       </View>

@@ -4,17 +4,17 @@ import { View } from 'react-native';
 import { SyncMark } from '@components/SyncMark';
 import { Button } from '@components/ui/Button';
 import { Card } from '@components/ui/Card';
-import { Fact } from '@components/ui/Fact';
-import { Pill } from '@components/ui/Pill';
+import { DetailRow } from '@components/ui/DetailRow';
+import { Badge } from '@components/ui/Badge';
 import type { LabourProps } from '@components/WithLabour';
 import { syncStatesOf } from '@db/localLabour';
 import type { Draft } from '@db/saveDrafts';
 import { useColleagues } from '@hooks/queries/useColleagues';
 import { useSave } from '@hooks/queries/useSave';
 import { useAction } from '@hooks/useAction';
-import { useAsk } from '@hooks/useAsk';
+import { useDialogs } from '@components/ui/useDialogs';
 import { useLocale } from '@hooks/useLocale';
-import { describeRecord } from '@i18n/describeRecord';
+import { describeRecord } from '@text/describeRecord';
 import { layout } from '@theme/layout';
 import { useOpenEntry } from '../entry/useOpenEntry';
 
@@ -31,7 +31,7 @@ export function EntryCard({ labour, entry, close }: Props) {
   const caseId = labour.case.id;
   const { save, offerUndo } = useSave(caseId);
   const openEntry = useOpenEntry(caseId);
-  const ask = useAsk();
+  const dialogs = useDialogs();
 
   const { id, recordedBy, updatedBy, late } = entry.record;
   const description = describeRecord(entry, locale);
@@ -56,7 +56,7 @@ export function EntryCard({ labour, entry, close }: Props) {
 
   const remove = useAction(async () => {
     if (
-      await ask.toConfirm({
+      await dialogs.confirm({
         title: words.entry.deleteTitle,
         subtitle: description,
         message: words.entry.deleteMessage,
@@ -76,28 +76,28 @@ export function EntryCard({ labour, entry, close }: Props) {
   return (
     <Card title={description}>
       <View>
-        <Fact label={words.entry.time} value={format.dateTime(entry.at)} />
-        <Fact label={words.entry.recordedBy} value={nameOf(recordedBy)} />
+        <DetailRow label={words.entry.time} value={format.dateTime(entry.at)} />
+        <DetailRow label={words.entry.recordedBy} value={nameOf(recordedBy)} />
         {updatedBy !== undefined && (
-          <Fact label={words.entry.changedBy} value={nameOf(updatedBy)} />
+          <DetailRow label={words.entry.changedBy} value={nameOf(updatedBy)} />
         )}
       </View>
       <View style={layout.wrap}>
         <SyncMark state={syncState} />
-        {late && <Pill label={words.entry.late} />}
+        {late && <Badge label={words.entry.late} />}
       </View>
-      {needsDecision && <Button tone="notice" label={words.sync.title} onPress={decide} />}
+      {needsDecision && <Button variant="info" label={words.sync.title} onPress={decide} />}
       {mayChange && (
         <View style={layout.columns}>
           <Button
-            grows
-            tone="neutral"
+            grow
+            variant="neutral"
             icon="delete"
             label={words.common.delete}
             onPress={remove.run}
           />
           {entry.entity !== 'note' && (
-            <Button grows tone="calm" icon="edit" label={words.common.edit} onPress={edit} />
+            <Button grow variant="soft" icon="edit" label={words.common.edit} onPress={edit} />
           )}
         </View>
       )}

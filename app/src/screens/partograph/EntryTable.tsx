@@ -1,18 +1,18 @@
 import { entriesOf, groupBy } from '@lahira/domain';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { Icon } from '@components/ui/Icon';
-import { Placard } from '@components/ui/Placard';
+import { EmptyMessage } from '@components/ui/EmptyMessage';
 import { Text } from '@components/ui/Text';
-import { Touch } from '@components/ui/Touch';
+import { Touchable } from '@components/ui/Touchable';
 import { syncStatesOf } from '@db/localLabour';
 import { useColleagues } from '@hooks/queries/useColleagues';
-import { useJudgement } from '@hooks/useJudgement';
+import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
 import { useTheme } from '@hooks/useTheme';
-import { flagged } from '@i18n/describeReading';
-import { describeRecord } from '@i18n/describeRecord';
-import { joinParts } from '@i18n/joinParts';
+import { flagged } from '@text/describeReading';
+import { describeRecord } from '@text/describeRecord';
+import { joinParts } from '@utils/joinParts';
 import { layout } from '@theme/layout';
 import { space } from '@theme/metrics';
 import type { LabourViewProps } from './LabourViewProps';
@@ -23,7 +23,7 @@ export function EntryTable({ labour, onTapEntries }: LabourViewProps) {
   const { words, format } = locale;
   const { colors } = useTheme();
   const { nameOf } = useColleagues();
-  const { abnormalIds } = useJudgement(labour);
+  const { abnormalIds } = useAssessment(labour);
   const now = useNow();
   const syncStates = syncStatesOf(labour);
   const sections = [...groupBy(entriesOf(labour), ({ at }) => at)]
@@ -34,13 +34,13 @@ export function EntryTable({ labour, onTapEntries }: LabourViewProps) {
     <SectionList
       sections={sections}
       keyExtractor={({ record }) => record.id}
-      style={{ backgroundColor: colors.card }}
-      ListEmptyComponent={<Placard icon="table" message={words.partograph.noObservations} />}
+      style={{ backgroundColor: colors.surface }}
+      ListEmptyComponent={<EmptyMessage icon="table" message={words.partograph.noObservations} />}
       renderSectionHeader={({ section }) => (
         <Text
           role="heading"
           variant="label"
-          style={[styles.line, { backgroundColor: colors.sunken }]}>
+          style={[styles.line, { backgroundColor: colors.surfaceSecondary }]}>
           {format.moment(section.at, now)}
         </Text>
       )}
@@ -48,17 +48,17 @@ export function EntryTable({ labour, onTapEntries }: LabourViewProps) {
         const { id, recordedBy, late } = entry.record;
         const state = syncStates.get(id) ?? 'synced';
         return (
-          <Touch onPress={() => onTapEntries([id])} style={[layout.row, styles.line]}>
+          <Touchable onPress={() => onTapEntries([id])} style={[layout.row, styles.line]}>
             <View style={layout.fill}>
               <Text variant="label" color={abnormalIds.has(id) ? 'danger' : 'text'}>
                 {flagged(describeRecord(entry, locale), abnormalIds.has(id))}
               </Text>
-              <Text variant="caption" color="textSoft">
+              <Text variant="caption" color="textSecondary">
                 {joinParts([nameOf(recordedBy), late && words.entry.late, words.syncStates[state]])}
               </Text>
             </View>
-            <Icon name={state} color={state === 'synced' ? 'action' : 'notice'} size={18} />
-          </Touch>
+            <Icon name={state} color={state === 'synced' ? 'primary' : 'info'} size={18} />
+          </Touchable>
         );
       }}
     />

@@ -2,30 +2,30 @@ import { DueChip } from '@components/DueChip';
 import { Header } from '@components/ui/Header';
 import { IconButton } from '@components/ui/IconButton';
 import { WithLabour, type LabourProps } from '@components/WithLabour';
-import { useJudgement } from '@hooks/useJudgement';
+import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useOverlays } from '@hooks/useOverlays';
-import { describeBed, describeParity } from '@i18n/describeWoman';
-import { joinParts } from '@i18n/joinParts';
+import { describeBed, describeParity } from '@text/describeCase';
+import { joinParts } from '@utils/joinParts';
 import { CaseMenu } from './CaseMenu';
 
 export function PartographHeader({ labour }: LabourProps) {
   const { words } = useLocale();
   const { openSheet } = useOverlays();
-  const [nextDue] = useJudgement(labour).due;
-  const patient = labour.case;
+  const [nextDue] = useAssessment(labour).due;
+  const caseRecord = labour.case;
   const openMenu = () =>
     openSheet((close) => (
-      <WithLabour caseId={patient.id}>
+      <WithLabour caseId={caseRecord.id}>
         {(current) => <CaseMenu labour={current} close={close} />}
       </WithLabour>
     ));
 
   return (
     <Header
-      title={patient.patientName}
-      subtitle={joinParts([describeBed(patient, words), describeParity(patient)])}>
-      {nextDue && <DueChip due={nextDue} patient={patient} />}
+      title={caseRecord.patientName}
+      subtitle={joinParts([describeBed(caseRecord, words), describeParity(caseRecord)])}>
+      {nextDue && <DueChip due={nextDue} caseRecord={caseRecord} />}
       <IconButton icon="menu" label={words.partograph.menu} onPress={openMenu} />
     </Header>
   );

@@ -7,7 +7,7 @@ import { IconButton } from '@components/ui/IconButton';
 import { Screen } from '@components/ui/Screen';
 import { Text } from '@components/ui/Text';
 import type { LabourProps } from '@components/WithLabour';
-import { useJudgement } from '@hooks/useJudgement';
+import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
 import { layout } from '@theme/layout';
@@ -34,14 +34,14 @@ type ViewName = keyof typeof VIEWS;
 
 export function PartographScreen({ labour }: LabourProps) {
   const locale = useLocale();
-  const judgement = useJudgement(labour);
+  const assessment = useAssessment(labour);
   const now = useNow();
   const showEntries = useShowEntries(labour.case.id);
   const { width, height } = useSafeAreaFrame();
   const isSideways = width > height;
 
   // Her choice of view holds until the birth, when the screen moves on with the labour.
-  const isDelivered = isAfterBirth(judgement.stage);
+  const isDelivered = isAfterBirth(assessment.stage);
   const [choice, setChoice] = useState<{ view: ViewName; isDelivered: boolean }>();
   const offered = isDelivered
     ? (['afterBirth', 'chart', 'table'] as const)
@@ -54,8 +54,8 @@ export function PartographScreen({ labour }: LabourProps) {
       <WarningBar labour={labour} />
       {!labour.outcome && <LatestValues labour={labour} />}
       <View style={styles.trend}>
-        <Text variant="caption" color="textSoft" style={layout.fill}>
-          {describeTrend(labour, judgement, now, locale)}
+        <Text variant="caption" color="textSecondary" style={layout.fill}>
+          {describeTrend(labour, assessment, now, locale)}
         </Text>
         {offered
           .filter((other) => other !== view)
@@ -63,7 +63,7 @@ export function PartographScreen({ labour }: LabourProps) {
             <IconButton
               key={other}
               icon={VIEWS[other].icon}
-              color="action"
+              color="primary"
               label={locale.words.partograph[other]}
               onPress={() => setChoice({ view: other, isDelivered })}
             />

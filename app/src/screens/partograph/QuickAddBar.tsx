@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '@components/ui/Button';
 import type { LabourProps } from '@components/WithLabour';
-import { useJudgement } from '@hooks/useJudgement';
+import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useTheme } from '@hooks/useTheme';
 import { space } from '@theme/metrics';
@@ -31,27 +31,27 @@ export function QuickAddBar({ labour }: LabourProps) {
   const { words } = useLocale();
   const { colors } = useTheme();
   const { navigate } = useNavigation();
-  const { stage } = useJudgement(labour);
+  const { stage } = useAssessment(labour);
   const caseId = labour.case.id;
   const { add } = useOpenEntry(caseId);
   const isDelivered = isAfterBirth(stage);
   const isFirstStage = stage === 'latent' || stage === 'active';
-  const bar = [styles.bar, { borderColor: colors.hairline }];
+  const bar = [styles.bar, { borderColor: colors.border }];
 
   if (labour.outcome) {
     return (
       <View style={[bar, styles.row]}>
         <Button
-          grows
-          tone="calm"
+          grow
+          variant="soft"
           icon="add"
           label={words.shortTypes.note}
           aria-label={words.entry.add(words.shortTypes.note)}
           onPress={() => add('note')}
         />
         <Button
-          grows
-          tone="calm"
+          grow
+          variant="soft"
           icon="refer"
           label={words.referral.title}
           onPress={() => navigate('Referral', { caseId })}
@@ -69,18 +69,18 @@ export function QuickAddBar({ labour }: LabourProps) {
         {(isDelivered ? AFTER_BIRTH : IN_LABOUR).map((kind) => (
           <Button
             key={kind}
-            isSmall
-            tone="neutral"
+            size="sm"
+            variant="neutral"
             label={`+ ${words.shortTypes[kind]}`}
             aria-label={words.entry.add(words.shortTypes[kind])}
             onPress={() => add(kind)}
           />
         ))}
-        {isFirstStage && <BabyBornButton labour={labour} isSmall />}
+        {isFirstStage && <BabyBornButton labour={labour} size="sm" />}
         {stage === 'second' && (
           <Button
-            isSmall
-            tone="calm"
+            size="sm"
+            variant="soft"
             label={words.entry.fullExam}
             onPress={() => add('fullExam')}
           />
@@ -88,18 +88,23 @@ export function QuickAddBar({ labour }: LabourProps) {
       </ScrollView>
       <View style={styles.row}>
         {isFirstStage && (
-          <Button grows tone="calm" label={words.entry.fullExam} onPress={() => add('fullExam')} />
+          <Button
+            grow
+            variant="soft"
+            label={words.entry.fullExam}
+            onPress={() => add('fullExam')}
+          />
         )}
         {stage === 'second' && <BabyBornButton labour={labour} />}
         {isDelivered && (
           <Button
-            grows
-            tone="calm"
+            grow
+            variant="soft"
             label={words.closeCase.title}
             onPress={() => navigate('CloseCase', { caseId })}
           />
         )}
-        <Button grows icon="round" label={words.entry.round} onPress={() => add('round')} />
+        <Button grow icon="round" label={words.entry.round} onPress={() => add('round')} />
       </View>
     </View>
   );

@@ -3,18 +3,18 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@components/ui/Button';
 import { Icon } from '@components/ui/Icon';
-import { Pill } from '@components/ui/Pill';
+import { Badge } from '@components/ui/Badge';
 import { Text } from '@components/ui/Text';
-import { Touch } from '@components/ui/Touch';
-import { warningLook } from '@components/warningLook';
+import { Touchable } from '@components/ui/Touchable';
+import { warningAppearance } from '@components/warningAppearance';
 import type { LabourProps } from '@components/WithLabour';
-import { useJudgement } from '@hooks/useJudgement';
+import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useTheme } from '@hooks/useTheme';
-import { describeFinding, titleOfWarning } from '@i18n/describeWarning';
-import { describeRisks } from '@i18n/describeWoman';
-import { joinParts } from '@i18n/joinParts';
-import { TONES } from '@theme/colors';
+import { describeFinding, titleOfWarning } from '@text/describeWarning';
+import { describeRisks } from '@text/describeCase';
+import { joinParts } from '@utils/joinParts';
+import { VARIANTS } from '@theme/colors';
 import { layout } from '@theme/layout';
 import { radius, space } from '@theme/metrics';
 
@@ -24,36 +24,36 @@ export function WarningBar({ labour }: LabourProps) {
   const { words, format } = locale;
   const { colors } = useTheme();
   const { navigate } = useNavigation();
-  const [worst, ...others] = useJudgement(labour).warnings.filter(isUnresolved);
+  const [worst, ...others] = useAssessment(labour).warnings.filter(isUnresolved);
   const caseId = labour.case.id;
 
   if (!worst) {
     const risks = describeRisks(labour.case, words);
     return risks ? (
       <View style={[layout.row, styles.row]}>
-        <Pill tone="caution" icon="warning" label={risks} />
+        <Badge variant="warning" icon="warning" label={risks} />
       </View>
     ) : null;
   }
 
-  const { tone, icon } = warningLook(worst);
-  const { ground, ink } = TONES[tone];
+  const { variant, icon } = warningAppearance(worst);
+  const { background, foreground } = VARIANTS[variant];
   const state =
     worst.state === 'acknowledged'
       ? words.warnings.acknowledged
       : worst.urgent && words.warnings.urgent;
   return (
     <View style={[layout.columns, styles.row]}>
-      <Touch
+      <Touchable
         aria-live="polite"
         onPress={() => navigate('Warnings', { caseId })}
-        style={[layout.row, styles.bar, { backgroundColor: colors[ground] }]}>
-        <Icon name={icon} color={ink} size={20} />
+        style={[layout.row, styles.bar, { backgroundColor: colors[background] }]}>
+        <Icon name={icon} color={foreground} size={20} />
         <View style={layout.fill}>
-          <Text variant="label" color={ink}>
+          <Text variant="label" color={foreground}>
             {titleOfWarning(worst, words)}
           </Text>
-          <Text variant="caption" color={ink} numberOfLines={1}>
+          <Text variant="caption" color={foreground} numberOfLines={1}>
             {joinParts([
               describeFinding(worst.worst, labour.case, locale),
               worst.worst.type !== 'waiting' && format.clock(worst.worst.at),
@@ -61,12 +61,12 @@ export function WarningBar({ labour }: LabourProps) {
             ])}
           </Text>
         </View>
-        {others.length > 0 && <Text variant="label" color={ink}>{`+${others.length}`}</Text>}
-      </Touch>
+        {others.length > 0 && <Text variant="label" color={foreground}>{`+${others.length}`}</Text>}
+      </Touchable>
       {[worst, ...others].some(({ urgent }) => urgent) && (
         <Button
-          isSmall
-          tone="inverse"
+          size="sm"
+          variant="inverse"
           label={words.warnings.refer}
           onPress={() => navigate('Referral', { caseId })}
         />

@@ -1,5 +1,5 @@
-import { ACTION_LINE_LAG, secondStageSince, type Judgement, type Labour } from '@lahira/domain';
-import { joinParts } from '@i18n/joinParts';
+import { ACTION_LINE_LAG, secondStageSince, type Assessment, type Labour } from '@lahira/domain';
+import { joinParts } from '@utils/joinParts';
 import type { Locale } from '@i18n/locale';
 
 function describeDistance(
@@ -19,7 +19,7 @@ function describeDistance(
 /** Her stage and how she is getting on in it: the pace, and where the last examination lay. */
 export function describeTrend(
   { outcome }: Labour,
-  { stage, progress, milestones }: Judgement,
+  { stage, progress, milestones }: Assessment,
   now: number,
   locale: Locale,
 ): string {

@@ -3,7 +3,7 @@ import { Sheet } from '@components/ui/Sheet';
 import { WithLabour } from '@components/WithLabour';
 import { useLocale } from '@hooks/useLocale';
 import { useOverlays } from '@hooks/useOverlays';
-import { describeWoman } from '@i18n/describeWoman';
+import { describeCase } from '@text/describeCase';
 import { EntryCard } from './EntryCard';
 
 /** Opens a sheet with the entries that she tapped. */
@@ -20,7 +20,7 @@ export function useShowEntries(caseId: string): (ids: string[]) => void {
         {(labour) => (
           <Sheet
             title={words.entry.details}
-            subtitle={describeWoman(labour.case, words)}
+            subtitle={describeCase(labour.case, words)}
             onClose={close}>
             {entriesOf(labour)
               .filter(({ record }) => ids.includes(record.id))

@@ -6,7 +6,7 @@ import { FieldFrame } from '@components/ui/FieldFrame';
 import { IconButton } from '@components/ui/IconButton';
 import { ListRow } from '@components/ui/ListRow';
 import { Text } from '@components/ui/Text';
-import { TextBox } from '@components/ui/TextBox';
+import { Input } from '@components/ui/Input';
 import { useDiagnoses } from '@hooks/queries/useDiagnoses';
 import { useLocale } from '@hooks/useLocale';
 
@@ -41,7 +41,7 @@ export function DiagnosisField() {
   }
   return (
     <View>
-      <TextBox
+      <Input
         icon="search"
         label={words.referral.searchDiagnosis}
         value={query}
@@ -56,12 +56,12 @@ export function DiagnosisField() {
         );
       })}
       {found.length > MOST_SHOWN && (
-        <Text variant="small" color="textSoft">
+        <Text variant="small" color="textSecondary">
           {words.referral.moreDiagnoses}
         </Text>
       )}
       {found.length === 0 && query.trim() !== '' && (
-        <Text variant="small" color="textSoft">
+        <Text variant="small" color="textSecondary">
           {words.referral.noDiagnosis}
         </Text>
       )}

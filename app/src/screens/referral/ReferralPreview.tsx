@@ -4,11 +4,11 @@ import { widthOf } from '@chart/axis';
 import { PanelLabels } from '@components/chart/PanelLabels';
 import { PanelStack } from '@components/chart/PanelStack';
 import { Card } from '@components/ui/Card';
-import { Fact } from '@components/ui/Fact';
+import { DetailRow } from '@components/ui/DetailRow';
 import type { LabourProps } from '@components/WithLabour';
 import { referralChart } from '@documents/referral/referralChart';
 import { filled, summarise } from '@documents/referral/summarise';
-import { useDossier } from '@hooks/useDossier';
+import { useDocumentData } from '@hooks/useDocumentData';
 import { layout } from '@theme/layout';
 
 /** A very long labour is drawn smaller, since Android makes one bitmap of each panel. */
@@ -16,9 +16,9 @@ const WIDEST_CHART = 1000;
 
 /** What the referral will say, beyond what she types. */
 export const ReferralPreview = memo(({ labour }: LabourProps) => {
-  const dossier = useDossier(labour);
-  const { locale } = dossier;
-  const { referral, ...generated } = summarise(dossier);
+  const documentData = useDocumentData(labour);
+  const { locale } = documentData;
+  const { referral, ...generated } = summarise(documentData);
   const { axis, panels } = useMemo(() => referralChart(labour, locale), [labour, locale]);
   const scale = Math.min(0.85, WIDEST_CHART / widthOf(axis));
 
@@ -27,7 +27,7 @@ export const ReferralPreview = memo(({ labour }: LabourProps) => {
       {filled(Object.values(generated)).map(({ title, facts }) => (
         <Card key={title} title={title} style={layout.stack}>
           {facts.map(({ label, value }, index) => (
-            <Fact key={index} label={label} value={value} />
+            <DetailRow key={index} label={label} value={value} />
           ))}
         </Card>
       ))}

@@ -1,6 +1,6 @@
 import { hasReferralDetails, REFERRAL_CHECKLIST } from '@lahira/domain';
 import { FormProvider } from 'react-hook-form';
-import { TickField } from '@components/form/ChoiceField';
+import { CheckboxField } from '@components/form/ChoiceField';
 import { TextField } from '@components/form/TextField';
 import { TimeField } from '@components/form/TimeField';
 import { Button } from '@components/ui/Button';
@@ -11,25 +11,25 @@ import type { LabourProps } from '@components/WithLabour';
 import { referralHtml } from '@documents/referral/referralHtml';
 import { referralText } from '@documents/referral/referralText';
 import { useAction } from '@hooks/useAction';
-import { useAsk } from '@hooks/useAsk';
-import { useDossier } from '@hooks/useDossier';
-import { useLeaveGuard } from '@hooks/useLeaveGuard';
+import { useDialogs } from '@components/ui/useDialogs';
+import { useDocumentData } from '@hooks/useDocumentData';
+import { useLeaveGuard } from '@components/form/useLeaveGuard';
 import { useOverlays } from '@hooks/useOverlays';
 import { useShare } from '@hooks/useShare';
 import { useSubmit } from '@hooks/useSubmit';
-import { describeWoman } from '@i18n/describeWoman';
+import { describeCase } from '@text/describeCase';
 import { DiagnosisField } from './DiagnosisField';
 import { ReferralPreview } from './ReferralPreview';
 import { useReferralForm } from './useReferralForm';
 
 export function ReferralScreen({ labour }: LabourProps) {
-  const dossier = useDossier(labour);
-  const { words } = dossier.locale;
+  const documentData = useDocumentData(labour);
+  const { words } = documentData.locale;
   const { fields, referral } = words;
   const { showToast } = useOverlays();
-  const ask = useAsk();
+  const dialogs = useDialogs();
   const share = useShare();
-  const { form, store, callOff } = useReferralForm(dossier);
+  const { form, store, callOff } = useReferralForm(documentData);
   useLeaveGuard(form.formState.isDirty);
 
   // Each saves first, so a share that fails loses nothing.
@@ -45,7 +45,7 @@ export function ReferralScreen({ labour }: LabourProps) {
   });
   const askToCallOff = useAction(async () => {
     if (
-      await ask.toConfirm({
+      await dialogs.confirm({
         title: referral.callOff,
         message: referral.callOffMessage,
         yes: words.common.yes,
@@ -57,18 +57,18 @@ export function ReferralScreen({ labour }: LabourProps) {
   });
 
   const header = (
-    <Header title={referral.title} subtitle={describeWoman(labour.case, words)}>
-      <Button isSmall tone="link" label={words.common.save} onPress={save.run} />
+    <Header title={referral.title} subtitle={describeCase(labour.case, words)}>
+      <Button size="sm" variant="ghost" label={words.common.save} onPress={save.run} />
     </Header>
   );
   const footer = (
     <>
-      <Button tone="calm" label={referral.shareText} onPress={shareText.run} />
+      <Button variant="soft" label={referral.shareText} onPress={shareText.run} />
       <Button
-        grows
+        grow
         icon="share"
         label={referral.sharePdf}
-        isBusy={sharePdf.isRunning}
+        loading={sharePdf.isRunning}
         onPress={sharePdf.run}
       />
     </>
@@ -84,11 +84,11 @@ export function ReferralScreen({ labour }: LabourProps) {
           <TextField name="escort" label={fields.escort} autoCapitalize="words" />
           <TimeField canClear name="decidedAt" label={fields.decidedAt} />
           <TimeField canClear name="leftAt" label={fields.leftAt} />
-          <TickField name="checklist" label={fields.checklist} options={REFERRAL_CHECKLIST} />
+          <CheckboxField name="checklist" label={fields.checklist} options={REFERRAL_CHECKLIST} />
         </Card>
         <ReferralPreview labour={labour} />
         {hasReferralDetails(labour.referral) && (
-          <Button tone="neutral" label={referral.callOff} onPress={askToCallOff.run} />
+          <Button variant="neutral" label={referral.callOff} onPress={askToCallOff.run} />
         )}
       </Screen>
     </FormProvider>

@@ -1,7 +1,7 @@
 import {
+  editableFieldsOf,
   hasReferralDetails,
   isUnresolved,
-  ownFieldsOf,
   referralFieldsSchema,
   toIso,
   type Referral,
@@ -10,39 +10,39 @@ import {
 import { useState } from 'react';
 import { toFormValues } from '@components/form/formValues';
 import { useRecordForm } from '@components/form/useRecordForm';
-import type { Dossier } from '@documents/dossier';
+import type { DocumentData } from '@documents/documentData';
 import { useSave } from '@hooks/queries/useSave';
-import { titleOfWarning } from '@i18n/describeWarning';
+import { titleOfWarning } from '@text/describeWarning';
 
 const formSchema = referralFieldsSchema.omit({ caseId: true });
 
 type Answers = Omit<ReferralFields, 'caseId'>;
 
 /** A new referral starts from the warnings that stand, so that in a hurry she need type nothing. */
-function suggestionFrom({ labour, judgement, locale, now }: Dossier): Answers {
-  const titles = judgement.warnings
+function suggestionFrom({ labour, assessment, locale, now }: DocumentData): Answers {
+  const titles = assessment.warnings
     .filter(isUnresolved)
     .map((warning) => titleOfWarning(warning, locale.words));
   return labour.outcome ? {} : { referralReason: titles.join('; '), decidedAt: toIso(now) };
 }
 
-export function useReferralForm(dossier: Dossier) {
-  const { labour, locale } = dossier;
+export function useReferralForm(documentData: DocumentData) {
+  const { labour, locale } = documentData;
   const { save } = useSave(labour.case.id);
   const [before, setBefore] = useState(labour.referral);
   const form = useRecordForm(
     formSchema,
-    hasReferralDetails(before) ? before : suggestionFrom(dossier),
+    hasReferralDetails(before) ? before : suggestionFrom(documentData),
   );
 
   /** Gives the dossier with the referral as saved. */
-  async function store(answers: Answers): Promise<Dossier> {
+  async function store(answers: Answers): Promise<DocumentData> {
     const referral = (await save({ entity: 'referral', before, fields: answers })).first
       .record as Referral;
     setBefore(referral);
     form.reset(toFormValues(formSchema, referral, locale.format));
-    return { ...dossier, labour: { ...labour, referral } };
+    return { ...documentData, labour: { ...labour, referral } };
   }
 
-  return { form, store, callOff: () => store(ownFieldsOf('referral', {})) };
+  return { form, store, callOff: () => store(editableFieldsOf('referral', {})) };
 }

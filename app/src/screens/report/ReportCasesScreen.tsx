@@ -3,14 +3,14 @@ import { FlatList } from 'react-native';
 import { Button } from '@components/ui/Button';
 import { Card } from '@components/ui/Card';
 import { Header } from '@components/ui/Header';
-import { Loaded } from '@components/ui/Loaded';
-import { Placard } from '@components/ui/Placard';
+import { QueryView } from '@components/ui/QueryView';
+import { EmptyMessage } from '@components/ui/EmptyMessage';
 import { Screen } from '@components/ui/Screen';
 import { Text } from '@components/ui/Text';
-import { Touch } from '@components/ui/Touch';
+import { Touchable } from '@components/ui/Touchable';
 import { useReport } from '@hooks/queries/useReport';
 import { useLocale } from '@hooks/useLocale';
-import { joinParts } from '@i18n/joinParts';
+import { joinParts } from '@utils/joinParts';
 import type { Routes } from '@navigation/routes';
 import { layout } from '@theme/layout';
 
@@ -21,23 +21,23 @@ export function ReportCasesScreen() {
 
   return (
     <Screen scrollsItself header={<Header title={label} subtitle={format.month(month)} />}>
-      <Loaded query={useReport(month)}>
+      <QueryView query={useReport(month)}>
         {({ caseList }) => (
           <FlatList
             data={caseList.filter(({ countedIn }) => countedIn.includes(tag))}
-            ListEmptyComponent={<Placard icon="report" message={words.report.noCases} />}
+            ListEmptyComponent={<EmptyMessage icon="report" message={words.report.noCases} />}
             contentContainerStyle={[layout.column, layout.page]}
             renderItem={({ item: { id: caseId, patientName, admittedAt, mrn } }) => (
               <Card style={layout.row}>
-                <Touch onPress={() => navigate('Partograph', { caseId })} style={layout.fill}>
+                <Touchable onPress={() => navigate('Partograph', { caseId })} style={layout.fill}>
                   <Text variant="strong">{patientName}</Text>
-                  <Text variant="small" color="textSoft">
+                  <Text variant="small" color="textSecondary">
                     {joinParts([format.dateTime(admittedAt), mrn])}
                   </Text>
-                </Touch>
+                </Touchable>
                 <Button
-                  isSmall
-                  tone="calm"
+                  size="sm"
+                  variant="soft"
                   label={words.audit.title}
                   aria-label={`${words.audit.title}: ${patientName}`}
                   onPress={() => navigate('Audit', { caseId })}
@@ -46,7 +46,7 @@ export function ReportCasesScreen() {
             )}
           />
         )}
-      </Loaded>
+      </QueryView>
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import { ListRow } from '@components/ui/ListRow';
 import { Text } from '@components/ui/Text';
 import { useLocale } from '@hooks/useLocale';
 import { useTheme } from '@hooks/useTheme';
-import { describeReport, type ReportLine } from '@i18n/describeReport';
+import { describeReport, type ReportLine } from '@text/describeReport';
 import { radius, space } from '@theme/metrics';
 
 export function ReportCounts({ report }: { report: Report }) {
@@ -36,11 +36,11 @@ export function ReportCounts({ report }: { report: Report }) {
         {outcomes.map((line) => (
           <View key={line.tag}>
             {row(line)}
-            <View style={[styles.bar, { backgroundColor: colors.sunken }]}>
+            <View style={[styles.bar, { backgroundColor: colors.surfaceSecondary }]}>
               <View
                 style={[
                   styles.bar,
-                  { backgroundColor: colors.action, width: `${(100 * line.count) / closed}%` },
+                  { backgroundColor: colors.primary, width: `${(100 * line.count) / closed}%` },
                 ]}
               />
             </View>

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { Button } from '@components/ui/Button';
 import { Header } from '@components/ui/Header';
 import { IconButton } from '@components/ui/IconButton';
-import { Loaded } from '@components/ui/Loaded';
+import { QueryView } from '@components/ui/QueryView';
 import { Screen } from '@components/ui/Screen';
 import { Text } from '@components/ui/Text';
-import { useWard } from '@context/WardContext';
+import { useSession } from '@context/SessionContext';
 import { registerCsv } from '@documents/csv/registerCsv';
 import { reportCsv } from '@documents/csv/reportCsv';
 import { useReport } from '@hooks/queries/useReport';
@@ -29,16 +29,16 @@ function Exports({ report }: { report: Report }) {
   return (
     <>
       <Button
-        grows
-        isSmall
-        tone="calm"
+        grow
+        size="sm"
+        variant="soft"
         icon="share"
         label={words.exportRegister}
         onPress={() => exportAs.run(words.exportRegister, registerCsv)}
       />
       <Button
-        grows
-        isSmall
+        grow
+        size="sm"
         icon="share"
         label={words.exportReport}
         onPress={() => exportAs.run(words.title, reportCsv)}
@@ -53,7 +53,7 @@ export function ReportScreen() {
     format,
     words: { report: words },
   } = useLocale();
-  const { facility } = useWard();
+  const { facility } = useSession();
   const thisMonth = localMonth(useNow(), timeZone);
   const [month, setMonth] = useState(thisMonth);
   const query = useReport(month);
@@ -66,7 +66,7 @@ export function ReportScreen() {
         <View style={layout.row}>
           <IconButton
             icon="back"
-            color="action"
+            color="primary"
             label={words.previous}
             onPress={() => setMonth(addMonths(month, -1))}
           />
@@ -75,24 +75,24 @@ export function ReportScreen() {
           </Text>
           <IconButton
             icon="forward"
-            color="action"
+            color="primary"
             label={words.next}
             disabled={month >= thisMonth}
             onPress={() => setMonth(addMonths(month, 1))}
           />
         </View>
-        <Text variant="small" color="textSoft" align="center">
+        <Text variant="small" color="textSecondary" align="center">
           {words.basis(ZONES[timeZone].label)}
         </Text>
       </View>
-      <Loaded query={query}>
+      <QueryView query={query}>
         {(report) => (
           <>
             <ReportCounts report={report} />
             <TrendChart report={report} onChooseMonth={setMonth} />
           </>
         )}
-      </Loaded>
+      </QueryView>
     </Screen>
   );
 }

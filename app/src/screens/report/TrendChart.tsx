@@ -2,7 +2,7 @@ import type { Report } from '@lahira/domain';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@components/ui/Card';
 import { Text } from '@components/ui/Text';
-import { Touch } from '@components/ui/Touch';
+import { Touchable } from '@components/ui/Touchable';
 import { useLocale } from '@hooks/useLocale';
 import { useTheme } from '@hooks/useTheme';
 import { space } from '@theme/metrics';
@@ -24,7 +24,7 @@ export function TrendChart({
     <Card title={words.report.trend}>
       <View style={styles.chart}>
         {report.trend.map(({ month, cases }) => (
-          <Touch
+          <Touchable
             key={month}
             aria-label={`${format.month(month)}: ${cases}`}
             onPress={() => onChooseMonth(month)}
@@ -35,14 +35,14 @@ export function TrendChart({
                 styles.bar,
                 {
                   height: (TALLEST_BAR * cases) / most,
-                  backgroundColor: month === report.month ? colors.action : colors.outline,
+                  backgroundColor: month === report.month ? colors.primary : colors.borderStrong,
                 },
               ]}
             />
-            <Text variant="caption" color="textSoft">
+            <Text variant="caption" color="textSecondary">
               {format.month(month, { month: 'short' })}
             </Text>
-          </Touch>
+          </Touchable>
         ))}
       </View>
     </Card>

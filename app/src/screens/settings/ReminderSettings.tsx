@@ -3,8 +3,8 @@ import { Button } from '@components/ui/Button';
 import { Card } from '@components/ui/Card';
 import { ListRow } from '@components/ui/ListRow';
 import { Notice } from '@components/ui/Notice';
-import { Touch } from '@components/ui/Touch';
-import { useLiftRingObstacles, useRingObstacles } from '@hooks/queries/useRingObstacles';
+import { Touchable } from '@components/ui/Touchable';
+import { useMissingPermissions, useRequestPermission } from '@hooks/queries/useReminderPermissions';
 import { useAction } from '@hooks/useAction';
 import { useLocale } from '@hooks/useLocale';
 import { useOverlays } from '@hooks/useOverlays';
@@ -21,8 +21,8 @@ export function ReminderSettings() {
   const { colors, isDark } = useTheme();
   const { reminders, now } = useServices();
   const { showToast } = useOverlays();
-  const { data: obstacles = [] } = useRingObstacles();
-  const { lift } = useLiftRingObstacles();
+  const { data: missingPermissions = [] } = useMissingPermissions();
+  const { lift } = useRequestPermission();
   const isOn = usePreference('remindersOn');
   const change = useChangePreferences();
 
@@ -37,30 +37,30 @@ export function ReminderSettings() {
     <View aria-hidden style={styles.toggle}>
       <Switch
         value={isOn}
-        trackColor={{ true: colors.action, false: colors.outline }}
-        thumbColor={isDark ? colors.text : colors.card}
+        trackColor={{ true: colors.primary, false: colors.borderStrong }}
+        thumbColor={isDark ? colors.text : colors.surface}
       />
     </View>
   );
   return (
     <Card>
-      <Touch
+      <Touchable
         role="switch"
         aria-label={words.title}
         aria-checked={isOn}
         onPress={() => change({ remindersOn: !isOn })}>
         <ListRow icon="reminder" title={words.title} detail={words.hint} trailing={toggle} />
-      </Touch>
+      </Touchable>
       {isOn &&
-        obstacles.map((obstacle) => (
+        missingPermissions.map((permission) => (
           <Notice
-            key={obstacle}
-            message={words[obstacle]}
-            action={{ label: words.allow, onPress: () => lift(obstacle) }}
+            key={permission}
+            message={words[permission]}
+            action={{ label: words.allow, onPress: () => lift(permission) }}
           />
         ))}
-      {isOn && !obstacles.includes('permission') && (
-        <Button isSmall tone="calm" label={words.test} onPress={sendTest.run} />
+      {isOn && !missingPermissions.includes('permission') && (
+        <Button size="sm" variant="soft" label={words.test} onPress={sendTest.run} />
       )}
     </Card>
   );

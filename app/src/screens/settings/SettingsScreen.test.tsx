@@ -1,8 +1,8 @@
-import { admission, at, CASE_ID, everythingAt } from '@lahira/domain/test/labours';
+import { at, CASE_ID, caseAdmitted, everythingAt } from '@lahira/domain/test/labours';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { atBedside, choose, renderApp, settle, tap } from '../../../test/renderApp';
+import { atBedside, choose, flush, renderApp, tap } from '../../../test/renderApp';
 
-const entries = [admission('08:00'), ...everythingAt('09:50')];
+const entries = [caseAdmitted('08:00'), ...everythingAt('09:50')];
 
 async function inSettings(prepare?) {
   const { services } = await renderApp({ entries, prepare });
@@ -30,7 +30,7 @@ it('cancels every reminder when they are switched off', async () => {
   const reminders = await inSettings();
   await waitFor(() => expect(reminders.pending).toHaveLength(3));
 
-  await settle(() => fireEvent.press(screen.getByRole('switch', { name: 'Reminders' })));
+  await flush(() => fireEvent.press(screen.getByRole('switch', { name: 'Reminders' })));
 
   await waitFor(() => expect(reminders.pending).toEqual([]));
 });
@@ -58,7 +58,7 @@ it('sends a test reminder', async () => {
 it('opens her case when a reminder is tapped', async () => {
   const reminders = await inSettings();
 
-  await settle(() => reminders.tap(CASE_ID));
+  await flush(() => reminders.tap(CASE_ID));
 
   expect(screen.getByRole('heading', { name: 'Siti Aminah' })).toBeVisible();
 });

@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { LanguageChoices } from '@components/LanguageChoices';
 import { Card } from '@components/ui/Card';
-import { Choices } from '@components/ui/Choices';
+import { ChoiceGroup } from '@components/ui/ChoiceGroup';
 import { TopHeader } from '@components/ui/Header';
 import { ListRow } from '@components/ui/ListRow';
 import { Screen } from '@components/ui/Screen';
-import { useWard } from '@context/WardContext';
-import { PAPERS } from '@documents/paper';
+import { useSession } from '@context/SessionContext';
+import { PAPERS } from '@services/paperSizes';
 import { useColleagues } from '@hooks/queries/useColleagues';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
 import { useChangePreferences, usePreference } from '@hooks/usePreference';
 import { useSyncStatus } from '@hooks/useSyncStatus';
-import { describeLastSync } from '@i18n/describeTime';
-import { joinParts } from '@i18n/joinParts';
+import { describeLastSync } from '@text/describeTime';
+import { joinParts } from '@utils/joinParts';
 import { THEME_CHOICES } from '@store/createPreferenceStore';
 import { ReminderSettings } from './ReminderSettings';
 import { SignOutButton } from './SignOutButton';
@@ -22,7 +22,7 @@ export function SettingsScreen() {
   const locale = useLocale();
   const { words } = locale;
   const { navigate } = useNavigation();
-  const { facility } = useWard();
+  const { facility } = useSession();
   const { me } = useColleagues();
   const change = useChangePreferences();
   const chosenTheme = usePreference('theme');
@@ -57,14 +57,14 @@ export function SettingsScreen() {
       <ReminderSettings />
       <Card>
         <LanguageChoices />
-        <Choices
+        <ChoiceGroup
           label={words.settings.theme}
           options={THEME_CHOICES}
           labelOf={(theme) => words.settings[theme]}
           chosen={[chosenTheme]}
           onPress={(theme) => change({ theme })}
         />
-        <Choices
+        <ChoiceGroup
           label={words.settings.paper}
           options={PAPERS}
           labelOf={String}

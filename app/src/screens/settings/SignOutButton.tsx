@@ -1,29 +1,29 @@
 import { Button } from '@components/ui/Button';
 import { useOutboxActions } from '@hooks/queries/useOutboxActions';
 import { useAction } from '@hooks/useAction';
-import { useAsk } from '@hooks/useAsk';
+import { useDialogs } from '@components/ui/useDialogs';
 import { useLocale } from '@hooks/useLocale';
-import { useSession } from '@hooks/useSession';
+import { useAuth } from '@hooks/useAuth';
 
 export function SignOutButton() {
   const { settings: words } = useLocale().words;
-  const session = useSession();
+  const auth = useAuth();
   const { sendAll } = useOutboxActions();
-  const ask = useAsk();
+  const dialogs = useDialogs();
 
   const signOut = useAction(async () => {
     const unsent = await sendAll();
     const message = unsent > 0 ? words.signOutUnsent(unsent) : words.signOutMessage;
-    if (await ask.toConfirm({ title: words.signOutTitle, message, yes: words.signOut })) {
-      await session.signOut();
+    if (await dialogs.confirm({ title: words.signOutTitle, message, yes: words.signOut })) {
+      await auth.signOut();
     }
   });
   return (
     <Button
-      tone="neutral"
+      variant="neutral"
       icon="signOut"
       label={words.signOut}
-      isBusy={signOut.isRunning}
+      loading={signOut.isRunning}
       onPress={signOut.run}
     />
   );

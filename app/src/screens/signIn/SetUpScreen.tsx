@@ -13,24 +13,24 @@ import { useForm } from 'react-hook-form';
 import type { z } from 'zod';
 import type { Enrolment } from '@api/services/facilityApi';
 import { ChoiceField } from '@components/form/ChoiceField';
-import { asTyped } from '@components/form/formValues';
+import { formSchemaOf } from '@components/form/formValues';
 import { SelectField } from '@components/form/SelectField';
 import { TextField } from '@components/form/TextField';
 import { Button } from '@components/ui/Button';
-import { Choices } from '@components/ui/Choices';
+import { ChoiceGroup } from '@components/ui/ChoiceGroup';
 import { TopHeader } from '@components/ui/Header';
 import { Text } from '@components/ui/Text';
 import { useAction } from '@hooks/useAction';
 import { useLocale } from '@hooks/useLocale';
-import { useSession } from '@hooks/useSession';
+import { useAuth } from '@hooks/useAuth';
 import { StepScreen } from './StepScreen';
 
 const WAYS = ['join', 'create'] as const;
 type Way = (typeof WAYS)[number];
 
 const SCHEMAS: Record<Way, z.ZodType<Enrolment, Fields>> = {
-  join: asTyped(joinFacilityRequestSchema),
-  create: asTyped(createFacilityRequestSchema),
+  join: formSchemaOf(joinFacilityRequestSchema),
+  create: formSchemaOf(createFacilityRequestSchema),
 };
 
 function startingValues(): Fields {
@@ -42,7 +42,7 @@ function startingValues(): Fields {
 export function SetUpScreen() {
   const { words } = useLocale();
   const { setUp } = words;
-  const { credentials, enrol, signOut } = useSession();
+  const { credentials, enrol, signOut } = useAuth();
   const [way, setWay] = useState<Way>('join');
   const form = useForm({ resolver: zodResolver(SCHEMAS[way]), defaultValues: startingValues() });
 
@@ -54,7 +54,7 @@ export function SetUpScreen() {
       onSubmit={enrol}>
       <TextField name="name" label={setUp.name} autoCapitalize="words" autoComplete="name" />
       <TextField isOptional name="regNumber" label={setUp.regNumber} autoCapitalize="characters" />
-      <Choices
+      <ChoiceGroup
         label={setUp.facility}
         options={WAYS}
         labelOf={(option) => setUp[option]}
@@ -75,12 +75,12 @@ export function SetUpScreen() {
           />
         </>
       )}
-      <Text variant="small" color="textSoft">
+      <Text variant="small" color="textSecondary">
         {way === 'join' ? setUp.joinHint : setUp.createHint}
       </Text>
       <Button
-        isSmall
-        tone="link"
+        size="sm"
+        variant="ghost"
         label={words.signIn.otherEmail}
         onPress={useAction(signOut).run}
       />

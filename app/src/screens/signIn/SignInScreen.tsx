@@ -11,14 +11,14 @@ import { Text } from '@components/ui/Text';
 import { useAction } from '@hooks/useAction';
 import { useLocale } from '@hooks/useLocale';
 import { useOverlays } from '@hooks/useOverlays';
-import { useSession } from '@hooks/useSession';
+import { useAuth } from '@hooks/useAuth';
 import { space } from '@theme/metrics';
 import { Logo } from './Logo';
 import { StepScreen } from './StepScreen';
 
 function EmailStep({ onSent }: { onSent(email: string): void }) {
   const { words } = useLocale();
-  const { credentials, wasRemoved, requestCode } = useSession();
+  const { credentials, wasRemoved, requestCode } = useAuth();
   const form = useRecordForm(codeRequestSchema, credentials);
 
   return (
@@ -32,7 +32,7 @@ function EmailStep({ onSent }: { onSent(email: string): void }) {
         <Text variant="title" role="heading">
           Lahira
         </Text>
-        <Text color="textSoft" align="center">
+        <Text color="textSecondary" align="center">
           {words.signIn.tagline}
         </Text>
       </View>
@@ -45,7 +45,7 @@ function EmailStep({ onSent }: { onSent(email: string): void }) {
         autoCapitalize="none"
         autoComplete="email"
       />
-      <Text variant="small" color="textSoft">
+      <Text variant="small" color="textSecondary">
         {words.signIn.emailHint}
       </Text>
     </StepScreen>
@@ -54,7 +54,7 @@ function EmailStep({ onSent }: { onSent(email: string): void }) {
 
 function CodeStep({ email, onOtherEmail }: { email: string; onOtherEmail(): void }) {
   const { signIn: words } = useLocale().words;
-  const { signIn, requestCode } = useSession();
+  const { signIn, requestCode } = useAuth();
   const { showToast } = useOverlays();
   const form = useRecordForm(verifyRequestSchema, { email });
   const sendAgain = useAction(() => requestCode(email).then(() => showToast(words.codeSent)));
@@ -65,7 +65,7 @@ function CodeStep({ email, onOtherEmail }: { email: string; onOtherEmail(): void
       header={<TopHeader title={words.checkMail} />}
       submitLabel={words.submit}
       onSubmit={({ code }) => signIn(email, code)}>
-      <Text color="textSoft">{words.codeHint(email)}</Text>
+      <Text color="textSecondary">{words.codeHint(email)}</Text>
       <TextField
         autoFocus
         name="code"
@@ -75,13 +75,13 @@ function CodeStep({ email, onOtherEmail }: { email: string; onOtherEmail(): void
       />
       <View>
         <Button
-          isSmall
-          tone="link"
+          size="sm"
+          variant="ghost"
           label={words.sendAgain}
-          isBusy={sendAgain.isRunning}
+          loading={sendAgain.isRunning}
           onPress={sendAgain.run}
         />
-        <Button isSmall tone="link" label={words.otherEmail} onPress={onOtherEmail} />
+        <Button size="sm" variant="ghost" label={words.otherEmail} onPress={onOtherEmail} />
       </View>
     </StepScreen>
   );

@@ -1,7 +1,7 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
-import { failureCodeOf, type FailureCode } from '@api/Failure';
+import { errorCodeOf, type AppErrorCode } from '@errors/AppError';
 import { Button } from '@components/ui/Button';
 import { Notice } from '@components/ui/Notice';
 import { Screen } from '@components/ui/Screen';
@@ -9,28 +9,28 @@ import { useAction } from '@hooks/useAction';
 import { useLocale } from '@hooks/useLocale';
 import { layout } from '@theme/layout';
 
-interface Props<Typed extends FieldValues, Checked> extends PropsWithChildren {
-  form: UseFormReturn<Typed, unknown, Checked>;
+interface Props<FormValues extends FieldValues, Checked> extends PropsWithChildren {
+  form: UseFormReturn<FormValues, unknown, Checked>;
   header?: ReactNode;
   submitLabel: string;
   onSubmit(values: Checked): Promise<void>;
 }
 
 /** One step of signing in. A failure stays on screen, with what she typed, until she tries again. */
-export function StepScreen<Typed extends FieldValues, Checked>({
+export function StepScreen<FormValues extends FieldValues, Checked>({
   form,
   header,
   submitLabel,
   onSubmit,
   children,
-}: Props<Typed, Checked>) {
+}: Props<FormValues, Checked>) {
   const { words } = useLocale();
-  const [failure, setFailure] = useState<FailureCode>();
+  const [failure, setFailure] = useState<AppErrorCode>();
   const submit = useAction(() => {
     setFailure(undefined);
     return form
       .handleSubmit(onSubmit)()
-      .catch((error: unknown) => setFailure(failureCodeOf(error)));
+      .catch((error: unknown) => setFailure(errorCodeOf(error)));
   });
 
   const footer = (
@@ -38,7 +38,7 @@ export function StepScreen<Typed extends FieldValues, Checked>({
       {failure && <Notice message={words.errors[failure]} />}
       <Button
         label={failure === 'unreachable' ? words.common.retry : submitLabel}
-        isBusy={submit.isRunning}
+        loading={submit.isRunning}
         onPress={submit.run}
       />
     </View>

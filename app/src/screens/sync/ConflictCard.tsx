@@ -1,22 +1,22 @@
-import { lastWriterOf, toEntry, type Case, type Tagged } from '@lahira/domain';
+import { lastWriterOf, toEntry, type Case, type EntityRecord } from '@lahira/domain';
 import { View } from 'react-native';
 import { SyncMark } from '@components/SyncMark';
 import { Button } from '@components/ui/Button';
 import { Card } from '@components/ui/Card';
 import { Text } from '@components/ui/Text';
 import type { Conflict } from '@db/localLabour';
-import type { Choice } from '@db/settleConflict';
+import type { Choice } from '@db/resolveConflict';
 import { useColleagues } from '@hooks/queries/useColleagues';
 import { useOutboxActions } from '@hooks/queries/useOutboxActions';
 import { useAction } from '@hooks/useAction';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
 import { useOverlays } from '@hooks/useOverlays';
-import { describeWoman } from '@i18n/describeWoman';
+import { describeCase } from '@text/describeCase';
 import { layout } from '@theme/layout';
 import { describeCopy } from './describeCopy';
 
-export function ConflictCard({ patient, conflict }: { patient: Case; conflict: Conflict }) {
+export function ConflictCard({ caseRecord, conflict }: { caseRecord: Case; conflict: Conflict }) {
   const locale = useLocale();
   const { words, format } = locale;
   const { nameOf } = useColleagues();
@@ -27,7 +27,7 @@ export function ConflictCard({ patient, conflict }: { patient: Case; conflict: C
 
   function side(choice: Choice, label: string) {
     const { entity, [choice]: record } = conflict;
-    const entry = toEntry({ entity, record } as Tagged);
+    const entry = toEntry({ entity, record } as EntityRecord);
     return (
       <View testID={`copy-${choice}`} style={[layout.fill, layout.stack]}>
         <View style={layout.grow}>
@@ -37,19 +37,19 @@ export function ConflictCard({ patient, conflict }: { patient: Case; conflict: C
           )}
           <Text
             variant="small"
-            color="textSoft">{`${nameOf(lastWriterOf(record))}, ${format.moment(record.updatedAt, now)}`}</Text>
+            color="textSecondary">{`${nameOf(lastWriterOf(record))}, ${format.moment(record.updatedAt, now)}`}</Text>
         </View>
-        <Button isSmall tone="calm" label={label} onPress={() => keep.run(choice)} />
+        <Button size="sm" variant="soft" label={label} onPress={() => keep.run(choice)} />
       </View>
     );
   }
 
   return (
-    <Card title={describeWoman(patient, words)}>
+    <Card title={describeCase(caseRecord, words)}>
       <View style={layout.row}>
         <SyncMark state="conflict" />
       </View>
-      <Text variant="small" color="textSoft">
+      <Text variant="small" color="textSecondary">
         {words.sync.conflictHint}
       </Text>
       <View style={layout.columns}>

@@ -3,67 +3,69 @@ import { Card } from '@components/ui/Card';
 import { Header } from '@components/ui/Header';
 import { ListRow } from '@components/ui/ListRow';
 import { Notice } from '@components/ui/Notice';
-import { Placard } from '@components/ui/Placard';
+import { EmptyMessage } from '@components/ui/EmptyMessage';
 import { Screen } from '@components/ui/Screen';
 import { Text } from '@components/ui/Text';
-import { useWard } from '@context/WardContext';
+import { useSession } from '@context/SessionContext';
 import { useOpenLabours } from '@hooks/queries/useLabours';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
 import { useSyncStatus } from '@hooks/useSyncStatus';
-import { describeLastSync } from '@i18n/describeTime';
-import { describeWoman } from '@i18n/describeWoman';
-import { joinParts } from '@i18n/joinParts';
-import { Loaded } from '@components/ui/Loaded';
+import { describeLastSync } from '@text/describeTime';
+import { describeCase } from '@text/describeCase';
+import { joinParts } from '@utils/joinParts';
+import { QueryView } from '@components/ui/QueryView';
 import type { LocalLabour } from '@db/localLabour';
 import { ConflictCard } from './ConflictCard';
 import { describeCopy } from './describeCopy';
-import { RefusalCard } from './RefusalCard';
+import { DeniedWriteCard } from './DeniedWriteCard';
 
 const MOST_WAITING_SHOWN = 30;
 
-function Unsettled({ labours }: { labours: LocalLabour[] }) {
+function UnsyncedWrites({ labours }: { labours: LocalLabour[] }) {
   const locale = useLocale();
   const { words, format } = locale;
   const now = useNow();
   const conflicts = labours.flatMap((labour) =>
     labour.conflicts.map((conflict) => (
-      <ConflictCard key={conflict.mine.id} patient={labour.case} conflict={conflict} />
+      <ConflictCard key={conflict.mine.id} caseRecord={labour.case} conflict={conflict} />
     )),
   );
-  const refusals = labours.flatMap((labour) =>
-    labour.refusals.map((refusal) => (
-      <RefusalCard key={refusal.write.writeId} patient={labour.case} refusal={refusal} />
+  const deniedWrites = labours.flatMap((labour) =>
+    labour.deniedWrites.map((refusal) => (
+      <DeniedWriteCard key={refusal.write.writeId} caseRecord={labour.case} refusal={refusal} />
     )),
   );
   const waiting = labours.flatMap((labour) =>
-    labour.ownWrites
+    labour.queuedWrites
       .filter(({ state }) => state === 'pending')
-      .map((own) => ({ ...own, patient: labour.case })),
+      .map((own) => ({ ...own, caseRecord: labour.case })),
   );
 
-  if (conflicts.length + refusals.length + waiting.length === 0) {
-    return <Placard icon="synced" message={words.sync.allSent} />;
+  if (conflicts.length + deniedWrites.length + waiting.length === 0) {
+    return <EmptyMessage icon="synced" message={words.sync.allSent} />;
   }
   return (
     <>
       {conflicts}
-      {refusals}
+      {deniedWrites}
       {waiting.length > 0 && (
         <Card title={`${words.syncStates.pending}: ${format.number(waiting.length)}`}>
-          {waiting.slice(0, MOST_WAITING_SHOWN).map(({ write, copy, patient }) => (
+          {waiting.slice(0, MOST_WAITING_SHOWN).map(({ write, copy, caseRecord }) => (
             <ListRow
               key={write.writeId}
               icon="pending"
               title={describeCopy(write.entity, copy, locale)}
               detail={joinParts([
                 format.moment(write.editedAt, now),
-                describeWoman(patient, words),
+                describeCase(caseRecord, words),
               ])}
             />
           ))}
           {waiting.length > MOST_WAITING_SHOWN && (
-            <Text color="textSoft">{words.sync.andMore(waiting.length - MOST_WAITING_SHOWN)}</Text>
+            <Text color="textSecondary">
+              {words.sync.andMore(waiting.length - MOST_WAITING_SHOWN)}
+            </Text>
           )}
         </Card>
       )}
@@ -74,7 +76,7 @@ function Unsettled({ labours }: { labours: LocalLabour[] }) {
 export function SyncStatusScreen() {
   const locale = useLocale();
   const { words } = locale;
-  const { sync } = useWard();
+  const { sync } = useSession();
   const failure = useSyncStatus('failure');
   const isSyncing = useSyncStatus('isSyncing');
   const lastSync = describeLastSync(useSyncStatus('syncedAt'), useNow(), locale);
@@ -84,15 +86,17 @@ export function SyncStatusScreen() {
       header={<Header title={words.sync.title} subtitle={lastSync} />}
       footer={
         <Button
-          grows
+          grow
           icon="sync"
           label={words.sync.syncNow}
-          isBusy={isSyncing}
+          loading={isSyncing}
           onPress={sync.syncNow}
         />
       }>
-      {failure && <Notice tone="inverse" icon="offline" message={words.errors[failure]} />}
-      <Loaded query={useOpenLabours()}>{(labours) => <Unsettled labours={labours} />}</Loaded>
+      {failure && <Notice variant="inverse" icon="offline" message={words.errors[failure]} />}
+      <QueryView query={useOpenLabours()}>
+        {(labours) => <UnsyncedWrites labours={labours} />}
+      </QueryView>
     </Screen>
   );
 }

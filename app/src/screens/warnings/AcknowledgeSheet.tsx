@@ -1,7 +1,7 @@
 import {
+  acknowledgedFindings,
   acknowledgementFieldsSchema,
   toIso,
-  whatSheSaw,
   type Case,
   type Warning,
 } from '@lahira/domain';
@@ -11,37 +11,37 @@ import { useRecordForm } from '@components/form/useRecordForm';
 import { Button } from '@components/ui/Button';
 import { Notice } from '@components/ui/Notice';
 import { Sheet } from '@components/ui/Sheet';
-import { warningLook } from '@components/warningLook';
+import { warningAppearance } from '@components/warningAppearance';
 import { useSave } from '@hooks/queries/useSave';
 import { useLocale } from '@hooks/useLocale';
 import { useServices } from '@hooks/useServices';
 import { useSubmit } from '@hooks/useSubmit';
-import { describeWarning } from '@i18n/describeWarning';
-import { describeWoman } from '@i18n/describeWoman';
-import { useAsk } from '@hooks/useAsk';
+import { describeWarning } from '@text/describeWarning';
+import { describeCase } from '@text/describeCase';
+import { useDialogs } from '@components/ui/useDialogs';
 
 const noteSchema = acknowledgementFieldsSchema.pick({ note: true });
 
 interface Props {
-  patient: Case;
+  caseRecord: Case;
   /** As she saw it. A reading that arrives while she writes is not covered. */
   warning: Warning;
   close(): void;
 }
 
-export function AcknowledgeSheet({ patient, warning, close }: Props) {
+export function AcknowledgeSheet({ caseRecord, warning, close }: Props) {
   const locale = useLocale();
   const { words } = locale;
   const { now } = useServices();
-  const { save } = useSave(patient.id);
-  const ask = useAsk();
+  const { save } = useSave(caseRecord.id);
+  const dialogs = useDialogs();
   const form = useRecordForm(noteSchema);
   const { isDirty } = form.formState;
 
   const submit = useSubmit(form, async ({ note }) => {
     await save({
       entity: 'acknowledgement',
-      fields: { ...whatSheSaw(warning), note, acknowledgedAt: toIso(now()) },
+      fields: { ...acknowledgedFindings(warning), note, acknowledgedAt: toIso(now()) },
     });
     close();
   });
@@ -49,10 +49,13 @@ export function AcknowledgeSheet({ patient, warning, close }: Props) {
   return (
     <Sheet
       title={words.warnings.acknowledge}
-      subtitle={describeWoman(patient, words)}
+      subtitle={describeCase(caseRecord, words)}
       footer={<Button label={words.warnings.acknowledge} onPress={submit.run} />}
-      onClose={() => ask.beforeLeaving(isDirty, close)}>
-      <Notice {...warningLook(warning)} message={describeWarning(warning, patient, locale)} />
+      onClose={() => dialogs.confirmDiscard(isDirty, close)}>
+      <Notice
+        {...warningAppearance(warning)}
+        message={describeWarning(warning, caseRecord, locale)}
+      />
       <FormProvider {...form}>
         <TextField multiline isOptional name="note" label={words.warnings.note} />
       </FormProvider>

@@ -3,16 +3,16 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Button } from '@components/ui/Button';
 import { Card } from '@components/ui/Card';
-import { Pill } from '@components/ui/Pill';
+import { Badge } from '@components/ui/Badge';
 import { Text } from '@components/ui/Text';
-import { warningLook } from '@components/warningLook';
+import { warningAppearance } from '@components/warningAppearance';
 import type { LabourProps } from '@components/WithLabour';
 import { useColleagues } from '@hooks/queries/useColleagues';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
 import { useOverlays } from '@hooks/useOverlays';
-import { describeFinding, titleOfWarning } from '@i18n/describeWarning';
-import { joinParts } from '@i18n/joinParts';
+import { describeFinding, titleOfWarning } from '@text/describeWarning';
+import { joinParts } from '@utils/joinParts';
 import { layout } from '@theme/layout';
 import { AcknowledgeSheet } from './AcknowledgeSheet';
 
@@ -37,7 +37,7 @@ export function WarningCard({ labour, warning }: LabourProps & { warning: Warnin
   );
   const acknowledge = () =>
     openSheet((close) => (
-      <AcknowledgeSheet patient={labour.case} warning={warning} close={close} />
+      <AcknowledgeSheet caseRecord={labour.case} warning={warning} close={close} />
     ));
   const canRefer = urgent && isUnresolved(warning);
   const canAcknowledge = state === 'open' && !labour.outcome;
@@ -46,8 +46,8 @@ export function WarningCard({ labour, warning }: LabourProps & { warning: Warnin
     <Card testID={`warning-${warning.ruleCode}`}>
       <View style={layout.stack}>
         <View style={layout.row}>
-          <Pill
-            {...warningLook(warning)}
+          <Badge
+            {...warningAppearance(warning)}
             label={joinParts([
               words[state],
               resolvedAt !== undefined && format.moment(resolvedAt, now),
@@ -68,7 +68,7 @@ export function WarningCard({ labour, warning }: LabourProps & { warning: Warnin
           </View>
         )}
         {acknowledgement && (
-          <Text variant="small" color="textSoft">
+          <Text variant="small" color="textSecondary">
             {joinParts(
               [
                 words.acknowledgedBy(
@@ -86,15 +86,15 @@ export function WarningCard({ labour, warning }: LabourProps & { warning: Warnin
         <View style={layout.wrap}>
           {canRefer && (
             <Button
-              grows
-              tone="inverse"
+              grow
+              variant="inverse"
               icon="refer"
               label={words.refer}
               onPress={() => navigate('Referral', { caseId: labour.case.id })}
             />
           )}
           {canAcknowledge && (
-            <Button grows tone="calm" label={words.acknowledge} onPress={acknowledge} />
+            <Button grow variant="soft" label={words.acknowledge} onPress={acknowledge} />
           )}
         </View>
       )}

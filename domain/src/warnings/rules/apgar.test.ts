@@ -1,4 +1,4 @@
-import { birth, labourWith, verdictOf } from '../../../test/labours';
+import { birth, labourWith, warningStatus } from '../../../test/labours';
 
 it.each([
   [{ apgar5: 7 }, 'none'],
@@ -6,6 +6,6 @@ it.each([
   [{ apgar5: 0 }, 'urgent'],
   [{ apgar1: 3 }, 'none'],
   [{ apgar5: 0, liveBirth: false }, 'none'],
-])('a birth with %j is %s', (details, verdict) => {
-  expect(verdictOf('apgar_low', labourWith(birth('10:00', details)))).toBe(verdict);
+])('a birth with %j is %s', (details, status) => {
+  expect(warningStatus('apgar_low', labourWith(birth('10:00', details)))).toBe(status);
 });

@@ -1,9 +1,9 @@
 import { withoutDeleted, type Labour } from '../../labour/labour';
 import { minuteOf } from '../../time';
-import type { Run } from '../warning';
+import type { Episode } from '../warning';
 
 /** A live baby under 7 at five minutes. It never resolves. */
-export function apgarRuns({ births }: Labour): Run[] {
+export function apgarEpisodes({ births }: Labour): Episode[] {
   const findings = withoutDeleted(births)
     .flatMap(({ id, fetus, birthAt, liveBirth, apgar5 }) =>
       liveBirth && apgar5 !== undefined && apgar5 < 7

@@ -5,7 +5,7 @@ const abnormalHeartRate: ReadingRule<'fhr'> = {
   type: 'fhr',
   isAbnormal: ({ bpm }) => bpm < 110 || bpm > 160,
   isUrgent: ({ bpm }) => bpm < 100 || bpm > 180,
-  badness: ({ bpm }) => Math.max(110 - bpm, bpm - 160),
+  severity: ({ bpm }) => Math.max(110 - bpm, bpm - 160),
   offScale: ['absent', 'below', 'above'],
 };
 

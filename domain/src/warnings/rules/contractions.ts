@@ -22,7 +22,7 @@ const longContractions: ReadingRule<'contraction'> = {
   type: 'contraction',
   isAbnormal: ({ seconds = 0 }) => seconds > 60,
   isUrgent: (_, { oxytocinRunning }) => oxytocinRunning,
-  badness: ({ seconds = 0 }) => seconds,
+  severity: ({ seconds = 0 }) => seconds,
 };
 
 const weakContractions: ReadingRule<'contraction'> = {
@@ -30,7 +30,7 @@ const weakContractions: ReadingRule<'contraction'> = {
   type: 'contraction',
   opensOnlyWhen: ({ activePhaseBegun }) => activePhaseBegun,
   isAbnormal: ({ count, seconds = 0 }) => count <= 2 || seconds < 20,
-  badness: ({ count, seconds = 0 }) => -count * seconds,
+  severity: ({ count, seconds = 0 }) => -count * seconds,
 };
 
 export const CONTRACTION_RULES = [

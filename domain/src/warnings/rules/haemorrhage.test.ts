@@ -6,18 +6,18 @@ import {
   bp,
   labourWith,
   pulse,
-  verdictOf,
   warningOf,
+  warningStatus,
 } from '../../../test/labours';
 
 const born = birth('10:00');
-const verdictWith = (...entries) => verdictOf('haemorrhage', labourWith(born, ...entries));
+const verdictWith = (...entries) => warningStatus('haemorrhage', labourWith(born, ...entries));
 
 it.each([
   [249, 'none'],
   [250, 'urgent'],
-])('after 250 mL, %i mL more is %s', (ml, verdict) => {
-  expect(verdictWith(bloodLoss('10:15', 250), bloodLoss('10:30', ml))).toBe(verdict);
+])('after 250 mL, %i mL more is %s', (ml, status) => {
+  expect(verdictWith(bloodLoss('10:15', 250), bloodLoss('10:30', ml))).toBe(status);
 });
 
 it.each([
@@ -28,8 +28,8 @@ it.each([
   ['BP 100/59', 'urgent', bp('10:20', 100, 59)],
   ['a BP too low to read', 'urgent', bp('10:20', 'absent')],
   ['pulse 110 from before the birth', 'none', pulse('09:59', 110)],
-])('300 mL with %s is %s', (_, verdict, vital) => {
-  expect(verdictWith(bloodLoss('10:15', 300), vital)).toBe(verdict);
+])('300 mL with %s is %s', (_, status, vital) => {
+  expect(verdictWith(bloodLoss('10:15', 300), vital)).toBe(status);
 });
 
 it('does not open at 299 mL with pulse 110', () => {

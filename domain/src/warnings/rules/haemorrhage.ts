@@ -1,6 +1,6 @@
-import type { Course } from '../../labour/course';
+import type { Timeline } from '../../labour/timeline';
 import { isMeasured, type Reading } from '../../labour/readings';
-import type { Finding, Run } from '../warning';
+import type { Episode, Finding } from '../warning';
 
 const HAEMORRHAGE_ML = 500;
 const HAEMORRHAGE_WITH_SHOCK_ML = 300;
@@ -35,7 +35,7 @@ function isShockSign(vital: Reading): boolean {
  * It never resolves. A pulse above the systolic needs no check of its own: either the pulse is
  * above 100 or the systolic is below it.
  */
-export function haemorrhageRuns({ readings, milestones }: Course): Run[] {
+export function haemorrhageEpisodes({ readings, milestones }: Timeline): Episode[] {
   const { firstBirthAt = Infinity } = milestones;
   const totals = runningTotals(readings);
   const signs = readings.filter((reading) => reading.at >= firstBirthAt && isShockSign(reading));

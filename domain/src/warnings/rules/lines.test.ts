@@ -1,4 +1,4 @@
-import { dilation, labourWith, verdictOf } from '../../../test/labours';
+import { dilation, labourWith, warningStatus } from '../../../test/labours';
 
 const start = dilation('10:00', 4);
 
@@ -9,12 +9,12 @@ it.each([
   ['14:45', 'alert_line', 'urgent'],
   ['15:00', 'action_line', 'none'],
   ['15:01', 'action_line', 'urgent'],
-])('after 4 cm at 10:00, 5 cm at %s makes %s %s', (clock, ruleCode, verdict) => {
-  expect(verdictOf(ruleCode, labourWith(start, dilation(clock, 5)))).toBe(verdict);
+])('after 4 cm at 10:00, 5 cm at %s makes %s %s', (clock, ruleCode, status) => {
+  expect(warningStatus(ruleCode, labourWith(start, dilation(clock, 5)))).toBe(status);
 });
 
 it('resolves the alert when a later examination is back on the line', () => {
   expect(
-    verdictOf('alert_line', labourWith(start, dilation('12:00', 5), dilation('14:00', 8))),
+    warningStatus('alert_line', labourWith(start, dilation('12:00', 5), dilation('14:00', 8))),
   ).toBe('resolved');
 });

@@ -1,9 +1,9 @@
-import type { Course } from '../../labour/course';
+import type { Timeline } from '../../labour/timeline';
 import { ACTION_LINE_LAG } from '../../labour/progress';
 import { MINUTE } from '../../time';
-import { collectRuns } from '../collectRuns';
+import { collectEpisodes } from '../collectEpisodes';
 import type { RuleCode } from '../ruleCodes';
-import type { Run } from '../warning';
+import type { Episode } from '../warning';
 
 /** On paper's half-hour grid, a mark this close is plotted on the action line. */
 export const NEARING_ACTION_LAG = ACTION_LINE_LAG - 15 * MINUTE;
@@ -19,14 +19,14 @@ const LINE_RULES: LineRule[] = [
   { code: 'action_line', opensAboveLag: ACTION_LINE_LAG, urgentFromLag: ACTION_LINE_LAG },
 ];
 
-export function lineRuns({ progress }: Course, now: number): Run[] {
+export function lineEpisodes({ progress }: Timeline, now: number): Episode[] {
   return LINE_RULES.flatMap(({ code, opensAboveLag, urgentFromLag }) => {
     const verdicts = (progress?.examinations ?? []).map((reading) => ({
       reading,
       abnormal: reading.lag > opensAboveLag,
       urgent: reading.lag >= urgentFromLag,
-      badness: reading.lag,
+      severity: reading.lag,
     }));
-    return collectRuns(code, verdicts, now);
+    return collectEpisodes(code, verdicts, now);
   });
 }

@@ -7,8 +7,8 @@ import { LABEL_WIDTH } from '@chart/drawPanels';
 import { idsNear } from '@chart/idsNear';
 import { PanelLabels } from '@components/chart/PanelLabels';
 import { Button } from '@components/ui/Button';
-import { Pill } from '@components/ui/Pill';
-import { useIsInFront } from '@hooks/useIsInFront';
+import { Badge } from '@components/ui/Badge';
+import { useIsForeground } from '@hooks/useIsForeground';
 import { useLocale } from '@hooks/useLocale';
 import { useTheme } from '@hooks/useTheme';
 import { layout } from '@theme/layout';
@@ -33,9 +33,9 @@ export function LiveChart({ labour, width, onTapEntries }: LabourViewProps & { w
   const stepZoom = (steps: number) => setZoom(ZOOMS[ZOOMS.indexOf(zoom) + steps] ?? zoom);
 
   // A new reading, a turn of the phone or a return to the app brings the present back into view.
-  const isInFront = useIsInFront();
+  const isForeground = useIsForeground();
   const showPresent = useEffectEvent(() => scrollTo(focusAt));
-  useEffect(() => showPresent(), [lastEntryAt, isInFront, width]);
+  useEffect(() => showPresent(), [lastEntryAt, isForeground, width]);
 
   return (
     <View
@@ -43,7 +43,7 @@ export function LiveChart({ labour, width, onTapEntries }: LabourViewProps & { w
       style={[
         layout.fill,
         styles.chart,
-        { backgroundColor: colors.card, borderColor: colors.hairline },
+        { backgroundColor: colors.surface, borderColor: colors.border },
       ]}>
       <ClockStrip axis={axis} offset={offset} firstTile={firstTile} />
       <ScrollView>
@@ -62,7 +62,7 @@ export function LiveChart({ labour, width, onTapEntries }: LabourViewProps & { w
                   <View
                     style={[
                       styles.nowLine,
-                      { left: xOf(axis, present), backgroundColor: colors.action },
+                      { left: xOf(axis, present), backgroundColor: colors.primary },
                     ]}
                   />
                 )}
@@ -72,22 +72,22 @@ export function LiveChart({ labour, width, onTapEntries }: LabourViewProps & { w
         </View>
         {lastEntryAt === undefined && (
           <View style={styles.emptyLabel}>
-            <Pill label={words.noObservations} />
+            <Badge label={words.noObservations} />
           </View>
         )}
         <View style={layout.row}>
           <Button
-            grows
-            isSmall
-            tone="link"
+            grow
+            size="sm"
+            variant="ghost"
             icon="zoomOut"
             label={words.zoomOut}
             onPress={() => stepZoom(-1)}
           />
           <Button
-            grows
-            isSmall
-            tone="link"
+            grow
+            size="sm"
+            variant="ghost"
             icon="zoomIn"
             label={words.zoomIn}
             onPress={() => stepZoom(1)}

@@ -2,7 +2,7 @@ import { minuteOf } from '@lahira/domain';
 import { useMemo } from 'react';
 import { spanCovering } from '@chart/axis';
 import { drawPanels } from '@chart/drawPanels';
-import { plotOf } from '@chart/scene';
+import { plotOf } from '@chart/chartModel';
 import { withSyncMarks } from '@chart/withSyncMarks';
 import { syncStatesOf, type LocalLabour } from '@db/localLabour';
 import { useLocale } from '@hooks/useLocale';

@@ -1,0 +1,31 @@
+import { Platform } from 'react-native';
+import { AndroidDateTimePicker } from '@components/dateTimePicker/AndroidDateTimePicker';
+import { findApiUrl } from '@services/apiUrl';
+import type { DeviceServices } from '@services/deviceServices';
+import { IosDateTimePicker } from '@components/dateTimePicker/IosDateTimePicker';
+import { phoneBackButton } from '@services/phoneBackButton';
+import { createPhoneConnectivity } from '@services/phoneConnectivity';
+import { phoneDatabases } from '@services/phoneDatabases';
+import { phoneFiles } from '@services/phoneFiles';
+import { phoneKeystore } from '@services/phoneKeystore';
+import { phonePdf } from '@services/phonePdf';
+import { phoneReminders } from '@services/phoneReminders';
+import { phoneSettings } from '@services/phoneSettings';
+import { phoneSharing } from '@services/phoneSharing';
+
+const apiUrl = findApiUrl();
+
+export const phoneServices: DeviceServices = {
+  apiUrl,
+  now: Date.now,
+  databases: phoneDatabases,
+  keystore: phoneKeystore,
+  settings: phoneSettings,
+  connectivity: createPhoneConnectivity(apiUrl),
+  reminders: phoneReminders,
+  pdf: phonePdf,
+  files: phoneFiles,
+  sharing: phoneSharing,
+  backButton: phoneBackButton,
+  DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
+};

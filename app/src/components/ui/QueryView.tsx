@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { errorCodeOf } from '@errors/AppError';
+import type { QueryState } from '@hooks/queries/QueryState';
+import { useLocale } from '@hooks/useLocale';
+import { useTheme } from '@hooks/useTheme';
+import { layout } from '@theme/layout';
+import { Button } from './Button';
+import { EmptyMessage } from './EmptyMessage';
+
+interface Props<Data> {
+  query: QueryState<Data>;
+  children(data: Data): ReactNode;
+}
+
+/** A query's loading and error states, and then its data. */
+export function QueryView<Data>({ query: { data, error, refetch }, children }: Props<Data>) {
+  const { words } = useLocale();
+  const { colors } = useTheme();
+  if (error) {
+    const code = errorCodeOf(error);
+    return (
+      <EmptyMessage
+        icon={code === 'unreachable' ? 'offline' : 'notice'}
+        title={words.common.loadFailed}
+        message={words.errors[code]}>
+        <Button label={words.common.retry} onPress={refetch} />
+      </EmptyMessage>
+    );
+  }
+  if (data === undefined) {
+    return (
+      <ActivityIndicator
+        aria-label={words.common.loading}
+        size="large"
+        color={colors.primary}
+        style={layout.fill}
+      />
+    );
+  }
+  return children(data);
+}

@@ -1,0 +1,29 @@
+import type { StoreApi } from 'zustand';
+import { createFileSharer, type FileSharer } from '@documents/createFileSharer';
+import type { DeviceServices } from '@services/deviceServices';
+import { createAuthStore, type AuthState } from '@store/createAuthStore';
+import { createOverlayStore, type Overlays } from '@store/createOverlayStore';
+import { createPreferenceStore, type PreferenceState } from '@store/createPreferenceStore';
+import { requiredContext } from './requiredContext';
+
+/** Made once for each `App`, not for each module, so that a test can run several phones. */
+export interface AppContextValue {
+  services: DeviceServices;
+  auth: StoreApi<AuthState>;
+  preferences: StoreApi<PreferenceState>;
+  overlays: StoreApi<Overlays>;
+  shareFile: FileSharer;
+}
+
+export function createAppContext(services: DeviceServices): AppContextValue {
+  const overlays = createOverlayStore();
+  return {
+    services,
+    auth: createAuthStore(services),
+    preferences: createPreferenceStore(services.settings),
+    overlays,
+    shareFile: createFileSharer(services, overlays.getState().showError),
+  };
+}
+
+export const [AppContext, useAppContext] = requiredContext<AppContextValue>('AppContext');

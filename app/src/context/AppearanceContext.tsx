@@ -1,0 +1,36 @@
+import { useMemo, type PropsWithChildren } from 'react';
+import { StatusBar, useColorScheme } from 'react-native';
+import { useStore } from 'zustand';
+import { createLocale, type Locale } from '@i18n/locale';
+import { darkColors, lightColors, type Colors } from '@theme/colors';
+import { useAppContext } from './AppContext';
+import { requiredContext } from './requiredContext';
+
+interface Appearance {
+  locale: Locale;
+  theme: { isDark: boolean; colors: Colors };
+}
+
+const [AppearanceContext, useAppearance] = requiredContext<Appearance>('AppearanceContext');
+export { useAppearance };
+
+/** Works out the language and the theme once, for every piece of text on the screen. */
+export function AppearanceProvider({ children }: PropsWithChildren) {
+  const { preferences, auth } = useAppContext();
+  const { language, theme: themeChoice } = useStore(preferences);
+  const systemScheme = useColorScheme();
+  const timeZone = useStore(auth).session?.facility.timeZone ?? 'Asia/Jakarta';
+  const isDark = (themeChoice === 'system' ? systemScheme : themeChoice) === 'dark';
+
+  const locale = useMemo(() => createLocale(language, timeZone), [language, timeZone]);
+  const appearance = useMemo(
+    () => ({ locale, theme: { isDark, colors: isDark ? darkColors : lightColors } }),
+    [locale, isDark],
+  );
+  return (
+    <AppearanceContext value={appearance}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      {children}
+    </AppearanceContext>
+  );
+}

@@ -1,0 +1,4 @@
+import type { Session } from '@session/openSession';
+import { requiredContext } from './requiredContext';
+
+export const [SessionContext, useSession] = requiredContext<Session>('SessionContext');

@@ -1,0 +1,18 @@
+import { assessLabour, type Assessment } from '@lahira/domain';
+import type { LocalLabour } from '@db/localLabour';
+import { useNow } from './useNow';
+
+const lastAssessed = new WeakMap<LocalLabour, { now: number; assessment: Assessment }>();
+
+/** The list, the chart's screen, a sheet and the reminders all ask; one of them does the work. */
+export function assessmentOf(labour: LocalLabour, now: number): Assessment {
+  const last = lastAssessed.get(labour);
+  const assessment =
+    last?.now === now ? last.assessment : assessLabour(labour, now, labour.withServerCopies);
+  lastAssessed.set(labour, { now, assessment });
+  return assessment;
+}
+
+export function useAssessment(labour: LocalLabour): Assessment {
+  return assessmentOf(labour, useNow());
+}

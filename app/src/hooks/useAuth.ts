@@ -1,0 +1,7 @@
+import { useStore } from 'zustand';
+import { useAppContext } from '@context/AppContext';
+import type { AuthState } from '@store/createAuthStore';
+
+export function useAuth(): AuthState {
+  return useStore(useAppContext().auth);
+}

@@ -1,0 +1,22 @@
+import { babiesOf } from '@lahira/domain';
+import { useSession } from '@context/SessionContext';
+import type { LocalLabour } from '@db/localLabour';
+import type { DocumentData } from '@documents/documentData';
+import { useColleagues } from './queries/useColleagues';
+import { useAssessment } from './useAssessment';
+import { useLocale } from './useLocale';
+import { useNow } from './useNow';
+
+export function useDocumentData(labour: LocalLabour): DocumentData {
+  const { me, find } = useColleagues();
+  const [birth] = babiesOf(labour);
+  return {
+    labour,
+    assessment: useAssessment(labour),
+    facility: useSession().facility,
+    midwife: me,
+    attendant: (birth && find(birth.recordedBy)) ?? me,
+    locale: useLocale(),
+    now: useNow(),
+  };
+}

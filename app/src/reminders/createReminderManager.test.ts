@@ -1,0 +1,115 @@
+import { localClock, series } from '@lahira/domain';
+import {
+  assessed,
+  at,
+  birth,
+  CASE_ID,
+  contraction,
+  everythingAt,
+  fhr,
+  labourWith,
+  pulse,
+} from '@lahira/domain/test/labours';
+import { FakeReminders } from '../../test/fakeReminders';
+import { emptyDatabase } from '../../test/oldSqlite';
+import { createReminderManager } from './createReminderManager';
+
+const TEXTS = { overdue: { title: 'overdue' }, warning: { title: 'warning' } };
+const upToDate = everythingAt('10:00');
+let db;
+let reminders;
+let manager;
+let now;
+
+function startApp() {
+  reminders = new FakeReminders();
+  manager = createReminderManager({ reminders, now: () => now }, db);
+}
+
+function planAt(clock, entries, isEntering?) {
+  now = at(clock);
+  return manager.update(
+    [{ caseId: CASE_ID, ...assessed(labourWith(...entries), clock) }],
+    TEXTS,
+    isEntering,
+  );
+}
+
+const described = (list) =>
+  list
+    .sort((a, b) => a.fireAt - b.fireAt)
+    .map(({ type, fireAt }) => `${type} ${localClock(fireAt, 'Asia/Jakarta')}`);
+const ringsUntil = (clock) => described(reminders.ringUntil(at(clock)));
+
+beforeEach(async () => {
+  db = await emptyDatabase();
+  startApp();
+});
+
+it('rings 5 minutes after each due time, once for those that fall due together', async () => {
+  await planAt('10:00', upToDate);
+
+  expect(ringsUntil('23:00')).toEqual(['fhr 10:35', 'temp 12:05', 'bp 14:05']);
+});
+
+it('rings once for a round whose readings were a minute or two apart', async () => {
+  await planAt('10:03', [...upToDate, contraction('10:01', 3, 40), pulse('10:03', 80)]);
+
+  expect(ringsUntil('11:00')).toEqual(['fhr 10:35']);
+});
+
+it('still rings for the rest of a round when only its first reading was taken', async () => {
+  await planAt('10:00', upToDate);
+
+  await planAt('10:30', [...upToDate, fhr('10:30', 140)]);
+
+  expect(ringsUntil('11:30')).toEqual(['contraction 10:35', 'fhr 11:05']);
+});
+
+it('rings now for one that is already past', async () => {
+  await planAt('11:00', upToDate);
+
+  expect(ringsUntil('11:00')).toEqual(['fhr 11:00']);
+});
+
+it('does not ring it a second time, even after a restart', async () => {
+  await planAt('11:00', upToDate);
+  startApp();
+
+  await planAt('11:01', upToDate);
+
+  expect(ringsUntil('12:00')).toEqual([]);
+});
+
+it('sets pending ones again after a restart, since a force-stop drops them', async () => {
+  await planAt('10:00', upToDate);
+  startApp();
+
+  await planAt('10:10', upToDate);
+
+  expect(ringsUntil('11:00')).toEqual(['fhr 10:35']);
+});
+
+it('holds an overdue one back while she is entering readings', async () => {
+  await planAt('11:00', upToDate, true);
+
+  expect(ringsUntil('12:00')).toEqual(['fhr 11:02']);
+});
+
+it('rings for a warning that the clock alone opens', async () => {
+  await planAt('10:00', [birth('10:00')]);
+
+  expect(ringsUntil('11:00')).toEqual(['bp 10:20', 'placenta_retained_urgent 10:31']);
+});
+
+it('keeps within the 64 pending notifications that iOS allows', async () => {
+  now = at('10:00');
+  const assessment = assessed(labourWith(...upToDate), '10:00');
+
+  await manager.update(
+    series(40).map((number) => ({ caseId: String(number), ...assessment })),
+    TEXTS,
+  );
+
+  expect([reminders.pending.length <= 64, ringsUntil('11:00').length]).toEqual([true, 40]);
+});

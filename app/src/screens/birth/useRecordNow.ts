@@ -1,0 +1,33 @@
+import { timeOfEntryMadeNow, toIso } from '@lahira/domain';
+import type { LocalLabour } from '@db/localLabour';
+import type { Draft } from '@db/saveDrafts';
+import { useSave } from '@hooks/queries/useSave';
+import { useAction } from '@hooks/useAction';
+import { useLocale } from '@hooks/useLocale';
+import { useOverlays } from '@hooks/useOverlays';
+import { useServices } from '@hooks/useServices';
+import { useConfirmTime } from '../entry/useConfirmTime';
+
+/** One tap records that something has just happened, when her hands are needed elsewhere. */
+export function useRecordNow(
+  labour: LocalLabour,
+  what: string,
+  draftAt: (time: string) => Draft,
+): () => void {
+  const { format } = useLocale();
+  const { now } = useServices();
+  const { guardAgainstDoubleTap } = useOverlays();
+  const { save, offerUndo } = useSave(labour.case.id);
+  const confirmTime = useConfirmTime(labour);
+
+  return useAction(async () => {
+    const confirmed = await confirmTime(
+      timeOfEntryMadeNow(now(), Date.parse(labour.case.admittedAt), []),
+    );
+    if (confirmed) {
+      const saved = await save(draftAt(toIso(confirmed.time)), ...confirmed.drafts);
+      guardAgainstDoubleTap();
+      offerUndo(`${what} ${format.clock(confirmed.time)}`, saved);
+    }
+  }).run;
+}

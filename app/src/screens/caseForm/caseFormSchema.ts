@@ -1,0 +1,45 @@
+import {
+  caseFieldsSchema,
+  isAhead,
+  minuteOf,
+  validationError,
+  type CaseFields,
+} from '@lahira/domain';
+
+const formFieldsSchema = caseFieldsSchema.omit({ deleted: true });
+
+interface Bounds {
+  now(): number;
+  /** She cannot have been admitted after her own first entry. */
+  firstEntryAt?: number;
+}
+
+/** Gravida counts this pregnancy. Para may run ahead of it where twins were counted as two. */
+function isPossibleParity({
+  gravida,
+  para,
+  abortus = 0,
+}: Pick<CaseFields, 'gravida' | 'para' | 'abortus'>): boolean {
+  return para <= 2 * (gravida - 1 - abortus);
+}
+
+/** The form's own checks, across fields and against the clock. The server makes none of them. */
+export function caseFormSchema({ now, firstEntryAt = Infinity }: Bounds) {
+  const hasCome = (time?: string) => time === undefined || !isAhead(Date.parse(time), now());
+  return formFieldsSchema
+    .overwrite((fields) =>
+      fields.membranes === 'intact' ? { ...fields, ruptureAt: undefined } : fields,
+    )
+    .refine(isPossibleParity, validationError('births_exceed_pregnancies', 'gravida'))
+    .refine(
+      ({ membranes, ruptureAt }) => membranes === 'intact' || ruptureAt,
+      validationError('required', 'ruptureAt'),
+    )
+    .refine(({ ruptureAt }) => hasCome(ruptureAt), validationError('time_ahead', 'ruptureAt'))
+    .refine(({ painsSince }) => hasCome(painsSince), validationError('time_ahead', 'painsSince'))
+    .refine(({ admittedAt }) => hasCome(admittedAt), validationError('time_ahead', 'admittedAt'))
+    .refine(
+      ({ admittedAt }) => minuteOf(admittedAt) <= firstEntryAt,
+      validationError('time_after_first_entry', 'admittedAt'),
+    );
+}

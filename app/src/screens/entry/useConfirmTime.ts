@@ -1,0 +1,75 @@
+import { checkEntryTime, entriesOf, startOfMinute, toIso } from '@lahira/domain';
+import type { LocalLabour } from '@db/localLabour';
+import type { Draft } from '@db/saveDrafts';
+import { useDialogs } from '@components/ui/useDialogs';
+import { useLocale } from '@hooks/useLocale';
+import { useOverlays } from '@hooks/useOverlays';
+import { useServices } from '@hooks/useServices';
+import { describeCase } from '@text/describeCase';
+
+interface ConfirmedTime {
+  time: number;
+  /** To be saved with the entry: the move of her admission, if she agreed to one. */
+  drafts: Draft[];
+}
+
+/** Checks an entry's time, and asks her what to do if it is wrong. Undefined means do not save. */
+export function useConfirmTime(labour: LocalLabour) {
+  const { words, format } = useLocale();
+  const { now } = useServices();
+  const { showToast } = useOverlays();
+  const dialogs = useDialogs();
+  const admittedAt = Date.parse(labour.case.admittedAt);
+  const subtitle = describeCase(labour.case, words);
+
+  async function offerToMoveAdmission(time: number): Promise<ConfirmedTime | undefined> {
+    const agrees = await dialogs.confirm({
+      title: words.entry.moveAdmissionTitle,
+      subtitle,
+      message: words.entry.moveAdmissionMessage(
+        format.moment(admittedAt, now()),
+        format.moment(time, now()),
+      ),
+      yes: words.entry.moveAdmission,
+    });
+    const move: Draft = {
+      entity: 'case',
+      before: labour.case,
+      fields: { admittedAt: toIso(time) },
+    };
+    return agrees ? { time, drafts: [move] } : undefined;
+  }
+
+  async function askForTrueTime(): Promise<ConfirmedTime | undefined> {
+    const title = words.entry.clockBackTitle;
+    const message = words.entry.clockBackMessage(format.dateTime(now()));
+    const lastKnown = Math.max(admittedAt, entriesOf(labour).at(-1)?.at ?? admittedAt);
+    const agrees = await dialogs.confirm({ title, subtitle, message, yes: words.common.pickTime });
+    const picked = agrees
+      ? await dialogs.pickTime({ mode: 'datetime', title, value: lastKnown })
+      : undefined;
+    if (picked === undefined) {
+      return undefined;
+    }
+    // If she confirms an earlier time, it was the admitting phone's clock that was wrong.
+    return picked < startOfMinute(admittedAt)
+      ? offerToMoveAdmission(picked)
+      : { time: picked, drafts: [] };
+  }
+
+  async function confirmTime(time: number): Promise<ConfirmedTime | undefined> {
+    switch (checkEntryTime(time, admittedAt, now())) {
+      case 'fine':
+        return { time, drafts: [] };
+      case 'before_admission':
+        return offerToMoveAdmission(time);
+      case 'clock_gone_back':
+        return askForTrueTime();
+      case 'ahead':
+        showToast(words.validation.time_ahead);
+        return undefined;
+    }
+  }
+
+  return confirmTime;
+}

@@ -1,0 +1,73 @@
+import type { Facility, SyncedRecord, User } from '@lahira/domain';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createSessionClient, type ApiClient, type Tokens } from '@api/client';
+import { databaseIdOf, migrate } from '@db/migrate';
+import { saveDrafts, type Draft } from '@db/saveDrafts';
+import { createReminderManager, type ReminderManager } from '@reminders/createReminderManager';
+import type { Database } from '@services/database';
+import type { DeviceServices } from '@services/deviceServices';
+import { createCursorStore } from '@sync/cursorStore';
+import { createSyncLoop, type SyncLoop } from '@sync/createSyncLoop';
+import { syncOnce } from '@sync/syncOnce';
+
+/** Everything on the phone that belongs to one membership of one facility. */
+export interface Session {
+  user: User;
+  facility: Facility;
+  db: Database;
+  client: ApiClient;
+  sync: SyncLoop;
+  reminders: ReminderManager;
+  /** The cases that sync has just changed. */
+  arrivals: StoreApi<{ caseIds: string[] }>;
+  save(caseId: string, drafts: Draft[]): Promise<SyncedRecord[]>;
+  /** Stops sync and reminders, and leaves the records on the phone. */
+  close(): Promise<void>;
+  /** Deletes the records of a closed ward from the phone. */
+  wipe(): Promise<void>;
+}
+
+export async function openSession(
+  services: DeviceServices,
+  tokens: Tokens,
+  user: User,
+  facility: Facility,
+): Promise<Session> {
+  const { databases, settings, now } = services;
+  const name = `lahira-${user.id}.db`;
+  const db = await databases.open(name);
+  await migrate(db);
+
+  const calls = new AbortController();
+  const client = createSessionClient(services, tokens, calls.signal);
+  const cursorStore = createCursorStore(settings, await databaseIdOf(db));
+  const arrivals = createStore<{ caseIds: string[] }>(() => ({ caseIds: [] }));
+  const announce = (caseIds: string[]) => arrivals.setState({ caseIds });
+  const { syncedAt } = await cursorStore.read();
+  const sync = createSyncLoop(
+    () => syncOnce({ db, client, cursorStore, now, announce }),
+    now,
+    syncedAt,
+  );
+  const reminders = createReminderManager(services, db);
+
+  return {
+    user,
+    facility,
+    db,
+    client,
+    sync,
+    reminders,
+    arrivals,
+    save: (caseId, drafts) => saveDrafts(db, { caseId, drafts, author: user, now: now() }),
+    async close() {
+      const stopped = sync.stop();
+      calls.abort();
+      await Promise.all([stopped, reminders.stop(), services.files.clear()]);
+    },
+    async wipe() {
+      await cursorStore.clear();
+      await databases.remove(name);
+    },
+  };
+}

@@ -1,0 +1,96 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createPublicClient, createSessionClient } from '@api/client';
+import { requestCode, revokeSession, verifyCode } from '@api/services/authApi';
+import { enrol, type Enrolment } from '@api/services/facilityApi';
+import { countUnsent } from '@db/outbox';
+import type { DeviceServices } from '@services/deviceServices';
+import { createQueue } from '@utils/createQueue';
+import {
+  readCredentials,
+  removeCredentials,
+  storeCredentials,
+  type Credentials,
+} from '@session/credentials';
+import { openSession, type Session } from '@session/openSession';
+
+export interface AuthState {
+  /** Set once she has given her code. */
+  credentials?: Credentials;
+  /** Set once she also has a facility. */
+  session?: Session;
+  /** The last session ended because a coordinator removed her. */
+  wasRemoved?: boolean;
+  resume(): Promise<void>;
+  requestCode(email: string): Promise<void>;
+  signIn(email: string, code: string): Promise<void>;
+  enrol(enrolment: Enrolment): Promise<void>;
+  /** Deletes her records from the phone, unless some are unsent: those wait for her alone. */
+  signOut(): Promise<void>;
+}
+
+export function createAuthStore(services: DeviceServices): StoreApi<AuthState> {
+  const { keystore } = services;
+  const publicClient = createPublicClient(services.apiUrl);
+  const enqueue = createQueue();
+
+  return createStore<AuthState>((set, get) => {
+    async function enter(credentials?: Credentials): Promise<void> {
+      const { user, facility } = credentials ?? {};
+      const session =
+        credentials && user && facility
+          ? await openSession(services, credentials, user, facility)
+          : undefined;
+      session?.sync.status.subscribe(({ failure }, before) => {
+        if (failure === 'member_removed' && before.failure !== failure) {
+          enqueue(() => leave(true)).catch(() =>
+            session.sync.status.setState({ failure: 'unexpected' }),
+          );
+        }
+      });
+      set({ credentials, session, wasRemoved: false });
+    }
+
+    async function switchTo(credentials: Credentials): Promise<void> {
+      await storeCredentials(keystore, credentials);
+      await get().session?.close();
+      await enter(credentials);
+    }
+
+    async function leave(wasRemoved: boolean): Promise<void> {
+      const { credentials, session } = get();
+      if (!credentials) {
+        return;
+      }
+      await session?.close();
+      if (session && (wasRemoved || (await countUnsent(session.db)) === 0)) {
+        await session.wipe();
+      }
+      await removeCredentials(keystore);
+      set({ credentials: undefined, session: undefined, wasRemoved });
+      // She can sign out with no signal: the token is gone from the phone, and lapses unused.
+      await Promise.allSettled([revokeSession(publicClient, credentials.refreshToken)]);
+    }
+
+    return {
+      resume: () =>
+        enqueue(async () => {
+          if (!get().credentials) {
+            await enter(await readCredentials(keystore));
+          }
+        }),
+      requestCode: (email) => requestCode(publicClient, email),
+      async signIn(email, code) {
+        const reply = await verifyCode(publicClient, email, code);
+        await enqueue(() => switchTo({ ...reply, email }));
+      },
+      async enrol(enrolment) {
+        const { credentials } = get();
+        if (credentials) {
+          const membership = await enrol(createSessionClient(services, credentials), enrolment);
+          await enqueue(() => switchTo({ ...credentials, ...membership }));
+        }
+      },
+      signOut: () => enqueue(() => leave(false)),
+    };
+  });
+}

@@ -1,0 +1,76 @@
+import {
+  isInfusion,
+  readingValueOf,
+  type BirthFields,
+  type EntityRecord,
+  type MedicationFields,
+} from '@lahira/domain';
+import { describeReading } from './describeReading';
+import { joinParts } from '@utils/joinParts';
+import type { Locale, Words } from '@i18n/locale';
+
+function describeMedication(medication: MedicationFields, { words, format }: Locale): string {
+  const { kind, name, dose, doseUnitsPerL, dropsPerMin } = medication;
+  if (!isInfusion(medication)) {
+    return joinParts([kind === 'oxytocin' ? words.types.oxytocin : name, dose], ' ');
+  }
+  const rate = joinParts(
+    [
+      doseUnitsPerL !== undefined && `${format.number(doseUnitsPerL)} U/L`,
+      `${dropsPerMin} ${words.units.drops}`,
+    ],
+    ', ',
+  );
+  return `${words.types.oxytocin} ${dropsPerMin ? rate : words.readings.stopped}`;
+}
+
+export function nameOfBirth(twin: number | undefined, { birth }: Words): string {
+  return twin ? birth.twinBorn(twin) : birth.babyBorn;
+}
+
+/** What is known of the baby so far, which may be nothing. */
+export function describeBaby(
+  birth: Omit<BirthFields, 'caseId' | 'deleted' | 'fetus' | 'birthAt'>,
+  { words, format }: Locale,
+): string {
+  const { liveBirth, babySex, weightGrams, lengthCm, apgar1, apgar5, mode } = birth;
+  return joinParts([
+    !liveBirth && words.codes.stillborn,
+    babySex !== 'unknown' && words.codes[babySex],
+    weightGrams !== undefined && `${format.number(weightGrams)} g`,
+    lengthCm !== undefined && `${format.number(lengthCm)} cm`,
+    (apgar1 ?? apgar5) !== undefined && `Apgar ${apgar1 ?? '–'}/${apgar5 ?? '–'}`,
+    mode && words.codes[mode],
+  ]);
+}
+
+/** Any record in one line. */
+export function describeRecord({ entity, record }: EntityRecord, locale: Locale): string {
+  const { words } = locale;
+  switch (entity) {
+    case 'observation':
+      return describeReading(readingValueOf(record), locale, record.fetus);
+    case 'medication':
+      return describeMedication(record, locale);
+    case 'note':
+      return `${words.entities.note}: ${record.text}`;
+    case 'birth':
+      return joinParts([
+        nameOfBirth(record.fetus > 1 ? record.fetus : undefined, words),
+        describeBaby(record, locale),
+      ]);
+    case 'acknowledgement':
+      return joinParts([
+        `${words.entities.acknowledgement}: ${words.rules[record.ruleCode]}`,
+        record.note,
+      ]);
+    case 'outcome':
+      return joinParts([
+        `${words.entities.outcome}: ${words.codes[record.mode]}`,
+        record.motherCondition &&
+          `${words.fields.motherCondition}: ${words.codes[record.motherCondition]}`,
+      ]);
+    default:
+      return words.entities[entity];
+  }
+}

@@ -1,0 +1,19 @@
+import { assessed, at, labourWith } from '@lahira/domain/test/labours';
+import { createLocale } from '@i18n/locale';
+import { SARI } from './oldSqlite';
+
+export const ENGLISH = createLocale('en', 'Asia/Jakarta');
+export const INDONESIAN = createLocale('id', 'Asia/Jakarta');
+
+export function documentDataOf(...entries) {
+  const labour = labourWith(...entries);
+  return {
+    labour,
+    assessment: assessed(labour),
+    facility: { name: 'Puskesmas Melati' },
+    midwife: SARI,
+    attendant: SARI,
+    locale: ENGLISH,
+    now: at('23:00'),
+  };
+}

@@ -1,0 +1,46 @@
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { test } from '../browser/ward';
+
+const APPEARANCES = [
+  { language: 'id', theme: 'light' },
+  { language: 'id', theme: 'dark' },
+  { language: 'en', theme: 'light' },
+  { language: 'en', theme: 'dark' },
+  { language: 'id', theme: 'light', textScale: 1.3 },
+];
+
+/** A browser has no setting for large text, so the preview's font sizes are raised instead. */
+function enlargeText(scale) {
+  for (const { style } of [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules])) {
+    for (const property of ['fontSize', 'lineHeight']) {
+      // The 42 px value on a stepper does not scale on a phone either.
+      if (style?.[property].endsWith('px') && style[property] !== '42px') {
+        style[property] = `calc(${style[property]} * ${scale})`;
+      }
+    }
+  }
+}
+
+/** Plays a scene in each language and theme. `shoot` saves what a phone shows. */
+export function inEveryAppearance(scene, play) {
+  for (const { textScale, ...preferences } of APPEARANCES) {
+    const appearance = [preferences.language, textScale ? 'large' : preferences.theme].join('-');
+
+    test(`${scene}, ${appearance}`, async ({ ward }) => {
+      let count = 10;
+      const fileFor = (name) =>
+        path.join(__dirname, 'taken', appearance, `${scene}-${(count += 1)}-${name}`);
+      await play({
+        ward,
+        open: (member) => ward.phoneOf(member, preferences),
+        keep: (name, file) => writeFile(fileFor(name), file),
+        async shoot({ page }, name) {
+          await page.waitForTimeout(400);
+          await (textScale && page.evaluate(enlargeText, textScale));
+          await page.screenshot({ path: fileFor(`${name}.png`) });
+        },
+      });
+    });
+  }
+}

@@ -1,0 +1,31 @@
+import type { Labour } from './labour';
+import { milestonesOf, stageOf, type Milestones, type Stage } from './milestones';
+import { infusionsOf, type Infusion } from './oxytocin';
+import { progressOf, type Progress } from './progress';
+import { measuredOf, readingsOf, type Reading } from './readings';
+
+/** How a labour has gone so far: the facts that warnings, due times and the chart start from. */
+export interface Timeline {
+  /** Those not deleted, the oldest first. */
+  readings: Reading[];
+  infusions: Infusion[];
+  progress?: Progress;
+  milestones: Milestones;
+  stage: Stage;
+  /** Undefined until a blood loss is recorded. */
+  bloodLossMl?: number;
+}
+
+export function timelineOf(labour: Labour): Timeline {
+  const readings = readingsOf(labour.observations);
+  const milestones = milestonesOf(labour, readings);
+  const losses = measuredOf(readings, 'blood_loss');
+  return {
+    readings,
+    infusions: infusionsOf(labour.medications),
+    progress: progressOf(measuredOf(readings, 'dilation')),
+    milestones,
+    stage: stageOf(milestones),
+    bloodLossMl: losses.length > 0 ? losses.reduce((total, { ml }) => total + ml, 0) : undefined,
+  };
+}

@@ -1,0 +1,32 @@
+import { parseNumber } from './parseNumber';
+
+it.each([
+  ['36,8', 36.8],
+  ['36.8', 36.8],
+  ['36,80', 36.8],
+  [' 140 ', 140],
+  ['\u00a0140\n', 140],
+  ['１４０', 140],
+  ['080', 80],
+  ['37,', 37],
+  [',5', 0.5],
+  ['-2', -2],
+  ['3.100', 3100],
+  ['3,100', 3100],
+  ['3 100', 3100],
+  ['3100', 3100],
+  ['0.500', 0.5],
+])('reads %j as %d', (typed, number) => {
+  expect(parseNumber(typed)).toBe(number);
+});
+
+it.each(['abc', '1e2', '0x10', '36,8,1', '12 0', '120/80', '.'])(
+  'finds no number in %j',
+  (typed) => {
+    expect(parseNumber(typed)).toBeNaN();
+  },
+);
+
+it('reads a blank as nothing, not as zero', () => {
+  expect(parseNumber('  ')).toBeUndefined();
+});

@@ -1,0 +1,59 @@
+import type { Labour } from '../../labour/labour';
+import { secondStageSince, type Milestones } from '../../labour/milestones';
+import { HOUR, MINUTE } from '../../time';
+import type { RuleCode } from '../ruleCodes';
+
+/** A rule that opens with the clock alone. */
+export interface TimeLimit {
+  code: RuleCode;
+  /** Undefined while the wait has not begun. */
+  since?: number;
+  /** Any one of these ends it. */
+  until: (number | undefined)[];
+  opensAfter: number;
+  urgentAfter?: number;
+}
+
+/** Times are whole minutes, so "more than" begins a minute later. */
+const moreThan = (duration: number) => duration + MINUTE;
+
+/** A birth first recorded at closing says nothing about how long its placenta took. */
+function wasBirthRecordedAtClosing({ births, outcome }: Labour): boolean {
+  return births.some(
+    ({ createdAt }) => outcome && Date.parse(outcome.createdAt) - Date.parse(createdAt) < MINUTE,
+  );
+}
+
+export function timeLimitsOf(milestones: Milestones, labour: Labour): TimeLimit[] {
+  const { para } = labour.case;
+  const { latentAt, activeAt, rupturedAt, firstBirthAt, lastBirthAt, placentaAt } = milestones;
+  return [
+    {
+      code: 'latent_prolonged',
+      since: latentAt,
+      until: [activeAt, firstBirthAt],
+      opensAfter: 8 * HOUR,
+    },
+    {
+      code: 'rupture_prolonged',
+      since: rupturedAt,
+      until: [lastBirthAt],
+      opensAfter: moreThan(24 * HOUR),
+    },
+    {
+      code: 'second_stage_prolonged',
+      since: secondStageSince(milestones),
+      until: [lastBirthAt],
+      opensAfter: para === 0 ? 2 * HOUR : HOUR,
+      urgentAfter: para === 0 ? 3 * HOUR : 2 * HOUR,
+    },
+    {
+      code: 'placenta_retained',
+      since:
+        placentaAt === undefined && wasBirthRecordedAtClosing(labour) ? undefined : lastBirthAt,
+      until: [placentaAt],
+      opensAfter: moreThan(30 * MINUTE),
+      urgentAfter: moreThan(30 * MINUTE),
+    },
+  ];
+}

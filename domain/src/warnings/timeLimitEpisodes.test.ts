@@ -1,0 +1,77 @@
+import {
+  assessed,
+  at,
+  birth,
+  caseAdmitted,
+  closing,
+  dilation,
+  labourWith,
+  liquor,
+  placenta,
+  warningStatus,
+} from '../../test/labours';
+
+const firstBaby = caseAdmitted('08:00', { gravida: 1, para: 0 });
+
+describe.each([
+  ['latent_prolonged', [dilation('10:00', 2)], { '17:59': 'none', '18:00': 'open' }],
+  ['rupture_prolonged', [liquor('10:00', 'C')], { '10:00+1': 'none', '10:01+1': 'open' }],
+  [
+    'second_stage_prolonged',
+    [dilation('10:00', 10)],
+    { '10:59': 'none', '11:00': 'open', '11:59': 'open', '12:00': 'urgent' },
+  ],
+  [
+    'second_stage_prolonged',
+    [firstBaby, dilation('10:00', 10)],
+    { '11:59': 'none', '12:00': 'open', '12:59': 'open', '13:00': 'urgent' },
+  ],
+  ['placenta_retained', [birth('10:00')], { '10:30': 'none', '10:31': 'urgent' }],
+])('%s, waiting since 10:00', (ruleCode, entries, statuses) => {
+  it.each(Object.entries(statuses))('at %s is %s', (clock, status) => {
+    expect(warningStatus(ruleCode, labourWith(...entries), clock)).toBe(status);
+  });
+});
+
+it.each([
+  ['latent_prolonged', [dilation('08:00', 2), dilation('17:00', 4)]],
+  ['latent_prolonged', [dilation('08:00', 2), birth('17:00')]],
+  ['rupture_prolonged', [liquor('08:00', 'C'), birth('09:00+1')]],
+  ['second_stage_prolonged', [dilation('08:00', 10), birth('09:30')]],
+  ['placenta_retained', [birth('09:00'), placenta('09:40')]],
+])('resolves %s when what it waits for happens', (ruleCode, entries) => {
+  expect(warningStatus(ruleCode, labourWith(...entries), '12:00+1')).toBe('resolved');
+});
+
+it('is not ended by an examination dated ahead', () => {
+  const labour = labourWith(dilation('08:00', 2), dilation('09:00+1', 5));
+
+  expect(warningStatus('latent_prolonged', labour, '17:00')).toBe('open');
+});
+
+it('never opens when the wait ended in time', () => {
+  expect(warningStatus('placenta_retained', labourWith(birth('09:00'), placenta('09:30')))).toBe(
+    'none',
+  );
+});
+
+it('stops the clock at closing', () => {
+  expect(warningStatus('placenta_retained', labourWith(birth('09:00'), closing('09:20')))).toBe(
+    'none',
+  );
+});
+
+it('does not call a placenta retained in a case closed with only its birth', () => {
+  const enteredAtClosing = birth('09:00', { createdAt: closing('12:00').record.createdAt });
+
+  expect(warningStatus('placenta_retained', labourWith(enteredAtClosing, closing('12:00')))).toBe(
+    'none',
+  );
+});
+
+it('tells when a wait will open its warning and when it will turn urgent', () => {
+  expect(assessed(labourWith(dilation('10:00', 10)), '10:05').deadlines).toEqual([
+    { ruleCode: 'second_stage_prolonged', at: at('11:00'), urgent: false },
+    { ruleCode: 'second_stage_prolonged', at: at('12:00'), urgent: true },
+  ]);
+});

@@ -1,9 +1,0 @@
-/** The least that an admission needs. */
-export const WOMAN = {
-  patientName: 'Siti Aminah',
-  age: 26,
-  gravida: 2,
-  para: 1,
-  gestationWeeks: 39,
-  membranes: 'intact',
-} as const;

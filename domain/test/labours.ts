@@ -136,7 +136,7 @@ export function warningStatus(ruleCode, labour, clock?) {
 }
 
 export function acknowledgement(clock, ruleCode, labour) {
-  const seen = acknowledgedFindings(warningOf(ruleCode, labour, clock));
+  const seen = acknowledgedFindings(warningOf(ruleCode, labour, clock), labour.acknowledgements);
   return entry('acknowledgement', clock, { ...seen, acknowledgedAt: iso(clock) });
 }
 

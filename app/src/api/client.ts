@@ -1,4 +1,4 @@
-import { errorReplySchema, refreshReplySchema } from '@lahira/domain';
+import { errorReplySchema, isErrorCode, refreshReplySchema } from '@lahira/domain';
 import axios, { type AxiosError, type AxiosInstance, type AxiosResponse } from 'axios';
 import { jwtDecode } from 'jwt-decode';
 import type { z } from 'zod';
@@ -16,24 +16,29 @@ const TIME_OUT = 20_000;
 
 /** Anything that is not in our shape, such as a Wi-Fi login page, means that we are offline. */
 function toAppError(error: AxiosError): AppError {
-  return new AppError(
-    errorReplySchema.safeParse(error.response?.data).data?.code ?? 'unreachable',
-    error,
-  );
+  const reply = errorReplySchema.safeParse(error.response?.data).data;
+  if (!reply) {
+    return new AppError('unreachable', error);
+  }
+  return new AppError(isErrorCode(reply.code) ? reply.code : 'needs_update', error);
 }
 
-export async function replyOf<Reply>(
+export async function parseReply<Reply>(
   schema: z.ZodType<Reply>,
   request: Promise<AxiosResponse>,
 ): Promise<Reply> {
   const reply = schema.safeParse((await request).data);
   if (!reply.success) {
-    throw new AppError('unreachable', reply.error);
+    // Our own shape with a value that is not known comes from a newer server.
+    const isNewer = reply.error.issues.every(
+      ({ code }) => code !== 'invalid_type' && code !== 'custom',
+    );
+    throw new AppError(isNewer ? 'needs_update' : 'unreachable', reply.error);
   }
   return reply.data;
 }
 
-export async function noReply(request: Promise<AxiosResponse>): Promise<void> {
+export async function expectNoContent(request: Promise<AxiosResponse>): Promise<void> {
   if ((await request).status !== 204) {
     throw new AppError('unreachable');
   }
@@ -64,7 +69,7 @@ export function createSessionClient(
 
   async function refresh(): Promise<void> {
     const request = withoutToken.post('/auth/refresh', { refreshToken: tokens.refreshToken });
-    ({ accessToken } = await replyOf(refreshReplySchema, request));
+    ({ accessToken } = await parseReply(refreshReplySchema, request));
   }
 
   client.interceptors.request.use(async (request) => {

@@ -1,8 +1,7 @@
-import { clamp, groupBy, measuredOf, type Measured, type ObservationType } from '@lahira/domain';
+import { clamp, groupBy } from '@lahira/domain';
 import { endOf, xOf, type Axis } from './axis';
 import { HALF_HOUR, ROW_HEIGHT } from './grid';
 import { cornerFold, line } from './marks';
-import type { ChartModel } from './chartModel';
 import { label, path, type Drawing } from './shapes';
 
 interface CellEntry {
@@ -10,7 +9,7 @@ interface CellEntry {
   at: number;
   isAbnormal?: boolean;
   /** Decides between two that are both abnormal, or both normal. */
-  concern?: number;
+  priority?: number;
 }
 
 interface Cell<Shown> {
@@ -20,11 +19,11 @@ interface Cell<Shown> {
   ids: string[];
 }
 
-function leastAbnormalFirst(a: CellEntry, b: CellEntry): number {
-  return (
-    Number(a.isAbnormal ?? false) - Number(b.isAbnormal ?? false) ||
-    (a.concern ?? 0) - (b.concern ?? 0)
-  );
+function entryToShow<Entry extends CellEntry>(earlier: Entry, later: Entry): Entry {
+  if (Boolean(earlier.isAbnormal) !== Boolean(later.isAbnormal)) {
+    return earlier.isAbnormal ? earlier : later;
+  }
+  return (earlier.priority ?? 0) > (later.priority ?? 0) ? earlier : later;
 }
 
 /** Sorts entries into columns. A cell with several shows the most abnormal, or else the latest. */
@@ -35,13 +34,13 @@ export function cellsOf<Shown extends CellEntry>(
 ): Cell<Shown>[] {
   const columnOf = ({ at }: Shown) =>
     Math.floor((clamp(at, axis.start, endOf(axis) - 1) - axis.start) / length);
-  return [...groupBy(entries, columnOf)].map(([column, held]) => {
+  return [...groupBy(entries, columnOf)].map(([column, inCell]) => {
     const x = xOf(axis, axis.start + column * length);
     return {
       x,
       width: xOf(axis, axis.start + (column + 1) * length) - x,
-      shown: held.reduce((shown, entry) => (leastAbnormalFirst(shown, entry) > 0 ? shown : entry)),
-      ids: held.map(({ id }) => id),
+      shown: inCell.reduce(entryToShow),
+      ids: inCell.map(({ id }) => id),
     };
   });
 }
@@ -52,12 +51,15 @@ export function foldsOf(cells: Cell<unknown>[], top: number): string[] {
     .map(({ x, width }) => cornerFold({ x: x + width, y: top }));
 }
 
-export type Written = CellEntry & { text: string };
+export type TextCell = CellEntry & { text: string };
 
 /** A row of cells with a letter or a number in each. An abnormal one is red and underlined. */
-export function writtenRow(axis: Axis, top: number, entries: Written[], length: number): Drawing {
+export function textRow(axis: Axis, top: number, entries: TextCell[], length: number): Drawing {
   const cells = cellsOf(axis, entries, length);
-  const middleOf = ({ x, width }: Cell<Written>) => ({ x: x + width / 2, y: top + ROW_HEIGHT / 2 });
+  const middleOf = ({ x, width }: Cell<TextCell>) => ({
+    x: x + width / 2,
+    y: top + ROW_HEIGHT / 2,
+  });
   const underlineY = top + ROW_HEIGHT - 1.5;
   const underlines = cells
     .filter(({ shown }) => shown.isAbnormal)
@@ -79,17 +81,4 @@ export function writtenRow(axis: Axis, top: number, entries: Written[], length: 
     ],
     targets: cells.map((cell) => ({ ...middleOf(cell), ids: cell.ids })),
   };
-}
-
-/** What a row writes for each reading of a type. A reading that `write` skips takes no cell. */
-export function written<Type extends ObservationType>(
-  { readings, abnormalIds }: ChartModel,
-  type: Type,
-  write: (reading: Measured<Type>) => Omit<Written, 'id' | 'at'> | undefined,
-): Written[] {
-  return measuredOf(readings, type).flatMap((reading) => {
-    const { id, at } = reading;
-    const cell = write(reading);
-    return cell ? { id, at, isAbnormal: abnormalIds.has(id), ...cell } : [];
-  });
 }

@@ -4,7 +4,7 @@ import { drugsPanel } from './panels/drugs';
 import { heartRatePanel } from './panels/heartRate';
 import { timePanel } from './panels/time';
 import { vitalsPanel } from './panels/vitals';
-import { liquorPanel, oxytocinPanel, temperaturePanel, urinePanel } from './panels/writtenPanels';
+import { liquorPanel, oxytocinPanel, temperaturePanel, urinePanel } from './panels/textPanels';
 import type { ChartModel } from './chartModel';
 import type { Panel } from './shapes';
 

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { useHasUnknownRecords } from '@hooks/queries/useHasUnknownRecords';
 import { useUndecidedCount } from '@hooks/queries/useUndecidedCount';
 import { useLocale } from '@hooks/useLocale';
 import { useHasClockGoneBack, useSyncStatus } from '@hooks/useSyncStatus';
@@ -41,7 +42,7 @@ function Strip({ message, icon, variant = 'info', onPress }: StripProps) {
   );
 }
 
-/** Whatever she should know about the connection, the clock and her unsettled entries. */
+/** Whatever she should know about the connection, the clock and entries that need her decision. */
 export function SyncBanner() {
   const { navigate } = useNavigation();
   const { words } = useLocale();
@@ -50,6 +51,7 @@ export function SyncBanner() {
   const hasClockGoneBack = useHasClockGoneBack();
   const isClockWrong = useSyncStatus('isClockWrong') || hasClockGoneBack;
   const undecided = useUndecidedCount();
+  const needsUpdate = useHasUnknownRecords();
   const isFailing = !isOffline && failure !== undefined && failure !== 'unauthorized';
 
   return (
@@ -68,6 +70,7 @@ export function SyncBanner() {
           onPress={() => navigate('SignInAgain')}
         />
       )}
+      {needsUpdate && <Strip icon="notice" message={words.common.updateApp} />}
       {isClockWrong && <Strip icon="time" message={words.sync.clockWrong} />}
       {isOffline && <Strip icon="offline" variant="inverse" message={words.sync.offline} />}
       {isFailing && <Strip icon="sync" variant="inverse" message={words.sync.failing} />}

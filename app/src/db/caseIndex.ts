@@ -1,6 +1,6 @@
 import type { Case } from '@lahira/domain';
 import type { Database, Statement } from '@services/database';
-import { IS_UNSYNCED } from './outbox';
+import { IS_UNSYNCED } from './readOutbox';
 
 /** Leaves out case, accents, spaces and punctuation, so that `rm 01` finds `RM-01`. */
 export function toSearchText(text: string): string {
@@ -29,7 +29,7 @@ export function indexCase({
   ];
 }
 
-/** The cases that are active on the server, and any that she has unsettled writes in. */
+/** The cases that are active on the server, and any with unsynced writes. */
 export async function openCaseIds(db: Database): Promise<string[]> {
   const rows = await db.select<{ id: string }>(
     `SELECT id FROM caseIndex WHERE status = 'active'

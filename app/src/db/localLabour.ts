@@ -1,20 +1,19 @@
 import {
   applyChanges,
   assembleLabour,
+  caseIdOf,
   ENTITIES,
+  storedWarningsIn,
+  withoutDeleted,
+  type CaseRow,
   type Entity,
   type Labour,
   type StoredWarning,
   type SyncedRecord,
 } from '@lahira/domain';
-import type { QueuedWrite } from './outbox';
+import type { QueuedWrite } from './readOutbox';
 
 export type SyncState = 'synced' | 'pending' | 'conflict' | 'denied';
-
-export interface StoredRecord {
-  entity: Entity | 'warning';
-  record: SyncedRecord | StoredWarning;
-}
 
 export interface Conflict {
   entity: Entity;
@@ -22,89 +21,82 @@ export interface Conflict {
   theirs: SyncedRecord;
 }
 
-/** A labour as this phone shows it: the server's copies, with her own writes laid over them. */
+/** A labour as this phone shows it: the server's copies, with the queued writes applied. */
 export interface LocalLabour extends Labour {
   queuedWrites: QueuedWrite[];
   conflicts: Conflict[];
   deniedWrites: QueuedWrite[];
-  /** The labour with the other copy of each entry that is in conflict. */
+  /** The labour with the server's copy of each entry that is in conflict. */
   withServerCopies?: Labour;
-  /** What the server derived at its last push. */
+  /** What the server derived at the case's last push. */
   storedWarnings: StoredWarning[];
 }
 
-type Records = Map<string, StoredRecord>;
+type Rows = Map<string, CaseRow>;
 
 const keyOf = (entity: string, id: string) => `${entity} ${id}`;
 
-function layOver(server: Records, queuedWrites: QueuedWrite[]): Records {
-  const records = new Map(server);
-  for (const { write, copy } of queuedWrites) {
+function applyWrites(server: Rows, writes: QueuedWrite[]): Labour | undefined {
+  const rows = new Map(server);
+  for (const { write, copy } of writes) {
     const { entity, id, fields } = write;
-    const below = records.get(keyOf(entity, id))?.record;
-    const isMerged = below && ENTITIES[entity].merge === 'newest_field_wins';
-    records.set(keyOf(entity, id), {
-      entity,
-      record: isMerged ? applyChanges(below, fields) : copy,
-    });
+    const row = rows.get(keyOf(entity, id));
+    if (row && ENTITIES[entity].merge === 'newest_field_wins') {
+      rows.set(keyOf(entity, id), { ...row, record: applyChanges(row.record, fields) });
+    } else {
+      rows.set(keyOf(entity, id), { entity, record: copy });
+    }
 
-    // The server will revive a case for her entry, so it must not vanish from her list meanwhile.
-    const caseRecord = 'caseId' in copy && records.get(keyOf('case', copy.caseId));
-    if (caseRecord && fields.deleted !== true) {
-      records.set(keyOf('case', copy.caseId), {
-        entity: 'case',
-        record: { ...caseRecord.record, deleted: false },
-      });
+    // The server restores a deleted case that gets an entry, so it must stay on her list meanwhile.
+    const caseKey = keyOf('case', caseIdOf(copy));
+    const caseRow = rows.get(caseKey);
+    if (caseRow && entity !== 'case' && fields.deleted !== true) {
+      rows.set(caseKey, { ...caseRow, record: { ...caseRow.record, deleted: false } });
     }
   }
-  return records;
+  return assembleLabour([...rows.values()]);
 }
 
 export function toLocalLabour(
-  stored: StoredRecord[],
+  stored: CaseRow[],
   queuedWrites: QueuedWrite[],
 ): LocalLabour | undefined {
-  const server: Records = new Map(stored.map((row) => [keyOf(row.entity, row.record.id), row]));
+  const server: Rows = new Map(stored.map((row) => [keyOf(row.entity, row.record.id), row]));
   const serverCopyOf = ({ write }: QueuedWrite) =>
     server.get(keyOf(write.entity, write.id))?.record as SyncedRecord | undefined;
-  const labourWith = (writes: QueuedWrite[]) =>
-    assembleLabour([...layOver(server, writes).values()]);
 
-  // A refused edit gives way to the server's copy. A refused entry has none, and stays in view.
-  const shown = queuedWrites.filter((own) => own.state !== 'denied' || !serverCopyOf(own));
-  const conflicts = new Map<string, Conflict>();
-  for (const own of shown) {
-    const theirs = serverCopyOf(own);
-    if (own.state === 'conflict' && theirs) {
-      conflicts.set(own.write.id, { entity: own.write.entity, mine: own.copy, theirs });
-    }
+  // A denied edit shows the server's copy. A denied new entry has none, and stays in view.
+  const shown = queuedWrites.filter((queued) => queued.state !== 'denied' || !serverCopyOf(queued));
+  const labour = applyWrites(server, shown);
+  if (!labour) {
+    return undefined;
   }
 
-  const labour = labourWith(shown);
-  return (
-    labour && {
-      ...labour,
-      queuedWrites,
-      conflicts: [...conflicts.values()],
-      deniedWrites: queuedWrites.filter(({ state }) => state === 'denied'),
-      withServerCopies:
-        conflicts.size > 0
-          ? labourWith(shown.filter(({ state }) => state !== 'conflict'))
-          : undefined,
-      storedWarnings: stored.flatMap(({ record }) =>
-        'triggeredAt' in record && !record.deleted ? record : [],
-      ),
+  const conflicts = new Map<string, Conflict>();
+  for (const queued of shown) {
+    const theirs = serverCopyOf(queued);
+    if (queued.state === 'conflict' && theirs) {
+      conflicts.set(queued.write.id, { entity: queued.write.entity, mine: queued.copy, theirs });
     }
-  );
+  }
+  const withoutConflicts = shown.filter(({ state }) => state !== 'conflict');
+  return {
+    ...labour,
+    queuedWrites,
+    conflicts: [...conflicts.values()],
+    deniedWrites: queuedWrites.filter(({ state }) => state === 'denied'),
+    withServerCopies: conflicts.size > 0 ? applyWrites(server, withoutConflicts) : undefined,
+    storedWarnings: withoutDeleted(storedWarningsIn(stored)),
+  };
 }
 
 /** By record id. An entry that is not listed is synced. */
 export function syncStatesOf({ queuedWrites }: LocalLabour): Map<string, SyncState> {
-  return new Map(
-    queuedWrites.flatMap(({ write, state }) =>
-      state === 'pending' || state === 'conflict' || state === 'denied'
-        ? [[write.id, state] as const]
-        : [],
-    ),
-  );
+  const states = new Map<string, SyncState>();
+  for (const { write, state } of queuedWrites) {
+    if (state === 'pending' || state === 'conflict' || state === 'denied') {
+      states.set(write.id, state);
+    }
+  }
+  return states;
 }

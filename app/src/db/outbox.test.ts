@@ -2,9 +2,9 @@ import { DAY, toIso } from '@lahira/domain';
 import { at, CASE_ID, caseAdmitted, changed, fhr } from '@lahira/domain/test/labours';
 import { emptyDatabase, pullInto, SARI } from '../../test/oldSqlite';
 import { readMembers } from './members';
-import { caseIdsOfWrites, dismissDenied, storeResults, writesToSend } from './outbox';
+import { dismissDenied, requeueSentWrites, storeResults } from './outbox';
 import { readLabour } from './readLabour';
-import { requeueSentWrites } from './requeue';
+import { caseIdsOfWrites, writesToSend } from './readOutbox';
 import { saveDrafts } from './saveDrafts';
 import { resolveConflict } from './resolveConflict';
 

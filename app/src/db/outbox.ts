@@ -1,6 +1,8 @@
 import {
   caseIdOf,
-  type DenialReason,
+  DAY,
+  toIso,
+  type Entity,
   type SyncedRecord,
   type Write,
   type WriteResult,
@@ -9,40 +11,24 @@ import { v7 as uuid } from 'uuid';
 import type { Database, Statement } from '@services/database';
 
 /**
- * A write is `pending` until the server answers. Once taken it is `answered`, and `sent` when a
- * pull has brought its record back. A sent write is kept, to `resend` to a restored server.
+ * Only this file changes a write's state:
+ * - `pending`: waiting to be pushed.
+ * - `answered`: accepted, but no pull has brought its record back yet.
+ * - `sent`: done, and kept in case the server is restored.
+ * - `resend`: a sent write that a restored server may lack.
+ * - `conflict`, `denied`: waiting for her decision.
  */
-type WriteState = 'pending' | 'answered' | 'sent' | 'resend' | 'conflict' | 'denied';
+export type WriteState = 'pending' | 'answered' | 'sent' | 'resend' | 'conflict' | 'denied';
 
-export interface QueuedWrite {
-  write: Write;
-  /** The whole record as she left it. */
-  copy: SyncedRecord;
-  state: WriteState;
-  reason?: DenialReason;
-}
-
-interface OutboxRow {
-  writeId: string;
-  write: string;
-  copy: string;
-  state: WriteState;
-  reason: DenialReason | null;
-}
-
-/** The writes that screens lay over the server's copies. */
-export const IS_UNSYNCED = "state IN ('pending', 'answered', 'conflict', 'denied')";
-
-function writeOf({ write, writeId }: Pick<OutboxRow, 'write' | 'writeId'>): Write {
-  return { writeId, ...JSON.parse(write) };
-}
+/** A server restored from a dump this old gets back what it lost. */
+const KEEP_SENT_WRITES = 30 * DAY;
 
 export function queueWrite(write: Omit<Write, 'writeId'>, copy: SyncedRecord): Statement {
   const ids = [caseIdOf(copy), write.entity, write.id];
-  // An edit of a copy that is in conflict joins it, and waits for her choice too.
-  const state = `COALESCE(
-    (SELECT state FROM outbox WHERE state = 'conflict' AND caseId = ? AND entity = ? AND id = ?),
-    'pending')`;
+  // A further edit of a record that is in conflict waits for her choice too.
+  const state = `CASE
+    WHEN EXISTS (SELECT 1 FROM outbox WHERE state = 'conflict' AND caseId = ? AND entity = ? AND id = ?)
+    THEN 'conflict' ELSE 'pending' END`;
   return [
     `INSERT INTO outbox (writeId, caseId, entity, id, write, copy, state)
      VALUES (?, ?, ?, ?, ?, ?, ${state})`,
@@ -50,67 +36,72 @@ export function queueWrite(write: Omit<Write, 'writeId'>, copy: SyncedRecord): S
   ];
 }
 
-export async function unsyncedWrites(db: Database, caseId: string): Promise<QueuedWrite[]> {
-  const rows = await db.select<OutboxRow>(
-    `SELECT writeId, write, copy, state, reason FROM outbox
-     WHERE ${IS_UNSYNCED} AND caseId = ? ORDER BY position`,
-    [caseId],
-  );
-  return rows.map((row) => ({
-    write: writeOf(row),
-    copy: JSON.parse(row.copy),
-    state: row.state,
-    reason: row.reason ?? undefined,
-  }));
-}
-
-export async function writesToSend(db: Database, most: number): Promise<Write[]> {
-  const rows = await db.select<OutboxRow>(
-    `SELECT writeId, write FROM outbox
-     WHERE state IN ('pending', 'resend') ORDER BY position LIMIT ${most}`,
-  );
-  return rows.map(writeOf);
-}
-
-/** Writes that only this phone can still bring into the record. */
-export async function countUnsent(db: Database): Promise<number> {
-  const rows = await db.select(
-    `SELECT position FROM outbox
-     WHERE state IN ('pending', 'resend', 'conflict') OR reason = 'unknown_record'`,
-  );
-  return rows.length;
-}
-
-/** Records in conflict, and refused writes. */
-export async function countUndecided(db: Database): Promise<number> {
-  const rows = await db.select(
-    `SELECT id FROM outbox WHERE state = 'conflict'
-     UNION SELECT writeId FROM outbox WHERE state = 'denied'`,
-  );
-  return rows.length;
+function storeResult(result: WriteResult): Statement {
+  const { writeId } = result;
+  if (result.status === 'ok') {
+    return [
+      "UPDATE outbox SET state = CASE state WHEN 'resend' THEN 'sent' ELSE 'answered' END WHERE writeId = ?",
+      [writeId],
+    ];
+  }
+  if (result.status === 'conflict') {
+    return ["UPDATE outbox SET state = 'conflict' WHERE writeId = ?", [writeId]];
+  }
+  // A status from a newer server also ends here, so that she sees the write.
+  return [
+    "UPDATE outbox SET state = 'denied', reason = ? WHERE writeId = ?",
+    [result.reason ?? result.status, writeId],
+  ];
 }
 
 export function storeResults(db: Database, results: WriteResult[]): Promise<void> {
-  const taken = "CASE state WHEN 'resend' THEN 'sent' ELSE 'answered' END";
-  return db.batch(
-    results.map((result): Statement => {
-      const { status, writeId } = result;
-      const reason = status === 'denied' ? result.reason : null;
-      return status === 'ok'
-        ? [`UPDATE outbox SET state = ${taken} WHERE writeId = ?`, [writeId]]
-        : ['UPDATE outbox SET state = ?, reason = ? WHERE writeId = ?', [status, reason, writeId]];
-    }),
-  );
+  return db.batch(results.map(storeResult));
+}
+
+/** Dated by the server, since a wrong clock on the phone would delete sent writes too early. */
+export function markAnsweredAsSent(serverTime: string): Statement[] {
+  const keptSince = toIso(Date.parse(serverTime) - KEEP_SENT_WRITES);
+  return [
+    ["UPDATE outbox SET state = 'sent', sentAt = ? WHERE state = 'answered'", [serverTime]],
+    ["DELETE FROM outbox WHERE state = 'sent' AND sentAt < ?", [keptSince]],
+  ];
+}
+
+export function dropConflict(entity: Entity, id: string): Statement {
+  return ["DELETE FROM outbox WHERE state = 'conflict' AND entity = ? AND id = ?", [entity, id]];
 }
 
 export function dismissDenied(db: Database, writeId: string): Promise<void> {
   return db.batch([["DELETE FROM outbox WHERE state = 'denied' AND writeId = ?", [writeId]]]);
 }
 
-export async function caseIdsOfWrites(db: Database, writes: Write[]): Promise<string[]> {
-  const rows = await db.select<{ caseId: string }>(
-    `SELECT DISTINCT caseId FROM outbox WHERE writeId IN (${writes.map(() => '?').join()})`,
-    writes.map(({ writeId }) => writeId),
+/** For a restored server. It ignores the writes that it still has, and derives its warnings again. */
+export function requeueSentWrites(db: Database): Promise<void> {
+  return db.batch([
+    ["UPDATE outbox SET state = 'resend' WHERE state = 'sent'", []],
+    ["UPDATE outbox SET state = 'pending' WHERE state = 'answered'", []],
+    ["DELETE FROM records WHERE entity = 'warning'", []],
+  ]);
+}
+
+/**
+ * A write that came before the record it needs is tried again once more of its case has arrived.
+ * Her later writes to that record are sent again too, so that they still come last.
+ */
+export async function requeueEarlyWrites(
+  db: Database,
+  arrivedCaseIds: Set<string>,
+): Promise<Statement[]> {
+  const rows = await db.select<{ writeId: string; caseId: string }>(
+    `SELECT DISTINCT later.writeId, later.caseId FROM outbox early
+     JOIN outbox later
+       ON later.position >= early.position AND later.entity = early.entity AND later.id = early.id
+     WHERE early.state = 'denied' AND early.reason = 'unknown_record'`,
   );
-  return rows.map(({ caseId }) => caseId);
+  return rows
+    .filter(({ caseId }) => arrivedCaseIds.has(caseId))
+    .map(({ writeId }) => [
+      "UPDATE outbox SET state = 'pending', reason = NULL, writeId = ? WHERE writeId = ?",
+      [uuid(), writeId],
+    ]);
 }

@@ -1,8 +1,8 @@
 import type { Database } from '@services/database';
 import { toSearchText } from './caseIndex';
 import type { LocalLabour } from './localLabour';
-import { IS_UNSYNCED } from './outbox';
 import { readLabourOutline } from './readLabour';
+import { IS_UNSYNCED } from './readOutbox';
 
 export interface HistoryFilter {
   /** Words of the name or the record number, in any order. */

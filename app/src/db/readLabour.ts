@@ -1,6 +1,6 @@
 import type { Database } from '@services/database';
-import { toLocalLabour, type LocalLabour, type StoredRecord } from './localLabour';
-import { unsyncedWrites } from './outbox';
+import { toLocalLabour, type LocalLabour } from './localLabour';
+import { unsyncedWrites } from './readOutbox';
 
 async function readWhere(
   db: Database,
@@ -9,12 +9,16 @@ async function readWhere(
 ): Promise<LocalLabour | undefined> {
   // Her writes are read first. The other way round, a pull in between would hide one from both.
   const queuedWrites = await unsyncedWrites(db, caseId);
-  const rows = await db.select<{ entity: StoredRecord['entity']; record: string }>(
-    `SELECT entity, record FROM records WHERE caseId = ? ${condition}`,
+  const rows = await db.select<{ entity: string; record: string; hasUnknownData: number }>(
+    `SELECT entity, record, hasUnknownData FROM records WHERE caseId = ? ${condition}`,
     [caseId],
   );
   return toLocalLabour(
-    rows.map(({ entity, record }) => ({ entity, record: JSON.parse(record) })),
+    rows.map((row) => ({
+      entity: row.entity,
+      record: JSON.parse(row.record),
+      hasUnknownData: row.hasUnknownData === 1,
+    })),
     queuedWrites,
   );
 }
@@ -23,7 +27,7 @@ export function readLabour(db: Database, caseId: string): Promise<LocalLabour | 
   return readWhere(db, caseId, '');
 }
 
-/** Who she is and how it ended, without reading every observation. */
+/** Enough for a History card: no observations, drugs or notes. */
 export function readLabourOutline(db: Database, caseId: string): Promise<LocalLabour | undefined> {
   return readWhere(db, caseId, "AND entity IN ('case', 'outcome', 'birth', 'referral', 'warning')");
 }

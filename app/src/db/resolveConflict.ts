@@ -1,7 +1,8 @@
 import { caseIdOf, changedFields, editableFieldsOf, toIso } from '@lahira/domain';
 import type { Database, Statement } from '@services/database';
 import type { Conflict } from './localLabour';
-import { queueWrite, unsyncedWrites } from './outbox';
+import { dropConflict, queueWrite } from './outbox';
+import { unsyncedWrites } from './readOutbox';
 
 export type Choice = 'mine' | 'theirs';
 
@@ -13,16 +14,14 @@ export async function resolveConflict(
   now: number,
 ): Promise<void> {
   const { id, version } = theirs;
-  const statements: Statement[] = [
-    ["DELETE FROM outbox WHERE state = 'conflict' AND entity = ? AND id = ?", [entity, id]],
-  ];
-  const contested = (await unsyncedWrites(db, caseIdOf(mine))).find(
+  const statements: Statement[] = [dropConflict(entity, id)];
+  const conflicting = (await unsyncedWrites(db, caseIdOf(mine))).find(
     ({ write, state }) => write.id === id && state === 'conflict',
   );
 
-  if (choice === 'mine' && contested) {
-    // Her correction dates from then, so a case that was closed since still takes it.
-    const { caseVersion } = contested.write;
+  if (choice === 'mine' && conflicting) {
+    // The first write's case version lets a case that was closed since still accept the choice.
+    const { caseVersion } = conflicting.write;
     const fields = changedFields(theirs, editableFieldsOf(entity, mine));
     statements.push(
       queueWrite(

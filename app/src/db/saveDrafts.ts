@@ -4,6 +4,7 @@ import {
   editableFieldsOf,
   ENTITIES,
   isAllowedAfterClosing,
+  keepingUnknownValues,
   toIso,
   type Case,
   type Entity,
@@ -39,7 +40,11 @@ function prepare(
   const { schema, onePerCase } = ENTITIES[entity];
   const id = before?.id ?? draft.id ?? (onePerCase ? caseId : uuid());
   const editedAt = toIso(now);
-  const checked = schema.parse({ ...before, ...draft.fields, caseId });
+  const checked = keepingUnknownValues(schema, before).parse({
+    ...before,
+    ...draft.fields,
+    caseId,
+  });
   const copy = buildRecord({ entity, id, fields: checked, editedAt }, author, before);
   const fields = changedFields(before ?? { deleted: false }, editableFieldsOf(entity, checked));
 

@@ -1,4 +1,4 @@
-import type { Fields, SyncedRecord } from '@lahira/domain';
+import { ENTITIES, type Fields, type SyncedRecord } from '@lahira/domain';
 import type { Draft } from './saveDrafts';
 
 /** The drafts that take a save back: a new entry is deleted, and a change gets its old values. */
@@ -7,7 +7,7 @@ export function undoDrafts(drafts: Draft[], saved: SyncedRecord[]): Draft[] {
     const record = saved[index];
     const old: Fields = { ...before };
     const oldValues = Object.fromEntries(Object.keys(fields).map((name) => [name, old[name]]));
-    const isNewEntry = !before && record && 'deleted' in record;
+    const isNewEntry = before === undefined && 'deleted' in ENTITIES[entity].schema.shape;
     return { entity, before: record, fields: isNewEntry ? { deleted: true } : oldValues } as Draft;
   });
 }

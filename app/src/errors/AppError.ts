@@ -1,7 +1,13 @@
 import type { ErrorCode } from '@lahira/domain';
 
 export type AppErrorCode =
-  ErrorCode | 'unreachable' | 'case_closed' | 'not_saved' | 'not_shared' | 'unexpected';
+  | ErrorCode
+  | 'unreachable'
+  | 'case_closed'
+  | 'not_saved'
+  | 'not_shared'
+  | 'needs_update'
+  | 'unexpected';
 
 /** An error that the app has words for. */
 export class AppError extends Error {

@@ -1,5 +1,3 @@
-import type { ReportTag } from '@lahira/domain';
-
 export type CaseRoute =
   'Partograph' | 'EditCase' | 'Warnings' | 'DeliveryNotes' | 'CloseCase' | 'Referral' | 'Audit';
 
@@ -11,7 +9,7 @@ export type Routes = Record<CaseRoute, { caseId: string }> & {
   SignInAgain: undefined;
   Members: undefined;
   Report: undefined;
-  ReportCases: { month: string; tag: ReportTag; label: string };
+  ReportCases: { month: string; tag: string; label: string };
 };
 
 export type TabRoutes = { CaseList: undefined; History: undefined; Settings: undefined };

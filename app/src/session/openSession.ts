@@ -1,7 +1,8 @@
 import type { Facility, SyncedRecord, User } from '@lahira/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createSessionClient, type ApiClient, type Tokens } from '@api/client';
-import { databaseIdOf, migrate } from '@db/migrate';
+import { databaseIdOf } from '@db/identity';
+import { migrate } from '@db/migrate';
 import { saveDrafts, type Draft } from '@db/saveDrafts';
 import { createReminderManager, type ReminderManager } from '@reminders/createReminderManager';
 import type { Database } from '@services/database';

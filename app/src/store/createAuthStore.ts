@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createPublicClient, createSessionClient } from '@api/client';
 import { requestCode, revokeSession, verifyCode } from '@api/services/authApi';
 import { enrol, type Enrolment } from '@api/services/facilityApi';
-import { countUnsent } from '@db/outbox';
+import { countUnsent } from '@db/readOutbox';
 import type { DeviceServices } from '@services/deviceServices';
 import { createQueue } from '@utils/createQueue';
 import {

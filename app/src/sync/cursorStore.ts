@@ -1,13 +1,13 @@
 import type { KeyValueStore } from '@services/keyValueStore';
 
-interface Place {
+interface SavedCursor {
   cursor?: string;
   syncedAt?: number;
 }
 
 export interface CursorStore {
-  read(): Promise<Place>;
-  save(place: Place): Promise<void>;
+  read(): Promise<SavedCursor>;
+  save(saved: SavedCursor): Promise<void>;
   clear(): Promise<void>;
 }
 
@@ -16,7 +16,7 @@ export function createCursorStore(settings: KeyValueStore, databaseId: string): 
   const key = `cursor.${databaseId}`;
   return {
     read: async () => JSON.parse((await settings.get(key)) ?? '{}'),
-    save: (place) => settings.set(key, JSON.stringify(place)),
+    save: (saved) => settings.set(key, JSON.stringify(saved)),
     clear: () => settings.remove(key),
   };
 }

@@ -1,9 +1,10 @@
 import { toIso, type PullReply, type Write } from '@lahira/domain';
 import type { ApiClient } from '@api/client';
+import { markFullPullStarted, needsFullPull } from '@db/identity';
+import { requeueSentWrites, storeResults } from '@db/outbox';
+import { caseIdsOfWrites, writesToSend } from '@db/readOutbox';
 import { errorCodeOf } from '@errors/AppError';
 import { pullChanges, pushWrites } from '@api/services/recordsApi';
-import { caseIdsOfWrites, storeResults, writesToSend } from '@db/outbox';
-import { requeueSentWrites } from '@db/requeue';
 import { storePage } from '@db/storePage';
 import type { Database } from '@services/database';
 import type { CursorStore } from './cursorStore';
@@ -33,7 +34,7 @@ async function push(
     if (errorCodeOf(error) !== 'member_removed') {
       throw error;
     }
-    // The server has logged these. The rest are handed over too, before a pull ends in the wipe.
+    // The server has logged these. Push the rest too: the next pull fails, which wipes the phone.
     const handedOver = writes.map(
       ({ writeId }) => ({ writeId, status: 'denied', reason: 'member_removed' }) as const,
     );
@@ -44,7 +45,7 @@ async function push(
   return changes;
 }
 
-async function keep({ db, cursorStore, announce }: SyncParts, page: PullReply): Promise<void> {
+async function savePage({ db, cursorStore, announce }: SyncParts, page: PullReply): Promise<void> {
   const caseIds = await storePage(db, page);
   if (caseIds.length > 0 || page.members) {
     announce(caseIds);
@@ -53,7 +54,7 @@ async function keep({ db, cursorStore, announce }: SyncParts, page: PullReply): 
 }
 
 /** Her writes always go first, also between the pages of a long pull. */
-async function exchange(parts: SyncParts): Promise<PullReply> {
+async function pushAndPull(parts: SyncParts): Promise<PullReply> {
   let page: PullReply | undefined;
   let writes = await writesToSend(parts.db, WRITES_PER_PUSH);
   while (writes.length > 0 || !page || page.hasMore) {
@@ -62,17 +63,16 @@ async function exchange(parts: SyncParts): Promise<PullReply> {
       ? push(parts, writes, cursor)
       : pullChanges(parts.client, cursor));
     if (page) {
-      await keep(parts, page);
+      await savePage(parts, page);
     }
     writes = await writesToSend(parts.db, WRITES_PER_PUSH);
   }
   return page;
 }
 
-/** Pushes until the outbox is empty and pulls until nothing is left. Gives the last page. */
-export async function syncOnce(parts: SyncParts): Promise<PullReply> {
+async function pushAndPullOrRestart(parts: SyncParts): Promise<PullReply> {
   try {
-    return await exchange(parts);
+    return await pushAndPull(parts);
   } catch (error) {
     if (errorCodeOf(error) !== 'unknown_cursor') {
       throw error;
@@ -80,6 +80,18 @@ export async function syncOnce(parts: SyncParts): Promise<PullReply> {
     // The server was restored from a dump, and has lost what came after it.
     await requeueSentWrites(parts.db);
     await parts.cursorStore.clear();
-    return exchange(parts);
+    return pushAndPull(parts);
   }
+}
+
+/** Pushes until the outbox is empty and pulls until nothing is left. Gives the last page. */
+export async function syncOnce(parts: SyncParts): Promise<PullReply> {
+  // The old cursor is used before a full pull too, because only it can reveal a restore.
+  const page = await pushAndPullOrRestart(parts);
+  if (!(await needsFullPull(parts.db))) {
+    return page;
+  }
+  await parts.cursorStore.clear();
+  await markFullPullStarted(parts.db);
+  return pushAndPull(parts);
 }

@@ -1,6 +1,7 @@
 import { risksOf, type CaseFields } from '@lahira/domain';
 import { joinParts } from '@utils/joinParts';
 import type { Words } from '@i18n/locale';
+import { describeCode } from './describeCode';
 
 export function describeParity({
   gravida,
@@ -11,7 +12,7 @@ export function describeParity({
 }
 
 export function describeBed({ bed }: CaseFields, words: Words): string | undefined {
-  return bed && words.caseList.bed(bed);
+  return bed ? words.caseList.bed(bed) : undefined;
 }
 
 /** Her name and her bed, so that no entry goes on the wrong woman's chart. */
@@ -27,6 +28,12 @@ export function describePregnancy(caseRecord: CaseFields, { units }: Words): str
   ]);
 }
 
-export function describeRisks(caseRecord: CaseFields, { codes }: Words): string {
-  return joinParts([...risksOf(caseRecord).map((risk) => codes[risk]), caseRecord.riskNotes], ', ');
+export function describeRisks(caseRecord: CaseFields, words: Words): string {
+  return joinParts(
+    [
+      ...risksOf(caseRecord).map((risk) => describeCode(words.codes, risk, words)),
+      caseRecord.riskNotes,
+    ],
+    ', ',
+  );
 }

@@ -1,18 +1,20 @@
-import { ENTITIES, instantSchema, type Entity } from '@lahira/domain';
+import { ENTITIES, fieldTypeOf, instantSchema, type Entity } from '@lahira/domain';
+import type { z } from 'zod';
 import type { Locale, Words } from '@i18n/locale';
-
-const lookUp = (dictionary: Record<string, string>, key: string) =>
-  Object.hasOwn(dictionary, key) ? dictionary[key] : undefined;
+import { describeCode } from './describeCode';
 
 /** Each stage's problem, management and result share one label. */
-export function labelOfField(name: string, { fields }: Words): string {
+export function labelOfField(name: string, words: Words): string {
   const shared = /(Problem|Management|Result)$/.exec(name)?.[0].toLowerCase();
-  return lookUp(fields, shared ?? name) ?? name;
+  return describeCode(words.fields, shared ?? name, words);
 }
 
-/** A code, a time, a number, a yes or no, or a list of them. */
+/** A code, a number, a yes or no, or a list of them. */
 export function describeFieldValue(value: unknown, locale: Locale): string {
   const { words, format } = locale;
+  if (value === undefined || value === null || value === '') {
+    return '';
+  }
   if (Array.isArray(value)) {
     return value.map((item) => describeFieldValue(item, locale)).join(', ');
   }
@@ -22,23 +24,31 @@ export function describeFieldValue(value: unknown, locale: Locale): string {
     case 'number':
       return format.number(value);
     case 'string':
-      return instantSchema.safeParse(value).success
-        ? format.dateTime(value)
-        : (lookUp(words.codes, value) ?? value);
+      // A code that is a digit, such as a tear's degree, needs no word.
+      return /^\d$/.test(value) ? value : describeCode(words.codes, value, words);
     default:
-      return value ? JSON.stringify(value) : '';
+      return JSON.stringify(value);
   }
 }
 
-/** Any field of any record. What she typed stays as typed: bed M is not a boy. */
+/** Any field of any record. Free text is shown as typed, even if it equals a code such as "M". */
 export function describeField(
   entity: Entity,
   name: string,
   value: unknown,
   locale: Locale,
 ): string {
-  const [, schema] =
-    Object.entries(ENTITIES[entity].schema.shape).find(([field]) => field === name) ?? [];
-  const isFreeText = typeof value === 'string' && schema?.safeParse('any text').success;
-  return isFreeText ? value : describeFieldValue(value, locale);
+  const shape: Record<string, z.ZodType> = ENTITIES[entity].schema.shape;
+  const schema = shape[name];
+  if (schema && typeof value === 'string') {
+    const { kind } = fieldTypeOf(schema);
+    if (kind === 'text') {
+      return value;
+    }
+    if (kind === 'time') {
+      // A denied write in the audit may hold a malformed time.
+      return instantSchema.safeParse(value).success ? locale.format.dateTime(value) : value;
+    }
+  }
+  return describeFieldValue(value, locale);
 }

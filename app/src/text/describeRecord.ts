@@ -5,6 +5,7 @@ import {
   type EntityRecord,
   type MedicationFields,
 } from '@lahira/domain';
+import { describeCode } from './describeCode';
 import { describeReading } from './describeReading';
 import { joinParts } from '@utils/joinParts';
 import type { Locale, Words } from '@i18n/locale';
@@ -36,11 +37,11 @@ export function describeBaby(
   const { liveBirth, babySex, weightGrams, lengthCm, apgar1, apgar5, mode } = birth;
   return joinParts([
     !liveBirth && words.codes.stillborn,
-    babySex !== 'unknown' && words.codes[babySex],
+    babySex !== 'unknown' && describeCode(words.codes, babySex, words),
     weightGrams !== undefined && `${format.number(weightGrams)} g`,
     lengthCm !== undefined && `${format.number(lengthCm)} cm`,
-    (apgar1 ?? apgar5) !== undefined && `Apgar ${apgar1 ?? '–'}/${apgar5 ?? '–'}`,
-    mode && words.codes[mode],
+    (apgar1 !== undefined || apgar5 !== undefined) && `Apgar ${apgar1 ?? '–'}/${apgar5 ?? '–'}`,
+    mode && describeCode(words.codes, mode, words),
   ]);
 }
 
@@ -49,7 +50,7 @@ export function describeRecord({ entity, record }: EntityRecord, locale: Locale)
   const { words } = locale;
   switch (entity) {
     case 'observation':
-      return describeReading(readingValueOf(record), locale, record.fetus);
+      return describeReading(readingValueOf(record.type, record), locale, record.fetus);
     case 'medication':
       return describeMedication(record, locale);
     case 'note':
@@ -61,14 +62,14 @@ export function describeRecord({ entity, record }: EntityRecord, locale: Locale)
       ]);
     case 'acknowledgement':
       return joinParts([
-        `${words.entities.acknowledgement}: ${words.rules[record.ruleCode]}`,
+        `${words.entities.acknowledgement}: ${describeCode(words.rules, record.ruleCode, words)}`,
         record.note,
       ]);
     case 'outcome':
       return joinParts([
-        `${words.entities.outcome}: ${words.codes[record.mode]}`,
+        `${words.entities.outcome}: ${describeCode(words.codes, record.mode, words)}`,
         record.motherCondition &&
-          `${words.fields.motherCondition}: ${words.codes[record.motherCondition]}`,
+          `${words.fields.motherCondition}: ${describeCode(words.codes, record.motherCondition, words)}`,
       ]);
     default:
       return words.entities[entity];

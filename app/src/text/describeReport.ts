@@ -1,8 +1,9 @@
-import { OUTCOME_MODES, REPORT_COUNTS, type Report, type ReportTag } from '@lahira/domain';
+import { REPORT_COUNTS, type Report } from '@lahira/domain';
 import type { Words } from '@i18n/locale';
+import { describeCode } from './describeCode';
 
 export interface ReportLine {
-  tag: ReportTag;
+  tag: string;
   label: string;
   count: number;
 }
@@ -18,10 +19,10 @@ export function describeReport(
       label: words.reportCounts[tag],
       count: report[tag],
     })),
-    outcomes: OUTCOME_MODES.map((tag) => ({
+    outcomes: Object.entries(report.outcomes).map(([tag, count]) => ({
       tag,
-      label: words.codes[tag],
-      count: report.outcomes[tag],
+      label: describeCode(words.codes, tag, words),
+      count,
     })),
   };
 }

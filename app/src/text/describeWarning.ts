@@ -1,5 +1,6 @@
 import {
   ACTION_LINE_LAG,
+  lagOfFinding,
   NEARING_ACTION_LAG,
   twinNumberOf,
   type Case,
@@ -11,7 +12,10 @@ import { joinParts } from '@utils/joinParts';
 import type { Locale, Words } from '@i18n/locale';
 
 export function titleOfWarning({ ruleCode, worst }: Warning, { rules }: Words): string {
-  const lag = ruleCode === 'alert_line' && 'lag' in worst ? worst.lag : 0;
+  const lag = lagOfFinding(worst);
+  if (ruleCode !== 'alert_line' || lag === undefined) {
+    return rules[ruleCode];
+  }
   if (lag === ACTION_LINE_LAG) {
     return rules.on_action_line;
   }

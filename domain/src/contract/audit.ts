@@ -1,23 +1,24 @@
 import { z } from 'zod';
 import { ENTITY_NAMES } from '../records/entities';
-import { DENIAL_REASONS } from './sync';
+import { openCode } from '../records/fields';
+import { DENIAL_REASONS, WRITE_STATUSES } from './sync';
 
 const fieldsSchema = z.record(z.string(), z.unknown());
 
 const auditEntrySchema = z.object({
   writeId: z.string(),
-  entity: z.enum(ENTITY_NAMES),
+  entity: openCode(ENTITY_NAMES),
   id: z.string(),
-  status: z.enum(['ok', 'conflict', 'denied']),
-  reason: z.enum(DENIAL_REASONS).optional(),
-  /** It was taken after the case had been closed. */
+  status: openCode(WRITE_STATUSES),
+  reason: openCode(DENIAL_REASONS).optional(),
+  /** It was accepted after the case had been closed. */
   late: z.boolean(),
   userId: z.string(),
   userName: z.string(),
   /** When she entered it, corrected for her phone's clock. */
   editedAt: z.string(),
   receivedAt: z.string(),
-  /** What the write set, as it was sent. In a refused write it may be malformed. */
+  /** What the write set, as it was sent. In a denied write it may be malformed. */
   fields: fieldsSchema,
   /** The record's own fields before the write. A new record has none. */
   before: fieldsSchema.optional(),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { openCode } from '../records/fields';
 
 /** Every error that the API answers with, and its HTTP status. */
 export const ERROR_STATUS = {
@@ -26,6 +27,10 @@ export const ERROR_STATUS = {
 export type ErrorCode = keyof typeof ERROR_STATUS;
 
 export const errorReplySchema = z.object({
-  code: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]),
+  code: openCode(Object.keys(ERROR_STATUS)),
   message: z.string(),
 });
+
+export function isErrorCode(code: string): code is ErrorCode {
+  return Object.hasOwn(ERROR_STATUS, code);
+}

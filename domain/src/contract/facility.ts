@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { oneOf, requiredText, text } from '../records/fields';
+import { oneOf, openCode, requiredText, text } from '../records/fields';
 import { validationError } from '../records/validationCodes';
 import { TIME_ZONES } from '../timeZones';
 
@@ -15,7 +15,7 @@ export const userSchema = z.object({
   name: z.string(),
   regNumber: z.string().optional(),
   facilityId: z.string(),
-  role: z.enum(ROLES),
+  role: openCode(ROLES),
   createdAt: z.string(),
 });
 export type User = z.output<typeof userSchema>;
@@ -23,15 +23,15 @@ export type User = z.output<typeof userSchema>;
 export const facilitySchema = z.object({
   id: z.string(),
   name: z.string(),
-  type: z.enum(FACILITY_TYPES),
+  type: openCode(FACILITY_TYPES),
   timeZone: z.enum(TIME_ZONES),
-  /** Only a coordinator is told. */
+  /** Sent only to a coordinator. */
   joinCode: z.string().optional(),
   createdAt: z.string(),
 });
 export type Facility = z.output<typeof facilitySchema>;
 
-/** A colleague, as every phone holds her. A removed one stays, so that her entries keep her name. */
+/** A member as sync sends her. A removed one is still sent, so that her entries keep her name. */
 export const memberSchema = userSchema
   .pick({ id: true, name: true, regNumber: true, role: true })
   .extend({ removed: z.boolean() });

@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { birthFieldsSchema } from '../records/birth';
+import { BABY_SEXES, BIRTH_MODES, birthFieldsSchema } from '../records/birth';
 import { caseFieldsSchema } from '../records/case';
-import { OUTCOME_MODES, outcomeFieldsSchema } from '../records/outcome';
+import { openCode } from '../records/fields';
+import { MOTHER_CONDITIONS, OUTCOME_MODES } from '../records/outcome';
 
 export const reportQuerySchema = z.object({
   month: z.string().regex(/^[12]\d{3}-(0[1-9]|1[0-2])$/),
@@ -25,12 +26,14 @@ const countsSchema = z.object({
 
 export const REPORT_COUNTS = countsSchema.keyof().options;
 
-const reportTagSchema = z.enum([...REPORT_COUNTS, ...OUTCOME_MODES]);
-export type ReportTag = z.output<typeof reportTagSchema>;
+const REPORT_TAGS = [...REPORT_COUNTS, ...OUTCOME_MODES];
+
+/** The name of a count or an outcome. */
+export type ReportTag = (typeof REPORT_TAGS)[number];
 
 const reportCaseSchema = caseFieldsSchema
   .pick({ patientName: true, mrn: true, admittedAt: true })
-  .extend({ id: z.string(), countedIn: z.array(reportTagSchema) });
+  .extend({ id: z.string(), countedIn: z.array(openCode(REPORT_TAGS)) });
 
 export const registerRowSchema = z.object({
   ...caseFieldsSchema.pick({
@@ -43,8 +46,10 @@ export const registerRowSchema = z.object({
     abortus: true,
     gestationWeeks: true,
   }).shape,
-  ...birthFieldsSchema.omit({ deleted: true }).shape,
-  motherCondition: outcomeFieldsSchema.shape.motherCondition,
+  ...birthFieldsSchema.omit({ deleted: true, recordedAtClosing: true }).shape,
+  mode: openCode(BIRTH_MODES).optional(),
+  babySex: openCode(BABY_SEXES),
+  motherCondition: openCode(MOTHER_CONDITIONS).optional(),
   bloodLossMl: z.number().optional(),
   referred: z.boolean(),
   attendant: z.string(),
@@ -54,7 +59,7 @@ export type RegisterRow = z.output<typeof registerRowSchema>;
 /** A month goes by admission in the facility's time zone. The register alone goes by date of birth. */
 export const reportSchema = countsSchema.extend({
   month: z.string(),
-  outcomes: z.record(z.enum(OUTCOME_MODES), count),
+  outcomes: z.record(openCode(OUTCOME_MODES), count),
   /** Six months, ending with this one. */
   trend: z.array(z.object({ month: z.string(), cases: count })),
   caseList: z.array(reportCaseSchema),

@@ -1,14 +1,13 @@
 import { z } from 'zod';
 import {
-  ENTITY_NAMES,
   ENTITIES,
+  ENTITY_NAMES,
   type Entity,
   type RecordOf,
   type SyncedRecord,
 } from '../records/entities';
-import { idSchema, instantSchema } from '../records/fields';
-import type { RuleCode } from '../warnings/ruleCodes';
-import type { WarningState } from '../warnings/warning';
+import { idSchema, instantSchema, openCode } from '../records/fields';
+import type { StoredWarning } from '../records/storedWarning';
 import { memberSchema, type Member } from './facility';
 
 export const PUSH_LIMITS = { writes: 500, bytes: 2 * 1024 * 1024 };
@@ -29,7 +28,7 @@ export const writeSchema = z.object({
 });
 export type Write = z.output<typeof writeSchema>;
 
-/** Each write is checked apart from the request, so that a bad one is refused alone. */
+/** Each write is checked apart from the request, so that a bad one is denied alone. */
 export const pushRequestSchema = z.object({
   sentAt: instantSchema,
   cursor: z.string().max(200).nullish(),
@@ -46,6 +45,8 @@ export const DENIAL_REASONS = [
 ] as const;
 export type DenialReason = (typeof DENIAL_REASONS)[number];
 
+export const WRITE_STATUSES = ['ok', 'conflict', 'denied'] as const;
+
 export type WriteResult =
   | { writeId: string; status: 'ok'; version: number }
   | { writeId: string; status: 'conflict'; record: SyncedRecord }
@@ -55,23 +56,6 @@ export interface PushReply {
   results: WriteResult[];
   /** Given a cursor, the next page of a pull, so that a round takes one request. */
   changes?: PullReply;
-}
-
-/** A warning as the server derived it after the last push. */
-export interface StoredWarning {
-  id: string;
-  version: number;
-  caseId: string;
-  ruleCode: RuleCode;
-  message: string;
-  triggeredAt: string;
-  sourceId: string;
-  state: WarningState;
-  urgent: boolean;
-  ackBy?: string;
-  ackNote?: string;
-  /** A correction removed it. */
-  deleted: boolean;
 }
 
 export type RecordLists = { [E in Entity as (typeof ENTITIES)[E]['list']]?: RecordOf[E][] };
@@ -86,24 +70,24 @@ export interface PullReply extends RecordLists {
 }
 
 // The replies' schemas check the envelope alone. The server has checked each record, and a phone
-// must keep the fields that a newer release has added.
+// must keep the lists and fields that a newer release has added.
 const recordSchema = z.looseObject({ id: z.string(), version: z.number() });
 const listSchema = z.array(recordSchema).optional();
 
-export const pullReplySchema = z.object({
+export const pullReplySchema = z.looseObject({
   cursor: z.string(),
   hasMore: z.boolean(),
   serverTime: z.iso.datetime(),
   ...Object.fromEntries(ENTITY_NAMES.map((entity) => [ENTITIES[entity].list, listSchema])),
   warnings: listSchema,
-  members: z.array(memberSchema).optional(),
+  members: z.array(memberSchema.loose()).optional(),
 }) as z.ZodType as z.ZodType<PullReply>;
 
-const resultSchema = z.discriminatedUnion('status', [
-  z.object({ writeId: z.string(), status: z.literal('ok'), version: z.number() }),
-  z.object({ writeId: z.string(), status: z.literal('conflict'), record: recordSchema }),
-  z.object({ writeId: z.string(), status: z.literal('denied'), reason: z.enum(DENIAL_REASONS) }),
-]);
+const resultSchema = z.looseObject({
+  writeId: z.string(),
+  status: openCode(WRITE_STATUSES),
+  reason: openCode(DENIAL_REASONS).optional(),
+});
 
 export const pushReplySchema = z.object({
   results: z.array(resultSchema),

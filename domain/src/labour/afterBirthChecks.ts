@@ -1,26 +1,38 @@
-import type { ObservationType } from '../records/observation';
+import { OBSERVATIONS, typesInOrder, type ObservationType } from '../observations/observationTypes';
 import { MINUTE } from '../time';
-import type { Timeline } from './timeline';
-import { AFTER_BIRTH_CHECK } from './dueTimes';
 import type { Reading } from './readings';
+import type { Timeline } from './timeline';
 
 export const REQUIRED_CHECKS = 6;
+
+/** Everything that the checks after the birth record, hourly readings included. */
+export const AFTER_BIRTH_TYPES = typesInOrder(
+  (type) => OBSERVATIONS[type].afterBirthCheck?.position ?? null,
+);
+
+/** What every one of those checks records. */
+export const EVERY_CHECK_TYPES = AFTER_BIRTH_TYPES.filter(
+  (type) => OBSERVATIONS[type].afterBirthCheck?.frequency === 'every check',
+);
 
 export interface AfterBirthCheck {
   at: number;
   readings: Partial<Record<ObservationType, Reading>>;
 }
 
-/** Checks are 15 minutes apart, and one takes a few. */
+/** Readings this close together belong to one check. Checks are 15 minutes apart. */
 const LONGEST_CHECK = 10 * MINUTE;
 
-/** The readings since the last birth, as the rows of the fourth-stage table. None is left out. */
+/** The readings since the last birth, grouped into the rows of the fourth-stage table. */
 export function afterBirthChecksOf({ readings, milestones }: Timeline): AfterBirthCheck[] {
-  const { lastBirthAt = Infinity } = milestones;
+  const { lastBirthAt } = milestones;
+  if (lastBirthAt === undefined) {
+    return [];
+  }
   const checks: AfterBirthCheck[] = [];
   for (const reading of readings) {
     const { at, type } = reading;
-    if (at < lastBirthAt || !(type === 'temp' || AFTER_BIRTH_CHECK.includes(type))) {
+    if (at < lastBirthAt || !AFTER_BIRTH_TYPES.includes(type)) {
       continue;
     }
     const current = checks.at(-1);
@@ -35,7 +47,7 @@ export function afterBirthChecksOf({ readings, milestones }: Timeline): AfterBir
 
 /** A blood loss or a temperature alone is not one of the six checks. */
 export function countChecksDone(timeline: Timeline): number {
-  return afterBirthChecksOf(timeline).filter(
-    ({ readings }) => readings.uterus ?? readings.bp ?? readings.pulse,
+  return afterBirthChecksOf(timeline).filter(({ readings }) =>
+    [readings.uterus, readings.bp, readings.pulse].some(Boolean),
   ).length;
 }

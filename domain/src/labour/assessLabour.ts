@@ -1,57 +1,71 @@
-import type { ObservationType } from '../records/observation';
+import { groupBy } from '../groupBy';
+import type { ObservationType } from '../observations/observationTypes';
 import { deadlinesOf, type Deadline } from '../warnings/timeLimitEpisodes';
 import { isUnresolved, type Warning } from '../warnings/warning';
 import { byPriority, warningsOf } from '../warnings/warningsOf';
 import { timelineOf, type Timeline } from './timeline';
 import { dueTimesOf, type Due } from './dueTimes';
-import type { Labour } from './labour';
+import type { Labour, UnknownRecord } from './labour';
 import type { Reading } from './readings';
 
 export interface Assessment extends Timeline {
   /** Resolved ones too, the most pressing first. A rule has at most one that is unresolved. */
   warnings: Warning[];
-  /** The records that a warning points at. */
+  /** The ids of the records behind any warning's findings. */
   abnormalIds: Set<string>;
   /** The soonest first. A closed case has none, and no deadlines. */
   due: Due[];
   deadlines: Deadline[];
+  unknownRecords: UnknownRecord[];
 }
 
-/** Under each rule, the more pressing of two copies' unresolved warnings stands. */
-function withRivalWarnings(own: Warning[], withServerCopies: Warning[]): Warning[] {
-  const standing = [...own, ...withServerCopies].filter(isUnresolved).sort(byPriority);
-  const leadsItsRule = (warning: Warning) =>
-    standing.find(({ ruleCode }) => ruleCode === warning.ruleCode) === warning;
-  return [...standing.filter(leadsItsRule), ...own.filter((warning) => !isUnresolved(warning))];
+/** Keeps one unresolved warning for each rule: the more pressing of the two copies'. */
+function mergeWarnings(own: Warning[], other: Warning[]): Warning[] {
+  const unresolved = [...own, ...other].filter(isUnresolved).sort(byPriority);
+  const byRule = groupBy(unresolved, ({ ruleCode }) => ruleCode);
+  const resolved = own.filter((warning) => !isUnresolved(warning));
+  return [...[...byRule.values()].map(([mostPressing]) => mostPressing), ...resolved];
 }
 
 /**
- * Everything that is derived from a case's records. While an entry is in conflict, `rival` is the
- * labour with the other copy in its place, and either copy can open a warning.
+ * Everything that is derived from a case's records. While an entry is in conflict, either copy can
+ * open a warning: `withServerCopies` is the labour with the server's copy in place of hers.
  */
 export function assessLabour(labour: Labour, now: number, withServerCopies?: Labour): Assessment {
   const timeline = timelineOf(labour);
   const own = warningsOf(labour, timeline, now);
   const warnings = withServerCopies
-    ? withRivalWarnings(own, warningsOf(withServerCopies, timelineOf(withServerCopies), now))
+    ? mergeWarnings(own, warningsOf(withServerCopies, timelineOf(withServerCopies), now))
     : own;
   const isClosed = labour.outcome !== undefined;
   return {
     ...timeline,
     warnings,
+    unknownRecords: labour.unknownRecords,
     abnormalIds: new Set(own.flatMap(({ findings }) => findings.map(({ id }) => id))),
     due: isClosed ? [] : dueTimesOf(labour, timeline, warnings, now),
     deadlines: isClosed ? [] : deadlinesOf(timeline.milestones, labour, now),
   };
 }
 
-/** The last reading of a type. Within a minute an abnormal one counts as the later. */
+/**
+ * The last reading of a type. Within a minute an abnormal one counts as the later. Undefined also
+ * when the last one needs a newer release, so that an older normal value does not stand in for it.
+ */
 export function latestReading(
-  { readings, abnormalIds }: Assessment,
+  { readings, abnormalIds, unknownRecords }: Assessment,
   type: ObservationType,
   fetus = 1,
 ): Reading | undefined {
-  const ofType = readings.filter((reading) => reading.type === type && reading.fetus === fetus);
+  const isOfType = (reading: Pick<Reading, 'type' | 'fetus'>) =>
+    reading.type === type && reading.fetus === fetus;
+  const ofType = readings.filter(isOfType);
   const last = ofType.at(-1);
-  return ofType.filter(({ id, at }) => at === last?.at && abnormalIds.has(id)).at(-1) ?? last;
+  if (!last) {
+    return undefined;
+  }
+  if (unknownRecords.some(({ reading }) => reading && isOfType(reading) && reading.at >= last.at)) {
+    return undefined;
+  }
+  return ofType.filter(({ id, at }) => at === last.at && abnormalIds.has(id)).at(-1) ?? last;
 }

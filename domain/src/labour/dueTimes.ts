@@ -1,14 +1,20 @@
-import type { ObservationType } from '../records/observation';
+import {
+  OBSERVATION_TYPES,
+  OBSERVATIONS,
+  type ObservationType,
+} from '../observations/observationTypes';
 import { HOUR, isAhead, MINUTE } from '../time';
 import type { RuleCode } from '../warnings/ruleCodes';
 import { isUnresolved, type Warning } from '../warnings/warning';
-import type { Timeline } from './timeline';
+import { AFTER_BIRTH_TYPES } from './afterBirthChecks';
 import type { Labour } from './labour';
-import { unbornFetuses, type Stage } from './milestones';
+import { unbornFetuses } from './milestones';
+import type { Reading } from './readings';
+import type { Timeline } from './timeline';
 
 export interface Due {
   type: ObservationType;
-  /** Whose heart rate. Every other type has 1. */
+  /** Which baby it is about. An observation of the mother has 1. */
   fetus: number;
   at: number;
 }
@@ -16,97 +22,93 @@ export interface Due {
 /** How long after a due time its reminder rings. */
 export const REMINDER_DELAY = 5 * MINUTE;
 
-type Interval = [ObservationType, number];
-type LastTaken = (type: ObservationType, fetus?: number) => number | undefined;
-
-const MOTHER_INTERVALS: Interval[] = [
-  ['pulse', 30 * MINUTE],
-  ['bp', 4 * HOUR],
-  ['temp', 2 * HOUR],
-];
-
-/** What each of the six checks after the birth records. Temperature joins them hourly. */
-export const AFTER_BIRTH_CHECK: ObservationType[] = [
-  'bp',
-  'pulse',
-  'uterus',
-  'bladder',
-  'blood_loss',
-];
-
-function labourIntervals(stage: Stage, warnings: Warning[]): Interval[] {
-  if (stage === 'second') {
-    return [['fhr', 5 * MINUTE], ['contraction', 15 * MINUTE], ...MOTHER_INTERVALS];
-  }
-  const stands = (code: RuleCode) =>
-    warnings.some((warning) => warning.ruleCode === code && isUnresolved(warning));
-  return [
-    ['fhr', stands('fhr_abnormal') ? 15 * MINUTE : 30 * MINUTE],
-    ['contraction', 30 * MINUTE],
-    ...MOTHER_INTERVALS,
-    ['dilation', stands('alert_line') ? 2 * HOUR : 4 * HOUR],
-  ];
+function lastTakenAt(readings: Reading[], type: ObservationType, fetus = 1): number | undefined {
+  return readings.filter((reading) => reading.type === type && reading.fetus === fetus).at(-1)?.at;
 }
 
-/** The next check in the close watch after the birth, or undefined once that watch is over. */
-function nextCloseCheck(
+function firstStageInterval(type: ObservationType, warnings: Warning[]): number | null {
+  const hasWarning = (code: RuleCode) =>
+    warnings.some((warning) => warning.ruleCode === code && isUnresolved(warning));
+  if (type === 'fhr' && hasWarning('fhr_abnormal')) {
+    return 15 * MINUTE;
+  }
+  if (type === 'dilation' && hasWarning('alert_line')) {
+    return 2 * HOUR;
+  }
+  return OBSERVATIONS[type].dueEvery.firstStage;
+}
+
+function dueInLabour(
+  labour: Labour,
+  { readings, stage, milestones }: Timeline,
+  warnings: Warning[],
+  now: number,
+): Due[] {
+  const { admittedAt, fullyDilatedAt } = milestones;
+  // A 10 cm that is dated ahead must not stop the examinations.
+  const isDatedAhead = fullyDilatedAt !== undefined && isAhead(fullyDilatedAt, now);
+  const isSecondStage = stage === 'second' && !isDatedAhead;
+
+  const due: Due[] = [];
+  for (const type of OBSERVATION_TYPES) {
+    const { dueEvery, subject } = OBSERVATIONS[type];
+    const interval = isSecondStage ? dueEvery.secondStage : firstStageInterval(type, warnings);
+    if (interval === null) {
+      continue;
+    }
+    for (const fetus of subject === 'fetus' ? unbornFetuses(labour) : [1]) {
+      const takenAt = lastTakenAt(readings, type, fetus);
+      due.push({ type, fetus, at: takenAt === undefined ? admittedAt : takenAt + interval });
+    }
+  }
+  return due;
+}
+
+function nextAfterBirth(
   type: ObservationType,
   takenAt: number,
-  birthAt: number,
-  placentaAt: number,
+  placentaAt?: number,
 ): number | undefined {
-  if (takenAt < birthAt) {
-    return birthAt + 15 * MINUTE;
+  const { afterBirthCheck, dueEvery } = OBSERVATIONS[type];
+  const isHourly = afterBirthCheck?.frequency === 'hourly';
+  if (placentaAt === undefined || takenAt < placentaAt + HOUR) {
+    return takenAt + (isHourly ? HOUR : 15 * MINUTE);
   }
-  const watchEndsAt = placentaAt + 2 * HOUR;
-  if (takenAt > watchEndsAt - 15 * MINUTE) {
-    return undefined;
+  const checksEndAt = placentaAt + 2 * HOUR;
+  if (takenAt <= checksEndAt - 15 * MINUTE) {
+    // Checks that each ran a little late must not push the last one past the two hours.
+    return Math.min(takenAt + (isHourly ? HOUR : 30 * MINUTE), checksEndAt);
   }
-  const interval = takenAt < placentaAt + HOUR ? 15 * MINUTE : 30 * MINUTE;
-  // Checks that each ran a little late must not push the last one out of the watch.
-  return Math.min(takenAt + (type === 'temp' ? HOUR : interval), watchEndsAt);
+  return dueEvery.afterChecks === null ? undefined : takenAt + dueEvery.afterChecks;
 }
 
-function dueAfterBirth(birthAt: number, placentaAt: number, lastTaken: LastTaken): Due[] {
-  const usualIntervals = new Map(MOTHER_INTERVALS);
-  return [...AFTER_BIRTH_CHECK, 'temp' as const].flatMap((type) => {
-    const takenAt = lastTaken(type) ?? -Infinity;
-    const usualInterval = usualIntervals.get(type);
-    const at =
-      nextCloseCheck(type, takenAt, birthAt, placentaAt) ??
-      (usualInterval && takenAt + usualInterval);
-    return at === undefined ? [] : { type, fetus: 1, at };
-  });
+function dueAfterBirth({ readings, milestones }: Timeline, birthAt: number): Due[] {
+  const due: Due[] = [];
+  for (const type of AFTER_BIRTH_TYPES) {
+    const takenAt = lastTakenAt(readings, type);
+    const isFirstCheck = takenAt === undefined || takenAt < birthAt;
+    const at = isFirstCheck
+      ? birthAt + 15 * MINUTE
+      : nextAfterBirth(type, takenAt, milestones.placentaAt);
+    if (at !== undefined) {
+      due.push({ type, fetus: 1, at });
+    }
+  }
+  return due;
 }
 
-/** When each observation is next due, the soonest first. */
+/** When each observation is next due, the soonest first. A reading dated ahead does not count. */
 export function dueTimesOf(
   labour: Labour,
   timeline: Timeline,
   warnings: Warning[],
   now: number,
 ): Due[] {
-  const {
-    admittedAt,
-    fullyDilatedAt = now,
-    lastBirthAt,
-    placentaAt = Infinity,
-  } = timeline.milestones;
-  const newestFirst = timeline.readings.filter(({ at }) => !isAhead(at, now)).reverse();
-  const lastTaken: LastTaken = (type, fetus = 1) =>
-    newestFirst.find((reading) => reading.type === type && reading.fetus === fetus)?.at;
-
-  const dueInLabour = ([type, interval]: Interval): Due[] =>
-    (type === 'fhr' ? unbornFetuses(labour) : [1]).map((fetus) => {
-      const takenAt = lastTaken(type, fetus);
-      return { type, fetus, at: takenAt === undefined ? admittedAt : takenAt + interval };
-    });
-
-  // A 10 cm that is dated ahead must not stop the examinations.
-  const stage = isAhead(fullyDilatedAt, now) ? 'active' : timeline.stage;
+  const soFar = { ...timeline, readings: timeline.readings.filter(({ at }) => !isAhead(at, now)) };
+  const { lastBirthAt } = timeline.milestones;
   const due =
     lastBirthAt === undefined
-      ? labourIntervals(stage, warnings).flatMap(dueInLabour)
-      : dueAfterBirth(lastBirthAt, placentaAt, lastTaken);
+      ? dueInLabour(labour, soFar, warnings, now)
+      : dueAfterBirth(soFar, lastBirthAt);
   return due.sort((a, b) => a.at - b.at);
 }

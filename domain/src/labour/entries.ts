@@ -1,11 +1,8 @@
-import type { Entity, RecordOf } from '../records/entities';
-import { OBSERVATION_TYPES } from '../records/observation';
+import { compact } from '../compact';
+import type { Entity, EntityRecord, RecordOf } from '../records/entities';
+import { OBSERVATION_TYPES } from '../observations/observationTypes';
 import { minuteOf } from '../time';
 import type { Labour } from './labour';
-
-export type EntityRecord<Of extends Entity = Entity> = {
-  [E in Of]: { entity: E; record: RecordOf[E] };
-}[Of];
 
 /** Something that happened at a time, and so has a place on the chart. */
 export type Entry = EntityRecord<'observation' | 'medication' | 'note' | 'birth'> & { at: number };
@@ -39,16 +36,15 @@ export function recordsOf(labour: Labour): EntityRecord[] {
     outcome: [labour.outcome],
   };
   return Object.entries(lists).flatMap(([entity, records]) =>
-    records.filter(Boolean).map((record) => ({ entity, record }) as EntityRecord),
+    compact<object>(records).map((record) => ({ entity, record }) as EntityRecord),
   );
 }
 
-/** The entries that stand, the oldest first. Those of one minute come in the order of a round. */
+/** The entries that are not deleted, the oldest first. Those of one minute come in the order of a round. */
 export function entriesOf(labour: Labour): Entry[] {
   const rankOf = ({ entity, record }: Entry) =>
     entity === 'observation' ? OBSERVATION_TYPES.indexOf(record.type) : OBSERVATION_TYPES.length;
-  return recordsOf(labour)
-    .flatMap((entityRecord) => toEntry(entityRecord) ?? [])
+  return compact(recordsOf(labour).map(toEntry))
     .filter(({ record }) => !record.deleted)
     .sort((a, b) => a.at - b.at || rankOf(a) - rankOf(b));
 }

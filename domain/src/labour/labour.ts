@@ -1,14 +1,22 @@
+import type { ObservationType } from '../observations/observationTypes';
 import type { Acknowledgement } from '../records/acknowledgement';
 import type { Birth } from '../records/birth';
 import type { Case } from '../records/case';
 import type { DeliveryNotes } from '../records/deliveryNotes';
-import type { Entity, RecordOf } from '../records/entities';
 import { isOxytocinInjection, type Medication } from '../records/medication';
 import type { Note } from '../records/note';
 import type { Observation } from '../records/observation';
 import type { Outcome } from '../records/outcome';
 import { hasReferralDetails, type Referral } from '../records/referral';
 import type { User } from '../contract/facility';
+
+/** A record from a newer release, which this one cannot show in full. */
+export interface UnknownRecord {
+  id: string;
+  entity: string;
+  /** Set for an observation of a known type whose value cannot be read. */
+  reading?: { type: ObservationType; fetus: number; at: number };
+}
 
 /** A case with all of its records, deleted ones included, in any order. */
 export interface Labour {
@@ -21,6 +29,7 @@ export interface Labour {
   referral?: Referral;
   deliveryNotes?: DeliveryNotes;
   outcome?: Outcome;
+  unknownRecords: UnknownRecord[];
 }
 
 export function withoutDeleted<Entry extends { deleted: boolean }>(entries: Entry[]): Entry[] {
@@ -51,24 +60,4 @@ export function mayDeleteCase(user: Pick<User, 'id' | 'role'>, { createdBy }: Ca
 
 export function isReferred({ outcome, referral }: Labour): boolean {
   return outcome?.mode === 'referred_out' || hasReferralDetails(referral);
-}
-
-/** Sorts one case's records into a labour. Undefined if the case itself is not among them. */
-export function assembleLabour(records: { entity: string; record: object }[]): Labour | undefined {
-  const all = <E extends Entity>(wanted: E) =>
-    records.filter(({ entity }) => entity === wanted).map(({ record }) => record as RecordOf[E]);
-  const [caseRecord] = all('case');
-  return (
-    caseRecord && {
-      case: caseRecord,
-      observations: all('observation'),
-      medications: all('medication'),
-      births: all('birth'),
-      acknowledgements: all('acknowledgement'),
-      notes: all('note'),
-      referral: all('referral')[0],
-      deliveryNotes: all('deliveryNotes')[0],
-      outcome: all('outcome')[0],
-    }
-  );
 }

@@ -6,7 +6,7 @@ import { measuredOf, type Measured, type Reading } from './readings';
 
 export type Stage = 'latent' | 'active' | 'second' | 'third' | 'fourth';
 
-/** When each turn of the labour came, in epoch milliseconds. */
+/** When each event of the labour happened, in epoch milliseconds. */
 export interface Milestones {
   admittedAt: number;
   rupturedAt?: number;
@@ -27,7 +27,11 @@ const optionalMinute = (iso?: string) => (iso === undefined ? undefined : minute
 function fullyDilatedSince(dilations: Measured<'dilation'>[]): number | undefined {
   let since: number | undefined;
   for (const { at, cm } of dilations) {
-    since = cm === FULL_DILATION_CM ? (since ?? at) : undefined;
+    if (cm < FULL_DILATION_CM) {
+      since = undefined;
+    } else if (since === undefined) {
+      since = at;
+    }
   }
   return since;
 }

@@ -1,3 +1,4 @@
+import { compareText } from '../compare';
 import { isInfusion, type Medication } from '../records/medication';
 import { minuteOf } from '../time';
 import { withoutDeleted } from './labour';
@@ -21,11 +22,11 @@ export function infusionsOf(medications: Medication[]): Infusion[] {
       dropsPerMin,
       unitsPerL: doseUnitsPerL,
     }))
-    .sort((a, b) => a.at - b.at || a.dropsPerMin - b.dropsPerMin || (a.id < b.id ? -1 : 1));
+    .sort((a, b) => a.at - b.at || a.dropsPerMin - b.dropsPerMin || compareText(a.id, b.id));
 }
 
-/** The drip that was running at that time, if one was. */
-export function runningInfusion(infusions: Infusion[], time: number): Infusion | undefined {
-  const latest = infusions.filter(({ at }) => at <= time).at(-1);
-  return latest && latest.dropsPerMin > 0 ? latest : undefined;
+/** Whether the last of these entries left the drip running. */
+export function isDripRunning(infusions: Infusion[]): boolean {
+  const latest = infusions.at(-1);
+  return latest !== undefined && latest.dropsPerMin > 0;
 }

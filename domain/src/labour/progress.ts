@@ -56,8 +56,14 @@ function lagOf({ at, cm }: CervixPoint, start: CervixPoint): number {
 
 function paceOf(examinations: CervixPoint[]): number | undefined {
   const last = examinations.at(-1);
-  const previous = last && examinations.filter(({ at }) => at < last.at).at(-1);
-  return last && previous && ((last.cm - previous.cm) * HOUR) / (last.at - previous.at);
+  if (!last) {
+    return undefined;
+  }
+  const previous = examinations.filter(({ at }) => at < last.at).at(-1);
+  if (!previous) {
+    return undefined;
+  }
+  return ((last.cm - previous.cm) * HOUR) / (last.at - previous.at);
 }
 
 /** The active phase, or undefined while it has not begun. Dilations come oldest first. */

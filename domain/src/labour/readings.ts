@@ -1,64 +1,54 @@
+import { compareText } from '../compare';
+import type { OffScale } from '../observations/defineObservation';
+import { OBSERVATIONS, type ObservationType } from '../observations/observationTypes';
+import { offScaleOf, type Observation, type ObservationValues } from '../records/observation';
 import { minuteOf } from '../time';
-import {
-  offScaleOf,
-  type BLADDER_CODES,
-  type LIQUOR_CODES,
-  type Observation,
-  type ObservationFields,
-  type ObservationType,
-  type ObservationValues,
-  type OffScale,
-  type UTERUS_CODES,
-} from '../records/observation';
 import { withoutDeleted } from './labour';
 
-export type LiquorCode = (typeof LIQUOR_CODES)[number];
+type Definitions = typeof OBSERVATIONS;
 
-interface NamedValues {
-  fhr: { bpm: number };
-  contraction: { count: number; seconds?: number };
-  pulse: { bpm: number };
-  bp: { systolic: number; diastolic: number };
-  temp: { celsius: number };
-  dilation: { cm: number };
-  descent: { fifths: number };
-  liquor: { code: LiquorCode };
-  moulding: { grade: number };
-  urine: { protein?: number; acetone?: number; ml?: number };
-  uterus: { tone: (typeof UTERUS_CODES)[number]; fingersFromNavel?: number };
-  bladder: { state: (typeof BLADDER_CODES)[number] };
-  blood_loss: { ml: number };
-}
+/** A type's values under their own names: `{ bpm }`, `{ systolic, diastolic }`. */
+export type NamedValues<Type extends ObservationType> = ReturnType<Definitions[Type]['read']>;
 
-export type OffScaleType = 'fhr' | 'pulse' | 'bp' | 'contraction';
+/** The types that can be recorded as outside their scale. */
+export type OffScaleType = {
+  [Type in ObservationType]: Definitions[Type]['offScale'] extends readonly [] ? never : Type;
+}[ObservationType];
 
 type MeasuredValue = {
-  [Type in ObservationType]: { type: Type } & NamedValues[Type];
+  [Type in ObservationType]: { type: Type } & NamedValues<Type>;
 }[ObservationType];
 type OffScaleValue = { type: OffScaleType; offScale: OffScale };
 
-/** What an observation says, under the names that a midwife uses. */
 export type ReadingValue = MeasuredValue | OffScaleValue;
 
-interface Taken {
+interface ReadingSource {
   /** The observation's id. */
   id: string;
   /** Epoch milliseconds, in whole minutes. */
   at: number;
-  /** Which baby's heart was heard. Every other reading has 1. */
+  /** Which baby it is about. A reading of the mother has 1. */
   fetus: number;
+  stored: ObservationValues;
 }
 
-export type Measured<Type extends ObservationType = ObservationType> = Taken &
+export type Measured<Type extends ObservationType = ObservationType> = ReadingSource &
   Extract<MeasuredValue, { type: Type }>;
-export type OffScaleReading = Taken & OffScaleValue;
-export type Reading = Measured | OffScaleReading;
+
+/** An observation as rules and screens read it. */
+export type Reading = Measured | (ReadingSource & OffScaleValue);
+
+export function isOffScale<Value extends ReadingValue>(
+  value: Value,
+): value is Extract<Value, OffScaleValue> {
+  return 'offScale' in value;
+}
 
 export function isMeasured<Type extends ObservationType>(
   reading: Reading,
   type: Type,
 ): reading is Measured<Type> {
-  return reading.type === type && !('offScale' in reading);
+  return reading.type === type && !isOffScale(reading);
 }
 
 export function measuredOf<Type extends ObservationType>(
@@ -68,46 +58,14 @@ export function measuredOf<Type extends ObservationType>(
   return readings.filter((reading) => isMeasured(reading, type));
 }
 
-const gradeOf = (code?: string) => (code === undefined ? undefined : Number(code));
-
-/** The fields must have passed `observationFieldsSchema`, which says what each type holds. */
-export function readingValueOf(
-  fields: ObservationValues & Pick<ObservationFields, 'type'>,
-): ReadingValue {
-  const { type, valueNum, valueNum2, code, code2 } = fields;
-  const offScale = offScaleOf(fields);
+/** The values must already have passed the type's schema. */
+export function readingValueOf(type: ObservationType, stored: ObservationValues): ReadingValue {
+  const offScale = offScaleOf(type, stored);
   if (offScale) {
     return { type: type as OffScaleType, offScale };
   }
-  const value = Number(valueNum);
-  switch (type) {
-    case 'fhr':
-      return { type, bpm: value };
-    case 'pulse':
-      return { type, bpm: value };
-    case 'contraction':
-      return { type, count: value, seconds: valueNum2 };
-    case 'bp':
-      return { type, systolic: value, diastolic: Number(valueNum2) };
-    case 'temp':
-      return { type, celsius: value };
-    case 'dilation':
-      return { type, cm: value };
-    case 'descent':
-      return { type, fifths: value };
-    case 'liquor':
-      return { type, code: code as LiquorCode };
-    case 'moulding':
-      return { type, grade: Number(code) };
-    case 'urine':
-      return { type, protein: gradeOf(code), acetone: gradeOf(code2), ml: valueNum };
-    case 'uterus':
-      return { type, tone: code === 'soft' ? 'soft' : 'firm', fingersFromNavel: valueNum };
-    case 'bladder':
-      return { type, state: code === 'full' ? 'full' : 'empty' };
-    case 'blood_loss':
-      return { type, ml: value };
-  }
+  const read = OBSERVATIONS[type].read as (values: ObservationValues) => object;
+  return { type, ...read(stored) } as MeasuredValue;
 }
 
 function toReading(observation: Observation): Reading {
@@ -115,16 +73,17 @@ function toReading(observation: Observation): Reading {
   return {
     id,
     at: minuteOf(takenAt),
-    fetus: type === 'fhr' ? fetus : 1,
-    ...readingValueOf(observation),
+    fetus: OBSERVATIONS[type].subject === 'mother' ? 1 : fetus,
+    stored: observation,
+    ...readingValueOf(type, observation),
   };
 }
 
 const cmOf = (reading: Reading) => (reading.type === 'dilation' ? reading.cm : 0);
 
-/** The oldest first. Ties go by dilation and then id, never by the order of typing or syncing. */
+/** The oldest first. Ties go by dilation and then id, so that every phone has the same order. */
 export function readingsOf(observations: Observation[]): Reading[] {
   return withoutDeleted(observations)
     .map(toReading)
-    .sort((a, b) => a.at - b.at || cmOf(a) - cmOf(b) || (a.id < b.id ? -1 : 1));
+    .sort((a, b) => a.at - b.at || cmOf(a) - cmOf(b) || compareText(a.id, b.id));
 }

@@ -1,41 +1,39 @@
 import type { User } from '../contract/facility';
 import type { Write } from '../contract/sync';
-import { ENTITIES, type SyncedRecord } from './entities';
+import type { Fields } from './changes';
+import { ENTITIES, type Entity, type EntityRecord, type SyncedRecord } from './entities';
 
 type Author = Pick<User, 'id' | 'facilityId'>;
 
+function metadataOf(entity: Entity, record: SyncedRecord): Fields {
+  const { shape } = ENTITIES[entity].schema;
+  return Object.fromEntries(Object.entries(record).filter(([name]) => !(name in shape)));
+}
+
 /**
- * A whole record from all of its checked fields, signed and dated. The phone stamps what it shows
- * until the server answers, and the server stamps what it keeps.
+ * A whole record: all of its validated fields, plus its author and times. The phone builds the one
+ * that it shows until the server answers, and the server builds the one that it stores.
  */
 export function buildRecord(
   { entity, id, fields, editedAt }: Pick<Write, 'entity' | 'id' | 'fields' | 'editedAt'>,
-  writer: Author,
+  author: Author,
   before?: SyncedRecord,
 ): SyncedRecord {
-  if (!before) {
-    const origin =
-      entity === 'case'
-        ? { facilityId: writer.facilityId, createdBy: writer.id, status: 'active' }
-        : { recordedBy: writer.id };
-    return {
-      ...fields,
-      ...origin,
-      id,
-      version: 0,
-      createdAt: editedAt,
-      updatedAt: editedAt,
-    } as SyncedRecord;
+  if (before) {
+    const edited = { updatedAt: editedAt, updatedBy: author.id };
+    return { ...fields, ...metadataOf(entity, before), ...edited } as SyncedRecord;
   }
-  const stamp = Object.entries(before).filter(([name]) => !(name in ENTITIES[entity].schema.shape));
-  return {
-    ...fields,
-    ...Object.fromEntries(stamp),
-    updatedAt: editedAt,
-    updatedBy: writer.id,
-  } as SyncedRecord;
+  const created = { id, version: 0, createdAt: editedAt, updatedAt: editedAt };
+  const owner =
+    entity === 'case'
+      ? { facilityId: author.facilityId, createdBy: author.id, status: 'active' }
+      : { recordedBy: author.id };
+  return { ...fields, ...owner, ...created } as SyncedRecord;
 }
 
-export function lastWriterOf(record: SyncedRecord): string {
-  return record.updatedBy ?? ('createdBy' in record ? record.createdBy : record.recordedBy);
+export function lastWriterOf({ entity, record }: EntityRecord): string {
+  if (record.updatedBy !== undefined) {
+    return record.updatedBy;
+  }
+  return entity === 'case' ? record.createdBy : record.recordedBy;
 }

@@ -1,15 +1,8 @@
 import { z } from 'zod';
 import { series } from '../numbers';
-import {
-  deletedFlag,
-  instantSchema,
-  manyOf,
-  numberIn,
-  oneOf,
-  requiredText,
-  text,
-  type RecordMetadata,
-} from './fields';
+import { deletedFlag, instantSchema, manyOf, numberIn, oneOf, requiredText, text } from './fields';
+import { recordMetadataSchema } from './metadata';
+import { storedEpisodeSchema } from './storedFinding';
 
 export const MEMBRANES = ['intact', 'ruptured'] as const;
 
@@ -25,7 +18,7 @@ export const RISK_FACTORS = [
   'cord_prolapse',
 ] as const;
 
-/** Each field stands alone, because two phones' edits are merged field by field. */
+/** No check spans two fields, because two phones' edits are merged field by field. */
 export const caseFieldsSchema = z.object({
   patientName: requiredText('line'),
   mrn: text('short').optional(),
@@ -48,14 +41,18 @@ export const caseFieldsSchema = z.object({
 
 export type CaseFields = z.output<typeof caseFieldsSchema>;
 
-export interface Case extends CaseFields, RecordMetadata {
-  facilityId: string;
-  createdBy: string;
-  status: 'active' | 'closed';
-  closedAt?: string;
-  activePhaseStart?: string;
-  alertStartDilation?: number;
-}
+export const caseMetadataSchema = recordMetadataSchema.extend({
+  facilityId: z.string(),
+  createdBy: z.string(),
+  status: z.enum(['active', 'closed']),
+  closedAt: z.string().optional(),
+  /** Set by the server at closing, so that a later change of the rules leaves the case alone. */
+  closedWarnings: z.array(storedEpisodeSchema).optional(),
+  activePhaseStart: z.string().optional(),
+  alertStartDilation: z.number().optional(),
+});
+
+export type Case = CaseFields & z.output<typeof caseMetadataSchema>;
 
 export type Risk = (typeof RISK_FACTORS)[number] | 'multiple_pregnancy' | 'preterm';
 
@@ -76,7 +73,7 @@ export function fetusNumbers({ fetusCount = 1 }: Pick<CaseFields, 'fetusCount'>)
   return series(fetusCount, 1);
 }
 
-/** The baby's number where there are several, and so where it is worth saying. */
+/** The baby's number in a multiple pregnancy. Undefined for a single baby. */
 export function twinNumberOf(
   { fetusCount = 1 }: Pick<CaseFields, 'fetusCount'>,
   fetus: number,

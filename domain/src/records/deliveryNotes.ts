@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { idSchema, instantSchema, manyOf, oneOf, text, type EntryMetadata } from './fields';
+import { idSchema, instantSchema, manyOf, oneOf, text } from './fields';
+import type { EntryMetadata } from './metadata';
 
 const BIRTH_PLACES = ['facility', 'home', 'other'] as const;
 const COMPANIONS = ['husband', 'family', 'friend', 'traditional_attendant', 'none'] as const;

@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { deliveryNotesFieldsSchema, type DeliveryNotesFields } from './deliveryNotes';
+import { fieldTypeOf, type FieldType } from './fieldTypes';
 
 export type DeliveryField = Exclude<keyof DeliveryNotesFields, 'caseId'>;
 
@@ -55,20 +55,6 @@ export const DELIVERY_SECTIONS = [
 
 export type DeliverySection = (typeof DELIVERY_SECTIONS)[number]['section'];
 
-export type Question =
-  { kind: 'text' | 'time' } | { kind: 'choice' | 'ticks'; options: readonly (string | boolean)[] };
-
-/** How a field is asked, as its schema implies. */
-export function questionOf(field: DeliveryField): Question {
-  const schema = deliveryNotesFieldsSchema.shape[field].unwrap();
-  if (schema instanceof z.ZodBoolean) {
-    return { kind: 'choice', options: [true, false] };
-  }
-  if (schema instanceof z.ZodEnum) {
-    return { kind: 'choice', options: schema.options };
-  }
-  if (schema instanceof z.ZodArray) {
-    return { kind: 'ticks', options: schema.element.options };
-  }
-  return { kind: field === 'placentaAt' ? 'time' : 'text' };
+export function deliveryFieldType(field: DeliveryField): FieldType {
+  return fieldTypeOf(deliveryNotesFieldsSchema.shape[field]);
 }

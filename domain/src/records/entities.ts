@@ -1,10 +1,11 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { acknowledgementFieldsSchema, type Acknowledgement } from './acknowledgement';
 import { birthFieldsSchema, type Birth } from './birth';
-import { caseFieldsSchema, type Case } from './case';
+import { caseFieldsSchema, caseMetadataSchema, type Case } from './case';
 import type { Fields } from './changes';
 import { deliveryNotesFieldsSchema, type DeliveryNotes } from './deliveryNotes';
 import { medicationFieldsSchema, type Medication } from './medication';
+import { entryMetadataSchema } from './metadata';
 import { noteFieldsSchema, type Note } from './note';
 import { observationFieldsSchema, type Observation } from './observation';
 import { outcomeFieldsSchema, type Outcome } from './outcome';
@@ -25,59 +26,94 @@ export interface RecordOf {
 export type Entity = keyof RecordOf;
 export type SyncedRecord = RecordOf[Entity];
 
+/** A record with the name of its entity, which tells TypeScript its type. */
+export type EntityRecord<Of extends Entity = Entity> = {
+  [E in Of]: { entity: E; record: RecordOf[E] };
+}[Of];
+
 interface EntityRules {
-  /** Its list in a pull. */
+  /** The name of its list in a pull. */
   list: string;
+  /** The fields that a phone may write. */
   schema: z.ZodObject;
+  /** Those fields and the server's metadata. */
+  recordSchema: z.ZodObject;
   /** What happens when two phones write the same record at once. */
   merge: 'newest_field_wins' | 'user_chooses' | 'first_wins' | 'append_only';
   /** A case has at most one, under the case's own id. */
   onePerCase: boolean;
 }
 
+function schemas<Schema extends z.ZodObject>(
+  schema: Schema,
+  metadata: z.ZodObject = entryMetadataSchema,
+) {
+  const recordSchema: z.ZodObject = z.object({ ...schema.shape, ...metadata.shape });
+  return { schema, recordSchema };
+}
+
 export const ENTITIES = {
-  case: { list: 'cases', schema: caseFieldsSchema, merge: 'newest_field_wins', onePerCase: true },
+  case: {
+    list: 'cases',
+    ...schemas(caseFieldsSchema, caseMetadataSchema),
+    merge: 'newest_field_wins',
+    onePerCase: true,
+  },
   observation: {
     list: 'observations',
-    schema: observationFieldsSchema,
+    ...schemas(observationFieldsSchema),
     merge: 'user_chooses',
     onePerCase: false,
   },
   medication: {
     list: 'medications',
-    schema: medicationFieldsSchema,
+    ...schemas(medicationFieldsSchema),
     merge: 'user_chooses',
     onePerCase: false,
   },
-  birth: { list: 'births', schema: birthFieldsSchema, merge: 'user_chooses', onePerCase: false },
+  birth: {
+    list: 'births',
+    ...schemas(birthFieldsSchema),
+    merge: 'user_chooses',
+    onePerCase: false,
+  },
   referral: {
     list: 'referrals',
-    schema: referralFieldsSchema,
+    ...schemas(referralFieldsSchema),
     merge: 'newest_field_wins',
     onePerCase: true,
   },
   deliveryNotes: {
     list: 'deliveryNotes',
-    schema: deliveryNotesFieldsSchema,
+    ...schemas(deliveryNotesFieldsSchema),
     merge: 'newest_field_wins',
     onePerCase: true,
   },
   outcome: {
     list: 'outcomes',
-    schema: outcomeFieldsSchema,
+    ...schemas(outcomeFieldsSchema),
     merge: 'first_wins',
     onePerCase: true,
   },
   acknowledgement: {
     list: 'acknowledgements',
-    schema: acknowledgementFieldsSchema,
+    ...schemas(acknowledgementFieldsSchema),
     merge: 'append_only',
     onePerCase: false,
   },
-  note: { list: 'notes', schema: noteFieldsSchema, merge: 'append_only', onePerCase: false },
+  note: {
+    list: 'notes',
+    ...schemas(noteFieldsSchema),
+    merge: 'append_only',
+    onePerCase: false,
+  },
 } as const satisfies Record<Entity, EntityRules>;
 
 export const ENTITY_NAMES = Object.keys(ENTITIES) as Entity[];
+
+export function isEntity(name: string): name is Entity {
+  return Object.hasOwn(ENTITIES, name);
+}
 
 /** What a phone gives to create a record. */
 export type NewFields<E extends Entity> = z.input<(typeof ENTITIES)[E]['schema']>;
@@ -94,7 +130,7 @@ export function editableFieldsOf(entity: Entity, record: object): Fields {
   );
 }
 
-/** A closed case is read-only, but for its referral and new notes. */
+/** A closed case is read-only, except for its referral and new notes. */
 export function isAllowedAfterClosing(entity: Entity, isNew: boolean): boolean {
   return entity === 'referral' || (entity === 'note' && isNew);
 }

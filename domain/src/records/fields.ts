@@ -21,7 +21,7 @@ export function numberIn(name: RangeName) {
     .multipleOf(step, validationError(`step:${name}`));
 }
 
-/** Drops what a paste can bring and PostgreSQL refuses: control codes and halves of an emoji. */
+/** Tidies spaces, and drops what PostgreSQL cannot store: control codes and lone surrogates. */
 export function cleanText(typed: string): string {
   return typed
     .replace(/[^\S\n]/g, ' ')
@@ -52,20 +52,7 @@ export function manyOf<const Code extends string>(codes: readonly Code[]) {
 
 export const deletedFlag = z.boolean().default(false);
 
-/** What the server puts on every record. A record that it has not seen yet has version 0. */
-export interface RecordMetadata {
-  id: string;
-  version: number;
-  /** When it was entered, which may be long after it was measured. */
-  createdAt: string;
-  updatedAt: string;
-  /** Who last changed it. A record that was never changed has none. */
-  updatedBy?: string;
-}
-
-export interface EntryMetadata extends RecordMetadata {
-  caseId: string;
-  recordedBy: string;
-  /** It reached the server after the case was closed. */
-  late?: boolean;
+/** A code in a reply. A newer server may send one that is not listed, so any text is accepted. */
+export function openCode(codes: readonly string[]) {
+  return z.string().meta({ enum: codes });
 }

@@ -7,8 +7,8 @@ import {
   oneOf,
   requiredText,
   text,
-  type EntryMetadata,
 } from './fields';
+import type { EntryMetadata } from './metadata';
 import { validationError } from './validationCodes';
 
 /** Oxytocin is an infusion, with drops a minute, or an injection, with a dose. */

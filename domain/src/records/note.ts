@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { deletedFlag, idSchema, instantSchema, requiredText, type EntryMetadata } from './fields';
+import { deletedFlag, idSchema, instantSchema, requiredText } from './fields';
+import type { EntryMetadata } from './metadata';
 
 /** An action taken, or an addendum after closing. Its words never change; it can be struck out. */
 export const noteFieldsSchema = z.object({

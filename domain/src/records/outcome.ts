@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { BIRTH_MODES } from './birth';
-import { idSchema, oneOf, type EntryMetadata } from './fields';
+import { idSchema, oneOf } from './fields';
+import type { EntryMetadata } from './metadata';
 
 export const OUTCOME_MODES = [...BIRTH_MODES, 'referred_out'] as const;
 

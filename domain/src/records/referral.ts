@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { idSchema, instantSchema, manyOf, text, type EntryMetadata } from './fields';
+import { idSchema, instantSchema, manyOf, text } from './fields';
+import type { EntryMetadata } from './metadata';
 
 /** BAKSOKUDA: what goes with a woman who is referred. */
 export const REFERRAL_CHECKLIST = [
@@ -30,16 +31,10 @@ export type Referral = ReferralFields & EntryMetadata;
 
 /** A referral whose fields have all been cleared was called off. */
 export function hasReferralDetails(referral?: ReferralFields): boolean {
-  const {
-    referralReason,
-    icdCode,
-    destination,
-    escort,
-    decidedAt,
-    leftAt,
-    checklist = [],
-  } = referral ?? {};
-  return [referralReason, icdCode, destination, escort, decidedAt, leftAt, ...checklist].some(
-    Boolean,
-  );
+  if (!referral) {
+    return false;
+  }
+  const { referralReason, icdCode, destination, escort, decidedAt, leftAt } = referral;
+  const details = [referralReason, icdCode, destination, escort, decidedAt, leftAt];
+  return details.some(Boolean) || (referral.checklist ?? []).length > 0;
 }

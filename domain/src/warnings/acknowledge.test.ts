@@ -1,5 +1,6 @@
 import {
   acknowledgement,
+  at,
   bp,
   changed,
   deleted,
@@ -9,6 +10,8 @@ import {
   warningOf,
   warningStatus,
 } from '../../test/labours';
+import { series } from '../numbers';
+import { MINUTE, toIso } from '../time';
 import { acknowledgedFindings } from './acknowledge';
 
 const mild = bp('10:00', 142, 90);
@@ -55,10 +58,40 @@ it.each([
   expect(warningStatus('second_stage_prolonged', labourWith(full, seenEarly), clock)).toBe(status);
 });
 
-it('keeps the stored form of what she saw', () => {
+it('stores each finding under explicit fields', () => {
   const labour = labourWith(changed(fhr('10:00', 100), { id: 'a' }));
 
-  expect(acknowledgedFindings(warningOf('fhr_abnormal', labour)).seen).toEqual([
-    'at=1799290800000 bpm=100 fetus=1 id=a type=fhr',
+  expect(acknowledgedFindings(warningOf('fhr_abnormal', labour), []).seen).toEqual([
+    { sourceId: 'a', at: '2027-01-07T03:00:00.000Z', type: 'fhr', fetus: 1, valueNum: 100 },
   ]);
+});
+
+it('holds when the reading gains a field', () => {
+  expect(warningStatus('bp_high', labourWith(changed(mild, { arm: 'left' }), seen))).toBe(
+    'acknowledged',
+  );
+});
+
+describe('300 readings, each acknowledged', () => {
+  const entries = [];
+  for (const minutes of series(300)) {
+    entries.push(changed(bp('10:00', 142, 90), { takenAt: toIso(at('10:00') + minutes * MINUTE) }));
+    entries.push(acknowledgement('20:00', 'bp_high', labourWith(...entries)));
+  }
+  const labour = labourWith(...entries);
+
+  it('leave the warning acknowledged', () => {
+    expect(warningStatus('bp_high', labour)).toBe('acknowledged');
+  });
+
+  it('store each finding once', () => {
+    expect(labour.acknowledgements.flatMap((given) => given.seen)).toHaveLength(300);
+  });
+});
+
+it('covers the earlier readings again when she acknowledges the warning as urgent', () => {
+  const entries = [mild, seen, bp('11:00', 170, 115)];
+  const seenAsUrgent = acknowledgement('11:05', 'bp_high', labourWith(...entries));
+
+  expect(warningStatus('bp_high', labourWith(...entries, seenAsUrgent))).toBe('acknowledged');
 });

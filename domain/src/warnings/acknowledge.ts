@@ -1,44 +1,62 @@
+import { compareText } from '../compare';
 import type { Acknowledgement, AcknowledgementFields } from '../records/acknowledgement';
-import type { Episode, Finding, Warning } from './warning';
+import type { StoredFinding } from '../records/storedFinding';
+import { findingKey, toStoredFinding } from './storedEpisodes';
+import type { Episode, Warning } from './warning';
 
-/**
- * Changes whenever the finding's time or a value does. Acknowledgements store it, so a finding's
- * field names are part of the stored format.
- */
-function fingerprint(finding: Finding): string {
-  return Object.entries(finding)
-    .filter(([, value]) => value !== undefined)
-    .map(([name, value]) => `${name}=${value}`)
-    .sort()
-    .join(' ');
+type Acknowledged = Pick<AcknowledgementFields, 'ruleCode' | 'seen' | 'urgent'>;
+
+/** An acknowledgement given before a warning turned urgent does not count once it has. */
+function notYetAcknowledged(
+  { ruleCode, seen, urgent }: Acknowledged,
+  earlier: Acknowledged[],
+): StoredFinding[] {
+  const counted = earlier.filter(
+    (given) => given.ruleCode === ruleCode && (given.urgent || !urgent),
+  );
+  const keys = new Set(counted.flatMap((given) => given.seen).map(findingKey));
+  return seen.filter((finding) => !keys.has(findingKey(finding)));
 }
 
-/** What she vouches for when she acknowledges a warning as it stands. */
-export function acknowledgedFindings({
-  ruleCode,
-  findings,
-  urgent,
-}: Episode): Pick<AcknowledgementFields, 'ruleCode' | 'seen' | 'urgent'> {
-  return { ruleCode, seen: findings.map(fingerprint), urgent };
+/** Lists only what is new, so that a long episode's acknowledgements do not repeat each other. */
+export function withoutRepeats(acknowledged: Acknowledged, earlier: Acknowledged[]): Acknowledged {
+  const unseen = notYetAcknowledged(acknowledged, earlier);
+  // It needs one finding to say which episode it belongs to.
+  return { ...acknowledged, seen: unseen.length > 0 ? unseen : acknowledged.seen.slice(-1) };
 }
 
-function byTime(a: Acknowledgement, b: Acknowledgement): number {
-  return Date.parse(a.acknowledgedAt) - Date.parse(b.acknowledgedAt) || (a.id < b.id ? -1 : 1);
+function allFindingsOf({ ruleCode, findings, urgent }: Episode): Acknowledged {
+  return { ruleCode, seen: findings.map(toStoredFinding), urgent };
 }
 
-export function toWarning(episode: Episode, acknowledgements: Acknowledgement[]): Warning {
-  const ofRule = acknowledgements.filter(({ ruleCode }) => ruleCode === episode.ruleCode);
-  const prints = new Set(ofRule.length > 0 ? episode.findings.map(fingerprint) : []);
-  const ofEpisode = ofRule
-    .filter(({ seen }) => seen.some((print) => prints.has(print)))
-    .sort(byTime);
-  const acknowledgement = ofEpisode.at(-1);
+/** What to store when she acknowledges a warning. */
+export function acknowledgedFindings(episode: Episode, earlier: Acknowledgement[]): Acknowledged {
+  return withoutRepeats(allFindingsOf(episode), earlier);
+}
+
+export function byAcknowledgedAt(a: Acknowledgement, b: Acknowledgement): number {
+  return compareText(a.acknowledgedAt, b.acknowledgedAt) || compareText(a.id, b.id);
+}
+
+function acknowledgementsOf(episode: Episode, all: Acknowledgement[]): Acknowledgement[] {
+  const ofRule = all.filter(({ ruleCode }) => ruleCode === episode.ruleCode);
+  if (ofRule.length === 0) {
+    return [];
+  }
+  const keys = new Set(allFindingsOf(episode).seen.map(findingKey));
+  return ofRule
+    .filter(({ seen }) => seen.some((finding) => keys.has(findingKey(finding))))
+    .sort(byAcknowledgedAt);
+}
+
+export function toWarning(episode: Episode, all: Acknowledgement[]): Warning {
+  const given = acknowledgementsOf(episode, all);
+  const acknowledgement = given.at(-1);
   if (episode.resolvedAt !== undefined) {
     return { ...episode, state: 'resolved', acknowledgement };
   }
-
-  const vouching = ofEpisode.filter(({ urgent }) => urgent || !episode.urgent);
-  const seen = new Set(vouching.flatMap((given) => given.seen));
-  const isCovered = vouching.length > 0 && [...prints].every((print) => seen.has(print));
-  return { ...episode, state: isCovered ? 'acknowledged' : 'open', acknowledgement };
+  if (acknowledgement && notYetAcknowledged(allFindingsOf(episode), given).length === 0) {
+    return { ...episode, state: 'acknowledged', acknowledgement };
+  }
+  return { ...episode, state: 'open', acknowledgement };
 }

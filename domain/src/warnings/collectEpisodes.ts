@@ -1,52 +1,60 @@
+import { trueFirst } from '../compare';
 import type { Reading } from '../labour/readings';
 import { isAhead } from '../time';
 import type { RuleCode } from './ruleCodes';
-import { startEpisode, type Episode } from './warning';
+import type { Episode } from './warning';
 
-/** What one rule makes of one reading. A reading that it has no view on gets no verdict. */
-export interface Verdict {
+/** What one rule says about one reading. */
+export interface RuleResult {
   reading: Reading;
   abnormal: boolean;
   urgent: boolean;
   severity: number;
 }
 
-function abnormalLastInAMinute(a: Verdict, b: Verdict): number {
-  return a.reading.at - b.reading.at || Number(a.abnormal) - Number(b.abnormal);
+type AbnormalResults = [RuleResult, ...RuleResult[]];
+
+function abnormalLastInAMinute(a: RuleResult, b: RuleResult): number {
+  return a.reading.at - b.reading.at || trueFirst(!a.abnormal, !b.abnormal);
 }
 
-function isAtLeastAsBad(a: Verdict, b: Verdict): boolean {
-  return a.urgent === b.urgent ? a.severity >= b.severity : a.urgent;
+/** An urgent result is worse than any other. Of two equal ones, the later is worse. */
+function worseOf(earlier: RuleResult, later: RuleResult): RuleResult {
+  if (earlier.urgent !== later.urgent) {
+    return earlier.urgent ? earlier : later;
+  }
+  return earlier.severity > later.severity ? earlier : later;
 }
 
-/** Groups one rule's abnormal readings into runs, each ended by a normal reading. */
-export function collectEpisodes(ruleCode: RuleCode, verdicts: Verdict[], now: number): Episode[] {
+function toEpisode(ruleCode: RuleCode, results: AbnormalResults, resolvedAt?: number): Episode {
+  const findings = results.map(({ reading }) => reading);
+  const first = results[0].reading;
+  const { reading: worst, urgent } = results.reduce(worseOf);
+  return { ruleCode, findings, first, latest: findings.at(-1) ?? first, worst, urgent, resolvedAt };
+}
+
+/** Groups one rule's abnormal readings into episodes, each ended by a normal reading. */
+export function collectEpisodes(ruleCode: RuleCode, results: RuleResult[], now: number): Episode[] {
   const episodes: Episode[] = [];
-  // Twins share a run, so one baby's normal heart must not resolve the other's.
+  // Twins share an episode, so one baby's normal heart rate must not resolve the other's.
   const abnormalFetuses = new Set<number>();
-  let open: { episode: Episode; worst: Verdict } | undefined;
+  let open: AbnormalResults | undefined;
 
-  for (const verdict of [...verdicts].sort(abnormalLastInAMinute)) {
-    const { reading, abnormal, urgent } = verdict;
-    if (abnormal) {
-      abnormalFetuses.add(reading.fetus);
-    } else if (!isAhead(reading.at, now)) {
-      abnormalFetuses.delete(reading.fetus);
+  for (const result of [...results].sort(abnormalLastInAMinute)) {
+    const { at, fetus } = result.reading;
+    if (result.abnormal) {
+      abnormalFetuses.add(fetus);
+      open = open ? [...open, result] : [result];
+    } else if (open && !isAhead(at, now)) {
+      abnormalFetuses.delete(fetus);
+      if (abnormalFetuses.size === 0) {
+        episodes.push(toEpisode(ruleCode, open, at));
+        open = undefined;
+      }
     }
-
-    if (abnormal && open) {
-      open.worst = isAtLeastAsBad(verdict, open.worst) ? verdict : open.worst;
-      open.episode.findings.push(reading);
-      open.episode.latest = reading;
-      open.episode.worst = open.worst.reading;
-      open.episode.urgent = open.worst.urgent;
-    } else if (abnormal) {
-      open = { episode: startEpisode(ruleCode, reading, urgent), worst: verdict };
-      episodes.push(open.episode);
-    } else if (open && abnormalFetuses.size === 0) {
-      open.episode.resolvedAt = reading.at;
-      open = undefined;
-    }
+  }
+  if (open) {
+    episodes.push(toEpisode(ruleCode, open));
   }
   return episodes;
 }

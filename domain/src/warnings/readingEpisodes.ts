@@ -1,9 +1,11 @@
+import { compact } from '../compact';
 import { groupBy } from '../groupBy';
 import type { Timeline } from '../labour/timeline';
-import { runningInfusion } from '../labour/oxytocin';
-import type { Reading } from '../labour/readings';
-import type { ObservationType, OffScale } from '../records/observation';
-import { collectEpisodes, type Verdict } from './collectEpisodes';
+import { isDripRunning } from '../labour/oxytocin';
+import { isOffScale, type Reading } from '../labour/readings';
+import type { OffScale } from '../observations/defineObservation';
+import type { ObservationType } from '../observations/observationTypes';
+import { collectEpisodes, type RuleResult } from './collectEpisodes';
 import type { Circumstances, ReadingRule } from './readingRule';
 import { BABY_RULES } from './rules/baby';
 import { CONTRACTION_RULES } from './rules/contractions';
@@ -19,13 +21,14 @@ const OFF_SCALE_BADNESS: Record<OffScale, number> = { above: 1000, below: 2000, 
 
 function circumstancesAt(time: number, { infusions, progress }: Timeline): Circumstances {
   return {
-    oxytocinRunning: runningInfusion(infusions, time) !== undefined,
+    oxytocinRunning: isDripRunning(infusions.filter(({ at }) => at <= time)),
     activePhaseBegun: progress !== undefined && progress.start.at <= time,
   };
 }
 
-function verdictOn(reading: Reading, rule: Rule, timeline: Timeline): Verdict | undefined {
-  if (!('offScale' in reading) && !rule.isAbnormal(reading)) {
+/** Undefined where the reading neither opens nor resolves the rule's warning. */
+function applyRule(reading: Reading, rule: Rule, timeline: Timeline): RuleResult | undefined {
+  if (!isOffScale(reading) && !rule.isAbnormal(reading)) {
     const isNormal = rule.isNormal?.(reading) ?? true;
     return isNormal ? { reading, abnormal: false, urgent: false, severity: 0 } : undefined;
   }
@@ -33,7 +36,7 @@ function verdictOn(reading: Reading, rule: Rule, timeline: Timeline): Verdict | 
   if (rule.opensOnlyWhen && !rule.opensOnlyWhen(circumstances)) {
     return undefined;
   }
-  if ('offScale' in reading) {
+  if (isOffScale(reading)) {
     const severity = OFF_SCALE_BADNESS[reading.offScale];
     return rule.offScale?.includes(reading.offScale)
       ? { reading, abnormal: true, urgent: true, severity }
@@ -47,13 +50,12 @@ function verdictOn(reading: Reading, rule: Rule, timeline: Timeline): Verdict | 
   };
 }
 
-/** The runs of every rule that judges one reading at a time. */
+/** The episodes of every rule that looks at one reading at a time. */
 export function readingEpisodes(timeline: Timeline, now: number): Episode[] {
   const byType = groupBy(timeline.readings, ({ type }) => type);
   return RULES.flatMap((rule) => {
-    const verdicts = (byType.get(rule.type) ?? []).flatMap(
-      (reading) => verdictOn(reading, rule, timeline) ?? [],
-    );
-    return collectEpisodes(rule.code, verdicts, now);
+    const readings = byType.get(rule.type) ?? [];
+    const results = compact(readings.map((reading) => applyRule(reading, rule, timeline)));
+    return collectEpisodes(rule.code, results, now);
   });
 }

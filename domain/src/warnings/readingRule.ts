@@ -1,5 +1,6 @@
 import type { Measured } from '../labour/readings';
-import type { ObservationType, OffScale } from '../records/observation';
+import type { OffScale } from '../observations/defineObservation';
+import type { ObservationType } from '../observations/observationTypes';
 import type { RuleCode } from './ruleCodes';
 
 /** What else was true when a reading was taken. */
@@ -17,7 +18,7 @@ export interface ReadingRule<Type extends ObservationType> {
   isUrgent?(reading: Measured<Type>, circumstances: Circumstances): boolean;
   /** What resolves the warning, where that is narrower than "not abnormal". */
   isNormal?(reading: Measured<Type>): boolean;
-  /** Higher is worse. Without it, the latest reading of a run counts as its worst. */
+  /** Higher is worse. Without it, the latest reading of an episode counts as its worst. */
   severity?(reading: Measured<Type>): number;
   /** The codes that open the warning, as urgent, in place of a number. */
   offScale?: OffScale[];

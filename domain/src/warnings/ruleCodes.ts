@@ -1,4 +1,4 @@
-/** Every warning rule, the gravest first: of two equal warnings, the earlier one here leads. */
+/** Every warning rule, the gravest first. Warnings are listed in this order. */
 export const RULE_CODES = [
   'haemorrhage',
   'uterus_soft',

@@ -62,7 +62,7 @@ it('stops the clock at closing', () => {
 });
 
 it('does not call a placenta retained in a case closed with only its birth', () => {
-  const enteredAtClosing = birth('09:00', { createdAt: closing('12:00').record.createdAt });
+  const enteredAtClosing = birth('09:00', { recordedAtClosing: true });
 
   expect(warningStatus('placenta_retained', labourWith(enteredAtClosing, closing('12:00')))).toBe(
     'none',

@@ -1,9 +1,10 @@
+import { compact } from '../compact';
 import type { Labour } from '../labour/labour';
 import type { Milestones } from '../labour/milestones';
 import { isAhead } from '../time';
 import type { RuleCode } from './ruleCodes';
 import { timeLimitsOf, type TimeLimit } from './rules/timeLimits';
-import { startEpisode, type Episode } from './warning';
+import { startEpisode, type Episode, type Finding } from './warning';
 
 /** The moment at which the clock alone opens a warning, or makes it urgent. */
 export interface Deadline {
@@ -12,40 +13,50 @@ export interface Deadline {
   urgent: boolean;
 }
 
-/** Infinity while it goes on. */
-function endOf({ until }: TimeLimit, now: number): number {
-  return Math.min(
-    ...until.map((time) => (time === undefined || isAhead(time, now) ? Infinity : time)),
-  );
+/** Undefined while the wait goes on. An event that is dated ahead does not end it. */
+function endOf({ until }: TimeLimit, now: number): number | undefined {
+  const ends = compact(until).filter((time) => !isAhead(time, now));
+  return ends.length > 0 ? Math.min(...ends) : undefined;
 }
 
 export function timeLimitEpisodes(milestones: Milestones, labour: Labour, now: number): Episode[] {
   const clock = milestones.closedAt ?? now;
-  return timeLimitsOf(milestones, labour).flatMap((limit) => {
-    const { code, since = Infinity, opensAfter, urgentAfter = Infinity } = limit;
-    const endedAt = endOf(limit, now);
-    const waited = Math.min(clock, endedAt) - since;
-    if (waited < opensAfter) {
-      return [];
+  const episodes: Episode[] = [];
+  for (const limit of timeLimitsOf(milestones, labour)) {
+    const { code, since, opensAfter, urgentAfter } = limit;
+    if (since === undefined) {
+      continue;
     }
-    const finding = { type: 'waiting' as const, id: labour.case.id, at: since + opensAfter, since };
-    const episode = startEpisode(code, finding, waited >= urgentAfter);
-    return endedAt === Infinity ? episode : { ...episode, resolvedAt: endedAt };
-  });
+    const resolvedAt = endOf(limit, now);
+    const waited = Math.min(clock, resolvedAt ?? clock) - since;
+    if (waited >= opensAfter) {
+      const finding: Finding = {
+        type: 'waiting',
+        id: labour.case.id,
+        at: since + opensAfter,
+        since,
+      };
+      const urgent = urgentAfter !== undefined && waited >= urgentAfter;
+      episodes.push({ ...startEpisode(code, finding, urgent), resolvedAt });
+    }
+  }
+  return episodes;
 }
 
 /** The deadlines of every wait that goes on, passed ones included. */
 export function deadlinesOf(milestones: Milestones, labour: Labour, now: number): Deadline[] {
-  return timeLimitsOf(milestones, labour).flatMap((limit) => {
-    const { code, since, opensAfter, urgentAfter } = limit;
-    if (since === undefined || endOf(limit, now) !== Infinity) {
-      return [];
+  const deadlines: Deadline[] = [];
+  for (const limit of timeLimitsOf(milestones, labour)) {
+    const { code: ruleCode, since, opensAfter, urgentAfter } = limit;
+    if (since === undefined || endOf(limit, now) !== undefined) {
+      continue;
     }
-    const delays = new Set([opensAfter, urgentAfter ?? opensAfter]);
-    return [...delays].map((delay) => ({
-      ruleCode: code,
-      at: since + delay,
-      urgent: delay === urgentAfter,
-    }));
-  });
+    if (opensAfter !== urgentAfter) {
+      deadlines.push({ ruleCode, at: since + opensAfter, urgent: false });
+    }
+    if (urgentAfter !== undefined) {
+      deadlines.push({ ruleCode, at: since + urgentAfter, urgent: true });
+    }
+  }
+  return deadlines;
 }

@@ -1,25 +1,27 @@
 import type { ActiveDilation } from '../labour/progress';
 import type { Reading } from '../labour/readings';
 import type { Acknowledgement } from '../records/acknowledgement';
+import type { WarningState } from '../records/storedWarning';
 import type { RuleCode } from './ruleCodes';
 
-interface Sourced {
-  /** The record that it comes from. */
+interface FindingSource {
+  /** The id of the record that it comes from. */
   id: string;
   at: number;
 }
 
-/** What a warning points at. */
+/** One abnormal fact that a warning is about. */
 export type Finding =
   | Reading
   | ActiveDilation
-  | (Sourced & { type: 'blood_total'; ml: number })
-  | (Sourced & { type: 'apgar'; score: number; fetus: number })
-  | (Sourced & { type: 'waiting'; since: number });
+  | (FindingSource & { type: 'blood_total'; ml: number })
+  | (FindingSource & { type: 'apgar'; score: number; fetus: number })
+  | (FindingSource & { type: 'waiting'; since: number });
 
-/** Abnormal findings in a row under one rule, the oldest first. */
+/** Consecutive abnormal findings under one rule. */
 export interface Episode {
   ruleCode: RuleCode;
+  /** The oldest first. */
   findings: Finding[];
   first: Finding;
   latest: Finding;
@@ -28,11 +30,9 @@ export interface Episode {
   resolvedAt?: number;
 }
 
-export type WarningState = 'open' | 'acknowledged' | 'resolved';
-
 export interface Warning extends Episode {
   state: WarningState;
-  /** The last one given for this run, also when a newer finding has opened it again. */
+  /** The last one given for this episode, also when a newer finding has opened it again. */
   acknowledgement?: Acknowledgement;
 }
 
@@ -42,4 +42,9 @@ export function startEpisode(ruleCode: RuleCode, finding: Finding, urgent: boole
 
 export function isUnresolved({ state }: Pick<Warning, 'state'>): boolean {
   return state !== 'resolved';
+}
+
+/** Only a dilation in the active phase has a lag. */
+export function lagOfFinding(finding: Finding): number | undefined {
+  return 'lag' in finding ? finding.lag : undefined;
 }

@@ -1,4 +1,4 @@
-import { MINUTE, type Role } from '@lahira/domain';
+import { MINUTE } from '@lahira/domain';
 import { errors, jwtVerify, SignJWT, type CryptoKey } from 'jose';
 import type { Context } from '../context';
 import { ApiError } from '../http/ApiError';
@@ -21,7 +21,7 @@ function keyFor(secret: string): Promise<CryptoKey> {
 export async function signAccessToken(
   { now, secret }: Context,
   sessionId: string,
-  role?: Role,
+  role?: string,
 ): Promise<string> {
   return new SignJWT({ role })
     .setProtectedHeader({ alg: 'HS256' })

@@ -2,6 +2,7 @@ import type {
   CreateFacilityRequest,
   JoinFacilityRequest,
   MembershipReply,
+  Role,
   User,
 } from '@lahira/domain';
 import { signAccessToken } from '../auth/accessTokens';
@@ -14,7 +15,7 @@ import { takeNumber } from '../sync/counter';
 import { findMembership } from './findMembership';
 import { facilityIdByJoinCode, unusedJoinCode } from './joinCodes';
 
-type NewUser = Omit<User, 'id' | 'createdAt'> & { createdAt: Date };
+type NewUser = Omit<User, 'id' | 'createdAt'> & { role: Role; createdAt: Date };
 
 async function addUser(transaction: Database, user: NewUser): Promise<void> {
   await transaction

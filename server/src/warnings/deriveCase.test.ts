@@ -51,7 +51,7 @@ it('says who acknowledged a warning, and her note', async () => {
     { entity: 'case', record: cases[0] },
     { entity: 'observation', record: observations[0] },
   ]);
-  const seen = acknowledgedFindings(assessLabour(labour, Date.now()).warnings[0]);
+  const seen = acknowledgedFindings(assessLabour(labour, Date.now()).warnings[0], []);
 
   await sari.push(
     create('acknowledgement', {

@@ -2,11 +2,13 @@ import {
   assessLabour,
   changedFields,
   toIso,
+  toStoredFinding,
   type StoredWarning,
   type Warning,
 } from '@lahira/domain';
 import { v5 as uuidFromName } from 'uuid';
 import type { PushRecords } from '../sync/PushRecords';
+import { warningMessage } from './warningMessage';
 
 const WARNING_NAMESPACE = 'b2a4f0d6-7c1e-4e83-8f5a-3d96c0e7a1b8';
 
@@ -16,12 +18,11 @@ function differs(before: object, after: object): boolean {
 
 function toStoredWarning(caseId: string, warning: Warning): Omit<StoredWarning, 'version'> {
   const { ruleCode, first, state, urgent, acknowledgement } = warning;
-  const { id, at, type, ...worstValues } = warning.worst;
   return {
     id: uuidFromName(`${caseId}/${ruleCode}/${first.id}`, WARNING_NAMESPACE),
     caseId,
     ruleCode,
-    message: `${ruleCode} ${JSON.stringify(worstValues)}`,
+    message: warningMessage(ruleCode, toStoredFinding(warning.worst)),
     triggeredAt: toIso(first.at),
     sourceId: first.id,
     state,

@@ -1,14 +1,14 @@
 import { verifyReplySchema, type VerifyReply } from '@lahira/domain';
-import { noReply, replyOf, type ApiClient } from '../client';
+import { expectNoContent, parseReply, type ApiClient } from '../client';
 
 export function requestCode(client: ApiClient, email: string): Promise<void> {
-  return noReply(client.post('/auth/code', { email }));
+  return expectNoContent(client.post('/auth/code', { email }));
 }
 
 export function verifyCode(client: ApiClient, email: string, code: string): Promise<VerifyReply> {
-  return replyOf(verifyReplySchema, client.post('/auth/verify', { email, code }));
+  return parseReply(verifyReplySchema, client.post('/auth/verify', { email, code }));
 }
 
 export function revokeSession(client: ApiClient, refreshToken: string): Promise<void> {
-  return noReply(client.post('/auth/sign-out', { refreshToken }));
+  return expectNoContent(client.post('/auth/sign-out', { refreshToken }));
 }

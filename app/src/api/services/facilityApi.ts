@@ -10,14 +10,14 @@ import {
   type Report,
   type Role,
 } from '@lahira/domain';
-import { noReply, replyOf, type ApiClient } from '../client';
+import { expectNoContent, parseReply, type ApiClient } from '../client';
 import { errorCodeOf } from '@errors/AppError';
 
 export type Enrolment = CreateFacilityRequest | JoinFacilityRequest;
 
 export async function enrol(client: ApiClient, enrolment: Enrolment): Promise<MembershipReply> {
   try {
-    return await replyOf(
+    return await parseReply(
       membershipReplySchema,
       client.post('joinCode' in enrolment ? '/facility/join' : '/facility', enrolment),
     );
@@ -26,26 +26,26 @@ export async function enrol(client: ApiClient, enrolment: Enrolment): Promise<Me
       throw error;
     }
     // An earlier try went through, and its reply was lost.
-    return replyOf(membershipReplySchema, client.get('/facility'));
+    return parseReply(membershipReplySchema, client.get('/facility'));
   }
 }
 
 export function fetchMembers(client: ApiClient): Promise<MembersReply> {
-  return replyOf(membersReplySchema, client.get('/facility/members'));
+  return parseReply(membersReplySchema, client.get('/facility/members'));
 }
 
 export function replaceJoinCode(client: ApiClient): Promise<{ joinCode: string }> {
-  return replyOf(joinCodeReplySchema, client.post('/facility/join-code', {}));
+  return parseReply(joinCodeReplySchema, client.post('/facility/join-code', {}));
 }
 
 export function changeRole(client: ApiClient, memberId: string, role: Role): Promise<void> {
-  return noReply(client.patch(`/facility/members/${memberId}`, { role }));
+  return expectNoContent(client.patch(`/facility/members/${memberId}`, { role }));
 }
 
 export function removeMember(client: ApiClient, memberId: string): Promise<void> {
-  return noReply(client.delete(`/facility/members/${memberId}`));
+  return expectNoContent(client.delete(`/facility/members/${memberId}`));
 }
 
 export function fetchReport(client: ApiClient, month: string): Promise<Report> {
-  return replyOf(reportSchema, client.get('/facility/report', { params: { month } }));
+  return parseReply(reportSchema, client.get('/facility/report', { params: { month } }));
 }

@@ -7,7 +7,7 @@ import {
   type PushReply,
   type Write,
 } from '@lahira/domain';
-import { replyOf, type ApiClient } from '../client';
+import { parseReply, type ApiClient } from '../client';
 
 export function pushWrites(
   client: ApiClient,
@@ -16,13 +16,13 @@ export function pushWrites(
   const answersEach = pushReplySchema.refine(({ results }) =>
     push.writes.every(({ writeId }, index) => results[index]?.writeId === writeId),
   );
-  return replyOf(answersEach, client.post('/sync', push));
+  return parseReply(answersEach, client.post('/sync', push));
 }
 
 export function pullChanges(client: ApiClient, since?: string): Promise<PullReply> {
-  return replyOf(pullReplySchema, client.get('/sync', { params: { since } }));
+  return parseReply(pullReplySchema, client.get('/sync', { params: { since } }));
 }
 
 export function fetchAudit(client: ApiClient, caseId: string): Promise<AuditEntry[]> {
-  return replyOf(auditReplySchema, client.get(`/cases/${caseId}/audit`));
+  return parseReply(auditReplySchema, client.get(`/cases/${caseId}/audit`));
 }

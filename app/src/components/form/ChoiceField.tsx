@@ -38,9 +38,15 @@ export function ChoiceField<Value>({
 export function CheckboxField<Value>(props: Props<Value>) {
   const { field, choices } = useChoices(props);
   const ticked: Value[] = field.value || [];
-  const toggle = (pressed: Value) =>
-    field.onChange(
-      props.options.filter((option) => ticked.includes(option) !== (option === pressed)),
-    );
-  return <ChoiceGroup {...choices} allowsMany chosen={ticked} onPress={toggle} />;
+  // A tick from a newer release is not among the options, and gets a box of its own.
+  const options = [...new Set([...props.options, ...ticked])];
+
+  function toggle(pressed: Value): void {
+    if (ticked.includes(pressed)) {
+      field.onChange(ticked.filter((option) => option !== pressed));
+    } else {
+      field.onChange(options.filter((option) => option === pressed || ticked.includes(option)));
+    }
+  }
+  return <ChoiceGroup {...choices} allowsMany options={options} chosen={ticked} onPress={toggle} />;
 }

@@ -37,7 +37,11 @@ export function FormScreen<FormValues extends FieldValues, Checked>({
     if (!confirm || (await confirm(values))) {
       await onSave(values);
       allowLeaving();
-      (onSaved ?? goBack)();
+      if (onSaved) {
+        onSaved();
+      } else {
+        goBack();
+      }
     }
   });
 

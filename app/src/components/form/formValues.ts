@@ -1,31 +1,32 @@
-import { parseNumber, type Fields } from '@lahira/domain';
+import { fieldTypeOf, keepingUnknownValues, parseNumber, type Fields } from '@lahira/domain';
 import { z } from 'zod';
 import type { Format } from '@i18n/createFormat';
 
 // A form holds what she typed: numbers as text, and '' where a record has nothing.
 
-function isNumberField(field: z.core.$ZodType): boolean {
-  return field instanceof z.ZodOptional
-    ? isNumberField(field.unwrap())
-    : field instanceof z.ZodNumber;
-}
-
-function readTyped(typed: unknown, field: z.ZodType): unknown {
-  if (typeof typed !== 'string') {
-    return typed;
+function parseValue(value: unknown, field: z.ZodType): unknown {
+  if (typeof value !== 'string') {
+    return value;
   }
-  return isNumberField(field) ? parseNumber(typed) : typed.trim() || undefined;
+  if (fieldTypeOf(field).kind === 'number') {
+    return parseNumber(value);
+  }
+  return value.trim() === '' ? undefined : value.trim();
 }
 
-/** A record's schema, made to take a form's values. */
+/** A record's schema, made to take a form's values. `record` is the one being edited, if any. */
 export function formSchemaOf<Schema extends z.ZodObject>(
   schema: Schema,
+  record?: object,
 ): z.ZodType<z.output<Schema>, Fields> {
-  const read = (values: Fields) =>
+  const parseValues = (values: Fields) =>
     Object.fromEntries(
-      Object.entries(schema.shape).map(([name, field]) => [name, readTyped(values[name], field)]),
+      Object.entries(schema.shape).map(([name, field]) => [name, parseValue(values[name], field)]),
     );
-  return z.preprocess(read, schema) as z.ZodType<z.output<Schema>, Fields>;
+  return z.preprocess(parseValues, keepingUnknownValues(schema, record)) as z.ZodType<
+    z.output<Schema>,
+    Fields
+  >;
 }
 
 /** A form's starting values, from a record or from nothing. */

@@ -12,7 +12,7 @@ export function useRecordForm<Schema extends z.ZodObject>(
 ): UseFormReturn<Fields, unknown, z.output<Schema>> {
   const { format } = useLocale();
   return useForm({
-    resolver: zodResolver(formSchemaOf(schema)),
+    resolver: zodResolver(formSchemaOf(schema, startingFrom)),
     defaultValues: toFormValues(schema, startingFrom, format),
   });
 }

@@ -1,10 +1,11 @@
 import {
   babiesOf,
+  compact,
   DELIVERY_SECTIONS,
+  deliveryFieldType,
   injectionsOf,
   isReferred,
   minuteOf,
-  questionOf,
   REQUIRED_CHECKS,
   series,
   twinNumberOf,
@@ -20,9 +21,11 @@ import type { DocumentData } from '../documentData';
 import { factsHtml, tableHtml, type Fact } from '../html/blocks';
 
 function ticked(label: string, options: readonly unknown[], answer: unknown, locale: Locale): Fact {
-  const ticks = options.map((option) => ({
+  const answers = compact([answer].flat());
+  // An answer from a newer release is not among the options, and gets a box of its own.
+  const ticks = [...new Set([...options, ...answers])].map((option) => ({
     name: describeFieldValue(option, locale),
-    isTicked: [answer].flat().includes(option),
+    isTicked: answers.includes(option),
   }));
   return { label, value: '', ticks };
 }
@@ -30,8 +33,8 @@ function ticked(label: string, options: readonly unknown[], answer: unknown, loc
 function answerTo(field: DeliveryField, { labour, locale }: DocumentData): Fact {
   const label = labelOfField(field, locale.words);
   const answer = labour.deliveryNotes?.[field];
-  const question = questionOf(field);
-  return 'options' in question
+  const question = deliveryFieldType(field);
+  return question.kind === 'choice' || question.kind === 'checkboxes'
     ? ticked(label, question.options, answer, locale)
     : { label, value: describeField('deliveryNotes', field, answer, locale) };
 }
@@ -80,7 +83,9 @@ function knownFacts({
     stage1: [
       yesOrNo(
         form.alertCrossed,
-        assessment.progress && warnings.some(({ ruleCode }) => ruleCode === 'alert_line'),
+        assessment.progress
+          ? warnings.some(({ ruleCode }) => ruleCode === 'alert_line')
+          : undefined,
       ),
     ],
     stage2: [{ label: form.stage2Length, value: between(fullyDilatedAt, lastBirthAt) }],

@@ -10,6 +10,7 @@ import Mustache from 'mustache';
 import { flagged } from '@text/describeReading';
 import { describeRecord } from '@text/describeRecord';
 import { describePregnancy } from '@text/describeCase';
+import { describeUnknownRecords } from '@text/describeUnknownRecords';
 import { joinParts } from '@utils/joinParts';
 import type { PaperSize } from '@services/documents';
 import type { DocumentData } from '../documentData';
@@ -38,7 +39,10 @@ function headingHtml(documentData: DocumentData): string {
     [
       cell(fields.admittedAt, `${format.dateTime(caseRecord.admittedAt)} ${ZONES[timeZone].label}`),
       cell(fields.membranes, describeMembranes(documentData)),
-      cell(fields.painsSince, caseRecord.painsSince && format.dateTime(caseRecord.painsSince)),
+      cell(
+        fields.painsSince,
+        caseRecord.painsSince ? format.dateTime(caseRecord.painsSince) : undefined,
+      ),
     ],
   ];
   return Mustache.render(HEADING, { rows, address: cell(fields.address, caseRecord.address) });
@@ -71,17 +75,13 @@ function remainderHtml(sheets: FrontSheet[], documentData: DocumentData): string
   const remainder = entriesNotShown(entriesOf(labour), sheets).filter(
     (entry) => !isOnBackSheet(entry),
   );
-  const latentUntil =
-    assessment.progress?.start.at ?? assessment.milestones.firstBirthAt ?? Infinity;
+  const latentUntil = assessment.progress?.start.at ?? assessment.milestones.firstBirthAt;
+  const isLatent = ({ at }: Entry) => latentUntil === undefined || at < latentUntil;
   return (
-    entryTable(
-      locale.words.form.latent,
-      remainder.filter(({ at }) => at < latentUntil),
-      documentData,
-    ) +
+    entryTable(locale.words.form.latent, remainder.filter(isLatent), documentData) +
     entryTable(
       locale.words.form.others,
-      remainder.filter(({ at }) => at >= latentUntil),
+      remainder.filter((entry) => !isLatent(entry)),
       documentData,
     )
   );
@@ -93,7 +93,7 @@ export function partographHtml(documentData: DocumentData, paper: PaperSize): st
   const { form } = locale.words;
   const sheets = frontSheetsOf(documentData);
   const remainder = remainderHtml(sheets, documentData);
-  const whose = joinParts([labour.case.patientName, labour.case.mrn, facility.name]);
+  const caseLabel = joinParts([labour.case.patientName, labour.case.mrn, facility.name]);
 
   const toFillByHand = factsHtml({
     title: '',
@@ -104,7 +104,8 @@ export function partographHtml(documentData: DocumentData, paper: PaperSize): st
     const subtitle = joinParts([
       facility.name,
       sheets.length > 1 && form.sheet(index + 1, sheets.length),
-      remainder && form.overleaf,
+      remainder !== '' && form.overleaf,
+      describeUnknownRecords(labour, documentData.now, locale),
     ]);
     return (
       titleHtml(form.title, subtitle) +
@@ -114,8 +115,8 @@ export function partographHtml(documentData: DocumentData, paper: PaperSize): st
       signatureHtml(form.attendant, attendant)
     );
   });
-  const back = titleHtml(form.backTitle, whose) + backSheetHtml(documentData);
-  const annex = remainder ? [titleHtml(form.annexTitle, whose) + remainder] : [];
+  const back = titleHtml(form.backTitle, caseLabel) + backSheetHtml(documentData);
+  const annex = remainder ? [titleHtml(form.annexTitle, caseLabel) + remainder] : [];
   return htmlDocument(
     form.title,
     [...fronts, `<div class="back">${back}</div>`, ...annex],

@@ -1,4 +1,5 @@
 import {
+  compact,
   entriesOf,
   fetusNumbers,
   isUnresolved,
@@ -8,8 +9,10 @@ import {
   type Entry,
   type Warning,
 } from '@lahira/domain';
+import { describeCode } from '@text/describeCode';
 import { describeValue, flagged, nameOfType } from '@text/describeReading';
 import { describeRecord } from '@text/describeRecord';
+import { describeUnknownRecords } from '@text/describeUnknownRecords';
 import { describeFinding, titleOfWarning } from '@text/describeWarning';
 import { describePregnancy, describeRisks } from '@text/describeCase';
 import { joinParts } from '@utils/joinParts';
@@ -30,8 +33,8 @@ function referralFacts({ labour: { referral }, locale: { words, format } }: Docu
     fact(fields.destination, destination),
     fact(fields.referralReason, referralReason),
     fact(fields.icdTitle, joinParts([icdCode, icdTitle], ' ')),
-    fact(fields.decidedAt, decidedAt && format.dateTime(decidedAt)),
-    fact(fields.leftAt, leftAt && format.dateTime(leftAt)),
+    fact(fields.decidedAt, decidedAt ? format.dateTime(decidedAt) : ''),
+    fact(fields.leftAt, leftAt ? format.dateTime(leftAt) : ''),
     fact(fields.escort, escort),
   ];
 }
@@ -43,7 +46,7 @@ export function describeMembranes({
 }: DocumentData): string {
   const { rupturedAt } = assessment.milestones;
   return rupturedAt === undefined
-    ? words.codes[labour.case.membranes]
+    ? describeCode(words.codes, labour.case.membranes, words)
     : `${words.fields.ruptureAt} ${format.dateTime(rupturedAt)}`;
 }
 
@@ -57,7 +60,7 @@ function patientFacts(documentData: DocumentData): Fact[] {
     fact(fields.mrn, caseRecord.mrn),
     fact(fields.address, caseRecord.address),
     fact(fields.admittedAt, format.dateTime(caseRecord.admittedAt)),
-    fact(fields.painsSince, caseRecord.painsSince && format.dateTime(caseRecord.painsSince)),
+    fact(fields.painsSince, caseRecord.painsSince ? format.dateTime(caseRecord.painsSince) : ''),
     fact(fields.membranes, describeMembranes(documentData)),
     fact(words.referral.stage, words.stages[documentData.assessment.stage]),
     fact(fields.riskFactors, describeRisks(caseRecord, words)),
@@ -68,7 +71,7 @@ function observationFacts({ labour, assessment, locale, now }: DocumentData): Fa
   const { words, format } = locale;
   const { bloodLossMl, abnormalIds } = assessment;
   const latest = OBSERVATION_TYPES.filter((type) => type !== 'blood_loss').flatMap((type) =>
-    fetusNumbers(labour.case).flatMap((fetus) => latestReading(assessment, type, fetus) ?? []),
+    compact(fetusNumbers(labour.case).map((fetus) => latestReading(assessment, type, fetus))),
   );
   return [
     ...latest.map((reading) =>
@@ -87,16 +90,13 @@ function observationFacts({ labour, assessment, locale, now }: DocumentData): Fa
 function warningFact(warning: Warning, { labour, locale, now }: DocumentData): Fact {
   const { words, format } = locale;
   const { worst, urgent, resolvedAt, acknowledgement } = warning;
-  const state =
-    resolvedAt === undefined
-      ? urgent && words.warnings.urgent
-      : `${words.warnings.resolved} ${format.moment(resolvedAt, now)}`;
   return fact(
     titleOfWarning(warning, words),
     joinParts([
       describeFinding(worst, labour.case, locale),
       format.moment(worst.at, now),
-      state,
+      resolvedAt === undefined && urgent && words.warnings.urgent,
+      resolvedAt !== undefined && `${words.warnings.resolved} ${format.moment(resolvedAt, now)}`,
       acknowledgement?.note,
     ]),
   );
@@ -111,15 +111,18 @@ export function summarise(documentData: DocumentData) {
     entries
       .filter(({ entity }) => kinds.includes(entity))
       .map((entry) => fact(locale.format.moment(entry.at, now), describeRecord(entry, locale)));
-  const warningFacts = (stands: boolean) =>
+  const warningFacts = (unresolved: boolean) =>
     assessment.warnings
-      .filter((warning) => isUnresolved(warning) === stands)
+      .filter((warning) => isUnresolved(warning) === unresolved)
       .map((warning) => warningFact(warning, documentData));
 
   return {
     referral: section(entities.referral, referralFacts(documentData)),
     patient: section(words.patient, patientFacts(documentData)),
-    openWarnings: section(words.openWarnings, warningFacts(true)),
+    openWarnings: section(words.openWarnings, [
+      ...warningFacts(true),
+      fact(words.incomplete, describeUnknownRecords(labour, now, locale)),
+    ]),
     observations: section(words.lastObservations, observationFacts(documentData)),
     births: section(words.babies, entryFacts('birth')),
     given: section(words.given, entryFacts('medication', 'note')),

@@ -1,7 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useSession } from '@context/SessionContext';
 import type { Conflict } from '@db/localLabour';
-import { countUnsent, dismissDenied } from '@db/outbox';
+import { dismissDenied } from '@db/outbox';
+import { countUnsent } from '@db/readOutbox';
 import { resolveConflict, type Choice } from '@db/resolveConflict';
 import { caseIdOf } from '@lahira/domain';
 import { useServices } from '../useServices';

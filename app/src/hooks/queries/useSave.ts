@@ -13,14 +13,14 @@ export interface Saved {
   undo(): Promise<unknown>;
 }
 
-/** How a screen writes to a case. Each settles once SQLite has it and the screens show it. */
+/** How a screen writes to a case. Each resolves once SQLite has it and the screens show it. */
 export function useSave(caseId: string) {
   const session = useSession();
   const queryClient = useQueryClient();
   const { showToast, showError } = useOverlays();
   const { words } = useLocale();
 
-  /** Leaves the sync to the caller, so that a chain of sheets goes as one request. */
+  /** Leaves the sync to the caller, so that a round of sheets goes as one request. */
   async function store(...drafts: Draft[]): Promise<Saved> {
     const records = await session.save(caseId, drafts);
     await refreshCases(queryClient, [caseId]);

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { queryKeys } from '@api/queryKeys';
 import { useSession } from '@context/SessionContext';
-import { countUndecided } from '@db/outbox';
+import { countUndecided } from '@db/readOutbox';
 
 export function useUndecidedCount(): number {
   const { db } = useSession();

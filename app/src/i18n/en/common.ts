@@ -18,6 +18,9 @@ export const commonWords = {
     choose: 'Choose',
     pickTime: 'Pick a time',
     notRecorded: 'Not recorded',
+    needsUpdate: 'Needs a newer Lahira',
+    entriesNeedUpdate: (count: number) => `Entries that need a newer Lahira to be shown: ${count}`,
+    updateApp: 'Some records need a newer Lahira. Update the app.',
     unknownPerson: 'A colleague',
     more: (what: string) => `Increase ${what}`,
     less: (what: string) => `Decrease ${what}`,
@@ -71,6 +74,7 @@ export const commonWords = {
     case_closed: 'Not saved: this case is closed. You can still add a note.',
     not_saved: "Not saved. The phone's storage may be full: free some space and try again.",
     not_shared: 'It could not be shared. Nothing was lost, so try again.',
+    needs_update: "The server's answer needs a newer Lahira. Update the app.",
     unexpected: 'Something went wrong. Try again.',
   },
   validation: {

@@ -13,6 +13,7 @@ export const documentsWords = {
     stage: 'Stage',
     lastObservations: 'Last observations',
     openWarnings: 'Open warnings',
+    incomplete: 'Not complete',
     resolvedWarnings: 'Resolved warnings',
     given: 'Drugs given and actions taken',
     earlier: (count: number) => `after ${count} earlier`,

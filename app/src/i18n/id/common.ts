@@ -20,6 +20,10 @@ export const commonWords: typeof english = {
     choose: 'Pilih',
     pickTime: 'Pilih waktu',
     notRecorded: 'Belum dicatat',
+    needsUpdate: 'Perlu Lahira versi baru',
+    entriesNeedUpdate: (count: number) =>
+      `Data yang perlu Lahira versi baru untuk ditampilkan: ${count}`,
+    updateApp: 'Sebagian data perlu Lahira versi baru. Perbarui aplikasi.',
     unknownPerson: 'Rekan',
     more: (what: string) => `Tambah ${what}`,
     less: (what: string) => `Kurangi ${what}`,
@@ -72,6 +76,7 @@ export const commonWords: typeof english = {
     case_closed: 'Tidak tersimpan: kasus sudah ditutup. Anda masih bisa menambah catatan.',
     not_saved: 'Tidak tersimpan. Memori ponsel mungkin penuh: kosongkan sebagian, lalu coba lagi.',
     not_shared: 'Gagal dibagikan. Tidak ada data yang hilang, silakan coba lagi.',
+    needs_update: 'Jawaban server perlu Lahira versi baru. Perbarui aplikasi.',
     unexpected: 'Terjadi kesalahan. Coba lagi.',
   },
   validation: {

@@ -15,6 +15,7 @@ export const documentsWords: typeof english = {
     stage: 'Tahap',
     lastObservations: 'Observasi terakhir',
     openWarnings: 'Peringatan yang belum teratasi',
+    incomplete: 'Belum lengkap',
     resolvedWarnings: 'Peringatan yang sudah teratasi',
     given: 'Obat dan tindakan yang diberikan',
     earlier: (count: number) => `setelah ${count} sebelumnya`,

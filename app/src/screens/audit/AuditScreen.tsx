@@ -12,8 +12,9 @@ import { useAudit } from '@hooks/queries/useAudit';
 import { useColleagues } from '@hooks/queries/useColleagues';
 import { useLocale } from '@hooks/useLocale';
 import { describeCase } from '@text/describeCase';
+import { describeCode } from '@text/describeCode';
 import { layout } from '@theme/layout';
-import { heldLines, loggedLines, unsentLines, type AuditLine } from './auditLines';
+import { loggedLines, offlineLines, unsentLines, type AuditLine } from './auditLines';
 import { describeWrite } from './describeWrite';
 
 function AuditCard({ line, author }: { line: AuditLine; author: string }) {
@@ -32,7 +33,7 @@ function AuditCard({ line, author }: { line: AuditLine; author: string }) {
         {details.length > 0 && <Text variant="small">{details.join('\n')}</Text>}
         {line.reason && (
           <Text variant="label" color="info">
-            {words.denials[line.reason]}
+            {describeCode(words.denials, line.reason, words)}
           </Text>
         )}
         <Text variant="small" color="textSecondary">
@@ -48,7 +49,7 @@ export function AuditScreen({ labour }: LabourProps) {
   const { me, nameOf } = useColleagues();
   const { data: log, error, refetch } = useAudit(labour.case.id);
   const lines = error
-    ? heldLines(labour, me.id)
+    ? offlineLines(labour, me.id)
     : log && [...loggedLines(log), ...unsentLines(labour, me.id, ['pending'])];
   const retry = { label: words.common.retry, onPress: refetch };
 

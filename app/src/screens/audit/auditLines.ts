@@ -4,11 +4,12 @@ import {
   recordsOf,
   type AuditEntry,
   type Entity,
+  type EntityRecord,
   type SyncedRecord,
 } from '@lahira/domain';
 import type { LocalLabour, SyncState } from '@db/localLabour';
 
-/** One write, whether the server's log or the phone tells of it. */
+/** One write, from the server's log or from the phone. */
 export interface AuditLine extends Pick<
   AuditEntry,
   'entity' | 'fields' | 'before' | 'userId' | 'editedAt' | 'reason'
@@ -18,16 +19,19 @@ export interface AuditLine extends Pick<
   late?: boolean;
 }
 
+function stateOf({ status }: AuditEntry): SyncState {
+  if (status === 'ok') {
+    return 'synced';
+  }
+  return status === 'conflict' ? 'conflict' : 'denied';
+}
+
 export function loggedLines(log: AuditEntry[]): AuditLine[] {
-  return log.map((entry) => ({
-    ...entry,
-    key: entry.writeId,
-    state: entry.status === 'ok' ? 'synced' : entry.status,
-  }));
+  return log.map((entry) => ({ ...entry, key: entry.writeId, state: stateOf(entry) }));
 }
 
 /** The phone knows that a record was changed, but not from what. */
-function asItStands(entity: Entity, record: SyncedRecord): Pick<AuditLine, 'fields' | 'before'> {
+function currentFields(entity: Entity, record: SyncedRecord): Pick<AuditLine, 'fields' | 'before'> {
   return { fields: editableFieldsOf(entity, record), before: record.updatedBy ? {} : undefined };
 }
 
@@ -42,7 +46,7 @@ export function unsentLines(
       .map(({ write: { writeId, entity, editedAt }, copy, reason }) => ({
         key: writeId,
         entity,
-        ...asItStands(entity, copy),
+        ...currentFields(entity, copy),
         userId,
         editedAt,
         reason,
@@ -51,10 +55,10 @@ export function unsentLines(
   );
 }
 
-/** With no server: each record as it now stands, deleted ones included, and her unsettled writes. */
-export function heldLines(labour: LocalLabour, userId: string): AuditLine[] {
+/** With no server: each record as it now stands, deleted ones included, and her unsynced writes. */
+export function offlineLines(labour: LocalLabour, userId: string): AuditLine[] {
   const unsent = labour.queuedWrites.filter(({ state }) => state !== 'answered');
-  const held = recordsOf(labour)
+  const synced = recordsOf(labour)
     .filter(
       ({ entity, record }) =>
         !unsent.some(({ write }) => write.entity === entity && write.id === record.id),
@@ -62,13 +66,13 @@ export function heldLines(labour: LocalLabour, userId: string): AuditLine[] {
     .map(({ entity, record }): AuditLine => ({
       key: entity + record.id,
       entity,
-      ...asItStands(entity, record),
-      userId: lastWriterOf(record),
+      ...currentFields(entity, record),
+      userId: lastWriterOf({ entity, record } as EntityRecord),
       editedAt: record.updatedAt,
       late: 'late' in record && record.late,
       state: 'synced',
     }));
-  return [...held, ...unsentLines(labour, userId, ['pending', 'conflict', 'denied'])].sort(
+  return [...synced, ...unsentLines(labour, userId, ['pending', 'conflict', 'denied'])].sort(
     (a, b) => Date.parse(a.editedAt) - Date.parse(b.editedAt),
   );
 }

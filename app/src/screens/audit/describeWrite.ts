@@ -1,6 +1,8 @@
 import {
+  acknowledgementFieldsSchema,
   applyChanges,
   ENTITIES,
+  isEntity,
   toEntry,
   type Entity,
   type EntityRecord,
@@ -14,8 +16,13 @@ import type { AuditLine } from './auditLines';
 type Written = Pick<AuditLine, 'entity' | 'fields' | 'before'>;
 
 function toRecord(entity: Entity, fields?: Fields): EntityRecord | undefined {
-  const record = ENTITIES[entity].schema.safeParse(fields).data;
-  return record && ({ entity, record } as EntityRecord);
+  // The log keeps acknowledgements as each release sent them, and their findings are not shown.
+  const schema =
+    entity === 'acknowledgement'
+      ? acknowledgementFieldsSchema.omit({ seen: true })
+      : ENTITIES[entity].schema;
+  const record = schema.safeParse(fields).data;
+  return record ? ({ entity, record } as EntityRecord) : undefined;
 }
 
 function actionOf({ fields, before }: Written, { audit }: Words): string {
@@ -32,16 +39,18 @@ function oldAndNew(old: string | undefined, now: string): string {
   return old && old !== now ? `${old} → ${now || '–'}` : now;
 }
 
-function describeEachField({ entity, fields, before }: Written, locale: Locale): string[] {
-  return Object.entries(fields).flatMap(([name, value]) => {
+function describeEachField(entity: Entity, { fields, before }: Written, locale: Locale): string[] {
+  const lines: string[] = [];
+  for (const [name, value] of Object.entries(fields)) {
     const change = oldAndNew(
       describeField(entity, name, before?.[name], locale),
       describeField(entity, name, value, locale),
     );
-    return change && name !== 'caseId' && name !== 'deleted'
-      ? `${labelOfField(name, locale.words)}: ${change}`
-      : [];
-  });
+    if (change !== '' && name !== 'caseId' && name !== 'deleted') {
+      lines.push(`${labelOfField(name, locale.words)}: ${change}`);
+    }
+  }
+  return lines;
 }
 
 /** What a write did, with the old and the new value of whatever it changed. */
@@ -51,25 +60,29 @@ export function describeWrite(
 ): { action: string; title: string; details: string[] } {
   const { words, format } = locale;
   const action = actionOf(write, words);
-  const before = toRecord(write.entity, write.before);
-  const after = toRecord(write.entity, applyChanges(write.before ?? {}, write.fields));
-  // A form has too many fields for one line, and a refused write may make no record at all.
-  if (!after || ENTITIES[write.entity].merge === 'newest_field_wins') {
+  const { entity } = write;
+  if (!isEntity(entity)) {
+    return { action, title: words.common.needsUpdate, details: [] };
+  }
+  const before = toRecord(entity, write.before);
+  const after = toRecord(entity, applyChanges(write.before ?? {}, write.fields));
+  // A form has too many fields for one line, and a denied write may make no record at all.
+  if (!after || ENTITIES[entity].merge === 'newest_field_wins') {
     return {
       action,
-      title: words.entities[write.entity],
-      details: describeEachField(write, locale),
+      title: words.entities[entity],
+      details: describeEachField(entity, write, locale),
     };
   }
 
   const timeOf = (record?: EntityRecord) => {
-    const entry = record && toEntry(record);
+    const entry = record ? toEntry(record) : undefined;
     return entry ? format.dateTime(entry.at) : '';
   };
   const measured = oldAndNew(timeOf(before), timeOf(after));
   return {
     action,
-    title: oldAndNew(before && describeRecord(before, locale), describeRecord(after, locale)),
+    title: oldAndNew(before ? describeRecord(before, locale) : '', describeRecord(after, locale)),
     details: measured ? [words.audit.measured(measured)] : [],
   };
 }

@@ -10,7 +10,7 @@ import { useLocale } from '@hooks/useLocale';
 import { describeBaby, nameOfBirth } from '@text/describeRecord';
 import { layout } from '@theme/layout';
 import { space } from '@theme/metrics';
-import { OXYTOCIN } from '../entry/readEntry';
+import { OXYTOCIN } from '../entry/entryDraft';
 import { useOpenEntry } from '../entry/useOpenEntry';
 import type { LabourViewProps } from '../partograph/LabourViewProps';
 import { ChecksTable } from './ChecksTable';

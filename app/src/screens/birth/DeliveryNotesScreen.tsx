@@ -22,7 +22,7 @@ import { describeField, labelOfField } from '@text/describeField';
 import { describeCase } from '@text/describeCase';
 import { DeliveryQuestion } from './DeliveryQuestion';
 
-function notesSchema(now: () => number, firstBirthAt = -Infinity) {
+function notesSchema(now: () => number, firstBirthAt?: number) {
   return deliveryNotesFieldsSchema
     .omit({ caseId: true })
     .refine(
@@ -30,7 +30,8 @@ function notesSchema(now: () => number, firstBirthAt = -Infinity) {
       validationError('time_ahead', 'placentaAt'),
     )
     .refine(
-      ({ placentaAt }) => !placentaAt || minuteOf(placentaAt) >= firstBirthAt,
+      ({ placentaAt }) =>
+        !placentaAt || firstBirthAt === undefined || minuteOf(placentaAt) >= firstBirthAt,
       validationError('time_before_birth', 'placentaAt'),
     );
 }

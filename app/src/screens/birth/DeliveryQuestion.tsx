@@ -1,4 +1,4 @@
-import { questionOf, type DeliveryField } from '@lahira/domain';
+import { deliveryFieldType, type DeliveryField } from '@lahira/domain';
 import { useWatch } from 'react-hook-form';
 import { CheckboxField, ChoiceField } from '@components/form/ChoiceField';
 import { TextField } from '@components/form/TextField';
@@ -6,8 +6,8 @@ import { TimeField } from '@components/form/TimeField';
 import { useLocale } from '@hooks/useLocale';
 import { labelOfField } from '@text/describeField';
 
-/** A question that is put only once one of these has found something. */
-const FOLLOWS: Partial<Record<DeliveryField, DeliveryField[]>> = {
+/** A follow-up question is shown once one of the listed questions has a positive answer. */
+const SHOWN_AFTER: Partial<Record<DeliveryField, DeliveryField[]>> = {
   episiotomyReason: ['episiotomy'],
   fetalDistressCare: ['fetalDistress'],
   shoulderDystociaCare: ['shoulderDystocia'],
@@ -24,25 +24,31 @@ const FOLLOWS: Partial<Record<DeliveryField, DeliveryField[]>> = {
   stage4Result: ['stage4Management'],
 };
 
-const isFinding = (answer: unknown) => !['', 'false', '0'].includes(String(answer));
+/** Not empty, not "no", and not a tear of degree 0. */
+function isPositive(answer: unknown): boolean {
+  if (Array.isArray(answer)) {
+    return answer.length > 0;
+  }
+  return answer !== '' && answer !== false && answer !== '0';
+}
 
 export function DeliveryQuestion({ name }: { name: DeliveryField }) {
   const field = { name, label: labelOfField(name, useLocale().words) };
-  const leads = FOLLOWS[name];
-  const answers: unknown[] = useWatch({ name: [name, ...(leads ?? [])] });
-  if (leads && !answers.some(isFinding)) {
+  const triggers = SHOWN_AFTER[name];
+  const answers: unknown[] = useWatch({ name: [name, ...(triggers ?? [])] });
+  if (triggers && !answers.some(isPositive)) {
     return null;
   }
 
-  const question = questionOf(name);
+  const question = deliveryFieldType(name);
   switch (question.kind) {
     case 'choice':
       return <ChoiceField {...field} isOptional options={question.options} />;
-    case 'ticks':
+    case 'checkboxes':
       return <CheckboxField {...field} options={question.options} />;
     case 'time':
       return <TimeField {...field} canClear />;
-    case 'text':
+    default:
       return <TextField {...field} />;
   }
 }

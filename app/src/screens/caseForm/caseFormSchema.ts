@@ -24,8 +24,8 @@ function isPossibleParity({
 }
 
 /** The form's own checks, across fields and against the clock. The server makes none of them. */
-export function caseFormSchema({ now, firstEntryAt = Infinity }: Bounds) {
-  const hasCome = (time?: string) => time === undefined || !isAhead(Date.parse(time), now());
+export function caseFormSchema({ now, firstEntryAt }: Bounds) {
+  const isNotAhead = (time?: string) => time === undefined || !isAhead(Date.parse(time), now());
   return formFieldsSchema
     .overwrite((fields) =>
       fields.membranes === 'intact' ? { ...fields, ruptureAt: undefined } : fields,
@@ -35,11 +35,11 @@ export function caseFormSchema({ now, firstEntryAt = Infinity }: Bounds) {
       ({ membranes, ruptureAt }) => membranes === 'intact' || ruptureAt,
       validationError('required', 'ruptureAt'),
     )
-    .refine(({ ruptureAt }) => hasCome(ruptureAt), validationError('time_ahead', 'ruptureAt'))
-    .refine(({ painsSince }) => hasCome(painsSince), validationError('time_ahead', 'painsSince'))
-    .refine(({ admittedAt }) => hasCome(admittedAt), validationError('time_ahead', 'admittedAt'))
+    .refine(({ ruptureAt }) => isNotAhead(ruptureAt), validationError('time_ahead', 'ruptureAt'))
+    .refine(({ painsSince }) => isNotAhead(painsSince), validationError('time_ahead', 'painsSince'))
+    .refine(({ admittedAt }) => isNotAhead(admittedAt), validationError('time_ahead', 'admittedAt'))
     .refine(
-      ({ admittedAt }) => minuteOf(admittedAt) <= firstEntryAt,
+      ({ admittedAt }) => firstEntryAt === undefined || minuteOf(admittedAt) <= firstEntryAt,
       validationError('time_after_first_entry', 'admittedAt'),
     );
 }

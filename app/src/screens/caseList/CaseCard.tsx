@@ -1,4 +1,4 @@
-import { isUnresolved, latestReading, twinNumberOf, unbornFetuses } from '@lahira/domain';
+import { compact, isUnresolved, latestReading, twinNumberOf, unbornFetuses } from '@lahira/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -43,9 +43,10 @@ export const CaseCard = memo(({ labour }: LabourProps) => {
   const who = joinParts([initialsOf(caseRecord.patientName), describeBed(caseRecord, words)]);
   const worst = warnings.find(isUnresolved);
   const openCount = warnings.filter(({ state }) => state === 'open').length;
+  const needsUpdate = labour.unknownRecords.length > 0;
   const unborn = unbornFetuses(labour);
-  const dilation = unborn.length > 0 && latestReading(assessment, 'dilation');
-  const heartRates = unborn.flatMap((fetus) => latestReading(assessment, 'fhr', fetus) ?? []);
+  const dilation = unborn.length > 0 ? latestReading(assessment, 'dilation') : undefined;
+  const heartRates = compact(unborn.map((fetus) => latestReading(assessment, 'fhr', fetus)));
   const latest = joinParts([
     dilation && describeValue(dilation, locale),
     heartRates.length > 0 &&
@@ -78,7 +79,7 @@ export const CaseCard = memo(({ labour }: LabourProps) => {
                 : words.caseList.noObservations)}
           </Text>
           <View style={layout.row}>
-            {worst ? (
+            {worst && (
               <Badge
                 {...warningAppearance(worst)}
                 label={joinParts([
@@ -86,7 +87,9 @@ export const CaseCard = memo(({ labour }: LabourProps) => {
                   titleOfWarning(worst, words),
                 ])}
               />
-            ) : (
+            )}
+            {needsUpdate && <Badge variant="info" icon="notice" label={words.common.needsUpdate} />}
+            {!worst && !needsUpdate && (
               <Badge icon="ticked" label={words.caseList.noOpenWarnings} />
             )}
           </View>

@@ -3,6 +3,7 @@ import {
   fetusNumbers,
   isReferred,
   outcomeFieldsSchema,
+  unbornFetuses,
   type Fields,
   type Labour,
 } from '@lahira/domain';
@@ -61,9 +62,14 @@ export function closingValues(labour: Labour, format: Format): ClosingValues {
 /** The outcome comes last, because nothing can be written after it. */
 export function closingDrafts(labour: Labour, { outcome, babies }: Closing): Draft[] {
   const outcomeMode = outcome.mode === 'referred_out' ? undefined : outcome.mode;
-  const births = babies.flatMap((baby, index) => {
-    const mode = babies.length > 1 ? (baby?.mode ?? outcomeMode) : (outcomeMode ?? baby?.mode);
-    return baby ? birthDraft(labour, index + 1, { ...baby, mode }) : [];
+  const births: Draft[] = [];
+  babies.forEach((baby, index) => {
+    if (baby) {
+      const fetus = index + 1;
+      const mode = babies.length > 1 ? (baby.mode ?? outcomeMode) : (outcomeMode ?? baby.mode);
+      const recordedAtClosing = unbornFetuses(labour).includes(fetus) ? true : undefined;
+      births.push(birthDraft(labour, fetus, { ...baby, mode, recordedAtClosing }));
+    }
   });
   return [...births, { entity: 'outcome', fields: outcome }];
 }

@@ -3,9 +3,9 @@ import { useSession } from '@context/SessionContext';
 import type { LocalLabour } from '@db/localLabour';
 import { useSave } from '@hooks/queries/useSave';
 import { useLocale } from '@hooks/useLocale';
+import type { InputValues } from '@observations/inputs';
 import { EntrySheet } from './EntrySheet';
-import type { InputValues } from './inputs';
-import { inputValuesOf } from './readEntry';
+import { inputValuesOf } from './entryDraft';
 import { stepOfEntry, type EditableEntry } from './steps';
 import { useRecordEntry } from './useRecordEntry';
 

@@ -1,9 +1,10 @@
-import { OFF_SCALE_CODES, type OffScaleType } from '@lahira/domain';
+import { OBSERVATIONS, type OffScaleType } from '@lahira/domain';
 import { KeyPad } from '@components/ui/KeyPad';
 import { Input } from '@components/ui/Input';
 import { useLocale } from '@hooks/useLocale';
+import type { CodeInput, EntryInput, InputValues, TextInput } from '@observations/inputs';
 import { describeOffScale } from '@text/describeReading';
-import type { CodeInput, EntryInput, EntryKind, InputValues, TextInput } from './inputs';
+import { isObservationKind, type EntryKind } from './inputs';
 import { NumberInputs } from './NumberInputs';
 
 interface Props {
@@ -15,11 +16,12 @@ interface Props {
 
 export function EntryInputs({ kind, inputs, values, onChange }: Props) {
   const { words } = useLocale();
-  const offScaleCodes = OFF_SCALE_CODES[kind as OffScaleType];
+  const offScaleCodes = isObservationKind(kind) ? OBSERVATIONS[kind].offScale : [];
+  const hasOffScale = offScaleCodes.length > 0;
 
-  const codeKeys = ({ name, label, options }: CodeInput) => {
+  const codeKeys = ({ name, label, options, columns }: CodeInput) => {
     const chosen = values[name] ?? '';
-    const keys = options.map(([code, keyLabel]) => ({
+    const keys = options.map(({ code, label: keyLabel }) => ({
       label: keyLabel,
       isChosen: chosen === code,
       onPress: () => onChange({ [name]: code }),
@@ -30,23 +32,23 @@ export function EntryInputs({ kind, inputs, values, onChange }: Props) {
         label={label}
         showsLabel={label !== words.types[kind]}
         keys={keys}
-        columns={kind === 'liquor' ? 2 : keys.length}
+        columns={columns}
       />
     );
   };
 
-  const textBox = ({ name, label, isOptional, isLong }: TextInput) => (
+  const textBox = ({ name, label, isOptional, multiline }: TextInput) => (
     <Input
       key={name}
       label={label}
       isOptional={isOptional}
-      multiline={isLong}
+      multiline={multiline}
       value={values[name] ?? ''}
       onChangeText={(text) => onChange({ [name]: text })}
     />
   );
 
-  // A number and a finding outside the scale rule each other out.
+  // Entering a number clears an off-scale code, and the other way round.
   return (
     <>
       {inputs.filter((input) => input.control === 'code').map(codeKeys)}
@@ -54,9 +56,9 @@ export function EntryInputs({ kind, inputs, values, onChange }: Props) {
       <NumberInputs
         inputs={inputs.filter((input) => input.control === 'number')}
         values={values}
-        onChange={(changes) => onChange(offScaleCodes ? { ...changes, code: '' } : changes)}
+        onChange={(changes) => onChange(hasOffScale ? { ...changes, code: '' } : changes)}
       />
-      {offScaleCodes && (
+      {hasOffScale && (
         <KeyPad
           label={words.entry.offScale}
           columns={offScaleCodes.length}

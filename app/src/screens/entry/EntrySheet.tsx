@@ -1,4 +1,4 @@
-import { runningInfusion } from '@lahira/domain';
+import { isDripRunning } from '@lahira/domain';
 import { useState, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { Button } from '@components/ui/Button';
@@ -9,15 +9,16 @@ import { useAction } from '@hooks/useAction';
 import { useDialogs } from '@components/ui/useDialogs';
 import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
+import type { InputValues } from '@observations/inputs';
 import { describeValidationError } from '@text/describeValidationError';
 import { describeRecord } from '@text/describeRecord';
 import { describeCase } from '@text/describeCase';
 import { joinParts } from '@utils/joinParts';
 import { layout } from '@theme/layout';
 import { EntryInputs } from './EntryInputs';
-import { inputsOf, type InputValues } from './inputs';
+import { inputsOf } from './inputs';
 import { LastValue } from './LastValue';
-import { checkDraft, draftOf } from './readEntry';
+import { checkDraft, draftOf } from './entryDraft';
 import type { Step } from './steps';
 import { TimeButton } from './TimeButton';
 
@@ -53,18 +54,18 @@ export function EntrySheet({
   const dialogs = useDialogs();
   const save = useAction(onSave);
   const [changes, setChanges] = useState<InputValues>({});
-  const [wasRefused, setWasRefused] = useState(false);
+  const [showsError, setShowsError] = useState(false);
 
   const values = { ...correcting, ...changes };
   const inputs = inputsOf(step.kind, words);
   const checked = checkDraft(draftOf(step, values, 0), labour.case.id);
-  const readBack =
+  const saveLabel =
     checked.entry && step.kind !== 'note'
       ? words.entry.save(describeRecord(checked.entry, locale))
       : words.common.save;
-  const canStop = step.kind === 'oxytocin' && !correcting && runningInfusion(infusions, Infinity);
+  const canStop = step.kind === 'oxytocin' && !correcting && isDripRunning(infusions);
 
-  function describeRefusal(field: string, error: string): string {
+  function describeError(field: string, error: string): string {
     const named =
       error === 'systolic_not_above_diastolic'
         ? undefined
@@ -75,15 +76,15 @@ export function EntrySheet({
 
   const footer = (
     <>
-      {wasRefused && !checked.entry && (
-        <Notice message={describeRefusal(checked.field, checked.error)} />
+      {showsError && !checked.entry && (
+        <Notice message={describeError(checked.field, checked.error)} />
       )}
       <View style={layout.columns}>
         {onSkip && <Button variant="neutral" label={words.entry.skip} onPress={onSkip} />}
         <Button
           grow
-          label={readBack}
-          onPress={() => (checked.entry ? save.run(values) : setWasRefused(true))}
+          label={saveLabel}
+          onPress={() => (checked.entry ? save.run(values) : setShowsError(true))}
         />
       </View>
     </>

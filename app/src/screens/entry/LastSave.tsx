@@ -26,7 +26,7 @@ export function LastSave({ labour, saved, onUndo }: Props) {
   );
   const hasWarned = warning !== undefined;
 
-  // Her colleagues should not have to wait for the end of the chain to hear of it.
+  // Her colleagues should not have to wait for the end of the flow to hear of it.
   useEffect(() => {
     if (hasWarned) {
       sync.syncNow();

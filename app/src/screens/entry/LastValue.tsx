@@ -8,6 +8,7 @@ import { describeAge } from '@text/describeTime';
 import { describeValue } from '@text/describeReading';
 import { describeRecord } from '@text/describeRecord';
 import type { Locale } from '@i18n/locale';
+import { isObservationKind } from './inputs';
 import { stepOfEntry, type Step } from './steps';
 
 function lastOf(
@@ -16,7 +17,7 @@ function lastOf(
   assessment: Assessment,
   locale: Locale,
 ) {
-  if (kind === 'oxytocin' || kind === 'drug' || kind === 'note') {
+  if (!isObservationKind(kind)) {
     const last = entriesOf(labour)
       .filter(
         (entry) =>
@@ -29,7 +30,7 @@ function lastOf(
   return reading && { at: reading.at, text: describeValue(reading, locale) };
 }
 
-/** Plain text, never a value to save: a measurement must be made, not copied. */
+/** Shown as text only, so that she cannot save the last value again without measuring. */
 export function LastValue({ labour, step }: { labour: LocalLabour; step: Step }) {
   const locale = useLocale();
   const now = useNow();

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { KeyPad } from '@components/ui/KeyPad';
 import { Stepper } from '@components/ui/Stepper';
 import { useLocale } from '@hooks/useLocale';
-import type { InputValues, NumberInput } from './inputs';
-import { splitIntoKeys, stepped, withLastDigit } from './keying';
+import type { InputValues, NumberInput } from '@observations/inputs';
+import { splitIntoKeys, stepped, withLastDigit } from './numberKeys';
 
 interface Props {
   inputs: NumberInput[];

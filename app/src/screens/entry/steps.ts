@@ -1,51 +1,50 @@
 import {
-  AFTER_BIRTH_CHECK,
+  EVERY_CHECK_TYPES,
   fetusNumbers,
   isAfterBirth,
+  isDripRunning,
   isInfusion,
-  LABOUR_TYPES,
   MINUTE,
   OBSERVATION_TYPES,
-  runningInfusion,
+  OBSERVATIONS,
   twinNumberOf,
   unbornFetuses,
   type Assessment,
   type Entry,
   type Labour,
+  type ObservationType,
 } from '@lahira/domain';
-import type { EntryKind } from './inputs';
+import { viewOf } from '@observations/observationViews';
+import { isObservationKind, type EntryKind } from './inputs';
 
-/** One sheet of a chain. */
+/** One sheet of an entry flow. */
 export interface Step {
   kind: EntryKind;
-  /** Which twin's heart. */
+  /** Which twin it is about. */
   fetus?: number;
 }
 
 export type EntryFlow = 'round' | 'fullExam' | EntryKind;
 
-const ROUND: EntryKind[] = ['fhr', 'contraction', 'pulse'];
-
-/** Found in the same vaginal examination as the dilation. */
-const WITH_DILATION: EntryKind[] = ['descent', 'liquor', 'moulding'];
-
 /** What falls due this soon joins the round, to save her coming back for it. */
 const NEARLY_DUE = 15 * MINUTE;
 
-function kindsOf(flow: EntryFlow, { stage, due }: Assessment, now: number): readonly EntryKind[] {
+function roundTypes({ stage, due }: Assessment, now: number): ObservationType[] {
+  const askedFor = (when: 'always' | 'with dilation') =>
+    OBSERVATION_TYPES.filter((type) => viewOf(type).round === when);
+  const always = isAfterBirth(stage) ? EVERY_CHECK_TYPES : askedFor('always');
+  const nearlyDue = OBSERVATION_TYPES.filter((type) =>
+    due.some((next) => next.type === type && next.at < now + NEARLY_DUE),
+  );
+  const withDilation = nearlyDue.includes('dilation') ? askedFor('with dilation') : [];
+  return [...new Set([...always, ...nearlyDue, ...withDilation])];
+}
+
+function kindsOf(flow: EntryFlow, assessment: Assessment, now: number): EntryKind[] {
   if (flow === 'fullExam') {
-    return LABOUR_TYPES;
+    return OBSERVATION_TYPES.filter((type) => viewOf(type).inFullExam);
   }
-  if (flow === 'round') {
-    const dueTypes = OBSERVATION_TYPES.filter((type) =>
-      due.some((next) => next.type === type && next.at < now + NEARLY_DUE),
-    );
-    const always = isAfterBirth(stage) ? AFTER_BIRTH_CHECK : ROUND;
-    return [
-      ...new Set([...always, ...dueTypes, ...(dueTypes.includes('dilation') ? WITH_DILATION : [])]),
-    ];
-  }
-  return [flow];
+  return flow === 'round' ? roundTypes(assessment, now) : [flow];
 }
 
 export function stepsOf(
@@ -58,11 +57,12 @@ export function stepsOf(
   const fetuses = isAfterBirth(assessment.stage)
     ? fetusNumbers(labour.case)
     : unbornFetuses(labour);
-  return kindsOf(flow, assessment, now).flatMap((kind): Step[] =>
-    kind === 'fhr'
-      ? fetuses.map((fetus) => ({ kind, fetus: twinNumberOf(labour.case, fetus) }))
-      : [{ kind }],
-  );
+  return kindsOf(flow, assessment, now).flatMap((kind): Step[] => {
+    if (isObservationKind(kind) && OBSERVATIONS[kind].subject === 'fetus') {
+      return fetuses.map((fetus) => ({ kind, fetus: twinNumberOf(labour.case, fetus) }));
+    }
+    return [{ kind }];
+  });
 }
 
 export type EditableEntry = Extract<Entry, { entity: 'observation' | 'medication' }>;
@@ -85,7 +85,7 @@ export function followedTimes(
       .map(({ at }) => at);
   }
   // A stop in the minute of the contractions that caused it would say that no drip was running.
-  const isRunning = runningInfusion(infusions, Infinity) !== undefined;
+  const isRunning = isDripRunning(infusions);
   const contractions = readings.filter(({ type }) => isRunning && type === 'contraction');
   return [...infusions, ...contractions].map(({ at }) => at);
 }

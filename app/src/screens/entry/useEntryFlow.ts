@@ -8,14 +8,14 @@ import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useOverlays } from '@hooks/useOverlays';
 import { useServices } from '@hooks/useServices';
+import type { InputValues } from '@observations/inputs';
 import { describeCase } from '@text/describeCase';
-import type { InputValues } from './inputs';
 import { stepsOf, type EntryFlow, type Step } from './steps';
 import { useRecordEntry, type Recorded } from './useRecordEntry';
 
 const PAPER_COLUMN = 30 * MINUTE;
 
-/** Where she is in a chain of sheets, and what Save, Skip and Undo do there. */
+/** Where she is in a flow of sheets, and what Save, Skip and Undo do there. */
 export function useEntryFlow(labour: LocalLabour, flow: EntryFlow, close: () => void) {
   const { sync } = useSession();
   const { now } = useServices();
@@ -32,7 +32,7 @@ export function useEntryFlow(labour: LocalLabour, flow: EntryFlow, close: () => 
   const [saves, setSaves] = useState<(Recorded & { position: number })[]>([]);
   const lastSave = saves.at(-1);
 
-  /** The whole chain goes to the server in one request, as the sheet closes. */
+  /** The whole flow goes to the server in one request, as the sheet closes. */
   function finish(last: Recorded | undefined = lastSave): void {
     close();
     if (last) {
@@ -72,7 +72,7 @@ export function useEntryFlow(labour: LocalLabour, flow: EntryFlow, close: () => 
     if (!recorded) {
       return;
     }
-    // A full exam has one time. So has any chain whose time she gave in place of a wrong clock.
+    // A full exam has one time. So has any flow whose time she gave in place of a wrong clock.
     if (flow === 'fullExam' || isAhead(recorded.time, now())) {
       chooseTime(recorded.time);
     }
@@ -86,7 +86,9 @@ export function useEntryFlow(labour: LocalLabour, flow: EntryFlow, close: () => 
       guardAgainstDoubleTap();
       setSaves(saves.slice(0, -1));
       setPosition(lastSave.position);
-      chooseTime(time && lastSave.time);
+      if (time !== undefined) {
+        chooseTime(lastSave.time);
+      }
     }
   }
 

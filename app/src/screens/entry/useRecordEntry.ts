@@ -5,11 +5,11 @@ import { useDialogs } from '@components/ui/useDialogs';
 import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useServices } from '@hooks/useServices';
+import type { InputValues } from '@observations/inputs';
 import { describeValue } from '@text/describeReading';
 import { describeRecord } from '@text/describeRecord';
 import { describeCase } from '@text/describeCase';
-import type { InputValues } from './inputs';
-import { draftOf } from './readEntry';
+import { draftOf } from './entryDraft';
 import { followedTimes, type EditableEntry, type Step } from './steps';
 import { useConfirmTime } from './useConfirmTime';
 

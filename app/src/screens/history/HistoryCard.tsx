@@ -9,6 +9,7 @@ import { Text } from '@components/ui/Text';
 import { Touchable } from '@components/ui/Touchable';
 import type { LabourProps } from '@components/WithLabour';
 import { useLocale } from '@hooks/useLocale';
+import { describeCode } from '@text/describeCode';
 import { describeBaby } from '@text/describeRecord';
 import { joinParts } from '@utils/joinParts';
 import { layout } from '@theme/layout';
@@ -40,7 +41,9 @@ export const HistoryCard = memo(({ labour }: LabourProps) => {
           </Text>
         </View>
         <View style={layout.wrap}>
-          {mode && mode !== 'referred_out' && <Badge variant="soft" label={words.codes[mode]} />}
+          {mode && mode !== 'referred_out' && (
+            <Badge variant="soft" label={describeCode(words.codes, mode, words)} />
+          )}
           {isReferred(labour) && <Badge icon="refer" label={words.codes.referred} />}
           {marks.map((code) => (
             <Badge key={code} variant="warning" icon="warning" label={words.rules[code]} />

@@ -4,6 +4,7 @@ import { Sheet } from '@components/ui/Sheet';
 import { useMemberChanges } from '@hooks/queries/useMembers';
 import { useDialogs } from '@components/ui/useDialogs';
 import { useLocale } from '@hooks/useLocale';
+import { describeCode } from '@text/describeCode';
 
 interface Props {
   member: Pick<Member, 'id' | 'name' | 'role'>;
@@ -11,7 +12,8 @@ interface Props {
 }
 
 export function MemberSheet({ member: { id, name, role }, close }: Props) {
-  const { members: words, codes } = useLocale().words;
+  const { words: allWords } = useLocale();
+  const words = allWords.members;
   const changes = useMemberChanges();
   const dialogs = useDialogs();
   const isCoordinator = role === 'coordinator';
@@ -35,7 +37,7 @@ export function MemberSheet({ member: { id, name, role }, close }: Props) {
   }
 
   return (
-    <Sheet title={name} subtitle={codes[role]} onClose={close}>
+    <Sheet title={name} subtitle={describeCode(allWords.codes, role, allWords)} onClose={close}>
       <ListRow
         icon="members"
         title={isCoordinator ? words.demote : words.appoint}

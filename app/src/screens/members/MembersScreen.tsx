@@ -8,6 +8,7 @@ import { useMembers } from '@hooks/queries/useMembers';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
 import { useOverlays } from '@hooks/useOverlays';
+import { describeCode } from '@text/describeCode';
 import { describeLastSync } from '@text/describeTime';
 import { JoinCodeCard } from './JoinCodeCard';
 import { MemberSheet } from './MemberSheet';
@@ -30,7 +31,7 @@ export function MembersScreen() {
                 <ListRow
                   key={member.id}
                   title={member.id === user.id ? words.members.you(member.name) : member.name}
-                  detail={`${words.codes[member.role]}\n${describeLastSync(member.lastSyncAt, now, locale)}`}
+                  detail={`${describeCode(words.codes, member.role, words)}\n${describeLastSync(member.lastSyncAt, now, locale)}`}
                   onPress={() =>
                     openSheet((close) => <MemberSheet member={member} close={close} />)
                   }

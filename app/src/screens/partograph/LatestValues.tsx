@@ -1,9 +1,10 @@
 import {
-  isAfterBirth,
+  compact,
   latestReading,
+  OBSERVATIONS,
   twinNumberOf,
+  typesInOrder,
   unbornFetuses,
-  type ObservationType,
 } from '@lahira/domain';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from '@components/ui/Text';
@@ -11,31 +12,20 @@ import type { LabourProps } from '@components/WithLabour';
 import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
+import { phaseOf, viewOf } from '@observations/observationViews';
 import { describeAge } from '@text/describeTime';
 import { describeValue, flagged, nameOfType } from '@text/describeReading';
 import { space } from '@theme/metrics';
-
-const IN_LABOUR: ObservationType[] = [
-  'fhr',
-  'dilation',
-  'contraction',
-  'bp',
-  'pulse',
-  'temp',
-  'liquor',
-  'descent',
-];
-const AFTER_BIRTH: ObservationType[] = ['bp', 'pulse', 'temp'];
 
 export function LatestValues({ labour }: LabourProps) {
   const locale = useLocale();
   const assessment = useAssessment(labour);
   const now = useNow();
-  const latest = (isAfterBirth(assessment.stage) ? AFTER_BIRTH : IN_LABOUR).flatMap((type) =>
-    (type === 'fhr' ? unbornFetuses(labour) : [1]).flatMap(
-      (fetus) => latestReading(assessment, type, fetus) ?? [],
-    ),
-  );
+  const types = typesInOrder((type) => viewOf(type).latestValues[phaseOf(assessment.stage)]);
+  const latest = types.flatMap((type) => {
+    const fetuses = OBSERVATIONS[type].subject === 'fetus' ? unbornFetuses(labour) : [1];
+    return compact(fetuses.map((fetus) => latestReading(assessment, type, fetus)));
+  });
 
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} testID="latest-values">

@@ -6,6 +6,7 @@ import { SyncBanner } from '@components/SyncBanner';
 import { IconButton } from '@components/ui/IconButton';
 import { Screen } from '@components/ui/Screen';
 import { Text } from '@components/ui/Text';
+import { UnknownDataNotice } from '@components/UnknownDataNotice';
 import type { LabourProps } from '@components/WithLabour';
 import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
@@ -40,7 +41,7 @@ export function PartographScreen({ labour }: LabourProps) {
   const { width, height } = useSafeAreaFrame();
   const isSideways = width > height;
 
-  // Her choice of view holds until the birth, when the screen moves on with the labour.
+  // The birth resets her choice, so that the after-birth view opens.
   const isDelivered = isAfterBirth(assessment.stage);
   const [choice, setChoice] = useState<{ view: ViewName; isDelivered: boolean }>();
   const offered = isDelivered
@@ -52,6 +53,7 @@ export function PartographScreen({ labour }: LabourProps) {
   const summary = (
     <View style={styles.summary}>
       <WarningBar labour={labour} />
+      <UnknownDataNotice labour={labour} />
       {!labour.outcome && <LatestValues labour={labour} />}
       <View style={styles.trend}>
         <Text variant="caption" color="textSecondary" style={layout.fill}>

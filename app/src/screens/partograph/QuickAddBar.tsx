@@ -1,4 +1,4 @@
-import { isAfterBirth, LABOUR_TYPES } from '@lahira/domain';
+import { isAfterBirth, typesInOrder, type Stage } from '@lahira/domain';
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '@components/ui/Button';
@@ -6,26 +6,16 @@ import type { LabourProps } from '@components/WithLabour';
 import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useTheme } from '@hooks/useTheme';
+import { phaseOf, viewOf } from '@observations/observationViews';
 import { space } from '@theme/metrics';
 import { BabyBornButton } from '../birth/BabyBornButton';
 import type { EntryKind } from '../entry/inputs';
 import { useOpenEntry } from '../entry/useOpenEntry';
 
-const ALWAYS: EntryKind[] = ['oxytocin', 'drug', 'note'];
-const IN_LABOUR: EntryKind[] = [
-  ...new Set(['fhr', 'dilation', ...LABOUR_TYPES] as const),
-  ...ALWAYS,
-];
-const AFTER_BIRTH: EntryKind[] = [
-  'blood_loss',
-  'bp',
-  'pulse',
-  'uterus',
-  'bladder',
-  'temp',
-  'urine',
-  ...ALWAYS,
-];
+function kindsOffered(stage: Stage): EntryKind[] {
+  const observations = typesInOrder((type) => viewOf(type).quickAdd[phaseOf(stage)]);
+  return [...observations, 'oxytocin', 'drug', 'note'];
+}
 
 export function QuickAddBar({ labour }: LabourProps) {
   const { words } = useLocale();
@@ -66,7 +56,7 @@ export function QuickAddBar({ labour }: LabourProps) {
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.row}>
-        {(isDelivered ? AFTER_BIRTH : IN_LABOUR).map((kind) => (
+        {kindsOffered(stage).map((kind) => (
           <Button
             key={kind}
             size="sm"

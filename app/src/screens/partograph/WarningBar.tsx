@@ -24,10 +24,10 @@ export function WarningBar({ labour }: LabourProps) {
   const { words, format } = locale;
   const { colors } = useTheme();
   const { navigate } = useNavigation();
-  const [worst, ...others] = useAssessment(labour).warnings.filter(isUnresolved);
+  const [top, ...others] = useAssessment(labour).warnings.filter(isUnresolved);
   const caseId = labour.case.id;
 
-  if (!worst) {
+  if (!top) {
     const risks = describeRisks(labour.case, words);
     return risks ? (
       <View style={[layout.row, styles.row]}>
@@ -36,12 +36,8 @@ export function WarningBar({ labour }: LabourProps) {
     ) : null;
   }
 
-  const { variant, icon } = warningAppearance(worst);
+  const { variant, icon } = warningAppearance(top);
   const { background, foreground } = VARIANTS[variant];
-  const state =
-    worst.state === 'acknowledged'
-      ? words.warnings.acknowledged
-      : worst.urgent && words.warnings.urgent;
   return (
     <View style={[layout.columns, styles.row]}>
       <Touchable
@@ -51,19 +47,20 @@ export function WarningBar({ labour }: LabourProps) {
         <Icon name={icon} color={foreground} size={20} />
         <View style={layout.fill}>
           <Text variant="label" color={foreground}>
-            {titleOfWarning(worst, words)}
+            {titleOfWarning(top, words)}
           </Text>
           <Text variant="caption" color={foreground} numberOfLines={1}>
             {joinParts([
-              describeFinding(worst.worst, labour.case, locale),
-              worst.worst.type !== 'waiting' && format.clock(worst.worst.at),
-              state,
+              describeFinding(top.worst, labour.case, locale),
+              top.worst.type !== 'waiting' && format.clock(top.worst.at),
+              top.state === 'acknowledged' && words.warnings.acknowledged,
+              top.state === 'open' && top.urgent && words.warnings.urgent,
             ])}
           </Text>
         </View>
         {others.length > 0 && <Text variant="label" color={foreground}>{`+${others.length}`}</Text>}
       </Touchable>
-      {[worst, ...others].some(({ urgent }) => urgent) && (
+      {[top, ...others].some(({ urgent }) => urgent) && (
         <Button
           size="sm"
           variant="inverse"

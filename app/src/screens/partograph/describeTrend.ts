@@ -1,4 +1,5 @@
 import { ACTION_LINE_LAG, secondStageSince, type Assessment, type Labour } from '@lahira/domain';
+import { describeCode } from '@text/describeCode';
 import { joinParts } from '@utils/joinParts';
 import type { Locale } from '@i18n/locale';
 
@@ -10,10 +11,8 @@ function describeDistance(
   if (lag === 0) {
     return partograph.onLine(line);
   }
-  return (lag > 0 ? partograph.pastLine : partograph.beforeLine)(
-    format.duration(Math.abs(lag)),
-    line,
-  );
+  const distance = format.duration(Math.abs(lag));
+  return lag > 0 ? partograph.pastLine(distance, line) : partograph.beforeLine(distance, line);
 }
 
 /** Her stage and how she is getting on in it: the pace, and where the last examination lay. */
@@ -29,7 +28,7 @@ export function describeTrend(
   if (outcome) {
     return joinParts([
       `${words.stages.closed} ${format.dateTime(outcome.createdAt)}`,
-      words.codes[outcome.mode],
+      describeCode(words.codes, outcome.mode, words),
     ]);
   }
 
@@ -49,12 +48,10 @@ export function describeTrend(
   if (!progress?.lines || !last) {
     return joinParts([stageName, !progress && partograph.noLinesYet]);
   }
-  const pace =
-    progress.cmPerHour !== undefined &&
-    partograph.pace(format.number(Math.round(progress.cmPerHour * 10) / 10));
+  const { cmPerHour } = progress;
   const findings = joinParts(
     [
-      pace,
+      cmPerHour !== undefined && partograph.pace(format.number(Math.round(cmPerHour * 10) / 10)),
       describeDistance(last.lag, partograph.alertLine, locale),
       describeDistance(last.lag - ACTION_LINE_LAG, partograph.actionLine, locale),
     ],

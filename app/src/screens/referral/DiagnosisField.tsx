@@ -10,7 +10,7 @@ import { Input } from '@components/ui/Input';
 import { useDiagnoses } from '@hooks/queries/useDiagnoses';
 import { useLocale } from '@hooks/useLocale';
 
-const MOST_SHOWN = 8;
+const MAX_SHOWN = 8;
 
 export function DiagnosisField() {
   const { words, language } = useLocale();
@@ -49,13 +49,13 @@ export function DiagnosisField() {
         maxLength={TEXT_LIMITS.line}
         autoCapitalize="none"
       />
-      {found.slice(0, MOST_SHOWN).map(({ code, title: english, titleId }) => {
+      {found.slice(0, MAX_SHOWN).map(({ code, title: english, titleId }) => {
         const title = language === 'id' ? titleId : english;
         return (
           <ListRow key={code} title={title} detail={code} onPress={() => choose(code, title)} />
         );
       })}
-      {found.length > MOST_SHOWN && (
+      {found.length > MAX_SHOWN && (
         <Text variant="small" color="textSecondary">
           {words.referral.moreDiagnoses}
         </Text>

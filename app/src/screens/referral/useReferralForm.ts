@@ -18,7 +18,7 @@ const formSchema = referralFieldsSchema.omit({ caseId: true });
 
 type Answers = Omit<ReferralFields, 'caseId'>;
 
-/** A new referral starts from the warnings that stand, so that in a hurry she need type nothing. */
+/** A new referral starts from the unresolved warnings, so that in a hurry she need type nothing. */
 function suggestionFrom({ labour, assessment, locale, now }: DocumentData): Answers {
   const titles = assessment.warnings
     .filter(isUnresolved)
@@ -35,7 +35,7 @@ export function useReferralForm(documentData: DocumentData) {
     hasReferralDetails(before) ? before : suggestionFrom(documentData),
   );
 
-  /** Gives the dossier with the referral as saved. */
+  /** Gives the document data with the referral as saved. */
   async function store(answers: Answers): Promise<DocumentData> {
     const referral = (await save({ entity: 'referral', before, fields: answers })).first
       .record as Referral;

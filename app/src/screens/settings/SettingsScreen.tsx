@@ -12,6 +12,7 @@ import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
 import { useChangePreferences, usePreference } from '@hooks/usePreference';
 import { useSyncStatus } from '@hooks/useSyncStatus';
+import { describeCode } from '@text/describeCode';
 import { describeLastSync } from '@text/describeTime';
 import { joinParts } from '@utils/joinParts';
 import { THEME_CHOICES } from '@store/createPreferenceStore';
@@ -35,7 +36,7 @@ export function SettingsScreen() {
         <ListRow
           icon="round"
           title={me.name}
-          detail={joinParts([words.codes[me.role], facility.name])}
+          detail={joinParts([describeCode(words.codes, me.role, words), facility.name])}
         />
         <ListRow
           icon="sync"

@@ -26,8 +26,10 @@ export function ConflictCard({ caseRecord, conflict }: { caseRecord: Case; confl
   const keep = useAction((choice: Choice) => choose(conflict, choice).then(guardAgainstDoubleTap));
 
   function side(choice: Choice, label: string) {
-    const { entity, [choice]: record } = conflict;
-    const entry = toEntry({ entity, record } as EntityRecord);
+    const { entity } = conflict;
+    const record = conflict[choice];
+    const copy = { entity, record } as EntityRecord;
+    const entry = toEntry(copy);
     return (
       <View testID={`copy-${choice}`} style={[layout.fill, layout.stack]}>
         <View style={layout.grow}>
@@ -37,7 +39,7 @@ export function ConflictCard({ caseRecord, conflict }: { caseRecord: Case; confl
           )}
           <Text
             variant="small"
-            color="textSecondary">{`${nameOf(lastWriterOf(record))}, ${format.moment(record.updatedAt, now)}`}</Text>
+            color="textSecondary">{`${nameOf(lastWriterOf(copy))}, ${format.moment(record.updatedAt, now)}`}</Text>
         </View>
         <Button size="sm" variant="soft" label={label} onPress={() => keep.run(choice)} />
       </View>

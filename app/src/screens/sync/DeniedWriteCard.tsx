@@ -4,21 +4,22 @@ import { SyncMark } from '@components/SyncMark';
 import { Button } from '@components/ui/Button';
 import { Card } from '@components/ui/Card';
 import { Text } from '@components/ui/Text';
-import type { QueuedWrite } from '@db/outbox';
+import type { QueuedWrite } from '@db/readOutbox';
 import { useOutboxActions } from '@hooks/queries/useOutboxActions';
 import { useAction } from '@hooks/useAction';
 import { useDialogs } from '@components/ui/useDialogs';
 import { useLocale } from '@hooks/useLocale';
 import { describeCase } from '@text/describeCase';
+import { describeCode } from '@text/describeCode';
 import { layout } from '@theme/layout';
 import { describeCopy } from './describeCopy';
 
 export function DeniedWriteCard({
   caseRecord,
-  refusal: { write, copy, reason },
+  denied: { write, copy, reason },
 }: {
   caseRecord: Case;
-  refusal: QueuedWrite;
+  denied: QueuedWrite;
 }) {
   const locale = useLocale();
   const { words, format } = locale;
@@ -46,7 +47,7 @@ export function DeniedWriteCard({
       </View>
       <View>
         <Text variant="value">{description}</Text>
-        {reason && <Text variant="small">{words.denials[reason]}</Text>}
+        {reason && <Text variant="small">{describeCode(words.denials, reason, words)}</Text>}
         <Text variant="small" color="textSecondary">
           {format.dateTime(write.editedAt)}
         </Text>

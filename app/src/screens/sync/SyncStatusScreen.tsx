@@ -20,7 +20,7 @@ import { ConflictCard } from './ConflictCard';
 import { describeCopy } from './describeCopy';
 import { DeniedWriteCard } from './DeniedWriteCard';
 
-const MOST_WAITING_SHOWN = 30;
+const MAX_WAITING_SHOWN = 30;
 
 function UnsyncedWrites({ labours }: { labours: LocalLabour[] }) {
   const locale = useLocale();
@@ -32,8 +32,8 @@ function UnsyncedWrites({ labours }: { labours: LocalLabour[] }) {
     )),
   );
   const deniedWrites = labours.flatMap((labour) =>
-    labour.deniedWrites.map((refusal) => (
-      <DeniedWriteCard key={refusal.write.writeId} caseRecord={labour.case} refusal={refusal} />
+    labour.deniedWrites.map((denied) => (
+      <DeniedWriteCard key={denied.write.writeId} caseRecord={labour.case} denied={denied} />
     )),
   );
   const waiting = labours.flatMap((labour) =>
@@ -51,7 +51,7 @@ function UnsyncedWrites({ labours }: { labours: LocalLabour[] }) {
       {deniedWrites}
       {waiting.length > 0 && (
         <Card title={`${words.syncStates.pending}: ${format.number(waiting.length)}`}>
-          {waiting.slice(0, MOST_WAITING_SHOWN).map(({ write, copy, caseRecord }) => (
+          {waiting.slice(0, MAX_WAITING_SHOWN).map(({ write, copy, caseRecord }) => (
             <ListRow
               key={write.writeId}
               icon="pending"
@@ -62,9 +62,9 @@ function UnsyncedWrites({ labours }: { labours: LocalLabour[] }) {
               ])}
             />
           ))}
-          {waiting.length > MOST_WAITING_SHOWN && (
+          {waiting.length > MAX_WAITING_SHOWN && (
             <Text color="textSecondary">
-              {words.sync.andMore(waiting.length - MOST_WAITING_SHOWN)}
+              {words.sync.andMore(waiting.length - MAX_WAITING_SHOWN)}
             </Text>
           )}
         </Card>

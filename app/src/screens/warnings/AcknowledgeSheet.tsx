@@ -2,7 +2,7 @@ import {
   acknowledgedFindings,
   acknowledgementFieldsSchema,
   toIso,
-  type Case,
+  type Labour,
   type Warning,
 } from '@lahira/domain';
 import { FormProvider } from 'react-hook-form';
@@ -23,17 +23,17 @@ import { useDialogs } from '@components/ui/useDialogs';
 const noteSchema = acknowledgementFieldsSchema.pick({ note: true });
 
 interface Props {
-  caseRecord: Case;
+  labour: Labour;
   /** As she saw it. A reading that arrives while she writes is not covered. */
   warning: Warning;
   close(): void;
 }
 
-export function AcknowledgeSheet({ caseRecord, warning, close }: Props) {
+export function AcknowledgeSheet({ labour, warning, close }: Props) {
   const locale = useLocale();
   const { words } = locale;
   const { now } = useServices();
-  const { save } = useSave(caseRecord.id);
+  const { save } = useSave(labour.case.id);
   const dialogs = useDialogs();
   const form = useRecordForm(noteSchema);
   const { isDirty } = form.formState;
@@ -41,7 +41,11 @@ export function AcknowledgeSheet({ caseRecord, warning, close }: Props) {
   const submit = useSubmit(form, async ({ note }) => {
     await save({
       entity: 'acknowledgement',
-      fields: { ...acknowledgedFindings(warning), note, acknowledgedAt: toIso(now()) },
+      fields: {
+        ...acknowledgedFindings(warning, labour.acknowledgements),
+        note,
+        acknowledgedAt: toIso(now()),
+      },
     });
     close();
   });
@@ -49,12 +53,12 @@ export function AcknowledgeSheet({ caseRecord, warning, close }: Props) {
   return (
     <Sheet
       title={words.warnings.acknowledge}
-      subtitle={describeCase(caseRecord, words)}
+      subtitle={describeCase(labour.case, words)}
       footer={<Button label={words.warnings.acknowledge} onPress={submit.run} />}
       onClose={() => dialogs.confirmDiscard(isDirty, close)}>
       <Notice
         {...warningAppearance(warning)}
-        message={describeWarning(warning, caseRecord, locale)}
+        message={describeWarning(warning, labour.case, locale)}
       />
       <FormProvider {...form}>
         <TextField multiline isOptional name="note" label={words.warnings.note} />

@@ -36,9 +36,7 @@ export function WarningCard({ labour, warning }: LabourProps & { warning: Warnin
     </Text>
   );
   const acknowledge = () =>
-    openSheet((close) => (
-      <AcknowledgeSheet caseRecord={labour.case} warning={warning} close={close} />
-    ));
+    openSheet((close) => <AcknowledgeSheet labour={labour} warning={warning} close={close} />);
   const canRefer = urgent && isUnresolved(warning);
   const canAcknowledge = state === 'open' && !labour.outcome;
 
@@ -58,12 +56,12 @@ export function WarningCard({ labour, warning }: LabourProps & { warning: Warnin
         <Text variant="strong" role="heading">
           {titleOfWarning(warning, locale.words)}
         </Text>
-        {first === latest ? (
+        {first.id === latest.id ? (
           line(first)
         ) : (
           <View>
             {line(first, words.first)}
-            {worst !== first && worst !== latest && line(worst, words.worst)}
+            {worst.id !== first.id && worst.id !== latest.id && line(worst, words.worst)}
             {line(latest, words.latest)}
           </View>
         )}

@@ -1,6 +1,7 @@
 import { Header } from '@components/ui/Header';
 import { EmptyMessage } from '@components/ui/EmptyMessage';
 import { Screen } from '@components/ui/Screen';
+import { UnknownDataNotice } from '@components/UnknownDataNotice';
 import type { LabourProps } from '@components/WithLabour';
 import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
@@ -13,7 +14,10 @@ export function WarningsScreen({ labour }: LabourProps) {
   return (
     <Screen
       header={<Header title={words.warnings.title} subtitle={describeCase(labour.case, words)} />}>
-      {warnings.length === 0 && <EmptyMessage icon="ticked" message={words.warnings.empty} />}
+      <UnknownDataNotice labour={labour} />
+      {warnings.length === 0 && labour.unknownRecords.length === 0 && (
+        <EmptyMessage icon="ticked" message={words.warnings.empty} />
+      )}
       {warnings.map((warning) => (
         <WarningCard key={warning.ruleCode + warning.first.id} labour={labour} warning={warning} />
       ))}

@@ -25,10 +25,25 @@ function isShockSign(vital: Reading): boolean {
   if (isMeasured(vital, 'bp')) {
     return vital.systolic < 100 || vital.diastolic < 60;
   }
-  return (
-    'offScale' in vital &&
-    (vital.type === 'pulse' || (vital.type === 'bp' && vital.offScale !== 'above'))
-  );
+  if (vital.type === 'bp') {
+    return vital.offScale !== 'above';
+  }
+  // What is left of the pulses are those outside the scale.
+  return vital.type === 'pulse';
+}
+
+/** 500 mL, or 300 mL with a shock sign, whichever came first. */
+function openingTime(totals: BloodTotal[], firstShockSign?: Reading): number | undefined {
+  const times: number[] = [];
+  const heavyLoss = totals.find(({ ml }) => ml >= HAEMORRHAGE_ML);
+  if (heavyLoss) {
+    times.push(heavyLoss.at);
+  }
+  const lossWithShock = totals.find(({ ml }) => ml >= HAEMORRHAGE_WITH_SHOCK_ML);
+  if (lossWithShock && firstShockSign) {
+    times.push(Math.max(lossWithShock.at, firstShockSign.at));
+  }
+  return times.length > 0 ? Math.min(...times) : undefined;
 }
 
 /**
@@ -36,19 +51,16 @@ function isShockSign(vital: Reading): boolean {
  * above 100 or the systolic is below it.
  */
 export function haemorrhageEpisodes({ readings, milestones }: Timeline): Episode[] {
-  const { firstBirthAt = Infinity } = milestones;
+  const { firstBirthAt } = milestones;
+  const sinceBirth = readings.filter(({ at }) => firstBirthAt !== undefined && at >= firstBirthAt);
+  const signs = sinceBirth.filter(isShockSign);
   const totals = runningTotals(readings);
-  const signs = readings.filter((reading) => reading.at >= firstBirthAt && isShockSign(reading));
-  const reached = (threshold: number) => totals.find(({ ml }) => ml >= threshold)?.at ?? Infinity;
-  const opensAt = Math.min(
-    reached(HAEMORRHAGE_ML),
-    Math.max(reached(HAEMORRHAGE_WITH_SHOCK_ML), signs[0]?.at ?? Infinity),
-  );
-  const totalAtOpening = totals.filter(({ at }) => at <= opensAt).at(-1);
-  if (opensAt === Infinity || !totalAtOpening) {
+  const opensAt = openingTime(totals, signs[0]);
+  if (opensAt === undefined) {
     return [];
   }
 
+  const totalAtOpening = totals.filter(({ at }) => at <= opensAt).at(-1) as BloodTotal;
   const first = { ...totalAtOpening, at: opensAt };
   const laterTotals = totals.filter(({ at }) => at > opensAt);
   const latest = laterTotals.at(-1) ?? first;

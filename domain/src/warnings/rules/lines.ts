@@ -21,12 +21,12 @@ const LINE_RULES: LineRule[] = [
 
 export function lineEpisodes({ progress }: Timeline, now: number): Episode[] {
   return LINE_RULES.flatMap(({ code, opensAboveLag, urgentFromLag }) => {
-    const verdicts = (progress?.examinations ?? []).map((reading) => ({
+    const results = (progress?.examinations ?? []).map((reading) => ({
       reading,
       abnormal: reading.lag > opensAboveLag,
       urgent: reading.lag >= urgentFromLag,
       severity: reading.lag,
     }));
-    return collectEpisodes(code, verdicts, now);
+    return collectEpisodes(code, results, now);
   });
 }

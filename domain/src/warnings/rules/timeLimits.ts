@@ -1,4 +1,4 @@
-import type { Labour } from '../../labour/labour';
+import { babiesOf, type Labour } from '../../labour/labour';
 import { secondStageSince, type Milestones } from '../../labour/milestones';
 import { HOUR, MINUTE } from '../../time';
 import type { RuleCode } from '../ruleCodes';
@@ -17,16 +17,12 @@ export interface TimeLimit {
 /** Times are whole minutes, so "more than" begins a minute later. */
 const moreThan = (duration: number) => duration + MINUTE;
 
-/** A birth first recorded at closing says nothing about how long its placenta took. */
-function wasBirthRecordedAtClosing({ births, outcome }: Labour): boolean {
-  return births.some(
-    ({ createdAt }) => outcome && Date.parse(outcome.createdAt) - Date.parse(createdAt) < MINUTE,
-  );
-}
-
 export function timeLimitsOf(milestones: Milestones, labour: Labour): TimeLimit[] {
   const { para } = labour.case;
   const { latentAt, activeAt, rupturedAt, firstBirthAt, lastBirthAt, placentaAt } = milestones;
+  // A birth first recorded at closing says nothing about how long its placenta took.
+  const isPlacentaUntimed =
+    placentaAt === undefined && babiesOf(labour).some(({ recordedAtClosing }) => recordedAtClosing);
   return [
     {
       code: 'latent_prolonged',
@@ -49,8 +45,7 @@ export function timeLimitsOf(milestones: Milestones, labour: Labour): TimeLimit[
     },
     {
       code: 'placenta_retained',
-      since:
-        placentaAt === undefined && wasBirthRecordedAtClosing(labour) ? undefined : lastBirthAt,
+      since: isPlacentaUntimed ? undefined : lastBirthAt,
       until: [placentaAt],
       opensAfter: moreThan(30 * MINUTE),
       urgentAfter: moreThan(30 * MINUTE),

@@ -1,5 +1,5 @@
 import { clamp, RANGES } from '@lahira/domain';
-import type { NumberInput } from './inputs';
+import type { NumberInput } from '@observations/inputs';
 
 const toTenths = (value: number) => Math.round(value * 10) / 10;
 
@@ -10,7 +10,7 @@ export function stepped(value: number | undefined, input: NumberInput, direction
     return input.midpoint;
   }
   const onStep = Math.round(value / step) * step;
-  return clamp(toTenths(onStep + direction * (input.stride ?? step)), min, max);
+  return clamp(toTenths(onStep + direction * (input.increment ?? step)), min, max);
 }
 
 /** The two keys that make a value: 140 and 4 for 144, or 36 and 8 for 36.8. */

@@ -1,7 +1,7 @@
 import { ENTITIES, parseNumber, toIso, type EntityRecord } from '@lahira/domain';
 import type { Draft } from '@db/saveDrafts';
 import type { Format } from '@i18n/createFormat';
-import type { InputValues } from './inputs';
+import type { InputValues } from '@observations/inputs';
 import type { EditableEntry, Step } from './steps';
 
 /** The name under which oxytocin is stored. Screens show it in her language. */

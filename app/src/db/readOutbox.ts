@@ -1,0 +1,82 @@
+import type { SyncedRecord, Write } from '@lahira/domain';
+import type { Database } from '@services/database';
+import type { WriteState } from './outbox';
+
+export interface QueuedWrite {
+  write: Write;
+  /** The whole record after the write. */
+  copy: SyncedRecord;
+  state: WriteState;
+  /** Why it was denied. */
+  reason?: string;
+}
+
+interface OutboxRow {
+  writeId: string;
+  write: string;
+  copy: string;
+  state: WriteState;
+  reason: string | null;
+}
+
+/** The writes that the server's copies on this phone do not include. */
+export const IS_UNSYNCED = "state IN ('pending', 'answered', 'conflict', 'denied')";
+
+function writeOf({ write, writeId }: Pick<OutboxRow, 'write' | 'writeId'>): Write {
+  return { writeId, ...JSON.parse(write) };
+}
+
+export async function unsyncedWrites(db: Database, caseId: string): Promise<QueuedWrite[]> {
+  const rows = await db.select<OutboxRow>(
+    `SELECT writeId, write, copy, state, reason FROM outbox
+     WHERE ${IS_UNSYNCED} AND caseId = ? ORDER BY position`,
+    [caseId],
+  );
+  return rows.map((row) => ({
+    write: writeOf(row),
+    copy: JSON.parse(row.copy),
+    state: row.state,
+    reason: row.reason ?? undefined,
+  }));
+}
+
+export async function writesToSend(db: Database, limit: number): Promise<Write[]> {
+  const rows = await db.select<OutboxRow>(
+    `SELECT writeId, write FROM outbox
+     WHERE state IN ('pending', 'resend') ORDER BY position LIMIT ${limit}`,
+  );
+  return rows.map(writeOf);
+}
+
+/** Writes that would be lost with this phone's database. */
+export async function countUnsent(db: Database): Promise<number> {
+  const rows = await db.select(
+    `SELECT position FROM outbox
+     WHERE state IN ('pending', 'resend', 'conflict') OR reason = 'unknown_record'`,
+  );
+  return rows.length;
+}
+
+/** Records in conflict, and denied writes. */
+export async function countUndecided(db: Database): Promise<number> {
+  const rows = await db.select(
+    `SELECT id FROM outbox WHERE state = 'conflict'
+     UNION SELECT writeId FROM outbox WHERE state = 'denied'`,
+  );
+  return rows.length;
+}
+
+export async function caseIdsOfWrites(db: Database, writes: Write[]): Promise<string[]> {
+  const rows = await db.select<{ caseId: string }>(
+    `SELECT DISTINCT caseId FROM outbox WHERE writeId IN (${writes.map(() => '?').join()})`,
+    writes.map(({ writeId }) => writeId),
+  );
+  return rows.map(({ caseId }) => caseId);
+}
+
+export async function caseIdsWithAnsweredWrites(db: Database): Promise<string[]> {
+  const rows = await db.select<{ caseId: string }>(
+    "SELECT DISTINCT caseId FROM outbox WHERE state = 'answered'",
+  );
+  return rows.map(({ caseId }) => caseId);
+}

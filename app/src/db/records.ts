@@ -1,0 +1,46 @@
+import { caseIdOf, ENTITIES, ENTITY_NAMES, hasUnknownData } from '@lahira/domain';
+import type { Database, Statement } from '@services/database';
+
+export interface PulledRecord {
+  id: string;
+  caseId?: string;
+}
+
+/** A list that this release does not know is stored under its own name. */
+export function entityOfList(list: string): string {
+  if (list === 'warnings') {
+    return 'warning';
+  }
+  return ENTITY_NAMES.find((entity) => ENTITIES[entity].list === list) ?? list;
+}
+
+export function storeRecord(entity: string, record: PulledRecord): Statement {
+  return [
+    'INSERT OR REPLACE INTO records (caseId, entity, id, record, hasUnknownData) VALUES (?, ?, ?, ?, ?)',
+    [
+      caseIdOf(record),
+      entity,
+      record.id,
+      JSON.stringify(record),
+      hasUnknownData(entity, record) ? 1 : 0,
+    ],
+  ];
+}
+
+/** Stores them again, since this release may know what an earlier one did not. */
+export async function recheckUnknownRecords(db: Database): Promise<void> {
+  const rows = await db.select<{ entity: string; record: string }>(
+    'SELECT entity, record FROM records WHERE hasUnknownData = 1',
+  );
+  if (rows.length > 0) {
+    await db.batch([
+      ['DELETE FROM records WHERE hasUnknownData = 1', []],
+      ...rows.map(({ entity, record }) => storeRecord(entityOfList(entity), JSON.parse(record))),
+    ]);
+  }
+}
+
+export async function hasUnknownRecords(db: Database): Promise<boolean> {
+  const rows = await db.select('SELECT id FROM records WHERE hasUnknownData = 1 LIMIT 1');
+  return rows.length > 0;
+}

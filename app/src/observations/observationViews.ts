@@ -1,0 +1,16 @@
+import { isAfterBirth, type ObservationType, type Stage } from '@lahira/domain';
+import type { ObservationView, ObservationViews, Phase } from './ObservationView';
+import { afterBirthViews } from './views/afterBirth';
+import { labourViews } from './views/labour';
+import { motherViews } from './views/mother';
+
+const VIEWS: ObservationViews = { ...labourViews, ...motherViews, ...afterBirthViews };
+
+/** Its functions must be given readings of the same type. */
+export function viewOf(type: ObservationType): ObservationView<object> {
+  return VIEWS[type];
+}
+
+export function phaseOf(stage: Stage): Phase {
+  return isAfterBirth(stage) ? 'afterBirth' : 'labour';
+}

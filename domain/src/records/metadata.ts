@@ -1,0 +1,22 @@
+import { z } from 'zod';
+
+/** What the server adds to every record. A record that it has not seen yet has version 0. */
+export const recordMetadataSchema = z.object({
+  id: z.string(),
+  version: z.number(),
+  /** When it was entered, which may be long after it was measured. */
+  createdAt: z.string(),
+  updatedAt: z.string(),
+  /** Who last changed it. A record that was never changed has none. */
+  updatedBy: z.string().optional(),
+});
+
+/** The same for every record that belongs to a case. */
+export const entryMetadataSchema = recordMetadataSchema.extend({
+  caseId: z.string(),
+  recordedBy: z.string(),
+  /** It reached the server after the case was closed. */
+  late: z.boolean().optional(),
+});
+
+export type EntryMetadata = z.output<typeof entryMetadataSchema>;

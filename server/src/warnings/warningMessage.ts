@@ -1,0 +1,54 @@
+import type { RuleCode, StoredFinding } from '@lahira/domain';
+
+const SENTENCES: Record<RuleCode, string> = {
+  haemorrhage: 'Blood loss reached the limit for a haemorrhage',
+  uterus_soft: 'The uterus was not contracted',
+  placenta_retained: 'The placenta was not out 30 minutes after the birth',
+  apgar_low: 'The Apgar score was low',
+  bp_low: 'Blood pressure was low',
+  fhr_abnormal: 'The fetal heart rate was abnormal',
+  action_line: 'Dilation crossed the action line',
+  contractions_excessive: 'Contractions were too frequent on oxytocin',
+  moulding_severe: 'Moulding was severe',
+  bp_high: 'Blood pressure was high',
+  second_stage_prolonged: 'The second stage was prolonged',
+  alert_line: 'Dilation crossed the alert line',
+  contractions_long: 'Contractions lasted too long',
+  contractions_frequent: 'Contractions were too frequent',
+  liquor_abnormal: 'The liquor was abnormal',
+  pulse_high: 'The pulse was fast',
+  pulse_low: 'The pulse was slow',
+  temp_high: 'The temperature was high',
+  temp_low: 'The temperature was low',
+  rupture_prolonged: 'The membranes had been ruptured for too long',
+  latent_prolonged: 'The latent phase was prolonged',
+  urine_protein: 'There was protein in the urine',
+  urine_acetone: 'There was acetone in the urine',
+  contractions_weak: 'Contractions were weak',
+};
+
+function describeValue(finding: StoredFinding): string | number | undefined {
+  switch (finding.type) {
+    case 'waiting':
+    case 'urine':
+      return undefined;
+    case 'blood_total':
+      return `${finding.ml} mL`;
+    case 'apgar':
+      return finding.score;
+    case 'bp':
+      return finding.code ?? `${finding.valueNum}/${finding.valueNum2}`;
+    case 'contraction':
+      return finding.code ?? `${finding.valueNum} × ${finding.valueNum2 ?? 0} s`;
+    case 'dilation':
+      return `${finding.valueNum} cm`;
+    default:
+      return finding.code ?? finding.valueNum;
+  }
+}
+
+/** For example: "Blood pressure was high (150/95)." */
+export function warningMessage(ruleCode: RuleCode, worst?: StoredFinding): string {
+  const value = worst ? describeValue(worst) : undefined;
+  return value === undefined ? `${SENTENCES[ruleCode]}.` : `${SENTENCES[ruleCode]} (${value}).`;
+}

@@ -1,6 +1,7 @@
 import { assessLabour, recordsOf } from '@lahira/domain';
 import { at } from '@lahira/domain/test/labours';
 import { signIn } from '@lahira/server/test/callers';
+import { hasUnknownRecords } from '@db/records';
 import { resolveConflict } from '@db/resolveConflict';
 import { createPreferenceStore } from '@store/createPreferenceStore';
 import {
@@ -43,6 +44,14 @@ describe.each([
 
   it('is still signed in', () => {
     expect(dewi.session().user.name).toBe('Dewi');
+  });
+
+  it('finds nothing unknown in its records', async () => {
+    expect(await hasUnknownRecords(dewi.session().db)).toBe(false);
+  });
+
+  it("holds the closed twins' warnings in their case", async () => {
+    expect((await dewi.labour(TWINS)).case.closedWarnings).toHaveLength(4);
   });
 
   it('keeps her preferences', async () => {
@@ -130,5 +139,31 @@ describe('the first sync of an upgraded phone', () => {
     expect((await onServer()).observations).toContainEqual(
       expect.objectContaining({ id: conflict.mine.id, valueNum: 130 }),
     );
+  });
+});
+
+describe('the records that version 1 may have dropped', () => {
+  beforeEach(start);
+  afterEach(stop);
+
+  const dropNotes = () =>
+    dewi.session().db.batch([["DELETE FROM records WHERE entity = 'note'", []]]);
+
+  it('come with the first sync', async () => {
+    await dropNotes();
+
+    await dewi.sync();
+
+    expect((await dewi.labour(TWINS)).notes).toHaveLength(1);
+  });
+
+  it('are pulled only once', async () => {
+    await dewi.sync();
+    await dewi.restart();
+    await dropNotes();
+
+    await dewi.sync();
+
+    expect((await dewi.labour(TWINS)).notes).toEqual([]);
   });
 });

@@ -3,6 +3,7 @@ import {
   assembleLabour,
   assessLabour,
   DAY,
+  ENTITIES,
   toIso,
   type Labour,
 } from '../src';
@@ -24,7 +25,7 @@ export const iso = (clock) => toIso(at(clock));
 function entry(entity, clock, fields) {
   made += 1;
   const id = `00000000-0000-4000-8000-${String(made).padStart(12, '0')}`;
-  const stamp = {
+  const metadata = {
     id,
     caseId: CASE_ID,
     version: 1,
@@ -32,7 +33,8 @@ function entry(entity, clock, fields) {
     createdAt: iso(clock),
     updatedAt: iso(clock),
   };
-  return { entity, record: { ...stamp, deleted: false, ...fields } };
+  const flags = 'deleted' in ENTITIES[entity].schema.shape ? { deleted: false } : {};
+  return { entity, record: { ...metadata, ...flags, ...fields } };
 }
 
 const observation = (type, clock, values) =>
@@ -96,12 +98,13 @@ export const deleted = (given) => changed(given, { deleted: true });
 export const ofTwin = (fetus, given) => changed(given, { fetus });
 
 export function caseAdmitted(clock, details?) {
-  const { caseId, recordedBy, ...stamp } = entry('case', clock, {}).record;
+  const { caseId, recordedBy, ...metadata } = entry('case', clock, {}).record;
   return {
     entity: 'case',
     record: {
-      ...stamp,
+      ...metadata,
       id: CASE_ID,
+      facilityId: 'melati',
       createdBy: recordedBy,
       status: 'active',
       ...CASE_FIELDS,

@@ -4,7 +4,7 @@ import { PUSH_LIMITS } from '@lahira/domain';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { Context } from './context';
-import { answerError } from './http/answerError';
+import { handleError } from './http/handleError';
 import { ApiError } from './http/ApiError';
 import { logOptions, type LogStream } from './http/logOptions';
 import { routes } from './routes';
@@ -17,7 +17,7 @@ interface ServerOptions {
   requestsPerMinute?: number;
 }
 
-/** A phone in use makes about five, and a whole hospital may share one address. */
+/** A phone in use makes about five a minute, and a whole hospital may share one IP address. */
 const REQUESTS_PER_MINUTE = 12_000;
 
 const HEADERS = {
@@ -37,9 +37,9 @@ export async function buildServer(
     requestTimeout: 60_000,
   });
   server.setValidatorCompiler(validatorCompiler);
-  // Reply schemas type the handlers and make the OpenAPI file; a pull is too big to check twice.
+  // Replies are not validated, which would slow a large pull. Their schemas only type and document.
   server.setSerializerCompiler(() => (reply) => JSON.stringify(reply));
-  server.setErrorHandler(answerError);
+  server.setErrorHandler(handleError);
   server.setNotFoundHandler(() => {
     throw new ApiError('not_found');
   });

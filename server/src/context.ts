@@ -2,7 +2,7 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import type { Mailer } from './auth/mailer';
 import type { Database } from './db/tables';
 
-/** What the server is built from. */
+/** The server's dependencies. Tests pass in their own. */
 export interface Context {
   db: Database;
   mailer: Mailer;

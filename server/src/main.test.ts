@@ -10,33 +10,54 @@ import { admit } from '../test/writes';
 
 const api = apiForTests();
 
-it('refuses to start, and names each setting that is missing or wrong', async () => {
-  const child = spawnServer({ DATABASE_URL: api.database.url, JWT_SECRET: 'short' });
-
-  const [complaint, [exitCode]] = await Promise.all([text(child.stderr), once(child, 'exit')]);
-
-  expect([exitCode, complaint]).toEqual([
-    1,
-    'Lahira cannot start: SMTP_URL is not set; MAIL_FROM is not set; JWT_SECRET must have at least 32 characters\n',
-  ]);
-});
-
-it('finishes a push that is under way before it shuts down', async () => {
-  const { accessToken } = await newCoordinator(api);
-  const second = await startApiProcess(api);
-  const push = () =>
-    call(
-      second,
-      'POST /sync',
-      { sentAt: toIso(Date.now()), writes: [admit()] },
-      { authorization: `Bearer ${accessToken}` },
-    );
+describe('with settings that are missing or wrong', () => {
+  let stderr;
   let exitCode;
 
-  const { status } = await whileAPushWaits(api, push, () => {
-    exitCode = second.stop();
-    return sleep(100);
+  beforeAll(async () => {
+    const child = spawnServer({ DATABASE_URL: api.database.url, JWT_SECRET: 'short' });
+    const exit = once(child, 'exit');
+    stderr = await text(child.stderr);
+    [exitCode] = await exit;
   });
 
-  expect([status, await exitCode]).toEqual([200, 0]);
+  it('exits with a failure', () => {
+    expect(exitCode).toBe(1);
+  });
+
+  it('names each such setting', () => {
+    expect(stderr).toBe(
+      'Lahira cannot start: SMTP_URL is not set; MAIL_FROM is not set; JWT_SECRET must have at least 32 characters\n',
+    );
+  });
+});
+
+describe('when it is told to stop during a push', () => {
+  let reply;
+  let exit;
+
+  beforeAll(async () => {
+    const { accessToken } = await newCoordinator(api);
+    const second = await startApiProcess(api);
+    const push = () =>
+      call(
+        second,
+        'POST /sync',
+        { sentAt: toIso(Date.now()), writes: [admit()] },
+        { authorization: `Bearer ${accessToken}` },
+      );
+
+    reply = await whileAPushWaits(api, push, () => {
+      exit = second.stop();
+      return sleep(100);
+    });
+  });
+
+  it('finishes the push', () => {
+    expect(reply.status).toBe(200);
+  });
+
+  it('exits cleanly', async () => {
+    expect(await exit).toBe(0);
+  });
 });

@@ -8,7 +8,7 @@ import { memberRoutes } from './facility/memberRoutes';
 import { reportRoutes } from './report/reportRoutes';
 import { syncRoutes } from './sync/syncRoutes';
 
-const SUBJECTS = [
+const ROUTE_PLUGINS = [
   authRoutes,
   facilityRoutes,
   memberRoutes,
@@ -20,7 +20,7 @@ const SUBJECTS = [
 ];
 
 export const routes: Routes = async (server, context) => {
-  for (const subject of SUBJECTS) {
-    await server.register(subject, context);
+  for (const plugin of ROUTE_PLUGINS) {
+    await server.register(plugin, context);
   }
 };

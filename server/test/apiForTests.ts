@@ -1,6 +1,6 @@
 import { startApi, type TestApi } from './startApi';
 
-/** One API for the test file, with its clock put right before each test. */
+/** One API for the test file, with its clock reset before each test. */
 export function apiForTests(options?) {
   const api = {} as TestApi;
   beforeAll(async () => Object.assign(api, await startApi(options)));

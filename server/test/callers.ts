@@ -8,16 +8,18 @@ import {
   type Write,
 } from '@lahira/domain';
 
-export interface Reachable {
+export interface ApiWithInbox {
   url: string;
   inbox: { codeFor(email: string): string | undefined };
 }
+
+export type { ApiWithInbox as Reachable };
 
 type Headers = Record<string, string>;
 
 /** `request` is a method and a path, such as `GET /health`. */
 export async function call<Reply>(
-  { url }: Pick<Reachable, 'url'>,
+  { url }: Pick<ApiWithInbox, 'url'>,
   request: string,
   body?: object,
   headers?: Headers,
@@ -25,8 +27,8 @@ export async function call<Reply>(
   const [method, path] = request.split(' ');
   const response = await fetch(url + path, {
     method,
-    headers: { ...(body && { 'content-type': 'application/json' }), ...headers },
-    body: body && JSON.stringify(body),
+    headers: body ? { 'content-type': 'application/json', ...headers } : headers,
+    body: body ? JSON.stringify(body) : undefined,
   });
   const { status } = response;
   return {
@@ -38,14 +40,14 @@ export async function call<Reply>(
 
 export const newEmail = () => `${randomUUID()}@clinic.test`;
 
-export async function signIn(api: Reachable, email = newEmail()) {
+export async function signIn(api: ApiWithInbox, email = newEmail()) {
   await call(api, 'POST /auth/code', { email });
   const { body: session } = await call<VerifyReply>(api, 'POST /auth/verify', {
     email,
     code: api.inbox.codeFor(email),
   });
 
-  const callAsHer = <Reply>(
+  const callWithToken = <Reply>(
     request: string,
     body?: object,
     headers?: Headers,
@@ -54,11 +56,11 @@ export async function signIn(api: Reachable, email = newEmail()) {
   const caller = {
     ...session,
     email,
-    call: callAsHer,
+    call: callWithToken,
     push: async (...writes: Write[]) =>
-      (await callAsHer<PushReply>('POST /sync', { sentAt: toIso(Date.now()), writes })).body
+      (await callWithToken<PushReply>('POST /sync', { sentAt: toIso(Date.now()), writes })).body
         .results,
-    pull: async (since = '') => (await callAsHer<PullReply>(`GET /sync?since=${since}`)).body,
+    pull: async (since = '') => (await callWithToken<PullReply>(`GET /sync?since=${since}`)).body,
     /** Every page of a pull from the start, with each list's records joined. */
     async pullAll(): Promise<Record<string, unknown[]>> {
       const lists: Record<string, unknown[]> = {};
@@ -83,7 +85,7 @@ export const NEW_FACILITY = {
 } as const;
 
 export async function newMember(
-  api: Reachable,
+  api: ApiWithInbox,
   request: string,
   enrolment: object,
   email?: string,
@@ -94,7 +96,7 @@ export async function newMember(
 
 export type ApiMember = Awaited<ReturnType<typeof newMember>>;
 
-export const newCoordinator = (api: Reachable) => newMember(api, 'POST /facility', NEW_FACILITY);
+export const newCoordinator = (api: ApiWithInbox) => newMember(api, 'POST /facility', NEW_FACILITY);
 
-export const newColleague = (api: Reachable, { facility }: MembershipReply) =>
+export const newColleague = (api: ApiWithInbox, { facility }: MembershipReply) =>
   newMember(api, 'POST /facility/join', { name: 'Dewi', joinCode: facility.joinCode });

@@ -11,16 +11,18 @@ export interface ScratchDatabase {
 }
 
 /** Runs one statement outside any scratch database. */
-export async function administer(statement: string): Promise<pg.QueryResult> {
+export async function runAdminSql(statement: string): Promise<pg.QueryResult> {
   const client = new pg.Client({ connectionString: SERVER_URL, connectionTimeoutMillis: 10_000 });
   await client.connect().catch((error: NodeJS.ErrnoException) => {
     throw new Error(
-      `PostgreSQL at ${client.host}:${client.port} did not let us in (${error.message || error.code}): ` +
+      `PostgreSQL at ${client.host}:${client.port} refused the connection (${error.message || error.code}): ` +
         'start it, or set DATABASE_URL to a user who may create databases.',
     );
   });
   return client.query(statement).finally(() => client.end());
 }
+
+export { runAdminSql as administer };
 
 export function urlOfDatabase(name: string): string {
   const url = new URL(SERVER_URL);
@@ -32,8 +34,8 @@ export function urlOfDatabase(name: string): string {
 export async function createScratchDatabase(
   name = `lahira_test_${randomBytes(6).toString('hex')}`,
 ): Promise<ScratchDatabase> {
-  const drop = () => administer(`drop database if exists ${name} with (force)`);
+  const drop = () => runAdminSql(`drop database if exists ${name} with (force)`);
   await drop();
-  await administer(`create database ${name}`);
+  await runAdminSql(`create database ${name}`);
   return { name, url: urlOfDatabase(name), drop };
 }

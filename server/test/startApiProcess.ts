@@ -33,7 +33,7 @@ export async function startApiProcess({ database, inbox }: TestApi) {
 
   return {
     url,
-    /** Gives the exit code. */
+    /** Returns the exit code. */
     async stop(): Promise<number> {
       child.kill('SIGTERM');
       return (await exit)[0];

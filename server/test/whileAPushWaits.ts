@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 
 const waitingForLock = sql`select pid from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
 
-/** Holds a push inside its transaction, interrupts it there, and gives what became of it. */
+/** Blocks a push inside its transaction, calls `interrupt`, and returns the push's result. */
 export async function whileAPushWaits({ db }, startPush, interrupt) {
   const holder = await db.startTransaction().execute();
   await sql`lock table commits in share mode`.execute(holder);

@@ -26,7 +26,7 @@ it('holds the old and the new value of an edit', async () => {
   });
 });
 
-it('holds a refused write, with the reason', async () => {
+it('holds a denied write, with the reason', async () => {
   expect((await auditAfter(edit(reading, { valueNum: 999 }))).at(-1)).toMatchObject({
     status: 'denied',
     reason: 'invalid',

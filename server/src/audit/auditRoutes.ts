@@ -3,14 +3,13 @@ import { z } from 'zod';
 import { requireMember } from '../auth/callers';
 import { guardRoutes } from '../auth/guardRoutes';
 import type { Routes } from '../context';
-import { ownedWithId } from '../db/ownedWithId';
 import type { Database } from '../db/tables';
 import { ApiError } from '../http/ApiError';
 
 async function readAudit(db: Database, facilityId: string, caseId: string): Promise<AuditEntry[]> {
   const log = await db
     .selectFrom('writeLog')
-    .innerJoin(db.selectFrom('users').select(['id', 'name']).as('users'), 'users.id', 'userId')
+    .innerJoin('users', 'users.id', 'writeLog.userId')
     .select([
       'write',
       'before',
@@ -21,7 +20,8 @@ async function readAudit(db: Database, facilityId: string, caseId: string): Prom
       'editedAt',
       'receivedAt',
     ])
-    .where(ownedWithId(facilityId, 'caseId', [caseId]))
+    .where('writeLog.facilityId', '=', facilityId)
+    .where('caseId', '=', caseId)
     .orderBy('position')
     .execute();
 

@@ -1,23 +1,11 @@
 import { MINUTE } from '@lahira/domain';
-import { errors, jwtVerify, SignJWT, type CryptoKey } from 'jose';
+import { errors, jwtVerify, SignJWT } from 'jose';
 import type { Context } from '../context';
 import { ApiError } from '../http/ApiError';
 
-const TOKEN_LIFE = 15 * MINUTE;
+const TOKEN_LIFETIME = 15 * MINUTE;
 
-const keys = new Map<string, Promise<CryptoKey>>();
-
-/** Imported once, since importing it costs more than checking a token with it. */
-function keyFor(secret: string): Promise<CryptoKey> {
-  const algorithm = { name: 'HMAC', hash: 'SHA-256' };
-  const key =
-    keys.get(secret) ??
-    crypto.subtle.importKey('raw', Buffer.from(secret), algorithm, false, ['sign', 'verify']);
-  keys.set(secret, key);
-  return key;
-}
-
-/** The role is only a hint for the phone: the server reads it afresh on every call. */
+/** The role is only a hint for the phone: the server reads it from the database on each call. */
 export async function signAccessToken(
   { now, secret }: Context,
   sessionId: string,
@@ -26,13 +14,14 @@ export async function signAccessToken(
   return new SignJWT({ role })
     .setProtectedHeader({ alg: 'HS256' })
     .setSubject(sessionId)
-    .setExpirationTime(new Date(now() + TOKEN_LIFE))
-    .sign(await keyFor(secret));
+    .setExpirationTime(new Date(now() + TOKEN_LIFETIME))
+    .sign(Buffer.from(secret));
 }
 
-export async function sessionIdOf({ now, secret }: Context, token: string): Promise<string> {
+/** Returns the id of the token's session. */
+export async function verifyAccessToken({ now, secret }: Context, token: string): Promise<string> {
   try {
-    const { payload } = await jwtVerify<{ sub: string }>(token, await keyFor(secret), {
+    const { payload } = await jwtVerify<{ sub: string }>(token, Buffer.from(secret), {
       algorithms: ['HS256'],
       requiredClaims: ['sub', 'exp'],
       currentDate: new Date(now()),

@@ -3,48 +3,49 @@ import { sql } from 'kysely';
 import type { Context } from '../context';
 import { ApiError } from '../http/ApiError';
 
-/** Counted in the database, so that they hold across processes. */
-const ALLOWANCES = {
-  unusedCodesByEmail: { most: 10, per: DAY, refusal: 'too_many_codes' },
-  unusedCodesByNetwork: { most: 500, per: HOUR, refusal: 'too_many_requests' },
-  wrongJoinCodesByAccount: { most: 5, per: HOUR, refusal: 'too_many_requests' },
-  wrongJoinCodesByNetwork: { most: 30, per: HOUR, refusal: 'too_many_requests' },
-} satisfies Record<string, { most: number; per: number; refusal: ErrorCode }>;
+/** Counted in the database, so that all API processes share them. The names are stored in keys. */
+const ATTEMPT_LIMITS = {
+  unusedCodesByEmail: { max: 10, windowMs: DAY, errorCode: 'too_many_codes' },
+  unusedCodesByNetwork: { max: 500, windowMs: HOUR, errorCode: 'too_many_requests' },
+  wrongJoinCodesByAccount: { max: 5, windowMs: HOUR, errorCode: 'too_many_requests' },
+  wrongJoinCodesByNetwork: { max: 30, windowMs: HOUR, errorCode: 'too_many_requests' },
+} satisfies Record<string, { max: number; windowMs: number; errorCode: ErrorCode }>;
 
-type Allowance = keyof typeof ALLOWANCES;
+type LimitName = keyof typeof ATTEMPT_LIMITS;
 
-/** An attempt is counted before it is tried, so that a burst cannot outrun the count. */
-export async function spendAttempt(
+/** Throws at the limit. Call it before the attempt, so that parallel requests cannot exceed it. */
+export async function countAttempt(
   { db, now }: Context,
-  allowance: Allowance,
-  who: string,
+  limitName: LimitName,
+  clientKey: string,
 ): Promise<void> {
-  const { most, per, refusal } = ALLOWANCES[allowance];
+  const { max, windowMs, errorCode } = ATTEMPT_LIMITS[limitName];
   await db.deleteFrom('attempts').where('resetsAt', '<=', new Date(now())).execute();
   const counted = await db
     .insertInto('attempts')
-    .values({ key: `${allowance}:${who}`, count: 1, resetsAt: new Date(now() + per) })
+    .values({ key: `${limitName}:${clientKey}`, count: 1, resetsAt: new Date(now() + windowMs) })
     .onConflict((conflict) =>
       conflict
         .column('key')
         .doUpdateSet({ count: sql`attempts.count + 1` })
-        .where('attempts.count', '<', most),
+        .where('attempts.count', '<', max),
     )
     .returning('count')
     .executeTakeFirst();
   if (!counted) {
-    throw new ApiError(refusal);
+    throw new ApiError(errorCode);
   }
 }
 
-export async function refundAttempt(
+/** For an attempt that turned out not to count against the limit. */
+export async function undoAttempt(
   { db }: Context,
-  allowance: Allowance,
-  who: string,
+  limitName: LimitName,
+  clientKey: string,
 ): Promise<void> {
   await db
     .updateTable('attempts')
     .set({ count: sql`greatest(count - 1, 0)` })
-    .where('key', '=', `${allowance}:${who}`)
+    .where('key', '=', `${limitName}:${clientKey}`)
     .execute();
 }

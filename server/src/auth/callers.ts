@@ -2,14 +2,14 @@ import type { Role } from '@lahira/domain';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import { ApiError } from '../http/ApiError';
-import { sessionIdOf } from './accessTokens';
+import { verifyAccessToken } from './accessTokens';
 
 type Request = Pick<FastifyRequest, 'headers'>;
 
 export interface Caller {
   sessionId: string;
   authId: string;
-  /** The one membership that her session is bound to. */
+  /** Undefined until the session is bound to a facility membership. */
   member?: CallingMember;
 }
 
@@ -23,10 +23,8 @@ export interface CallingMember {
 }
 
 export async function requireSession(context: Context, { headers }: Request): Promise<Caller> {
-  const sessionId = await sessionIdOf(
-    context,
-    headers.authorization?.replace(/^Bearer /i, '') ?? '',
-  );
+  const token = headers.authorization?.replace(/^Bearer /i, '') ?? '';
+  const sessionId = await verifyAccessToken(context, token);
   const { authId, id, facilityId, role, removedAt, lastSyncAt } = await context.db
     .selectFrom('sessions')
     .leftJoin('users', 'users.id', 'sessions.userId')
@@ -43,8 +41,8 @@ export async function requireSession(context: Context, { headers }: Request): Pr
   };
 }
 
-/** Only a push takes a removed member, so that she can hand over her unsent writes. */
-export async function requirePastOrPresentMember(
+/** For a push only: a removed member's unsent writes are still logged for the audit. */
+export async function requireMemberEvenIfRemoved(
   context: Context,
   request: Request,
 ): Promise<CallingMember> {
@@ -56,7 +54,7 @@ export async function requirePastOrPresentMember(
 }
 
 export async function requireMember(context: Context, request: Request): Promise<CallingMember> {
-  const member = await requirePastOrPresentMember(context, request);
+  const member = await requireMemberEvenIfRemoved(context, request);
   if (member.isRemoved) {
     throw new ApiError('member_removed');
   }

@@ -1,16 +1,16 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 /**
- * Checks the caller of every route in a subject, before the body is read. Gives the function with
- * which a handler gets her.
+ * Authenticates every route of a plugin before the body is read. Returns a function that handlers
+ * call to get the authenticated caller.
  */
-export function guardRoutes<Who>(
+export function guardRoutes<Caller>(
   server: FastifyInstance,
-  identify: (request: FastifyRequest) => Promise<Who>,
-): (request: FastifyRequest) => Who {
+  authenticate: (request: FastifyRequest) => Promise<Caller>,
+): (request: FastifyRequest) => Caller {
   server.decorateRequest('caller', null);
   server.addHook('onRequest', async (request) =>
-    request.setDecorator('caller', await identify(request)),
+    request.setDecorator('caller', await authenticate(request)),
   );
-  return (request) => request.getDecorator<Who>('caller');
+  return (request) => request.getDecorator<Caller>('caller');
 }

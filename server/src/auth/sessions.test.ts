@@ -12,7 +12,7 @@ beforeEach(async () => {
   sari = await newCoordinator(api);
 });
 
-it('knows her facility at her next sign-in', async () => {
+it('returns the membership at the next sign-in', async () => {
   expect((await signIn(api, sari.email)).user).toEqual(sari.user);
 });
 
@@ -36,10 +36,16 @@ it('lets a refresh token lapse after 90 idle days', async () => {
   expect((await refresh()).body.code).toBe('unauthorized');
 });
 
-it('revokes both tokens at sign-out', async () => {
-  await call(api, 'POST /auth/sign-out', { refreshToken: sari.refreshToken });
+describe('signing out', () => {
+  beforeEach(() => call(api, 'POST /auth/sign-out', { refreshToken: sari.refreshToken }));
 
-  expect([(await refresh()).status, (await sari.call('GET /sync')).status]).toEqual([401, 401]);
+  it('revokes the refresh token', async () => {
+    expect((await refresh()).status).toBe(401);
+  });
+
+  it('revokes the access token', async () => {
+    expect((await sari.call('GET /sync')).status).toBe(401);
+  });
 });
 
 it('refuses a token signed with another secret', async () => {

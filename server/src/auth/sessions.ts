@@ -19,7 +19,9 @@ export async function startSession(context: Context, email: string): Promise<Ver
     .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
     .returning('id')
     .executeTakeFirstOrThrow();
-  const { user = null, facility = null } = (await findMembership(db, account.id)) ?? {};
+  const membership = await findMembership(db, account.id);
+  const user = membership?.user ?? null;
+  const facility = membership?.facility ?? null;
   const refreshToken = randomBytes(32).toString('base64url');
   // Short, because it travels in every request's token.
   const id = randomBytes(12).toString('base64url');
@@ -37,7 +39,7 @@ export async function startSession(context: Context, email: string): Promise<Ver
   return { accessToken, refreshToken, user, facility };
 }
 
-/** The refresh token does not rotate, since a lost reply would sign her out in mid-labour. */
+/** The refresh token does not rotate, since a lost reply would sign a midwife out during a labour. */
 export async function refreshSession(context: Context, refreshToken: string): Promise<string> {
   const { db, now } = context;
   const session = await db

@@ -29,7 +29,8 @@ it('signs in with the code that came by SMTP', async () => {
 });
 
 it('takes the address and the code as people type them', async () => {
-  const code = api.inbox.codeFor(email).replace(/^.../, ' $& ');
+  const sent = api.inbox.codeFor(email);
+  const code = ` ${sent.slice(0, 3)} ${sent.slice(3)}`;
 
   expect(
     (await call(api, 'POST /auth/verify', { email: ` ${email.toUpperCase()} `, code })).status,
@@ -70,7 +71,7 @@ it.each([
   expect((await verify()).status).toBe(status);
 });
 
-it('keeps counting wrong codes when she asks for a new one', async () => {
+it('keeps counting wrong codes after a new one is sent', async () => {
   await guessWrong(4);
   await askForCode();
   await guessWrong(1);
@@ -103,9 +104,9 @@ it('ends no session when it locks', async () => {
 it('locks at five when wrong codes reach two API processes all at once', async () => {
   const second = await startApiProcess(api);
 
-  const replies = await times(30, (index) => verify(wrongCode(), index % 2 ? api : second)).finally(
-    second.stop,
-  );
+  const replies = await times(30, (index) =>
+    verify(wrongCode(), index % 2 === 0 ? api : second),
+  ).finally(second.stop);
 
   expect(replies.map(({ body }) => body.code).sort()).toEqual([
     ...Array(25).fill('locked'),

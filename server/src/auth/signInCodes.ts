@@ -2,14 +2,14 @@ import { createHmac, randomInt } from 'node:crypto';
 import { MINUTE } from '@lahira/domain';
 import type { Context } from '../context';
 import { ApiError } from '../http/ApiError';
-import { refundAttempt, spendAttempt } from './attempts';
+import { countAttempt, undoAttempt } from './attempts';
 import type { Mail } from './mailer';
 
-const CODE_LIFE = 10 * MINUTE;
+const CODE_LIFETIME = 10 * MINUTE;
 const LOCK_TIME = 15 * MINUTE;
 const WRONG_CODES_TO_LOCK = 5;
 
-/** Keyed, because a plain hash of six digits is undone in a moment. */
+/** An HMAC, because a plain hash of six digits can be reversed by trying every code. */
 function hashCode(secret: string, email: string, code: string): string {
   return createHmac('sha256', secret).update(`sign-in ${email} ${code}`).digest('hex');
 }
@@ -26,27 +26,27 @@ function codeMail(to: string, code: string): Mail {
   };
 }
 
-function isLocked(lockedUntil: Date | null | undefined, now: number): boolean {
-  return (lockedUntil?.getTime() ?? 0) > now;
+function isLocked(lockedUntil: Date | null, now: number): boolean {
+  return lockedUntil !== null && lockedUntil.getTime() > now;
 }
 
-export async function sendCode(context: Context, email: string, network: string): Promise<void> {
+export async function sendCode(context: Context, email: string, ip: string): Promise<void> {
   const { db, mailer, now, secret } = context;
   const last = await db
     .selectFrom('signInCodes')
     .select('lockedUntil')
     .where('email', '=', email)
     .executeTakeFirst();
-  if (isLocked(last?.lockedUntil, now())) {
+  if (last && isLocked(last.lockedUntil, now())) {
     throw new ApiError('locked');
   }
-  await spendAttempt(context, 'unusedCodesByNetwork', network);
-  await spendAttempt(context, 'unusedCodesByEmail', email);
+  await countAttempt(context, 'unusedCodesByNetwork', ip);
+  await countAttempt(context, 'unusedCodesByEmail', email);
 
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const issued = {
     codeHash: hashCode(secret, email, code),
-    expiresAt: new Date(now() + CODE_LIFE),
+    expiresAt: new Date(now() + CODE_LIFETIME),
   };
   await db
     .insertInto('signInCodes')
@@ -56,13 +56,13 @@ export async function sendCode(context: Context, email: string, network: string)
   try {
     await mailer.send(codeMail(email, code));
   } catch (cause) {
-    // A mail outage must not use up her codes for the day.
-    await refundAttempt(context, 'unusedCodesByEmail', email);
+    // A mail outage must not use up the address's daily limit.
+    await undoAttempt(context, 'unusedCodesByEmail', email);
     throw new ApiError('mail_failed', { cause });
   }
 }
 
-/** Returns a refusal and does not throw it, which would roll the count of wrong codes back. */
+/** Returns the error code, because throwing it would roll back the count of wrong codes. */
 function tryCode({ db, now, secret }: Context, email: string, code: string) {
   return db.transaction().execute(async (transaction) => {
     const issued = await transaction
@@ -95,12 +95,12 @@ export async function redeemCode(
   context: Context,
   email: string,
   code: string,
-  network: string,
+  ip: string,
 ): Promise<void> {
-  const verdict = await tryCode(context, email, code);
-  if (verdict !== 'accepted') {
-    throw new ApiError(verdict);
+  const result = await tryCode(context, email, code);
+  if (result !== 'accepted') {
+    throw new ApiError(result);
   }
-  await refundAttempt(context, 'unusedCodesByEmail', email);
-  await refundAttempt(context, 'unusedCodesByNetwork', network);
+  await undoAttempt(context, 'unusedCodesByEmail', email);
+  await undoAttempt(context, 'unusedCodesByNetwork', ip);
 }

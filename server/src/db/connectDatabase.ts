@@ -10,10 +10,10 @@ export function connectDatabase(url: string, onDropped: (error: Error) => void):
     connectionString: url,
     types,
     connectionTimeoutMillis: 10_000,
-    // A process that vanishes in mid-push must not keep its facility locked.
+    // A process that dies during a push must not keep its facility locked.
     idle_in_transaction_session_timeout: 30_000,
   });
-  // Node exits on an error event that nobody hears, and the pool listens only to idle clients.
+  // Node exits on an error event with no listener, and the pool listens only to idle clients.
   pool.on('error', onDropped);
   pool.on('acquire', (client) => client.on('error', onDropped));
   pool.on('release', (_, client) => client.off('error', onDropped));

@@ -16,11 +16,11 @@ export interface FieldEdit {
   sessionId: string;
 }
 
-/** What merging needs to know about a record, and phones do not. */
+/** Kept beside a record to merge concurrent writes. It is never sent to phones. */
 export interface MergeState {
   lastSessionId?: string;
   fieldEdits?: Record<string, FieldEdit>;
-  /** On a case: the version that closing gave it. */
+  /** On a case: its version just after it was closed. */
   closedVersion?: number;
 }
 

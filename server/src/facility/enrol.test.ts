@@ -3,12 +3,12 @@ import { NEW_FACILITY, newCoordinator, signIn } from '../../test/callers';
 
 const api = apiForTests({ trustProxy: '127.0.0.1' });
 
-const join = (caller, joinCode, network = '127.0.0.2') =>
-  caller.call('POST /facility/join', { name: 'Dewi', joinCode }, { 'x-forwarded-for': network });
+const join = (caller, joinCode, ip = '127.0.0.2') =>
+  caller.call('POST /facility/join', { name: 'Dewi', joinCode }, { 'x-forwarded-for': ip });
 
-async function guessFiveTimes(network?) {
+async function guessFiveTimes(ip?) {
   const guesser = await signIn(api);
-  await Promise.all(Array.from({ length: 5 }, () => join(guesser, '000000', network)));
+  await Promise.all(Array.from({ length: 5 }, () => join(guesser, '000000', ip)));
   return guesser;
 }
 
@@ -22,11 +22,9 @@ it('gives a join code without look-alike characters', async () => {
 
 it('joins as a midwife with the code typed loosely', async () => {
   const { facility } = await newCoordinator(api);
+  const code = facility.joinCode.toLowerCase();
 
-  const { body } = await join(
-    await signIn(api),
-    facility.joinCode.toLowerCase().replace(/^.../, ' $&-'),
-  );
+  const { body } = await join(await signIn(api), ` ${code.slice(0, 3)}-${code.slice(3)}`);
 
   expect(body.user).toMatchObject({ facilityId: facility.id, role: 'midwife' });
 });
@@ -37,14 +35,14 @@ it('refuses a second facility', async () => {
   expect((await sari.call('POST /facility', NEW_FACILITY)).body.code).toBe('already_member');
 });
 
-it('lets a phone that signed in before the set-up claim her membership', async () => {
+it('gives the membership to a phone that signed in before the facility was created', async () => {
   const early = await signIn(api);
   const { body } = await (await signIn(api, early.email)).call('POST /facility', NEW_FACILITY);
 
   expect((await early.call('GET /facility')).body.user).toEqual(body.user);
 });
 
-it('syncs nothing before she has a facility', async () => {
+it('syncs nothing for an account without a facility', async () => {
   expect((await (await signIn(api)).pull()).code).toBe('no_facility');
 });
 
@@ -60,9 +58,9 @@ describe('after thirty wrong join codes from one address behind the proxy', () =
   it.each([
     ['127.0.0.3', 429],
     ['127.0.0.4', 200],
-  ])('answers %s with %i', async (network, status) => {
+  ])('answers %s with %i', async (ip, status) => {
     const { facility } = await newCoordinator(api);
 
-    expect((await join(await signIn(api), facility.joinCode, network)).status).toBe(status);
+    expect((await join(await signIn(api), facility.joinCode, ip)).status).toBe(status);
   });
 });

@@ -6,21 +6,22 @@ import type {
   User,
 } from '@lahira/domain';
 import { signAccessToken } from '../auth/accessTokens';
-import { refundAttempt, spendAttempt } from '../auth/attempts';
+import { countAttempt, undoAttempt } from '../auth/attempts';
 import type { Caller } from '../auth/callers';
 import type { Context } from '../context';
 import type { Database } from '../db/tables';
 import { ApiError } from '../http/ApiError';
-import { takeNumber } from '../sync/counter';
+import { allocateSeq } from '../sync/commits';
 import { findMembership } from './findMembership';
 import { facilityIdByJoinCode, unusedJoinCode } from './joinCodes';
 
 type NewUser = Omit<User, 'id' | 'createdAt'> & { role: Role; createdAt: Date };
 
 async function addUser(transaction: Database, user: NewUser): Promise<void> {
+  const seq = await allocateSeq(transaction, user.facilityId);
   await transaction
     .insertInto('users')
-    .values({ ...user, seq: await takeNumber(transaction, user.facilityId) })
+    .values({ ...user, seq })
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirstOrThrow(() => new ApiError('already_member'));
@@ -52,16 +53,16 @@ export async function joinFacility(
   context: Context,
   { authId }: Caller,
   { joinCode, ...profile }: JoinFacilityRequest,
-  network: string,
+  ip: string,
 ): Promise<void> {
-  await spendAttempt(context, 'wrongJoinCodesByAccount', authId);
-  await spendAttempt(context, 'wrongJoinCodesByNetwork', network);
+  await countAttempt(context, 'wrongJoinCodesByAccount', authId);
+  await countAttempt(context, 'wrongJoinCodesByNetwork', ip);
   const facilityId = await facilityIdByJoinCode(context.db, joinCode);
   if (!facilityId) {
     throw new ApiError('wrong_join_code');
   }
-  await refundAttempt(context, 'wrongJoinCodesByAccount', authId);
-  await refundAttempt(context, 'wrongJoinCodesByNetwork', network);
+  await undoAttempt(context, 'wrongJoinCodesByAccount', authId);
+  await undoAttempt(context, 'wrongJoinCodesByNetwork', ip);
 
   const user: NewUser = {
     ...profile,
@@ -73,8 +74,8 @@ export async function joinFacility(
   await context.db.transaction().execute((transaction) => addUser(transaction, user));
 }
 
-/** Binds the session to the account's membership, for good. */
-export async function claimMembership(
+/** A session is bound once, and never moves to a later membership of the same account. */
+export async function bindSessionToMembership(
   context: Context,
   { authId, sessionId }: Caller,
 ): Promise<MembershipReply> {

@@ -3,17 +3,16 @@ import {
   joinFacilityRequestSchema,
   membershipReplySchema,
 } from '@lahira/domain';
-
 import { requireSession } from '../auth/callers';
 import { guardRoutes } from '../auth/guardRoutes';
 import type { Routes } from '../context';
 import { ApiError } from '../http/ApiError';
-import { claimMembership, createFacility, joinFacility } from './enrol';
+import { bindSessionToMembership, createFacility, joinFacility } from './enrol';
 
 export const facilityRoutes: Routes = async (server, context) => {
   const response = { 200: membershipReplySchema };
 
-  // A removed member signs in afresh, so that her old phone cannot sync into a new facility.
+  // A removed member must sign in again, so that the old facility's writes cannot reach a new one.
   const callerOf = guardRoutes(server, async (request) => {
     const caller = await requireSession(context, request);
     if (caller.member?.isRemoved) {
@@ -23,7 +22,7 @@ export const facilityRoutes: Routes = async (server, context) => {
   });
 
   server.get('/facility', { schema: { response } }, async (request) =>
-    claimMembership(context, callerOf(request)),
+    bindSessionToMembership(context, callerOf(request)),
   );
 
   server.post(
@@ -32,7 +31,7 @@ export const facilityRoutes: Routes = async (server, context) => {
     async (request) => {
       const caller = callerOf(request);
       await createFacility(context, caller, request.body);
-      return claimMembership(context, caller);
+      return bindSessionToMembership(context, caller);
     },
   );
 
@@ -42,7 +41,7 @@ export const facilityRoutes: Routes = async (server, context) => {
     async (request) => {
       const caller = callerOf(request);
       await joinFacility(context, caller, request.body, request.ip);
-      return claimMembership(context, caller);
+      return bindSessionToMembership(context, caller);
     },
   );
 };

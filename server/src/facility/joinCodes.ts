@@ -4,9 +4,16 @@ import type { Database } from '../db/tables';
 /** Without 0 and O, 1, I and L, 2 and Z, 5 and S, 8 and B, which are misread. */
 const ALPHABET = '34679ACDEFGHJKMNPQRTUVWXY';
 
+function randomJoinCode(): string {
+  return Array.from({ length: 6 }, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
+}
+
 export async function unusedJoinCode(db: Database): Promise<string> {
-  const joinCode = Array.from({ length: 6 }, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
-  return (await facilityIdByJoinCode(db, joinCode)) ? unusedJoinCode(db) : joinCode;
+  let joinCode = randomJoinCode();
+  while (await facilityIdByJoinCode(db, joinCode)) {
+    joinCode = randomJoinCode();
+  }
+  return joinCode;
 }
 
 export async function facilityIdByJoinCode(

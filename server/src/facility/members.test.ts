@@ -74,7 +74,7 @@ it('keeps a coordinator when two remove each other at once', async () => {
 
 describe('a removed member', () => {
   const newCase = admit();
-  const handOver = () =>
+  const pushUnsent = () =>
     dewi.call('POST /sync', { sentAt: toIso(Date.now()), writes: [observe(newCase.id)] });
 
   beforeEach(async () => {
@@ -89,12 +89,12 @@ describe('a removed member', () => {
     });
   });
 
-  it('takes the join code with her', async () => {
+  it('no longer knows the join code', async () => {
     expect((await members()).joinCode).not.toBe(sari.facility.joinCode);
   });
 
   it('has her unsent writes logged for the audit', async () => {
-    await handOver();
+    await pushUnsent();
 
     const { body } = await sari.call(`GET /cases/${newCase.id}/audit`);
     expect(body.at(-1)).toMatchObject({
@@ -105,7 +105,7 @@ describe('a removed member', () => {
   });
 
   it('does not have them applied', async () => {
-    await handOver();
+    await pushUnsent();
 
     expect((await sari.pull()).observations).toBeUndefined();
   });
@@ -134,6 +134,6 @@ describe('a removed member', () => {
   it('cannot sync into her new facility from her old session', async () => {
     await (await signIn(api, dewi.email)).call('POST /facility', NEW_FACILITY);
 
-    expect((await handOver()).body.code).toBe('member_removed');
+    expect((await pushUnsent()).body.code).toBe('member_removed');
   });
 });

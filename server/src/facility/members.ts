@@ -1,15 +1,15 @@
 import type { MembersReply, Role } from '@lahira/domain';
 import type { Database } from '../db/tables';
 import { ApiError } from '../http/ApiError';
-import { takeNumber } from '../sync/counter';
+import { allocateSeq } from '../sync/commits';
 import { replaceJoinCode } from './joinCodes';
 
-function presentMembers(db: Database, facilityId: string) {
+function currentMembers(db: Database, facilityId: string) {
   return db.selectFrom('users').where('facilityId', '=', facilityId).where('removedAt', 'is', null);
 }
 
 export async function listMembers(db: Database, facilityId: string): Promise<MembersReply> {
-  const users = await presentMembers(db, facilityId)
+  const users = await currentMembers(db, facilityId)
     .select(['id', 'name', 'regNumber', 'role', 'lastSyncAt'])
     .orderBy('name')
     .execute();
@@ -26,24 +26,23 @@ export async function listMembers(db: Database, facilityId: string): Promise<Mem
   return { members, joinCode };
 }
 
-/** Taking a number locks the facility, so two coordinators cannot remove each other at once. */
 async function changeMember(
   transaction: Database,
   facilityId: string,
   userId: string,
   change: { role: Role } | { removedAt: Date },
 ): Promise<void> {
+  // This locks the facility, so two coordinators cannot remove each other at once.
+  const seq = await allocateSeq(transaction, facilityId);
   await transaction
     .updateTable('users')
-    .set({ ...change, seq: await takeNumber(transaction, facilityId) })
-    .where(
-      'id',
-      'in',
-      presentMembers(transaction, facilityId).select('id').where('id', '=', userId),
-    )
+    .set({ ...change, seq })
+    .where('facilityId', '=', facilityId)
+    .where('id', '=', userId)
+    .where('removedAt', 'is', null)
     .returning('id')
     .executeTakeFirstOrThrow(() => new ApiError('not_found'));
-  await presentMembers(transaction, facilityId)
+  await currentMembers(transaction, facilityId)
     .select('id')
     .where('role', '=', 'coordinator')
     .executeTakeFirstOrThrow(() => new ApiError('last_coordinator'));
@@ -60,7 +59,7 @@ export function changeRole(
     .execute((transaction) => changeMember(transaction, facilityId, userId, { role }));
 }
 
-/** She knows the join code, so it goes with her. */
+/** Also replaces the join code, so that the removed member cannot join again with it. */
 export function removeMember(
   db: Database,
   facilityId: string,

@@ -4,7 +4,7 @@ export interface LogStream {
   write(line: string): void;
 }
 
-/** Keeps patients out of the log: a query can hold a diagnosis, and a database error a whole row. */
+/** Logs no patient detail: a query string can hold a diagnosis, and a database error a whole row. */
 export function logOptions(stream: LogStream): FastifyServerOptions['logger'] {
   return {
     stream,

@@ -5,52 +5,57 @@ import {
   registerRowSchema,
   REPORT_COUNTS,
   timelineOf,
-  type Birth,
   type RegisterRow,
   type Report,
   type ReportTag,
 } from '@lahira/domain';
 import type { MonthRecords, ReportedLabour } from './readMonth';
-import { tallyOf } from './tallyOf';
+import { countsOfCase } from './countsOfCase';
 
 const TAGS = [...REPORT_COUNTS, ...OUTCOME_MODES];
 
-export function buildReport({ month, timeZone, labours, trend, names }: MonthRecords): Report {
-  const isInMonth = (time: string) => localMonth(Date.parse(time), timeZone) === month;
-  const admitted = labours
-    .filter((labour) => isInMonth(labour.case.admittedAt))
-    .map((labour) => ({ ...labour.case, tally: tallyOf(labour) }))
-    .sort((a, b) => a.admittedAt.localeCompare(b.admittedAt));
+function sumCounts<Tag extends ReportTag>(
+  tags: readonly Tag[],
+  cases: { counts: Record<ReportTag, number> }[],
+): Record<Tag, number> {
+  const totals = tags.map((tag) => [tag, cases.reduce((sum, { counts }) => sum + counts[tag], 0)]);
+  return Object.fromEntries(totals);
+}
 
-  const totals = <Tag extends ReportTag>(tags: readonly Tag[]) =>
-    Object.fromEntries(
-      tags.map((tag) => [tag, admitted.reduce((sum, { tally }) => sum + tally[tag], 0)]),
-    ) as Record<Tag, number>;
-
-  const toRegisterRow = (labour: ReportedLabour, birth: Birth): RegisterRow =>
+function registerRowsOf(labour: ReportedLabour, userNames: Map<string, string>): RegisterRow[] {
+  return labour.births.map((birth) =>
     registerRowSchema.parse({
       ...labour.case,
       ...birth,
       motherCondition: labour.outcome?.motherCondition,
       bloodLossMl: timelineOf(labour).bloodLossMl,
       referred: isReferred(labour),
-      attendant: names.get(birth.recordedBy),
-    });
+      attendant: userNames.get(birth.recordedBy),
+    }),
+  );
+}
+
+export function buildReport({ month, timeZone, labours, trend, userNames }: MonthRecords): Report {
+  const isInMonth = (time: string) => localMonth(Date.parse(time), timeZone) === month;
+  const admitted = labours
+    .filter((labour) => isInMonth(labour.case.admittedAt))
+    .map((labour) => ({ ...labour.case, counts: countsOfCase(labour) }))
+    .sort((a, b) => a.admittedAt.localeCompare(b.admittedAt));
 
   return {
     month,
-    ...totals(REPORT_COUNTS),
-    outcomes: totals(OUTCOME_MODES),
+    ...sumCounts(REPORT_COUNTS, admitted),
+    outcomes: sumCounts(OUTCOME_MODES, admitted),
     trend,
-    caseList: admitted.map(({ id, patientName, mrn, admittedAt, tally }) => ({
+    caseList: admitted.map(({ id, patientName, mrn, admittedAt, counts }) => ({
       id,
       patientName,
       mrn,
       admittedAt,
-      countedIn: TAGS.filter((tag) => tally[tag] > 0),
+      countedIn: TAGS.filter((tag) => counts[tag] > 0),
     })),
     register: labours
-      .flatMap((labour) => labour.births.map((birth) => toRegisterRow(labour, birth)))
+      .flatMap((labour) => registerRowsOf(labour, userNames))
       .filter(({ birthAt }) => isInMonth(birthAt))
       .sort((a, b) => a.birthAt.localeCompare(b.birthAt) || a.fetus - b.fetus),
   };

@@ -11,12 +11,14 @@ import {
   type TimeZone,
 } from '@lahira/domain';
 import { sql } from 'kysely';
-import { ownedWithId } from '../db/ownedWithId';
+import { anyOf } from '../db/anyOf';
+import { recordsOf, warningsIn } from '../db/recordRows';
 import type { Database } from '../db/tables';
 
-/** A labour with no observations but its blood losses, and the rules that ever warned in it. */
+/** Its only observations are blood losses, since the report uses no others. */
 export interface ReportedLabour extends Labour {
-  warnedOf: RuleCode[];
+  /** The rule of each warning that the case had, resolved ones included. */
+  warningCodes: RuleCode[];
 }
 
 export interface MonthRecords {
@@ -25,31 +27,56 @@ export interface MonthRecords {
   /** Admitted, or delivered, in the month. */
   labours: ReportedLabour[];
   trend: { month: string; cases: number }[];
-  names: Map<string, string>;
+  userNames: Map<string, string>;
 }
 
 const TREND_MONTHS = 6;
+
+/** Stored times are all in UTC, so they compare correctly as text. */
+const TIME_OF = {
+  case: sql<string>`record->>'admittedAt'`,
+  birth: sql<string>`record->>'birthAt'`,
+};
 
 async function readLabours(
   db: Database,
   facilityId: string,
   caseIds: string[],
 ): Promise<ReportedLabour[]> {
-  const rows = await db
-    .selectFrom('records')
+  const rows = await recordsOf(db, facilityId)
     .select(['entity', 'caseId', 'record'])
-    .where(ownedWithId(facilityId, 'caseId', caseIds))
+    .where('caseId', '=', anyOf(caseIds))
     .where(sql<boolean>`(entity <> 'observation' or record->>'type' = 'blood_loss')`)
     .where(sql`record->>'deleted'`, 'is distinct from', 'true')
     .execute();
 
-  return [...groupBy(rows, ({ caseId }) => caseId).values()].flatMap((ofCase) => {
-    const labour = assembleLabour(ofCase);
-    const warnedOf = ofCase.flatMap(({ record }) =>
-      'triggeredAt' in record ? record.ruleCode : [],
-    );
-    return labour ? { ...labour, warnedOf } : [];
-  });
+  const labours: ReportedLabour[] = [];
+  for (const caseRows of groupBy(rows, ({ caseId }) => caseId).values()) {
+    const labour = assembleLabour(caseRows);
+    if (labour) {
+      const warningCodes = warningsIn(caseRows).map(({ ruleCode }) => ruleCode);
+      labours.push({ ...labour, warningCodes });
+    }
+  }
+  return labours;
+}
+
+/** The cases admitted, or the babies born, from `start` up to but not including `end`. */
+function readDatedBetween(
+  db: Database,
+  facilityId: string,
+  entity: 'case' | 'birth',
+  start: string,
+  end: string,
+): Promise<{ caseId: string; time: string }[]> {
+  const time = TIME_OF[entity];
+  return recordsOf(db, facilityId)
+    .select(['caseId', time.as('time')])
+    .where('entity', '=', entity)
+    .where(time, '>=', start)
+    .where(time, '<', end)
+    .where(sql`record->>'deleted'`, '=', 'false')
+    .execute();
 }
 
 export async function readMonth(
@@ -62,41 +89,30 @@ export async function readMonth(
     .select('timeZone')
     .where('id', '=', facilityId)
     .executeTakeFirstOrThrow();
-  const startOf = (monthsOn: number) =>
-    toIso(startOfLocalDay(`${addMonths(month, monthsOn)}-01`, timeZone));
-  const datedSince = (entity: 'case' | 'birth', field: string, start: string) => {
-    const time = sql<string>`record->>${sql.lit(field)}`;
-    return db
-      .selectFrom('records')
-      .select(['caseId', time.as('time')])
-      .where('facilityId', '=', facilityId)
-      .where('entity', '=', entity)
-      .where(time, '>=', start)
-      .where(time, '<', startOf(1))
-      .where(sql`record->>'deleted'`, '=', 'false')
-      .execute();
-  };
+  const startOf = (monthOffset: number) =>
+    toIso(startOfLocalDay(`${addMonths(month, monthOffset)}-01`, timeZone));
+  const firstTrendOffset = 1 - TREND_MONTHS;
+  const end = startOf(1);
 
-  const admissions = groupBy(
-    await datedSince('case', 'admittedAt', startOf(1 - TREND_MONTHS)),
-    ({ time }) => localMonth(Date.parse(time), timeZone),
-  );
-  const births = await datedSince('birth', 'birthAt', startOf(0));
-  const caseIds = [...(admissions.get(month) ?? []), ...births].map(({ caseId }) => caseId);
+  const cases = await readDatedBetween(db, facilityId, 'case', startOf(firstTrendOffset), end);
+  const casesByMonth = groupBy(cases, ({ time }) => localMonth(Date.parse(time), timeZone));
+  const admitted = casesByMonth.get(month) ?? [];
+  const births = await readDatedBetween(db, facilityId, 'birth', startOf(0), end);
+  const caseIds = [...admitted, ...births].map(({ caseId }) => caseId);
   const users = await db
     .selectFrom('users')
     .select(['id', 'name'])
     .where('facilityId', '=', facilityId)
     .execute();
-  const trendMonths = series(TREND_MONTHS, 1 - TREND_MONTHS).map((monthsOn) =>
-    addMonths(month, monthsOn),
+  const trendMonths = series(TREND_MONTHS, firstTrendOffset).map((monthOffset) =>
+    addMonths(month, monthOffset),
   );
 
   return {
     month,
     timeZone,
     labours: await readLabours(db, facilityId, caseIds),
-    trend: trendMonths.map((each) => ({ month: each, cases: admissions.get(each)?.length ?? 0 })),
-    names: new Map(users.map(({ id, name }) => [id, name])),
+    trend: trendMonths.map((each) => ({ month: each, cases: casesByMonth.get(each)?.length ?? 0 })),
+    userNames: new Map(users.map(({ id, name }) => [id, name])),
   };
 }

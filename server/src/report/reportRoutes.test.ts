@@ -19,9 +19,12 @@ async function reportAfter(writes, month = '2026-02') {
 it.each([
   ['2026-01', 0],
   ['2026-02', 1],
-])('counts an admission on 1 February at 00:30 in Jakarta in %s %i times', async (month, cases) => {
-  expect((await reportAfter([], month)).cases).toBe(cases);
-});
+])(
+  'counts a case admitted on 1 February at 00:30 in Jakarta in %s %i times',
+  async (month, cases) => {
+    expect((await reportAfter([], month)).cases).toBe(cases);
+  },
+);
 
 it('leaves out a deleted case', async () => {
   expect((await reportAfter([edit(newCase, { deleted: true })])).cases).toBe(0);
@@ -47,7 +50,7 @@ it('does not count a crossing that was corrected', async () => {
   expect((await sari.call('GET /facility/report?month=2026-02')).body.alertLine).toBe(0);
 });
 
-it('counts a woman who gave birth and was then referred in both', async () => {
+it('counts a case referred after the birth under its mode of birth and as a referral', async () => {
   const report = await reportAfter([
     birth(),
     create('referral', { caseId, destination: 'RSUD' }),
@@ -72,6 +75,10 @@ it('counts twins as two babies in one case', async () => {
     stillbirths: 1,
     lowBirthWeight: 1,
   });
+});
+
+it('does not count an unweighed baby as low birth weight', async () => {
+  expect((await reportAfter([birth()])).lowBirthWeight).toBe(0);
 });
 
 it('lists each case under the counts that it is in', async () => {

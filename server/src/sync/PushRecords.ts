@@ -5,54 +5,64 @@ import {
   type RecordOf,
   type StoredWarning,
 } from '@lahira/domain';
-import type { MergeState, Tables } from '../db/tables';
+import { warningsIn, type RecordRow } from '../db/recordRows';
+import type { MergeState } from '../db/tables';
 
-type Stored = RecordOf & { warning: StoredWarning };
-export type RecordRow = Pick<Tables['records'], 'entity' | 'record' | 'merge'>;
+type RecordByKind = RecordOf & { warning: StoredWarning };
 
-export interface StoredRecord<Kind extends keyof Stored> {
-  record: Stored[Kind];
+export interface PushRow extends RecordRow {
   merge: MergeState;
+}
+
+export interface StoredRecord<Kind extends keyof RecordByKind> {
+  record: RecordByKind[Kind];
+  merge: MergeState;
+}
+
+function keyOf(entity: keyof RecordByKind, id: string): string {
+  return `${entity}/${id}`;
 }
 
 /** The cases that one push touches, held in memory so that they are read once and written once. */
 export class PushRecords {
-  private readonly rows: Map<string, RecordRow>;
-  private readonly changed = new Map<string, RecordRow>();
+  private readonly rows: Map<string, PushRow>;
+  private readonly changed = new Map<string, PushRow>();
 
-  constructor(rows: RecordRow[]) {
-    this.rows = new Map(rows.map((row) => [row.entity + row.record.id, row]));
+  constructor(rows: PushRow[]) {
+    this.rows = new Map(rows.map((row) => [keyOf(row.entity, row.record.id), row]));
   }
 
-  find<Kind extends keyof Stored>(entity: Kind, id: string): StoredRecord<Kind> | undefined {
-    return this.rows.get(entity + id) as StoredRecord<Kind> | undefined;
+  find<Kind extends keyof RecordByKind>(entity: Kind, id: string): StoredRecord<Kind> | undefined {
+    return this.rows.get(keyOf(entity, id)) as StoredRecord<Kind> | undefined;
   }
 
-  put<Kind extends keyof Stored>(entity: Kind, record: Stored[Kind], merge: MergeState = {}): void {
+  put<Kind extends keyof RecordByKind>(
+    entity: Kind,
+    record: RecordByKind[Kind],
+    merge: MergeState = {},
+  ): void {
     const row = { entity, record, merge: { ...this.find(entity, record.id)?.merge, ...merge } };
-    this.rows.set(entity + record.id, row);
-    this.changed.set(entity + record.id, row);
+    this.rows.set(keyOf(entity, record.id), row);
+    this.changed.set(keyOf(entity, record.id), row);
   }
 
   labourOf(caseId: string): Labour {
     const labour = assembleLabour(this.rowsOf(caseId));
     if (!labour) {
-      throw new Error(`Case ${caseId} is not in the casebook`);
+      throw new Error(`Case ${caseId} was not read for this push`);
     }
     return labour;
   }
 
   warningsOf(caseId: string): StoredWarning[] {
-    return this.rowsOf(caseId).flatMap(({ entity, record }) =>
-      entity === 'warning' ? (record as StoredWarning) : [],
-    );
+    return warningsIn(this.rowsOf(caseId));
   }
 
-  changedRows(): RecordRow[] {
+  changedRows(): PushRow[] {
     return [...this.changed.values()];
   }
 
-  private rowsOf(caseId: string): RecordRow[] {
+  private rowsOf(caseId: string): PushRow[] {
     return [...this.rows.values()].filter(({ record }) => caseIdOf(record) === caseId);
   }
 }

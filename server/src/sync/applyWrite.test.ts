@@ -40,7 +40,7 @@ describe('two writers of one reading', () => {
     ]);
   });
 
-  it("never sets a phone's run of offline edits against itself", async () => {
+  it("finds no conflict between one phone's own offline edits", async () => {
     expect(await sari.push(edit(reading, { valueNum: 130 }, { baseVersion: 0 }))).toMatchObject([
       { status: 'ok', version: 3 },
     ]);
@@ -62,7 +62,7 @@ describe('two writers of one case', () => {
     expect((await stored('cases', newCase)).bed).toBe('newer');
   });
 
-  it('takes an edit of a value that she saw, whatever her clock said', async () => {
+  it('takes an edit of the current version, whatever its time', async () => {
     await dewi.push(edit(newCase, { age: 31 }, { editedAt: '1970-01-01T00:00:00Z' }));
 
     expect((await stored('cases', newCase)).age).toBe(31);
@@ -110,7 +110,7 @@ describe('a note', () => {
 });
 
 describe('a closed case', () => {
-  const knowingOfIt = { caseVersion: 2 };
+  const seenClosed = { caseVersion: 2 };
 
   beforeEach(() => sari.push(reading, close(newCase.id)));
 
@@ -130,7 +130,7 @@ describe('a closed case', () => {
   });
 
   it('refuses an edit from a phone that knew it was closed', async () => {
-    expect(await dewi.push(edit(reading, { valueNum: 150 }, knowingOfIt))).toMatchObject([
+    expect(await dewi.push(edit(reading, { valueNum: 150 }, seenClosed))).toMatchObject([
       { reason: 'case_closed' },
     ]);
   });
@@ -146,12 +146,12 @@ describe('a closed case', () => {
   });
 
   it('takes a note', async () => {
-    expect(await dewi.push(newNote(knowingOfIt))).toMatchObject([{ status: 'ok' }]);
+    expect(await dewi.push(newNote(seenClosed))).toMatchObject([{ status: 'ok' }]);
   });
 
   it('takes a referral', async () => {
     expect(
-      await dewi.push(create('referral', { caseId: newCase.id, icdCode: 'O66.9' }, knowingOfIt)),
+      await dewi.push(create('referral', { caseId: newCase.id, icdCode: 'O66.9' }, seenClosed)),
     ).toMatchObject([{ status: 'ok' }]);
   });
 });

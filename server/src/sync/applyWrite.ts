@@ -3,16 +3,17 @@ import {
   buildRecord,
   ENTITIES,
   toIso,
+  type Entity,
   type SyncedRecord,
   type Write,
   type WriteResult,
 } from '@lahira/domain';
 import type { CallingMember } from '../auth/callers';
-import type { PushRecords } from './PushRecords';
+import type { PushRecords, StoredRecord } from './PushRecords';
 import { mergeFields } from './mergeFields';
 import { arrivesLate, denialReasonOf } from './denialReasonOf';
 
-/** An outcome closes its case, and any entry revives a case that was deleted as empty. */
+/** An outcome closes its case, and any new entry restores a case that was deleted as empty. */
 function updateCase(write: Write, entry: SyncedRecord, caseId: string, records: PushRecords): void {
   const caseRecord = records.find('case', caseId)?.record;
   if (!caseRecord || write.entity === 'case') {
@@ -34,7 +35,15 @@ function updateCase(write: Write, entry: SyncedRecord, caseId: string, records: 
   }
 }
 
-/** Puts one write into the casebook, or says why not. */
+function wasChangedByAnotherPhone(
+  { record, merge }: StoredRecord<Entity>,
+  baseVersion: number,
+  writer: CallingMember,
+): boolean {
+  return record.version > baseVersion && merge.lastSessionId !== writer.sessionId;
+}
+
+/** Applies the write to `records`, unless the result is a denial or a conflict. */
 export function applyWrite(
   write: Write,
   editedAt: number,
@@ -49,34 +58,30 @@ export function applyWrite(
   }
 
   const stored = records.find(entity, id);
-  const isContested =
-    stored &&
-    stored.record.version > baseVersion &&
-    stored.merge.lastSessionId !== writer.sessionId;
-  if (isContested && ENTITIES[entity].merge === 'user_chooses') {
+  const canConflict = ENTITIES[entity].merge === 'user_chooses';
+  if (canConflict && stored && wasChangedByAnotherPhone(stored, baseVersion, writer)) {
     return { writeId, status: 'conflict', record: stored.record };
   }
 
-  // After a restore she may have seen a higher version than the server now holds.
+  // After a restore from backup, the phone's version can be higher than the server's.
   const version = Math.max(stored?.record.version ?? 0, baseVersion) + 1;
-  const { winning, merge } = mergeFields(
+  const { acceptedFields, merge } = mergeFields(
     write,
     { at: editedAt, version, sessionId: writer.sessionId },
     stored?.merge,
   );
-  const fields = ENTITIES[entity].schema.safeParse({
-    ...applyChanges(stored?.record ?? {}, winning),
+  const parsed = ENTITIES[entity].schema.safeParse({
+    ...applyChanges(stored?.record ?? {}, acceptedFields),
     caseId,
-  }).data;
-  if (!fields) {
+  });
+  if (!parsed.success) {
     return { writeId, status: 'denied', reason: 'invalid' };
   }
 
-  const record = {
-    ...buildRecord({ entity, id, fields, editedAt: toIso(editedAt) }, writer, stored?.record),
-    version,
-    ...(entity !== 'case' && arrivesLate(write, caseId, records) && { late: true }),
-  };
+  const checkedWrite = { entity, id, fields: parsed.data, editedAt: toIso(editedAt) };
+  const built = { ...buildRecord(checkedWrite, writer, stored?.record), version };
+  const isLateEntry = entity !== 'case' && arrivesLate(write, caseId, records);
+  const record = isLateEntry ? { ...built, late: true } : built;
   records.put(entity, record, merge);
   updateCase(write, record, caseId, records);
   return { writeId, status: 'ok', version };

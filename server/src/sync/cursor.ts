@@ -1,48 +1,64 @@
 import type { Database } from '../db/tables';
 import { ApiError } from '../http/ApiError';
-import type { Head } from './counter';
+import type { LatestCommit } from './commits';
 
 export interface Cursor {
-  /** The phone has every change up to this number. */
+  /** The phone has every change up to this `seq`. */
   since: number;
   /** The facility's newest commit when the cursor was given out. */
   commitId: string;
-  /** During a first sync: cases closed before this number are still to come. */
+  /** During a first sync: cases closed before this `seq` are still to come. */
   historyBefore?: number;
 }
 
-export function isCaughtUp({ since, historyBefore }: Cursor, head: Head): boolean {
-  return since === head.counter && historyBefore === undefined;
+/** `since.commitId`, or `since.commitId.historyBefore`. */
+const CURSOR_FORMAT = /^\d{1,15}\.[\w-]+(\.\d{1,15})?$/;
+
+export function isCaughtUp({ since, historyBefore }: Cursor, latest: LatestCommit): boolean {
+  return since === latest.counter && historyBefore === undefined;
 }
 
-export function writeCursor({ since, commitId, historyBefore }: Cursor): string {
+export function formatCursor({ since, commitId, historyBefore }: Cursor): string {
   return historyBefore ? `${since}.${commitId}.${historyBefore}` : `${since}.${commitId}`;
 }
 
-function findCommit(db: Database, facilityId: string, id: string) {
-  return db
+function parseCursor(text: string): Cursor | undefined {
+  if (!CURSOR_FORMAT.test(text)) {
+    return undefined;
+  }
+  const [since, commitId = '', historyBefore] = text.split('.');
+  return {
+    since: Number(since),
+    commitId,
+    historyBefore: historyBefore === undefined ? undefined : Number(historyBefore),
+  };
+}
+
+async function commitExists(db: Database, facilityId: string, id: string): Promise<boolean> {
+  const commit = await db
     .selectFrom('commits')
     .select('id')
     .where('facilityId', '=', facilityId)
     .where('id', '=', id)
     .executeTakeFirst();
+  return commit !== undefined;
 }
 
-/** Refuses a cursor from a commit that this database never saw, as after a restore. */
+/** Throws if this database never had the cursor's commit, as after a restore from backup. */
 export async function readCursor(
   db: Database,
   facilityId: string,
-  head: Head,
+  latest: LatestCommit,
   text: string,
 ): Promise<Cursor> {
-  const [, since, commitId, historyBefore] =
-    /^(\d{1,15})\.([\w-]+)(?:\.(\d{1,15}))?$/.exec(text) ?? [];
-  if (!commitId || (commitId !== head.commitId && !(await findCommit(db, facilityId, commitId)))) {
+  const cursor = parseCursor(text);
+  if (!cursor) {
     throw new ApiError('unknown_cursor');
   }
-  return {
-    since: Number(since),
-    commitId,
-    historyBefore: historyBefore ? Number(historyBefore) : undefined,
-  };
+  const { commitId } = cursor;
+  const isKnown = commitId === latest.commitId || (await commitExists(db, facilityId, commitId));
+  if (!isKnown) {
+    throw new ApiError('unknown_cursor');
+  }
+  return cursor;
 }

@@ -3,7 +3,7 @@ import {
   editableFieldsOf,
   idSchema,
   type DenialReason,
-  type WriteResult,
+  type Write,
 } from '@lahira/domain';
 import type { Insertable } from 'kysely';
 import type { CallingMember } from '../auth/callers';
@@ -15,28 +15,44 @@ import { arrivesLate } from './denialReasonOf';
 
 export type LogEntry = Insertable<Tables['writeLog']>;
 
-/** Applies or refuses one write, and gives its line for the log. */
+/** The case that the write belongs to, and the record's fields before it. Null where there is none. */
+function targetOf(
+  write: Write | undefined,
+  records: PushRecords,
+): Pick<LogEntry, 'caseId' | 'before'> {
+  if (!write) {
+    return { caseId: null, before: null };
+  }
+  const stored = records.find(write.entity, write.id)?.record;
+  if (!stored) {
+    return { caseId: namedCaseId(write) ?? null, before: null };
+  }
+  return { caseId: caseIdOf(stored), before: editableFieldsOf(write.entity, stored) };
+}
+
+/** Applies or denies one write, and returns its entry for the write log. */
 export function processWrite(
   { sent, writeId, write, editedAt }: IncomingWrite,
   records: PushRecords,
   writer: CallingMember,
   now: number,
 ): LogEntry {
-  const before = write && records.find(write.entity, write.id)?.record;
-  const caseId = before ? caseIdOf(before) : write && namedCaseId(write);
-  const logged = (result: WriteResult, late = false): LogEntry => ({
+  const { caseId, before } = targetOf(write, records);
+  const entry = {
     facilityId: writer.facilityId,
     userId: writer.id,
     writeId: idSchema.safeParse(writeId).data ?? null,
-    caseId: caseId ?? null,
+    caseId,
     editedAt: new Date(editedAt),
     receivedAt: new Date(now),
     write: JSON.stringify(sent),
-    before: before ? editableFieldsOf(write.entity, before) : null,
-    result,
-    late,
+    before,
+  };
+  const denied = (reason: DenialReason): LogEntry => ({
+    ...entry,
+    result: { writeId, status: 'denied', reason },
+    late: false,
   });
-  const denied = (reason: DenialReason) => logged({ writeId, status: 'denied', reason });
 
   if (writer.isRemoved) {
     return denied('member_removed');
@@ -45,9 +61,10 @@ export function processWrite(
     return denied('invalid');
   }
   if (!caseId) {
-    return denied('caseId' in write.fields ? 'invalid' : 'unknown_record');
+    const hasMalformedCaseId = write.fields.caseId !== undefined;
+    return denied(hasMalformedCaseId ? 'invalid' : 'unknown_record');
   }
   const isLate = arrivesLate(write, caseId, records);
   const result = applyWrite(write, editedAt, caseId, records, writer);
-  return logged(result, isLate && result.status === 'ok');
+  return { ...entry, result, late: isLate && result.status === 'ok' };
 }

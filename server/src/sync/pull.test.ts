@@ -33,10 +33,10 @@ it('gives only what changed since the cursor', async () => {
 
 it('gives a back-dated reading that follows a pull', async () => {
   const { cursor } = await sari.pull();
-  const yesterday = '2020-01-01T00:00:00.000Z';
-  await sari.push(observe(newCase.id, { takenAt: yesterday }, { editedAt: yesterday }));
+  const longAgo = '2020-01-01T00:00:00.000Z';
+  await sari.push(observe(newCase.id, { takenAt: longAgo }, { editedAt: longAgo }));
 
-  expect((await sari.pull(cursor)).observations).toMatchObject([{ takenAt: yesterday }]);
+  expect((await sari.pull(cursor)).observations).toMatchObject([{ takenAt: longAgo }]);
 });
 
 it('skips no row when pulls fall between pushes that would commit out of order', async () => {

@@ -1,6 +1,6 @@
 import type { PullReply } from '@lahira/domain';
 import type { Context } from '../context';
-import { headOf } from './counter';
+import { readLatestCommit } from './commits';
 import { readCursor } from './cursor';
 import { readChanges } from './readChanges';
 
@@ -9,8 +9,8 @@ export function pull({ db, now }: Context, facilityId: string, since?: string): 
     .transaction()
     .setIsolationLevel('repeatable read')
     .execute(async (snapshot) => {
-      const head = await headOf(snapshot, facilityId).executeTakeFirstOrThrow();
-      const cursor = since ? await readCursor(snapshot, facilityId, head, since) : undefined;
-      return readChanges(snapshot, facilityId, head, cursor, now());
+      const latest = await readLatestCommit(snapshot, facilityId);
+      const cursor = since ? await readCursor(snapshot, facilityId, latest, since) : undefined;
+      return readChanges(snapshot, facilityId, latest, cursor, now());
     });
 }

@@ -1,4 +1,4 @@
-import { PUSH_LIMITS, toIso } from '@lahira/domain';
+import { PUSH_LIMITS, series, toIso } from '@lahira/domain';
 import { apiForTests } from '../../test/apiForTests';
 import { newCoordinator } from '../../test/callers';
 import { admit, edit, observe } from '../../test/writes';
@@ -54,7 +54,7 @@ it.each([
   ['a write id that is half an emoji', { ...observe(newCase.id), writeId: '\ud83d' }],
   ['a time in the year 0', observe(newCase.id, { takenAt: '0000-01-01T00:00:00Z' })],
   ['no write at all', null],
-])('refuses %s alone', async (_, bad) => {
+])('denies %s alone', async (_, bad) => {
   expect(statuses(await sari.push(observe(newCase.id), bad, observe(newCase.id)))).toEqual([
     'ok',
     'invalid',
@@ -87,6 +87,15 @@ it('refuses a push with a cursor that it does not know', async () => {
   expect((await send({ cursor: '2.neverGivenOut', writes: [observe(newCase.id)] })).status).toBe(
     409,
   );
+});
+
+it('stores every record of a full push that also opens a warning', async () => {
+  const readings = series(PUSH_LIMITS.writes).map(() => observe(newCase.id, { valueNum: 100 }));
+  await sari.push(...readings);
+
+  const { observations, warnings } = await sari.pull();
+
+  expect([...observations, ...warnings]).toHaveLength(PUSH_LIMITS.writes + 1);
 });
 
 it('refuses a batch past the limit', async () => {

@@ -1,14 +1,14 @@
-import { caseIdOf, type PushReply, type pushRequestSchema } from '@lahira/domain';
+import { caseIdOf, type PushReply, type pushRequestSchema, type WriteResult } from '@lahira/domain';
 import type { z } from 'zod';
 import type { CallingMember } from '../auth/callers';
 import type { Context } from '../context';
 import type { Database } from '../db/tables';
 import { deriveCase } from '../warnings/deriveCase';
-import { lockFacility } from './counter';
-import { isCaughtUp, readCursor } from './cursor';
+import { lockFacility } from './commits';
+import { isCaughtUp, readCursor, type Cursor } from './cursor';
 import { readIncomingWrite, type IncomingWrite } from './incomingWrite';
 import { readChanges, toPage } from './readChanges';
-import { readForPush } from './readForPush';
+import { readEarlierResults, readTouchedCases } from './readForPush';
 import { processWrite, type LogEntry } from './processWrite';
 import { storePush } from './storePush';
 
@@ -18,27 +18,32 @@ async function processWrites(
   incoming: IncomingWrite[],
   now: number,
 ) {
-  const { records, answered } = await readForPush(transaction, writer.facilityId, incoming);
+  const records = await readTouchedCases(transaction, writer.facilityId, incoming);
+  const resultsByWriteId = await readEarlierResults(transaction, writer.facilityId, incoming);
+  const results: WriteResult[] = [];
   const log: LogEntry[] = [];
 
-  const results = incoming.map((write) => {
-    // A write that comes again, because its reply was lost, gets the answer that it got before.
-    const earlier = answered.get(write.writeId);
-    if (earlier) {
-      return earlier;
+  for (const write of incoming) {
+    // A write sent again after a lost reply gets its earlier result, and is not applied twice.
+    const earlierResult = resultsByWriteId.get(write.writeId);
+    if (earlierResult) {
+      results.push(earlierResult);
+    } else {
+      const entry = processWrite(write, records, writer, now);
+      log.push(entry);
+      results.push(entry.result);
+      resultsByWriteId.set(write.writeId, entry.result);
     }
-    const entry = processWrite(write, records, writer, now);
-    log.push(entry);
-    answered.set(write.writeId, entry.result);
-    return entry.result;
-  });
-  for (const caseId of new Set(records.changedRows().map(({ record }) => caseIdOf(record)))) {
+  }
+
+  const changedCaseIds = new Set(records.changedRows().map(({ record }) => caseIdOf(record)));
+  for (const caseId of changedCaseIds) {
     deriveCase(records, caseId, now);
   }
   return { results, log, changed: records.changedRows() };
 }
 
-/** One transaction: a fault on the way stores nothing, and the phone sends it all again. */
+/** One transaction: after an error nothing is stored, and the phone sends it all again. */
 export function push(
   context: Context,
   writer: CallingMember,
@@ -52,18 +57,19 @@ export function push(
 
   return context.db.transaction().execute(async (transaction) => {
     const before = await lockFacility(transaction, facilityId);
-    const cursor =
-      request.cursor &&
-      !isRemoved &&
-      (await readCursor(transaction, facilityId, before, request.cursor));
+    let cursor: Cursor | undefined;
+    if (request.cursor && !isRemoved) {
+      cursor = await readCursor(transaction, facilityId, before, request.cursor);
+    }
     const { results, log, changed } = await processWrites(transaction, writer, incoming, now);
-    const head = await storePush(transaction, facilityId, before, changed, log);
+    const after = await storePush(transaction, facilityId, before, changed, log);
     if (!cursor) {
       return { results };
     }
-    const changes = isCaughtUp(cursor, before)
-      ? toPage(changed, head, now)
-      : await readChanges(transaction, facilityId, head, cursor, now);
-    return { results, changes };
+    if (isCaughtUp(cursor, before)) {
+      // The phone lacks only what this push changed, which is already in memory.
+      return { results, changes: toPage(changed, after, now) };
+    }
+    return { results, changes: await readChanges(transaction, facilityId, after, cursor, now) };
   });
 }

@@ -1,31 +1,35 @@
 import { ENTITIES, groupBy, toIso, type Member, type PullReply } from '@lahira/domain';
 import { sql } from 'kysely';
-import { ownedWithId } from '../db/ownedWithId';
-import type { Database, Tables } from '../db/tables';
-import type { Head } from './counter';
-import { isCaughtUp, writeCursor, type Cursor } from './cursor';
+import { anyOf } from '../db/anyOf';
+import { recordsOf, type RecordRow } from '../db/recordRows';
+import type { Database } from '../db/tables';
+import type { LatestCommit } from './commits';
+import { formatCursor, isCaughtUp, type Cursor } from './cursor';
 
 /** Small enough to arrive over a weak signal within the phone's time-out. */
 const CHANGES_PER_PAGE = 1000;
 const CLOSED_CASES_PER_PAGE = 20;
 
-type Row = Pick<Tables['records'], 'entity' | 'record'>;
-
-function recordsOf(db: Database, facilityId: string) {
-  return db.selectFrom('records').where('facilityId', '=', facilityId);
+interface HistoryPage {
+  rows: RecordRow[];
+  /** Where the next page of history starts. Undefined after the last one. */
+  nextBefore?: number;
 }
 
-function wholeCases(db: Database, facilityId: string, cases: { id: string }[]): Promise<Row[]> {
+function wholeCases(
+  db: Database,
+  facilityId: string,
+  cases: { id: string }[],
+): Promise<RecordRow[]> {
   const ids = cases.map(({ id }) => id);
-  return db
-    .selectFrom('records')
+  return recordsOf(db, facilityId)
     .select(['entity', 'record'])
-    .where(ownedWithId(facilityId, 'caseId', ids))
+    .where('caseId', '=', anyOf(ids))
     .orderBy('seq')
     .execute();
 }
 
-async function activeCases(db: Database, facilityId: string): Promise<Row[]> {
+async function activeCases(db: Database, facilityId: string): Promise<RecordRow[]> {
   const cases = await recordsOf(db, facilityId)
     .select('id')
     .where('entity', '=', 'case')
@@ -35,7 +39,14 @@ async function activeCases(db: Database, facilityId: string): Promise<Row[]> {
 }
 
 /** The most recently closed cases come first. */
-async function historyPage(db: Database, facilityId: string, before: number) {
+async function historyPage(
+  db: Database,
+  facilityId: string,
+  before: number | undefined,
+): Promise<HistoryPage> {
+  if (before === undefined) {
+    return { rows: [] };
+  }
   const closed = await recordsOf(db, facilityId)
     .select(['id', 'seq'])
     .where('entity', '=', 'outcome')
@@ -43,9 +54,10 @@ async function historyPage(db: Database, facilityId: string, before: number) {
     .orderBy('seq', 'desc')
     .limit(CLOSED_CASES_PER_PAGE)
     .execute();
+  const isLastPage = closed.length < CLOSED_CASES_PER_PAGE;
   return {
     rows: await wholeCases(db, facilityId, closed),
-    before: closed[CLOSED_CASES_PER_PAGE - 1]?.seq,
+    nextBefore: isLastPage ? undefined : closed.at(-1)?.seq,
   };
 }
 
@@ -54,7 +66,7 @@ function changedRecords(
   facilityId: string,
   since: number,
   until: number,
-): Promise<Row[]> {
+): Promise<RecordRow[]> {
   return recordsOf(db, facilityId)
     .select(['entity', 'record'])
     .where('seq', '>', since)
@@ -77,7 +89,7 @@ async function changedMembers(db: Database, facilityId: string, since: number): 
   }));
 }
 
-function toLists(rows: Row[]): Partial<PullReply> {
+function toLists(rows: RecordRow[]): Partial<PullReply> {
   const lists = groupBy(rows, ({ entity }) =>
     entity === 'warning' ? 'warnings' : ENTITIES[entity].list,
   );
@@ -86,48 +98,62 @@ function toLists(rows: Row[]): Partial<PullReply> {
   );
 }
 
-/** The page that takes a phone as far as `reached`: to the head, unless it says otherwise. */
+/** A page of a pull. Its cursor is `reached`, which by default is fully caught up. */
 export function toPage(
-  rows: Row[],
-  head: Head,
+  rows: RecordRow[],
+  latest: LatestCommit,
   now: number,
-  reached: Omit<Cursor, 'commitId'> = { since: head.counter },
+  reached: Omit<Cursor, 'commitId'> = { since: latest.counter },
 ): PullReply {
-  const cursor = { ...reached, commitId: head.commitId };
+  const cursor = { ...reached, commitId: latest.commitId };
   return {
-    cursor: writeCursor(cursor),
-    hasMore: !isCaughtUp(cursor, head),
+    cursor: formatCursor(cursor),
+    hasMore: !isCaughtUp(cursor, latest),
     serverTime: toIso(now),
     ...toLists(rows),
   };
 }
 
+function withMembers(page: PullReply, members: Member[]): PullReply {
+  return members.length > 0 ? { ...page, members } : page;
+}
+
+/** Every active case, the most recently closed ones, and every member. */
+async function readFirstPage(
+  db: Database,
+  facilityId: string,
+  latest: LatestCommit,
+  now: number,
+): Promise<PullReply> {
+  const active = await activeCases(db, facilityId);
+  const history = await historyPage(db, facilityId, latest.counter + 1);
+  const reached = { since: latest.counter, historyBefore: history.nextBefore };
+  const page = toPage([...active, ...history.rows], latest, now, reached);
+  return withMembers(page, await changedMembers(db, facilityId, 0));
+}
+
 /**
- * One page of a pull. Without a cursor it holds every active case, whole. History then follows a
- * little on each page, beside what is new, so a long first sync never holds back a live reading.
- * The caller must hold a snapshot or the facility's lock.
+ * One page of a pull. During a first sync each page has both new changes and some closed cases, so
+ * that a long history never delays a new reading. The caller must hold a snapshot or the
+ * facility's lock.
  */
 export async function readChanges(
   db: Database,
   facilityId: string,
-  head: Head,
+  latest: LatestCommit,
   cursor: Cursor | undefined,
   now: number,
 ): Promise<PullReply> {
-  if (cursor && isCaughtUp(cursor, head)) {
-    return toPage([], head, now);
+  if (!cursor) {
+    return readFirstPage(db, facilityId, latest, now);
   }
-  const { since, historyBefore } = cursor ?? { since: 0, historyBefore: head.counter + 1 };
-  const until = cursor ? Math.min(since + CHANGES_PER_PAGE, head.counter) : head.counter;
-  const rows = await (cursor
-    ? changedRecords(db, facilityId, since, until)
-    : activeCases(db, facilityId));
-  const history = historyBefore ? await historyPage(db, facilityId, historyBefore) : undefined;
-  const members = await changedMembers(db, facilityId, since);
-
-  const reached = { since: until, historyBefore: history?.before };
-  return {
-    ...toPage([...rows, ...(history?.rows ?? [])], head, now, reached),
-    members: members.length > 0 ? members : undefined,
-  };
+  if (isCaughtUp(cursor, latest)) {
+    return toPage([], latest, now);
+  }
+  const until = Math.min(cursor.since + CHANGES_PER_PAGE, latest.counter);
+  const changed = await changedRecords(db, facilityId, cursor.since, until);
+  const history = await historyPage(db, facilityId, cursor.historyBefore);
+  const reached = { since: until, historyBefore: history.nextBefore };
+  const page = toPage([...changed, ...history.rows], latest, now, reached);
+  return withMembers(page, await changedMembers(db, facilityId, cursor.since));
 }

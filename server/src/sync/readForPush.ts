@@ -1,37 +1,47 @@
 import { idSchema, type WriteResult } from '@lahira/domain';
-import { sql } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { ownedWithId } from '../db/ownedWithId';
+import { anyOf } from '../db/anyOf';
+import { recordsOf } from '../db/recordRows';
 import type { Database } from '../db/tables';
-import { PushRecords, type RecordRow } from './PushRecords';
 import { namedCaseId, type IncomingWrite } from './incomingWrite';
+import { PushRecords } from './PushRecords';
 
-/** In one statement: every case that the writes touch, whole, and any answer that one got before. */
-export async function readForPush(
+/** Every record of every case that the writes touch. */
+export async function readTouchedCases(
   transaction: Database,
   facilityId: string,
   incoming: IncomingWrite[],
-) {
-  const writeIds = incoming.flatMap(({ writeId }) => idSchema.safeParse(writeId).data ?? []);
-  const ids = incoming.flatMap(({ write }) =>
-    write ? [write.id, namedCaseId(write) ?? write.id] : [],
-  );
-  const records = transaction.selectFrom('records');
-  const caseIds = records.select('caseId').where(ownedWithId(facilityId, 'id', [...new Set(ids)]));
-  const cases = records
+): Promise<PushRecords> {
+  const writes = incoming.map(({ write }) => write).filter((write) => write !== undefined);
+  const namedCaseIds = writes.map(namedCaseId).filter((caseId) => caseId !== undefined);
+
+  // An edit does not name its case, so that comes from the stored record.
+  const edited = await recordsOf(transaction, facilityId)
+    .select('caseId')
+    .where('id', '=', anyOf(writes.map(({ id }) => id)))
+    .execute();
+  const caseIds = new Set([...namedCaseIds, ...edited.map(({ caseId }) => caseId)]);
+
+  const rows = await recordsOf(transaction, facilityId)
     .select(['entity', 'record', 'merge'])
-    .where(ownedWithId(facilityId, 'caseId', sql`array${caseIds}`));
-  const results = transaction
+    .where('caseId', '=', anyOf([...caseIds]))
+    .execute();
+  return new PushRecords(rows);
+}
+
+/** The logged result of each write that the server has received before, by write id. */
+export async function readEarlierResults(
+  transaction: Database,
+  facilityId: string,
+  incoming: IncomingWrite[],
+): Promise<Map<string, WriteResult>> {
+  const writeIds = incoming
+    .map(({ writeId }) => writeId)
+    .filter((writeId) => idSchema.safeParse(writeId).success);
+  const log = await transaction
     .selectFrom('writeLog')
     .select('result')
-    .where(ownedWithId(facilityId, 'writeId', writeIds));
-
-  const { rows, logged } = await transaction
-    .selectNoFrom([jsonArrayFrom(cases).as('rows'), jsonArrayFrom(results).as('logged')])
-    .$castTo<{ rows: RecordRow[]; logged: { result: WriteResult }[] }>()
-    .executeTakeFirstOrThrow();
-  return {
-    records: new PushRecords(rows),
-    answered: new Map(logged.map(({ result }) => [result.writeId, result])),
-  };
+    .where('facilityId', '=', facilityId)
+    .where('writeId', '=', anyOf(writeIds))
+    .execute();
+  return new Map(log.map(({ result }) => [result.writeId, result]));
 }

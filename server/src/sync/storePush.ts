@@ -1,38 +1,48 @@
 import { caseIdOf } from '@lahira/domain';
-import { sql } from 'kysely';
-import type { Database } from '../db/tables';
-import type { RecordRow } from './PushRecords';
-import { advanceCounter, type Head } from './counter';
+import type { Database, Tables } from '../db/tables';
+import { storeCommit, type LatestCommit } from './commits';
 import type { LogEntry } from './processWrite';
+import type { PushRow } from './PushRecords';
 
-/** In one statement: the log's new lines, and each changed record under the facility's next number. */
+/** Keeps an insert under PostgreSQL's limit of 65,535 parameters. */
+const ROWS_PER_INSERT = 500;
+
+async function upsertRecords(transaction: Database, rows: Tables['records'][]): Promise<void> {
+  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
+    await transaction
+      .insertInto('records')
+      .values(rows.slice(start, start + ROWS_PER_INSERT))
+      .onConflict((conflict) =>
+        conflict.columns(['facilityId', 'id', 'entity']).doUpdateSet(({ ref }) => ({
+          seq: ref('excluded.seq'),
+          record: ref('excluded.record'),
+          merge: ref('excluded.merge'),
+        })),
+      )
+      .execute();
+  }
+}
+
+/** Stores the log's new entries, and each changed record under the facility's next `seq`. */
 export async function storePush(
   transaction: Database,
   facilityId: string,
-  head: Head,
-  changed: RecordRow[],
+  latest: LatestCommit,
+  changed: PushRow[],
   log: LogEntry[],
-): Promise<Head> {
+): Promise<LatestCommit> {
   if (log.length === 0) {
-    return head;
+    return latest;
   }
   const rows = changed.map((row, index) => ({
     ...row,
     facilityId,
     id: row.record.id,
     caseId: caseIdOf(row.record),
-    seq: head.counter + index + 1,
+    seq: latest.counter + index + 1,
   }));
 
-  const storeRecords = sql`
-    insert into records
-    select * from json_populate_recordset(null::records, ${JSON.stringify(rows)})
-    on conflict (id, entity, "facilityId")
-    do update set seq = excluded.seq, record = excluded.record, merge = excluded.merge
-  `;
-  const storeLog = transaction.insertInto('writeLog').values(log);
-  return advanceCounter(transaction, facilityId, head.counter + rows.length, [
-    storeRecords,
-    storeLog,
-  ]);
+  await upsertRecords(transaction, rows);
+  await transaction.insertInto('writeLog').values(log).execute();
+  return storeCommit(transaction, facilityId, latest.counter + rows.length);
 }

@@ -1,6 +1,6 @@
 import { MINUTE, pullReplySchema, pushReplySchema, pushRequestSchema } from '@lahira/domain';
 import { z } from 'zod';
-import { requireMember, requirePastOrPresentMember, type CallingMember } from '../auth/callers';
+import { requireMember, requireMemberEvenIfRemoved, type CallingMember } from '../auth/callers';
 import { guardRoutes } from '../auth/guardRoutes';
 import type { Context, Routes } from '../context';
 import { ApiError } from '../http/ApiError';
@@ -8,7 +8,10 @@ import { pull } from './pull';
 import { push } from './push';
 
 /** At most once a minute, so that an idle phone's pulls write nothing. */
-async function noteSync({ db, now }: Context, { id, lastSyncAt }: CallingMember): Promise<void> {
+async function updateLastSyncAt(
+  { db, now }: Context,
+  { id, lastSyncAt }: CallingMember,
+): Promise<void> {
   if (!lastSyncAt || now() - lastSyncAt.getTime() >= MINUTE) {
     await db
       .updateTable('users')
@@ -21,7 +24,7 @@ async function noteSync({ db, now }: Context, { id, lastSyncAt }: CallingMember)
 export const syncRoutes: Routes = async (server, context) => {
   const callerOf = guardRoutes(server, (request) =>
     request.method === 'POST'
-      ? requirePastOrPresentMember(context, request)
+      ? requireMemberEvenIfRemoved(context, request)
       : requireMember(context, request),
   );
 
@@ -34,7 +37,7 @@ export const syncRoutes: Routes = async (server, context) => {
       if (member.isRemoved) {
         throw new ApiError('member_removed');
       }
-      await noteSync(context, member);
+      await updateLastSyncAt(context, member);
       return reply;
     },
   );
@@ -50,7 +53,7 @@ export const syncRoutes: Routes = async (server, context) => {
     async (request) => {
       const member = callerOf(request);
       const reply = await pull(context, member.facilityId, request.query.since);
-      await noteSync(context, member);
+      await updateLastSyncAt(context, member);
       return reply;
     },
   );

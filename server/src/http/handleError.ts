@@ -2,19 +2,20 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ApiError } from './ApiError';
 
 function toApiError(error: FastifyError): ApiError {
-  const { statusCode = 500, message } = error;
   if (error instanceof ApiError) {
     return error;
   }
+  const { statusCode = 500, message } = error;
   if (statusCode === 413) {
     return new ApiError('too_large');
   }
-  return statusCode < 500
-    ? new ApiError('invalid_request', { message })
-    : new ApiError('server_error', { cause: error });
+  if (statusCode < 500) {
+    return new ApiError('invalid_request', { message });
+  }
+  return new ApiError('server_error', { cause: error });
 }
 
-export function answerError(
+export function handleError(
   error: FastifyError,
   request: FastifyRequest,
   reply: FastifyReply,

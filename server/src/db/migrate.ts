@@ -1,9 +1,13 @@
 import { Migrator } from 'kysely';
 import { firstTables } from './migrations/001-firstTables';
+import { viewsAndConstraints } from './migrations/002-viewsAndConstraints';
 import type { Database } from './tables';
 
 /** A released migration never changes. Add the next one here. */
-const MIGRATIONS = { '001-firstTables': firstTables };
+const MIGRATIONS = {
+  '001-firstTables': firstTables,
+  '002-viewsAndConstraints': viewsAndConstraints,
+};
 
 /** Safe to run from several processes at once: Kysely holds a lock while it migrates. */
 export async function migrate(db: Database): Promise<void> {

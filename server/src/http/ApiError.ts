@@ -1,7 +1,7 @@
 import { ERROR_STATUS, type ErrorCode } from '@lahira/domain';
 
 /** For developers. The app shows its own words for each code. */
-const MESSAGES: Record<ErrorCode, string> = {
+export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   invalid_request: 'The request is not valid.',
   wrong_code: 'The code is wrong or has expired.',
   token_expired: 'The access token has expired.',
@@ -28,7 +28,7 @@ export class ApiError extends Error {
   readonly statusCode: number;
 
   constructor(code: ErrorCode, details: { message?: string; cause?: unknown } = {}) {
-    super(details.message ?? MESSAGES[code], { cause: details.cause });
+    super(details.message ?? ERROR_MESSAGES[code], { cause: details.cause });
     this.code = code;
     this.statusCode = ERROR_STATUS[code];
   }

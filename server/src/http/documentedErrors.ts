@@ -1,0 +1,55 @@
+import { ERROR_STATUS, groupBy, type ErrorCode } from '@lahira/domain';
+import { z } from 'zod';
+import { ERROR_MESSAGES } from './ApiError';
+
+const ANY_ROUTE: ErrorCode[] = ['too_many_requests', 'server_error'];
+const BODY: ErrorCode[] = ['invalid_request', 'too_large'];
+const SESSION: ErrorCode[] = ['token_expired', 'unauthorized', 'member_removed'];
+const MEMBER: ErrorCode[] = [...SESSION, 'no_facility'];
+const COORDINATOR: ErrorCode[] = [...MEMBER, 'coordinator_only'];
+
+const ERRORS_BY_ROUTE: Record<string, ErrorCode[]> = {
+  'POST /auth/code': [...BODY, 'locked', 'too_many_codes', 'mail_failed'],
+  'POST /auth/verify': [...BODY, 'wrong_code', 'locked'],
+  'POST /auth/refresh': [...BODY, 'unauthorized'],
+  'POST /auth/sign-out': BODY,
+  'GET /facility': MEMBER,
+  'POST /facility': [...BODY, ...SESSION, 'already_member'],
+  'POST /facility/join': [...BODY, ...SESSION, 'wrong_join_code', 'already_member'],
+  'GET /facility/members': COORDINATOR,
+  'POST /facility/join-code': COORDINATOR,
+  'PATCH /facility/members/:id': [...BODY, ...COORDINATOR, 'not_found', 'last_coordinator'],
+  'DELETE /facility/members/:id': [
+    ...COORDINATOR,
+    'invalid_request',
+    'not_found',
+    'last_coordinator',
+  ],
+  'GET /facility/report': [...COORDINATOR, 'invalid_request'],
+  'POST /sync': [...BODY, ...MEMBER, 'unknown_cursor'],
+  'GET /sync': [...MEMBER, 'invalid_request', 'unknown_cursor'],
+  'GET /cases/:id/audit': [...MEMBER, 'invalid_request', 'not_found'],
+  'GET /diagnoses': [...MEMBER, 'invalid_request'],
+  'GET /health': ['unavailable'],
+};
+
+function errorSchema(codes: ErrorCode[]): z.ZodType {
+  const description = codes.map((code) => `${code}: ${ERROR_MESSAGES[code]}`).join(' ');
+  return z.object({ code: z.enum(codes), message: z.string() }).describe(description);
+}
+
+/** A route's error responses by HTTP status. `route` is a method and a path: `GET /sync`. */
+export function errorResponsesOf(route: string): Record<number, z.ZodType> {
+  const codes = ERRORS_BY_ROUTE[route];
+  if (!codes) {
+    throw new Error(`Add ${route} to ERRORS_BY_ROUTE`);
+  }
+  const responses: Record<number, z.ZodType> = {};
+  for (const [status, codesOfStatus] of groupBy(
+    [...codes, ...ANY_ROUTE],
+    (code) => ERROR_STATUS[code],
+  )) {
+    responses[status] = errorSchema(codesOfStatus);
+  }
+  return responses;
+}

@@ -14,7 +14,7 @@ export function App({ services }: { services: DeviceServices }) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <AppContext value={app}>
           <AppearanceProvider>
-            <ErrorBoundary>
+            <ErrorBoundary errorLog={app.errorLog}>
               <AppNavigator />
             </ErrorBoundary>
           </AppearanceProvider>

@@ -12,6 +12,7 @@ import { phonePdf } from '@services/phonePdf';
 import { phoneReminders } from '@services/phoneReminders';
 import { phoneSettings } from '@services/phoneSettings';
 import { phoneSharing } from '@services/phoneSharing';
+import { phoneUncaughtErrors } from '@services/phoneUncaughtErrors';
 
 const apiUrl = findApiUrl();
 
@@ -27,5 +28,6 @@ export const phoneServices: DeviceServices = {
   files: phoneFiles,
   sharing: phoneSharing,
   backButton: phoneBackButton,
+  uncaughtErrors: phoneUncaughtErrors,
   DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
 };

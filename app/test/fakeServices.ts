@@ -7,6 +7,7 @@ import type { KeyValueStore } from '@services/keyValueStore';
 import { FakeBackButton } from './fakeBackButton';
 import { FakeConnectivity } from './fakeConnectivity';
 import { FakeReminders } from './fakeReminders';
+import { FakeUncaughtErrors } from './fakeUncaughtErrors';
 import { sqlJsDatabase } from './sqlJsDatabase';
 
 function memoryStore(): KeyValueStore & { values: Map<string, string> } {
@@ -68,6 +69,7 @@ export function fakeServices(apiUrl: string, now: () => number, newSqlite: () =>
     },
     sharing: { shareFile: ({ path }) => share(cache.get(path)), shareText: share },
     backButton: new FakeBackButton(),
+    uncaughtErrors: new FakeUncaughtErrors(),
     DateTimePicker(props: DateTimePickerProps) {
       picker.shown = props;
       return null;

@@ -76,12 +76,12 @@ test('a removed member hands over three unsent readings, and her device ends emp
 
   await expect(dewi.text('You were removed from the facility')).toBeVisible();
   const { origins } = await dewi.page.context().storageState({ indexedDB: true });
-  expect(origins).toMatchObject([
-    {
-      localStorage: [{ name: 'stage/a/settings/preferences' }],
-      indexedDB: [{ stores: [{ records: [] }] }],
-    },
+  const [{ localStorage, indexedDB }] = origins;
+  expect(localStorage.map(({ name }) => name).sort()).toEqual([
+    'stage/a/settings/errorLog',
+    'stage/a/settings/preferences',
   ]);
+  expect(indexedDB).toMatchObject([{ stores: [{ records: [] }] }]);
   expect(await dewi.reminders('pending')).toEqual([]);
   await sari.goBack();
   await sari.openTab('Labours');

@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { checkAutolinking } from './checkAutolinking';
 import { checkCodegen } from './checkCodegen';
+import { checkIosVersion } from './checkIosVersion';
 import { checkAddressIsRequired, checkReleaseBundle } from './checkReleaseBundle';
 import { checkXcodeProject } from './checkXcodeProject';
 import { PLATFORMS } from './reactNativeCli';
@@ -13,6 +14,9 @@ const outputFolder = mkdtempSync(path.join(tmpdir(), 'lahira-native-'));
 try {
   checkXcodeProject();
   console.log('✓ The Xcode project lists our native files and fonts');
+
+  checkIosVersion();
+  console.log('✓ The Xcode project has the version in app/package.json');
 
   checkAutolinking();
   console.log('✓ Autolinking finds every native library on both platforms');

@@ -6,8 +6,11 @@ import { ratesOn, syncInTurn, twoPhones } from './twoPhones';
 
 const ward = twoPhones();
 
+/** Leaves out the error log, which holds nothing of a user's and is kept. */
 function storedOn({ services: { databases, keystore, settings } }) {
-  return [...databases.files.keys(), ...keystore.values.keys(), ...settings.values.keys()];
+  return [...databases.files.keys(), ...keystore.values.keys(), ...settings.values.keys()].filter(
+    (key) => key !== 'errorLog',
+  );
 }
 
 it('leaves nothing on the phone after a sign-out with everything sent', async () => {

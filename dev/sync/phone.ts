@@ -16,6 +16,7 @@ import type { Enrolment } from '@api/services/facilityApi';
 import { readLabour } from '@db/readLabour';
 import { countUnsent } from '@db/readOutbox';
 import type { Draft } from '@db/saveDrafts';
+import { createErrorLog } from '@errors/createErrorLog';
 import { createAuthStore } from '@store/createAuthStore';
 import { startLink } from './link';
 
@@ -33,7 +34,7 @@ export async function startPhone(api: TestApi) {
     () => api.clock.now() + clock.error,
     () => new Database(),
   );
-  let store = createAuthStore(services);
+  let store = createAuthStore(services, createErrorLog(services));
 
   const auth = () => store.getState();
   const session = () => auth().session!;
@@ -69,7 +70,7 @@ export async function startPhone(api: TestApi) {
       services.databases.files.set(name, new Database(file)),
     /** As after the app was killed: only what was stored is left. */
     restart() {
-      store = createAuthStore(services);
+      store = createAuthStore(services, createErrorLog(services));
       return auth().resume();
     },
     admit: (fields?: Fields) =>

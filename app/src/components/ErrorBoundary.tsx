@@ -1,24 +1,34 @@
-import { Component, type PropsWithChildren } from 'react';
+import { Component, type ErrorInfo, type PropsWithChildren } from 'react';
+import type { ErrorLog } from '@errors/createErrorLog';
 import { useLocale } from '@hooks/useLocale';
-import { Button } from './ui/Button';
-import { EmptyMessage } from './ui/EmptyMessage';
-import { Screen } from './ui/Screen';
+import { ErrorScreen } from './ErrorScreen';
 
 function CrashScreen({ onRestart }: { onRestart(): void }) {
   const { common } = useLocale().words;
   return (
-    <Screen footer={<Button grow label={common.crashAction} onPress={onRestart} />}>
-      <EmptyMessage icon="notice" title={common.crashTitle} message={common.crashMessage} />
-    </Screen>
+    <ErrorScreen
+      title={common.crashTitle}
+      message={common.crashMessage}
+      retryLabel={common.crashAction}
+      onRetry={onRestart}
+    />
   );
 }
 
-/** Starts the screens afresh after one has thrown. Sync and reminders, above it, run on. */
-export class ErrorBoundary extends Component<PropsWithChildren, { hasCrashed: boolean }> {
+interface Props extends PropsWithChildren {
+  errorLog: ErrorLog;
+}
+
+/** Logs an error thrown while rendering, and offers to mount its children again. */
+export class ErrorBoundary extends Component<Props, { hasCrashed: boolean }> {
   state = { hasCrashed: false };
 
   static getDerivedStateFromError() {
     return { hasCrashed: true };
+  }
+
+  componentDidCatch(error: unknown, { componentStack }: ErrorInfo) {
+    this.props.errorLog.record('render', error, componentStack ?? undefined);
   }
 
   render() {

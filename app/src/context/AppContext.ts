@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand';
 import { createFileSharer, type FileSharer } from '@documents/createFileSharer';
+import { createErrorLog, type ErrorLog } from '@errors/createErrorLog';
 import type { DeviceServices } from '@services/deviceServices';
 import { createAuthStore, type AuthState } from '@store/createAuthStore';
 import { createOverlayStore, type Overlays } from '@store/createOverlayStore';
@@ -9,6 +10,7 @@ import { requiredContext } from './requiredContext';
 /** Made once for each `App`, not for each module, so that a test can run several phones. */
 export interface AppContextValue {
   services: DeviceServices;
+  errorLog: ErrorLog;
   auth: StoreApi<AuthState>;
   preferences: StoreApi<PreferenceState>;
   overlays: StoreApi<Overlays>;
@@ -16,10 +18,13 @@ export interface AppContextValue {
 }
 
 export function createAppContext(services: DeviceServices): AppContextValue {
-  const overlays = createOverlayStore();
+  const errorLog = createErrorLog(services);
+  services.uncaughtErrors.setHandler(errorLog.record);
+  const overlays = createOverlayStore(errorLog);
   return {
     services,
-    auth: createAuthStore(services),
+    errorLog,
+    auth: createAuthStore(services, errorLog),
     preferences: createPreferenceStore(services.settings),
     overlays,
     shareFile: createFileSharer(services, overlays.getState().showError),

@@ -5,8 +5,8 @@ import { useAppContext } from './AppContext';
 
 /** A cache that lives as long as this is mounted, so that none outlives the user it was for. */
 export function QueryScope({ children }: PropsWithChildren) {
-  const { showError } = useAppContext().overlays.getState();
-  const [queryClient] = useState(() => createQueryClient(showError));
+  const { errorLog, overlays } = useAppContext();
+  const [queryClient] = useState(() => createQueryClient(errorLog, overlays.getState().showError));
   useEffect(() => () => queryClient.clear(), [queryClient]);
   return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
 }

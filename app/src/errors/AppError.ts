@@ -15,6 +15,7 @@ export class AppError extends Error {
 
   constructor(code: AppErrorCode, cause?: unknown) {
     super(code, { cause });
+    this.name = 'AppError';
     this.code = code;
   }
 }

@@ -4,6 +4,7 @@ import { useSession } from '@context/SessionContext';
 import type { LocalLabour } from '@db/localLabour';
 import { useMissingPermissions } from './queries/useReminderPermissions';
 import { assessmentOf } from './useAssessment';
+import { useErrorLog } from './useErrorLog';
 import { useLocale } from './useLocale';
 import { useIsSheetOpen, useOverlays } from './useOverlays';
 import { usePreference } from './usePreference';
@@ -13,6 +14,7 @@ import { useServices } from './useServices';
 export function useScheduleReminders(labours?: LocalLabour[]): void {
   const { reminders } = useSession();
   const { now } = useServices();
+  const errorLog = useErrorLog();
   const { showToast } = useOverlays();
   const { reminders: words } = useLocale().words;
   const missingPermissions = useMissingPermissions().data?.join() ?? '';
@@ -35,9 +37,10 @@ export function useScheduleReminders(labours?: LocalLabour[]): void {
         caseId: labour.case.id,
         ...assessmentOf(labour, startOfMinute(now())),
       }));
-      reminders
-        .update(remindersOn ? watched : [], setUp, isEntering)
-        .catch(() => showToast(words.failed));
+      reminders.update(remindersOn ? watched : [], setUp, isEntering).catch((error: unknown) => {
+        errorLog.record('reminders', error);
+        showToast(words.failed);
+      });
     }
-  }, [labours, remindersOn, setUp, isEntering, reminders, now, showToast, words]);
+  }, [labours, remindersOn, setUp, isEntering, reminders, now, errorLog, showToast, words]);
 }

@@ -2,19 +2,24 @@ import { useCallback, useEffect, useState } from 'react';
 import { useAppContext } from '@context/AppContext';
 import type { QueryState } from './queries/QueryState';
 
-/** Reads her preferences and her session. It needs no network. */
+/** Reads the stored preferences and session. It needs no network. */
 export function useStartUp(): QueryState<true> {
-  const { services, auth, preferences, overlays } = useAppContext();
+  const { services, errorLog, auth, preferences, overlays } = useAppContext();
   const [state, setState] = useState<{ data?: true; error?: Error }>({});
 
   const start = useCallback(() => {
     // A document that was shared just before the app was closed is still there.
-    services.files.clear().catch(overlays.getState().showError);
+    services.files
+      .clear()
+      .catch((error: unknown) => overlays.getState().showError(error, 'start-up'));
     Promise.all([preferences.getState().load(), auth.getState().resume()]).then(
       () => setState({ data: true }),
-      (error: Error) => setState({ error }),
+      (error: Error) => {
+        errorLog.record('start-up', error);
+        setState({ error });
+      },
     );
-  }, [services, auth, preferences, overlays]);
+  }, [services, errorLog, auth, preferences, overlays]);
   useEffect(start, [start]);
 
   return { data: state.data, error: state.error ?? null, refetch: start };

@@ -1,13 +1,17 @@
 import { ErrorBoundary } from '@components/ErrorBoundary';
+import { ErrorScreen } from '@components/ErrorScreen';
 import { QueryView } from '@components/ui/QueryView';
 import { Screen } from '@components/ui/Screen';
 import { QueryScope } from '@context/QueryScope';
 import { SessionContext } from '@context/SessionContext';
+import { errorCodeOf } from '@errors/AppError';
 import { useActiveLabours } from '@hooks/queries/useLabours';
 import { useAskToNotify } from '@hooks/useAskToNotify';
 import { useScheduleReminders } from '@hooks/useScheduleReminders';
 import { useAutoSync } from '@hooks/useAutoSync';
 import { useAuth } from '@hooks/useAuth';
+import { useErrorLog } from '@hooks/useErrorLog';
+import { useLocale } from '@hooks/useLocale';
 import { useStartUp } from '@hooks/useStartUp';
 import { NavigationRoot } from './NavigationRoot';
 import { SignedInNavigator } from './SignedInNavigator';
@@ -25,7 +29,19 @@ function BackgroundTasks() {
 export function AppNavigator() {
   const startUp = useStartUp();
   const { session, credentials } = useAuth();
+  const errorLog = useErrorLog();
+  const { words } = useLocale();
 
+  if (startUp.error) {
+    return (
+      <ErrorScreen
+        title={words.common.loadFailed}
+        message={words.errors[errorCodeOf(startUp.error)]}
+        retryLabel={words.common.retry}
+        onRetry={startUp.refetch}
+      />
+    );
+  }
   if (!startUp.data) {
     return (
       <Screen>
@@ -44,7 +60,8 @@ export function AppNavigator() {
     <SessionContext key={credentials?.refreshToken} value={session}>
       <QueryScope>
         <BackgroundTasks />
-        <ErrorBoundary>
+        {/* Sync and reminders are outside the boundary, so they keep running after a crash. */}
+        <ErrorBoundary errorLog={errorLog}>
           <NavigationRoot opensReminders>
             <SignedInNavigator />
           </NavigationRoot>

@@ -5,6 +5,7 @@ import type { DateTimePicker } from './dateTimePicker';
 import type { Files, PdfPrinter, Sharing } from './documents';
 import type { KeyValueStore } from './keyValueStore';
 import type { ReminderScheduler } from './reminderScheduler';
+import type { UncaughtErrors } from './uncaughtErrors';
 
 /** Everything that the app needs from the phone. Its entry point hands these in. */
 export interface DeviceServices {
@@ -14,7 +15,7 @@ export interface DeviceServices {
   databases: Databases;
   /** For tokens: encrypted by the platform. */
   keystore: KeyValueStore;
-  /** For preferences and the sync cursor. */
+  /** For preferences, the sync cursor and the error log. */
   settings: KeyValueStore;
   connectivity: Connectivity;
   reminders: ReminderScheduler;
@@ -22,5 +23,6 @@ export interface DeviceServices {
   files: Files;
   sharing: Sharing;
   backButton: BackButton;
+  uncaughtErrors: UncaughtErrors;
   DateTimePicker: DateTimePicker;
 }

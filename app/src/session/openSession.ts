@@ -4,6 +4,7 @@ import { createSessionClient, type ApiClient, type Tokens } from '@api/client';
 import { databaseIdOf } from '@db/identity';
 import { migrate } from '@db/migrate';
 import { saveDrafts, type Draft } from '@db/saveDrafts';
+import type { ErrorLog } from '@errors/createErrorLog';
 import { createReminderManager, type ReminderManager } from '@reminders/createReminderManager';
 import type { Database } from '@services/database';
 import type { DeviceServices } from '@services/deviceServices';
@@ -30,6 +31,7 @@ export interface Session {
 
 export async function openSession(
   services: DeviceServices,
+  errorLog: ErrorLog,
   tokens: Tokens,
   user: User,
   facility: Facility,
@@ -47,6 +49,7 @@ export async function openSession(
   const { syncedAt } = await cursorStore.read();
   const sync = createSyncLoop(
     () => syncOnce({ db, client, cursorStore, now, announce }),
+    (error) => errorLog.record('sync', error),
     now,
     syncedAt,
   );

@@ -3,6 +3,7 @@ import { createPublicClient, createSessionClient } from '@api/client';
 import { requestCode, revokeSession, verifyCode } from '@api/services/authApi';
 import { enrol, type Enrolment } from '@api/services/facilityApi';
 import { countUnsent } from '@db/readOutbox';
+import type { ErrorLog } from '@errors/createErrorLog';
 import type { DeviceServices } from '@services/deviceServices';
 import { createQueue } from '@utils/createQueue';
 import {
@@ -28,7 +29,7 @@ export interface AuthState {
   signOut(): Promise<void>;
 }
 
-export function createAuthStore(services: DeviceServices): StoreApi<AuthState> {
+export function createAuthStore(services: DeviceServices, errorLog: ErrorLog): StoreApi<AuthState> {
   const { keystore } = services;
   const publicClient = createPublicClient(services.apiUrl);
   const enqueue = createQueue();
@@ -38,13 +39,14 @@ export function createAuthStore(services: DeviceServices): StoreApi<AuthState> {
       const { user, facility } = credentials ?? {};
       const session =
         credentials && user && facility
-          ? await openSession(services, credentials, user, facility)
+          ? await openSession(services, errorLog, credentials, user, facility)
           : undefined;
       session?.sync.status.subscribe(({ failure }, before) => {
         if (failure === 'member_removed' && before.failure !== failure) {
-          enqueue(() => leave(true)).catch(() =>
-            session.sync.status.setState({ failure: 'unexpected' }),
-          );
+          enqueue(() => leave(true)).catch((error: unknown) => {
+            errorLog.record('wipe', error);
+            session.sync.status.setState({ failure: 'unexpected' });
+          });
         }
       });
       set({ credentials, session, wasRemoved: false });
@@ -67,8 +69,10 @@ export function createAuthStore(services: DeviceServices): StoreApi<AuthState> {
       }
       await removeCredentials(keystore);
       set({ credentials: undefined, session: undefined, wasRemoved });
-      // She can sign out with no signal: the token is gone from the phone, and lapses unused.
-      await Promise.allSettled([revokeSession(publicClient, credentials.refreshToken)]);
+      // Sign-out must work offline. The token is already deleted here, and expires on the server.
+      await revokeSession(publicClient, credentials.refreshToken).catch((error: unknown) =>
+        errorLog.record('sign-out', error),
+      );
     }
 
     return {

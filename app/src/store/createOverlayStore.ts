@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { errorCodeOf, type AppErrorCode } from '@errors/AppError';
+import type { ErrorLog, ErrorSource } from '@errors/createErrorLog';
 
 type Toast = { message: string; onUndo?(): void } | { failure: AppErrorCode };
 
@@ -19,13 +20,14 @@ export interface Overlays {
   showToast(message: string, onUndo?: () => void): void;
   /** For news that must not take away her chance to undo. */
   showToastIfFree(message: string): void;
-  showError(error: unknown): void;
+  /** Logs the error and shows it in a toast. */
+  showError(error: unknown, source?: ErrorSource): void;
   hideToast(): void;
   /** On another screen, she could take it to be about another woman. */
   withdrawUndo(): void;
 }
 
-export function createOverlayStore(): StoreApi<Overlays> {
+export function createOverlayStore(errorLog: ErrorLog): StoreApi<Overlays> {
   return createStore<Overlays>((set, get) => {
     const changeScene = (changes?: Partial<Overlays>) =>
       set({ ...changes, isShielded: true, sceneChanges: get().sceneChanges + 1 });
@@ -46,7 +48,10 @@ export function createOverlayStore(): StoreApi<Overlays> {
       guardAgainstDoubleTap: () => changeScene(),
       showToast: (message, onUndo) => set({ toast: { message, onUndo } }),
       showToastIfFree: (message) => set({ toast: get().toast ?? { message } }),
-      showError: (error) => set({ toast: { failure: errorCodeOf(error) } }),
+      showError(error, source = 'action') {
+        errorLog.record(source, error);
+        set({ toast: { failure: errorCodeOf(error) } });
+      },
       hideToast: () => set({ toast: undefined }),
       withdrawUndo() {
         const { toast } = get();

@@ -10,13 +10,14 @@ beforeEach(() => {
   jest.useFakeTimers({ now: 0 });
   seconds = [];
   isReachable = true;
-  loop = createSyncLoop(async () => {
+  async function sync() {
     seconds.push(Date.now() / 1000);
     if (!isReachable) {
       throw new AppError('unreachable');
     }
     return { serverTime: toIso(Date.now()) };
-  }, Date.now);
+  }
+  loop = createSyncLoop(sync, jest.fn(), Date.now);
 });
 afterEach(() => jest.useRealTimers());
 

@@ -30,6 +30,7 @@ const CLOCK_TOLERANCE = 2 * MINUTE;
 
 export function createSyncLoop(
   sync: () => Promise<{ serverTime: string }>,
+  onError: (error: unknown) => void,
   now: () => number,
   syncedAt?: number,
 ): SyncLoop {
@@ -65,6 +66,7 @@ export function createSyncLoop(
         isClockWrong,
       });
     } catch (error) {
+      onError(error);
       failuresInARow += 1;
       status.setState({ isSyncing: false, failure: isStopped ? undefined : errorCodeOf(error) });
     }

@@ -7,6 +7,7 @@ import { browserDatabases } from './browserDatabases';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserDocuments } from './browserDocuments';
 import { browserStore } from './browserStore';
+import { browserUncaughtErrors } from './browserUncaughtErrors';
 import { escapeKey } from './escapeKey';
 
 /** What the desk page and the browser tests can do to a phone. */
@@ -55,6 +56,7 @@ export function createStandIns(name: string, backend: BackendState) {
     reminders: controls.reminders,
     ...browserDocuments(),
     backButton: escapeKey(),
+    uncaughtErrors: browserUncaughtErrors(),
     DateTimePicker: BrowserDateTimePicker,
   };
   return { services, controls };

@@ -42,6 +42,13 @@ export const accountWords = {
     signOutUnsent: (count: number) =>
       `Entries not sent yet: ${count}. They stay on this phone, for you alone, and go when you next sign in. Reminders will stop.`,
   },
+  about: {
+    title: 'About Lahira',
+    version: (version: string) => `Version ${version}`,
+    reportHint:
+      'If something is not working, send a report to whoever set up Lahira for you. It lists recent errors and holds no patient details.',
+    shareReport: 'Share a problem report',
+  },
   reminders: {
     title: 'Reminders',
     hint: 'Rings 5 minutes after an observation is due.',

@@ -44,6 +44,13 @@ export const accountWords: typeof english = {
     signOutUnsent: (count: number) =>
       `${count} catatan belum terkirim. Catatan itu tetap di ponsel ini, hanya untuk Anda, dan dikirim saat Anda masuk lagi. Pengingat berhenti.`,
   },
+  about: {
+    title: 'Tentang Lahira',
+    version: (version: string) => `Versi ${version}`,
+    reportHint:
+      'Jika ada yang tidak berfungsi, kirim laporan ke pengelola Lahira Anda. Isinya daftar gangguan terbaru, tanpa data pasien.',
+    shareReport: 'Bagikan laporan masalah',
+  },
   reminders: {
     title: 'Pengingat',
     hint: 'Berbunyi 5 menit setelah jadwal observasi.',

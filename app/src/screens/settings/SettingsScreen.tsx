@@ -16,6 +16,7 @@ import { describeCode } from '@text/describeCode';
 import { describeLastSync } from '@text/describeTime';
 import { joinParts } from '@utils/joinParts';
 import { THEME_CHOICES } from '@store/createPreferenceStore';
+import { AboutCard } from './AboutCard';
 import { ReminderSettings } from './ReminderSettings';
 import { SignOutButton } from './SignOutButton';
 
@@ -73,6 +74,7 @@ export function SettingsScreen() {
           onPress={(paper) => change({ paper })}
         />
       </Card>
+      <AboutCard />
       <SignOutButton />
     </Screen>
   );

@@ -6,6 +6,7 @@ import { Button } from '@components/ui/Button';
 import { Notice } from '@components/ui/Notice';
 import { Screen } from '@components/ui/Screen';
 import { useAction } from '@hooks/useAction';
+import { useErrorLog } from '@hooks/useErrorLog';
 import { useLocale } from '@hooks/useLocale';
 import { layout } from '@theme/layout';
 
@@ -25,12 +26,16 @@ export function StepScreen<FormValues extends FieldValues, Checked>({
   children,
 }: Props<FormValues, Checked>) {
   const { words } = useLocale();
+  const errorLog = useErrorLog();
   const [failure, setFailure] = useState<AppErrorCode>();
   const submit = useAction(() => {
     setFailure(undefined);
     return form
       .handleSubmit(onSubmit)()
-      .catch((error: unknown) => setFailure(errorCodeOf(error)));
+      .catch((error: unknown) => {
+        errorLog.record('sign-in', error);
+        setFailure(errorCodeOf(error));
+      });
   });
 
   const footer = (

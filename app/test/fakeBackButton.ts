@@ -1,16 +1,16 @@
 import type { BackButton } from '@services/backButton';
 
 export class FakeBackButton implements BackButton {
-  private takers: (() => void)[] = [];
+  private handlers: (() => void)[] = [];
 
-  take(onPress: () => void) {
-    this.takers.push(onPress);
+  intercept(onPress: () => void) {
+    this.handlers.push(onPress);
     return () => {
-      this.takers = this.takers.filter((taker) => taker !== onPress);
+      this.handlers = this.handlers.filter((handler) => handler !== onPress);
     };
   }
 
   press(): void {
-    this.takers.at(-1)?.();
+    this.handlers.at(-1)?.();
   }
 }

@@ -35,7 +35,7 @@ export class FakeReminders implements ReminderScheduler {
   }
 
   async missingPermissions(): Promise<ReminderPermission[]> {
-    return this.answer === 'denied' ? ['permission'] : [];
+    return this.answer === 'denied' ? ['notifications'] : [];
   }
 
   async openSettings(permission: ReminderPermission) {

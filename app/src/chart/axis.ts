@@ -7,9 +7,9 @@ export interface Span {
 
 export interface Axis extends Span {
   hourWidth: number;
-  /** On a sheet that continues another. */
+  /** How many hours the earlier printed sheets cover. */
   hoursBefore?: number;
-  /** On a blank sheet, whose clock times are yet to be written. */
+  /** Leaves out the clock times, for a blank printed sheet. */
   isUntimed?: boolean;
 }
 
@@ -17,7 +17,7 @@ export interface Axis extends Span {
 export const AXIS_MARGIN = 8;
 
 /** A time further than this from admission comes from a wrong clock, and sits at the edge. */
-const FURTHEST = 7 * DAY;
+const MAX_TIME_FROM_ADMISSION = 7 * DAY;
 
 export function endOf({ start, hours }: Span): number {
   return start + hours * HOUR;
@@ -36,13 +36,13 @@ export function widthOf(axis: Axis): number {
 }
 
 export function isPlausible(time: number, admittedAt: number): boolean {
-  return Math.abs(time - admittedAt) < FURTHEST;
+  return Math.abs(time - admittedAt) < MAX_TIME_FROM_ADMISSION;
 }
 
-/** From the hour of admission, long enough for every time. It grows four hours at a stretch. */
-export function spanCovering(admittedAt: number, times: number[], leastHours: number): Span {
+/** From the hour of admission, long enough for every time. It grows in steps of four hours. */
+export function spanCovering(admittedAt: number, times: number[], minHours: number): Span {
   const plausible = [admittedAt, ...times.filter((time) => isPlausible(time, admittedAt))];
   const start = Math.floor(Math.min(...plausible) / HOUR) * HOUR;
   const needed = (Math.max(...plausible) - start) / HOUR + 0.5;
-  return { start, hours: Math.max(leastHours, Math.ceil(needed / 4) * 4) };
+  return { start, hours: Math.max(minHours, Math.ceil(needed / 4) * 4) };
 }

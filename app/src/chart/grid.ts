@@ -9,7 +9,7 @@ export const ROW_HEIGHT = 15;
 /** Above and below a graph, so that a mark on its edge is drawn whole. */
 const GRAPH_MARGIN = 6;
 
-export function ruleAcross(axis: Axis, y: number): string {
+export function horizontalLine(axis: Axis, y: number): string {
   return line([
     { x: AXIS_MARGIN, y },
     { x: widthOf(axis) - AXIS_MARGIN, y },
@@ -33,18 +33,20 @@ export function grid(
       ]);
     },
   );
-  const innerRules = series(rows - 1, top + rowHeight, rowHeight).map((y) => ruleAcross(axis, y));
+  const innerLines = series(rows - 1, top + rowHeight, rowHeight).map((y) =>
+    horizontalLine(axis, y),
+  );
   const onTheHour = columns.filter((_, index) => (index * cellLength) % HOUR === 0);
   return [
-    ...path([...columns, ...innerRules], { stroke: 'border', width: 0.8 }),
-    ...path([...onTheHour, ruleAcross(axis, top), ruleAcross(axis, bottom)], {
+    ...path([...columns, ...innerLines], { stroke: 'border', width: 0.8 }),
+    ...path([...onTheHour, horizontalLine(axis, top), horizontalLine(axis, bottom)], {
       stroke: 'borderStrong',
       width: 0.4,
     }),
   ];
 }
 
-/** In the margin. One that is `besideScale` leaves room for the scale's numbers. */
+/** A label in the left margin. `besideScale` leaves room for the scale's numbers. */
 export function marginLabel(text: string, y: number, besideScale = false): TextShape {
   return label(text, { x: besideScale ? -20 : 0, y }, { anchor: 'end' });
 }
@@ -61,11 +63,14 @@ interface Scale {
 
 export interface Graph {
   height: number;
+  /** The y of the scale's highest and lowest values. */
+  top: number;
+  bottom: number;
   grid: Shape[];
   numbers: Shape[];
   /** A value off the scale sits at its edge. */
   yOf(value: number): number;
-  holds(value: number): boolean;
+  isInRange(value: number): boolean;
 }
 
 export function graph(axis: Axis, { min, max, perLine }: Scale, lineGap: number): Graph {
@@ -77,9 +82,11 @@ export function graph(axis: Axis, { min, max, perLine }: Scale, lineGap: number)
   );
   return {
     height: rows * lineGap + 2 * GRAPH_MARGIN,
+    top: yOf(max),
+    bottom: yOf(min),
     grid: grid(axis, GRAPH_MARGIN, rows, lineGap),
     numbers: numbered.map((value) => scaleNumber(value, yOf(value))),
     yOf,
-    holds: (value) => value >= min && value <= max,
+    isInRange: (value) => value >= min && value <= max,
   };
 }

@@ -16,6 +16,8 @@ export function idsNear(panels: PlacedPanel[], tap: Point): string[] {
       distance: Math.hypot(tap.x - x, tap.y - clamp(tap.y, top + y, top + bottom)),
     })),
   );
-  const within = Math.min(REACH, ...marks.map(({ distance }) => distance + OVERLAP));
-  return [...new Set(marks.filter(({ distance }) => distance <= within).flatMap(({ ids }) => ids))];
+  const maxDistance = Math.min(REACH, ...marks.map(({ distance }) => distance + OVERLAP));
+  return [
+    ...new Set(marks.filter(({ distance }) => distance <= maxDistance).flatMap(({ ids }) => ids)),
+  ];
 }

@@ -86,6 +86,7 @@ export function combine(...drawings: Drawing[]): Drawing {
   };
 }
 
+/** Shapes that cannot be tapped, such as the grid. */
 export function backdrop(...shapes: Shape[][]): Drawing {
   return { shapes: shapes.flat(), targets: [] };
 }

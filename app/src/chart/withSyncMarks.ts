@@ -3,7 +3,7 @@ import type { PlacedPanel } from './drawPanels';
 import { circle } from './marks';
 import { label, path } from './shapes';
 
-/** A dashed ring round an entry that is not sent yet, and a queried one where she must decide. */
+/** Rings an unsent entry with dashes, and a conflicting or denied one with a line and a "?". */
 export function withSyncMarks(panel: PlacedPanel, states: Map<string, SyncState>): PlacedPanel {
   const marked = (...wanted: (SyncState | undefined)[]) =>
     panel.targets.filter(({ ids }) => ids.some((id) => wanted.includes(states.get(id))));

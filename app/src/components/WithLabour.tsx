@@ -12,7 +12,7 @@ interface Props {
   children(labour: LocalLabour): ReactNode;
 }
 
-/** Gives a screen or a sheet its labour, kept up to date, and stands in until that is read. */
+/** Gives a screen or a sheet its labour, kept up to date, with its loading and error states. */
 export function WithLabour({ caseId, children }: Props) {
   const query = useLabour(caseId);
   const { partograph } = useLocale().words;

@@ -9,9 +9,9 @@ export function warningAppearance({ state, urgent }: Pick<Warning, 'state' | 'ur
   if (state === 'resolved') {
     return { variant: 'neutral', icon: 'ticked' };
   }
-  const openVariant = urgent ? 'urgent' : 'danger';
-  return {
-    variant: state === 'open' ? openVariant : 'warning',
-    icon: urgent ? 'urgent' : 'warning',
-  };
+  const icon = urgent ? 'urgent' : 'warning';
+  if (state === 'acknowledged') {
+    return { variant: 'warning', icon };
+  }
+  return { variant: urgent ? 'urgent' : 'danger', icon };
 }

@@ -3,7 +3,7 @@ import { useEffect, useState, type PropsWithChildren } from 'react';
 import { createQueryClient } from '@api/createQueryClient';
 import { useAppContext } from './AppContext';
 
-/** A cache that lives as long as this is mounted, so that none outlives the user it was for. */
+/** A query cache that is cleared on unmount, so that the next user sees none of it. */
 export function QueryScope({ children }: PropsWithChildren) {
   const { errorLog, overlays } = useAppContext();
   const [queryClient] = useState(() => createQueryClient(errorLog, overlays.getState().showError));

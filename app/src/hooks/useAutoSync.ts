@@ -9,34 +9,34 @@ import { useServices } from './useServices';
 
 /** Ties the sync loop to the connection, the app's state, the screens and the failure toast. */
 export function useAutoSync(): void {
-  const { sync, arrivals } = useSession();
+  const { sync, syncedChanges } = useSession();
   const { connectivity } = useServices();
-  const { showToastIfFree } = useOverlays();
+  const { showToastIfNoneShown } = useOverlays();
   const { words } = useLocale();
   const queryClient = useQueryClient();
   const isForeground = useIsForeground();
 
   useEffect(
-    () => arrivals.subscribe(({ caseIds }) => refreshCases(queryClient, caseIds)),
-    [arrivals, queryClient],
+    () => syncedChanges.subscribe(({ caseIds }) => refreshCases(queryClient, caseIds)),
+    [syncedChanges, queryClient],
   );
   useEffect(() => connectivity.watch(sync.setOnline), [connectivity, sync]);
   useEffect(() => {
     if (isForeground) {
       return sync.keepSyncing();
     }
-    // She may have put the phone away in the middle of a round.
+    // Going to the background: send the readings of a round that was left unfinished.
     sync.syncNow();
   }, [sync, isForeground]);
 
-  // Once for a run of failures, and not when the banner already says that there is no connection.
+  // Toast only the first of several failures, and not while the offline banner is showing.
   useEffect(
     () =>
       sync.status.subscribe(({ failure, isOnline }, before) => {
         if (failure && failure !== 'member_removed' && !before.failure && isOnline) {
-          showToastIfFree(words.sync.failed);
+          showToastIfNoneShown(words.sync.failed);
         }
       }),
-    [sync, showToastIfFree, words],
+    [sync, showToastIfNoneShown, words],
   );
 }

@@ -10,12 +10,13 @@ import { useNow } from './useNow';
 export function useDocumentData(labour: LocalLabour): DocumentData {
   const { me, find } = useColleagues();
   const [birth] = babiesOf(labour);
+  const recorder = birth ? find(birth.recordedBy) : undefined;
   return {
     labour,
     assessment: useAssessment(labour),
     facility: useSession().facility,
     midwife: me,
-    attendant: (birth && find(birth.recordedBy)) ?? me,
+    attendant: recorder ?? me,
     locale: useLocale(),
     now: useNow(),
   };

@@ -2,7 +2,7 @@ import { startOfMinute } from '@lahira/domain';
 import { useSyncExternalStore } from 'react';
 import { useServices } from './useServices';
 
-// Asking the clock, not counting ticks, keeps it right after hours in the background.
+// Timers pause in the background, so each tick reads the clock instead of counting.
 function everySecond(check: () => void): () => void {
   const timer = setInterval(check, 1000);
   return () => clearInterval(timer);

@@ -3,7 +3,10 @@ import { useAppContext } from '@context/AppContext';
 import type { Overlays } from '@store/createOverlayStore';
 
 /** Only the actions, so that a toast does not render every caller again. */
-export function useOverlays(): Omit<Overlays, 'sheets' | 'toast' | 'sceneChanges' | 'isShielded'> {
+export function useOverlays(): Omit<
+  Overlays,
+  'sheets' | 'toast' | 'tapBlockCount' | 'areTapsBlocked'
+> {
   return useAppContext().overlays.getInitialState();
 }
 
@@ -15,6 +18,6 @@ export function useIsSheetOpen(): boolean {
 export function useIsScreenCovered(): boolean {
   return useStore(
     useAppContext().overlays,
-    ({ sheets, isShielded }) => sheets.length > 0 || isShielded,
+    ({ sheets, areTapsBlocked }) => sheets.length > 0 || areTapsBlocked,
   );
 }

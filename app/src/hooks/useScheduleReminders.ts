@@ -1,5 +1,5 @@
 import { startOfMinute } from '@lahira/domain';
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import { useSession } from '@context/SessionContext';
 import type { LocalLabour } from '@db/localLabour';
 import { useMissingPermissions } from './queries/useReminderPermissions';
@@ -17,30 +17,38 @@ export function useScheduleReminders(labours?: LocalLabour[]): void {
   const errorLog = useErrorLog();
   const { showToast } = useOverlays();
   const { reminders: words } = useLocale().words;
-  const missingPermissions = useMissingPermissions().data?.join() ?? '';
+  const { data: missingPermissions } = useMissingPermissions();
   const remindersOn = usePreference('remindersOn');
   const isEntering = useIsSheetOpen();
 
-  // An alarm set while an obstacle stood is silent or inexact, so lifting one sets them all again.
-  const setUp = useMemo(() => {
+  useEffect(() => {
+    if (!labours) {
+      return;
+    }
+    const cases = labours.map((labour) => ({
+      caseId: labour.case.id,
+      ...assessmentOf(labour, startOfMinute(now())),
+    }));
     const { overdueTitle, warningTitle, body, channel } = words;
-    return {
+    const texts = {
       overdue: { title: overdueTitle, body, channel },
       warning: { title: warningTitle, body, channel },
-      missingPermissions,
     };
-  }, [words, missingPermissions]);
-
-  useEffect(() => {
-    if (labours) {
-      const watched = labours.map((labour) => ({
-        caseId: labour.case.id,
-        ...assessmentOf(labour, startOfMinute(now())),
-      }));
-      reminders.update(remindersOn ? watched : [], setUp, isEntering).catch((error: unknown) => {
+    reminders
+      .update(remindersOn ? cases : [], { texts, missingPermissions, isEntering })
+      .catch((error: unknown) => {
         errorLog.record('reminders', error);
         showToast(words.failed);
       });
-    }
-  }, [labours, remindersOn, setUp, isEntering, reminders, now, errorLog, showToast, words]);
+  }, [
+    labours,
+    remindersOn,
+    missingPermissions,
+    isEntering,
+    reminders,
+    now,
+    errorLog,
+    showToast,
+    words,
+  ]);
 }

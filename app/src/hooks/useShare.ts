@@ -8,15 +8,16 @@ export function useShare() {
   const paper = PAPER_SIZES[usePreference('paper')];
   const { pdf, files, sharing } = services;
 
-  const orSaySo = (shared: Promise<void>) =>
+  const withShareError = (shared: Promise<void>) =>
     shared.catch((cause: unknown) => {
       throw new AppError('not_shared', cause);
     });
 
   return {
     pdf: (name: string, htmlFor: (size: typeof paper) => string) =>
-      orSaySo(shareFile(() => pdf.print(name, htmlFor(paper), paper))),
-    csv: (name: string, content: string) => orSaySo(shareFile(() => files.writeCsv(name, content))),
-    text: (text: string) => orSaySo(sharing.shareText(text)),
+      withShareError(shareFile(() => pdf.print(name, htmlFor(paper), paper))),
+    csv: (name: string, content: string) =>
+      withShareError(shareFile(() => files.writeCsv(name, content))),
+    text: (text: string) => withShareError(sharing.shareText(text)),
   };
 }

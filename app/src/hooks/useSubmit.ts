@@ -3,7 +3,7 @@ import { useAction, type Action } from './useAction';
 import { useLocale } from './useLocale';
 import { useOverlays } from './useOverlays';
 
-/** Submits a valid form. For an invalid one it says so, since the field may be out of sight. */
+/** Submits a valid form. An invalid one gets a toast, since the field may be off screen. */
 export function useSubmit<FormValues extends FieldValues, Checked>(
   form: UseFormReturn<FormValues, unknown, Checked>,
   onValid: (values: Checked) => Promise<unknown>,

@@ -9,7 +9,7 @@ export function useSyncStatus<Name extends keyof SyncStatus>(name: Name): SyncSt
   return useStore(useSession().sync.status, (status) => status[name]);
 }
 
-/** True even with no signal when the phone says that its last sync is yet to come. */
+/** True when the phone's clock is earlier than its last sync. It works offline. */
 export function useHasClockGoneBack(): boolean {
   const now = useNow();
   return useStore(useSession().sync.status, ({ syncedAt = 0 }) => isAhead(syncedAt, now));

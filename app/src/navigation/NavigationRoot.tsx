@@ -32,14 +32,14 @@ function useNavigationTheme(): Theme {
 }
 
 export function NavigationRoot({
-  opensReminders,
+  opensReminders = false,
   children,
 }: PropsWithChildren<{ opensReminders?: boolean }>) {
   const navigation = useNavigationContainerRef();
   const { reminders } = useServices();
-  const { withdrawUndo } = useOverlays();
+  const { hideUndoToast } = useOverlays();
   const [isReady, setIsReady] = useState(false);
-  // A tap waits while a sheet is open, or one woman's sheet would lie over another's chart.
+  // A tapped reminder waits for an open sheet, which would otherwise cover another case's chart.
   const canOpen = !useIsSheetOpen() && isReady && opensReminders;
 
   useEffect(() => {
@@ -49,7 +49,10 @@ export function NavigationRoot({
     return reminders.watchTaps((caseId) => {
       const { name, params } = navigation.getCurrentRoute() ?? {};
       const isShown =
-        name === 'Partograph' && params && 'caseId' in params && params.caseId === caseId;
+        name === 'Partograph' &&
+        params !== undefined &&
+        'caseId' in params &&
+        params.caseId === caseId;
       if (caseId !== TEST_REMINDER && !isShown) {
         navigation.dispatch(StackActions.push('Partograph', { caseId }));
       }
@@ -60,7 +63,7 @@ export function NavigationRoot({
     <NavigationContainer
       ref={navigation}
       theme={useNavigationTheme()}
-      onStateChange={withdrawUndo}
+      onStateChange={hideUndoToast}
       onReady={() => setIsReady(true)}>
       <OverlayHost>{children}</OverlayHost>
     </NavigationContainer>

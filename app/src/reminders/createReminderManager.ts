@@ -2,19 +2,23 @@ import { MINUTE } from '@lahira/domain';
 import { readReminderPlan, storeReminderPlan, type PlannedReminder } from '@db/reminderPlan';
 import type { Database } from '@services/database';
 import type { DeviceServices } from '@services/deviceServices';
-import type { ReminderText } from '@services/reminderScheduler';
+import type { ReminderPermission, ReminderText } from '@services/reminderScheduler';
 import { createQueue } from '@utils/createQueue';
-import { isSameSlot, planReminders, type WatchedCase } from './planReminders';
+import { isSameCaseAndType, planReminders, type WatchedCase } from './planReminders';
 
 export type ReminderTexts = Record<PlannedReminder['kind'], ReminderText>;
 
+interface UpdateOptions {
+  texts: ReminderTexts;
+  missingPermissions?: ReminderPermission[];
+  /** Delays an overdue reminder, so that copying old paper notes rings no alarm. */
+  isEntering?: boolean;
+}
+
 export interface ReminderManager {
-  /**
-   * Brings the phone's notifications in line with the cases. New `texts` schedule every pending one
-   * again. While she `isEntering`, an overdue one waits, so copying old notes rings no alarm.
-   */
-  update(cases: WatchedCase[], texts: ReminderTexts, isEntering?: boolean): Promise<void>;
-  /** Cancels them all, for good. */
+  /** Schedules and cancels the phone's notifications to match the cases. */
+  update(cases: WatchedCase[], options: UpdateOptions): Promise<void>;
+  /** Cancels every reminder, and ignores later updates. */
   stop(): Promise<void>;
 }
 
@@ -22,18 +26,22 @@ const QUIET_WHILE_ENTERING = 2 * MINUTE;
 
 const ringing = (plan: PlannedReminder[]) => plan.filter(({ ringsItself }) => ringsItself);
 
+function isSameAlarm(a: PlannedReminder, b: PlannedReminder): boolean {
+  return isSameCaseAndType(a, b) && a.ringsAt === b.ringsAt && a.wantedAt === b.wantedAt;
+}
+
 export function createReminderManager(
   { reminders, now }: DeviceServices,
   db: Database,
 ): ReminderManager {
   const enqueue = createQueue();
   // Unset at start, when everything is scheduled again because a force-stop drops alarms.
-  let scheduledTexts: ReminderTexts | undefined;
+  let scheduledSettings: string | undefined;
   let isStopped = false;
 
-  async function replace(previous: PlannedReminder[], plan: PlannedReminder[]): Promise<void> {
+  async function replacePlan(previous: PlannedReminder[], plan: PlannedReminder[]): Promise<void> {
     const dropped = ringing(previous).filter(
-      (old) => !ringing(plan).some((kept) => isSameSlot(old, kept)),
+      (old) => !ringing(plan).some((kept) => isSameCaseAndType(old, kept)),
     );
     await Promise.all(dropped.map(({ caseId, type }) => reminders.cancel(caseId, type)));
     if (JSON.stringify(plan) !== JSON.stringify(previous)) {
@@ -43,44 +51,40 @@ export function createReminderManager(
 
   async function update(
     cases: WatchedCase[],
-    texts: ReminderTexts,
-    isEntering = false,
+    { texts, missingPermissions = [], isEntering }: UpdateOptions,
   ): Promise<void> {
     const previous = await readReminderPlan(db);
     const time = now();
-    const plan = planReminders(
-      cases,
-      previous,
-      time,
-      isEntering ? time + QUIET_WHILE_ENTERING : time,
-    );
-    const standing = ringing(previous).filter(
-      ({ ringsAt }) => ringsAt <= time || texts === scheduledTexts,
-    );
-    const missing = ringing(plan).filter(
-      (wanted) =>
-        !standing.some(
-          (old) =>
-            isSameSlot(old, wanted) &&
-            old.ringsAt === wanted.ringsAt &&
-            old.wantedAt === wanted.wantedAt,
-        ),
+    const earliestRing = isEntering ? time + QUIET_WHILE_ENTERING : time;
+    const plan = planReminders(cases, previous, time, earliestRing);
+
+    // An alarm keeps its wording, and stays silent or inexact if it was set without a permission.
+    const settings = JSON.stringify({ texts, missingPermissions });
+    const mustReschedulePending = settings !== scheduledSettings;
+    const alreadyRung = ringing(previous).filter(({ ringsAt }) => ringsAt <= time);
+    const upToDate = mustReschedulePending ? alreadyRung : ringing(previous);
+    const toSchedule = ringing(plan).filter(
+      (wanted) => !upToDate.some((old) => isSameAlarm(old, wanted)),
     );
 
     await Promise.all(
-      missing.map(({ caseId, type, ringsAt, kind }) =>
+      toSchedule.map(({ caseId, type, ringsAt, kind }) =>
         reminders.schedule(caseId, type, ringsAt, texts[kind]),
       ),
     );
-    scheduledTexts = texts;
-    await replace(previous, plan);
+    scheduledSettings = settings;
+    await replacePlan(previous, plan);
   }
 
   return {
-    update: (...given) => (isStopped ? Promise.resolve() : enqueue(() => update(...given))),
+    async update(cases, options) {
+      if (!isStopped) {
+        await enqueue(() => update(cases, options));
+      }
+    },
     stop() {
       isStopped = true;
-      return enqueue(async () => replace(await readReminderPlan(db), []));
+      return enqueue(async () => replacePlan(await readReminderPlan(db), []));
     },
   };
 }

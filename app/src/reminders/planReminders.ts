@@ -5,14 +5,14 @@ export interface WatchedCase extends Pick<Assessment, 'due' | 'deadlines'> {
   caseId: string;
 }
 
-/** Stands for the case and the type in the reminder that Settings sends as a test. */
+/** The case id and the type of the reminder that Settings sends as a test. */
 export const TEST_REMINDER = 'test';
 
-/** The readings of one round are saved a minute or two apart. */
-const TOGETHER = 3 * MINUTE;
+/** Reminders this close ring once, since a round's readings are saved a minute or two apart. */
+const GROUPING_WINDOW = 3 * MINUTE;
 
-/** iOS keeps 64 pending notifications. Later ones get their turn at the next planning. */
-const MOST_PENDING = 60;
+/** iOS keeps 64 pending notifications. Later ones are scheduled by a later plan. */
+const MAX_PENDING = 60;
 
 function remindersOf({ caseId, due, deadlines }: WatchedCase): Reminder[] {
   return [
@@ -31,7 +31,7 @@ function remindersOf({ caseId, due, deadlines }: WatchedCase): Reminder[] {
   ].sort((a, b) => a.wantedAt - b.wantedAt);
 }
 
-export function isSameSlot(a: Reminder, b: Reminder): boolean {
+export function isSameCaseAndType(a: Reminder, b: Reminder): boolean {
   return a.caseId === b.caseId && a.type === b.type;
 }
 
@@ -40,19 +40,22 @@ function planCase(
   rung: PlannedReminder[],
   earliestRing: number,
 ): PlannedReminder[] {
-  let lastRing = -Infinity;
+  let previousRingAt: number | undefined;
   return remindersOf(watched).map((reminder) => {
-    const done = rung.find(
-      (old) => isSameSlot(old, reminder) && old.wantedAt === reminder.wantedAt,
+    const alreadyRung = rung.find(
+      (old) => isSameCaseAndType(old, reminder) && old.wantedAt === reminder.wantedAt,
     );
-    if (done) {
-      return done;
+    if (alreadyRung) {
+      return alreadyRung;
     }
     const ringsAt = Math.max(reminder.wantedAt, earliestRing);
-    // A warning does not ring early with a reminder: she would look before it had opened.
-    const ringsItself = ringsAt - lastRing > (reminder.kind === 'warning' ? 0 : TOGETHER);
-    lastRing = ringsItself ? ringsAt : lastRing;
-    return { ...reminder, ringsAt: lastRing, ringsItself };
+    // A warning never rings early, or the midwife would look before it had opened.
+    const groupingWindow = reminder.kind === 'warning' ? 0 : GROUPING_WINDOW;
+    if (previousRingAt !== undefined && ringsAt - previousRingAt <= groupingWindow) {
+      return { ...reminder, ringsAt: previousRingAt, ringsItself: false };
+    }
+    previousRingAt = ringsAt;
+    return { ...reminder, ringsAt, ringsItself: true };
   });
 }
 
@@ -65,9 +68,12 @@ export function planReminders(
 ): PlannedReminder[] {
   const rung = previous.filter(({ ringsAt }) => ringsAt <= now);
   const plan = cases.flatMap((watched) => planCase(watched, rung, earliestRing));
-  const [firstTooMany] = plan
+  const firstOverLimit = plan
     .filter(({ ringsItself, ringsAt }) => ringsItself && ringsAt > now)
     .sort((a, b) => a.ringsAt - b.ringsAt)
-    .slice(MOST_PENDING);
-  return plan.filter(({ ringsAt }) => ringsAt < (firstTooMany?.ringsAt ?? Infinity));
+    .at(MAX_PENDING);
+  if (!firstOverLimit) {
+    return plan;
+  }
+  return plan.filter(({ ringsAt }) => ringsAt < firstOverLimit.ringsAt);
 }

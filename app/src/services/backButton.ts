@@ -1,4 +1,4 @@
 export interface BackButton {
-  /** Takes Android's back button, ahead of earlier takers. Returns how to give it back. */
-  take(onPress: () => void): () => void;
+  /** Handles Android's back button in place of earlier handlers. Returns an unsubscribe function. */
+  intercept(onPress: () => void): () => void;
 }

@@ -1,4 +1,4 @@
 export interface Connectivity {
-  /** Tells the listener the state soon, and again whenever it changes. Returns how to stop. */
+  /** Calls the listener with the current state and with each change. Returns an unsubscribe function. */
   watch(listener: (isOnline: boolean) => void): () => void;
 }

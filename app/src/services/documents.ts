@@ -21,7 +21,7 @@ export interface Files {
   clear(): Promise<void>;
 }
 
-/** Both settle when the share sheet closes. Cancelling it is no error. */
+/** Both resolve when the share sheet closes. Cancelling it is not an error. */
 export interface Sharing {
   shareFile(file: SharedFile): Promise<void>;
   shareText(text: string): Promise<void>;

@@ -12,7 +12,7 @@ NativeModules.DeviceEventManager = { invokeDefaultBackPressHandler: leaveApp };
 const pressBack = () => DeviceEventEmitter.emit('hardwareBackPress');
 
 it('does not leave the app while the button is taken', () => {
-  phoneBackButton.take(jest.fn());
+  phoneBackButton.intercept(jest.fn());
 
   pressBack();
 
@@ -20,22 +20,22 @@ it('does not leave the app while the button is taken', () => {
 });
 
 it('tells only the latest taker', () => {
-  const told = [];
-  phoneBackButton.take(() => told.push('form'));
-  phoneBackButton.take(() => told.push('sheet'));
+  const called = [];
+  phoneBackButton.intercept(() => called.push('form'));
+  phoneBackButton.intercept(() => called.push('sheet'));
 
   pressBack();
 
-  expect(told).toEqual(['sheet']);
+  expect(called).toEqual(['sheet']);
 });
 
 it('returns the button to the earlier taker', () => {
-  const told = [];
-  phoneBackButton.take(() => told.push('form'));
-  const giveBack = phoneBackButton.take(() => told.push('sheet'));
+  const called = [];
+  phoneBackButton.intercept(() => called.push('form'));
+  const unsubscribe = phoneBackButton.intercept(() => called.push('sheet'));
 
-  giveBack();
+  unsubscribe();
   pressBack();
 
-  expect(told).toEqual(['form']);
+  expect(called).toEqual(['form']);
 });

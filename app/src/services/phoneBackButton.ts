@@ -2,7 +2,7 @@ import { BackHandler } from 'react-native';
 import type { BackButton } from './backButton';
 
 export const phoneBackButton: BackButton = {
-  take(onPress) {
+  intercept(onPress) {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onPress();
       return true;

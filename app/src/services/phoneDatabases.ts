@@ -21,7 +21,7 @@ export const phoneDatabases: Databases = {
       },
       async batch(statements) {
         requireOpen(name);
-        await promised<void>((done, fail) => connection.sqlBatch(statements, done, fail));
+        await promisify<void>((done, fail) => connection.sqlBatch(statements, done, fail));
       },
     };
   },
@@ -32,17 +32,17 @@ export const phoneDatabases: Databases = {
     // The driver refuses to close while busy. It works in order, so this waits for earlier calls.
     await query(connection, 'SELECT 1', []);
     // Deleting alone would leave records behind in the write-ahead log on iOS.
-    await promised<void>((done, fail) => connection.close(done, fail));
-    await promised<void>((done, fail) => SQLite.deleteDatabase({ name, location }, done, fail));
+    await promisify<void>((done, fail) => connection.close(done, fail));
+    await promisify<void>((done, fail) => SQLite.deleteDatabase({ name, location }, done, fail));
   },
 };
 
 function connect(name: string): Promise<Connection> {
-  return promised((done, fail) => SQLite.openDatabase({ name, location }, done, fail));
+  return promisify((done, fail) => SQLite.openDatabase({ name, location }, done, fail));
 }
 
 async function query<Row>(connection: Connection, sql: string, params: string[]): Promise<Row[]> {
-  const result = await promised<ResultSet<Row>>((done, fail) =>
+  const result = await promisify<ResultSet<Row>>((done, fail) =>
     connection.executeSql(sql, params, done, fail),
   );
   return result.rows.raw();
@@ -56,7 +56,7 @@ function requireOpen(name: string): void {
 }
 
 /** The driver's own promises hide a failed open, and reject with things that are not Errors. */
-function promised<Result>(
+function promisify<Result>(
   call: (done: (result: Result) => void, fail: OnFailure) => void,
 ): Promise<Result> {
   return new Promise((resolve, reject) => {

@@ -5,7 +5,7 @@ import type { Files } from './documents';
 const FOLDER = RNFS.TemporaryDirectoryPath;
 
 /** Gives the path for a document, deleting any earlier one of the same name. */
-export async function vacantPath(name: string, extension: 'pdf' | 'csv'): Promise<string> {
+export async function prepareFilePath(name: string, extension: 'pdf' | 'csv'): Promise<string> {
   // The libraries read a path as a URL, in which "/", "#", "?" and "%" have meanings.
   const path = `${FOLDER}/${name.replace(/\W+/g, '-')}.${extension}`;
   if (await RNFS.exists(path)) {
@@ -16,7 +16,7 @@ export async function vacantPath(name: string, extension: 'pdf' | 'csv'): Promis
 
 export const phoneFiles: Files = {
   async writeCsv(name, content) {
-    const path = await vacantPath(name, 'csv');
+    const path = await prepareFilePath(name, 'csv');
     await RNFS.writeFile(path, content, 'utf8');
     return { path, mimeType: 'text/csv' };
   },

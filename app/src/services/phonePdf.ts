@@ -1,7 +1,7 @@
 import RNFS from 'react-native-fs';
 import { generatePDF } from 'react-native-html-to-pdf';
 import type { PdfPrinter } from './documents';
-import { vacantPath } from './phoneFiles';
+import { prepareFilePath } from './phoneFiles';
 
 /** In points. iOS takes no margin from `@page`, and Android ignores this one. */
 const IOS_MARGIN = 20;
@@ -16,7 +16,7 @@ export const phonePdf: PdfPrinter = {
       bgColor: '#FFFFFF',
     });
     // Named afterwards, because Android adds random digits to the library's `fileName`.
-    const path = await vacantPath(name, 'pdf');
+    const path = await prepareFilePath(name, 'pdf');
     await RNFS.moveFile(filePath, path);
     return { path, mimeType: 'application/pdf' };
   },

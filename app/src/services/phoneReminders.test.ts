@@ -111,7 +111,7 @@ describe('a reminder', () => {
   });
 });
 
-describe('permission', () => {
+describe('notifications', () => {
   it('is granted when she allows notifications', async () => {
     expect(await phoneReminders.permission()).toBe('granted');
   });
@@ -131,13 +131,13 @@ describe('obstacles', () => {
   it('include refused notifications', async () => {
     native.getNotificationSettings.mockResolvedValueOnce(REFUSED);
 
-    expect(await phoneReminders.missingPermissions()).toEqual(['permission']);
+    expect(await phoneReminders.missingPermissions()).toEqual(['notifications']);
   });
 
   it('count a blocked channel as a missing permission', async () => {
     native.isChannelBlocked.mockResolvedValueOnce(true);
 
-    expect(await phoneReminders.missingPermissions()).toEqual(['permission']);
+    expect(await phoneReminders.missingPermissions()).toEqual(['notifications']);
   });
 
   it('include exact alarms being switched off', async () => {
@@ -155,7 +155,7 @@ describe("the phone's settings", () => {
   });
 
   it("open at the app's notifications when they are refused", async () => {
-    await phoneReminders.openSettings('permission');
+    await phoneReminders.openSettings('notifications');
 
     expect(native.openNotificationSettings).toHaveBeenLastCalledWith(null);
   });
@@ -163,7 +163,7 @@ describe("the phone's settings", () => {
   it('open at the channel when that is blocked', async () => {
     native.isChannelBlocked.mockResolvedValueOnce(true);
 
-    await phoneReminders.openSettings('permission');
+    await phoneReminders.openSettings('notifications');
 
     expect(native.openNotificationSettings).toHaveBeenLastCalledWith('reminders');
   });
@@ -171,7 +171,7 @@ describe("the phone's settings", () => {
   it("open at the app's page on iOS, where the library opens nothing", async () => {
     Platform.OS = 'ios';
 
-    await phoneReminders.openSettings('permission');
+    await phoneReminders.openSettings('notifications');
 
     expect(Linking.openSettings).toHaveBeenCalled();
   });

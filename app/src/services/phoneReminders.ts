@@ -49,7 +49,7 @@ export const phoneReminders: ReminderScheduler = {
     const settings = await notifee.getNotificationSettings();
     const missingPermissions: ReminderPermission[] = [];
     if (!isAuthorized(settings) || (await notifee.isChannelBlocked(CHANNEL_ID))) {
-      missingPermissions.push('permission');
+      missingPermissions.push('notifications');
     }
     if (settings.android.alarm === AndroidNotificationSetting.DISABLED) {
       missingPermissions.push('exact_alarms');

@@ -1,4 +1,4 @@
-/** The app owns every word. None of these names a woman or gives a value. */
+/** Shown on the lock screen, so none of these may hold a name or a reading. */
 export interface ReminderText {
   title: string;
   body: string;
@@ -6,8 +6,8 @@ export interface ReminderText {
   channel: string;
 }
 
-/** Why the phone would not ring, or would ring late. */
-export type ReminderPermission = 'permission' | 'exact_alarms';
+/** Without `notifications` the phone does not ring, and without `exact_alarms` it rings late. */
+export type ReminderPermission = 'notifications' | 'exact_alarms';
 
 export interface ReminderScheduler {
   /** Replaces the case's reminder of that type. A time that has passed rings at once. */
@@ -17,8 +17,8 @@ export interface ReminderScheduler {
   /** Asks for permission, if the phone still lets the app ask. */
   permission(): Promise<'granted' | 'denied'>;
   missingPermissions(): Promise<ReminderPermission[]>;
-  /** Opens the page of the phone's settings where she can lift the obstacle. */
+  /** Opens the page of the phone's settings that grants the permission. */
   openSettings(permission: ReminderPermission): Promise<void>;
-  /** Reports each tapped reminder, also the one that started the app. Returns how to stop. */
+  /** Reports each tap, including one that started the app. Returns an unsubscribe function. */
   watchTaps(listener: (caseId: string) => void): () => void;
 }

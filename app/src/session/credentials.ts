@@ -1,7 +1,7 @@
 import type { VerifyReply } from '@lahira/domain';
 import type { KeyValueStore } from '@services/keyValueStore';
 
-/** Her tokens and who she is: enough to open the app with no signal. */
+/** The tokens, the user and the facility: enough to open the app offline. */
 export interface Credentials extends VerifyReply {
   email: string;
 }

@@ -21,11 +21,11 @@ export interface Session {
   sync: SyncLoop;
   reminders: ReminderManager;
   /** The cases that sync has just changed. */
-  arrivals: StoreApi<{ caseIds: string[] }>;
+  syncedChanges: StoreApi<{ caseIds: string[] }>;
   save(caseId: string, drafts: Draft[]): Promise<SyncedRecord[]>;
   /** Stops sync and reminders, and leaves the records on the phone. */
   close(): Promise<void>;
-  /** Deletes the records of a closed ward from the phone. */
+  /** Deletes the records from the phone. Call `close` first. */
   wipe(): Promise<void>;
 }
 
@@ -41,11 +41,11 @@ export async function openSession(
   const db = await databases.open(name);
   await migrate(db);
 
-  const calls = new AbortController();
-  const client = createSessionClient(services, tokens, calls.signal);
+  const requests = new AbortController();
+  const client = createSessionClient(services, tokens, requests.signal);
   const cursorStore = createCursorStore(settings, await databaseIdOf(db));
-  const arrivals = createStore<{ caseIds: string[] }>(() => ({ caseIds: [] }));
-  const announce = (caseIds: string[]) => arrivals.setState({ caseIds });
+  const syncedChanges = createStore<{ caseIds: string[] }>(() => ({ caseIds: [] }));
+  const announce = (caseIds: string[]) => syncedChanges.setState({ caseIds });
   const { syncedAt } = await cursorStore.read();
   const sync = createSyncLoop(
     () => syncOnce({ db, client, cursorStore, now, announce }),
@@ -62,11 +62,11 @@ export async function openSession(
     client,
     sync,
     reminders,
-    arrivals,
+    syncedChanges,
     save: (caseId, drafts) => saveDrafts(db, { caseId, drafts, author: user, now: now() }),
     async close() {
       const stopped = sync.stop();
-      calls.abort();
+      requests.abort();
       await Promise.all([stopped, reminders.stop(), services.files.clear()]);
     },
     async wipe() {

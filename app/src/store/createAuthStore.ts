@@ -15,17 +15,17 @@ import {
 import { openSession, type Session } from '@session/openSession';
 
 export interface AuthState {
-  /** Set once she has given her code. */
+  /** Set once the sign-in code is verified. */
   credentials?: Credentials;
-  /** Set once she also has a facility. */
+  /** Set once the user also has a facility. */
   session?: Session;
-  /** The last session ended because a coordinator removed her. */
+  /** The last session ended because a coordinator removed the user. */
   wasRemoved?: boolean;
   resume(): Promise<void>;
   requestCode(email: string): Promise<void>;
   signIn(email: string, code: string): Promise<void>;
   enrol(enrolment: Enrolment): Promise<void>;
-  /** Deletes her records from the phone, unless some are unsent: those wait for her alone. */
+  /** Deletes the user's database, unless it has unsent writes: then it stays until her next sign-in. */
   signOut(): Promise<void>;
 }
 
@@ -35,30 +35,34 @@ export function createAuthStore(services: DeviceServices, errorLog: ErrorLog): S
   const enqueue = createQueue();
 
   return createStore<AuthState>((set, get) => {
-    async function enter(credentials?: Credentials): Promise<void> {
-      const { user, facility } = credentials ?? {};
-      const session =
-        credentials && user && facility
-          ? await openSession(services, errorLog, credentials, user, facility)
-          : undefined;
-      session?.sync.status.subscribe(({ failure }, before) => {
+    async function activate(credentials?: Credentials): Promise<void> {
+      let session: Session | undefined;
+      if (credentials?.user && credentials.facility) {
+        const { user, facility } = credentials;
+        session = await openSession(services, errorLog, credentials, user, facility);
+        signOutWhenRemoved(session);
+      }
+      set({ credentials, session, wasRemoved: false });
+    }
+
+    function signOutWhenRemoved({ sync }: Session): void {
+      sync.status.subscribe(({ failure }, before) => {
         if (failure === 'member_removed' && before.failure !== failure) {
-          enqueue(() => leave(true)).catch((error: unknown) => {
+          enqueue(() => signOut({ wasRemoved: true })).catch((error: unknown) => {
             errorLog.record('wipe', error);
-            session.sync.status.setState({ failure: 'unexpected' });
+            sync.status.setState({ failure: 'unexpected' });
           });
         }
       });
-      set({ credentials, session, wasRemoved: false });
     }
 
     async function switchTo(credentials: Credentials): Promise<void> {
       await storeCredentials(keystore, credentials);
       await get().session?.close();
-      await enter(credentials);
+      await activate(credentials);
     }
 
-    async function leave(wasRemoved: boolean): Promise<void> {
+    async function signOut({ wasRemoved }: { wasRemoved: boolean }): Promise<void> {
       const { credentials, session } = get();
       if (!credentials) {
         return;
@@ -79,7 +83,7 @@ export function createAuthStore(services: DeviceServices, errorLog: ErrorLog): S
       resume: () =>
         enqueue(async () => {
           if (!get().credentials) {
-            await enter(await readCredentials(keystore));
+            await activate(await readCredentials(keystore));
           }
         }),
       requestCode: (email) => requestCode(publicClient, email),
@@ -94,7 +98,7 @@ export function createAuthStore(services: DeviceServices, errorLog: ErrorLog): S
           await enqueue(() => switchTo({ ...credentials, ...membership }));
         }
       },
-      signOut: () => enqueue(() => leave(false)),
+      signOut: () => enqueue(() => signOut({ wasRemoved: false })),
     };
   });
 }

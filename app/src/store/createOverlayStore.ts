@@ -9,51 +9,52 @@ type Toast = { message: string; onUndo?(): void } | { failure: AppErrorCode };
 export interface Overlays {
   sheets: { id: number; content: ReactNode }[];
   toast?: Toast;
-  /** Goes up whenever what lies under her finger has just changed. */
-  sceneChanges: number;
-  /** True for a moment after each change, when taps are ignored. */
-  isShielded: boolean;
+  /** How often taps have been blocked. Each new block restarts the timer that ends it. */
+  tapBlockCount: number;
+  /** True for a moment after a sheet opens or closes. */
+  areTapsBlocked: boolean;
   openSheet(render: (close: () => void) => ReactNode): void;
   closeAllSheets(): void;
-  /** Swallows the second half of a double tap, which would land on whatever came next. */
+  /** Blocks taps briefly, so that the second tap of a double tap does not hit the next screen. */
   guardAgainstDoubleTap(): void;
   showToast(message: string, onUndo?: () => void): void;
-  /** For news that must not take away her chance to undo. */
-  showToastIfFree(message: string): void;
+  /** Never replaces a toast, which may be offering Undo. */
+  showToastIfNoneShown(message: string): void;
   /** Logs the error and shows it in a toast. */
   showError(error: unknown, source?: ErrorSource): void;
   hideToast(): void;
-  /** On another screen, she could take it to be about another woman. */
-  withdrawUndo(): void;
+  /** Called on navigation, since on another screen Undo could seem to be about another case. */
+  hideUndoToast(): void;
 }
 
 export function createOverlayStore(errorLog: ErrorLog): StoreApi<Overlays> {
+  let lastSheetId = 0;
   return createStore<Overlays>((set, get) => {
-    const changeScene = (changes?: Partial<Overlays>) =>
-      set({ ...changes, isShielded: true, sceneChanges: get().sceneChanges + 1 });
+    const blockTaps = () => set({ areTapsBlocked: true, tapBlockCount: get().tapBlockCount + 1 });
     return {
       sheets: [],
-      sceneChanges: 0,
-      isShielded: false,
+      tapBlockCount: 0,
+      areTapsBlocked: false,
       openSheet(render) {
-        const id = get().sceneChanges;
-        const close = () =>
-          changeScene({ sheets: get().sheets.filter((sheet) => sheet.id !== id) });
-        changeScene({
-          sheets: [...get().sheets, { id, content: render(close) }],
-          toast: undefined,
-        });
+        lastSheetId += 1;
+        const id = lastSheetId;
+        function close(): void {
+          set({ sheets: get().sheets.filter((sheet) => sheet.id !== id) });
+          blockTaps();
+        }
+        set({ sheets: [...get().sheets, { id, content: render(close) }], toast: undefined });
+        blockTaps();
       },
       closeAllSheets: () => set({ sheets: [] }),
-      guardAgainstDoubleTap: () => changeScene(),
+      guardAgainstDoubleTap: blockTaps,
       showToast: (message, onUndo) => set({ toast: { message, onUndo } }),
-      showToastIfFree: (message) => set({ toast: get().toast ?? { message } }),
+      showToastIfNoneShown: (message) => set({ toast: get().toast ?? { message } }),
       showError(error, source = 'action') {
         errorLog.record(source, error);
         set({ toast: { failure: errorCodeOf(error) } });
       },
       hideToast: () => set({ toast: undefined }),
-      withdrawUndo() {
+      hideUndoToast() {
         const { toast } = get();
         if (toast && 'onUndo' in toast && toast.onUndo) {
           set({ toast: undefined });

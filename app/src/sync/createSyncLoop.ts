@@ -15,17 +15,18 @@ export interface SyncStatus {
 
 export interface SyncLoop {
   status: StoreApi<SyncStatus>;
-  /** Settles after a sync that began no earlier than the call. A failure goes into `status`. */
+  /** Resolves after a sync that began no earlier than the call. A failure goes into `status`. */
   syncNow(): Promise<void>;
   setOnline(isOnline: boolean): void;
-  /** Syncs now and from then on, backing off while it fails. Returns how to let it rest. */
+  /** Syncs now and then on a timer, backing off while it fails. Returns a function that pauses it. */
   keepSyncing(): () => void;
+  /** Prevents further syncs, and resolves when the one under way has ended. */
   stop(): Promise<void>;
 }
 
 const IDLE_INTERVAL = 15_000;
-const FIRST_RETRY = 5_000;
-const LONGEST_RETRY = 5 * MINUTE;
+const FIRST_RETRY_DELAY = 5_000;
+const MAX_RETRY_DELAY = 5 * MINUTE;
 const CLOCK_TOLERANCE = 2 * MINUTE;
 
 export function createSyncLoop(
@@ -41,14 +42,15 @@ export function createSyncLoop(
     syncedAt,
   }));
   const enqueue = createQueue();
-  let waiting: Promise<void> | undefined;
+  let latestSync = Promise.resolve();
+  let isSyncQueued = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failuresInARow = 0;
-  let repeats = false;
+  let isRepeating = false;
   let isStopped = false;
 
   async function run(): Promise<void> {
-    waiting = undefined;
+    isSyncQueued = false;
     clearTimeout(timer);
     if (isStopped) {
       return;
@@ -70,15 +72,18 @@ export function createSyncLoop(
       failuresInARow += 1;
       status.setState({ isSyncing: false, failure: isStopped ? undefined : errorCodeOf(error) });
     }
-    if (repeats && !isStopped) {
-      const backoff = Math.min(FIRST_RETRY * 2 ** (failuresInARow - 1), LONGEST_RETRY);
+    if (isRepeating && !isStopped) {
+      const backoff = Math.min(FIRST_RETRY_DELAY * 2 ** (failuresInARow - 1), MAX_RETRY_DELAY);
       timer = setTimeout(syncNow, failuresInARow > 0 ? backoff : IDLE_INTERVAL);
     }
   }
 
   function syncNow(): Promise<void> {
-    waiting ??= enqueue(run);
-    return waiting;
+    if (!isSyncQueued) {
+      isSyncQueued = true;
+      latestSync = enqueue(run);
+    }
+    return latestSync;
   }
 
   return {
@@ -92,16 +97,17 @@ export function createSyncLoop(
       }
     },
     keepSyncing() {
-      repeats = true;
+      isRepeating = true;
       syncNow();
       return () => {
-        repeats = false;
+        isRepeating = false;
         clearTimeout(timer);
       };
     },
     stop() {
       isStopped = true;
-      return syncNow();
+      clearTimeout(timer);
+      return latestSync;
     },
   };
 }

@@ -1,4 +1,4 @@
-/** Danger and caution mean clinical danger or lateness, and nothing else. */
+/** `danger` and `warning` mean clinical danger or lateness, and nothing else. */
 export const lightColors = {
   background: '#FAF7F2',
   surface: '#FFFFFF',
@@ -15,7 +15,7 @@ export const lightColors = {
   onDanger: '#FFFFFF',
   warning: '#8A4B00',
   warningLight: '#FDEFD6',
-  /** Something that she must put right: a refused value, a conflict, a wrong clock. */
+  /** A problem that is not clinical: an invalid value, a conflict, a wrong clock. */
   info: '#5B3A9E',
   infoLight: '#EFE9FA',
   inverse: '#1D2326',
@@ -49,7 +49,7 @@ export const darkColors: Colors = {
   backdrop: 'rgba(0, 0, 0, 0.7)',
 };
 
-/** A ground and the ink that reads on it. */
+/** A background colour, and a text colour with enough contrast on it. */
 export const VARIANTS = {
   neutral: { background: 'surfaceSecondary', foreground: 'text' },
   soft: { background: 'primaryLight', foreground: 'primary' },

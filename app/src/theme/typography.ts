@@ -8,7 +8,7 @@ export const fonts = {
 };
 
 /** Past this, the entry sheet and the chart no longer fit a small phone. */
-export const LARGEST_TEXT_SCALE = 1.4;
+export const MAX_TEXT_SCALE = 1.4;
 
 export const textStyles = StyleSheet.create({
   entry: { fontFamily: fonts.bold, fontSize: 42, fontVariant: ['tabular-nums'] },

@@ -6,10 +6,14 @@ import type { ChartModel } from '../chartModel';
 import { label, path, type ChartColor, type Panel, type Point, type Shape } from '../shapes';
 
 const ROWS = 5;
+const TYPICAL_COUNT = 3;
 const SQUARE_HEIGHT = 13;
 
 /** Room above the squares for the number of a count that does not fit. */
 const TOP = 12;
+
+/** Stands for "too many to count". It exceeds any count, so that it wins a shared cell. */
+const TOO_MANY_TO_COUNT = 99;
 
 /** Contractions too many to count have no duration, so their squares stay empty. */
 type Shading = 'dotted' | 'hatched' | 'solid' | 'empty';
@@ -83,7 +87,7 @@ export function contractionsPanel(model: ChartModel): Panel {
     .map((reading) => {
       const { id, at } = reading;
       const counted = isMeasured(reading, 'contraction') ? reading : undefined;
-      const count = counted?.count ?? Infinity;
+      const count = counted?.count ?? TOO_MANY_TO_COUNT;
       const shading = counted ? shadingOf(counted.seconds) : 'empty';
       return {
         id,
@@ -91,7 +95,7 @@ export function contractionsPanel(model: ChartModel): Panel {
         count,
         shading,
         isAbnormal: abnormalIds.has(id),
-        concern: Math.abs(count - 3),
+        concern: Math.abs(count - TYPICAL_COUNT),
       };
     });
   const cells = cellsOf(axis, contractions);
@@ -110,7 +114,7 @@ export function contractionsPanel(model: ChartModel): Panel {
     .filter(({ shown }) => shown.count === 0 || shown.count > ROWS)
     .map(({ x, width, shown: { count, isAbnormal } }) =>
       label(
-        count === Infinity ? '>6' : String(count),
+        count === TOO_MANY_TO_COUNT ? '>6' : String(count),
         { x: x + width / 2, y: topOf(count) - 6 },
         { color: isAbnormal ? 'danger' : 'text' },
       ),

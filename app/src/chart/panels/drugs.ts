@@ -7,22 +7,22 @@ import { label, path, type Panel } from '../shapes';
 
 const TOP = 2;
 const BOTTOM = 80;
-const MOST_LETTERS = 13;
+const MAX_LETTERS = 13;
 
-/** An entry in words. The chart has room only for its start. */
-export function isWrittenOut({ entity, record }: Entry): boolean {
+/** A note or a drug. The chart has room for only the start of its text. */
+export function isFreeText({ entity, record }: Entry): boolean {
   return entity === 'note' || (entity === 'medication' && !isInfusion(record));
 }
 
 /** It cuts between words where it can, since half of a dose would read as another dose. */
 function shorten(text: string): string {
   const letters = [...text.replace(/\s+/g, ' ')];
-  const start = letters.slice(0, MOST_LETTERS + 1).join('');
-  return letters.length > MOST_LETTERS ? `${start.replace(/ \S*$/, '')}…` : start;
+  const start = letters.slice(0, MAX_LETTERS + 1).join('');
+  return letters.length > MAX_LETTERS ? `${start.replace(/ \S*$/, '')}…` : start;
 }
 
 export function drugsPanel({ axis, entries, locale }: ChartModel): Panel {
-  const given = entries.filter(isWrittenOut).map((entry) => ({
+  const given = entries.filter(isFreeText).map((entry) => ({
     id: entry.record.id,
     at: entry.at,
     text: entry.entity === 'note' ? entry.record.text : describeRecord(entry, locale),

@@ -1,6 +1,6 @@
 import { AXIS_MARGIN } from '../axis';
-import { beats } from '../beats';
-import { graph, marginLabel, ruleAcross } from '../grid';
+import { heartRateLine } from '../heartRateLine';
+import { graph, horizontalLine, marginLabel } from '../grid';
 import { box } from '../marks';
 import type { ChartModel } from '../chartModel';
 import { backdrop, combine, path, type Panel } from '../shapes';
@@ -24,12 +24,12 @@ export function heartRatePanel(model: ChartModel): Panel {
       backdrop(
         path([normalBand], { fill: 'primaryLight' }),
         rates.grid,
-        path([ruleAcross(axis, yOf(100)), ruleAcross(axis, yOf(180))], {
+        path([horizontalLine(axis, yOf(100)), horizontalLine(axis, yOf(180))], {
           stroke: 'textSecondary',
           width: 1.5,
         }),
       ),
-      ...fetuses.map((fetus) => beats(model, rates, 'fhr', fetus)),
+      ...fetuses.map((fetus) => heartRateLine(model, rates, 'fhr', fetus)),
     ),
   };
 }

@@ -1,54 +1,73 @@
 import { isMeasured, type Reading } from '@lahira/domain';
 import { xOf } from '../axis';
-import { beats, edgeNote, OFF_SCALE } from '../beats';
+import { heartRateLine } from '../heartRateLine';
+import { edgeLabel, offScaleMark } from '../offScale';
 import { graph, marginLabel, type Graph } from '../grid';
 import { circle, doubleArrow } from '../marks';
 import type { ChartModel } from '../chartModel';
-import { backdrop, combine, path, type Drawing, type Panel } from '../shapes';
+import {
+  backdrop,
+  combine,
+  path,
+  type Drawing,
+  type Panel,
+  type Point,
+  type Shape,
+} from '../shapes';
 
-function pressureOf(reading: Reading): { high: number; low: number; text: string } | undefined {
+interface ArrowPosition {
+  y: number;
+  bottom: number;
+  /** Written at the end of an arrow that runs off the scale. */
+  edge?: { text: string; y: number };
+}
+
+function arrowPositionOf(reading: Reading, vitals: Graph): ArrowPosition | undefined {
   if (isMeasured(reading, 'bp')) {
     const { systolic, diastolic } = reading;
-    return { high: systolic, low: diastolic, text: `${systolic}/${diastolic}` };
+    const y = vitals.yOf(systolic);
+    const bottom = vitals.yOf(diastolic);
+    const text = `${systolic}/${diastolic}`;
+    if (!vitals.isInRange(systolic)) {
+      return { y, bottom, edge: { text, y } };
+    }
+    if (!vitals.isInRange(diastolic)) {
+      return { y, bottom, edge: { text, y: bottom } };
+    }
+    return { y, bottom };
   }
   if (reading.type === 'bp') {
-    const { value, text } = OFF_SCALE[reading.offScale];
-    return { high: value, low: value, text };
+    const { y, symbol } = offScaleMark(reading.offScale, vitals);
+    return { y, bottom: y, edge: { text: symbol, y } };
   }
   return undefined;
 }
 
 function bloodPressures({ axis, readings, abnormalIds }: ChartModel, vitals: Graph): Drawing {
-  const arrows = readings.flatMap((reading) => {
-    const pressure = pressureOf(reading);
-    if (!pressure) {
-      return [];
-    }
-    const place = {
-      x: xOf(axis, reading.at),
-      y: vitals.yOf(pressure.high),
-      bottom: vitals.yOf(pressure.low),
-    };
-    return { ...pressure, ...place, ids: [reading.id], isAbnormal: abnormalIds.has(reading.id) };
-  });
-  const drawn = (abnormal: boolean) =>
-    arrows
-      .filter(({ isAbnormal }) => isAbnormal === abnormal)
-      .map((arrow) => doubleArrow(arrow, arrow.bottom));
-  const notes = arrows
-    .filter(({ high, low }) => !vitals.holds(high) || !vitals.holds(low))
-    .map(({ text, x, y, bottom, high, isAbnormal }) =>
-      edgeNote(text, { x, y: vitals.holds(high) ? bottom : y }, vitals, isAbnormal),
-    );
+  const arrows = readings
+    .map((reading) => {
+      const position = arrowPositionOf(reading, vitals);
+      if (!position) {
+        return undefined;
+      }
+      const { id, at } = reading;
+      return { ...position, x: xOf(axis, at), ids: [id], isAbnormal: abnormalIds.has(id) };
+    })
+    .filter((arrow) => arrow !== undefined);
+  const draw = (arrow: Point & ArrowPosition) => doubleArrow(arrow, arrow.bottom);
+  const normal = arrows.filter(({ isAbnormal }) => !isAbnormal).map(draw);
+  const abnormal = arrows.filter(({ isAbnormal }) => isAbnormal).map(draw);
 
-  return {
-    shapes: [
-      ...path(drawn(false), { stroke: 'text', width: 1.5 }),
-      ...path(drawn(true), { stroke: 'danger', width: 2.6 }),
-      ...notes,
-    ],
-    targets: arrows,
-  };
+  const shapes: Shape[] = [
+    ...path(normal, { stroke: 'text', width: 1.5 }),
+    ...path(abnormal, { stroke: 'danger', width: 2.6 }),
+  ];
+  for (const { x, edge, isAbnormal } of arrows) {
+    if (edge) {
+      shapes.push(edgeLabel(edge.text, { x, y: edge.y }, vitals, isAbnormal));
+    }
+  }
+  return { shapes, targets: arrows };
 }
 
 export function vitalsPanel(model: ChartModel): Panel {
@@ -65,6 +84,10 @@ export function vitalsPanel(model: ChartModel): Panel {
       ...path([doubleArrow({ x: -27, y: yOf(98) }, yOf(68))], { stroke: 'text', width: 1.5 }),
       ...vitals.numbers,
     ],
-    ...combine(backdrop(vitals.grid), bloodPressures(model, vitals), beats(model, vitals, 'pulse')),
+    ...combine(
+      backdrop(vitals.grid),
+      bloodPressures(model, vitals),
+      heartRateLine(model, vitals, 'pulse'),
+    ),
   };
 }

@@ -10,10 +10,10 @@ interface Props {
   scale?: number;
 }
 
-export const PanelStack = memo(({ panels, ...stretch }: Props) => (
+export const PanelStack = memo(({ panels, ...viewport }: Props) => (
   <View>
     {panels.map(({ name, shapes, height }) => (
-      <Shapes key={name} testID={`panel-${name}`} shapes={shapes} height={height} {...stretch} />
+      <Shapes key={name} testID={`panel-${name}`} shapes={shapes} height={height} {...viewport} />
     ))}
   </View>
 ));

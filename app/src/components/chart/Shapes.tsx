@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import Svg, { Path, Text } from 'react-native-svg';
-import { mergeFigures, type FigureRun } from '@chart/mergeFigures';
+import { batchLabels, type LabelBatch } from '@chart/batchLabels';
 import type { Shape } from '@chart/shapes';
 import { pathAttributes, textAttributes } from '@chart/svgAttributes';
 import { useTheme } from '@hooks/useTheme';
@@ -9,7 +9,7 @@ import { fonts } from '@theme/typography';
 
 interface Props {
   shapes: Shape[];
-  /** The stretch of the drawing that is shown. */
+  /** The x at which the visible part of the drawing starts. */
   left: number;
   width: number;
   height: number;
@@ -17,7 +17,7 @@ interface Props {
   testID?: string;
 }
 
-function draw(shape: Shape | FigureRun, key: number, colors: Colors) {
+function draw(shape: Shape | LabelBatch, key: number, colors: Colors) {
   if (shape.kind === 'path') {
     return <Path key={key} {...pathAttributes(shape, colors)} />;
   }
@@ -45,7 +45,7 @@ function ShapesView({ shapes, left, width, height, scale = 1, testID }: Props) {
       width={width * scale}
       height={height * scale}
       viewBox={`${left} 0 ${width} ${height}`}>
-      {mergeFigures(shapes).map((shape, index) => draw(shape, index, colors))}
+      {batchLabels(shapes).map((shape, index) => draw(shape, index, colors))}
     </Svg>
   );
 }

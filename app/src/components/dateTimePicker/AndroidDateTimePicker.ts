@@ -31,18 +31,22 @@ export function AndroidDateTimePicker({
   const cancel = useEffectEvent(onCancel);
 
   useEffect(() => {
-    let isWanted = true;
+    let isOpen = true;
     DateTimePickerAndroid.open({
       ...dialog,
       is24Hour: true,
       timeZoneName: timeZone,
       onValueChange: (_event, picked) => accept(picked),
       // Android also reports the dismissal that we ask for below.
-      onDismiss: () => isWanted && cancel(),
+      onDismiss() {
+        if (isOpen) {
+          cancel();
+        }
+      },
       onError: setFailure,
     });
     return () => {
-      isWanted = false;
+      isOpen = false;
       DateTimePickerAndroid.dismiss(dialog.mode);
     };
   }, [dialog, timeZone]);

@@ -9,7 +9,7 @@ import { Text } from './Text';
 
 export interface FieldProps {
   label: string;
-  /** A schema's `Problem` code. */
+  /** A validation code from a schema. */
   error?: string;
   isOptional?: boolean;
   /** Shares a row with other fields. */
@@ -43,12 +43,12 @@ export function FieldFrame({
   );
 }
 
-/** The outline of a box that she types in or picks into. */
+/** The outline of a text box or a picker. */
 export function useFieldBox(error?: string, isFocused = false): StyleProp<ViewStyle> {
   const { colors } = useTheme();
-  const calmBorder = isFocused ? colors.primary : colors.borderStrong;
+  const normalBorder = isFocused ? colors.primary : colors.borderStrong;
   const backgroundColor = error ? colors.infoLight : colors.surface;
-  return [styles.box, { borderColor: error ? colors.info : calmBorder, backgroundColor }];
+  return [styles.box, { borderColor: error ? colors.info : normalBorder, backgroundColor }];
 }
 
 const styles = StyleSheet.create({

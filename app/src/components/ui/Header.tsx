@@ -11,7 +11,7 @@ interface Props extends PropsWithChildren {
   subtitle?: string;
 }
 
-/** For a screen that was opened from another. */
+/** A header with a back button. */
 export function Header({ children, ...titles }: Props) {
   const navigation = useNavigation();
   const { words } = useLocale();
@@ -24,7 +24,7 @@ export function Header({ children, ...titles }: Props) {
   );
 }
 
-/** For a screen that has none behind it. */
+/** A large header with no back button. */
 export function TopHeader({ children, ...titles }: Props) {
   return (
     <View style={[styles.header, styles.top]}>

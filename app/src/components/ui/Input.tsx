@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme } from '@hooks/useTheme';
 import type { IconName } from '@theme/icons';
 import { size, space } from '@theme/metrics';
-import { fonts, LARGEST_TEXT_SCALE, textStyles } from '@theme/typography';
+import { fonts, MAX_TEXT_SCALE, textStyles } from '@theme/typography';
 import { FieldFrame, useFieldBox, type FieldProps } from './FieldFrame';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -24,7 +24,7 @@ export function Input({ label, error, isOptional, grow, unit, icon, ...input }: 
         <TextInput
           aria-label={label}
           autoCorrect={false}
-          maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
           placeholderTextColor={colors.textSecondary}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}

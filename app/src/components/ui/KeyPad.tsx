@@ -52,7 +52,7 @@ export function KeyPad({ label, showsLabel, keys, columns, variant = 'neutral' }
   );
 }
 
-// The gap between keys belongs to them, so that seven fit across a 360 dp phone at full size.
+// The gap is padding inside each key, so that seven 48 dp keys fit across a 360 dp phone.
 const styles = StyleSheet.create({
   pad: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -5 },
   label: { width: '100%', paddingHorizontal: 5 },

@@ -15,7 +15,7 @@ interface Props {
   action?: { label: string; onPress(): void };
 }
 
-/** A message on a tinted ground, with at most one thing to do about it. */
+/** A message on a tinted background, with an optional action. */
 export function Notice({ message, variant = 'info', icon = 'notice', action }: Props) {
   const { colors } = useTheme();
   const { background, foreground } = VARIANTS[variant];

@@ -9,24 +9,29 @@ import { ToastView } from './ToastView';
 /** Android's and iOS's own limit for the gap in a double tap. */
 const DOUBLE_TAP_GAP = 300;
 
-function DoubleTapShield() {
+function TapBlocker() {
   const { overlays } = useAppContext();
-  const { sceneChanges, isShielded } = useStore(overlays);
+  const { tapBlockCount, areTapsBlocked } = useStore(overlays);
   useEffect(() => {
-    const timer = setTimeout(() => overlays.setState({ isShielded: false }), DOUBLE_TAP_GAP);
+    const timer = setTimeout(() => overlays.setState({ areTapsBlocked: false }), DOUBLE_TAP_GAP);
     return () => clearTimeout(timer);
-  }, [overlays, sceneChanges]);
-  return isShielded && <View collapsable={false} style={StyleSheet.absoluteFill} />;
+  }, [overlays, tapBlockCount]);
+  return areTapsBlocked ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
 }
 
-/** Draws sheets and the toast over the screens. They go with it, and so with the user they were for. */
+/** Draws sheets and the toast over the screens. */
 export function OverlayHost({ children }: PropsWithChildren) {
   const sheets = useStore(useAppContext().overlays, (overlays) => overlays.sheets);
   const { closeAllSheets, hideToast } = useOverlays();
   const top = sheets.at(-1);
 
-  useEffect(() => closeAllSheets, [closeAllSheets]);
-  useEffect(() => hideToast, [hideToast]);
+  // Clear them on unmount, so that the next user does not see them.
+  useEffect(() => {
+    return () => {
+      closeAllSheets();
+      hideToast();
+    };
+  }, [closeAllSheets, hideToast]);
   useEffect(() => {
     if (top) {
       Keyboard.dismiss();
@@ -48,7 +53,7 @@ export function OverlayHost({ children }: PropsWithChildren) {
         </View>
       ))}
       <ToastView />
-      <DoubleTapShield />
+      <TapBlocker />
     </View>
   );
 }

@@ -16,7 +16,7 @@ interface Props extends PropsWithChildren {
   onClose(): void;
 }
 
-/** Open one with `openSheet`. It is no native modal, so toasts and other sheets can lie over it. */
+/** Open one with `openSheet`. It is not a native modal, so toasts and sheets can cover it. */
 export function Sheet({ title, subtitle, footer, onClose, children }: Props) {
   const { colors } = useTheme();
   const { words } = useLocale();
@@ -24,13 +24,13 @@ export function Sheet({ title, subtitle, footer, onClose, children }: Props) {
   const { top, right, bottom, left } = useSafeAreaInsets();
 
   const onBack = useEffectEvent(onClose);
-  useEffect(() => backButton.take(() => onBack()), [backButton]);
+  useEffect(() => backButton.intercept(() => onBack()), [backButton]);
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
       style={[
-        styles.scene,
+        styles.backdrop,
         {
           backgroundColor: colors.backdrop,
           paddingTop: top,
@@ -62,7 +62,7 @@ export function Sheet({ title, subtitle, footer, onClose, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  scene: { flex: 1, justifyContent: 'flex-end' },
+  backdrop: { flex: 1, justifyContent: 'flex-end' },
   sheet: { flexShrink: 1, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
   header: {
     flexDirection: 'row',

@@ -1,7 +1,7 @@
 import { Text as NativeText, type TextProps } from 'react-native';
 import { useTheme } from '@hooks/useTheme';
 import type { ColorName } from '@theme/colors';
-import { LARGEST_TEXT_SCALE, textStyles } from '@theme/typography';
+import { MAX_TEXT_SCALE, textStyles } from '@theme/typography';
 
 interface Props extends TextProps {
   variant?: keyof typeof textStyles;
@@ -13,7 +13,7 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
       style={[textStyles[variant], { color: colors[color], textAlign: align }, style]}
       {...props}
     />

@@ -20,7 +20,10 @@ export function ToastView() {
   const { top, right, bottom, left } = useSafeAreaInsets();
 
   useEffect(() => {
-    const timer = toast && setTimeout(hideToast, SHOWN_FOR);
+    if (!toast) {
+      return undefined;
+    }
+    const timer = setTimeout(hideToast, SHOWN_FOR);
     return () => clearTimeout(timer);
   }, [toast, hideToast]);
 

@@ -5,18 +5,18 @@ import { useLocale } from '@hooks/useLocale';
 import { useOverlays } from '@hooks/useOverlays';
 import { useServices } from '@hooks/useServices';
 
-/** Questions put in a sheet. Each settles with her answer. */
+/** Dialogs shown in a sheet. Each resolves with the answer. */
 export function useDialogs() {
   const { openSheet } = useOverlays();
   const { DateTimePicker } = useServices();
   const { timeZone, words } = useLocale();
 
-  function prompt<Answer>(render: (answer: (given: Answer) => void) => ReactNode): Promise<Answer> {
+  function prompt<Answer>(render: (answer: (value: Answer) => void) => ReactNode): Promise<Answer> {
     return new Promise((resolve) =>
       openSheet((close) =>
-        render((given) => {
+        render((value) => {
           close();
-          resolve(given);
+          resolve(value);
         }),
       ),
     );

@@ -19,10 +19,14 @@ const GREYS: Palette = {
   surface: '#fff',
 };
 
+function toKebabCase(name: string): string {
+  return name.replace(/[A-Z]/g, (capital) => `-${capital.toLowerCase()}`);
+}
+
 function attributesOf(attributes: Record<string, string | number | undefined>): string {
   return Object.entries(attributes)
     .filter(([, value]) => value !== undefined)
-    .map(([name, value]) => `${name.replace(/[A-Z]/g, '-$&').toLowerCase()}="${value}"`)
+    .map(([name, value]) => `${toKebabCase(name)}="${value}"`)
     .join(' ');
 }
 

@@ -1,7 +1,7 @@
 import { ACTIVE_PHASE_CM, HOUR, linesFrom, MINUTE, series, type Entry } from '@lahira/domain';
 import { endOf, isPlausible, type Axis } from '@chart/axis';
 import { drawPanels, type PlacedPanel } from '@chart/drawPanels';
-import { isWrittenOut } from '@chart/panels/drugs';
+import { isFreeText } from '@chart/panels/drugs';
 import { plotOf } from '@chart/chartModel';
 import type { DocumentData } from '../documentData';
 
@@ -9,7 +9,7 @@ const SHEET_HOURS = 16;
 const HOUR_WIDTH = 38;
 const GRID_STEP = 10;
 
-/** What she measured just before the first examination belongs on the chart with it. */
+/** A reading taken just before the first examination belongs on the chart with it. */
 const SAME_ROUND = 15 * MINUTE;
 
 export interface FrontSheet {
@@ -23,49 +23,52 @@ export interface FrontSheet {
  */
 export function frontSheetsOf({ labour, assessment, locale }: DocumentData): FrontSheet[] {
   const plot = plotOf(labour);
-  const { admittedAt, lastBirthAt = Infinity } = assessment.milestones;
+  const { admittedAt, lastBirthAt } = assessment.milestones;
   const first = assessment.progress?.start;
   const start = first ? first.at - (first.cm - ACTIVE_PHASE_CM) * HOUR : admittedAt;
   const isCharted = (at: number) =>
     first !== undefined &&
     at >= first.at - SAME_ROUND &&
-    at <= lastBirthAt &&
+    (lastBirthAt === undefined || at <= lastBirthAt) &&
     isPlausible(at, first.at);
   const lastCharted = Math.max(start, ...plot.entries.map(({ at }) => at).filter(isCharted));
   const lines = linesFrom({ at: start, cm: ACTIVE_PHASE_CM });
 
-  return series(Math.floor((lastCharted - start) / HOUR / SHEET_HOURS) + 1, 0, SHEET_HOURS).map(
-    (hoursBefore) => {
-      const axis = {
-        start: start + hoursBefore * HOUR,
-        hours: SHEET_HOURS,
-        hourWidth: HOUR_WIDTH,
-        hoursBefore,
-        isUntimed: !first,
-      };
-      const isOnSheet = ({ at }: { at: number }) =>
-        isCharted(at) && Math.max(at, start) >= axis.start && at < endOf(axis);
-      const panels = drawPanels({
-        readings: plot.readings.filter(isOnSheet),
-        infusions: plot.infusions.filter(isOnSheet),
-        entries: plot.entries.filter(isOnSheet),
-        abnormalIds: plot.abnormalIds,
-        lines: hoursBefore === 0 ? lines : undefined,
-        axis,
-        gridStep: GRID_STEP,
-        locale,
-      });
-      return { axis, panels };
-    },
-  );
+  const sheetCount = Math.floor((lastCharted - start) / HOUR / SHEET_HOURS) + 1;
+
+  return series(sheetCount, 0, SHEET_HOURS).map((hoursBefore) => {
+    const axis = {
+      start: start + hoursBefore * HOUR,
+      hours: SHEET_HOURS,
+      hourWidth: HOUR_WIDTH,
+      hoursBefore,
+      isUntimed: !first,
+    };
+    const isOnSheet = ({ at }: { at: number }) =>
+      isCharted(at) && Math.max(at, start) >= axis.start && at < endOf(axis);
+    const panels = drawPanels({
+      readings: plot.readings.filter(isOnSheet),
+      infusions: plot.infusions.filter(isOnSheet),
+      entries: plot.entries.filter(isOnSheet),
+      abnormalIds: plot.abnormalIds,
+      lines: hoursBefore === 0 ? lines : undefined,
+      axis,
+      gridStep: GRID_STEP,
+      locale,
+    });
+    return { axis, panels };
+  });
 }
 
 /** The entries that no sheet shows in full: off the sheets, sharing a cell, or cut short. */
 export function entriesNotShown(entries: Entry[], sheets: FrontSheet[]): Entry[] {
   const targets = sheets.flatMap(({ panels }) => panels.flatMap((panel) => panel.targets));
   const drawn = new Set(targets.flatMap(({ ids }) => ids));
-  const crowded = new Set(targets.flatMap(({ ids }) => (ids.length > 1 ? ids : [])));
+  const sharingACell = new Set(
+    targets.filter(({ ids }) => ids.length > 1).flatMap(({ ids }) => ids),
+  );
   return entries.filter(
-    (entry) => !drawn.has(entry.record.id) || crowded.has(entry.record.id) || isWrittenOut(entry),
+    (entry) =>
+      !drawn.has(entry.record.id) || sharingACell.has(entry.record.id) || isFreeText(entry),
   );
 }

@@ -4,8 +4,8 @@ import { drawPanels } from '@chart/drawPanels';
 import { plotOf } from '@chart/chartModel';
 import type { Locale } from '@i18n/locale';
 
-const LEAST_WIDTH = 560;
-const LEAST_HOUR_WIDTH = 32;
+const MIN_WIDTH = 560;
+const MIN_HOUR_WIDTH = 32;
 
 /** The whole labour as one picture. */
 export function referralChart(labour: Labour, locale: Locale) {
@@ -15,6 +15,6 @@ export function referralChart(labour: Labour, locale: Locale) {
     plot.entries.map(({ at }) => at),
     12,
   );
-  const axis = { ...span, hourWidth: Math.max(LEAST_HOUR_WIDTH, LEAST_WIDTH / span.hours) };
+  const axis = { ...span, hourWidth: Math.max(MIN_HOUR_WIDTH, MIN_WIDTH / span.hours) };
   return { axis, panels: drawPanels({ ...plot, axis, gridStep: 10, locale }) };
 }

@@ -1,7 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { queryKeys } from '@api/queryKeys';
 
-/** Settles once every screen that shows these cases has read them again. */
+/** Resolves once every screen that shows these cases has read them again. */
 export async function refreshCases(queryClient: QueryClient, caseIds: string[]): Promise<void> {
   // The audit comes over the network, which a save never waits for.
   caseIds.forEach((caseId) => queryClient.invalidateQueries({ queryKey: queryKeys.audit(caseId) }));

@@ -21,15 +21,15 @@ export function useLabour(caseId: string) {
 }
 
 function combineLabours(results: UseQueryResult<LocalLabour | null>[]) {
+  const labours = results.map(({ data }) => data);
+  const isLoaded = labours.every((labour) => labour !== undefined);
   return {
-    labours: results.some(({ data }) => data === undefined)
-      ? undefined
-      : results.flatMap(({ data }) => data ?? []),
+    labours: isLoaded ? labours.filter((labour) => labour !== null) : undefined,
     failed: results.find(({ error }) => error),
   };
 }
 
-/** Active labours and those with unsettled writes. Each is its own query, so a save reads one. */
+/** Active labours and those with unsynced writes. Each is its own query, so a save reads one. */
 export function useOpenLabours(): QueryState<LocalLabour[]> {
   const { db } = useSession();
   const ids = useQuery({ queryKey: queryKeys.openCaseIds, queryFn: () => openCaseIds(db) });

@@ -4,7 +4,7 @@ import type { ReminderPermission } from '@services/reminderScheduler';
 import { useIsForeground } from '../useIsForeground';
 import { useServices } from '../useServices';
 
-/** Asked again whenever she comes back, perhaps from the phone's settings. */
+/** Read again whenever the app returns to the foreground, perhaps from the phone's settings. */
 export function useMissingPermissions() {
   const { reminders } = useServices();
   return useQuery({
@@ -19,16 +19,21 @@ export function useRequestPermission() {
   const { reminders } = useServices();
   const queryClient = useQueryClient();
   const { mutate } = useMutation({
-    mutationFn: (lift: () => Promise<unknown>) => lift(),
+    mutationFn: (request: () => Promise<unknown>) => request(),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: queryKeys.missingPermissions }),
   });
+
+  async function askOrOpenSettings(permission: ReminderPermission): Promise<void> {
+    // Only notifications have a system dialog. Exact alarms are switched on in the settings.
+    if (permission === 'notifications' && (await reminders.permission()) === 'granted') {
+      return;
+    }
+    await reminders.openSettings(permission);
+  }
+
   return {
     askPermission: () => mutate(() => reminders.permission()),
-    lift: (permission: ReminderPermission) =>
-      mutate(async () => {
-        if (permission !== 'permission' || (await reminders.permission()) === 'denied') {
-          await reminders.openSettings(permission);
-        }
-      }),
+    askOrOpenSettings: (permission: ReminderPermission) =>
+      mutate(() => askOrOpenSettings(permission)),
   };
 }

@@ -56,7 +56,7 @@ export const accountWords = {
     overdueTitle: 'An observation is overdue',
     warningTitle: 'A labour needs your attention',
     body: 'Tap to open her partograph.',
-    permission: 'This phone will not ring: notifications are not allowed.',
+    notifications: 'This phone will not ring: notifications are not allowed.',
     exact_alarms: 'Reminders may come late: alarms are not allowed.',
     allow: 'Allow',
     test: 'Send a test reminder',

@@ -58,7 +58,7 @@ export const accountWords: typeof english = {
     overdueTitle: 'Ada observasi yang terlambat',
     warningTitle: 'Ada persalinan yang perlu perhatian',
     body: 'Ketuk untuk membuka partografnya.',
-    permission: 'Ponsel ini tidak akan berbunyi: notifikasi belum diizinkan.',
+    notifications: 'Ponsel ini tidak akan berbunyi: notifikasi belum diizinkan.',
     exact_alarms: 'Pengingat bisa terlambat: alarm belum diizinkan.',
     allow: 'Izinkan',
     test: 'Coba pengingat',

@@ -22,11 +22,11 @@ export function CaseListScreen() {
   const { facility } = useSession();
   const now = useNow();
   const query = useActiveLabours();
-  const ranked = (query.data ?? []).map((labour) => ({
+  const assessedCases = (query.data ?? []).map((labour) => ({
     caseId: labour.case.id,
     assessment: assessmentOf(labour, now),
   }));
-  const { order, isOutOfOrder, sortAgain } = useStableOrder(mostUrgentFirst(ranked));
+  const { order, isOutOfOrder, sortAgain } = useStableOrder(mostUrgentFirst(assessedCases));
 
   return (
     <Screen
@@ -58,7 +58,7 @@ export function CaseListScreen() {
       <QueryView query={query}>
         {(labours) => (
           <FlatList
-            data={order.flatMap((caseId) => labours.filter((labour) => labour.case.id === caseId))}
+            data={[...labours].sort((a, b) => order.indexOf(a.case.id) - order.indexOf(b.case.id))}
             keyExtractor={(labour) => labour.case.id}
             renderItem={({ item }) => <CaseCard labour={item} />}
             ListEmptyComponent={<EmptyMessage icon="labours" message={words.empty} />}

@@ -1,26 +1,33 @@
 import type { Assessment } from '@lahira/domain';
 
-export interface Ranked {
+export interface AssessedCase {
   caseId: string;
   assessment: Pick<Assessment, 'warnings' | 'due'>;
 }
 
-function gravityOf({ warnings }: Ranked['assessment']): number {
-  const scores = warnings.map(({ state, urgent }) =>
-    state === 'resolved' ? 0 : 1 + Number(state === 'open') + 2 * Number(urgent),
+const SEVERITY = {
+  urgent: { open: 4, acknowledged: 3, resolved: 0 },
+  notUrgent: { open: 2, acknowledged: 1, resolved: 0 },
+};
+
+function highestSeverity({ assessment }: AssessedCase): number {
+  const severities = assessment.warnings.map(({ state, urgent }) =>
+    urgent ? SEVERITY.urgent[state] : SEVERITY.notUrgent[state],
   );
-  return Math.max(0, ...scores);
+  return Math.max(0, ...severities);
 }
 
 /** Urgent warnings first, then other warnings, then whoever is due the soonest. */
-export function mostUrgentFirst(cases: Ranked[]): string[] {
-  const nextDue = ({ assessment }: Ranked) => assessment.due[0]?.at ?? 0;
+export function mostUrgentFirst(cases: AssessedCase[]): string[] {
+  const nextDue = ({ assessment }: AssessedCase) => assessment.due[0]?.at ?? 0;
   return [...cases]
-    .sort((a, b) => gravityOf(b.assessment) - gravityOf(a.assessment) || nextDue(a) - nextDue(b))
+    .sort((a, b) => highestSeverity(b) - highestSeverity(a) || nextDue(a) - nextDue(b))
     .map(({ caseId }) => caseId);
 }
 
-/** The order that she is looking at, with new cases at the end, where they move no other. */
-export function keepingPlaces(shown: string[], wanted: string[]): string[] {
-  return [...new Set([...shown.filter((caseId) => wanted.includes(caseId)), ...wanted])];
+/** The order on screen, with new cases added at the end so that no card moves. */
+export function appendNewCases(shown: string[], sorted: string[]): string[] {
+  const remaining = shown.filter((caseId) => sorted.includes(caseId));
+  const added = sorted.filter((caseId) => !shown.includes(caseId));
+  return [...remaining, ...added];
 }

@@ -2,18 +2,19 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useIsForeground } from '@hooks/useIsForeground';
 import { useIsScreenCovered } from '@hooks/useOverlays';
-import { keepingPlaces } from './caseOrder';
+import { appendNewCases } from './caseOrder';
 
-/** A card must never move under her finger, so the list is sorted only while she cannot tap it. */
-export function useStableOrder(wanted: string[]) {
+/** Sorts only while the list cannot be tapped, so that a tap never lands on a card that just moved. */
+export function useStableOrder(sorted: string[]) {
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   const isCovered = useIsScreenCovered();
-  const [shown, setShown] = useState(wanted);
+  const [shown, setShown] = useState(sorted);
 
-  const order = isFocused && isForeground && !isCovered ? keepingPlaces(shown, wanted) : wanted;
+  const canBeTapped = isFocused && isForeground && !isCovered;
+  const order = canBeTapped ? appendNewCases(shown, sorted) : sorted;
   if (order.join() !== shown.join()) {
     setShown(order);
   }
-  return { order, isOutOfOrder: order.join() !== wanted.join(), sortAgain: () => setShown(wanted) };
+  return { order, isOutOfOrder: order.join() !== sorted.join(), sortAgain: () => setShown(sorted) };
 }

@@ -19,13 +19,12 @@ export function JoinCodeCard({ joinCode }: { joinCode: string }) {
   const invite = useAction(() => share.text(words.invitation(facility.name, joinCode)));
 
   async function replace(): Promise<void> {
-    if (
-      await dialogs.confirm({
-        title: words.newCode,
-        message: words.newCodeMessage,
-        yes: words.newCode,
-      })
-    ) {
+    const isConfirmed = await dialogs.confirm({
+      title: words.newCode,
+      message: words.newCodeMessage,
+      yes: words.newCode,
+    });
+    if (isConfirmed) {
       replaceJoinCode();
     }
   }

@@ -24,13 +24,12 @@ export function MemberSheet({ member: { id, name, role }, close }: Props) {
   }
 
   async function remove(): Promise<void> {
-    if (
-      await dialogs.confirm({
-        title: words.remove,
-        message: words.removeMessage(name),
-        yes: words.removeNow,
-      })
-    ) {
+    const isConfirmed = await dialogs.confirm({
+      title: words.remove,
+      message: words.removeMessage(name),
+      yes: words.removeNow,
+    });
+    if (isConfirmed) {
       changes.remove(id);
       close();
     }

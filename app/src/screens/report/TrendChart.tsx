@@ -7,7 +7,7 @@ import { useLocale } from '@hooks/useLocale';
 import { useTheme } from '@hooks/useTheme';
 import { space } from '@theme/metrics';
 
-const TALLEST_BAR = 80;
+const MAX_BAR_HEIGHT = 80;
 
 export function TrendChart({
   report,
@@ -18,7 +18,7 @@ export function TrendChart({
 }) {
   const { words, format } = useLocale();
   const { colors } = useTheme();
-  const most = Math.max(1, ...report.trend.map(({ cases }) => cases));
+  const maxCases = Math.max(1, ...report.trend.map(({ cases }) => cases));
 
   return (
     <Card title={words.report.trend}>
@@ -34,7 +34,7 @@ export function TrendChart({
               style={[
                 styles.bar,
                 {
-                  height: (TALLEST_BAR * cases) / most,
+                  height: (MAX_BAR_HEIGHT * cases) / maxCases,
                   backgroundColor: month === report.month ? colors.primary : colors.borderStrong,
                 },
               ]}

@@ -22,7 +22,7 @@ export function ReminderSettings() {
   const { reminders, now } = useServices();
   const { showToast } = useOverlays();
   const { data: missingPermissions = [] } = useMissingPermissions();
-  const { lift } = useRequestPermission();
+  const { askOrOpenSettings } = useRequestPermission();
   const isOn = usePreference('remindersOn');
   const change = useChangePreferences();
 
@@ -56,10 +56,10 @@ export function ReminderSettings() {
           <Notice
             key={permission}
             message={words[permission]}
-            action={{ label: words.allow, onPress: () => lift(permission) }}
+            action={{ label: words.allow, onPress: () => askOrOpenSettings(permission) }}
           />
         ))}
-      {isOn && !missingPermissions.includes('permission') && (
+      {isOn && !missingPermissions.includes('notifications') && (
         <Button size="sm" variant="soft" label={words.test} onPress={sendTest.run} />
       )}
     </Card>

@@ -42,7 +42,7 @@ it("leads to the phone's settings when notifications are refused", async () => {
 
   await tap('Allow');
 
-  expect(reminders.settingsOpened).toEqual(['permission']);
+  expect(reminders.settingsOpened).toEqual(['notifications']);
 });
 
 it('sends a test reminder', async () => {

@@ -25,10 +25,10 @@ import { useLocale } from '@hooks/useLocale';
 import { useAuth } from '@hooks/useAuth';
 import { StepScreen } from './StepScreen';
 
-const WAYS = ['join', 'create'] as const;
-type Way = (typeof WAYS)[number];
+const MODES = ['join', 'create'] as const;
+type Mode = (typeof MODES)[number];
 
-const SCHEMAS: Record<Way, z.ZodType<Enrolment, Fields>> = {
+const SCHEMAS: Record<Mode, z.ZodType<Enrolment, Fields>> = {
   join: formSchemaOf(joinFacilityRequestSchema),
   create: formSchemaOf(createFacilityRequestSchema),
 };
@@ -43,8 +43,9 @@ export function SetUpScreen() {
   const { words } = useLocale();
   const { setUp } = words;
   const { credentials, enrol, signOut } = useAuth();
-  const [way, setWay] = useState<Way>('join');
-  const form = useForm({ resolver: zodResolver(SCHEMAS[way]), defaultValues: startingValues() });
+  const [mode, setMode] = useState<Mode>('join');
+  const form = useForm({ resolver: zodResolver(SCHEMAS[mode]), defaultValues: startingValues() });
+  const changeEmail = useAction(signOut);
 
   return (
     <StepScreen
@@ -56,12 +57,12 @@ export function SetUpScreen() {
       <TextField isOptional name="regNumber" label={setUp.regNumber} autoCapitalize="characters" />
       <ChoiceGroup
         label={setUp.facility}
-        options={WAYS}
+        options={MODES}
         labelOf={(option) => setUp[option]}
-        chosen={[way]}
-        onPress={setWay}
+        chosen={[mode]}
+        onPress={setMode}
       />
-      {way === 'join' ? (
+      {mode === 'join' ? (
         <TextField name="joinCode" label={words.members.joinCode} autoCapitalize="characters" />
       ) : (
         <>
@@ -76,14 +77,9 @@ export function SetUpScreen() {
         </>
       )}
       <Text variant="small" color="textSecondary">
-        {way === 'join' ? setUp.joinHint : setUp.createHint}
+        {mode === 'join' ? setUp.joinHint : setUp.createHint}
       </Text>
-      <Button
-        size="sm"
-        variant="ghost"
-        label={words.signIn.otherEmail}
-        onPress={useAction(signOut).run}
-      />
+      <Button size="sm" variant="ghost" label={words.signIn.otherEmail} onPress={changeEmail.run} />
     </StepScreen>
   );
 }

@@ -17,7 +17,7 @@ interface Props<FormValues extends FieldValues, Checked> extends PropsWithChildr
   onSubmit(values: Checked): Promise<void>;
 }
 
-/** One step of signing in. A failure stays on screen, with what she typed, until she tries again. */
+/** One step of signing in. A failure and the typed values stay on screen until the next try. */
 export function StepScreen<FormValues extends FieldValues, Checked>({
   form,
   header,

@@ -33,11 +33,9 @@ export function useChart(labour: LocalLabour, zoom: number) {
     );
   }, [labour, plot, axis, locale]);
 
-  // Early in the active phase the view leans ahead, so that it holds both lines.
-  const focusAt = Math.max(
-    present,
-    labour.outcome ? present : (plot.lines?.action.from.at ?? present),
-  );
+  // Early in the active phase, scroll ahead of the present so that the action line is in view.
+  const actionLineAt = plot.lines?.action.from.at ?? present;
+  const focusAt = labour.outcome ? present : Math.max(present, actionLineAt);
 
   return { axis, panels, present, focusAt, lastEntryAt: times.at(-1) };
 }

@@ -5,7 +5,7 @@ import { timeAt, xOf, type Axis } from '@chart/axis';
 /** Android draws each Svg into one bitmap, and a very wide one crashes. */
 export const TILE_WIDTH = 1100;
 
-/** Where in the view the time of interest sits: most of what matters lies before it. */
+/** How far across the view the focused time sits. Most readings lie before it. */
 const FOCUS = 0.8;
 
 /** Sideways scrolling that keeps its place in time when the chart is zoomed. */

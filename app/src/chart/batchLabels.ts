@@ -1,9 +1,9 @@
 import { groupBy } from '@lahira/domain';
 import type { Shape, TextShape } from './shapes';
 
-/** Many short figures as one text, with a place for each character. */
-export interface FigureRun extends Pick<TextShape, 'text' | 'color' | 'size'> {
-  kind: 'figures';
+/** Many short labels as one SVG text, with a position for each character. */
+export interface LabelBatch extends Pick<TextShape, 'text' | 'color' | 'size'> {
+  kind: 'batch';
   x: number[];
   y: number[];
 }
@@ -39,7 +39,7 @@ const WIDTHS: Record<string, number> = {
 
 const ANCHOR_SHIFT = { start: 0, middle: 0.5, end: 1 };
 
-function isFigure(shape: Shape): shape is TextShape {
+function canBatch(shape: Shape): shape is TextShape {
   return (
     shape.kind === 'text' &&
     !shape.rotation &&
@@ -47,24 +47,24 @@ function isFigure(shape: Shape): shape is TextShape {
   );
 }
 
-function toRun(figures: [TextShape, ...TextShape[]]): FigureRun {
-  const [{ color, size }] = figures;
-  const run: FigureRun = { kind: 'figures', text: '', color, size, x: [], y: [] };
-  for (const { text, x, y, anchor } of figures) {
+function toBatch(labels: [TextShape, ...TextShape[]]): LabelBatch {
+  const [{ color, size }] = labels;
+  const batch: LabelBatch = { kind: 'batch', text: '', color, size, x: [], y: [] };
+  for (const { text, x, y, anchor } of labels) {
     const widths = [...text].map((character) => (WIDTHS[character] ?? 0) * size);
     let left = x - widths.reduce((sum, width) => sum + width, 0) * ANCHOR_SHIFT[anchor];
-    run.text += text;
+    batch.text += text;
     for (const width of widths) {
-      run.x.push(Math.round(left * 10) / 10);
-      run.y.push(y);
+      batch.x.push(Math.round(left * 10) / 10);
+      batch.y.push(y);
       left += width;
     }
   }
-  return run;
+  return batch;
 }
 
-/** A full chart holds several hundred figures, and on a phone each text is two native views. */
-export function mergeFigures(shapes: Shape[]): (Shape | FigureRun)[] {
-  const byStyle = groupBy(shapes.filter(isFigure), ({ color, size }) => `${color} ${size}`);
-  return [...shapes.filter((shape) => !isFigure(shape)), ...[...byStyle.values()].map(toRun)];
+/** A full chart holds several hundred labels, and on a phone each text is two native views. */
+export function batchLabels(shapes: Shape[]): (Shape | LabelBatch)[] {
+  const byStyle = groupBy(shapes.filter(canBatch), ({ color, size }) => `${color} ${size}`);
+  return [...shapes.filter((shape) => !canBatch(shape)), ...[...byStyle.values()].map(toBatch)];
 }

@@ -1,0 +1,25 @@
+import type { OffScale } from '@lahira/domain';
+import type { Graph } from './grid';
+import { label, type Point, type TextShape } from './shapes';
+
+const SYMBOLS: Record<OffScale, string> = { absent: 'Ø', below: '<<', above: '>>' };
+
+/** A reading without a number is drawn at the graph's edge, with a symbol beside it. */
+export function offScaleMark(offScale: OffScale, graph: Graph): { y: number; symbol: string } {
+  return { y: offScale === 'above' ? graph.top : graph.bottom, symbol: SYMBOLS[offScale] };
+}
+
+/** A label beside a mark at the graph's edge, moved inwards so that it is not cut off. */
+export function edgeLabel(
+  text: string,
+  { x, y }: Point,
+  { height }: Graph,
+  isAbnormal: boolean,
+): TextShape {
+  const inward = y < height / 2 ? 6 : -6;
+  return label(
+    text,
+    { x: x + 6, y: y + inward },
+    { anchor: 'start', size: 9, color: isAbnormal ? 'danger' : 'text' },
+  );
+}

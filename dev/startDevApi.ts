@@ -6,7 +6,7 @@ import {
   urlOfDatabase,
 } from '@lahira/server/test/scratchDatabase';
 import { codeIn } from '@lahira/server/test/startInbox';
-import { seedDemoWard } from './demo/seedDemoWard';
+import { seedDemoFacility } from './demo/seedDemoFacility';
 import type { PreviewBackend } from './preview/controlRoutes';
 
 const DATABASE = 'lahira_dev';
@@ -46,7 +46,7 @@ export async function startDevApi(isFresh: boolean): Promise<PreviewBackend> {
   await server.listen({ host: process.env.HOST ?? '127.0.0.1', port: PORT });
   const url = `http://127.0.0.1:${PORT}`;
   if (!(await db.selectFrom('facilities').select('id').executeTakeFirst())) {
-    await seedDemoWard({ url, inbox: { codeFor: (email) => codes.get(email) } }, Date.now());
+    await seedDemoFacility({ url, inbox: { codeFor: (email) => codes.get(email) } }, Date.now());
     codes.clear();
   }
   isSeeding = false;

@@ -3,10 +3,10 @@ import { lightColors } from '@theme/colors';
 import { startOfLine, tapHeartRate } from './chart';
 import { readPdf } from './pdf';
 import { admitThroughForm, createFacility, signIn } from './routines';
-import { expect, test } from './ward';
+import { expect, test } from './fixtures';
 
-test('acceptance check 1: a new case appears with no observations yet', async ({ ward }) => {
-  const phone = await ward.phoneOf(ward.sari);
+test('acceptance check 1: a new case appears with no observations yet', async ({ clinic }) => {
+  const phone = await clinic.phoneOf(clinic.sari);
   await expect(phone.text('No active labours. Start a new case.')).toBeVisible();
 
   await admitThroughForm(phone);
@@ -16,26 +16,30 @@ test('acceptance check 1: a new case appears with no observations yet', async ({
   await expect(phone.part('case-card')).toContainText(/SA.*No observations yet/s);
 });
 
-test('acceptance check 2: 4 cm at 10:00 starts the lines at 10:00 and 14:00', async ({ ward }) => {
-  const phone = await ward.atBedside();
+test('acceptance check 2: 4 cm at 10:00 starts the lines at 10:00 and 14:00', async ({
+  clinic,
+}) => {
+  const phone = await clinic.atBedside();
 
   await phone.record('dilation', '4');
 
-  expect(await startOfLine(phone, lightColors.caution)).toBe('10:00 / 4 cm');
+  expect(await startOfLine(phone, lightColors.warning)).toBe('10:00 / 4 cm');
   expect(await startOfLine(phone, lightColors.danger)).toBe('14:00 / 4 cm');
 });
 
-test('acceptance check 3: 5 cm at 13:00 crosses the alert line', async ({ ward }) => {
-  await ward.setClock('13:00');
-  const phone = await ward.atBedside(dilation('10:00', 4));
+test('acceptance check 3: 5 cm at 13:00 crosses the alert line', async ({ clinic }) => {
+  await clinic.setClock('13:00');
+  const phone = await clinic.atBedside(dilation('10:00', 4));
 
   await phone.record('dilation', '5');
 
   await expect(phone.button(/Alert line crossed/)).toBeVisible();
 });
 
-test('acceptance check 4: FHR 100 is red and warns, and FHR 140 resolves it', async ({ ward }) => {
-  const phone = await ward.atBedside();
+test('acceptance check 4: FHR 100 is red and warns, and FHR 140 resolves it', async ({
+  clinic,
+}) => {
+  const phone = await clinic.atBedside();
 
   await phone.record('fhr', '100');
   await expect(phone.part('panel-fhr').locator(`path[fill="${lightColors.danger}"]`)).toBeVisible();
@@ -48,8 +52,8 @@ test('acceptance check 4: FHR 100 is red and warns, and FHR 140 resolves it', as
   await expect(phone.part('warning-fhr_abnormal')).toContainText('Resolved');
 });
 
-test('acceptance check 5: blood pressure 90/120 is rejected', async ({ ward }) => {
-  const phone = await ward.atBedside();
+test('acceptance check 5: blood pressure 90/120 is rejected', async ({ clinic }) => {
+  const phone = await clinic.atBedside();
 
   await phone.startEntry('bp');
   await phone.enter(['Systolic', '90'], ['Last digit', '0'], ['Diastolic', '120']);
@@ -57,14 +61,16 @@ test('acceptance check 5: blood pressure 90/120 is rejected', async ({ ward }) =
   await expect(phone.sheet.getByRole('alert')).toHaveText('Systolic must exceed diastolic');
 });
 
-test('acceptance check 6: three offline observations sync to a second device', async ({ ward }) => {
-  const first = await ward.phoneOf();
-  await signIn(first, ward.api);
+test('acceptance check 6: three offline observations sync to a second device', async ({
+  clinic,
+}) => {
+  const first = await clinic.phoneOf();
+  await signIn(first, clinic.api);
   await createFacility(first, 'Ratna');
   await first.openTab('Settings');
   await first.tap('Members');
-  const second = await ward.phoneOf();
-  await signIn(second, ward.api);
+  const second = await clinic.phoneOf();
+  await signIn(second, clinic.api);
   await second.type({
     'Your name': 'Dewi',
     'Join code': await first.part('join-code').innerText(),
@@ -92,8 +98,8 @@ test('acceptance check 6: three offline observations sync to a second device', a
   ]);
 });
 
-test('acceptance check 7: six contractions on oxytocin warn', async ({ ward }) => {
-  const phone = await ward.atBedside();
+test('acceptance check 7: six contractions on oxytocin warn', async ({ clinic }) => {
+  const phone = await clinic.atBedside();
   await phone.startEntry('oxytocin');
   await phone.enter(['Drops a minute', '8']);
 
@@ -104,9 +110,9 @@ test('acceptance check 7: six contractions on oxytocin warn', async ({ ward }) =
 });
 
 test('acceptance check 8: a closed case moves to History and cannot be edited', async ({
-  ward,
+  clinic,
 }) => {
-  const phone = await ward.atBedside(fhr('09:00', 140));
+  const phone = await clinic.atBedside(fhr('09:00', 140));
 
   await phone.openFromMenu('Close case');
   await phone.select('Outcome', 'Spontaneous vaginal');
@@ -128,10 +134,10 @@ test('acceptance check 8: a closed case moves to History and cannot be edited', 
 
 for (const connection of ['online', 'offline']) {
   test(`acceptance check 9: a coded diagnosis goes into the referral PDF, ${connection}`, async ({
-    ward,
+    clinic,
   }) => {
-    await ward.admit(fhr('09:00', 140), closing('10:00', 'referred_out'));
-    const phone = await ward.phoneOf(ward.sari);
+    await clinic.admit(fhr('09:00', 140), closing('10:00', 'referred_out'));
+    const phone = await clinic.phoneOf(clinic.sari);
     await phone.openTab('History');
     await phone.tap(/Siti Aminah/, 'Referral summary');
     await phone.setOffline(connection === 'offline');
@@ -144,11 +150,11 @@ for (const connection of ['online', 'offline']) {
   });
 }
 
-test("acceptance check 10: the report's CSV matches the screen", async ({ ward }) => {
-  await ward.admit(dilation('08:00', 4), dilation('10:00', 5));
-  await ward.admit(birth('09:00', { weightGrams: 2400 }), closing('10:00'));
-  await ward.admit(closing('10:00', 'referred_out'));
-  const phone = await ward.phoneOf(ward.sari);
+test("acceptance check 10: the report's CSV matches the screen", async ({ clinic }) => {
+  await clinic.admit(dilation('08:00', 4), dilation('10:00', 5));
+  await clinic.admit(birth('09:00', { weightGrams: 2400 }), closing('10:00'));
+  await clinic.admit(closing('10:00', 'referred_out'));
+  const phone = await clinic.phoneOf(clinic.sari);
   await phone.openTab('Settings');
   await phone.tap('Facility report');
 
@@ -159,8 +165,8 @@ test("acceptance check 10: the report's CSV matches the screen", async ({ ward }
   await expect(phone.part('report-count')).toHaveText(counts);
 });
 
-test('acceptance check 11: a midwife is not shown Members', async ({ ward }) => {
-  const phone = await ward.phoneOf(await ward.newMidwife());
+test('acceptance check 11: a midwife is not shown Members', async ({ clinic }) => {
+  const phone = await clinic.phoneOf(await clinic.newMidwife());
 
   await phone.openTab('Settings');
 
@@ -168,15 +174,15 @@ test('acceptance check 11: a midwife is not shown Members', async ({ ward }) => 
   await expect(phone.button(/Members|Facility report/)).toHaveCount(0);
 });
 
-test('acceptance check 12: an FHR 35 minutes old rings', async ({ ward }) => {
-  await ward.setClock('10:20');
-  const phone = await ward.atBedside(
+test('acceptance check 12: an FHR 35 minutes old rings', async ({ clinic }) => {
+  await clinic.setClock('10:20');
+  const phone = await clinic.atBedside(
     fhr('10:00', 140),
     ...everythingAt('10:20').filter(({ record }) => record.type !== 'fhr'),
   );
   await expect.poll(() => phone.reminders('pending')).not.toEqual([]);
 
-  await ward.setClock('10:35');
+  await clinic.setClock('10:35');
 
   await expect
     .poll(() => phone.reminders('rung'))

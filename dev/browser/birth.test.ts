@@ -1,6 +1,6 @@
 import { birth, caseAdmitted, dilation, placenta } from '@lahira/domain/test/labours';
 import { admitThroughForm } from './routines';
-import { expect, test } from './ward';
+import { expect, test } from './fixtures';
 
 async function checkAfterBirth(phone, { pulse = '80', bloodLoss = '20', withTemperature = false }) {
   await phone.tap('Round');
@@ -14,16 +14,16 @@ async function checkAfterBirth(phone, { pulse = '80', bloodLoss = '20', withTemp
   }
 }
 
-test('a labour runs from the first stage to closing, with nothing missing', async ({ ward }) => {
-  const phone = await ward.phoneOf(ward.sari);
+test('a labour runs from the first stage to closing, with nothing missing', async ({ clinic }) => {
+  const phone = await clinic.phoneOf(clinic.sari);
   await admitThroughForm(phone);
   await phone.record('dilation', '6');
   await expect(phone.text(/^Active phase/)).toBeVisible();
 
-  await ward.setClock('13:00');
+  await clinic.setClock('13:00');
   await phone.record('dilation', '10');
   await expect(phone.text('Second stage for 0 min')).toBeVisible();
-  await ward.setClock('13:50');
+  await clinic.setClock('13:50');
   await phone.tap('Baby born', 'Oxytocin 10 U IM: Given');
   await expect(phone.text('Third stage for 0 min')).toBeVisible();
   await phone.tap(/^Baby born/);
@@ -37,11 +37,11 @@ test('a labour runs from the first stage to closing, with nothing missing', asyn
   await phone.choose('Mode of birth', 'Spontaneous vaginal');
   await phone.tap('Save');
 
-  await ward.setClock('14:00');
+  await clinic.setClock('14:00');
   await phone.tap('Placenta: Delivered');
   await expect(phone.text('Fourth stage for 0 min')).toBeVisible();
   for (const clock of ['14:15', '14:30', '14:45', '15:00', '15:30', '16:00']) {
-    await ward.setClock(clock);
+    await clinic.setClock(clock);
     await checkAfterBirth(phone, { withTemperature: ['14:15', '15:30', '16:00'].includes(clock) });
     await expect(phone.sheet).toBeHidden();
   }
@@ -60,8 +60,8 @@ test('a labour runs from the first stage to closing, with nothing missing', asyn
   await expect.poll(() => phone.reminders('pending')).toEqual([]);
 });
 
-test('twins are two births, and one may be stillborn', async ({ ward }) => {
-  const phone = await ward.atBedside(
+test('twins are two births, and one may be stillborn', async ({ clinic }) => {
+  const phone = await clinic.atBedside(
     caseAdmitted('08:00', { fetusCount: 2 }),
     dilation('09:40', 10),
   );
@@ -74,15 +74,15 @@ test('twins are two births, and one may be stillborn', async ({ ward }) => {
   await phone.tap('Review', 'Close case');
 
   await expect
-    .poll(async () => (await ward.sari.pull()).births)
+    .poll(async () => (await clinic.sari.pull()).births)
     .toMatchObject([
       { fetus: 1, liveBirth: true, weightGrams: 2400 },
       { fetus: 2, liveBirth: false, weightGrams: 1900 },
     ]);
 });
 
-test('300 mL with pulse 110 warns of haemorrhage before the check is over', async ({ ward }) => {
-  const phone = await ward.atBedside(birth('09:40'), placenta('09:50'));
+test('300 mL with pulse 110 warns of haemorrhage before the check is over', async ({ clinic }) => {
+  const phone = await clinic.atBedside(birth('09:40'), placenta('09:50'));
 
   await checkAfterBirth(phone, { pulse: '110', bloodLoss: '300' });
 

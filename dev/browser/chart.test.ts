@@ -1,10 +1,10 @@
 import { caseAdmitted, dilation, everythingAt, fhr } from '@lahira/domain/test/labours';
 import { lightColors } from '@theme/colors';
 import { tapHeartRate } from './chart';
-import { expect, test } from './ward';
+import { expect, test } from './fixtures';
 
-test('a small phone shows all that matters without scrolling', async ({ ward }) => {
-  const phone = await ward.atBedside(
+test('a small phone shows all that matters without scrolling', async ({ clinic }) => {
+  const phone = await clinic.atBedside(
     caseAdmitted('02:00'),
     ...everythingAt('09:30'),
     fhr('09:55', 105),
@@ -18,7 +18,7 @@ test('a small phone shows all that matters without scrolling', async ({ ward }) 
     phone.part('latest-values').getByText('5 min ago'),
     phone.text('on the alert line, 4 h before the action line'),
     phone.part('panel-fhr'),
-    cervix.locator(`path[stroke="${lightColors.caution}"]`),
+    cervix.locator(`path[stroke="${lightColors.warning}"]`),
     cervix.locator(`path[stroke="${lightColors.danger}"]`),
   ]) {
     await expect(part).toBeInViewport();
@@ -27,25 +27,25 @@ test('a small phone shows all that matters without scrolling', async ({ ward }) 
   expect(y + height).toBeLessThan((await phone.button('Add FHR').boundingBox()).y);
 });
 
-test('a labour past 24 hours opens at now', async ({ ward }) => {
-  await ward.setClock('14:00+1');
-  const phone = await ward.atBedside(dilation('08:00', 2), fhr('13:50+1', 100));
+test('a labour past 24 hours opens at now', async ({ clinic }) => {
+  await clinic.setClock('14:00+1');
+  const phone = await clinic.atBedside(dilation('08:00', 2), fhr('13:50+1', 100));
 
   await expect(
     phone.part('panel-fhr').last().locator(`path[fill="${lightColors.danger}"]`),
   ).toBeInViewport();
 });
 
-test('a tapped point shows its value, time and author', async ({ ward }) => {
-  const phone = await ward.atBedside(fhr('09:00', 144), fhr('09:30', 132));
+test('a tapped point shows its value, time and author', async ({ clinic }) => {
+  const phone = await clinic.atBedside(fhr('09:00', 144), fhr('09:30', 132));
 
   await tapHeartRate(phone, '09:00', 144);
 
   await expect(phone.sheet).toContainText(/FHR 144.*07\/01\/2027, 09:00.*Sari.*Delete.*Edit$/);
 });
 
-test('a pinch zooms the time axis, and opens no entry', async ({ ward }) => {
-  const phone = await ward.atBedside(...everythingAt('09:30'));
+test('a pinch zooms the time axis, and opens no entry', async ({ clinic }) => {
+  const phone = await clinic.atBedside(...everythingAt('09:30'));
   const panel = await phone.part('panel-fhr').boundingBox();
   const touch = await phone.page.context().newCDPSession(phone.page);
   const fingers = (spread) =>
@@ -68,8 +68,8 @@ test('a pinch zooms the time axis, and opens no entry', async ({ ward }) => {
   await expect(phone.sheet).toBeHidden();
 });
 
-test('scrolling and the ticking clock redraw no panel', async ({ ward }) => {
-  const phone = await ward.atBedside(...everythingAt('09:50'));
+test('scrolling and the ticking clock redraw no panel', async ({ clinic }) => {
+  const phone = await clinic.atBedside(...everythingAt('09:50'));
   await expect(phone.part('due')).toContainText('in 20 min');
   const changes = await phone.page.evaluateHandle(() => {
     const seen = [];
@@ -84,14 +84,14 @@ test('scrolling and the ticking clock redraw no panel', async ({ ward }) => {
 
   await phone.page.mouse.move(200, 400);
   await phone.page.mouse.wheel(400, 200);
-  await ward.setClock('10:10');
+  await clinic.setClock('10:10');
 
   await expect(phone.part('due')).toContainText('in 10 min');
   expect(await changes.evaluate((seen) => seen.length)).toBe(0);
 });
 
-test('turned sideways, the chart runs to the edge and keeps its height', async ({ ward }) => {
-  const phone = await ward.atBedside(...everythingAt('09:30'));
+test('turned sideways, the chart runs to the edge and keeps its height', async ({ clinic }) => {
+  const phone = await clinic.atBedside(...everythingAt('09:30'));
 
   await phone.page.setViewportSize({ width: 800, height: 360 });
 

@@ -11,7 +11,7 @@ import {
   placenta,
 } from '@lahira/domain/test/labours';
 import { readPdf } from './pdf';
-import { expect, test } from './ward';
+import { expect, test } from './fixtures';
 
 const NAME = '<b>Ni Luh & "Ayu"</b>';
 const admitted = caseAdmitted('08:00', { patientName: NAME, riskFactors: ['previous_caesarean'] });
@@ -21,8 +21,8 @@ async function printPartograph(phone) {
   return readPdf(await phone.shared('Print partograph'));
 }
 
-test('the referral is a letter and a chart, with her text as she typed it', async ({ ward }) => {
-  const phone = await ward.atBedside(
+test('the referral is a letter and a chart, with her text as she typed it', async ({ clinic }) => {
+  const phone = await clinic.atBedside(
     admitted,
     ...everythingAt('09:00'),
     liquor('08:30', 'M'),
@@ -42,8 +42,8 @@ test('the referral is a letter and a chart, with her text as she typed it', asyn
   );
 });
 
-test('an ordinary labour prints on the two sides of one A4 sheet', async ({ ward }) => {
-  const phone = await ward.atBedside(
+test('an ordinary labour prints on the two sides of one A4 sheet', async ({ clinic }) => {
+  const phone = await clinic.atBedside(
     admitted,
     ...everythingAt('08:00'),
     dilation('09:20', 10),
@@ -61,18 +61,18 @@ test('an ordinary labour prints on the two sides of one A4 sheet', async ({ ward
   ]);
 });
 
-test('a 30-hour labour runs on to a second front sheet, on F4', async ({ ward }) => {
-  await ward.setClock('14:00+1');
+test('a 30-hour labour runs on to a second front sheet, on F4', async ({ clinic }) => {
+  await clinic.setClock('14:00+1');
   const hours = series(31, 8).map(
     (hour) => `${String(hour % 24).padStart(2, '0')}:00+${Math.floor(hour / 24)}`,
   );
-  await ward.admit(
+  await clinic.admit(
     admitted,
     dilation('08:00', 2),
     dilation('14:00', 4),
     ...hours.map((clock) => fhr(clock, 142)),
   );
-  const phone = await ward.phoneOf(ward.sari, { paper: 'F4' });
+  const phone = await clinic.phoneOf(clinic.sari, { paper: 'F4' });
   await phone.openCase();
 
   const { pages, millimetres } = await printPartograph(phone);

@@ -1,11 +1,11 @@
 import { everythingAt, fhr } from '@lahira/domain/test/labours';
 import { readPdf } from './pdf';
-import { expect, test } from './ward';
+import { expect, test } from './fixtures';
 
 /** Case List, half an hour after everything was last recorded. */
-async function atCaseList(ward) {
-  await ward.admit(...everythingAt('09:30'));
-  return ward.phoneOf(ward.sari);
+async function atCaseList(clinic) {
+  await clinic.admit(...everythingAt('09:30'));
+  return clinic.phoneOf(clinic.sari);
 }
 
 async function enterUnevenRound(phone) {
@@ -24,31 +24,31 @@ const recorded =
         [type, valueNum, valueNum2, code, code2].filter(Boolean).join(' '),
       );
 
-test('FHR 144, 3 × 45 s and pulse 84 take 10 taps', async ({ ward }) => {
-  const phone = await atCaseList(ward);
+test('FHR 144, 3 × 45 s and pulse 84 take 10 taps', async ({ clinic }) => {
+  const phone = await atCaseList(clinic);
 
   await phone.startRound();
   await enterUnevenRound(phone);
 
-  await expect.poll(recorded(ward)).toEqual(['fhr 144', 'contraction 3 45', 'pulse 84']);
+  await expect.poll(recorded(clinic)).toEqual(['fhr 144', 'contraction 3 45', 'pulse 84']);
   await expect(phone.sheet).toBeHidden();
   expect(phone.taps).toBe(10);
 });
 
-test('FHR 140, 3 × 40 s and pulse 80 take 8 taps', async ({ ward }) => {
-  const phone = await atCaseList(ward);
+test('FHR 140, 3 × 40 s and pulse 80 take 8 taps', async ({ clinic }) => {
+  const phone = await atCaseList(clinic);
 
   await phone.startRound();
   await phone.enter(['Fetal heart rate', '140']);
   await phone.enter(['Count in 10 min', '3'], ['Seconds', '40']);
   await phone.enter(['Pulse', '80']);
 
-  await expect.poll(recorded(ward)).toEqual(['fhr 140', 'contraction 3 40', 'pulse 80']);
+  await expect.poll(recorded(clinic)).toEqual(['fhr 140', 'contraction 3 40', 'pulse 80']);
   expect(phone.taps).toBe(8);
 });
 
-test('a full examination takes 30 taps', async ({ ward }) => {
-  const phone = await atCaseList(ward);
+test('a full examination takes 30 taps', async ({ clinic }) => {
+  const phone = await atCaseList(clinic);
 
   await phone.openCase();
   await phone.tap('Full exam');
@@ -67,7 +67,7 @@ test('a full examination takes 30 taps', async ({ ward }) => {
   await phone.enter(['Protein', '−'], ['Acetone', '+']);
 
   await expect
-    .poll(recorded(ward))
+    .poll(recorded(clinic))
     .toEqual([
       'fhr 144',
       'contraction 3 45',
@@ -84,9 +84,9 @@ test('a full examination takes 30 taps', async ({ ward }) => {
 });
 
 test('a referral PDF with a destination and a diagnosis is 5 taps from a warning', async ({
-  ward,
+  clinic,
 }) => {
-  const phone = await ward.atBedside(fhr('09:55', 90));
+  const phone = await clinic.atBedside(fhr('09:55', 90));
   phone.taps = 0;
 
   await phone.tap('Refer');
@@ -99,9 +99,9 @@ test('a referral PDF with a destination and a diagnosis is 5 taps from a warning
 });
 
 test('a double tap on Save stores one entry and leaves the next sheet untouched', async ({
-  ward,
+  clinic,
 }) => {
-  const phone = await atCaseList(ward);
+  const phone = await atCaseList(clinic);
   await phone.startRound();
   await phone.choose('Fetal heart rate', '140');
 
@@ -110,11 +110,11 @@ test('a double tap on Save stores one entry and leaves the next sheet untouched'
   await expect(phone.sheet).toContainText('2/3');
   await expect(phone.sheet.getByRole('alert')).toHaveText(['Saved FHR 140']);
   await phone.tap('Close');
-  await expect.poll(async () => (await ward.sari.pull()).observations.length).toBe(7);
+  await expect.poll(async () => (await clinic.sari.pull()).observations.length).toBe(7);
 });
 
-test('a double tap on Skip skips one sheet', async ({ ward }) => {
-  const phone = await atCaseList(ward);
+test('a double tap on Skip skips one sheet', async ({ clinic }) => {
+  const phone = await atCaseList(clinic);
   await phone.startRound();
 
   await phone.button('Skip').dblclick({ delay: 40 });

@@ -1,13 +1,13 @@
 import { fhr } from '@lahira/domain/test/labours';
 import { tapHeartRate } from './chart';
 import { createFacility, signIn } from './routines';
-import { expect, test } from './ward';
+import { expect, test } from './fixtures';
 
 /** Sari and Dewi, each on the partograph of one labour. Dewi has lost her signal. */
-async function bothAtBedside(ward) {
-  const sari = await ward.atBedside(fhr('09:00', 140));
-  const member = await ward.newMidwife();
-  const dewi = await ward.phoneOf(member);
+async function bothAtBedside(clinic) {
+  const sari = await clinic.atBedside(fhr('09:00', 140));
+  const member = await clinic.newMidwife();
+  const dewi = await clinic.phoneOf(member);
   await dewi.openCase();
   await dewi.setOffline(true);
   return { sari, dewi, member };
@@ -25,14 +25,14 @@ const storedRates =
     (await sari.pull()).observations.map(({ valueNum }) => valueNum);
 
 test('a reading saved offline while the case was being closed ends up on both', async ({
-  ward,
+  clinic,
 }) => {
-  const { sari, dewi } = await bothAtBedside(ward);
+  const { sari, dewi } = await bothAtBedside(clinic);
   await dewi.record('pulse', '90');
   await sari.openFromMenu('Close case');
   await sari.select('Outcome', 'Referred out');
   await sari.tap('Review', 'Close case');
-  await expect.poll(async () => (await ward.sari.pull()).cases[0].status).toBe('closed');
+  await expect.poll(async () => (await clinic.sari.pull()).cases[0].status).toBe('closed');
 
   await dewi.setOffline(false);
 
@@ -42,11 +42,13 @@ test('a reading saved offline while the case was being closed ends up on both', 
   }
 });
 
-test('a conflict is marked on the chart until she chooses between the copies', async ({ ward }) => {
-  const { sari, dewi } = await bothAtBedside(ward);
+test('a conflict is marked on the chart until she chooses between the copies', async ({
+  clinic,
+}) => {
+  const { sari, dewi } = await bothAtBedside(clinic);
   await correctHeartRate(dewi, '130');
   await correctHeartRate(sari, '150');
-  await expect.poll(storedRates(ward)).toEqual([150]);
+  await expect.poll(storedRates(clinic)).toEqual([150]);
 
   await dewi.setOffline(false);
   await expect(dewi.part('panel-fhr')).toHaveText('?');
@@ -57,13 +59,13 @@ test('a conflict is marked on the chart until she chooses between the copies', a
   await dewi.goBack();
 
   await expect(dewi.part('panel-fhr')).toHaveText('');
-  await expect.poll(storedRates(ward)).toEqual([130]);
+  await expect.poll(storedRates(clinic)).toEqual([130]);
 });
 
 test('a removed member hands over three unsent readings, and her device ends empty', async ({
-  ward,
+  clinic,
 }) => {
-  const { sari, dewi } = await bothAtBedside(ward);
+  const { sari, dewi } = await bothAtBedside(clinic);
   await dewi.record('fhr', '150');
   await dewi.record('pulse', '90');
   await dewi.record('dilation', '6');
@@ -78,8 +80,8 @@ test('a removed member hands over three unsent readings, and her device ends emp
   const { origins } = await dewi.page.context().storageState({ indexedDB: true });
   const [{ localStorage, indexedDB }] = origins;
   expect(localStorage.map(({ name }) => name).sort()).toEqual([
-    'stage/a/settings/errorLog',
-    'stage/a/settings/preferences',
+    'test/a/settings/errorLog',
+    'test/a/settings/preferences',
   ]);
   expect(indexedDB).toMatchObject([{ stores: [{ records: [] }] }]);
   expect(await dewi.reminders('pending')).toEqual([]);
@@ -94,21 +96,21 @@ test('a removed member hands over three unsent readings, and her device ends emp
   ]);
 });
 
-test('a removed member who starts a facility sees nothing of the old one', async ({ ward }) => {
-  const { dewi, member } = await bothAtBedside(ward);
-  await ward.sari.call(`DELETE /facility/members/${member.user.id}`);
+test('a removed member who starts a facility sees nothing of the old one', async ({ clinic }) => {
+  const { dewi, member } = await bothAtBedside(clinic);
+  await clinic.sari.call(`DELETE /facility/members/${member.user.id}`);
   await dewi.setOffline(false);
 
-  await signIn(dewi, ward.api, member.email);
+  await signIn(dewi, clinic.api, member.email);
   await createFacility(dewi, 'Dewi');
 
   await expect(dewi.text('No active labours.')).toBeVisible();
 });
 
-test('a new role takes effect at the next sync', async ({ ward }) => {
-  const dewi = await ward.phoneOf(await ward.newMidwife());
+test('a new role takes effect at the next sync', async ({ clinic }) => {
+  const dewi = await clinic.phoneOf(await clinic.newMidwife());
   await dewi.openTab('Settings');
-  const sari = await ward.phoneOf(ward.sari);
+  const sari = await clinic.phoneOf(clinic.sari);
   await sari.openTab('Settings');
 
   await sari.tap('Members', /^Dewi/, 'Make coordinator');
@@ -116,8 +118,8 @@ test('a new role takes effect at the next sync', async ({ ward }) => {
   await expect(dewi.button('Members')).toBeVisible();
 });
 
-test('an unsent reading survives a restart with no signal', async ({ ward }) => {
-  const { dewi } = await bothAtBedside(ward);
+test('an unsent reading survives a restart with no signal', async ({ clinic }) => {
+  const { dewi } = await bothAtBedside(clinic);
   await dewi.record('fhr', '150');
   await expect(dewi.text('Saved FHR 150')).toBeVisible();
 
@@ -127,15 +129,15 @@ test('an unsent reading survives a restart with no signal', async ({ ward }) => 
 });
 
 test('a lapsed session asks her to sign in again, and then sends what she recorded', async ({
-  ward,
+  clinic,
 }) => {
-  const { dewi, member } = await bothAtBedside(ward);
+  const { dewi, member } = await bothAtBedside(clinic);
   await dewi.record('fhr', '150');
   await member.call('POST /auth/sign-out', { refreshToken: member.refreshToken });
   await dewi.setOffline(false);
 
   await dewi.tap(dewi.text('Sign in again to sync.'));
-  await signIn(dewi, ward.api, member.email);
+  await signIn(dewi, clinic.api, member.email);
 
-  await expect.poll(storedRates(ward)).toEqual([140, 150]);
+  await expect.poll(storedRates(clinic)).toEqual([140, 150]);
 });

@@ -2,9 +2,9 @@ import { closing, fhr } from '@lahira/domain/test/labours';
 import { close, edit } from '@lahira/server/test/writes';
 import { signIn } from '../browser/routines';
 import { inEveryAppearance } from './everyAppearance';
-import { delivered, slowLabour } from './women';
+import { delivered, slowLabour } from './sampleLabours';
 
-inEveryAppearance('start', async ({ ward, open, shoot }) => {
+inEveryAppearance('start', async ({ clinic, open, shoot }) => {
   const phone = await open();
   const { words } = phone;
   await shoot(phone, 'sign-in');
@@ -17,13 +17,13 @@ inEveryAppearance('start', async ({ ward, open, shoot }) => {
   await phone.box(words.signIn.code).waitFor();
   await shoot(phone, 'code');
   await phone.tap(words.signIn.otherEmail);
-  await signIn(phone, ward.api);
+  await signIn(phone, clinic.api);
   await phone.choose(words.setUp.facility, words.setUp.create);
   await shoot(phone, 'create-facility');
   await phone.choose(words.setUp.facility, words.setUp.join);
   await phone.type({
     [words.setUp.name]: 'Dewi',
-    [words.members.joinCode]: ward.sari.facility.joinCode,
+    [words.members.joinCode]: clinic.sari.facility.joinCode,
   });
   await shoot(phone, 'join-facility');
   await phone.tap(words.setUp.submit);
@@ -42,11 +42,11 @@ inEveryAppearance('start', async ({ ward, open, shoot }) => {
   await shoot(phone, 'no-history');
 });
 
-inEveryAppearance('coordinator', async ({ ward, open, shoot, keep }) => {
-  await ward.admit(...slowLabour());
-  await ward.admit(...delivered(), closing('10:00'));
-  await ward.newMidwife();
-  const phone = await open(ward.sari);
+inEveryAppearance('coordinator', async ({ clinic, open, shoot, keep }) => {
+  await clinic.admit(...slowLabour());
+  await clinic.admit(...delivered(), closing('10:00'));
+  await clinic.newMidwife();
+  const phone = await open(clinic.sari);
   const { settings, report, members } = phone.words;
   await phone.openTab(settings.title);
   await shoot(phone, 'settings');
@@ -71,10 +71,10 @@ inEveryAppearance('coordinator', async ({ ward, open, shoot, keep }) => {
   await shoot(phone, 'member');
 });
 
-inEveryAppearance('sync', async ({ ward, open, shoot }) => {
-  const caseId = await ward.admit(fhr('09:30', 140));
-  await ward.admit();
-  const phone = await open(await ward.newMidwife());
+inEveryAppearance('sync', async ({ clinic, open, shoot }) => {
+  const caseId = await clinic.admit(fhr('09:30', 140));
+  await clinic.admit();
+  const phone = await open(await clinic.newMidwife());
   const { words } = phone;
   await phone.tap(new RegExp(words.caseList.noObservations));
   await shoot(phone, 'empty-chart');
@@ -96,16 +96,16 @@ inEveryAppearance('sync', async ({ ward, open, shoot }) => {
   await shoot(phone, 'sign-out-unsent');
   await phone.tap(words.common.cancel, new RegExp(words.sync.title));
   await shoot(phone, 'waiting');
-  const [{ id }] = (await ward.sari.pull()).observations;
-  await ward.sari.push(edit({ entity: 'observation', id }, { valueNum: 150 }), close(caseId));
+  const [{ id }] = (await clinic.sari.pull()).observations;
+  await clinic.sari.push(edit({ entity: 'observation', id }, { valueNum: 150 }), close(caseId));
   await phone.setOffline(false);
   await phone.part('copy-mine').waitFor();
   await shoot(phone, 'conflict-and-refusal');
 });
 
-inEveryAppearance('trouble', async ({ ward, open, shoot }) => {
-  await ward.admit(...slowLabour());
-  const phone = await open(ward.sari);
+inEveryAppearance('trouble', async ({ clinic, open, shoot }) => {
+  await clinic.admit(...slowLabour());
+  const phone = await open(clinic.sari);
   const { words } = phone;
   await phone.openCase();
   await phone.openFromMenu(words.caseForm.editTitle);

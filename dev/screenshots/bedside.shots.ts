@@ -1,11 +1,11 @@
 import { inEveryAppearance } from './everyAppearance';
-import { delivered, secondDay, slowLabour, twinsAtRisk } from './women';
+import { delivered, secondDay, slowLabour, twinsAtRisk } from './sampleLabours';
 
-inEveryAppearance('ward', async ({ ward, open, shoot }) => {
-  for (const woman of [slowLabour, twinsAtRisk, delivered]) {
-    await ward.admit(...woman());
+inEveryAppearance('labours', async ({ clinic, open, shoot }) => {
+  for (const labour of [slowLabour, twinsAtRisk, delivered]) {
+    await clinic.admit(...labour());
   }
-  const phone = await open(ward.sari);
+  const phone = await open(clinic.sari);
   const { words, page } = phone;
   await shoot(phone, 'case-list');
   await phone.openCase();
@@ -33,9 +33,9 @@ inEveryAppearance('ward', async ({ ward, open, shoot }) => {
   await shoot(phone, 'sideways');
 });
 
-inEveryAppearance('entry', async ({ ward, open, shoot }) => {
-  await ward.admit(...slowLabour());
-  const phone = await open(ward.sari);
+inEveryAppearance('entry', async ({ clinic, open, shoot }) => {
+  await clinic.admit(...slowLabour());
+  const phone = await open(clinic.sari);
   const { entry, types, readings, common } = phone.words;
   await phone.openCase();
   await phone.tap(entry.fullExam);
@@ -71,9 +71,9 @@ inEveryAppearance('entry', async ({ ward, open, shoot }) => {
   await shoot(phone, 'lower-dilation');
 });
 
-inEveryAppearance('birth', async ({ ward, open, shoot, keep }) => {
-  await ward.admit(...delivered());
-  const phone = await open(ward.sari);
+inEveryAppearance('birth', async ({ clinic, open, shoot, keep }) => {
+  await clinic.admit(...delivered());
+  const phone = await open(clinic.sari);
   const { words } = phone;
   await phone.openCase();
   await shoot(phone, 'fourth-stage');
@@ -110,9 +110,9 @@ inEveryAppearance('birth', async ({ ward, open, shoot, keep }) => {
   await shoot(phone, 'history');
 });
 
-inEveryAppearance('referral', async ({ ward, open, shoot, keep }) => {
-  await ward.admit(...slowLabour());
-  const phone = await open(ward.sari);
+inEveryAppearance('referral', async ({ clinic, open, shoot, keep }) => {
+  await clinic.admit(...slowLabour());
+  const phone = await open(clinic.sari);
   const { referral, fields, codes, partograph } = phone.words;
   await phone.openCase();
   await phone.openFromMenu(referral.title);
@@ -135,10 +135,10 @@ inEveryAppearance('referral', async ({ ward, open, shoot, keep }) => {
   await keep('partograph.pdf', await phone.shared(partograph.print));
 });
 
-inEveryAppearance('long-labour', async ({ ward, open, shoot, keep }) => {
-  await ward.setClock('07:00+1');
-  await ward.admit(...slowLabour(), ...secondDay());
-  const phone = await open(ward.sari);
+inEveryAppearance('long-labour', async ({ clinic, open, shoot, keep }) => {
+  await clinic.setClock('07:00+1');
+  await clinic.admit(...slowLabour(), ...secondDay());
+  const phone = await open(clinic.sari);
   await phone.openCase();
   await shoot(phone, 'partograph');
   await phone.tap(phone.words.partograph.menu);

@@ -1,6 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { test } from '../browser/ward';
+import { test } from '../browser/fixtures';
 
 const APPEARANCES = [
   { language: 'id', theme: 'light' },
@@ -27,13 +27,13 @@ export function inEveryAppearance(scene, play) {
   for (const { textScale, ...preferences } of APPEARANCES) {
     const appearance = [preferences.language, textScale ? 'large' : preferences.theme].join('-');
 
-    test(`${scene}, ${appearance}`, async ({ ward }) => {
+    test(`${scene}, ${appearance}`, async ({ clinic }) => {
       let count = 10;
       const fileFor = (name) =>
         path.join(__dirname, 'taken', appearance, `${scene}-${(count += 1)}-${name}`);
       await play({
-        ward,
-        open: (member) => ward.phoneOf(member, preferences),
+        clinic,
+        open: (member) => clinic.phoneOf(member, preferences),
         keep: (name, file) => writeFile(fileFor(name), file),
         async shoot({ page }, name) {
           await page.waitForTimeout(400);

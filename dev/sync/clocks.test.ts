@@ -1,13 +1,13 @@
 import { DAY, MINUTE } from '@lahira/domain';
 import { syncInTurn, twoPhones } from './twoPhones';
 
-const ward = twoPhones();
+const clinic = twoPhones();
 
 const moveTo = async (bed, phone) =>
-  phone.change('case', (await phone.labour(ward.caseId)).case, { bed });
+  phone.change('case', (await phone.labour(clinic.caseId)).case, { bed });
 
 it('lets a later edit win over one from a phone that is a day fast', async () => {
-  const { api, sari, dewi, caseId } = ward;
+  const { api, sari, dewi, caseId } = clinic;
   sari.clock.error = DAY;
   await moveTo('earlier', sari);
   api.clock.ahead = MINUTE;
@@ -23,13 +23,13 @@ it.each([
   [2.1, true],
   [-2.1, true],
 ])('finds a clock that is %d minutes out wrong: %s', async (minutes, isWrong) => {
-  ward.sari.clock.error = minutes * MINUTE;
+  clinic.sari.clock.error = minutes * MINUTE;
 
-  expect((await ward.sari.sync()).isClockWrong).toBe(isWrong);
+  expect((await clinic.sari.sync()).isClockWrong).toBe(isWrong);
 });
 
 it('loses nothing on a phone that restarts in 1970, and says that its clock is wrong', async () => {
-  const { sari, dewi, caseId } = ward;
+  const { sari, dewi, caseId } = clinic;
   await sari.observe(caseId);
   await moveTo('before', sari);
   sari.clock.error = -Date.now();

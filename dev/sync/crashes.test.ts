@@ -3,7 +3,7 @@ import { administer } from '@lahira/server/test/scratchDatabase';
 import { whileAPushWaits } from '@lahira/server/test/whileAPushWaits';
 import { ratesOn, syncInTurn, twoPhones } from './twoPhones';
 
-const ward = twoPhones();
+const clinic = twoPhones();
 
 const sqliteOf = (phone) => [...phone.services.databases.files.values()][0];
 const casesOn = async (phone) =>
@@ -19,7 +19,7 @@ async function killedAtCase(count, phone, action) {
 }
 
 it('keeps no half of a save that the app was killed in', async () => {
-  const { sari } = ward;
+  const { sari } = clinic;
 
   await killedAtCase(2, sari, sari.admit);
 
@@ -27,7 +27,7 @@ it('keeps no half of a save that the app was killed in', async () => {
 });
 
 it('sends a reading that was saved just before the app was killed', async () => {
-  const { sari, dewi, caseId } = ward;
+  const { sari, dewi, caseId } = clinic;
   await sari.observe(caseId);
   await sari.restart();
 
@@ -37,7 +37,7 @@ it('sends a reading that was saved just before the app was killed', async () => 
 });
 
 it('resumes a first sync that the app was killed in', async () => {
-  const { sari, dewi } = ward;
+  const { sari, dewi } = clinic;
   const { email } = dewi.auth().credentials;
   await Promise.all(series(50).map(async () => sari.closeCase((await sari.admit()).id)));
   await sari.sync();
@@ -52,7 +52,7 @@ it('resumes a first sync that the app was killed in', async () => {
 });
 
 it('pulls from the start when its database is gone but its cursor is not', async () => {
-  const { dewi } = ward;
+  const { dewi } = clinic;
   dewi.services.databases.files.clear();
   await dewi.restart();
 
@@ -62,7 +62,7 @@ it('pulls from the start when its database is gone but its cursor is not', async
 });
 
 it('says that a reading was not saved when the disk is full', async () => {
-  const { sari, caseId } = ward;
+  const { sari, caseId } = clinic;
   sqliteOf(sari).run('PRAGMA max_page_count = 1');
 
   const saves = await Promise.allSettled(series(20).map(() => sari.observe(caseId)));
@@ -77,7 +77,7 @@ describe('when the database drops its connections during a push', () => {
   let status;
 
   beforeEach(async () => {
-    const { api, sari, caseId } = ward;
+    const { api, sari, caseId } = clinic;
     await sari.observe(caseId);
     status = await whileAPushWaits(api, sari.sync, (pid) =>
       administer(`select pg_terminate_backend(${pid}, 5000)`),
@@ -85,12 +85,12 @@ describe('when the database drops its connections during a push', () => {
   });
 
   it('reports a failure, and does not call the reading sent', async () => {
-    expect([status.failure, await ward.sari.unsent()]).toEqual(['server_error', 1]);
+    expect([status.failure, await clinic.sari.unsent()]).toEqual(['server_error', 1]);
   });
 
   it('delivers it once at the next sync', async () => {
-    await syncInTurn(ward.sari, ward.dewi);
+    await syncInTurn(clinic.sari, clinic.dewi);
 
-    expect((await ward.dewi.labour(ward.caseId)).observations).toMatchObject([{ version: 1 }]);
+    expect((await clinic.dewi.labour(clinic.caseId)).observations).toMatchObject([{ version: 1 }]);
   });
 });

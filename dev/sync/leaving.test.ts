@@ -4,7 +4,7 @@ import { removeMember } from '@api/services/facilityApi';
 import { openCaseIds } from '@db/caseIndex';
 import { ratesOn, syncInTurn, twoPhones } from './twoPhones';
 
-const ward = twoPhones();
+const clinic = twoPhones();
 
 /** Leaves out the error log, which holds nothing of a user's and is kept. */
 function storedOn({ services: { databases, keystore, settings } }) {
@@ -14,16 +14,16 @@ function storedOn({ services: { databases, keystore, settings } }) {
 }
 
 it('leaves nothing on the phone after a sign-out with everything sent', async () => {
-  await ward.dewi.auth().signOut();
+  await clinic.dewi.auth().signOut();
 
-  expect(storedOn(ward.dewi)).toEqual([]);
+  expect(storedOn(clinic.dewi)).toEqual([]);
 });
 
 describe('when she signs out with a write waiting and someone from another facility signs in', () => {
   let email;
 
   beforeEach(async () => {
-    const { dewi: phone, caseId } = ward;
+    const { dewi: phone, caseId } = clinic;
     ({ email } = phone.auth().credentials);
     await phone.observe(caseId);
     await phone.auth().signOut();
@@ -31,7 +31,7 @@ describe('when she signs out with a write waiting and someone from another facil
   });
 
   it('shows and sends nothing of hers', async () => {
-    const { dewi: phone } = ward;
+    const { dewi: phone } = clinic;
 
     expect([
       await openCaseIds(phone.session().db),
@@ -40,7 +40,7 @@ describe('when she signs out with a write waiting and someone from another facil
   });
 
   it('sends the write when she is back', async () => {
-    const { sari, dewi: phone, caseId } = ward;
+    const { sari, dewi: phone, caseId } = clinic;
     await phone.auth().signOut();
     await phone.signIn(email);
 
@@ -52,23 +52,22 @@ describe('when she signs out with a write waiting and someone from another facil
 
 describe('when the server no longer knows her session', () => {
   beforeEach(async () => {
-    await ward.api.db
+    await clinic.api.db
       .deleteFrom('sessions')
-      .where('userId', '=', ward.dewi.session().user.id)
+      .where('userId', '=', clinic.dewi.session().user.id)
       .execute();
-    await ward.dewi.sync();
-    await ward.dewi.observe(ward.caseId);
+    await clinic.dewi.sync();
+    await clinic.dewi.observe(clinic.caseId);
   });
 
   it('asks her to sign in again, while recording goes on', async () => {
-    expect([(await ward.dewi.sync()).failure, await ratesOn(ward.dewi, ward.caseId)]).toEqual([
-      'unauthorized',
-      [140],
-    ]);
+    expect([(await clinic.dewi.sync()).failure, await ratesOn(clinic.dewi, clinic.caseId)]).toEqual(
+      ['unauthorized', [140]],
+    );
   });
 
   it('sends what she recorded once she has', async () => {
-    const { sari, dewi, caseId } = ward;
+    const { sari, dewi, caseId } = clinic;
     await dewi.signIn(dewi.auth().credentials.email);
 
     await syncInTurn(dewi, sari);
@@ -79,20 +78,20 @@ describe('when the server no longer knows her session', () => {
 
 describe('when she is removed with more writes waiting than one push holds', () => {
   beforeEach(async () => {
-    const { sari, dewi, caseId } = ward;
+    const { sari, dewi, caseId } = clinic;
     await Promise.all(series(250).map(() => dewi.observe(caseId)));
     await removeMember(sari.session().client, dewi.session().user.id);
   });
 
   it('hands every one over to the audit', async () => {
-    await ward.dewi.sync();
+    await clinic.dewi.sync();
 
-    const audit = await fetchAudit(ward.sari.session().client, ward.caseId);
+    const audit = await fetchAudit(clinic.sari.session().client, clinic.caseId);
     expect(audit.filter(({ reason }) => reason === 'member_removed')).toHaveLength(250);
   });
 
   it('wipes nothing until the last push is answered', async () => {
-    const { dewi, caseId } = ward;
+    const { dewi, caseId } = clinic;
     dewi.link.inFlight = async () => {
       dewi.link.signal = 'none';
     };
@@ -103,9 +102,9 @@ describe('when she is removed with more writes waiting than one push holds', () 
   });
 
   it('then wipes her records, cursor and tokens', async () => {
-    await ward.dewi.sync();
-    await ward.dewi.auth().resume();
+    await clinic.dewi.sync();
+    await clinic.dewi.auth().resume();
 
-    expect(storedOn(ward.dewi)).toEqual([]);
+    expect(storedOn(clinic.dewi)).toEqual([]);
   });
 });

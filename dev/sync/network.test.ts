@@ -2,10 +2,10 @@ import { DAY, series, toIso } from '@lahira/domain';
 import { syncStatesOf } from '@db/localLabour';
 import { ratesOn, syncInTurn, twoPhones } from './twoPhones';
 
-const ward = twoPhones();
+const clinic = twoPhones();
 
 it('sends a round and gets it back in one request', async () => {
-  const { sari, caseId } = ward;
+  const { sari, caseId } = clinic;
   await Promise.all([sari.observe(caseId), sari.observe(caseId), sari.observe(caseId)]);
   sari.link.requests.length = 0;
 
@@ -18,7 +18,7 @@ it('sends a round and gets it back in one request', async () => {
 });
 
 it('neither doubles nor contests a write when the reply to its push is lost', async () => {
-  const { sari, caseId } = ward;
+  const { sari, caseId } = clinic;
   await sari.observe(caseId);
   sari.link.signal = 'loses replies';
   await sari.sync();
@@ -33,7 +33,7 @@ it('neither doubles nor contests a write when the reply to its push is lost', as
 });
 
 it('delivers an edit made while the reading was being pushed', async () => {
-  const { sari, dewi, caseId } = ward;
+  const { sari, dewi, caseId } = clinic;
   const reading = await sari.observe(caseId, 140);
   sari.link.inFlight = () => sari.change('observation', reading, { valueNum: 150 });
 
@@ -43,7 +43,7 @@ it('delivers an edit made while the reading was being pushed', async () => {
 });
 
 it('keeps writes pending when a Wi-Fi login page answers 200', async () => {
-  const { sari, caseId } = ward;
+  const { sari, caseId } = clinic;
   const { id } = await sari.observe(caseId);
   sari.link.signal = 'login page';
 
@@ -57,32 +57,32 @@ it('keeps writes pending when a Wi-Fi login page answers 200', async () => {
 
 describe('when the token expires offline with a write waiting', () => {
   beforeEach(async () => {
-    ward.sari.link.signal = 'none';
-    await ward.sari.observe(ward.caseId);
-    ward.api.clock.ahead = DAY;
-    await ward.sari.sync();
-    await ward.sari.restart();
+    clinic.sari.link.signal = 'none';
+    await clinic.sari.observe(clinic.caseId);
+    clinic.api.clock.ahead = DAY;
+    await clinic.sari.sync();
+    await clinic.sari.restart();
   });
 
   it('stays signed in, with nothing wiped', async () => {
-    expect(await ratesOn(ward.sari, ward.caseId)).toEqual([140]);
+    expect(await ratesOn(clinic.sari, clinic.caseId)).toEqual([140]);
   });
 
   it.each([
     ['knows the time', 0],
     ['is a day slow', -DAY],
   ])('sends it on reconnecting from a phone that %s', async (_, error) => {
-    ward.sari.clock.error = error;
-    ward.sari.link.signal = 'good';
+    clinic.sari.clock.error = error;
+    clinic.sari.link.signal = 'good';
 
-    await ward.sari.sync();
+    await clinic.sari.sync();
 
-    expect(await ward.sari.unsent()).toBe(0);
+    expect(await clinic.sari.unsent()).toBe(0);
   });
 });
 
 it('drains 5,000 waiting writes past a malformed one', async () => {
-  const { sari, dewi } = ward;
+  const { sari, dewi } = clinic;
   const caseIds = (await Promise.all(series(25).map(() => sari.admit()))).map(({ id }) => id);
   const reading = {
     entity: 'observation',
@@ -102,7 +102,7 @@ it('drains 5,000 waiting writes past a malformed one', async () => {
 });
 
 it('cleans a pasted name, and syncs its case', async () => {
-  const { sari, dewi } = ward;
+  const { sari, dewi } = clinic;
   const { id } = await sari.admit({ patientName: 'Ni\u0000 Luh \ud83c' });
 
   await syncInTurn(sari, dewi);

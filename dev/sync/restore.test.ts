@@ -1,7 +1,7 @@
 import { administer } from '@lahira/server/test/scratchDatabase';
 import { ratesOn, syncInTurn, twoPhones } from './twoPhones';
 
-const ward = twoPhones();
+const clinic = twoPhones();
 
 /** Copies the server's database, and gives the way to put that copy back in its place. */
 async function backUp({ database: { name } }) {
@@ -17,7 +17,7 @@ async function backUp({ database: { name } }) {
 
 /** On a phone that starts from nothing, and so holds only what the server does. */
 async function ratesOnServer(caseId) {
-  const { sari } = ward;
+  const { sari } = clinic;
   sari.services.databases.files.clear();
   await sari.restart();
   await sari.sync();
@@ -25,7 +25,7 @@ async function ratesOnServer(caseId) {
 }
 
 it("puts back a lost case, and a colleague's reading that was sent again before it", async () => {
-  const { api, sari, dewi } = ward;
+  const { api, sari, dewi } = clinic;
   const restore = await backUp(api);
   const { id } = await sari.admit();
   await sari.observe(id, 130);
@@ -40,7 +40,7 @@ it("puts back a lost case, and a colleague's reading that was sent again before 
 });
 
 it("puts back a correction of a colleague's lost reading", async () => {
-  const { api, sari, dewi, caseId } = ward;
+  const { api, sari, dewi, caseId } = clinic;
   const restore = await backUp(api);
   await sari.observe(caseId, 130);
   await syncInTurn(sari, dewi);
@@ -54,7 +54,7 @@ it("puts back a correction of a colleague's lost reading", async () => {
 });
 
 it('notices a restore even after the server has given out the same numbers again', async () => {
-  const { api, sari, dewi, caseId } = ward;
+  const { api, sari, dewi, caseId } = clinic;
   const restore = await backUp(api);
   await sari.observe(caseId, 130);
   await sari.sync();

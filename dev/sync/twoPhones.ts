@@ -4,7 +4,7 @@ import { startPhone } from './phone';
 /** Before each test: Sari, a coordinator, and Dewi, with one case that both their phones hold. */
 export function twoPhones() {
   const api = apiForTests();
-  const ward = { api, sari: undefined, dewi: undefined, caseId: undefined };
+  const clinic = { api, sari: undefined, dewi: undefined, caseId: undefined };
 
   beforeEach(async () => {
     const [sari, dewi] = await Promise.all([startPhone(api), startPhone(api)]);
@@ -12,10 +12,10 @@ export function twoPhones() {
     const { id: caseId } = await sari.admit();
     await sari.sync();
     await dewi.enrol({ name: 'Dewi', joinCode: sari.session().facility.joinCode });
-    Object.assign(ward, { sari, dewi, caseId });
+    Object.assign(clinic, { sari, dewi, caseId });
   });
-  afterEach(() => [ward.sari, ward.dewi].forEach((phone) => phone.discard()));
-  return ward;
+  afterEach(() => [clinic.sari, clinic.dewi].forEach((phone) => phone.discard()));
+  return clinic;
 }
 
 export async function syncInTurn(...phones) {

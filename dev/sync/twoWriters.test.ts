@@ -2,11 +2,11 @@ import { assessLabour, birthId, toIso } from '@lahira/domain';
 import { resolveConflict } from '@db/resolveConflict';
 import { ratesOn, syncInTurn, twoPhones } from './twoPhones';
 
-const ward = twoPhones();
+const clinic = twoPhones();
 
 /** Both change one reading before either syncs. Dewi syncs second, and gets the conflict. */
 async function bothChange(sarisChange, dewisChange) {
-  const { sari, dewi, caseId } = ward;
+  const { sari, dewi, caseId } = clinic;
   await sari.observe(caseId, 140);
   await syncInTurn(sari, dewi);
   const [reading] = (await dewi.labour(caseId)).observations;
@@ -17,7 +17,7 @@ async function bothChange(sarisChange, dewisChange) {
 }
 
 async function ratesAfterChoosing(choice, { conflicts: [conflict] }) {
-  const { sari, dewi, caseId } = ward;
+  const { sari, dewi, caseId } = clinic;
   await resolveConflict(dewi.session().db, conflict, choice, Date.now());
   await syncInTurn(dewi, sari);
   return [await ratesOn(sari, caseId), await ratesOn(dewi, caseId)];
@@ -29,8 +29,8 @@ describe('a reading that two midwives change', () => {
 
     expect(conflicts).toMatchObject([
       {
-        mine: { valueNum: 130, updatedBy: ward.dewi.session().user.id },
-        theirs: { valueNum: 150, updatedBy: ward.sari.session().user.id },
+        mine: { valueNum: 130, updatedBy: clinic.dewi.session().user.id },
+        theirs: { valueNum: 150, updatedBy: clinic.sari.session().user.id },
       },
     ]);
   });
@@ -66,7 +66,7 @@ describe('a reading that two midwives change', () => {
 });
 
 it('makes one birth when both phones stamp it', async () => {
-  const { sari, dewi, caseId } = ward;
+  const { sari, dewi, caseId } = clinic;
   const stamp = (phone) =>
     phone.save(caseId, {
       entity: 'birth',
@@ -84,7 +84,7 @@ it('makes one birth when both phones stamp it', async () => {
 });
 
 it('keeps a case on her list when its deletion arrives while her reading waits', async () => {
-  const { sari, dewi, caseId } = ward;
+  const { sari, dewi, caseId } = clinic;
   await sari.change('case', (await sari.labour(caseId)).case, { deleted: true });
   dewi.link.inFlight = () => {
     dewi.link.signal = 'none';
@@ -98,12 +98,12 @@ it('keeps a case on her list when its deletion arrives while her reading waits',
 
 describe('a case that one phone closes', () => {
   beforeEach(async () => {
-    await ward.sari.closeCase(ward.caseId);
-    await ward.sari.sync();
+    await clinic.sari.closeCase(clinic.caseId);
+    await clinic.sari.sync();
   });
 
   it('takes a reading that the other saved offline, marked late on both', async () => {
-    const { sari, dewi, caseId } = ward;
+    const { sari, dewi, caseId } = clinic;
     await dewi.observe(caseId);
 
     await syncInTurn(dewi, sari);
@@ -114,17 +114,17 @@ describe('a case that one phone closes', () => {
   });
 
   it('is read-only on the other once it has synced', async () => {
-    await ward.dewi.sync();
+    await clinic.dewi.sync();
 
-    await expect(ward.dewi.observe(ward.caseId)).rejects.toMatchObject({ code: 'case_closed' });
+    await expect(clinic.dewi.observe(clinic.caseId)).rejects.toMatchObject({ code: 'case_closed' });
   });
 
   it("shows the other's closing as refused, with the reason", async () => {
-    await ward.dewi.closeCase(ward.caseId);
+    await clinic.dewi.closeCase(clinic.caseId);
 
-    await ward.dewi.sync();
+    await clinic.dewi.sync();
 
-    expect((await ward.dewi.labour(ward.caseId)).deniedWrites).toMatchObject([
+    expect((await clinic.dewi.labour(clinic.caseId)).deniedWrites).toMatchObject([
       { reason: 'case_closed' },
     ]);
   });

@@ -87,6 +87,6 @@ export function combine(...drawings: Drawing[]): Drawing {
 }
 
 /** Shapes that cannot be tapped, such as the grid. */
-export function backdrop(...shapes: Shape[][]): Drawing {
+export function staticShapes(...shapes: Shape[][]): Drawing {
   return { shapes: shapes.flat(), targets: [] };
 }

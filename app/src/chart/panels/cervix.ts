@@ -4,10 +4,10 @@ import { graph, marginLabel, type Graph } from '../grid';
 import { box, circle, cross, line } from '../marks';
 import type { ChartModel } from '../chartModel';
 import {
-  backdrop,
   combine,
   label,
   path,
+  staticShapes,
   type ChartColor,
   type Drawing,
   type Panel,
@@ -137,7 +137,7 @@ export function cervixPanel(model: ChartModel): Panel {
       ...cervix.numbers,
     ],
     ...combine(
-      backdrop(latentShading(model, cervix), cervix.grid, guides),
+      staticShapes(latentShading(model, cervix), cervix.grid, guides),
       births(model, cervix),
       examinations(model, locate),
     ),

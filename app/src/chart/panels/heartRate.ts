@@ -3,7 +3,7 @@ import { heartRateLine } from '../heartRateLine';
 import { graph, horizontalLine, marginLabel } from '../grid';
 import { box } from '../marks';
 import type { ChartModel } from '../chartModel';
-import { backdrop, combine, path, type Panel } from '../shapes';
+import { combine, path, staticShapes, type Panel } from '../shapes';
 
 export function heartRatePanel(model: ChartModel): Panel {
   const { axis, gridStep, readings, locale } = model;
@@ -21,7 +21,7 @@ export function heartRatePanel(model: ChartModel): Panel {
     height,
     labels: [marginLabel(locale.words.shortTypes.fhr, yOf(150), true), ...rates.numbers],
     ...combine(
-      backdrop(
+      staticShapes(
         path([normalBand], { fill: 'primaryLight' }),
         rates.grid,
         path([horizontalLine(axis, yOf(100)), horizontalLine(axis, yOf(180))], {

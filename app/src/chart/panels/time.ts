@@ -2,7 +2,7 @@ import { HOUR, series } from '@lahira/domain';
 import { xOf } from '../axis';
 import { grid, marginLabel, ROW_HEIGHT } from '../grid';
 import type { ChartModel } from '../chartModel';
-import { backdrop, label, type Panel, type TextShape } from '../shapes';
+import { label, staticShapes, type Panel, type TextShape } from '../shapes';
 
 const HOURS_ROW = 1 + ROW_HEIGHT / 2;
 const CLOCK_ROW = HOURS_ROW + ROW_HEIGHT;
@@ -35,7 +35,7 @@ export function timePanel(model: ChartModel): Panel {
       marginLabel(locale.words.chart.hours, HOURS_ROW),
       marginLabel(locale.words.chart.time, CLOCK_ROW),
     ],
-    ...backdrop(
+    ...staticShapes(
       grid(axis, 1, 2, ROW_HEIGHT, HOUR),
       hourNumbers,
       axis.isUntimed ? [] : clockTimes(model, CLOCK_ROW),

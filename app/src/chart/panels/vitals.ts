@@ -6,9 +6,9 @@ import { graph, marginLabel, type Graph } from '../grid';
 import { circle, doubleArrow } from '../marks';
 import type { ChartModel } from '../chartModel';
 import {
-  backdrop,
   combine,
   path,
+  staticShapes,
   type Drawing,
   type Panel,
   type Point,
@@ -85,7 +85,7 @@ export function vitalsPanel(model: ChartModel): Panel {
       ...vitals.numbers,
     ],
     ...combine(
-      backdrop(vitals.grid),
+      staticShapes(vitals.grid),
       bloodPressures(model, vitals),
       heartRateLine(model, vitals, 'pulse'),
     ),

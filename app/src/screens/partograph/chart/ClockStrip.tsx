@@ -3,7 +3,7 @@ import { Animated, StyleSheet, View } from 'react-native';
 import { widthOf, type Axis } from '@chart/axis';
 import { LABEL_WIDTH } from '@chart/drawPanels';
 import { clockTimes } from '@chart/panels/time';
-import { backdrop } from '@chart/shapes';
+import { staticShapes } from '@chart/shapes';
 import { useLocale } from '@hooks/useLocale';
 import { ChartTiles } from './ChartTiles';
 
@@ -24,7 +24,7 @@ export function ClockStrip({ axis, offset, firstTile }: Props) {
         name: 'clock',
         height: HEIGHT,
         labels: [],
-        ...backdrop(clockTimes({ axis, locale }, HEIGHT / 2 + 2)),
+        ...staticShapes(clockTimes({ axis, locale }, HEIGHT / 2 + 2)),
       },
     ],
     [axis, locale],

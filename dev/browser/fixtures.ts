@@ -5,7 +5,7 @@ import { call, newColleague, newCoordinator } from '@lahira/server/test/callers'
 import { create } from '@lahira/server/test/writes';
 import { expect, test as base } from '@playwright/test';
 import { pushAll } from '../demo/pushAll';
-import { startStage } from '../driver/startStage';
+import { startTestEnvironment } from '../driver/startTestEnvironment';
 
 function writesOf(entries, caseId) {
   const admitted = entries.some(({ entity }) => entity === 'case')
@@ -23,16 +23,16 @@ function writesOf(entries, caseId) {
 
 /** Each test gets a facility of its own, with Sari as its coordinator, at 10:00 in Jakarta. */
 export const test = base.extend({
-  stage: [
+  environment: [
     async ({ browser }, provide) => {
-      const stage = await startStage(browser);
-      await provide(stage);
-      await stage.stop();
+      const environment = await startTestEnvironment(browser);
+      await provide(environment);
+      await environment.stop();
     },
     { scope: 'worker' },
   ],
 
-  async ward({ stage: { api, openPhone } }, provide) {
+  async clinic({ environment: { api, openPhone } }, provide) {
     const phones = [];
     const crashes = [];
 
@@ -44,7 +44,7 @@ export const test = base.extend({
     await setClock('10:00');
     const sari = await newCoordinator(api);
 
-    const ward = {
+    const clinic = {
       api,
       sari,
       setClock,
@@ -66,13 +66,13 @@ export const test = base.extend({
       },
       /** Sari's phone, on the partograph of a labour with these entries. */
       async atBedside(...entries) {
-        await ward.admit(...entries);
-        const phone = await ward.phoneOf(sari);
+        await clinic.admit(...entries);
+        const phone = await clinic.phoneOf(sari);
         await phone.openCase();
         return phone;
       },
     };
-    await provide(ward);
+    await provide(clinic);
 
     await Promise.all(phones.map(({ page }) => page.close()));
     expect(crashes).toEqual([]);

@@ -17,7 +17,7 @@ function fullDemoLabour(now: number) {
   });
 }
 
-export async function seedDemoWard(api: Reachable, now: number): Promise<void> {
+export async function seedDemoFacility(api: Reachable, now: number): Promise<void> {
   const facility = { ...NEW_FACILITY.facility, name: 'Puskesmas Demo' };
   const coordinator = await newMember(
     api,

@@ -14,12 +14,12 @@ const SMALL_PHONE = {
   timezoneId: 'Asia/Jakarta',
 };
 
-export type Stage = Awaited<ReturnType<typeof startStage>>;
+export type TestEnvironment = Awaited<ReturnType<typeof startTestEnvironment>>;
 
 /** The real server, with the built preview in front of it. */
-export async function startStage(browser: Browser) {
+export async function startTestEnvironment(browser: Browser) {
   const api = await startApi();
-  const site = await preview(viteConfig({ url: api.url, clock: api.clock, databaseId: 'stage' }));
+  const site = await preview(viteConfig({ url: api.url, clock: api.clock, databaseId: 'test' }));
 
   /** A device of its own. Given a member, it starts signed in as her. */
   async function openPhone(
@@ -32,7 +32,7 @@ export async function startStage(browser: Browser) {
       ...(member && { 'keystore/credentials': member }),
     };
     const localStorage = Object.entries(stored).map(([key, value]) => ({
-      name: `stage/a/${key}`,
+      name: `test/a/${key}`,
       value: JSON.stringify(value),
     }));
     const page = await browser.newPage({

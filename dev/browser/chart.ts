@@ -1,7 +1,7 @@
 import { HOUR, localClock } from '@lahira/domain';
 import { at } from '@lahira/domain/test/labours';
 
-// The chart's scale on screen, for a woman admitted at 08:00.
+// The chart's scale on screen, for a case admitted at 08:00.
 const xOf = (clock) => 8 + ((at(clock) - at('08:00')) / HOUR) * 44;
 const clockAt = (x) => localClock(at('08:00') + ((x - 8) / 44) * HOUR, 'Asia/Jakarta');
 

@@ -62,38 +62,45 @@ test('a conflict is marked on the chart until she chooses between the copies', a
   await expect.poll(storedRates(clinic)).toEqual([130]);
 });
 
-test('a removed member hands over three unsent readings, and her device ends empty', async ({
-  clinic,
-}) => {
-  const { sari, dewi } = await bothAtBedside(clinic);
-  await dewi.record('fhr', '150');
-  await dewi.record('pulse', '90');
-  await dewi.record('dilation', '6');
-  await sari.goBack();
-  await sari.openTab('Settings');
-  await sari.tap('Members', /^Dewi/, 'Remove from facility', 'Remove');
-  await expect(sari.text('Dewi')).toHaveCount(0);
+test.describe('a removed member with three unsent readings', () => {
+  let sari;
+  let dewi;
 
-  await dewi.setOffline(false);
+  test.beforeEach(async ({ clinic }) => {
+    ({ sari, dewi } = await bothAtBedside(clinic));
+    await dewi.record('fhr', '150');
+    await dewi.record('pulse', '90');
+    await dewi.record('dilation', '6');
+    await sari.goBack();
+    await sari.openTab('Settings');
+    await sari.tap('Members', /^Dewi/, 'Remove from facility', 'Remove');
+    await expect(sari.text('Dewi')).toHaveCount(0);
+    await dewi.setOffline(false);
+    await dewi.text('You were removed from the facility').waitFor();
+  });
 
-  await expect(dewi.text('You were removed from the facility')).toBeVisible();
-  const { origins } = await dewi.page.context().storageState({ indexedDB: true });
-  const [{ localStorage, indexedDB }] = origins;
-  expect(localStorage.map(({ name }) => name).sort()).toEqual([
-    'test/a/settings/errorLog',
-    'test/a/settings/preferences',
-  ]);
-  expect(indexedDB).toMatchObject([{ stores: [{ records: [] }] }]);
-  expect(await dewi.reminders('pending')).toEqual([]);
-  await sari.goBack();
-  await sari.openTab('Labours');
-  await sari.openCase();
-  await sari.openFromMenu('Audit');
-  await expect(sari.part('audit-line').filter({ hasText: /removed.*Entered by Dewi/ })).toHaveText([
-    /Dilation 6 cm/,
-    /Pulse 90/,
-    /FHR 150/,
-  ]);
+  test('is left with only her preferences and the error log', async () => {
+    const { origins } = await dewi.page.context().storageState({ indexedDB: true });
+    const [{ localStorage, indexedDB }] = origins;
+
+    expect(localStorage.map(({ name }) => name).sort()).toEqual([
+      'test/a/settings/errorLog',
+      'test/a/settings/preferences',
+    ]);
+    expect(indexedDB).toMatchObject([{ stores: [{ records: [] }] }]);
+    expect(await dewi.reminders('pending')).toEqual([]);
+  });
+
+  test('hands the readings over to the audit', async () => {
+    await sari.goBack();
+    await sari.openTab('Labours');
+    await sari.openCase();
+    await sari.openFromMenu('Audit');
+
+    await expect(
+      sari.part('audit-line').filter({ hasText: /removed.*Entered by Dewi/ }),
+    ).toHaveText([/Dilation 6 cm/, /Pulse 90/, /FHR 150/]);
+  });
 });
 
 test('a removed member who starts a facility sees nothing of the old one', async ({ clinic }) => {

@@ -35,7 +35,7 @@ function writesOf(
   const caseAdmitted = admit({
     ...details,
     admittedAt: timeOf(admittedAt),
-    ruptureAt: details.ruptureAt && timeOf(details.ruptureAt),
+    ruptureAt: details.ruptureAt ? timeOf(details.ruptureAt) : undefined,
   });
   const caseId = caseAdmitted.id;
   return [

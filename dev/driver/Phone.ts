@@ -5,7 +5,7 @@ import type { Words } from '@i18n/locale';
 
 type Name = string | RegExp;
 
-/** The app in Chromium, worked as a midwife would work it. It counts her taps. */
+/** Drives the app in Chromium, and counts the taps. */
 export class Phone {
   taps = 0;
   readonly page: Page;
@@ -28,9 +28,9 @@ export class Phone {
   async tap(...targets: (Name | Locator)[]): Promise<void> {
     for (const target of targets) {
       this.taps += 1;
-      await (
-        typeof target === 'string' || target instanceof RegExp ? this.button(target) : target
-      ).click();
+      const isName = typeof target === 'string' || target instanceof RegExp;
+      const locator = isName ? this.button(target) : target;
+      await locator.click();
     }
   }
 

@@ -27,10 +27,10 @@ export async function startTestEnvironment(browser: Browser) {
     { language = 'en', ...preferences }: Partial<Preferences> = {},
   ): Promise<Phone> {
     const { origin } = new URL(String(site.resolvedUrls?.local[0]));
-    const stored = {
-      'settings/preferences': { language, ...preferences },
-      ...(member && { 'keystore/credentials': member }),
-    };
+    const stored: Record<string, object> = { 'settings/preferences': { language, ...preferences } };
+    if (member) {
+      stored['keystore/credentials'] = member;
+    }
     const localStorage = Object.entries(stored).map(([key, value]) => ({
       name: `test/a/${key}`,
       value: JSON.stringify(value),

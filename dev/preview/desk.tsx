@@ -81,9 +81,11 @@ function Desk({ clock: { ahead: clockAhead }, codes }: BackendState) {
         <input
           type="datetime-local"
           aria-label="Set the clock"
-          onChange={({ target }) =>
-            target.value && setClockAhead(Date.parse(`${target.value}+07:00`) - Date.now())
-          }
+          onChange={({ target }) => {
+            if (target.value) {
+              setClockAhead(Date.parse(`${target.value}+07:00`) - Date.now());
+            }
+          }}
         />
         <p>Escape stands in for Android's back button on a sheet. Sharing downloads the file.</p>
       </section>

@@ -14,7 +14,7 @@ export function viteConfig(backend?: PreviewBackend): InlineConfig {
     configFile: false,
     root: __dirname,
     logLevel: 'error',
-    plugins: [react(), backend && controlRoutes(backend)],
+    plugins: backend ? [react(), controlRoutes(backend)] : [react()],
     define: { __DEV__: backend !== undefined, global: 'globalThis' },
     resolve: { extensions, tsconfigPaths: true, alias: { 'react-native': 'react-native-web' } },
     optimizeDeps: { rolldownOptions: { moduleTypes, resolve: { extensions } } },
@@ -25,9 +25,11 @@ export function viteConfig(backend?: PreviewBackend): InlineConfig {
     },
     server: {
       strictPort: true,
-      proxy: backend && {
-        '/api': { target: backend.url, rewrite: (url) => url.replace(/^\/api\/\w+/, '') },
-      },
+      proxy: backend
+        ? {
+            '/api': { target: backend.url, rewrite: (url) => url.replace(/^\/api\/\w+/, '') },
+          }
+        : undefined,
     },
     preview: { host: '127.0.0.1', port: 0 },
   };

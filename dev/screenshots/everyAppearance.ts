@@ -29,15 +29,19 @@ export function inEveryAppearance(scene, play) {
 
     test(`${scene}, ${appearance}`, async ({ clinic }) => {
       let count = 10;
-      const fileFor = (name) =>
-        path.join(__dirname, 'taken', appearance, `${scene}-${(count += 1)}-${name}`);
+      function fileFor(name) {
+        count += 1;
+        return path.join(__dirname, 'taken', appearance, `${scene}-${count}-${name}`);
+      }
       await play({
         clinic,
         open: (member) => clinic.phoneOf(member, preferences),
         keep: (name, file) => writeFile(fileFor(name), file),
         async shoot({ page }, name) {
           await page.waitForTimeout(400);
-          await (textScale && page.evaluate(enlargeText, textScale));
+          if (textScale) {
+            await page.evaluate(enlargeText, textScale);
+          }
           await page.screenshot({ path: fileFor(`${name}.png`) });
         },
       });

@@ -33,6 +33,8 @@ const halfHours = (from, count) =>
       `${String(from + Math.floor(index / 2)).padStart(2, '0')}:${index % 2 ? '30' : '00'}`,
   );
 
+const SLOW_CONTRACTION_COUNTS = [2, 2, 2, 2, 2, 2, 2, 2, 3, 3, 3, 3, 3, 3, 4, 4, 4, 4];
+
 export const slowLabour = () => [
   caseAdmitted('01:00', {
     patientName: 'Siti Aminah',
@@ -46,7 +48,7 @@ export const slowLabour = () => [
   }),
   ...halfHours(1, 18).flatMap((clock, index) => [
     fhr(clock, 134 + ((index * 7) % 15)),
-    contraction(clock, index < 8 ? 2 : 3 + Number(index > 13), 15 + index * 2),
+    contraction(clock, SLOW_CONTRACTION_COUNTS[index], 15 + index * 2),
     pulse(clock, 78 + ((index * 5) % 12)),
   ]),
   ...[

@@ -28,21 +28,34 @@ it.each([
   expect((await clinic.sari.sync()).isClockWrong).toBe(isWrong);
 });
 
-it('loses nothing on a phone that restarts in 1970, and says that its clock is wrong', async () => {
-  const { sari, dewi, caseId } = clinic;
-  await sari.observe(caseId);
-  await moveTo('before', sari);
-  sari.clock.error = -Date.now();
-  await sari.restart();
-  await sari.observe(caseId);
-  await moveTo('after', sari);
+describe('a phone that restarts in 1970', () => {
+  beforeEach(async () => {
+    const { sari, caseId } = clinic;
+    await sari.observe(caseId);
+    await moveTo('before', sari);
+    sari.clock.error = -Date.now();
+    await sari.restart();
+  });
 
-  const { isClockWrong } = await sari.sync();
-  await dewi.sync();
+  it('loses no reading', async () => {
+    const { sari, dewi, caseId } = clinic;
+    await sari.observe(caseId);
 
-  expect({ isClockWrong, ...(await dewi.labour(caseId)) }).toMatchObject({
-    isClockWrong: true,
-    case: { bed: 'after' },
-    observations: { length: 2 },
+    await syncInTurn(sari, dewi);
+
+    expect((await dewi.labour(caseId)).observations).toHaveLength(2);
+  });
+
+  it('keeps its edits in order', async () => {
+    const { sari, dewi, caseId } = clinic;
+    await moveTo('after', sari);
+
+    await syncInTurn(sari, dewi);
+
+    expect((await dewi.labour(caseId)).case.bed).toBe('after');
+  });
+
+  it('finds that its clock is wrong', async () => {
+    expect((await clinic.sari.sync()).isClockWrong).toBe(true);
   });
 });

@@ -18,12 +18,19 @@ async function killedAtCase(count, phone, action) {
   await phone.restart();
 }
 
-it('keeps no half of a save that the app was killed in', async () => {
-  const { sari } = clinic;
+describe('a save that the app was killed in', () => {
+  beforeEach(async () => {
+    const { sari } = clinic;
+    await killedAtCase(2, sari, sari.admit);
+  });
 
-  await killedAtCase(2, sari, sari.admit);
+  it('leaves no case', async () => {
+    expect(await casesOn(clinic.sari)).toBe(1);
+  });
 
-  expect([await casesOn(sari), await sari.unsent()]).toEqual([1, 0]);
+  it('leaves no write to send', async () => {
+    expect(await clinic.sari.unsent()).toBe(0);
+  });
 });
 
 it('sends a reading that was saved just before the app was killed', async () => {
@@ -36,19 +43,26 @@ it('sends a reading that was saved just before the app was killed', async () => 
   expect(await ratesOn(dewi, caseId)).toEqual([140]);
 });
 
-it('resumes a first sync that the app was killed in', async () => {
-  const { sari, dewi } = clinic;
-  const { email } = dewi.auth().credentials;
-  await Promise.all(series(50).map(async () => sari.closeCase((await sari.admit()).id)));
-  await sari.sync();
-  await dewi.auth().signOut();
-  await dewi.signIn(email);
-  await killedAtCase(30, dewi, dewi.sync);
-  const beforeResuming = await casesOn(dewi);
+describe('a first sync that the app was killed in', () => {
+  beforeEach(async () => {
+    const { sari, dewi } = clinic;
+    const { email } = dewi.auth().credentials;
+    await Promise.all(series(50).map(async () => sari.closeCase((await sari.admit()).id)));
+    await sari.sync();
+    await dewi.auth().signOut();
+    await dewi.signIn(email);
+    await killedAtCase(30, dewi, dewi.sync);
+  });
 
-  await dewi.sync();
+  it('keeps the pages that were complete', async () => {
+    expect(await casesOn(clinic.dewi)).toBe(21);
+  });
 
-  expect([beforeResuming, await casesOn(dewi)]).toEqual([21, 51]);
+  it('is finished by the next sync', async () => {
+    await clinic.dewi.sync();
+
+    expect(await casesOn(clinic.dewi)).toBe(51);
+  });
 });
 
 it('pulls from the start when its database is gone but its cursor is not', async () => {
@@ -84,8 +98,18 @@ describe('when the database drops its connections during a push', () => {
     );
   });
 
-  it('reports a failure, and does not call the reading sent', async () => {
-    expect([status.failure, await clinic.sari.unsent()]).toEqual(['server_error', 1]);
+  it('reports a failure', () => {
+    expect(status.failure).toBe('server_error');
+  });
+
+  it('keeps the reading as unsent', async () => {
+    expect(await clinic.sari.unsent()).toBe(1);
+  });
+
+  it("logs the request and the server's status", async () => {
+    const [{ chain }] = await clinic.sari.errorLog.read();
+
+    expect(chain.join()).toContain('POST /sync HTTP 500');
   });
 
   it('delivers it once at the next sync', async () => {

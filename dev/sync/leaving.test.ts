@@ -30,13 +30,12 @@ describe('when she signs out with a write waiting and someone from another facil
     await phone.enrol();
   });
 
-  it('shows and sends nothing of hers', async () => {
-    const { dewi: phone } = clinic;
+  it('shows none of her cases', async () => {
+    expect(await openCaseIds(clinic.dewi.session().db)).toEqual([]);
+  });
 
-    expect([
-      await openCaseIds(phone.session().db),
-      phone.link.requests.includes('POST /sync'),
-    ]).toEqual([[], false]);
+  it('does not send her write', () => {
+    expect(clinic.dewi.link.requests).not.toContain('POST /sync');
   });
 
   it('sends the write when she is back', async () => {
@@ -60,13 +59,15 @@ describe('when the server no longer knows her session', () => {
     await clinic.dewi.observe(clinic.caseId);
   });
 
-  it('asks her to sign in again, while recording goes on', async () => {
-    expect([(await clinic.dewi.sync()).failure, await ratesOn(clinic.dewi, clinic.caseId)]).toEqual(
-      ['unauthorized', [140]],
-    );
+  it('asks her to sign in again', async () => {
+    expect((await clinic.dewi.sync()).failure).toBe('unauthorized');
   });
 
-  it('sends what she recorded once she has', async () => {
+  it('lets her go on recording', async () => {
+    expect(await ratesOn(clinic.dewi, clinic.caseId)).toEqual([140]);
+  });
+
+  it('sends what she recorded once she has signed in again', async () => {
     const { sari, dewi, caseId } = clinic;
     await dewi.signIn(dewi.auth().credentials.email);
 
@@ -99,6 +100,19 @@ describe('when she is removed with more writes waiting than one push holds', () 
     await dewi.sync();
 
     expect(await ratesOn(dewi, caseId)).toHaveLength(250);
+  });
+
+  it('logs a wipe that fails', async () => {
+    const { dewi } = clinic;
+    dewi.services.databases.remove = () => Promise.reject(new Error('database is locked'));
+
+    await dewi.sync();
+    await dewi.auth().resume();
+
+    expect((await dewi.errorLog.read())[0]).toMatchObject({
+      source: 'wipe',
+      chain: ['Error SQLITE_BUSY'],
+    });
   });
 
   it('then wipes her records, cursor and tokens', async () => {

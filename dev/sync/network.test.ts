@@ -4,17 +4,21 @@ import { ratesOn, syncInTurn, twoPhones } from './twoPhones';
 
 const clinic = twoPhones();
 
-it('sends a round and gets it back in one request', async () => {
-  const { sari, caseId } = clinic;
-  await Promise.all([sari.observe(caseId), sari.observe(caseId), sari.observe(caseId)]);
-  sari.link.requests.length = 0;
+describe('syncing a round of three readings', () => {
+  beforeEach(async () => {
+    const { sari, caseId } = clinic;
+    await Promise.all([sari.observe(caseId), sari.observe(caseId), sari.observe(caseId)]);
+    sari.link.requests.length = 0;
+    await sari.sync();
+  });
 
-  await sari.sync();
+  it('takes one request', () => {
+    expect(clinic.sari.link.requests).toEqual(['POST /sync']);
+  });
 
-  expect([sari.link.requests, (await sari.labour(caseId)).queuedWrites]).toEqual([
-    ['POST /sync'],
-    [],
-  ]);
+  it('leaves no write queued', async () => {
+    expect((await clinic.sari.labour(clinic.caseId)).queuedWrites).toEqual([]);
+  });
 });
 
 it('neither doubles nor contests a write when the reply to its push is lost', async () => {
@@ -42,17 +46,20 @@ it('delivers an edit made while the reading was being pushed', async () => {
   expect(await ratesOn(dewi, caseId)).toEqual([150]);
 });
 
+it('counts a Wi-Fi login page as no connection', async () => {
+  clinic.sari.link.signal = 'login page';
+
+  expect((await clinic.sari.sync()).failure).toBe('unreachable');
+});
+
 it('keeps writes pending when a Wi-Fi login page answers 200', async () => {
   const { sari, caseId } = clinic;
   const { id } = await sari.observe(caseId);
   sari.link.signal = 'login page';
 
-  const { failure } = await sari.sync();
+  await sari.sync();
 
-  expect([failure, syncStatesOf(await sari.labour(caseId)).get(id)]).toEqual([
-    'unreachable',
-    'pending',
-  ]);
+  expect(syncStatesOf(await sari.labour(caseId)).get(id)).toBe('pending');
 });
 
 describe('when the token expires offline with a write waiting', () => {
@@ -98,7 +105,8 @@ it('drains 5,000 waiting writes past a malformed one', async () => {
   await syncInTurn(sari, dewi);
 
   const arrived = await Promise.all(caseIds.map((caseId) => ratesOn(dewi, caseId)));
-  expect([arrived.flat().length, await sari.unsent()]).toEqual([4999, 0]);
+  expect(arrived.flat()).toHaveLength(4999);
+  expect(await sari.unsent()).toBe(0);
 });
 
 it('cleans a pasted name, and syncs its case', async () => {

@@ -34,7 +34,8 @@ export async function startPhone(api: TestApi) {
     () => api.clock.now() + clock.error,
     () => new Database(),
   );
-  let store = createAuthStore(services, createErrorLog(services));
+  const errorLog = createErrorLog(services);
+  let store = createAuthStore(services, errorLog);
 
   const auth = () => store.getState();
   const session = () => auth().session!;
@@ -56,6 +57,7 @@ export async function startPhone(api: TestApi) {
     link,
     clock,
     services,
+    errorLog,
     auth,
     session,
     save,
@@ -70,7 +72,7 @@ export async function startPhone(api: TestApi) {
       services.databases.files.set(name, new Database(file)),
     /** As after the app was killed: only what was stored is left. */
     restart() {
-      store = createAuthStore(services, createErrorLog(services));
+      store = createAuthStore(services, errorLog);
       return auth().resume();
     },
     admit: (fields?: Fields) =>

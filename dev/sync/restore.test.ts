@@ -63,8 +63,6 @@ it('notices a restore even after the server has given out the same numbers again
 
   await syncInTurn(dewi, sari, dewi);
 
-  expect([await ratesOn(sari, caseId), await ratesOn(dewi, caseId)]).toEqual([
-    [130, 150],
-    [130, 150],
-  ]);
+  expect(await ratesOn(sari, caseId)).toEqual([130, 150]);
+  expect(await ratesOn(dewi, caseId)).toEqual([130, 150]);
 });

@@ -14,21 +14,22 @@ const CASE_ACTIONS = {
     changeAReading(phone, labour, number, known, { deleted: true }),
   moveBed: (phone, labour, number) => phone.change('case', labour.case, { bed: String(number) }),
   close: (phone, labour) => phone.closeCase(labour.case.id),
-  choose: (phone, { conflicts: [conflict] }, number) =>
-    conflict &&
-    resolveConflict(
-      phone.session().db,
-      conflict,
-      pickFrom(['mine', 'theirs'], number),
-      phone.services.now(),
-    ),
+  async choose(phone, { conflicts: [conflict] }, number) {
+    if (conflict) {
+      const choice = pickFrom(['mine', 'theirs'], number);
+      await resolveConflict(phone.session().db, conflict, choice, phone.services.now());
+    }
+  },
 };
 
-function changeAReading(phone, { observations }, number, known, fields) {
-  const held = known.readings.flatMap((id) =>
-    observations.filter((reading) => reading.id === id && !reading.deleted),
-  );
-  return held.length > 0 && phone.change('observation', pickFrom(held.slice(0, 3), number), fields);
+async function changeAReading(phone, { observations }, number, known, fields) {
+  // In the order of creation, since ids are random and a seed must pick the same reading each run.
+  const readings = known.readings
+    .map((id) => observations.find((reading) => reading.id === id))
+    .filter((reading) => reading !== undefined && !reading.deleted);
+  if (readings.length > 0) {
+    await phone.change('observation', pickFrom(readings.slice(0, 3), number), fields);
+  }
 }
 
 const PHONE_ACTIONS = {

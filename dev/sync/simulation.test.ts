@@ -23,7 +23,7 @@ describe.each(SEEDS)('after the shift with seed %i', (seed) => {
   let phones;
   let caseIds;
   let onServer;
-  let taken;
+  let accepted;
 
   async function noteWrites(phone) {
     for (const { writeId, write, state } of await phone
@@ -57,7 +57,7 @@ describe.each(SEEDS)('after the shift with seed %i', (seed) => {
       api.db.selectFrom(table).selectAll().where('facilityId', '=', facilityId);
     onServer = await ofFacility('records').execute();
     const log = await ofFacility('writeLog').orderBy('position').execute();
-    taken = log
+    accepted = log
       .filter(({ result }) => result.status === 'ok')
       .map(({ writeId }) => made.get(writeId));
   });
@@ -66,7 +66,7 @@ describe.each(SEEDS)('after the shift with seed %i', (seed) => {
     made.clear();
   });
 
-  it("every phone holds the server's records and warnings", async () => {
+  it("every phone holds the server's records", async () => {
     const byKey = (rows) =>
       Object.fromEntries(rows.map(({ entity, id, record }) => [entity + id, record]));
     const held = await Promise.all(
@@ -78,17 +78,19 @@ describe.each(SEEDS)('after the shift with seed %i', (seed) => {
     ).toEqual(Array(3).fill(byKey(onServer)));
   });
 
-  it('every write was taken, or was shown as refused or in conflict', () => {
+  it('every write was accepted, or was shown as denied or in conflict', () => {
     const notShown = [...made.values()].filter(
       ({ state }) => state !== 'denied' && state !== 'conflict',
     );
 
-    expect(new Set(notShown)).toEqual(new Set(taken.map((write) => ({ ...write, state: 'sent' }))));
+    expect(new Set(notShown)).toEqual(
+      new Set(accepted.map((write) => ({ ...write, state: 'sent' }))),
+    );
   });
 
-  it('every reading is what its taken writes made it, each applied once', () => {
+  it('every reading is what its accepted writes made it, each applied once', () => {
     const writesByReading = groupBy(
-      taken.filter(({ entity }) => entity === 'observation'),
+      accepted.filter(({ entity }) => entity === 'observation'),
       ({ id }) => id,
     );
     const expected = [...writesByReading].map(([id, writes]) =>

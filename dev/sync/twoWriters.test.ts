@@ -20,7 +20,7 @@ async function ratesAfterChoosing(choice, { conflicts: [conflict] }) {
   const { sari, dewi, caseId } = clinic;
   await resolveConflict(dewi.session().db, conflict, choice, Date.now());
   await syncInTurn(dewi, sari);
-  return [await ratesOn(sari, caseId), await ratesOn(dewi, caseId)];
+  return { sari: await ratesOn(sari, caseId), dewi: await ratesOn(dewi, caseId) };
 }
 
 describe('a reading that two midwives change', () => {
@@ -49,19 +49,19 @@ describe('a reading that two midwives change', () => {
   ])('ends the same on both phones when she keeps %s', async (choice, rate) => {
     expect(
       await ratesAfterChoosing(choice, await bothChange({ valueNum: 150 }, { valueNum: 130 })),
-    ).toEqual([[rate], [rate]]);
+    ).toEqual({ sari: [rate], dewi: [rate] });
   });
 
   it('comes back when she keeps her edit against a deletion', async () => {
     expect(
       await ratesAfterChoosing('mine', await bothChange({ deleted: true }, { valueNum: 130 })),
-    ).toEqual([[130], [130]]);
+    ).toEqual({ sari: [130], dewi: [130] });
   });
 
   it('goes when she keeps her deletion against an edit', async () => {
     expect(
       await ratesAfterChoosing('mine', await bothChange({ valueNum: 150 }, { deleted: true })),
-    ).toEqual([[], []]);
+    ).toEqual({ sari: [], dewi: [] });
   });
 });
 
@@ -108,9 +108,9 @@ describe('a case that one phone closes', () => {
 
     await syncInTurn(dewi, sari);
 
-    expect([await sari.labour(caseId), await dewi.labour(caseId)]).toMatchObject(
-      Array(2).fill({ observations: [{ late: true }] }),
-    );
+    for (const phone of [sari, dewi]) {
+      expect((await phone.labour(caseId)).observations).toMatchObject([{ late: true }]);
+    }
   });
 
   it('is read-only on the other once it has synced', async () => {

@@ -44,10 +44,14 @@ it('writes liquor in the letters of the Indonesian form', () => {
   expect(textsIn(panelOf('liquor', entries, INDONESIAN))).toEqual(['U', 'J', 'M', 'D', 'K']);
 });
 
-it('sets a value off the scale at the edge, with its number', () => {
-  const panel = panelOf('fhr', [fhr('09:00', 80), fhr('10:00', 62)]);
+it('draws a value off the scale at the edge', () => {
+  const [lowest, offScale] = panelOf('fhr', [fhr('09:00', 80), fhr('10:00', 62)]).targets;
 
-  expect([panel.targets[1].y, textsIn(panel)]).toEqual([panel.targets[0].y, ['62']]);
+  expect(offScale.y).toBe(lowest.y);
+});
+
+it('writes the number beside a value off the scale', () => {
+  expect(textsIn(panelOf('fhr', [fhr('09:00', 80), fhr('10:00', 62)]))).toEqual(['62']);
 });
 
 it('writes out a blood pressure that runs off the scale', () => {

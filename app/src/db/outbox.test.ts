@@ -31,9 +31,12 @@ beforeEach(async () => {
   [write] = await waiting();
 });
 
-it('queues only what changed, with the versions that she saw', () => {
-  expect(write).toMatchObject({ baseVersion: 1, caseVersion: 1 });
+it('queues only what changed', () => {
   expect(write.fields).toEqual({ valueNum: 150 });
+});
+
+it('queues an edit with the versions that it was made on', () => {
+  expect(write).toMatchObject({ baseVersion: 1, caseVersion: 1 });
 });
 
 it('knows which case a write belongs to', async () => {
@@ -72,12 +75,19 @@ it('sends a write that came too early again, under a new id, once its case arriv
   ]);
 });
 
-it('holds back a further edit of a copy that is in conflict', async () => {
-  await answer({ status: 'conflict' });
+describe('a further edit of a record in conflict', () => {
+  beforeEach(async () => {
+    await answer({ status: 'conflict' });
+    await correctTo(155);
+  });
 
-  await correctTo(155);
+  it('is not sent', async () => {
+    expect(await waiting()).toEqual([]);
+  });
 
-  expect([await waiting(), await shownRate()]).toEqual([[], 155]);
+  it('is shown', async () => {
+    expect(await shownRate()).toBe(155);
+  });
 });
 
 it("sends her copy over the server's version when she keeps it", async () => {

@@ -26,13 +26,12 @@ function startApp() {
   manager = createReminderManager({ reminders, now: () => now }, db);
 }
 
-function planAt(clock, entries, isEntering?) {
+function planAt(clock, entries, options?) {
   now = at(clock);
-  return manager.update(
-    [{ caseId: CASE_ID, ...assessed(labourWith(...entries), clock) }],
-    TEXTS,
-    isEntering,
-  );
+  return manager.update([{ caseId: CASE_ID, ...assessed(labourWith(...entries), clock) }], {
+    texts: TEXTS,
+    ...options,
+  });
 }
 
 const described = (list) =>
@@ -90,8 +89,26 @@ it('sets pending ones again after a restart, since a force-stop drops them', asy
   expect(ringsUntil('11:00')).toEqual(['fhr 10:35']);
 });
 
+it('sets pending ones again when a permission is granted', async () => {
+  await planAt('10:00', upToDate, { missingPermissions: ['exact_alarms'] });
+  reminders.pending = [];
+
+  await planAt('10:01', upToDate, { missingPermissions: [] });
+
+  expect(ringsUntil('11:00')).toEqual(['fhr 10:35']);
+});
+
+it('does not set pending ones again when nothing has changed', async () => {
+  await planAt('10:00', upToDate);
+  reminders.pending = [];
+
+  await planAt('10:01', upToDate);
+
+  expect(reminders.pending).toEqual([]);
+});
+
 it('holds an overdue one back while she is entering readings', async () => {
-  await planAt('11:00', upToDate, true);
+  await planAt('11:00', upToDate, { isEntering: true });
 
   expect(ringsUntil('12:00')).toEqual(['fhr 11:02']);
 });
@@ -102,14 +119,21 @@ it('rings for a warning that the clock alone opens', async () => {
   expect(ringsUntil('11:00')).toEqual(['bp 10:20', 'placenta_retained_urgent 10:31']);
 });
 
-it('keeps within the 64 pending notifications that iOS allows', async () => {
-  now = at('10:00');
-  const assessment = assessed(labourWith(...upToDate), '10:00');
+describe('with 40 cases', () => {
+  beforeEach(async () => {
+    now = at('10:00');
+    const assessment = assessed(labourWith(...upToDate), '10:00');
+    await manager.update(
+      series(40).map((number) => ({ caseId: String(number), ...assessment })),
+      { texts: TEXTS },
+    );
+  });
 
-  await manager.update(
-    series(40).map((number) => ({ caseId: String(number), ...assessment })),
-    TEXTS,
-  );
+  it('keeps within the 64 pending notifications that iOS allows', () => {
+    expect(reminders.pending.length).toBeLessThanOrEqual(64);
+  });
 
-  expect([reminders.pending.length <= 64, ringsUntil('11:00').length]).toEqual([true, 40]);
+  it("keeps every case's first reminder", () => {
+    expect(ringsUntil('11:00')).toHaveLength(40);
+  });
 });

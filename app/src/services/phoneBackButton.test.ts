@@ -11,7 +11,7 @@ NativeModules.DeviceEventManager = { invokeDefaultBackPressHandler: leaveApp };
 
 const pressBack = () => DeviceEventEmitter.emit('hardwareBackPress');
 
-it('does not leave the app while the button is taken', () => {
+it('does not leave the app while the button is intercepted', () => {
   phoneBackButton.intercept(jest.fn());
 
   pressBack();
@@ -19,7 +19,7 @@ it('does not leave the app while the button is taken', () => {
   expect(leaveApp).not.toHaveBeenCalled();
 });
 
-it('tells only the latest taker', () => {
+it('calls only the latest handler', () => {
   const called = [];
   phoneBackButton.intercept(() => called.push('form'));
   phoneBackButton.intercept(() => called.push('sheet'));
@@ -29,7 +29,7 @@ it('tells only the latest taker', () => {
   expect(called).toEqual(['sheet']);
 });
 
-it('returns the button to the earlier taker', () => {
+it('returns the button to the earlier handler', () => {
   const called = [];
   phoneBackButton.intercept(() => called.push('form'));
   const unsubscribe = phoneBackButton.intercept(() => called.push('sheet'));

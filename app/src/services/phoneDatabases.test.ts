@@ -41,11 +41,11 @@ beforeAll(async () => {
 });
 
 beforeEach(async () => {
-  database = await phoneDatabases.open('ward');
+  database = await phoneDatabases.open('test.db');
   await database.batch([['CREATE TABLE readings (id TEXT PRIMARY KEY, value REAL)', []]]);
 });
 
-afterEach(() => phoneDatabases.remove('ward'));
+afterEach(() => phoneDatabases.remove('test.db'));
 
 it('reads back the text, numbers and nulls of a batch', async () => {
   await database.batch([
@@ -99,26 +99,26 @@ it('keeps the file in the folder that iOS does not back up', () => {
 it('gives the same records when it is opened again', async () => {
   await database.batch([[ADD, ['a', 1]]]);
 
-  const again = await phoneDatabases.open('ward');
+  const again = await phoneDatabases.open('test.db');
 
   expect(await again.select('SELECT id FROM readings')).toEqual([{ id: 'a' }]);
 });
 
 describe('removing a database', () => {
   it('closes it', async () => {
-    await phoneDatabases.remove('ward');
+    await phoneDatabases.remove('test.db');
 
-    expect(connected.has('ward')).toBe(false);
+    expect(connected.has('test.db')).toBe(false);
   });
 
   it('deletes its file even while a write is under way', async () => {
-    await Promise.all([database.batch([[ADD, ['a', 1]]]), phoneDatabases.remove('ward')]);
+    await Promise.all([database.batch([[ADD, ['a', 1]]]), phoneDatabases.remove('test.db')]);
 
-    expect(files.has('ward')).toBe(false);
+    expect(files.has('test.db')).toBe(false);
   });
 
   it('makes a later write fail instead of waiting for ever', async () => {
-    await phoneDatabases.remove('ward');
+    await phoneDatabases.remove('test.db');
 
     await expect(database.batch([[ADD, ['a', 1]]])).rejects.toThrow('removed');
   });

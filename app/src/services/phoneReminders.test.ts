@@ -123,7 +123,7 @@ describe('notifications', () => {
   });
 });
 
-describe('obstacles', () => {
+describe('missing permissions', () => {
   it('are none when everything is allowed', async () => {
     expect(await phoneReminders.missingPermissions()).toEqual([]);
   });
@@ -134,7 +134,7 @@ describe('obstacles', () => {
     expect(await phoneReminders.missingPermissions()).toEqual(['notifications']);
   });
 
-  it('count a blocked channel as a missing permission', async () => {
+  it('include a blocked channel', async () => {
     native.isChannelBlocked.mockResolvedValueOnce(true);
 
     expect(await phoneReminders.missingPermissions()).toEqual(['notifications']);

@@ -5,11 +5,11 @@ import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import type { Databases } from '@services/database';
 
 /** SQLite that survives a reload: its file goes into IndexedDB after every batch. */
-export function browserDatabases(place: string): Databases {
+export function browserDatabases(keyPrefix: string): Databases {
   const loading = initSqlJs({ locateFile: () => wasmUrl });
   return {
     async open(name) {
-      const file = `${place}/${name}`;
+      const file = `${keyPrefix}/${name}`;
       const sqlite = new (await loading).Database(await get(file));
       const { select, batch } = sqlJsDatabase(sqlite);
       return {
@@ -17,6 +17,6 @@ export function browserDatabases(place: string): Databases {
         batch: (statements) => batch(statements).then(() => set(file, sqlite.export())),
       };
     },
-    remove: (name) => del(`${place}/${name}`),
+    remove: (name) => del(`${keyPrefix}/${name}`),
   };
 }

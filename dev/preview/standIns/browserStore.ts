@@ -1,9 +1,9 @@
 import type { KeyValueStore } from '@services/keyValueStore';
 
-export function browserStore(place: string): KeyValueStore {
+export function browserStore(keyPrefix: string): KeyValueStore {
   return {
-    get: async (key) => localStorage.getItem(`${place}/${key}`),
-    set: async (key, value) => localStorage.setItem(`${place}/${key}`, value),
-    remove: async (key) => localStorage.removeItem(`${place}/${key}`),
+    get: async (key) => localStorage.getItem(`${keyPrefix}/${key}`),
+    set: async (key, value) => localStorage.setItem(`${keyPrefix}/${key}`, value),
+    remove: async (key) => localStorage.removeItem(`${keyPrefix}/${key}`),
   };
 }

@@ -26,7 +26,7 @@ declare global {
 
 export function createStandIns(name: string, backend: BackendState) {
   const clock = settableClock(backend.clock);
-  const place = `${backend.databaseId}/${name}`;
+  const keyPrefix = `${backend.databaseId}/${name}`;
   const connectivity = new FakeConnectivity();
   const controls: PhoneControls = {
     clock,
@@ -49,9 +49,9 @@ export function createStandIns(name: string, backend: BackendState) {
   const services: DeviceServices = {
     apiUrl: `/api/${name}`,
     now,
-    databases: browserDatabases(place),
-    keystore: browserStore(`${place}/keystore`),
-    settings: browserStore(`${place}/settings`),
+    databases: browserDatabases(keyPrefix),
+    keystore: browserStore(`${keyPrefix}/keystore`),
+    settings: browserStore(`${keyPrefix}/settings`),
     connectivity,
     reminders: controls.reminders,
     ...browserDocuments(),

@@ -3,6 +3,10 @@ import type { BackButton } from '@services/backButton';
 
 export function escapeKey(): BackButton {
   const button = new FakeBackButton();
-  addEventListener('keyup', ({ key }) => key === 'Escape' && button.press());
+  addEventListener('keyup', ({ key }) => {
+    if (key === 'Escape') {
+      button.press();
+    }
+  });
   return button;
 }

@@ -85,12 +85,18 @@ it('leaves the dialog as she has set it when the screen behind renders again', a
   expect(timeDialog.open).toHaveBeenCalledTimes(1);
 });
 
-it('closes the dialog without calling back when it is unmounted', async () => {
-  keepOpen(timeDialog);
-  await renderAsync(<AndroidDateTimePicker {...props} mode="time" />);
+describe('when it is unmounted', () => {
+  beforeEach(async () => {
+    keepOpen(timeDialog);
+    await renderAsync(<AndroidDateTimePicker {...props} mode="time" />);
+    await screen.unmountAsync();
+  });
 
-  await screen.unmountAsync();
+  it('closes the dialog', () => {
+    expect(timeDialog.dismiss).toHaveBeenCalled();
+  });
 
-  expect(timeDialog.dismiss).toHaveBeenCalled();
-  expect(onCancel).not.toHaveBeenCalled();
+  it('does not report a cancellation', () => {
+    expect(onCancel).not.toHaveBeenCalled();
+  });
 });

@@ -2,14 +2,21 @@ import { birth, dilation, iso, placenta } from '@lahira/domain/test/labours';
 import { screen } from '@testing-library/react-native';
 import { atBedside, choose, tap, type } from '../../../test/renderApp';
 
-it('asks a follow-up only once its question is answered yes', async () => {
-  await atBedside([birth('09:00')]);
-  await tap('Delivery notes');
-  expect(screen.queryByText('Reason for episiotomy')).toBeNull();
+describe('a follow-up question', () => {
+  beforeEach(async () => {
+    await atBedside([birth('09:00')]);
+    await tap('Delivery notes');
+  });
 
-  await choose('Episiotomy', 'Yes');
+  it('is hidden at first', () => {
+    expect(screen.queryByText('Reason for episiotomy')).toBeNull();
+  });
 
-  expect(screen.getByText('Reason for episiotomy')).toBeVisible();
+  it('appears when its question is answered yes', async () => {
+    await choose('Episiotomy', 'Yes');
+
+    expect(screen.getByText('Reason for episiotomy')).toBeVisible();
+  });
 });
 
 it("stores her answers beside the placenta's time", async () => {

@@ -4,18 +4,27 @@ import { atBedside, renderApp, tap, type } from '../../../test/renderApp';
 
 const born = birth('09:00', { mode: 'spontaneous_vaginal', apgar5: 9 });
 
-it('points out what is missing, and closes all the same', async () => {
-  const app = await atBedside([born]);
-  await tap('Close case', 'Review');
-  expect(
-    screen.getByText(
-      'Not recorded: Weight, Oxytocin injection, Placenta, Blood loss, 6 of the 6 checks after the birth',
-    ),
-  ).toBeVisible();
+describe('the review of a case with entries missing', () => {
+  let app;
 
-  await tap('Close case');
+  beforeEach(async () => {
+    app = await atBedside([born]);
+    await tap('Close case', 'Review');
+  });
 
-  expect((await app.stored()).outcome.mode).toBe('spontaneous_vaginal');
+  it('points out what is missing', () => {
+    expect(
+      screen.getByText(
+        'Not recorded: Weight, Oxytocin injection, Placenta, Blood loss, 6 of the 6 checks after the birth',
+      ),
+    ).toBeVisible();
+  });
+
+  it('still lets the case be closed', async () => {
+    await tap('Close case');
+
+    expect((await app.stored()).outcome.mode).toBe('spontaneous_vaginal');
+  });
 });
 
 it.each(['3.100', '3100', '3,100'])('reads a weight of %s as 3,100 g', async (typed) => {

@@ -10,14 +10,22 @@ async function saveHeartRate(tens = '140') {
 const timesOf = async (app) => (await app.stored()).observations.map(({ takenAt }) => takenAt);
 
 describe('a round', () => {
-  it('stores each type before it brings the next', async () => {
-    const app = await atBedside();
-    await tap('Round');
+  describe('after its first save', () => {
+    let app;
 
-    await saveHeartRate();
+    beforeEach(async () => {
+      app = await atBedside();
+      await tap('Round');
+      await saveHeartRate();
+    });
 
-    expect((await app.stored()).observations).toMatchObject([{ type: 'fhr' }]);
-    expect(screen.getByRole('heading', { name: 'Contractions' })).toBeVisible();
+    it('has stored that reading', async () => {
+      expect((await app.stored()).observations).toMatchObject([{ type: 'fhr' }]);
+    });
+
+    it('shows the next type', () => {
+      expect(screen.getByRole('heading', { name: 'Contractions' })).toBeVisible();
+    });
   });
 
   it('goes on to whatever else is due', async () => {

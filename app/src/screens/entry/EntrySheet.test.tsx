@@ -14,8 +14,11 @@ describe('a new reading', () => {
     expect(screen.getByText('Bed 3 · Siti Aminah')).toBeVisible();
   });
 
-  it('starts empty, with the last value and its age as text', () => {
+  it('starts empty', () => {
     expect(screen.getByDisplayValue('')).toBeVisible();
+  });
+
+  it('shows the last value with its age', () => {
     expect(screen.getByText('Last, 30 min ago')).toBeVisible();
     expect(screen.getByText('152')).toBeVisible();
   });
@@ -26,12 +29,19 @@ describe('a new reading', () => {
     expect(screen.getByRole('button', { name: 'Save FHR 135' })).toBeVisible();
   });
 
-  it('names the range of a refused value, and keeps what she entered', async () => {
-    await type({ 'Fetal heart rate': '14' });
-    await tap('Save');
+  describe('given a value out of range', () => {
+    beforeEach(async () => {
+      await type({ 'Fetal heart rate': '14' });
+      await tap('Save');
+    });
 
-    expect(screen.getByText('Fetal heart rate: Enter a number from 50 to 220')).toBeVisible();
-    expect(screen.getByDisplayValue('14')).toBeVisible();
+    it('names the range', () => {
+      expect(screen.getByText('Fetal heart rate: Enter a number from 50 to 220')).toBeVisible();
+    });
+
+    it('keeps the value on screen', () => {
+      expect(screen.getByDisplayValue('14')).toBeVisible();
+    });
   });
 
   it('saves an absent heart beat with no question, and warns at once', async () => {
@@ -64,13 +74,20 @@ describe('a new reading', () => {
     expect(screen.getByText('Leave without saving?')).toBeVisible();
   });
 
-  it('keeps the value on screen, and says so, when it cannot be stored', async () => {
-    app.services.databases.files.get('lahira-sari.db').run('PRAGMA query_only = 1');
-    await choose('Fetal heart rate', '140');
-    await tap('Save FHR 140');
+  describe('when the value cannot be stored', () => {
+    beforeEach(async () => {
+      app.services.databases.files.get('lahira-sari.db').run('PRAGMA query_only = 1');
+      await choose('Fetal heart rate', '140');
+      await tap('Save FHR 140');
+    });
 
-    expect(screen.getByText(/^Not saved/)).toBeVisible();
-    expect(screen.getByDisplayValue('140')).toBeVisible();
+    it('says that it was not saved', () => {
+      expect(screen.getByText(/^Not saved/)).toBeVisible();
+    });
+
+    it('keeps the value on screen', () => {
+      expect(screen.getByDisplayValue('140')).toBeVisible();
+    });
   });
 });
 

@@ -25,17 +25,25 @@ it('lets her go on recording after referring', async () => {
   expect(screen.getByRole('button', { name: 'Add FHR' })).toBeVisible();
 });
 
-it('says so and loses nothing when sharing fails', async () => {
-  const prepare = ({ sharing }) =>
-    Object.assign(sharing, { shareText: () => Promise.reject(new Error('No app')) });
-  const app = await atBedside([severe], { prepare });
-  await tap('Refer');
-  await type({ Destination: 'RSUD Kota' });
+describe('when sharing fails', () => {
+  let app;
 
-  await tap('As text');
+  beforeEach(async () => {
+    const prepare = ({ sharing }) =>
+      Object.assign(sharing, { shareText: () => Promise.reject(new Error('No app')) });
+    app = await atBedside([severe], { prepare });
+    await tap('Refer');
+    await type({ Destination: 'RSUD Kota' });
+    await tap('As text');
+  });
 
-  expect(await screen.findByText(/^It could not be shared/)).toBeVisible();
-  expect((await app.stored()).referral.destination).toBe('RSUD Kota');
+  it('shows the failure', async () => {
+    expect(await screen.findByText(/^It could not be shared/)).toBeVisible();
+  });
+
+  it('has saved the referral', async () => {
+    expect((await app.stored()).referral.destination).toBe('RSUD Kota');
+  });
 });
 
 it('no longer counts a referral that she calls off', async () => {

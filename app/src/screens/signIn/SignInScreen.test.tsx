@@ -7,11 +7,18 @@ async function askForCode(email) {
   await tap('Send code');
 }
 
-it('offers to try again when the server cannot be reached', async () => {
-  await askForCode('sari@clinic.test');
+describe('when the server cannot be reached', () => {
+  beforeEach(async () => {
+    await askForCode('sari@clinic.test');
+  });
 
-  expect(await screen.findByText(/^The server cannot be reached/)).toBeVisible();
-  expect(screen.getByRole('button', { name: 'Try again' })).toBeVisible();
+  it('shows the failure', async () => {
+    expect(await screen.findByText(/^The server cannot be reached/)).toBeVisible();
+  });
+
+  it('offers to try again', () => {
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeVisible();
+  });
 });
 
 it('says when the address is not one', async () => {

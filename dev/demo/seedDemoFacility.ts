@@ -1,5 +1,5 @@
 import { HOUR } from '@lahira/domain';
-import { NEW_FACILITY, newMember, type Reachable } from '@lahira/server/test/callers';
+import { NEW_FACILITY, newMember, type ApiWithInbox } from '@lahira/server/test/callers';
 import { inventLabour } from './inventLabour';
 import { DEMO_LOGINS } from './logins';
 import { publishedLabours } from './publishedLabours';
@@ -17,7 +17,7 @@ function fullDemoLabour(now: number) {
   });
 }
 
-export async function seedDemoFacility(api: Reachable, now: number): Promise<void> {
+export async function seedDemoFacility(api: ApiWithInbox, now: number): Promise<void> {
   const facility = { ...NEW_FACILITY.facility, name: 'Puskesmas Demo' };
   const coordinator = await newMember(
     api,

@@ -1,5 +1,5 @@
 import { series } from '@lahira/domain';
-import { administer } from '@lahira/server/test/scratchDatabase';
+import { runAdminSql } from '@lahira/server/test/scratchDatabase';
 import { whileAPushWaits } from '@lahira/server/test/whileAPushWaits';
 import { ratesOn, syncInTurn, twoPhones } from './twoPhones';
 
@@ -94,7 +94,7 @@ describe('when the database drops its connections during a push', () => {
     const { api, sari, caseId } = clinic;
     await sari.observe(caseId);
     status = await whileAPushWaits(api, sari.sync, (pid) =>
-      administer(`select pg_terminate_backend(${pid}, 5000)`),
+      runAdminSql(`select pg_terminate_backend(${pid}, 5000)`),
     );
   });
 

@@ -1,17 +1,17 @@
-import { administer } from '@lahira/server/test/scratchDatabase';
+import { runAdminSql } from '@lahira/server/test/scratchDatabase';
 import { ratesOn, syncInTurn, twoPhones } from './twoPhones';
 
 const clinic = twoPhones();
 
 /** Copies the server's database, and gives the way to put that copy back in its place. */
 async function backUp({ database: { name } }) {
-  await administer(
+  await runAdminSql(
     `select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = '${name}'`,
   );
-  await administer(`create database ${name}_dump template ${name}`);
+  await runAdminSql(`create database ${name}_dump template ${name}`);
   return async () => {
-    await administer(`drop database ${name} with (force)`);
-    await administer(`alter database ${name}_dump rename to ${name}`);
+    await runAdminSql(`drop database ${name} with (force)`);
+    await runAdminSql(`alter database ${name}_dump rename to ${name}`);
   };
 }
 

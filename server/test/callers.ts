@@ -13,7 +13,6 @@ export interface ApiWithInbox {
   inbox: { codeFor(email: string): string | undefined };
 }
 
-export type { ApiWithInbox as Reachable };
 
 type Headers = Record<string, string>;
 

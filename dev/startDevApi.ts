@@ -1,8 +1,8 @@
 import { settableClock } from '@lahira/domain/test/settableClock';
 import { buildServer, connectDatabase, migrate, type Mail } from '@lahira/server';
 import {
-  administer,
   createScratchDatabase,
+  runAdminSql,
   urlOfDatabase,
 } from '@lahira/server/test/scratchDatabase';
 import { codeIn } from '@lahira/server/test/startInbox';
@@ -13,7 +13,7 @@ const DATABASE = 'lahira_dev';
 const PORT = 4000;
 
 async function databaseId(): Promise<string | undefined> {
-  const { rows } = await administer(
+  const { rows } = await runAdminSql(
     `select oid::text from pg_database where datname = '${DATABASE}'`,
   );
   return rows[0]?.oid;

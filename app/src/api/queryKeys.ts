@@ -13,5 +13,5 @@ export const queryKeys = {
   members: ['members'] as const,
   report: (month: string) => ['report', month] as const,
   diagnoses: (query: string) => ['diagnoses', query] as const,
-  missingPermissions: ['ringObstacles'] as const,
+  missingPermissions: ['missingPermissions'] as const,
 };

@@ -6,7 +6,7 @@ export function pathAttributes({ d, stroke, fill, width, isDashed }: PathShape, 
   return {
     d,
     fill: fill ? palette[fill] : 'none',
-    stroke: stroke && palette[stroke],
+    stroke: stroke ? palette[stroke] : undefined,
     strokeWidth: width,
     strokeLinecap: 'round',
     strokeLinejoin: 'round',

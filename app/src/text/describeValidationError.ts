@@ -7,9 +7,9 @@ import {
 } from '@lahira/domain';
 import type { Locale } from '@i18n/locale';
 
-/** The words for a schema's `Problem` code. */
-export function describeValidationError(problem: string, { words, format }: Locale): string {
-  const [kind, subject] = problem.split(':');
+/** The words for a schema's `ValidationCode`. */
+export function describeValidationError(code: string, { words, format }: Locale): string {
+  const [kind, subject] = code.split(':');
   if (kind === 'range') {
     const { min, max } = RANGES[subject as RangeName];
     return words.validation.range(format.number(min), format.number(max));
@@ -21,5 +21,5 @@ export function describeValidationError(problem: string, { words, format }: Loca
   if (kind === 'long') {
     return words.validation.long(format.number(TEXT_LIMITS[subject as TextSize]));
   }
-  return words.validation[problem as SimpleValidationCode] ?? words.validation.invalid;
+  return words.validation[code as SimpleValidationCode] ?? words.validation.invalid;
 }

@@ -69,12 +69,12 @@ export function readingValueOf(type: ObservationType, stored: ObservationValues)
 }
 
 function toReading(observation: Observation): Reading {
-  const { id, type, takenAt, fetus = 1 } = observation;
+  const { id, type, takenAt, fetus = 1, valueNum, valueNum2, code, code2 } = observation;
   return {
     id,
     at: minuteOf(takenAt),
     fetus: OBSERVATIONS[type].subject === 'mother' ? 1 : fetus,
-    stored: observation,
+    stored: { valueNum, valueNum2, code, code2 },
     ...readingValueOf(type, observation),
   };
 }

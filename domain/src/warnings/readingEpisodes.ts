@@ -1,8 +1,8 @@
 import { compact } from '../compact';
 import { groupBy } from '../groupBy';
-import type { Timeline } from '../labour/timeline';
 import { isDripRunning } from '../labour/oxytocin';
 import { isOffScale, type Reading } from '../labour/readings';
+import type { Timeline } from '../labour/timeline';
 import type { OffScale } from '../observations/defineObservation';
 import type { ObservationType } from '../observations/observationTypes';
 import { collectEpisodes, type RuleResult } from './collectEpisodes';
@@ -17,7 +17,7 @@ type Rule = ReadingRule<ObservationType>;
 const RULES = [...BABY_RULES, ...CONTRACTION_RULES, ...MOTHER_RULES] as Rule[];
 
 /** Worse than any number on the scale. */
-const OFF_SCALE_BADNESS: Record<OffScale, number> = { above: 1000, below: 2000, absent: 3000 };
+const OFF_SCALE_SEVERITY: Record<OffScale, number> = { above: 1000, below: 2000, absent: 3000 };
 
 function circumstancesAt(time: number, { infusions, progress }: Timeline): Circumstances {
   return {
@@ -37,7 +37,7 @@ function applyRule(reading: Reading, rule: Rule, timeline: Timeline): RuleResult
     return undefined;
   }
   if (isOffScale(reading)) {
-    const severity = OFF_SCALE_BADNESS[reading.offScale];
+    const severity = OFF_SCALE_SEVERITY[reading.offScale];
     return rule.offScale?.includes(reading.offScale)
       ? { reading, abnormal: true, urgent: true, severity }
       : undefined;

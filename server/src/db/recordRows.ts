@@ -1,4 +1,3 @@
-import type { StoredWarning } from '@lahira/domain';
 import type { Database, Tables } from './tables';
 
 export type RecordRow = Pick<Tables['records'], 'entity' | 'record'>;
@@ -6,10 +5,4 @@ export type RecordRow = Pick<Tables['records'], 'entity' | 'record'>;
 /** Start every read of `records` here, so that none can return another facility's rows. */
 export function recordsOf(db: Database, facilityId: string) {
   return db.selectFrom('records').where('facilityId', '=', facilityId);
-}
-
-export function warningsIn(rows: RecordRow[]): StoredWarning[] {
-  return rows
-    .filter(({ entity }) => entity === 'warning')
-    .map(({ record }) => record as StoredWarning);
 }

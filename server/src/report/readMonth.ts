@@ -5,6 +5,7 @@ import {
   localMonth,
   series,
   startOfLocalDay,
+  storedWarningsIn,
   toIso,
   type Labour,
   type RuleCode,
@@ -12,7 +13,7 @@ import {
 } from '@lahira/domain';
 import { sql } from 'kysely';
 import { anyOf } from '../db/anyOf';
-import { recordsOf, warningsIn } from '../db/recordRows';
+import { recordsOf } from '../db/recordRows';
 import type { Database } from '../db/tables';
 
 /** Its only observations are blood losses, since the report uses no others. */
@@ -54,7 +55,7 @@ async function readLabours(
   for (const caseRows of groupBy(rows, ({ caseId }) => caseId).values()) {
     const labour = assembleLabour(caseRows);
     if (labour) {
-      const warningCodes = warningsIn(caseRows).map(({ ruleCode }) => ruleCode);
+      const warningCodes = storedWarningsIn(caseRows).map(({ ruleCode }) => ruleCode);
       labours.push({ ...labour, warningCodes });
     }
   }

@@ -1,11 +1,12 @@
 import {
   assembleLabour,
   caseIdOf,
+  storedWarningsIn,
   type Labour,
   type RecordOf,
   type StoredWarning,
 } from '@lahira/domain';
-import { warningsIn, type RecordRow } from '../db/recordRows';
+import type { RecordRow } from '../db/recordRows';
 import type { MergeState } from '../db/tables';
 
 type RecordByKind = RecordOf & { warning: StoredWarning };
@@ -25,10 +26,12 @@ function keyOf(entity: keyof RecordByKind, id: string): string {
 
 /** The cases that one push touches, held in memory so that they are read once and written once. */
 export class PushRecords {
+  private readonly rowsBeforePush: PushRow[];
   private readonly rows: Map<string, PushRow>;
   private readonly changed = new Map<string, PushRow>();
 
   constructor(rows: PushRow[]) {
+    this.rowsBeforePush = rows;
     this.rows = new Map(rows.map((row) => [keyOf(row.entity, row.record.id), row]));
   }
 
@@ -54,8 +57,13 @@ export class PushRecords {
     return labour;
   }
 
+  /** Undefined for a case that this push created. */
+  labourBeforePush(caseId: string): Labour | undefined {
+    return assembleLabour(this.rowsBeforePush.filter(({ record }) => caseIdOf(record) === caseId));
+  }
+
   warningsOf(caseId: string): StoredWarning[] {
-    return warningsIn(this.rowsOf(caseId));
+    return storedWarningsIn(this.rowsOf(caseId));
   }
 
   changedRows(): PushRow[] {

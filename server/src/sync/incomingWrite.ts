@@ -1,4 +1,12 @@
-import { cleanText, ENTITIES, idSchema, writeSchema, type Write } from '@lahira/domain';
+import {
+  cleanText,
+  compact,
+  ENTITIES,
+  idSchema,
+  upgradedWriteFields,
+  writeSchema,
+  type Write,
+} from '@lahira/domain';
 import { z } from 'zod';
 
 export interface IncomingWrite {
@@ -15,14 +23,24 @@ const anyWriteId = z
   .object({ writeId: z.string().max(100).overwrite(cleanText) })
   .catch({ writeId: '' });
 
-/** Shifts the edit by the phone's clock error, so that a fast clock wins no later argument. */
-export function readIncomingWrite(sent: unknown, sentAt: number, now: number): IncomingWrite {
+function readIncomingWrite(sent: unknown, sentAt: number, now: number): IncomingWrite {
   const write = writeSchema.safeParse(sent).data;
   if (!write) {
     return { sent, writeId: anyWriteId.parse(sent).writeId.toLowerCase(), editedAt: now };
   }
+  // Correct the phone's clock error before merging.
   const age = Math.max(0, sentAt - Date.parse(write.editedAt));
   return { sent, writeId: write.writeId, write, editedAt: now - age };
+}
+
+/** Writes from a version 1 phone are brought to today's format. */
+export function readIncomingWrites(sent: unknown[], sentAt: number, now: number): IncomingWrite[] {
+  const incoming = sent.map((each) => readIncomingWrite(each, sentAt, now));
+  const batch = compact(incoming.map(({ write }) => write));
+  for (const write of batch) {
+    write.fields = { ...write.fields, ...upgradedWriteFields(write, batch) };
+  }
+  return incoming;
 }
 
 /** The case that the write itself names. An edit to an entry names none. */

@@ -6,10 +6,10 @@ import type { Database } from '../db/tables';
 import { deriveCase } from '../warnings/deriveCase';
 import { lockFacility } from './commits';
 import { isCaughtUp, readCursor, type Cursor } from './cursor';
-import { readIncomingWrite, type IncomingWrite } from './incomingWrite';
+import { readIncomingWrites, type IncomingWrite } from './incomingWrite';
+import { processWrite, type LogEntry } from './processWrite';
 import { readChanges, toPage } from './readChanges';
 import { readEarlierResults, readTouchedCases } from './readForPush';
-import { processWrite, type LogEntry } from './processWrite';
 import { storePush } from './storePush';
 
 async function processWrites(
@@ -51,9 +51,7 @@ export function push(
 ): Promise<PushReply> {
   const { facilityId, isRemoved } = writer;
   const now = context.now();
-  const incoming = request.writes.map((sent) =>
-    readIncomingWrite(sent, Date.parse(request.sentAt), now),
-  );
+  const incoming = readIncomingWrites(request.writes, Date.parse(request.sentAt), now);
 
   return context.db.transaction().execute(async (transaction) => {
     const before = await lockFacility(transaction, facilityId);

@@ -1,7 +1,8 @@
 import { acknowledgedFindings, assembleLabour, assessLabour, toIso } from '@lahira/domain';
+import { sql } from 'kysely';
 import { apiForTests } from '../../test/apiForTests';
-import { newCoordinator } from '../../test/callers';
-import { admit, create, edit, observe } from '../../test/writes';
+import { newColleague, newCoordinator } from '../../test/callers';
+import { admit, close, create, edit, observe } from '../../test/writes';
 
 const api = apiForTests();
 const newCase = admit({ admittedAt: '2026-01-07T01:00:00Z' });
@@ -75,4 +76,47 @@ it('sets the start of the active phase on the case', async () => {
   expect((await sari.pull()).cases).toMatchObject([
     { activePhaseStart: '2026-01-07T04:00:00.000Z', alertStartDilation: 5 },
   ]);
+});
+
+it('gives the warning a sentence as its message', async () => {
+  expect((await sari.pull()).warnings[0].message).toBe('The fetal heart rate was abnormal (95).');
+});
+
+describe('a closed case', () => {
+  /** As if it had been closed under rules that did not call this reading urgent. */
+  async function closeUnderMilderRules() {
+    await sari.push(close(newCase.id));
+    await sql`update records set record = jsonb_set(record, '{closedWarnings,0,urgent}', 'false')
+      where entity = 'case' and "facilityId" = ${sari.facility.id}`.execute(api.db);
+  }
+
+  it('holds the warnings that it had at closing', async () => {
+    await sari.push(close(newCase.id));
+
+    expect((await sari.pull()).cases[0].closedWarnings).toMatchObject([
+      { ruleCode: 'fhr_abnormal', urgent: true },
+    ]);
+  });
+
+  it('is not judged by newer rules when a note is added', async () => {
+    await closeUnderMilderRules();
+
+    await sari.push(
+      create('note', { caseId: newCase.id, text: 'Pulang', notedAt: toIso(Date.now()) }),
+    );
+
+    expect((await sari.pull()).warnings).toMatchObject([{ urgent: false }]);
+  });
+
+  it('gets the warning that a late reading opens', async () => {
+    const dewi = await newColleague(api, sari);
+    await sari.push(close(newCase.id));
+
+    await dewi.push(observe(newCase.id, { type: 'pulse', valueNum: 130 }));
+
+    expect((await sari.pull()).cases[0].closedWarnings.map(({ ruleCode }) => ruleCode)).toEqual([
+      'fhr_abnormal',
+      'pulse_high',
+    ]);
+  });
 });

@@ -1,8 +1,12 @@
 import {
   assessLabour,
   changedFields,
+  episodesByTodaysRules,
   toIso,
   toStoredFinding,
+  updateClosedWarnings,
+  type Labour,
+  type StoredEpisode,
   type StoredWarning,
   type Warning,
 } from '@lahira/domain';
@@ -33,17 +37,38 @@ function toStoredWarning(caseId: string, warning: Warning): Omit<StoredWarning, 
   };
 }
 
+/** Undefined while the case is active. */
+function closedWarningsOf(
+  labour: Labour,
+  before: Labour | undefined,
+  now: number,
+): StoredEpisode[] | undefined {
+  if (!labour.outcome) {
+    return undefined;
+  }
+  const kept = labour.case.closedWarnings;
+  if (kept && before) {
+    return updateClosedWarnings(kept, before, labour, now);
+  }
+  return episodesByTodaysRules(labour, now);
+}
+
 /** Stores what follows from a case's records: where its lines start, and its warnings. */
 export function deriveCase(records: PushRecords, caseId: string, now: number): void {
   const labour = records.labourOf(caseId);
-  const { progress, warnings } = assessLabour(labour, now);
+  const closedWarnings = closedWarningsOf(labour, records.labourBeforePush(caseId), now);
+  const { progress, warnings } = assessLabour(
+    { ...labour, case: { ...labour.case, closedWarnings } },
+    now,
+  );
 
-  const activePhase = {
-    activePhaseStart: progress && toIso(progress.start.at),
+  const derived = {
+    activePhaseStart: progress ? toIso(progress.start.at) : undefined,
     alertStartDilation: progress?.start.cm,
+    closedWarnings,
   };
-  if (differs(labour.case, activePhase)) {
-    records.put('case', { ...labour.case, ...activePhase });
+  if (differs(labour.case, derived)) {
+    records.put('case', { ...labour.case, ...derived });
   }
 
   const current = warnings.map((warning) => toStoredWarning(caseId, warning));

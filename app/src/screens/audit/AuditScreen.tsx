@@ -1,10 +1,10 @@
 import { FlatList, View } from 'react-native';
 import { SyncMark } from '@components/SyncMark';
+import { Badge } from '@components/ui/Badge';
 import { Card } from '@components/ui/Card';
 import { Header } from '@components/ui/Header';
-import { QueryView } from '@components/ui/QueryView';
 import { Notice } from '@components/ui/Notice';
-import { Badge } from '@components/ui/Badge';
+import { QueryView } from '@components/ui/QueryView';
 import { Screen } from '@components/ui/Screen';
 import { Text } from '@components/ui/Text';
 import type { LabourProps } from '@components/WithLabour';
@@ -48,9 +48,12 @@ export function AuditScreen({ labour }: LabourProps) {
   const { words } = useLocale();
   const { me, nameOf } = useColleagues();
   const { data: log, error, refetch } = useAudit(labour.case.id);
-  const lines = error
-    ? offlineLines(labour, me.id)
-    : log && [...loggedLines(log), ...unsentLines(labour, me.id, ['pending'])];
+  let lines: AuditLine[] | undefined;
+  if (error) {
+    lines = offlineLines(labour, me.id);
+  } else if (log) {
+    lines = [...loggedLines(log), ...unsentLines(labour, me.id, ['pending'])];
+  }
   const retry = { label: words.common.retry, onPress: refetch };
 
   return (

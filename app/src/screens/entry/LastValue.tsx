@@ -4,10 +4,10 @@ import type { LocalLabour } from '@db/localLabour';
 import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
-import { describeAge } from '@text/describeTime';
+import type { Locale } from '@i18n/locale';
 import { describeValue } from '@text/describeReading';
 import { describeRecord } from '@text/describeRecord';
-import type { Locale } from '@i18n/locale';
+import { describeAge } from '@text/describeTime';
 import { isObservationKind } from './inputs';
 import { stepOfEntry, type Step } from './steps';
 
@@ -24,10 +24,10 @@ function lastOf(
           kind === (entry.entity === 'medication' ? stepOfEntry(entry).kind : entry.entity),
       )
       .at(-1);
-    return last && { at: last.at, text: describeRecord(last, locale) };
+    return last ? { at: last.at, text: describeRecord(last, locale) } : undefined;
   }
   const reading = latestReading(assessment, kind, fetus);
-  return reading && { at: reading.at, text: describeValue(reading, locale) };
+  return reading ? { at: reading.at, text: describeValue(reading, locale) } : undefined;
 }
 
 /** Shown as text only, so that she cannot save the last value again without measuring. */

@@ -1,7 +1,7 @@
 import { fhr } from '@lahira/domain/test/labours';
 import { tapHeartRate } from './chart';
-import { createFacility, signIn } from './routines';
 import { expect, test } from './fixtures';
+import { createFacility, signIn } from './routines';
 
 /** Sari and Dewi, each on the partograph of one labour. Dewi has lost her signal. */
 async function bothAtBedside(clinic) {
@@ -97,9 +97,11 @@ test.describe('a removed member with three unsent readings', () => {
     await sari.openCase();
     await sari.openFromMenu('Audit');
 
-    await expect(
-      sari.part('audit-line').filter({ hasText: /removed.*Entered by Dewi/ }),
-    ).toHaveText([/Dilation 6 cm/, /Pulse 90/, /FHR 150/]);
+    await expect(sari.part('audit-line').filter({ hasText: /removed.*By Dewi/ })).toHaveText([
+      /Dilation 6 cm/,
+      /Pulse 90/,
+      /FHR 150/,
+    ]);
   });
 });
 

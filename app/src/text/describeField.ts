@@ -1,12 +1,32 @@
-import { ENTITIES, fieldTypeOf, instantSchema, type Entity } from '@lahira/domain';
+import {
+  DELIVERY_SECTIONS,
+  ENTITIES,
+  fieldTypeOf,
+  instantSchema,
+  type Entity,
+  type NewFields,
+} from '@lahira/domain';
 import type { z } from 'zod';
 import type { Locale, Words } from '@i18n/locale';
 import { describeCode } from './describeCode';
 
+type FieldName = { [E in Entity]: keyof NewFields<E> }[Entity];
+
 /** Each stage's problem, management and result share one label. */
+type StageField = `${string}${'Problem' | 'Management' | 'Result'}`;
+const STAGE_FIELD = /(Problem|Management|Result)$/;
+
 export function labelOfField(name: string, words: Words): string {
-  const shared = /(Problem|Management|Result)$/.exec(name)?.[0].toLowerCase();
-  return describeCode(words.fields, shared ?? name, words);
+  const labels: Record<Exclude<FieldName, StageField>, string> = words.fields;
+  const shared = STAGE_FIELD.exec(name)?.[0].toLowerCase();
+  return describeCode(labels, shared ?? name, words);
+}
+
+/** For a field that is shown without its section's heading. */
+export function labelWithStage(name: string, words: Words): string {
+  const label = labelOfField(name, words);
+  const stage = DELIVERY_SECTIONS.find(({ section }) => name.replace(STAGE_FIELD, '') === section);
+  return stage ? `${words.deliveryNotes[stage.section]} · ${label}` : label;
 }
 
 /** A code, a number, a yes or no, or a list of them. */
@@ -38,12 +58,19 @@ export function describeField(
   value: unknown,
   locale: Locale,
 ): string {
+  const { words } = locale;
   const shape: Record<string, z.ZodType> = ENTITIES[entity].schema.shape;
   const schema = shape[name];
   if (schema && typeof value === 'string') {
     const { kind } = fieldTypeOf(schema);
     if (kind === 'text') {
       return value;
+    }
+    if (name === 'type' || name === 'kind') {
+      return describeCode({ ...words.codes, ...words.types }, value, words);
+    }
+    if (name === 'ruleCode') {
+      return describeCode(words.rules, value, words);
     }
     if (kind === 'time') {
       // A denied write in the audit may hold a malformed time.

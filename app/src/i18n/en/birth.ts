@@ -55,6 +55,9 @@ export const birthWords = {
     deleted: 'Deleted',
     restored: 'Restored',
     measured: (time: string) => `Measured ${time}`,
-    entered: (name: string, time: string) => `Entered by ${name}, ${time}`,
+    given: (time: string) => `Given ${time}`,
+    born: (time: string) => `Born ${time}`,
+    noted: (time: string) => `Noted ${time}`,
+    by: (name: string, time: string) => `By ${name}, ${time}`,
   },
 };

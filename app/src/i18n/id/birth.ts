@@ -58,6 +58,9 @@ export const birthWords: typeof english = {
     deleted: 'Dihapus',
     restored: 'Dipulihkan',
     measured: (time: string) => `Diukur ${time}`,
-    entered: (name: string, time: string) => `Dimasukkan oleh ${name}, ${time}`,
+    given: (time: string) => `Diberikan ${time}`,
+    born: (time: string) => `Lahir ${time}`,
+    noted: (time: string) => `Dicatat ${time}`,
+    by: (name: string, time: string) => `Oleh ${name}, ${time}`,
   },
 };

@@ -37,7 +37,7 @@ function AuditCard({ line, author }: { line: AuditLine; author: string }) {
           </Text>
         )}
         <Text variant="small" color="textSecondary">
-          {words.audit.entered(author, format.dateTime(line.editedAt))}
+          {words.audit.by(author, format.dateTime(line.editedAt))}
         </Text>
       </View>
     </Card>

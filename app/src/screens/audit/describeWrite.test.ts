@@ -1,4 +1,4 @@
-import { caseAdmitted, fhr, iso } from '@lahira/domain/test/labours';
+import { birth, caseAdmitted, drug, fhr, iso, note, placenta } from '@lahira/domain/test/labours';
 import { ENGLISH } from '../../../test/documentDataOf';
 import { describeWrite } from './describeWrite';
 
@@ -24,5 +24,25 @@ it('lists the changed fields of an admission, with her text as typed', () => {
 });
 
 it('shows the values of a refused write that makes no valid record', () => {
-  expect(changeTo(fhr('09:00', 140), { valueNum: 999 }).details).toEqual(['valueNum: 140 → 999']);
+  expect(changeTo(fhr('09:00', 140), { valueNum: 999 }).details).toEqual(['Value: 140 → 999']);
+});
+
+it('names the type of a refused new reading', () => {
+  const write = { entity: 'observation', fields: { type: 'pulse', valueNum: 999 } };
+
+  expect(describeWrite(write, ENGLISH).details).toEqual(['Observation: Pulse', 'Value: 999']);
+});
+
+it('says which stage a problem belongs to', () => {
+  expect(changeTo(placenta('09:10'), { stage3Problem: 'Retained' }).details).toEqual([
+    'Third stage · Other problem: Retained',
+  ]);
+});
+
+it.each([
+  ['Born', birth('09:00')],
+  ['Given', drug('09:00', 'Ampisilin')],
+  ['Noted', note('09:00', 'Walking')],
+])('says "%s" of an entry that was not measured', (verb, entry) => {
+  expect(changeTo(entry, { deleted: true }).details).toEqual([`${verb} 07/01/2027, 09:00`]);
 });

@@ -8,9 +8,10 @@ import {
   type EntityRecord,
   type Fields,
 } from '@lahira/domain';
-import { describeField, labelOfField } from '@text/describeField';
-import { describeRecord } from '@text/describeRecord';
 import type { Locale, Words } from '@i18n/locale';
+import { describeEntryTime } from '@text/describeEntryTime';
+import { describeField, labelWithStage } from '@text/describeField';
+import { describeRecord } from '@text/describeRecord';
 import type { AuditLine } from './auditLines';
 
 type Written = Pick<AuditLine, 'entity' | 'fields' | 'before'>;
@@ -47,7 +48,7 @@ function describeEachField(entity: Entity, { fields, before }: Written, locale: 
       describeField(entity, name, value, locale),
     );
     if (change !== '' && name !== 'caseId' && name !== 'deleted') {
-      lines.push(`${labelOfField(name, locale.words)}: ${change}`);
+      lines.push(`${labelWithStage(name, locale.words)}: ${change}`);
     }
   }
   return lines;
@@ -76,13 +77,14 @@ export function describeWrite(
   }
 
   const timeOf = (record?: EntityRecord) => {
-    const entry = record ? toEntry(record) : undefined;
-    return entry ? format.dateTime(entry.at) : '';
+    const at = record ? toEntry(record)?.at : undefined;
+    return at === undefined ? '' : format.dateTime(at);
   };
-  const measured = oldAndNew(timeOf(before), timeOf(after));
+  const entry = toEntry(after);
+  const time = oldAndNew(timeOf(before), timeOf(after));
   return {
     action,
     title: oldAndNew(before ? describeRecord(before, locale) : '', describeRecord(after, locale)),
-    details: measured ? [words.audit.measured(measured)] : [],
+    details: entry ? [describeEntryTime(entry, time, words)] : [],
   };
 }

@@ -39,7 +39,7 @@ describe.each(SEEDS)('after the shift with seed %i', (seed) => {
     phones = await Promise.all(series(3).map(() => startPhone(api)));
     const [first, ...others] = phones;
     await first.enrol();
-    const { id: facilityId, joinCode } = first.session().facility;
+    const { id: facilityId, joinCode } = first.auth().credentials.facility;
     await Promise.all(others.map((phone) => phone.enrol({ name: 'Dewi', joinCode })));
 
     caseIds = await workShift(

@@ -11,7 +11,7 @@ export function twoPhones() {
     await sari.enrol();
     const { id: caseId } = await sari.admit();
     await sari.sync();
-    await dewi.enrol({ name: 'Dewi', joinCode: sari.session().facility.joinCode });
+    await dewi.enrol({ name: 'Dewi', joinCode: sari.auth().credentials.facility.joinCode });
     Object.assign(clinic, { sari, dewi, caseId });
   });
   afterEach(() => [clinic.sari, clinic.dewi].forEach((phone) => phone.discard()));

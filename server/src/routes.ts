@@ -5,6 +5,7 @@ import { healthRoutes } from './db/healthRoutes';
 import { diagnosisRoutes } from './diagnoses/diagnosisRoutes';
 import { facilityRoutes } from './facility/facilityRoutes';
 import { memberRoutes } from './facility/memberRoutes';
+import { ownMembershipRoutes } from './facility/ownMembershipRoutes';
 import { reportRoutes } from './report/reportRoutes';
 import { syncRoutes } from './sync/syncRoutes';
 
@@ -12,6 +13,7 @@ const ROUTE_PLUGINS = [
   authRoutes,
   facilityRoutes,
   memberRoutes,
+  ownMembershipRoutes,
   syncRoutes,
   auditRoutes,
   reportRoutes,

@@ -1,6 +1,6 @@
 import { useMemo, type PropsWithChildren } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
-import { useStore } from 'zustand';
+import { createStore, useStore } from 'zustand';
 import { createLocale, type Locale } from '@i18n/locale';
 import { darkColors, lightColors, type Colors } from '@theme/colors';
 import { useAppContext } from './AppContext';
@@ -14,12 +14,18 @@ interface Appearance {
 const [AppearanceContext, useAppearance] = requiredContext<Appearance>('AppearanceContext');
 export { useAppearance };
 
+const signedOutFacility = createStore(() => ({ timeZone: 'Asia/Jakarta' as const }));
+
 /** Works out the language and the theme once, for every piece of text on the screen. */
 export function AppearanceProvider({ children }: PropsWithChildren) {
   const { preferences, auth } = useAppContext();
   const { language, theme: themeChoice } = useStore(preferences);
   const systemScheme = useColorScheme();
-  const timeZone = useStore(auth).session?.facility.timeZone ?? 'Asia/Jakarta';
+  const { session } = useStore(auth);
+  const timeZone = useStore(
+    session?.facility ?? signedOutFacility,
+    (facility) => facility.timeZone,
+  );
   const isDark = (themeChoice === 'system' ? systemScheme : themeChoice) === 'dark';
 
   const locale = useMemo(() => createLocale(language, timeZone), [language, timeZone]);

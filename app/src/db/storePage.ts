@@ -1,6 +1,7 @@
 import { caseIdOf, type PullReply } from '@lahira/domain';
 import type { Database } from '@services/database';
 import { indexCase } from './caseIndex';
+import { storeFacility } from './facility';
 import { storeMember } from './members';
 import { markAnsweredAsSent, requeueEarlyWrites } from './outbox';
 import { caseIdsWithAnsweredWrites } from './readOutbox';
@@ -25,6 +26,7 @@ export async function storePage(db: Database, page: PullReply): Promise<string[]
     ...records.map(({ entity, record }) => storeRecord(entity, record)),
     ...(page.cases ?? []).map(indexCase),
     ...(page.members ?? []).map(storeMember),
+    ...(page.facility ? [storeFacility(page.facility)] : []),
     ...(answered.length > 0 ? markAnsweredAsSent(page.serverTime) : []),
     ...(await requeueEarlyWrites(db, arrived)),
   ];

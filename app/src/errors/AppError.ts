@@ -4,6 +4,7 @@ export type AppErrorCode =
   | ErrorCode
   | 'unreachable'
   | 'case_closed'
+  | 'entries_waiting'
   | 'not_saved'
   | 'not_shared'
   | 'needs_update'

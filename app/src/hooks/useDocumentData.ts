@@ -1,9 +1,9 @@
 import { babiesOf } from '@lahira/domain';
-import { useSession } from '@context/SessionContext';
 import type { LocalLabour } from '@db/localLabour';
 import type { DocumentData } from '@documents/documentData';
 import { useColleagues } from './queries/useColleagues';
 import { useAssessment } from './useAssessment';
+import { useFacility } from './useFacility';
 import { useLocale } from './useLocale';
 import { useNow } from './useNow';
 
@@ -14,7 +14,7 @@ export function useDocumentData(labour: LocalLabour): DocumentData {
   return {
     labour,
     assessment: useAssessment(labour),
-    facility: useSession().facility,
+    facility: useFacility(),
     midwife: me,
     attendant: recorder ?? me,
     locale: useLocale(),

@@ -1,6 +1,7 @@
 import type { Facility, SyncedRecord, User } from '@lahira/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createSessionClient, type ApiClient, type Tokens } from '@api/client';
+import { readFacility } from '@db/facility';
 import { databaseIdOf } from '@db/identity';
 import { migrate } from '@db/migrate';
 import { saveDrafts, type Draft } from '@db/saveDrafts';
@@ -8,14 +9,15 @@ import type { ErrorLog } from '@errors/createErrorLog';
 import { createReminderManager, type ReminderManager } from '@reminders/createReminderManager';
 import type { Database } from '@services/database';
 import type { DeviceServices } from '@services/deviceServices';
-import { createCursorStore } from '@sync/cursorStore';
 import { createSyncLoop, type SyncLoop } from '@sync/createSyncLoop';
+import { createCursorStore } from '@sync/cursorStore';
 import { syncOnce } from '@sync/syncOnce';
 
 /** Everything on the phone that belongs to one membership of one facility. */
 export interface Session {
   user: User;
-  facility: Facility;
+  /** As the last sync brought it. Screens read it with `useFacility`. */
+  facility: StoreApi<Facility>;
   db: Database;
   client: ApiClient;
   sync: SyncLoop;
@@ -34,7 +36,7 @@ export async function openSession(
   errorLog: ErrorLog,
   tokens: Tokens,
   user: User,
-  facility: Facility,
+  facilityAtSignIn: Facility,
 ): Promise<Session> {
   const { databases, settings, now } = services;
   const name = `lahira-${user.id}.db`;
@@ -46,9 +48,12 @@ export async function openSession(
   const cursorStore = createCursorStore(settings, await databaseIdOf(db));
   const syncedChanges = createStore<{ caseIds: string[] }>(() => ({ caseIds: [] }));
   const announce = (caseIds: string[]) => syncedChanges.setState({ caseIds });
+  const knownFacility = (await readFacility(db)) ?? facilityAtSignIn;
+  const facility = createStore(() => knownFacility);
+  const announceFacility = (changed: Facility) => facility.setState(changed, true);
   const { syncedAt } = await cursorStore.read();
   const sync = createSyncLoop(
-    () => syncOnce({ db, client, cursorStore, now, announce }),
+    () => syncOnce({ db, client, cursorStore, now, announce, announceFacility }),
     (error) => errorLog.record('sync', error),
     now,
     syncedAt,

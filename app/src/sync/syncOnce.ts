@@ -1,11 +1,11 @@
-import { toIso, type PullReply, type Write } from '@lahira/domain';
+import { toIso, type Facility, type PullReply, type Write } from '@lahira/domain';
 import type { ApiClient } from '@api/client';
+import { pullChanges, pushWrites } from '@api/services/recordsApi';
 import { markFullPullStarted, needsFullPull } from '@db/identity';
 import { requeueSentWrites, storeResults } from '@db/outbox';
 import { caseIdsOfWrites, writesToSend } from '@db/readOutbox';
-import { errorCodeOf } from '@errors/AppError';
-import { pullChanges, pushWrites } from '@api/services/recordsApi';
 import { storePage } from '@db/storePage';
+import { errorCodeOf } from '@errors/AppError';
 import type { Database } from '@services/database';
 import type { CursorStore } from './cursorStore';
 
@@ -16,6 +16,7 @@ export interface SyncParts {
   now(): number;
   /** Tells the screens that these cases, or the members, have changed. */
   announce(caseIds: string[]): void;
+  announceFacility(facility: Facility): void;
 }
 
 /** About 30 kB, which a weak signal carries within the time-out. */
@@ -45,10 +46,16 @@ async function push(
   return changes;
 }
 
-async function savePage({ db, cursorStore, announce }: SyncParts, page: PullReply): Promise<void> {
+async function savePage(
+  { db, cursorStore, announce, announceFacility }: SyncParts,
+  page: PullReply,
+): Promise<void> {
   const caseIds = await storePage(db, page);
   if (caseIds.length > 0 || page.members) {
     announce(caseIds);
+  }
+  if (page.facility) {
+    announceFacility(page.facility);
   }
   await cursorStore.save({ cursor: page.cursor, syncedAt: Date.parse(page.serverTime) });
 }

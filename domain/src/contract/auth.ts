@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { validationError } from '../records/validationCodes';
+import { MINUTE } from '../time';
 import { facilitySchema, userSchema } from './facility';
+
+export const SIGN_IN_CODE_LIFETIME = 10 * MINUTE;
 
 export const codeRequestSchema = z.object({
   email: z

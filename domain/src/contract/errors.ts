@@ -22,6 +22,7 @@ export const ERROR_STATUS = {
   server_error: 500,
   mail_failed: 502,
   unavailable: 503,
+  mail_slow: 504,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS;

@@ -25,7 +25,9 @@ export const facilitySchema = z.object({
   name: z.string(),
   type: openCode(FACILITY_TYPES),
   timeZone: z.enum(TIME_ZONES),
-  /** Sent only to a coordinator. */
+  address: z.string().optional(),
+  phone: z.string().optional(),
+  /** Sent only to a coordinator as she signs in, and never by sync. */
   joinCode: z.string().optional(),
   createdAt: z.string(),
 });
@@ -34,24 +36,45 @@ export type Facility = z.output<typeof facilitySchema>;
 /** A member as sync sends her. A removed one is still sent, so that her entries keep her name. */
 export const memberSchema = userSchema
   .pick({ id: true, name: true, regNumber: true, role: true })
-  .extend({ removed: z.boolean() });
+  .extend({
+    removed: z.boolean(),
+    /** The user ids of the coordinators who have yet to dismiss the notice of her joining. */
+    newTo: z.array(z.string()).optional(),
+  });
 export type Member = z.output<typeof memberSchema>;
 
-const profileSchema = z.object({ name: requiredText('line'), regNumber: text('short').optional() });
+export const profileSchema = z.object({
+  name: requiredText('line'),
+  regNumber: text('short').optional(),
+});
+export type Profile = z.output<typeof profileSchema>;
+
+export const facilityDetailsSchema = z.object({
+  name: requiredText('line'),
+  type: oneOf(FACILITY_TYPES),
+  timeZone: oneOf(TIME_ZONES),
+  address: text('line').optional(),
+  phone: text('short').optional(),
+});
+export type FacilityDetails = z.output<typeof facilityDetailsSchema>;
 
 export const createFacilityRequestSchema = profileSchema.extend({
-  facility: z.object({
-    name: requiredText('line'),
-    type: oneOf(FACILITY_TYPES),
-    timeZone: oneOf(TIME_ZONES),
-  }),
+  facility: facilityDetailsSchema,
 });
 export type CreateFacilityRequest = z.output<typeof createFacilityRequestSchema>;
+
+/** The end of the invitation that the app shares, in either language. */
+const INVITATION = /Lahira\s+(?:with\s+the\s+code|dengan\s+kode)\s+(\w{6})\b/i;
+
+function joinCodeIn(typed: string): string {
+  const code = INVITATION.exec(typed)?.[1] ?? typed;
+  return code.replace(/[\s-]/g, '').toUpperCase();
+}
 
 export const joinFacilityRequestSchema = profileSchema.extend({
   joinCode: z
     .string(validationError('required'))
-    .overwrite((typed) => typed.replace(/[\s-]/g, '').toUpperCase())
+    .overwrite(joinCodeIn)
     .regex(/^[A-Z0-9]{6}$/, validationError('join_code_invalid')),
 });
 export type JoinFacilityRequest = z.output<typeof joinFacilityRequestSchema>;
@@ -63,12 +86,20 @@ export const membershipReplySchema = z.object({
 });
 export type MembershipReply = z.output<typeof membershipReplySchema>;
 
-export const joinCodeReplySchema = z.object({ joinCode: z.string() });
+export const joinCodeReplySchema = z.object({
+  joinCode: z.string(),
+  joinCodeExpiresAt: z.string(),
+});
+export type JoinCodeReply = z.output<typeof joinCodeReplySchema>;
+
+/** A member as a coordinator sees her. */
+const listedMemberSchema = userSchema
+  .pick({ id: true, name: true, regNumber: true, role: true })
+  .extend({ email: z.string(), joinedAt: z.string(), lastSyncAt: z.string().optional() });
+export type ListedMember = z.output<typeof listedMemberSchema>;
 
 export const membersReplySchema = joinCodeReplySchema.extend({
-  members: z.array(
-    memberSchema.omit({ removed: true }).extend({ lastSyncAt: z.string().optional() }),
-  ),
+  members: z.array(listedMemberSchema),
 });
 export type MembersReply = z.output<typeof membersReplySchema>;
 

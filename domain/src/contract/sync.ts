@@ -8,7 +8,7 @@ import {
 } from '../records/entities';
 import { idSchema, instantSchema, openCode } from '../records/fields';
 import type { StoredWarning } from '../records/storedWarning';
-import { memberSchema, type Member } from './facility';
+import { facilitySchema, memberSchema, type Facility, type Member } from './facility';
 
 export const PUSH_LIMITS = { writes: 500, bytes: 2 * 1024 * 1024 };
 
@@ -67,6 +67,7 @@ export interface PullReply extends RecordLists {
   serverTime: string;
   warnings?: StoredWarning[];
   members?: Member[];
+  facility?: Facility;
 }
 
 // The replies' schemas check the envelope alone. The server has checked each record, and a phone
@@ -81,6 +82,7 @@ export const pullReplySchema = z.looseObject({
   ...Object.fromEntries(ENTITY_NAMES.map((entity) => [ENTITIES[entity].list, listSchema])),
   warnings: listSchema,
   members: z.array(memberSchema.loose()).optional(),
+  facility: facilitySchema.omit({ joinCode: true }).loose().optional(),
 }) as z.ZodType as z.ZodType<PullReply>;
 
 const resultSchema = z.looseObject({

@@ -10,7 +10,37 @@ export interface Mailer {
   send(mail: Mail): Promise<unknown>;
 }
 
-export function smtpMailer(url: string, from: string): Mailer {
-  const transport = createTransport(url, { from });
-  return { send: (mail) => transport.sendMail(mail) };
+/** The mail server has neither taken nor refused the mail, so it may still arrive. */
+export class SlowMailError extends Error {}
+
+const LOCAL_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
+
+/** In milliseconds. `answer` bounds the whole wait, well within the 20 s that a phone waits. */
+const TIME_OUTS = { connection: 5_000, greeting: 8_000, answer: 10_000, silence: 20_000 };
+
+export function smtpMailer(url: string, from: string, timeOuts = TIME_OUTS): Mailer {
+  const transport = createTransport(
+    {
+      url,
+      requireTLS: !LOCAL_HOSTS.includes(new URL(url).hostname),
+      dnsTimeout: timeOuts.connection,
+      connectionTimeout: timeOuts.connection,
+      greetingTimeout: timeOuts.greeting,
+      socketTimeout: timeOuts.silence,
+    },
+    { from },
+  );
+  return {
+    send: (mail) =>
+      new Promise((resolve, reject) => {
+        const timer = setTimeout(
+          () => reject(new SlowMailError('The mail server is slow')),
+          timeOuts.answer,
+        );
+        transport
+          .sendMail(mail)
+          .then(resolve, reject)
+          .finally(() => clearTimeout(timer));
+      }),
+  };
 }

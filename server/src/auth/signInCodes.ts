@@ -1,13 +1,15 @@
 import { createHmac, randomInt } from 'node:crypto';
-import { MINUTE } from '@lahira/domain';
+import { SIGN_IN_CODE_LIFETIME } from '@lahira/domain';
 import type { Context } from '../context';
 import { ApiError } from '../http/ApiError';
-import { countAttempt, undoAttempt } from './attempts';
-import type { Mail } from './mailer';
-
-const CODE_LIFETIME = 10 * MINUTE;
-const LOCK_TIME = 15 * MINUTE;
-const WRONG_CODES_TO_LOCK = 5;
+import {
+  clearAttempts,
+  countAttempt,
+  requireAttemptsLeft,
+  restartWindow,
+  undoAttempt,
+} from './attempts';
+import { SlowMailError, type Mail } from './mailer';
 
 /** An HMAC, because a plain hash of six digits can be reversed by trying every code. */
 function hashCode(secret: string, email: string, code: string): string {
@@ -26,69 +28,57 @@ function codeMail(to: string, code: string): Mail {
   };
 }
 
-function isLocked(lockedUntil: Date | null, now: number): boolean {
-  return lockedUntil !== null && lockedUntil.getTime() > now;
-}
-
+/** Earlier codes stay valid, since mail can arrive late and out of order. */
 export async function sendCode(context: Context, email: string, ip: string): Promise<void> {
   const { db, mailer, now, secret } = context;
-  const last = await db
-    .selectFrom('signInCodes')
-    .select('lockedUntil')
-    .where('email', '=', email)
-    .executeTakeFirst();
-  if (last && isLocked(last.lockedUntil, now())) {
-    throw new ApiError('locked');
-  }
+  await requireAttemptsLeft(context, 'wrongCodesByEmail', email);
   await countAttempt(context, 'unusedCodesByNetwork', ip);
   await countAttempt(context, 'unusedCodesByEmail', email);
 
   const code = String(randomInt(1_000_000)).padStart(6, '0');
-  const issued = {
-    codeHash: hashCode(secret, email, code),
-    expiresAt: new Date(now() + CODE_LIFETIME),
-  };
+  const expiresAt = new Date(now() + SIGN_IN_CODE_LIFETIME);
   await db
     .insertInto('signInCodes')
-    .values({ email, ...issued })
-    .onConflict((conflict) => conflict.column('email').doUpdateSet(issued))
+    .values({ email, codeHash: hashCode(secret, email, code), expiresAt })
+    .onConflict((conflict) => conflict.columns(['email', 'codeHash']).doUpdateSet({ expiresAt }))
     .execute();
+
   try {
     await mailer.send(codeMail(email, code));
   } catch (cause) {
-    // A mail outage must not use up the address's daily limit.
+    if (cause instanceof SlowMailError) {
+      throw new ApiError('mail_slow', { cause });
+    }
+    // A mail outage must not use up the address's limit, nor leave uncounted codes to guess at.
+    await spendCode(context, email, code);
     await undoAttempt(context, 'unusedCodesByEmail', email);
     throw new ApiError('mail_failed', { cause });
   }
 }
 
-/** Returns the error code, because throwing it would roll back the count of wrong codes. */
-function tryCode({ db, now, secret }: Context, email: string, code: string) {
-  return db.transaction().execute(async (transaction) => {
-    const issued = await transaction
-      .selectFrom('signInCodes')
-      .selectAll()
-      .where('email', '=', email)
-      .forUpdate()
-      .executeTakeFirst();
-    if (!issued) {
-      return 'wrong_code';
-    }
-    if (isLocked(issued.lockedUntil, now())) {
-      return 'locked';
-    }
+/** Deletes the code, and returns whether it was live. */
+async function spendCode(
+  { db, now, secret }: Context,
+  email: string,
+  code: string,
+): Promise<boolean> {
+  const { numDeletedRows } = await db
+    .deleteFrom('signInCodes')
+    .where('email', '=', email)
+    .where('codeHash', '=', hashCode(secret, email, code))
+    .where('expiresAt', '>', new Date(now()))
+    .executeTakeFirstOrThrow();
+  return numDeletedRows > 0;
+}
 
-    const update = transaction.updateTable('signInCodes').where('email', '=', email);
-    const voided = { codeHash: null, wrongCount: 0 };
-    if (issued.codeHash === hashCode(secret, email, code) && issued.expiresAt.getTime() > now()) {
-      await update.set(voided).execute();
-      return 'accepted';
-    }
-    const wrongCount = issued.wrongCount + 1;
-    const locked = { ...voided, lockedUntil: new Date(now() + LOCK_TIME) };
-    await update.set(wrongCount < WRONG_CODES_TO_LOCK ? { wrongCount } : locked).execute();
-    return 'wrong_code';
-  });
+async function hasLiveCode({ db, now }: Context, email: string): Promise<boolean> {
+  const live = await db
+    .selectFrom('signInCodes')
+    .select('email')
+    .where('email', '=', email)
+    .where('expiresAt', '>', new Date(now()))
+    .executeTakeFirst();
+  return live !== undefined;
 }
 
 export async function redeemCode(
@@ -97,10 +87,22 @@ export async function redeemCode(
   code: string,
   ip: string,
 ): Promise<void> {
-  const result = await tryCode(context, email, code);
-  if (result !== 'accepted') {
-    throw new ApiError(result);
+  if (!(await hasLiveCode(context, email))) {
+    // There is nothing to guess, so this try does not count towards a lock.
+    await requireAttemptsLeft(context, 'wrongCodesByEmail', email);
+    throw new ApiError('wrong_code');
   }
-  await undoAttempt(context, 'unusedCodesByEmail', email);
-  await undoAttempt(context, 'unusedCodesByNetwork', ip);
+
+  const { isLast } = await countAttempt(context, 'wrongCodesByEmail', email);
+  if (await spendCode(context, email, code)) {
+    await clearAttempts(context, 'wrongCodesByEmail', email);
+    await undoAttempt(context, 'unusedCodesByEmail', email);
+    await undoAttempt(context, 'unusedCodesByNetwork', ip);
+    return;
+  }
+  if (isLast) {
+    await restartWindow(context, 'wrongCodesByEmail', email);
+    throw new ApiError('locked');
+  }
+  throw new ApiError('wrong_code');
 }

@@ -2,6 +2,7 @@ import { Migrator } from 'kysely';
 import { firstTables } from './migrations/001-firstTables';
 import { viewsAndConstraints } from './migrations/002-viewsAndConstraints';
 import { storedFindings } from './migrations/003-storedFindings';
+import { codesAndDetails } from './migrations/004-codesAndDetails';
 import type { Database } from './tables';
 
 /** A released migration never changes. Add the next one here. */
@@ -9,6 +10,7 @@ const MIGRATIONS = {
   '001-firstTables': firstTables,
   '002-viewsAndConstraints': viewsAndConstraints,
   '003-storedFindings': storedFindings,
+  '004-codesAndDetails': codesAndDetails,
 };
 
 /** Safe to run from several processes at once: Kysely holds a lock while it migrates. */

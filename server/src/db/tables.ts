@@ -26,13 +26,7 @@ export interface MergeState {
 
 export interface Tables {
   accounts: { id: Generated<string>; email: string };
-  signInCodes: {
-    email: string;
-    codeHash: string | null;
-    expiresAt: Date;
-    wrongCount: Generated<number>;
-    lockedUntil: Date | null;
-  };
+  signInCodes: { email: string; codeHash: string; expiresAt: Date };
   attempts: { key: string; count: number; resetsAt: Date };
   sessions: {
     id: string;
@@ -43,7 +37,12 @@ export interface Tables {
   };
   facilities: Pick<Facility, 'name' | 'type' | 'timeZone'> & {
     id: Generated<string>;
+    address: string | null;
+    phone: string | null;
     joinCode: string;
+    joinCodeExpiresAt: Generated<Date>;
+    /** The `seq` of the last change to its details or its join code. */
+    detailsSeq: Generated<number>;
     createdAt: Date;
     counter: Generated<number>;
     commitId: Generated<string>;
@@ -59,6 +58,7 @@ export interface Tables {
     createdAt: Date;
     removedAt: Date | null;
     lastSyncAt: Date | null;
+    newTo: Generated<string[]>;
     seq: number;
   };
   records: {

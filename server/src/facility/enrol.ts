@@ -13,15 +13,17 @@ import type { Database } from '../db/tables';
 import { ApiError } from '../http/ApiError';
 import { allocateSeq } from '../sync/commits';
 import { findMembership } from './findMembership';
-import { facilityIdByJoinCode, unusedJoinCode } from './joinCodes';
+import { facilityIdByJoinCode, newJoinCode } from './joinCodes';
+import { coordinatorIds } from './members';
 
 type NewUser = Omit<User, 'id' | 'createdAt'> & { role: Role; createdAt: Date };
 
 async function addUser(transaction: Database, user: NewUser): Promise<void> {
   const seq = await allocateSeq(transaction, user.facilityId);
+  const newTo = await coordinatorIds(transaction, user.facilityId);
   await transaction
     .insertInto('users')
-    .values({ ...user, seq })
+    .values({ ...user, seq, newTo })
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirstOrThrow(() => new ApiError('already_member'));
@@ -36,7 +38,7 @@ export function createFacility(
   return db.transaction().execute(async (transaction) => {
     const { id } = await transaction
       .insertInto('facilities')
-      .values({ ...facility, joinCode: await unusedJoinCode(transaction), createdAt })
+      .values({ ...facility, ...(await newJoinCode(transaction, now())), createdAt })
       .returning('id')
       .executeTakeFirstOrThrow();
     await addUser(transaction, {
@@ -57,10 +59,7 @@ export async function joinFacility(
 ): Promise<void> {
   await countAttempt(context, 'wrongJoinCodesByAccount', authId);
   await countAttempt(context, 'wrongJoinCodesByNetwork', ip);
-  const facilityId = await facilityIdByJoinCode(context.db, joinCode);
-  if (!facilityId) {
-    throw new ApiError('wrong_join_code');
-  }
+  const facilityId = await facilityIdByJoinCode(context.db, joinCode, context.now());
   await undoAttempt(context, 'wrongJoinCodesByAccount', authId);
   await undoAttempt(context, 'wrongJoinCodesByNetwork', ip);
 
@@ -71,7 +70,11 @@ export async function joinFacility(
     role: 'midwife',
     createdAt: new Date(context.now()),
   };
-  await context.db.transaction().execute((transaction) => addUser(transaction, user));
+  await context.db.transaction().execute(async (transaction) => {
+    await addUser(transaction, user);
+    // Checked again under the facility's lock: its last coordinator may have left meanwhile.
+    await facilityIdByJoinCode(transaction, joinCode, context.now());
+  });
 }
 
 /** A session is bound once, and never moves to a later membership of the same account. */

@@ -1,5 +1,6 @@
 import type { Facility, User } from '@lahira/domain';
 import type { Database } from '../db/tables';
+import { readFacility } from './facilityDetails';
 
 /** The facility that the account belongs to now, if it has one. */
 export async function findMembership(
@@ -15,11 +16,7 @@ export async function findMembership(
   if (!user) {
     return undefined;
   }
-  const facility = await db
-    .selectFrom('facilities')
-    .select(['id', 'name', 'type', 'timeZone', 'joinCode', 'createdAt'])
-    .where('id', '=', user.facilityId)
-    .executeTakeFirstOrThrow();
+  const { facility, joinCode } = await readFacility(db, user.facilityId);
   return {
     user: {
       ...user,
@@ -28,8 +25,7 @@ export async function findMembership(
     },
     facility: {
       ...facility,
-      joinCode: user.role === 'coordinator' ? facility.joinCode : undefined,
-      createdAt: facility.createdAt.toISOString(),
+      joinCode: user.role === 'coordinator' ? joinCode : undefined,
     },
   };
 }

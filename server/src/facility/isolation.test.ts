@@ -50,6 +50,7 @@ it('pulls nothing of theirs', async () => {
     'hasMore',
     'serverTime',
     'members',
+    'facility',
   ]);
 });
 

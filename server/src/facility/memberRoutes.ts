@@ -1,5 +1,6 @@
 import {
   changeRoleRequestSchema,
+  facilityDetailsSchema,
   idSchema,
   joinCodeReplySchema,
   membersReplySchema,
@@ -8,8 +9,9 @@ import { z } from 'zod';
 import { requireCoordinator } from '../auth/callers';
 import { guardRoutes } from '../auth/guardRoutes';
 import type { Routes } from '../context';
-import { replaceJoinCode } from './joinCodes';
-import { changeRole, listMembers, removeMember } from './members';
+import { changeFacility } from './facilityDetails';
+import { liveJoinCode, replaceJoinCode } from './joinCodes';
+import { changeRole, dismissJoinNotice, listMembers, removeMember } from './members';
 
 export const memberRoutes: Routes = async (server, context) => {
   const callerOf = guardRoutes(server, (request) => requireCoordinator(context, request));
@@ -22,7 +24,10 @@ export const memberRoutes: Routes = async (server, context) => {
     { schema: { response: { 200: membersReplySchema } } },
     async (request) => {
       const { facilityId } = callerOf(request);
-      return listMembers(db, facilityId);
+      return db.transaction().execute(async (transaction) => ({
+        ...(await liveJoinCode(transaction, facilityId, now())),
+        members: await listMembers(transaction, facilityId),
+      }));
     },
   );
 
@@ -31,7 +36,9 @@ export const memberRoutes: Routes = async (server, context) => {
     { schema: { response: { 200: joinCodeReplySchema } } },
     async (request) => {
       const { facilityId } = callerOf(request);
-      return { joinCode: await replaceJoinCode(db, facilityId) };
+      return db
+        .transaction()
+        .execute((transaction) => replaceJoinCode(transaction, facilityId, now()));
     },
   );
 
@@ -44,6 +51,21 @@ export const memberRoutes: Routes = async (server, context) => {
       return reply.status(204).send();
     },
   );
+
+  server.put(
+    '/facility',
+    { schema: { body: facilityDetailsSchema, response: { 204: z.undefined() } } },
+    async (request, reply) => {
+      await changeFacility(db, callerOf(request).facilityId, request.body);
+      return reply.status(204).send();
+    },
+  );
+
+  server.delete('/facility/members/:id/notice', { schema: oneMember }, async (request, reply) => {
+    const { id, facilityId } = callerOf(request);
+    await dismissJoinNotice(db, facilityId, request.params.id, id);
+    return reply.status(204).send();
+  });
 
   server.delete('/facility/members/:id', { schema: oneMember }, async (request, reply) => {
     const { facilityId } = callerOf(request);

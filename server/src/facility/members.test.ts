@@ -14,18 +14,33 @@ beforeEach(async () => {
 
 const members = async () => (await sari.call('GET /facility/members')).body;
 
-it('lists each member with her role and last sync', async () => {
+it('lists each member with her role, e-mail, joining date and last sync', async () => {
   await dewi.pull();
 
   expect((await members()).members).toEqual([
-    { id: dewi.user.id, name: 'Dewi', role: 'midwife', lastSyncAt: expect.any(String) },
-    { id: sari.user.id, name: 'Sari', role: 'coordinator' },
+    {
+      id: dewi.user.id,
+      name: 'Dewi',
+      role: 'midwife',
+      email: dewi.email,
+      joinedAt: dewi.user.createdAt,
+      lastSyncAt: expect.any(String),
+    },
+    {
+      id: sari.user.id,
+      name: 'Sari',
+      role: 'coordinator',
+      email: sari.email,
+      joinedAt: sari.user.createdAt,
+    },
   ]);
 });
 
 it.each([
   ['GET /facility/members', undefined],
   ['POST /facility/join-code', undefined],
+  ['PUT /facility', NEW_FACILITY.facility],
+  ['DELETE /facility/members/:id/notice', undefined],
   ['GET /facility/report?month=2027-01', undefined],
   ['DELETE /facility/members/:id', undefined],
   ['PATCH /facility/members/:id', { role: 'coordinator' }],
@@ -128,6 +143,7 @@ describe('a removed member', () => {
       'hasMore',
       'serverTime',
       'members',
+      'facility',
     ]);
   });
 

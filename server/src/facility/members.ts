@@ -1,5 +1,7 @@
-import type { MembersReply, Role } from '@lahira/domain';
-import type { Database } from '../db/tables';
+import type { ListedMember, Profile, Role } from '@lahira/domain';
+import { sql, type UpdateObject } from 'kysely';
+import { recordsOf } from '../db/recordRows';
+import type { Database, Tables } from '../db/tables';
 import { ApiError } from '../http/ApiError';
 import { allocateSeq } from '../sync/commits';
 import { replaceJoinCode } from './joinCodes';
@@ -8,29 +10,33 @@ function currentMembers(db: Database, facilityId: string) {
   return db.selectFrom('users').where('facilityId', '=', facilityId).where('removedAt', 'is', null);
 }
 
-export async function listMembers(db: Database, facilityId: string): Promise<MembersReply> {
+export async function coordinatorIds(db: Database, facilityId: string): Promise<string[]> {
+  const coordinators = await currentMembers(db, facilityId)
+    .select('id')
+    .where('role', '=', 'coordinator')
+    .execute();
+  return coordinators.map(({ id }) => id);
+}
+
+export async function listMembers(db: Database, facilityId: string): Promise<ListedMember[]> {
   const users = await currentMembers(db, facilityId)
-    .select(['id', 'name', 'regNumber', 'role', 'lastSyncAt'])
+    .innerJoin('accounts', 'accounts.id', 'users.authId')
+    .select(['users.id', 'name', 'email', 'regNumber', 'role', 'createdAt', 'lastSyncAt'])
     .orderBy('name')
     .execute();
-  const { joinCode } = await db
-    .selectFrom('facilities')
-    .select('joinCode')
-    .where('id', '=', facilityId)
-    .executeTakeFirstOrThrow();
-  const members = users.map((user) => ({
+  return users.map(({ createdAt, ...user }) => ({
     ...user,
     regNumber: user.regNumber ?? undefined,
+    joinedAt: createdAt.toISOString(),
     lastSyncAt: user.lastSyncAt?.toISOString(),
   }));
-  return { members, joinCode };
 }
 
 async function changeMember(
   transaction: Database,
   facilityId: string,
   userId: string,
-  change: { role: Role } | { removedAt: Date },
+  change: UpdateObject<Tables, 'users'>,
 ): Promise<void> {
   // This locks the facility, so two coordinators cannot remove each other at once.
   const seq = await allocateSeq(transaction, facilityId);
@@ -42,10 +48,24 @@ async function changeMember(
     .where('removedAt', 'is', null)
     .returning('id')
     .executeTakeFirstOrThrow(() => new ApiError('not_found'));
-  await currentMembers(transaction, facilityId)
+}
+
+async function requireCoordinatorLeft(db: Database, facilityId: string): Promise<void> {
+  if ((await coordinatorIds(db, facilityId)).length === 0) {
+    throw new ApiError('last_coordinator');
+  }
+}
+
+/** It has no member, and no case other than deleted ones. */
+async function isEmptyFacility(db: Database, facilityId: string): Promise<boolean> {
+  const anyMember = await currentMembers(db, facilityId).select('id').limit(1).executeTakeFirst();
+  const anyCase = await recordsOf(db, facilityId)
     .select('id')
-    .where('role', '=', 'coordinator')
-    .executeTakeFirstOrThrow(() => new ApiError('last_coordinator'));
+    .where('entity', '=', 'case')
+    .where(sql`record->>'deleted'`, 'is distinct from', 'true')
+    .limit(1)
+    .executeTakeFirst();
+  return !anyMember && !anyCase;
 }
 
 export function changeRole(
@@ -54,12 +74,54 @@ export function changeRole(
   userId: string,
   role: Role,
 ): Promise<void> {
-  return db
-    .transaction()
-    .execute((transaction) => changeMember(transaction, facilityId, userId, { role }));
+  return db.transaction().execute(async (transaction) => {
+    await changeMember(transaction, facilityId, userId, { role });
+    await requireCoordinatorLeft(transaction, facilityId);
+  });
 }
 
-/** Also replaces the join code, so that the removed member cannot join again with it. */
+export function changeProfile(
+  db: Database,
+  facilityId: string,
+  userId: string,
+  { name, regNumber }: Profile,
+): Promise<void> {
+  const change = { name, regNumber: regNumber || null };
+  return db
+    .transaction()
+    .execute((transaction) => changeMember(transaction, facilityId, userId, change));
+}
+
+/** It works after she has left too: a stranger who joins, reads and leaves must still be noticed. */
+export function dismissJoinNotice(
+  db: Database,
+  facilityId: string,
+  userId: string,
+  coordinatorId: string,
+): Promise<void> {
+  return db.transaction().execute(async (transaction) => {
+    const seq = await allocateSeq(transaction, facilityId);
+    await transaction
+      .updateTable('users')
+      .set({ newTo: sql`array_remove("newTo", ${coordinatorId}::uuid)`, seq })
+      .where('facilityId', '=', facilityId)
+      .where('id', '=', userId)
+      .returning('id')
+      .executeTakeFirstOrThrow(() => new ApiError('not_found'));
+  });
+}
+
+/** Also replaces the join code, so that she cannot join again with it. */
+async function endMembership(
+  transaction: Database,
+  facilityId: string,
+  userId: string,
+  removedAt: Date,
+): Promise<void> {
+  await changeMember(transaction, facilityId, userId, { removedAt });
+  await replaceJoinCode(transaction, facilityId, removedAt.getTime());
+}
+
 export function removeMember(
   db: Database,
   facilityId: string,
@@ -67,7 +129,21 @@ export function removeMember(
   removedAt: Date,
 ): Promise<void> {
   return db.transaction().execute(async (transaction) => {
-    await changeMember(transaction, facilityId, userId, { removedAt });
-    await replaceJoinCode(transaction, facilityId);
+    await endMembership(transaction, facilityId, userId, removedAt);
+    await requireCoordinatorLeft(transaction, facilityId);
+  });
+}
+
+export function leaveFacility(
+  db: Database,
+  facilityId: string,
+  userId: string,
+  leftAt: Date,
+): Promise<void> {
+  return db.transaction().execute(async (transaction) => {
+    await endMembership(transaction, facilityId, userId, leftAt);
+    if (!(await isEmptyFacility(transaction, facilityId))) {
+      await requireCoordinatorLeft(transaction, facilityId);
+    }
   });
 }

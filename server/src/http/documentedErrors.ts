@@ -9,13 +9,16 @@ const MEMBER: ErrorCode[] = [...SESSION, 'no_facility'];
 const COORDINATOR: ErrorCode[] = [...MEMBER, 'coordinator_only'];
 
 const ERRORS_BY_ROUTE: Record<string, ErrorCode[]> = {
-  'POST /auth/code': [...BODY, 'locked', 'too_many_codes', 'mail_failed'],
+  'POST /auth/code': [...BODY, 'locked', 'too_many_codes', 'mail_failed', 'mail_slow'],
   'POST /auth/verify': [...BODY, 'wrong_code', 'locked'],
   'POST /auth/refresh': [...BODY, 'unauthorized'],
   'POST /auth/sign-out': BODY,
   'GET /facility': MEMBER,
   'POST /facility': [...BODY, ...SESSION, 'already_member'],
   'POST /facility/join': [...BODY, ...SESSION, 'wrong_join_code', 'already_member'],
+  'PUT /facility': [...BODY, ...COORDINATOR],
+  'PUT /facility/profile': [...BODY, ...MEMBER],
+  'POST /facility/leave': [...MEMBER, 'last_coordinator'],
   'GET /facility/members': COORDINATOR,
   'POST /facility/join-code': COORDINATOR,
   'PATCH /facility/members/:id': [...BODY, ...COORDINATOR, 'not_found', 'last_coordinator'],
@@ -25,6 +28,7 @@ const ERRORS_BY_ROUTE: Record<string, ErrorCode[]> = {
     'not_found',
     'last_coordinator',
   ],
+  'DELETE /facility/members/:id/notice': [...COORDINATOR, 'invalid_request', 'not_found'],
   'GET /facility/report': [...COORDINATOR, 'invalid_request'],
   'POST /sync': [...BODY, ...MEMBER, 'unknown_cursor'],
   'GET /sync': [...MEMBER, 'invalid_request', 'unknown_cursor'],

@@ -1,10 +1,11 @@
-import { ENTITIES, groupBy, toIso, type Member, type PullReply } from '@lahira/domain';
+import { ENTITIES, groupBy, toIso, type PullReply } from '@lahira/domain';
 import { sql } from 'kysely';
 import { anyOf } from '../db/anyOf';
 import { recordsOf, type RecordRow } from '../db/recordRows';
 import type { Database } from '../db/tables';
 import type { LatestCommit } from './commits';
 import { formatCursor, isCaughtUp, type Cursor } from './cursor';
+import { readFacilityChanges } from './readFacilityChanges';
 
 /** Small enough to arrive over a weak signal within the phone's time-out. */
 const CHANGES_PER_PAGE = 1000;
@@ -75,20 +76,6 @@ function changedRecords(
     .execute();
 }
 
-async function changedMembers(db: Database, facilityId: string, since: number): Promise<Member[]> {
-  const users = await db
-    .selectFrom('users')
-    .select(['id', 'name', 'regNumber', 'role', 'removedAt'])
-    .where('facilityId', '=', facilityId)
-    .where('seq', '>', since)
-    .execute();
-  return users.map(({ regNumber, removedAt, ...user }) => ({
-    ...user,
-    regNumber: regNumber ?? undefined,
-    removed: removedAt !== null,
-  }));
-}
-
 function toLists(rows: RecordRow[]): Partial<PullReply> {
   const lists = groupBy(rows, ({ entity }) =>
     entity === 'warning' ? 'warnings' : ENTITIES[entity].list,
@@ -114,10 +101,6 @@ export function toPage(
   };
 }
 
-function withMembers(page: PullReply, members: Member[]): PullReply {
-  return members.length > 0 ? { ...page, members } : page;
-}
-
 /** Every active case, the most recently closed ones, and every member. */
 async function readFirstPage(
   db: Database,
@@ -129,7 +112,7 @@ async function readFirstPage(
   const history = await historyPage(db, facilityId, latest.counter + 1);
   const reached = { since: latest.counter, historyBefore: history.nextBefore };
   const page = toPage([...active, ...history.rows], latest, now, reached);
-  return withMembers(page, await changedMembers(db, facilityId, 0));
+  return { ...page, ...(await readFacilityChanges(db, facilityId, 0)) };
 }
 
 /**
@@ -155,5 +138,5 @@ export async function readChanges(
   const history = await historyPage(db, facilityId, cursor.historyBefore);
   const reached = { since: until, historyBefore: history.nextBefore };
   const page = toPage([...changed, ...history.rows], latest, now, reached);
-  return withMembers(page, await changedMembers(db, facilityId, cursor.since));
+  return { ...page, ...(await readFacilityChanges(db, facilityId, cursor.since)) };
 }

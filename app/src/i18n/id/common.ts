@@ -62,15 +62,20 @@ export const commonWords: typeof english = {
     no_facility: 'Buat atau gabung ke fasilitas dahulu.',
     coordinator_only: 'Hanya bidan koordinator yang dapat melakukannya.',
     not_found: 'Data ini tidak ada di server.',
-    wrong_join_code: 'Tidak ada fasilitas dengan kode gabung ini.',
+    wrong_join_code:
+      'Kode gabung salah atau sudah kedaluwarsa. Minta kode baru kepada koordinator.',
     already_member: 'Anda sudah menjadi anggota sebuah fasilitas.',
     last_coordinator: 'Fasilitas harus punya koordinator. Tunjuk yang lain dahulu.',
     unknown_cursor: 'Server dipulihkan. Catatan Anda sedang dikirim ulang.',
     too_large: 'Data terlalu besar untuk dikirim.',
     locked: 'Lima kali salah kode. Tunggu 15 menit, lalu minta kode baru.',
-    too_many_codes: 'Sepuluh kode sudah dikirim hari ini dan tidak dipakai. Coba lagi besok.',
+    too_many_codes:
+      'Terlalu sering meminta kode. Pakai kode yang sudah ada, atau coba satu jam lagi.',
     too_many_requests: 'Terlalu sering mencoba. Tunggu sebentar, lalu coba lagi.',
     server_error: 'Server bermasalah. Coba lagi.',
+    mail_slow: 'Pengiriman e-mail lambat. Jika kodenya sampai, kode itu tetap berlaku.',
+    entries_waiting:
+      'Ada catatan yang belum terkirim atau perlu keputusan Anda. Buka Status sinkron dahulu.',
     mail_failed: 'E-mail gagal dikirim. Periksa alamatnya, lalu coba lagi.',
     unavailable: 'Server belum siap. Coba sebentar lagi.',
     case_closed: 'Tidak tersimpan: kasus sudah ditutup. Anda masih bisa menambah catatan.',

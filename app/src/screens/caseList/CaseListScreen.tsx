@@ -2,24 +2,24 @@ import { useNavigation } from '@react-navigation/native';
 import { FlatList } from 'react-native';
 import { SyncBanner } from '@components/SyncBanner';
 import { Button } from '@components/ui/Button';
+import { EmptyMessage } from '@components/ui/EmptyMessage';
 import { TopHeader } from '@components/ui/Header';
 import { QueryView } from '@components/ui/QueryView';
-import { EmptyMessage } from '@components/ui/EmptyMessage';
 import { Screen } from '@components/ui/Screen';
-import { useSession } from '@context/SessionContext';
 import { useActiveLabours } from '@hooks/queries/useLabours';
 import { assessmentOf } from '@hooks/useAssessment';
+import { useFacility } from '@hooks/useFacility';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
 import { layout } from '@theme/layout';
 import { CaseCard } from './CaseCard';
-import { useStableOrder } from './useStableOrder';
 import { mostUrgentFirst } from './caseOrder';
+import { useStableOrder } from './useStableOrder';
 
 export function CaseListScreen() {
   const { caseList: words } = useLocale().words;
   const { navigate } = useNavigation();
-  const { facility } = useSession();
+  const facility = useFacility();
   const now = useNow();
   const query = useActiveLabours();
   const assessedCases = (query.data ?? []).map((labour) => ({

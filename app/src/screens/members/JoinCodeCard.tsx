@@ -2,17 +2,17 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@components/ui/Button';
 import { Card } from '@components/ui/Card';
 import { Text } from '@components/ui/Text';
-import { useSession } from '@context/SessionContext';
+import { useDialogs } from '@components/ui/useDialogs';
 import { useMemberChanges } from '@hooks/queries/useMembers';
 import { useAction } from '@hooks/useAction';
-import { useDialogs } from '@components/ui/useDialogs';
+import { useFacility } from '@hooks/useFacility';
 import { useLocale } from '@hooks/useLocale';
 import { useShare } from '@hooks/useShare';
 import { layout } from '@theme/layout';
 
 export function JoinCodeCard({ joinCode }: { joinCode: string }) {
   const { members: words } = useLocale().words;
-  const { facility } = useSession();
+  const facility = useFacility();
   const { replaceJoinCode } = useMemberChanges();
   const dialogs = useDialogs();
   const share = useShare();

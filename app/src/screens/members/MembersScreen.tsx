@@ -5,6 +5,7 @@ import { QueryView } from '@components/ui/QueryView';
 import { Screen } from '@components/ui/Screen';
 import { useSession } from '@context/SessionContext';
 import { useMembers } from '@hooks/queries/useMembers';
+import { useFacility } from '@hooks/useFacility';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
 import { useOverlays } from '@hooks/useOverlays';
@@ -16,7 +17,8 @@ import { MemberSheet } from './MemberSheet';
 export function MembersScreen() {
   const locale = useLocale();
   const { words } = locale;
-  const { user, facility } = useSession();
+  const { user } = useSession();
+  const facility = useFacility();
   const { openSheet } = useOverlays();
   const now = useNow();
 

@@ -7,11 +7,11 @@ import { IconButton } from '@components/ui/IconButton';
 import { QueryView } from '@components/ui/QueryView';
 import { Screen } from '@components/ui/Screen';
 import { Text } from '@components/ui/Text';
-import { useSession } from '@context/SessionContext';
 import { registerCsv } from '@documents/csv/registerCsv';
 import { reportCsv } from '@documents/csv/reportCsv';
 import { useReport } from '@hooks/queries/useReport';
 import { useAction } from '@hooks/useAction';
+import { useFacility } from '@hooks/useFacility';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
 import { useShare } from '@hooks/useShare';
@@ -53,7 +53,7 @@ export function ReportScreen() {
     format,
     words: { report: words },
   } = useLocale();
-  const { facility } = useSession();
+  const facility = useFacility();
   const thisMonth = localMonth(useNow(), timeZone);
   const [month, setMonth] = useState(thisMonth);
   const query = useReport(month);

@@ -1,9 +1,24 @@
 import { once } from 'node:events';
-import { createServer, request as forward } from 'node:http';
+import {
+  createServer,
+  request as forward,
+  type IncomingMessage,
+  type ServerResponse,
+} from 'node:http';
 import type { AddressInfo, Socket } from 'node:net';
 import { buffer } from 'node:stream/consumers';
+import { TIME_OUT } from '@api/client';
 
 export type Signal = 'good' | 'none' | 'loses replies' | 'login page';
+
+interface Throttle {
+  bytesPerSecond: number;
+  /** Lets this much time pass. The benchmark sleeps, and a test moves the clock. */
+  pass(ms: number): unknown;
+}
+
+/** The headers of a request and of its reply, rounded up. */
+const HEADER_BYTES = 1000;
 
 /** The network between one phone and the API, which a test can spoil. */
 export async function startLink(apiUrl: string) {
@@ -12,6 +27,11 @@ export async function startLink(apiUrl: string) {
     apiUrl,
     url: '',
     signal: 'good' as Signal,
+    /** When set, a proxy answers every request with its own page of this HTTP status. */
+    proxyError: undefined as number | undefined,
+    throttle: undefined as Throttle | undefined,
+    /** Calls that the throttle did not carry within the phone's time-out. */
+    timeOuts: 0,
     requests: [] as string[],
     /** Runs once, while the next reply is on its way back. */
     inFlight: undefined as (() => Promise<unknown>) | undefined,
@@ -23,25 +43,47 @@ export async function startLink(apiUrl: string) {
     },
   };
 
+  async function carry(bytes: number, { bytesPerSecond, pass }: Throttle): Promise<void> {
+    const ms = Math.ceil((bytes / bytesPerSecond) * 1000);
+    await pass(Math.min(ms, TIME_OUT));
+    if (ms > TIME_OUT) {
+      link.timeOuts += 1;
+      throw new Error('The call timed out');
+    }
+  }
+
+  async function relay(request: IncomingMessage, response: ServerResponse): Promise<void> {
+    const { method, url, headers } = request;
+    const losesReply = link.signal === 'loses replies';
+    const sent = await buffer(request);
+    const onward = forward(link.apiUrl + url, { method, headers }).end(sent);
+    response.once('close', () => onward.destroy());
+    const [reply] = (await once(onward, 'response')) as [IncomingMessage];
+    const body = await buffer(reply);
+
+    const { inFlight, throttle } = link;
+    link.inFlight = undefined;
+    await inFlight?.();
+    if (throttle) {
+      await carry(HEADER_BYTES + sent.length + body.length, throttle);
+    }
+    if (losesReply) {
+      throw new Error('The reply was lost');
+    }
+    response.writeHead(Number(reply.statusCode), reply.headers).end(body);
+  }
+
   const proxy = createServer((request, response) => {
-    const { method, url, headers, socket } = request;
-    const { signal } = link;
+    const { method, url, socket } = request;
     link.requests.push(`${method} ${url?.split('?')[0]}`);
-    if (signal === 'none') {
+    if (link.signal === 'none') {
       socket.destroy();
-    } else if (signal === 'login page') {
+    } else if (link.signal === 'login page') {
       response.setHeader('content-type', 'text/html').end('<h1>Sign in to the Wi-Fi</h1>');
+    } else if (link.proxyError) {
+      response.writeHead(link.proxyError, { 'content-type': 'text/html' }).end('<h1>Error</h1>');
     } else {
-      const onward = forward(link.apiUrl + url, { method, headers }, async (reply) => {
-        const body = await buffer(reply);
-        const { inFlight } = link;
-        link.inFlight = undefined;
-        await inFlight?.();
-        return signal === 'loses replies'
-          ? socket.destroy()
-          : response.writeHead(Number(reply.statusCode), reply.headers).end(body);
-      });
-      request.pipe(onward).on('error', () => socket.destroy());
+      relay(request, response).catch(() => socket.destroy());
     }
   });
   proxy.on('connection', (socket) => sockets.push(socket));

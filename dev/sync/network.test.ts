@@ -52,6 +52,27 @@ it('counts a Wi-Fi login page as no connection', async () => {
   expect((await clinic.sari.sync()).failure).toBe('unreachable');
 });
 
+it.each([
+  [500, 'unavailable'],
+  [502, 'unavailable'],
+  [503, 'unavailable'],
+  [511, 'unreachable'],
+])("reads a proxy's %i page as %s", async (status, failure) => {
+  clinic.sari.link.proxyError = status;
+
+  expect((await clinic.sari.sync()).failure).toBe(failure);
+});
+
+it.each([
+  ['knows the time', 0],
+  ['has a stopped clock', -91 * DAY],
+])('asks her to sign in again when the session has lapsed on a phone that %s', async (_, error) => {
+  clinic.api.clock.ahead = 91 * DAY;
+  clinic.sari.clock.error = error;
+
+  expect((await clinic.sari.sync()).failure).toBe('unauthorized');
+});
+
 it('keeps writes pending when a Wi-Fi login page answers 200', async () => {
   const { sari, caseId } = clinic;
   const { id } = await sari.observe(caseId);

@@ -2,8 +2,9 @@ import { errorReplySchema, isErrorCode, refreshReplySchema } from '@lahira/domai
 import axios, { type AxiosError, type AxiosInstance, type AxiosResponse } from 'axios';
 import { jwtDecode } from 'jwt-decode';
 import type { z } from 'zod';
-import type { DeviceServices } from '@services/deviceServices';
 import { AppError } from '@errors/AppError';
+import type { DeviceServices } from '@services/deviceServices';
+import { isServerFailure } from '@utils/isServerFailure';
 
 export type ApiClient = AxiosInstance;
 
@@ -12,15 +13,23 @@ export interface Tokens {
   refreshToken: string;
 }
 
-const TIME_OUT = 20_000;
+export const TIME_OUT = 20_000;
 
-/** Anything that is not in our shape, such as a Wi-Fi login page, means that we are offline. */
-function toAppError(error: AxiosError): AppError {
-  const reply = errorReplySchema.safeParse(error.response?.data).data;
-  if (!reply) {
-    return new AppError('unreachable', error);
+function toAppError(error: AxiosError | AppError): AppError {
+  // A refresh that failed before the call has its own code already.
+  if (error instanceof AppError) {
+    return error;
   }
-  return new AppError(isErrorCode(reply.code) ? reply.code : 'needs_update', error);
+  const { response } = error;
+  const reply = errorReplySchema.safeParse(response?.data).data;
+  if (reply) {
+    return new AppError(isErrorCode(reply.code) ? reply.code : 'needs_update', error);
+  }
+  if (response && isServerFailure(response.status)) {
+    return new AppError('unavailable', error);
+  }
+  // Any other page, such as a Wi-Fi login page, means that we are offline.
+  return new AppError('unreachable', error);
 }
 
 export async function parseReply<Reply>(

@@ -48,6 +48,12 @@ it('is offline on a network that does not reach the server', async () => {
   expect(await watchStates()).toEqual([false]);
 });
 
+it.each([500, 502, 503])('is online when the server answers %i', async (status) => {
+  probe.mockResolvedValue({ status });
+
+  expect(await watchStates()).toEqual([true]);
+});
+
 it('reports the network going and coming back', async () => {
   const states = await watchStates();
 

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { isServerFailure } from '@utils/isServerFailure';
 import type { Connectivity } from './connectivity';
 
 const PROBE_WHILE_ONLINE_MS = 5 * 60_000;
@@ -9,7 +10,9 @@ export function createPhoneConnectivity(apiUrl: string): Connectivity {
   NetInfo.configure({
     useNativeReachability: false,
     reachabilityUrl: `${apiUrl}/health`,
-    reachabilityTest: async (response) => response.status === 200,
+    // A server that answers with a failure is not "Offline".
+    reachabilityTest: async ({ status }) =>
+      status === 200 || isServerFailure(status),
     reachabilityLongTimeout: PROBE_WHILE_ONLINE_MS,
     reachabilityShortTimeout: PROBE_WHILE_OFFLINE_MS,
   });

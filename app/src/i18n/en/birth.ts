@@ -48,8 +48,7 @@ export const birthWords = {
   },
   audit: {
     title: 'Audit',
-    offline:
-      'Offline: this is what the phone holds. Earlier values of edited entries are on the server.',
+    phoneCopy: 'Below is what the phone holds. Earlier values of edited entries are on the server.',
     added: 'Added',
     edited: 'Edited',
     deleted: 'Deleted',

@@ -51,8 +51,8 @@ export const birthWords: typeof english = {
   },
   audit: {
     title: 'Audit',
-    offline:
-      'Offline: ini data yang ada di ponsel. Nilai lama dari catatan yang diubah ada di server.',
+    phoneCopy:
+      'Berikut data yang ada di ponsel. Nilai lama dari catatan yang diubah ada di server.',
     added: 'Dicatat',
     edited: 'Diubah',
     deleted: 'Dihapus',

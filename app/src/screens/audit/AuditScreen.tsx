@@ -8,6 +8,7 @@ import { QueryView } from '@components/ui/QueryView';
 import { Screen } from '@components/ui/Screen';
 import { Text } from '@components/ui/Text';
 import type { LabourProps } from '@components/WithLabour';
+import { errorCodeOf } from '@errors/AppError';
 import { useAudit } from '@hooks/queries/useAudit';
 import { useColleagues } from '@hooks/queries/useColleagues';
 import { useLocale } from '@hooks/useLocale';
@@ -54,6 +55,7 @@ export function AuditScreen({ labour }: LabourProps) {
   } else if (log) {
     lines = [...loggedLines(log), ...unsentLines(labour, me.id, ['pending'])];
   }
+  const failure = errorCodeOf(error);
   const retry = { label: words.common.retry, onPress: refetch };
 
   return (
@@ -70,8 +72,8 @@ export function AuditScreen({ labour }: LabourProps) {
               error && (
                 <Notice
                   variant="inverse"
-                  icon="offline"
-                  message={words.audit.offline}
+                  icon={failure === 'unreachable' ? 'offline' : 'notice'}
+                  message={`${words.errors[failure]} ${words.audit.phoneCopy}`}
                   action={retry}
                 />
               )

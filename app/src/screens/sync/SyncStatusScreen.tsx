@@ -1,24 +1,24 @@
 import { Button } from '@components/ui/Button';
 import { Card } from '@components/ui/Card';
+import { EmptyMessage } from '@components/ui/EmptyMessage';
 import { Header } from '@components/ui/Header';
 import { ListRow } from '@components/ui/ListRow';
 import { Notice } from '@components/ui/Notice';
-import { EmptyMessage } from '@components/ui/EmptyMessage';
+import { QueryView } from '@components/ui/QueryView';
 import { Screen } from '@components/ui/Screen';
 import { Text } from '@components/ui/Text';
 import { useSession } from '@context/SessionContext';
+import type { LocalLabour } from '@db/localLabour';
 import { useOpenLabours } from '@hooks/queries/useLabours';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
 import { useSyncStatus } from '@hooks/useSyncStatus';
-import { describeLastSync } from '@text/describeTime';
 import { describeCase } from '@text/describeCase';
+import { describeLastSync } from '@text/describeTime';
 import { joinParts } from '@utils/joinParts';
-import { QueryView } from '@components/ui/QueryView';
-import type { LocalLabour } from '@db/localLabour';
 import { ConflictCard } from './ConflictCard';
-import { describeCopy } from './describeCopy';
 import { DeniedWriteCard } from './DeniedWriteCard';
+import { describeCopy } from './describeCopy';
 
 const MAX_WAITING_SHOWN = 30;
 
@@ -93,7 +93,13 @@ export function SyncStatusScreen() {
           onPress={sync.syncNow}
         />
       }>
-      {failure && <Notice variant="inverse" icon="offline" message={words.errors[failure]} />}
+      {failure && (
+        <Notice
+          variant="inverse"
+          icon={failure === 'unreachable' ? 'offline' : 'notice'}
+          message={words.errors[failure]}
+        />
+      )}
       <QueryView query={useOpenLabours()}>
         {(labours) => <UnsyncedWrites labours={labours} />}
       </QueryView>

@@ -1,5 +1,5 @@
-import { clamp, groupBy } from '@lahira/domain';
-import { endOf, xOf, type Axis } from './axis';
+import { groupBy } from '@lahira/domain';
+import { xOf, type Axis } from './axis';
 import { HALF_HOUR, ROW_HEIGHT } from './grid';
 import { cornerFold, line } from './marks';
 import { label, path, type Drawing } from './shapes';
@@ -32,8 +32,7 @@ export function cellsOf<Shown extends CellEntry>(
   entries: Shown[],
   length = HALF_HOUR,
 ): Cell<Shown>[] {
-  const columnOf = ({ at }: Shown) =>
-    Math.floor((clamp(at, axis.start, endOf(axis) - 1) - axis.start) / length);
+  const columnOf = ({ at }: Shown) => Math.floor((at - axis.start) / length);
   return [...groupBy(entries, columnOf)].map(([column, inCell]) => {
     const x = xOf(axis, axis.start + column * length);
     return {

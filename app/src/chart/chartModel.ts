@@ -13,8 +13,16 @@ import type { Axis } from './axis';
 export interface Plot extends Pick<Assessment, 'readings' | 'infusions' | 'abnormalIds'> {
   entries: Entry[];
   lines?: Progress['lines'];
-  /** Undefined where no latent phase was seen. */
-  latentUntil?: number;
+  /** Undefined where no latent phase was seen. It has no end while it lasts. */
+  latentPhase?: { endedAt?: number };
+}
+
+/** A whole labour's plot, with the times that decide its axis. */
+export interface LabourPlot extends Plot {
+  admittedAt: number;
+  closedAt?: number;
+  /** Of each entry, the oldest first. A note added after closing is no part of the labour. */
+  times: number[];
 }
 
 /** A plot, and how to lay it out. */
@@ -28,18 +36,24 @@ export interface ChartModel extends Plot {
 /** No mark depends on the time of day, so the passing minutes redraw nothing. */
 const AFTER_EVERY_ENTRY = Number.MAX_SAFE_INTEGER;
 
-export function plotOf(labour: Labour): Plot {
+export function plotOf(labour: Labour): LabourPlot {
   const { readings, infusions, abnormalIds, progress, milestones } = assessLabour(
     labour,
     AFTER_EVERY_ENTRY,
   );
-  const { latentAt, activeAt, firstBirthAt } = milestones;
+  const { admittedAt, latentAt, activeAt, firstBirthAt, closedAt } = milestones;
+  const entries = entriesOf(labour);
+  const isAddendum = ({ entity, at }: Entry) =>
+    entity === 'note' && closedAt !== undefined && at > closedAt;
   return {
     readings,
     infusions,
     abnormalIds,
-    entries: entriesOf(labour),
+    entries,
     lines: progress?.lines,
-    latentUntil: latentAt === undefined ? undefined : (activeAt ?? firstBirthAt ?? Infinity),
+    latentPhase: latentAt === undefined ? undefined : { endedAt: activeAt ?? firstBirthAt },
+    admittedAt,
+    closedAt,
+    times: entries.filter((entry) => !isAddendum(entry)).map(({ at }) => at),
   };
 }

@@ -9,13 +9,14 @@ import {
   fhr,
   labourWith,
   liquor,
+  note,
   ofTwin,
 } from '@lahira/domain/test/labours';
 import { ENGLISH, INDONESIAN } from '../../test/documentDataOf';
-import { spanCovering, xOf } from './axis';
+import { xOf } from './axis';
+import { plotOf } from './chartModel';
 import { drawPanels } from './drawPanels';
 import { idsNear } from './idsNear';
-import { plotOf } from './chartModel';
 
 const axis = { start: at('08:00'), hours: 24, hourWidth: 60 };
 
@@ -119,10 +120,21 @@ describe('a tap', () => {
   });
 });
 
-it.each([
-  ['is 24 hours wide for a short labour', at('12:00'), 24],
-  ['grows for a long one', at('14:00+1'), 32],
-  ['does not stretch back to a reading dated 1970', 0, 24],
-])('the axis %s', (_, time, hours) => {
-  expect(spanCovering(at('08:20'), [time], 24)).toEqual({ start: at('08:00'), hours });
+it('leaves out a reading that lies off the axis', () => {
+  expect(panelOf('fhr', [fhr('07:30', 140), fhr('09:00+1', 140)]).targets).toEqual([]);
+});
+
+it('cuts the alert line at the edge, at the dilation that it has reached', () => {
+  const { shapes } = panelOf('cervix', [dilation('06:00+1', 4)]);
+  const [sixCm] = panelOf('cervix', [dilation('09:00', 6)]).targets;
+
+  expect(shapes.find(({ stroke }) => stroke === 'warning').d).toContain(
+    `L${xOf(axis, at('08:00+1'))} ${sixCm.y}`,
+  );
+});
+
+it('shows a drug rather than a later note in the same cell', () => {
+  const entries = [drug('09:00', 'Ampisilin'), note('09:10', 'Walking')];
+
+  expect(textsIn(panelOf('drugs', entries))).toEqual(['Ampisilin']);
 });

@@ -1,11 +1,12 @@
+import type { ChartModel } from './chartModel';
+import { clipToAxis } from './clip';
 import { cervixPanel } from './panels/cervix';
 import { contractionsPanel } from './panels/contractions';
 import { drugsPanel } from './panels/drugs';
 import { heartRatePanel } from './panels/heartRate';
+import { liquorPanel, oxytocinPanel, temperaturePanel, urinePanel } from './panels/textPanels';
 import { timePanel } from './panels/time';
 import { vitalsPanel } from './panels/vitals';
-import { liquorPanel, oxytocinPanel, temperaturePanel, urinePanel } from './panels/textPanels';
-import type { ChartModel } from './chartModel';
 import type { Panel } from './shapes';
 
 /** How far left of the panels their labels reach. */
@@ -28,9 +29,10 @@ export type PlacedPanel = Panel & { top: number };
 
 /** The partograph as plain shapes, from the top down. Screen and paper both draw these. */
 export function drawPanels(model: ChartModel): PlacedPanel[] {
+  const clipped = clipToAxis(model);
   let bottom = 0;
   return PANELS.map((draw) => {
-    const panel = { ...draw(model), top: bottom };
+    const panel = { ...draw(clipped), top: bottom };
     bottom += panel.height;
     return panel;
   });

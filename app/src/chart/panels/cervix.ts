@@ -1,8 +1,9 @@
 import { measuredOf, type CervixPoint, type Line } from '@lahira/domain';
-import { AXIS_MARGIN, xOf } from '../axis';
+import { AXIS_MARGIN, endOf, xOf } from '../axis';
+import type { ChartModel } from '../chartModel';
+import { clipLine } from '../clip';
 import { graph, marginLabel, type Graph } from '../grid';
 import { box, circle, cross, line } from '../marks';
-import type { ChartModel } from '../chartModel';
 import {
   combine,
   label,
@@ -25,14 +26,17 @@ const rings = (points: Point[]) =>
   );
 
 function guideLine(
-  { from, to }: Line,
+  visible: Line | undefined,
   name: string,
   color: ChartColor,
   side: 'above' | 'below',
   locate: Locate,
 ): Shape[] {
-  const start = locate(from);
-  const end = locate(to);
+  if (!visible) {
+    return [];
+  }
+  const start = locate(visible.from);
+  const end = locate(visible.to);
   const rotation = (Math.atan2(end.y - start.y, end.x - start.x) * 180) / Math.PI;
   const anchorPoint = { x: start.x + 14, y: start.y + (side === 'above' ? -14 : 6) };
   return [
@@ -41,13 +45,14 @@ function guideLine(
   ];
 }
 
-function latentShading({ axis, latentUntil, locale }: ChartModel, { yOf }: Graph): Shape[] {
-  if (latentUntil === undefined) {
+function latentShading({ axis, latentPhase, locale }: ChartModel, { yOf }: Graph): Shape[] {
+  const until = Math.min(latentPhase?.endedAt ?? endOf(axis), endOf(axis));
+  if (!latentPhase || until <= axis.start) {
     return [];
   }
   const corner = { x: AXIS_MARGIN, y: yOf(10) };
   return [
-    ...path([box(corner, xOf(axis, latentUntil) - corner.x, yOf(0) - corner.y)], {
+    ...path([box(corner, xOf(axis, until) - corner.x, yOf(0) - corner.y)], {
       fill: 'surfaceSecondary',
     }),
     label(
@@ -121,8 +126,8 @@ export function cervixPanel(model: ChartModel): Panel {
   const locate: Locate = ({ at, cm }) => ({ x: xOf(axis, at), y: yOf(cm) });
   const guides = lines
     ? [
-        ...guideLine(lines.alert, chart.alert, 'warning', 'above', locate),
-        ...guideLine(lines.action, chart.action, 'danger', 'below', locate),
+        ...guideLine(clipLine(lines.alert, axis), chart.alert, 'warning', 'above', locate),
+        ...guideLine(clipLine(lines.action, axis), chart.action, 'danger', 'below', locate),
       ]
     : [];
 

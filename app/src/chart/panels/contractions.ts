@@ -1,8 +1,8 @@
 import { isMeasured, series } from '@lahira/domain';
 import { cellsOf, foldsOf } from '../cells';
+import type { ChartModel } from '../chartModel';
 import { grid, marginLabel, scaleNumber } from '../grid';
 import { box, dotted, hatched } from '../marks';
-import type { ChartModel } from '../chartModel';
 import { label, path, type ChartColor, type Panel, type Point, type Shape } from '../shapes';
 
 const ROWS = 5;
@@ -95,7 +95,7 @@ export function contractionsPanel(model: ChartModel): Panel {
         count,
         shading,
         isAbnormal: abnormalIds.has(id),
-        concern: Math.abs(count - TYPICAL_COUNT),
+        priority: Math.abs(count - TYPICAL_COUNT),
       };
     });
   const cells = cellsOf(axis, contractions);

@@ -1,8 +1,8 @@
 import { isInfusion, type Entry } from '@lahira/domain';
 import { describeRecord } from '@text/describeRecord';
 import { cellsOf, foldsOf } from '../cells';
-import { grid, marginLabel } from '../grid';
 import type { ChartModel } from '../chartModel';
+import { grid, marginLabel } from '../grid';
 import { label, path, type Panel } from '../shapes';
 
 const TOP = 2;
@@ -26,7 +26,7 @@ export function drugsPanel({ axis, entries, locale }: ChartModel): Panel {
     id: entry.record.id,
     at: entry.at,
     text: entry.entity === 'note' ? entry.record.text : describeRecord(entry, locale),
-    concern: entry.entity === 'note' ? 0 : 1,
+    priority: entry.entity === 'note' ? 0 : 1,
   }));
   const cells = cellsOf(axis, given);
 

@@ -1,8 +1,17 @@
-import { ACTIVE_PHASE_CM, HOUR, linesFrom, MINUTE, series, type Entry } from '@lahira/domain';
-import { endOf, isPlausible, type Axis } from '@chart/axis';
+import {
+  ACTIVE_PHASE_CM,
+  HOUR,
+  linesFrom,
+  MINUTE,
+  series,
+  type Entry,
+  type Progress,
+} from '@lahira/domain';
+import type { Axis } from '@chart/axis';
+import { plotOf } from '@chart/chartModel';
 import { drawPanels, type PlacedPanel } from '@chart/drawPanels';
 import { isFreeText } from '@chart/panels/drugs';
-import { plotOf } from '@chart/chartModel';
+import { CHART_REACH } from '@chart/span';
 import type { DocumentData } from '../documentData';
 
 const SHEET_HOURS = 16;
@@ -15,6 +24,14 @@ const SAME_ROUND = 15 * MINUTE;
 export interface FrontSheet {
   axis: Axis;
   panels: PlacedPanel[];
+}
+
+/** The form's lines begin at 4 cm. Below the first examination they would misjudge a lower one. */
+function formLines(start: number, progress?: Progress): Progress['lines'] {
+  if (progress?.examinations.some(({ cm }) => cm < progress.start.cm)) {
+    return progress.lines;
+  }
+  return linesFrom({ at: start, cm: ACTIVE_PHASE_CM });
 }
 
 /**
@@ -30,9 +47,9 @@ export function frontSheetsOf({ labour, assessment, locale }: DocumentData): Fro
     first !== undefined &&
     at >= first.at - SAME_ROUND &&
     (lastBirthAt === undefined || at <= lastBirthAt) &&
-    isPlausible(at, first.at);
-  const lastCharted = Math.max(start, ...plot.entries.map(({ at }) => at).filter(isCharted));
-  const lines = linesFrom({ at: start, cm: ACTIVE_PHASE_CM });
+    at < first.at + CHART_REACH;
+  const lastCharted = Math.max(start, ...plot.times.filter(isCharted));
+  const lines = formLines(start, assessment.progress);
 
   const sheetCount = Math.floor((lastCharted - start) / HOUR / SHEET_HOURS) + 1;
 
@@ -44,12 +61,10 @@ export function frontSheetsOf({ labour, assessment, locale }: DocumentData): Fro
       hoursBefore,
       isUntimed: !first,
     };
-    const isOnSheet = ({ at }: { at: number }) =>
-      isCharted(at) && Math.max(at, start) >= axis.start && at < endOf(axis);
     const panels = drawPanels({
-      readings: plot.readings.filter(isOnSheet),
-      infusions: plot.infusions.filter(isOnSheet),
-      entries: plot.entries.filter(isOnSheet),
+      readings: plot.readings.filter(({ at }) => isCharted(at)),
+      infusions: plot.infusions.filter(({ at }) => isCharted(at)),
+      entries: plot.entries.filter(({ at }) => isCharted(at)),
       abnormalIds: plot.abnormalIds,
       lines: hoursBefore === 0 ? lines : undefined,
       axis,

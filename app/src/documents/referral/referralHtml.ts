@@ -1,6 +1,6 @@
 import { REFERRAL_CHECKLIST, ZONES } from '@lahira/domain';
-import { joinParts } from '@utils/joinParts';
 import type { PaperSize } from '@services/documents';
+import { joinParts } from '@utils/joinParts';
 import type { DocumentData } from '../documentData';
 import { factsHtml, signatureHtml, titleHtml } from '../html/blocks';
 import { chartSvg } from '../html/chartSvg';
@@ -12,7 +12,7 @@ export function referralHtml(documentData: DocumentData, paper: PaperSize): stri
   const { labour, facility, midwife, locale, now } = documentData;
   const { words, format, timeZone } = locale;
   const { referral, ...rest } = summarise(documentData);
-  const { axis, panels } = referralChart(labour, locale);
+  const { axis, panels } = referralChart(labour, locale, now);
 
   const ticks = REFERRAL_CHECKLIST.map((item) => ({
     name: words.codes[item],

@@ -1,6 +1,7 @@
 import { accountWords } from './account';
 import { birthWords } from './birth';
 import { clinicalWords } from './clinical';
+import { closingWords } from './closing';
 import { commonWords } from './common';
 import { documentsWords } from './documents';
 import { labourWords } from './labour';
@@ -11,6 +12,7 @@ export const indonesian = {
   ...accountWords,
   ...birthWords,
   ...clinicalWords,
+  ...closingWords,
   ...commonWords,
   ...documentsWords,
   ...labourWords,

@@ -87,7 +87,7 @@ export const recordWords: typeof english = {
     seen: 'Temuan yang dilihat',
     urgent: 'Darurat',
     note: 'Catatan',
-    acknowledgedAt: 'Waktu ditanggapi',
+    acknowledgedAt: 'Waktu diketahui',
     text: 'Isi catatan',
     notedAt: 'Waktu dicatat',
     problem: 'Masalah lain',

@@ -17,9 +17,9 @@ const WIDEST_CHART = 1000;
 /** What the referral will say, beyond what she types. */
 export const ReferralPreview = memo(({ labour }: LabourProps) => {
   const documentData = useDocumentData(labour);
-  const { locale } = documentData;
+  const { locale, now } = documentData;
   const { referral, ...generated } = summarise(documentData);
-  const { axis, panels } = useMemo(() => referralChart(labour, locale), [labour, locale]);
+  const { axis, panels } = useMemo(() => referralChart(labour, locale, now), [labour, locale, now]);
   const scale = Math.min(0.85, WIDEST_CHART / widthOf(axis));
 
   return (

@@ -1,13 +1,12 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-
-import { widthOf, xOf } from '@chart/axis';
+import { widthOf } from '@chart/axis';
 import { LABEL_WIDTH } from '@chart/drawPanels';
 import { idsNear } from '@chart/idsNear';
 import { PanelLabels } from '@components/chart/PanelLabels';
-import { Button } from '@components/ui/Button';
 import { Badge } from '@components/ui/Badge';
+import { Button } from '@components/ui/Button';
 import { useIsForeground } from '@hooks/useIsForeground';
 import { useLocale } from '@hooks/useLocale';
 import { useTheme } from '@hooks/useTheme';
@@ -20,10 +19,10 @@ import { useChartGestures, ZOOMS } from './useChartGestures';
 import { useTimeScroll } from './useTimeScroll';
 
 export function LiveChart({ labour, width, onTapEntries }: LabourViewProps & { width: number }) {
-  const { partograph: words } = useLocale().words;
+  const { partograph: words, offChart } = useLocale().words;
   const { colors } = useTheme();
   const [zoom, setZoom] = useState(1);
-  const { axis, panels, present, focusAt, lastEntryAt } = useChart(labour, zoom);
+  const { axis, panels, nowX, focusAt, lastEntryAt, entriesOutside } = useChart(labour, zoom);
   const { scrollView, offset, firstTile, onScroll, scrollTo } = useTimeScroll(
     axis,
     width - LABEL_WIDTH,
@@ -45,6 +44,7 @@ export function LiveChart({ labour, width, onTapEntries }: LabourViewProps & { w
         styles.chart,
         { backgroundColor: colors.surface, borderColor: colors.border },
       ]}>
+      {entriesOutside > 0 && <Badge icon="table" label={offChart.seeTable(entriesOutside)} />}
       <ClockStrip axis={axis} offset={offset} firstTile={firstTile} />
       <ScrollView>
         <View accessible role="img" aria-label={words.title} style={styles.panels}>
@@ -58,13 +58,8 @@ export function LiveChart({ labour, width, onTapEntries }: LabourViewProps & { w
             <GestureDetector gesture={gesture}>
               <View collapsable={false}>
                 <ChartTiles panels={panels} width={widthOf(axis)} firstInView={firstTile} />
-                {!labour.outcome && (
-                  <View
-                    style={[
-                      styles.nowLine,
-                      { left: xOf(axis, present), backgroundColor: colors.primary },
-                    ]}
-                  />
+                {nowX !== undefined && (
+                  <View style={[styles.nowLine, { left: nowX, backgroundColor: colors.primary }]} />
                 )}
               </View>
             </GestureDetector>

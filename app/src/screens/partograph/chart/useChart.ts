@@ -1,8 +1,8 @@
-import { minuteOf } from '@lahira/domain';
 import { useMemo } from 'react';
-import { spanCovering } from '@chart/axis';
-import { drawPanels } from '@chart/drawPanels';
+import { covers, xOf } from '@chart/axis';
 import { plotOf } from '@chart/chartModel';
+import { drawPanels } from '@chart/drawPanels';
+import { countEntriesOutside, focusOf, screenSpan } from '@chart/span';
 import { withSyncMarks } from '@chart/withSyncMarks';
 import { syncStatesOf, type LocalLabour } from '@db/localLabour';
 import { useLocale } from '@hooks/useLocale';
@@ -17,10 +17,7 @@ export function useChart(labour: LocalLabour, zoom: number) {
   const now = useNow();
   const plot = useMemo(() => plotOf(labour), [labour]);
 
-  const admittedAt = minuteOf(labour.case.admittedAt);
-  const times = plot.entries.map(({ at }) => at);
-  const present = labour.outcome ? (times.at(-1) ?? admittedAt) : now;
-  const { start, hours } = spanCovering(admittedAt, [...times, present], 24);
+  const { start, hours } = screenSpan(plot, now);
   const axis = useMemo(
     () => ({ start, hours, hourWidth: HOUR_WIDTH * zoom }),
     [start, hours, zoom],
@@ -33,9 +30,12 @@ export function useChart(labour: LocalLabour, zoom: number) {
     );
   }, [labour, plot, axis, locale]);
 
-  // Early in the active phase, scroll ahead of the present so that the action line is in view.
-  const actionLineAt = plot.lines?.action.from.at ?? present;
-  const focusAt = labour.outcome ? present : Math.max(present, actionLineAt);
-
-  return { axis, panels, present, focusAt, lastEntryAt: times.at(-1) };
+  return {
+    axis,
+    panels,
+    nowX: !labour.outcome && covers(axis, now) ? xOf(axis, now) : undefined,
+    focusAt: focusOf(axis, plot, now),
+    lastEntryAt: plot.times.at(-1),
+    entriesOutside: countEntriesOutside(axis, plot),
+  };
 }

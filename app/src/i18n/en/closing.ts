@@ -1,0 +1,29 @@
+export const closingWords = {
+  offChart: {
+    seeTable: (count: number) => `${count} more in the table, outside this chart`,
+    caption: (count: number, start: string) =>
+      `This chart starts at ${start}. Entries outside it: ${count}.`,
+  },
+  review: {
+    replaces: 'This replaces what is recorded',
+    modeDiffers: 'The outcome is not the mode of birth of any baby.',
+    changedMeanwhile: 'A colleague has just changed this record. Review it again.',
+  },
+  earlyPlacenta: {
+    title: 'The placenta is already recorded',
+    message: (time: string) =>
+      `Its time, ${time}, is before this birth and will be cleared. Record the placenta again once it is delivered.`,
+    recordBirth: 'Record the birth',
+  },
+  endedCase: {
+    closed: (name: string, time: string) => `Closed by ${name}, ${time}.`,
+    deleted: (name: string, time: string) => `Deleted by ${name}, ${time}.`,
+    savesLate: 'You can still save what you were adding.',
+    savingRestores: 'Saving brings the case back.',
+    leftOpen: (warnings: string) => `Still open: ${warnings}`,
+    lateWarning: (warnings: string) => `Warning from a late entry: ${warnings}`,
+    open: 'Open case',
+    seeWarning: 'See warning',
+    dismiss: 'Dismiss',
+  },
+};

@@ -1,0 +1,31 @@
+import type { closingWords as english } from '../en/closing';
+
+export const closingWords: typeof english = {
+  offChart: {
+    seeTable: (count: number) => `${count} lagi di tabel, di luar grafik ini`,
+    caption: (count: number, start: string) =>
+      `Grafik ini dimulai ${start}. Data di luar grafik: ${count}.`,
+  },
+  review: {
+    replaces: 'Ini mengganti yang sudah tercatat',
+    modeDiffers: 'Hasil akhir tidak sama dengan cara lahir bayi.',
+    changedMeanwhile: 'Rekan Anda baru saja mengubah data ini. Tinjau lagi.',
+  },
+  earlyPlacenta: {
+    title: 'Plasenta sudah tercatat',
+    message: (time: string) =>
+      `Waktunya, ${time}, sebelum kelahiran ini dan akan dikosongkan. Catat lagi setelah plasenta lahir.`,
+    recordBirth: 'Catat kelahiran',
+  },
+  endedCase: {
+    closed: (name: string, time: string) => `Ditutup oleh ${name}, ${time}.`,
+    deleted: (name: string, time: string) => `Dihapus oleh ${name}, ${time}.`,
+    savesLate: 'Yang sedang Anda tambahkan masih bisa disimpan.',
+    savingRestores: 'Menyimpan akan memulihkan kasus ini.',
+    leftOpen: (warnings: string) => `Belum teratasi: ${warnings}`,
+    lateWarning: (warnings: string) => `Peringatan dari data susulan: ${warnings}`,
+    open: 'Buka kasus',
+    seeWarning: 'Lihat peringatan',
+    dismiss: 'Mengerti',
+  },
+};

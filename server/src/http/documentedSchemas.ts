@@ -39,10 +39,22 @@ const write = writeSchema.extend({
   ),
 });
 
+const heldFields = z.array(z.string()).optional();
+
 const writeResult = z.discriminatedUnion('status', [
   z.object({ writeId: z.string(), status: z.literal('ok'), version: z.int() }),
-  z.object({ writeId: z.string(), status: z.literal('conflict'), record: ref('record') }),
-  z.object({ writeId: z.string(), status: z.literal('denied'), reason: z.enum(DENIAL_REASONS) }),
+  z.object({
+    writeId: z.string(),
+    status: z.literal('conflict'),
+    record: ref('record'),
+    heldFields,
+  }),
+  z.object({
+    writeId: z.string(),
+    status: z.literal('denied'),
+    reason: z.enum(DENIAL_REASONS),
+    heldFields,
+  }),
 ]);
 
 /**

@@ -6,6 +6,7 @@ export * from './contract/errors';
 export * from './contract/facility';
 export * from './contract/report';
 export * from './contract/sync';
+export * from './contract/time';
 export * from './diagnoses/diagnosis';
 export * from './diagnoses/searchDiagnoses';
 export * from './groupBy';

@@ -21,3 +21,8 @@ export function minuteOf(iso: string): number {
 export function isAhead(time: number, now: number): boolean {
   return time > now + FUTURE_ALLOWANCE;
 }
+
+/** Whether two clocks differ by more than a slow network or a watch set by hand explains. */
+export function isClockError(difference: number): boolean {
+  return Math.abs(difference) > 2 * MINUTE;
+}

@@ -1,0 +1,3 @@
+import { z } from 'zod';
+
+export const timeReplySchema = z.object({ serverTime: z.iso.datetime() });

@@ -2,6 +2,7 @@ import {
   DENIAL_REASONS,
   ENTITIES,
   ENTITY_NAMES,
+  facilitySchema,
   memberSchema,
   PUSH_LIMITS,
   pushRequestSchema,
@@ -30,6 +31,7 @@ const pullPage = z.object({
   ...recordLists,
   warnings: listOf('warning'),
   members: listOf('member'),
+  facility: facilitySchema.omit({ joinCode: true }).optional(),
 });
 
 const write = writeSchema.extend({

@@ -45,9 +45,9 @@ export function afterBirthChecksOf({ readings, milestones }: Timeline): AfterBir
   return checks;
 }
 
-/** A blood loss or a temperature alone is not one of the six checks. */
+/** Only a check with all of its readings counts as one of the six. */
 export function countChecksDone(timeline: Timeline): number {
   return afterBirthChecksOf(timeline).filter(({ readings }) =>
-    [readings.uterus, readings.bp, readings.pulse].some(Boolean),
+    EVERY_CHECK_TYPES.every((type) => readings[type] !== undefined),
   ).length;
 }

@@ -8,11 +8,11 @@ import type { LabourProps } from '@components/WithLabour';
 import { useSave } from '@hooks/queries/useSave';
 import { useLocale } from '@hooks/useLocale';
 import { useServices } from '@hooks/useServices';
-import { nameOfBirth } from '@text/describeRecord';
-import { describeCase } from '@text/describeCase';
 import type { Routes } from '@navigation/routes';
+import { describeCase } from '@text/describeCase';
+import { nameOfBirth } from '@text/describeRecord';
 import { BabyFields } from './BabyFields';
-import { babySchema } from './babySchema';
+import { birthSchema } from './babySchema';
 import { birthDraft } from './birthDraft';
 import { useConfirmWeight } from './useConfirmWeight';
 
@@ -24,7 +24,7 @@ export function BirthScreen({ labour }: LabourProps) {
   const confirmWeight = useConfirmWeight(labour);
   const [asOpened] = useState(labour);
   const form = useRecordForm(
-    babySchema(labour.case, now),
+    birthSchema(labour, fetus, now),
     asOpened.births.find((birth) => birth.fetus === fetus),
   );
 

@@ -4,6 +4,7 @@ import {
   isAhead,
   minuteOf,
   validationError,
+  type Milestones,
 } from '@lahira/domain';
 import { useState } from 'react';
 import { FormScreen } from '@components/form/FormScreen';
@@ -18,11 +19,11 @@ import { useSave } from '@hooks/queries/useSave';
 import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useLatestPossibleTime } from '@hooks/useSyncStatus';
-import { describeField, labelOfField } from '@text/describeField';
 import { describeCase } from '@text/describeCase';
+import { describeField, labelOfField } from '@text/describeField';
 import { DeliveryQuestion } from './DeliveryQuestion';
 
-function notesSchema(now: () => number, firstBirthAt?: number) {
+function notesSchema(now: () => number, { lastBirthAt, placentaAt: recordedAt }: Milestones) {
   return deliveryNotesFieldsSchema
     .omit({ caseId: true })
     .refine(
@@ -31,8 +32,13 @@ function notesSchema(now: () => number, firstBirthAt?: number) {
     )
     .refine(
       ({ placentaAt }) =>
-        !placentaAt || firstBirthAt === undefined || minuteOf(placentaAt) >= firstBirthAt,
+        !placentaAt || lastBirthAt === undefined || minuteOf(placentaAt) >= lastBirthAt,
       validationError('time_before_birth', 'placentaAt'),
+    )
+    .refine(
+      ({ placentaAt }) =>
+        !placentaAt || lastBirthAt !== undefined || minuteOf(placentaAt) === recordedAt,
+      validationError('birth_not_recorded', 'placentaAt'),
     );
 }
 
@@ -41,7 +47,7 @@ function NotesForm({ labour }: LabourProps) {
   const { save } = useSave(labour.case.id);
   const { milestones } = useAssessment(labour);
   const [before] = useState(labour.deliveryNotes);
-  const form = useRecordForm(notesSchema(useLatestPossibleTime(), milestones.firstBirthAt), before);
+  const form = useRecordForm(notesSchema(useLatestPossibleTime(), milestones), before);
 
   return (
     <FormScreen
@@ -96,5 +102,7 @@ function ClosedNotes({ labour }: LabourProps) {
 }
 
 export function DeliveryNotesScreen({ labour }: LabourProps) {
-  return labour.outcome ? <ClosedNotes labour={labour} /> : <NotesForm labour={labour} />;
+  // A form that she has open stays when a colleague closes the case.
+  const [wasClosed] = useState(labour.outcome !== undefined);
+  return wasClosed ? <ClosedNotes labour={labour} /> : <NotesForm labour={labour} />;
 }

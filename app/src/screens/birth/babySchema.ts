@@ -1,5 +1,13 @@
-import { birthFieldsSchema, checkEntryTime, validationError, type Case } from '@lahira/domain';
+import {
+  babiesOf,
+  birthFieldsSchema,
+  checkEntryTime,
+  validationError,
+  type Case,
+  type Labour,
+} from '@lahira/domain';
 import type { z } from 'zod';
+import { checkBirthOrder } from './birthOrder';
 
 export const babyFieldsSchema = birthFieldsSchema.omit({
   caseId: true,
@@ -18,5 +26,27 @@ export function babySchema(caseRecord: Case, now: () => number) {
     .refine(
       (baby) => ['fine', 'ahead'].includes(checkTime(baby)),
       validationError('time_before_admission', 'birthAt'),
+    )
+    .refine(
+      ({ liveBirth, apgar1 = 0 }) => liveBirth || apgar1 === 0,
+      validationError('stillborn_with_apgar', 'apgar1'),
+    )
+    .refine(
+      ({ liveBirth, apgar5 = 0 }) => liveBirth || apgar5 === 0,
+      validationError('stillborn_with_apgar', 'apgar5'),
     );
+}
+
+/** One baby, checked against the other births and the placenta as they are recorded. */
+export function birthSchema(labour: Labour, fetus: number, now: () => number) {
+  return babySchema(labour.case, now).superRefine(({ birthAt }, context) => {
+    const message = checkBirthOrder(
+      { fetus, birthAt },
+      babiesOf(labour),
+      labour.deliveryNotes?.placentaAt,
+    );
+    if (message) {
+      context.addIssue({ code: 'custom', message, path: ['birthAt'] });
+    }
+  });
 }

@@ -1,42 +1,37 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import {
+  babiesOf,
   fetusNumbers,
   MOTHER_CONDITIONS,
   OUTCOME_MODES,
   twinNumberOf,
   unbornFetuses,
 } from '@lahira/domain';
-import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { ChoiceField } from '@components/form/ChoiceField';
 import { FormScreen } from '@components/form/FormScreen';
 import { SelectField } from '@components/form/SelectField';
 import { Card } from '@components/ui/Card';
 import { Text } from '@components/ui/Text';
+import { useDialogs } from '@components/ui/useDialogs';
 import type { LabourProps } from '@components/WithLabour';
 import { useSave } from '@hooks/queries/useSave';
-import { useDialogs } from '@components/ui/useDialogs';
 import { useLocale } from '@hooks/useLocale';
 import { useOverlays } from '@hooks/useOverlays';
-import { useServices } from '@hooks/useServices';
 import { describeCase } from '@text/describeCase';
 import { BabyFields } from '../birth/BabyFields';
 import { useConfirmWeight } from '../birth/useConfirmWeight';
-import { closingDrafts, closingSchema, closingValues, type Closing } from './closing';
+import { closingDrafts, type Closing } from './closing';
 import { ClosingReview } from './ClosingReview';
+import { useClosingForm } from './useClosingForm';
 
 export function CloseCaseScreen({ labour }: LabourProps) {
-  const { words, format } = useLocale();
-  const { now } = useServices();
+  const { words } = useLocale();
   const { showToast } = useOverlays();
   const { save } = useSave(labour.case.id);
   const dialogs = useDialogs();
   const confirmWeight = useConfirmWeight(labour);
-  const [asOpened] = useState(labour);
-  const form = useForm({
-    resolver: zodResolver(closingSchema(asOpened, now)),
-    defaultValues: closingValues(asOpened, format),
-  });
+  const { form, hasRecordChanged } = useClosingForm(labour);
+  const babies = useWatch({ control: form.control, name: 'babies' });
   const isReferredOut =
     useWatch({ control: form.control, name: 'outcome.mode' }) === 'referred_out';
   const subtitle = describeCase(labour.case, words);
@@ -48,17 +43,22 @@ export function CloseCaseScreen({ labour }: LabourProps) {
       }
     }
     const { reviewTitle: title, reviewMessage: message, title: yes } = words.closeCase;
-    return dialogs.confirm({
+    const isConfirmed = await dialogs.confirm({
       title,
       subtitle,
       message,
       yes,
       details: <ClosingReview labour={labour} closing={closing} />,
     });
+    if (isConfirmed && hasRecordChanged()) {
+      showToast(words.review.changedMeanwhile);
+      return false;
+    }
+    return isConfirmed;
   }
 
   async function close(closing: Closing): Promise<void> {
-    await save(...closingDrafts(asOpened, closing));
+    await save(...closingDrafts(labour, closing));
     showToast(words.closeCase.closed);
   }
 
@@ -79,27 +79,31 @@ export function CloseCaseScreen({ labour }: LabourProps) {
           options={MOTHER_CONDITIONS}
         />
       </Card>
-      {fetusNumbers(asOpened.case).map((fetus, index) => {
-        const twin = twinNumberOf(asOpened.case, fetus);
-        const mayBeUnborn = isReferredOut && unbornFetuses(asOpened).includes(fetus);
-        return (
-          <Card
-            key={fetus}
-            testID={`baby-${fetus}`}
-            title={twin ? words.readings.baby(twin) : words.deliveryNotes.newborn}>
-            {mayBeUnborn && (
-              <Text variant="small" color="textSecondary">
-                {words.closeCase.birthOptional}
-              </Text>
-            )}
-            <BabyFields
-              path={`babies.${index}.`}
-              asksMode={isReferredOut || twin !== undefined}
-              mayBeUnborn={mayBeUnborn}
-            />
-          </Card>
-        );
-      })}
+      {fetusNumbers(labour.case)
+        .slice(0, babies.length)
+        .map((fetus, index) => {
+          const twin = twinNumberOf(labour.case, fetus);
+          const hasOwnMode =
+            Boolean(babies[index]?.mode) || babiesOf(labour).some(({ mode }) => mode);
+          const mayBeUnborn = isReferredOut && unbornFetuses(labour).includes(fetus);
+          return (
+            <Card
+              key={fetus}
+              testID={`baby-${fetus}`}
+              title={twin ? words.readings.baby(twin) : words.deliveryNotes.newborn}>
+              {mayBeUnborn && (
+                <Text variant="small" color="textSecondary">
+                  {words.closeCase.birthOptional}
+                </Text>
+              )}
+              <BabyFields
+                path={`babies.${index}.`}
+                asksMode={isReferredOut || twin !== undefined || hasOwnMode}
+                mayBeUnborn={mayBeUnborn}
+              />
+            </Card>
+          );
+        })}
     </FormScreen>
   );
 }

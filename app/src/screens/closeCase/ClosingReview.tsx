@@ -6,14 +6,20 @@ import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { describeBaby, nameOfBirth } from '@text/describeRecord';
 import { joinParts } from '@utils/joinParts';
-import type { Closing } from './closing';
+import { bornBabies, type Closing } from './closing';
 import { missingAtClosing } from './missingAtClosing';
+import { replacedAtClosing } from './replacedAtClosing';
 
 export function ClosingReview({ labour, closing }: LabourProps & { closing: Closing }) {
   const locale = useLocale();
   const { words, format } = locale;
   const { mode, motherCondition } = closing.outcome;
   const missing = missingAtClosing(labour, useAssessment(labour), closing, words);
+  const replaced = replacedAtClosing(labour, closing, locale);
+  const babies = bornBabies(closing.babies);
+  const modeDiffers =
+    mode !== 'referred_out' &&
+    babies.every((baby) => baby.mode !== undefined && baby.mode !== mode);
 
   return (
     <>
@@ -22,15 +28,16 @@ export function ClosingReview({ labour, closing }: LabourProps & { closing: Clos
         label={words.fields.motherCondition}
         value={motherCondition ? words.codes[motherCondition] : words.common.notRecorded}
       />
-      {closing.babies.map(
-        (baby, index) =>
-          baby && (
-            <DetailRow
-              key={index}
-              label={nameOfBirth(twinNumberOf(labour.case, index + 1), words)}
-              value={joinParts([format.dateTime(baby.birthAt), describeBaby(baby, locale)])}
-            />
-          ),
+      {babies.map((baby) => (
+        <DetailRow
+          key={baby.fetus}
+          label={nameOfBirth(twinNumberOf(labour.case, baby.fetus), words)}
+          value={joinParts([format.dateTime(baby.birthAt), describeBaby(baby, locale)])}
+        />
+      ))}
+      {modeDiffers && <Notice message={words.review.modeDiffers} />}
+      {replaced.length > 0 && (
+        <Notice icon="edit" message={`${words.review.replaces}: ${replaced.join(', ')}`} />
       )}
       {missing.length > 0 && (
         <Notice message={`${words.closeCase.missing}: ${missing.join(', ')}`} />

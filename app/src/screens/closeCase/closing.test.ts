@@ -1,0 +1,142 @@
+import {
+  assessed,
+  at,
+  birth,
+  bladder,
+  bloodLoss,
+  bp,
+  caseAdmitted,
+  iso,
+  labourWith,
+  placenta,
+  pulse,
+  uterus,
+} from '@lahira/domain/test/labours';
+import { ENGLISH } from '../../../test/documentDataOf';
+import { closingDrafts, closingSchema, closingValues } from './closing';
+import { missingAtClosing } from './missingAtClosing';
+
+const TWINS = caseAdmitted('08:00', { fetusCount: 2 });
+
+/** Submits the form with this outcome and these changes to each baby. */
+function submit(labour, mode, changes = []) {
+  const { outcome, babies } = closingValues(labour, ENGLISH.format);
+  return closingSchema(labour, () => at('12:00')).safeParse({
+    outcome: { ...outcome, mode },
+    babies: babies.map((baby, index) => ({ ...baby, ...changes[index] })),
+  });
+}
+
+const storedModes = (labour, mode) =>
+  closingDrafts(labour, submit(labour, mode).data)
+    .filter(({ entity }) => entity === 'birth')
+    .map(({ fields }) => fields.mode);
+
+const errorsOf = ({ error }) =>
+  error.issues.map(({ path, message }) => `${path.join('.')} ${message}`);
+
+function missingWith(...entries) {
+  const labour = labourWith(birth('09:00'), ...entries);
+  return missingAtClosing(
+    labour,
+    assessed(labour),
+    submit(labour, 'caesarean').data,
+    ENGLISH.words,
+  );
+}
+
+it("gives a single baby with no mode the outcome's", () => {
+  expect(storedModes(labourWith(birth('09:00')), 'caesarean')).toEqual(['caesarean']);
+});
+
+it("keeps a baby's own mode when the outcome is changed", () => {
+  const labour = labourWith(birth('09:00', { mode: 'assisted_vaginal' }));
+
+  expect(storedModes(labour, 'caesarean')).toEqual(['assisted_vaginal']);
+});
+
+it("does not give a twin the other's mode", () => {
+  const labour = labourWith(
+    TWINS,
+    birth('09:00', { mode: 'caesarean' }),
+    birth('09:05', { fetus: 2 }),
+  );
+
+  expect(storedModes(labour, 'caesarean')).toEqual(['caesarean', undefined]);
+});
+
+it('refuses a birth after its placenta', () => {
+  const labour = labourWith(birth('09:00'), placenta('09:10'));
+
+  expect(errorsOf(submit(labour, 'caesarean', [{ birthAt: iso('09:11') }]))).toEqual([
+    'babies.0.birthAt birth_after_placenta',
+  ]);
+});
+
+it('refuses a stillbirth with an Apgar', () => {
+  const labour = labourWith(birth('09:00', { apgar5: 9 }));
+
+  expect(errorsOf(submit(labour, 'caesarean', [{ liveBirth: false }]))).toEqual([
+    'babies.0.apgar5 stillborn_with_apgar',
+  ]);
+});
+
+it('takes an Apgar of 0 for a stillbirth', () => {
+  const labour = labourWith(birth('09:00', { liveBirth: false, apgar1: 0, apgar5: 0 }));
+
+  expect(submit(labour, 'caesarean').success).toBe(true);
+});
+
+it('refuses twin 2 before twin 1', () => {
+  const times = [{ birthAt: iso('09:10') }, { birthAt: iso('09:05') }];
+
+  expect(errorsOf(submit(labourWith(TWINS), 'caesarean', times))).toContain(
+    'babies.1.birthAt births_out_of_order',
+  );
+});
+
+it('takes twins born in the same minute', () => {
+  const times = [{ birthAt: iso('09:10') }, { birthAt: iso('09:10') }];
+
+  expect(submit(labourWith(TWINS), 'caesarean', times).success).toBe(true);
+});
+
+it("asks for twin 1's time when a referred woman has twin 2's", () => {
+  const times = [{}, { birthAt: iso('09:05') }];
+
+  expect(errorsOf(submit(labourWith(TWINS), 'referred_out', times))).toContain(
+    'babies.0.birthAt required',
+  );
+});
+
+describe('what the review lists as not recorded', () => {
+  it('counts six pulses as no check', () => {
+    const pulses = ['09:15', '09:30', '09:45', '10:00', '10:30', '11:00'].map((time) =>
+      pulse(time, 80),
+    );
+
+    expect(missingWith(...pulses)).toContain('6 of the 6 checks after the birth');
+  });
+
+  it('counts a whole check', () => {
+    const check = [
+      bp('09:15', 120, 80),
+      pulse('09:15', 80),
+      uterus('09:15', 'firm'),
+      bladder('09:15', 'empty'),
+      bloodLoss('09:15', 50),
+    ];
+
+    expect(missingWith(...check)).toContain('5 of the 6 checks after the birth');
+  });
+
+  it("has delivery notes that hold only the placenta's time", () => {
+    expect(missingWith(placenta('09:10'))).toContain('Delivery notes');
+  });
+
+  it('names the blank sections of notes that are begun', () => {
+    expect(missingWith(placenta('09:10', { place: 'facility', episiotomy: false }))).toContain(
+      'Delivery notes (Third stage, Newborn)',
+    );
+  });
+});

@@ -110,6 +110,7 @@ export const accountWords = {
     invalid: 'The server found a value invalid',
     unknown_record: 'Waiting for its case to reach the server',
     case_closed: 'The case was already closed',
+    too_late_to_reopen: 'After 48 hours, only a coordinator can reopen a case',
     case_not_empty: 'The case has observations',
     not_allowed: 'Only its author or a coordinator may do this',
     member_removed: 'She had been removed from the facility',

@@ -3,6 +3,7 @@ import { birthWords } from './birth';
 import { clinicalWords } from './clinical';
 import { closingWords } from './closing';
 import { commonWords } from './common';
+import { correctionsWords } from './corrections';
 import { documentsWords } from './documents';
 import { labourWords } from './labour';
 import { recordWords } from './record';
@@ -13,6 +14,7 @@ export const english = {
   ...clinicalWords,
   ...closingWords,
   ...commonWords,
+  ...correctionsWords,
   ...documentsWords,
   ...labourWords,
   ...recordWords,

@@ -7,6 +7,7 @@ export const recordWords = {
     referral: 'Referral',
     deliveryNotes: 'Delivery notes',
     outcome: 'Case closed',
+    reopening: 'Case reopened',
     acknowledgement: 'Acknowledged',
     note: 'Note',
   },

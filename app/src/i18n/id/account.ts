@@ -112,6 +112,7 @@ export const accountWords: typeof english = {
     invalid: 'Server menilai ada isian yang tidak sah',
     unknown_record: 'Menunggu kasusnya sampai di server',
     case_closed: 'Kasus sudah ditutup',
+    too_late_to_reopen: 'Setelah 48 jam, hanya koordinator yang dapat membuka kembali kasus',
     case_not_empty: 'Kasus sudah berisi observasi',
     not_allowed: 'Hanya pembuatnya atau koordinator yang boleh',
     member_removed: 'Ia sudah dikeluarkan dari fasilitas',

@@ -3,6 +3,7 @@ import { birthWords } from './birth';
 import { clinicalWords } from './clinical';
 import { closingWords } from './closing';
 import { commonWords } from './common';
+import { correctionsWords } from './corrections';
 import { documentsWords } from './documents';
 import { labourWords } from './labour';
 import { recordWords } from './record';
@@ -14,6 +15,7 @@ export const indonesian = {
   ...clinicalWords,
   ...closingWords,
   ...commonWords,
+  ...correctionsWords,
   ...documentsWords,
   ...labourWords,
   ...recordWords,

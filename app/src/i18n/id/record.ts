@@ -9,6 +9,7 @@ export const recordWords: typeof english = {
     referral: 'Rujukan',
     deliveryNotes: 'Catatan persalinan',
     outcome: 'Kasus ditutup',
+    reopening: 'Kasus dibuka kembali',
     acknowledgement: 'Sudah diketahui',
     note: 'Catatan',
   },

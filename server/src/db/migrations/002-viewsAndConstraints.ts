@@ -22,7 +22,7 @@ const constraints = sql`
     add constraint "seqIsUnique" unique ("facilityId", seq),
     add constraint "entityIsKnown" check (entity in (
       'case', 'observation', 'medication', 'birth', 'referral', 'deliveryNotes', 'outcome',
-      'acknowledgement', 'note', 'warning'
+      'reopening', 'acknowledgement', 'note', 'warning'
     )),
     add constraint "recordIsObject" check (jsonb_typeof(record) = 'object'),
     add constraint "mergeIsObject" check (jsonb_typeof(merge) = 'object');
@@ -105,7 +105,7 @@ const views = sql`
     referral.record->>'destination' as destination
   from records outcome
   cross join jsonb_to_record(outcome.record) as fields (
-    mode text, "motherCondition" text,
+    mode text, "motherCondition" text, "closingNumber" integer, "careEndedAt" timestamptz,
     "recordedBy" uuid, "createdAt" timestamptz, "updatedAt" timestamptz, version integer
   )
   left join lateral (

@@ -1,0 +1,22 @@
+export const correctionsWords = {
+  reopen: {
+    title: 'Reopen to correct',
+    message: 'Your name and reason go into the audit and onto the printed partograph.',
+    reason: 'Reason',
+    question: 'Is she still in your care?',
+    onlyCorrecting: 'No, only correcting',
+    stillInCare: 'Yes, care goes on',
+    nothingRings: 'Nothing will fall due or ring.',
+    remindersResume: 'Due times and reminders start again.',
+    confirm: 'Reopen',
+    careGoesOn: 'Her care goes on',
+    beingCorrected: 'Reopened to correct',
+    closeAgain: 'Close again',
+    onPrint: 'Reopened after closing',
+  },
+  decide: {
+    fieldsHint: 'You and a colleague gave different values here. Everything else is kept.',
+    sendAgain: 'Send again',
+    empty: 'Empty',
+  },
+};

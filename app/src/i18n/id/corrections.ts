@@ -1,0 +1,24 @@
+import type { correctionsWords as english } from '../en/corrections';
+
+export const correctionsWords: typeof english = {
+  reopen: {
+    title: 'Buka kembali untuk koreksi',
+    message: 'Nama dan alasan Anda tercatat di audit dan di cetakan partograf.',
+    reason: 'Alasan',
+    question: 'Apakah ibu masih dalam asuhan Anda?',
+    onlyCorrecting: 'Tidak, hanya koreksi',
+    stillInCare: 'Ya, asuhan berlanjut',
+    nothingRings: 'Tidak ada jadwal periksa atau pengingat.',
+    remindersResume: 'Jadwal periksa dan pengingat berjalan lagi.',
+    confirm: 'Buka kembali',
+    careGoesOn: 'Asuhan berlanjut',
+    beingCorrected: 'Dibuka untuk koreksi',
+    closeAgain: 'Tutup lagi',
+    onPrint: 'Dibuka kembali setelah ditutup',
+  },
+  decide: {
+    fieldsHint: 'Isian Anda dan rekan berbeda di bagian ini. Isian lainnya tetap tersimpan.',
+    sendAgain: 'Kirim ulang',
+    empty: 'Kosong',
+  },
+};

@@ -39,6 +39,7 @@ export async function startDevApi(isFresh: boolean): Promise<PreviewBackend> {
 
   const server = await buildServer({
     db,
+    databaseUrl: urlOfDatabase(DATABASE),
     mailer: { send },
     now: clock.now,
     secret: 'for development only, and no secret',

@@ -4,8 +4,9 @@ import { PUSH_LIMITS } from '@lahira/domain';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { Context } from './context';
-import { handleError } from './http/handleError';
 import { ApiError } from './http/ApiError';
+import { handleError } from './http/handleError';
+import { limitEachFacility } from './http/limitEachFacility';
 import { logOptions, type LogStream } from './http/logOptions';
 import { routes } from './routes';
 
@@ -17,7 +18,7 @@ interface ServerOptions {
   requestsPerMinute?: number;
 }
 
-/** A phone in use makes about five a minute, and a whole hospital may share one IP address. */
+/** A phone in use makes a few a minute, and a whole hospital may share one IP address. */
 const REQUESTS_PER_MINUTE = 12_000;
 
 const HEADERS = {
@@ -65,6 +66,7 @@ export async function buildServer(
     threshold: 512,
     globalDecompression: false,
   });
+  limitEachFacility(server);
   await server.register(routes, context);
   return server;
 }

@@ -5,6 +5,8 @@ import type { Database } from './db/tables';
 /** The server's dependencies. Tests pass in their own. */
 export interface Context {
   db: Database;
+  /** The address of `db`, for the one connection outside its pool that listens for commits. */
+  databaseUrl: string;
   mailer: Mailer;
   /** Epoch milliseconds. */
   now(): number;

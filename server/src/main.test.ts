@@ -32,7 +32,7 @@ describe('with settings that are missing or wrong', () => {
   });
 });
 
-describe('when it is told to stop during a push', () => {
+describe('when `npm run start` gets SIGTERM during a push', () => {
   let reply;
   let exit;
 

@@ -1,7 +1,9 @@
+import { DAY } from '@lahira/domain';
 import { smtpMailer } from './auth/mailer';
 import { buildServer } from './buildServer';
 import { connectDatabase } from './db/connectDatabase';
 import { migrate } from './db/migrate';
+import { prune } from './db/prune';
 import { readSettings } from './settings';
 
 async function start(): Promise<void> {
@@ -12,6 +14,7 @@ async function start(): Promise<void> {
   const server = await buildServer(
     {
       db,
+      databaseUrl: settings.DATABASE_URL,
       mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
       now: Date.now,
       secret: settings.JWT_SECRET,
@@ -22,8 +25,14 @@ async function start(): Promise<void> {
 
   await migrate(db);
   await server.listen({ host: settings.HOST, port: settings.PORT });
+  const pruneNow = () =>
+    prune(db, Date.now()).catch((error) => server.log.error({ err: error }, 'Pruning failed'));
+  pruneNow();
+  setInterval(pruneNow, DAY).unref();
+
   for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => server.close());
+    // Not `once`: a signal to the whole process group comes a second time through npm.
+    process.on(signal, () => server.close());
   }
 }
 

@@ -8,6 +8,7 @@ import { memberRoutes } from './facility/memberRoutes';
 import { ownMembershipRoutes } from './facility/ownMembershipRoutes';
 import { reportRoutes } from './report/reportRoutes';
 import { syncRoutes } from './sync/syncRoutes';
+import { waitRoutes } from './sync/waitRoutes';
 
 const ROUTE_PLUGINS = [
   authRoutes,
@@ -15,6 +16,7 @@ const ROUTE_PLUGINS = [
   memberRoutes,
   ownMembershipRoutes,
   syncRoutes,
+  waitRoutes,
   auditRoutes,
   reportRoutes,
   diagnosisRoutes,

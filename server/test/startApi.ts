@@ -18,7 +18,10 @@ export async function startApi(
   const db = connectDatabase(database.url, (error) => droppedConnections.push(error));
   const clock = settableClock();
   const mailer = smtpMailer(inbox.url, 'lahira@clinic.test');
-  const server = await buildServer({ db, mailer, now: clock.now, secret: TEST_SECRET }, options);
+  const server = await buildServer(
+    { db, databaseUrl: database.url, mailer, now: clock.now, secret: TEST_SECRET },
+    options,
+  );
   await migrate(db);
 
   return {

@@ -5,9 +5,9 @@ import { createInterface } from 'node:readline';
 import { TEST_SECRET, type TestApi } from './startApi';
 
 export function spawnServer(settings: Record<string, string>) {
-  return spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
+  return spawn('npm', ['run', '--silent', '--no-update-notifier', 'start'], {
     cwd: path.join(__dirname, '..'),
-    env: settings,
+    env: { PATH: process.env.PATH, ...settings },
   });
 }
 
@@ -21,18 +21,18 @@ export async function startApiProcess({ database, inbox }: TestApi) {
     PORT: '0',
   });
   const exit = once(child, 'exit');
-  const url = await new Promise<string>((resolve, reject) => {
+  const listening = await new Promise<{ url: string; pid: number }>((resolve, reject) => {
     createInterface(child.stdout).on('line', (line) => {
       const address = /listening at (http[^"]+)/.exec(line)?.[1];
       if (address) {
-        resolve(address);
+        resolve({ url: address, pid: JSON.parse(line).pid });
       }
     });
     child.once('exit', (code) => reject(new Error(`The API exited with ${code}`)));
   });
 
   return {
-    url,
+    ...listening,
     /** Returns the exit code. */
     async stop(): Promise<number> {
       child.kill('SIGTERM');

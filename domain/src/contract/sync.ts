@@ -12,6 +12,31 @@ import { facilitySchema, memberSchema, type Facility, type Member } from './faci
 
 export const PUSH_LIMITS = { writes: 500, bytes: 2 * 1024 * 1024 };
 
+/** What one sync call may carry, both ways together: 12 s of the phone's 20 at 2 kB/s. */
+export const BYTES_PER_CALL = 24_000;
+
+/** The longest that the server holds a waiting request. */
+export const MAX_WAIT_SECONDS = 90;
+
+const cursorSchema = z.string().max(200);
+
+/** The most that the reply's page may take once compressed. */
+const maxBytesSchema = z.coerce.number().int().min(1).max(BYTES_PER_CALL).default(BYTES_PER_CALL);
+
+export const pullQuerySchema = z.object({
+  since: cursorSchema.optional(),
+  maxBytes: maxBytesSchema,
+});
+
+export const waitQuerySchema = z.object({
+  since: cursorSchema,
+  seconds: z.coerce.number().int().min(1).max(MAX_WAIT_SECONDS).default(MAX_WAIT_SECONDS),
+});
+
+/** `cursor` is that of a phone that has every change. */
+export const waitReplySchema = z.object({ cursor: z.string(), serverTime: z.iso.datetime() });
+export type WaitReply = z.output<typeof waitReplySchema>;
+
 const versionSchema = z.int().min(0).max(1_000_000_000);
 
 export const writeSchema = z.object({
@@ -31,7 +56,8 @@ export type Write = z.output<typeof writeSchema>;
 /** Each write is checked apart from the request, so that a bad one is denied alone. */
 export const pushRequestSchema = z.object({
   sentAt: instantSchema,
-  cursor: z.string().max(200).nullish(),
+  cursor: cursorSchema.nullish(),
+  maxBytes: maxBytesSchema,
   writes: z.array(z.unknown()).max(PUSH_LIMITS.writes),
 });
 
@@ -65,6 +91,8 @@ export interface PullReply extends RecordLists {
   cursor: string;
   hasMore: boolean;
   serverTime: string;
+  /** While there is more: how many records, notes aside, each case on this page has in all. */
+  caseSizes?: Record<string, number>;
   warnings?: StoredWarning[];
   members?: Member[];
   facility?: Facility;
@@ -78,6 +106,7 @@ const listSchema = z.array(recordSchema).optional();
 export const pullReplySchema = z.looseObject({
   cursor: z.string(),
   hasMore: z.boolean(),
+  caseSizes: z.record(z.string(), z.number()).optional(),
   serverTime: z.iso.datetime(),
   ...Object.fromEntries(ENTITY_NAMES.map((entity) => [ENTITIES[entity].list, listSchema])),
   warnings: listSchema,

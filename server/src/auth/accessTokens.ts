@@ -1,9 +1,26 @@
+import { webcrypto } from 'node:crypto';
 import { MINUTE } from '@lahira/domain';
 import { errors, jwtVerify, SignJWT } from 'jose';
 import type { Context } from '../context';
 import { ApiError } from '../http/ApiError';
 
 const TOKEN_LIFETIME = 15 * MINUTE;
+
+/** By secret. Given raw bytes, jose would import the key again for every request. */
+const keys = new Map<string, Promise<webcrypto.CryptoKey>>();
+
+function keyOf(secret: string): Promise<webcrypto.CryptoKey> {
+  let key = keys.get(secret);
+  if (!key) {
+    const algorithm = { name: 'HMAC', hash: 'SHA-256' };
+    key = webcrypto.subtle.importKey('raw', Buffer.from(secret), algorithm, false, [
+      'sign',
+      'verify',
+    ]);
+    keys.set(secret, key);
+  }
+  return key;
+}
 
 /** The role is only a hint for the phone: the server reads it from the database on each call. */
 export async function signAccessToken(
@@ -15,13 +32,13 @@ export async function signAccessToken(
     .setProtectedHeader({ alg: 'HS256' })
     .setSubject(sessionId)
     .setExpirationTime(new Date(now() + TOKEN_LIFETIME))
-    .sign(Buffer.from(secret));
+    .sign(await keyOf(secret));
 }
 
 /** Returns the id of the token's session. */
 export async function verifyAccessToken({ now, secret }: Context, token: string): Promise<string> {
   try {
-    const { payload } = await jwtVerify<{ sub: string }>(token, Buffer.from(secret), {
+    const { payload } = await jwtVerify<{ sub: string }>(token, await keyOf(secret), {
       algorithms: ['HS256'],
       requiredClaims: ['sub', 'exp'],
       currentDate: new Date(now()),

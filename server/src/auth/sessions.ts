@@ -5,7 +5,7 @@ import { findMembership } from '../facility/findMembership';
 import { ApiError } from '../http/ApiError';
 import { signAccessToken } from './accessTokens';
 
-const IDLE_LIMIT = 90 * DAY;
+export const IDLE_LIMIT = 90 * DAY;
 
 function hashToken(refreshToken: string): string {
   return createHash('sha256').update(refreshToken).digest('hex');

@@ -10,6 +10,8 @@ export function connectDatabase(url: string, onDropped: (error: Error) => void):
     connectionString: url,
     types,
     connectionTimeoutMillis: 10_000,
+    // A facility that stays locked must not keep connections that the others need.
+    lock_timeout: 5_000,
     // A process that dies during a push must not keep its facility locked.
     idle_in_transaction_session_timeout: 30_000,
   });

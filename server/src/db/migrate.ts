@@ -1,8 +1,9 @@
-import { Migrator } from 'kysely';
+import { Migrator, sql } from 'kysely';
 import { firstTables } from './migrations/001-firstTables';
 import { viewsAndConstraints } from './migrations/002-viewsAndConstraints';
 import { storedFindings } from './migrations/003-storedFindings';
 import { codesAndDetails } from './migrations/004-codesAndDetails';
+import { pruningAndPaging } from './migrations/005-pruningAndPaging';
 import type { Database } from './tables';
 
 /** A released migration never changes. Add the next one here. */
@@ -11,12 +12,19 @@ const MIGRATIONS = {
   '002-viewsAndConstraints': viewsAndConstraints,
   '003-storedFindings': storedFindings,
   '004-codesAndDetails': codesAndDetails,
+  '005-pruningAndPaging': pruningAndPaging,
 };
 
 /** Safe to run from several processes at once: Kysely holds a lock while it migrates. */
 export async function migrate(db: Database): Promise<void> {
-  const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
-  const { error } = await migrator.migrateToLatest();
+  const { error } = await db.connection().execute(async (connection) => {
+    // Another process's migration can take longer than a request may wait for a lock.
+    await sql`set lock_timeout = 0`.execute(connection);
+    const provider = { getMigrations: async () => MIGRATIONS };
+    const result = await new Migrator({ db: connection, provider }).migrateToLatest();
+    await sql`reset lock_timeout`.execute(connection);
+    return result;
+  });
   if (error) {
     throw error;
   }

@@ -47,7 +47,7 @@ export interface Tables {
     counter: Generated<number>;
     commitId: Generated<string>;
   };
-  commits: { facilityId: string; id: string };
+  commits: { facilityId: string; id: string; counter: number; createdAt: Generated<Date> };
   users: {
     id: Generated<string>;
     authId: string;

@@ -73,7 +73,8 @@ describe('a real pull with a record of every kind', () => {
   it('has exactly the documented lists', () => {
     const { properties } = published.components.schemas.pullPage;
 
-    expect(Object.keys(page).sort()).toEqual(Object.keys(properties).sort());
+    // Only a page with more to come has `caseSizes`.
+    expect([...Object.keys(page), 'caseSizes'].sort()).toEqual(Object.keys(properties).sort());
   });
 
   it('fits the documented schema', () => {

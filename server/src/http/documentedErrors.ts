@@ -2,7 +2,7 @@ import { ERROR_STATUS, groupBy, type ErrorCode } from '@lahira/domain';
 import { z } from 'zod';
 import { ERROR_MESSAGES } from './ApiError';
 
-const ANY_ROUTE: ErrorCode[] = ['too_many_requests', 'server_error'];
+const ANY_ROUTE: ErrorCode[] = ['too_many_requests', 'server_error', 'unavailable'];
 const BODY: ErrorCode[] = ['invalid_request', 'too_large'];
 const SESSION: ErrorCode[] = ['token_expired', 'unauthorized', 'member_removed'];
 const MEMBER: ErrorCode[] = [...SESSION, 'no_facility'];
@@ -32,9 +32,10 @@ const ERRORS_BY_ROUTE: Record<string, ErrorCode[]> = {
   'GET /facility/report': [...COORDINATOR, 'invalid_request'],
   'POST /sync': [...BODY, ...MEMBER, 'unknown_cursor'],
   'GET /sync': [...MEMBER, 'invalid_request', 'unknown_cursor'],
+  'GET /sync/wait': [...MEMBER, 'invalid_request'],
   'GET /cases/:id/audit': [...MEMBER, 'invalid_request', 'not_found'],
   'GET /diagnoses': [...MEMBER, 'invalid_request'],
-  'GET /health': ['unavailable'],
+  'GET /health': [],
 };
 
 function errorSchema(codes: ErrorCode[]): z.ZodType {

@@ -28,6 +28,12 @@ const pullPage = z.object({
   cursor: z.string(),
   hasMore: z.boolean(),
   serverTime: z.iso.datetime(),
+  caseSizes: z
+    .record(z.string(), z.int())
+    .optional()
+    .describe(
+      'While there is more: how many records, notes aside, each case on this page has in all.',
+    ),
   ...recordLists,
   warnings: listOf('warning'),
   members: listOf('member'),

@@ -1,9 +1,15 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ApiError } from './ApiError';
 
+/** PostgreSQL's code for a lock that was not granted within `lock_timeout`. */
+const LOCK_NOT_AVAILABLE = '55P03';
+
 function toApiError(error: FastifyError): ApiError {
   if (error instanceof ApiError) {
     return error;
+  }
+  if (error.code === LOCK_NOT_AVAILABLE) {
+    return new ApiError('unavailable', { cause: error });
   }
   const { statusCode = 500, message } = error;
   if (statusCode === 413) {

@@ -1,5 +1,9 @@
 import { randomBytes } from 'node:crypto';
+import { sql } from 'kysely';
 import type { Database } from '../db/tables';
+
+/** Each notification on it carries the id of a facility that has changed. */
+export const COMMIT_CHANNEL = 'lahira_commits';
 
 /** The last transaction that wrote to a facility. */
 export interface LatestCommit {
@@ -22,19 +26,25 @@ export function lockFacility(transaction: Database, facilityId: string): Promise
   return selectLatestCommit(transaction, facilityId).forNoKeyUpdate().executeTakeFirstOrThrow();
 }
 
-/** The caller must hold the facility's lock. */
+export function newCommitId(): string {
+  return randomBytes(9).toString('base64url');
+}
+
+/** Every change that phones must learn of ends here. The caller must hold the facility's lock. */
 export async function storeCommit(
   transaction: Database,
   facilityId: string,
   counter: number,
 ): Promise<LatestCommit> {
-  const commitId = randomBytes(9).toString('base64url');
-  await transaction.insertInto('commits').values({ facilityId, id: commitId }).execute();
+  const commitId = newCommitId();
+  await transaction.insertInto('commits').values({ facilityId, id: commitId, counter }).execute();
   await transaction
     .updateTable('facilities')
     .set({ counter, commitId })
     .where('id', '=', facilityId)
     .execute();
+  // PostgreSQL delivers this to every API process once the transaction commits.
+  await sql`select pg_notify(${COMMIT_CHANNEL}, ${facilityId})`.execute(transaction);
   return { counter, commitId };
 }
 

@@ -2,46 +2,76 @@ import type { Database } from '../db/tables';
 import { ApiError } from '../http/ApiError';
 import type { LatestCommit } from './commits';
 
+/** In the order in which they are sent. `notes` are those of the active cases. */
+export const BACKLOG_STAGES = ['active', 'notes', 'history'] as const;
+export type BacklogStage = (typeof BACKLOG_STAGES)[number];
+
+/** Changes that were too many for one page, and are sent case by case. */
+export interface Backlog {
+  /** It holds the records whose `seq` is above `after` and at most `until`. */
+  after: number;
+  until: number;
+  stage: BacklogStage;
+  /** The last record of this stage that was sent. */
+  last?: { caseId: string; seq: number };
+}
+
 export interface Cursor {
-  /** The phone has every change up to this `seq`. */
+  /** The phone has every change up to this `seq`, apart from the backlog. */
   since: number;
   /** The facility's newest commit when the cursor was given out. */
   commitId: string;
-  /** During a first sync: cases closed before this `seq` are still to come. */
-  historyBefore?: number;
+  backlog?: Backlog;
 }
 
-/** `since.commitId`, or `since.commitId.historyBefore`. */
-const CURSOR_FORMAT = /^\d{1,15}\.[\w-]+(\.\d{1,15})?$/;
+/** For a phone that holds nothing. */
+export const START: Cursor = { since: 0, commitId: '' };
 
-export function isCaughtUp({ since, historyBefore }: Cursor, latest: LatestCommit): boolean {
-  return since === latest.counter && historyBefore === undefined;
+const SEQ = '\\d{1,15}';
+const UUID = '[\\da-f]{8}(-[\\da-f]{4}){3}-[\\da-f]{12}';
+const BACKLOG = `${SEQ}[.]${SEQ}[.](${BACKLOG_STAGES.join('|')})([.]${UUID}[.]${SEQ})?`;
+/** `since.commitId`, and then `.after.until.stage` and `.caseId.seq` if it has them. */
+const CURSOR_FORMAT = new RegExp(`^${SEQ}[.][\\w-]+([.]${BACKLOG})?$`);
+/** Version 1 gave these out during a first sync. */
+const VERSION_1_HISTORY_FORMAT = new RegExp(`^${SEQ}[.][\\w-]+[.]${SEQ}$`);
+
+export function isCaughtUp({ since, backlog }: Cursor, latest: LatestCommit): boolean {
+  return since === latest.counter && backlog === undefined;
 }
 
-export function formatCursor({ since, commitId, historyBefore }: Cursor): string {
-  return historyBefore ? `${since}.${commitId}.${historyBefore}` : `${since}.${commitId}`;
-}
-
-function parseCursor(text: string): Cursor | undefined {
-  if (!CURSOR_FORMAT.test(text)) {
-    return undefined;
+export function formatCursor({ since, commitId, backlog }: Cursor): string {
+  const parts = [since, commitId];
+  if (backlog) {
+    parts.push(backlog.after, backlog.until, backlog.stage);
   }
-  const [since, commitId = '', historyBefore] = text.split('.');
-  return {
-    since: Number(since),
-    commitId,
-    historyBefore: historyBefore === undefined ? undefined : Number(historyBefore),
-  };
+  if (backlog?.last) {
+    parts.push(backlog.last.caseId, backlog.last.seq);
+  }
+  return parts.join('.');
 }
 
-async function commitExists(db: Database, facilityId: string, id: string): Promise<boolean> {
-  const commit = await db
-    .selectFrom('commits')
-    .select('id')
-    .where('facilityId', '=', facilityId)
-    .where('id', '=', id)
-    .executeTakeFirst();
-  return commit !== undefined;
+function parseCursor(text: string): Cursor {
+  const [since, commitId = '', after, until, stage, caseId, seq] = text.split('.');
+  if (VERSION_1_HISTORY_FORMAT.test(text)) {
+    return {
+      since: Number(since),
+      commitId,
+      backlog: { after: 0, until: Number(since), stage: 'active' },
+    };
+  }
+  if (!CURSOR_FORMAT.test(text)) {
+    throw new ApiError('unknown_cursor');
+  }
+  const cursor: Cursor = { since: Number(since), commitId };
+  if (stage) {
+    cursor.backlog = {
+      after: Number(after),
+      until: Number(until),
+      stage: stage as BacklogStage,
+      last: caseId ? { caseId, seq: Number(seq) } : undefined,
+    };
+  }
+  return cursor;
 }
 
 /** Throws if this database never had the cursor's commit, as after a restore from backup. */
@@ -52,13 +82,17 @@ export async function readCursor(
   text: string,
 ): Promise<Cursor> {
   const cursor = parseCursor(text);
-  if (!cursor) {
-    throw new ApiError('unknown_cursor');
+  if (cursor.commitId === latest.commitId) {
+    return cursor;
   }
-  const { commitId } = cursor;
-  const isKnown = commitId === latest.commitId || (await commitExists(db, facilityId, commitId));
-  if (!isKnown) {
-    throw new ApiError('unknown_cursor');
+  const commits = db.selectFrom('commits').select('counter').where('facilityId', '=', facilityId);
+  if (await commits.where('id', '=', cursor.commitId).executeTakeFirst()) {
+    return cursor;
   }
-  return cursor;
+  const oldestKept = await commits.orderBy('counter').limit(1).executeTakeFirstOrThrow();
+  if (cursor.since < oldestKept.counter) {
+    // Its commit was pruned. A pull from the start is right whether or not there was a restore.
+    return START;
+  }
+  throw new ApiError('unknown_cursor');
 }

@@ -16,6 +16,9 @@ async function pullPages(since?) {
   return page.hasMore ? [page, ...(await pullPages(page.cursor))] : [page];
 }
 
+const pullSmall = async (since, maxBytes) =>
+  (await sari.call(`GET /sync?since=${since}&maxBytes=${maxBytes}`)).body;
+
 const idsOf = (records) => records.map(({ id }) => id).sort();
 const listed = (pages, list) => pages.flatMap((page) => page[list] ?? []);
 
@@ -74,12 +77,29 @@ describe('a first pull', () => {
     expect(idsOf(listed(await pullPages(), 'cases'))).toEqual(idsOf([newCase, ...closed]));
   });
 
+  it('gives the whole of a case that is closed on the way', async () => {
+    const first = await pullSmall('', 1);
+    await sari.push(close(newCase.id));
+
+    const pages = [first, ...(await pullPages(first.cursor))];
+
+    expect(new Set(idsOf(listed(pages, 'observations'))).size).toBe(closed.length + 1);
+  });
+
+  it('is finished from a cursor that version 1 gave out half-way', async () => {
+    const { cursor } = (await pullPages()).at(-1);
+
+    const pages = await pullPages(`${cursor}.40`);
+
+    expect(idsOf(listed(pages, 'cases'))).toEqual(idsOf([newCase, ...closed]));
+  });
+
   it('brings a new reading before the history is through', async () => {
     const { cursor } = await sari.pull();
     const live = observe(newCase.id);
     await sari.push(live);
 
-    expect(await sari.pull(cursor)).toMatchObject({
+    expect(await pullSmall(cursor, 2000)).toMatchObject({
       hasMore: true,
       observations: expect.arrayContaining([expect.objectContaining({ id: live.id })]),
     });

@@ -7,10 +7,12 @@ import { deriveCase } from '../warnings/deriveCase';
 import { lockFacility } from './commits';
 import { isCaughtUp, readCursor, type Cursor } from './cursor';
 import { readIncomingWrites, type IncomingWrite } from './incomingWrite';
+import { isSmallPage } from './pageSize';
 import { processWrite, type LogEntry } from './processWrite';
-import { readChanges, toPage } from './readChanges';
+import { readChanges } from './readChanges';
 import { readEarlierResults, readTouchedCases } from './readForPush';
 import { storePush } from './storePush';
+import { toPage } from './toPage';
 
 async function processWrites(
   transaction: Database,
@@ -64,10 +66,19 @@ export function push(
     if (!cursor) {
       return { results };
     }
-    if (isCaughtUp(cursor, before)) {
+    const { maxBytes } = request;
+    const ownChanges = toPage(changed, after, now);
+    if (isCaughtUp(cursor, before) && isSmallPage(ownChanges, maxBytes)) {
       // The phone lacks only what this push changed, which is already in memory.
-      return { results, changes: toPage(changed, after, now) };
+      return { results, changes: ownChanges };
     }
-    return { results, changes: await readChanges(transaction, facilityId, after, cursor, now) };
+    const changes = await readChanges(transaction, {
+      facilityId,
+      latest: after,
+      cursor,
+      maxBytes,
+      now,
+    });
+    return { results, changes };
   });
 }

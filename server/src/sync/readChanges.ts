@@ -1,142 +1,99 @@
-import { ENTITIES, groupBy, toIso, type PullReply } from '@lahira/domain';
-import { sql } from 'kysely';
+import type { PullReply } from '@lahira/domain';
 import { anyOf } from '../db/anyOf';
-import { recordsOf, type RecordRow } from '../db/recordRows';
+import { recordsOf } from '../db/recordRows';
 import type { Database } from '../db/tables';
 import type { LatestCommit } from './commits';
-import { formatCursor, isCaughtUp, type Cursor } from './cursor';
+import { isCaughtUp, type Backlog, type Cursor } from './cursor';
+import { fitPage, isSmallPage } from './pageSize';
+import { readBacklog } from './readBacklog';
 import { readFacilityChanges } from './readFacilityChanges';
+import { toPage, type PageRow, type Reached } from './toPage';
 
-/** Small enough to arrive over a weak signal within the phone's time-out. */
-const CHANGES_PER_PAGE = 1000;
-const CLOSED_CASES_PER_PAGE = 20;
+/** About the least that a record takes once compressed. It bounds how many are read for a page. */
+const MIN_RECORD_BYTES = 24;
 
-interface HistoryPage {
-  rows: RecordRow[];
-  /** Where the next page of history starts. Undefined after the last one. */
-  nextBefore?: number;
+interface PageRequest {
+  facilityId: string;
+  latest: LatestCommit;
+  cursor: Cursor;
+  maxBytes: number;
+  now: number;
 }
 
-function wholeCases(
-  db: Database,
-  facilityId: string,
-  cases: { id: string }[],
-): Promise<RecordRow[]> {
-  const ids = cases.map(({ id }) => id);
-  return recordsOf(db, facilityId)
-    .select(['entity', 'record'])
-    .where('caseId', '=', anyOf(ids))
-    .orderBy('seq')
-    .execute();
-}
-
-async function activeCases(db: Database, facilityId: string): Promise<RecordRow[]> {
-  const cases = await recordsOf(db, facilityId)
-    .select('id')
-    .where('entity', '=', 'case')
-    .where(sql`record->>'status'`, '=', 'active')
-    .execute();
-  return wholeCases(db, facilityId, cases);
-}
-
-/** The most recently closed cases come first. */
-async function historyPage(
-  db: Database,
-  facilityId: string,
-  before: number | undefined,
-): Promise<HistoryPage> {
-  if (before === undefined) {
-    return { rows: [] };
-  }
-  const closed = await recordsOf(db, facilityId)
-    .select(['id', 'seq'])
-    .where('entity', '=', 'outcome')
-    .where('seq', '<', before)
-    .orderBy('seq', 'desc')
-    .limit(CLOSED_CASES_PER_PAGE)
-    .execute();
-  const isLastPage = closed.length < CLOSED_CASES_PER_PAGE;
-  return {
-    rows: await wholeCases(db, facilityId, closed),
-    nextBefore: isLastPage ? undefined : closed.at(-1)?.seq,
-  };
-}
-
-function changedRecords(
-  db: Database,
-  facilityId: string,
-  since: number,
-  until: number,
-): Promise<RecordRow[]> {
-  return recordsOf(db, facilityId)
-    .select(['entity', 'record'])
-    .where('seq', '>', since)
-    .where('seq', '<=', until)
-    .orderBy('seq')
-    .execute();
-}
-
-function toLists(rows: RecordRow[]): Partial<PullReply> {
-  const lists = groupBy(rows, ({ entity }) =>
-    entity === 'warning' ? 'warnings' : ENTITIES[entity].list,
-  );
-  return Object.fromEntries(
-    [...lists].map(([list, listed]) => [list, listed.map(({ record }) => record)]),
-  );
-}
-
-/** A page of a pull. Its cursor is `reached`, which by default is fully caught up. */
-export function toPage(
-  rows: RecordRow[],
-  latest: LatestCommit,
-  now: number,
-  reached: Omit<Cursor, 'commitId'> = { since: latest.counter },
-): PullReply {
-  const cursor = { ...reached, commitId: latest.commitId };
-  return {
-    cursor: formatCursor(cursor),
-    hasMore: !isCaughtUp(cursor, latest),
-    serverTime: toIso(now),
-    ...toLists(rows),
-  };
-}
-
-/** Every active case, the most recently closed ones, and every member. */
-async function readFirstPage(
-  db: Database,
-  facilityId: string,
-  latest: LatestCommit,
-  now: number,
-): Promise<PullReply> {
-  const active = await activeCases(db, facilityId);
-  const history = await historyPage(db, facilityId, latest.counter + 1);
-  const reached = { since: latest.counter, historyBefore: history.nextBefore };
-  const page = toPage([...active, ...history.rows], latest, now, reached);
-  return { ...page, ...(await readFacilityChanges(db, facilityId, 0)) };
+/** A record to send, and how far the phone has come if the page ends with it. */
+interface Step {
+  row: PageRow;
+  reached: Reached;
 }
 
 /**
- * One page of a pull. During a first sync each page has both new changes and some closed cases, so
- * that a long history never delays a new reading. The caller must hold a snapshot or the
- * facility's lock.
+ * New changes come before a backlog, so that a long history never delays a new reading. Changes
+ * that are too many for a small page become the backlog, which starts with the active cases.
  */
-export async function readChanges(
+async function readSteps(db: Database, request: PageRequest): Promise<Step[]> {
+  const { facilityId, latest, cursor, maxBytes, now } = request;
+  const limit = Math.ceil(maxBytes / MIN_RECORD_BYTES);
+  const changed = await recordsOf(db, facilityId)
+    .select(['entity', 'record', 'caseId', 'seq'])
+    .where('seq', '>', cursor.since)
+    .orderBy('seq')
+    .limit(limit)
+    .execute();
+  const isEveryChange = changed.length < limit;
+
+  async function stepsOf(backlog: Backlog): Promise<Step[]> {
+    const next = await readBacklog(db, facilityId, backlog, limit);
+    return next.map(({ row, left }) => ({
+      row,
+      reached: { since: latest.counter, backlog: left },
+    }));
+  }
+
+  if (!cursor.backlog && !(isEveryChange && isSmallPage(toPage(changed, latest, now), maxBytes))) {
+    return stepsOf({ after: cursor.since, until: latest.counter, stage: 'active' });
+  }
+  const steps = changed.map((row) => {
+    const isLastChange = isEveryChange && row === changed.at(-1);
+    const since = isLastChange ? latest.counter : row.seq;
+    return { row, reached: { since, backlog: cursor.backlog } };
+  });
+  return cursor.backlog && isEveryChange ? [...steps, ...(await stepsOf(cursor.backlog))] : steps;
+}
+
+async function readCaseSizes(
   db: Database,
   facilityId: string,
-  latest: LatestCommit,
-  cursor: Cursor | undefined,
-  now: number,
-): Promise<PullReply> {
-  if (!cursor) {
-    return readFirstPage(db, facilityId, latest, now);
-  }
+  steps: Step[],
+): Promise<{ caseId: string; size: number }[]> {
+  const caseIds = new Set(steps.map(({ row }) => row.caseId));
+  return recordsOf(db, facilityId)
+    .select(({ fn }) => ['caseId', fn.countAll<number>().as('size')])
+    .where('caseId', '=', anyOf([...caseIds]))
+    .where('entity', '<>', 'note')
+    .groupBy('caseId')
+    .execute();
+}
+
+/** One page of a pull. The caller must hold a snapshot or the facility's lock. */
+export async function readChanges(db: Database, request: PageRequest): Promise<PullReply> {
+  const { facilityId, latest, cursor, maxBytes, now } = request;
   if (isCaughtUp(cursor, latest)) {
     return toPage([], latest, now);
   }
-  const until = Math.min(cursor.since + CHANGES_PER_PAGE, latest.counter);
-  const changed = await changedRecords(db, facilityId, cursor.since, until);
-  const history = await historyPage(db, facilityId, cursor.historyBefore);
-  const reached = { since: until, historyBefore: history.nextBefore };
-  const page = toPage([...changed, ...history.rows], latest, now, reached);
-  return { ...page, ...(await readFacilityChanges(db, facilityId, cursor.since)) };
+  const steps = await readSteps(db, request);
+  const sizes = await readCaseSizes(db, facilityId, steps);
+  const facilityChanges = await readFacilityChanges(db, facilityId, cursor.since);
+
+  return fitPage(steps.length, maxBytes, (count) => {
+    const taken = steps.slice(0, count);
+    const rows = taken.map(({ row }) => row).sort((a, b) => a.seq - b.seq);
+    const page = { ...toPage(rows, latest, now, taken.at(-1)?.reached), ...facilityChanges };
+    if (page.hasMore) {
+      const caseIds = new Set(rows.map(({ caseId }) => caseId));
+      page.caseSizes = Object.fromEntries(
+        sizes.filter(({ caseId }) => caseIds.has(caseId)).map(({ caseId, size }) => [caseId, size]),
+      );
+    }
+    return page;
+  });
 }

@@ -1,4 +1,5 @@
 import { caseIdOf } from '@lahira/domain';
+import { loggedWrite } from '../audit/loggedWrite';
 import type { Database, Tables } from '../db/tables';
 import { storeCommit, type LatestCommit } from './commits';
 import type { LogEntry } from './processWrite';
@@ -43,6 +44,7 @@ export async function storePush(
   }));
 
   await upsertRecords(transaction, rows);
-  await transaction.insertInto('writeLog').values(log).execute();
+  const entries = log.map((entry) => ({ ...entry, write: loggedWrite(entry.write) }));
+  await transaction.insertInto('writeLog').values(entries).execute();
   return storeCommit(transaction, facilityId, latest.counter + rows.length);
 }

@@ -1,25 +1,16 @@
-import { MINUTE, pullReplySchema, pushReplySchema, pushRequestSchema } from '@lahira/domain';
-import { z } from 'zod';
-import { requireMember, requireMemberEvenIfRemoved, type CallingMember } from '../auth/callers';
+import {
+  pullQuerySchema,
+  pullReplySchema,
+  pushReplySchema,
+  pushRequestSchema,
+} from '@lahira/domain';
+import { requireMember, requireMemberEvenIfRemoved } from '../auth/callers';
 import { guardRoutes } from '../auth/guardRoutes';
-import type { Context, Routes } from '../context';
+import type { Routes } from '../context';
 import { ApiError } from '../http/ApiError';
 import { pull } from './pull';
 import { push } from './push';
-
-/** At most once a minute, so that an idle phone's pulls write nothing. */
-async function updateLastSyncAt(
-  { db, now }: Context,
-  { id, lastSyncAt }: CallingMember,
-): Promise<void> {
-  if (!lastSyncAt || now() - lastSyncAt.getTime() >= MINUTE) {
-    await db
-      .updateTable('users')
-      .set({ lastSyncAt: new Date(now()) })
-      .where('id', '=', id)
-      .execute();
-  }
-}
+import { updateLastSyncAt } from './updateLastSyncAt';
 
 export const syncRoutes: Routes = async (server, context) => {
   const callerOf = guardRoutes(server, (request) =>
@@ -46,13 +37,13 @@ export const syncRoutes: Routes = async (server, context) => {
     '/sync',
     {
       schema: {
-        querystring: z.object({ since: z.string().max(200).optional() }),
+        querystring: pullQuerySchema,
         response: { 200: pullReplySchema },
       },
     },
     async (request) => {
       const member = callerOf(request);
-      const reply = await pull(context, member.facilityId, request.query.since);
+      const reply = await pull(context, member.facilityId, request.query);
       await updateLastSyncAt(context, member);
       return reply;
     },

@@ -4,8 +4,8 @@ import {
   upgradeVersion1Case,
   worstFindingOfVersion1,
 } from '@lahira/domain';
-import type { Migration } from 'kysely';
-import { lockFacility, storeCommit } from '../../sync/commits';
+import { sql, type Migration } from 'kysely';
+import { lockFacility, newCommitId } from '../../sync/commits';
 import { warningMessage } from '../../warnings/warningMessage';
 import { recordsOf, type RecordRow } from '../recordRows';
 import type { Database } from '../tables';
@@ -42,7 +42,15 @@ async function upgradeFacility(db: Database, facilityId: string): Promise<void> 
         .execute();
     }
   }
-  await storeCommit(db, facilityId, counter);
+
+  // Not `storeCommit`, which writes columns that a later migration adds.
+  const commitId = newCommitId();
+  await sql`insert into commits ("facilityId", id) values (${facilityId}, ${commitId})`.execute(db);
+  await db
+    .updateTable('facilities')
+    .set({ counter, commitId })
+    .where('id', '=', facilityId)
+    .execute();
 }
 
 /** Explicit findings for acknowledgements, their own warnings for closed cases, and sentences as messages. */

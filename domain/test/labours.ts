@@ -95,6 +95,10 @@ export const changed = ({ entity, record }, fields) => ({
   record: { ...record, ...fields },
 });
 export const deleted = (given) => changed(given, { deleted: true });
+export const byDewi = (given) => changed(given, { recordedBy: 'dewi' });
+/** Numbers the entries as a phone does. Without this, their order within a minute is unknown. */
+export const inTurn = (...entries) =>
+  entries.map((given, index) => changed(given, { entryNumber: index + 1 }));
 export const ofTwin = (fetus, given) => changed(given, { fetus });
 
 export function caseAdmitted(clock, details?) {

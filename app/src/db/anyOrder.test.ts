@@ -42,7 +42,7 @@ const life = fc.oneof(
   ),
 );
 
-/** Takes the records' steps in the order that `picks` interleaves them. */
+/** Takes the records' steps in the order that `picks` interleaves them. Gives their ids as first entered. */
 async function liveThrough(db, lives, picks) {
   const unfinished = lives.map(({ entity, steps }, index) => ({
     entity,
@@ -50,9 +50,11 @@ async function liveThrough(db, lives, picks) {
     steps: [...steps],
     before: undefined,
   }));
+  const entered = new Set();
   while (unfinished.length > 0) {
     const index = picks.next().value % unfinished.length;
     const { steps, ...record } = unfinished[index];
+    entered.add(record.id);
     const drafts = [{ ...record, fields: steps.shift() }];
     [unfinished[index].before] = await saveDrafts(db, {
       caseId: CASE_ID,
@@ -62,9 +64,10 @@ async function liveThrough(db, lives, picks) {
     });
     unfinished.splice(index, steps.length === 0 ? 1 : 0);
   }
+  return [...entered];
 }
 
-it('judges any order of entering, editing and deleting as it judges the final records alone', async () => {
+it('judges any order of editing and deleting as it judges the final records, in the order entered', async () => {
   const db = await emptyDatabase();
   await pullInto(db, [caseAdmitted('08:00')]);
 
@@ -73,12 +76,19 @@ it('judges any order of entering, editing and deleting as it judges the final re
     fc.infiniteStream(fc.nat()),
     async (lives, picks) => {
       await db.batch([['DELETE FROM outbox', []]]);
-      await liveThrough(db, lives, picks);
+      const entered = await liveThrough(db, lives, picks);
 
       const finalRecords = lives
         .map(({ entity, steps }, index) => ({
           entity,
-          record: Object.assign({ id: String(index) }, ...steps),
+          record: Object.assign(
+            {
+              id: String(index),
+              recordedBy: SARI.id,
+              entryNumber: entered.indexOf(String(index)) + 1,
+            },
+            ...steps,
+          ),
         }))
         .filter(({ record }) => !record.deleted);
       expect(assessLabour(await readLabour(db, CASE_ID), NOW)).toEqual(

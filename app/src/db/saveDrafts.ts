@@ -17,8 +17,9 @@ import { v7 as uuid } from 'uuid';
 import { AppError } from '@errors/AppError';
 import type { Database, Statement } from '@services/database';
 import { indexCase } from './caseIndex';
+import { numberEntries } from './numberEntries';
 import { queueWrite } from './outbox';
-import { readLabourOutline } from './readLabour';
+import { readLabour } from './readLabour';
 
 /** A new record or, with `before`, a change to the one that she saw. Undefined clears a field. */
 export type Draft = {
@@ -62,14 +63,16 @@ function prepare(
 
 /** Stores every draft or none, and gives each record as it now stands. */
 export async function saveDrafts(db: Database, save: Save): Promise<SyncedRecord[]> {
-  const labour = await readLabourOutline(db, save.caseId);
+  const labour = await readLabour(db, save.caseId);
   if (
     labour?.outcome &&
     !save.drafts.every(({ entity, before }) => isAllowedAfterClosing(entity, !before))
   ) {
     throw new AppError('case_closed');
   }
-  const prepared = save.drafts.map((draft) => prepare(draft, save, labour?.case.version ?? 0));
+  const prepared = numberEntries(save.drafts, labour).map((draft) =>
+    prepare(draft, save, labour?.case.version ?? 0),
+  );
   const statements = prepared.flatMap((draft) => draft.statements);
   if (statements.length > 0) {
     await db.batch(statements).catch((cause: unknown) => {

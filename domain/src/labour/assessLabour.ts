@@ -3,10 +3,11 @@ import type { ObservationType } from '../observations/observationTypes';
 import { deadlinesOf, type Deadline } from '../warnings/timeLimitEpisodes';
 import { isUnresolved, type Warning } from '../warnings/warning';
 import { byPriority, warningsOf } from '../warnings/warningsOf';
-import { timelineOf, type Timeline } from './timeline';
 import { dueTimesOf, type Due } from './dueTimes';
+import { inEntryOrder } from './entryOrder';
 import type { Labour, UnknownRecord } from './labour';
 import type { Reading } from './readings';
+import { timelineOf, type Timeline } from './timeline';
 
 export interface Assessment extends Timeline {
   /** Resolved ones too, the most pressing first. A rule has at most one that is unresolved. */
@@ -49,7 +50,7 @@ export function assessLabour(labour: Labour, now: number, withServerCopies?: Lab
 }
 
 /**
- * The last reading of a type. Within a minute an abnormal one counts as the later. Undefined also
+ * The last reading of a type, in the order that warnings go by. Undefined also
  * when the last one needs a newer release, so that an older normal value does not stand in for it.
  */
 export function latestReading(
@@ -67,5 +68,6 @@ export function latestReading(
   if (unknownRecords.some(({ reading }) => reading && isOfType(reading) && reading.at >= last.at)) {
     return undefined;
   }
-  return ofType.filter(({ id, at }) => at === last.at && abnormalIds.has(id)).at(-1) ?? last;
+  const ofLastMinute = ofType.filter(({ at }) => at === last.at);
+  return inEntryOrder(ofLastMinute, ({ id }) => (abnormalIds.has(id) ? 1 : 0)).at(-1);
 }

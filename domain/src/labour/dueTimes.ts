@@ -82,14 +82,14 @@ function nextAfterBirth(
   return dueEvery.afterChecks === null ? undefined : takenAt + dueEvery.afterChecks;
 }
 
-function dueAfterBirth({ readings, milestones }: Timeline, birthAt: number): Due[] {
+function dueAfterBirth({ readings, milestones, stage }: Timeline, birthAt: number): Due[] {
+  // A placenta that is out but has no time counts from the birth.
+  const placentaAt = stage === 'fourth' ? (milestones.placentaAt ?? birthAt) : undefined;
   const due: Due[] = [];
   for (const type of AFTER_BIRTH_TYPES) {
     const takenAt = lastTakenAt(readings, type);
     const isFirstCheck = takenAt === undefined || takenAt < birthAt;
-    const at = isFirstCheck
-      ? birthAt + 15 * MINUTE
-      : nextAfterBirth(type, takenAt, milestones.placentaAt);
+    const at = isFirstCheck ? birthAt + 15 * MINUTE : nextAfterBirth(type, takenAt, placentaAt);
     if (at !== undefined) {
       due.push({ type, fetus: 1, at });
     }

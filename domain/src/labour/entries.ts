@@ -1,7 +1,9 @@
 import { compact } from '../compact';
-import type { Entity, EntityRecord, RecordOf } from '../records/entities';
+import { trueFirst } from '../compare';
 import { OBSERVATION_TYPES } from '../observations/observationTypes';
+import type { Entity, EntityRecord, RecordOf } from '../records/entities';
 import { minuteOf } from '../time';
+import { byEntryNumber } from './entryOrder';
 import type { Labour } from './labour';
 
 /** Something that happened at a time, and so has a place on the chart. */
@@ -40,11 +42,29 @@ export function recordsOf(labour: Labour): EntityRecord[] {
   );
 }
 
-/** The entries that are not deleted, the oldest first. Those of one minute come in the order of a round. */
+export type ReadingOrDrug = Extract<Entry, { entity: 'observation' | 'medication' }>;
+
+export function isReadingOrDrug(entry: Entry): entry is ReadingOrDrug {
+  return entry.entity === 'observation' || entry.entity === 'medication';
+}
+
+function placeInRound({ entity, record }: ReadingOrDrug): number {
+  return entity === 'observation'
+    ? OBSERVATION_TYPES.indexOf(record.type)
+    : OBSERVATION_TYPES.length;
+}
+
+/** As they were entered, or else in the order of a round. Births and notes come last. */
+function withinAMinute(a: Entry, b: Entry): number {
+  if (isReadingOrDrug(a) && isReadingOrDrug(b)) {
+    return byEntryNumber(a.record, b.record) || placeInRound(a) - placeInRound(b);
+  }
+  return trueFirst(isReadingOrDrug(a), isReadingOrDrug(b));
+}
+
+/** The entries that are not deleted, the oldest first. */
 export function entriesOf(labour: Labour): Entry[] {
-  const rankOf = ({ entity, record }: Entry) =>
-    entity === 'observation' ? OBSERVATION_TYPES.indexOf(record.type) : OBSERVATION_TYPES.length;
   return compact(recordsOf(labour).map(toEntry))
     .filter(({ record }) => !record.deleted)
-    .sort((a, b) => a.at - b.at || rankOf(a) - rankOf(b));
+    .sort((a, b) => a.at - b.at || withinAMinute(a, b));
 }

@@ -1,4 +1,4 @@
-import { isAhead, MINUTE, startOfMinute } from '../time';
+import { isAhead, startOfMinute } from '../time';
 
 export type EntryTimeVerdict = 'fine' | 'ahead' | 'before_admission' | 'clock_gone_back';
 
@@ -10,17 +10,4 @@ export function checkEntryTime(time: number, admittedAt: number, now: number): E
     return hasClockGoneBack ? 'clock_gone_back' : 'before_admission';
   }
   return isAhead(time, now) && !hasClockGoneBack ? 'ahead' : 'fine';
-}
-
-/**
- * The time for an entry made "now". Rules go by whole minutes, so a re-check moves to the minute
- * after the entry that it follows: otherwise it could not count as the later of the two.
- */
-export function timeOfEntryMadeNow(
-  now: number,
-  admittedAt: number,
-  followedTimes: number[],
-): number {
-  const floors = [admittedAt, ...followedTimes, ...followedTimes.map((time) => time + MINUTE)];
-  return Math.max(now, ...floors.filter((time) => !isAhead(time, now)));
 }

@@ -1,14 +1,17 @@
+import type { User } from '../contract/facility';
+import { earliest } from '../earliest';
 import type { ObservationType } from '../observations/observationTypes';
 import type { Acknowledgement } from '../records/acknowledgement';
 import type { Birth } from '../records/birth';
 import type { Case } from '../records/case';
 import type { DeliveryNotes } from '../records/deliveryNotes';
+import { drugNamed } from '../records/drugNames';
 import { isOxytocinInjection, type Medication } from '../records/medication';
 import type { Note } from '../records/note';
 import type { Observation } from '../records/observation';
 import type { Outcome } from '../records/outcome';
 import { hasReferralDetails, type Referral } from '../records/referral';
-import type { User } from '../contract/facility';
+import { MINUTE, minuteOf } from '../time';
 
 /** A record from a newer release, which this one cannot show in full. */
 export interface UnknownRecord {
@@ -41,11 +44,34 @@ export function babiesOf({ births }: Labour): Birth[] {
   return withoutDeleted(births).sort((a, b) => a.fetus - b.fetus);
 }
 
-/** The oxytocin injections, the earliest first. */
-export function injectionsOf({ medications }: Labour): Medication[] {
-  return withoutDeleted(medications)
-    .filter(isOxytocinInjection)
+/** The birth may be stamped this long after the injection that followed it. */
+const LATE_BIRTH_STAMP = 15 * MINUTE;
+
+/** The oxytocin given for the third stage, also where it was typed as a drug. The earliest first. */
+export function injectionsOf(labour: Labour): Medication[] {
+  const birthAt = earliest(babiesOf(labour).map((baby) => minuteOf(baby.birthAt)));
+  const isTypedAsDrug = ({ kind, name, givenAt }: Medication) =>
+    kind === 'other' &&
+    drugNamed(name) === 'oxytocin' &&
+    birthAt !== undefined &&
+    minuteOf(givenAt) >= birthAt - LATE_BIRTH_STAMP;
+  return withoutDeleted(labour.medications)
+    .filter((medication) => isOxytocinInjection(medication) || isTypedAsDrug(medication))
     .sort((a, b) => Date.parse(a.givenAt) - Date.parse(b.givenAt));
+}
+
+/** The highest baby's number among the births and readings, and at least 1. */
+export function fetusesOnRecord({
+  births,
+  observations,
+}: Pick<Labour, 'births' | 'observations'>): number {
+  return Math.max(1, ...withoutDeleted([...births, ...observations]).map(({ fetus = 1 }) => fetus));
+}
+
+/** One above every entry of the case that this phone holds, so no clock has a say in the order. */
+export function nextEntryNumber({ observations, medications }: Labour): number {
+  const numbers = [...observations, ...medications].map(({ entryNumber = 0 }) => entryNumber);
+  return Math.max(0, ...numbers) + 1;
 }
 
 /** Nothing has been measured, given or born. */

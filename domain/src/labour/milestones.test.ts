@@ -14,7 +14,7 @@ import {
 const twins = caseAdmitted('08:00', { fetusCount: 2 });
 
 it.each([
-  ['latent', 'before any examination', []],
+  ['unexamined', 'before any examination', []],
   ['latent', 'at 3.5 cm', [dilation('09:00', 3.5)]],
   ['active', 'at 4 cm', [dilation('09:00', 4)]],
   ['second', 'at 10 cm', [dilation('09:00', 10)]],

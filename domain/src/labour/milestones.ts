@@ -1,10 +1,11 @@
+import { earliest } from '../earliest';
 import { fetusNumbers } from '../records/case';
 import { minuteOf } from '../time';
 import { withoutDeleted, type Labour } from './labour';
 import { ACTIVE_PHASE_CM, FULL_DILATION_CM } from './progress';
 import { measuredOf, type Measured, type Reading } from './readings';
 
-export type Stage = 'latent' | 'active' | 'second' | 'third' | 'fourth';
+export type Stage = 'unexamined' | 'latent' | 'active' | 'second' | 'third' | 'fourth';
 
 /** When each event of the labour happened, in epoch milliseconds. */
 export interface Milestones {
@@ -18,6 +19,8 @@ export interface Milestones {
   /** Set once every baby is born. */
   lastBirthAt?: number;
   placentaAt?: number;
+  /** The placenta's time or, if she only said whether it is complete, when the notes were saved. */
+  placentaOutBy?: number;
   closedAt?: number;
 }
 
@@ -42,6 +45,15 @@ export function unbornFetuses(labour: Labour): number[] {
   return born.length >= expected.length ? [] : expected.filter((fetus) => !born.includes(fetus));
 }
 
+function placentaOutBy({ deliveryNotes }: Labour): number | undefined {
+  if (deliveryNotes?.placentaAt !== undefined) {
+    return minuteOf(deliveryNotes.placentaAt);
+  }
+  return deliveryNotes?.placentaComplete === undefined
+    ? undefined
+    : minuteOf(deliveryNotes.updatedAt);
+}
+
 export function milestonesOf(labour: Labour, readings: Reading[]): Milestones {
   const dilations = measuredOf(readings, 'dilation');
   const [firstDilation] = dilations;
@@ -52,13 +64,14 @@ export function milestonesOf(labour: Labour, readings: Reading[]): Milestones {
 
   return {
     admittedAt: minuteOf(labour.case.admittedAt),
-    rupturedAt: optionalMinute(labour.case.ruptureAt) ?? firstFluid?.at,
+    rupturedAt: earliest([optionalMinute(labour.case.ruptureAt) ?? firstFluid?.at, birthTimes[0]]),
     latentAt: firstDilation && firstDilation.cm < ACTIVE_PHASE_CM ? firstDilation.at : undefined,
     activeAt: dilations.find(({ cm }) => cm >= ACTIVE_PHASE_CM)?.at,
     fullyDilatedAt: fullyDilatedSince(dilations),
     firstBirthAt: birthTimes[0],
     lastBirthAt: unbornFetuses(labour).length === 0 ? birthTimes.at(-1) : undefined,
     placentaAt: optionalMinute(labour.deliveryNotes?.placentaAt),
+    placentaOutBy: placentaOutBy(labour),
     closedAt: optionalMinute(labour.outcome?.createdAt),
   };
 }
@@ -69,14 +82,17 @@ export function secondStageSince({ fullyDilatedAt, firstBirthAt }: Milestones): 
 }
 
 export function stageOf(milestones: Milestones): Stage {
-  const { activeAt, lastBirthAt, placentaAt } = milestones;
+  const { latentAt, activeAt, lastBirthAt } = milestones;
   if (lastBirthAt !== undefined) {
-    return placentaAt === undefined ? 'third' : 'fourth';
+    return milestones.placentaOutBy === undefined ? 'third' : 'fourth';
   }
   if (secondStageSince(milestones) !== undefined) {
     return 'second';
   }
-  return activeAt === undefined ? 'latent' : 'active';
+  if (activeAt !== undefined) {
+    return 'active';
+  }
+  return latentAt === undefined ? 'unexamined' : 'latent';
 }
 
 export function isAfterBirth(stage: Stage): boolean {

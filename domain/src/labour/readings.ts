@@ -1,8 +1,8 @@
-import { compareText } from '../compare';
 import type { OffScale } from '../observations/defineObservation';
 import { OBSERVATIONS, type ObservationType } from '../observations/observationTypes';
 import { offScaleOf, type Observation, type ObservationValues } from '../records/observation';
 import { minuteOf } from '../time';
+import { inEntryOrder, type Entered } from './entryOrder';
 import { withoutDeleted } from './labour';
 
 type Definitions = typeof OBSERVATIONS;
@@ -22,11 +22,7 @@ type OffScaleValue = { type: OffScaleType; offScale: OffScale };
 
 export type ReadingValue = MeasuredValue | OffScaleValue;
 
-interface ReadingSource {
-  /** The observation's id. */
-  id: string;
-  /** Epoch milliseconds, in whole minutes. */
-  at: number;
+interface ReadingSource extends Entered {
   /** Which baby it is about. A reading of the mother has 1. */
   fetus: number;
   stored: ObservationValues;
@@ -73,6 +69,8 @@ function toReading(observation: Observation): Reading {
   return {
     id,
     at: minuteOf(takenAt),
+    recordedBy: observation.recordedBy,
+    entryNumber: observation.entryNumber,
     fetus: OBSERVATIONS[type].subject === 'mother' ? 1 : fetus,
     stored: { valueNum, valueNum2, code, code2 },
     ...readingValueOf(type, observation),
@@ -81,9 +79,7 @@ function toReading(observation: Observation): Reading {
 
 const cmOf = (reading: Reading) => (reading.type === 'dilation' ? reading.cm : 0);
 
-/** The oldest first. Ties go by dilation and then id, so that every phone has the same order. */
+/** The oldest first. Of two midwives' dilations in one minute, the wider comes last. */
 export function readingsOf(observations: Observation[]): Reading[] {
-  return withoutDeleted(observations)
-    .map(toReading)
-    .sort((a, b) => a.at - b.at || cmOf(a) - cmOf(b) || compareText(a.id, b.id));
+  return inEntryOrder(withoutDeleted(observations).map(toReading), cmOf);
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { entryFields } from './entryFields';
 import {
   deletedFlag,
   idSchema,
@@ -18,9 +19,12 @@ export const medicationFieldsSchema = z
     kind: oneOf(['oxytocin', 'other']),
     name: requiredText('line'),
     doseUnitsPerL: numberIn('oxytocinUnitsPerL').optional(),
+    /** The bag in which she counted the units, if it was not a litre. */
+    bagMl: z.int().min(1).max(1000).optional(),
     dropsPerMin: numberIn('oxytocinDrops').optional(),
     dose: text('line').optional(),
     givenAt: instantSchema,
+    ...entryFields,
     deleted: deletedFlag,
   })
   .refine(

@@ -6,6 +6,7 @@ import {
   OBSERVATIONS,
   type ObservationType,
 } from '../observations/observationTypes';
+import { entryFields } from './entryFields';
 import { deletedFlag, idSchema, instantSchema, numberIn, oneOf } from './fields';
 import type { EntryMetadata } from './metadata';
 
@@ -50,6 +51,7 @@ export const observationFieldsSchema = z
     takenAt: instantSchema,
     ...observationValuesSchema.shape,
     fetus: numberIn('fetus').optional(),
+    ...entryFields,
     deleted: deletedFlag,
   })
   .superRefine((fields, context) => checkObservationValues(fields.type, fields, context));

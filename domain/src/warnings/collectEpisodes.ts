@@ -1,4 +1,4 @@
-import { trueFirst } from '../compare';
+import { inEntryOrder } from '../labour/entryOrder';
 import type { Reading } from '../labour/readings';
 import { isAhead } from '../time';
 import type { RuleCode } from './ruleCodes';
@@ -14,8 +14,12 @@ export interface RuleResult {
 
 type AbnormalResults = [RuleResult, ...RuleResult[]];
 
-function abnormalLastInAMinute(a: RuleResult, b: RuleResult): number {
-  return a.reading.at - b.reading.at || trueFirst(!a.abnormal, !b.abnormal);
+/** Between two midwives in one minute, the abnormal reading counts as the later. */
+function oldestFirst(results: RuleResult[]): RuleResult[] {
+  const readings = results.map((result) => ({ ...result.reading, result }));
+  return inEntryOrder(readings, ({ result }) => (result.abnormal ? 1 : 0)).map(
+    ({ result }) => result,
+  );
 }
 
 /** An urgent result is worse than any other. Of two equal ones, the later is worse. */
@@ -35,12 +39,16 @@ function toEpisode(ruleCode: RuleCode, results: AbnormalResults, resolvedAt?: nu
 
 /** Groups one rule's abnormal readings into episodes, each ended by a normal reading. */
 export function collectEpisodes(ruleCode: RuleCode, results: RuleResult[], now: number): Episode[] {
+  if (!results.some(({ abnormal }) => abnormal)) {
+    return [];
+  }
+
   const episodes: Episode[] = [];
   // Twins share an episode, so one baby's normal heart rate must not resolve the other's.
   const abnormalFetuses = new Set<number>();
   let open: AbnormalResults | undefined;
 
-  for (const result of [...results].sort(abnormalLastInAMinute)) {
+  for (const result of oldestFirst(results)) {
     const { at, fetus } = result.reading;
     if (result.abnormal) {
       abnormalFetuses.add(fetus);

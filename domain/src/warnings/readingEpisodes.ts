@@ -1,6 +1,6 @@
 import { compact } from '../compact';
 import { groupBy } from '../groupBy';
-import { isDripRunning } from '../labour/oxytocin';
+import { isOnOxytocin } from '../labour/oxytocin';
 import { isOffScale, type Reading } from '../labour/readings';
 import type { Timeline } from '../labour/timeline';
 import type { OffScale } from '../observations/defineObservation';
@@ -19,10 +19,10 @@ const RULES = [...BABY_RULES, ...CONTRACTION_RULES, ...MOTHER_RULES] as Rule[];
 /** Worse than any number on the scale. */
 const OFF_SCALE_SEVERITY: Record<OffScale, number> = { above: 1000, below: 2000, absent: 3000 };
 
-function circumstancesAt(time: number, { infusions, progress }: Timeline): Circumstances {
+function circumstancesOf(reading: Reading, { infusions, progress }: Timeline): Circumstances {
   return {
-    oxytocinRunning: isDripRunning(infusions.filter(({ at }) => at <= time)),
-    activePhaseBegun: progress !== undefined && progress.start.at <= time,
+    onOxytocin: isOnOxytocin(reading, infusions),
+    activePhaseBegun: progress !== undefined && progress.start.at <= reading.at,
   };
 }
 
@@ -32,7 +32,7 @@ function applyRule(reading: Reading, rule: Rule, timeline: Timeline): RuleResult
     const isNormal = rule.isNormal?.(reading) ?? true;
     return isNormal ? { reading, abnormal: false, urgent: false, severity: 0 } : undefined;
   }
-  const circumstances = circumstancesAt(reading.at, timeline);
+  const circumstances = circumstancesOf(reading, timeline);
   if (rule.opensOnlyWhen && !rule.opensOnlyWhen(circumstances)) {
     return undefined;
   }

@@ -5,7 +5,7 @@ import type { RuleCode } from './ruleCodes';
 
 /** What else was true when a reading was taken. */
 export interface Circumstances {
-  oxytocinRunning: boolean;
+  onOxytocin: boolean;
   activePhaseBegun: boolean;
 }
 

@@ -1,4 +1,5 @@
 import { compact } from '../compact';
+import { earliest } from '../earliest';
 import type { Labour } from '../labour/labour';
 import type { Milestones } from '../labour/milestones';
 import { isAhead } from '../time';
@@ -15,8 +16,7 @@ export interface Deadline {
 
 /** Undefined while the wait goes on. An event that is dated ahead does not end it. */
 function endOf({ until }: TimeLimit, now: number): number | undefined {
-  const ends = compact(until).filter((time) => !isAhead(time, now));
-  return ends.length > 0 ? Math.min(...ends) : undefined;
+  return earliest(compact(until).filter((time) => !isAhead(time, now)));
 }
 
 export function timeLimitEpisodes(milestones: Milestones, labour: Labour, now: number): Episode[] {

@@ -73,6 +73,7 @@ export const clinicalWords = {
     since: (time: string) => `since ${time}`,
   },
   stages: {
+    unexamined: 'Not yet examined',
     latent: 'Latent phase',
     active: 'Active phase',
     second: 'Second stage',

@@ -75,6 +75,7 @@ export const clinicalWords: typeof english = {
     since: (time: string) => `sejak ${time}`,
   },
   stages: {
+    unexamined: 'Belum periksa dalam',
     latent: 'Fase laten',
     active: 'Fase aktif',
     second: 'Kala II',

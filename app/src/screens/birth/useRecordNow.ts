@@ -1,4 +1,4 @@
-import { timeOfEntryMadeNow, toIso } from '@lahira/domain';
+import { toIso } from '@lahira/domain';
 import type { LocalLabour } from '@db/localLabour';
 import type { Draft } from '@db/saveDrafts';
 import { useSave } from '@hooks/queries/useSave';
@@ -21,9 +21,7 @@ export function useRecordNow(
   const confirmTime = useConfirmTime(labour);
 
   return useAction(async () => {
-    const confirmed = await confirmTime(
-      timeOfEntryMadeNow(now(), Date.parse(labour.case.admittedAt), []),
-    );
+    const confirmed = await confirmTime(now());
     if (confirmed) {
       const saved = await save(draftAt(toIso(confirmed.time)), ...confirmed.drafts);
       guardAgainstDoubleTap();

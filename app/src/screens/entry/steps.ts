@@ -2,7 +2,6 @@ import {
   EVERY_CHECK_TYPES,
   fetusNumbers,
   isAfterBirth,
-  isDripRunning,
   isInfusion,
   MINUTE,
   OBSERVATION_TYPES,
@@ -72,20 +71,4 @@ export function stepOfEntry({ entity, record }: EditableEntry): Step {
     return { kind: record.type, fetus: record.fetus };
   }
   return { kind: isInfusion(record) ? 'oxytocin' : 'drug' };
-}
-
-/** The times of the entries that a new one of this step must count as later than. */
-export function followedTimes(
-  { kind, fetus = 1 }: Step,
-  { readings, infusions }: Assessment,
-): number[] {
-  if (kind !== 'oxytocin') {
-    return readings
-      .filter((reading) => reading.type === kind && reading.fetus === fetus)
-      .map(({ at }) => at);
-  }
-  // A stop in the minute of the contractions that caused it would say that no drip was running.
-  const isRunning = isDripRunning(infusions);
-  const contractions = readings.filter(({ type }) => isRunning && type === 'contraction');
-  return [...infusions, ...contractions].map(({ at }) => at);
 }

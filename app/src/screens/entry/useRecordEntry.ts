@@ -1,16 +1,16 @@
-import { measuredOf, parseNumber, timeOfEntryMadeNow } from '@lahira/domain';
+import { measuredOf, parseNumber } from '@lahira/domain';
+import { useDialogs } from '@components/ui/useDialogs';
 import type { LocalLabour } from '@db/localLabour';
 import { useSave, type Saved } from '@hooks/queries/useSave';
-import { useDialogs } from '@components/ui/useDialogs';
 import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useServices } from '@hooks/useServices';
 import type { InputValues } from '@observations/inputs';
+import { describeCase } from '@text/describeCase';
 import { describeValue } from '@text/describeReading';
 import { describeRecord } from '@text/describeRecord';
-import { describeCase } from '@text/describeCase';
 import { draftOf } from './entryDraft';
-import { followedTimes, type EditableEntry, type Step } from './steps';
+import type { EditableEntry, Step } from './steps';
 import { useConfirmTime } from './useConfirmTime';
 
 export interface Recorded extends Saved {
@@ -51,10 +51,7 @@ export function useRecordEntry(labour: LocalLabour, editing?: EditableEntry) {
     values: InputValues,
     chosenTime?: number,
   ): Promise<Recorded | undefined> => {
-    const { admittedAt } = assessment.milestones;
-    const confirmed = await confirmTime(
-      chosenTime ?? timeOfEntryMadeNow(now(), admittedAt, followedTimes(step, assessment)),
-    );
+    const confirmed = await confirmTime(chosenTime ?? now());
     if (
       !confirmed ||
       (step.kind === 'dilation' && !(await confirmLowerDilation(values, confirmed.time)))

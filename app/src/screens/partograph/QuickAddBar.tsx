@@ -25,7 +25,7 @@ export function QuickAddBar({ labour }: LabourProps) {
   const caseId = labour.case.id;
   const { add } = useOpenEntry(caseId);
   const isDelivered = isAfterBirth(stage);
-  const isFirstStage = stage === 'latent' || stage === 'active';
+  const isFirstStage = !isDelivered && stage !== 'second';
   const bar = [styles.bar, { borderColor: colors.border }];
 
   if (labour.outcome) {

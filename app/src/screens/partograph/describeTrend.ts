@@ -1,7 +1,7 @@
 import { ACTION_LINE_LAG, secondStageSince, type Assessment, type Labour } from '@lahira/domain';
+import type { Locale } from '@i18n/locale';
 import { describeCode } from '@text/describeCode';
 import { joinParts } from '@utils/joinParts';
-import type { Locale } from '@i18n/locale';
 
 function describeDistance(
   lag: number,
@@ -34,6 +34,7 @@ export function describeTrend(
 
   const { lastBirthAt, placentaAt } = milestones;
   const since = {
+    unexamined: undefined,
     latent: undefined,
     active: undefined,
     second: secondStageSince(milestones),
@@ -42,6 +43,9 @@ export function describeTrend(
   }[stage];
   if (since !== undefined) {
     return partograph.stageFor(stageName, format.duration(now - since));
+  }
+  if (stage === 'fourth') {
+    return stageName;
   }
 
   const last = progress?.examinations.at(-1);

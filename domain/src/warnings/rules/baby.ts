@@ -13,6 +13,8 @@ const abnormalLiquor: ReadingRule<'liquor'> = {
   code: 'liquor_abnormal',
   type: 'liquor',
   isAbnormal: ({ code }) => code === 'M' || code === 'B' || code === 'A',
+  // Membranes do not close again, so "intact" says nothing about the liquor.
+  isNormal: ({ code }) => code === 'C',
 };
 
 const severeMoulding: ReadingRule<'moulding'> = {

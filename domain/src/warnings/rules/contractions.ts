@@ -3,7 +3,7 @@ import { always, type ReadingRule } from '../readingRule';
 const excessiveContractions: ReadingRule<'contraction'> = {
   code: 'contractions_excessive',
   type: 'contraction',
-  opensOnlyWhen: ({ oxytocinRunning }) => oxytocinRunning,
+  opensOnlyWhen: ({ onOxytocin }) => onOxytocin,
   isAbnormal: ({ count }) => count > 5,
   isUrgent: always,
   offScale: ['above'],
@@ -12,7 +12,7 @@ const excessiveContractions: ReadingRule<'contraction'> = {
 const frequentContractions: ReadingRule<'contraction'> = {
   code: 'contractions_frequent',
   type: 'contraction',
-  opensOnlyWhen: ({ oxytocinRunning }) => !oxytocinRunning,
+  opensOnlyWhen: ({ onOxytocin }) => !onOxytocin,
   isAbnormal: ({ count }) => count > 5,
   offScale: ['above'],
 };
@@ -21,7 +21,7 @@ const longContractions: ReadingRule<'contraction'> = {
   code: 'contractions_long',
   type: 'contraction',
   isAbnormal: ({ seconds = 0 }) => seconds > 60,
-  isUrgent: (_, { oxytocinRunning }) => oxytocinRunning,
+  isUrgent: (_, { onOxytocin }) => onOxytocin,
   severity: ({ seconds = 0 }) => seconds,
 };
 

@@ -17,12 +17,21 @@ export interface TimeLimit {
 /** Times are whole minutes, so "more than" begins a minute later. */
 const moreThan = (duration: number) => duration + MINUTE;
 
+/** Whether the record tells how long the placenta took, or has taken so far. */
+function isThirdStageTimed({ placentaAt, placentaOutBy }: Milestones, labour: Labour): boolean {
+  if (placentaAt !== undefined) {
+    return true;
+  }
+  if (placentaOutBy !== undefined) {
+    // It came at an unknown time. Only a warning that she acknowledged shows that it was late.
+    return labour.acknowledgements.some(({ ruleCode }) => ruleCode === 'placenta_retained');
+  }
+  return !babiesOf(labour).some(({ recordedAtClosing }) => recordedAtClosing);
+}
+
 export function timeLimitsOf(milestones: Milestones, labour: Labour): TimeLimit[] {
   const { para } = labour.case;
-  const { latentAt, activeAt, rupturedAt, firstBirthAt, lastBirthAt, placentaAt } = milestones;
-  // A birth first recorded at closing says nothing about how long its placenta took.
-  const isPlacentaUntimed =
-    placentaAt === undefined && babiesOf(labour).some(({ recordedAtClosing }) => recordedAtClosing);
+  const { latentAt, activeAt, rupturedAt, firstBirthAt, lastBirthAt, placentaOutBy } = milestones;
   return [
     {
       code: 'latent_prolonged',
@@ -45,8 +54,8 @@ export function timeLimitsOf(milestones: Milestones, labour: Labour): TimeLimit[
     },
     {
       code: 'placenta_retained',
-      since: isPlacentaUntimed ? undefined : lastBirthAt,
-      until: [placentaAt],
+      since: isThirdStageTimed(milestones, labour) ? lastBirthAt : undefined,
+      until: [placentaOutBy],
       opensAfter: moreThan(30 * MINUTE),
       urgentAfter: moreThan(30 * MINUTE),
     },

@@ -1,0 +1,68 @@
+import { compareText, trueFirst } from '../compare';
+import { drugNamed } from '../records/drugNames';
+import { isInfusion } from '../records/medication';
+import { MINUTE } from '../time';
+import { entriesOf, isReadingOrDrug, type ReadingOrDrug } from './entries';
+import type { Labour } from './labour';
+
+/** Two midwives' entries that may be one event. If it was one, `kept` stays and `extra` goes. */
+export interface PossibleDuplicate {
+  kept: ReadingOrDrug;
+  extra: ReadingOrDrug;
+}
+
+/** Shorter than the 15 minutes between two checks after the birth. */
+const LONGEST_GAP = 10 * MINUTE;
+
+/** What the entry is an amount of. Undefined for an entry that does not add up. */
+export function amountOf({ entity, record }: ReadingOrDrug): string | undefined {
+  if (entity === 'observation') {
+    return record.type === 'blood_loss' && record.valueNum !== 0 ? record.type : undefined;
+  }
+  return isInfusion(record) ? undefined : (drugNamed(record.name) ?? record.name.toLowerCase());
+}
+
+function mayBeOne(a: ReadingOrDrug, b: ReadingOrDrug): boolean {
+  return (
+    a.record.recordedBy !== b.record.recordedBy &&
+    Math.abs(a.at - b.at) <= LONGEST_GAP &&
+    amountOf(a) === amountOf(b) &&
+    !a.record.separateFrom?.includes(b.record.id) &&
+    !b.record.separateFrom?.includes(a.record.id)
+  );
+}
+
+const mlOf = ({ entity, record }: ReadingOrDrug) =>
+  entity === 'observation' ? (record.valueNum ?? 0) : 0;
+const hasDose = ({ entity, record }: ReadingOrDrug) =>
+  entity === 'medication' && Boolean(record.dose);
+
+/** Every phone keeps the same one, so that two midwives who both answer do not delete both. */
+function toPair(a: ReadingOrDrug, b: ReadingOrDrug): PossibleDuplicate {
+  const order =
+    mlOf(b) - mlOf(a) ||
+    trueFirst(hasDose(a), hasDose(b)) ||
+    a.at - b.at ||
+    compareText(a.record.id, b.record.id);
+  return order < 0 ? { kept: a, extra: b } : { kept: b, extra: a };
+}
+
+function amountsIn(labour: Labour): ReadingOrDrug[] {
+  return entriesOf(labour)
+    .filter(isReadingOrDrug)
+    .filter((entry) => amountOf(entry) !== undefined);
+}
+
+function pairsWith(entry: ReadingOrDrug, others: ReadingOrDrug[]): PossibleDuplicate[] {
+  return others.filter((other) => mayBeOne(entry, other)).map((other) => toPair(entry, other));
+}
+
+/** The doses and blood losses that two midwives recorded within minutes, the oldest first. */
+export function possibleDuplicatesIn(labour: Labour): PossibleDuplicate[] {
+  const amounts = amountsIn(labour);
+  return amounts.flatMap((entry, index) => pairsWith(entry, amounts.slice(index + 1)));
+}
+
+export function possibleDuplicatesOf(entry: ReadingOrDrug, labour: Labour): PossibleDuplicate[] {
+  return pairsWith(entry, amountsIn(labour));
+}

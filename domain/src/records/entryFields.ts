@@ -1,0 +1,10 @@
+import { z } from 'zod';
+import { idSchema } from './fields';
+
+/** The fields that relate an observation or a drug to the other entries of its case. */
+export const entryFields = {
+  /** Rises with each new entry, and never changes. It gives the order within a minute. */
+  entryNumber: z.int().min(1).optional(),
+  /** The entries that look like this one, and that a midwife has said are not the same event. */
+  separateFrom: z.array(idSchema).max(100).optional(),
+};

@@ -21,6 +21,7 @@ afterAll(() => once(deadLine.close(), 'close'));
 /** The whole app in English at 10:00, signed in unless `user` is null, holding these entries. */
 export async function renderApp({
   entries = [],
+  laterEntries = [],
   clock = '10:00',
   user = SARI,
   prepare = (_services) => {},
@@ -34,6 +35,7 @@ export async function renderApp({
   const db = await services.databases.open(`lahira-${user?.id}.db`);
   await migrate(db);
   await pullInto(db, entries);
+  await pullInto(db, laterEntries, { serverTime: new Date(time.now).toISOString() });
   await services.settings.set('preferences', JSON.stringify({ language: 'en' }));
   if (user) {
     await services.keystore.set(

@@ -1,15 +1,32 @@
-import type { ComponentType, ReactNode } from 'react';
+import { useState, type ComponentType, type PropsWithChildren, type ReactNode } from 'react';
 import type { LocalLabour } from '@db/localLabour';
 import { useLabour } from '@hooks/queries/useLabours';
+import { useColleagueEnding } from '@hooks/useColleagueEnding';
 import { useLocale } from '@hooks/useLocale';
+import { EmptyMessage } from './ui/EmptyMessage';
 import { Header } from './ui/Header';
 import { QueryView } from './ui/QueryView';
-import { EmptyMessage } from './ui/EmptyMessage';
 import { Screen } from './ui/Screen';
+import { StandingNoticeContext } from './ui/StandingNotice';
 
 interface Props {
   caseId: string;
   children(labour: LocalLabour): ReactNode;
+}
+
+/** Tells her of a deletion, or of a closing that came while this screen or sheet was open. */
+function WithEndingNotice({ labour, children }: PropsWithChildren<LabourProps>) {
+  const { endedCase } = useLocale().words;
+  const ending = useColleagueEnding(labour);
+  const [wasActive] = useState(!labour.outcome);
+
+  let message: string | undefined;
+  if (ending && labour.case.deleted) {
+    message = `${ending} ${endedCase.savingRestores}`;
+  } else if (ending && wasActive) {
+    message = `${ending} ${endedCase.savesLate}`;
+  }
+  return <StandingNoticeContext value={message}>{children}</StandingNoticeContext>;
 }
 
 /** Gives a screen or a sheet its labour, kept up to date, with its loading and error states. */
@@ -17,7 +34,7 @@ export function WithLabour({ caseId, children }: Props) {
   const query = useLabour(caseId);
   const { partograph } = useLocale().words;
   if (query.data && !query.error) {
-    return children(query.data);
+    return <WithEndingNotice labour={query.data}>{children(query.data)}</WithEndingNotice>;
   }
   return (
     <Screen header={<Header title={partograph.title} />}>

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@hooks/useTheme';
 import { layout } from '@theme/layout';
 import { space } from '@theme/metrics';
+import { StandingNotice } from './StandingNotice';
 
 interface Props extends PropsWithChildren {
   header?: ReactNode;
@@ -43,6 +44,7 @@ export function Screen({ header, footer, banner, scrollsItself, isTab, children 
             {children}
           </ScrollView>
         )}
+        <StandingNotice />
         {banner}
         {footer && (
           <View style={[styles.footer, { borderColor: colors.border }]}>

@@ -7,6 +7,7 @@ import { useTheme } from '@hooks/useTheme';
 import { layout } from '@theme/layout';
 import { radius, space } from '@theme/metrics';
 import { IconButton } from './IconButton';
+import { StandingNotice } from './StandingNotice';
 import { TitleBlock } from './TitleBlock';
 
 interface Props extends PropsWithChildren {
@@ -52,6 +53,7 @@ export function Sheet({ title, subtitle, footer, onClose, children }: Props) {
           <TitleBlock title={title} subtitle={subtitle} titleLines={3} />
           <IconButton icon="close" label={words.common.close} onPress={onClose} />
         </View>
+        <StandingNotice />
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
           {children}
         </ScrollView>

@@ -18,7 +18,7 @@ export const closingWords = {
   endedCase: {
     closed: (name: string, time: string) => `Closed by ${name}, ${time}.`,
     deleted: (name: string, time: string) => `Deleted by ${name}, ${time}.`,
-    savesLate: 'You can still save what you were adding.',
+    savesLate: 'An entry that you had begun can still be saved.',
     savingRestores: 'Saving brings the case back.',
     leftOpen: (warnings: string) => `Still open: ${warnings}`,
     lateWarning: (warnings: string) => `Warning from a late entry: ${warnings}`,

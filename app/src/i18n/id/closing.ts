@@ -20,7 +20,7 @@ export const closingWords: typeof english = {
   endedCase: {
     closed: (name: string, time: string) => `Ditutup oleh ${name}, ${time}.`,
     deleted: (name: string, time: string) => `Dihapus oleh ${name}, ${time}.`,
-    savesLate: 'Yang sedang Anda tambahkan masih bisa disimpan.',
+    savesLate: 'Isian yang sudah dimulai masih bisa disimpan.',
     savingRestores: 'Menyimpan akan memulihkan kasus ini.',
     leftOpen: (warnings: string) => `Belum teratasi: ${warnings}`,
     lateWarning: (warnings: string) => `Peringatan dari data susulan: ${warnings}`,

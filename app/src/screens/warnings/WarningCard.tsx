@@ -1,9 +1,9 @@
 import { isUnresolved, type Finding, type Warning } from '@lahira/domain';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { Badge } from '@components/ui/Badge';
 import { Button } from '@components/ui/Button';
 import { Card } from '@components/ui/Card';
-import { Badge } from '@components/ui/Badge';
 import { Text } from '@components/ui/Text';
 import { warningAppearance } from '@components/warningAppearance';
 import type { LabourProps } from '@components/WithLabour';
@@ -12,9 +12,10 @@ import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
 import { useOverlays } from '@hooks/useOverlays';
 import { describeFinding, titleOfWarning } from '@text/describeWarning';
-import { joinParts } from '@utils/joinParts';
 import { layout } from '@theme/layout';
+import { joinParts } from '@utils/joinParts';
 import { AcknowledgeSheet } from './AcknowledgeSheet';
+import { lateWarningsOf } from './lateWarningsOf';
 
 export function WarningCard({ labour, warning }: LabourProps & { warning: Warning }) {
   const locale = useLocale();
@@ -37,8 +38,11 @@ export function WarningCard({ labour, warning }: LabourProps & { warning: Warnin
   );
   const acknowledge = () =>
     openSheet((close) => <AcknowledgeSheet labour={labour} warning={warning} close={close} />);
+  const isLate = lateWarningsOf(labour, now).some(
+    (late) => late.ruleCode === warning.ruleCode && late.first.id === first.id,
+  );
   const canRefer = urgent && isUnresolved(warning);
-  const canAcknowledge = state === 'open' && !labour.outcome;
+  const canAcknowledge = state === 'open' && (!labour.outcome || isLate);
 
   return (
     <Card testID={`warning-${warning.ruleCode}`}>

@@ -15,6 +15,7 @@ const APP_LAYERS = [
   'theme',
   'services',
   'errors',
+  'clock',
   'i18n',
   'observations',
   'text',
@@ -96,7 +97,7 @@ module.exports = {
       'Charts and documents are drawn from the data that they are given.',
     ),
     forbidImports(
-      ['app/src/db/**', 'app/src/sync/**', 'app/src/session/**'],
+      ['app/src/clock/**', 'app/src/db/**', 'app/src/sync/**', 'app/src/session/**'],
       ['react', 'react-native'],
       'Storage, sync and the session run without React.',
     ),

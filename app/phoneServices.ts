@@ -1,8 +1,8 @@
 import { Platform } from 'react-native';
 import { AndroidDateTimePicker } from '@components/dateTimePicker/AndroidDateTimePicker';
+import { IosDateTimePicker } from '@components/dateTimePicker/IosDateTimePicker';
 import { findApiUrl } from '@services/apiUrl';
 import type { DeviceServices } from '@services/deviceServices';
-import { IosDateTimePicker } from '@components/dateTimePicker/IosDateTimePicker';
 import { phoneBackButton } from '@services/phoneBackButton';
 import { createPhoneConnectivity } from '@services/phoneConnectivity';
 import { phoneDatabases } from '@services/phoneDatabases';
@@ -13,12 +13,14 @@ import { phoneReminders } from '@services/phoneReminders';
 import { phoneSettings } from '@services/phoneSettings';
 import { phoneSharing } from '@services/phoneSharing';
 import { phoneUncaughtErrors } from '@services/phoneUncaughtErrors';
+import NativeUptime from '@services/specs/NativeUptime';
 
 const apiUrl = findApiUrl();
 
 export const phoneServices: DeviceServices = {
   apiUrl,
   now: Date.now,
+  uptime: () => NativeUptime.getMilliseconds(),
   databases: phoneDatabases,
   keystore: phoneKeystore,
   settings: phoneSettings,

@@ -57,6 +57,7 @@ export function fakeServices(apiUrl: string, now: () => number, newSqlite: () =>
   const services = {
     apiUrl,
     now,
+    uptime: now,
     databases: memoryDatabases(newSqlite),
     keystore: memoryStore(),
     settings: memoryStore(),

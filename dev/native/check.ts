@@ -22,7 +22,7 @@ try {
   console.log('✓ Autolinking finds every native library on both platforms');
 
   checkCodegen(outputFolder);
-  console.log('✓ Codegen writes the keystore spec for both platforms');
+  console.log('✓ Codegen writes the specs of our modules for both platforms');
 
   checkAddressIsRequired(outputFolder);
   console.log('✓ A release is refused without an HTTPS address');

@@ -1,4 +1,4 @@
-import { localClock, localDay, MINUTE } from '@lahira/domain';
+import { HOUR, localClock, localDay, MINUTE } from '@lahira/domain';
 import { createRoot } from 'react-dom/client';
 import { DEMO_LOGINS } from '../demo/logins';
 import { readBackendState } from './backend';
@@ -34,7 +34,16 @@ function Phone({ name }: { name: string }) {
               onChange={({ target }) => setOffline(target.checked)}
             />{' '}
             Offline
-          </label>
+          </label>{' '}
+          <select
+            aria-label={`Clock of phone ${name}`}
+            defaultValue={phone.clockError()}
+            onChange={({ target }) => phone.setClockError(Number(target.value))}>
+            <option value={0}>Clock right</option>
+            <option value={-2 * HOUR}>2 hours slow</option>
+            <option value={3 * HOUR}>3 hours fast</option>
+          </select>{' '}
+          <button onClick={phone.reboot}>Reboot</button>
         </p>
       )}
       {phone?.reminders.rung.slice(-3).map(({ caseId, type, fireAt, text }) => (

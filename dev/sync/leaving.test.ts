@@ -1,15 +1,15 @@
 import { series } from '@lahira/domain';
-import { fetchAudit } from '@api/services/recordsApi';
 import { removeMember } from '@api/services/facilityApi';
+import { fetchAudit } from '@api/services/recordsApi';
 import { openCaseIds } from '@db/caseIndex';
 import { ratesOn, syncInTurn, twoPhones } from './twoPhones';
 
 const clinic = twoPhones();
 
-/** Leaves out the error log, which holds nothing of a user's and is kept. */
+/** Leaves out the error log and the clock, which hold nothing of a user's and are kept. */
 function storedOn({ services: { databases, keystore, settings } }) {
   return [...databases.files.keys(), ...keystore.values.keys(), ...settings.values.keys()].filter(
-    (key) => key !== 'errorLog',
+    (key) => key !== 'errorLog' && key !== 'clock',
   );
 }
 

@@ -2,17 +2,19 @@ import { randomUUID } from 'node:crypto';
 import { fakeServices } from '@lahira/app/test/fakeServices';
 import {
   caseIdOf,
+  HOUR,
   toIso,
   type Entity,
   type Fields,
   type Observation,
   type SyncedRecord,
 } from '@lahira/domain';
+import { CASE_FIELDS } from '@lahira/domain/test/caseFields';
 import { NEW_FACILITY, newEmail } from '@lahira/server/test/callers';
 import type { TestApi } from '@lahira/server/test/startApi';
-import { CASE_FIELDS } from '@lahira/domain/test/caseFields';
 import initSqlJs from 'sql.js';
 import type { Enrolment } from '@api/services/facilityApi';
+import { withTrueTime } from '@clock/withTrueTime';
 import { readLabour } from '@db/readLabour';
 import { countUnsent } from '@db/readOutbox';
 import type { Draft } from '@db/saveDrafts';
@@ -28,13 +30,19 @@ export type TestPhone = Awaited<ReturnType<typeof startPhone>>;
 export async function startPhone(api: TestApi) {
   const { Database } = await loadingSqlite;
   const link = await startLink(api.url);
+  /** Setting `error` is setting the phone's clock. */
   const clock = { error: 0 };
-  const services = fakeServices(
-    link.url,
-    () => api.clock.now() + clock.error,
-    () => new Database(),
-  );
-  const errorLog = createErrorLog(services);
+  let bootedAt = api.clock.now() - HOUR;
+  const device = {
+    ...fakeServices(
+      link.url,
+      () => api.clock.now() + clock.error,
+      () => new Database(),
+    ),
+    uptime: () => api.clock.now() - bootedAt,
+  };
+  const errorLog = createErrorLog(device);
+  const services = withTrueTime(device, errorLog);
   let store = createAuthStore(services, errorLog);
 
   const auth = () => store.getState();
@@ -46,6 +54,14 @@ export async function startPhone(api: TestApi) {
     const loop = session().sync;
     await loop.syncNow();
     return loop.status.getState();
+  }
+
+  /** As after the app was killed: only what was stored is left. */
+  async function restart() {
+    await services.clock.settled();
+    Object.assign(services, withTrueTime(device, errorLog));
+    store = createAuthStore(services, errorLog);
+    await auth().resume();
   }
 
   async function signIn(email = newEmail()) {
@@ -70,10 +86,12 @@ export async function startPhone(api: TestApi) {
     },
     installDatabase: (name: string, file: Uint8Array) =>
       services.databases.files.set(name, new Database(file)),
-    /** As after the app was killed: only what was stored is left. */
-    restart() {
-      store = createAuthStore(services, errorLog);
-      return auth().resume();
+    restart,
+    /** As after the battery ran out: the clock comes back this far ahead, and the uptime at zero. */
+    reboot(clockError = clock.error) {
+      bootedAt = api.clock.now();
+      clock.error = clockError;
+      return restart();
     },
     admit: (fields?: Fields) =>
       save(randomUUID(), {

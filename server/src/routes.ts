@@ -1,3 +1,4 @@
+import { timeRoutes } from './sync/timeRoutes';
 import { auditRoutes } from './audit/auditRoutes';
 import { authRoutes } from './auth/authRoutes';
 import type { Routes } from './context';
@@ -16,6 +17,7 @@ const ROUTE_PLUGINS = [
   memberRoutes,
   ownMembershipRoutes,
   syncRoutes,
+  timeRoutes,
   waitRoutes,
   auditRoutes,
   reportRoutes,

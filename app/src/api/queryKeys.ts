@@ -7,6 +7,7 @@ export const queryKeys = {
   openCaseIds: ['lists', 'openCaseIds'] as const,
   history: (filter: object) => ['lists', 'history', filter] as const,
   undecided: ['lists', 'undecided'] as const,
+  movedEntries: ['lists', 'movedEntries'] as const,
   unknownRecords: ['lists', 'unknownRecords'] as const,
   colleagues: ['lists', 'colleagues'] as const,
 

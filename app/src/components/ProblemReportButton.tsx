@@ -9,13 +9,15 @@ import { Button } from './ui/Button';
 
 export function ProblemReportButton() {
   const { about: words } = useLocale().words;
-  const { apiUrl, now } = useServices();
+  const { apiUrl, clock } = useServices();
   const errorLog = useErrorLog();
   const share = useShare();
 
   const shareReport = useAction(async () => {
     const system = `${Platform.OS} ${Platform.Version}`;
-    await share.text(problemReport(await errorLog.read(), { system, apiUrl, now: now() }));
+    await share.text(
+      problemReport(await errorLog.read(), { system, apiUrl, now: clock.phoneTime() }),
+    );
   });
   return (
     <Button

@@ -1,4 +1,5 @@
 import type { StoreApi } from 'zustand';
+import { withTrueTime, type AppServices } from '@clock/withTrueTime';
 import { createFileSharer, type FileSharer } from '@documents/createFileSharer';
 import { createErrorLog, type ErrorLog } from '@errors/createErrorLog';
 import type { DeviceServices } from '@services/deviceServices';
@@ -9,7 +10,7 @@ import { requiredContext } from './requiredContext';
 
 /** Made once for each `App`, not for each module, so that a test can run several phones. */
 export interface AppContextValue {
-  services: DeviceServices;
+  services: AppServices;
   errorLog: ErrorLog;
   auth: StoreApi<AuthState>;
   preferences: StoreApi<PreferenceState>;
@@ -17,8 +18,9 @@ export interface AppContextValue {
   shareFile: FileSharer;
 }
 
-export function createAppContext(services: DeviceServices): AppContextValue {
-  const errorLog = createErrorLog(services);
+export function createAppContext(device: DeviceServices): AppContextValue {
+  const errorLog = createErrorLog(device);
+  const services = withTrueTime(device, errorLog);
   services.uncaughtErrors.setHandler(errorLog.record);
   const overlays = createOverlayStore(errorLog);
   return {

@@ -3,6 +3,7 @@ import { firstTables } from './migrations/001-firstTables';
 import { unknownData } from './migrations/002-unknownData';
 import { storedFindings } from './migrations/003-storedFindings';
 import { facilityTable } from './migrations/004-facilityTable';
+import { clockCorrections } from './migrations/005-clockCorrections';
 import { recheckUnknownRecords } from './records';
 
 /** Reads what it needs, and gives the statements to run. They run in one transaction. */
@@ -12,7 +13,13 @@ type Migration = (db: Database) => Promise<Statement[]>;
  * A released migration never changes: add the next one. Android 7 has SQLite 3.9, so no SQL in this
  * folder may use UPSERT, JSON, RETURNING, window functions or TRUE.
  */
-const MIGRATIONS: Migration[] = [firstTables, unknownData, storedFindings, facilityTable];
+const MIGRATIONS: Migration[] = [
+  firstTables,
+  unknownData,
+  storedFindings,
+  facilityTable,
+  clockCorrections,
+];
 
 export async function migrate(db: Database): Promise<void> {
   await db.batch([['CREATE TABLE IF NOT EXISTS migrations (step INTEGER PRIMARY KEY)', []]]);

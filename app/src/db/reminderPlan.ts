@@ -13,6 +13,8 @@ export interface PlannedReminder extends Reminder {
   ringsAt: number;
   /** False where another of her reminders rings for both. */
   ringsItself: boolean;
+  /** How far the phone's clock was ahead when its alarm was set. */
+  clockError?: number;
 }
 
 export async function readReminderPlan(db: Database): Promise<PlannedReminder[]> {

@@ -8,6 +8,7 @@ import { describeError, stackFrames } from './describeError';
 export type ErrorSource =
   | UncaughtErrorKind
   | 'action'
+  | 'clock'
   | 'error log'
   | 'mutation'
   | `query ${string}`

@@ -4,13 +4,14 @@ import { useSession } from '@context/SessionContext';
 import type { LocalLabour } from '@db/localLabour';
 import { useMissingPermissions } from './queries/useReminderPermissions';
 import { assessmentOf } from './useAssessment';
+import { useClock } from './useClock';
 import { useErrorLog } from './useErrorLog';
 import { useLocale } from './useLocale';
 import { useIsSheetOpen, useOverlays } from './useOverlays';
 import { usePreference } from './usePreference';
 import { useServices } from './useServices';
 
-/** Plans the reminders again at start, and whenever a save or a sync has changed a labour. */
+/** Plans the reminders again at start, and whenever a labour or the clock has changed. */
 export function useScheduleReminders(labours?: LocalLabour[]): void {
   const { reminders } = useSession();
   const { now } = useServices();
@@ -20,6 +21,7 @@ export function useScheduleReminders(labours?: LocalLabour[]): void {
   const { data: missingPermissions } = useMissingPermissions();
   const remindersOn = usePreference('remindersOn');
   const isEntering = useIsSheetOpen();
+  const clockError = useClock('error');
 
   useEffect(() => {
     if (!labours) {
@@ -45,6 +47,7 @@ export function useScheduleReminders(labours?: LocalLabour[]): void {
     remindersOn,
     missingPermissions,
     isEntering,
+    clockError,
     reminders,
     now,
     errorLog,

@@ -1,6 +1,6 @@
+import type { AppServices } from '@clock/withTrueTime';
 import { useAppContext } from '@context/AppContext';
-import type { DeviceServices } from '@services/deviceServices';
 
-export function useServices(): DeviceServices {
+export function useServices(): AppServices {
   return useAppContext().services;
 }

@@ -1,3 +1,4 @@
+import { useClockPrompts } from '@components/clock/useClockSheets';
 import { ErrorBoundary } from '@components/ErrorBoundary';
 import { ErrorScreen } from '@components/ErrorScreen';
 import { QueryView } from '@components/ui/QueryView';
@@ -7,11 +8,12 @@ import { SessionContext } from '@context/SessionContext';
 import { errorCodeOf } from '@errors/AppError';
 import { useActiveLabours } from '@hooks/queries/useLabours';
 import { useAskToNotify } from '@hooks/useAskToNotify';
-import { useScheduleReminders } from '@hooks/useScheduleReminders';
-import { useAutoSync } from '@hooks/useAutoSync';
 import { useAuth } from '@hooks/useAuth';
+import { useAutoSync } from '@hooks/useAutoSync';
+import { useWatchClock } from '@hooks/useClock';
 import { useErrorLog } from '@hooks/useErrorLog';
 import { useLocale } from '@hooks/useLocale';
+import { useScheduleReminders } from '@hooks/useScheduleReminders';
 import { useStartUp } from '@hooks/useStartUp';
 import { NavigationRoot } from './NavigationRoot';
 import { SignedInNavigator } from './SignedInNavigator';
@@ -21,6 +23,8 @@ import { SignedOutNavigator } from './SignedOutNavigator';
 function BackgroundTasks() {
   const { data: labours } = useActiveLabours();
   useAutoSync();
+  useWatchClock();
+  useClockPrompts();
   useScheduleReminders(labours);
   useAskToNotify(Boolean(labours?.length));
   return null;

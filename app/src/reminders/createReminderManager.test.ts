@@ -10,7 +10,10 @@ import {
   labourWith,
   pulse,
 } from '@lahira/domain/test/labours';
+import { withTrueTime } from '@clock/withTrueTime';
+import { createErrorLog } from '@errors/createErrorLog';
 import { FakeReminders } from '../../test/fakeReminders';
+import { fakeServices } from '../../test/fakeServices';
 import { emptyDatabase } from '../../test/oldSqlite';
 import { createReminderManager } from './createReminderManager';
 
@@ -19,11 +22,15 @@ const upToDate = everythingAt('10:00');
 let db;
 let reminders;
 let manager;
-let now;
+let appClock;
+let now = at('10:00');
 
 function startApp() {
   reminders = new FakeReminders();
-  manager = createReminderManager({ reminders, now: () => now }, db);
+  const device = { ...fakeServices('', () => now), reminders };
+  const services = withTrueTime(device, createErrorLog(device));
+  appClock = services.clock;
+  manager = createReminderManager(services, db);
 }
 
 function planAt(clock, entries, options?) {
@@ -135,5 +142,25 @@ describe('with 40 cases', () => {
 
   it("keeps every case's first reminder", () => {
     expect(ringsUntil('11:00')).toHaveLength(40);
+  });
+});
+
+describe('on a phone whose clock turns out to be two hours slow', () => {
+  it("sets the alarm by the phone's clock", async () => {
+    now = at('08:00');
+    appClock.answer(at('10:00'));
+
+    await planAt('08:00', upToDate);
+
+    expect(ringsUntil('09:00')).toEqual(['fhr 08:35']);
+  });
+
+  it('rings at once for an alarm that the slow clock had not reached', async () => {
+    await planAt('10:00', upToDate);
+    appClock.answer(at('12:00'));
+
+    await planAt('10:00', upToDate);
+
+    expect(ringsUntil('10:00')).toEqual(['fhr 10:00']);
   });
 });

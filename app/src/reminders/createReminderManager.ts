@@ -1,7 +1,7 @@
-import { MINUTE } from '@lahira/domain';
+import { isClockError, MINUTE } from '@lahira/domain';
+import type { AppServices } from '@clock/withTrueTime';
 import { readReminderPlan, storeReminderPlan, type PlannedReminder } from '@db/reminderPlan';
 import type { Database } from '@services/database';
-import type { DeviceServices } from '@services/deviceServices';
 import type { ReminderPermission, ReminderText } from '@services/reminderScheduler';
 import { createQueue } from '@utils/createQueue';
 import { isSameCaseAndType, planReminders, type WatchedCase } from './planReminders';
@@ -31,7 +31,7 @@ function isSameAlarm(a: PlannedReminder, b: PlannedReminder): boolean {
 }
 
 export function createReminderManager(
-  { reminders, now }: DeviceServices,
+  { reminders, now, clock }: AppServices,
   db: Database,
 ): ReminderManager {
   const enqueue = createQueue();
@@ -56,20 +56,26 @@ export function createReminderManager(
     const previous = await readReminderPlan(db);
     const time = now();
     const earliestRing = isEntering ? time + QUIET_WHILE_ENTERING : time;
-    const plan = planReminders(cases, previous, time, earliestRing);
+    const clockError = clock.state.getState().error;
+    // Alarms go by the phone's clock. One set under another error may not have rung when planned.
+    const onTime = previous.filter((old) => !isClockError(clockError - (old.clockError ?? 0)));
+    const plan = planReminders(cases, onTime, time, earliestRing).map((reminder) => ({
+      ...reminder,
+      clockError,
+    }));
 
     // An alarm keeps its wording, and stays silent or inexact if it was set without a permission.
-    const settings = JSON.stringify({ texts, missingPermissions });
+    const settings = JSON.stringify({ texts, missingPermissions, clockError });
     const mustReschedulePending = settings !== scheduledSettings;
-    const alreadyRung = ringing(previous).filter(({ ringsAt }) => ringsAt <= time);
-    const upToDate = mustReschedulePending ? alreadyRung : ringing(previous);
+    const alreadyRung = ringing(onTime).filter(({ ringsAt }) => ringsAt <= time);
+    const upToDate = mustReschedulePending ? alreadyRung : ringing(onTime);
     const toSchedule = ringing(plan).filter(
       (wanted) => !upToDate.some((old) => isSameAlarm(old, wanted)),
     );
 
     await Promise.all(
       toSchedule.map(({ caseId, type, ringsAt, kind }) =>
-        reminders.schedule(caseId, type, ringsAt, texts[kind]),
+        reminders.schedule(caseId, type, ringsAt + clockError, texts[kind]),
       ),
     );
     scheduledSettings = settings;

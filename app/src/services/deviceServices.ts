@@ -12,6 +12,8 @@ export interface DeviceServices {
   apiUrl: string;
   /** Epoch milliseconds. */
   now(): number;
+  /** Milliseconds since the phone was switched on, sleep included. Setting the clock leaves it. */
+  uptime(): number;
   databases: Databases;
   /** For tokens: encrypted by the platform. */
   keystore: KeyValueStore;

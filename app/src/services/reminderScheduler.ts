@@ -10,7 +10,9 @@ export interface ReminderText {
 export type ReminderPermission = 'notifications' | 'exact_alarms';
 
 export interface ReminderScheduler {
-  /** Replaces the case's reminder of that type. A time that has passed rings at once. */
+  /**
+   * Replaces the case's reminder of that type.
+   * `fireAt` is by the phone's own clock, and if it has passed rings at once. */
   schedule(caseId: string, type: string, fireAt: number, text: ReminderText): Promise<void>;
   /** Drops it if it is pending, and clears it from the tray if it has rung. */
   cancel(caseId: string, type: string): Promise<void>;
@@ -19,6 +21,7 @@ export interface ReminderScheduler {
   missingPermissions(): Promise<ReminderPermission[]>;
   /** Opens the page of the phone's settings that grants the permission. */
   openSettings(permission: ReminderPermission): Promise<void>;
-  /** Reports each tap, including one that started the app. Returns an unsubscribe function. */
+  /** Reports each tap, including one that started the app. Returns an unsubscribe function.
+   */
   watchTaps(listener: (caseId: string) => void): () => void;
 }

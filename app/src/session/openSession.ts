@@ -1,6 +1,8 @@
 import type { Facility, SyncedRecord, User } from '@lahira/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { createSessionClient, type ApiClient, type Tokens } from '@api/client';
+import { createPublicClient, createSessionClient, type ApiClient, type Tokens } from '@api/client';
+import { fetchServerTime } from '@api/services/timeApi';
+import type { AppServices } from '@clock/withTrueTime';
 import { readFacility } from '@db/facility';
 import { databaseIdOf } from '@db/identity';
 import { migrate } from '@db/migrate';
@@ -8,10 +10,10 @@ import { saveDrafts, type Draft } from '@db/saveDrafts';
 import type { ErrorLog } from '@errors/createErrorLog';
 import { createReminderManager, type ReminderManager } from '@reminders/createReminderManager';
 import type { Database } from '@services/database';
-import type { DeviceServices } from '@services/deviceServices';
 import { createSyncLoop, type SyncLoop } from '@sync/createSyncLoop';
 import { createCursorStore } from '@sync/cursorStore';
 import { syncOnce } from '@sync/syncOnce';
+import { followClock } from './followClock';
 
 /** Everything on the phone that belongs to one membership of one facility. */
 export interface Session {
@@ -32,13 +34,13 @@ export interface Session {
 }
 
 export async function openSession(
-  services: DeviceServices,
+  services: AppServices,
   errorLog: ErrorLog,
   tokens: Tokens,
   user: User,
   facilityAtSignIn: Facility,
 ): Promise<Session> {
-  const { databases, settings, now } = services;
+  const { databases, settings, clock, now } = services;
   const name = `lahira-${user.id}.db`;
   const db = await databases.open(name);
   await migrate(db);
@@ -52,10 +54,24 @@ export async function openSession(
   const facility = createStore(() => knownFacility);
   const announceFacility = (changed: Facility) => facility.setState(changed, true);
   const { syncedAt } = await cursorStore.read();
+  const publicClient = createPublicClient(services.apiUrl, requests.signal);
+  const corrections = await followClock(clock, db, announce, errorLog);
+  if (syncedAt !== undefined) {
+    clock.doubtIfBefore(syncedAt);
+  }
+
+  /** Must come before every push, so that no time from a wrong clock reaches a colleague. */
+  async function checkClock(): Promise<void> {
+    await clock.measure(() => fetchServerTime(publicClient));
+    await corrections.catchUp();
+  }
+
   const sync = createSyncLoop(
-    () => syncOnce({ db, client, cursorStore, now, announce, announceFacility }),
+    async () => {
+      await checkClock();
+      return syncOnce({ db, client, cursorStore, now, announce, announceFacility });
+    },
     (error) => errorLog.record('sync', error),
-    now,
     syncedAt,
   );
   const reminders = createReminderManager(services, db);
@@ -68,10 +84,14 @@ export async function openSession(
     sync,
     reminders,
     syncedChanges,
-    save: (caseId, drafts) => saveDrafts(db, { caseId, drafts, author: user, now: now() }),
+    save(caseId, drafts) {
+      const save = { caseId, drafts, author: user, now: now() };
+      return corrections.inTurn(() => saveDrafts(db, save));
+    },
     async close() {
       const stopped = sync.stop();
       requests.abort();
+      corrections.stop();
       await Promise.all([stopped, reminders.stop(), services.files.clear()]);
     },
     async wipe() {

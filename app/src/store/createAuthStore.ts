@@ -2,10 +2,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createPublicClient, createSessionClient } from '@api/client';
 import { requestCode, revokeSession, verifyCode } from '@api/services/authApi';
 import { enrol, type Enrolment } from '@api/services/facilityApi';
+import type { AppServices } from '@clock/withTrueTime';
 import { countUnsent } from '@db/readOutbox';
 import type { ErrorLog } from '@errors/createErrorLog';
-import type { DeviceServices } from '@services/deviceServices';
-import { createQueue } from '@utils/createQueue';
 import {
   readCredentials,
   removeCredentials,
@@ -13,6 +12,7 @@ import {
   type Credentials,
 } from '@session/credentials';
 import { openSession, type Session } from '@session/openSession';
+import { createQueue } from '@utils/createQueue';
 
 export interface AuthState {
   /** Set once the sign-in code is verified. */
@@ -29,7 +29,7 @@ export interface AuthState {
   signOut(): Promise<void>;
 }
 
-export function createAuthStore(services: DeviceServices, errorLog: ErrorLog): StoreApi<AuthState> {
+export function createAuthStore(services: AppServices, errorLog: ErrorLog): StoreApi<AuthState> {
   const { keystore } = services;
   const publicClient = createPublicClient(services.apiUrl);
   const enqueue = createQueue();

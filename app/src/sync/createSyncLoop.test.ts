@@ -17,7 +17,7 @@ beforeEach(() => {
     }
     return { serverTime: toIso(Date.now()) };
   }
-  loop = createSyncLoop(sync, jest.fn(), Date.now);
+  loop = createSyncLoop(sync, jest.fn());
 });
 afterEach(() => jest.useRealTimers());
 

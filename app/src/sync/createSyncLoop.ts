@@ -10,7 +10,6 @@ export interface SyncStatus {
   syncedAt?: number;
   /** Why the last try failed, if it did. */
   failure?: AppErrorCode;
-  isClockWrong: boolean;
 }
 
 export interface SyncLoop {
@@ -27,18 +26,15 @@ export interface SyncLoop {
 const IDLE_INTERVAL = 15_000;
 const FIRST_RETRY_DELAY = 5_000;
 const MAX_RETRY_DELAY = 5 * MINUTE;
-const CLOCK_TOLERANCE = 2 * MINUTE;
 
 export function createSyncLoop(
   sync: () => Promise<{ serverTime: string }>,
   onError: (error: unknown) => void,
-  now: () => number,
   syncedAt?: number,
 ): SyncLoop {
   const status = createStore<SyncStatus>(() => ({
     isOnline: true,
     isSyncing: false,
-    isClockWrong: false,
     syncedAt,
   }));
   const enqueue = createQueue();
@@ -58,14 +54,12 @@ export function createSyncLoop(
     status.setState({ isSyncing: true });
     try {
       const serverTime = Date.parse((await sync()).serverTime);
-      const isClockWrong = Math.abs(now() - serverTime) > CLOCK_TOLERANCE;
       failuresInARow = 0;
       status.setState({
         isSyncing: false,
         isOnline: true,
         failure: undefined,
         syncedAt: serverTime,
-        isClockWrong,
       });
     } catch (error) {
       onError(error);

@@ -12,7 +12,12 @@ import { escapeKey } from './escapeKey';
 
 /** What the desk page and the browser tests can do to a phone. */
 interface PhoneControls {
+  /** The true time. Moving it is time passing. */
   clock: ClockSetting;
+  clockError(): number;
+  /** Sets the phone's own clock this far ahead of the true time. */
+  setClockError(error: number): void;
+  reboot(): void;
   reminders: FakeReminders;
   isOffline(): boolean;
   setOffline(isOffline: boolean): void;
@@ -30,6 +35,12 @@ export function createStandIns(name: string, backend: BackendState) {
   const connectivity = new FakeConnectivity();
   const controls: PhoneControls = {
     clock,
+    clockError: () => Number(localStorage.getItem(`${keyPrefix}/clockError`)),
+    setClockError: (error) => localStorage.setItem(`${keyPrefix}/clockError`, String(error)),
+    reboot() {
+      localStorage.setItem(`${keyPrefix}/bootedAt`, String(clock.now()));
+      location.reload();
+    },
     reminders: new FakeReminders(),
     isOffline: () => document.cookie.includes(`offline-${name}=true`),
     // The preview's proxy drops each request that comes with this cookie.
@@ -38,7 +49,8 @@ export function createStandIns(name: string, backend: BackendState) {
       connectivity.set(!isOffline);
     },
   };
-  const { now } = clock;
+  const now = () => clock.now() + controls.clockError();
+  const bootedAt = Number(localStorage.getItem(`${keyPrefix}/bootedAt`));
   const followBrowser = () => connectivity.set(navigator.onLine && !controls.isOffline());
 
   followBrowser();
@@ -49,6 +61,7 @@ export function createStandIns(name: string, backend: BackendState) {
   const services: DeviceServices = {
     apiUrl: `/api/${name}`,
     now,
+    uptime: () => clock.now() - bootedAt,
     databases: browserDatabases(keyPrefix),
     keystore: browserStore(`${keyPrefix}/keystore`),
     settings: browserStore(`${keyPrefix}/settings`),

@@ -3,6 +3,7 @@ import {
   compact,
   ENTITIES,
   idSchema,
+  isClockError,
   upgradedWriteFields,
   writeSchema,
   type Write,
@@ -28,9 +29,10 @@ function readIncomingWrite(sent: unknown, sentAt: number, now: number): Incoming
   if (!write) {
     return { sent, writeId: anyWriteId.parse(sent).writeId.toLowerCase(), editedAt: now };
   }
-  // Correct the phone's clock error before merging.
+  // A small difference is the time on the way. Adding it could reorder entries made seconds apart.
+  const trulySentAt = isClockError(now - sentAt) ? now : sentAt;
   const age = Math.max(0, sentAt - Date.parse(write.editedAt));
-  return { sent, writeId: write.writeId, write, editedAt: now - age };
+  return { sent, writeId: write.writeId, write, editedAt: trulySentAt - age };
 }
 
 /** Writes from a version 1 phone are brought to today's format. */

@@ -1,6 +1,7 @@
 import { accountWords } from './account';
 import { birthWords } from './birth';
 import { clinicalWords } from './clinical';
+import { clockWords } from './clock';
 import { closingWords } from './closing';
 import { commonWords } from './common';
 import { correctionsWords } from './corrections';
@@ -14,6 +15,7 @@ export const indonesian = {
   ...birthWords,
   ...clinicalWords,
   ...closingWords,
+  ...clockWords,
   ...commonWords,
   ...correctionsWords,
   ...documentsWords,

@@ -19,7 +19,7 @@ const TEST_DELAY = 5000;
 export function ReminderSettings() {
   const { reminders: words } = useLocale().words;
   const { colors, isDark } = useTheme();
-  const { reminders, now } = useServices();
+  const { reminders, clock } = useServices();
   const { showToast } = useOverlays();
   const { data: missingPermissions = [] } = useMissingPermissions();
   const { askOrOpenSettings } = useRequestPermission();
@@ -28,7 +28,7 @@ export function ReminderSettings() {
 
   const sendTest = useAction(async () => {
     const text = { title: words.testTitle, body: words.testBody, channel: words.channel };
-    await reminders.schedule(TEST_REMINDER, TEST_REMINDER, now() + TEST_DELAY, text);
+    await reminders.schedule(TEST_REMINDER, TEST_REMINDER, clock.phoneTime() + TEST_DELAY, text);
     showToast(words.testSent);
   });
 

@@ -1,0 +1,107 @@
+import {
+  caseIdOf,
+  ENTITIES,
+  fieldTypeOf,
+  FUTURE_ALLOWANCE,
+  minuteOf,
+  toIso,
+  type Entity,
+  type Fields,
+  type StoredFinding,
+  type SyncedRecord,
+  type Write,
+} from '@lahira/domain';
+
+/** A time that a wrong clock stamped on a record, and the true time that replaced it. */
+export interface MovedTime {
+  caseId: string;
+  entity: Entity;
+  id: string;
+  field: string;
+  stampedAt: string;
+  movedTo: string;
+}
+
+interface WriteToMove {
+  write: Omit<Write, 'writeId'>;
+  /** The whole record after the write. */
+  copy: SyncedRecord;
+  /** How far the clock was behind when she made it. */
+  shift: number;
+}
+
+const shifted = (time: string, shift: number) => toIso(Date.parse(time) + shift);
+
+/** A picker gives whole minutes. "Now" and "10 minutes ago" keep the clock's seconds. */
+function isFromClock(time: string, editedAt: string): boolean {
+  const hasSeconds = Date.parse(time) !== minuteOf(time);
+  return hasSeconds || Math.abs(Date.parse(editedAt) - Date.parse(time)) < FUTURE_ALLOWANCE;
+}
+
+function movesOf({ write, copy, shift }: WriteToMove): MovedTime[] {
+  const { entity, id, fields, editedAt } = write;
+  return Object.entries(ENTITIES[entity].schema.shape)
+    .filter(([field, schema]) => fields[field] && fieldTypeOf(schema).kind === 'time')
+    .map(([field]) => ({ field, stampedAt: String(fields[field]) }))
+    .filter(({ stampedAt }) => shift !== 0 && isFromClock(stampedAt, editedAt))
+    .map((stamp) => ({
+      caseId: caseIdOf(copy),
+      entity,
+      id,
+      ...stamp,
+      movedTo: shifted(stamp.stampedAt, shift),
+    }));
+}
+
+/** An acknowledgement quotes its findings' times, and covers them only while those match. */
+function moveFinding(finding: StoredFinding, movesOfSource: MovedTime[] = []): StoredFinding {
+  const sourceTime = finding.type === 'waiting' ? finding.since : finding.at;
+  const move = movesOfSource.find(({ stampedAt }) => minuteOf(stampedAt) === minuteOf(sourceTime));
+  if (!move) {
+    return finding;
+  }
+  const shift = Date.parse(move.movedTo) - Date.parse(move.stampedAt);
+  const at = shifted(finding.at, shift);
+  return finding.type === 'waiting'
+    ? { ...finding, at, since: shifted(finding.since, shift) }
+    : { ...finding, at };
+}
+
+function moveFields(fields: Fields, id: string, movesById: Map<string, MovedTime[]>): Fields {
+  const moved = { ...fields };
+  for (const { field, stampedAt, movedTo } of movesById.get(id) ?? []) {
+    if (fields[field] === stampedAt) {
+      moved[field] = movedTo;
+    }
+  }
+  if (Array.isArray(fields.seen)) {
+    moved.seen = fields.seen.map((finding: StoredFinding) =>
+      moveFinding(finding, movesById.get(finding.sourceId)),
+    );
+  }
+  return moved;
+}
+
+/** The unsent writes, given in order, as a right clock would have made them. */
+export function moveWrites<Queued extends WriteToMove>(
+  queue: Queued[],
+): { writes: Queued[]; moves: MovedTime[] } {
+  const movesById = new Map<string, MovedTime[]>();
+  const editTimes = new Map<string, string>();
+  const writes = queue.map((queued) => {
+    const { write, copy, shift } = queued;
+    const editedAt = shifted(write.editedAt, shift);
+    editTimes.set(write.editedAt, editedAt);
+    movesById.set(write.id, [...(movesById.get(write.id) ?? []), ...movesOf(queued)]);
+    return {
+      ...queued,
+      write: { ...write, editedAt, fields: moveFields(write.fields, write.id, movesById) },
+      copy: {
+        ...moveFields({ ...copy }, write.id, movesById),
+        createdAt: editTimes.get(copy.createdAt) ?? copy.createdAt,
+        updatedAt: editTimes.get(copy.updatedAt) ?? copy.updatedAt,
+      },
+    };
+  });
+  return { writes, moves: [...movesById.values()].flat() };
+}

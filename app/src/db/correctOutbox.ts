@@ -1,0 +1,73 @@
+import { caseIdOf, isAhead, type Case, type SyncedRecord, type Write } from '@lahira/domain';
+import { correctionOf, type ClockState } from '@clock/clockState';
+import { moveWrites } from '@clock/moveWrites';
+import type { Database, Statement } from '@services/database';
+import { indexCase } from './caseIndex';
+import { storeMovedTime } from './movedTimes';
+
+/** The state of the clock that a write's times agree with. */
+interface ClockMark {
+  period: number;
+  correction: number;
+  /** The last time that the server had given. The write was made after it. */
+  notBefore: number;
+}
+
+function markOf(clock: ClockState): ClockMark {
+  const { period, measuredAt = 0 } = clock;
+  return { period, correction: correctionOf(clock, period), notBefore: measuredAt };
+}
+
+async function readPending(db: Database, lastMark: string, clock: ClockState, now: number) {
+  const rows = await db.select<{ position: number; write: string; copy: string; mark: string }>(
+    `SELECT position, write, copy, coalesce(clockMark, ?) AS mark FROM outbox
+     WHERE state = 'pending' ORDER BY position`,
+    [lastMark],
+  );
+  return rows.map(({ position, ...row }) => {
+    const write: Omit<Write, 'writeId'> = JSON.parse(row.write);
+    const copy: SyncedRecord = JSON.parse(row.copy);
+    const mark: ClockMark = JSON.parse(row.mark);
+    const correction = correctionOf(clock, mark.period);
+    const shift = correction - mark.correction;
+    const editedAt = Date.parse(write.editedAt) + shift;
+    // If she cannot have made it then, she made it before the clock went wrong.
+    const isPossible = !isAhead(mark.notBefore, editedAt) && !isAhead(editedAt, now);
+    return isPossible
+      ? { position, write, copy, shift, mark: { ...mark, correction } }
+      : { position, write, copy, shift: 0, mark };
+  });
+}
+
+/** Moves unsent writes by as much as their clock has been corrected. Gives the cases that changed. */
+export async function correctOutbox(
+  db: Database,
+  clock: ClockState,
+  now: number,
+): Promise<string[]> {
+  const newMark = JSON.stringify(markOf(clock));
+  const [identity] = await db.select<{ clockMark: string | null }>(
+    'SELECT clockMark FROM identity',
+  );
+  if (identity?.clockMark === newMark) {
+    return [];
+  }
+  // A write has no mark of its own until the clock changes. The database's mark stands for it.
+  const lastMark = identity?.clockMark ?? newMark;
+  const { writes, moves } = moveWrites(await readPending(db, lastMark, clock, now));
+  const movedIds = new Set(writes.filter(({ shift }) => shift !== 0).map(({ write }) => write.id));
+  const changed = writes.filter(({ write }) => movedIds.has(write.id));
+  await db.batch([
+    ['UPDATE outbox SET clockMark = ? WHERE clockMark IS NULL', [lastMark]],
+    ['UPDATE identity SET clockMark = ?', [newMark]],
+    ...changed.map(({ position, write, copy, mark }): Statement => [
+      'UPDATE outbox SET write = ?, copy = ?, clockMark = ? WHERE position = ?',
+      [JSON.stringify(write), JSON.stringify(copy), JSON.stringify(mark), position],
+    ]),
+    ...changed
+      .filter(({ write }) => write.entity === 'case')
+      .map(({ copy }) => indexCase(copy as Case)),
+    ...moves.map(storeMovedTime),
+  ]);
+  return [...new Set(changed.map(({ copy }) => caseIdOf(copy)))];
+}

@@ -17,10 +17,7 @@ type StageField = `${string}${'Problem' | 'Management' | 'Result'}`;
 const STAGE_FIELD = /(Problem|Management|Result)$/;
 
 export function labelOfField(name: string, words: Words): string {
-  const labels: Record<
-    Exclude<FieldName, StageField | 'entryNumber' | 'separateFrom' | 'bagMl'>,
-    string
-  > = words.fields;
+  const labels: Record<Exclude<FieldName, StageField>, string> = words.fields;
   const shared = STAGE_FIELD.exec(name)?.[0].toLowerCase();
   return describeCode(labels, shared ?? name, words);
 }

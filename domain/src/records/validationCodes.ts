@@ -12,6 +12,8 @@ export type SimpleValidationCode =
   | 'birth_not_recorded'
   | 'births_out_of_order'
   | 'stillborn_with_apgar'
+  | 'fewer_fetuses_than_recorded'
+  | 'time_before_decision'
   | 'time_ahead'
   | 'time_before_admission'
   | 'time_after_first_entry'

@@ -88,6 +88,9 @@ export const commonWords = {
     join_code_invalid: 'The join code has 6 letters and digits',
     systolic_not_above_diastolic: 'Systolic must exceed diastolic',
     births_exceed_pregnancies: 'Too few for P and A: count this pregnancy too',
+    fewer_fetuses_than_recorded:
+      'More babies have a heart rate or a birth. Delete those entries first',
+    time_before_decision: 'She cannot leave before the referral is decided',
     time_ahead: 'That time has not come yet',
     time_before_admission: 'That is before her admission',
     time_after_first_entry: 'She has an entry from before that time',

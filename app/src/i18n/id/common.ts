@@ -92,6 +92,8 @@ export const commonWords: typeof english = {
     join_code_invalid: 'Kode gabung terdiri dari 6 huruf dan angka',
     systolic_not_above_diastolic: 'Sistolik harus lebih tinggi dari diastolik',
     births_exceed_pregnancies: 'Terlalu kecil untuk P dan A: hitung juga kehamilan ini',
+    fewer_fetuses_than_recorded: 'Ada DJJ atau kelahiran untuk bayi lain. Hapus data itu dahulu',
+    time_before_decision: 'Ibu tidak mungkin berangkat sebelum keputusan rujuk',
     time_ahead: 'Waktu itu belum tiba',
     time_before_admission: 'Waktu itu sebelum ibu masuk',
     time_after_first_entry: 'Sudah ada catatan sebelum waktu itu',

@@ -122,7 +122,7 @@ test('a new role takes effect at the next sync', async ({ clinic }) => {
   const sari = await clinic.phoneOf(clinic.sari);
   await sari.openTab('Settings');
 
-  await sari.tap('Members', /^Dewi/, 'Make coordinator');
+  await sari.tap('Members', /^Dewi/, 'Make coordinator', 'Change role');
 
   await expect(dewi.button('Members')).toBeVisible();
 });

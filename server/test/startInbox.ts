@@ -4,6 +4,8 @@ import { SMTPServer } from 'smtp-server';
 
 export interface Inbox {
   url: string;
+  /** Set it to make the server refuse mail, never greet, or take a mail and never say so. */
+  fault?: 'refuses' | 'never greets' | 'never confirms';
   /** The sign-in code in the last mail to that address. */
   codeFor(email: string): string;
   close(): Promise<void>;
@@ -19,15 +21,23 @@ export async function startInbox(): Promise<Inbox> {
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    closeTimeout: 100,
+    onConnect(_session, greet) {
+      if (inbox.fault !== 'never greets') {
+        greet(inbox.fault === 'refuses' ? new Error('Out of service') : undefined);
+      }
+    },
     async onData(stream, { envelope }, accept) {
       const mail = await text(stream);
       envelope.rcptTo.forEach(({ address }) => lastMail.set(address, mail));
-      accept();
+      if (inbox.fault !== 'never confirms') {
+        accept();
+      }
     },
   });
   await new Promise<void>((resolve) => smtp.listen(0, '127.0.0.1', resolve));
 
-  return {
+  const inbox: Inbox = {
     url: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
     codeFor(email) {
       const code = codeIn(lastMail.get(email) ?? '');
@@ -38,4 +48,5 @@ export async function startInbox(): Promise<Inbox> {
     },
     close: () => new Promise((resolve) => smtp.close(resolve)),
   };
+  return inbox;
 }

@@ -7,7 +7,7 @@ export type Signatory = Pick<Member, 'name' | 'regNumber'>;
 export interface DocumentData {
   labour: Labour;
   assessment: Assessment;
-  facility: Pick<Facility, 'name'>;
+  facility: Pick<Facility, 'name' | 'address' | 'phone'>;
   /** Who is writing it. */
   midwife: Signatory;
   /** Who recorded the birth, or else the midwife. */

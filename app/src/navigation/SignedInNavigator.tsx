@@ -12,6 +12,9 @@ import { PartographScreen } from '@screens/partograph/PartographScreen';
 import { ReferralScreen } from '@screens/referral/ReferralScreen';
 import { ReportCasesScreen } from '@screens/report/ReportCasesScreen';
 import { ReportScreen } from '@screens/report/ReportScreen';
+import { FacilityScreen } from '@screens/settings/FacilityScreen';
+import { LeaveFacilityScreen } from '@screens/settings/LeaveFacilityScreen';
+import { ProfileScreen } from '@screens/settings/ProfileScreen';
 import { SignInScreen } from '@screens/signIn/SignInScreen';
 import { SyncStatusScreen } from '@screens/sync/SyncStatusScreen';
 import { WarningsScreen } from '@screens/warnings/WarningsScreen';
@@ -35,6 +38,7 @@ const CASE_SCREENS = (
 
 const COORDINATOR_SCREENS = (
   <>
+    <Stack.Screen name="Facility" component={FacilityScreen} />
     <Stack.Screen name="Members" component={MembersScreen} />
     <Stack.Screen name="Report" component={ReportScreen} />
     <Stack.Screen name="ReportCases" component={ReportCasesScreen} />
@@ -49,6 +53,8 @@ export function SignedInNavigator() {
       <Stack.Screen name="NewCase" component={NewCaseScreen} />
       <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
       <Stack.Screen name="SignInAgain" component={SignInScreen} />
+      <Stack.Screen name="Profile" component={ProfileScreen} />
+      <Stack.Screen name="LeaveFacility" component={LeaveFacilityScreen} />
       {CASE_SCREENS}
       {me.role === 'coordinator' && COORDINATOR_SCREENS}
     </Stack.Navigator>

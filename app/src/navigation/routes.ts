@@ -7,6 +7,9 @@ export type Routes = Record<CaseRoute, { caseId: string }> & {
   Birth: { caseId: string; fetus: number };
   SyncStatus: undefined;
   SignInAgain: undefined;
+  Profile: undefined;
+  LeaveFacility: undefined;
+  Facility: undefined;
   Members: undefined;
   Report: undefined;
   ReportCases: { month: string; tag: string; label: string };

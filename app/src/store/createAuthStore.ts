@@ -4,13 +4,16 @@ import { requestCode, revokeSession, verifyCode } from '@api/services/authApi';
 import { enrol, type Enrolment } from '@api/services/facilityApi';
 import type { AppServices } from '@clock/withTrueTime';
 import { countUnsent } from '@db/readOutbox';
+import { errorCodeOf } from '@errors/AppError';
 import type { ErrorLog } from '@errors/createErrorLog';
+import { readAwaitedCode, storeAwaitedCode, type AwaitedCode } from '@session/awaitedCode';
 import {
   readCredentials,
   removeCredentials,
   storeCredentials,
   type Credentials,
 } from '@session/credentials';
+import { leaveFacility } from '@session/leaveFacility';
 import { openSession, type Session } from '@session/openSession';
 import { createQueue } from '@utils/createQueue';
 
@@ -21,12 +24,19 @@ export interface AuthState {
   session?: Session;
   /** The last session ended because a coordinator removed the user. */
   wasRemoved?: boolean;
+  /** Set while the sign-in screen asks for the code. */
+  awaitedCode?: AwaitedCode;
   resume(): Promise<void>;
   requestCode(email: string): Promise<void>;
+  /** For a code that she already has. No new one is sent. */
+  awaitCode(email: string): Promise<void>;
+  stopAwaitingCode(): Promise<void>;
   signIn(email: string, code: string): Promise<void>;
   enrol(enrolment: Enrolment): Promise<void>;
   /** Deletes the user's database, unless it has unsent writes: then it stays until her next sign-in. */
   signOut(): Promise<void>;
+  /** Also signs her out, since a session belongs to one membership for good. */
+  leaveFacility(): Promise<void>;
 }
 
 export function createAuthStore(services: AppServices, errorLog: ErrorLog): StoreApi<AuthState> {
@@ -56,6 +66,11 @@ export function createAuthStore(services: AppServices, errorLog: ErrorLog): Stor
       });
     }
 
+    function setAwaitedCode(awaitedCode: AwaitedCode | undefined): Promise<void> {
+      set({ awaitedCode });
+      return storeAwaitedCode(keystore, awaitedCode);
+    }
+
     async function switchTo(credentials: Credentials): Promise<void> {
       await storeCredentials(keystore, credentials);
       await get().session?.close();
@@ -83,13 +98,27 @@ export function createAuthStore(services: AppServices, errorLog: ErrorLog): Stor
       resume: () =>
         enqueue(async () => {
           if (!get().credentials) {
+            set({ awaitedCode: await readAwaitedCode(keystore, services.now()) });
             await activate(await readCredentials(keystore));
           }
         }),
-      requestCode: (email) => requestCode(publicClient, email),
+      async requestCode(email) {
+        try {
+          await requestCode(publicClient, email);
+        } catch (error) {
+          if (errorCodeOf(error) === 'mail_slow') {
+            await get().awaitCode(email);
+          }
+          throw error;
+        }
+        await setAwaitedCode({ email, askedAt: services.now(), isSent: true });
+      },
+      awaitCode: (email) => setAwaitedCode({ email, askedAt: services.now(), isSent: false }),
+      stopAwaitingCode: () => setAwaitedCode(undefined),
       async signIn(email, code) {
         const reply = await verifyCode(publicClient, email, code);
         await enqueue(() => switchTo({ ...reply, email }));
+        await setAwaitedCode(undefined);
       },
       async enrol(enrolment) {
         const { credentials } = get();
@@ -99,6 +128,14 @@ export function createAuthStore(services: AppServices, errorLog: ErrorLog): Stor
         }
       },
       signOut: () => enqueue(() => signOut({ wasRemoved: false })),
+      leaveFacility: () =>
+        enqueue(async () => {
+          const { session } = get();
+          if (session) {
+            await leaveFacility(session);
+            await signOut({ wasRemoved: false });
+          }
+        }),
     };
   });
 }

@@ -18,15 +18,15 @@ const LOCAL_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 /** In milliseconds. `answer` bounds the whole wait, well within the 20 s that a phone waits. */
 const TIME_OUTS = { connection: 5_000, greeting: 8_000, answer: 10_000, silence: 20_000 };
 
-export function smtpMailer(url: string, from: string, timeOuts = TIME_OUTS): Mailer {
+export function smtpMailer(url: string, from: string): Mailer {
   const transport = createTransport(
     {
       url,
       requireTLS: !LOCAL_HOSTS.includes(new URL(url).hostname),
-      dnsTimeout: timeOuts.connection,
-      connectionTimeout: timeOuts.connection,
-      greetingTimeout: timeOuts.greeting,
-      socketTimeout: timeOuts.silence,
+      dnsTimeout: TIME_OUTS.connection,
+      connectionTimeout: TIME_OUTS.connection,
+      greetingTimeout: TIME_OUTS.greeting,
+      socketTimeout: TIME_OUTS.silence,
     },
     { from },
   );
@@ -35,7 +35,7 @@ export function smtpMailer(url: string, from: string, timeOuts = TIME_OUTS): Mai
       new Promise((resolve, reject) => {
         const timer = setTimeout(
           () => reject(new SlowMailError('The mail server is slow')),
-          timeOuts.answer,
+          TIME_OUTS.answer,
         );
         transport
           .sendMail(mail)

@@ -131,6 +131,7 @@ describe('a removed member', () => {
       name: 'Dewi',
       role: 'midwife',
       removed: true,
+      newTo: [sari.user.id],
     });
   });
 

@@ -4,14 +4,17 @@ import {
   membersReplySchema,
   reportSchema,
   type CreateFacilityRequest,
+  type FacilityDetails,
+  type JoinCodeReply,
   type JoinFacilityRequest,
   type MembershipReply,
   type MembersReply,
+  type Profile,
   type Report,
   type Role,
 } from '@lahira/domain';
-import { expectNoContent, parseReply, type ApiClient } from '../client';
 import { errorCodeOf } from '@errors/AppError';
+import { expectNoContent, parseReply, type ApiClient } from '../client';
 
 export type Enrolment = CreateFacilityRequest | JoinFacilityRequest;
 
@@ -34,7 +37,7 @@ export function fetchMembers(client: ApiClient): Promise<MembersReply> {
   return parseReply(membersReplySchema, client.get('/facility/members'));
 }
 
-export function replaceJoinCode(client: ApiClient): Promise<{ joinCode: string }> {
+export function replaceJoinCode(client: ApiClient): Promise<JoinCodeReply> {
   return parseReply(joinCodeReplySchema, client.post('/facility/join-code', {}));
 }
 
@@ -44,6 +47,29 @@ export function changeRole(client: ApiClient, memberId: string, role: Role): Pro
 
 export function removeMember(client: ApiClient, memberId: string): Promise<void> {
   return expectNoContent(client.delete(`/facility/members/${memberId}`));
+}
+
+export function dismissJoinNotice(client: ApiClient, memberId: string): Promise<void> {
+  return expectNoContent(client.delete(`/facility/members/${memberId}/notice`));
+}
+
+export function changeProfile(client: ApiClient, profile: Profile): Promise<void> {
+  return expectNoContent(client.put('/facility/profile', profile));
+}
+
+export function changeFacility(client: ApiClient, details: FacilityDetails): Promise<void> {
+  return expectNoContent(client.put('/facility', details));
+}
+
+export async function endMembership(client: ApiClient): Promise<void> {
+  try {
+    await expectNoContent(client.post('/facility/leave', {}));
+  } catch (error) {
+    // She is no longer a member if an earlier try went through, and its reply was lost.
+    if (errorCodeOf(error) !== 'member_removed') {
+      throw error;
+    }
+  }
 }
 
 export function fetchReport(client: ApiClient, month: string): Promise<Report> {

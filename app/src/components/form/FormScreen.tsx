@@ -1,18 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { useLeaveGuard } from './useLeaveGuard';
 import { useLocale } from '@hooks/useLocale';
 import { useSubmit } from '@hooks/useSubmit';
 import { Button } from '../ui/Button';
 import { Header } from '../ui/Header';
 import { Screen } from '../ui/Screen';
+import { useLeaveGuard } from './useLeaveGuard';
 
 interface Props<FormValues extends FieldValues, Checked> extends PropsWithChildren {
   form: UseFormReturn<FormValues, unknown, Checked>;
   title: string;
   subtitle?: string;
   submitLabel?: string;
+  /** The save waits for the network, so the button shows its progress. */
+  savesToServer?: boolean;
   /** A last question before saving. False keeps her on the form. */
   confirm?(values: Checked): Promise<boolean>;
   onSave(values: Checked): Promise<unknown>;
@@ -25,6 +27,7 @@ export function FormScreen<FormValues extends FieldValues, Checked>({
   title,
   subtitle,
   submitLabel,
+  savesToServer = false,
   confirm,
   onSave,
   onSaved,
@@ -49,7 +52,14 @@ export function FormScreen<FormValues extends FieldValues, Checked>({
     <FormProvider {...form}>
       <Screen
         header={<Header title={title} subtitle={subtitle} />}
-        footer={<Button grow label={submitLabel ?? words.common.save} onPress={submit.run} />}>
+        footer={
+          <Button
+            grow
+            label={submitLabel ?? words.common.save}
+            loading={savesToServer && submit.isRunning}
+            onPress={submit.run}
+          />
+        }>
         {children}
       </Screen>
     </FormProvider>

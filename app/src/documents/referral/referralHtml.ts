@@ -22,7 +22,12 @@ export function referralHtml(documentData: DocumentData, paper: PaperSize): stri
   const letter = [
     titleHtml(
       words.referral.title,
-      `${facility.name} · ${format.dateTime(now)} ${ZONES[timeZone].label}`,
+      joinParts([
+        facility.name,
+        facility.address,
+        facility.phone,
+        `${format.dateTime(now)} ${ZONES[timeZone].label}`,
+      ]),
     ),
     factsHtml({ ...referral, facts: [...referral.facts, checklist] }),
     ...filled(Object.values(rest)).map(factsHtml),

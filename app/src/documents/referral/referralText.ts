@@ -34,7 +34,8 @@ export function referralText(documentData: DocumentData): string {
   ]).map(({ title, facts }) =>
     [title.toUpperCase(), ...facts.map(({ label, value }) => `${label}: ${value}`)].join('\n'),
   );
-  return [...paragraphs, joinParts([midwife.name, midwife.regNumber, facility.name], ', ')].join(
-    '\n\n',
-  );
+  return [
+    ...paragraphs,
+    joinParts([midwife.name, midwife.regNumber, facility.name, facility.phone], ', '),
+  ].join('\n\n');
 }

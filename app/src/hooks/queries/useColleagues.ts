@@ -14,6 +14,13 @@ export function useColleagues() {
     queryFn: () => readMembers(db),
   });
   const find = (userId: string) => [...data, user].find(({ id }) => id === userId);
-  const me: User = { ...user, ...find(user.id) };
-  return { me, find, nameOf: (userId: string) => find(userId)?.name ?? words.common.unknownPerson };
+  // A number that she has since cleared must not come back from her sign-in.
+  const me: User = { ...user, regNumber: undefined, ...find(user.id) };
+  const newcomers = data.filter(({ newTo }) => newTo?.includes(user.id));
+  return {
+    me,
+    newcomers,
+    find,
+    nameOf: (userId: string) => find(userId)?.name ?? words.common.unknownPerson,
+  };
 }

@@ -6,6 +6,9 @@ export const accountWords = {
     sendCode: 'Send code',
     code: 'Code',
     codeHint: (email: string) => `We sent a code to ${email}. It works for 10 minutes.`,
+    unconfirmedHint: (email: string) =>
+      `Mail can be slow. If a code reaches ${email}, enter it here. It works for 10 minutes.`,
+    haveCode: 'I already have a code',
     submit: 'Sign in',
     checkMail: 'Check your e-mail',
     sendAgain: 'Send a new code',
@@ -42,6 +45,21 @@ export const accountWords = {
     signOutUnsent: (count: number) =>
       `Entries not sent yet: ${count}. They stay on this phone, for you alone, and go when you next sign in. Reminders will stop.`,
   },
+  membership: {
+    profile: 'Your details',
+    profileHint: 'Your earlier entries will show the new name too. Saving needs a signal.',
+    facility: 'Facility details',
+    address: 'Address',
+    phone: 'Phone number',
+    facilityHint:
+      'These appear on every phone and on documents. A new time zone changes how all times are shown, earlier ones too. Saving needs a signal.',
+    leave: 'Leave facility',
+    leaveMessage:
+      'Its records will be erased from your phones, and reminders will stop. Your entries stay with the facility under your name.',
+    leaveHint:
+      'This phone sends its entries first. If you use another phone too, sync that one before you leave. Afterwards, sign in again to join or create a facility.',
+    leaveNow: 'Leave',
+  },
   about: {
     title: 'About Lahira',
     version: (version: string) => `Version ${version}`,
@@ -69,6 +87,7 @@ export const accountWords = {
     title: 'Members',
     joinCode: 'Join code',
     joinHint: 'Anyone with this code can join and see the records.',
+    worksUntil: (when: string) => `It works until ${when}.`,
     share: 'Share',
     invitation: (facility: string, code: string) =>
       `Join ${facility} in Lahira with the code ${code}`,
@@ -76,7 +95,18 @@ export const accountWords = {
     newCodeMessage: 'The present code will stop working. Members stay.',
     you: (name: string) => `${name} (you)`,
     appoint: 'Make coordinator',
+    appointMessage: (name: string) =>
+      `${name} will be able to see reports, edit the facility, and invite or remove any member.`,
     demote: 'Make midwife',
+    demoteMessage: (name: string) =>
+      `${name} will no longer see reports or manage members. Only a coordinator can undo this.`,
+    changeRole: 'Change role',
+    joined: (date: string) => `Joined ${date}`,
+    joinNotice: (name: string) => `${name} has joined and can see every record.`,
+    joinedAndGone: (name: string) =>
+      `${name} joined and could see every record, but is no longer a member.`,
+    checkMember: 'See who',
+    dismissNotice: 'Dismiss notice',
     remove: 'Remove from facility',
     removeNow: 'Remove',
     removeMessage: (name: string) =>

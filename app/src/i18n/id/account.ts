@@ -8,6 +8,9 @@ export const accountWords: typeof english = {
     sendCode: 'Kirim kode',
     code: 'Kode',
     codeHint: (email: string) => `Kode sudah dikirim ke ${email} dan berlaku 10 menit.`,
+    unconfirmedHint: (email: string) =>
+      `E-mail bisa terlambat. Jika kode sampai di ${email}, isi di sini. Kode berlaku 10 menit.`,
+    haveCode: 'Saya sudah punya kode',
     submit: 'Masuk',
     checkMail: 'Periksa e-mail Anda',
     sendAgain: 'Kirim kode baru',
@@ -44,6 +47,21 @@ export const accountWords: typeof english = {
     signOutUnsent: (count: number) =>
       `${count} catatan belum terkirim. Catatan itu tetap di ponsel ini, hanya untuk Anda, dan dikirim saat Anda masuk lagi. Pengingat berhenti.`,
   },
+  membership: {
+    profile: 'Data Anda',
+    profileHint: 'Catatan Anda sebelumnya juga akan memakai nama baru. Menyimpan perlu sinyal.',
+    facility: 'Data fasilitas',
+    address: 'Alamat',
+    phone: 'Nomor telepon',
+    facilityHint:
+      'Data ini tampil di semua ponsel dan dokumen. Zona waktu baru mengubah tampilan semua jam, termasuk yang lalu. Menyimpan perlu sinyal.',
+    leave: 'Tinggalkan fasilitas',
+    leaveMessage:
+      'Datanya akan dihapus dari ponsel Anda dan pengingat berhenti. Catatan Anda tetap ada di fasilitas atas nama Anda.',
+    leaveHint:
+      'Ponsel ini mengirim catatannya dahulu. Jika Anda juga memakai ponsel lain, sinkronkan ponsel itu lebih dulu. Setelah itu, masuk lagi untuk bergabung atau membuat fasilitas.',
+    leaveNow: 'Tinggalkan',
+  },
   about: {
     title: 'Tentang Lahira',
     version: (version: string) => `Versi ${version}`,
@@ -71,6 +89,7 @@ export const accountWords: typeof english = {
     title: 'Anggota',
     joinCode: 'Kode gabung',
     joinHint: 'Siapa pun yang punya kode ini dapat bergabung dan melihat data.',
+    worksUntil: (when: string) => `Berlaku sampai ${when}.`,
     share: 'Bagikan',
     invitation: (facility: string, code: string) =>
       `Gabung ke ${facility} di Lahira dengan kode ${code}`,
@@ -78,7 +97,18 @@ export const accountWords: typeof english = {
     newCodeMessage: 'Kode yang sekarang tidak berlaku lagi. Anggota tidak berubah.',
     you: (name: string) => `${name} (Anda)`,
     appoint: 'Jadikan koordinator',
+    appointMessage: (name: string) =>
+      `${name} akan dapat melihat laporan, mengubah data fasilitas, serta mengundang atau mengeluarkan anggota.`,
     demote: 'Jadikan bidan',
+    demoteMessage: (name: string) =>
+      `${name} tidak lagi dapat melihat laporan atau mengelola anggota. Hanya koordinator yang dapat membatalkannya.`,
+    changeRole: 'Ubah peran',
+    joined: (date: string) => `Bergabung ${date}`,
+    joinNotice: (name: string) => `${name} telah bergabung dan dapat melihat semua data.`,
+    joinedAndGone: (name: string) =>
+      `${name} sempat bergabung dan dapat melihat semua data, tetapi kini bukan anggota.`,
+    checkMember: 'Lihat siapa',
+    dismissNotice: 'Tutup pesan',
     remove: 'Keluarkan dari fasilitas',
     removeNow: 'Keluarkan',
     removeMessage: (name: string) =>

@@ -12,6 +12,7 @@ import { useFacility } from '@hooks/useFacility';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
 import { layout } from '@theme/layout';
+import { JoinNotices } from '../members/JoinNotices';
 import { CaseCard } from './CaseCard';
 import { mostUrgentFirst } from './caseOrder';
 import { useStableOrder } from './useStableOrder';
@@ -62,6 +63,8 @@ export function CaseListScreen() {
             keyExtractor={(labour) => labour.case.id}
             renderItem={({ item }) => <CaseCard labour={item} />}
             ListEmptyComponent={<EmptyMessage icon="labours" message={words.empty} />}
+            // Below the labours, so that a notice never pushes an urgent one off the screen.
+            ListFooterComponent={JoinNotices}
             contentContainerStyle={[layout.column, layout.page]}
           />
         )}

@@ -3,20 +3,25 @@ import { Button } from '@components/ui/Button';
 import { Card } from '@components/ui/Card';
 import { Text } from '@components/ui/Text';
 import { useDialogs } from '@components/ui/useDialogs';
-import { useMemberChanges } from '@hooks/queries/useMembers';
+import { useFetchJoinCode, useMemberChanges } from '@hooks/queries/useMembers';
 import { useAction } from '@hooks/useAction';
 import { useFacility } from '@hooks/useFacility';
 import { useLocale } from '@hooks/useLocale';
 import { useShare } from '@hooks/useShare';
 import { layout } from '@theme/layout';
 
-export function JoinCodeCard({ joinCode }: { joinCode: string }) {
+export function JoinCodeCard({ joinCode, expiresAt }: { joinCode: string; expiresAt: string }) {
   const { members: words } = useLocale().words;
+  const { format } = useLocale();
+  const fetchJoinCode = useFetchJoinCode();
   const facility = useFacility();
   const { replaceJoinCode } = useMemberChanges();
   const dialogs = useDialogs();
   const share = useShare();
-  const invite = useAction(() => share.text(words.invitation(facility.name, joinCode)));
+  // A colleague may have replaced the code since this phone's last sync.
+  const invite = useAction(async () =>
+    share.text(words.invitation(facility.name, await fetchJoinCode())),
+  );
 
   async function replace(): Promise<void> {
     const isConfirmed = await dialogs.confirm({
@@ -42,7 +47,7 @@ export function JoinCodeCard({ joinCode }: { joinCode: string }) {
         {joinCode}
       </Text>
       <Text variant="small" color="textSecondary">
-        {words.joinHint}
+        {words.joinHint} {words.worksUntil(format.dateTime(Date.parse(expiresAt)))}
       </Text>
       <View style={layout.wrap}>
         <Button grow variant="neutral" icon="sync" label={words.newCode} onPress={replace} />

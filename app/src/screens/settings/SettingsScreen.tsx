@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { LanguageChoices } from '@components/LanguageChoices';
+import { Button } from '@components/ui/Button';
 import { Card } from '@components/ui/Card';
 import { ChoiceGroup } from '@components/ui/ChoiceGroup';
 import { TopHeader } from '@components/ui/Header';
@@ -38,6 +39,7 @@ export function SettingsScreen() {
           icon="round"
           title={me.name}
           detail={joinParts([describeCode(words.codes, me.role, words), facility.name])}
+          onPress={() => navigate('Profile')}
         />
         <ListRow
           icon="sync"
@@ -52,6 +54,11 @@ export function SettingsScreen() {
               icon="members"
               title={words.members.title}
               onPress={() => navigate('Members')}
+            />
+            <ListRow
+              icon="edit"
+              title={words.membership.facility}
+              onPress={() => navigate('Facility')}
             />
           </>
         )}
@@ -76,6 +83,12 @@ export function SettingsScreen() {
       </Card>
       <AboutCard />
       <SignOutButton />
+      <Button
+        size="sm"
+        variant="ghost"
+        label={words.membership.leave}
+        onPress={() => navigate('LeaveFacility')}
+      />
     </Screen>
   );
 }

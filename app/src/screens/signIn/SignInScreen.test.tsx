@@ -26,3 +26,12 @@ it('says when the address is not one', async () => {
 
   expect(await screen.findByText('This is not an e-mail address')).toBeVisible();
 });
+
+it('lets her enter a code that she already has', async () => {
+  await renderApp({ user: null });
+  await type({ 'E-mail address': 'sari@clinic.test' });
+
+  await tap('I already have a code');
+
+  expect(await screen.findByText(/If a code reaches sari@clinic.test/)).toBeVisible();
+});

@@ -1,5 +1,4 @@
 import { codeRequestSchema, verifyRequestSchema } from '@lahira/domain';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TextField } from '@components/form/TextField';
 import { useRecordForm } from '@components/form/useRecordForm';
@@ -9,24 +8,27 @@ import { Header, TopHeader } from '@components/ui/Header';
 import { Notice } from '@components/ui/Notice';
 import { Text } from '@components/ui/Text';
 import { useAction } from '@hooks/useAction';
+import { useAuth } from '@hooks/useAuth';
 import { useLocale } from '@hooks/useLocale';
 import { useOverlays } from '@hooks/useOverlays';
-import { useAuth } from '@hooks/useAuth';
+import { useSubmit } from '@hooks/useSubmit';
+import type { AwaitedCode } from '@session/awaitedCode';
 import { space } from '@theme/metrics';
 import { Logo } from './Logo';
 import { StepScreen } from './StepScreen';
 
-function EmailStep({ onSent }: { onSent(email: string): void }) {
+function EmailStep() {
   const { words } = useLocale();
-  const { credentials, wasRemoved, requestCode } = useAuth();
+  const { credentials, wasRemoved, requestCode, awaitCode } = useAuth();
   const form = useRecordForm(codeRequestSchema, credentials);
+  const enterCode = useSubmit(form, ({ email }) => awaitCode(email));
 
   return (
     <StepScreen
       form={form}
       header={credentials && <Header title={words.signIn.again} />}
       submitLabel={words.signIn.sendCode}
-      onSubmit={({ email }) => requestCode(email).then(() => onSent(email))}>
+      onSubmit={({ email }) => requestCode(email)}>
       <View style={styles.welcome}>
         <Logo />
         <Text variant="title" role="heading">
@@ -48,13 +50,15 @@ function EmailStep({ onSent }: { onSent(email: string): void }) {
       <Text variant="small" color="textSecondary">
         {words.signIn.emailHint}
       </Text>
+      <Button size="sm" variant="ghost" label={words.signIn.haveCode} onPress={enterCode.run} />
     </StepScreen>
   );
 }
 
-function CodeStep({ email, onOtherEmail }: { email: string; onOtherEmail(): void }) {
+function CodeStep({ email, isSent }: AwaitedCode) {
   const { signIn: words } = useLocale().words;
-  const { signIn, requestCode } = useAuth();
+  const { signIn, requestCode, stopAwaitingCode } = useAuth();
+  const changeEmail = useAction(stopAwaitingCode);
   const { showToast } = useOverlays();
   const form = useRecordForm(verifyRequestSchema, { email });
   const sendAgain = useAction(() => requestCode(email).then(() => showToast(words.codeSent)));
@@ -65,7 +69,9 @@ function CodeStep({ email, onOtherEmail }: { email: string; onOtherEmail(): void
       header={<TopHeader title={words.checkMail} />}
       submitLabel={words.submit}
       onSubmit={({ code }) => signIn(email, code)}>
-      <Text color="textSecondary">{words.codeHint(email)}</Text>
+      <Text color="textSecondary">
+        {isSent ? words.codeHint(email) : words.unconfirmedHint(email)}
+      </Text>
       <TextField
         autoFocus
         name="code"
@@ -81,19 +87,15 @@ function CodeStep({ email, onOtherEmail }: { email: string; onOtherEmail(): void
           loading={sendAgain.isRunning}
           onPress={sendAgain.run}
         />
-        <Button size="sm" variant="ghost" label={words.otherEmail} onPress={onOtherEmail} />
+        <Button size="sm" variant="ghost" label={words.otherEmail} onPress={changeEmail.run} />
       </View>
     </StepScreen>
   );
 }
 
 export function SignInScreen() {
-  const [email, setEmail] = useState<string>();
-  return email ? (
-    <CodeStep email={email} onOtherEmail={() => setEmail(undefined)} />
-  ) : (
-    <EmailStep onSent={setEmail} />
-  );
+  const { awaitedCode } = useAuth();
+  return awaitedCode ? <CodeStep {...awaitedCode} /> : <EmailStep />;
 }
 
 const styles = StyleSheet.create({

@@ -145,14 +145,14 @@ describe('with 40 cases', () => {
   });
 });
 
-describe('on a phone whose clock turns out to be two hours slow', () => {
+describe('on a phone whose clock turns out to be wrong', () => {
   it("sets the alarm by the phone's clock", async () => {
-    now = at('08:00');
+    now = at('13:00');
     appClock.answer(at('10:00'));
 
-    await planAt('08:00', upToDate);
+    await planAt('13:00', upToDate);
 
-    expect(ringsUntil('09:00')).toEqual(['fhr 08:35']);
+    expect(ringsUntil('14:00')).toEqual(['fhr 13:35']);
   });
 
   it('rings at once for an alarm that the slow clock had not reached', async () => {

@@ -35,6 +35,7 @@ const ERRORS_BY_ROUTE: Record<string, ErrorCode[]> = {
   'GET /sync/wait': [...MEMBER, 'invalid_request'],
   'GET /cases/:id/audit': [...MEMBER, 'invalid_request', 'not_found'],
   'GET /diagnoses': [...MEMBER, 'invalid_request'],
+  'GET /time': [],
   'GET /health': [],
 };
 

@@ -1,0 +1,158 @@
+import { acknowledgedFindings, birthId, HOUR, MINUTE, toIso } from '@lahira/domain';
+import { iso } from '@lahira/domain/test/labours';
+import { confirmMovedTimes } from '@session/confirmMovedTimes';
+import { syncInTurn } from './twoPhones';
+import { clockOf, wardAtEight } from './wrongClock';
+
+const ward = wardAtEight();
+
+async function seenByDewi(caseId = ward.caseId) {
+  await syncInTurn(ward.sari, ward.dewi);
+  return ward.dewi.labour(caseId);
+}
+const timesSeenByDewi = async () =>
+  (await seenByDewi()).observations.map(({ takenAt }) => clockOf(takenAt)).sort();
+const observeAt = (takenAt) =>
+  ward.sari.save(ward.caseId, {
+    entity: 'observation',
+    fields: { type: 'fhr', valueNum: 140, takenAt },
+  });
+
+describe('after a reboot at 10:00 with no signal and a clock three hours fast, a sync', () => {
+  beforeEach(async () => {
+    ward.setTime('10:00:20');
+    await ward.sari.reboot(3 * HOUR);
+  });
+
+  it.each([
+    ['medication', 'givenAt', { kind: 'other', name: 'RL' }, (labour) => labour.medications[0]],
+    ['note', 'notedAt', { text: 'Miring kiri' }, (labour) => labour.notes[0]],
+    ['deliveryNotes', 'placentaAt', {}, (labour) => labour.deliveryNotes],
+    ['referral', 'decidedAt', {}, (labour) => labour.referral],
+  ])('moves %s.%s', async (entity, field, fields, recordIn) => {
+    await ward.stamp(ward.sari, entity, field, fields);
+
+    expect(clockOf(recordIn(await seenByDewi())[field])).toBe('10:00');
+  });
+
+  it('moves a birth', async () => {
+    const { sari, caseId } = ward;
+    const fields = { birthAt: toIso(sari.services.now()) };
+    await sari.save(caseId, { entity: 'birth', id: birthId(caseId, 1), fields });
+
+    expect(clockOf((await seenByDewi()).births[0].birthAt)).toBe('10:00');
+  });
+
+  it('moves an admission', async () => {
+    const { id } = await ward.sari.admit();
+
+    expect(clockOf((await seenByDewi(id)).case.admittedAt)).toBe('10:00');
+  });
+
+  it('moves a closing', async () => {
+    await ward.sari.closeCase(ward.caseId);
+
+    expect(clockOf((await seenByDewi()).case.closedAt)).toBe('10:00');
+  });
+
+  it('moves "10 minutes ago"', async () => {
+    await observeAt(toIso(ward.sari.services.now() - 10 * MINUTE));
+
+    expect(await timesSeenByDewi()).toEqual(['09:50']);
+  });
+
+  it('leaves a time that she picked', async () => {
+    await observeAt(iso('09:30'));
+
+    expect(await timesSeenByDewi()).toEqual(['09:30']);
+  });
+
+  it('moves a reading once, though the reply is lost and the app restarts', async () => {
+    const { sari, caseId } = ward;
+    await sari.observe(caseId);
+    sari.link.inFlight = async () => Object.assign(sari.link, { signal: 'loses replies' });
+    await sari.sync();
+    sari.link.signal = 'good';
+    await sari.restart();
+
+    expect(await timesSeenByDewi()).toEqual(['10:00']);
+  });
+
+  it('moves a reading from before a second reboot', async () => {
+    await ward.sari.observe(ward.caseId);
+    ward.setTime('11:00');
+    await ward.sari.reboot();
+
+    expect(await timesSeenByDewi()).toEqual(['10:00']);
+  });
+
+  it('overrules a wrong answer from her', async () => {
+    await ward.sari.observe(ward.caseId);
+    ward.sari.services.clock.answer(Date.parse(iso('11:00')));
+
+    expect(await timesSeenByDewi()).toEqual(['10:00']);
+  });
+
+  it('keeps a warning acknowledged', async () => {
+    const { sari, dewi, caseId } = ward;
+    await sari.observe(caseId, 80);
+    const [warning] = (await ward.assessedOn(sari)).warnings;
+    await ward.stamp(sari, 'acknowledgement', 'acknowledgedAt', acknowledgedFindings(warning, []));
+
+    await syncInTurn(sari, dewi);
+
+    expect((await ward.assessedOn(dewi)).warnings).toMatchObject([
+      { state: 'acknowledged', acknowledgement: { acknowledgedAt: iso('10:00:20') } },
+    ]);
+  });
+
+  describe('that has moved a reading and a note', () => {
+    async function confirm(movesBack) {
+      const shown = await ward.movedOn(ward.sari);
+      await confirmMovedTimes(ward.sari.session(), shown, movesBack ? shown : []);
+    }
+
+    beforeEach(async () => {
+      await ward.sari.observe(ward.caseId);
+      await ward.stamp(ward.sari, 'note', 'notedAt', { text: 'Miring kiri' });
+      await ward.sari.sync();
+    });
+
+    it('still shows them after a restart', async () => {
+      await ward.sari.restart();
+
+      const move = { stampedAt: iso('13:00:20'), movedTo: iso('10:00:20') };
+      expect(await ward.movedOn(ward.sari)).toMatchObject([move, move]);
+    });
+
+    it('shows them no more once she has agreed', async () => {
+      await confirm(false);
+
+      expect(await ward.movedOn(ward.sari)).toEqual([]);
+    });
+
+    it("lets her keep the reading's old time", async () => {
+      await confirm(true);
+
+      expect(await timesSeenByDewi()).toEqual(['13:00']);
+    });
+
+    it("lets her keep the note's old time", async () => {
+      await confirm(true);
+
+      const standing = (await seenByDewi()).notes.filter(({ deleted }) => !deleted);
+      expect(standing).toMatchObject([{ text: 'Miring kiri', notedAt: iso('13:00:20') }]);
+    });
+  });
+});
+
+it('leaves an unsent reading from before the clock went wrong', async () => {
+  const { sari, caseId } = ward;
+  ward.setTime('12:00');
+  await sari.observe(caseId);
+  ward.setTime('13:00');
+  await sari.reboot(3 * HOUR);
+  await sari.observe(caseId);
+
+  expect(await timesSeenByDewi()).toEqual(['12:00', '13:00']);
+});

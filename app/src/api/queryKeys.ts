@@ -6,6 +6,7 @@ export const queryKeys = {
   lists: ['lists'] as const,
   openCaseIds: ['lists', 'openCaseIds'] as const,
   history: (filter: object) => ['lists', 'history', filter] as const,
+  caseNotices: ['lists', 'caseNotices'] as const,
   undecided: ['lists', 'undecided'] as const,
   movedEntries: ['lists', 'movedEntries'] as const,
   unknownRecords: ['lists', 'unknownRecords'] as const,

@@ -4,6 +4,7 @@ import { unknownData } from './migrations/002-unknownData';
 import { storedFindings } from './migrations/003-storedFindings';
 import { facilityTable } from './migrations/004-facilityTable';
 import { clockCorrections } from './migrations/005-clockCorrections';
+import { caseNotices } from './migrations/006-caseNotices';
 import { recheckUnknownRecords } from './records';
 
 /** Reads what it needs, and gives the statements to run. They run in one transaction. */
@@ -19,6 +20,7 @@ const MIGRATIONS: Migration[] = [
   storedFindings,
   facilityTable,
   clockCorrections,
+  caseNotices,
 ];
 
 export async function migrate(db: Database): Promise<void> {

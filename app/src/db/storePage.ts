@@ -1,6 +1,7 @@
 import { caseIdOf, type PullReply } from '@lahira/domain';
 import type { Database } from '@services/database';
 import { indexCase } from './caseIndex';
+import { noteEndedCases, noteLateEntries } from './caseNotices';
 import { storeFacility } from './facility';
 import { storeMember } from './members';
 import { markAnsweredAsSent, requeueEarlyWrites } from './outbox';
@@ -24,6 +25,11 @@ export async function storePage(db: Database, page: PullReply): Promise<string[]
 
   const statements = [
     ...records.map(({ entity, record }) => storeRecord(entity, record)),
+    ...noteEndedCases(page),
+    ...noteLateEntries(
+      records.map(({ record }) => record),
+      page.serverTime,
+    ),
     ...(page.cases ?? []).map(indexCase),
     ...(page.members ?? []).map(storeMember),
     ...(page.facility ? [storeFacility(page.facility)] : []),

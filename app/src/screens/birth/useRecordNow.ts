@@ -7,12 +7,14 @@ import { useLocale } from '@hooks/useLocale';
 import { useOverlays } from '@hooks/useOverlays';
 import { useServices } from '@hooks/useServices';
 import { useConfirmTime } from '../entry/useConfirmTime';
+import type { ConfirmOrder } from './useConfirmOrder';
 
 /** One tap records that something has just happened, when her hands are needed elsewhere. */
 export function useRecordNow(
   labour: LocalLabour,
   what: string,
   draftAt: (time: string) => Draft,
+  confirmOrder: ConfirmOrder = async () => [],
 ): () => void {
   const { format } = useLocale();
   const { now } = useServices();
@@ -22,8 +24,12 @@ export function useRecordNow(
 
   return useAction(async () => {
     const confirmed = await confirmTime(now());
-    if (confirmed) {
-      const saved = await save(draftAt(toIso(confirmed.time)), ...confirmed.drafts);
+    if (!confirmed) {
+      return;
+    }
+    const corrections = await confirmOrder(toIso(confirmed.time));
+    if (corrections) {
+      const saved = await save(draftAt(toIso(confirmed.time)), ...confirmed.drafts, ...corrections);
       guardAgainstDoubleTap();
       offerUndo(`${what} ${format.clock(confirmed.time)}`, saved);
     }

@@ -1,0 +1,54 @@
+import { babiesOf, minuteOf, type Labour } from '@lahira/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useDialogs } from '@components/ui/useDialogs';
+import type { Draft } from '@db/saveDrafts';
+import { useLocale } from '@hooks/useLocale';
+import { useOverlays } from '@hooks/useOverlays';
+import { describeCase } from '@text/describeCase';
+import { checkBirthOrder } from './birthOrder';
+
+/** Gives the corrections to save with a one-tap entry. Undefined means do not save. */
+export type ConfirmOrder = (time: string) => Promise<Draft[] | undefined>;
+
+export function useConfirmBirthOrder(labour: Labour, fetus: number): ConfirmOrder {
+  const { words, format } = useLocale();
+  const { navigate } = useNavigation();
+  const { showToast } = useOverlays();
+  const dialogs = useDialogs();
+  const notes = labour.deliveryNotes;
+
+  async function offerToClearPlacenta(placentaAt: string): Promise<Draft[] | undefined> {
+    const agrees = await dialogs.confirm({
+      title: words.earlyPlacenta.title,
+      subtitle: describeCase(labour.case, words),
+      message: words.earlyPlacenta.message(format.clock(placentaAt)),
+      yes: words.earlyPlacenta.recordBirth,
+    });
+    return agrees
+      ? [{ entity: 'deliveryNotes', before: notes, fields: { placentaAt: undefined } }]
+      : undefined;
+  }
+
+  return async (birthAt) => {
+    const problem = checkBirthOrder({ fetus, birthAt }, babiesOf(labour), notes?.placentaAt);
+    if (problem === 'births_out_of_order') {
+      showToast(words.validation[problem]);
+      navigate('Birth', { caseId: labour.case.id, fetus });
+      return undefined;
+    }
+    return problem && notes?.placentaAt ? offerToClearPlacenta(notes.placentaAt) : [];
+  };
+}
+
+export function useConfirmPlacentaOrder(labour: Labour): ConfirmOrder {
+  const { words } = useLocale();
+  const { showToast } = useOverlays();
+
+  return async (placentaAt) => {
+    if (babiesOf(labour).some(({ birthAt }) => minuteOf(birthAt) > minuteOf(placentaAt))) {
+      showToast(words.validation.time_before_birth);
+      return undefined;
+    }
+    return [];
+  };
+}

@@ -1,0 +1,113 @@
+import { DAY, isUnresolved, lastWriterOf, recordsOf, type Labour } from '@lahira/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { View } from 'react-native';
+import { Button } from '@components/ui/Button';
+import { Card } from '@components/ui/Card';
+import { Notice } from '@components/ui/Notice';
+import { Text } from '@components/ui/Text';
+import { warningAppearance } from '@components/warningAppearance';
+import type { LabourProps } from '@components/WithLabour';
+import { useSession } from '@context/SessionContext';
+import type { CaseNotice } from '@db/caseNotices';
+import { useLabour } from '@hooks/queries/useLabours';
+import { useAction } from '@hooks/useAction';
+import { useAssessment } from '@hooks/useAssessment';
+import { useColleagueEnding } from '@hooks/useColleagueEnding';
+import { useLocale } from '@hooks/useLocale';
+import { useNow } from '@hooks/useNow';
+import { describeBed } from '@text/describeCase';
+import { titleOfWarning } from '@text/describeWarning';
+import { layout } from '@theme/layout';
+import { joinParts } from '@utils/joinParts';
+import { lateWarningsOf } from '../warnings/lateWarningsOf';
+import { initialsOf } from './initialsOf';
+
+interface Props {
+  notice: CaseNotice;
+  onRemove(): Promise<void>;
+}
+
+function hasWorkedOn(labour: Labour, userId: string): boolean {
+  return labour.case.createdBy === userId || recordsOf(labour).map(lastWriterOf).includes(userId);
+}
+
+function LoadedCard({
+  labour,
+  notice: { caseId, kind, arrivedAt },
+  onRemove,
+}: Props & LabourProps) {
+  const { words } = useLocale();
+  const { endedCase } = words;
+  const { navigate } = useNavigation();
+  const { user } = useSession();
+  const now = useNow();
+  const ending = useColleagueEnding(labour);
+  const remove = useAction(onRemove);
+  const unresolved = useAssessment(labour).warnings.filter(isUnresolved);
+  const late = lateWarningsOf(labour, now);
+
+  const concernsHer =
+    ending !== undefined && (unresolved.length > 0 || hasWorkedOn(labour, user.id));
+  // A case has one card at a time, and a late warning comes first.
+  const isShown = late.length > 0 ? kind === 'late' : kind === 'ended' && concernsHer;
+
+  // One with nothing to say is kept for a day, since the rest of its case may be yet to arrive.
+  const isSpent = !isShown && now - Date.parse(arrivedAt) > DAY;
+  const removeSpent = useEffectEvent(() => remove.run());
+  useEffect(() => {
+    if (isSpent) {
+      removeSpent();
+    }
+  }, [isSpent]);
+
+  if (!isShown) {
+    return null;
+  }
+  const warnings = kind === 'late' ? late : unresolved;
+  const [worst] = warnings;
+  const titles = warnings.map((warning) => titleOfWarning(warning, words)).join('; ');
+
+  return (
+    <Card testID="case-notice">
+      <View>
+        <Text variant="heading" numberOfLines={1}>
+          {joinParts([initialsOf(labour.case.patientName), describeBed(labour.case, words)])}
+        </Text>
+        <Text variant="small" color="textSecondary" aria-live="polite">
+          {ending ?? words.entities.outcome}
+        </Text>
+      </View>
+      {worst && (
+        <Notice
+          {...warningAppearance(worst)}
+          message={kind === 'late' ? endedCase.lateWarning(titles) : endedCase.leftOpen(titles)}
+        />
+      )}
+      {kind === 'late' ? (
+        <Button
+          size="sm"
+          label={endedCase.seeWarning}
+          onPress={() => navigate('Warnings', { caseId })}
+        />
+      ) : (
+        <View style={layout.wrap}>
+          <Button
+            grow
+            size="sm"
+            variant="neutral"
+            label={endedCase.open}
+            onPress={() => navigate('Partograph', { caseId })}
+          />
+          <Button grow size="sm" variant="soft" label={endedCase.dismiss} onPress={remove.run} />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+/** Stands in for the card of a case that has left the list, if there is something to tell her. */
+export function CaseNoticeCard(props: Props) {
+  const { data: labour } = useLabour(props.notice.caseId);
+  return labour ? <LoadedCard {...props} labour={labour} /> : null;
+}

@@ -119,7 +119,7 @@ describe.each(SEEDS)('after the shift with seed %i', (seed) => {
       await Promise.all(
         labours
           .flatMap(({ deniedWrites }) => deniedWrites)
-          .map(({ write }) => dismissDenied(db, write.writeId)),
+          .map((denied) => dismissDenied(db, denied)),
       );
     }
 

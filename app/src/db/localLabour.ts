@@ -2,24 +2,21 @@ import {
   applyChanges,
   assembleLabour,
   caseIdOf,
+  changesOf,
   ENTITIES,
   storedWarningsIn,
   withoutDeleted,
   type CaseRow,
-  type Entity,
+  type Fields,
   type Labour,
   type StoredWarning,
   type SyncedRecord,
+  type Write,
 } from '@lahira/domain';
+import { withHerValues, type Conflict } from './conflicts';
 import type { QueuedWrite } from './readOutbox';
 
 export type SyncState = 'synced' | 'pending' | 'conflict' | 'denied';
-
-export interface Conflict {
-  entity: Entity;
-  mine: SyncedRecord;
-  theirs: SyncedRecord;
-}
 
 /** A labour as this phone shows it: the server's copies, with the queued writes applied. */
 export interface LocalLabour extends Labour {
@@ -36,22 +33,46 @@ type Rows = Map<string, CaseRow>;
 
 const keyOf = (entity: string, id: string) => `${entity} ${id}`;
 
+/** The record as the server will have it after the write. */
+function applyWrite(row: CaseRow | undefined, queued: QueuedWrite): CaseRow {
+  const { write, copy, state } = queued;
+  const { entity } = write;
+  const { merge } = ENTITIES[entity];
+  if (!row || (merge !== 'newest_field_wins' && merge !== 'user_chooses_field')) {
+    return { entity, record: copy };
+  }
+  if (state === 'conflict') {
+    return { ...row, record: withHerValues(row.record, queued) };
+  }
+  if (entity === 'birth' && row.record.deleted) {
+    return { entity, record: copy };
+  }
+  // A write queued by version 1 has no base.
+  const changes = changesOf({ base: { ...row.record }, ...write }, row.record);
+  return { ...row, record: applyChanges(row.record, changes) };
+}
+
+/** What the server will do to the case itself, which she must see meanwhile. */
+function caseChangesOf({ entity, fields }: Write): Fields {
+  if (entity === 'reopening') {
+    return { closedWarnings: null };
+  }
+  return fields.deleted === true ? {} : { deleted: false };
+}
+
 function applyWrites(server: Rows, writes: QueuedWrite[]): Labour | undefined {
   const rows = new Map(server);
-  for (const { write, copy } of writes) {
-    const { entity, id, fields } = write;
-    const row = rows.get(keyOf(entity, id));
-    if (row && ENTITIES[entity].merge === 'newest_field_wins') {
-      rows.set(keyOf(entity, id), { ...row, record: applyChanges(row.record, fields) });
-    } else {
-      rows.set(keyOf(entity, id), { entity, record: copy });
-    }
+  for (const queued of writes) {
+    const key = keyOf(queued.write.entity, queued.write.id);
+    rows.set(key, applyWrite(rows.get(key), queued));
 
-    // The server restores a deleted case that gets an entry, so it must stay on her list meanwhile.
-    const caseKey = keyOf('case', caseIdOf(copy));
+    const caseKey = keyOf('case', caseIdOf(queued.copy));
     const caseRow = rows.get(caseKey);
-    if (caseRow && entity !== 'case' && fields.deleted !== true) {
-      rows.set(caseKey, { ...caseRow, record: { ...caseRow.record, deleted: false } });
+    if (caseRow) {
+      rows.set(caseKey, {
+        ...caseRow,
+        record: applyChanges(caseRow.record, caseChangesOf(queued.write)),
+      });
     }
   }
   return assembleLabour([...rows.values()]);
@@ -66,7 +87,9 @@ export function toLocalLabour(
     server.get(keyOf(write.entity, write.id))?.record as SyncedRecord | undefined;
 
   // A denied edit shows the server's copy. A denied new entry has none, and stays in view.
-  const shown = queuedWrites.filter((queued) => queued.state !== 'denied' || !serverCopyOf(queued));
+  const staysInView = (denied: QueuedWrite) =>
+    !serverCopyOf(denied) && denied.write.entity !== 'reopening';
+  const shown = queuedWrites.filter((queued) => queued.state !== 'denied' || staysInView(queued));
   const labour = applyWrites(server, shown);
   if (!labour) {
     return undefined;
@@ -76,7 +99,9 @@ export function toLocalLabour(
   for (const queued of shown) {
     const theirs = serverCopyOf(queued);
     if (queued.state === 'conflict' && theirs) {
-      conflicts.set(queued.write.id, { entity: queued.write.entity, mine: queued.copy, theirs });
+      const { entity, id } = queued.write;
+      const mine = withHerValues(conflicts.get(id)?.mine ?? theirs, queued);
+      conflicts.set(id, { entity, mine, theirs });
     }
   }
   const withoutConflicts = shown.filter(({ state }) => state !== 'conflict');

@@ -5,8 +5,8 @@ import { readMembers } from './members';
 import { dismissDenied, requeueSentWrites, storeResults } from './outbox';
 import { readLabour } from './readLabour';
 import { caseIdsOfWrites, writesToSend } from './readOutbox';
-import { saveDrafts } from './saveDrafts';
 import { resolveConflict } from './resolveConflict';
+import { saveDrafts } from './saveDrafts';
 
 const reading = fhr('09:00', 140);
 let db;
@@ -60,7 +60,7 @@ it("lets a refused edit give way to the server's copy", async () => {
 it('forgets a refusal that she dismisses', async () => {
   await answer({ status: 'denied', reason: 'case_closed' });
 
-  await dismissDenied(db, write.writeId);
+  await dismissDenied(db, { write });
 
   expect((await labour()).deniedWrites).toEqual([]);
 });

@@ -1,8 +1,10 @@
 import {
   caseIdOf,
   DAY,
+  ENTITIES,
+  givenFields,
   toIso,
-  type Entity,
+  withoutFields,
   type SyncedRecord,
   type Write,
   type WriteResult,
@@ -20,14 +22,20 @@ import type { Database, Statement } from '@services/database';
  */
 export type WriteState = 'pending' | 'answered' | 'sent' | 'resend' | 'conflict' | 'denied';
 
+interface DecidedWrite {
+  write: Write;
+  heldFields?: string[];
+}
+
 /** A server restored from a dump this old gets back what it lost. */
 const KEEP_SENT_WRITES = 30 * DAY;
 
 export function queueWrite(write: Omit<Write, 'writeId'>, copy: SyncedRecord): Statement {
   const ids = [caseIdOf(copy), write.entity, write.id];
-  // A further edit of a record that is in conflict waits for her choice too.
+  // A further edit of a record in conflict waits for her choice too. A birth's is merged by field.
   const state = `CASE
-    WHEN EXISTS (SELECT 1 FROM outbox WHERE state = 'conflict' AND caseId = ? AND entity = ? AND id = ?)
+    WHEN EXISTS (SELECT 1 FROM outbox WHERE state = 'conflict' AND entity <> 'birth'
+      AND caseId = ? AND entity = ? AND id = ?)
     THEN 'conflict' ELSE 'pending' END`;
   return [
     `INSERT INTO outbox (writeId, caseId, entity, id, write, copy, state)
@@ -44,13 +52,17 @@ function storeResult(result: WriteResult): Statement {
       [writeId],
     ];
   }
+  const heldFields = result.heldFields ? JSON.stringify(result.heldFields) : null;
   if (result.status === 'conflict') {
-    return ["UPDATE outbox SET state = 'conflict' WHERE writeId = ?", [writeId]];
+    return [
+      "UPDATE outbox SET state = 'conflict', heldFields = ? WHERE writeId = ?",
+      [heldFields, writeId],
+    ];
   }
   // A status from a newer server also ends here, so that she sees the write.
   return [
-    "UPDATE outbox SET state = 'denied', reason = ? WHERE writeId = ?",
-    [result.reason ?? result.status, writeId],
+    "UPDATE outbox SET state = 'denied', reason = ?, heldFields = ? WHERE writeId = ?",
+    [result.reason ?? result.status, heldFields, writeId],
   ];
 }
 
@@ -62,17 +74,34 @@ export function storeResults(db: Database, results: WriteResult[]): Promise<void
 export function markAnsweredAsSent(serverTime: string): Statement[] {
   const keptSince = toIso(Date.parse(serverTime) - KEEP_SENT_WRITES);
   return [
-    ["UPDATE outbox SET state = 'sent', sentAt = ? WHERE state = 'answered'", [serverTime]],
+    [
+      "UPDATE outbox SET state = 'sent', sentAt = ? WHERE state = 'answered' OR (state = 'sent' AND sentAt IS NULL)",
+      [serverTime],
+    ],
     ["DELETE FROM outbox WHERE state = 'sent' AND sentAt < ?", [keptSince]],
   ];
 }
 
-export function dropConflict(entity: Entity, id: string): Statement {
-  return ["DELETE FROM outbox WHERE state = 'conflict' AND entity = ? AND id = ?", [entity, id]];
+/**
+ * Forgets a write on which she has decided. If the server applied a part of it, that part is kept as
+ * a sent write of its own, in case the server is restored.
+ */
+export function dropDecided({ write: { writeId, ...write }, heldFields }: DecidedWrite): Statement {
+  const fields = heldFields ? withoutFields(write.fields, heldFields) : {};
+  if (
+    ENTITIES[write.entity].merge === 'user_chooses' ||
+    Object.keys(givenFields(write.entity, fields)).length === 0
+  ) {
+    return ['DELETE FROM outbox WHERE writeId = ?', [writeId]];
+  }
+  return [
+    "UPDATE outbox SET state = 'sent', reason = NULL, heldFields = NULL, writeId = ?, write = ? WHERE writeId = ?",
+    [uuid(), JSON.stringify({ ...write, fields }), writeId],
+  ];
 }
 
-export function dismissDenied(db: Database, writeId: string): Promise<void> {
-  return db.batch([["DELETE FROM outbox WHERE state = 'denied' AND writeId = ?", [writeId]]]);
+export function dismissDenied(db: Database, denied: DecidedWrite): Promise<void> {
+  return db.batch([dropDecided(denied)]);
 }
 
 /** For a restored server. It ignores the writes that it still has, and derives its warnings again. */

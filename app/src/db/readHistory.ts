@@ -13,7 +13,7 @@ export interface HistoryFilter {
 
 export const HISTORY_PAGE_SIZE = 15;
 
-/** Closed cases, the latest admission first. */
+/** Closed and reopened cases, the latest admission first. */
 export async function readHistory(
   db: Database,
   filter: HistoryFilter,
@@ -25,6 +25,7 @@ export async function readHistory(
     `SELECT id FROM caseIndex INDEXED BY casesByAdmission
      WHERE admittedAt >= ? AND admittedAt < ? ${'AND instr(searchText, ?) > 0 '.repeat(terms.length)}
        AND (status = 'closed'
+         OR EXISTS (SELECT 1 FROM records WHERE caseId = caseIndex.id AND entity = 'outcome')
          OR id IN (SELECT caseId FROM outbox WHERE entity = 'outcome' AND ${IS_UNSYNCED}))
      ORDER BY admittedAt DESC, id DESC
      LIMIT ${HISTORY_PAGE_SIZE} OFFSET ${page * HISTORY_PAGE_SIZE}`,

@@ -29,5 +29,9 @@ export function readLabour(db: Database, caseId: string): Promise<LocalLabour | 
 
 /** Enough for a History card: no observations, drugs or notes. */
 export function readLabourOutline(db: Database, caseId: string): Promise<LocalLabour | undefined> {
-  return readWhere(db, caseId, "AND entity IN ('case', 'outcome', 'birth', 'referral', 'warning')");
+  return readWhere(
+    db,
+    caseId,
+    "AND entity IN ('case', 'outcome', 'reopening', 'birth', 'referral', 'warning')",
+  );
 }

@@ -4,11 +4,13 @@ import type { WriteState } from './outbox';
 
 export interface QueuedWrite {
   write: Write;
-  /** The whole record after the write. */
+  /** The whole record after the write. In a conflict, after her latest write to that record. */
   copy: SyncedRecord;
   state: WriteState;
   /** Why it was denied. */
   reason?: string;
+  /** The fields that the server held back, where it applied the rest. */
+  heldFields?: string[];
 }
 
 interface OutboxRow {
@@ -17,6 +19,7 @@ interface OutboxRow {
   copy: string;
   state: WriteState;
   reason: string | null;
+  heldFields: string | null;
 }
 
 /** The writes that the server's copies on this phone do not include. */
@@ -26,9 +29,16 @@ function writeOf({ write, writeId }: Pick<OutboxRow, 'write' | 'writeId'>): Writ
   return { writeId, ...JSON.parse(write) };
 }
 
+const LATEST_COPY = `SELECT later.copy FROM outbox later
+  WHERE later.position >= outbox.position AND later.entity = outbox.entity AND later.id = outbox.id
+    AND later.state <> 'denied'
+  ORDER BY later.position DESC LIMIT 1`;
+
 export async function unsyncedWrites(db: Database, caseId: string): Promise<QueuedWrite[]> {
   const rows = await db.select<OutboxRow>(
-    `SELECT writeId, write, copy, state, reason FROM outbox
+    `SELECT writeId, write, state, reason, heldFields,
+       CASE state WHEN 'conflict' THEN (${LATEST_COPY}) ELSE copy END AS copy
+     FROM outbox
      WHERE ${IS_UNSYNCED} AND caseId = ? ORDER BY position`,
     [caseId],
   );
@@ -37,6 +47,7 @@ export async function unsyncedWrites(db: Database, caseId: string): Promise<Queu
     copy: JSON.parse(row.copy),
     state: row.state,
     reason: row.reason ?? undefined,
+    heldFields: row.heldFields ? JSON.parse(row.heldFields) : undefined,
   }));
 }
 
@@ -74,9 +85,14 @@ export async function caseIdsOfWrites(db: Database, writes: Write[]): Promise<st
   return rows.map(({ caseId }) => caseId);
 }
 
-export async function caseIdsWithAnsweredWrites(db: Database): Promise<string[]> {
+export async function caseIdsWithWrites(db: Database, state: WriteState): Promise<string[]> {
   const rows = await db.select<{ caseId: string }>(
-    "SELECT DISTINCT caseId FROM outbox WHERE state = 'answered'",
+    'SELECT DISTINCT caseId FROM outbox WHERE state = ?',
+    [state],
   );
   return rows.map(({ caseId }) => caseId);
+}
+
+export function caseIdsWithAnsweredWrites(db: Database): Promise<string[]> {
+  return caseIdsWithWrites(db, 'answered');
 }

@@ -1,34 +1,58 @@
-import { caseIdOf, changedFields, editableFieldsOf, toIso } from '@lahira/domain';
-import type { Database, Statement } from '@services/database';
-import type { Conflict } from './localLabour';
-import { dropConflict, queueWrite } from './outbox';
-import { unsyncedWrites } from './readOutbox';
+import { caseIdOf, editableFieldsOf, toIso } from '@lahira/domain';
+import type { Database } from '@services/database';
+import { differencesIn, type Conflict } from './conflicts';
+import { dropDecided, queueWrite } from './outbox';
+import { readLabour } from './readLabour';
+import { caseIdsWithWrites, unsyncedWrites, type QueuedWrite } from './readOutbox';
 
-export type Choice = 'mine' | 'theirs';
+export const CHOICES = ['mine', 'theirs'] as const;
+export type Choice = (typeof CHOICES)[number];
 
-/** The copy that she gives up stays in the server's audit. */
+async function writesIn(db: Database, { mine }: Conflict): Promise<QueuedWrite[]> {
+  const writes = await unsyncedWrites(db, caseIdOf(mine));
+  return writes.filter(({ write, state }) => write.id === mine.id && state === 'conflict');
+}
+
+/** The values that she gives up stay in the server's audit. */
 export async function resolveConflict(
   db: Database,
-  { entity, mine, theirs }: Conflict,
+  conflict: Conflict,
   choice: Choice,
   now: number,
 ): Promise<void> {
+  const { entity, mine, theirs } = conflict;
   const { id, version } = theirs;
-  const statements: Statement[] = [dropConflict(entity, id)];
-  const conflicting = (await unsyncedWrites(db, caseIdOf(mine))).find(
-    ({ write, state }) => write.id === id && state === 'conflict',
-  );
-
-  if (choice === 'mine' && conflicting) {
-    // The first write's case version lets a case that was closed since still accept the choice.
-    const { caseVersion } = conflicting.write;
-    const fields = changedFields(theirs, editableFieldsOf(entity, mine));
-    statements.push(
-      queueWrite(
-        { entity, id, baseVersion: version, caseVersion, editedAt: toIso(now), fields },
-        { ...mine, version },
-      ),
-    );
+  const conflicting = await writesIn(db, conflict);
+  const statements = conflicting.map(dropDecided);
+  const [first] = conflicting;
+  const fields = differencesIn(conflict);
+  if (choice === 'mine' && first && Object.keys(fields).length > 0) {
+    const write = {
+      entity,
+      id,
+      baseVersion: version,
+      caseVersion: first.write.caseVersion,
+      editedAt: toIso(now),
+      fields,
+      base: editableFieldsOf(entity, theirs),
+      isChoice: true,
+    };
+    statements.push(queueWrite(write, { ...mine, version }));
   }
-  await db.batch(statements);
+  if (statements.length > 0) {
+    await db.batch(statements);
+  }
+}
+
+/** A later edit, by her or by the colleague, can leave the two copies equal and nothing to choose. */
+export async function dropSettledConflicts(db: Database, changedCaseIds: string[]): Promise<void> {
+  const caseIds = await caseIdsWithWrites(db, 'conflict');
+  for (const caseId of caseIds.filter((id) => changedCaseIds.includes(id))) {
+    const labour = await readLabour(db, caseId);
+    for (const conflict of labour?.conflicts ?? []) {
+      if (Object.keys(differencesIn(conflict)).length === 0) {
+        await db.batch((await writesIn(db, conflict)).map(dropDecided));
+      }
+    }
+  }
 }

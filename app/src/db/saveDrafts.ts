@@ -1,6 +1,7 @@
 import {
   buildRecord,
   changedFields,
+  closingFieldsOf,
   editableFieldsOf,
   ENTITIES,
   isAllowedAfterClosing,
@@ -8,6 +9,7 @@ import {
   toIso,
   type Case,
   type Entity,
+  type Labour,
   type NewFields,
   type RecordOf,
   type SyncedRecord,
@@ -36,7 +38,7 @@ export interface Save {
 function prepare(
   { entity, before, ...draft }: Draft,
   { caseId, author, now }: Save,
-  caseVersion: number,
+  labour: Labour | undefined,
 ) {
   const { schema, onePerCase } = ENTITIES[entity];
   const id = before?.id ?? draft.id ?? (onePerCase ? caseId : uuid());
@@ -44,6 +46,7 @@ function prepare(
   const checked = keepingUnknownValues(schema, before).parse({
     ...before,
     ...draft.fields,
+    ...(labour ? closingFieldsOf(entity, labour) : {}),
     caseId,
   });
   const copy = buildRecord({ entity, id, fields: checked, editedAt }, author, before);
@@ -51,8 +54,13 @@ function prepare(
 
   const statements: Statement[] = [];
   if (Object.keys(fields).length > 0) {
+    const caseVersion = labour?.case.version ?? 0;
+    const base = editableFieldsOf(entity, before ?? {});
     statements.push(
-      queueWrite({ entity, id, baseVersion: copy.version, caseVersion, editedAt, fields }, copy),
+      queueWrite(
+        { entity, id, baseVersion: copy.version, caseVersion, editedAt, fields, base },
+        copy,
+      ),
     );
   }
   if (entity === 'case') {
@@ -61,18 +69,21 @@ function prepare(
   return { copy, statements };
 }
 
+/** Undo is given the record as it was saved, before the server numbered it. */
+function isNew(before?: SyncedRecord): boolean {
+  return !before || before.version === 0;
+}
+
 /** Stores every draft or none, and gives each record as it now stands. */
 export async function saveDrafts(db: Database, save: Save): Promise<SyncedRecord[]> {
   const labour = await readLabour(db, save.caseId);
   if (
     labour?.outcome &&
-    !save.drafts.every(({ entity, before }) => isAllowedAfterClosing(entity, !before))
+    !save.drafts.every(({ entity, before }) => isAllowedAfterClosing(entity, isNew(before)))
   ) {
     throw new AppError('case_closed');
   }
-  const prepared = numberEntries(save.drafts, labour).map((draft) =>
-    prepare(draft, save, labour?.case.version ?? 0),
-  );
+  const prepared = numberEntries(save.drafts, labour).map((draft) => prepare(draft, save, labour));
   const statements = prepared.flatMap((draft) => draft.statements);
   if (statements.length > 0) {
     await db.batch(statements).catch((cause: unknown) => {

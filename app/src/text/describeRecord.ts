@@ -5,10 +5,10 @@ import {
   type EntityRecord,
   type MedicationFields,
 } from '@lahira/domain';
+import type { Locale, Words } from '@i18n/locale';
+import { joinParts } from '@utils/joinParts';
 import { describeCode } from './describeCode';
 import { describeReading } from './describeReading';
-import { joinParts } from '@utils/joinParts';
-import type { Locale, Words } from '@i18n/locale';
 
 function describeMedication(medication: MedicationFields, { words, format }: Locale): string {
   const { kind, name, dose, doseUnitsPerL, dropsPerMin } = medication;
@@ -64,6 +64,11 @@ export function describeRecord({ entity, record }: EntityRecord, locale: Locale)
       return joinParts([
         `${words.entities.acknowledgement}: ${describeCode(words.rules, record.ruleCode, words)}`,
         record.note,
+      ]);
+    case 'reopening':
+      return joinParts([
+        `${words.entities.reopening}: ${record.reason}`,
+        record.careGoesOn && words.fields.careGoesOn,
       ]);
     case 'outcome':
       return joinParts([

@@ -50,6 +50,10 @@ export const writeSchema = z.object({
   editedAt: instantSchema,
   /** Only what changed. Null clears a field. */
   fields: z.record(z.string(), z.unknown()),
+  /** The record's fields as she saw them before the write. Version 1 sends none. */
+  base: z.record(z.string(), z.unknown()).optional(),
+  /** It is her answer to a conflict. */
+  isChoice: z.boolean().optional(),
 });
 export type Write = z.output<typeof writeSchema>;
 
@@ -68,15 +72,17 @@ export const DENIAL_REASONS = [
   'case_not_empty',
   'not_allowed',
   'member_removed',
+  'too_late_to_reopen',
 ] as const;
 export type DenialReason = (typeof DENIAL_REASONS)[number];
 
 export const WRITE_STATUSES = ['ok', 'conflict', 'denied'] as const;
 
+/** With `heldFields`, only those fields were held back, and the rest of the write was applied. */
 export type WriteResult =
   | { writeId: string; status: 'ok'; version: number }
-  | { writeId: string; status: 'conflict'; record: SyncedRecord }
-  | { writeId: string; status: 'denied'; reason: DenialReason };
+  | { writeId: string; status: 'conflict'; record: SyncedRecord; heldFields?: string[] }
+  | { writeId: string; status: 'denied'; reason: DenialReason; heldFields?: string[] };
 
 export interface PushReply {
   results: WriteResult[];
@@ -118,6 +124,7 @@ const resultSchema = z.looseObject({
   writeId: z.string(),
   status: openCode(WRITE_STATUSES),
   reason: openCode(DENIAL_REASONS).optional(),
+  heldFields: z.array(z.string()).optional(),
 });
 
 export const pushReplySchema = z.object({

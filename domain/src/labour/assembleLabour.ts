@@ -4,6 +4,7 @@ import type { Observation } from '../records/observation';
 import type { StoredWarning } from '../records/storedWarning';
 import { isReadable } from '../records/unknownData';
 import { minuteOf } from '../time';
+import { reopeningsOf } from './closings';
 import type { Labour, UnknownRecord } from './labour';
 
 export interface CaseRow {
@@ -32,6 +33,9 @@ export function assembleLabour(rows: CaseRow[]): Labour | undefined {
   if (!caseRecord) {
     return undefined;
   }
+  const [outcome] = all('outcome');
+  const reopenings = all('reopening');
+  const isReopened = outcome !== undefined && reopeningsOf(outcome, reopenings).length > 0;
   return {
     case: caseRecord,
     observations: all('observation'),
@@ -41,7 +45,9 @@ export function assembleLabour(rows: CaseRow[]): Labour | undefined {
     notes: all('note'),
     referral: all('referral')[0],
     deliveryNotes: all('deliveryNotes')[0],
-    outcome: all('outcome')[0],
+    outcome: isReopened ? undefined : outcome,
+    reopenedOutcome: isReopened ? outcome : undefined,
+    reopenings,
     unknownRecords: rows
       .filter((row) => row.hasUnknownData && !row.record.deleted)
       .map(toUnknownRecord),

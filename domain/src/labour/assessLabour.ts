@@ -38,7 +38,7 @@ export function assessLabour(labour: Labour, now: number, withServerCopies?: Lab
   const warnings = withServerCopies
     ? mergeWarnings(own, warningsOf(withServerCopies, timelineOf(withServerCopies), now))
     : own;
-  const isClosed = labour.outcome !== undefined;
+  const isClosed = timeline.milestones.closedAt !== undefined;
   return {
     ...timeline,
     warnings,

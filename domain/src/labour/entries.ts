@@ -35,7 +35,8 @@ export function recordsOf(labour: Labour): EntityRecord[] {
     acknowledgement: labour.acknowledgements,
     referral: [labour.referral],
     deliveryNotes: [labour.deliveryNotes],
-    outcome: [labour.outcome],
+    outcome: [labour.outcome ?? labour.reopenedOutcome],
+    reopening: labour.reopenings,
   };
   return Object.entries(lists).flatMap(([entity, records]) =>
     compact<object>(records).map((record) => ({ entity, record }) as EntityRecord),

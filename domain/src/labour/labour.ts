@@ -11,6 +11,7 @@ import type { Note } from '../records/note';
 import type { Observation } from '../records/observation';
 import type { Outcome } from '../records/outcome';
 import { hasReferralDetails, type Referral } from '../records/referral';
+import type { Reopening } from '../records/reopening';
 import { MINUTE, minuteOf } from '../time';
 
 /** A record from a newer release, which this one cannot show in full. */
@@ -31,7 +32,11 @@ export interface Labour {
   notes: Note[];
   referral?: Referral;
   deliveryNotes?: DeliveryNotes;
+  /** Set only while the case is closed. */
   outcome?: Outcome;
+  /** The closing that was taken back. Set only while the case is reopened. */
+  reopenedOutcome?: Outcome;
+  reopenings: Reopening[];
   unknownRecords: UnknownRecord[];
 }
 

@@ -1,6 +1,7 @@
 import { earliest } from '../earliest';
 import { fetusNumbers } from '../records/case';
 import { minuteOf } from '../time';
+import { careEndOf } from './closings';
 import { withoutDeleted, type Labour } from './labour';
 import { ACTIVE_PHASE_CM, FULL_DILATION_CM } from './progress';
 import { measuredOf, type Measured, type Reading } from './readings';
@@ -21,6 +22,7 @@ export interface Milestones {
   placentaAt?: number;
   /** The placenta's time or, if she only said whether it is complete, when the notes were saved. */
   placentaOutBy?: number;
+  /** When her care ended. It stays set while the record is reopened only to be corrected. */
   closedAt?: number;
 }
 
@@ -72,7 +74,7 @@ export function milestonesOf(labour: Labour, readings: Reading[]): Milestones {
     lastBirthAt: unbornFetuses(labour).length === 0 ? birthTimes.at(-1) : undefined,
     placentaAt: optionalMinute(labour.deliveryNotes?.placentaAt),
     placentaOutBy: placentaOutBy(labour),
-    closedAt: optionalMinute(labour.outcome?.createdAt),
+    closedAt: optionalMinute(careEndOf(labour)),
   };
 }
 

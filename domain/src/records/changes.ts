@@ -29,3 +29,13 @@ export function changedFields(before: object, after: object): Fields {
   }
   return changed;
 }
+
+export function withoutFields(fields: Fields, names: string[]): Fields {
+  return Object.fromEntries(Object.entries(fields).filter(([name]) => !names.includes(name)));
+}
+
+/** The named fields as a write would set them, with null for one that the record lacks. */
+export function pickFields(record: object, names: string[]): Fields {
+  const values: Fields = { ...record };
+  return Object.fromEntries(names.map((name) => [name, values[name] ?? null]));
+}

@@ -10,6 +10,7 @@ import { noteFieldsSchema, type Note } from './note';
 import { observationFieldsSchema, type Observation } from './observation';
 import { outcomeFieldsSchema, type Outcome } from './outcome';
 import { referralFieldsSchema, type Referral } from './referral';
+import { reopeningFieldsSchema, type Reopening } from './reopening';
 
 export interface RecordOf {
   case: Case;
@@ -19,6 +20,7 @@ export interface RecordOf {
   referral: Referral;
   deliveryNotes: DeliveryNotes;
   outcome: Outcome;
+  reopening: Reopening;
   acknowledgement: Acknowledgement;
   note: Note;
 }
@@ -39,7 +41,7 @@ interface EntityRules {
   /** Those fields and the server's metadata. */
   recordSchema: z.ZodObject;
   /** What happens when two phones write the same record at once. */
-  merge: 'newest_field_wins' | 'user_chooses' | 'first_wins' | 'append_only';
+  merge: 'newest_field_wins' | 'user_chooses' | 'user_chooses_field' | 'first_wins' | 'append_only';
   /** A case has at most one, under the case's own id. */
   onePerCase: boolean;
 }
@@ -74,7 +76,7 @@ export const ENTITIES = {
   birth: {
     list: 'births',
     ...schemas(birthFieldsSchema),
-    merge: 'user_chooses',
+    merge: 'user_chooses_field',
     onePerCase: false,
   },
   referral: {
@@ -94,6 +96,12 @@ export const ENTITIES = {
     ...schemas(outcomeFieldsSchema),
     merge: 'first_wins',
     onePerCase: true,
+  },
+  reopening: {
+    list: 'reopenings',
+    ...schemas(reopeningFieldsSchema),
+    merge: 'append_only',
+    onePerCase: false,
   },
   acknowledgement: {
     list: 'acknowledgements',
@@ -130,7 +138,7 @@ export function editableFieldsOf(entity: Entity, record: object): Fields {
   );
 }
 
-/** A closed case is read-only, except for its referral and new notes. */
+/** A closed case is read-only, except for its referral, its reopening and notes added since. */
 export function isAllowedAfterClosing(entity: Entity, isNew: boolean): boolean {
-  return entity === 'referral' || (entity === 'note' && isNew);
+  return entity === 'referral' || entity === 'reopening' || (entity === 'note' && isNew);
 }

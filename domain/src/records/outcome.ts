@@ -1,17 +1,23 @@
 import { z } from 'zod';
 import { BIRTH_MODES } from './birth';
-import { idSchema, oneOf } from './fields';
+import { idSchema, instantSchema, oneOf } from './fields';
 import type { EntryMetadata } from './metadata';
 
 export const OUTCOME_MODES = [...BIRTH_MODES, 'referred_out'] as const;
 
 export const MOTHER_CONDITIONS = ['well', 'unwell', 'died'] as const;
 
-/** Writing it closes the case. */
+/** Which of a case's closings is meant. The first has no number. */
+export const closingNumberSchema = z.int().min(1).max(1000).optional();
+
+/** Writing it closes the case. After a reopening, a new one takes its place. */
 export const outcomeFieldsSchema = z.object({
   caseId: idSchema,
   mode: oneOf(OUTCOME_MODES),
   motherCondition: oneOf(MOTHER_CONDITIONS).optional(),
+  closingNumber: closingNumberSchema,
+  /** When this closing only ended a correction: the time at which her care had ended. */
+  careEndedAt: instantSchema.optional(),
 });
 
 export type Outcome = z.output<typeof outcomeFieldsSchema> & EntryMetadata;

@@ -5,6 +5,7 @@ import { guardRoutes } from '../auth/guardRoutes';
 import type { Routes } from '../context';
 import type { Database } from '../db/tables';
 import { ApiError } from '../http/ApiError';
+import { auditParts } from './auditParts';
 
 async function readAudit(db: Database, facilityId: string, caseId: string): Promise<AuditEntry[]> {
   const log = await db
@@ -25,20 +26,19 @@ async function readAudit(db: Database, facilityId: string, caseId: string): Prom
     .orderBy('position')
     .execute();
 
-  return log.map(({ write, before, result, editedAt, receivedAt, ...entry }) => {
-    const { writeId, entity, id, fields } = writeSchema.parse(JSON.parse(write));
-    return {
+  return log.flatMap(({ write: sent, before, result, editedAt, receivedAt, ...entry }) => {
+    const write = writeSchema.parse(JSON.parse(sent));
+    return auditParts(write, before, result).map((part) => ({
       ...entry,
-      writeId,
-      entity,
-      id,
-      fields,
+      ...part,
+      writeId: write.writeId,
+      entity: write.entity,
+      id: write.id,
       before: before ?? undefined,
-      status: result.status,
-      reason: result.status === 'denied' ? result.reason : undefined,
+      late: entry.late && part.status === 'ok',
       editedAt: editedAt.toISOString(),
       receivedAt: receivedAt.toISOString(),
-    };
+    }));
   });
 }
 

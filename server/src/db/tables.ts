@@ -13,7 +13,8 @@ import type { Generated, Kysely } from 'kysely';
 export interface FieldEdit {
   at: number;
   version: number;
-  sessionId: string;
+  /** Left out for a list of ticks that also holds a colleague's, which no one phone has seen. */
+  sessionId?: string;
 }
 
 /** Kept beside a record to merge concurrent writes. It is never sent to phones. */
@@ -22,6 +23,10 @@ export interface MergeState {
   fieldEdits?: Record<string, FieldEdit>;
   /** On a case: its version just after it was closed. */
   closedVersion?: number;
+  /** The record's fields when its case was closed. One that was added since has none. */
+  atClosing?: { closedVersion: number; fields?: Fields };
+  /** The members who were answered with a conflict, and have not sent a choice. */
+  choosers?: string[];
 }
 
 export interface Tables {

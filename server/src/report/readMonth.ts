@@ -3,6 +3,7 @@ import {
   assembleLabour,
   groupBy,
   localMonth,
+  outcomeOfCare,
   series,
   startOfLocalDay,
   storedWarningsIn,
@@ -56,7 +57,7 @@ async function readLabours(
     const labour = assembleLabour(caseRows);
     if (labour) {
       const warningCodes = storedWarningsIn(caseRows).map(({ ruleCode }) => ruleCode);
-      labours.push({ ...labour, warningCodes });
+      labours.push({ ...labour, outcome: outcomeOfCare(labour), warningCodes });
     }
   }
   return labours;

@@ -1,10 +1,13 @@
 import {
   assembleLabour,
   caseIdOf,
+  createsEntry,
   storedWarningsIn,
+  type Entity,
   type Labour,
   type RecordOf,
   type StoredWarning,
+  type Write,
 } from '@lahira/domain';
 import type { RecordRow } from '../db/recordRows';
 import type { MergeState } from '../db/tables';
@@ -37,6 +40,24 @@ export class PushRecords {
 
   find<Kind extends keyof RecordByKind>(entity: Kind, id: string): StoredRecord<Kind> | undefined {
     return this.rows.get(keyOf(entity, id)) as StoredRecord<Kind> | undefined;
+  }
+
+  /**
+   * The record that the write builds on. Undefined when it makes a new one, also in place of a birth
+   * that was deleted or a closing that was taken back.
+   */
+  findEdited(write: Write): StoredRecord<Entity> | undefined {
+    const { entity, id } = write;
+    const replacesBirth =
+      entity === 'birth' && createsEntry(write) && this.find('birth', id)?.record.deleted === true;
+    const replacesOutcome = entity === 'outcome' && this.closedVersionOf(id) === undefined;
+    return replacesBirth || replacesOutcome ? undefined : this.find(entity, id);
+  }
+
+  /** The case's version just after its latest closing. Undefined while it is active. */
+  closedVersionOf(caseId: string): number | undefined {
+    const stored = this.find('case', caseId);
+    return stored?.record.status === 'closed' ? stored.merge.closedVersion : undefined;
   }
 
   put<Kind extends keyof RecordByKind>(

@@ -1,49 +1,97 @@
 import {
   applyChanges,
   buildRecord,
+  closingFieldsOf,
   ENTITIES,
   toIso,
-  type Entity,
-  type SyncedRecord,
+  type Fields,
   type Write,
   type WriteResult,
 } from '@lahira/domain';
 import type { CallingMember } from '../auth/callers';
-import type { PushRecords, StoredRecord } from './PushRecords';
-import { mergeFields } from './mergeFields';
-import { arrivesLate, denialReasonOf } from './denialReasonOf';
+import type { FieldEdit } from '../db/tables';
+import { denialReasonOf } from './denialReasonOf';
+import { answersConflict, arrivesLate, atClosingOf, keepAdditions } from './lateWrites';
+import { mergeFields, rememberEdit } from './mergeFields';
+import type { PushRecords } from './PushRecords';
+import { updateCase } from './updateCase';
 
-/** An outcome closes its case, and any new entry restores a case that was deleted as empty. */
-function updateCase(write: Write, entry: SyncedRecord, caseId: string, records: PushRecords): void {
-  const caseRecord = records.find('case', caseId)?.record;
-  if (!caseRecord || write.entity === 'case') {
-    return;
-  }
-  const next = {
-    ...caseRecord,
-    deleted: false,
-    version: Math.max(caseRecord.version, write.caseVersion) + 1,
-  };
-  if (write.entity === 'outcome') {
-    records.put(
-      'case',
-      { ...next, status: 'closed', closedAt: entry.createdAt },
-      { closedVersion: next.version },
-    );
-  } else if (caseRecord.deleted && write.fields.deleted !== true) {
-    records.put('case', next);
-  }
+interface Applying {
+  write: Write;
+  edit: FieldEdit;
+  caseId: string;
+  records: PushRecords;
+  writer: CallingMember;
 }
 
-function wasChangedByAnotherPhone(
-  { record, merge }: StoredRecord<Entity>,
-  baseVersion: number,
-  writer: CallingMember,
+interface SortedFields {
+  changes: Fields;
+  /** A colleague gave another value, and she must choose. */
+  disputed: string[];
+  /** They would change what stood at closing. */
+  refused: string[];
+}
+
+function sortFields({ write, edit, caseId, records, writer }: Applying): SortedFields {
+  const { entity, fields } = write;
+  const stored = records.findEdited(write);
+  if (!stored) {
+    // A colleague may have said that care goes on, which the closing phone need not know.
+    const derived = entity === 'outcome' ? closingFieldsOf(entity, records.labourOf(caseId)) : {};
+    return { changes: { ...fields, ...derived }, disputed: [], refused: [] };
+  }
+
+  const { changes, heldFields: disputed } = mergeFields(write, edit, stored);
+  const stood = atClosingOf(write, caseId, records)?.fields;
+  if (stood && arrivesLate(write, caseId, records) && !answersConflict(write, records, writer)) {
+    const kept = keepAdditions(entity, changes, stood, stored.record);
+    return {
+      changes: kept.changes,
+      disputed: [],
+      refused: [...new Set([...disputed, ...kept.heldFields])],
+    };
+  }
+  if (
+    entity === 'case' &&
+    records.find('case', caseId)?.record.deleted &&
+    fields.deleted !== true
+  ) {
+    changes.deleted = false;
+  }
+  return { changes, disputed, refused: [] };
+}
+
+/** False if the changes would make the record invalid. Nothing is then stored. */
+function storeChanges(
+  { write, edit, caseId, records, writer }: Applying,
+  changes: Fields,
 ): boolean {
-  return record.version > baseVersion && merge.lastSessionId !== writer.sessionId;
+  const { entity, id } = write;
+  const stored = records.findEdited(write);
+  if (stored && Object.keys(changes).length === 0) {
+    return true;
+  }
+  const parsed = ENTITIES[entity].schema.safeParse({
+    ...applyChanges(stored?.record ?? {}, changes),
+    caseId,
+  });
+  if (!parsed.success) {
+    return false;
+  }
+
+  const checkedWrite = { entity, id, fields: parsed.data, editedAt: toIso(edit.at) };
+  const built = { ...buildRecord(checkedWrite, writer, stored?.record), version: edit.version };
+  const isLateEntry = entity !== 'case' && arrivesLate(write, caseId, records);
+  const record = isLateEntry ? { ...built, late: true } : built;
+  records.put(entity, record, {
+    ...rememberEdit(write, changes, edit, stored?.merge),
+    atClosing: atClosingOf(write, caseId, records),
+  });
+  updateCase(write, record, caseId, records);
+  return true;
 }
 
-/** Applies the write to `records`, unless the result is a denial or a conflict. */
+/** Applies to `records` as much of the write as may take effect. */
 export function applyWrite(
   write: Write,
   editedAt: number,
@@ -52,37 +100,32 @@ export function applyWrite(
   writer: CallingMember,
 ): WriteResult {
   const { writeId, entity, id, baseVersion } = write;
-  const reason = denialReasonOf(write, caseId, records, writer);
+  const reason = denialReasonOf(write, editedAt, caseId, records, writer);
   if (reason) {
     return { writeId, status: 'denied', reason };
   }
 
-  const stored = records.find(entity, id);
-  const canConflict = ENTITIES[entity].merge === 'user_chooses';
-  if (canConflict && stored && wasChangedByAnotherPhone(stored, baseVersion, writer)) {
-    return { writeId, status: 'conflict', record: stored.record };
-  }
-
   // After a restore from backup, the phone's version can be higher than the server's.
-  const version = Math.max(stored?.record.version ?? 0, baseVersion) + 1;
-  const { acceptedFields, merge } = mergeFields(
-    write,
-    { at: editedAt, version, sessionId: writer.sessionId },
-    stored?.merge,
-  );
-  const parsed = ENTITIES[entity].schema.safeParse({
-    ...applyChanges(stored?.record ?? {}, acceptedFields),
-    caseId,
-  });
-  if (!parsed.success) {
+  const version = Math.max(records.find(entity, id)?.record.version ?? 0, baseVersion) + 1;
+  const edit = { at: editedAt, version, sessionId: writer.sessionId };
+  const applying = { write, edit, caseId, records, writer };
+  const { changes, disputed, refused } = sortFields(applying);
+  const stored = storeChanges(applying, changes) ? records.find(entity, id) : undefined;
+  if (!stored) {
     return { writeId, status: 'denied', reason: 'invalid' };
   }
+  if (refused.length > 0) {
+    return { writeId, status: 'denied', reason: 'case_closed', heldFields: refused };
+  }
 
-  const checkedWrite = { entity, id, fields: parsed.data, editedAt: toIso(editedAt) };
-  const built = { ...buildRecord(checkedWrite, writer, stored?.record), version };
-  const isLateEntry = entity !== 'case' && arrivesLate(write, caseId, records);
-  const record = isLateEntry ? { ...built, late: true } : built;
-  records.put(entity, record, merge);
-  updateCase(write, record, caseId, records);
-  return { writeId, status: 'ok', version };
+  const { record, merge } = stored;
+  const otherChoosers = (merge.choosers ?? []).filter((userId) => userId !== writer.id);
+  if (disputed.length > 0) {
+    records.put(entity, record, { choosers: [...otherChoosers, writer.id] });
+    return { writeId, status: 'conflict', record, heldFields: disputed };
+  }
+  if (write.isChoice) {
+    records.put(entity, record, { choosers: otherChoosers });
+  }
+  return { writeId, status: 'ok', version: record.version };
 }

@@ -1,12 +1,17 @@
 import {
+  babiesOf,
+  changesOf,
+  closingNumberOf,
   ENTITIES,
-  isAllowedAfterClosing,
   isEmptyLabour,
   mayDeleteCase,
+  mayReopen,
   type DenialReason,
+  type Labour,
   type Write,
 } from '@lahira/domain';
 import type { CallingMember } from '../auth/callers';
+import { answersConflict, arrivesLate, knewOfClosing } from './lateWrites';
 import type { PushRecords } from './PushRecords';
 
 function deletesCase({ entity, fields }: Write): boolean {
@@ -23,27 +28,45 @@ function namesUnknownRecord(
   return lacksCase || lacksRecord;
 }
 
-/** The case is closed, and the write is not of a kind that a closed case always accepts. */
-export function arrivesLate({ entity, id }: Write, caseId: string, records: PushRecords): boolean {
-  const isClosed = records.find('outcome', caseId) !== undefined;
-  const isNew = records.find(entity, id) === undefined;
-  return isClosed && !isAllowedAfterClosing(entity, isNew);
-}
-
-/** A phone that was offline when the case was closed may still deliver what it recorded. */
-function mayArriveLate(
-  write: Write,
-  caseId: string,
-  records: PushRecords,
-  writer: CallingMember,
-): boolean {
-  if (write.entity === 'outcome' || deletesCase(write)) {
+function changesNothing(write: Write, records: PushRecords): boolean {
+  const record = records.findEdited(write)?.record;
+  if (!record) {
     return false;
   }
-  const closingSessionId = records.find('outcome', caseId)?.merge.lastSessionId;
-  const closedVersion = records.find('case', caseId)?.merge.closedVersion ?? 0;
-  const knewOfClosing = write.caseVersion >= closedVersion || closingSessionId === writer.sessionId;
-  return !knewOfClosing;
+  return Object.keys(changesOf({ base: { ...record }, ...write }, record)).length === 0;
+}
+
+/** Each closing and reopening names the closing that it is about, so an outdated one undoes nothing. */
+function closingDenialOf(
+  write: Write,
+  editedAt: number,
+  labour: Labour,
+  writer: CallingMember,
+): DenialReason | undefined {
+  const latest = labour.outcome ?? labour.reopenedOutcome;
+  const named = write.fields.closingNumber ?? 1;
+  if (!latest) {
+    return write.entity === 'outcome' ? undefined : 'unknown_record';
+  }
+  const closesAgain = write.entity === 'outcome' && labour.reopenedOutcome !== undefined;
+  const expected = closesAgain ? closingNumberOf(latest) + 1 : closingNumberOf(latest);
+  if (named !== expected) {
+    return 'case_closed';
+  }
+  if (write.entity === 'reopening' && !mayReopen(writer, labour, editedAt)) {
+    return 'too_late_to_reopen';
+  }
+  return undefined;
+}
+
+/** Phones derive a birth's id from the baby's number, but another client may not. */
+function doublesBirth({ id, fields }: Write, labour: Labour): boolean {
+  const before = labour.births.find((birth) => birth.id === id);
+  const fetus = before?.fetus ?? fields.fetus ?? 1;
+  return (
+    fields.deleted !== true &&
+    babiesOf(labour).some((baby) => baby.id !== id && baby.fetus === fetus)
+  );
 }
 
 function changesAppendOnlyRecord({ entity, id }: Write, records: PushRecords): boolean {
@@ -62,6 +85,7 @@ function strikesOutOwnNote(
 /** Why the write is denied, or undefined if it is allowed. Its field values are checked later. */
 export function denialReasonOf(
   write: Write,
+  editedAt: number,
   caseId: string,
   records: PushRecords,
   writer: CallingMember,
@@ -69,8 +93,22 @@ export function denialReasonOf(
   if (namesUnknownRecord(write, caseId, records)) {
     return 'unknown_record';
   }
-  if (arrivesLate(write, caseId, records) && !mayArriveLate(write, caseId, records, writer)) {
+  if (write.entity === 'outcome' || write.entity === 'reopening') {
+    const reason = closingDenialOf(write, editedAt, records.labourOf(caseId), writer);
+    if (reason) {
+      return reason;
+    }
+  }
+  if (changesNothing(write, records)) {
+    return undefined;
+  }
+  // A phone that was offline when the case was closed may still deliver what it recorded.
+  const isLate = arrivesLate(write, caseId, records) && !answersConflict(write, records, writer);
+  if (isLate && (deletesCase(write) || knewOfClosing(write, caseId, records, writer))) {
     return 'case_closed';
+  }
+  if (write.entity === 'birth' && doublesBirth(write, records.labourOf(caseId))) {
+    return 'invalid';
   }
   if (changesAppendOnlyRecord(write, records) && !strikesOutOwnNote(write, records, writer)) {
     return 'not_allowed';

@@ -1,31 +1,99 @@
-import { ENTITIES, type Fields, type Write } from '@lahira/domain';
+import {
+  changesOf,
+  editableFieldsOf,
+  ENTITIES,
+  isSameValue,
+  withoutFields,
+  type Entity,
+  type Fields,
+  type Write,
+} from '@lahira/domain';
 import type { FieldEdit, MergeState } from '../db/tables';
+import { disputedFields } from './disputedFields';
+import type { StoredRecord } from './PushRecords';
 
-/** A phone's clock can be wrong, so times are compared only between concurrent edits. */
-function supersedes(edit: FieldEdit, last: FieldEdit, baseVersion: number): boolean {
-  const phoneHadLastEdit = last.version <= baseVersion || last.sessionId === edit.sessionId;
-  return phoneHadLastEdit || last.at <= edit.at;
+export interface Merged {
+  /** What takes effect. */
+  changes: Fields;
+  /** The fields that were held back, and are put in front of her. */
+  heldFields: string[];
 }
 
-/** The fields of the write that take effect, and what to remember for the next merge. */
-export function mergeFields(
-  { entity, fields, baseVersion }: Write,
-  edit: FieldEdit,
-  merge: MergeState = {},
-): { acceptedFields: Fields; merge: MergeState } {
-  if (ENTITIES[entity].merge !== 'newest_field_wins') {
-    return { acceptedFields: fields, merge: { lastSessionId: edit.sessionId } };
-  }
-  const acceptedFields: Fields = {};
-  const fieldEdits = { ...merge.fieldEdits };
-  for (const name of Object.keys(ENTITIES[entity].schema.shape)) {
-    const last = fieldEdits[name];
-    if (name in fields && (!last || supersedes(edit, last, baseVersion))) {
-      acceptedFields[name] = fields[name];
-      // A slow clock must not move the field's time backwards.
-      const at = last ? Math.max(edit.at, last.at) : edit.at;
-      fieldEdits[name] = { ...edit, at };
+/** The record as she knew it: the write's own `base`, and each field that her phone must have had. */
+function seenFields(
+  write: Write,
+  { sessionId }: FieldEdit,
+  { record, merge }: StoredRecord<Entity>,
+): Fields {
+  // While a birth is in conflict her phone has the colleague's version, but shows her own values.
+  const trustsVersion =
+    write.entity !== 'birth' || !write.base || record.version < write.baseVersion;
+  const seen = { ...write.base };
+  for (const [name, value] of Object.entries(editableFieldsOf(write.entity, record))) {
+    const last = merge.fieldEdits?.[name] ?? {
+      version: record.version,
+      sessionId: merge.lastSessionId,
+    };
+    if (last.sessionId === sessionId || (trustsVersion && last.version <= write.baseVersion)) {
+      seen[name] = value;
     }
   }
-  return { acceptedFields, merge: { fieldEdits } };
+  return seen;
+}
+
+/** A phone's clock can be wrong, so times are compared only between concurrent edits. */
+function isOutdated(edit: FieldEdit, last: FieldEdit | undefined, baseVersion: number): boolean {
+  if (!last || last.version <= baseVersion || last.sessionId === edit.sessionId) {
+    return false;
+  }
+  return edit.at < last.at;
+}
+
+/** Merges the write with whatever was written to the record since she saw it. */
+export function mergeFields(write: Write, edit: FieldEdit, stored: StoredRecord<Entity>): Merged {
+  const { entity, baseVersion } = write;
+  const seen = seenFields(write, edit, stored);
+  const current = editableFieldsOf(entity, stored.record);
+  const changes = changesOf({ ...write, base: write.base ?? seen }, current);
+
+  if (ENTITIES[entity].merge === 'newest_field_wins') {
+    // Ticks are merged one by one, so neither list replaces the other.
+    const outdated = Object.keys(changes).filter(
+      (name) =>
+        !Array.isArray(changes[name] ?? current[name]) &&
+        isOutdated(edit, stored.merge.fieldEdits?.[name], baseVersion),
+    );
+    return { changes: withoutFields(changes, outdated), heldFields: [] };
+  }
+  const heldFields = disputedFields(entity, changes, seen, current);
+  return { changes: withoutFields(changes, heldFields), heldFields };
+}
+
+/** What to remember for the next merge, now that the write has made `changes`. */
+export function rememberEdit(
+  { entity, fields }: Write,
+  changes: Fields,
+  edit: FieldEdit,
+  merge: MergeState = {},
+): MergeState {
+  const rule = ENTITIES[entity].merge;
+  if (rule !== 'newest_field_wins' && rule !== 'user_chooses_field') {
+    // An outcome keeps the session that closed the case.
+    const first = rule === 'first_wins' ? merge.lastSessionId : undefined;
+    return { lastSessionId: first ?? edit.sessionId };
+  }
+  const fieldEdits = { ...merge.fieldEdits };
+  for (const name of Object.keys(ENTITIES[entity].schema.shape)) {
+    if (name in changes) {
+      fieldEdits[name] = {
+        // A slow clock must not move the field's time backwards.
+        at: Math.max(edit.at, fieldEdits[name]?.at ?? edit.at),
+        version: edit.version,
+        sessionId: isSameValue(changes[name] ?? [], fields[name] ?? [])
+          ? edit.sessionId
+          : undefined,
+      };
+    }
+  }
+  return { fieldEdits };
 }

@@ -9,9 +9,9 @@ import type { Insertable } from 'kysely';
 import type { CallingMember } from '../auth/callers';
 import type { Tables } from '../db/tables';
 import { applyWrite } from './applyWrite';
-import type { PushRecords } from './PushRecords';
 import { namedCaseId, type IncomingWrite } from './incomingWrite';
-import { arrivesLate } from './denialReasonOf';
+import { arrivesLate } from './lateWrites';
+import type { PushRecords } from './PushRecords';
 
 export type LogEntry = Insertable<Tables['writeLog']>;
 
@@ -27,7 +27,8 @@ function targetOf(
   if (!stored) {
     return { caseId: namedCaseId(write) ?? null, before: null };
   }
-  return { caseId: caseIdOf(stored), before: editableFieldsOf(write.entity, stored) };
+  const before = records.findEdited(write) ? editableFieldsOf(write.entity, stored) : null;
+  return { caseId: caseIdOf(stored), before };
 }
 
 /** Applies or denies one write, and returns its entry for the write log. */
@@ -65,6 +66,8 @@ export function processWrite(
     return denied(hasMalformedCaseId ? 'invalid' : 'unknown_record');
   }
   const isLate = arrivesLate(write, caseId, records);
+  const versionBefore = records.find(write.entity, write.id)?.record.version;
   const result = applyWrite(write, editedAt, caseId, records, writer);
-  return { ...entry, result, late: isLate && result.status === 'ok' };
+  const hasChanged = records.find(write.entity, write.id)?.record.version !== versionBefore;
+  return { ...entry, result, late: isLate && hasChanged };
 }

@@ -8,6 +8,7 @@ const SQL = [
   // Version 1 also dropped the lists that it did not know. A phone that has synced holds members.
   'ALTER TABLE identity ADD COLUMN needsFullPull INTEGER NOT NULL DEFAULT 0',
   'UPDATE identity SET needsFullPull = 1 WHERE EXISTS (SELECT 1 FROM members)',
+  'ALTER TABLE outbox ADD COLUMN heldFields TEXT',
 ];
 
 export async function unknownData(): Promise<Statement[]> {

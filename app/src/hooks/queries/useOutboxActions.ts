@@ -1,10 +1,11 @@
+import { caseIdOf, type Labour } from '@lahira/domain';
 import { useQueryClient } from '@tanstack/react-query';
 import { useSession } from '@context/SessionContext';
-import type { Conflict } from '@db/localLabour';
+import type { Conflict } from '@db/conflicts';
 import { dismissDenied } from '@db/outbox';
-import { countUnsent } from '@db/readOutbox';
+import { countUnsent, type QueuedWrite } from '@db/readOutbox';
 import { resolveConflict, type Choice } from '@db/resolveConflict';
-import { caseIdOf } from '@lahira/domain';
+import { sendAgain } from '@db/sendAgain';
 import { useServices } from '../useServices';
 import { refreshCases } from './refreshCases';
 
@@ -19,9 +20,14 @@ export function useOutboxActions() {
       await refreshCases(queryClient, [caseIdOf(conflict.mine)]);
       sync.syncNow();
     },
-    async dismiss(caseId: string, writeId: string): Promise<void> {
-      await dismissDenied(db, writeId);
-      await refreshCases(queryClient, [caseId]);
+    async dismiss(denied: QueuedWrite): Promise<void> {
+      await dismissDenied(db, denied);
+      await refreshCases(queryClient, [caseIdOf(denied.copy)]);
+    },
+    async sendAgain(denied: QueuedWrite, labour: Labour): Promise<void> {
+      await sendAgain(db, denied, labour, now());
+      await refreshCases(queryClient, [labour.case.id]);
+      sync.syncNow();
     },
     /** Gives how many writes are still unsent afterwards. */
     async sendAll(): Promise<number> {

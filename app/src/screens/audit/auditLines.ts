@@ -27,7 +27,11 @@ function stateOf({ status }: AuditEntry): SyncState {
 }
 
 export function loggedLines(log: AuditEntry[]): AuditLine[] {
-  return log.map((entry) => ({ ...entry, key: entry.writeId, state: stateOf(entry) }));
+  return log.map((entry) => ({
+    ...entry,
+    key: entry.writeId + entry.status,
+    state: stateOf(entry),
+  }));
 }
 
 /** The phone knows that a record was changed, but not from what. */

@@ -1,12 +1,10 @@
-import { lastWriterOf, toEntry, type Case, type EntityRecord } from '@lahira/domain';
+import { ENTITIES, toEntry, type Case, type EntityRecord } from '@lahira/domain';
 import { View } from 'react-native';
 import { SyncMark } from '@components/SyncMark';
-import { Button } from '@components/ui/Button';
 import { Card } from '@components/ui/Card';
 import { Text } from '@components/ui/Text';
-import type { Conflict } from '@db/localLabour';
-import type { Choice } from '@db/resolveConflict';
-import { useColleagues } from '@hooks/queries/useColleagues';
+import { differencesIn, type Conflict } from '@db/conflicts';
+import { CHOICES, type Choice } from '@db/resolveConflict';
 import { useOutboxActions } from '@hooks/queries/useOutboxActions';
 import { useAction } from '@hooks/useAction';
 import { useLocale } from '@hooks/useLocale';
@@ -14,35 +12,34 @@ import { useNow } from '@hooks/useNow';
 import { useOverlays } from '@hooks/useOverlays';
 import { describeCase } from '@text/describeCase';
 import { layout } from '@theme/layout';
-import { describeCopy } from './describeCopy';
+import { ConflictSide } from './ConflictSide';
+import { describeCopy, nameOfRecord } from './describeCopy';
+import { FieldChoices } from './FieldChoices';
 
 export function ConflictCard({ caseRecord, conflict }: { caseRecord: Case; conflict: Conflict }) {
   const locale = useLocale();
   const { words, format } = locale;
-  const { nameOf } = useColleagues();
   const { choose } = useOutboxActions();
   const { guardAgainstDoubleTap } = useOverlays();
   const now = useNow();
-  const keep = useAction((choice: Choice) => choose(conflict, choice).then(guardAgainstDoubleTap));
+  const keep = useAction((decided: Conflict, choice: Choice) =>
+    choose(decided, choice).then(guardAgainstDoubleTap),
+  );
+  const { entity, theirs } = conflict;
+  const isByField =
+    ENTITIES[entity].merge === 'user_chooses_field' && !('deleted' in differencesIn(conflict));
 
-  function side(choice: Choice, label: string) {
-    const { entity } = conflict;
-    const record = conflict[choice];
-    const copy = { entity, record } as EntityRecord;
-    const entry = toEntry(copy);
+  function wholeCopy(side: Choice) {
+    const entry = toEntry({ entity, record: conflict[side] } as EntityRecord);
     return (
-      <View testID={`copy-${choice}`} style={[layout.fill, layout.stack]}>
-        <View style={layout.grow}>
-          <Text variant="value">{describeCopy(entity, record, locale)}</Text>
-          {entry && (
-            <Text variant="small">{words.audit.measured(format.moment(entry.at, now))}</Text>
-          )}
-          <Text
-            variant="small"
-            color="textSecondary">{`${nameOf(lastWriterOf(copy))}, ${format.moment(record.updatedAt, now)}`}</Text>
-        </View>
-        <Button size="sm" variant="soft" label={label} onPress={() => keep.run(choice)} />
-      </View>
+      <ConflictSide
+        key={side}
+        conflict={conflict}
+        side={side}
+        value={describeCopy(entity, conflict[side], locale)}
+        detail={entry ? `${words.entry.time}: ${format.moment(entry.at, now)}` : undefined}
+        onChoose={() => keep.run(conflict, side)}
+      />
     );
   }
 
@@ -50,14 +47,22 @@ export function ConflictCard({ caseRecord, conflict }: { caseRecord: Case; confl
     <Card title={describeCase(caseRecord, words)}>
       <View style={layout.row}>
         <SyncMark state="conflict" />
+        {isByField && (
+          <Text variant="label">{nameOfRecord(entity, theirs, caseRecord, words)}</Text>
+        )}
       </View>
       <Text variant="small" color="textSecondary">
-        {words.sync.conflictHint}
+        {isByField ? words.decide.fieldsHint : words.sync.conflictHint}
       </Text>
-      <View style={layout.columns}>
-        {side('mine', words.sync.keepMine)}
-        {side('theirs', words.sync.keepTheirs)}
-      </View>
+      {isByField ? (
+        <FieldChoices
+          key={theirs.version}
+          conflict={conflict}
+          onDecided={(decided) => keep.run(decided, 'mine')}
+        />
+      ) : (
+        <View style={layout.columns}>{CHOICES.map(wholeCopy)}</View>
+      )}
     </Card>
   );
 }

@@ -1,57 +1,70 @@
-import type { Case } from '@lahira/domain';
 import { View } from 'react-native';
 import { SyncMark } from '@components/SyncMark';
 import { Button } from '@components/ui/Button';
 import { Card } from '@components/ui/Card';
 import { Text } from '@components/ui/Text';
+import { useDialogs } from '@components/ui/useDialogs';
+import type { LabourProps } from '@components/WithLabour';
 import type { QueuedWrite } from '@db/readOutbox';
+import { canSendAgain } from '@db/sendAgain';
 import { useOutboxActions } from '@hooks/queries/useOutboxActions';
 import { useAction } from '@hooks/useAction';
-import { useDialogs } from '@components/ui/useDialogs';
 import { useLocale } from '@hooks/useLocale';
 import { describeCase } from '@text/describeCase';
 import { describeCode } from '@text/describeCode';
 import { layout } from '@theme/layout';
-import { describeCopy } from './describeCopy';
+import { useReopen } from '../reopen/useReopen';
+import { describeDenied } from './describeCopy';
 
-export function DeniedWriteCard({
-  caseRecord,
-  denied: { write, copy, reason },
-}: {
-  caseRecord: Case;
-  denied: QueuedWrite;
-}) {
+export function DeniedWriteCard({ labour, denied }: LabourProps & { denied: QueuedWrite }) {
+  const { write, reason } = denied;
   const locale = useLocale();
   const { words, format } = locale;
   const outbox = useOutboxActions();
   const dialogs = useDialogs();
-  const description = describeCopy(write.entity, copy, locale);
+  const reopen = useReopen(labour);
+  const { title, details } = describeDenied(denied, labour.case, locale);
+  const needsReopening = reason === 'case_closed' && labour.outcome !== undefined;
 
+  const sendAgain = useAction(() => outbox.sendAgain(denied, labour));
   const dismiss = useAction(async () => {
-    if (
-      await dialogs.confirm({
-        title: words.sync.dismiss,
-        subtitle: description,
-        message: words.sync.dismissMessage,
-        yes: words.sync.dismiss,
-      })
-    ) {
-      await outbox.dismiss(caseRecord.id, write.writeId);
+    const question = {
+      title: words.sync.dismiss,
+      subtitle: title,
+      message: words.sync.dismissMessage,
+      yes: words.sync.dismiss,
+    };
+    if (await dialogs.confirm(question)) {
+      await outbox.dismiss(denied);
     }
   });
 
   return (
-    <Card title={describeCase(caseRecord, words)}>
+    <Card title={describeCase(labour.case, words)}>
       <View style={layout.row}>
         <SyncMark state="denied" />
       </View>
       <View>
-        <Text variant="value">{description}</Text>
+        <Text variant="value">{title}</Text>
+        {details.map((detail) => (
+          <Text key={detail} variant="label">
+            {detail}
+          </Text>
+        ))}
         {reason && <Text variant="small">{describeCode(words.denials, reason, words)}</Text>}
+        {needsReopening && !reopen && (
+          <Text variant="small">{words.denials.too_late_to_reopen}</Text>
+        )}
         <Text variant="small" color="textSecondary">
           {format.dateTime(write.editedAt)}
         </Text>
       </View>
+      {needsReopening && reopen && (
+        <Button size="sm" variant="soft" label={words.reopen.title} onPress={reopen} />
+      )}
+      {canSendAgain(denied, labour) && (
+        <Button size="sm" variant="soft" label={words.decide.sendAgain} onPress={sendAgain.run} />
+      )}
       <Button size="sm" variant="neutral" label={words.sync.dismiss} onPress={dismiss.run} />
     </Card>
   );

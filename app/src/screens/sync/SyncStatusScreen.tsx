@@ -33,7 +33,7 @@ function UnsyncedWrites({ labours }: { labours: LocalLabour[] }) {
   );
   const deniedWrites = labours.flatMap((labour) =>
     labour.deniedWrites.map((denied) => (
-      <DeniedWriteCard key={denied.write.writeId} caseRecord={labour.case} denied={denied} />
+      <DeniedWriteCard key={denied.write.writeId} labour={labour} denied={denied} />
     )),
   );
   const waiting = labours.flatMap((labour) =>

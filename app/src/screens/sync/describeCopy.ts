@@ -1,6 +1,17 @@
-import { isReadable, type Entity, type EntityRecord, type SyncedRecord } from '@lahira/domain';
-import { describeRecord } from '@text/describeRecord';
-import type { Locale } from '@i18n/locale';
+import {
+  ENTITIES,
+  isReadable,
+  twinNumberOf,
+  type Case,
+  type Entity,
+  type EntityRecord,
+  type Fields,
+  type SyncedRecord,
+} from '@lahira/domain';
+import type { QueuedWrite } from '@db/readOutbox';
+import type { Locale, Words } from '@i18n/locale';
+import { describeField, labelOfField } from '@text/describeField';
+import { describeRecord, nameOfBirth } from '@text/describeRecord';
 
 export function describeCopy(entity: Entity, record: SyncedRecord, locale: Locale): string {
   if (!isReadable(entity, record)) {
@@ -10,4 +21,54 @@ export function describeCopy(entity: Entity, record: SyncedRecord, locale: Local
   return 'deleted' in record && record.deleted
     ? locale.words.entry.deleted(description)
     : description;
+}
+
+export function nameOfRecord(
+  entity: Entity,
+  record: SyncedRecord,
+  caseRecord: Case,
+  words: Words,
+): string {
+  return 'birthAt' in record
+    ? nameOfBirth(twinNumberOf(caseRecord, record.fetus), words)
+    : words.entities[entity];
+}
+
+export function describeFieldOf(
+  entity: Entity,
+  record: SyncedRecord,
+  name: string,
+  locale: Locale,
+): string {
+  const { codes, decide } = locale.words;
+  const fields: Fields = { ...record };
+  if (name === 'liveBirth') {
+    return fields.liveBirth ? codes.live : codes.stillborn;
+  }
+  return describeField(entity, name, fields[name], locale) || decide.empty;
+}
+
+/** An entry is told whole. Of a form or a birth, the fields that were refused are listed. */
+export function describeDenied(
+  { write, copy, heldFields }: QueuedWrite,
+  caseRecord: Case,
+  locale: Locale,
+): { title: string; details: string[] } {
+  const { entity, fields } = write;
+  const { merge } = ENTITIES[entity];
+  const isByField =
+    merge === 'newest_field_wins' || (merge === 'user_chooses_field' && heldFields !== undefined);
+  if (!isByField || 'deleted' in fields) {
+    return { title: describeCopy(entity, copy, locale), details: [] };
+  }
+  const names = (heldFields ?? Object.keys(fields)).filter(
+    (name) => name in fields && name !== 'caseId',
+  );
+  return {
+    title: nameOfRecord(entity, copy, caseRecord, locale.words),
+    details: names.map(
+      (name) =>
+        `${labelOfField(name, locale.words)}: ${describeFieldOf(entity, copy, name, locale)}`,
+    ),
+  };
 }

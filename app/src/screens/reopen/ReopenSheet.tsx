@@ -1,0 +1,54 @@
+import { reopeningFieldsSchema, type Labour } from '@lahira/domain';
+import { FormProvider, useWatch } from 'react-hook-form';
+import { ChoiceField } from '@components/form/ChoiceField';
+import { TextField } from '@components/form/TextField';
+import { useRecordForm } from '@components/form/useRecordForm';
+import { Button } from '@components/ui/Button';
+import { Sheet } from '@components/ui/Sheet';
+import { Text } from '@components/ui/Text';
+import { useDialogs } from '@components/ui/useDialogs';
+import { useSave } from '@hooks/queries/useSave';
+import { useLocale } from '@hooks/useLocale';
+import { useSubmit } from '@hooks/useSubmit';
+import { describeCase } from '@text/describeCase';
+
+const schema = reopeningFieldsSchema.pick({ reason: true, careGoesOn: true });
+
+export function ReopenSheet({ labour, close }: { labour: Labour; close(): void }) {
+  const { words } = useLocale();
+  const { reopen } = words;
+  const { save } = useSave(labour.case.id);
+  const dialogs = useDialogs();
+  const form = useRecordForm(schema, { careGoesOn: false });
+  const { isDirty } = form.formState;
+  const careGoesOn = useWatch({ control: form.control, name: 'careGoesOn' });
+
+  const submit = useSubmit(form, async (fields) => {
+    await save({ entity: 'reopening', fields });
+    close();
+  });
+
+  return (
+    <Sheet
+      title={reopen.title}
+      subtitle={describeCase(labour.case, words)}
+      footer={<Button label={reopen.confirm} onPress={submit.run} />}
+      onClose={() => dialogs.confirmDiscard(isDirty, close)}>
+      <Text variant="small" color="textSecondary">
+        {reopen.message}
+      </Text>
+      <FormProvider {...form}>
+        <TextField name="reason" label={words.fields.reason} />
+        <ChoiceField
+          name="careGoesOn"
+          label={reopen.question}
+          options={[false, true]}
+          labelOf={(goesOn) => (goesOn ? reopen.stillInCare : reopen.onlyCorrecting)}
+        />
+      </FormProvider>
+      <Text variant="small" color="textSecondary">
+        {careGoesOn ? reopen.remindersResume : reopen.nothingRings}
+      </Text>
+    </Sheet>
+  );
+}

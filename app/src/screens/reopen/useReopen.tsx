@@ -1,0 +1,16 @@
+import { mayReopen, type Labour } from '@lahira/domain';
+import { useColleagues } from '@hooks/queries/useColleagues';
+import { useNow } from '@hooks/useNow';
+import { useOverlays } from '@hooks/useOverlays';
+import { ReopenSheet } from './ReopenSheet';
+
+/** Opens the sheet that reopens a closed case. Undefined if she may no longer do so. */
+export function useReopen(labour: Labour): (() => void) | undefined {
+  const { me } = useColleagues();
+  const { openSheet } = useOverlays();
+  const now = useNow();
+  if (!mayReopen(me, labour, now)) {
+    return undefined;
+  }
+  return () => openSheet((close) => <ReopenSheet labour={labour} close={close} />);
+}

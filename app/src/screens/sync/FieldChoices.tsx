@@ -1,0 +1,59 @@
+import { APGAR_FIELDS, applyChanges, pickFields, withoutFields } from '@lahira/domain';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Text } from '@components/ui/Text';
+import { differencesIn, type Conflict } from '@db/conflicts';
+import { CHOICES, type Choice } from '@db/resolveConflict';
+import { useLocale } from '@hooks/useLocale';
+import { labelOfField } from '@text/describeField';
+import { layout } from '@theme/layout';
+import { ConflictSide } from './ConflictSide';
+import { describeFieldOf } from './describeCopy';
+
+interface Props {
+  conflict: Conflict;
+  /** Called once she has chosen in every field. `mine` then holds what she chose. */
+  onDecided(decided: Conflict): void;
+}
+
+export function FieldChoices({ conflict, onDecided }: Props) {
+  const locale = useLocale();
+  const [chosen, setChosen] = useState<Record<string, Choice>>({});
+  const differences = differencesIn(conflict);
+  // The Apgar scores go with the choice of live birth or stillbirth.
+  const followers = 'liveBirth' in differences ? APGAR_FIELDS : [];
+  const names = Object.keys(withoutFields(differences, followers));
+
+  function choose(field: string, side: Choice): void {
+    const choices = { ...chosen, [field]: side };
+    setChosen(choices);
+    if (names.every((name) => name in choices)) {
+      const givenUp = names.filter((name) => choices[name] === 'theirs');
+      if (givenUp.includes('liveBirth')) {
+        givenUp.push(...followers);
+      }
+      onDecided({
+        ...conflict,
+        mine: applyChanges(conflict.mine, pickFields(conflict.theirs, givenUp)),
+      });
+    }
+  }
+
+  return names.map((name) => (
+    <View key={name} testID={`field-${name}`}>
+      <Text variant="label">{labelOfField(name, locale.words)}</Text>
+      <View style={layout.columns}>
+        {CHOICES.map((side) => (
+          <ConflictSide
+            key={side}
+            conflict={conflict}
+            side={side}
+            value={describeFieldOf(conflict.entity, conflict[side], name, locale)}
+            isChosen={chosen[name] === side}
+            onChoose={() => choose(name, side)}
+          />
+        ))}
+      </View>
+    </View>
+  ));
+}

@@ -1,0 +1,59 @@
+import {
+  APGAR_FIELDS,
+  applyChanges,
+  ENTITIES,
+  givenFields,
+  isSameValue,
+  type Entity,
+  type Fields,
+} from '@lahira/domain';
+
+/** The changes that would replace a value in `theirs` which is not in `seen`. */
+export function clashingFields(
+  entity: Entity,
+  changes: Fields,
+  seen: Fields,
+  theirs: object,
+): string[] {
+  const seenValues = givenFields(entity, seen);
+  const herValues = givenFields(entity, applyChanges(seen, changes));
+  const theirValues = givenFields(entity, theirs);
+  const clashes = (name: string) =>
+    name in theirValues &&
+    !isSameValue(theirValues[name], seenValues[name]) &&
+    !isSameValue(theirValues[name], herValues[name]);
+
+  const names = Object.keys(changes).filter(clashes);
+  // These go together, or the merge would make a stillbirth with an Apgar score.
+  const signsOfLife = ['liveBirth', ...APGAR_FIELDS];
+  if (
+    signsOfLife.some((name) => name in changes) &&
+    'liveBirth' in herValues &&
+    clashes('liveBirth')
+  ) {
+    return [...new Set([...names, ...signsOfLife])];
+  }
+  return names;
+}
+
+/** The fields on which she must choose. `seen` is the record as she knew it. */
+export function disputedFields(
+  entity: Entity,
+  changes: Fields,
+  seen: Fields,
+  stored: Fields,
+): string[] {
+  const everything = Object.keys(changes);
+  const hasUnseenChanges = !isSameValue(givenFields(entity, seen), givenFields(entity, stored));
+  switch (ENTITIES[entity].merge) {
+    case 'user_chooses':
+      return hasUnseenChanges ? everything : [];
+    case 'user_chooses_field':
+      if (applyChanges(stored, changes).deleted) {
+        return hasUnseenChanges ? everything : [];
+      }
+      return clashingFields(entity, changes, seen, stored);
+    default:
+      return [];
+  }
+}

@@ -1,16 +1,20 @@
 import type { Facility, SyncedRecord, User } from '@lahira/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createPublicClient, createSessionClient, type ApiClient, type Tokens } from '@api/client';
+import { waitForChange } from '@api/services/recordsApi';
 import { fetchServerTime } from '@api/services/timeApi';
 import type { AppServices } from '@clock/withTrueTime';
 import { readFacility } from '@db/facility';
 import { databaseIdOf } from '@db/identity';
 import { migrate } from '@db/migrate';
+import { hasWritesToSend } from '@db/nextPush';
 import { saveDrafts, type Draft } from '@db/saveDrafts';
 import type { ErrorLog } from '@errors/createErrorLog';
 import { createReminderManager, type ReminderManager } from '@reminders/createReminderManager';
 import type { Database } from '@services/database';
+import { createByteBudget } from '@sync/createByteBudget';
 import { createSyncLoop, type SyncLoop } from '@sync/createSyncLoop';
+import { createWatcher } from '@sync/createWatcher';
 import { createCursorStore } from '@sync/cursorStore';
 import { syncOnce } from '@sync/syncOnce';
 import { followClock } from './followClock';
@@ -66,11 +70,19 @@ export async function openSession(
     await corrections.catchUp();
   }
 
+  const budget = createByteBudget(now);
+  const watcher = createWatcher({
+    waitForChange: (query, signal) => waitForChange(client, query, signal),
+    readCursor: async () => (await cursorStore.read()).cursor ?? '',
+    hasWritesToSend: () => hasWritesToSend(db),
+    now,
+  });
   const sync = createSyncLoop(
     async () => {
       await checkClock();
-      return syncOnce({ db, client, cursorStore, now, announce, announceFacility });
+      return syncOnce({ db, client, cursorStore, budget, now, announce, announceFacility });
     },
+    watcher,
     (error) => errorLog.record('sync', error),
     syncedAt,
   );

@@ -2,6 +2,7 @@ import { MINUTE } from '@lahira/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { errorCodeOf, type AppErrorCode } from '@errors/AppError';
 import { createQueue } from '@utils/createQueue';
+import type { Watcher } from './createWatcher';
 
 export interface SyncStatus {
   isOnline: boolean;
@@ -17,18 +18,18 @@ export interface SyncLoop {
   /** Resolves after a sync that began no earlier than the call. A failure goes into `status`. */
   syncNow(): Promise<void>;
   setOnline(isOnline: boolean): void;
-  /** Syncs now and then on a timer, backing off while it fails. Returns a function that pauses it. */
+  /** Syncs now and at each change, backing off while it fails. Returns a function that pauses it. */
   keepSyncing(): () => void;
   /** Prevents further syncs, and resolves when the one under way has ended. */
   stop(): Promise<void>;
 }
 
-const IDLE_INTERVAL = 15_000;
 const FIRST_RETRY_DELAY = 5_000;
 const MAX_RETRY_DELAY = 5 * MINUTE;
 
 export function createSyncLoop(
   sync: () => Promise<{ serverTime: string }>,
+  watcher: Watcher,
   onError: (error: unknown) => void,
   syncedAt?: number,
 ): SyncLoop {
@@ -67,9 +68,29 @@ export function createSyncLoop(
       status.setState({ isSyncing: false, failure: isStopped ? undefined : errorCodeOf(error) });
     }
     if (isRepeating && !isStopped) {
-      const backoff = Math.min(FIRST_RETRY_DELAY * 2 ** (failuresInARow - 1), MAX_RETRY_DELAY);
-      timer = setTimeout(syncNow, failuresInARow > 0 ? backoff : IDLE_INTERVAL);
+      planNextSync();
     }
+  }
+
+  function planNextSync(): void {
+    if (failuresInARow > 0) {
+      watcher.stop();
+      const backoff = Math.min(FIRST_RETRY_DELAY * 2 ** (failuresInARow - 1), MAX_RETRY_DELAY);
+      timer = setTimeout(syncNow, backoff);
+    } else {
+      watcher.start({
+        syncNow,
+        syncEnded: () => latestSync,
+        onUpToDate: (serverTime) => status.setState({ syncedAt: serverTime }),
+        onError,
+      });
+    }
+  }
+
+  function pause(): void {
+    isRepeating = false;
+    clearTimeout(timer);
+    watcher.stop();
   }
 
   function syncNow(): Promise<void> {
@@ -87,20 +108,19 @@ export function createSyncLoop(
       const hasReconnected = isOnline && !status.getState().isOnline;
       status.setState({ isOnline });
       if (hasReconnected) {
+        // A request that began on the old network would never be answered.
+        watcher.stop();
         syncNow();
       }
     },
     keepSyncing() {
       isRepeating = true;
       syncNow();
-      return () => {
-        isRepeating = false;
-        clearTimeout(timer);
-      };
+      return pause;
     },
     stop() {
       isStopped = true;
-      clearTimeout(timer);
+      pause();
       return latestSync;
     },
   };

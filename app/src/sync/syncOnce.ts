@@ -1,49 +1,54 @@
-import { toIso, type Facility, type PullReply, type Write } from '@lahira/domain';
+import { toIso, type Facility, type PullReply } from '@lahira/domain';
 import type { ApiClient } from '@api/client';
 import { pullChanges, pushWrites } from '@api/services/recordsApi';
 import { markFullPullStarted, needsFullPull } from '@db/identity';
+import { hasWritesToSend, nextPush } from '@db/nextPush';
 import { requeueSentWrites, storeResults } from '@db/outbox';
-import { caseIdsOfWrites, writesToSend } from '@db/readOutbox';
+import { caseIdsOfWrites } from '@db/readOutbox';
 import { storePage } from '@db/storePage';
 import { errorCodeOf } from '@errors/AppError';
 import type { Database } from '@services/database';
+import type { ByteBudget } from './createByteBudget';
 import type { CursorStore } from './cursorStore';
 
 export interface SyncParts {
   db: Database;
   client: ApiClient;
   cursorStore: CursorStore;
+  budget: ByteBudget;
   now(): number;
   /** Tells the screens that these cases, or the members, have changed. */
   announce(caseIds: string[]): void;
   announceFacility(facility: Facility): void;
 }
 
-/** About 30 kB, which a weak signal carries within the time-out. */
-const WRITES_PER_PUSH = 100;
-
+/** The writes take up to half of the call's bytes, and the page that comes back the rest. */
 async function push(
-  { db, client, now, announce }: SyncParts,
-  writes: Write[],
+  { db, client, budget, now, announce }: SyncParts,
   cursor?: string,
 ): Promise<PullReply | undefined> {
-  const { results, changes } = await pushWrites(client, {
-    sentAt: toIso(now()),
-    cursor,
-    writes,
-  }).catch((error: unknown) => {
-    if (errorCodeOf(error) !== 'member_removed') {
-      throw error;
-    }
-    // The server has logged these. Push the rest too: the next pull fails, which wipes the phone.
-    const handedOver = writes.map(
-      ({ writeId }) => ({ writeId, status: 'denied', reason: 'member_removed' }) as const,
-    );
-    return { results: handedOver, changes: undefined };
-  });
+  const half = budget.bytes() / 2;
+  const { writes, bytes } = await nextPush(db, half);
+  const maxBytes = budget.bytes() - Math.min(bytes, half);
+  const { results, changes } = await budget
+    .measure(() => pushWrites(client, { sentAt: toIso(now()), cursor, maxBytes, writes }))
+    .catch((error: unknown) => {
+      if (errorCodeOf(error) !== 'member_removed') {
+        throw error;
+      }
+      // The server has logged these. Push the rest too: the next pull fails, which wipes the phone.
+      const handedOver = writes.map(
+        ({ writeId }) => ({ writeId, status: 'denied', reason: 'member_removed' }) as const,
+      );
+      return { results: handedOver, changes: undefined };
+    });
   await storeResults(db, results);
   announce(await caseIdsOfWrites(db, writes));
   return changes;
+}
+
+function pull({ client, budget }: SyncParts, since?: string): Promise<PullReply> {
+  return budget.measure(() => pullChanges(client, { since, maxBytes: budget.bytes() }));
 }
 
 async function savePage(
@@ -63,16 +68,14 @@ async function savePage(
 /** Her writes always go first, also between the pages of a long pull. */
 async function pushAndPull(parts: SyncParts): Promise<PullReply> {
   let page: PullReply | undefined;
-  let writes = await writesToSend(parts.db, WRITES_PER_PUSH);
-  while (writes.length > 0 || !page || page.hasMore) {
+  let hasWrites = await hasWritesToSend(parts.db);
+  while (hasWrites || !page || page.hasMore) {
     const { cursor } = await parts.cursorStore.read();
-    page = await (writes.length > 0
-      ? push(parts, writes, cursor)
-      : pullChanges(parts.client, cursor));
+    page = await (hasWrites ? push(parts, cursor) : pull(parts, cursor));
     if (page) {
       await savePage(parts, page);
     }
-    writes = await writesToSend(parts.db, WRITES_PER_PUSH);
+    hasWrites = await hasWritesToSend(parts.db);
   }
   return page;
 }

@@ -1,0 +1,56 @@
+import type { Write } from '@lahira/domain';
+import type { Database } from '@services/database';
+
+export interface Push {
+  writes: Write[];
+  bytes: number;
+}
+
+/** More than a push can hold. */
+const ROWS_READ = 100;
+const TO_SEND = "('pending', 'resend')";
+
+/** For each case, the first closing or deletion that has to follow one of its notes. */
+const ENDINGS_AFTER_NOTES = `
+  SELECT caseId, min(position) AS endingPosition FROM outbox
+  JOIN (
+    SELECT caseId, min(position) AS notePosition FROM outbox
+    WHERE state IN ${TO_SEND} AND entity = 'note' GROUP BY caseId
+  ) USING (caseId)
+  WHERE state IN ${TO_SEND} AND position > notePosition
+    AND (entity = 'outcome' OR (entity = 'case' AND instr(write, '"deleted":true') > 0))
+  GROUP BY caseId`;
+
+function utf8Length(text: string): number {
+  // Each byte that is not plain ASCII becomes one %XX.
+  return encodeURIComponent(text).replace(/%../g, '.').length;
+}
+
+/**
+ * The writes to send next: as many as fit, and at least one. Notes can be long, so they go last.
+ * A case's closing still follows its notes, and whatever she saved in it later follows the closing.
+ */
+export async function nextPush(db: Database, maxBytes: number): Promise<Push> {
+  const rows = await db.select<{ writeId: string; write: string }>(
+    `SELECT writeId, write FROM outbox LEFT JOIN (${ENDINGS_AFTER_NOTES}) USING (caseId)
+     WHERE state IN ${TO_SEND}
+     ORDER BY CASE WHEN entity = 'note' OR position >= endingPosition THEN 2 ELSE 1 END, position
+     LIMIT ${ROWS_READ}`,
+  );
+  const push: Push = { writes: [], bytes: 0 };
+  for (const row of rows) {
+    const write: Write = { writeId: row.writeId, ...JSON.parse(row.write) };
+    const bytes = utf8Length(JSON.stringify(write));
+    if (push.writes.length > 0 && push.bytes + bytes > maxBytes) {
+      break;
+    }
+    push.writes.push(write);
+    push.bytes += bytes;
+  }
+  return push;
+}
+
+export async function hasWritesToSend(db: Database): Promise<boolean> {
+  const rows = await db.select(`SELECT position FROM outbox WHERE state IN ${TO_SEND} LIMIT 1`);
+  return rows.length > 0;
+}

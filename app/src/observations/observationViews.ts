@@ -1,4 +1,4 @@
-import { isAfterBirth, type ObservationType, type Stage } from '@lahira/domain';
+import { isAfterBirth, typesInOrder, type ObservationType, type Stage } from '@lahira/domain';
 import type { ObservationView, ObservationViews, Phase } from './ObservationView';
 import { afterBirthViews } from './views/afterBirth';
 import { labourViews } from './views/labour';
@@ -14,3 +14,9 @@ export function viewOf(type: ObservationType): ObservationView<object> {
 export function phaseOf(stage: Stage): Phase {
   return isAfterBirth(stage) ? 'afterBirth' : 'labour';
 }
+
+/** What is measured in labour only, such as the fetal heart rate. */
+export const BEFORE_BIRTH_TYPES = typesInOrder((type) => {
+  const { labour, afterBirth } = viewOf(type).quickAdd;
+  return afterBirth === null ? labour : null;
+});

@@ -1,3 +1,5 @@
+import { fetusesOnRecord } from './labour';
+import { withSuggestions } from '../records/referral';
 import { OBSERVATION_TYPES } from '../observations/observationTypes';
 import type { Entity, RecordOf } from '../records/entities';
 import type { Observation } from '../records/observation';
@@ -24,6 +26,13 @@ function toUnknownRecord({ entity, record }: CaseRow): UnknownRecord {
   return { id: record.id, entity };
 }
 
+/** One phone can lower the count while another records the second twin, who must still be watched. */
+function withEveryFetus(caseRecord: RecordOf['case'], recorded: number): RecordOf['case'] {
+  return recorded > (caseRecord.fetusCount ?? 1)
+    ? { ...caseRecord, fetusCount: recorded }
+    : caseRecord;
+}
+
 /** Sorts one case's records into a labour. Undefined if the case itself is not among them. */
 export function assembleLabour(rows: CaseRow[]): Labour | undefined {
   const readable = rows.filter((row) => !row.hasUnknownData || isReadable(row.entity, row.record));
@@ -36,14 +45,16 @@ export function assembleLabour(rows: CaseRow[]): Labour | undefined {
   const [outcome] = all('outcome');
   const reopenings = all('reopening');
   const isReopened = outcome !== undefined && reopeningsOf(outcome, reopenings).length > 0;
+  const observations = all('observation');
+  const births = all('birth');
   return {
-    case: caseRecord,
-    observations: all('observation'),
+    case: withEveryFetus(caseRecord, fetusesOnRecord({ births, observations })),
+    observations,
     medications: all('medication'),
-    births: all('birth'),
+    births,
     acknowledgements: all('acknowledgement'),
     notes: all('note'),
-    referral: all('referral')[0],
+    referral: all('referral').map(withSuggestions)[0],
     deliveryNotes: all('deliveryNotes')[0],
     outcome: isReopened ? undefined : outcome,
     reopenedOutcome: isReopened ? outcome : undefined,

@@ -23,6 +23,9 @@ export const referralFieldsSchema = z.object({
   escort: text('line').optional(),
   decidedAt: instantSchema.optional(),
   leftAt: instantSchema.optional(),
+  // What the form suggested and she left alone. Kept apart, so that it overwrites nothing typed.
+  suggestedReason: text('paragraph').optional(),
+  suggestedDecidedAt: instantSchema.optional(),
   checklist: manyOf(REFERRAL_CHECKLIST).optional(),
 });
 
@@ -37,4 +40,17 @@ export function hasReferralDetails(referral?: ReferralFields): boolean {
   const { referralReason, icdCode, destination, escort, decidedAt, leftAt } = referral;
   const details = [referralReason, icdCode, destination, escort, decidedAt, leftAt];
   return details.some(Boolean) || (referral.checklist ?? []).length > 0;
+}
+
+/** A suggestion stands in for a field that nobody has filled. */
+export function withSuggestions(referral: Referral): Referral {
+  const { suggestedReason, suggestedDecidedAt, leftAt } = referral;
+  // A colleague who was offline can open the form after the woman has left.
+  const isTooLate =
+    suggestedDecidedAt !== undefined && leftAt !== undefined && suggestedDecidedAt > leftAt;
+  return {
+    ...referral,
+    referralReason: referral.referralReason ?? suggestedReason,
+    decidedAt: referral.decidedAt ?? (isTooLate ? undefined : suggestedDecidedAt),
+  };
 }

@@ -12,6 +12,8 @@ export function useRecordForm<Schema extends z.ZodObject>(
 ): UseFormReturn<Fields, unknown, z.output<Schema>> {
   const { format } = useLocale();
   return useForm({
+    // Focusing a text box would scroll past an earlier error in a field of another kind.
+    shouldFocusError: false,
     resolver: zodResolver(formSchemaOf(schema, startingFrom)),
     defaultValues: toFormValues(schema, startingFrom, format),
   });

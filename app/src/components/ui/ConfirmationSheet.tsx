@@ -24,7 +24,7 @@ export function ConfirmationSheet({
   yes,
   no,
   onAnswer,
-}: Confirmation & { onAnswer(isConfirmed: boolean): void }) {
+}: Confirmation & { onAnswer(isConfirmed?: boolean): void }) {
   const { words } = useLocale();
   const buttons = (
     <View style={layout.wrap}>
@@ -38,7 +38,7 @@ export function ConfirmationSheet({
     </View>
   );
   return (
-    <Sheet title={title} subtitle={subtitle} footer={buttons} onClose={() => onAnswer(false)}>
+    <Sheet title={title} subtitle={subtitle} footer={buttons} onClose={() => onAnswer(undefined)}>
       {details}
       <Text style={styles.message}>{message}</Text>
     </Sheet>

@@ -5,6 +5,7 @@ import { useTheme } from '@hooks/useTheme';
 import { describeValidationError } from '@text/describeValidationError';
 import { layout } from '@theme/layout';
 import { radius, size, space } from '@theme/metrics';
+import { useScrollToError } from './FormScrollView';
 import { Text } from './Text';
 
 export interface FieldProps {
@@ -25,8 +26,9 @@ export function FieldFrame({
   children,
 }: PropsWithChildren<FieldProps>) {
   const locale = useLocale();
+  const frame = useScrollToError(error !== undefined);
   return (
-    <View style={[styles.frame, grow && layout.fill]}>
+    <View ref={frame} style={[styles.frame, grow && layout.fill]}>
       <Text variant="label">
         {label}
         {isOptional && (

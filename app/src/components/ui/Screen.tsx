@@ -1,9 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@hooks/useTheme';
 import { layout } from '@theme/layout';
 import { space } from '@theme/metrics';
+import { FormScrollView } from './FormScrollView';
 import { StandingNotice } from './StandingNotice';
 
 interface Props extends PropsWithChildren {
@@ -38,11 +39,7 @@ export function Screen({ header, footer, banner, scrollsItself, isTab, children 
         {scrollsItself ? (
           <View style={layout.fill}>{children}</View>
         ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[layout.column, layout.page]}>
-            {children}
-          </ScrollView>
+          <FormScrollView contentStyle={[layout.column, layout.page]}>{children}</FormScrollView>
         )}
         <StandingNotice />
         {banner}

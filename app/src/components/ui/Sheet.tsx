@@ -1,11 +1,12 @@
 import { useEffect, useEffectEvent, type PropsWithChildren, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocale } from '@hooks/useLocale';
 import { useServices } from '@hooks/useServices';
 import { useTheme } from '@hooks/useTheme';
 import { layout } from '@theme/layout';
 import { radius, space } from '@theme/metrics';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { StandingNotice } from './StandingNotice';
 import { TitleBlock } from './TitleBlock';
@@ -54,9 +55,7 @@ export function Sheet({ title, subtitle, footer, onClose, children }: Props) {
           <IconButton icon="close" label={words.common.close} onPress={onClose} />
         </View>
         <StandingNotice />
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-          {children}
-        </ScrollView>
+        <FormScrollView contentStyle={styles.body}>{children}</FormScrollView>
         {footer && <View style={styles.body}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>

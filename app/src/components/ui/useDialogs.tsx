@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { ConfirmationSheet, type Confirmation } from './ConfirmationSheet';
-import type { DateTimePickerProps } from '@services/dateTimePicker';
 import { useLocale } from '@hooks/useLocale';
 import { useOverlays } from '@hooks/useOverlays';
 import { useServices } from '@hooks/useServices';
+import type { DateTimePickerProps } from '@services/dateTimePicker';
+import { ConfirmationSheet, type Confirmation } from './ConfirmationSheet';
 
 /** Dialogs shown in a sheet. Each resolves with the answer. */
 export function useDialogs() {
@@ -22,11 +22,15 @@ export function useDialogs() {
     );
   }
 
-  const confirm = (confirmation: Confirmation) =>
-    prompt<boolean>((answer) => <ConfirmationSheet {...confirmation} onAnswer={answer} />);
+  /** Undefined if she closes the sheet, for a question where "no" is an answer too. */
+  const ask = (question: Confirmation) =>
+    prompt<boolean | undefined>((answer) => <ConfirmationSheet {...question} onAnswer={answer} />);
+
+  const confirm = async (confirmation: Confirmation) => (await ask(confirmation)) === true;
 
   return {
     prompt,
+    ask,
     confirm,
     async confirmDiscard(hasUnsavedChanges: boolean, leave: () => void): Promise<void> {
       const { discardTitle: title, discardMessage: message, discard, keepEditing } = words.common;

@@ -5,7 +5,7 @@ export const birthWords = {
     addDetails: 'Add weight, sex and Apgar',
     injection: 'Oxytocin 10 U IM',
     given: 'Given',
-    givenAgain: '+ Another',
+    noTime: 'Time not recorded',
     delivered: 'Delivered',
     placenta: 'Placenta',
     totalLoss: 'Blood loss in all',

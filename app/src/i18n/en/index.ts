@@ -7,6 +7,7 @@ import { commonWords } from './common';
 import { correctionsWords } from './corrections';
 import { documentsWords } from './documents';
 import { labourWords } from './labour';
+import { questionWords } from './questions';
 import { recordWords } from './record';
 
 export const english = {
@@ -19,5 +20,6 @@ export const english = {
   ...correctionsWords,
   ...documentsWords,
   ...labourWords,
+  ...questionWords,
   ...recordWords,
 };

@@ -23,7 +23,8 @@ export const questionWords = {
     yesterday: 'Yesterday',
     dayMessage: (clock: string) => `On which day was it ${clock}?`,
     takenTitle: 'When was this taken?',
-    pausedMessage: (time: string) => `The entries before this one are saved at ${time}.`,
+    pausedMessage: (time: string) =>
+      `This examination is set to ${time}, and time has passed since.`,
     at: (time: string) => `At ${time}`,
     nowAt: (time: string) => `Now, ${time}`,
     bornAt: (time: string) => `The baby was born at ${time}. Choose a time up to then.`,

@@ -7,7 +7,7 @@ export const birthWords: typeof english = {
     addDetails: 'Lengkapi berat, jenis kelamin dan Apgar',
     injection: 'Oksitosin 10 U IM',
     given: 'Diberikan',
-    givenAgain: '+ Lagi',
+    noTime: 'Waktu belum dicatat',
     delivered: 'Sudah lahir',
     placenta: 'Plasenta',
     totalLoss: 'Total perdarahan',

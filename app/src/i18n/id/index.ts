@@ -7,6 +7,7 @@ import { commonWords } from './common';
 import { correctionsWords } from './corrections';
 import { documentsWords } from './documents';
 import { labourWords } from './labour';
+import { questionWords } from './questions';
 import { recordWords } from './record';
 
 /** Model-written, from the terms on the Indonesian partograph form. */
@@ -20,5 +21,6 @@ export const indonesian = {
   ...correctionsWords,
   ...documentsWords,
   ...labourWords,
+  ...questionWords,
   ...recordWords,
 };

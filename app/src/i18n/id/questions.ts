@@ -25,7 +25,7 @@ export const questionWords: typeof english = {
     yesterday: 'Kemarin',
     dayMessage: (clock: string) => `Pukul ${clock} pada tanggal berapa?`,
     takenTitle: 'Kapan ini diperiksa?',
-    pausedMessage: (time: string) => `Hasil sebelum ini tersimpan pada ${time}.`,
+    pausedMessage: (time: string) => `Pemeriksaan ini memakai waktu ${time}, dan sempat terjeda.`,
     at: (time: string) => `Pada ${time}`,
     nowAt: (time: string) => `Sekarang, ${time}`,
     bornAt: (time: string) => `Bayi lahir pada ${time}. Pilih waktu sampai saat itu.`,

@@ -1,6 +1,7 @@
 import {
   acknowledgementFieldsSchema,
   applyChanges,
+  compact,
   ENTITIES,
   isEntity,
   toEntry,
@@ -85,6 +86,9 @@ export function describeWrite(
   return {
     action,
     title: oldAndNew(before ? describeRecord(before, locale) : '', describeRecord(after, locale)),
-    details: entry ? [describeEntryTime(entry, time, words)] : [],
+    details: compact([
+      entry ? describeEntryTime(entry, time, words) : undefined,
+      write.fields.separateFrom ? words.fields.separateFrom : undefined,
+    ]),
   };
 }

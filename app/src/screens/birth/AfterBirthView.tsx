@@ -10,11 +10,15 @@ import { useLocale } from '@hooks/useLocale';
 import { describeBaby, nameOfBirth } from '@text/describeRecord';
 import { layout } from '@theme/layout';
 import { space } from '@theme/metrics';
+import { joinParts } from '@utils/joinParts';
 import { OXYTOCIN } from '../entry/entryDraft';
 import { useOpenEntry } from '../entry/useOpenEntry';
 import type { LabourViewProps } from '../partograph/LabourViewProps';
+import { BeforeBirthCard } from './BeforeBirthCard';
 import { ChecksTable } from './ChecksTable';
 import { useRecordNow } from './useRecordNow';
+
+const USUAL_DOSE = '10 U IM';
 
 /** The third and fourth stage: what has been done, and the six checks. */
 export function AfterBirthView({ labour, onTapEntries }: LabourViewProps) {
@@ -23,6 +27,7 @@ export function AfterBirthView({ labour, onTapEntries }: LabourViewProps) {
   const { navigate } = useNavigation();
   const {
     bloodLossMl,
+    stage,
     milestones: { placentaAt },
   } = useAssessment(labour);
   const caseId = labour.case.id;
@@ -32,7 +37,7 @@ export function AfterBirthView({ labour, onTapEntries }: LabourViewProps) {
 
   const recordInjection = useRecordNow(labour, words.birth.injection, (givenAt) => ({
     entity: 'medication',
-    fields: { kind: 'oxytocin', name: OXYTOCIN, dose: '10 U IM', givenAt },
+    fields: { kind: 'oxytocin', name: OXYTOCIN, dose: USUAL_DOSE, givenAt },
   }));
   const recordPlacenta = useRecordNow(labour, words.fields.placentaAt, (time) => ({
     entity: 'deliveryNotes',
@@ -69,19 +74,20 @@ export function AfterBirthView({ labour, onTapEntries }: LabourViewProps) {
           />
         ))}
         <ListRow
-          title={words.birth.injection}
+          title={injections.length > 0 ? words.types.oxytocin : words.birth.injection}
           detail={
-            injections.map(({ givenAt }) => format.clock(givenAt)).join(', ') ||
-            words.common.notRecorded
+            injections
+              .map((given) => joinParts([given.dose ?? given.name, format.clock(given.givenAt)]))
+              .join('\n') || words.common.notRecorded
           }
           trailing={action(
             words.birth.injection,
-            injections.length > 0 ? words.birth.givenAgain : words.birth.given,
+            injections.length > 0 ? `+ ${USUAL_DOSE}` : words.birth.given,
             recordInjection,
             injections.length > 0,
           )}
         />
-        {placentaAt === undefined ? (
+        {stage === 'third' ? (
           <ListRow
             title={words.birth.placenta}
             detail={words.common.notRecorded}
@@ -90,7 +96,10 @@ export function AfterBirthView({ labour, onTapEntries }: LabourViewProps) {
         ) : (
           <ListRow
             title={words.fields.placentaAt}
-            trailing={<Text variant="value">{format.clock(placentaAt)}</Text>}
+            detail={placentaAt === undefined ? words.birth.noTime : undefined}
+            trailing={
+              placentaAt !== undefined && <Text variant="value">{format.clock(placentaAt)}</Text>
+            }
             onPress={() => navigate('DeliveryNotes', { caseId })}
           />
         )}
@@ -103,6 +112,7 @@ export function AfterBirthView({ labour, onTapEntries }: LabourViewProps) {
         />
       </Card>
       <ChecksTable labour={labour} onTapEntries={onTapEntries} />
+      {isActive && <BeforeBirthCard caseId={caseId} />}
       <Card isList>
         <ListRow
           icon="exam"

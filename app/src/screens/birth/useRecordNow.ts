@@ -1,3 +1,4 @@
+import { useDuplicates } from '../entry/useDuplicates';
 import { toIso } from '@lahira/domain';
 import type { LocalLabour } from '@db/localLabour';
 import type { Draft } from '@db/saveDrafts';
@@ -20,6 +21,7 @@ export function useRecordNow(
   const { now } = useServices();
   const { guardAgainstDoubleTap } = useOverlays();
   const { save, offerUndo } = useSave(labour.case.id);
+  const { dropsAsDuplicate } = useDuplicates(labour);
   const confirmTime = useConfirmTime(labour);
 
   return useAction(async () => {
@@ -31,7 +33,9 @@ export function useRecordNow(
     if (corrections) {
       const saved = await save(draftAt(toIso(confirmed.time)), ...confirmed.drafts, ...corrections);
       guardAgainstDoubleTap();
-      offerUndo(`${what} ${format.clock(confirmed.time)}`, saved);
+      if (!(await dropsAsDuplicate(saved.first))) {
+        offerUndo(`${what} ${format.clock(confirmed.time)}`, saved);
+      }
     }
   }).run;
 }

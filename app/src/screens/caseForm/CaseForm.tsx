@@ -11,22 +11,25 @@ import { useLocale } from '@hooks/useLocale';
 import { useLatestPossibleTime } from '@hooks/useSyncStatus';
 import { layout } from '@theme/layout';
 import { caseFormSchema } from './caseFormSchema';
+import { useConfirmAdmission } from './useConfirmAdmission';
 
 interface Props {
   title: string;
   submitLabel: string;
   startingFrom: Partial<CaseFields>;
   firstEntryAt?: number;
+  fewestFetuses?: number;
   onSave(fields: Omit<CaseFields, 'deleted'>): Promise<unknown>;
   onSaved?(): void;
 }
 
-export function CaseForm({ startingFrom, firstEntryAt, ...screen }: Props) {
+export function CaseForm({ startingFrom, firstEntryAt, fewestFetuses, ...screen }: Props) {
   const { fields, units, caseForm } = useLocale().words;
   const form = useRecordForm(
-    caseFormSchema({ now: useLatestPossibleTime(), firstEntryAt }),
+    caseFormSchema({ now: useLatestPossibleTime(), firstEntryAt, fewestFetuses }),
     startingFrom,
   );
+  const confirm = useConfirmAdmission(startingFrom);
   const membranes = useWatch({ control: form.control, name: 'membranes' });
   const thenFocus = (next: string) =>
     ({
@@ -36,7 +39,7 @@ export function CaseForm({ startingFrom, firstEntryAt, ...screen }: Props) {
     }) as const;
 
   return (
-    <FormScreen form={form} {...screen}>
+    <FormScreen form={form} confirm={confirm} {...screen}>
       <Card>
         <TextField
           name="patientName"

@@ -1,4 +1,4 @@
-import { entriesOf, minuteOf } from '@lahira/domain';
+import { entriesOf, fetusesOnRecord, minuteOf } from '@lahira/domain';
 import { useState } from 'react';
 import type { LabourProps } from '@components/WithLabour';
 import { useSave } from '@hooks/queries/useSave';
@@ -17,6 +17,7 @@ export function EditCaseScreen({ labour }: LabourProps) {
       title={words.caseForm.editTitle}
       submitLabel={words.common.save}
       startingFrom={before}
+      fewestFetuses={fetusesOnRecord(labour)}
       firstEntryAt={firstEntry?.at}
       onSave={(fields) => save({ entity: 'case', before, fields })}
     />

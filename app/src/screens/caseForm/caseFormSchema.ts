@@ -12,6 +12,8 @@ interface Bounds {
   now(): number;
   /** She cannot have been admitted after her own first entry. */
   firstEntryAt?: number;
+  /** How many babies already have a heart rate or a birth. */
+  fewestFetuses?: number;
 }
 
 /** Gravida counts this pregnancy. Para may run ahead of it where twins were counted as two. */
@@ -24,11 +26,15 @@ function isPossibleParity({
 }
 
 /** The form's own checks, across fields and against the clock. The server makes none of them. */
-export function caseFormSchema({ now, firstEntryAt }: Bounds) {
+export function caseFormSchema({ now, firstEntryAt, fewestFetuses = 1 }: Bounds) {
   const isNotAhead = (time?: string) => time === undefined || !isAhead(Date.parse(time), now());
   return formFieldsSchema
     .overwrite((fields) =>
       fields.membranes === 'intact' ? { ...fields, ruptureAt: undefined } : fields,
+    )
+    .refine(
+      ({ fetusCount = 1 }) => fetusCount >= fewestFetuses,
+      validationError('fewer_fetuses_than_recorded', 'fetusCount'),
     )
     .refine(isPossibleParity, validationError('births_exceed_pregnancies', 'gravida'))
     .refine(

@@ -11,6 +11,7 @@ export function useClosingForm(labour: Labour) {
   const { now } = useServices();
   const stored = closingValues(labour, useLocale().format);
   const form = useForm({
+    shouldFocusError: false,
     resolver: zodResolver(closingSchema(labour, now)),
     defaultValues: stored,
   });

@@ -104,11 +104,12 @@ describe('the time of an entry', () => {
     expect(await timesOf(app)).toEqual([iso('09:50')]);
   });
 
-  it('is yesterday for 23:55 chosen at 00:05', async () => {
+  it('is yesterday, once she says so, for 23:55 chosen at 00:05', async () => {
     const app = await atBedside([], { clock: '00:05+1' });
     await tap('Add FHR', 'Time: Now', 'Pick a time');
 
     await app.pick('23:55+1');
+    await tap('Yesterday');
     await saveHeartRate();
 
     expect(await timesOf(app)).toEqual([iso('23:55')]);

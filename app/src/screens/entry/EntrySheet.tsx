@@ -4,21 +4,21 @@ import { View } from 'react-native';
 import { Button } from '@components/ui/Button';
 import { Notice } from '@components/ui/Notice';
 import { Sheet } from '@components/ui/Sheet';
+import { useDialogs } from '@components/ui/useDialogs';
 import type { LocalLabour } from '@db/localLabour';
 import { useAction } from '@hooks/useAction';
-import { useDialogs } from '@components/ui/useDialogs';
 import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import type { InputValues } from '@observations/inputs';
-import { describeValidationError } from '@text/describeValidationError';
-import { describeRecord } from '@text/describeRecord';
 import { describeCase } from '@text/describeCase';
-import { joinParts } from '@utils/joinParts';
+import { describeRecord } from '@text/describeRecord';
+import { describeValidationError } from '@text/describeValidationError';
 import { layout } from '@theme/layout';
+import { joinParts } from '@utils/joinParts';
+import { bagValuesOf, checkDraft, draftOf } from './entryDraft';
 import { EntryInputs } from './EntryInputs';
 import { inputsOf } from './inputs';
 import { LastValue } from './LastValue';
-import { checkDraft, draftOf } from './entryDraft';
 import type { Step } from './steps';
 import { TimeButton } from './TimeButton';
 
@@ -56,7 +56,11 @@ export function EntrySheet({
   const [changes, setChanges] = useState<InputValues>({});
   const [showsError, setShowsError] = useState(false);
 
-  const values = { ...correcting, ...changes };
+  const dripSoFar =
+    step.kind === 'oxytocin' ? infusions.filter(({ at }) => time === undefined || at <= time) : [];
+  // A measurement always starts empty, but the same bag hangs until she changes it.
+  const bag = dripSoFar.filter(({ unitsPerL }) => unitsPerL !== undefined).at(-1);
+  const values = { ...(correcting ?? bagValuesOf(bag ?? {}, locale.format)), ...changes };
   const inputs = inputsOf(step.kind, words);
   const checked = checkDraft(draftOf(step, values, 0), labour.case.id);
   const saveLabel =

@@ -15,7 +15,8 @@ interface Props {
 /** One stepper for the sheet's numbers, and under it keys that reach a common value in two taps. */
 export function NumberInputs({ inputs, values, onChange }: Props) {
   const { words, format } = useLocale();
-  const [activeIndex, setActiveIndex] = useState(0);
+  const firstEmpty = inputs.findIndex(({ name }) => !values[name]);
+  const [activeIndex, setActiveIndex] = useState(firstEmpty === -1 ? 0 : firstEmpty);
   const active = inputs[activeIndex];
   if (!active) {
     return null;

@@ -1,4 +1,4 @@
-import { ENTITIES, parseNumber, toIso, type EntityRecord } from '@lahira/domain';
+import { ENTITIES, parseNumber, toIso, type EntityRecord, type Infusion } from '@lahira/domain';
 import type { Draft } from '@db/saveDrafts';
 import type { Format } from '@i18n/createFormat';
 import type { InputValues } from '@observations/inputs';
@@ -28,6 +28,7 @@ export function draftOf(
     case 'oxytocin': {
       const drip = {
         doseUnitsPerL: unitsPerLitre(number('doseUnitsPerL'), number('bagMl')),
+        bagMl: number('bagMl'),
         dropsPerMin: number('dropsPerMin'),
       };
       return {
@@ -77,12 +78,29 @@ export function checkDraft({ entity, fields }: Draft, caseId: string): Checked {
     : { entry: { entity, record: data } as EntityRecord };
 }
 
-/** An entry's own values, for correcting it. A new entry always starts empty. */
+/** A drip's bag as she entered it: 5 units in 500 mL, not 10 U/L. */
+export function bagValuesOf(
+  { unitsPerL, bagMl }: Pick<Infusion, 'unitsPerL' | 'bagMl'>,
+  format: Format,
+): InputValues {
+  if (unitsPerL === undefined) {
+    return {};
+  }
+  const units = (unitsPerL * (bagMl ?? 1000)) / 1000;
+  return { doseUnitsPerL: format.plainNumber(units), bagMl: bagMl?.toString() };
+}
+
+/** An entry's own values, for correcting it. */
 export function inputValuesOf({ entity, record }: EditableEntry, format: Format): InputValues {
   const show = (value?: number) => (value === undefined ? '' : format.plainNumber(value));
   if (entity === 'medication') {
-    const { name, dose, doseUnitsPerL, dropsPerMin } = record;
-    return { name, dose, doseUnitsPerL: show(doseUnitsPerL), dropsPerMin: show(dropsPerMin) };
+    const { name, dose, doseUnitsPerL, bagMl, dropsPerMin } = record;
+    return {
+      name,
+      dose,
+      ...bagValuesOf({ unitsPerL: doseUnitsPerL, bagMl }, format),
+      dropsPerMin: show(dropsPerMin),
+    };
   }
   const { valueNum, valueNum2, code, code2 } = record;
   return { valueNum: show(valueNum), valueNum2: show(valueNum2), code, code2 };

@@ -9,9 +9,9 @@ import {
   twinNumberOf,
   unbornFetuses,
   type Assessment,
-  type Entry,
   type Labour,
   type ObservationType,
+  type ReadingOrDrug,
 } from '@lahira/domain';
 import { viewOf } from '@observations/observationViews';
 import { isObservationKind, type EntryKind } from './inputs';
@@ -64,7 +64,7 @@ export function stepsOf(
   });
 }
 
-export type EditableEntry = Extract<Entry, { entity: 'observation' | 'medication' }>;
+export type EditableEntry = ReadingOrDrug;
 
 export function stepOfEntry({ entity, record }: EditableEntry): Step {
   if (entity === 'observation') {

@@ -1,17 +1,18 @@
-import { measuredOf, parseNumber } from '@lahira/domain';
+import { doubtsAbout, isReadingOrDrug, toEntry } from '@lahira/domain';
 import { useDialogs } from '@components/ui/useDialogs';
 import type { LocalLabour } from '@db/localLabour';
+import type { Draft } from '@db/saveDrafts';
 import { useSave, type Saved } from '@hooks/queries/useSave';
-import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useServices } from '@hooks/useServices';
 import type { InputValues } from '@observations/inputs';
 import { describeCase } from '@text/describeCase';
-import { describeValue } from '@text/describeReading';
 import { describeRecord } from '@text/describeRecord';
-import { draftOf } from './entryDraft';
+import { describeDoubt } from './describeDoubt';
+import { checkDraft, draftOf } from './entryDraft';
 import type { EditableEntry, Step } from './steps';
 import { useConfirmTime } from './useConfirmTime';
+import { useTimeBeforeBirth } from './useTimeBeforeBirth';
 
 export interface Recorded extends Saved {
   time: number;
@@ -21,29 +22,26 @@ export interface Recorded extends Saved {
 /** Stores one entry, after any question that it raises. Undefined means that she backed out. */
 export function useRecordEntry(labour: LocalLabour, editing?: EditableEntry) {
   const locale = useLocale();
-  const { words, format } = locale;
+  const { words } = locale;
   const { now } = useServices();
   const { store } = useSave(labour.case.id);
-  const assessment = useAssessment(labour);
+  const timeOf = useTimeBeforeBirth(labour);
   const confirmTime = useConfirmTime(labour);
   const dialogs = useDialogs();
 
-  async function confirmLowerDilation(values: InputValues, time: number): Promise<boolean> {
-    const previous = measuredOf(assessment.readings, 'dilation')
-      .filter(({ id, at }) => at <= time && id !== editing?.record.id)
-      .at(-1);
-    if (!previous || Number(parseNumber(values.valueNum ?? '')) >= previous.cm) {
+  async function confirmDoubts(draft: Draft): Promise<boolean> {
+    const checked = checkDraft(draft, labour.case.id).entry;
+    const entry = checked ? toEntry(checked) : undefined;
+    if (!entry || !isReadingOrDrug(entry)) {
       return true;
     }
-    return dialogs.confirm({
-      title: words.entry.lowerTitle,
-      subtitle: describeCase(labour.case, words),
-      message: words.entry.lowerMessage(
-        describeValue(previous, locale),
-        format.moment(previous.at, now()),
-      ),
-      yes: words.common.save,
-    });
+    for (const doubt of doubtsAbout(entry, labour, now(), editing?.record.id)) {
+      const question = describeDoubt(doubt, describeRecord(entry, locale), now(), locale);
+      if (!(await dialogs.confirm({ ...question, subtitle: describeCase(labour.case, words) }))) {
+        return false;
+      }
+    }
+    return true;
   }
 
   return async (
@@ -51,14 +49,16 @@ export function useRecordEntry(labour: LocalLabour, editing?: EditableEntry) {
     values: InputValues,
     chosenTime?: number,
   ): Promise<Recorded | undefined> => {
-    const confirmed = await confirmTime(chosenTime ?? now());
-    if (
-      !confirmed ||
-      (step.kind === 'dilation' && !(await confirmLowerDilation(values, confirmed.time)))
-    ) {
+    const time = await timeOf(step, chosenTime);
+    const confirmed = time === undefined ? undefined : await confirmTime(time);
+    if (!confirmed) {
       return undefined;
     }
-    const saved = await store(draftOf(step, values, confirmed.time, editing), ...confirmed.drafts);
+    const draft = draftOf(step, values, confirmed.time, editing);
+    if (!(await confirmDoubts(draft))) {
+      return undefined;
+    }
+    const saved = await store(draft, ...confirmed.drafts);
     return { ...saved, time: confirmed.time, description: describeRecord(saved.first, locale) };
   };
 }

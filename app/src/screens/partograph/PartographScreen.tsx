@@ -14,6 +14,7 @@ import { useNow } from '@hooks/useNow';
 import { layout } from '@theme/layout';
 import { space } from '@theme/metrics';
 import { AfterBirthView } from '../birth/AfterBirthView';
+import { DuplicateNotice } from '../entry/DuplicateNotice';
 import { LiveChart } from './chart/LiveChart';
 import { describeTrend } from './describeTrend';
 import { EntryTable } from './EntryTable';
@@ -54,6 +55,7 @@ export function PartographScreen({ labour }: LabourProps) {
     <View style={styles.summary}>
       <WarningBar labour={labour} />
       <UnknownDataNotice labour={labour} />
+      <DuplicateNotice labour={labour} />
       {!labour.outcome && <LatestValues labour={labour} />}
       <View style={styles.trend}>
         <Text variant="caption" color="textSecondary" style={layout.fill}>

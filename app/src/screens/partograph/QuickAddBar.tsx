@@ -6,7 +6,7 @@ import type { LabourProps } from '@components/WithLabour';
 import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useTheme } from '@hooks/useTheme';
-import { phaseOf, viewOf } from '@observations/observationViews';
+import { BEFORE_BIRTH_TYPES, phaseOf, viewOf } from '@observations/observationViews';
 import { space } from '@theme/metrics';
 import { BabyBornButton } from '../birth/BabyBornButton';
 import type { EntryKind } from '../entry/inputs';
@@ -14,7 +14,8 @@ import { useOpenEntry } from '../entry/useOpenEntry';
 
 function kindsOffered(stage: Stage): EntryKind[] {
   const observations = typesInOrder((type) => viewOf(type).quickAdd[phaseOf(stage)]);
-  return [...observations, 'oxytocin', 'drug', 'note'];
+  const takenEarlier = isAfterBirth(stage) ? BEFORE_BIRTH_TYPES : [];
+  return [...observations, 'oxytocin', 'drug', 'note', ...takenEarlier];
 }
 
 export function QuickAddBar({ labour }: LabourProps) {

@@ -53,3 +53,39 @@ it('no longer counts a referral that she calls off', async () => {
 
   expect(isReferred(await app.stored())).toBe(false);
 });
+
+it('sends an untouched suggestion as a suggestion only', async () => {
+  const app = await atBedside([severe]);
+
+  await tap('Refer', 'Save');
+
+  const [{ write }] = (await app.stored()).queuedWrites;
+  expect(Object.keys(write.fields).sort()).toEqual([
+    'caseId',
+    'suggestedDecidedAt',
+    'suggestedReason',
+  ]);
+});
+
+it('does not bring back a suggestion that she has cleared', async () => {
+  const app = await atBedside([severe]);
+  await tap('Refer', 'Save');
+
+  await type({ 'Reason for referral': '' });
+  await tap('Save');
+
+  expect((await app.stored()).referral.referralReason).toBeUndefined();
+});
+
+it.each([
+  ['09:30', 'She cannot leave before the referral is decided'],
+  ['10:00+31', 'That time has not come yet'],
+])('refuses a referral decided at 10:00 that left at %s', async (clock, message) => {
+  const app = await atBedside([severe]);
+  await tap('Refer', /^Left.*Pick a time$/);
+
+  await app.pick(clock);
+  await tap('Save');
+
+  expect(screen.getByText(message)).toBeVisible();
+});

@@ -1,0 +1,40 @@
+import { possibleDuplicatesIn } from '@lahira/domain';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Notice } from '@components/ui/Notice';
+import type { LabourProps } from '@components/WithLabour';
+import { useAction } from '@hooks/useAction';
+import { useLocale } from '@hooks/useLocale';
+import { useOverlays } from '@hooks/useOverlays';
+import { describeRecord } from '@text/describeRecord';
+import { space } from '@theme/metrics';
+import { useDuplicates } from './useDuplicates';
+
+/** Stays until someone says whether two midwives' entries were one event or two. */
+export function DuplicateNotice({ labour }: LabourProps) {
+  const locale = useLocale();
+  const { duplicate } = locale.words;
+  const { showToast } = useOverlays();
+  const ask = useAction(useDuplicates(labour).askIfOne);
+  const pairs = useMemo(() => possibleDuplicatesIn(labour), [labour]);
+  // Whoever closed the case had every pair in front of her, except one with a late entry.
+  const pair = pairs.find(
+    ({ kept, extra }) => !labour.outcome || kept.record.late || extra.record.late,
+  );
+  if (!pair) {
+    return null;
+  }
+  return (
+    <View style={styles.notice}>
+      <Notice
+        message={duplicate.notice(describeRecord(pair.kept, locale))}
+        action={{
+          label: duplicate.check,
+          onPress: () => (labour.outcome ? showToast(duplicate.closed) : ask.run(pair)),
+        }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ notice: { paddingVertical: space.xs } });

@@ -1,0 +1,60 @@
+import { babiesOf, MINUTE, minuteOf, startOfMinute, type Labour } from '@lahira/domain';
+import type { LocalLabour } from '@db/localLabour';
+import { useAssessment } from '@hooks/useAssessment';
+import { useLocale } from '@hooks/useLocale';
+import { useOverlays } from '@hooks/useOverlays';
+import { useServices } from '@hooks/useServices';
+import { BEFORE_BIRTH_TYPES } from '@observations/observationViews';
+import type { Step } from './steps';
+import { usePickTime } from './usePickTime';
+
+/** The birth after which this reading cannot have been taken, if it has happened. */
+function endedByBirthAt(
+  { kind, fetus }: Step,
+  labour: Labour,
+  lastBirthAt?: number,
+): number | undefined {
+  if (!BEFORE_BIRTH_TYPES.some((type) => type === kind)) {
+    return undefined;
+  }
+  const twin = babiesOf(labour).find((baby) => baby.fetus === fetus);
+  return twin ? minuteOf(twin.birthAt) : lastBirthAt;
+}
+
+/**
+ * The time for an entry. For a reading of the labour that is entered after the birth, it asks when
+ * she took it. Undefined means do not save.
+ */
+export function useTimeBeforeBirth(labour: LocalLabour) {
+  const { words, format } = useLocale();
+  const { now } = useServices();
+  const { showToast } = useOverlays();
+  const { milestones } = useAssessment(labour);
+  const pickTime = usePickTime(labour.case);
+
+  return async (step: Step, chosenTime?: number): Promise<number | undefined> => {
+    const birthAt = endedByBirthAt(step, labour, milestones.lastBirthAt);
+    if (birthAt === undefined) {
+      return chosenTime ?? now();
+    }
+    if (chosenTime !== undefined && startOfMinute(chosenTime) <= birthAt) {
+      return chosenTime;
+    }
+
+    const answer = await pickTime({
+      title: words.entryTime.takenTitle,
+      message: words.entryTime.bornAt(format.moment(birthAt, now())),
+      value: birthAt,
+      labelOfKey: (minutes) => format.clock(birthAt - minutes * MINUTE),
+    });
+    if (!answer) {
+      return undefined;
+    }
+    const time = 'time' in answer ? answer.time : birthAt - answer.minutesBack * MINUTE;
+    if (startOfMinute(time) > birthAt) {
+      showToast(words.entryTime.afterBirth);
+      return undefined;
+    }
+    return time;
+  };
+}

@@ -1,0 +1,51 @@
+import {
+  at,
+  caseAdmitted,
+  deleted,
+  dilation,
+  fhr,
+  iso,
+  labourWith,
+  liquor,
+  ofTwin,
+  oxytocin,
+} from '../../test/labours';
+import { toEntry } from './entries';
+import { doubtsAbout } from './entryDoubts';
+
+const doubtsOf = (entry, others, replacedId?) =>
+  doubtsAbout(toEntry(entry), labourWith(...others), at('12:00'), replacedId).map(
+    ({ code }) => code,
+  );
+
+it.each([
+  ['lower_than_earlier', dilation('11:00', 5), dilation('10:00', 6)],
+  ['higher_than_later', dilation('09:00', 8), dilation('10:00', 6)],
+  ['intact_after_rupture', liquor('11:00', 'I'), liquor('10:00', 'C')],
+  [
+    'intact_after_rupture',
+    liquor('11:00', 'I'),
+    caseAdmitted('08:00', { ruptureAt: iso('06:00') }),
+  ],
+  ['liquor_before_intact', liquor('09:00', 'C'), liquor('10:00', 'I')],
+  ['already_recorded', fhr('10:00', 140), fhr('10:00:40', 140)],
+  ['drip_runs_later', oxytocin('09:00', 0), oxytocin('10:00', 8)],
+])('raises the doubt %s (%#)', (code, entry, other) => {
+  expect(doubtsOf(entry, [other])).toEqual([code]);
+});
+
+it.each([
+  ['a back-dated dilation that fits', dilation('09:00', 5), dilation('10:00', 6)],
+  ['intact membranes before the rupture', liquor('09:00', 'I'), liquor('10:00', 'C')],
+  ['an equal re-check at the bedside', fhr('12:00', 140), fhr('12:00', 140)],
+  ["the other twin's equal heart rate", ofTwin(2, fhr('10:00', 140)), fhr('10:00', 140)],
+  ['a reading entered again after its deletion', fhr('10:00', 140), deleted(fhr('10:00', 140))],
+])('does not doubt %s', (_, entry, other) => {
+  expect(doubtsOf(entry, [other])).toEqual([]);
+});
+
+it('does not compare a correction with its old self', () => {
+  const old = dilation('10:00', 8);
+
+  expect(doubtsOf(dilation('10:00', 6), [old], old.record.id)).toEqual([]);
+});

@@ -67,8 +67,10 @@ export function deriveCase(records: PushRecords, caseId: string, now: number): v
     alertStartDilation: progress?.start.cm,
     closedWarnings,
   };
-  if (differs(labour.case, derived)) {
-    records.put('case', { ...labour.case, ...derived });
+  // Not `labour.case`, whose number of fetuses may have been raised to match its entries.
+  const storedCase = records.find('case', caseId)?.record;
+  if (storedCase && differs(storedCase, derived)) {
+    records.put('case', { ...storedCase, ...derived });
   }
 
   const current = warnings.map((warning) => toStoredWarning(caseId, warning));

@@ -99,7 +99,7 @@ const views = sql`
   create view outcomes as
   select
     outcome."facilityId", outcome."caseId", fields.*, "firstBaby".*,
-    referral.record->>'referralReason' as "referralReason",
+    coalesce(referral.record->>'referralReason', referral.record->>'suggestedReason') as "referralReason",
     referral.record->>'icdCode' as "icdCode",
     referral.record->>'icdTitle' as "icdTitle",
     referral.record->>'destination' as destination

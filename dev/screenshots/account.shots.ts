@@ -113,12 +113,6 @@ inEveryAppearance('trouble', async ({ clinic, open, shoot }) => {
   await phone.goBack();
 
   await phone.setOffline(true);
-  await phone.stopClockAt(0);
-  await phone.text(words.sync.clockWrong).waitFor();
-  await shoot(phone, 'wrong-clock');
-  await phone.record('fhr', '140');
-  await shoot(phone, 'true-time');
-
   // A clock that gives no number is the one way to crash a screen from outside.
   await phone.stopClockAt(NaN);
   await phone.text(words.common.crashTitle).waitFor();

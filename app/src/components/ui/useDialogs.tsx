@@ -1,3 +1,4 @@
+import { startOfMinute } from '@lahira/domain';
 import type { ReactNode } from 'react';
 import { useLocale } from '@hooks/useLocale';
 import { useOverlays } from '@hooks/useOverlays';
@@ -41,12 +42,13 @@ export function useDialogs() {
         leave();
       }
     },
+    /** Gives a whole minute, which is how a picked time is told from one that the clock gave. */
     pickTime: (question: Pick<DateTimePickerProps, 'mode' | 'title' | 'value'>) =>
       prompt<number | undefined>((answer) => (
         <DateTimePicker
           {...question}
           timeZone={timeZone}
-          onPick={answer}
+          onPick={(picked) => answer(startOfMinute(picked))}
           onCancel={() => answer(undefined)}
         />
       )),

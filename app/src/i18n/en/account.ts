@@ -121,7 +121,6 @@ export const accountWords = {
     offline: 'Offline. Entries are kept on this phone.',
     failed: 'Sync failed. Your entries are safe and will be sent later.',
     failing: 'Sync is failing. Entries are kept on this phone.',
-    clockWrong: "The phone's clock is wrong. Set its date and time.",
     needsYou: (count: number) => `Entries that need your decision: ${count}`,
     andMore: (count: number) => `and ${count} more`,
     conflictHint: 'Two of you changed this entry. Choose the copy to keep.',

@@ -48,9 +48,6 @@ export const labourWords = {
     moveAdmissionMessage: (admitted: string, time: string) =>
       `She was admitted at ${admitted}. Move her admission to ${time}?`,
     moveAdmission: 'Move admission',
-    clockBackTitle: 'What time is it really?',
-    clockBackMessage: (clock: string) =>
-      `The phone's clock says ${clock}, which is before her admission.`,
     units: 'Units',
     drops: 'Drops a minute',
     bag: 'Units are in',

@@ -123,7 +123,6 @@ export const accountWords: typeof english = {
     offline: 'Offline. Catatan tersimpan di ponsel ini.',
     failed: 'Sinkron gagal. Catatan Anda aman dan akan dikirim nanti.',
     failing: 'Sinkron gagal. Catatan tersimpan di ponsel ini.',
-    clockWrong: 'Jam ponsel salah. Atur tanggal dan jamnya.',
     needsYou: (count: number) => `${count} catatan perlu keputusan Anda`,
     andMore: (count: number) => `dan ${count} lainnya`,
     conflictHint: 'Catatan ini diubah oleh dua orang. Pilih yang dipakai.',

@@ -50,8 +50,6 @@ export const labourWords: typeof english = {
     moveAdmissionMessage: (admitted: string, time: string) =>
       `Ibu tercatat masuk pukul ${admitted}. Ubah waktu masuk menjadi ${time}?`,
     moveAdmission: 'Ubah waktu masuk',
-    clockBackTitle: 'Pukul berapa sebenarnya?',
-    clockBackMessage: (clock: string) => `Jam ponsel menunjukkan ${clock}, sebelum ibu masuk.`,
     units: 'Unit',
     drops: 'Tetes/menit',
     bag: 'Unit dalam',

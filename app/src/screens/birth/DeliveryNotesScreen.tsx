@@ -18,7 +18,7 @@ import type { LabourProps } from '@components/WithLabour';
 import { useSave } from '@hooks/queries/useSave';
 import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
-import { useLatestPossibleTime } from '@hooks/useSyncStatus';
+import { useServices } from '@hooks/useServices';
 import { describeCase } from '@text/describeCase';
 import { describeField, labelOfField } from '@text/describeField';
 import { DeliveryQuestion } from './DeliveryQuestion';
@@ -47,7 +47,7 @@ function NotesForm({ labour }: LabourProps) {
   const { save } = useSave(labour.case.id);
   const { milestones } = useAssessment(labour);
   const [before] = useState(labour.deliveryNotes);
-  const form = useRecordForm(notesSchema(useLatestPossibleTime(), milestones), before);
+  const form = useRecordForm(notesSchema(useServices().now, milestones), before);
 
   return (
     <FormScreen

@@ -8,7 +8,7 @@ import { TimeField } from '@components/form/TimeField';
 import { useRecordForm } from '@components/form/useRecordForm';
 import { Card } from '@components/ui/Card';
 import { useLocale } from '@hooks/useLocale';
-import { useLatestPossibleTime } from '@hooks/useSyncStatus';
+import { useServices } from '@hooks/useServices';
 import { layout } from '@theme/layout';
 import { caseFormSchema } from './caseFormSchema';
 import { useConfirmAdmission } from './useConfirmAdmission';
@@ -26,7 +26,7 @@ interface Props {
 export function CaseForm({ startingFrom, firstEntryAt, fewestFetuses, ...screen }: Props) {
   const { fields, units, caseForm } = useLocale().words;
   const form = useRecordForm(
-    caseFormSchema({ now: useLatestPossibleTime(), firstEntryAt, fewestFetuses }),
+    caseFormSchema({ now: useServices().now, firstEntryAt, fewestFetuses }),
     startingFrom,
   );
   const confirm = useConfirmAdmission(startingFrom);

@@ -4,8 +4,7 @@ import { useState } from 'react';
 import { v7 as uuid } from 'uuid';
 import { useSave } from '@hooks/queries/useSave';
 import { useLocale } from '@hooks/useLocale';
-import { useNow } from '@hooks/useNow';
-import { useHasClockGoneBack } from '@hooks/useSyncStatus';
+import { useServices } from '@hooks/useServices';
 import { CaseForm } from './CaseForm';
 
 export function NewCaseScreen() {
@@ -13,8 +12,8 @@ export function NewCaseScreen() {
   const navigation = useNavigation();
   const [caseId] = useState(() => uuid());
   const { save } = useSave(caseId);
-  const now = useNow();
-  const admittedAt = useHasClockGoneBack() ? undefined : toIso(now);
+  const { now } = useServices();
+  const [admittedAt] = useState(() => toIso(now()));
 
   return (
     <CaseForm

@@ -139,27 +139,11 @@ describe('the time of an entry', () => {
     expect((await app.stored()).case.admittedAt).toBe(iso('07:30'));
   });
 
-  it("is asked for, and the admission left alone, when the phone's clock is in 1970", async () => {
-    const app = await atBedside([], { clock: 60_000 });
-    await tap('Add FHR');
-    await saveHeartRate();
-
-    await tap('Pick a time');
-    await app.pick('10:00');
-
-    expect(await app.stored()).toMatchObject({
-      case: { admittedAt: iso('08:00') },
-      observations: [{ takenAt: iso('10:00') }],
-    });
-  });
-
   it('corrects an admission that a fast phone dated tomorrow', async () => {
     const app = await atBedside([caseAdmitted('08:00+1')]);
     await tap('Add FHR');
     await saveHeartRate();
 
-    await tap('Pick a time');
-    await app.pick('10:00');
     await tap('Move admission');
 
     expect((await app.stored()).case.admittedAt).toBe(iso('10:00'));

@@ -1,7 +1,7 @@
-import { checkEntryTime, entriesOf, startOfMinute, toIso } from '@lahira/domain';
+import { checkEntryTime, toIso } from '@lahira/domain';
+import { useDialogs } from '@components/ui/useDialogs';
 import type { LocalLabour } from '@db/localLabour';
 import type { Draft } from '@db/saveDrafts';
-import { useDialogs } from '@components/ui/useDialogs';
 import { useLocale } from '@hooks/useLocale';
 import { useOverlays } from '@hooks/useOverlays';
 import { useServices } from '@hooks/useServices';
@@ -40,31 +40,12 @@ export function useConfirmTime(labour: LocalLabour) {
     return agrees ? { time, drafts: [move] } : undefined;
   }
 
-  async function askForTrueTime(): Promise<ConfirmedTime | undefined> {
-    const title = words.entry.clockBackTitle;
-    const message = words.entry.clockBackMessage(format.dateTime(now()));
-    const lastKnown = Math.max(admittedAt, entriesOf(labour).at(-1)?.at ?? admittedAt);
-    const agrees = await dialogs.confirm({ title, subtitle, message, yes: words.common.pickTime });
-    const picked = agrees
-      ? await dialogs.pickTime({ mode: 'datetime', title, value: lastKnown })
-      : undefined;
-    if (picked === undefined) {
-      return undefined;
-    }
-    // If she confirms an earlier time, it was the admitting phone's clock that was wrong.
-    return picked < startOfMinute(admittedAt)
-      ? offerToMoveAdmission(picked)
-      : { time: picked, drafts: [] };
-  }
-
   async function confirmTime(time: number): Promise<ConfirmedTime | undefined> {
     switch (checkEntryTime(time, admittedAt, now())) {
       case 'fine':
         return { time, drafts: [] };
       case 'before_admission':
         return offerToMoveAdmission(time);
-      case 'clock_gone_back':
-        return askForTrueTime();
       case 'ahead':
         showToast(words.validation.time_ahead);
         return undefined;

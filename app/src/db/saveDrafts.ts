@@ -26,13 +26,24 @@ import { readLabour } from './readLabour';
 /** A new record or, with `before`, a change to the one that she saw. Undefined clears a field. */
 export type Draft = {
   [E in Entity]: { entity: E; id?: string; before?: RecordOf[E]; fields: Partial<NewFields<E>> };
-}[Entity];
+}[Entity] & {
+  /** The case's version when she began, if it was active then. A closing since makes it late. */
+  begunAtVersion?: number;
+};
 
 export interface Save {
   caseId: string;
   drafts: Draft[];
   author: User;
   now: number;
+}
+
+/** The server takes a late write only if it names a version from before the closing. */
+function knownCaseVersion(labour?: Labour, begunAtVersion?: number): number {
+  if (labour?.outcome && begunAtVersion !== undefined) {
+    return begunAtVersion;
+  }
+  return labour ? labour.case.version : 0;
 }
 
 function prepare(
@@ -54,7 +65,7 @@ function prepare(
 
   const statements: Statement[] = [];
   if (Object.keys(fields).length > 0) {
-    const caseVersion = labour?.case.version ?? 0;
+    const caseVersion = knownCaseVersion(labour, draft.begunAtVersion);
     const base = editableFieldsOf(entity, before ?? {});
     statements.push(
       queueWrite(
@@ -74,13 +85,14 @@ function isNew(before?: SyncedRecord): boolean {
   return !before || before.version === 0;
 }
 
+function maySaveOnClosedCase({ entity, before, begunAtVersion }: Draft): boolean {
+  return begunAtVersion !== undefined || isAllowedAfterClosing(entity, isNew(before));
+}
+
 /** Stores every draft or none, and gives each record as it now stands. */
 export async function saveDrafts(db: Database, save: Save): Promise<SyncedRecord[]> {
   const labour = await readLabour(db, save.caseId);
-  if (
-    labour?.outcome &&
-    !save.drafts.every(({ entity, before }) => isAllowedAfterClosing(entity, isNew(before)))
-  ) {
+  if (labour?.outcome && !save.drafts.every(maySaveOnClosedCase)) {
     throw new AppError('case_closed');
   }
   const prepared = numberEntries(save.drafts, labour).map((draft) => prepare(draft, save, labour));

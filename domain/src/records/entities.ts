@@ -138,7 +138,9 @@ export function editableFieldsOf(entity: Entity, record: object): Fields {
   );
 }
 
-/** A closed case is read-only, except for its referral, its reopening and notes added since. */
+/** A closed case is read-only, except for its referral, its reopening, acknowledgements and new notes. */
 export function isAllowedAfterClosing(entity: Entity, isNew: boolean): boolean {
-  return entity === 'referral' || entity === 'reopening' || (entity === 'note' && isNew);
+  return (
+    ['referral', 'reopening', 'acknowledgement'].includes(entity) || (entity === 'note' && isNew)
+  );
 }

@@ -1,5 +1,7 @@
-import type { EntityRecord } from '@lahira/domain';
+import type { EntityRecord, Labour } from '@lahira/domain';
 import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import { queryKeys } from '@api/queryKeys';
 import { useSession } from '@context/SessionContext';
 import type { Draft } from '@db/saveDrafts';
 import { undoDrafts } from '@db/undoDrafts';
@@ -19,10 +21,17 @@ export function useSave(caseId: string) {
   const queryClient = useQueryClient();
   const { showToast, showError } = useOverlays();
   const { words } = useLocale();
+  const [begunAtVersion] = useState(() => {
+    const labour = queryClient.getQueryData<Labour | null>(queryKeys.labour(caseId));
+    return labour?.outcome ? undefined : labour?.case.version;
+  });
 
   /** Leaves the sync to the caller, so that a round of sheets goes as one request. */
   async function store(...drafts: Draft[]): Promise<Saved> {
-    const records = await session.save(caseId, drafts);
+    const records = await session.save(
+      caseId,
+      drafts.map((draft) => ({ ...draft, begunAtVersion })),
+    );
     await refreshCases(queryClient, [caseId]);
     const first = { entity: drafts[0]?.entity, record: records[0] } as EntityRecord;
     return { first, undo: () => save(...undoDrafts(drafts, records)) };

@@ -1,3 +1,4 @@
+import { useConfirmPlacentaOrder } from './useConfirmOrder';
 import { babiesOf, injectionsOf, twinNumberOf } from '@lahira/domain';
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -39,11 +40,16 @@ export function AfterBirthView({ labour, onTapEntries }: LabourViewProps) {
     entity: 'medication',
     fields: { kind: 'oxytocin', name: OXYTOCIN, dose: USUAL_DOSE, givenAt },
   }));
-  const recordPlacenta = useRecordNow(labour, words.fields.placentaAt, (time) => ({
-    entity: 'deliveryNotes',
-    before: labour.deliveryNotes,
-    fields: { placentaAt: time },
-  }));
+  const recordPlacenta = useRecordNow(
+    labour,
+    words.fields.placentaAt,
+    (time) => ({
+      entity: 'deliveryNotes',
+      before: labour.deliveryNotes,
+      fields: { placentaAt: time },
+    }),
+    useConfirmPlacentaOrder(labour),
+  );
 
   const action = (title: string, label: string, onPress: () => void, isDone = false) =>
     isActive && (

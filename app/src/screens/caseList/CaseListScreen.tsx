@@ -1,19 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { SyncBanner } from '@components/SyncBanner';
 import { Button } from '@components/ui/Button';
 import { EmptyMessage } from '@components/ui/EmptyMessage';
 import { TopHeader } from '@components/ui/Header';
 import { QueryView } from '@components/ui/QueryView';
 import { Screen } from '@components/ui/Screen';
+import { useCaseNotices } from '@hooks/queries/useCaseNotices';
 import { useActiveLabours } from '@hooks/queries/useLabours';
 import { assessmentOf } from '@hooks/useAssessment';
 import { useFacility } from '@hooks/useFacility';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
 import { layout } from '@theme/layout';
+import { space } from '@theme/metrics';
 import { JoinNotices } from '../members/JoinNotices';
 import { CaseCard } from './CaseCard';
+import { CaseNoticeCard } from './CaseNoticeCard';
 import { mostUrgentFirst } from './caseOrder';
 import { useStableOrder } from './useStableOrder';
 
@@ -23,6 +26,7 @@ export function CaseListScreen() {
   const facility = useFacility();
   const now = useNow();
   const query = useActiveLabours();
+  const { notices, remove } = useCaseNotices();
   const assessedCases = (query.data ?? []).map((labour) => ({
     caseId: labour.case.id,
     assessment: assessmentOf(labour, now),
@@ -62,6 +66,20 @@ export function CaseListScreen() {
             data={[...labours].sort((a, b) => order.indexOf(a.case.id) - order.indexOf(b.case.id))}
             keyExtractor={(labour) => labour.case.id}
             renderItem={({ item }) => <CaseCard labour={item} />}
+            ListHeaderComponent={
+              notices.length > 0 ? (
+                <>
+                  {notices.map((notice) => (
+                    <CaseNoticeCard
+                      key={notice.kind + notice.caseId}
+                      notice={notice}
+                      onRemove={() => remove(notice)}
+                    />
+                  ))}
+                </>
+              ) : null
+            }
+            ListHeaderComponentStyle={styles.notices}
             ListEmptyComponent={<EmptyMessage icon="labours" message={words.empty} />}
             // Below the labours, so that a notice never pushes an urgent one off the screen.
             ListFooterComponent={JoinNotices}
@@ -72,3 +90,5 @@ export function CaseListScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ notices: { gap: space.md } });

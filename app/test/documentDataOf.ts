@@ -13,6 +13,7 @@ export function documentDataOf(...entries) {
     facility: { name: 'Puskesmas Melati' },
     midwife: SARI,
     attendant: SARI,
+    nameOf: () => SARI.name,
     locale: ENGLISH,
     now: at('23:00'),
   };

@@ -44,7 +44,7 @@ export async function renderApp({
     );
   }
   services.connectivity.set(false);
-  prepare(services);
+  await prepare(services);
 
   render(<App services={services} />);
   await screen.findByText(user ? FACILITY.name : 'Lahira');

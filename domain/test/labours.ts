@@ -89,6 +89,8 @@ export const referral = (clock, details) =>
   entry('referral', clock, { id: CASE_ID, decidedAt: iso(clock), ...details });
 export const closing = (clock, mode = 'spontaneous_vaginal') =>
   entry('outcome', clock, { id: CASE_ID, mode });
+export const reopening = (clock, careGoesOn = false) =>
+  entry('reopening', clock, { reason: 'Wrong weight', careGoesOn });
 
 export const changed = ({ entity, record }, fields) => ({
   entity,

@@ -95,7 +95,12 @@ export function moveWrites<Queued extends WriteToMove>(
     movesById.set(write.id, [...(movesById.get(write.id) ?? []), ...movesOf(queued)]);
     return {
       ...queued,
-      write: { ...write, editedAt, fields: moveFields(write.fields, write.id, movesById) },
+      write: {
+        ...write,
+        editedAt,
+        fields: moveFields(write.fields, write.id, movesById),
+        base: write.base ? moveFields(write.base, write.id, movesById) : undefined,
+      },
       copy: {
         ...moveFields({ ...copy }, write.id, movesById),
         createdAt: editTimes.get(copy.createdAt) ?? copy.createdAt,

@@ -1,6 +1,7 @@
 import {
   closingFieldsOf,
   createsEntry,
+  editableFieldsOf,
   ENTITIES,
   pickFields,
   toIso,
@@ -23,7 +24,9 @@ export function sendAgain(
   now: number,
 ): Promise<void> {
   const { write, copy, heldFields } = denied;
-  const { entity, id, baseVersion, base } = write;
+  const { entity, id, baseVersion } = write;
+  const base =
+    entity === 'outcome' ? editableFieldsOf(entity, labour.reopenedOutcome ?? {}) : write.base;
   const closingFields = closingFieldsOf(entity, labour);
   const refused = heldFields && entity !== 'outcome' ? pickFields(copy, heldFields) : write.fields;
   // A new entry keeps the time at which she made it. Anything else is a decision that she takes now.

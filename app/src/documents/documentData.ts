@@ -12,6 +12,7 @@ export interface DocumentData {
   midwife: Signatory;
   /** Who recorded the birth, or else the midwife. */
   attendant: Signatory;
+  nameOf(userId: string): string;
   locale: Locale;
   now: number;
 }

@@ -8,7 +8,7 @@ import { useLocale } from './useLocale';
 import { useNow } from './useNow';
 
 export function useDocumentData(labour: LocalLabour): DocumentData {
-  const { me, find } = useColleagues();
+  const { me, find, nameOf } = useColleagues();
   const [birth] = babiesOf(labour);
   const recorder = birth ? find(birth.recordedBy) : undefined;
   return {
@@ -17,6 +17,7 @@ export function useDocumentData(labour: LocalLabour): DocumentData {
     facility: useFacility(),
     midwife: me,
     attendant: recorder ?? me,
+    nameOf,
     locale: useLocale(),
     now: useNow(),
   };

@@ -1,16 +1,15 @@
 import {
   babiesOf,
   changesOf,
-  closingNumberOf,
   ENTITIES,
   isEmptyLabour,
   mayDeleteCase,
-  mayReopen,
   type DenialReason,
   type Labour,
   type Write,
 } from '@lahira/domain';
 import type { CallingMember } from '../auth/callers';
+import { closingDenialOf } from './closingDenialOf';
 import { answersConflict, arrivesLate, knewOfClosing } from './lateWrites';
 import type { PushRecords } from './PushRecords';
 
@@ -34,29 +33,6 @@ function changesNothing(write: Write, records: PushRecords): boolean {
     return false;
   }
   return Object.keys(changesOf({ base: { ...record }, ...write }, record)).length === 0;
-}
-
-/** Each closing and reopening names the closing that it is about, so an outdated one undoes nothing. */
-function closingDenialOf(
-  write: Write,
-  editedAt: number,
-  labour: Labour,
-  writer: CallingMember,
-): DenialReason | undefined {
-  const latest = labour.outcome ?? labour.reopenedOutcome;
-  const named = write.fields.closingNumber ?? 1;
-  if (!latest) {
-    return write.entity === 'outcome' ? undefined : 'unknown_record';
-  }
-  const closesAgain = write.entity === 'outcome' && labour.reopenedOutcome !== undefined;
-  const expected = closesAgain ? closingNumberOf(latest) + 1 : closingNumberOf(latest);
-  if (named !== expected) {
-    return 'case_closed';
-  }
-  if (write.entity === 'reopening' && !mayReopen(writer, labour, editedAt)) {
-    return 'too_late_to_reopen';
-  }
-  return undefined;
 }
 
 /** Phones derive a birth's id from the baby's number, but another client may not. */

@@ -6,17 +6,18 @@ import {
   injectionsOf,
   isReferred,
   minuteOf,
+  outcomeOfCare,
   REQUIRED_CHECKS,
   series,
   twinNumberOf,
   type DeliveryField,
   type DeliverySection,
 } from '@lahira/domain';
+import type { Locale } from '@i18n/locale';
 import { describeChecks } from '@text/describeChecks';
 import { describeField, describeFieldValue, labelOfField } from '@text/describeField';
 import { describeBaby, nameOfBirth } from '@text/describeRecord';
 import { joinParts } from '@utils/joinParts';
-import type { Locale } from '@i18n/locale';
 import type { DocumentData } from '../documentData';
 import { factsHtml, tableHtml, type Fact } from '../html/blocks';
 
@@ -53,7 +54,8 @@ function knownFacts({
     warnings,
     milestones: { fullyDilatedAt, lastBirthAt, placentaAt },
   } = assessment;
-  const { referral, outcome } = labour;
+  const { referral } = labour;
+  const outcome = outcomeOfCare(labour);
   const between = (from?: number, to?: number) =>
     from === undefined || to === undefined || to < from ? '' : format.duration(to - from);
   const yesOrNo = (label: string, answer?: boolean) => ticked(label, [true, false], answer, locale);

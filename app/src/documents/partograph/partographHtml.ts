@@ -7,12 +7,12 @@ import {
   type Entry,
 } from '@lahira/domain';
 import Mustache from 'mustache';
+import type { PaperSize } from '@services/documents';
+import { describePregnancy } from '@text/describeCase';
 import { flagged } from '@text/describeReading';
 import { describeRecord } from '@text/describeRecord';
-import { describePregnancy } from '@text/describeCase';
 import { describeUnknownRecords } from '@text/describeUnknownRecords';
 import { joinParts } from '@utils/joinParts';
-import type { PaperSize } from '@services/documents';
 import type { DocumentData } from '../documentData';
 import { factsHtml, signatureHtml, tableHtml, titleHtml } from '../html/blocks';
 import { chartSvg } from '../html/chartSvg';
@@ -20,6 +20,7 @@ import { htmlDocument } from '../html/htmlDocument';
 import { describeMembranes } from '../referral/summarise';
 import { backSheetHtml } from './backSheet';
 import { entriesNotShown, frontSheetsOf, type FrontSheet } from './frontSheets';
+import { reopeningsHtml } from './reopeningsHtml';
 
 const CELL = '{{label}}: <b>{{value}}</b>';
 const HEADING = `<table>{{#rows}}<tr>{{#.}}<td>${CELL}</td>{{/.}}</tr>{{/rows}}</table>
@@ -92,7 +93,7 @@ export function partographHtml(documentData: DocumentData, paper: PaperSize): st
   const { labour, facility, attendant, locale } = documentData;
   const { form } = locale.words;
   const sheets = frontSheetsOf(documentData);
-  const remainder = remainderHtml(sheets, documentData);
+  const remainder = remainderHtml(sheets, documentData) + reopeningsHtml(documentData);
   const caseLabel = joinParts([labour.case.patientName, labour.case.mrn, facility.name]);
 
   const toFillByHand = factsHtml({
@@ -104,6 +105,7 @@ export function partographHtml(documentData: DocumentData, paper: PaperSize): st
     const subtitle = joinParts([
       facility.name,
       sheets.length > 1 && form.sheet(index + 1, sheets.length),
+      labour.reopenings.length > 0 && locale.words.reopen.onPrint,
       remainder !== '' && form.overleaf,
       describeUnknownRecords(labour, documentData.now, locale),
     ]);

@@ -1,11 +1,18 @@
-import { compact, isUnresolved, latestReading, twinNumberOf, unbornFetuses } from '@lahira/domain';
+import {
+  compact,
+  isBeingCorrected,
+  isUnresolved,
+  latestReading,
+  twinNumberOf,
+  unbornFetuses,
+} from '@lahira/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DueChip } from '@components/DueChip';
+import { Badge } from '@components/ui/Badge';
 import { Button } from '@components/ui/Button';
 import { Card } from '@components/ui/Card';
-import { Badge } from '@components/ui/Badge';
 import { Text } from '@components/ui/Text';
 import { Touchable } from '@components/ui/Touchable';
 import { warningAppearance } from '@components/warningAppearance';
@@ -13,12 +20,12 @@ import type { LabourProps } from '@components/WithLabour';
 import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
+import { describeBed } from '@text/describeCase';
 import { describeReading, describeValue } from '@text/describeReading';
 import { titleOfWarning } from '@text/describeWarning';
-import { describeBed } from '@text/describeCase';
-import { joinParts } from '@utils/joinParts';
 import { layout } from '@theme/layout';
 import { space } from '@theme/metrics';
+import { joinParts } from '@utils/joinParts';
 import { useOpenEntry } from '../entry/useOpenEntry';
 import { initialsOf } from './initialsOf';
 
@@ -66,7 +73,9 @@ export const CaseCard = memo(({ labour }: LabourProps) => {
               {who}
             </Text>
             <Text variant="small" color="textSecondary" numberOfLines={1}>
-              {joinParts([words.stages[stage], format.duration(now - milestones.admittedAt)])}
+              {isBeingCorrected(labour)
+                ? words.reopen.beingCorrected
+                : joinParts([words.stages[stage], format.duration(now - milestones.admittedAt)])}
             </Text>
           </View>
           {nextDue && <DueChip due={nextDue} caseRecord={caseRecord} />}
@@ -95,13 +104,15 @@ export const CaseCard = memo(({ labour }: LabourProps) => {
           </View>
         </View>
       </Touchable>
-      <Button
-        size="sm"
-        label={words.entry.round}
-        aria-label={words.caseList.roundFor(who)}
-        onPress={() => add('round')}
-        style={styles.round}
-      />
+      {!isBeingCorrected(labour) && (
+        <Button
+          size="sm"
+          label={words.entry.round}
+          aria-label={words.caseList.roundFor(who)}
+          onPress={() => add('round')}
+          style={styles.round}
+        />
+      )}
     </Card>
   );
 });

@@ -1,4 +1,4 @@
-import type { Assessment } from '@lahira/domain';
+import { trueFirst, type Assessment } from '@lahira/domain';
 
 export interface AssessedCase {
   caseId: string;
@@ -20,8 +20,14 @@ function highestSeverity({ assessment }: AssessedCase): number {
 /** Urgent warnings first, then other warnings, then whoever is due the soonest. */
 export function mostUrgentFirst(cases: AssessedCase[]): string[] {
   const nextDue = ({ assessment }: AssessedCase) => assessment.due[0]?.at ?? 0;
+  const hasDue = ({ assessment }: AssessedCase) => assessment.due.length > 0;
   return [...cases]
-    .sort((a, b) => highestSeverity(b) - highestSeverity(a) || nextDue(a) - nextDue(b))
+    .sort(
+      (a, b) =>
+        highestSeverity(b) - highestSeverity(a) ||
+        trueFirst(hasDue(a), hasDue(b)) ||
+        nextDue(a) - nextDue(b),
+    )
     .map(({ caseId }) => caseId);
 }
 

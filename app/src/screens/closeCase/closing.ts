@@ -15,7 +15,11 @@ import { babyFieldsSchema, babySchema, type Baby } from '../birth/babySchema';
 import { birthDraft } from '../birth/birthDraft';
 import { checkBirthOrder } from '../birth/birthOrder';
 
-const outcomeSchema = outcomeFieldsSchema.omit({ caseId: true });
+const outcomeSchema = outcomeFieldsSchema.omit({
+  caseId: true,
+  closingNumber: true,
+  careEndedAt: true,
+});
 
 export interface ClosingValues {
   outcome: Fields;
@@ -75,7 +79,7 @@ export function closingValues(labour: Labour, format: Format): ClosingValues {
   const recordedMode = births.find(({ mode }) => mode)?.mode;
   const mode = births.length === 0 && isReferred(labour) ? 'referred_out' : recordedMode;
   return {
-    outcome: toFormValues(outcomeSchema, { mode }, format),
+    outcome: toFormValues(outcomeSchema, labour.reopenedOutcome ?? { mode }, format),
     babies: fetusNumbers(labour.case).map((fetus) =>
       toFormValues(
         babyFieldsSchema,

@@ -1,18 +1,18 @@
-import { babiesOf, isReferred, type RuleCode } from '@lahira/domain';
+import { babiesOf, isReferred, outcomeOfCare, type RuleCode } from '@lahira/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { SyncMark } from '@components/SyncMark';
-import { Card } from '@components/ui/Card';
 import { Badge } from '@components/ui/Badge';
+import { Card } from '@components/ui/Card';
 import { Text } from '@components/ui/Text';
 import { Touchable } from '@components/ui/Touchable';
 import type { LabourProps } from '@components/WithLabour';
 import { useLocale } from '@hooks/useLocale';
 import { describeCode } from '@text/describeCode';
 import { describeBaby } from '@text/describeRecord';
-import { joinParts } from '@utils/joinParts';
 import { layout } from '@theme/layout';
+import { joinParts } from '@utils/joinParts';
 
 const MARKED_RULES: RuleCode[] = ['haemorrhage', 'action_line', 'alert_line'];
 
@@ -21,7 +21,8 @@ export const HistoryCard = memo(({ labour }: LabourProps) => {
   const { words, format } = locale;
   const { navigate } = useNavigation();
   const { id, patientName, mrn, admittedAt } = labour.case;
-  const mode = labour.outcome?.mode;
+  const outcome = outcomeOfCare(labour);
+  const mode = outcome?.mode;
   const marks = MARKED_RULES.filter((code) =>
     labour.storedWarnings.some(({ ruleCode }) => ruleCode === code),
   );
@@ -41,10 +42,15 @@ export const HistoryCard = memo(({ labour }: LabourProps) => {
           </Text>
         </View>
         <View style={layout.wrap}>
+          {labour.reopenedOutcome && (
+            <Badge variant="info" icon="edit" label={words.entities.reopening} />
+          )}
           {mode && mode !== 'referred_out' && (
             <Badge variant="soft" label={describeCode(words.codes, mode, words)} />
           )}
-          {isReferred(labour) && <Badge icon="refer" label={words.codes.referred} />}
+          {isReferred({ ...labour, outcome }) && (
+            <Badge icon="refer" label={words.codes.referred} />
+          )}
           {marks.map((code) => (
             <Badge key={code} variant="warning" icon="warning" label={words.rules[code]} />
           ))}

@@ -4,17 +4,18 @@ import { ActivityIndicator, View } from 'react-native';
 import { ListRow } from '@components/ui/ListRow';
 import { Notice } from '@components/ui/Notice';
 import { Sheet } from '@components/ui/Sheet';
+import { useDialogs } from '@components/ui/useDialogs';
 import type { LabourProps } from '@components/WithLabour';
 import { partographHtml } from '@documents/partograph/partographHtml';
 import { useColleagues } from '@hooks/queries/useColleagues';
 import { useSave } from '@hooks/queries/useSave';
 import { useAction } from '@hooks/useAction';
-import { useDialogs } from '@components/ui/useDialogs';
 import { useDocumentData } from '@hooks/useDocumentData';
 import { useLocale } from '@hooks/useLocale';
 import { useShare } from '@hooks/useShare';
-import { describePregnancy, describeRisks } from '@text/describeCase';
 import type { CaseRoute } from '@navigation/routes';
+import { describePregnancy, describeRisks } from '@text/describeCase';
+import { useReopen } from '../reopen/useReopen';
 
 export function CaseMenu({ labour, close }: LabourProps & { close(): void }) {
   const { words } = useLocale();
@@ -26,12 +27,18 @@ export function CaseMenu({ labour, close }: LabourProps & { close(): void }) {
   const caseRecord = labour.case;
   const { save } = useSave(caseRecord.id);
   const isActive = !labour.outcome;
+  const reopen = useReopen(labour);
   const risks = describeRisks(caseRecord, words);
 
   const goTo = (route: CaseRoute) => () => {
     close();
     navigation.navigate(route, { caseId: caseRecord.id });
   };
+
+  function showReopenSheet(): void {
+    close();
+    reopen?.();
+  }
 
   const print = useAction(() =>
     share.pdf(words.partograph.title, (paper) => partographHtml(documentData, paper)).then(close),
@@ -73,9 +80,20 @@ export function CaseMenu({ labour, close }: LabourProps & { close(): void }) {
         {isActive && (
           <ListRow icon="closeCase" title={words.closeCase.title} onPress={goTo('CloseCase')} />
         )}
-        {isActive && isEmptyLabour(labour) && mayDeleteCase(me, caseRecord) && (
-          <ListRow icon="delete" title={words.caseForm.deleteCase} onPress={deleteCase.run} />
+        {!isActive && (
+          <ListRow
+            icon="edit"
+            title={words.reopen.title}
+            detail={reopen ? undefined : words.denials.too_late_to_reopen}
+            onPress={reopen ? showReopenSheet : undefined}
+          />
         )}
+        {isActive &&
+          !labour.reopenedOutcome &&
+          isEmptyLabour(labour) &&
+          mayDeleteCase(me, caseRecord) && (
+            <ListRow icon="delete" title={words.caseForm.deleteCase} onPress={deleteCase.run} />
+          )}
       </View>
     </Sheet>
   );

@@ -1,4 +1,4 @@
-import { isAfterBirth } from '@lahira/domain';
+import { isAfterBirth, outcomeOfCare } from '@lahira/domain';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -56,7 +56,7 @@ export function PartographScreen({ labour }: LabourProps) {
       <WarningBar labour={labour} />
       <UnknownDataNotice labour={labour} />
       <DuplicateNotice labour={labour} />
-      {!labour.outcome && <LatestValues labour={labour} />}
+      {!outcomeOfCare(labour) && <LatestValues labour={labour} />}
       <View style={styles.trend}>
         <Text variant="caption" color="textSecondary" style={layout.fill}>
           {describeTrend(labour, assessment, now, locale)}

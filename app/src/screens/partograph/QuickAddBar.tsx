@@ -1,4 +1,4 @@
-import { isAfterBirth, typesInOrder, type Stage } from '@lahira/domain';
+import { isAfterBirth, isBeingCorrected, typesInOrder, type Stage } from '@lahira/domain';
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '@components/ui/Button';
@@ -77,26 +77,37 @@ export function QuickAddBar({ labour }: LabourProps) {
           />
         )}
       </ScrollView>
-      <View style={styles.row}>
-        {isFirstStage && (
+      {isBeingCorrected(labour) ? (
+        <View style={styles.row}>
           <Button
             grow
-            variant="soft"
-            label={words.entry.fullExam}
-            onPress={() => add('fullExam')}
-          />
-        )}
-        {stage === 'second' && <BabyBornButton labour={labour} />}
-        {isDelivered && (
-          <Button
-            grow
-            variant="soft"
-            label={words.closeCase.title}
+            icon="closeCase"
+            label={words.reopen.closeAgain}
             onPress={() => navigate('CloseCase', { caseId })}
           />
-        )}
-        <Button grow icon="round" label={words.entry.round} onPress={() => add('round')} />
-      </View>
+        </View>
+      ) : (
+        <View style={styles.row}>
+          {isFirstStage && (
+            <Button
+              grow
+              variant="soft"
+              label={words.entry.fullExam}
+              onPress={() => add('fullExam')}
+            />
+          )}
+          {stage === 'second' && <BabyBornButton labour={labour} />}
+          {isDelivered && (
+            <Button
+              grow
+              variant="soft"
+              label={words.closeCase.title}
+              onPress={() => navigate('CloseCase', { caseId })}
+            />
+          )}
+          <Button grow icon="round" label={words.entry.round} onPress={() => add('round')} />
+        </View>
+      )}
     </View>
   );
 }

@@ -1,4 +1,10 @@
-import { ACTION_LINE_LAG, secondStageSince, type Assessment, type Labour } from '@lahira/domain';
+import {
+  ACTION_LINE_LAG,
+  isBeingCorrected,
+  secondStageSince,
+  type Assessment,
+  type Labour,
+} from '@lahira/domain';
 import type { Locale } from '@i18n/locale';
 import { describeCode } from '@text/describeCode';
 import { joinParts } from '@utils/joinParts';
@@ -17,7 +23,7 @@ function describeDistance(
 
 /** Her stage and how she is getting on in it: the pace, and where the last examination lay. */
 export function describeTrend(
-  { outcome }: Labour,
+  labour: Labour,
   { stage, progress, milestones }: Assessment,
   now: number,
   locale: Locale,
@@ -25,6 +31,10 @@ export function describeTrend(
   const { words, format } = locale;
   const { partograph } = words;
   const stageName = words.stages[stage];
+  if (isBeingCorrected(labour)) {
+    return words.reopen.beingCorrected;
+  }
+  const { outcome } = labour;
   if (outcome) {
     return joinParts([
       `${words.stages.closed} ${format.dateTime(outcome.createdAt)}`,

@@ -33,7 +33,7 @@ export function useChart(labour: LocalLabour, zoom: number) {
   return {
     axis,
     panels,
-    nowX: !labour.outcome && covers(axis, now) ? xOf(axis, now) : undefined,
+    nowX: plot.closedAt === undefined && covers(axis, now) ? xOf(axis, now) : undefined,
     focusAt: focusOf(axis, plot, now),
     lastEntryAt: plot.times.at(-1),
     entriesOutside: countEntriesOutside(axis, plot),

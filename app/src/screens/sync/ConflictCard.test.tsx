@@ -1,0 +1,41 @@
+import { at, birth, CASE_ID, caseAdmitted, iso } from '@lahira/domain/test/labours';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { storeResults } from '@db/outbox';
+import { writesToSend } from '@db/readOutbox';
+import { saveDrafts } from '@db/saveDrafts';
+import { ENGLISH } from '../../../test/documentDataOf';
+import { SARI } from '../../../test/oldSqlite';
+import { flush, renderApp, tap } from '../../../test/renderApp';
+
+const { words } = ENGLISH;
+const colleagues = birth('09:00', { weightGrams: 3100, lengthCm: 49 });
+
+async function recordAnotherTimeAndWeight({ databases }) {
+  const db = await databases.open(`lahira-${SARI.id}.db`);
+  const fields = { birthAt: iso('09:03'), weightGrams: 3200 };
+  const drafts = [{ entity: 'birth', id: colleagues.record.id, fields }];
+  await saveDrafts(db, { caseId: CASE_ID, author: SARI, now: at('09:03'), drafts });
+  const [{ writeId }] = await writesToSend(db, 1);
+  await storeResults(db, [{ writeId, status: 'conflict', heldFields: Object.keys(fields) }]);
+}
+
+const keep = (field, name) =>
+  flush(() =>
+    fireEvent.press(within(screen.getByTestId(`field-${field}`)).getByRole('button', { name })),
+  );
+
+it("lets her keep a colleague's time of birth and her own weight", async () => {
+  const app = await renderApp({
+    entries: [caseAdmitted('08:00'), colleagues],
+    prepare: recordAnotherTimeAndWeight,
+  });
+  await flush(() => fireEvent.press(screen.getByText(words.settings.title)));
+  await tap(new RegExp(`^${words.sync.title}`));
+
+  await keep('birthAt', words.sync.keepTheirs);
+  await keep('weightGrams', words.sync.keepMine);
+
+  expect((await app.stored()).births).toMatchObject([
+    { birthAt: iso('09:00'), weightGrams: 3200, lengthCm: 49 },
+  ]);
+});

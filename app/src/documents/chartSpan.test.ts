@@ -9,12 +9,12 @@ import {
   labourWith,
   note,
 } from '@lahira/domain/test/labours';
-import { frontSheetsOf } from '@documents/partograph/frontSheets';
-import { referralChart } from '@documents/referral/referralChart';
+import { frontSheetsOf } from './partograph/frontSheets';
+import { referralChart } from './referral/referralChart';
 import { documentDataOf, ENGLISH } from '../../test/documentDataOf';
-import { covers } from './axis';
-import { plotOf } from './chartModel';
-import { focusOf, referralSpan, screenSpan } from './span';
+import { covers } from '@chart/axis';
+import { plotOf } from '@chart/chartModel';
+import { focusOf, referralSpan, screenSpan } from '@chart/span';
 
 const NOW = at('12:00');
 const plotWith = (...entries) => plotOf(labourWith(...entries));

@@ -1,13 +1,13 @@
 import { assessLabour, DAY, HOUR, MINUTE, toIso } from '@lahira/domain';
 import { at, caseAdmitted, changed, dilation, fhr, pulse } from '@lahira/domain/test/labours';
 import fc from 'fast-check';
-import { frontSheetsOf } from '@documents/partograph/frontSheets';
-import { referralChart } from '@documents/referral/referralChart';
+import { frontSheetsOf } from './partograph/frontSheets';
+import { referralChart } from './referral/referralChart';
 import { documentDataOf } from '../../test/documentDataOf';
 import { readChart } from '../../test/readChart';
-import { plotOf } from './chartModel';
-import { drawPanels } from './drawPanels';
-import { screenSpan } from './span';
+import { plotOf } from '@chart/chartModel';
+import { drawPanels } from '@chart/drawPanels';
+import { screenSpan } from '@chart/span';
 
 const SHEETS = {
   screen({ labour, locale, now }) {

@@ -51,14 +51,6 @@ export async function unsyncedWrites(db: Database, caseId: string): Promise<Queu
   }));
 }
 
-export async function writesToSend(db: Database, limit: number): Promise<Write[]> {
-  const rows = await db.select<OutboxRow>(
-    `SELECT writeId, write FROM outbox
-     WHERE state IN ('pending', 'resend') ORDER BY position LIMIT ${limit}`,
-  );
-  return rows.map(writeOf);
-}
-
 /** Writes that would be lost with this phone's database. */
 export async function countUnsent(db: Database): Promise<number> {
   const rows = await db.select(

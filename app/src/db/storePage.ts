@@ -2,6 +2,7 @@ import { caseIdOf, type PullReply } from '@lahira/domain';
 import type { Database } from '@services/database';
 import { indexCase } from './caseIndex';
 import { noteEndedCases, noteLateEntries } from './caseNotices';
+import { casesToIndex } from './casesToIndex';
 import { storeFacility } from './facility';
 import { storeMember } from './members';
 import { markAnsweredAsSent, requeueEarlyWrites } from './outbox';
@@ -30,7 +31,7 @@ export async function storePage(db: Database, page: PullReply): Promise<string[]
       records.map(({ record }) => record),
       page.serverTime,
     ),
-    ...(page.cases ?? []).map(indexCase),
+    ...(await casesToIndex(db, page, records)).map(indexCase),
     ...(page.members ?? []).map(storeMember),
     ...(page.facility ? [storeFacility(page.facility)] : []),
     ...(answered.length > 0 ? markAnsweredAsSent(page.serverTime) : []),

@@ -1,6 +1,9 @@
+import { Readable } from 'node:stream';
+import { series } from '@lahira/domain';
 import { apiForTests } from '../../test/apiForTests';
 import { newCoordinator } from '../../test/callers';
-import { admit, edit, observe } from '../../test/writes';
+import { admit, create, edit, observe } from '../../test/writes';
+import { readAudit } from './readAudit';
 
 const api = apiForTests();
 const newCase = admit();
@@ -31,5 +34,61 @@ it('holds a denied write, with the reason', async () => {
     status: 'denied',
     reason: 'invalid',
     fields: { valueNum: 999 },
+  });
+});
+
+it('lists every write of a case with more than one batch of them', async () => {
+  const readings = series(450).map(() => observe(newCase.id));
+
+  const audit = await auditAfter(...readings);
+
+  expect(audit.slice(2).map(({ id }) => id)).toEqual(readings.map(({ id }) => id));
+});
+
+describe('an oversized write', () => {
+  const huge = 'x'.repeat(2_000_000);
+  const note = create('note', { caseId: newCase.id, text: huge, notedAt: newCase.editedAt });
+
+  it.each([
+    ['a refused note', note],
+    ['a reading with an unknown field', observe(newCase.id, { padding: huge })],
+    ['something that is no write', { huge }],
+  ])('takes under 1 kB in the log when it is %s', async (_, write) => {
+    const sari = await newCoordinator(api);
+    await sari.push(newCase, write);
+
+    const logged = await api.db
+      .selectFrom('writeLog')
+      .select('write')
+      .orderBy('position', 'desc')
+      .executeTakeFirst();
+
+    expect(logged.write.length).toBeLessThan(1000);
+  });
+
+  it('is in the audit with the beginning of its text', async () => {
+    expect((await auditAfter(note)).at(-1)).toMatchObject({
+      reason: 'invalid',
+      fields: { text: `${'x'.repeat(200)}…` },
+    });
+  });
+
+  it('is read one to a batch where version 1 logged it whole', async () => {
+    const { facility, user } = await newCoordinator(api);
+    const entry = {
+      facilityId: facility.id,
+      userId: user.id,
+      caseId: newCase.id,
+      editedAt: new Date(),
+      receivedAt: new Date(),
+      write: JSON.stringify(note),
+      result: { status: 'denied', reason: 'invalid' },
+      late: false,
+    };
+    await api.db.insertInto('writeLog').values([entry, entry, entry]).execute();
+
+    const batches = await Readable.from(readAudit(api.db, facility.id, newCase.id)).toArray();
+
+    expect(batches.map(({ length }) => length)).toEqual([1, 1, 1]);
   });
 });

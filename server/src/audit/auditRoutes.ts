@@ -1,45 +1,28 @@
-import { auditReplySchema, idSchema, writeSchema, type AuditEntry } from '@lahira/domain';
+import { Readable } from 'node:stream';
+import { auditReplySchema, idSchema } from '@lahira/domain';
 import { z } from 'zod';
 import { requireMember } from '../auth/callers';
 import { guardRoutes } from '../auth/guardRoutes';
 import type { Routes } from '../context';
-import type { Database } from '../db/tables';
 import { ApiError } from '../http/ApiError';
-import { auditParts } from './auditParts';
+import { readAudit } from './readAudit';
 
-async function readAudit(db: Database, facilityId: string, caseId: string): Promise<AuditEntry[]> {
-  const log = await db
-    .selectFrom('writeLog')
-    .innerJoin('users', 'users.id', 'writeLog.userId')
-    .select([
-      'write',
-      'before',
-      'result',
-      'late',
-      'userId',
-      'users.name as userName',
-      'editedAt',
-      'receivedAt',
-    ])
-    .where('writeLog.facilityId', '=', facilityId)
-    .where('caseId', '=', caseId)
-    .orderBy('position')
-    .execute();
+async function* jsonArrayOf(batches: AsyncIterable<object[]>): AsyncGenerator<string> {
+  let separator = '';
+  yield '[';
+  for await (const batch of batches) {
+    yield separator + batch.map((item) => JSON.stringify(item)).join(',');
+    separator = ',';
+  }
+  yield ']';
+}
 
-  return log.flatMap(({ write: sent, before, result, editedAt, receivedAt, ...entry }) => {
-    const write = writeSchema.parse(JSON.parse(sent));
-    return auditParts(write, before, result).map((part) => ({
-      ...entry,
-      ...part,
-      writeId: write.writeId,
-      entity: write.entity,
-      id: write.id,
-      before: before ?? undefined,
-      late: entry.late && part.status === 'ok',
-      editedAt: editedAt.toISOString(),
-      receivedAt: receivedAt.toISOString(),
-    }));
-  });
+/**
+ * Typed as the array that the client gets. The handler returns it without waiting for it to be
+ * sent, so that a phone on a weak signal does not keep its facility's turn.
+ */
+function streamedArray<Item extends object>(batches: AsyncIterable<Item[]>): Item[] {
+  return Readable.from(jsonArrayOf(batches), { objectMode: false }) as unknown as Item[];
 }
 
 export const auditRoutes: Routes = async (server, context) => {
@@ -48,13 +31,18 @@ export const auditRoutes: Routes = async (server, context) => {
   server.get(
     '/cases/:id/audit',
     { schema: { params: z.object({ id: idSchema }), response: { 200: auditReplySchema } } },
-    async (request) => {
+    async (request, reply) => {
       const { facilityId } = callerOf(request);
-      const entries = await readAudit(context.db, facilityId, request.params.id);
-      if (entries.length === 0) {
-        throw new ApiError('not_found');
-      }
-      return entries;
+      const caseId = request.params.id;
+      await context.db
+        .selectFrom('writeLog')
+        .select('position')
+        .where('facilityId', '=', facilityId)
+        .where('caseId', '=', caseId)
+        .limit(1)
+        .executeTakeFirstOrThrow(() => new ApiError('not_found'));
+      reply.type('application/json; charset=utf-8');
+      return streamedArray(readAudit(context.db, facilityId, caseId));
     },
   );
 };

@@ -1,4 +1,4 @@
-import { ENTITIES, writeSchema, type Fields, type Write } from '@lahira/domain';
+import { ENTITIES, writeSchema, type Entity, type Fields } from '@lahira/domain';
 
 /** In characters of JSON. Far more than any write that the app makes. */
 const MAX_WRITE_LENGTH = 32_000;
@@ -10,7 +10,7 @@ function beginningOf(text: string): string {
   return `${text.slice(0, KEPT_OF_LONG_TEXT)}…`;
 }
 
-function shortenedFields({ entity, fields }: Write): Fields {
+function shortenedFields(entity: Entity, fields: Fields): Fields {
   const shortened: Fields = {};
   for (const name of Object.keys(ENTITIES[entity].schema.shape)) {
     const value = fields[name];
@@ -29,5 +29,13 @@ export function loggedWrite(json: string): string {
     return json;
   }
   const write = writeSchema.safeParse(JSON.parse(json)).data;
-  return JSON.stringify(write ? { ...write, fields: shortenedFields(write) } : beginningOf(json));
+  if (!write) {
+    return JSON.stringify(beginningOf(json));
+  }
+  const { entity, fields, base } = write;
+  return JSON.stringify({
+    ...write,
+    fields: shortenedFields(entity, fields),
+    base: base ? shortenedFields(entity, base) : undefined,
+  });
 }

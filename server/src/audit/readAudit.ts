@@ -1,0 +1,66 @@
+import { writeSchema, type AuditEntry } from '@lahira/domain';
+import { sql } from 'kysely';
+import type { Database } from '../db/tables';
+import { auditParts } from './auditParts';
+import { loggedWrite } from './loggedWrite';
+
+const ROWS_PER_BATCH = 200;
+/** Version 1 logged writes of any size, so a batch is bounded by bytes too. */
+const BYTES_PER_BATCH = 1_000_000;
+
+const bytesBefore = sql<number>`sum(octet_length(write)) over (order by position) - octet_length(write)`;
+
+function readBatch(db: Database, facilityId: string, caseId: string, afterPosition: number) {
+  const nextRows = db
+    .selectFrom('writeLog')
+    .innerJoin('users', 'users.id', 'writeLog.userId')
+    .selectAll('writeLog')
+    .select(['users.name as userName', bytesBefore.as('bytesBefore')])
+    .where('writeLog.facilityId', '=', facilityId)
+    .where('caseId', '=', caseId)
+    .where('position', '>', afterPosition)
+    .orderBy('position')
+    .limit(ROWS_PER_BATCH);
+  return db
+    .selectFrom(nextRows.as('nextRows'))
+    .selectAll()
+    .where('bytesBefore', '<', BYTES_PER_BATCH)
+    .orderBy('position')
+    .execute();
+}
+
+type LogRow = Awaited<ReturnType<typeof readBatch>>[number];
+
+function toAuditEntries(row: LogRow): AuditEntry[] {
+  const write = writeSchema.parse(JSON.parse(loggedWrite(row.write)));
+  return auditParts(write, row.before, row.result).map((part) => ({
+    ...part,
+    writeId: write.writeId,
+    entity: write.entity,
+    id: write.id,
+    userId: row.userId,
+    userName: row.userName,
+    before: row.before ?? undefined,
+    late: row.late && part.status === 'ok',
+    editedAt: row.editedAt.toISOString(),
+    receivedAt: row.receivedAt.toISOString(),
+  }));
+}
+
+/** Every write to the case, the oldest first, in batches, so that only one is in memory at a time. */
+export async function* readAudit(
+  db: Database,
+  facilityId: string,
+  caseId: string,
+): AsyncGenerator<AuditEntry[]> {
+  let afterPosition = 0;
+  while (true) {
+    const rows = await readBatch(db, facilityId, caseId, afterPosition);
+    const last = rows.at(-1);
+    if (!last) {
+      return;
+    }
+    yield rows.flatMap(toAuditEntries);
+    afterPosition = last.position;
+  }
+}

@@ -33,7 +33,7 @@ it('judges a column copied from paper as it would have live', async () => {
   await saveHeartRate('100');
   await openAt(app, 'Add Contractions', '09:30');
   await choose('Count in 10 min', '6');
-  await choose(/^Duration/, '40');
+  await choose('Seconds', '40');
   await tap(/^Save Contractions/);
   await openAt(app, 'Add Oxytocin', '09:30');
   await tap('Stop oxytocin');

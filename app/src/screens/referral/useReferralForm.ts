@@ -8,9 +8,8 @@ import {
 import { useState } from 'react';
 import { toFormValues } from '@components/form/formValues';
 import { useRecordForm } from '@components/form/useRecordForm';
-import { useSession } from '@context/SessionContext';
-import { readLabour } from '@db/readLabour';
 import type { DocumentData } from '@documents/documentData';
+import { useReadLabour } from '@hooks/queries/useReadLabour';
 import { useSave } from '@hooks/queries/useSave';
 import { useServices } from '@hooks/useServices';
 import { titleOfWarning } from '@text/describeWarning';
@@ -52,7 +51,7 @@ function fieldsToStore(
 
 export function useReferralForm(documentData: DocumentData) {
   const { labour, locale } = documentData;
-  const { db } = useSession();
+  const readLabour = useReadLabour(labour.case.id);
   const { now } = useServices();
   const { save } = useSave(labour.case.id);
   const [before, setBefore] = useState(labour.referral);
@@ -68,7 +67,7 @@ export function useReferralForm(documentData: DocumentData) {
   /** Gives the document data with the referral as it now stands, a colleague's edits included. */
   async function saveFields(fields: Partial<ReferralFields>): Promise<DocumentData> {
     await save({ entity: 'referral', before, fields });
-    const referral = (await readLabour(db, labour.case.id))?.referral;
+    const referral = (await readLabour())?.referral;
     setBefore(referral);
     setSuggestion(undefined);
     form.reset(toFormValues(answersSchema, referral, locale.format));

@@ -1,88 +1,82 @@
-import { DAY, MINUTE } from '@lahira/domain';
+import { DAY, HOUR, MINUTE } from '@lahira/domain';
 import fc from 'fast-check';
-import { resolveConflict } from '@db/resolveConflict';
+import { ACTIVE_CASE_ACTIONS, ANY_CASE_ACTIONS, pickFrom } from './simulatedActions';
+import { createTruth } from './simulatedTruth';
 
-const pickFrom = (items, number) => items[number % items.length];
-
-/** What a midwife can do in an open case. `known` is what the shift has made, in order. */
-const CASE_ACTIONS = {
-  observe: (phone, labour, number, known) =>
-    phone.observe(labour.case.id, 90 + (number % 90)).then(({ id }) => known.readings.push(id)),
-  correct: (phone, labour, number, known) =>
-    changeAReading(phone, labour, number, known, { valueNum: 90 + (number % 90) }),
-  delete: (phone, labour, number, known) =>
-    changeAReading(phone, labour, number, known, { deleted: true }),
-  moveBed: (phone, labour, number) => phone.change('case', labour.case, { bed: String(number) }),
-  close: (phone, labour) => phone.closeCase(labour.case.id),
-  async choose(phone, { conflicts: [conflict] }, number) {
-    if (conflict) {
-      const choice = pickFrom(['mine', 'theirs'], number);
-      await resolveConflict(phone.session().db, conflict, choice, phone.services.now());
-    }
-  },
-};
-
-async function changeAReading(phone, { observations }, number, known, fields) {
-  // In the order of creation, since ids are random and a seed must pick the same reading each run.
-  const readings = known.readings
-    .map((id) => observations.find((reading) => reading.id === id))
-    .filter((reading) => reading !== undefined && !reading.deleted);
-  if (readings.length > 0) {
-    await phone.change('observation', pickFrom(readings.slice(0, 3), number), fields);
-  }
-}
+const clockError = ({ number, trueTime }) =>
+  pickFrom([0, DAY, 3 * HOUR, -10 * MINUTE, -2 * HOUR, MINUTE - trueTime], number);
 
 const PHONE_ACTIONS = {
-  admit: (phone, _, known) => phone.admit().then(({ id }) => known.cases.push(id)),
-  restart: (phone) => phone.restart(),
-  setClock(phone, number) {
-    phone.clock.error = pickFrom([0, DAY, -10 * MINUTE, -Date.now()], number);
+  admit: ({ phone, caseIds }) => phone.admit().then(({ id }) => caseIds.push(id)),
+  restart: ({ phone }) => phone.restart(),
+  setClock(step) {
+    step.phone.clock.error = clockError(step);
   },
-  sync(phone, number, known) {
-    phone.link.apiUrl = pickFrom(known.apiUrls, number);
+  async reboot(step) {
+    // Between two reboots with no sync, nothing can measure the clock's error.
+    if (!step.rebooted.has(step.phone)) {
+      step.rebooted.add(step.phone);
+      await step.phone.reboot(clockError(step));
+    }
+  },
+  async sync({ phone, number, rebooted }) {
     phone.link.signal = pickFrom(
       ['good', 'good', 'good', 'good', 'none', 'loses replies', 'login page'],
       number,
     );
-    return phone.sync();
+    const { failure } = await phone.sync();
+    if (!failure) {
+      rebooted.delete(phone);
+    }
   },
 };
 
 const HOW_OFTEN = {
-  sync: 14,
-  observe: 7,
-  correct: 7,
+  sync: 18,
+  observe: 9,
+  recordBirth: 8,
+  correct: 5,
+  choose: 4,
+  reopen: 4,
+  sendAgain: 3,
+  tick: 3,
+  close: 2,
   delete: 2,
-  moveBed: 2,
-  choose: 2,
-  restart: 2,
   setClock: 2,
+  reboot: 2,
+  restart: 1,
+  deleteBirth: 1,
+  moveBed: 1,
   admit: 1,
-  close: 1,
 };
 const ACTIONS = Object.entries(HOW_OFTEN).flatMap(([action, times]) => Array(times).fill(action));
 const STEPS = 120;
+const STEP_DURATION = 127_001;
 
 /** Random work on each phone over a bad network. `afterStep` is told which phone did something. */
-export async function workShift(seed, phones, apiUrls, afterStep) {
-  const known = { cases: [], readings: [], apiUrls };
+export async function workShift(seed, phones, trueClock, afterStep) {
+  const shift = { caseIds: [], truth: createTruth(), rebooted: new Set() };
   const dice = fc.noBias(fc.nat(9999));
-  await PHONE_ACTIONS.admit(phones[0], 0, known);
-  await afterStep(phones[0]);
+  await PHONE_ACTIONS.admit({ ...shift, phone: phones[0] });
+  for (const phone of phones) {
+    await phone.sync();
+  }
 
   for (const [who, what, where, number] of fc.sample(fc.tuple(dice, dice, dice, dice), {
     seed,
     numRuns: STEPS,
   })) {
+    trueClock.stoppedAt = trueClock.now() + STEP_DURATION;
     const phone = pickFrom(phones, who);
-    const action = pickFrom(ACTIONS, what);
-    const labour = await phone.labour(pickFrom(known.cases.slice(-2), where));
-    if (action in PHONE_ACTIONS) {
-      await PHONE_ACTIONS[action](phone, number, known);
-    } else if (labour && !labour.outcome) {
-      await CASE_ACTIONS[action](phone, labour, number, known);
-    }
+    const labour = await phone.labour(pickFrom(shift.caseIds.slice(-2), where));
+    const possible = {
+      ...PHONE_ACTIONS,
+      ...(labour ? ANY_CASE_ACTIONS : {}),
+      ...(labour && !labour.outcome ? ACTIVE_CASE_ACTIONS : {}),
+    };
+    const action = possible[pickFrom(ACTIONS, what)];
+    await action?.({ ...shift, phone, labour, number, trueTime: trueClock.now() });
     await afterStep(phone);
   }
-  return known.cases;
+  return shift;
 }

@@ -1,38 +1,49 @@
-import { applyChanges, assessLabour, groupBy, series } from '@lahira/domain';
+import {
+  applyChanges,
+  assembleLabour,
+  assessLabour,
+  groupBy,
+  MINUTE,
+  series,
+} from '@lahira/domain';
 import { apiForTests } from '@lahira/server/test/apiForTests';
-import { startApiProcess } from '@lahira/server/test/startApiProcess';
 import { dismissDenied } from '@db/outbox';
 import { resolveConflict } from '@db/resolveConflict';
 import { startPhone } from './phone';
 import { workShift } from './simulatedShift';
+import { factsInFrontOfHer } from './simulatedTruth';
 import { syncInTurn } from './twoPhones';
 
 const SEEDS = series(Number(process.env.SIMULATION_SEEDS ?? 8), 1);
 
 const api = apiForTests();
-let processes;
-
-beforeAll(async () => {
-  processes = await Promise.all([startApiProcess(api), startApiProcess(api)]);
-});
-afterAll(() => Promise.all(processes.map(({ stop }) => stop())));
 
 describe.each(SEEDS)('after the shift with seed %i', (seed) => {
   /** Every write that a phone made, and the state in which it was last seen there. */
   const made = new Map();
+  const keptParts = new Set();
   let phones;
   let caseIds;
+  let truth;
   let onServer;
-  let accepted;
+  let log;
 
   async function noteWrites(phone) {
-    for (const { writeId, write, state } of await phone
+    for (const { writeId, state, sentAt } of await phone
       .session()
       .db.select('SELECT * FROM outbox')) {
-      made.set(writeId, { ...JSON.parse(write), writeId, state });
+      // The applied part of a write is kept for a restore under a new id, which is never pushed here.
+      if (state === 'sent' && sentAt === null) {
+        keptParts.add(writeId);
+      }
+      if (!keptParts.has(writeId)) {
+        made.set(writeId, state);
+      }
     }
   }
 
+  const readingsOnServer = () =>
+    onServer.filter(({ entity }) => entity === 'observation').map(({ record }) => record);
   const laboursOn = (phone) => Promise.all(caseIds.map(phone.labour));
 
   beforeAll(async () => {
@@ -42,12 +53,7 @@ describe.each(SEEDS)('after the shift with seed %i', (seed) => {
     const { id: facilityId, joinCode } = first.auth().credentials.facility;
     await Promise.all(others.map((phone) => phone.enrol({ name: 'Dewi', joinCode })));
 
-    caseIds = await workShift(
-      seed,
-      phones,
-      processes.map(({ url }) => url),
-      noteWrites,
-    );
+    ({ caseIds, truth } = await workShift(seed, phones, api.clock, noteWrites));
     phones.forEach(({ link }) => Object.assign(link, { signal: 'good' }));
     await Promise.all(phones.map((phone) => phone.sync()));
     await syncInTurn(...phones);
@@ -56,10 +62,7 @@ describe.each(SEEDS)('after the shift with seed %i', (seed) => {
     const ofFacility = (table) =>
       api.db.selectFrom(table).selectAll().where('facilityId', '=', facilityId);
     onServer = await ofFacility('records').execute();
-    const log = await ofFacility('writeLog').orderBy('position').execute();
-    accepted = log
-      .filter(({ result }) => result.status === 'ok')
-      .map(({ writeId }) => made.get(writeId));
+    log = await ofFacility('writeLog').orderBy('position').execute();
   });
   afterAll(() => {
     phones.forEach((phone) => phone.discard());
@@ -79,32 +82,60 @@ describe.each(SEEDS)('after the shift with seed %i', (seed) => {
   });
 
   it('every write was accepted, or was shown as denied or in conflict', () => {
-    const notShown = [...made.values()].filter(
-      ({ state }) => state !== 'denied' && state !== 'conflict',
-    );
+    const notShown = [...made].filter(([, state]) => state !== 'denied' && state !== 'conflict');
+    const accepted = log.filter(({ result }) => result.status === 'ok');
 
-    expect(new Set(notShown)).toEqual(
-      new Set(accepted.map((write) => ({ ...write, state: 'sent' }))),
-    );
+    expect(new Map(notShown)).toEqual(new Map(accepted.map(({ writeId }) => [writeId, 'sent'])));
   });
 
-  it('every reading is what its accepted writes made it, each applied once', () => {
-    const writesByReading = groupBy(
-      accepted.filter(({ entity }) => entity === 'observation'),
-      ({ id }) => id,
+  it('every reading is what its accepted writes made it', () => {
+    const writes = log
+      .filter(({ result }) => result.status === 'ok')
+      .map(({ write }) => JSON.parse(write))
+      .filter(({ entity }) => entity === 'observation');
+    const expected = [...groupBy(writes, ({ id }) => id)].map(([id, ofReading]) =>
+      ofReading.reduce((reading, { fields }) => applyChanges(reading, fields), { id }),
     );
-    const expected = [...writesByReading].map(([id, writes]) =>
-      writes.reduce((reading, { fields }) => applyChanges(reading, fields), {
-        id,
-        version: writes.length,
-      }),
-    );
-    const stored = onServer
-      .filter(({ entity }) => entity === 'observation')
-      .map(({ record }) => record);
     const byId = (a, b) => a.id.localeCompare(b.id);
 
-    expect(stored.sort(byId)).toMatchObject(expected.sort(byId));
+    expect(readingsOnServer().sort(byId)).toMatchObject(expected.sort(byId));
+  });
+
+  it('every value that she confirmed is in the record or in front of her, unless it was knowingly replaced', async () => {
+    const lost = [];
+    for (const { phone, caseId, fact } of truth.confirmed) {
+      if (
+        !truth.givenUp.has(fact) &&
+        !factsInFrontOfHer(await phone.labour(caseId)).includes(fact)
+      ) {
+        lost.push(fact);
+      }
+    }
+
+    expect(lost).toEqual([]);
+  });
+
+  it('every reading is stored at the time when it was taken', () => {
+    const misdated = readingsOnServer().filter(
+      ({ id, takenAt }) => Math.abs(Date.parse(takenAt) - truth.takenAt.get(id)) >= MINUTE,
+    );
+
+    expect(misdated).toEqual([]);
+  });
+
+  it('no abnormal reading is resolved by one taken before it', () => {
+    const wronglyResolved = [];
+    for (const rows of groupBy(onServer, ({ caseId }) => caseId).values()) {
+      const { warnings, readings } = assessLabour(assembleLabour(rows), api.clock.now());
+      for (const { ruleCode, resolvedAt, findings } of warnings) {
+        if (ruleCode === 'fhr_abnormal' && resolvedAt !== undefined) {
+          const normalAt = truth.takenAt.get(readings.find(({ at }) => at === resolvedAt).id);
+          wronglyResolved.push(...findings.filter(({ id }) => truth.takenAt.get(id) > normalAt));
+        }
+      }
+    }
+
+    expect(wronglyResolved).toEqual([]);
   });
 
   it('every phone judges each labour alike once she has decided on her own writes', async () => {
@@ -123,7 +154,7 @@ describe.each(SEEDS)('after the shift with seed %i', (seed) => {
       );
     }
 
-    const now = Date.now();
+    const now = api.clock.now();
     const [first, ...others] = await Promise.all(
       phones.map(async (phone) =>
         (await laboursOn(phone)).map((labour) =>

@@ -84,7 +84,3 @@ export async function caseIdsWithWrites(db: Database, state: WriteState): Promis
   );
   return rows.map(({ caseId }) => caseId);
 }
-
-export function caseIdsWithAnsweredWrites(db: Database): Promise<string[]> {
-  return caseIdsWithWrites(db, 'answered');
-}

@@ -66,7 +66,8 @@ function prepare(
   const statements: Statement[] = [];
   if (Object.keys(fields).length > 0) {
     const caseVersion = knownCaseVersion(labour, draft.begunAtVersion);
-    const base = editableFieldsOf(entity, before ?? {});
+    const seen = entity === 'outcome' ? labour?.reopenedOutcome : before;
+    const base = editableFieldsOf(entity, seen ?? {});
     statements.push(
       queueWrite(
         { entity, id, baseVersion: copy.version, caseVersion, editedAt, fields, base },

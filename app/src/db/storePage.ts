@@ -6,8 +6,9 @@ import { casesToIndex } from './casesToIndex';
 import { storeFacility } from './facility';
 import { storeMember } from './members';
 import { markAnsweredAsSent, requeueEarlyWrites } from './outbox';
-import { caseIdsWithAnsweredWrites } from './readOutbox';
+import { caseIdsWithWrites } from './readOutbox';
 import { entityOfList, storeRecord, type PulledRecord } from './records';
+import { dropSettledConflicts } from './resolveConflict';
 
 /** The records of every list in the page, also of a list that only a newer release knows. */
 function recordsIn({ members, ...page }: PullReply): { entity: string; record: PulledRecord }[] {
@@ -22,7 +23,7 @@ export async function storePage(db: Database, page: PullReply): Promise<string[]
   const records = recordsIn(page);
   const arrived = new Set(records.map(({ record }) => caseIdOf(record)));
   // Only after the last page is every answered write's record sure to be here.
-  const answered = page.hasMore ? [] : await caseIdsWithAnsweredWrites(db);
+  const answered = page.hasMore ? [] : await caseIdsWithWrites(db, 'answered');
 
   const statements = [
     ...records.map(({ entity, record }) => storeRecord(entity, record)),
@@ -40,5 +41,9 @@ export async function storePage(db: Database, page: PullReply): Promise<string[]
   if (statements.length > 0) {
     await db.batch(statements);
   }
-  return [...new Set([...arrived, ...answered])];
+  const changed = [...new Set([...arrived, ...answered])];
+  if (changed.length > 0 && !page.hasMore) {
+    await dropSettledConflicts(db, changed);
+  }
+  return changed;
 }

@@ -1,0 +1,48 @@
+import { birth, caseAdmitted, changed, closing, reopening } from '@lahira/domain/test/labours';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { ENGLISH } from '../../../test/documentDataOf';
+import { SARI } from '../../../test/oldSqlite';
+import { atBedside, flush, renderApp, tap, type } from '../../../test/renderApp';
+
+async function inMenuOfClosedCase(clock) {
+  const app = await renderApp({
+    entries: [caseAdmitted('08:00', { status: 'closed' }), birth('09:00'), closing('09:20')],
+    user: { ...SARI, role: 'midwife' },
+    clock,
+  });
+  await flush(() => fireEvent.press(screen.getByText('History')));
+  await tap(/^Siti Aminah/, ENGLISH.words.partograph.menu);
+  return app;
+}
+
+it('reopens a closed case with her reason', async () => {
+  const app = await inMenuOfClosedCase('10:00');
+
+  await tap('Reopen to correct');
+  await type({ Reason: 'Wrong weight' });
+  await tap('Reopen');
+
+  expect(await app.stored()).toMatchObject({
+    outcome: undefined,
+    reopenings: [{ reason: 'Wrong weight', careGoesOn: false }],
+  });
+});
+
+it('tells a midwife that it takes a coordinator after 48 hours', async () => {
+  await inMenuOfClosedCase('09:21+2');
+
+  expect(screen.getByText(/only a coordinator can reopen/)).toBeTruthy();
+});
+
+it('closes again with the outcome that it had', async () => {
+  const first = changed(closing('09:20', 'caesarean'), { motherCondition: 'unwell' });
+  const app = await atBedside([birth('09:00'), first, reopening('09:40')]);
+
+  await tap('Close again', 'Review', 'Close case');
+
+  expect((await app.stored()).outcome).toMatchObject({
+    mode: 'caesarean',
+    motherCondition: 'unwell',
+    closingNumber: 2,
+  });
+});

@@ -1,0 +1,163 @@
+import { toIso } from '@lahira/domain';
+import { differencesIn } from '@db/conflicts';
+import { resolveConflict } from '@db/resolveConflict';
+import { minutesAgo, recordBirth } from './births';
+import { syncInTurn, twoPhones } from './twoPhones';
+
+const clinic = twoPhones();
+const EARLIER = minutesAgo(5);
+const LATER = minutesAgo(2);
+let sari;
+let dewi;
+let caseId;
+
+beforeEach(() => {
+  ({ sari, dewi, caseId } = clinic);
+});
+
+const birthOn = async (phone) => (await phone.labour(caseId)).births[0];
+const herChoices = async () => (await dewi.labour(caseId)).conflicts.map(differencesIn);
+
+/** Neither has seen the other's. Dewi syncs second. */
+async function bothRecord(saris, dewis) {
+  await recordBirth(sari, caseId, { birthAt: EARLIER, ...saris });
+  await recordBirth(dewi, caseId, { birthAt: EARLIER, ...dewis });
+  await syncInTurn(sari, dewi, sari);
+}
+
+async function dewiKeeps(choice) {
+  const [conflict] = (await dewi.labour(caseId)).conflicts;
+  await resolveConflict(dewi.session().db, conflict, choice, Date.now());
+  await syncInTurn(dewi, sari);
+}
+
+it('keeps the details that each of them gave', async () => {
+  await bothRecord({ lengthCm: 49 }, { weightGrams: 3100, apgar1: 8 });
+
+  expect(await birthOn(sari)).toMatchObject({ lengthCm: 49, weightGrams: 3100, apgar1: 8 });
+});
+
+it('asks nothing about two taps within one minute', async () => {
+  await bothRecord({}, { birthAt: toIso(Date.parse(EARLIER) + 20_000) });
+
+  expect(await herChoices()).toEqual([]);
+});
+
+it("does not put a bare stamp's defaults over a colleague's values", async () => {
+  await bothRecord({ liveBirth: false, babySex: 'F' }, {});
+
+  expect(await birthOn(dewi)).toMatchObject({ liveBirth: false, babySex: 'F' });
+});
+
+it('asks only about the fields in which both gave different values', async () => {
+  await bothRecord(
+    { weightGrams: 3100, lengthCm: 49 },
+    { weightGrams: 3200, lengthCm: 49, apgar1: 8 },
+  );
+
+  expect(await herChoices()).toEqual([{ weightGrams: 3200 }]);
+});
+
+it("leaves a colleague's details when she keeps her bare stamp", async () => {
+  await bothRecord({ weightGrams: 3100 }, { birthAt: LATER });
+
+  await dewiKeeps('mine');
+
+  expect(await birthOn(sari)).toMatchObject({ birthAt: LATER, weightGrams: 3100 });
+});
+
+it.each([
+  [{ apgar1: 8 }, { liveBirth: false }, { liveBirth: false, apgar1: null }],
+  [{ liveBirth: false }, { apgar1: 8 }, { liveBirth: true, apgar1: 8 }],
+])('asks instead of joining %j and %j', async (saris, dewis, asked) => {
+  await bothRecord(saris, dewis);
+
+  expect(await herChoices()).toEqual([asked]);
+});
+
+describe('while she has yet to choose the time', () => {
+  beforeEach(() => bothRecord({}, { birthAt: LATER, weightGrams: 2200 }));
+
+  it('sends her further details', async () => {
+    await recordBirth(dewi, caseId, { lengthCm: 45 });
+    await syncInTurn(dewi, sari);
+
+    expect((await birthOn(sari)).lengthCm).toBe(45);
+  });
+
+  it('does not ask about her own correction', async () => {
+    await recordBirth(dewi, caseId, { weightGrams: 2300 });
+    await dewi.sync();
+
+    expect(await herChoices()).toEqual([{ birthAt: LATER }]);
+  });
+
+  it.each([
+    ['sari', LATER],
+    ['dewi', EARLIER],
+  ])("drops the question when %s corrects her time to the other's", async (who, birthAt) => {
+    await recordBirth(clinic[who], caseId, { birthAt });
+    await syncInTurn(sari, dewi);
+
+    expect(await dewi.unsent()).toBe(0);
+  });
+
+  it('takes her choice after the colleague has closed the case', async () => {
+    await sari.closeCase(caseId);
+    await syncInTurn(sari, dewi);
+
+    await dewiKeeps('mine');
+
+    expect((await birthOn(sari)).birthAt).toBe(LATER);
+  });
+});
+
+describe('a stillbirth that she records and closes offline, after a colleague tapped Baby born', () => {
+  beforeEach(async () => {
+    await recordBirth(sari, caseId, { birthAt: EARLIER });
+    await recordBirth(dewi, caseId, { birthAt: LATER });
+    await recordBirth(dewi, caseId, { liveBirth: false, weightGrams: 2200 });
+    await dewi.closeCase(caseId);
+    await syncInTurn(sari, dewi, sari);
+  });
+
+  it('is stored before she chooses anything', async () => {
+    expect(await birthOn(sari)).toMatchObject({ liveBirth: false, weightGrams: 2200 });
+  });
+
+  it('takes her choice of time, although she closed the case', async () => {
+    await dewiKeeps('mine');
+
+    expect((await birthOn(sari)).birthAt).toBe(LATER);
+  });
+});
+
+describe('a birth that one of them deletes', () => {
+  beforeEach(() => bothRecord({ liveBirth: false }, {}));
+
+  it('does not return with the next Baby born', async () => {
+    await sari.change('birth', await birthOn(sari), { deleted: true });
+    await recordBirth(sari, caseId, { birthAt: LATER });
+    await syncInTurn(sari, dewi);
+
+    expect(await birthOn(dewi)).toMatchObject({ birthAt: LATER, liveBirth: true, deleted: false });
+  });
+
+  it('asks her first if a colleague has added to it', async () => {
+    await recordBirth(sari, caseId, { weightGrams: 2200 });
+    await dewi.change('birth', await birthOn(dewi), { deleted: true });
+    await syncInTurn(sari, dewi);
+
+    expect(await herChoices()).toEqual([{ deleted: true }]);
+  });
+
+  it('comes back when the other keeps what she added', async () => {
+    await sari.change('birth', await birthOn(sari), { deleted: true });
+    await recordBirth(dewi, caseId, { weightGrams: 2200 });
+    await syncInTurn(sari, dewi);
+
+    await dewiKeeps('mine');
+
+    expect(await birthOn(sari)).toMatchObject({ weightGrams: 2200, deleted: false });
+  });
+});

@@ -49,10 +49,10 @@ export function MovedTimesSheet({ onClose }: { onClose(): void }) {
       <Text variant="small" color="textSecondary">
         {words.clock.movedMessage}
       </Text>
-      {[...groupBy(entries, (entry) => entry.labour)].map(([labour, entriesOfCase]) => (
-        <View key={labour.case.id}>
-          <Text variant="strong">{describeCase(labour.case, words)}</Text>
-          {labour.outcome && <Text variant="small">{words.clock.closedCase}</Text>}
+      {[...groupBy(entries, (entry) => entry.caseId)].map(([caseId, entriesOfCase]) => (
+        <View key={caseId}>
+          <Text variant="strong">{describeCase(entriesOfCase[0].labour.case, words)}</Text>
+          {entriesOfCase[0].labour.outcome && <Text variant="small">{words.clock.closedCase}</Text>}
           {entriesOfCase.map((entry) => (
             <MovedEntryRow
               key={keyOf(entry)}

@@ -8,6 +8,7 @@ import {
 import type { Locale, Words } from '@i18n/locale';
 import { joinParts } from '@utils/joinParts';
 import { describeCode } from './describeCode';
+import { describeNote } from './describeNote';
 import { describeReading } from './describeReading';
 
 function describeMedication(medication: MedicationFields, { words, format }: Locale): string {
@@ -54,7 +55,7 @@ export function describeRecord({ entity, record }: EntityRecord, locale: Locale)
     case 'medication':
       return describeMedication(record, locale);
     case 'note':
-      return `${words.entities.note}: ${record.text}`;
+      return `${record.action ? words.fields.action : words.entities.note}: ${describeNote(record, words)}`;
     case 'birth':
       return joinParts([
         nameOfBirth(record.fetus > 1 ? record.fetus : undefined, words),

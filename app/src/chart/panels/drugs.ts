@@ -1,4 +1,5 @@
 import { isInfusion, type Entry } from '@lahira/domain';
+import { describeNote } from '@text/describeNote';
 import { describeRecord } from '@text/describeRecord';
 import { cellsOf, foldsOf } from '../cells';
 import type { ChartModel } from '../chartModel';
@@ -25,7 +26,10 @@ export function drugsPanel({ axis, entries, locale }: ChartModel): Panel {
   const given = entries.filter(isFreeText).map((entry) => ({
     id: entry.record.id,
     at: entry.at,
-    text: entry.entity === 'note' ? entry.record.text : describeRecord(entry, locale),
+    text:
+      entry.entity === 'note'
+        ? describeNote(entry.record, locale.words)
+        : describeRecord(entry, locale),
     priority: entry.entity === 'note' ? 0 : 1,
   }));
   const cells = cellsOf(axis, given);

@@ -6,6 +6,7 @@ import { closingWords } from './closing';
 import { commonWords } from './common';
 import { correctionsWords } from './corrections';
 import { documentsWords } from './documents';
+import { emergencyWords } from './emergency';
 import { labourWords } from './labour';
 import { questionWords } from './questions';
 import { recordWords } from './record';
@@ -19,6 +20,7 @@ export const english = {
   ...commonWords,
   ...correctionsWords,
   ...documentsWords,
+  ...emergencyWords,
   ...labourWords,
   ...questionWords,
   ...recordWords,

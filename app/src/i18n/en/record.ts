@@ -97,6 +97,7 @@ export const recordWords = {
     note: 'Note',
     acknowledgedAt: 'Acknowledged at',
     text: 'Text',
+    action: 'Action',
     notedAt: 'Noted at',
     problem: 'Other problem',
     management: 'Management',

@@ -6,6 +6,7 @@ import { closingWords } from './closing';
 import { commonWords } from './common';
 import { correctionsWords } from './corrections';
 import { documentsWords } from './documents';
+import { emergencyWords } from './emergency';
 import { labourWords } from './labour';
 import { questionWords } from './questions';
 import { recordWords } from './record';
@@ -20,6 +21,7 @@ export const indonesian = {
   ...commonWords,
   ...correctionsWords,
   ...documentsWords,
+  ...emergencyWords,
   ...labourWords,
   ...questionWords,
   ...recordWords,

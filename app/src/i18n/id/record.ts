@@ -99,6 +99,7 @@ export const recordWords: typeof english = {
     note: 'Catatan',
     acknowledgedAt: 'Waktu diketahui',
     text: 'Isi catatan',
+    action: 'Tindakan',
     notedAt: 'Waktu dicatat',
     problem: 'Masalah lain',
     management: 'Penatalaksanaan',

@@ -24,7 +24,8 @@ async function start(): Promise<void> {
   server.addHook('onClose', () => db.destroy());
 
   await migrate(db);
-  await server.listen({ host: settings.HOST, port: settings.PORT });
+  // After a restart every waiting phone connects at once, which overflows the default backlog.
+  await server.listen({ host: settings.HOST, port: settings.PORT, backlog: 4096 });
   const pruneNow = () =>
     prune(db, Date.now()).catch((error) => server.log.error({ err: error }, 'Pruning failed'));
   pruneNow();

@@ -39,7 +39,9 @@ export function createWatcher({
 
   async function waitOnce(loop: WatchedLoop, signal: AbortSignal): Promise<void> {
     const startedAt = now();
-    const pollIntervalPassed = sleep(POLL_INTERVAL, signal);
+    // The clock can be corrected backwards meanwhile.
+    const elapsed = () => Math.max(0, now() - startedAt);
+    const restOfInterval = () => sleep(POLL_INTERVAL - elapsed(), signal);
     try {
       const since = await readCursor();
       const reply = await waitForChange({ since, seconds: waitLength.seconds() }, signal);
@@ -49,11 +51,11 @@ export function createWatcher({
         await loop.syncNow();
       } else if (reply.cursor === since) {
         loop.onUpToDate(Date.parse(reply.serverTime));
-        await pollIntervalPassed;
+        await restOfInterval();
       }
     } catch (error) {
-      const lasted = now() - startedAt;
-      await pollIntervalPassed;
+      const lasted = elapsed();
+      await restOfInterval();
       if (signal.aborted) {
         return;
       }
@@ -76,11 +78,10 @@ export function createWatcher({
   async function watchOutbox(loop: WatchedLoop, signal: AbortSignal): Promise<void> {
     await sleep(POLL_INTERVAL, signal);
     while (!signal.aborted) {
-      const pollIntervalPassed = sleep(POLL_INTERVAL, signal);
       if (await hasWritesToSend().catch(loop.onError)) {
         await loop.syncNow();
       }
-      await pollIntervalPassed;
+      await sleep(POLL_INTERVAL, signal);
     }
   }
 

@@ -61,7 +61,7 @@ test('a full examination takes 30 taps', async ({ clinic }) => {
   );
   await phone.enter(['Temperature', '36'], ['Last digit', '.8']);
   await phone.enter(['Dilation', '6']);
-  await phone.enter(['Descent', '3']);
+  await phone.enter(['Descent', '3/5']);
   await phone.enter(['Liquor', 'C · Clear']);
   await phone.enter(['Moulding', '0']);
   await phone.enter(['Protein', '−'], ['Acetone', '+']);

@@ -16,6 +16,8 @@ export interface NumberInput {
   increment?: number;
   /** The values that have a key of their own. */
   keys: number[];
+  /** What a key says, where that is more than its number. */
+  keyLabel?(key: number): string;
   /** Set where a second key adds the last digit: 1 after tens, 0.1 after whole degrees. */
   lastDigit?: number;
 }

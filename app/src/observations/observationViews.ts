@@ -1,10 +1,18 @@
 import { isAfterBirth, typesInOrder, type ObservationType, type Stage } from '@lahira/domain';
 import type { ObservationView, ObservationViews, Phase } from './ObservationView';
 import { afterBirthViews } from './views/afterBirth';
+import { babyViews } from './views/baby';
+import { dangerViews } from './views/danger';
 import { labourViews } from './views/labour';
 import { motherViews } from './views/mother';
 
-const VIEWS: ObservationViews = { ...labourViews, ...motherViews, ...afterBirthViews };
+const VIEWS: ObservationViews = {
+  ...labourViews,
+  ...motherViews,
+  ...afterBirthViews,
+  ...dangerViews,
+  ...babyViews,
+};
 
 /** Its functions must be given readings of the same type. */
 export function viewOf(type: ObservationType): ObservationView<object> {

@@ -9,8 +9,8 @@ export interface ObservationDefinition<Stored, Named, Codes extends readonly Off
   /** Gives the stored values the names that rules and screens use. */
   read(stored: Stored): Named;
   offScale: Codes;
-  /** A fetus's observation is taken once for each unborn baby. */
-  subject: 'mother' | 'fetus';
+  /** A fetus's observation is taken once for each unborn baby, and a baby's for each born one. */
+  subject: 'mother' | 'fetus' | 'baby';
   /** Milliseconds between two readings. Null where it does not fall due. */
   dueEvery: {
     firstStage: number | null;

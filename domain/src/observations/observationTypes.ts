@@ -9,6 +9,33 @@ export const MOULDING_CODES = ['0', '1', '2', '3'] as const;
 export const DIPSTICK_CODES = ['0', '1', '2', '3', '4'] as const;
 export const UTERUS_CODES = ['firm', 'soft'] as const;
 export const BLADDER_CODES = ['empty', 'full'] as const;
+export const REFLEX_CODES = ['present', 'absent'] as const;
+export const SIGN_CODES = [
+  'fit',
+  'unconscious',
+  'breathless',
+  'bleeding_before_birth',
+  'cord_prolapse',
+  'obstruction',
+  'shoulder_dystocia',
+  'heavy_bleeding',
+  'headache',
+  'blurred_vision',
+  'epigastric_pain',
+  'foul_liquor',
+] as const;
+export type SignCode = (typeof SIGN_CODES)[number];
+export const BABY_CHECK_CODES = [
+  'well',
+  'not_breathing',
+  'hard_breathing',
+  'blue',
+  'floppy',
+  'fit',
+  'not_feeding',
+  'cord_bleeding',
+  'jaundice',
+] as const;
 
 const unused = z.undefined(validationError('invalid')).optional();
 export const noValues = z.object({
@@ -161,6 +188,54 @@ export const OBSERVATIONS = {
     subject: 'mother',
     dueEvery: NO_INTERVAL,
     afterBirthCheck: { position: 5, frequency: 'every check' },
+  }),
+  breathing: defineObservation({
+    schema: noValues.extend({ valueNum: numberIn('breathing') }),
+    read: ({ valueNum }) => ({ perMinute: valueNum }),
+    offScale: [],
+    subject: 'mother',
+    dueEvery: NO_INTERVAL,
+    afterBirthCheck: null,
+  }),
+  reflex: defineObservation({
+    schema: noValues.extend({ code: oneOf(REFLEX_CODES) }),
+    read: ({ code }) => ({ code }),
+    offScale: [],
+    subject: 'mother',
+    dueEvery: NO_INTERVAL,
+    afterBirthCheck: null,
+  }),
+  sign: defineObservation({
+    schema: noValues.extend({ code: oneOf(SIGN_CODES) }),
+    read: ({ code }) => ({ code }),
+    offScale: [],
+    subject: 'mother',
+    dueEvery: NO_INTERVAL,
+    afterBirthCheck: null,
+  }),
+  baby_check: defineObservation({
+    schema: noValues.extend({ code: oneOf(BABY_CHECK_CODES) }),
+    read: ({ code }) => ({ code }),
+    offScale: [],
+    subject: 'baby',
+    dueEvery: NO_INTERVAL,
+    afterBirthCheck: null,
+  }),
+  baby_breathing: defineObservation({
+    schema: noValues.extend({ valueNum: numberIn('babyBreathing') }),
+    read: ({ valueNum }) => ({ perMinute: valueNum }),
+    offScale: [],
+    subject: 'baby',
+    dueEvery: NO_INTERVAL,
+    afterBirthCheck: null,
+  }),
+  baby_temp: defineObservation({
+    schema: noValues.extend({ valueNum: numberIn('babyTemp') }),
+    read: ({ valueNum }) => ({ celsius: valueNum }),
+    offScale: [],
+    subject: 'baby',
+    dueEvery: NO_INTERVAL,
+    afterBirthCheck: null,
   }),
 };
 

@@ -16,6 +16,9 @@ export const RANGES = {
   systolic: whole(60, 250),
   diastolic: whole(30, 150),
   temp: { min: 34, max: 42, step: 0.1 },
+  breathing: whole(0, 80),
+  babyBreathing: whole(0, 120),
+  babyTemp: { min: 28, max: 42, step: 0.1 },
   urineVolume: whole(0, 3000),
   bloodLoss: whole(0, 5000),
   /** Fingers from the navel: negative is below it. */

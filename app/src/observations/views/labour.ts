@@ -62,7 +62,9 @@ export const labourViews = {
       numberInput('valueNum', 'descent', types.descent, {
         caption: entry.fifths,
         midpoint: 3,
-        keys: series(6),
+        // In fifths, so that nobody taps 4 for Hodge IV.
+        keys: [5, 4, 3, 2, 1, 0],
+        keyLabel: (fifths) => `${fifths}/5`,
       }),
     ],
     describe: ({ fifths }) => `${fifths}/5`,

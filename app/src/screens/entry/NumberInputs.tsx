@@ -31,7 +31,7 @@ export function NumberInputs({ inputs, values, onChange }: Props) {
     const value = valueOf(input);
     const chosen = lastDigit && value ? splitIntoKeys(value, lastDigit).first : value;
     const keys = input.keys.map((key) => ({
-      label: format.plainNumber(key),
+      label: input.keyLabel?.(key) ?? format.plainNumber(key),
       isChosen: key === chosen,
       onPress() {
         enter(input, key);

@@ -6,8 +6,8 @@ import {
   MINUTE,
   OBSERVATION_TYPES,
   OBSERVATIONS,
+  subjectsOf,
   twinNumberOf,
-  unbornFetuses,
   type Assessment,
   type Labour,
   type ObservationType,
@@ -52,15 +52,15 @@ export function stepsOf(
   assessment: Assessment,
   now: number,
 ): Step[] {
-  // After the birth a heart rate can only be a late entry, and may be any baby's.
-  const fetuses = isAfterBirth(assessment.stage)
-    ? fetusNumbers(labour.case)
-    : unbornFetuses(labour);
   return kindsOf(flow, assessment, now).flatMap((kind): Step[] => {
-    if (isObservationKind(kind) && OBSERVATIONS[kind].subject === 'fetus') {
-      return fetuses.map((fetus) => ({ kind, fetus: twinNumberOf(labour.case, fetus) }));
+    if (!isObservationKind(kind) || OBSERVATIONS[kind].subject === 'mother') {
+      return [{ kind }];
     }
-    return [{ kind }];
+    const present = subjectsOf(kind, labour);
+    // With nobody to measure, as for a heart rate after the birth, it is a late entry about any baby.
+    const isLateEntry = present.length === 0 && flow === kind;
+    const fetuses = isLateEntry ? fetusNumbers(labour.case) : present;
+    return fetuses.map((fetus) => ({ kind, fetus: twinNumberOf(labour.case, fetus) }));
   });
 }
 

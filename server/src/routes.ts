@@ -1,4 +1,3 @@
-import { timeRoutes } from './sync/timeRoutes';
 import { auditRoutes } from './audit/auditRoutes';
 import { authRoutes } from './auth/authRoutes';
 import type { Routes } from './context';
@@ -8,7 +7,9 @@ import { facilityRoutes } from './facility/facilityRoutes';
 import { memberRoutes } from './facility/memberRoutes';
 import { ownMembershipRoutes } from './facility/ownMembershipRoutes';
 import { reportRoutes } from './report/reportRoutes';
+import { putBackRoutes } from './restore/putBackRoutes';
 import { syncRoutes } from './sync/syncRoutes';
+import { timeRoutes } from './sync/timeRoutes';
 import { waitRoutes } from './sync/waitRoutes';
 
 const ROUTE_PLUGINS = [
@@ -19,6 +20,7 @@ const ROUTE_PLUGINS = [
   syncRoutes,
   timeRoutes,
   waitRoutes,
+  putBackRoutes,
   auditRoutes,
   reportRoutes,
   diagnosisRoutes,

@@ -12,13 +12,23 @@ const settingsSchema = z.object({
 
 export type Settings = z.output<typeof settingsSchema>;
 
+type Environment = Record<string, string | undefined>;
+
 /** Throws one error that names every setting that is missing or wrong, and no value. */
-export function readSettings(environment: Record<string, string | undefined>): Settings {
-  const { data, error } = settingsSchema.safeParse(environment);
+function parseSettings<Parsed>(schema: z.ZodType<Parsed>, environment: Environment): Parsed {
+  const { data, error } = schema.safeParse(environment);
   if (error) {
     throw new Error(
       error.issues.map(({ path, message }) => `${path.join()} ${message}`).join('; '),
     );
   }
   return data;
+}
+
+export function readSettings(environment: Environment): Settings {
+  return parseSettings(settingsSchema, environment);
+}
+
+export function readDatabaseUrl(environment: Environment): string {
+  return parseSettings(settingsSchema.pick({ DATABASE_URL: true }), environment).DATABASE_URL;
 }

@@ -15,6 +15,8 @@ const auditEntrySchema = z.object({
   late: z.boolean(),
   userId: z.string(),
   userName: z.string(),
+  /** The member whose phone put it back after a restore. */
+  putBackBy: z.string().optional(),
   /** When she entered it, corrected for her phone's clock. */
   editedAt: z.string(),
   receivedAt: z.string(),

@@ -13,6 +13,7 @@ export const ERROR_STATUS = {
   not_found: 404,
   wrong_join_code: 404,
   already_member: 409,
+  facility_exists: 409,
   last_coordinator: 409,
   unknown_cursor: 409,
   too_large: 413,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { oneOf, openCode, requiredText, text } from '../records/fields';
+import { idSchema, oneOf, openCode, requiredText, text } from '../records/fields';
 import { validationError } from '../records/validationCodes';
 import { TIME_ZONES } from '../timeZones';
 
@@ -60,6 +60,8 @@ export type FacilityDetails = z.output<typeof facilityDetailsSchema>;
 
 export const createFacilityRequestSchema = profileSchema.extend({
   facility: facilityDetailsSchema,
+  /** For a facility that a restore has lost: its id, under which phones still hold its records. */
+  formerId: idSchema.optional(),
 });
 export type CreateFacilityRequest = z.output<typeof createFacilityRequestSchema>;
 

@@ -4,6 +4,7 @@ import { viewsAndConstraints } from './migrations/002-viewsAndConstraints';
 import { storedFindings } from './migrations/003-storedFindings';
 import { codesAndDetails } from './migrations/004-codesAndDetails';
 import { pruningAndPaging } from './migrations/005-pruningAndPaging';
+import { restores } from './migrations/006-restores';
 import type { Database } from './tables';
 
 /** A released migration never changes. Add the next one here. */
@@ -13,6 +14,7 @@ const MIGRATIONS = {
   '003-storedFindings': storedFindings,
   '004-codesAndDetails': codesAndDetails,
   '005-pruningAndPaging': pruningAndPaging,
+  '006-restores': restores,
 };
 
 /** Safe to run from several processes at once: Kysely holds a lock while it migrates. */

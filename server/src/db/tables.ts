@@ -27,6 +27,8 @@ export interface MergeState {
   atClosing?: { closedVersion: number; fields?: Fields };
   /** The members who were answered with a conflict, and have not sent a choice. */
   choosers?: string[];
+  /** The highest version that a phone has put back after a restore. */
+  putBackVersion?: number;
 }
 
 export interface Tables {
@@ -48,6 +50,7 @@ export interface Tables {
     joinCodeExpiresAt: Generated<Date>;
     /** The `seq` of the last change to its details or its join code. */
     detailsSeq: Generated<number>;
+    detailsChangedAt: Date | null;
     createdAt: Date;
     counter: Generated<number>;
     commitId: Generated<string>;
@@ -55,12 +58,14 @@ export interface Tables {
   commits: { facilityId: string; id: string; counter: number; createdAt: Generated<Date> };
   users: {
     id: Generated<string>;
-    authId: string;
+    /** Null for a member whom a restore lost, and whose name a phone put back. */
+    authId: string | null;
     facilityId: string;
     name: string;
     regNumber: string | null;
     role: Role;
     createdAt: Date;
+    changedAt: Date | null;
     removedAt: Date | null;
     lastSyncAt: Date | null;
     newTo: Generated<string[]>;
@@ -88,7 +93,9 @@ export interface Tables {
     before: Fields | null;
     result: WriteResult;
     late: boolean;
+    putBackBy: string | null;
   };
+  restores: { markedAt: Date };
 }
 
 export type Database = Kysely<Tables>;

@@ -32,15 +32,26 @@ async function addUser(transaction: Database, user: NewUser): Promise<void> {
 export function createFacility(
   { db, now }: Context,
   { authId }: Caller,
-  { facility, ...profile }: CreateFacilityRequest,
+  { facility, formerId, ...profile }: CreateFacilityRequest,
 ): Promise<void> {
   const createdAt = new Date(now());
   return db.transaction().execute(async (transaction) => {
+    // First, so that a repeat after a lost reply is not told that her own facility exists.
+    if (await findMembership(transaction, authId)) {
+      throw new ApiError('already_member');
+    }
     const { id } = await transaction
       .insertInto('facilities')
-      .values({ ...facility, ...(await newJoinCode(transaction, now())), createdAt })
+      .values({
+        ...facility,
+        ...(await newJoinCode(transaction, now())),
+        id: formerId,
+        createdAt,
+        detailsChangedAt: createdAt,
+      })
+      .onConflict((conflict) => conflict.column('id').doNothing())
       .returning('id')
-      .executeTakeFirstOrThrow();
+      .executeTakeFirstOrThrow(() => new ApiError('facility_exists'));
     await addUser(transaction, {
       ...profile,
       authId,

@@ -4,10 +4,10 @@ import { allocateSeq } from '../sync/commits';
 
 /** The facility as every member may see it, and beside it what only the server uses. */
 export async function readFacility(db: Database, facilityId: string) {
-  const { detailsSeq, joinCode, joinCodeExpiresAt, ...row } = await db
+  const { detailsSeq, detailsChangedAt, joinCode, joinCodeExpiresAt, ...row } = await db
     .selectFrom('facilities')
     .select(['id', 'name', 'type', 'timeZone', 'address', 'phone', 'createdAt'])
-    .select(['detailsSeq', 'joinCode', 'joinCodeExpiresAt'])
+    .select(['detailsSeq', 'detailsChangedAt', 'joinCode', 'joinCodeExpiresAt'])
     .where('id', '=', facilityId)
     .executeTakeFirstOrThrow();
   const facility: Facility = {
@@ -16,25 +16,25 @@ export async function readFacility(db: Database, facilityId: string) {
     phone: row.phone ?? undefined,
     createdAt: row.createdAt.toISOString(),
   };
-  return { facility, detailsSeq, joinCode, joinCodeExpiresAt };
+  return { facility, detailsSeq, detailsChangedAt, joinCode, joinCodeExpiresAt };
 }
 
-export function changeFacility(
-  db: Database,
+export async function storeDetails(
+  transaction: Database,
   facilityId: string,
   details: FacilityDetails,
+  changedAt: Date,
 ): Promise<void> {
-  return db.transaction().execute(async (transaction) => {
-    const detailsSeq = await allocateSeq(transaction, facilityId);
-    await transaction
-      .updateTable('facilities')
-      .set({
-        ...details,
-        address: details.address || null,
-        phone: details.phone || null,
-        detailsSeq,
-      })
-      .where('id', '=', facilityId)
-      .execute();
-  });
+  const detailsSeq = await allocateSeq(transaction, facilityId);
+  await transaction
+    .updateTable('facilities')
+    .set({
+      ...details,
+      address: details.address || null,
+      phone: details.phone || null,
+      detailsSeq,
+      detailsChangedAt: changedAt,
+    })
+    .where('id', '=', facilityId)
+    .execute();
 }

@@ -9,7 +9,7 @@ export async function findMembership(
 ): Promise<{ user: User; facility: Facility } | undefined> {
   const user = await db
     .selectFrom('users')
-    .select(['id', 'authId', 'name', 'regNumber', 'facilityId', 'role', 'createdAt'])
+    .select(['id', 'name', 'regNumber', 'facilityId', 'role', 'createdAt'])
     .where('authId', '=', authId)
     .where('removedAt', 'is', null)
     .executeTakeFirst();
@@ -20,6 +20,7 @@ export async function findMembership(
   return {
     user: {
       ...user,
+      authId,
       regNumber: user.regNumber ?? undefined,
       createdAt: user.createdAt.toISOString(),
     },

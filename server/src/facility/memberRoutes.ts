@@ -9,7 +9,7 @@ import { z } from 'zod';
 import { requireCoordinator } from '../auth/callers';
 import { guardRoutes } from '../auth/guardRoutes';
 import type { Routes } from '../context';
-import { changeFacility } from './facilityDetails';
+import { storeDetails } from './facilityDetails';
 import { liveJoinCode, replaceJoinCode } from './joinCodes';
 import { changeRole, dismissJoinNotice, listMembers, removeMember } from './members';
 
@@ -56,7 +56,12 @@ export const memberRoutes: Routes = async (server, context) => {
     '/facility',
     { schema: { body: facilityDetailsSchema, response: { 204: z.undefined() } } },
     async (request, reply) => {
-      await changeFacility(db, callerOf(request).facilityId, request.body);
+      const { facilityId } = callerOf(request);
+      await db
+        .transaction()
+        .execute((transaction) =>
+          storeDetails(transaction, facilityId, request.body, new Date(now())),
+        );
       return reply.status(204).send();
     },
   );

@@ -32,7 +32,7 @@ export async function listMembers(db: Database, facilityId: string): Promise<Lis
   }));
 }
 
-async function changeMember(
+export async function changeMember(
   transaction: Database,
   facilityId: string,
   userId: string,
@@ -42,7 +42,7 @@ async function changeMember(
   const seq = await allocateSeq(transaction, facilityId);
   await transaction
     .updateTable('users')
-    .set({ ...change, seq })
+    .set({ changedAt: sql`now()`, ...change, seq })
     .where('facilityId', '=', facilityId)
     .where('id', '=', userId)
     .where('removedAt', 'is', null)
@@ -112,7 +112,7 @@ export function dismissJoinNotice(
 }
 
 /** Also replaces the join code, so that she cannot join again with it. */
-async function endMembership(
+export async function endMembership(
   transaction: Database,
   facilityId: string,
   userId: string,

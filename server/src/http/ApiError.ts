@@ -12,8 +12,10 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   not_found: 'There is no such thing here.',
   wrong_join_code: 'The join code is wrong or has expired.',
   already_member: 'This account already belongs to a facility.',
+  facility_exists: 'This facility is set up already. Join it with its code.',
   last_coordinator: 'A facility must keep one coordinator.',
-  unknown_cursor: 'The cursor is not known. Send the kept writes again and pull from the start.',
+  unknown_cursor:
+    'The cursor is not known. Pull from the start, and put back what the server lacks.',
   too_large: 'The request body is too large.',
   locked: 'Five wrong codes have locked this address for 15 minutes.',
   too_many_codes: 'This address has had five unused codes in an hour.',

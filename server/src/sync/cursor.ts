@@ -1,5 +1,6 @@
 import type { Database } from '../db/tables';
 import { ApiError } from '../http/ApiError';
+import { lastRestoreMark } from '../restore/restoreMark';
 import type { LatestCommit } from './commits';
 
 /** In the order in which they are sent. `notes` are those of the active cases. */
@@ -90,8 +91,8 @@ export async function readCursor(
     return cursor;
   }
   const oldestKept = await commits.orderBy('counter').limit(1).executeTakeFirstOrThrow();
-  if (cursor.since < oldestKept.counter) {
-    // Its commit was pruned. A pull from the start is right whether or not there was a restore.
+  // So old a commit was pruned, unless a restore lost it. Then the phone may hold newer copies.
+  if (cursor.since < oldestKept.counter && (await lastRestoreMark(db)) === undefined) {
     return START;
   }
   throw new ApiError('unknown_cursor');

@@ -1,5 +1,6 @@
 import {
   changesOf,
+  createsEntry,
   editableFieldsOf,
   ENTITIES,
   isSameValue,
@@ -49,9 +50,25 @@ function isOutdated(edit: FieldEdit, last: FieldEdit | undefined, baseVersion: n
   return edit.at < last.at;
 }
 
+/** Her phone sends the write again after a restore, and a colleague's has put the record back. */
+function repeatsCreation(
+  write: Write,
+  edit: FieldEdit,
+  { record, merge }: StoredRecord<Entity>,
+): boolean {
+  return (
+    merge.putBackVersion !== undefined &&
+    createsEntry(write) &&
+    edit.at === Date.parse(record.createdAt)
+  );
+}
+
 /** Merges the write with whatever was written to the record since she saw it. */
 export function mergeFields(write: Write, edit: FieldEdit, stored: StoredRecord<Entity>): Merged {
   const { entity, baseVersion } = write;
+  if (repeatsCreation(write, edit, stored)) {
+    return { changes: {}, heldFields: [] };
+  }
   const seen = seenFields(write, edit, stored);
   const current = editableFieldsOf(entity, stored.record);
   const changes = changesOf({ ...write, base: write.base ?? seen }, current);
@@ -71,7 +88,7 @@ export function mergeFields(write: Write, edit: FieldEdit, stored: StoredRecord<
 
 /** What to remember for the next merge, now that the write has made `changes`. */
 export function rememberEdit(
-  { entity, fields }: Write,
+  { entity, fields }: Pick<Write, 'entity' | 'fields'>,
   changes: Fields,
   edit: FieldEdit,
   merge: MergeState = {},

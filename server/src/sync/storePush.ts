@@ -32,7 +32,7 @@ export async function storePush(
   changed: PushRow[],
   log: LogEntry[],
 ): Promise<LatestCommit> {
-  if (log.length === 0) {
+  if (log.length === 0 && changed.length === 0) {
     return latest;
   }
   const rows = changed.map((row, index) => ({
@@ -45,6 +45,8 @@ export async function storePush(
 
   await upsertRecords(transaction, rows);
   const entries = log.map((entry) => ({ ...entry, write: loggedWrite(entry.write) }));
-  await transaction.insertInto('writeLog').values(entries).execute();
+  if (entries.length > 0) {
+    await transaction.insertInto('writeLog').values(entries).execute();
+  }
   return storeCommit(transaction, facilityId, latest.counter + rows.length);
 }

@@ -63,6 +63,7 @@ export const commonWords = {
     wrong_join_code: 'This join code is wrong or has expired. Ask your coordinator for a new one.',
     already_member: 'You already belong to a facility.',
     last_coordinator: 'A facility needs one coordinator. Appoint another first.',
+    facility_exists: 'This facility is set up already. Ask its coordinator for the join code.',
     unknown_cursor: 'The server was restored. Your entries are being sent again.',
     too_large: 'This is too large to send.',
     locked: 'Five wrong codes. Wait 15 minutes, then ask for a new one.',

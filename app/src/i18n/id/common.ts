@@ -66,6 +66,7 @@ export const commonWords: typeof english = {
       'Kode gabung salah atau sudah kedaluwarsa. Minta kode baru kepada koordinator.',
     already_member: 'Anda sudah menjadi anggota sebuah fasilitas.',
     last_coordinator: 'Fasilitas harus punya koordinator. Tunjuk yang lain dahulu.',
+    facility_exists: 'Fasilitas ini sudah dibuat. Minta kode gabung kepada koordinatornya.',
     unknown_cursor: 'Server dipulihkan. Catatan Anda sedang dikirim ulang.',
     too_large: 'Data terlalu besar untuk dikirim.',
     locked: 'Lima kali salah kode. Tunggu 15 menit, lalu minta kode baru.',

@@ -1,0 +1,26 @@
+import type { Database } from '../db/tables';
+import { replaceJoinCode } from '../facility/joinCodes';
+
+/** Lets phones put back what the database has lost. Returns the number of facilities. */
+export async function markRestore(db: Database, now: number): Promise<number> {
+  await db
+    .insertInto('restores')
+    .values({ markedAt: new Date(now) })
+    .execute();
+
+  const facilities = await db.selectFrom('facilities').select('id').execute();
+  for (const { id } of facilities) {
+    // The restore revived old codes. The change also makes phones offer their waiting copies again.
+    await db.transaction().execute((transaction) => replaceJoinCode(transaction, id, now));
+  }
+  return facilities.length;
+}
+
+export async function lastRestoreMark(db: Database): Promise<number | undefined> {
+  const last = await db
+    .selectFrom('restores')
+    .select('markedAt')
+    .orderBy('markedAt', 'desc')
+    .executeTakeFirst();
+  return last?.markedAt.getTime();
+}

@@ -15,7 +15,7 @@ export function indexCase({
   status,
   deleted,
   admittedAt,
-  patientName,
+  patientName = '',
   mrn = '',
 }: Case): Statement {
   return [

@@ -1,6 +1,6 @@
 import { risksOf, type CaseFields } from '@lahira/domain';
-import { joinParts } from '@utils/joinParts';
 import type { Words } from '@i18n/locale';
+import { joinParts } from '@utils/joinParts';
 import { describeCode } from './describeCode';
 
 export function describeParity({
@@ -8,7 +8,21 @@ export function describeParity({
   para,
   abortus,
 }: Pick<CaseFields, 'gravida' | 'para' | 'abortus'>): string {
-  return `G${gravida}P${para}${abortus === undefined ? '' : `A${abortus}`}`;
+  return joinParts(
+    [
+      gravida !== undefined && `G${gravida}`,
+      para !== undefined && `P${para}`,
+      abortus !== undefined && `A${abortus}`,
+    ],
+    '',
+  );
+}
+
+export function nameOfPatient(
+  { patientName }: Pick<CaseFields, 'patientName'>,
+  words: Words,
+): string {
+  return patientName ?? words.arrival.unnamed;
 }
 
 export function describeBed({ bed }: CaseFields, words: Words): string | undefined {
@@ -17,14 +31,14 @@ export function describeBed({ bed }: CaseFields, words: Words): string | undefin
 
 /** Her name and her bed, so that no entry goes on the wrong woman's chart. */
 export function describeCase(caseRecord: CaseFields, words: Words): string {
-  return joinParts([describeBed(caseRecord, words), caseRecord.patientName]);
+  return joinParts([describeBed(caseRecord, words), nameOfPatient(caseRecord, words)]);
 }
 
 export function describePregnancy(caseRecord: CaseFields, { units }: Words): string {
   return joinParts([
-    `${caseRecord.age} ${units.years}`,
+    caseRecord.age !== undefined && `${caseRecord.age} ${units.years}`,
     describeParity(caseRecord),
-    `${caseRecord.gestationWeeks} ${units.weeks}`,
+    caseRecord.gestationWeeks !== undefined && `${caseRecord.gestationWeeks} ${units.weeks}`,
   ]);
 }
 

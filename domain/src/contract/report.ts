@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { BABY_SEXES, BIRTH_MODES, birthFieldsSchema } from '../records/birth';
 import { caseFieldsSchema } from '../records/case';
+import { BIRTH_PLACES } from '../records/deliveryNotes';
 import { openCode } from '../records/fields';
 import { MOTHER_CONDITIONS, OUTCOME_MODES } from '../records/outcome';
 
@@ -10,7 +11,7 @@ export const reportQuerySchema = z.object({
 
 const count = z.number();
 
-/** Live births, stillbirths and low birth weight count babies. The rest count cases. */
+/** Those from `liveBirths` to `newbornDeaths` count babies. The rest count cases. */
 const countsSchema = z.object({
   cases: count,
   active: count,
@@ -20,6 +21,8 @@ const countsSchema = z.object({
   liveBirths: count,
   stillbirths: count,
   lowBirthWeight: count,
+  newbornReferrals: count,
+  newbornDeaths: count,
   haemorrhages: count,
   maternalDeaths: count,
 });
@@ -46,13 +49,18 @@ export const registerRowSchema = z.object({
     abortus: true,
     gestationWeeks: true,
   }).shape,
-  ...birthFieldsSchema.omit({ deleted: true, recordedAtClosing: true }).shape,
+  ...birthFieldsSchema.omit({ deleted: true, recordedAtClosing: true, resuscitation: true }).shape,
   mode: openCode(BIRTH_MODES).optional(),
   babySex: openCode(BABY_SEXES),
   motherCondition: openCode(MOTHER_CONDITIONS).optional(),
+  motherDiedAt: z.string().optional(),
+  motherDeathCause: z.string().optional(),
+  place: openCode(BIRTH_PLACES).optional(),
   bloodLossMl: z.number().optional(),
   referred: z.boolean(),
-  attendant: z.string(),
+  attendedBy: z.string().optional(),
+  /** The name of the member who attended, if one did. */
+  attendant: z.string().optional(),
 });
 export type RegisterRow = z.output<typeof registerRowSchema>;
 

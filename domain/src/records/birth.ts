@@ -1,10 +1,27 @@
 import { v5 as uuidFromName } from 'uuid';
 import { z } from 'zod';
-import { deletedFlag, idSchema, instantSchema, numberIn, oneOf } from './fields';
+import { minuteOf } from '../time';
+import { deletedFlag, idSchema, instantSchema, manyOf, numberIn, oneOf, text } from './fields';
 import type { EntryMetadata } from './metadata';
+import { validationError } from './validationCodes';
 
 export const BIRTH_MODES = ['spontaneous_vaginal', 'assisted_vaginal', 'caesarean'] as const;
 export const BABY_SEXES = ['F', 'M', 'unknown'] as const;
+export const RESUSCITATION_STEPS = [
+  'dried',
+  'warmed',
+  'airway_cleared',
+  'stimulated',
+  'ventilated',
+  'chest_compressions',
+] as const;
+
+/** The times of the routine care that every live baby gets. */
+export const BABY_CARE_FIELDS = ['imdAt', 'vitaminKAt', 'eyeOintmentAt', 'hepatitisBAt'] as const;
+export type BabyCareField = (typeof BABY_CARE_FIELDS)[number];
+
+/** Who may attend a birth, besides a member of the facility. */
+export const OTHER_ATTENDANTS = ['other_person', 'traditional_attendant', 'nobody'] as const;
 
 /** One tap records the time, so every detail is optional. */
 export const birthFieldsSchema = z.object({
@@ -16,8 +33,25 @@ export const birthFieldsSchema = z.object({
   babySex: oneOf(BABY_SEXES).default('unknown'),
   weightGrams: numberIn('weightGrams').optional(),
   lengthCm: numberIn('lengthCm').optional(),
+  headCm: numberIn('headCm').optional(),
   apgar1: numberIn('apgar').optional(),
   apgar5: numberIn('apgar').optional(),
+  apgar10: numberIn('apgar').optional(),
+  resuscitation: manyOf(RESUSCITATION_STEPS).optional(),
+  /** IMD is the early start of breastfeeding, skin to skin. */
+  imdAt: instantSchema.optional(),
+  vitaminKAt: instantSchema.optional(),
+  eyeOintmentAt: instantSchema.optional(),
+  hepatitisBAt: instantSchema.optional(),
+  referredAt: instantSchema.optional(),
+  referralCause: text('line').optional(),
+  /** For a baby who was born alive. */
+  diedAt: instantSchema.optional(),
+  deathCause: text('line').optional(),
+  /** A member's id or a code. It is one field, so that two phones' answers cannot be mixed. */
+  attendedBy: z.union([idSchema, oneOf(OTHER_ATTENDANTS)], validationError('required')).optional(),
+  /** For an attendant who is not a member. */
+  attendantName: text('line').optional(),
   /** It was first recorded in Close case, so nobody was timing the placenta. */
   recordedAtClosing: z.boolean().optional(),
   deleted: deletedFlag,
@@ -25,6 +59,30 @@ export const birthFieldsSchema = z.object({
 
 export type BirthFields = z.output<typeof birthFieldsSchema>;
 export type Birth = BirthFields & EntryMetadata;
+
+export function isBornBeforeArrival(
+  { birthAt }: Pick<BirthFields, 'birthAt'>,
+  { admittedAt }: { admittedAt: string },
+): boolean {
+  return minuteOf(birthAt) < minuteOf(admittedAt);
+}
+
+/** Where nobody was named, it is whoever recorded the birth, unless she cannot have been there. */
+export function attendedByOf(birth: Birth, caseRecord: { admittedAt: string }): string | undefined {
+  if (birth.attendedBy !== undefined) {
+    return birth.attendedBy;
+  }
+  return isBornBeforeArrival(birth, caseRecord) ? undefined : birth.recordedBy;
+}
+
+export function isMemberId(attendedBy: string): boolean {
+  return !OTHER_ATTENDANTS.some((code) => code === attendedBy);
+}
+
+/** Whether `attendantName` says who this attendant was. */
+export function takesAttendantName(attendedBy: unknown): boolean {
+  return attendedBy === 'other_person' || attendedBy === 'traditional_attendant';
+}
 
 const BIRTH_NAMESPACE = '6f1d3c0e-52b7-4c59-9a43-7d0be1a8c2f4';
 

@@ -18,16 +18,19 @@ export const RISK_FACTORS = [
   'cord_prolapse',
 ] as const;
 
-/** No check spans two fields, because two phones' edits are merged field by field. */
+/**
+ * An urgent arrival starts with only its time, so it is the forms that require the rest.
+ * No check spans two fields, because two phones' edits are merged field by field.
+ */
 export const caseFieldsSchema = z.object({
-  patientName: requiredText('line'),
+  patientName: requiredText('line').optional(),
   mrn: text('short').optional(),
-  age: numberIn('age'),
-  gravida: numberIn('gravida'),
-  para: numberIn('para'),
+  age: numberIn('age').optional(),
+  gravida: numberIn('gravida').optional(),
+  para: numberIn('para').optional(),
   abortus: numberIn('abortus').optional(),
-  gestationWeeks: numberIn('gestationWeeks'),
-  membranes: oneOf(MEMBRANES),
+  gestationWeeks: numberIn('gestationWeeks').optional(),
+  membranes: oneOf(MEMBRANES).optional(),
   ruptureAt: instantSchema.optional(),
   admittedAt: instantSchema,
   painsSince: instantSchema.optional(),
@@ -62,7 +65,7 @@ export function risksOf({ riskFactors = [], fetusCount = 1, gestationWeeks }: Ca
   if (fetusCount > 1) {
     risks.push('multiple_pregnancy');
   }
-  if (gestationWeeks < 37) {
+  if (gestationWeeks !== undefined && gestationWeeks < 37) {
     risks.push('preterm');
   }
   return risks;

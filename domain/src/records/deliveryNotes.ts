@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idSchema, instantSchema, manyOf, oneOf, text } from './fields';
 import type { EntryMetadata } from './metadata';
 
-const BIRTH_PLACES = ['facility', 'home', 'other'] as const;
+export const BIRTH_PLACES = ['facility', 'home', 'other'] as const;
 const COMPANIONS = ['husband', 'family', 'friend', 'traditional_attendant', 'none'] as const;
 const FETAL_DISTRESS_CARE = ['left_side', 'breathing', 'episiotomy'] as const;
 const SHOULDER_DYSTOCIA_CARE = ['mcroberts', 'all_fours', 'other'] as const;
@@ -46,6 +46,8 @@ export const deliveryNotesFieldsSchema = z.object({
   stage2Result: line,
 
   placentaAt: instantSchema.optional(),
+  /** It was already out when she arrived, at a time that nobody may know. */
+  placentaBeforeArrival: yesOrNo,
   cordTraction: yesOrNo,
   fundalMassage: yesOrNo,
   placentaComplete: yesOrNo,

@@ -1,9 +1,14 @@
 import { z } from 'zod';
 import { BIRTH_MODES } from './birth';
-import { idSchema, instantSchema, oneOf } from './fields';
+import { idSchema, instantSchema, oneOf, text } from './fields';
 import type { EntryMetadata } from './metadata';
 
-export const OUTCOME_MODES = [...BIRTH_MODES, 'referred_out'] as const;
+export const OUTCOME_MODES = [
+  ...BIRTH_MODES,
+  'referred_out',
+  'not_in_labour',
+  'died_undelivered',
+] as const;
 
 export const MOTHER_CONDITIONS = ['well', 'unwell', 'died'] as const;
 
@@ -15,9 +20,16 @@ export const outcomeFieldsSchema = z.object({
   caseId: idSchema,
   mode: oneOf(OUTCOME_MODES),
   motherCondition: oneOf(MOTHER_CONDITIONS).optional(),
+  /** The mother's. A baby's death is on its birth. */
+  diedAt: instantSchema.optional(),
+  deathCause: text('line').optional(),
   closingNumber: closingNumberSchema,
   /** When this closing only ended a correction: the time at which her care had ended. */
   careEndedAt: instantSchema.optional(),
 });
 
 export type Outcome = z.output<typeof outcomeFieldsSchema> & EntryMetadata;
+
+export function hasMotherDied(outcome?: { mode?: unknown; motherCondition?: unknown }): boolean {
+  return outcome?.mode === 'died_undelivered' || outcome?.motherCondition === 'died';
+}

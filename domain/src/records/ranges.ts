@@ -33,6 +33,7 @@ export const RANGES = {
   fetus: whole(1, 4),
   weightGrams: whole(200, 7000),
   lengthCm: { min: 15, max: 70, step: 0.1 },
+  headCm: { min: 15, max: 50, step: 0.1 },
   apgar: whole(0, 10),
 } satisfies Record<string, Range>;
 

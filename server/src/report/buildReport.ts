@@ -1,4 +1,5 @@
 import {
+  attendedByOf,
   isReferred,
   localMonth,
   OUTCOME_MODES,
@@ -9,8 +10,8 @@ import {
   type Report,
   type ReportTag,
 } from '@lahira/domain';
-import type { MonthRecords, ReportedLabour } from './readMonth';
 import { countsOfCase } from './countsOfCase';
+import type { MonthRecords, ReportedLabour } from './readMonth';
 
 const TAGS = [...REPORT_COUNTS, ...OUTCOME_MODES];
 
@@ -23,16 +24,21 @@ function sumCounts<Tag extends ReportTag>(
 }
 
 function registerRowsOf(labour: ReportedLabour, userNames: Map<string, string>): RegisterRow[] {
-  return labour.births.map((birth) =>
-    registerRowSchema.parse({
+  return labour.births.map((birth) => {
+    const attendedBy = attendedByOf(birth, labour.case);
+    return registerRowSchema.parse({
       ...labour.case,
       ...birth,
       motherCondition: labour.outcome?.motherCondition,
+      motherDiedAt: labour.outcome?.diedAt,
+      motherDeathCause: labour.outcome?.deathCause,
+      place: labour.deliveryNotes?.place,
       bloodLossMl: timelineOf(labour).bloodLossMl,
       referred: isReferred(labour),
-      attendant: userNames.get(birth.recordedBy),
-    }),
-  );
+      attendedBy,
+      attendant: attendedBy === undefined ? undefined : userNames.get(attendedBy),
+    });
+  });
 }
 
 export function buildReport({ month, timeZone, labours, trend, userNames }: MonthRecords): Report {

@@ -1,4 +1,4 @@
-import { isReferred, type Birth, type ReportTag } from '@lahira/domain';
+import { hasMotherDied, isReferred, type Birth, type ReportTag } from '@lahira/domain';
 import type { ReportedLabour } from './readMonth';
 
 const LOW_BIRTH_WEIGHT_GRAMS = 2500;
@@ -18,13 +18,17 @@ export function countsOfCase(labour: ReportedLabour): Record<ReportTag, number> 
     assisted_vaginal: outcome?.mode === 'assisted_vaginal' ? 1 : 0,
     caesarean: outcome?.mode === 'caesarean' ? 1 : 0,
     referred_out: outcome?.mode === 'referred_out' ? 1 : 0,
+    not_in_labour: outcome?.mode === 'not_in_labour' ? 1 : 0,
+    died_undelivered: outcome?.mode === 'died_undelivered' ? 1 : 0,
     alertLine: warningCodes.includes('alert_line') ? 1 : 0,
     actionLine: warningCodes.includes('action_line') ? 1 : 0,
     referrals: isReferred(labour) ? 1 : 0,
     liveBirths: liveBirths.length,
     stillbirths: births.length - liveBirths.length,
     lowBirthWeight: liveBirths.filter(hasLowBirthWeight).length,
+    newbornReferrals: liveBirths.filter(({ referredAt }) => referredAt !== undefined).length,
+    newbornDeaths: liveBirths.filter(({ diedAt }) => diedAt !== undefined).length,
     haemorrhages: warningCodes.includes('haemorrhage') ? 1 : 0,
-    maternalDeaths: outcome?.motherCondition === 'died' ? 1 : 0,
+    maternalDeaths: hasMotherDied(outcome) ? 1 : 0,
   };
 }

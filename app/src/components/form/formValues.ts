@@ -40,3 +40,12 @@ export function toFormValues(
     typeof value === 'number' ? format.plainNumber(value) : value;
   return Object.fromEntries(Object.keys(schema.shape).map((name) => [name, show(fields[name])]));
 }
+
+/** The schema with these optional fields made required, for a form that asks more than its record. */
+export function requiring<Schema extends z.ZodObject>(
+  schema: Schema,
+  names: readonly string[],
+): Schema {
+  const required = names.map((name) => [name, schema.shape[name].unwrap()]);
+  return (schema as z.ZodObject).safeExtend(Object.fromEntries(required)) as Schema;
+}

@@ -9,12 +9,12 @@ import {
   type Entry,
   type Warning,
 } from '@lahira/domain';
+import { describePregnancy, describeRisks, nameOfPatient } from '@text/describeCase';
 import { describeCode } from '@text/describeCode';
 import { describeValue, flagged, nameOfType } from '@text/describeReading';
 import { describeRecord } from '@text/describeRecord';
 import { describeUnknownRecords } from '@text/describeUnknownRecords';
 import { describeFinding, titleOfWarning } from '@text/describeWarning';
-import { describePregnancy, describeRisks } from '@text/describeCase';
 import { joinParts } from '@utils/joinParts';
 import type { DocumentData } from '../documentData';
 import type { Fact, FactSection } from '../html/blocks';
@@ -45,9 +45,17 @@ export function describeMembranes({
   locale: { words, format },
 }: DocumentData): string {
   const { rupturedAt } = assessment.milestones;
-  return rupturedAt === undefined
-    ? describeCode(words.codes, labour.case.membranes, words)
-    : `${words.fields.ruptureAt} ${format.dateTime(rupturedAt)}`;
+  const { membranes, ruptureAt } = labour.case;
+  if (rupturedAt === undefined && membranes !== 'ruptured') {
+    return membranes === undefined
+      ? words.codes.unknown
+      : describeCode(words.codes, membranes, words);
+  }
+  // Unless they were seen intact, fluid or a birth shows only that they had ruptured by then.
+  if (rupturedAt === undefined || (ruptureAt === undefined && membranes !== 'intact')) {
+    return words.arrival.rupturedAtUnknownTime;
+  }
+  return `${words.fields.ruptureAt} ${format.dateTime(rupturedAt)}`;
 }
 
 function patientFacts(documentData: DocumentData): Fact[] {
@@ -55,7 +63,7 @@ function patientFacts(documentData: DocumentData): Fact[] {
   const { fields } = words;
   const caseRecord = documentData.labour.case;
   return [
-    fact(fields.patientName, caseRecord.patientName),
+    fact(fields.patientName, nameOfPatient(caseRecord, words)),
     fact(words.referral.pregnancy, describePregnancy(caseRecord, words)),
     fact(fields.mrn, caseRecord.mrn),
     fact(fields.address, caseRecord.address),

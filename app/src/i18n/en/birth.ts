@@ -16,6 +16,11 @@ export const birthWords = {
     unlikelyWeightMessage: (weight: string) => `${weight} is unusual for a newborn.`,
     weightIsRight: 'It is right',
   },
+  arrival: {
+    rupturedAtUnknownTime: 'Ruptured, time not known',
+    arrivedAt: (time: string) => `Arrived ${time}`,
+    unnamed: 'Name not known',
+  },
   deliveryNotes: {
     general: 'Place',
     stage1: 'First stage',

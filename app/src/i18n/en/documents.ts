@@ -63,6 +63,8 @@ export const documentsWords = {
     liveBirths: 'Live births',
     stillbirths: 'Stillbirths',
     lowBirthWeight: 'Live births under 2,500 g',
+    newbornReferrals: 'Babies referred',
+    newbornDeaths: 'Newborn deaths',
     haemorrhages: 'Haemorrhages',
     maternalDeaths: 'Maternal deaths',
   },

@@ -18,6 +18,11 @@ export const birthWords: typeof english = {
     unlikelyWeightMessage: (weight: string) => `${weight} tidak lazim untuk bayi baru lahir.`,
     weightIsRight: 'Sudah benar',
   },
+  arrival: {
+    rupturedAtUnknownTime: 'Pecah, waktu tidak diketahui',
+    arrivedAt: (time: string) => `Tiba ${time}`,
+    unnamed: 'Tanpa nama',
+  },
   deliveryNotes: {
     general: 'Tempat',
     stage1: 'Kala I',

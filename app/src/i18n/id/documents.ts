@@ -65,6 +65,8 @@ export const documentsWords: typeof english = {
     liveBirths: 'Lahir hidup',
     stillbirths: 'Lahir mati',
     lowBirthWeight: 'Lahir hidup di bawah 2.500 g',
+    newbornReferrals: 'Bayi dirujuk',
+    newbornDeaths: 'Kematian neonatal',
     haemorrhages: 'Perdarahan pascasalin',
     maternalDeaths: 'Kematian ibu',
   },

@@ -17,16 +17,24 @@ interface Props {
   title: string;
   submitLabel: string;
   startingFrom: Partial<CaseFields>;
+  /** The case that she is editing, if it is not a new one. */
+  recorded?: CaseFields;
   firstEntryAt?: number;
   fewestFetuses?: number;
   onSave(fields: Omit<CaseFields, 'deleted'>): Promise<unknown>;
   onSaved?(): void;
 }
 
-export function CaseForm({ startingFrom, firstEntryAt, fewestFetuses, ...screen }: Props) {
+export function CaseForm({
+  startingFrom,
+  recorded,
+  firstEntryAt,
+  fewestFetuses,
+  ...screen
+}: Props) {
   const { fields, units, caseForm } = useLocale().words;
   const form = useRecordForm(
-    caseFormSchema({ now: useServices().now, firstEntryAt, fewestFetuses }),
+    caseFormSchema({ recorded, now: useServices().now, firstEntryAt, fewestFetuses }),
     startingFrom,
   );
   const confirm = useConfirmAdmission(startingFrom);
@@ -69,7 +77,9 @@ export function CaseForm({ startingFrom, firstEntryAt, fewestFetuses, ...screen 
       </Card>
       <Card>
         <ChoiceField name="membranes" label={fields.membranes} options={MEMBRANES} />
-        {membranes === 'ruptured' && <TimeField name="ruptureAt" label={fields.ruptureAt} />}
+        {membranes === 'ruptured' && (
+          <TimeField canClear name="ruptureAt" label={fields.ruptureAt} />
+        )}
         <TimeField name="admittedAt" label={fields.admittedAt} />
       </Card>
       <Card title={caseForm.extras}>

@@ -17,6 +17,7 @@ export function EditCaseScreen({ labour }: LabourProps) {
       title={words.caseForm.editTitle}
       submitLabel={words.common.save}
       startingFrom={before}
+      recorded={before}
       fewestFetuses={fetusesOnRecord(labour)}
       firstEntryAt={firstEntry?.at}
       onSave={(fields) => save({ entity: 'case', before, fields })}

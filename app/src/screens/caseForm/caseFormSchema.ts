@@ -5,10 +5,24 @@ import {
   validationError,
   type CaseFields,
 } from '@lahira/domain';
+import { requiring } from '@components/form/formValues';
 
 const formFieldsSchema = caseFieldsSchema.omit({ deleted: true });
 
+/** What an ordinary admission must have, and an urgent arrival may not know yet. */
+export const ADMISSION_FIELDS = [
+  'patientName',
+  'age',
+  'gravida',
+  'para',
+  'gestationWeeks',
+  'membranes',
+] as const;
+export type AdmissionField = (typeof ADMISSION_FIELDS)[number];
+
 interface Bounds {
+  /** The case that she is editing. What it does not know yet may stay unknown. */
+  recorded?: CaseFields;
   now(): number;
   /** She cannot have been admitted after her own first entry. */
   firstEntryAt?: number;
@@ -17,18 +31,24 @@ interface Bounds {
 }
 
 /** Gravida counts this pregnancy. Para may run ahead of it where twins were counted as two. */
-function isPossibleParity({
+export function isPossibleParity({
   gravida,
   para,
   abortus = 0,
 }: Pick<CaseFields, 'gravida' | 'para' | 'abortus'>): boolean {
+  if (gravida === undefined || para === undefined) {
+    return true;
+  }
   return para <= 2 * (gravida - 1 - abortus);
 }
 
 /** The form's own checks, across fields and against the clock. The server makes none of them. */
-export function caseFormSchema({ now, firstEntryAt, fewestFetuses = 1 }: Bounds) {
+export function caseFormSchema({ recorded, now, firstEntryAt, fewestFetuses = 1 }: Bounds) {
   const isNotAhead = (time?: string) => time === undefined || !isAhead(Date.parse(time), now());
-  return formFieldsSchema
+  const required = ADMISSION_FIELDS.filter((name) => !recorded || recorded[name] !== undefined);
+  const needsRuptureTime =
+    !recorded || recorded.membranes === 'intact' || recorded.ruptureAt !== undefined;
+  return requiring(formFieldsSchema, required)
     .overwrite((fields) =>
       fields.membranes === 'intact' ? { ...fields, ruptureAt: undefined } : fields,
     )
@@ -38,7 +58,7 @@ export function caseFormSchema({ now, firstEntryAt, fewestFetuses = 1 }: Bounds)
     )
     .refine(isPossibleParity, validationError('births_exceed_pregnancies', 'gravida'))
     .refine(
-      ({ membranes, ruptureAt }) => membranes === 'intact' || ruptureAt,
+      ({ membranes, ruptureAt }) => membranes === 'intact' || ruptureAt || !needsRuptureTime,
       validationError('required', 'ruptureAt'),
     )
     .refine(({ ruptureAt }) => isNotAhead(ruptureAt), validationError('time_ahead', 'ruptureAt'))

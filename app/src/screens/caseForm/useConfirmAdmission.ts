@@ -21,6 +21,9 @@ export function useConfirmAdmission(
     Object.keys(changedFields(before, fields)).length === 0;
 
   async function confirmParity({ gravida, para, abortus }: Admission): Promise<boolean> {
+    if (gravida === undefined || para === undefined) {
+      return true;
+    }
     const parity = { gravida, para, abortus };
     if (para + (abortus ?? 0) < gravida || isUnchanged(parity)) {
       return true;

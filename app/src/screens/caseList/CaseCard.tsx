@@ -20,14 +20,13 @@ import type { LabourProps } from '@components/WithLabour';
 import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
-import { describeBed } from '@text/describeCase';
 import { describeReading, describeValue } from '@text/describeReading';
 import { titleOfWarning } from '@text/describeWarning';
 import { layout } from '@theme/layout';
 import { space } from '@theme/metrics';
 import { joinParts } from '@utils/joinParts';
 import { useOpenEntry } from '../entry/useOpenEntry';
-import { initialsOf } from './initialsOf';
+import { describeWho } from './describeWho';
 
 /** Every card has the same lines, so a new warning never pushes the cards below it down. */
 export const CaseCard = memo(({ labour }: LabourProps) => {
@@ -47,7 +46,7 @@ export const CaseCard = memo(({ labour }: LabourProps) => {
     bloodLossMl,
     due: [nextDue],
   } = assessment;
-  const who = joinParts([initialsOf(caseRecord.patientName), describeBed(caseRecord, words)]);
+  const who = describeWho(caseRecord, locale);
   const worst = warnings.find(isUnresolved);
   const openCount = warnings.filter(({ state }) => state === 'open').length;
   const needsUpdate = labour.unknownRecords.length > 0;

@@ -16,12 +16,10 @@ import { useAssessment } from '@hooks/useAssessment';
 import { useColleagueEnding } from '@hooks/useColleagueEnding';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
-import { describeBed } from '@text/describeCase';
 import { titleOfWarning } from '@text/describeWarning';
 import { layout } from '@theme/layout';
-import { joinParts } from '@utils/joinParts';
 import { lateWarningsOf } from '../warnings/lateWarningsOf';
-import { initialsOf } from './initialsOf';
+import { describeWho } from './describeWho';
 
 interface Props {
   notice: CaseNotice;
@@ -37,7 +35,8 @@ function LoadedCard({
   notice: { caseId, kind, arrivedAt },
   onRemove,
 }: Props & LabourProps) {
-  const { words } = useLocale();
+  const locale = useLocale();
+  const { words } = locale;
   const { endedCase } = words;
   const { navigate } = useNavigation();
   const { user } = useSession();
@@ -72,7 +71,7 @@ function LoadedCard({
     <Card testID="case-notice">
       <View>
         <Text variant="heading" numberOfLines={1}>
-          {joinParts([initialsOf(labour.case.patientName), describeBed(labour.case, words)])}
+          {describeWho(labour.case, locale)}
         </Text>
         <Text variant="small" color="textSecondary" aria-live="polite">
           {ending ?? words.entities.outcome}

@@ -9,6 +9,7 @@ import { Text } from '@components/ui/Text';
 import { Touchable } from '@components/ui/Touchable';
 import type { LabourProps } from '@components/WithLabour';
 import { useLocale } from '@hooks/useLocale';
+import { nameOfPatient } from '@text/describeCase';
 import { describeCode } from '@text/describeCode';
 import { describeBaby } from '@text/describeRecord';
 import { layout } from '@theme/layout';
@@ -20,7 +21,7 @@ export const HistoryCard = memo(({ labour }: LabourProps) => {
   const locale = useLocale();
   const { words, format } = locale;
   const { navigate } = useNavigation();
-  const { id, patientName, mrn, admittedAt } = labour.case;
+  const { id, mrn, admittedAt } = labour.case;
   const outcome = outcomeOfCare(labour);
   const mode = outcome?.mode;
   const marks = MARKED_RULES.filter((code) =>
@@ -35,7 +36,7 @@ export const HistoryCard = memo(({ labour }: LabourProps) => {
       <Card>
         <View>
           <Text variant="strong" numberOfLines={2}>
-            {patientName}
+            {nameOfPatient(labour.case, words)}
           </Text>
           <Text variant="small" color="textSecondary">
             {joinParts([joinParts([format.date(admittedAt), mrn]), ...babies], '\n')}

@@ -14,7 +14,7 @@ import { useDocumentData } from '@hooks/useDocumentData';
 import { useLocale } from '@hooks/useLocale';
 import { useShare } from '@hooks/useShare';
 import type { CaseRoute } from '@navigation/routes';
-import { describePregnancy, describeRisks } from '@text/describeCase';
+import { describePregnancy, describeRisks, nameOfPatient } from '@text/describeCase';
 import { useReopen } from '../reopen/useReopen';
 
 export function CaseMenu({ labour, close }: LabourProps & { close(): void }) {
@@ -47,7 +47,7 @@ export function CaseMenu({ labour, close }: LabourProps & { close(): void }) {
   const deleteCase = useAction(async () => {
     const question = {
       title: words.caseForm.deleteCase,
-      message: words.caseForm.deleteMessage(caseRecord.patientName),
+      message: words.caseForm.deleteMessage(nameOfPatient(caseRecord, words)),
       yes: words.common.delete,
     };
     if (await dialogs.confirm(question)) {
@@ -59,7 +59,7 @@ export function CaseMenu({ labour, close }: LabourProps & { close(): void }) {
 
   return (
     <Sheet
-      title={caseRecord.patientName}
+      title={nameOfPatient(caseRecord, words)}
       subtitle={describePregnancy(caseRecord, words)}
       onClose={close}>
       {risks !== '' && <Notice variant="warning" icon="warning" message={risks} />}

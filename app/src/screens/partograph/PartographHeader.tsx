@@ -5,7 +5,7 @@ import { WithLabour, type LabourProps } from '@components/WithLabour';
 import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useOverlays } from '@hooks/useOverlays';
-import { describeBed, describeParity } from '@text/describeCase';
+import { describeBed, describeParity, nameOfPatient } from '@text/describeCase';
 import { joinParts } from '@utils/joinParts';
 import { CaseMenu } from './CaseMenu';
 
@@ -23,7 +23,7 @@ export function PartographHeader({ labour }: LabourProps) {
 
   return (
     <Header
-      title={caseRecord.patientName}
+      title={nameOfPatient(caseRecord, words)}
       subtitle={joinParts([describeBed(caseRecord, words), describeParity(caseRecord)])}>
       {nextDue && <DueChip due={nextDue} caseRecord={caseRecord} />}
       <IconButton icon="menu" label={words.partograph.menu} onPress={openMenu} />

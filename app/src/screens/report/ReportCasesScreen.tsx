@@ -2,17 +2,18 @@ import { useNavigation, useRoute, type RouteProp } from '@react-navigation/nativ
 import { FlatList } from 'react-native';
 import { Button } from '@components/ui/Button';
 import { Card } from '@components/ui/Card';
+import { EmptyMessage } from '@components/ui/EmptyMessage';
 import { Header } from '@components/ui/Header';
 import { QueryView } from '@components/ui/QueryView';
-import { EmptyMessage } from '@components/ui/EmptyMessage';
 import { Screen } from '@components/ui/Screen';
 import { Text } from '@components/ui/Text';
 import { Touchable } from '@components/ui/Touchable';
 import { useReport } from '@hooks/queries/useReport';
 import { useLocale } from '@hooks/useLocale';
-import { joinParts } from '@utils/joinParts';
 import type { Routes } from '@navigation/routes';
+import { nameOfPatient } from '@text/describeCase';
 import { layout } from '@theme/layout';
+import { joinParts } from '@utils/joinParts';
 
 export function ReportCasesScreen() {
   const { words, format } = useLocale();
@@ -30,7 +31,7 @@ export function ReportCasesScreen() {
             renderItem={({ item: { id: caseId, patientName, admittedAt, mrn } }) => (
               <Card style={layout.row}>
                 <Touchable onPress={() => navigate('Partograph', { caseId })} style={layout.fill}>
-                  <Text variant="strong">{patientName}</Text>
+                  <Text variant="strong">{nameOfPatient({ patientName }, words)}</Text>
                   <Text variant="small" color="textSecondary">
                     {joinParts([format.dateTime(admittedAt), mrn])}
                   </Text>
@@ -39,7 +40,7 @@ export function ReportCasesScreen() {
                   size="sm"
                   variant="soft"
                   label={words.audit.title}
-                  aria-label={`${words.audit.title}: ${patientName}`}
+                  aria-label={`${words.audit.title}: ${nameOfPatient({ patientName }, words)}`}
                   onPress={() => navigate('Audit', { caseId })}
                 />
               </Card>

@@ -89,7 +89,12 @@ const views = sql`
   select id, "facilityId", "caseId", fields.*
   from records, jsonb_to_record(record) as fields (
     fetus integer, "birthAt" timestamptz, mode text, "liveBirth" boolean, "babySex" text,
-    "weightGrams" integer, "lengthCm" numeric, apgar1 integer, apgar5 integer,
+    "weightGrams" integer, "lengthCm" numeric, "headCm" numeric,
+    apgar1 integer, apgar5 integer, apgar10 integer, resuscitation text[],
+    "imdAt" timestamptz, "vitaminKAt" timestamptz,
+    "eyeOintmentAt" timestamptz, "hepatitisBAt" timestamptz,
+    "referredAt" timestamptz, "referralCause" text, "diedAt" timestamptz, "deathCause" text,
+    "attendedBy" text, "attendantName" text,
     "recordedAtClosing" boolean, deleted boolean, late boolean,
     "recordedBy" uuid, "createdAt" timestamptz,
     "updatedBy" uuid, "updatedAt" timestamptz, version integer
@@ -105,7 +110,8 @@ const views = sql`
     referral.record->>'destination' as destination
   from records outcome
   cross join jsonb_to_record(outcome.record) as fields (
-    mode text, "motherCondition" text, "closingNumber" integer, "careEndedAt" timestamptz,
+    mode text, "motherCondition" text, "diedAt" timestamptz, "deathCause" text,
+    "closingNumber" integer, "careEndedAt" timestamptz,
     "recordedBy" uuid, "createdAt" timestamptz, "updatedAt" timestamptz, version integer
   )
   left join lateral (

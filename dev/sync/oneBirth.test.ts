@@ -1,5 +1,4 @@
-import { toIso } from '@lahira/domain';
-import { differencesIn } from '@db/conflicts';
+import { differencesIn, toIso } from '@lahira/domain';
 import { resolveConflict } from '@db/resolveConflict';
 import { minutesAgo, recordBirth } from './births';
 import { syncInTurn, twoPhones } from './twoPhones';

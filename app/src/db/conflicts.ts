@@ -1,24 +1,13 @@
 import {
   applyChanges,
-  changedFields,
   changesOf,
-  editableFieldsOf,
   ENTITIES,
   lastWriterOf,
   pickFields,
-  type Entity,
   type EntityRecord,
-  type Fields,
   type SyncedRecord,
 } from '@lahira/domain';
 import type { QueuedWrite } from './readOutbox';
-
-export interface Conflict {
-  entity: Entity;
-  /** The record as it will be if she keeps all of her own values. */
-  mine: SyncedRecord;
-  theirs: SyncedRecord;
-}
 
 /** Her side of a conflict. A birth has her values only in the fields on which she must choose. */
 export function withHerValues<Target extends object>(
@@ -34,12 +23,4 @@ export function withHerValues<Target extends object>(
     ...pickFields(copy, [...names, 'deleted', 'updatedAt']),
     updatedBy,
   });
-}
-
-/** Her values, in the fields where the two copies differ. */
-export function differencesIn({ entity, mine, theirs }: Conflict): Fields {
-  return changesOf(
-    { entity, fields: changedFields(theirs, editableFieldsOf(entity, mine)) },
-    theirs,
-  );
 }

@@ -7,13 +7,14 @@ import {
   storedWarningsIn,
   withoutDeleted,
   type CaseRow,
+  type Conflict,
   type Fields,
   type Labour,
   type StoredWarning,
   type SyncedRecord,
   type Write,
 } from '@lahira/domain';
-import { withHerValues, type Conflict } from './conflicts';
+import { withHerValues } from './conflicts';
 import type { QueuedWrite } from './readOutbox';
 
 export type SyncState = 'synced' | 'pending' | 'conflict' | 'denied';

@@ -1,10 +1,17 @@
-import { ENTITIES, toEntry, type Case, type EntityRecord } from '@lahira/domain';
+import {
+  CHOICES,
+  differencesIn,
+  ENTITIES,
+  toEntry,
+  type Case,
+  type Choice,
+  type Conflict,
+  type EntityRecord,
+} from '@lahira/domain';
 import { View } from 'react-native';
 import { SyncMark } from '@components/SyncMark';
 import { Card } from '@components/ui/Card';
 import { Text } from '@components/ui/Text';
-import { differencesIn, type Conflict } from '@db/conflicts';
-import { CHOICES, type Choice } from '@db/resolveConflict';
 import { useOutboxActions } from '@hooks/queries/useOutboxActions';
 import { useAction } from '@hooks/useAction';
 import { useLocale } from '@hooks/useLocale';

@@ -1,9 +1,7 @@
-import { lastWriterOf, type EntityRecord } from '@lahira/domain';
+import { lastWriterOf, type Choice, type Conflict, type EntityRecord } from '@lahira/domain';
 import { View } from 'react-native';
 import { Button } from '@components/ui/Button';
 import { Text } from '@components/ui/Text';
-import type { Conflict } from '@db/conflicts';
-import type { Choice } from '@db/resolveConflict';
 import { useColleagues } from '@hooks/queries/useColleagues';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';

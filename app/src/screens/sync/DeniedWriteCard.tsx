@@ -6,7 +6,6 @@ import { Text } from '@components/ui/Text';
 import { useDialogs } from '@components/ui/useDialogs';
 import type { LabourProps } from '@components/WithLabour';
 import type { QueuedWrite } from '@db/readOutbox';
-import { canSendAgain } from '@db/sendAgain';
 import { useOutboxActions } from '@hooks/queries/useOutboxActions';
 import { useAction } from '@hooks/useAction';
 import { useLocale } from '@hooks/useLocale';
@@ -62,7 +61,7 @@ export function DeniedWriteCard({ labour, denied }: LabourProps & { denied: Queu
       {needsReopening && reopen && (
         <Button size="sm" variant="soft" label={words.reopen.title} onPress={reopen} />
       )}
-      {canSendAgain(denied, labour) && (
+      {outbox.canSendAgain(denied, labour) && (
         <Button size="sm" variant="soft" label={words.decide.sendAgain} onPress={sendAgain.run} />
       )}
       <Button size="sm" variant="neutral" label={words.sync.dismiss} onPress={dismiss.run} />

@@ -1,9 +1,16 @@
-import { APGAR_FIELDS, applyChanges, pickFields, withoutFields } from '@lahira/domain';
+import {
+  APGAR_FIELDS,
+  applyChanges,
+  CHOICES,
+  differencesIn,
+  pickFields,
+  withoutFields,
+  type Choice,
+  type Conflict,
+} from '@lahira/domain';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Text } from '@components/ui/Text';
-import { differencesIn, type Conflict } from '@db/conflicts';
-import { CHOICES, type Choice } from '@db/resolveConflict';
 import { useLocale } from '@hooks/useLocale';
 import { labelOfField } from '@text/describeField';
 import { layout } from '@theme/layout';

@@ -18,7 +18,7 @@ import { layout } from '@theme/layout';
 import { loggedLines, offlineLines, unsentLines, type AuditLine } from './auditLines';
 import { describeWrite } from './describeWrite';
 
-function AuditCard({ line, author }: { line: AuditLine; author: string }) {
+function AuditCard({ line, nameOf }: { line: AuditLine; nameOf(userId: string): string }) {
   const locale = useLocale();
   const { words, format } = locale;
   const { action, title, details } = describeWrite(line, locale);
@@ -38,8 +38,13 @@ function AuditCard({ line, author }: { line: AuditLine; author: string }) {
           </Text>
         )}
         <Text variant="small" color="textSecondary">
-          {words.audit.by(author, format.dateTime(line.editedAt))}
+          {words.audit.by(nameOf(line.userId), format.dateTime(line.editedAt))}
         </Text>
+        {line.putBackBy && (
+          <Text variant="small" color="textSecondary">
+            {words.audit.putBackBy(nameOf(line.putBackBy))}
+          </Text>
+        )}
       </View>
     </Card>
   );
@@ -67,7 +72,7 @@ export function AuditScreen({ labour }: LabourProps) {
           <FlatList
             data={[...oldestFirst].reverse()}
             keyExtractor={({ key, state }) => key + state}
-            renderItem={({ item }) => <AuditCard line={item} author={nameOf(item.userId)} />}
+            renderItem={({ item }) => <AuditCard line={item} nameOf={nameOf} />}
             ListHeaderComponent={
               error && (
                 <Notice

@@ -12,7 +12,7 @@ import type { LocalLabour, SyncState } from '@db/localLabour';
 /** One write, from the server's log or from the phone. */
 export interface AuditLine extends Pick<
   AuditEntry,
-  'entity' | 'fields' | 'before' | 'userId' | 'editedAt' | 'reason'
+  'entity' | 'fields' | 'before' | 'userId' | 'editedAt' | 'reason' | 'putBackBy'
 > {
   key: string;
   state: SyncState;

@@ -30,10 +30,10 @@ export function indexCase({
 }
 
 /** The cases that are active on the server, and any with unsynced writes. */
+export const OPEN_CASE_IDS = `SELECT id FROM caseIndex WHERE status = 'active'
+  UNION SELECT caseId FROM outbox WHERE ${IS_UNSYNCED}`;
+
 export async function openCaseIds(db: Database): Promise<string[]> {
-  const rows = await db.select<{ id: string }>(
-    `SELECT id FROM caseIndex WHERE status = 'active'
-     UNION SELECT caseId FROM outbox WHERE ${IS_UNSYNCED}`,
-  );
+  const rows = await db.select<{ id: string }>(OPEN_CASE_IDS);
   return rows.map(({ id }) => id);
 }

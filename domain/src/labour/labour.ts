@@ -53,8 +53,11 @@ export function babiesOf({ births }: Labour): Birth[] {
 const LATE_BIRTH_STAMP = 15 * MINUTE;
 
 /** The oxytocin given for the third stage, also where it was typed as a drug. The earliest first. */
-export function injectionsOf(labour: Labour): Medication[] {
-  const birthAt = earliest(babiesOf(labour).map((baby) => minuteOf(baby.birthAt)));
+export function injectionsOf(
+  labour: Labour,
+  babies: Pick<Birth, 'birthAt'>[] = babiesOf(labour),
+): Medication[] {
+  const birthAt = earliest(babies.map((baby) => minuteOf(baby.birthAt)));
   const isTypedAsDrug = ({ kind, name, givenAt }: Medication) =>
     kind === 'other' &&
     drugNamed(name) === 'oxytocin' &&

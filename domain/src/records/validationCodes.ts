@@ -10,6 +10,8 @@ export type SimpleValidationCode =
   | 'births_exceed_pregnancies'
   | 'birth_after_placenta'
   | 'birth_not_recorded'
+  | 'birth_is_recorded'
+  | 'only_for_live_birth'
   | 'births_out_of_order'
   | 'stillborn_with_apgar'
   | 'fewer_fetuses_than_recorded'

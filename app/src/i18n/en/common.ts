@@ -96,6 +96,8 @@ export const commonWords = {
     time_before_admission: 'That is before her admission',
     time_after_first_entry: 'She has an entry from before that time',
     birth_after_placenta: 'That is after the placenta was delivered',
+    birth_is_recorded: 'A birth is recorded. Choose another outcome, or delete the birth first',
+    only_for_live_birth: 'This is only for a baby who was born alive',
     birth_not_recorded: 'Record the birth first',
     births_out_of_order: 'Babies are numbered in order of birth. Check the times',
     stillborn_with_apgar: 'A stillborn baby has no Apgar above 0',

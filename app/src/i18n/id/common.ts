@@ -99,6 +99,9 @@ export const commonWords: typeof english = {
     time_before_admission: 'Waktu itu sebelum ibu masuk',
     time_after_first_entry: 'Sudah ada catatan sebelum waktu itu',
     birth_after_placenta: 'Waktu itu setelah plasenta lahir',
+    birth_is_recorded:
+      'Kelahiran sudah tercatat. Pilih hasil akhir lain, atau hapus dulu kelahirannya',
+    only_for_live_birth: 'Hanya untuk bayi yang lahir hidup',
     birth_not_recorded: 'Catat kelahiran bayi dahulu',
     births_out_of_order: 'Nomor bayi mengikuti urutan lahir. Periksa waktunya',
     stillborn_with_apgar: 'Apgar bayi lahir mati tidak lebih dari 0',

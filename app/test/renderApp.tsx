@@ -4,6 +4,7 @@ import { at, CASE_ID, caseAdmitted } from '@lahira/domain/test/labours';
 import { act, configure, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { migrate } from '@db/migrate';
 import { readLabour } from '@db/readLabour';
+import { databaseNameOf } from '@session/openWorkplace';
 import { App } from '../App';
 import { fakeServices } from './fakeServices';
 import { newOldSqlite, pullInto, SARI } from './oldSqlite';
@@ -11,6 +12,7 @@ import { newOldSqlite, pullInto, SARI } from './oldSqlite';
 configure({ asyncUtilTimeout: 15_000 });
 
 const FACILITY = { id: SARI.facilityId, name: 'Puskesmas Melati', timeZone: 'Asia/Jakarta' };
+export const DATABASE_NAME = databaseNameOf(FACILITY.id);
 const accessToken = `header.${btoa(JSON.stringify({ exp: 0 }))}.signature`;
 
 /** These phones have no signal. The tests in dev/ run against the real server. */
@@ -32,7 +34,7 @@ export async function renderApp({
     () => time.now,
     newOldSqlite,
   );
-  const db = await services.databases.open(`lahira-${user?.id}.db`);
+  const db = await services.databases.open(DATABASE_NAME);
   await migrate(db);
   await pullInto(db, entries);
   await pullInto(db, laterEntries, { serverTime: new Date(time.now).toISOString() });

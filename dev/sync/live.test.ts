@@ -43,7 +43,7 @@ it('wipes the phone of a member who is removed while it waits', async () => {
   const { sari, dewi } = clinic;
 
   await removeMember(sari.session().client, dewi.session().user.id);
-  await until(() => dewi.auth().wasRemoved);
+  await until(() => dewi.auth().membershipEnd === 'removed');
 
   expect(dewi.services.databases.files.size).toBe(0);
 });

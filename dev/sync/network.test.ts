@@ -1,5 +1,6 @@
 import { DAY, series, toIso } from '@lahira/domain';
 import { syncStatesOf } from '@db/localLabour';
+import { hasWritesToSend } from '@db/nextPush';
 import { ratesOn, syncInTurn, twoPhones } from './twoPhones';
 
 const clinic = twoPhones();
@@ -127,7 +128,7 @@ it('drains 5,000 waiting writes past a malformed one', async () => {
 
   const arrived = await Promise.all(caseIds.map((caseId) => ratesOn(dewi, caseId)));
   expect(arrived.flat()).toHaveLength(4999);
-  expect(await sari.unsent()).toBe(0);
+  expect(await hasWritesToSend(sari.session().db)).toBe(false);
 });
 
 it('cleans a pasted name, and syncs its case', async () => {

@@ -16,7 +16,7 @@ import initSqlJs from 'sql.js';
 import type { Enrolment } from '@api/services/facilityApi';
 import { withTrueTime } from '@clock/withTrueTime';
 import { readLabour } from '@db/readLabour';
-import { countUnsent } from '@db/readOutbox';
+import { countWaiting } from '@db/readOutbox';
 import type { Draft } from '@db/saveDrafts';
 import { createErrorLog } from '@errors/createErrorLog';
 import { createAuthStore } from '@store/createAuthStore';
@@ -50,9 +50,13 @@ export async function startPhone(api: TestApi) {
   const save = async (caseId: string, draft: object) =>
     (await session().save(caseId, [draft as Draft]))[0]!;
 
+  /** The store erases what it can after each sync, and `resume` waits its turn behind that. */
+  const afterSync = () => auth().resume();
+
   async function sync() {
     const loop = session().sync;
     await loop.syncNow();
+    await afterSync();
     return loop.status.getState();
   }
 
@@ -78,6 +82,11 @@ export async function startPhone(api: TestApi) {
     session,
     save,
     sync,
+    /** Sends what members left when they signed out. */
+    async sendLeftovers() {
+      await Promise.all(auth().otherWorkplaces.map((workplace) => workplace.sync.syncNow()));
+      await afterSync();
+    },
     signIn,
     async enrol(enrolment: Enrolment = NEW_FACILITY, email?: string) {
       await signIn(email);
@@ -108,7 +117,7 @@ export async function startPhone(api: TestApi) {
     closeCase: (caseId: string) =>
       save(caseId, { entity: 'outcome', fields: { mode: 'referred_out' } }),
     labour: (caseId: string) => readLabour(session().db, caseId),
-    unsent: () => countUnsent(session().db),
+    unsent: () => countWaiting(session().db),
     discard() {
       link.close();
       services.databases.files.forEach((sqlite) => sqlite.close());

@@ -13,6 +13,8 @@ export const queryKeys = {
   colleagues: ['lists', 'colleagues'] as const,
 
   members: ['members'] as const,
+  handedOver: ['handedOver'] as const,
+  keptAtSignOut: ['keptAtSignOut'] as const,
   report: (month: string) => ['report', month] as const,
   diagnoses: (query: string) => ['diagnoses', query] as const,
   missingPermissions: ['missingPermissions'] as const,

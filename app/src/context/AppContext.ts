@@ -23,10 +23,17 @@ export function createAppContext(device: DeviceServices): AppContextValue {
   const services = withTrueTime(device, errorLog);
   services.uncaughtErrors.setHandler(errorLog.record);
   const overlays = createOverlayStore(errorLog);
+  const auth = createAuthStore(services, errorLog);
+  // A sheet cannot be drawn without its session, so it must close before the next render.
+  auth.subscribe(({ session }, before) => {
+    if (session !== before.session) {
+      overlays.getState().closeAllSheets();
+    }
+  });
   return {
     services,
     errorLog,
-    auth: createAuthStore(services, errorLog),
+    auth,
     preferences: createPreferenceStore(services.settings),
     overlays,
     shareFile: createFileSharer(services, overlays.getState().showError),

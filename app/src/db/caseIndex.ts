@@ -29,9 +29,9 @@ export function indexCase({
   ];
 }
 
-/** The cases that are active on the server, and any with unsynced writes. */
+/** The cases that are active on the server, and any whole one with unsynced writes. */
 export const OPEN_CASE_IDS = `SELECT id FROM caseIndex WHERE status = 'active'
-  UNION SELECT caseId FROM outbox WHERE ${IS_UNSYNCED}`;
+  UNION SELECT caseId FROM outbox WHERE ${IS_UNSYNCED} AND caseId IN (SELECT id FROM caseIndex)`;
 
 export async function openCaseIds(db: Database): Promise<string[]> {
   const rows = await db.select<{ id: string }>(OPEN_CASE_IDS);

@@ -5,6 +5,7 @@ import { storedFindings } from './migrations/003-storedFindings';
 import { facilityTable } from './migrations/004-facilityTable';
 import { clockCorrections } from './migrations/005-clockCorrections';
 import { caseNotices } from './migrations/006-caseNotices';
+import { authors } from './migrations/007-authors';
 import { recheckUnknownRecords } from './records';
 
 /** Reads what it needs, and gives the statements to run. They run in one transaction. */
@@ -21,6 +22,7 @@ const MIGRATIONS: Migration[] = [
   facilityTable,
   clockCorrections,
   caseNotices,
+  authors,
 ];
 
 export async function migrate(db: Database): Promise<void> {

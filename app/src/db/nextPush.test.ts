@@ -7,7 +7,7 @@ async function pushed(queued, maxBytes = 12_000) {
   const db = await emptyDatabase();
   await db.batch(
     queued.map(([id, entity, caseId, fields]) =>
-      queueWrite({ id, entity, fields }, { id, caseId }),
+      queueWrite({ id, entity, fields }, { id, caseId }, 'sari'),
     ),
   );
   return (await nextPush(db, maxBytes)).writes.map(({ id }) => id);

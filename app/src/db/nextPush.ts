@@ -1,7 +1,9 @@
-import type { Write } from '@lahira/domain';
+import { compact, type Write } from '@lahira/domain';
 import type { Database } from '@services/database';
 
 export interface Push {
+  /** Undefined if there is nothing to send. */
+  authorId?: string;
   writes: Write[];
   bytes: number;
 }
@@ -27,21 +29,23 @@ function utf8Length(text: string): number {
 }
 
 /**
- * The writes to send next: as many as fit, and at least one. Notes can be long, so they go last.
+ * One author's next writes: as many as fit, and at least one. Notes can be long, so they go last.
  * A case's closing still follows its notes, and whatever she saved in it later follows the closing.
  */
-export async function nextPush(db: Database, maxBytes: number): Promise<Push> {
-  const rows = await db.select<{ writeId: string; write: string }>(
-    `SELECT writeId, write FROM outbox LEFT JOIN (${ENDINGS_AFTER_NOTES}) USING (caseId)
-     WHERE state IN ${TO_SEND}
+export async function nextPush(db: Database, maxBytes: number, authorId?: string): Promise<Push> {
+  const rows = await db.select<{ writeId: string; write: string; authorId: string }>(
+    `SELECT writeId, write, authorId FROM outbox LEFT JOIN (${ENDINGS_AFTER_NOTES}) USING (caseId)
+     WHERE state IN ${TO_SEND} ${authorId ? 'AND authorId = ?' : ''}
      ORDER BY CASE WHEN entity = 'note' OR position >= endingPosition THEN 2 ELSE 1 END, position
      LIMIT ${ROWS_READ}`,
+    compact([authorId]),
   );
-  const push: Push = { writes: [], bytes: 0 };
+  const push: Push = { authorId: rows[0]?.authorId, writes: [], bytes: 0 };
   for (const row of rows) {
     const write: Write = { writeId: row.writeId, ...JSON.parse(row.write) };
     const bytes = utf8Length(JSON.stringify(write));
-    if (push.writes.length > 0 && push.bytes + bytes > maxBytes) {
+    const isFull = push.writes.length > 0 && push.bytes + bytes > maxBytes;
+    if (isFull || row.authorId !== push.authorId) {
       break;
     }
     push.writes.push(write);
@@ -53,4 +57,11 @@ export async function nextPush(db: Database, maxBytes: number): Promise<Push> {
 export async function hasWritesToSend(db: Database): Promise<boolean> {
   const rows = await db.select(`SELECT position FROM outbox WHERE state IN ${TO_SEND} LIMIT 1`);
   return rows.length > 0;
+}
+
+export async function authorsWithWritesToSend(db: Database): Promise<string[]> {
+  const rows = await db.select<{ authorId: string }>(
+    `SELECT DISTINCT authorId FROM outbox WHERE state IN ${TO_SEND}`,
+  );
+  return rows.map(({ authorId }) => authorId);
 }

@@ -30,7 +30,11 @@ interface DecidedWrite {
 /** A server restored from a dump this old gets back what it lost. */
 const KEEP_SENT_WRITES = 30 * DAY;
 
-export function queueWrite(write: Omit<Write, 'writeId'>, copy: SyncedRecord): Statement {
+export function queueWrite(
+  write: Omit<Write, 'writeId'>,
+  copy: SyncedRecord,
+  authorId: string,
+): Statement {
   const ids = [caseIdOf(copy), write.entity, write.id];
   // A further edit of a record in conflict waits for her choice too. A birth's is merged by field.
   const state = `CASE
@@ -38,9 +42,9 @@ export function queueWrite(write: Omit<Write, 'writeId'>, copy: SyncedRecord): S
       AND caseId = ? AND entity = ? AND id = ?)
     THEN 'conflict' ELSE 'pending' END`;
   return [
-    `INSERT INTO outbox (writeId, caseId, entity, id, write, copy, state)
-     VALUES (?, ?, ?, ?, ?, ?, ${state})`,
-    [uuid(), ...ids, JSON.stringify(write), JSON.stringify(copy), ...ids],
+    `INSERT INTO outbox (writeId, caseId, entity, id, write, copy, authorId, state)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ${state})`,
+    [uuid(), ...ids, JSON.stringify(write), JSON.stringify(copy), authorId, ...ids],
   ];
 }
 

@@ -6,6 +6,7 @@ export interface QueuedWrite {
   write: Write;
   /** The whole record after the write. In a conflict, after her latest write to that record. */
   copy: SyncedRecord;
+  authorId: string;
   state: WriteState;
   /** Why it was denied. */
   reason?: string;
@@ -17,6 +18,7 @@ interface OutboxRow {
   writeId: string;
   write: string;
   copy: string;
+  authorId: string;
   state: WriteState;
   reason: string | null;
   heldFields: string | null;
@@ -36,7 +38,7 @@ const LATEST_COPY = `SELECT later.copy FROM outbox later
 
 export async function unsyncedWrites(db: Database, caseId: string): Promise<QueuedWrite[]> {
   const rows = await db.select<OutboxRow>(
-    `SELECT writeId, write, state, reason, heldFields,
+    `SELECT writeId, write, authorId, state, reason, heldFields,
        CASE state WHEN 'conflict' THEN (${LATEST_COPY}) ELSE copy END AS copy
      FROM outbox
      WHERE ${IS_UNSYNCED} AND caseId = ? ORDER BY position`,
@@ -45,17 +47,17 @@ export async function unsyncedWrites(db: Database, caseId: string): Promise<Queu
   return rows.map((row) => ({
     write: writeOf(row),
     copy: JSON.parse(row.copy),
+    authorId: row.authorId,
     state: row.state,
     reason: row.reason ?? undefined,
     heldFields: row.heldFields ? JSON.parse(row.heldFields) : undefined,
   }));
 }
 
-/** Writes that would be lost with this phone's database. */
-export async function countUnsent(db: Database): Promise<number> {
+/** Writes that are unsent or undecided. Signing out keeps them. */
+export async function countWaiting(db: Database): Promise<number> {
   const rows = await db.select(
-    `SELECT position FROM outbox
-     WHERE state IN ('pending', 'resend', 'conflict') OR reason = 'unknown_record'`,
+    "SELECT position FROM outbox WHERE state IN ('pending', 'resend', 'conflict', 'denied')",
   );
   return rows.length;
 }

@@ -13,12 +13,13 @@ async function writesIn(db: Database, { mine }: Conflict): Promise<QueuedWrite[]
   return writes.filter(({ write, state }) => write.id === mine.id && state === 'conflict');
 }
 
-/** The values that she gives up stay in the server's audit. */
+/** The values that she gives up stay in the server's audit. By default their author chooses. */
 export async function resolveConflict(
   db: Database,
   conflict: Conflict,
   choice: Choice,
   now: number,
+  chooserId?: string,
 ): Promise<void> {
   const { entity, mine, theirs } = conflict;
   const { id, version } = theirs;
@@ -37,7 +38,7 @@ export async function resolveConflict(
       base: editableFieldsOf(entity, theirs),
       isChoice: true,
     };
-    statements.push(queueWrite(write, { ...mine, version }));
+    statements.push(queueWrite(write, { ...mine, version }, chooserId ?? first.authorId));
   }
   if (statements.length > 0) {
     await db.batch(statements);

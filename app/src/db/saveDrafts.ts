@@ -72,6 +72,7 @@ function prepare(
       queueWrite(
         { entity, id, baseVersion: copy.version, caseVersion, editedAt, fields, base },
         copy,
+        author.id,
       ),
     );
   }

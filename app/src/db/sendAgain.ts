@@ -22,6 +22,7 @@ export function sendAgain(
   denied: QueuedWrite,
   labour: Labour,
   now: number,
+  authorId = denied.authorId,
 ): Promise<void> {
   const { write, copy, heldFields } = denied;
   const { entity, id, baseVersion } = write;
@@ -40,5 +41,8 @@ export function sendAgain(
     editedAt: isNewEntry ? write.editedAt : toIso(now),
     fields: { ...refused, ...closingFields },
   };
-  return db.batch([dropDecided(denied), queueWrite(again, { ...copy, ...closingFields })]);
+  return db.batch([
+    dropDecided(denied),
+    queueWrite(again, { ...copy, ...closingFields }, authorId),
+  ]);
 }

@@ -1,5 +1,5 @@
 import { endMembership } from '@api/services/facilityApi';
-import { countUndecided, countUnsent } from '@db/readOutbox';
+import { countWaiting } from '@db/readOutbox';
 import { AppError } from '@errors/AppError';
 import type { Session } from './openSession';
 
@@ -13,7 +13,7 @@ export async function leaveFacility({ db, client, sync }: Session): Promise<void
   if (failure) {
     throw new AppError(failure);
   }
-  if ((await countUnsent(db)) > 0 || (await countUndecided(db)) > 0) {
+  if ((await countWaiting(db)) > 0) {
     throw new AppError('entries_waiting');
   }
   await endMembership(client);

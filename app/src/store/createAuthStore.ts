@@ -1,13 +1,15 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import { createPublicClient, createSessionClient } from '@api/client';
-import { requestCode, revokeSession, verifyCode } from '@api/services/authApi';
+import { revokeSession, verifyCode } from '@api/services/authApi';
 import { enrol, type Enrolment } from '@api/services/facilityApi';
 import type { AppServices } from '@clock/withTrueTime';
-import { countUnsent } from '@db/readOutbox';
-import { errorCodeOf } from '@errors/AppError';
 import type { ErrorLog } from '@errors/createErrorLog';
-import { readAwaitedCode, storeAwaitedCode, type AwaitedCode } from '@session/awaitedCode';
+import { readAwaitedCode } from '@session/awaitedCode';
+import type { MembershipEnd } from '@session/createSenders';
+import { createWorkplaces } from '@session/createWorkplaces';
 import {
+  isSignIn,
   readCredentials,
   removeCredentials,
   storeCredentials,
@@ -15,86 +17,111 @@ import {
 } from '@session/credentials';
 import { leaveFacility } from '@session/leaveFacility';
 import { openSession, type Session } from '@session/openSession';
+import type { Workplace } from '@session/openWorkplace';
+import { syncBriefly } from '@sync/syncBriefly';
 import { createQueue } from '@utils/createQueue';
+import { createCodeSlice, type CodeSlice } from './createCodeSlice';
 
-export interface AuthState {
+export interface AuthState extends CodeSlice {
   /** Set once the sign-in code is verified. */
   credentials?: Credentials;
   /** Set once the user also has a facility. */
   session?: Session;
-  /** The last session ended because a coordinator removed the user. */
-  wasRemoved?: boolean;
-  /** Set while the sign-in screen asks for the code. */
-  awaitedCode?: AwaitedCode;
+  /** Those that no screen shows. They hold what was left by members who signed out. */
+  otherWorkplaces: Workplace[];
+  /** Set if the last session ended because her membership did. */
+  membershipEnd?: MembershipEnd;
   resume(): Promise<void>;
-  requestCode(email: string): Promise<void>;
-  /** For a code that she already has. No new one is sent. */
-  awaitCode(email: string): Promise<void>;
-  stopAwaitingCode(): Promise<void>;
   signIn(email: string, code: string): Promise<void>;
   enrol(enrolment: Enrolment): Promise<void>;
-  /** Deletes the user's database, unless it has unsent writes: then it stays until her next sign-in. */
+  /** Erases the records. What the server may lack stays until it has been sent. */
   signOut(): Promise<void>;
   /** Also signs her out, since a session belongs to one membership for good. */
   leaveFacility(): Promise<void>;
 }
 
 export function createAuthStore(services: AppServices, errorLog: ErrorLog): StoreApi<AuthState> {
-  const { keystore } = services;
+  const { keystore, files } = services;
   const publicClient = createPublicClient(services.apiUrl);
   const enqueue = createQueue();
+  const logFailedWipe = (error: unknown) => errorLog.record('wipe', error);
+
+  /** Nothing waits for this: the token is already deleted here, and lapses on the server. */
+  function revoke({ refreshToken }: Credentials): void {
+    revokeSession(publicClient, refreshToken).catch((error: unknown) =>
+      errorLog.record('sign-out', error),
+    );
+  }
 
   return createStore<AuthState>((set, get) => {
+    const workplaces = createWorkplaces(services, errorLog, {
+      onSyncEnd: () => enqueue(afterSync).catch(logFailedWipe),
+      onForgotten: revoke,
+    });
+    const signedIn = () => [get().credentials].filter(isSignIn);
+
+    function afterSync(): Promise<void> {
+      return signedIn().some(workplaces.membershipEndOf) ? signOut() : tidy();
+    }
+
+    async function tidy(): Promise<void> {
+      await workplaces.tidy(signedIn());
+      const otherWorkplaces = workplaces.notInUse();
+      if (!shallow(otherWorkplaces, get().otherWorkplaces)) {
+        set({ otherWorkplaces });
+      }
+    }
+
     async function activate(credentials?: Credentials): Promise<void> {
       let session: Session | undefined;
-      if (credentials?.user && credentials.facility) {
-        const { user, facility } = credentials;
-        session = await openSession(services, errorLog, credentials, user, facility);
-        signOutWhenRemoved(session);
+      if (isSignIn(credentials)) {
+        const { facility, user } = credentials;
+        session = openSession(await workplaces.open(facility, [credentials]), user);
       }
-      set({ credentials, session, wasRemoved: false });
-    }
-
-    function signOutWhenRemoved({ sync }: Session): void {
-      sync.status.subscribe(({ failure }, before) => {
-        if (failure === 'member_removed' && before.failure !== failure) {
-          enqueue(() => signOut({ wasRemoved: true })).catch((error: unknown) => {
-            errorLog.record('wipe', error);
-            sync.status.setState({ failure: 'unexpected' });
-          });
-        }
-      });
-    }
-
-    function setAwaitedCode(awaitedCode: AwaitedCode | undefined): Promise<void> {
-      set({ awaitedCode });
-      return storeAwaitedCode(keystore, awaitedCode);
+      set({ credentials, session });
+      await tidy().catch(logFailedWipe);
     }
 
     async function switchTo(credentials: Credentials): Promise<void> {
+      const previous = get().credentials;
+      if (isSignIn(previous)) {
+        await workplaces.addSignedOut(previous);
+        await files.clear();
+      }
       await storeCredentials(keystore, credentials);
-      await get().session?.close();
+      set({ membershipEnd: undefined });
       await activate(credentials);
     }
 
-    async function signOut({ wasRemoved }: { wasRemoved: boolean }): Promise<void> {
-      const { credentials, session } = get();
-      if (!credentials) {
-        return;
-      }
-      await session?.close();
-      if (session && (wasRemoved || (await countUnsent(session.db)) === 0)) {
-        await session.wipe();
+    async function signOut(): Promise<void> {
+      const { credentials } = get();
+      if (isSignIn(credentials)) {
+        await workplaces.addSignedOut(credentials);
       }
       await removeCredentials(keystore);
-      set({ credentials: undefined, session: undefined, wasRemoved });
-      // Sign-out must work offline. The token is already deleted here, and expires on the server.
-      await revokeSession(publicClient, credentials.refreshToken).catch((error: unknown) =>
-        errorLog.record('sign-out', error),
-      );
+      // The screens go first, so that nothing is saved while the records are erased.
+      set({ credentials: undefined, session: undefined });
+
+      if (isSignIn(credentials)) {
+        await tidy();
+        await files.clear();
+        set({ membershipEnd: workplaces.membershipEndOf(credentials) });
+      } else if (credentials) {
+        revoke(credentials);
+      }
+    }
+
+    async function syncAndSignOut(): Promise<void> {
+      const { session } = get();
+      if (session) {
+        await syncBriefly(session.sync);
+      }
+      await signOut();
     }
 
     return {
+      ...createCodeSlice(services, publicClient, set),
+      otherWorkplaces: [],
       resume: () =>
         enqueue(async () => {
           if (!get().credentials) {
@@ -102,23 +129,10 @@ export function createAuthStore(services: AppServices, errorLog: ErrorLog): Stor
             await activate(await readCredentials(keystore));
           }
         }),
-      async requestCode(email) {
-        try {
-          await requestCode(publicClient, email);
-        } catch (error) {
-          if (errorCodeOf(error) === 'mail_slow') {
-            await get().awaitCode(email);
-          }
-          throw error;
-        }
-        await setAwaitedCode({ email, askedAt: services.now(), isSent: true });
-      },
-      awaitCode: (email) => setAwaitedCode({ email, askedAt: services.now(), isSent: false }),
-      stopAwaitingCode: () => setAwaitedCode(undefined),
       async signIn(email, code) {
         const reply = await verifyCode(publicClient, email, code);
         await enqueue(() => switchTo({ ...reply, email }));
-        await setAwaitedCode(undefined);
+        await get().stopAwaitingCode();
       },
       async enrol(enrolment) {
         const { credentials } = get();
@@ -127,13 +141,13 @@ export function createAuthStore(services: AppServices, errorLog: ErrorLog): Stor
           await enqueue(() => switchTo({ ...credentials, ...membership }));
         }
       },
-      signOut: () => enqueue(() => signOut({ wasRemoved: false })),
+      signOut: () => enqueue(syncAndSignOut),
       leaveFacility: () =>
         enqueue(async () => {
           const { session } = get();
           if (session) {
             await leaveFacility(session);
-            await signOut({ wasRemoved: false });
+            await syncAndSignOut();
           }
         }),
     };

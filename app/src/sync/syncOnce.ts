@@ -1,50 +1,16 @@
-import { toIso, type Facility, type PullReply } from '@lahira/domain';
-import type { ApiClient } from '@api/client';
-import { pullChanges, pushWrites } from '@api/services/recordsApi';
+import type { Facility, PullReply } from '@lahira/domain';
+import { pullChanges } from '@api/services/recordsApi';
 import { markFullPullStarted, needsFullPull } from '@db/identity';
-import { hasWritesToSend, nextPush } from '@db/nextPush';
-import { requeueSentWrites, storeResults } from '@db/outbox';
-import { caseIdsOfWrites } from '@db/readOutbox';
+import { hasWritesToSend } from '@db/nextPush';
+import { requeueSentWrites } from '@db/outbox';
 import { storePage } from '@db/storePage';
 import { errorCodeOf } from '@errors/AppError';
-import type { Database } from '@services/database';
-import type { ByteBudget } from './createByteBudget';
 import type { CursorStore } from './cursorStore';
+import { pushNext, type PushParts } from './pushNext';
 
-export interface SyncParts {
-  db: Database;
-  client: ApiClient;
+export interface SyncParts extends PushParts {
   cursorStore: CursorStore;
-  budget: ByteBudget;
-  now(): number;
-  /** Tells the screens that these cases, or the members, have changed. */
-  announce(caseIds: string[]): void;
   announceFacility(facility: Facility): void;
-}
-
-/** The writes take up to half of the call's bytes, and the page that comes back the rest. */
-async function push(
-  { db, client, budget, now, announce }: SyncParts,
-  cursor?: string,
-): Promise<PullReply | undefined> {
-  const half = budget.bytes() / 2;
-  const { writes, bytes } = await nextPush(db, half);
-  const maxBytes = budget.bytes() - Math.min(bytes, half);
-  const { results, changes } = await budget
-    .measure(() => pushWrites(client, { sentAt: toIso(now()), cursor, maxBytes, writes }))
-    .catch((error: unknown) => {
-      if (errorCodeOf(error) !== 'member_removed') {
-        throw error;
-      }
-      // The server has logged these. Push the rest too: the next pull fails, which wipes the phone.
-      const handedOver = writes.map(
-        ({ writeId }) => ({ writeId, status: 'denied', reason: 'member_removed' }) as const,
-      );
-      return { results: handedOver, changes: undefined };
-    });
-  await storeResults(db, results);
-  announce(await caseIdsOfWrites(db, writes));
-  return changes;
 }
 
 function pull({ client, budget }: SyncParts, since?: string): Promise<PullReply> {
@@ -71,7 +37,7 @@ async function pushAndPull(parts: SyncParts): Promise<PullReply> {
   let hasWrites = await hasWritesToSend(parts.db);
   while (hasWrites || !page || page.hasMore) {
     const { cursor } = await parts.cursorStore.read();
-    page = await (hasWrites ? push(parts, cursor) : pull(parts, cursor));
+    page = await (hasWrites ? pushNext(parts, cursor) : pull(parts, cursor));
     if (page) {
       await savePage(parts, page);
     }

@@ -31,6 +31,8 @@ export type ErrorCode = keyof typeof ERROR_STATUS;
 export const errorReplySchema = z.object({
   code: openCode(Object.keys(ERROR_STATUS)),
   message: z.string(),
+  /** With `member_removed`: she ended the membership herself. */
+  hasLeft: z.boolean().optional(),
 });
 
 export function isErrorCode(code: string): code is ErrorCode {

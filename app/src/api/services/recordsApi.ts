@@ -13,7 +13,7 @@ import { parseReply, TIME_OUT, type ApiClient } from '../client';
 
 export function pushWrites(
   client: ApiClient,
-  push: { sentAt: string; cursor?: string; maxBytes: number; writes: Write[] },
+  push: { sentAt: string; authorId?: string; cursor?: string; maxBytes?: number; writes: Write[] },
 ): Promise<PushReply> {
   const answersEach = pushReplySchema.refine(({ results }) =>
     push.writes.every(({ writeId }, index) => results[index]?.writeId === writeId),

@@ -3,20 +3,20 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useSession } from '@context/SessionContext';
 import type { Conflict } from '@db/conflicts';
 import { dismissDenied } from '@db/outbox';
-import { countUnsent, type QueuedWrite } from '@db/readOutbox';
+import type { QueuedWrite } from '@db/readOutbox';
 import { resolveConflict, type Choice } from '@db/resolveConflict';
 import { sendAgain } from '@db/sendAgain';
 import { useServices } from '../useServices';
 import { refreshCases } from './refreshCases';
 
 export function useOutboxActions() {
-  const { db, sync } = useSession();
+  const { db, sync, user } = useSession();
   const { now } = useServices();
   const queryClient = useQueryClient();
 
   return {
     async choose(conflict: Conflict, choice: Choice): Promise<void> {
-      await resolveConflict(db, conflict, choice, now());
+      await resolveConflict(db, conflict, choice, now(), user.id);
       await refreshCases(queryClient, [caseIdOf(conflict.mine)]);
       sync.syncNow();
     },
@@ -25,14 +25,9 @@ export function useOutboxActions() {
       await refreshCases(queryClient, [caseIdOf(denied.copy)]);
     },
     async sendAgain(denied: QueuedWrite, labour: Labour): Promise<void> {
-      await sendAgain(db, denied, labour, now());
+      await sendAgain(db, denied, labour, now(), user.id);
       await refreshCases(queryClient, [labour.case.id]);
       sync.syncNow();
-    },
-    /** Gives how many writes are still unsent afterwards. */
-    async sendAll(): Promise<number> {
-      await sync.syncNow();
-      return countUnsent(db);
     },
   };
 }

@@ -39,11 +39,6 @@ export const accountWords = {
     dark: 'Dark',
     paper: 'Paper for printing',
     signOut: 'Sign out',
-    signOutTitle: 'Sign out?',
-    signOutMessage:
-      'Everything has been sent. The records will be erased from this phone, and reminders will stop.',
-    signOutUnsent: (count: number) =>
-      `Entries not sent yet: ${count}. They stay on this phone, for you alone, and go when you next sign in. Reminders will stop.`,
   },
   membership: {
     profile: 'Your details',

@@ -8,6 +8,7 @@ import { correctionsWords } from './corrections';
 import { documentsWords } from './documents';
 import { emergencyWords } from './emergency';
 import { labourWords } from './labour';
+import { leavingWords } from './leaving';
 import { questionWords } from './questions';
 import { recordWords } from './record';
 
@@ -22,6 +23,7 @@ export const english = {
   ...documentsWords,
   ...emergencyWords,
   ...labourWords,
+  ...leavingWords,
   ...questionWords,
   ...recordWords,
 };

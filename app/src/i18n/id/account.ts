@@ -41,11 +41,6 @@ export const accountWords: typeof english = {
     dark: 'Gelap',
     paper: 'Kertas cetak',
     signOut: 'Keluar',
-    signOutTitle: 'Keluar dari akun?',
-    signOutMessage:
-      'Semua sudah terkirim. Data akan dihapus dari ponsel ini dan pengingat berhenti.',
-    signOutUnsent: (count: number) =>
-      `${count} catatan belum terkirim. Catatan itu tetap di ponsel ini, hanya untuk Anda, dan dikirim saat Anda masuk lagi. Pengingat berhenti.`,
   },
   membership: {
     profile: 'Data Anda',

@@ -8,6 +8,7 @@ import { correctionsWords } from './corrections';
 import { documentsWords } from './documents';
 import { emergencyWords } from './emergency';
 import { labourWords } from './labour';
+import { leavingWords } from './leaving';
 import { questionWords } from './questions';
 import { recordWords } from './record';
 
@@ -23,6 +24,7 @@ export const indonesian = {
   ...documentsWords,
   ...emergencyWords,
   ...labourWords,
+  ...leavingWords,
   ...questionWords,
   ...recordWords,
 };

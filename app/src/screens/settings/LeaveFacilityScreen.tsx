@@ -15,7 +15,7 @@ export function LeaveFacilityScreen() {
   const facility = useFacility();
   const { showToast } = useOverlays();
   const leave = useAction(useAuth().leaveFacility);
-  // An entry saved while the server ends her membership would never reach the record.
+  // An entry saved while the server ends her membership would have to wait for a coordinator.
   usePreventRemove(leave.isRunning, () => showToast(common.loading));
 
   return (

@@ -80,7 +80,5 @@ it('says how many entries are unsent before she signs out', async () => {
 
   await tap('Sign out');
 
-  expect(
-    await screen.findByText(/^Entries not sent yet: 1\. They stay on this phone/),
-  ).toBeVisible();
+  expect(await screen.findByText(/^Entries not sent or not decided yet: 1\./)).toBeVisible();
 });

@@ -19,7 +19,7 @@ import { StepScreen } from './StepScreen';
 
 function EmailStep() {
   const { words } = useLocale();
-  const { credentials, wasRemoved, requestCode, awaitCode } = useAuth();
+  const { credentials, membershipEnd, otherWorkplaces, requestCode, awaitCode } = useAuth();
   const form = useRecordForm(codeRequestSchema, credentials);
   const enterCode = useSubmit(form, ({ email }) => awaitCode(email));
 
@@ -38,7 +38,9 @@ function EmailStep() {
           {words.signIn.tagline}
         </Text>
       </View>
-      {wasRemoved && <Notice message={words.errors.member_removed} />}
+      {membershipEnd === 'removed' && <Notice message={words.errors.member_removed} />}
+      {membershipEnd === 'left' && <Notice message={words.signOut.left} />}
+      {otherWorkplaces.length > 0 && <Notice icon="sync" message={words.signOut.leftovers} />}
       <LanguageChoices />
       <TextField
         name="email"

@@ -5,13 +5,13 @@ import { writesToSend } from '@db/readOutbox';
 import { saveDrafts } from '@db/saveDrafts';
 import { ENGLISH } from '../../../test/documentDataOf';
 import { SARI } from '../../../test/oldSqlite';
-import { flush, renderApp, tap } from '../../../test/renderApp';
+import { DATABASE_NAME, flush, renderApp, tap } from '../../../test/renderApp';
 
 const { words } = ENGLISH;
 const colleagues = birth('09:00', { weightGrams: 3100, lengthCm: 49 });
 
 async function recordAnotherTimeAndWeight({ databases }) {
-  const db = await databases.open(`lahira-${SARI.id}.db`);
+  const db = await databases.open(DATABASE_NAME);
   const fields = { birthAt: iso('09:03'), weightGrams: 3200 };
   const drafts = [{ entity: 'birth', id: colleagues.record.id, fields }];
   await saveDrafts(db, { caseId: CASE_ID, author: SARI, now: at('09:03'), drafts });

@@ -1,0 +1,29 @@
+import type { Database, SqlValue, Statement } from '@services/database';
+
+const ROWS_PER_BATCH = 500;
+
+/** Copies the rows that `to` lacks, in order. It can be run again after an interruption. */
+export async function copyTable(table: string, from: Database, to: Database): Promise<void> {
+  let lastPosition = 0;
+  while (true) {
+    // The outbox's own `position` is its rowid. It is left out, so copied writes join the end.
+    const rows = await from.select<{ position: number } & Record<string, SqlValue>>(
+      `SELECT rowid AS position, * FROM ${table}
+       WHERE rowid > ${lastPosition} ORDER BY rowid LIMIT ${ROWS_PER_BATCH}`,
+    );
+    const last = rows.at(-1);
+    if (!last) {
+      return;
+    }
+    await to.batch(
+      rows.map(({ position, ...row }): Statement => {
+        const columns = Object.keys(row);
+        return [
+          `INSERT OR IGNORE INTO ${table} (${columns.join()}) VALUES (${columns.map(() => '?').join()})`,
+          Object.values(row),
+        ];
+      }),
+    );
+    lastPosition = last.position;
+  }
+}

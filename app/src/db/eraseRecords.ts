@@ -1,0 +1,48 @@
+import type { Database, Statement } from '@services/database';
+
+/** Every other table is emptied, so that one added later is not forgotten. */
+const KEPT_TABLES = [
+  'android_metadata',
+  'sqlite_sequence',
+  'migrations',
+  'identity',
+  'carriedOver',
+  'outbox',
+  'caseIndex',
+];
+
+const UNLIST_MISSING_CASES = `DELETE FROM caseIndex
+  WHERE NOT EXISTS (SELECT 1 FROM records WHERE caseId = caseIndex.id)
+    AND id NOT IN (SELECT id FROM outbox WHERE entity = 'case' AND instr(write, '"baseVersion":0') > 0)`;
+
+/** Leaves only the writes that are unsent or undecided. */
+export async function eraseSyncedRecords(db: Database): Promise<void> {
+  const tables = await db.select<{ name: string }>(
+    "SELECT name FROM sqlite_master WHERE type = 'table'",
+  );
+  await db.batch([
+    ...tables
+      .filter(({ name }) => !KEPT_TABLES.includes(name))
+      .map(({ name }): Statement => [`DELETE FROM ${name}`, []]),
+    ["DELETE FROM outbox WHERE state IN ('answered', 'sent')", []],
+    [UNLIST_MISSING_CASES, []],
+    ['UPDATE identity SET doubtsServer = 0, needsFullPull = 0', []],
+  ]);
+  // Deleted rows stay readable in the file and its log until these run. Neither works in a batch.
+  await db.select('VACUUM');
+  await db.select('PRAGMA wal_checkpoint(TRUNCATE)');
+}
+
+/** A coordinator decides on these now. Gives the cases that they were in. */
+export async function eraseHandedOverWrites(db: Database): Promise<string[]> {
+  const rows = await db.select<{ caseId: string }>(
+    "SELECT DISTINCT caseId FROM outbox WHERE reason = 'member_removed'",
+  );
+  if (rows.length > 0) {
+    await db.batch([
+      ["DELETE FROM outbox WHERE reason = 'member_removed'", []],
+      [UNLIST_MISSING_CASES, []],
+    ]);
+  }
+  return rows.map(({ caseId }) => caseId);
+}

@@ -1,0 +1,50 @@
+import { copyTable } from '@db/copyTable';
+import { databaseIdOf } from '@db/identity';
+import { migrate } from '@db/migrate';
+import { requeueSentWrites } from '@db/outbox';
+import type { Database } from '@services/database';
+import type { DeviceServices } from '@services/deviceServices';
+import type { KeyValueStore } from '@services/keyValueStore';
+import { createCursorStore } from '@sync/cursorStore';
+
+const VERSION_1_TABLES = ['records', 'caseIndex', 'members', 'reminders', 'outbox'];
+
+async function copyDatabase(from: Database, to: Database, settings: KeyValueStore): Promise<void> {
+  const oldCursor = createCursorStore(settings, await databaseIdOf(from));
+  const newCursor = createCursorStore(settings, await databaseIdOf(to));
+  const hasOwnCursor = (await newCursor.read()).cursor !== undefined;
+  if (hasOwnCursor) {
+    // Only her cursor could have shown that the server has lost them since.
+    await requeueSentWrites(from);
+  }
+  for (const table of VERSION_1_TABLES) {
+    await copyTable(table, from, to);
+  }
+  if (!hasOwnCursor) {
+    // Version 1 dropped the lists that it did not know.
+    await to.batch([['UPDATE identity SET needsFullPull = 1', []]]);
+    await newCursor.save(await oldCursor.read());
+  }
+  await oldCursor.clear();
+}
+
+/** Version 1 kept a database for each member. Moves hers, if there is one, into her facility's. */
+export async function carryOverVersion1(
+  { databases, settings }: DeviceServices,
+  db: Database,
+  userId: string,
+): Promise<void> {
+  if ((await db.select('SELECT userId FROM carriedOver WHERE userId = ?', [userId])).length > 0) {
+    return;
+  }
+  const name = `lahira-${userId}.db`;
+  const old = await databases.open(name);
+  // Opening a missing database creates an empty one.
+  if ((await old.select("SELECT name FROM sqlite_master WHERE name = 'outbox'")).length > 0) {
+    await migrate(old);
+    await old.batch([['UPDATE outbox SET authorId = ?', [userId]]]);
+    await copyDatabase(old, db, settings);
+  }
+  await databases.remove(name);
+  await db.batch([['INSERT INTO carriedOver (userId) VALUES (?)', [userId]]]);
+}

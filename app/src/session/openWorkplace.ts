@@ -1,0 +1,139 @@
+import { toIso, type Facility, type SyncedRecord, type User } from '@lahira/domain';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createPublicClient } from '@api/client';
+import { waitForChange } from '@api/services/recordsApi';
+import { fetchServerTime } from '@api/services/timeApi';
+import type { AppServices } from '@clock/withTrueTime';
+import { readFacility } from '@db/facility';
+import { databaseIdOf } from '@db/identity';
+import { migrate } from '@db/migrate';
+import { hasWritesToSend } from '@db/nextPush';
+import { mayHoldOnlyCopy, stopDoubtingServer } from '@db/onlyCopy';
+import { saveDrafts, type Draft } from '@db/saveDrafts';
+import type { ErrorLog } from '@errors/createErrorLog';
+import { createReminderManager, type ReminderManager } from '@reminders/createReminderManager';
+import type { Database } from '@services/database';
+import { createByteBudget } from '@sync/createByteBudget';
+import { createSyncLoop, type SyncLoop } from '@sync/createSyncLoop';
+import { createWatcher, type Watcher } from '@sync/createWatcher';
+import { createCursorStore, type CursorStore } from '@sync/cursorStore';
+import { pushWithoutPulling } from '@sync/pushNext';
+import { syncOnce } from '@sync/syncOnce';
+import { createSenders, type MembershipEnd, type Senders } from './createSenders';
+import type { SignIn } from './credentials';
+import { followClock } from './followClock';
+
+/** One facility's part of the phone. It stays open while its members come and go. */
+export interface Workplace {
+  /** Someone is signed in to it. Otherwise it only sends what was left. */
+  isInUse: boolean;
+  /** As the last sync brought it. Screens read it with `useFacility`. */
+  facility: StoreApi<Facility>;
+  db: Database;
+  cursorStore: CursorStore;
+  sync: SyncLoop;
+  reminders: ReminderManager;
+  /** The cases that sync has just changed. */
+  syncedChanges: StoreApi<{ caseIds: string[] }>;
+  senders: Senders;
+  saveAs(author: User, caseId: string, drafts: Draft[]): Promise<SyncedRecord[]>;
+  /** Stops sync and reminders, and waits for saves under way. */
+  close(): Promise<void>;
+}
+
+interface WorkplaceOptions {
+  facilityAtSignIn: Facility;
+  signIns: SignIn[];
+  isInUse: boolean;
+  onMembershipEnd(userId: string, end: MembershipEnd): void;
+}
+
+const NO_WATCHER: Watcher = { start() {}, stop() {} };
+
+export function databaseNameOf(facilityId: string): string {
+  return `lahira-facility-${facilityId}.db`;
+}
+
+export async function openWorkplace(
+  services: AppServices,
+  errorLog: ErrorLog,
+  { facilityAtSignIn, signIns, isInUse, onMembershipEnd }: WorkplaceOptions,
+): Promise<Workplace> {
+  const { databases, settings, clock, now } = services;
+  const db = await databases.open(databaseNameOf(facilityAtSignIn.id));
+  await migrate(db);
+
+  const requests = new AbortController();
+  const { signal } = requests;
+  const senders = createSenders({ services, db, signal, onMembershipEnd });
+  await senders.set(signIns);
+
+  const cursorStore = createCursorStore(settings, await databaseIdOf(db));
+  const syncedChanges = createStore<{ caseIds: string[] }>(() => ({ caseIds: [] }));
+  const announce = (caseIds: string[]) => syncedChanges.setState({ caseIds });
+  const knownFacility = (await readFacility(db)) ?? facilityAtSignIn;
+  const facility = createStore(() => knownFacility);
+  const announceFacility = (changed: Facility) => facility.setState(changed, true);
+  const { syncedAt } = await cursorStore.read();
+  const publicClient = createPublicClient(services.apiUrl, signal);
+  const corrections = await followClock(clock, db, announce, errorLog);
+  if (syncedAt !== undefined) {
+    clock.doubtIfBefore(syncedAt);
+  }
+
+  const budget = createByteBudget(now);
+  async function syncWithServer(): Promise<{ serverTime: string }> {
+    // Before every push, so that no time from a wrong clock reaches a colleague.
+    await clock.measure(() => fetchServerTime(publicClient));
+    await corrections.catchUp();
+
+    const parts = {
+      db,
+      client: senders.firstClient(),
+      senders: senders.all(),
+      budget,
+      now,
+      announce,
+    };
+    if (!isInUse && !(await mayHoldOnlyCopy(db))) {
+      await pushWithoutPulling(parts);
+      return { serverTime: toIso(now()) };
+    }
+    const page = await syncOnce({ ...parts, cursorStore, announceFacility });
+    await stopDoubtingServer(db);
+    return page;
+  }
+  const watcher = createWatcher({
+    waitForChange: (query, waiting) => waitForChange(senders.firstClient(), query, waiting),
+    readCursor: async () => (await cursorStore.read()).cursor ?? '',
+    hasWritesToSend: () => hasWritesToSend(db),
+    now,
+  });
+  const logFailure = (error: unknown) => errorLog.record('sync', error);
+  const sync = createSyncLoop(syncWithServer, isInUse ? watcher : NO_WATCHER, logFailure, syncedAt);
+  const reminders = createReminderManager(services, db);
+
+  return {
+    isInUse,
+    facility,
+    db,
+    cursorStore,
+    sync,
+    reminders,
+    syncedChanges,
+    senders,
+    saveAs(author, caseId, drafts) {
+      const save = { caseId, drafts, author, now: now() };
+      return corrections.inTurn(() => saveDrafts(db, save));
+    },
+    async close() {
+      const stopped = sync.stop();
+      requests.abort();
+      await Promise.all([
+        stopped,
+        reminders.stop(),
+        corrections.inTurn(async () => corrections.stop()),
+      ]);
+    },
+  };
+}

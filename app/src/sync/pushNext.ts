@@ -1,0 +1,115 @@
+import { toIso, type PullReply, type WriteResult } from '@lahira/domain';
+import type { ApiClient } from '@api/client';
+import { pushWrites } from '@api/services/recordsApi';
+import { hasWritesToSend, nextPush, type Push } from '@db/nextPush';
+import { storeResults } from '@db/outbox';
+import { caseIdsOfWrites, countUndecided } from '@db/readOutbox';
+import { errorCodeOf, type AppErrorCode } from '@errors/AppError';
+import type { Database } from '@services/database';
+import type { ByteBudget } from './createByteBudget';
+
+/** A member's session on the server. */
+export interface Sender {
+  userId: string;
+  client: ApiClient;
+}
+
+export interface PushParts {
+  db: Database;
+  /** The session that pulls. It is one of the senders'. */
+  client: ApiClient;
+  senders: Sender[];
+  budget: ByteBudget;
+  now(): number;
+  /** Tells the screens that these cases, or the members, have changed. */
+  announce(caseIds: string[]): void;
+}
+
+const SESSION_ENDED: AppErrorCode[] = ['unauthorized', 'no_facility', 'member_removed'];
+
+/** The writes take up to half of the call's bytes, and the page that comes back the rest. */
+function bytesForWrites({ budget }: PushParts): number {
+  return budget.bytes() / 2;
+}
+
+async function send(
+  parts: PushParts,
+  { userId, client }: Sender,
+  { authorId, writes, bytes }: Push,
+  cursor?: string,
+): Promise<{ isHandedOver: boolean; changes?: PullReply }> {
+  const { db, budget, now, announce } = parts;
+  const isOwn = authorId === userId;
+  const request = {
+    sentAt: toIso(now()),
+    authorId: isOwn ? undefined : authorId,
+    cursor: client === parts.client ? cursor : undefined,
+    maxBytes: budget.bytes() - Math.min(bytes, bytesForWrites(parts)),
+    writes,
+  };
+  const reply = await budget
+    .measure(() => pushWrites(client, request))
+    .catch((error: unknown) => {
+      // The server keeps a removed member's own writes for a coordinator.
+      if (!isOwn || errorCodeOf(error) !== 'member_removed') {
+        throw error;
+      }
+      return undefined;
+    });
+  const results =
+    reply?.results ??
+    writes.map(({ writeId }): WriteResult => ({
+      writeId,
+      status: 'denied',
+      reason: 'member_removed',
+    }));
+  await storeResults(db, results);
+  announce(await caseIdsOfWrites(db, writes));
+  return { isHandedOver: !reply, changes: reply?.changes };
+}
+
+/** At once, because her time for it is limited and a colleague's write may be stuck in front. */
+async function handOverTheRest(parts: PushParts, sender: Sender): Promise<void> {
+  const push = await nextPush(parts.db, bytesForWrites(parts), sender.userId);
+  if (push.writes.length > 0) {
+    await send(parts, sender, push);
+    await handOverTheRest(parts, sender);
+  }
+}
+
+/** Sends the next writes under their author's session or, if that has ended, a colleague's. */
+export async function pushNext(parts: PushParts, cursor?: string): Promise<PullReply | undefined> {
+  const push = await nextPush(parts.db, bytesForWrites(parts));
+  const own = parts.senders.filter(({ userId }) => userId === push.authorId);
+  const colleagues = parts.senders.filter(({ userId }) => userId !== push.authorId);
+
+  let refusal: unknown;
+  for (const sender of [...own, ...colleagues]) {
+    try {
+      const { isHandedOver, changes } = await send(parts, sender, push, cursor);
+      if (isHandedOver) {
+        await handOverTheRest(parts, sender);
+      }
+      return changes;
+    } catch (error) {
+      if (!SESSION_ENDED.includes(errorCodeOf(error))) {
+        throw error;
+      }
+      refusal = error;
+    }
+  }
+  throw refusal;
+}
+
+/** For a facility where nobody is signed in: sends what was left, and pulls nothing. */
+export async function pushWithoutPulling(parts: PushParts): Promise<void> {
+  while (await hasWritesToSend(parts.db)) {
+    await pushNext(parts);
+  }
+  if ((await countUndecided(parts.db)) > 0) {
+    // These stay only while she is a member, which an empty push finds out.
+    for (const { client } of parts.senders) {
+      await pushWrites(client, { sentAt: toIso(parts.now()), writes: [] });
+    }
+  }
+}

@@ -83,6 +83,7 @@ export const birthWords = {
     edited: 'Edited',
     deleted: 'Deleted',
     restored: 'Restored',
+    putBackBy: (name: string) => `Put back by ${name} after a server restore`,
     measured: (time: string) => `Measured ${time}`,
     given: (time: string) => `Given ${time}`,
     born: (time: string) => `Born ${time}`,

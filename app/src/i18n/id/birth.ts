@@ -87,6 +87,7 @@ export const birthWords: typeof english = {
     edited: 'Diubah',
     deleted: 'Dihapus',
     restored: 'Dipulihkan',
+    putBackBy: (name: string) => `Dikirim ulang oleh ${name} setelah server dipulihkan`,
     measured: (time: string) => `Diukur ${time}`,
     given: (time: string) => `Diberikan ${time}`,
     born: (time: string) => `Lahir ${time}`,

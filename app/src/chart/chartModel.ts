@@ -1,6 +1,7 @@
 import {
   assessLabour,
   entriesOf,
+  fetusNumbers,
   type Assessment,
   type Entry,
   type Labour,
@@ -12,6 +13,7 @@ import type { Axis } from './axis';
 /** What a chart shows. */
 export interface Plot extends Pick<Assessment, 'readings' | 'infusions' | 'abnormalIds'> {
   entries: Entry[];
+  hasTwins: boolean;
   lines?: Progress['lines'];
   /** Undefined where no latent phase was seen. It has no end while it lasts. */
   latentPhase?: { endedAt?: number };
@@ -50,6 +52,7 @@ export function plotOf(labour: Labour): LabourPlot {
     infusions,
     abnormalIds,
     entries,
+    hasTwins: fetusNumbers(labour.case).length > 1,
     lines: progress?.lines,
     latentPhase: latentAt === undefined ? undefined : { endedAt: activeAt ?? firstBirthAt },
     admittedAt,

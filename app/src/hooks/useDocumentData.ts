@@ -1,4 +1,4 @@
-import { babiesOf } from '@lahira/domain';
+import { attendedByOf, babiesOf } from '@lahira/domain';
 import type { LocalLabour } from '@db/localLabour';
 import type { DocumentData } from '@documents/documentData';
 import { useColleagues } from './queries/useColleagues';
@@ -10,13 +10,14 @@ import { useNow } from './useNow';
 export function useDocumentData(labour: LocalLabour): DocumentData {
   const { me, find, nameOf } = useColleagues();
   const [birth] = babiesOf(labour);
-  const recorder = birth ? find(birth.recordedBy) : undefined;
+  const attendedBy = birth ? attendedByOf(birth, labour.case) : undefined;
+  const member = attendedBy ? find(attendedBy) : undefined;
   return {
     labour,
     assessment: useAssessment(labour),
     facility: useFacility(),
     midwife: me,
-    attendant: recorder ?? me,
+    attendant: member ?? me,
     nameOf,
     locale: useLocale(),
     now: useNow(),

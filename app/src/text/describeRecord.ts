@@ -1,12 +1,16 @@
 import {
+  compact,
   isInfusion,
   readingValueOf,
+  twinNumberOf,
   type BirthFields,
+  type CaseFields,
   type EntityRecord,
   type MedicationFields,
 } from '@lahira/domain';
 import type { Locale, Words } from '@i18n/locale';
 import { joinParts } from '@utils/joinParts';
+import { describeTimeAndCause } from './describeBirth';
 import { describeCode } from './describeCode';
 import { describeNote } from './describeNote';
 import { describeReading } from './describeReading';
@@ -35,19 +39,26 @@ export function describeBaby(
   birth: Omit<BirthFields, 'caseId' | 'deleted' | 'fetus' | 'birthAt'>,
   { words, format }: Locale,
 ): string {
-  const { liveBirth, babySex, weightGrams, lengthCm, apgar1, apgar5, mode } = birth;
+  const { liveBirth, babySex, weightGrams, lengthCm, headCm, apgar1, apgar5, apgar10, mode } =
+    birth;
+  const scores = apgar10 === undefined ? [apgar1, apgar5] : [apgar1, apgar5, apgar10];
   return joinParts([
     !liveBirth && words.codes.stillborn,
     babySex !== 'unknown' && describeCode(words.codes, babySex, words),
     weightGrams !== undefined && `${format.number(weightGrams)} g`,
     lengthCm !== undefined && `${format.number(lengthCm)} cm`,
-    (apgar1 !== undefined || apgar5 !== undefined) && `Apgar ${apgar1 ?? '–'}/${apgar5 ?? '–'}`,
+    headCm !== undefined && words.baby.head(`${format.number(headCm)} cm`),
+    compact(scores).length > 0 && `Apgar ${scores.map((score) => score ?? '–').join('/')}`,
     mode && describeCode(words.codes, mode, words),
   ]);
 }
 
-/** Any record in one line. */
-export function describeRecord({ entity, record }: EntityRecord, locale: Locale): string {
+/** Any record in one line. Without her case, a first twin cannot be told from a single baby. */
+export function describeRecord(
+  { entity, record }: EntityRecord,
+  locale: Locale,
+  caseRecord?: CaseFields,
+): string {
   const { words } = locale;
   switch (entity) {
     case 'observation':
@@ -58,7 +69,7 @@ export function describeRecord({ entity, record }: EntityRecord, locale: Locale)
       return `${record.action ? words.fields.action : words.entities.note}: ${describeNote(record, words)}`;
     case 'birth':
       return joinParts([
-        nameOfBirth(record.fetus > 1 ? record.fetus : undefined, words),
+        nameOfBirth(twinNumberOf(caseRecord ?? { fetusCount: record.fetus }, record.fetus), words),
         describeBaby(record, locale),
       ]);
     case 'acknowledgement':
@@ -76,6 +87,7 @@ export function describeRecord({ entity, record }: EntityRecord, locale: Locale)
         `${words.entities.outcome}: ${describeCode(words.codes, record.mode, words)}`,
         record.motherCondition &&
           `${words.fields.motherCondition}: ${describeCode(words.codes, record.motherCondition, words)}`,
+        describeTimeAndCause(record.diedAt, record.deathCause, locale),
       ]);
     default:
       return words.entities[entity];

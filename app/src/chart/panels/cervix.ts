@@ -63,11 +63,15 @@ function latentShading({ axis, latentPhase, locale }: ChartModel, { yOf }: Graph
   ];
 }
 
-function births({ axis, entries, locale: { words, format } }: ChartModel, { yOf }: Graph): Drawing {
+function births(
+  { axis, entries, hasTwins, locale: { words, format } }: ChartModel,
+  { yOf }: Graph,
+): Drawing {
   const marks = entries
     .filter((entry) => entry.entity === 'birth')
     .map(({ at, record }) => ({
       at,
+      fetus: record.fetus,
       x: xOf(axis, at),
       y: yOf(4.5 - record.fetus),
       ids: [record.id],
@@ -81,9 +85,9 @@ function births({ axis, entries, locale: { words, format } }: ChartModel, { yOf 
   return {
     shapes: [
       ...path(uprights, { stroke: 'primary', width: 2 }),
-      ...marks.map(({ at, x, y }) =>
+      ...marks.map(({ at, fetus, x, y }) =>
         label(
-          `${words.chart.born} ${format.clock(at)}`,
+          `${hasTwins ? words.birth.twinBorn(fetus) : words.chart.born} ${format.clock(at)}`,
           { x: x + 4, y },
           { anchor: 'start', color: 'primary' },
         ),

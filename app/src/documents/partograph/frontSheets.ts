@@ -66,6 +66,7 @@ export function frontSheetsOf({ labour, assessment, locale }: DocumentData): Fro
       infusions: plot.infusions.filter(({ at }) => isCharted(at)),
       entries: plot.entries.filter(({ at }) => isCharted(at)),
       abnormalIds: plot.abnormalIds,
+      hasTwins: plot.hasTwins,
       lines: hoursBefore === 0 ? lines : undefined,
       axis,
       gridStep: GRID_STEP,

@@ -18,10 +18,14 @@ import { layout } from '@theme/layout';
 import { loggedLines, offlineLines, unsentLines, type AuditLine } from './auditLines';
 import { describeWrite } from './describeWrite';
 
-function AuditCard({ line, nameOf }: { line: AuditLine; nameOf(userId: string): string }) {
+function AuditCard({ line, labour }: LabourProps & { line: AuditLine }) {
+  const { nameOf } = useColleagues();
   const locale = useLocale();
   const { words, format } = locale;
-  const { action, title, details } = describeWrite(line, locale);
+  const { action, title, details } = describeWrite(line, locale, {
+    caseRecord: labour.case,
+    nameOf,
+  });
   return (
     <Card accessible testID="audit-line" style={layout.stack}>
       <View style={layout.wrap}>
@@ -52,7 +56,7 @@ function AuditCard({ line, nameOf }: { line: AuditLine; nameOf(userId: string): 
 
 export function AuditScreen({ labour }: LabourProps) {
   const { words } = useLocale();
-  const { me, nameOf } = useColleagues();
+  const { me } = useColleagues();
   const { data: log, error, refetch } = useAudit(labour.case.id);
   let lines: AuditLine[] | undefined;
   if (error) {
@@ -72,7 +76,7 @@ export function AuditScreen({ labour }: LabourProps) {
           <FlatList
             data={[...oldestFirst].reverse()}
             keyExtractor={({ key, state }) => key + state}
-            renderItem={({ item }) => <AuditCard line={item} nameOf={nameOf} />}
+            renderItem={({ item }) => <AuditCard line={item} labour={labour} />}
             ListHeaderComponent={
               error && (
                 <Notice

@@ -1,9 +1,21 @@
-import { birth, caseAdmitted, drug, fhr, iso, note, placenta } from '@lahira/domain/test/labours';
+import {
+  birth,
+  CASE_ID,
+  caseAdmitted,
+  drug,
+  fhr,
+  iso,
+  labourWith,
+  note,
+  placenta,
+} from '@lahira/domain/test/labours';
 import { ENGLISH } from '../../../test/documentDataOf';
 import { describeWrite } from './describeWrite';
 
+const CONTEXT = { caseRecord: labourWith().case, nameOf: () => 'Dewi' };
+
 const changeTo = ({ entity, record }, fields) =>
-  describeWrite({ entity, before: record, fields }, ENGLISH);
+  describeWrite({ entity, before: record, fields }, ENGLISH, CONTEXT);
 
 it('gives the old and the new value and time of a corrected reading', () => {
   expect(changeTo(fhr('09:00', 140), { valueNum: 150, takenAt: iso('09:05') })).toEqual({
@@ -30,7 +42,10 @@ it('shows the values of a refused write that makes no valid record', () => {
 it('names the type of a refused new reading', () => {
   const write = { entity: 'observation', fields: { type: 'pulse', valueNum: 999 } };
 
-  expect(describeWrite(write, ENGLISH).details).toEqual(['Observation: Pulse', 'Value: 999']);
+  expect(describeWrite(write, ENGLISH, CONTEXT).details).toEqual([
+    'Observation: Pulse',
+    'Value: 999',
+  ]);
 });
 
 it('says which stage a problem belongs to', () => {
@@ -45,4 +60,27 @@ it.each([
   ['Noted', note('09:00', 'Walking')],
 ])('says "%s" of an entry that was not measured', (verb, entry) => {
   expect(changeTo(entry, { deleted: true }).details).toEqual([`${verb} 07/01/2027, 09:00`]);
+});
+
+describe('an edit of a birth', () => {
+  const edit = (fields, context = CONTEXT) =>
+    describeWrite({ entity: 'birth', before: birth('09:00').record, fields }, ENGLISH, context);
+
+  it("gives the time and cause of the baby's death", () => {
+    expect(edit({ diedAt: iso('09:40'), deathCause: 'Asphyxia' }).details).toEqual([
+      'Born 07/01/2027, 09:00',
+      'Time of death: 07/01/2027, 09:40',
+      'Cause of death: Asphyxia',
+    ]);
+  });
+
+  it('names the member who attended', () => {
+    expect(edit({ attendedBy: CASE_ID }).details).toContain('Attended by: Dewi');
+  });
+
+  it('numbers the first twin', () => {
+    const context = { ...CONTEXT, caseRecord: { fetusCount: 2 } };
+
+    expect(edit({ imdAt: iso('09:10') }, context).title).toBe('Baby 1 born');
+  });
 });

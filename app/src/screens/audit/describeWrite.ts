@@ -1,21 +1,30 @@
 import {
   acknowledgementFieldsSchema,
   applyChanges,
+  BABY_CARE_FIELDS,
   compact,
   ENTITIES,
   isEntity,
+  pickFields,
   toEntry,
+  type CaseFields,
   type Entity,
   type EntityRecord,
   type Fields,
 } from '@lahira/domain';
 import type { Locale, Words } from '@i18n/locale';
+import { describeAttendant } from '@text/describeBirth';
 import { describeEntryTime } from '@text/describeEntryTime';
 import { describeField, labelWithStage } from '@text/describeField';
 import { describeRecord } from '@text/describeRecord';
 import type { AuditLine } from './auditLines';
 
 type Written = Pick<AuditLine, 'entity' | 'fields' | 'before'>;
+
+interface WriteContext {
+  caseRecord: CaseFields;
+  nameOf(userId: string): string;
+}
 
 function toRecord(entity: Entity, fields?: Fields): EntityRecord | undefined {
   // The log keeps acknowledgements as each release sent them, and their findings are not shown.
@@ -55,10 +64,36 @@ function describeEachField(entity: Entity, { fields, before }: Written, locale: 
   return lines;
 }
 
+/** A birth's fields that its one-line description leaves out. */
+const BIRTH_DETAILS = [
+  'resuscitation',
+  ...BABY_CARE_FIELDS,
+  'referredAt',
+  'referralCause',
+  'diedAt',
+  'deathCause',
+];
+
+function describeBirthDetails(write: Written, locale: Locale, { nameOf }: WriteContext): string[] {
+  const { words } = locale;
+  const changed = BIRTH_DETAILS.filter((name) => name in write.fields);
+  const lines = describeEachField(
+    'birth',
+    { ...write, fields: pickFields(write.fields, changed) },
+    locale,
+  );
+  const before = describeAttendant(write.before ?? {}, nameOf, words);
+  const after = describeAttendant(applyChanges(write.before ?? {}, write.fields), nameOf, words);
+  return before === after
+    ? lines
+    : [...lines, `${words.fields.attendedBy}: ${oldAndNew(before, after)}`];
+}
+
 /** What a write did, with the old and the new value of whatever it changed. */
 export function describeWrite(
   write: Written,
   locale: Locale,
+  context: WriteContext,
 ): { action: string; title: string; details: string[] } {
   const { words, format } = locale;
   const action = actionOf(write, words);
@@ -85,9 +120,13 @@ export function describeWrite(
   const time = oldAndNew(timeOf(before), timeOf(after));
   return {
     action,
-    title: oldAndNew(before ? describeRecord(before, locale) : '', describeRecord(after, locale)),
+    title: oldAndNew(
+      before ? describeRecord(before, locale, context.caseRecord) : '',
+      describeRecord(after, locale, context.caseRecord),
+    ),
     details: compact([
       entry ? describeEntryTime(entry, time, words) : undefined,
+      ...(entity === 'birth' ? describeBirthDetails(write, locale, context) : []),
       write.fields.separateFrom ? words.fields.separateFrom : undefined,
     ]),
   };

@@ -1,4 +1,4 @@
-import { checkEntryTime, toIso } from '@lahira/domain';
+import { babiesOf, checkEntryTime, toIso } from '@lahira/domain';
 import { useDialogs } from '@components/ui/useDialogs';
 import type { LocalLabour } from '@db/localLabour';
 import type { Draft } from '@db/saveDrafts';
@@ -20,6 +20,9 @@ export function useConfirmTime(labour: LocalLabour) {
   const { showToast } = useOverlays();
   const dialogs = useDialogs();
   const admittedAt = Date.parse(labour.case.admittedAt);
+  // What was done between a birth elsewhere and her arrival must not move her admission.
+  const birthTimes = babiesOf(labour).map(({ birthAt }) => Date.parse(birthAt));
+  const recordStartsAt = Math.min(admittedAt, ...birthTimes);
   const subtitle = describeCase(labour.case, words);
 
   async function offerToMoveAdmission(time: number): Promise<ConfirmedTime | undefined> {
@@ -41,7 +44,7 @@ export function useConfirmTime(labour: LocalLabour) {
   }
 
   async function confirmTime(time: number): Promise<ConfirmedTime | undefined> {
-    switch (checkEntryTime(time, admittedAt, now())) {
+    switch (checkEntryTime(time, recordStartsAt, now())) {
       case 'fine':
         return { time, drafts: [] };
       case 'before_admission':

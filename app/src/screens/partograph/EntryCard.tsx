@@ -2,17 +2,17 @@ import type { Entry } from '@lahira/domain';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { SyncMark } from '@components/SyncMark';
+import { Badge } from '@components/ui/Badge';
 import { Button } from '@components/ui/Button';
 import { Card } from '@components/ui/Card';
 import { DetailRow } from '@components/ui/DetailRow';
-import { Badge } from '@components/ui/Badge';
+import { useDialogs } from '@components/ui/useDialogs';
 import type { LabourProps } from '@components/WithLabour';
 import { syncStatesOf } from '@db/localLabour';
 import type { Draft } from '@db/saveDrafts';
 import { useColleagues } from '@hooks/queries/useColleagues';
 import { useSave } from '@hooks/queries/useSave';
 import { useAction } from '@hooks/useAction';
-import { useDialogs } from '@components/ui/useDialogs';
 import { useLocale } from '@hooks/useLocale';
 import { describeRecord } from '@text/describeRecord';
 import { layout } from '@theme/layout';
@@ -34,7 +34,7 @@ export function EntryCard({ labour, entry, close }: Props) {
   const dialogs = useDialogs();
 
   const { id, recordedBy, updatedBy, late } = entry.record;
-  const description = describeRecord(entry, locale);
+  const description = describeRecord(entry, locale, labour.case);
   const syncState = syncStatesOf(labour).get(id);
   const needsDecision = syncState === 'conflict' || syncState === 'denied';
   const mayChange =

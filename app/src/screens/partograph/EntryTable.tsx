@@ -1,7 +1,7 @@
 import { entriesOf, groupBy } from '@lahira/domain';
 import { SectionList, StyleSheet, View } from 'react-native';
-import { Icon } from '@components/ui/Icon';
 import { EmptyMessage } from '@components/ui/EmptyMessage';
+import { Icon } from '@components/ui/Icon';
 import { Text } from '@components/ui/Text';
 import { Touchable } from '@components/ui/Touchable';
 import { syncStatesOf } from '@db/localLabour';
@@ -12,9 +12,9 @@ import { useNow } from '@hooks/useNow';
 import { useTheme } from '@hooks/useTheme';
 import { flagged } from '@text/describeReading';
 import { describeRecord } from '@text/describeRecord';
-import { joinParts } from '@utils/joinParts';
 import { layout } from '@theme/layout';
 import { space } from '@theme/metrics';
+import { joinParts } from '@utils/joinParts';
 import type { LabourViewProps } from './LabourViewProps';
 
 /** The chart's entries in words, the newest first: for a screen reader, and for a hand-over. */
@@ -51,7 +51,7 @@ export function EntryTable({ labour, onTapEntries }: LabourViewProps) {
           <Touchable onPress={() => onTapEntries([id])} style={[layout.row, styles.line]}>
             <View style={layout.fill}>
               <Text variant="label" color={abnormalIds.has(id) ? 'danger' : 'text'}>
-                {flagged(describeRecord(entry, locale), abnormalIds.has(id))}
+                {flagged(describeRecord(entry, locale, labour.case), abnormalIds.has(id))}
               </Text>
               <Text variant="caption" color="textSecondary">
                 {joinParts([nameOf(recordedBy), late && words.entry.late, words.syncStates[state]])}

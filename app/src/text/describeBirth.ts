@@ -1,0 +1,96 @@
+import {
+  babiesOf,
+  hasMotherDied,
+  isMemberId,
+  outcomeOfCare,
+  takesAttendantName,
+  twinNumberOf,
+  type BirthFields,
+  type CaseFields,
+  type Labour,
+  type Outcome,
+} from '@lahira/domain';
+import type { Locale, Words } from '@i18n/locale';
+import { joinParts } from '@utils/joinParts';
+import { describeCode } from './describeCode';
+
+type BabyEnding = Pick<
+  BirthFields,
+  'fetus' | 'referredAt' | 'referralCause' | 'diedAt' | 'deathCause'
+>;
+
+/** `Baby`, or for one of twins `Baby 2`. */
+export function nameOfBaby(caseRecord: CaseFields, fetus: number, words: Words): string {
+  const twin = twinNumberOf(caseRecord, fetus);
+  return twin === undefined ? words.baby.single : words.readings.baby(twin);
+}
+
+export function describeAttendant(
+  { attendedBy, attendantName }: Pick<BirthFields, 'attendedBy' | 'attendantName'>,
+  nameOf: (userId: string) => string,
+  words: Words,
+): string {
+  if (attendedBy === undefined) {
+    return '';
+  }
+  if (isMemberId(attendedBy)) {
+    return nameOf(attendedBy);
+  }
+  if (attendedBy === 'other_person' && attendantName) {
+    return attendantName;
+  }
+  return joinParts([
+    describeCode(words.codes, attendedBy, words),
+    takesAttendantName(attendedBy) && attendantName,
+  ]);
+}
+
+/** Empty if neither is recorded. */
+export function describeTimeAndCause(
+  time: string | undefined,
+  cause: string | undefined,
+  { format }: Locale,
+): string {
+  return joinParts([time && format.dateTime(time), cause]);
+}
+
+/** `Baby 2 referred 07/01/2027, 09:40 · Asphyxia`, or empty. */
+export function describeBabyReferral(
+  baby: BabyEnding,
+  caseRecord: CaseFields,
+  locale: Locale,
+): string {
+  const { words } = locale;
+  const when = describeTimeAndCause(baby.referredAt, baby.referralCause, locale);
+  return when ? `${words.baby.referred(nameOfBaby(caseRecord, baby.fetus, words))} ${when}` : '';
+}
+
+export function describeBabyDeath(
+  baby: BabyEnding,
+  caseRecord: CaseFields,
+  locale: Locale,
+): string {
+  const { words } = locale;
+  const when = describeTimeAndCause(baby.diedAt, baby.deathCause, locale);
+  return when ? `${words.baby.died(nameOfBaby(caseRecord, baby.fetus, words))} ${when}` : '';
+}
+
+/** Empty if she lived. Version 1 recorded a death with no time or cause. */
+export function describeMotherDeath(outcome: Partial<Outcome> | undefined, locale: Locale): string {
+  if (!hasMotherDied(outcome)) {
+    return '';
+  }
+  const { died, mother } = locale.words.baby;
+  return joinParts(
+    [died(mother), describeTimeAndCause(outcome?.diedAt, outcome?.deathCause, locale)],
+    ' ',
+  );
+}
+
+/** A line for the mother's death, and for that of each baby who was born alive. */
+export function describeDeaths(labour: Labour, locale: Locale): string[] {
+  return [
+    describeMotherDeath(outcomeOfCare(labour), locale),
+    ...babiesOf(labour).map((baby) => describeBabyDeath(baby, labour.case, locale)),
+  ].filter(Boolean);
+}

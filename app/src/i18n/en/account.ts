@@ -24,6 +24,10 @@ export const accountWords = {
     join: 'Join with a code',
     create: 'Create a new one',
     joinHint: 'Your coordinator finds the code under Settings, Members.',
+    joinAgain: (facility: string) =>
+      `This phone holds records of ${facility}. They are sent once you join it again.`,
+    joinOrCreateAgain: (facility: string) =>
+      `This phone holds records of ${facility}. They are sent once you join it again, or create it under the same name.`,
     createHint: 'You will be its coordinator.',
     facilityName: 'Facility name',
     facilityType: 'Type of facility',

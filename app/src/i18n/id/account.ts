@@ -26,6 +26,10 @@ export const accountWords: typeof english = {
     join: 'Gabung dengan kode',
     create: 'Buat baru',
     joinHint: 'Koordinator Anda dapat melihat kodenya di Pengaturan, Anggota.',
+    joinAgain: (facility: string) =>
+      `Ponsel ini menyimpan catatan ${facility}. Catatan dikirim setelah Anda bergabung lagi.`,
+    joinOrCreateAgain: (facility: string) =>
+      `Ponsel ini menyimpan catatan ${facility}. Catatan dikirim setelah Anda bergabung lagi, atau membuat fasilitas dengan nama yang sama.`,
     createHint: 'Anda akan menjadi koordinatornya.',
     facilityName: 'Nama fasilitas',
     facilityType: 'Jenis fasilitas',

@@ -59,6 +59,12 @@ export const moulding = reading('moulding');
 export const uterus = reading('uterus');
 export const bladder = reading('bladder');
 export const bloodLoss = reading('blood_loss');
+export const breathing = reading('breathing');
+export const reflex = reading('reflex');
+export const sign = reading('sign');
+export const babyCheck = reading('baby_check');
+export const babyBreathing = reading('baby_breathing');
+export const babyTemp = reading('baby_temp');
 export const urine = (clock, code, code2?, valueNum?) =>
   observation('urine', clock, { code, code2, valueNum });
 

@@ -24,7 +24,7 @@ test('a small phone shows all that matters without scrolling', async ({ clinic }
     await expect(part).toBeInViewport();
   }
   const { y, height } = await cervix.boundingBox();
-  expect(y + height).toBeLessThan((await phone.button('Add FHR').boundingBox()).y);
+  expect(y + height).toBeLessThan((await phone.button('Add').boundingBox()).y);
 });
 
 test('a labour past 24 hours opens at now', async ({ clinic }) => {

@@ -70,7 +70,7 @@ export class Phone {
   goBack = () => this.tap(this.words.common.back);
   startRound = () => this.tap(this.part('case-card').first().getByRole('button').last());
   startEntry = (kind: keyof Words['shortTypes']) =>
-    this.tap(this.words.entry.add(this.words.shortTypes[kind]));
+    this.tap(this.words.quickAdd.add, this.words.entry.add(this.words.shortTypes[kind]));
   saveButton = () =>
     this.sheet.getByRole('button', { name: new RegExp(`^${this.words.common.save}`) });
 

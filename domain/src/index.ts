@@ -16,6 +16,7 @@ export * from './labour/assembleLabour';
 export * from './labour/assessLabour';
 export * from './labour/closings';
 export * from './labour/dueTimes';
+export * from './labour/emergency';
 export * from './labour/entries';
 export * from './labour/entryDoubts';
 export * from './labour/entryTime';

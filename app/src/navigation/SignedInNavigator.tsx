@@ -7,6 +7,7 @@ import { DeliveryNotesScreen } from '@screens/birth/DeliveryNotesScreen';
 import { EditCaseScreen } from '@screens/caseForm/EditCaseScreen';
 import { NewCaseScreen } from '@screens/caseForm/NewCaseScreen';
 import { CloseCaseScreen } from '@screens/closeCase/CloseCaseScreen';
+import { EmergencyScreen } from '@screens/emergency/EmergencyScreen';
 import { MembersScreen } from '@screens/members/MembersScreen';
 import { PartographScreen } from '@screens/partograph/PartographScreen';
 import { ReferralScreen } from '@screens/referral/ReferralScreen';
@@ -28,6 +29,7 @@ const CASE_SCREENS = (
     <Stack.Screen name="Partograph" component={caseScreen(PartographScreen)} />
     <Stack.Screen name="EditCase" component={caseScreen(EditCaseScreen)} />
     <Stack.Screen name="Warnings" component={caseScreen(WarningsScreen)} />
+    <Stack.Screen name="Emergency" component={caseScreen(EmergencyScreen)} />
     <Stack.Screen name="Birth" component={caseScreen(BirthScreen)} />
     <Stack.Screen name="DeliveryNotes" component={caseScreen(DeliveryNotesScreen)} />
     <Stack.Screen name="CloseCase" component={caseScreen(CloseCaseScreen)} />

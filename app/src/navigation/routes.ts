@@ -1,5 +1,12 @@
 export type CaseRoute =
-  'Partograph' | 'EditCase' | 'Warnings' | 'DeliveryNotes' | 'CloseCase' | 'Referral' | 'Audit';
+  | 'Partograph'
+  | 'EditCase'
+  | 'Warnings'
+  | 'Emergency'
+  | 'DeliveryNotes'
+  | 'CloseCase'
+  | 'Referral'
+  | 'Audit';
 
 export type Routes = Record<CaseRoute, { caseId: string }> & {
   Tabs: undefined;

@@ -34,6 +34,8 @@ export interface CheckColumn<Values> {
   };
 }
 
+export type ObservationGroup = 'labour' | 'mother' | 'afterBirth' | 'baby';
+
 export type Phase = 'labour' | 'afterBirth';
 
 /** A type's position in a list, before and after the birth. Null leaves it out. */
@@ -49,7 +51,8 @@ export interface ObservationView<Values, Chart = 'graph' | 'table only' | ChartR
   /** When a round in labour asks for it. */
   round: 'always' | 'when due' | 'with dilation';
   inFullExam: boolean;
-  quickAdd: Positions;
+  /** Its heading in the sheet of all entries, which also says at what stages it is offered. */
+  group: ObservationGroup;
   latestValues: Positions;
 }
 

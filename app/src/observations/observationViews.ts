@@ -1,5 +1,5 @@
-import { isAfterBirth, typesInOrder, type ObservationType, type Stage } from '@lahira/domain';
-import type { ObservationView, ObservationViews, Phase } from './ObservationView';
+import { isAfterBirth, OBSERVATION_TYPES, type ObservationType, type Stage } from '@lahira/domain';
+import type { ObservationGroup, ObservationView, ObservationViews, Phase } from './ObservationView';
 import { afterBirthViews } from './views/afterBirth';
 import { babyViews } from './views/baby';
 import { dangerViews } from './views/danger';
@@ -23,8 +23,9 @@ export function phaseOf(stage: Stage): Phase {
   return isAfterBirth(stage) ? 'afterBirth' : 'labour';
 }
 
+export function typesIn(group: ObservationGroup): ObservationType[] {
+  return OBSERVATION_TYPES.filter((type) => viewOf(type).group === group);
+}
+
 /** What is measured in labour only, such as the fetal heart rate. */
-export const BEFORE_BIRTH_TYPES = typesInOrder((type) => {
-  const { labour, afterBirth } = viewOf(type).quickAdd;
-  return afterBirth === null ? labour : null;
-});
+export const BEFORE_BIRTH_TYPES = typesIn('labour');

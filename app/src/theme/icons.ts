@@ -1,9 +1,13 @@
+import Activity from 'lucide-react-native/icons/activity';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Ambulance from 'lucide-react-native/icons/ambulance';
 import Archive from 'lucide-react-native/icons/archive';
+import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
+import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
 import Baby from 'lucide-react-native/icons/baby';
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
+import Blend from 'lucide-react-native/icons/blend';
 import Calendar from 'lucide-react-native/icons/calendar';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ChartLine from 'lucide-react-native/icons/chart-line';
@@ -16,16 +20,26 @@ import Clock from 'lucide-react-native/icons/clock';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Diameter from 'lucide-react-native/icons/diameter';
+import Droplet from 'lucide-react-native/icons/droplet';
+import Droplets from 'lucide-react-native/icons/droplets';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Gavel from 'lucide-react-native/icons/gavel';
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
+import GlassWater from 'lucide-react-native/icons/glass-water';
+import Hand from 'lucide-react-native/icons/hand';
+import Heart from 'lucide-react-native/icons/heart';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Info from 'lucide-react-native/icons/info';
 import List from 'lucide-react-native/icons/list';
 import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Minus from 'lucide-react-native/icons/minus';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import OctagonPause from 'lucide-react-native/icons/octagon-pause';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Pill from 'lucide-react-native/icons/pill';
 import Plus from 'lucide-react-native/icons/plus';
 import Printer from 'lucide-react-native/icons/printer';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -34,11 +48,17 @@ import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Siren from 'lucide-react-native/icons/siren';
+import Smile from 'lucide-react-native/icons/smile';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import TestTube from 'lucide-react-native/icons/test-tube';
+import Thermometer from 'lucide-react-native/icons/thermometer';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Users from 'lucide-react-native/icons/users';
+import Waves from 'lucide-react-native/icons/waves';
+import Wind from 'lucide-react-native/icons/wind';
 import X from 'lucide-react-native/icons/x';
+import Zap from 'lucide-react-native/icons/zap';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 
@@ -87,6 +107,28 @@ export const icons = {
   conflict: GitCompareArrows,
   denied: Ban,
   stop: OctagonPause,
+  fhr: Heart,
+  contraction: AudioWaveform,
+  pulse: Activity,
+  bp: Gauge,
+  temp: Thermometer,
+  dilation: Diameter,
+  descent: ArrowDownToLine,
+  liquor: Waves,
+  moulding: Blend,
+  urine: TestTube,
+  uterus: Hand,
+  bladder: GlassWater,
+  blood_loss: Droplets,
+  breathing: Wind,
+  reflex: Gavel,
+  sign: Zap,
+  baby_check: Smile,
+  baby_breathing: Wind,
+  baby_temp: Thermometer,
+  oxytocin: Droplet,
+  drug: Pill,
+  note: NotebookPen,
 };
 
 export type IconName = keyof typeof icons;

@@ -8,7 +8,7 @@ let app;
 let clockError;
 
 async function recordHeartRate() {
-  await tap('Add FHR');
+  await tap('Add', 'Add FHR');
   await choose('Fetal heart rate', '140');
   await tap(/^Save FHR/);
 }

@@ -10,7 +10,7 @@ beforeEach(async () => {
   app = await atBedside([], {
     prepare: (services) => Object.assign(services, { DateTimePicker: IosDateTimePicker }),
   });
-  await tap('Add FHR', 'Time: Now', 'Pick a time');
+  await tap('Add', 'Add FHR', 'Time: Now', 'Pick a time');
 });
 
 it("starts at now, in the facility's time zone", () => {

@@ -10,7 +10,7 @@ import { Notice } from './Notice';
 
 const SHOWN_FOR = 5000;
 
-/** The height of the quick-add bar, and of Case List's button with the tabs. */
+/** The tallest of any screen: Case List's button with the tabs. */
 const BOTTOM_BARS = 124;
 
 export function ToastView() {

@@ -1,4 +1,22 @@
 export const emergencyWords = {
+  quickAdd: {
+    add: 'Add',
+    title: 'Add an entry',
+    labour: 'Labour',
+    mother: 'Mother',
+    baby: 'Baby',
+    care: 'Drugs and notes',
+  },
+  emergency: {
+    title: 'Emergency',
+    signs: 'Danger sign: tap to record',
+    anotherSign: 'Another danger sign',
+    vitals: 'Vital signs and next check',
+    bloodTotal: 'Blood in all',
+    actions: 'What you did: tap to record',
+    log: 'Timed log',
+    emptyLog: 'What you record appears here with its time.',
+  },
   careActions: {
     help_called: 'Help called',
     doctor_phoned: 'Doctor phoned',

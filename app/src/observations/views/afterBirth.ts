@@ -47,7 +47,7 @@ export const afterBirthViews = {
     ],
     round: 'when due',
     inFullExam: false,
-    quickAdd: { labour: null, afterBirth: 4 },
+    group: 'afterBirth',
     latestValues: { labour: null, afterBirth: null },
   },
   bladder: {
@@ -59,7 +59,7 @@ export const afterBirthViews = {
     checkColumns: [{ position: 6 }],
     round: 'when due',
     inFullExam: false,
-    quickAdd: { labour: null, afterBirth: 5 },
+    group: 'afterBirth',
     latestValues: { labour: null, afterBirth: null },
   },
   blood_loss: {
@@ -76,7 +76,7 @@ export const afterBirthViews = {
     checkColumns: [{ position: 7 }],
     round: 'when due',
     inFullExam: false,
-    quickAdd: { labour: null, afterBirth: 1 },
+    group: 'afterBirth',
     latestValues: { labour: null, afterBirth: null },
   },
 } satisfies Partial<ObservationViews>;

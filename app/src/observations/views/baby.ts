@@ -18,7 +18,7 @@ export const babyViews = {
     checkColumns: [],
     round: 'when due',
     inFullExam: false,
-    quickAdd: { labour: null, afterBirth: 8 },
+    group: 'baby',
     latestValues: { labour: null, afterBirth: null },
   },
 
@@ -35,7 +35,7 @@ export const babyViews = {
     checkColumns: [],
     round: 'when due',
     inFullExam: false,
-    quickAdd: { labour: null, afterBirth: 9 },
+    group: 'baby',
     latestValues: { labour: null, afterBirth: null },
   },
 
@@ -53,7 +53,7 @@ export const babyViews = {
     checkColumns: [],
     round: 'when due',
     inFullExam: false,
-    quickAdd: { labour: null, afterBirth: 10 },
+    group: 'baby',
     latestValues: { labour: null, afterBirth: null },
   },
 } satisfies Partial<ObservationViews>;

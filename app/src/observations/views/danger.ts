@@ -16,7 +16,7 @@ export const dangerViews = {
     checkColumns: [],
     round: 'when due',
     inFullExam: false,
-    quickAdd: { labour: 11, afterBirth: 11 },
+    group: 'mother',
     latestValues: { labour: 9, afterBirth: 4 },
   },
 
@@ -29,7 +29,7 @@ export const dangerViews = {
     checkColumns: [],
     round: 'when due',
     inFullExam: false,
-    quickAdd: { labour: 12, afterBirth: 12 },
+    group: 'mother',
     latestValues: { labour: 10, afterBirth: 5 },
   },
 
@@ -42,7 +42,7 @@ export const dangerViews = {
     checkColumns: [],
     round: 'when due',
     inFullExam: false,
-    quickAdd: { labour: 13, afterBirth: 13 },
+    group: 'mother',
     latestValues: { labour: null, afterBirth: null },
   },
 } satisfies Partial<ObservationViews>;

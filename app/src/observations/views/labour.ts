@@ -16,7 +16,7 @@ export const labourViews = {
     checkColumns: [],
     round: 'always',
     inFullExam: true,
-    quickAdd: { labour: 1, afterBirth: null },
+    group: 'labour',
     latestValues: { labour: 1, afterBirth: null },
   },
   contraction: {
@@ -38,7 +38,7 @@ export const labourViews = {
     checkColumns: [],
     round: 'always',
     inFullExam: true,
-    quickAdd: { labour: 3, afterBirth: null },
+    group: 'labour',
     latestValues: { labour: 3, afterBirth: null },
   },
   dilation: {
@@ -54,7 +54,7 @@ export const labourViews = {
     checkColumns: [],
     round: 'when due',
     inFullExam: true,
-    quickAdd: { labour: 2, afterBirth: null },
+    group: 'labour',
     latestValues: { labour: 2, afterBirth: null },
   },
   descent: {
@@ -72,7 +72,7 @@ export const labourViews = {
     checkColumns: [],
     round: 'with dilation',
     inFullExam: true,
-    quickAdd: { labour: 7, afterBirth: null },
+    group: 'labour',
     latestValues: { labour: 8, afterBirth: null },
   },
   liquor: {
@@ -96,7 +96,7 @@ export const labourViews = {
     checkColumns: [],
     round: 'with dilation',
     inFullExam: true,
-    quickAdd: { labour: 8, afterBirth: null },
+    group: 'labour',
     latestValues: { labour: 7, afterBirth: null },
   },
   moulding: {
@@ -112,7 +112,7 @@ export const labourViews = {
     checkColumns: [],
     round: 'with dilation',
     inFullExam: true,
-    quickAdd: { labour: 9, afterBirth: null },
+    group: 'labour',
     latestValues: { labour: null, afterBirth: null },
   },
 } satisfies Partial<ObservationViews>;

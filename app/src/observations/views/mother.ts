@@ -28,7 +28,7 @@ export const motherViews = {
     checkColumns: [{ position: 2 }],
     round: 'always',
     inFullExam: true,
-    quickAdd: { labour: 4, afterBirth: 3 },
+    group: 'mother',
     latestValues: { labour: 5, afterBirth: 2 },
   },
   bp: {
@@ -41,7 +41,7 @@ export const motherViews = {
     checkColumns: [{ position: 1 }],
     round: 'when due',
     inFullExam: true,
-    quickAdd: { labour: 5, afterBirth: 2 },
+    group: 'mother',
     latestValues: { labour: 4, afterBirth: 1 },
   },
   temp: {
@@ -67,7 +67,7 @@ export const motherViews = {
     checkColumns: [{ position: 3 }],
     round: 'when due',
     inFullExam: true,
-    quickAdd: { labour: 6, afterBirth: 6 },
+    group: 'mother',
     latestValues: { labour: 6, afterBirth: 3 },
   },
   urine: {
@@ -113,7 +113,7 @@ export const motherViews = {
     checkColumns: [],
     round: 'when due',
     inFullExam: true,
-    quickAdd: { labour: 10, afterBirth: 7 },
+    group: 'mother',
     latestValues: { labour: null, afterBirth: null },
   },
 } satisfies Partial<ObservationViews>;

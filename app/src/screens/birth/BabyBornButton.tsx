@@ -1,5 +1,5 @@
 import { twinNumberOf, unbornFetuses } from '@lahira/domain';
-import { Button } from '@components/ui/Button';
+import { BarButton } from '@components/ui/BarButton';
 import type { LabourProps } from '@components/WithLabour';
 import { useLocale } from '@hooks/useLocale';
 import { nameOfBirth } from '@text/describeRecord';
@@ -7,7 +7,7 @@ import { birthDraft } from './birthDraft';
 import { useConfirmBirthOrder } from './useConfirmOrder';
 import { useRecordNow } from './useRecordNow';
 
-export function BabyBornButton({ labour, size }: LabourProps & { size?: 'sm' }) {
+export function BabyBornButton({ labour }: LabourProps) {
   const { words } = useLocale();
   const [fetus = 1] = unbornFetuses(labour);
   const label = nameOfBirth(twinNumberOf(labour.case, fetus), words);
@@ -17,7 +17,5 @@ export function BabyBornButton({ labour, size }: LabourProps & { size?: 'sm' }) 
     (birthAt) => birthDraft(labour, fetus, { birthAt }),
     useConfirmBirthOrder(labour, fetus),
   );
-  return (
-    <Button grow size={size} variant="soft" icon="birth" label={label} onPress={recordBirth} />
-  );
+  return <BarButton icon="birth" label={label} onPress={recordBirth} />;
 }

@@ -96,7 +96,7 @@ it('gives a full exam one time, however long it takes', async () => {
 describe('the time of an entry', () => {
   it('can be a few minutes ago', async () => {
     const app = await atBedside();
-    await tap('Add FHR', 'Time: Now');
+    await tap('Add', 'Add FHR', 'Time: Now');
 
     await choose('Time', '10 min ago');
     await saveHeartRate();
@@ -106,7 +106,7 @@ describe('the time of an entry', () => {
 
   it('is yesterday, once she says so, for 23:55 chosen at 00:05', async () => {
     const app = await atBedside([], { clock: '00:05+1' });
-    await tap('Add FHR', 'Time: Now', 'Pick a time');
+    await tap('Add', 'Add FHR', 'Time: Now', 'Pick a time');
 
     await app.pick('23:55+1');
     await tap('Yesterday');
@@ -120,7 +120,7 @@ describe('the time of an entry', () => {
     ['10:06', 0],
   ])('at %s, when it is 10:00, stores %i', async (clock, count) => {
     const app = await atBedside();
-    await tap('Add FHR', 'Time: Now', 'Another day');
+    await tap('Add', 'Add FHR', 'Time: Now', 'Another day');
 
     await app.pick(clock);
     await saveHeartRate();
@@ -130,7 +130,7 @@ describe('the time of an entry', () => {
 
   it('moves the admission, if she agrees, when it comes before it', async () => {
     const app = await atBedside();
-    await tap('Add FHR', 'Time: Now', 'Pick a time');
+    await tap('Add', 'Add FHR', 'Time: Now', 'Pick a time');
     await app.pick('07:30');
     await saveHeartRate();
 
@@ -141,7 +141,7 @@ describe('the time of an entry', () => {
 
   it('corrects an admission that a fast phone dated tomorrow', async () => {
     const app = await atBedside([caseAdmitted('08:00+1')]);
-    await tap('Add FHR');
+    await tap('Add', 'Add FHR');
     await saveHeartRate();
 
     await tap('Move admission');
@@ -151,7 +151,7 @@ describe('the time of an entry', () => {
 
   it('steps on by 30 minutes while she copies paper notes', async () => {
     const app = await atBedside();
-    await tap('Add FHR', 'Time: Now', 'Pick a time');
+    await tap('Add', 'Add FHR', 'Time: Now', 'Pick a time');
     await app.pick('08:00');
 
     await saveHeartRate();

@@ -20,7 +20,7 @@ async function saveHeartRate(tens = '140') {
 }
 
 async function openAt(app, button, clock) {
-  await tap(button, 'Time: Now', 'Pick a time');
+  await tap('Add', button, 'Time: Now', 'Pick a time');
   await app.pick(clock);
 }
 
@@ -49,7 +49,7 @@ it('judges a column copied from paper as it would have live', async () => {
 it('stores a re-check within the minute at its true time', async () => {
   const app = await atBedside([fhr('10:00', 100)]);
 
-  await tap('Add FHR');
+  await tap('Add', 'Add FHR');
   await saveHeartRate();
 
   expect(await timesOf(app)).toEqual([iso('10:00'), iso('10:00')]);
@@ -117,11 +117,11 @@ it('dates a 10 cm that she adds after the birth before it', async () => {
 
 it("keeps the bag when she changes only the drip's rate", async () => {
   const app = await atBedside();
-  await tap('Add Oxytocin');
+  await tap('Add', 'Add Oxytocin');
   await choose('Units are in', '500 mL');
   await choose('Units', '5');
   await choose('Drops a minute', '8');
-  await tap(/^Save Oxytocin/, 'Add Oxytocin');
+  await tap(/^Save Oxytocin/, 'Add', 'Add Oxytocin');
 
   await choose('Drops a minute', '12');
   await tap(/^Save Oxytocin/);

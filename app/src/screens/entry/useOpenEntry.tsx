@@ -1,23 +1,30 @@
+import type { ReactNode } from 'react';
 import { WithLabour } from '@components/WithLabour';
+import type { LocalLabour } from '@db/localLabour';
 import { useOverlays } from '@hooks/useOverlays';
-import { EntryFlowSheet } from './EntryFlowSheet';
 import { EditSheet } from './EditSheet';
+import { EntryFlowSheet } from './EntryFlowSheet';
+import { EntryKindsSheet } from './EntryKindsSheet';
 import type { EditableEntry, EntryFlow } from './steps';
 
 export function useOpenEntry(caseId: string) {
   const { openSheet } = useOverlays();
+
+  function open(render: (labour: LocalLabour, close: () => void) => ReactNode): void {
+    openSheet((close) => (
+      <WithLabour caseId={caseId}>{(labour) => render(labour, close)}</WithLabour>
+    ));
+  }
+
+  const add = (flow: EntryFlow) =>
+    open((labour, close) => <EntryFlowSheet labour={labour} flow={flow} close={close} />);
+
   return {
-    add: (flow: EntryFlow) =>
-      openSheet((close) => (
-        <WithLabour caseId={caseId}>
-          {(labour) => <EntryFlowSheet labour={labour} flow={flow} close={close} />}
-        </WithLabour>
-      )),
+    add,
+    /** Asks which kind of entry to add. */
+    choose: () =>
+      open((labour, close) => <EntryKindsSheet labour={labour} onChoose={add} close={close} />),
     edit: (entry: EditableEntry) =>
-      openSheet((close) => (
-        <WithLabour caseId={caseId}>
-          {(labour) => <EditSheet labour={labour} entry={entry} close={close} />}
-        </WithLabour>
-      )),
+      open((labour, close) => <EditSheet labour={labour} entry={entry} close={close} />),
   };
 }

@@ -6,21 +6,25 @@ import {
   typesInOrder,
   unbornFetuses,
 } from '@lahira/domain';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Text } from '@components/ui/Text';
+import { Touchable } from '@components/ui/Touchable';
 import type { LabourProps } from '@components/WithLabour';
 import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
 import { phaseOf, viewOf } from '@observations/observationViews';
-import { describeAge } from '@text/describeTime';
 import { describeValue, flagged, nameOfType } from '@text/describeReading';
+import { describeAge } from '@text/describeTime';
 import { space } from '@theme/metrics';
+import { useOpenEntry } from '../entry/useOpenEntry';
 
+/** A tap on a value adds the next reading of its type. */
 export function LatestValues({ labour }: LabourProps) {
   const locale = useLocale();
   const assessment = useAssessment(labour);
   const now = useNow();
+  const { add } = useOpenEntry(labour.case.id);
   const types = typesInOrder((type) => viewOf(type).latestValues[phaseOf(assessment.stage)]);
   const latest = types.flatMap((type) => {
     const fetuses = OBSERVATIONS[type].subject === 'fetus' ? unbornFetuses(labour) : [1];
@@ -32,7 +36,7 @@ export function LatestValues({ labour }: LabourProps) {
       {latest.map((reading) => {
         const isAbnormal = assessment.abnormalIds.has(reading.id);
         return (
-          <View key={reading.id} accessible style={styles.value}>
+          <Touchable key={reading.id} onPress={() => add(reading.type)} style={styles.value}>
             <Text variant="caption" color="textSecondary">
               {nameOfType(reading.type, locale.words, twinNumberOf(labour.case, reading.fetus))}
             </Text>
@@ -42,7 +46,7 @@ export function LatestValues({ labour }: LabourProps) {
             <Text variant="caption" color="textSecondary">
               {describeAge(now - reading.at, locale)}
             </Text>
-          </View>
+          </Touchable>
         );
       })}
     </ScrollView>

@@ -1,118 +1,73 @@
-import { isAfterBirth, isBeingCorrected, typesInOrder, type Stage } from '@lahira/domain';
+import { isAfterBirth, isBeingCorrected } from '@lahira/domain';
 import { useNavigation } from '@react-navigation/native';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Button } from '@components/ui/Button';
+import { StyleSheet, View } from 'react-native';
+import { BarButton } from '@components/ui/BarButton';
 import type { LabourProps } from '@components/WithLabour';
 import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useTheme } from '@hooks/useTheme';
-import { BEFORE_BIRTH_TYPES, phaseOf, viewOf } from '@observations/observationViews';
+import type { CaseRoute } from '@navigation/routes';
 import { space } from '@theme/metrics';
 import { BabyBornButton } from '../birth/BabyBornButton';
-import type { EntryKind } from '../entry/inputs';
 import { useOpenEntry } from '../entry/useOpenEntry';
 
-function kindsOffered(stage: Stage): EntryKind[] {
-  const observations = typesInOrder((type) => viewOf(type).quickAdd[phaseOf(stage)]);
-  const takenEarlier = isAfterBirth(stage) ? BEFORE_BIRTH_TYPES : [];
-  return [...observations, 'oxytocin', 'drug', 'note', ...takenEarlier];
-}
-
 export function QuickAddBar({ labour }: LabourProps) {
-  const { words } = useLocale();
+  const { closeCase, emergency, entry, quickAdd, referral, reopen, shortTypes } = useLocale().words;
   const { colors } = useTheme();
   const { navigate } = useNavigation();
-  const { stage } = useAssessment(labour);
+  const isDelivered = isAfterBirth(useAssessment(labour).stage);
   const caseId = labour.case.id;
-  const { add } = useOpenEntry(caseId);
-  const isDelivered = isAfterBirth(stage);
-  const isFirstStage = !isDelivered && stage !== 'second';
+  const { add, choose } = useOpenEntry(caseId);
+  const goTo = (route: CaseRoute) => () => navigate(route, { caseId });
   const bar = [styles.bar, { borderColor: colors.border }];
 
   if (labour.outcome) {
     return (
-      <View style={[bar, styles.row]}>
-        <Button
-          grow
-          variant="soft"
-          icon="add"
-          label={words.shortTypes.note}
-          aria-label={words.entry.add(words.shortTypes.note)}
-          onPress={() => add('note')}
-        />
-        <Button
-          grow
-          variant="soft"
-          icon="refer"
-          label={words.referral.title}
-          onPress={() => navigate('Referral', { caseId })}
+      <View style={bar}>
+        <BarButton icon="note" label={entry.add(shortTypes.note)} onPress={() => add('note')} />
+        <BarButton icon="refer" label={referral.title} onPress={goTo('Referral')} />
+      </View>
+    );
+  }
+
+  const addButton = <BarButton icon="add" label={quickAdd.add} onPress={choose} />;
+  if (isBeingCorrected(labour)) {
+    return (
+      <View style={bar}>
+        {addButton}
+        {!isDelivered && <BabyBornButton labour={labour} />}
+        <BarButton
+          variant="primary"
+          icon="closeCase"
+          label={reopen.closeAgain}
+          onPress={goTo('CloseCase')}
         />
       </View>
     );
   }
+
   return (
     <View style={bar}>
-      <ScrollView
-        key={String(isDelivered)}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.row}>
-        {kindsOffered(stage).map((kind) => (
-          <Button
-            key={kind}
-            size="sm"
-            variant="neutral"
-            label={`+ ${words.shortTypes[kind]}`}
-            aria-label={words.entry.add(words.shortTypes[kind])}
-            onPress={() => add(kind)}
-          />
-        ))}
-        {isFirstStage && <BabyBornButton labour={labour} size="sm" />}
-        {stage === 'second' && (
-          <Button
-            size="sm"
-            variant="soft"
-            label={words.entry.fullExam}
-            onPress={() => add('fullExam')}
-          />
-        )}
-      </ScrollView>
-      {isBeingCorrected(labour) ? (
-        <View style={styles.row}>
-          <Button
-            grow
-            icon="closeCase"
-            label={words.reopen.closeAgain}
-            onPress={() => navigate('CloseCase', { caseId })}
-          />
-        </View>
+      <BarButton
+        variant="danger"
+        icon="urgent"
+        label={emergency.title}
+        onPress={goTo('Emergency')}
+      />
+      {addButton}
+      {isDelivered ? (
+        <BarButton icon="closeCase" label={closeCase.title} onPress={goTo('CloseCase')} />
       ) : (
-        <View style={styles.row}>
-          {isFirstStage && (
-            <Button
-              grow
-              variant="soft"
-              label={words.entry.fullExam}
-              onPress={() => add('fullExam')}
-            />
-          )}
-          {stage === 'second' && <BabyBornButton labour={labour} />}
-          {isDelivered && (
-            <Button
-              grow
-              variant="soft"
-              label={words.closeCase.title}
-              onPress={() => navigate('CloseCase', { caseId })}
-            />
-          )}
-          <Button grow icon="round" label={words.entry.round} onPress={() => add('round')} />
-        </View>
+        <>
+          <BabyBornButton labour={labour} />
+          <BarButton icon="exam" label={entry.fullExam} onPress={() => add('fullExam')} />
+        </>
       )}
+      <BarButton variant="primary" icon="round" label={entry.round} onPress={() => add('round')} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { borderTopWidth: 1, paddingVertical: space.xs, gap: space.xs },
-  row: { flexDirection: 'row', gap: space.xs, paddingHorizontal: space.sm },
+  bar: { flexDirection: 'row', gap: space.xs, padding: space.xs, borderTopWidth: 1 },
 });

@@ -22,7 +22,7 @@ it('lets her go on recording after referring', async () => {
 
   await tap('Refer', 'As text', 'Back');
 
-  expect(screen.getByRole('button', { name: 'Add FHR' })).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Add' })).toBeVisible();
 });
 
 describe('when sharing fails', () => {

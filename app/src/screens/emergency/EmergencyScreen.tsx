@@ -1,0 +1,110 @@
+import { emergencyStartOf, entriesOf, MINUTE } from '@lahira/domain';
+import { useNavigation } from '@react-navigation/native';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { SyncBanner } from '@components/SyncBanner';
+import { BarButton } from '@components/ui/BarButton';
+import { Screen } from '@components/ui/Screen';
+import { Text } from '@components/ui/Text';
+import { TileGrid } from '@components/ui/Tile';
+import type { LabourProps } from '@components/WithLabour';
+import { useAssessment } from '@hooks/useAssessment';
+import { useLocale } from '@hooks/useLocale';
+import { useNow } from '@hooks/useNow';
+import { layout } from '@theme/layout';
+import { space } from '@theme/metrics';
+import { useOpenEntry } from '../entry/useOpenEntry';
+import { useShowEntries } from '../partograph/useShowEntries';
+import { ActionTiles } from './ActionTiles';
+import { EmergencyHeader } from './EmergencyHeader';
+import { LogRow } from './LogRow';
+import { SignTiles } from './SignTiles';
+import { vitalsOf } from './vitalsOf';
+import { VitalTile } from './VitalTile';
+import { WarningStrip } from './WarningStrip';
+
+/** The log starts this much before the emergency, since she may act first and record the sign later. */
+const LEAD_UP = 30 * MINUTE;
+
+export function EmergencyScreen({ labour }: LabourProps) {
+  const locale = useLocale();
+  const { words } = locale;
+  const { navigate } = useNavigation();
+  const assessment = useAssessment(labour);
+  const now = useNow();
+  const caseId = labour.case.id;
+  const { add, choose } = useOpenEntry(caseId);
+  const showEntries = useShowEntries(caseId);
+  const startedAt = emergencyStartOf(assessment, now);
+  const log = entriesOf(labour)
+    .filter(({ at }) => at >= (startedAt ?? now) - LEAD_UP)
+    .reverse();
+
+  const tiles = (
+    <View style={layout.stack}>
+      <SignTiles labour={labour} />
+      <TileGrid title={words.emergency.vitals}>
+        {vitalsOf(labour, assessment, locale).map((vital) => (
+          <VitalTile key={vital.name} vital={vital} onPress={() => add(vital.type)} />
+        ))}
+      </TileGrid>
+      <ActionTiles labour={labour} log={log} />
+      <Text role="heading" variant="label" color="textSecondary">
+        {words.emergency.log}
+      </Text>
+    </View>
+  );
+  const banner = (
+    <>
+      <WarningStrip labour={labour} />
+      <SyncBanner />
+    </>
+  );
+  const footer = (
+    <>
+      <BarButton
+        variant="inverse"
+        icon="refer"
+        label={words.warnings.refer}
+        onPress={() => navigate('Referral', { caseId })}
+      />
+      <BarButton icon="add" label={words.quickAdd.add} onPress={choose} />
+      <BarButton
+        variant="primary"
+        icon="drug"
+        label={words.shortTypes.drug}
+        onPress={() => add('drug')}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      scrollsItself
+      header={<EmergencyHeader labour={labour} startedAt={startedAt} />}
+      banner={banner}
+      footer={footer}>
+      <FlatList
+        data={log}
+        keyExtractor={({ record }) => record.id}
+        contentContainerStyle={[layout.column, styles.page]}
+        ListHeaderComponent={tiles}
+        ListEmptyComponent={
+          <Text variant="small" color="textSecondary">
+            {words.emergency.emptyLog}
+          </Text>
+        }
+        renderItem={({ item: entry }) => (
+          <LogRow
+            entry={entry}
+            isAbnormal={assessment.abnormalIds.has(entry.record.id)}
+            onPress={() => showEntries([entry.record.id])}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { paddingHorizontal: space.gutter, paddingBottom: space.gutter },
+});

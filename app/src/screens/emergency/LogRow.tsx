@@ -1,0 +1,33 @@
+import type { Entry } from '@lahira/domain';
+import { View } from 'react-native';
+import { Text } from '@components/ui/Text';
+import { Touchable } from '@components/ui/Touchable';
+import { useColleagues } from '@hooks/queries/useColleagues';
+import { useLocale } from '@hooks/useLocale';
+import { flagged } from '@text/describeReading';
+import { describeRecord } from '@text/describeRecord';
+import { layout } from '@theme/layout';
+
+interface Props {
+  entry: Entry;
+  isAbnormal: boolean;
+  onPress(): void;
+}
+
+export function LogRow({ entry, isAbnormal, onPress }: Props) {
+  const locale = useLocale();
+  const { nameOf } = useColleagues();
+  return (
+    <Touchable testID="log-row" onPress={onPress} style={layout.row}>
+      <Text variant="value">{locale.format.clock(entry.at)}</Text>
+      <View style={layout.fill}>
+        <Text variant="label" color={isAbnormal ? 'danger' : 'text'}>
+          {flagged(describeRecord(entry, locale), isAbnormal)}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {nameOf(entry.record.recordedBy)}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}

@@ -1,13 +1,13 @@
 import { contraction, dilation, fhr, iso, oxytocin } from '@lahira/domain/test/labours';
 import { screen } from '@testing-library/react-native';
-import { atBedside, choose, DATABASE_NAME, tap, type } from '../../../test/renderApp';
+import { atBedside, choose, tap, type } from '../../../test/renderApp';
 
 describe('a new reading', () => {
   let app;
 
   beforeEach(async () => {
     app = await atBedside([fhr('09:30', 152)]);
-    await tap('Add FHR');
+    await tap('Add', 'Add FHR');
   });
 
   it('names the woman and her bed', () => {
@@ -64,7 +64,7 @@ describe('a new reading', () => {
   it("closes on Android's back button, and leaves her on the chart", async () => {
     await app.pressBack();
 
-    expect(screen.getByRole('button', { name: 'Add FHR' })).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Add' })).toBeVisible();
   });
 
   it('asks before the back button drops a value', async () => {
@@ -76,7 +76,7 @@ describe('a new reading', () => {
 
   describe('when the value cannot be stored', () => {
     beforeEach(async () => {
-      app.services.databases.files.get(DATABASE_NAME).run('PRAGMA query_only = 1');
+      app.services.databases.files.get('lahira-sari.db').run('PRAGMA query_only = 1');
       await choose('Fetal heart rate', '140');
       await tap('Save FHR 140');
     });
@@ -93,7 +93,7 @@ describe('a new reading', () => {
 
 it('reads a temperature typed with a comma', async () => {
   const app = await atBedside();
-  await tap('Add Temp');
+  await tap('Add', 'Add Temp');
 
   await type({ Temperature: ' 36,8 ' });
   await tap('Save Temp 36.8 °C');
@@ -106,7 +106,7 @@ it.each([
   ['Cancel', 1],
 ])('asks about a lower dilation, and after %s holds %i', async (answer, count) => {
   const app = await atBedside([dilation('09:00', 6)]);
-  await tap('Add Dilation');
+  await tap('Add', 'Add Dilation');
 
   await choose('Dilation', '5');
   await tap('Save Dilation 5 cm', answer);
@@ -116,7 +116,7 @@ it.each([
 
 it('turns units in a bag into units a litre', async () => {
   const app = await atBedside();
-  await tap('Add Oxytocin');
+  await tap('Add', 'Add Oxytocin');
 
   await choose('Units are in', '500 mL');
   await choose('Units', '5');
@@ -129,7 +129,7 @@ it('turns units in a bag into units a litre', async () => {
 it('keeps the warning when oxytocin is stopped in the minute of the contractions', async () => {
   await atBedside([oxytocin('09:00', 8), contraction('10:00', 6, 40)]);
 
-  await tap('Add Oxytocin', 'Stop oxytocin');
+  await tap('Add', 'Add Oxytocin', 'Stop oxytocin');
 
   expect(screen.getByText('Saved Oxytocin stopped')).toBeVisible();
   expect(screen.getByText('Excessive contractions on oxytocin')).toBeVisible();
@@ -137,7 +137,7 @@ it('keeps the warning when oxytocin is stopped in the minute of the contractions
 
 it('records another drug with its dose', async () => {
   const app = await atBedside();
-  await tap('Add Drug');
+  await tap('Add', 'Add Drug');
 
   await type({ 'Drug or fluid': 'RL', 'Dose and route': '500 mL IV' });
   await tap('Save RL 500 mL IV');

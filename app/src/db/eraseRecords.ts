@@ -1,4 +1,5 @@
 import type { Database, Statement } from '@services/database';
+import { dropAnswered } from './outbox';
 
 /** Every other table is emptied, so that one added later is not forgotten. */
 const KEPT_TABLES = [
@@ -24,7 +25,7 @@ export async function eraseSyncedRecords(db: Database): Promise<void> {
     ...tables
       .filter(({ name }) => !KEPT_TABLES.includes(name))
       .map(({ name }): Statement => [`DELETE FROM ${name}`, []]),
-    ["DELETE FROM outbox WHERE state IN ('answered', 'sent')", []],
+    dropAnswered(),
     [UNLIST_MISSING_CASES, []],
     ['UPDATE identity SET doubtsServer = 0, needsFullPull = 0', []],
   ]);

@@ -6,6 +6,7 @@ import { facilityTable } from './migrations/004-facilityTable';
 import { clockCorrections } from './migrations/005-clockCorrections';
 import { caseNotices } from './migrations/006-caseNotices';
 import { authors } from './migrations/007-authors';
+import { keptCopies } from './migrations/008-keptCopies';
 import { recheckUnknownRecords } from './records';
 
 /** Reads what it needs, and gives the statements to run. They run in one transaction. */
@@ -23,6 +24,7 @@ const MIGRATIONS: Migration[] = [
   clockCorrections,
   caseNotices,
   authors,
+  keptCopies,
 ];
 
 export async function migrate(db: Database): Promise<void> {

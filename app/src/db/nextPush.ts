@@ -1,5 +1,6 @@
 import { compact, type Write } from '@lahira/domain';
 import type { Database } from '@services/database';
+import { utf8Length } from '@utils/utf8Length';
 
 export interface Push {
   /** Undefined if there is nothing to send. */
@@ -10,23 +11,17 @@ export interface Push {
 
 /** More than a push can hold. */
 const ROWS_READ = 100;
-const TO_SEND = "('pending', 'resend')";
 
 /** For each case, the first closing or deletion that has to follow one of its notes. */
 const ENDINGS_AFTER_NOTES = `
   SELECT caseId, min(position) AS endingPosition FROM outbox
   JOIN (
     SELECT caseId, min(position) AS notePosition FROM outbox
-    WHERE state IN ${TO_SEND} AND entity = 'note' GROUP BY caseId
+    WHERE state = 'pending' AND entity = 'note' GROUP BY caseId
   ) USING (caseId)
-  WHERE state IN ${TO_SEND} AND position > notePosition
+  WHERE state = 'pending' AND position > notePosition
     AND (entity = 'outcome' OR (entity = 'case' AND instr(write, '"deleted":true') > 0))
   GROUP BY caseId`;
-
-function utf8Length(text: string): number {
-  // Each byte that is not plain ASCII becomes one %XX.
-  return encodeURIComponent(text).replace(/%../g, '.').length;
-}
 
 /**
  * One author's next writes: as many as fit, and at least one. Notes can be long, so they go last.
@@ -35,7 +30,7 @@ function utf8Length(text: string): number {
 export async function nextPush(db: Database, maxBytes: number, authorId?: string): Promise<Push> {
   const rows = await db.select<{ writeId: string; write: string; authorId: string }>(
     `SELECT writeId, write, authorId FROM outbox LEFT JOIN (${ENDINGS_AFTER_NOTES}) USING (caseId)
-     WHERE state IN ${TO_SEND} ${authorId ? 'AND authorId = ?' : ''}
+     WHERE state = 'pending' ${authorId ? 'AND authorId = ?' : ''}
      ORDER BY CASE WHEN entity = 'note' OR position >= endingPosition THEN 2 ELSE 1 END, position
      LIMIT ${ROWS_READ}`,
     compact([authorId]),
@@ -55,13 +50,13 @@ export async function nextPush(db: Database, maxBytes: number, authorId?: string
 }
 
 export async function hasWritesToSend(db: Database): Promise<boolean> {
-  const rows = await db.select(`SELECT position FROM outbox WHERE state IN ${TO_SEND} LIMIT 1`);
+  const rows = await db.select(`SELECT position FROM outbox WHERE state = 'pending' LIMIT 1`);
   return rows.length > 0;
 }
 
 export async function authorsWithWritesToSend(db: Database): Promise<string[]> {
   const rows = await db.select<{ authorId: string }>(
-    `SELECT DISTINCT authorId FROM outbox WHERE state IN ${TO_SEND}`,
+    `SELECT DISTINCT authorId FROM outbox WHERE state = 'pending'`,
   );
   return rows.map(({ authorId }) => authorId);
 }

@@ -1,8 +1,13 @@
 import type { Database } from '@services/database';
+import { hasKeptRecords } from './keptCopies';
+
+async function doubtsServer(db: Database): Promise<boolean> {
+  return (await db.select('SELECT id FROM identity WHERE doubtsServer = 1')).length > 0;
+}
 
 /** The server may have lost what this phone holds, so signing out must erase none of it. */
 export async function mayHoldOnlyCopy(db: Database): Promise<boolean> {
-  return (await db.select('SELECT id FROM identity WHERE doubtsServer = 1')).length > 0;
+  return (await doubtsServer(db)) || hasKeptRecords(db);
 }
 
 export function doubtServer(db: Database): Promise<void> {
@@ -12,7 +17,7 @@ export function doubtServer(db: Database): Promise<void> {
 }
 
 export async function stopDoubtingServer(db: Database): Promise<void> {
-  if (await mayHoldOnlyCopy(db)) {
+  if (await doubtsServer(db)) {
     await db.batch([['UPDATE identity SET doubtsServer = 0', []]]);
   }
 }

@@ -1,14 +1,4 @@
-import {
-  caseIdOf,
-  DAY,
-  ENTITIES,
-  givenFields,
-  toIso,
-  withoutFields,
-  type SyncedRecord,
-  type Write,
-  type WriteResult,
-} from '@lahira/domain';
+import { caseIdOf, type SyncedRecord, type Write, type WriteResult } from '@lahira/domain';
 import { v7 as uuid } from 'uuid';
 import type { Database, Statement } from '@services/database';
 
@@ -16,19 +6,9 @@ import type { Database, Statement } from '@services/database';
  * Only this file changes a write's state:
  * - `pending`: waiting to be pushed.
  * - `answered`: accepted, but no pull has brought its record back yet.
- * - `sent`: done, and kept in case the server is restored.
- * - `resend`: a sent write that a restored server may lack.
  * - `conflict`, `denied`: waiting for her decision.
  */
-export type WriteState = 'pending' | 'answered' | 'sent' | 'resend' | 'conflict' | 'denied';
-
-interface DecidedWrite {
-  write: Write;
-  heldFields?: string[];
-}
-
-/** A server restored from a dump this old gets back what it lost. */
-const KEEP_SENT_WRITES = 30 * DAY;
+export type WriteState = 'pending' | 'answered' | 'conflict' | 'denied';
 
 export function queueWrite(
   write: Omit<Write, 'writeId'>,
@@ -48,13 +28,25 @@ export function queueWrite(
   ];
 }
 
+/** For a conflict that the server found in a copy that was put back. The write is never sent. */
+export function queueConflict(
+  write: Omit<Write, 'writeId'>,
+  copy: SyncedRecord,
+  chooserId: string,
+): Statement[] {
+  return [
+    queueWrite(write, copy, chooserId),
+    [
+      "UPDATE outbox SET state = 'conflict' WHERE position = (SELECT max(position) FROM outbox)",
+      [],
+    ],
+  ];
+}
+
 function storeResult(result: WriteResult): Statement {
   const { writeId } = result;
   if (result.status === 'ok') {
-    return [
-      "UPDATE outbox SET state = CASE state WHEN 'resend' THEN 'sent' ELSE 'answered' END WHERE writeId = ?",
-      [writeId],
-    ];
+    return ["UPDATE outbox SET state = 'answered' WHERE writeId = ?", [writeId]];
   }
   const heldFields = result.heldFields ? JSON.stringify(result.heldFields) : null;
   if (result.status === 'conflict') {
@@ -74,47 +66,22 @@ export function storeResults(db: Database, results: WriteResult[]): Promise<void
   return db.batch(results.map(storeResult));
 }
 
-/** Dated by the server, since a wrong clock on the phone would delete sent writes too early. */
-export function markAnsweredAsSent(serverTime: string): Statement[] {
-  const keptSince = toIso(Date.parse(serverTime) - KEEP_SENT_WRITES);
-  return [
-    [
-      "UPDATE outbox SET state = 'sent', sentAt = ? WHERE state = 'answered' OR (state = 'sent' AND sentAt IS NULL)",
-      [serverTime],
-    ],
-    ["DELETE FROM outbox WHERE state = 'sent' AND sentAt < ?", [keptSince]],
-  ];
+export function dropAnswered(): Statement {
+  return ["DELETE FROM outbox WHERE state = 'answered'", []];
 }
 
-/**
- * Forgets a write on which she has decided. If the server applied a part of it, that part is kept as
- * a sent write of its own, in case the server is restored.
- */
-export function dropDecided({ write: { writeId, ...write }, heldFields }: DecidedWrite): Statement {
-  const fields = heldFields ? withoutFields(write.fields, heldFields) : {};
-  if (
-    ENTITIES[write.entity].merge === 'user_chooses' ||
-    Object.keys(givenFields(write.entity, fields)).length === 0
-  ) {
-    return ['DELETE FROM outbox WHERE writeId = ?', [writeId]];
-  }
-  return [
-    "UPDATE outbox SET state = 'sent', reason = NULL, heldFields = NULL, writeId = ?, write = ? WHERE writeId = ?",
-    [uuid(), JSON.stringify({ ...write, fields }), writeId],
-  ];
+/** Forgets a write on which she has decided. */
+export function dropDecided({ write }: { write: Write }): Statement {
+  return ['DELETE FROM outbox WHERE writeId = ?', [write.writeId]];
 }
 
-export function dismissDenied(db: Database, denied: DecidedWrite): Promise<void> {
+export function dismissDenied(db: Database, denied: { write: Write }): Promise<void> {
   return db.batch([dropDecided(denied)]);
 }
 
-/** For a restored server. It ignores the writes that it still has, and derives its warnings again. */
-export function requeueSentWrites(db: Database): Promise<void> {
-  return db.batch([
-    ["UPDATE outbox SET state = 'resend' WHERE state = 'sent'", []],
-    ["UPDATE outbox SET state = 'pending' WHERE state = 'answered'", []],
-    ["DELETE FROM records WHERE entity = 'warning'", []],
-  ]);
+/** For a restored server: the phone's copies lack these writes. It ignores those that it still has. */
+export function requeueAnsweredWrites(db: Database): Promise<void> {
+  return db.batch([["UPDATE outbox SET state = 'pending' WHERE state = 'answered'", []]]);
 }
 
 /**

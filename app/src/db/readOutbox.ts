@@ -57,7 +57,7 @@ export async function unsyncedWrites(db: Database, caseId: string): Promise<Queu
 /** Writes that are unsent or undecided. Signing out keeps them. */
 export async function countWaiting(db: Database): Promise<number> {
   const rows = await db.select(
-    "SELECT position FROM outbox WHERE state IN ('pending', 'resend', 'conflict', 'denied')",
+    "SELECT position FROM outbox WHERE state IN ('pending', 'conflict', 'denied')",
   );
   return rows.length;
 }

@@ -4,6 +4,13 @@ import type { Database, Statement } from '@services/database';
 export interface PulledRecord {
   id: string;
   caseId?: string;
+  version: number;
+  updatedAt?: string;
+}
+
+export interface ArrivedRecord {
+  entity: string;
+  record: PulledRecord;
 }
 
 /** A list that this release does not know is stored under its own name. */
@@ -14,28 +21,36 @@ export function entityOfList(list: string): string {
   return ENTITY_NAMES.find((entity) => ENTITIES[entity].list === list) ?? list;
 }
 
-export function storeRecord(entity: string, record: PulledRecord): Statement {
+/** `pulledAt` is by the server's clock. Version 1 did not store it. */
+export function storeRecord(
+  entity: string,
+  record: PulledRecord,
+  pulledAt: string | null,
+): Statement {
   return [
-    'INSERT OR REPLACE INTO records (caseId, entity, id, record, hasUnknownData) VALUES (?, ?, ?, ?, ?)',
+    'INSERT OR REPLACE INTO records (caseId, entity, id, record, hasUnknownData, pulledAt) VALUES (?, ?, ?, ?, ?, ?)',
     [
       caseIdOf(record),
       entity,
       record.id,
       JSON.stringify(record),
       hasUnknownData(entity, record) ? 1 : 0,
+      pulledAt,
     ],
   ];
 }
 
 /** Stores them again, since this release may know what an earlier one did not. */
 export async function recheckUnknownRecords(db: Database): Promise<void> {
-  const rows = await db.select<{ entity: string; record: string }>(
-    'SELECT entity, record FROM records WHERE hasUnknownData = 1',
+  const rows = await db.select<{ entity: string; record: string; pulledAt: string | null }>(
+    'SELECT entity, record, pulledAt FROM records WHERE hasUnknownData = 1',
   );
   if (rows.length > 0) {
     await db.batch([
       ['DELETE FROM records WHERE hasUnknownData = 1', []],
-      ...rows.map(({ entity, record }) => storeRecord(entityOfList(entity), JSON.parse(record))),
+      ...rows.map(({ entity, record, pulledAt }) =>
+        storeRecord(entityOfList(entity), JSON.parse(record), pulledAt),
+      ),
     ]);
   }
 }

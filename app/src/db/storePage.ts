@@ -3,15 +3,16 @@ import type { Database } from '@services/database';
 import { indexCase } from './caseIndex';
 import { noteEndedCases, noteLateEntries } from './caseNotices';
 import { casesToIndex } from './casesToIndex';
+import { compareMembersWithKept, compareWithKept } from './compareWithKept';
 import { storeFacility } from './facility';
 import { storeMember } from './members';
-import { markAnsweredAsSent, requeueEarlyWrites } from './outbox';
+import { dropAnswered, requeueEarlyWrites } from './outbox';
 import { caseIdsWithWrites } from './readOutbox';
-import { entityOfList, storeRecord, type PulledRecord } from './records';
+import { entityOfList, storeRecord, type ArrivedRecord, type PulledRecord } from './records';
 import { dropSettledConflicts } from './resolveConflict';
 
 /** The records of every list in the page, also of a list that only a newer release knows. */
-function recordsIn({ members, ...page }: PullReply): { entity: string; record: PulledRecord }[] {
+function recordsIn({ members, ...page }: PullReply): ArrivedRecord[] {
   const lists = Object.entries(page).filter(([, value]) => Array.isArray(value));
   return lists.flatMap(([list, records]) =>
     (records as PulledRecord[]).map((record) => ({ entity: entityOfList(list), record })),
@@ -19,14 +20,18 @@ function recordsIn({ members, ...page }: PullReply): { entity: string; record: P
 }
 
 /** Stores a page of a pull, whole or not at all, and gives the ids of the cases that changed. */
-export async function storePage(db: Database, page: PullReply): Promise<string[]> {
-  const records = recordsIn(page);
+export async function storePage(db: Database, pulled: PullReply): Promise<string[]> {
+  const { records, statements: keptChanges } = await compareWithKept(db, recordsIn(pulled));
+  const taken = new Set(records.map(({ record }) => record));
+  const page = { ...pulled, cases: pulled.cases?.filter((caseRecord) => taken.has(caseRecord)) };
   const arrived = new Set(records.map(({ record }) => caseIdOf(record)));
   // Only after the last page is every answered write's record sure to be here.
   const answered = page.hasMore ? [] : await caseIdsWithWrites(db, 'answered');
 
   const statements = [
-    ...records.map(({ entity, record }) => storeRecord(entity, record)),
+    ...keptChanges,
+    ...compareMembersWithKept(page),
+    ...records.map(({ entity, record }) => storeRecord(entity, record, page.serverTime)),
     ...noteEndedCases(page),
     ...noteLateEntries(
       records.map(({ record }) => record),
@@ -35,7 +40,7 @@ export async function storePage(db: Database, page: PullReply): Promise<string[]
     ...(await casesToIndex(db, page, records)).map(indexCase),
     ...(page.members ?? []).map(storeMember),
     ...(page.facility ? [storeFacility(page.facility)] : []),
-    ...(answered.length > 0 ? markAnsweredAsSent(page.serverTime) : []),
+    ...(answered.length > 0 ? [dropAnswered()] : []),
     ...(await requeueEarlyWrites(db, arrived)),
   ];
   if (statements.length > 0) {

@@ -1,28 +1,28 @@
 import { copyTable } from '@db/copyTable';
 import { databaseIdOf } from '@db/identity';
 import { migrate } from '@db/migrate';
-import { requeueSentWrites } from '@db/outbox';
 import type { Database } from '@services/database';
 import type { DeviceServices } from '@services/deviceServices';
 import type { KeyValueStore } from '@services/keyValueStore';
 import { createCursorStore } from '@sync/cursorStore';
+import { prepareToPutBack } from '@sync/prepareToPutBack';
 
-const VERSION_1_TABLES = ['records', 'caseIndex', 'members', 'reminders', 'outbox'];
+const CARRIED_TABLES = ['records', 'caseIndex', 'members', 'reminders', 'outbox', 'keptCopies'];
 
 async function copyDatabase(from: Database, to: Database, settings: KeyValueStore): Promise<void> {
   const oldCursor = createCursorStore(settings, await databaseIdOf(from));
   const newCursor = createCursorStore(settings, await databaseIdOf(to));
   const hasOwnCursor = (await newCursor.read()).cursor !== undefined;
   if (hasOwnCursor) {
-    // Only her cursor could have shown that the server has lost them since.
-    await requeueSentWrites(from);
+    // Only her cursor could have shown that the server has lost any of her records since.
+    await prepareToPutBack(from, oldCursor);
   }
-  for (const table of VERSION_1_TABLES) {
+  for (const table of CARRIED_TABLES) {
     await copyTable(table, from, to);
   }
+  // Version 1 dropped the lists that it did not know.
+  await to.batch([['UPDATE identity SET needsFullPull = 1', []]]);
   if (!hasOwnCursor) {
-    // Version 1 dropped the lists that it did not know.
-    await to.batch([['UPDATE identity SET needsFullPull = 1', []]]);
     await newCursor.save(await oldCursor.read());
   }
   await oldCursor.clear();

@@ -1,4 +1,5 @@
 import { endMembership } from '@api/services/facilityApi';
+import { hasKeptRecords } from '@db/keptCopies';
 import { countWaiting } from '@db/readOutbox';
 import { AppError } from '@errors/AppError';
 import type { Session } from './openSession';
@@ -13,7 +14,7 @@ export async function leaveFacility({ db, client, sync }: Session): Promise<void
   if (failure) {
     throw new AppError(failure);
   }
-  if ((await countWaiting(db)) > 0) {
+  if ((await countWaiting(db)) > 0 || (await hasKeptRecords(db))) {
     throw new AppError('entries_waiting');
   }
   await endMembership(client);

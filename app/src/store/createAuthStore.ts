@@ -14,7 +14,9 @@ import {
   removeCredentials,
   storeCredentials,
   type Credentials,
+  type SignIn,
 } from '@session/credentials';
+import { findFormerSignIn, withFormerId } from '@session/formerSignIn';
 import { leaveFacility } from '@session/leaveFacility';
 import { openSession, type Session } from '@session/openSession';
 import type { Workplace } from '@session/openWorkplace';
@@ -31,6 +33,8 @@ export interface AuthState extends CodeSlice {
   otherWorkplaces: Workplace[];
   /** Set if the last session ended because her membership did. */
   membershipEnd?: MembershipEnd;
+  /** Set while she has no facility, if the phone still holds the records of her last one. */
+  formerSignIn?: SignIn;
   resume(): Promise<void>;
   signIn(email: string, code: string): Promise<void>;
   enrol(enrolment: Enrolment): Promise<void>;
@@ -78,8 +82,12 @@ export function createAuthStore(services: AppServices, errorLog: ErrorLog): Stor
         const { facility, user } = credentials;
         session = openSession(await workplaces.open(facility, [credentials]), user);
       }
-      set({ credentials, session });
+      set({ credentials, session, formerSignIn: undefined });
       await tidy().catch(logFailedWipe);
+      if (credentials && !session) {
+        const { otherWorkplaces } = get();
+        set({ formerSignIn: await findFormerSignIn(keystore, otherWorkplaces, credentials.email) });
+      }
     }
 
     async function switchTo(credentials: Credentials): Promise<void> {
@@ -135,9 +143,10 @@ export function createAuthStore(services: AppServices, errorLog: ErrorLog): Stor
         await get().stopAwaitingCode();
       },
       async enrol(enrolment) {
-        const { credentials } = get();
+        const { credentials, formerSignIn } = get();
         if (credentials) {
-          const membership = await enrol(createSessionClient(services, credentials), enrolment);
+          const client = createSessionClient(services, credentials);
+          const membership = await enrol(client, withFormerId(enrolment, formerSignIn));
           await enqueue(() => switchTo({ ...credentials, ...membership }));
         }
       },

@@ -2,11 +2,12 @@ import type { Facility, PullReply } from '@lahira/domain';
 import { pullChanges } from '@api/services/recordsApi';
 import { markFullPullStarted, needsFullPull } from '@db/identity';
 import { hasWritesToSend } from '@db/nextPush';
-import { requeueSentWrites } from '@db/outbox';
 import { storePage } from '@db/storePage';
 import { errorCodeOf } from '@errors/AppError';
 import type { CursorStore } from './cursorStore';
+import { prepareToPutBack } from './prepareToPutBack';
 import { pushNext, type PushParts } from './pushNext';
+import { putBackNext, putBackOpenCases } from './putBackNext';
 
 export interface SyncParts extends PushParts {
   cursorStore: CursorStore;
@@ -54,20 +55,25 @@ async function pushAndPullOrRestart(parts: SyncParts): Promise<PullReply> {
       throw error;
     }
     // The server was restored from a dump, and has lost what came after it.
-    await requeueSentWrites(parts.db);
-    await parts.cursorStore.clear();
+    await prepareToPutBack(parts.db, parts.cursorStore);
+    // The first page brings the active cases, and what it brings unchanged need not be offered.
+    await savePage(parts, await pull(parts));
+    await putBackOpenCases(parts);
     return pushAndPull(parts);
   }
 }
 
-/** Pushes until the outbox is empty and pulls until nothing is left. Gives the last page. */
+/** Pushes, pulls and puts back until nothing is left. Gives the last page. */
 export async function syncOnce(parts: SyncParts): Promise<PullReply> {
   // The old cursor is used before a full pull too, because only it can reveal a restore.
-  const page = await pushAndPullOrRestart(parts);
-  if (!(await needsFullPull(parts.db))) {
-    return page;
+  let page = await pushAndPullOrRestart(parts);
+  if (await needsFullPull(parts.db)) {
+    await parts.cursorStore.clear();
+    await markFullPullStarted(parts.db);
+    page = await pushAndPull(parts);
   }
-  await parts.cursorStore.clear();
-  await markFullPullStarted(parts.db);
-  return pushAndPull(parts);
+  while (await putBackNext(parts, 'all')) {
+    page = await pushAndPull(parts);
+  }
+  return page;
 }

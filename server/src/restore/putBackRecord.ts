@@ -93,15 +93,18 @@ function mergeIntoStored(
     : mergeCopy(copy, stored, laterEdits);
   const { changes, heldFields } = merged;
 
-  if (Object.keys(changes).length === 0 && heldFields.length === 0) {
+  const hasNewValues = Object.keys(changes).length > 0 || heldFields.length > 0;
+  // A lost closing changes none of the case's fields, but raises its version.
+  const isNewer = hasNewValues || copy.record.version > stored.record.version;
+  if (isNewer && !canTake(copy, target)) {
+    return { status: 'waiting' };
+  }
+  if (!hasNewValues) {
     if (copy.record.version >= stored.record.version) {
       // The phone has been showing its own copy, so it must pull this one again.
       records.put(entity, stored.record);
     }
     return { status: 'settled' };
-  }
-  if (!canTake(copy, target)) {
-    return { status: 'waiting' };
   }
 
   const record = mergedRecord(copy, stored.record, changes, laterEdits.length > 0);

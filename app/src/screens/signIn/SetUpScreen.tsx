@@ -19,10 +19,12 @@ import { TextField } from '@components/form/TextField';
 import { Button } from '@components/ui/Button';
 import { ChoiceGroup } from '@components/ui/ChoiceGroup';
 import { TopHeader } from '@components/ui/Header';
+import { Notice } from '@components/ui/Notice';
 import { Text } from '@components/ui/Text';
 import { useAction } from '@hooks/useAction';
-import { useLocale } from '@hooks/useLocale';
 import { useAuth } from '@hooks/useAuth';
+import { useLocale } from '@hooks/useLocale';
+import type { SignIn } from '@session/credentials';
 import { StepScreen } from './StepScreen';
 
 const MODES = ['join', 'create'] as const;
@@ -33,7 +35,11 @@ const SCHEMAS: Record<Mode, z.ZodType<Enrolment, Fields>> = {
   create: formSchemaOf(createFacilityRequestSchema),
 };
 
-function startingValues(): Fields {
+function startingValues(former?: SignIn): Fields {
+  if (former) {
+    const { name, regNumber = '' } = former.user;
+    return { name, regNumber, joinCode: '', facility: former.facility };
+  }
   const phoneOffset = -new Date().getTimezoneOffset() * MINUTE;
   const timeZone = TIME_ZONES.find((zone) => ZONES[zone].offset === phoneOffset) ?? '';
   return { name: '', regNumber: '', joinCode: '', facility: { name: '', type: '', timeZone } };
@@ -42,10 +48,15 @@ function startingValues(): Fields {
 export function SetUpScreen() {
   const { words } = useLocale();
   const { setUp } = words;
-  const { credentials, enrol, signOut } = useAuth();
+  const { credentials, formerSignIn, enrol, signOut } = useAuth();
   const [mode, setMode] = useState<Mode>('join');
-  const form = useForm({ resolver: zodResolver(SCHEMAS[mode]), defaultValues: startingValues() });
+  const form = useForm({
+    resolver: zodResolver(SCHEMAS[mode]),
+    values: startingValues(formerSignIn),
+  });
   const changeEmail = useAction(signOut);
+  const describeKept =
+    formerSignIn?.user.role === 'coordinator' ? setUp.joinOrCreateAgain : setUp.joinAgain;
 
   return (
     <StepScreen
@@ -53,6 +64,7 @@ export function SetUpScreen() {
       header={<TopHeader title={setUp.title} subtitle={credentials?.email} />}
       submitLabel={setUp.submit}
       onSubmit={enrol}>
+      {formerSignIn && <Notice message={describeKept(formerSignIn.facility.name)} />}
       <TextField name="name" label={setUp.name} autoCapitalize="words" autoComplete="name" />
       <TextField isOptional name="regNumber" label={setUp.regNumber} autoCapitalize="characters" />
       <ChoiceGroup

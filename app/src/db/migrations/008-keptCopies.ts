@@ -1,0 +1,21 @@
+import type { Statement } from '@services/database';
+
+const SQL = [
+  'ALTER TABLE records ADD COLUMN pulledAt TEXT',
+  `CREATE TABLE keptCopies (
+      caseId TEXT NOT NULL,
+      entity TEXT NOT NULL,
+      id TEXT NOT NULL,
+      heldAt TEXT NOT NULL,
+      record TEXT NOT NULL,
+      isWaiting INTEGER NOT NULL DEFAULT 0,
+      PRIMARY KEY (caseId, entity, id, heldAt)
+    )`,
+  // Version 1 kept its sent writes, to send them again after a restore.
+  "DELETE FROM outbox WHERE state = 'sent'",
+  "UPDATE outbox SET state = 'pending' WHERE state = 'resend'",
+];
+
+export async function keptCopies(): Promise<Statement[]> {
+  return SQL.map((sql) => [sql, []]);
+}

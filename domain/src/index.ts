@@ -36,6 +36,7 @@ export * from './records/birth';
 export * from './records/buildRecord';
 export * from './records/case';
 export * from './records/changes';
+export * from './records/conflict';
 export * from './records/deliveryNotes';
 export * from './records/deliverySections';
 export * from './records/drugNames';

@@ -1,12 +1,15 @@
-import { caseIdOf, editableFieldsOf, toIso } from '@lahira/domain';
+import {
+  caseIdOf,
+  differencesIn,
+  editableFieldsOf,
+  toIso,
+  type Choice,
+  type Conflict,
+} from '@lahira/domain';
 import type { Database } from '@services/database';
-import { differencesIn, type Conflict } from './conflicts';
 import { dropDecided, queueWrite } from './outbox';
 import { readLabour } from './readLabour';
 import { caseIdsWithWrites, unsyncedWrites, type QueuedWrite } from './readOutbox';
-
-export const CHOICES = ['mine', 'theirs'] as const;
-export type Choice = (typeof CHOICES)[number];
 
 async function writesIn(db: Database, { mine }: Conflict): Promise<QueuedWrite[]> {
   const writes = await unsyncedWrites(db, caseIdOf(mine));

@@ -1,11 +1,10 @@
-import { caseIdOf, type Labour } from '@lahira/domain';
+import { caseIdOf, type Choice, type Conflict, type Labour } from '@lahira/domain';
 import { useQueryClient } from '@tanstack/react-query';
 import { useSession } from '@context/SessionContext';
-import type { Conflict } from '@db/conflicts';
 import { dismissDenied } from '@db/outbox';
 import type { QueuedWrite } from '@db/readOutbox';
-import { resolveConflict, type Choice } from '@db/resolveConflict';
-import { sendAgain } from '@db/sendAgain';
+import { resolveConflict } from '@db/resolveConflict';
+import { canSendAgain, sendAgain } from '@db/sendAgain';
 import { useServices } from '../useServices';
 import { refreshCases } from './refreshCases';
 
@@ -24,6 +23,7 @@ export function useOutboxActions() {
       await dismissDenied(db, denied);
       await refreshCases(queryClient, [caseIdOf(denied.copy)]);
     },
+    canSendAgain,
     async sendAgain(denied: QueuedWrite, labour: Labour): Promise<void> {
       await sendAgain(db, denied, labour, now(), user.id);
       await refreshCases(queryClient, [labour.case.id]);

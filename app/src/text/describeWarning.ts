@@ -1,47 +1,123 @@
 import {
-  ACTION_LINE_LAG,
+  isSevereBp,
   lagOfFinding,
-  NEARING_ACTION_LAG,
+  LIMITS,
   twinNumberOf,
   type Case,
   type Finding,
   type Warning,
 } from '@lahira/domain';
-import { describeReading } from './describeReading';
-import { joinParts } from '@utils/joinParts';
 import type { Locale, Words } from '@i18n/locale';
+import { joinParts } from '@utils/joinParts';
+import { describeCode } from './describeCode';
+import { describeReading } from './describeReading';
 
-export function titleOfWarning({ ruleCode, worst }: Warning, { rules }: Words): string {
-  const lag = lagOfFinding(worst);
-  if (ruleCode !== 'alert_line' || lag === undefined) {
-    return rules[ruleCode];
+/** These warnings are about several different things at once, and name each. */
+export function namesEachFinding({ ruleCode }: Warning): boolean {
+  return ruleCode === 'admission_risk' || ruleCode === 'danger_sign';
+}
+
+function nameOfFinding(finding: Finding, words: Words): string | undefined {
+  if (finding.type === 'risk') {
+    return describeCode(words.codes, finding.code, words);
   }
-  if (lag === ACTION_LINE_LAG) {
+  return finding.type === 'sign' ? words.signs[finding.code] : undefined;
+}
+
+function alertLineTitle(lag: number, { rules }: Words): string {
+  const { nearingActionLine, actionLine } = LIMITS.lag;
+  if (lag === actionLine) {
     return rules.on_action_line;
   }
-  return lag >= NEARING_ACTION_LAG && lag < ACTION_LINE_LAG
+  return lag >= nearingActionLine && lag < actionLine
     ? rules.nearing_action_line
-    : rules[ruleCode];
+    : rules.alert_line;
+}
+
+export function titleOfWarning(warning: Warning, words: Words): string {
+  const { ruleCode, worst, findings } = warning;
+  if (namesEachFinding(warning)) {
+    const names = [worst, ...findings].map((finding) => nameOfFinding(finding, words));
+    return joinParts([...new Set(names)], ', ');
+  }
+  if (ruleCode === 'alert_line') {
+    return alertLineTitle(lagOfFinding(worst) ?? 0, words);
+  }
+  if (ruleCode === 'bp_high' && isSevereBp(worst)) {
+    return words.rules.bp_severe;
+  }
+  if ('offScale' in worst && worst.offScale === 'absent' && worst.type !== 'contraction') {
+    return words.rules[`${worst.type}_absent`];
+  }
+  return words.rules[ruleCode];
 }
 
 export function describeFinding(finding: Finding, caseRecord: Case, locale: Locale): string {
   const { words, format } = locale;
+  const { readings } = words;
+  const ofBaby = (fetus: number, value: string) =>
+    joinParts([value, twinNumberOf(caseRecord, fetus) !== undefined && readings.baby(fetus)]);
+
   switch (finding.type) {
     case 'blood_total':
-      return words.readings.inAll(format.millilitres(finding.ml));
+      return readings.inAll(format.millilitres(finding.ml));
+    case 'urine_total':
+      return readings.amountIn(
+        format.millilitres(finding.ml),
+        format.duration(LIMITS.urine.within),
+      );
     case 'waiting':
-      return words.readings.since(format.moment(finding.since, finding.at));
+      return readings.since(format.moment(finding.since, finding.at));
     case 'apgar':
-      return joinParts([
-        `Apgar ${finding.score}`,
-        twinNumberOf(caseRecord, finding.fetus) !== undefined && words.readings.baby(finding.fetus),
-      ]);
+      return ofBaby(finding.fetus, readings.apgarAt(finding.score, finding.minute ?? 5));
+    case 'baby_weight':
+      return ofBaby(finding.fetus, `${format.number(finding.grams)} g`);
+    case 'gestation':
+      return `${finding.weeks} ${words.units.weeks}`;
+    case 'tear':
+      return readings.degree(finding.degree);
+    case 'incomplete_placenta':
+      return readings.notComplete;
+    case 'risk':
+    case 'sign':
+      return nameOfFinding(finding, words) ?? '';
     default:
       return describeReading(finding, locale, twinNumberOf(caseRecord, finding.fetus));
   }
 }
 
+/** What goes under the title: `FHR 96 · 10:05`, or `650 mL in all · since 10:00`. */
+export function summaryOfWarning(
+  warning: Warning,
+  caseRecord: Case,
+  now: number,
+  locale: Locale,
+): string {
+  const { words, format } = locale;
+  const { ruleCode, first, worst, findings } = warning;
+  const describe = (finding: Finding) => describeFinding(finding, caseRecord, locale);
+  if (ruleCode === 'haemorrhage') {
+    const heavyBleeding = findings.filter(({ type }) => type === 'sign');
+    const amounts = new Set([...heavyBleeding, worst].map(describe));
+    return joinParts([...amounts, words.readings.since(format.moment(first.at, now))]);
+  }
+  return joinParts([
+    namesEachFinding(warning) ? words.rules[ruleCode] : describe(worst),
+    worst.type !== 'waiting' && format.moment(worst.at, now),
+  ]);
+}
+
 /** The rule with its worst finding: `Abnormal FHR: FHR 96`. */
 export function describeWarning(warning: Warning, caseRecord: Case, locale: Locale): string {
-  return `${titleOfWarning(warning, locale.words)}: ${describeFinding(warning.worst, caseRecord, locale)}`;
+  const title = titleOfWarning(warning, locale.words);
+  return namesEachFinding(warning)
+    ? `${locale.words.rules[warning.ruleCode]}: ${title}`
+    : `${title}: ${describeFinding(warning.worst, caseRecord, locale)}`;
+}
+
+/** The limit that was crossed, and for an urgent warning also the one that made it so. */
+export function describeLimit({ ruleCode, urgent }: Warning, { words, format }: Locale): string {
+  const limit = words.limits(format)[ruleCode];
+  const opens = `${words.warnings.limit}: ${limit.opens}.`;
+  return urgent && limit.urgent ? `${opens} ${words.warnings.urgent}: ${limit.urgent}.` : opens;
 }

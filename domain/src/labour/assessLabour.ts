@@ -6,6 +6,7 @@ import { byPriority, warningsOf } from '../warnings/warningsOf';
 import { dueTimesOf, type Due } from './dueTimes';
 import { inEntryOrder } from './entryOrder';
 import type { Labour, UnknownRecord } from './labour';
+import { isPostnatal } from './milestones';
 import type { Reading } from './readings';
 import { timelineOf, type Timeline } from './timeline';
 
@@ -41,6 +42,7 @@ export function assessLabour(labour: Labour, now: number, withServerCopies?: Lab
   const isClosed = timeline.milestones.closedAt !== undefined;
   return {
     ...timeline,
+    stage: isPostnatal(timeline.milestones, now) ? 'postnatal' : timeline.stage,
     warnings,
     unknownRecords: labour.unknownRecords,
     abnormalIds: new Set(own.flatMap(({ findings }) => findings.map(({ id }) => id))),

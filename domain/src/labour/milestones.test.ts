@@ -26,7 +26,7 @@ it.each([
   ['third', 'after both twins', [twins, birth('10:00'), birth('10:10', { fetus: 2 })]],
   ['fourth', 'after the placenta', [birth('10:00'), placenta('10:10')]],
 ])('is in the %s stage %s', (stage, _, entries) => {
-  expect(assessed(labourWith(...entries)).stage).toBe(stage);
+  expect(assessed(labourWith(...entries), '10:30').stage).toBe(stage);
 });
 
 it('dates the rupture from the first liquor other than intact', () => {

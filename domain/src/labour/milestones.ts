@@ -1,12 +1,13 @@
 import { earliest } from '../earliest';
 import { fetusNumbers } from '../records/case';
-import { minuteOf } from '../time';
+import { HOUR, minuteOf } from '../time';
 import { careEndOf } from './closings';
 import { withoutDeleted, type Labour } from './labour';
 import { ACTIVE_PHASE_CM, FULL_DILATION_CM } from './progress';
 import { measuredOf, type Measured, type Reading } from './readings';
 
-export type Stage = 'unexamined' | 'latent' | 'active' | 'second' | 'third' | 'fourth';
+export type Stage =
+  'unexamined' | 'latent' | 'active' | 'second' | 'third' | 'fourth' | 'postnatal';
 
 /** When each event of the labour happened, in epoch milliseconds. */
 export interface Milestones {
@@ -98,5 +99,24 @@ export function stageOf(milestones: Milestones): Stage {
 }
 
 export function isAfterBirth(stage: Stage): boolean {
-  return stage === 'third' || stage === 'fourth';
+  return stage === 'third' || stage === 'fourth' || stage === 'postnatal';
+}
+
+/** The two hours from the placenta. One that is out but has no time counts from the birth. */
+export function fourthStageOf({
+  lastBirthAt,
+  placentaAt,
+  placentaOutBy,
+}: Milestones): { from: number; until: number } | undefined {
+  if (lastBirthAt === undefined || placentaOutBy === undefined) {
+    return undefined;
+  }
+  const from = placentaAt ?? lastBirthAt;
+  return { from, until: from + 2 * HOUR };
+}
+
+/** A closed case stays in the stage in which her care ended. */
+export function isPostnatal(milestones: Milestones, now: number): boolean {
+  const fourthStage = fourthStageOf(milestones);
+  return fourthStage !== undefined && (milestones.closedAt ?? now) >= fourthStage.until;
 }

@@ -1,9 +1,10 @@
 import { HOUR } from '../time';
+import { LIMITS } from '../warnings/limits';
 import type { Measured } from './readings';
 
 export const ACTIVE_PHASE_CM = 4;
 export const FULL_DILATION_CM = 10;
-export const ACTION_LINE_LAG = 4 * HOUR;
+export const ACTION_LINE_LAG = LIMITS.lag.actionLine;
 
 type Dilation = Measured<'dilation'>;
 

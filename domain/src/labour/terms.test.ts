@@ -20,7 +20,7 @@ describe('a placenta that is described but has no time', () => {
   const described = placenta('10:50', { placentaAt: undefined, placentaComplete: false });
 
   it('starts the fourth stage', () => {
-    expect(assessed(labourWith(born, described)).stage).toBe('fourth');
+    expect(assessed(labourWith(born, described), '11:00').stage).toBe('fourth');
   });
 
   it('is not retained', () => {

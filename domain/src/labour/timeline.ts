@@ -1,4 +1,5 @@
 import type { Labour } from './labour';
+import { magnesiumCoursesOf, type MagnesiumCourse } from './magnesium';
 import { milestonesOf, stageOf, type Milestones, type Stage } from './milestones';
 import { infusionsOf, type Infusion } from './oxytocin';
 import { progressOf, type Progress } from './progress';
@@ -9,8 +10,10 @@ export interface Timeline {
   /** Those not deleted, the oldest first. */
   readings: Reading[];
   infusions: Infusion[];
+  magnesiumCourses: MagnesiumCourse[];
   progress?: Progress;
   milestones: Milestones;
+  /** Only an assessment has a clock, and so only there does the fourth stage turn postnatal. */
   stage: Stage;
   /** Undefined until a blood loss is recorded. */
   bloodLossMl?: number;
@@ -23,6 +26,7 @@ export function timelineOf(labour: Labour): Timeline {
   return {
     readings,
     infusions: infusionsOf(labour.medications),
+    magnesiumCourses: magnesiumCoursesOf(labour.medications),
     progress: progressOf(measuredOf(readings, 'dilation')),
     milestones,
     stage: stageOf(milestones),

@@ -11,13 +11,6 @@ export interface ObservationDefinition<Stored, Named, Codes extends readonly Off
   offScale: Codes;
   /** A fetus's observation is taken once for each unborn baby, and a baby's for each born one. */
   subject: 'mother' | 'fetus' | 'baby';
-  /** Milliseconds between two readings. Null where it does not fall due. */
-  dueEvery: {
-    firstStage: number | null;
-    secondStage: number | null;
-    /** Once the two hours of checks after the birth are over. */
-    afterChecks: number | null;
-  };
   /** Its place in the checks after the birth, or null if they leave it out. */
   afterBirthCheck: { position: number; frequency: 'every check' | 'hourly' } | null;
 }

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { numberIn, oneOf } from '../records/fields';
 import { validationError } from '../records/validationCodes';
-import { HOUR, MINUTE } from '../time';
 import { defineObservation } from './defineObservation';
 
 export const LIQUOR_CODES = ['I', 'C', 'M', 'B', 'A'] as const;
@@ -10,6 +9,7 @@ export const DIPSTICK_CODES = ['0', '1', '2', '3', '4'] as const;
 export const UTERUS_CODES = ['firm', 'soft'] as const;
 export const BLADDER_CODES = ['empty', 'full'] as const;
 export const REFLEX_CODES = ['present', 'absent'] as const;
+/** The gravest first. */
 export const SIGN_CODES = [
   'fit',
   'unconscious',
@@ -45,8 +45,6 @@ export const noValues = z.object({
   code2: unused,
 });
 
-const NO_INTERVAL = { firstStage: null, secondStage: null, afterChecks: null };
-
 const gradeOf = (code?: string) => (code === undefined ? undefined : Number(code));
 
 /** Every type of observation, in the order of a full examination. */
@@ -56,7 +54,6 @@ export const OBSERVATIONS = {
     read: ({ valueNum }) => ({ bpm: valueNum }),
     offScale: ['absent', 'below', 'above'],
     subject: 'fetus',
-    dueEvery: { firstStage: 30 * MINUTE, secondStage: 5 * MINUTE, afterChecks: null },
     afterBirthCheck: null,
   }),
   contraction: defineObservation({
@@ -76,7 +73,6 @@ export const OBSERVATIONS = {
     read: ({ valueNum, valueNum2 }) => ({ count: valueNum, seconds: valueNum2 }),
     offScale: ['above'],
     subject: 'mother',
-    dueEvery: { firstStage: 30 * MINUTE, secondStage: 15 * MINUTE, afterChecks: null },
     afterBirthCheck: null,
   }),
   pulse: defineObservation({
@@ -84,7 +80,6 @@ export const OBSERVATIONS = {
     read: ({ valueNum }) => ({ bpm: valueNum }),
     offScale: ['absent', 'below', 'above'],
     subject: 'mother',
-    dueEvery: { firstStage: 30 * MINUTE, secondStage: 30 * MINUTE, afterChecks: 30 * MINUTE },
     afterBirthCheck: { position: 2, frequency: 'every check' },
   }),
   bp: defineObservation({
@@ -97,7 +92,6 @@ export const OBSERVATIONS = {
     read: ({ valueNum, valueNum2 }) => ({ systolic: valueNum, diastolic: valueNum2 }),
     offScale: ['absent', 'below', 'above'],
     subject: 'mother',
-    dueEvery: { firstStage: 4 * HOUR, secondStage: 4 * HOUR, afterChecks: 4 * HOUR },
     afterBirthCheck: { position: 1, frequency: 'every check' },
   }),
   temp: defineObservation({
@@ -105,7 +99,6 @@ export const OBSERVATIONS = {
     read: ({ valueNum }) => ({ celsius: valueNum }),
     offScale: [],
     subject: 'mother',
-    dueEvery: { firstStage: 2 * HOUR, secondStage: 2 * HOUR, afterChecks: 2 * HOUR },
     afterBirthCheck: { position: 6, frequency: 'hourly' },
   }),
   dilation: defineObservation({
@@ -113,7 +106,6 @@ export const OBSERVATIONS = {
     read: ({ valueNum }) => ({ cm: valueNum }),
     offScale: [],
     subject: 'mother',
-    dueEvery: { firstStage: 4 * HOUR, secondStage: null, afterChecks: null },
     afterBirthCheck: null,
   }),
   descent: defineObservation({
@@ -121,7 +113,6 @@ export const OBSERVATIONS = {
     read: ({ valueNum }) => ({ fifths: valueNum }),
     offScale: [],
     subject: 'mother',
-    dueEvery: NO_INTERVAL,
     afterBirthCheck: null,
   }),
   liquor: defineObservation({
@@ -129,7 +120,6 @@ export const OBSERVATIONS = {
     read: ({ code }) => ({ code }),
     offScale: [],
     subject: 'mother',
-    dueEvery: NO_INTERVAL,
     afterBirthCheck: null,
   }),
   moulding: defineObservation({
@@ -137,7 +127,6 @@ export const OBSERVATIONS = {
     read: ({ code }) => ({ grade: Number(code) }),
     offScale: [],
     subject: 'mother',
-    dueEvery: NO_INTERVAL,
     afterBirthCheck: null,
   }),
   urine: defineObservation({
@@ -159,7 +148,6 @@ export const OBSERVATIONS = {
     }),
     offScale: [],
     subject: 'mother',
-    dueEvery: NO_INTERVAL,
     afterBirthCheck: null,
   }),
   uterus: defineObservation({
@@ -170,7 +158,6 @@ export const OBSERVATIONS = {
     read: ({ code, valueNum }) => ({ tone: code, fingersFromNavel: valueNum }),
     offScale: [],
     subject: 'mother',
-    dueEvery: NO_INTERVAL,
     afterBirthCheck: { position: 3, frequency: 'every check' },
   }),
   bladder: defineObservation({
@@ -178,7 +165,6 @@ export const OBSERVATIONS = {
     read: ({ code }) => ({ state: code }),
     offScale: [],
     subject: 'mother',
-    dueEvery: NO_INTERVAL,
     afterBirthCheck: { position: 4, frequency: 'every check' },
   }),
   blood_loss: defineObservation({
@@ -186,7 +172,6 @@ export const OBSERVATIONS = {
     read: ({ valueNum }) => ({ ml: valueNum }),
     offScale: [],
     subject: 'mother',
-    dueEvery: NO_INTERVAL,
     afterBirthCheck: { position: 5, frequency: 'every check' },
   }),
   breathing: defineObservation({
@@ -194,7 +179,6 @@ export const OBSERVATIONS = {
     read: ({ valueNum }) => ({ perMinute: valueNum }),
     offScale: [],
     subject: 'mother',
-    dueEvery: NO_INTERVAL,
     afterBirthCheck: null,
   }),
   reflex: defineObservation({
@@ -202,7 +186,6 @@ export const OBSERVATIONS = {
     read: ({ code }) => ({ code }),
     offScale: [],
     subject: 'mother',
-    dueEvery: NO_INTERVAL,
     afterBirthCheck: null,
   }),
   sign: defineObservation({
@@ -210,7 +193,6 @@ export const OBSERVATIONS = {
     read: ({ code }) => ({ code }),
     offScale: [],
     subject: 'mother',
-    dueEvery: NO_INTERVAL,
     afterBirthCheck: null,
   }),
   baby_check: defineObservation({
@@ -218,7 +200,6 @@ export const OBSERVATIONS = {
     read: ({ code }) => ({ code }),
     offScale: [],
     subject: 'baby',
-    dueEvery: NO_INTERVAL,
     afterBirthCheck: null,
   }),
   baby_breathing: defineObservation({
@@ -226,7 +207,6 @@ export const OBSERVATIONS = {
     read: ({ valueNum }) => ({ perMinute: valueNum }),
     offScale: [],
     subject: 'baby',
-    dueEvery: NO_INTERVAL,
     afterBirthCheck: null,
   }),
   baby_temp: defineObservation({
@@ -234,7 +214,6 @@ export const OBSERVATIONS = {
     read: ({ valueNum }) => ({ celsius: valueNum }),
     offScale: [],
     subject: 'baby',
-    dueEvery: NO_INTERVAL,
     afterBirthCheck: null,
   }),
 };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { series } from '../numbers';
+import { LIMITS } from '../warnings/limits';
 import { deletedFlag, instantSchema, manyOf, numberIn, oneOf, requiredText, text } from './fields';
 import { recordMetadataSchema } from './metadata';
 import { storedEpisodeSchema } from './storedFinding';
@@ -65,7 +66,7 @@ export function risksOf({ riskFactors = [], fetusCount = 1, gestationWeeks }: Ca
   if (fetusCount > 1) {
     risks.push('multiple_pregnancy');
   }
-  if (gestationWeeks !== undefined && gestationWeeks < 37) {
+  if (gestationWeeks !== undefined && gestationWeeks < LIMITS.gestation.below) {
     risks.push('preterm');
   }
   return risks;

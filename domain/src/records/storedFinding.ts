@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { OBSERVATION_TYPES } from '../observations/observationTypes';
 import { RULE_CODES } from '../warnings/ruleCodes';
-import { idSchema, instantSchema, numberIn, oneOf } from './fields';
+import { idSchema, instantSchema, numberIn, oneOf, text } from './fields';
 import { checkObservationValues, observationValuesSchema } from './observation';
 
 const sourceSchema = z.object({ sourceId: idSchema, at: instantSchema });
@@ -22,7 +22,19 @@ export const storedFindingSchema = z.discriminatedUnion('type', [
     type: z.literal('apgar'),
     fetus: numberIn('fetus'),
     score: numberIn('apgar'),
+    minute: z.literal(1).optional(),
   }),
+  sourceSchema.extend({ type: z.literal('urine_total'), ml: z.number() }),
+  sourceSchema.extend({
+    type: z.literal('baby_weight'),
+    fetus: numberIn('fetus'),
+    grams: numberIn('weightGrams'),
+  }),
+  sourceSchema.extend({ type: z.literal('gestation'), weeks: numberIn('gestationWeeks') }),
+  // Any code, so that a risk factor from a newer release can be acknowledged.
+  sourceSchema.extend({ type: z.literal('risk'), code: text('short') }),
+  sourceSchema.extend({ type: z.literal('tear'), degree: z.int() }),
+  sourceSchema.extend({ type: z.literal('incomplete_placenta') }),
   sourceSchema.extend({ type: z.literal('waiting'), since: instantSchema }),
 ]);
 

@@ -75,7 +75,9 @@ export function closedWarningsOfVersion1(
   rows: StoredWarning[],
   closedAt: string,
 ): StoredEpisode[] {
-  const today = episodesByTodaysRules(labour, Date.parse(closedAt));
+  // Version 1 did not judge the score at one minute, so none of its acknowledgements covers that.
+  const births = labour.births.map((birth) => ({ ...birth, apgar1: undefined }));
+  const today = episodesByTodaysRules({ ...labour, births }, Date.parse(closedAt));
   const episodes = withoutDeleted(rows).map((row) => {
     const same = today.find(
       ({ ruleCode, first }) =>

@@ -1,5 +1,7 @@
 import { compareText } from '../compare';
+import { withoutDeleted, type Labour } from '../labour/labour';
 import type { Acknowledgement, AcknowledgementFields } from '../records/acknowledgement';
+import type { Note } from '../records/note';
 import type { StoredFinding } from '../records/storedFinding';
 import { findingKey, toStoredFinding } from './storedEpisodes';
 import type { Episode, Warning } from './warning';
@@ -38,7 +40,8 @@ export function byAcknowledgedAt(a: Acknowledgement, b: Acknowledgement): number
   return compareText(a.acknowledgedAt, b.acknowledgedAt) || compareText(a.id, b.id);
 }
 
-function acknowledgementsOf(episode: Episode, all: Acknowledgement[]): Acknowledgement[] {
+/** Every one given for this episode, the oldest first. */
+export function acknowledgementsOf(episode: Episode, all: Acknowledgement[]): Acknowledgement[] {
   const ofRule = all.filter(({ ruleCode }) => ruleCode === episode.ruleCode);
   if (ofRule.length === 0) {
     return [];
@@ -59,4 +62,17 @@ export function toWarning(episode: Episode, all: Acknowledgement[]): Warning {
     return { ...episode, state: 'acknowledged', acknowledgement };
   }
   return { ...episode, state: 'open', acknowledgement };
+}
+
+/** The actions that she recorded in the same save as the acknowledgement. */
+export function actionsWith(
+  { acknowledgedAt, recordedBy }: Acknowledgement,
+  { notes }: Labour,
+): Note[] {
+  return withoutDeleted(notes).filter(
+    (note) =>
+      note.action !== undefined &&
+      note.notedAt === acknowledgedAt &&
+      note.recordedBy === recordedBy,
+  );
 }

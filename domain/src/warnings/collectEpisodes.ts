@@ -2,11 +2,13 @@ import { inEntryOrder } from '../labour/entryOrder';
 import type { Reading } from '../labour/readings';
 import { isAhead } from '../time';
 import type { RuleCode } from './ruleCodes';
-import type { Episode } from './warning';
+import type { Episode, Finding } from './warning';
 
 /** What one rule says about one reading. */
 export interface RuleResult {
   reading: Reading;
+  /** What the warning shows, where that is not the reading itself. */
+  finding?: Finding;
   abnormal: boolean;
   urgent: boolean;
   severity: number;
@@ -30,11 +32,21 @@ function worseOf(earlier: RuleResult, later: RuleResult): RuleResult {
   return earlier.severity > later.severity ? earlier : later;
 }
 
+const findingOf = ({ finding, reading }: RuleResult): Finding => finding ?? reading;
+
 function toEpisode(ruleCode: RuleCode, results: AbnormalResults, resolvedAt?: number): Episode {
-  const findings = results.map(({ reading }) => reading);
-  const first = results[0].reading;
-  const { reading: worst, urgent } = results.reduce(worseOf);
-  return { ruleCode, findings, first, latest: findings.at(-1) ?? first, worst, urgent, resolvedAt };
+  const findings = results.map(findingOf);
+  const first = findingOf(results[0]);
+  const worst = results.reduce(worseOf);
+  return {
+    ruleCode,
+    findings,
+    first,
+    latest: findings.at(-1) ?? first,
+    worst: findingOf(worst),
+    urgent: worst.urgent,
+    resolvedAt,
+  };
 }
 
 /** Groups one rule's abnormal readings into episodes, each ended by a normal reading. */
@@ -44,18 +56,19 @@ export function collectEpisodes(ruleCode: RuleCode, results: RuleResult[], now: 
   }
 
   const episodes: Episode[] = [];
-  // Twins share an episode, so one baby's normal heart rate must not resolve the other's.
-  const abnormalFetuses = new Set<number>();
+  // One twin's normal reading must not resolve the other's, nor a reflex a slow breathing rate.
+  const stillAbnormal = new Set<string>();
   let open: AbnormalResults | undefined;
 
   for (const result of oldestFirst(results)) {
-    const { at, fetus } = result.reading;
+    const { at, type, fetus } = result.reading;
+    const measured = `${type} of ${fetus}`;
     if (result.abnormal) {
-      abnormalFetuses.add(fetus);
+      stillAbnormal.add(measured);
       open = open ? [...open, result] : [result];
     } else if (open && !isAhead(at, now)) {
-      abnormalFetuses.delete(fetus);
-      if (abnormalFetuses.size === 0) {
+      stillAbnormal.delete(measured);
+      if (stillAbnormal.size === 0) {
         episodes.push(toEpisode(ruleCode, open, at));
         open = undefined;
       }

@@ -6,9 +6,12 @@ import type { RuleCode } from './ruleCodes';
 /** What else was true when a reading was taken. */
 export interface Circumstances {
   onOxytocin: boolean;
+  onMagnesium: boolean;
   activePhaseBegun: boolean;
+  mayBeFirstBirth: boolean;
 }
 
+/** Rules with one code share a warning, which resolves once the latest reading of each is normal. */
 export interface ReadingRule<Type extends ObservationType> {
   code: RuleCode;
   type: Type;
@@ -22,6 +25,7 @@ export interface ReadingRule<Type extends ObservationType> {
   severity?(reading: Measured<Type>): number;
   /** The codes that open the warning, as urgent, in place of a number. */
   offScale?: OffScale[];
+  resolvesAtBirth?: boolean;
 }
 
 export const always = (): boolean => true;

@@ -1,15 +1,21 @@
 /** Every warning rule, the gravest first. Warnings are listed in this order. */
 export const RULE_CODES = [
   'haemorrhage',
+  'danger_sign',
+  'magnesium_toxicity',
   'uterus_soft',
   'placenta_retained',
+  'placenta_incomplete',
+  'baby_danger',
   'apgar_low',
   'bp_low',
+  'breathing_abnormal',
   'fhr_abnormal',
   'action_line',
   'contractions_excessive',
   'moulding_severe',
   'bp_high',
+  'tear_severe',
   'second_stage_prolonged',
   'alert_line',
   'contractions_long',
@@ -19,11 +25,16 @@ export const RULE_CODES = [
   'pulse_low',
   'temp_high',
   'temp_low',
+  'urine_low',
+  'baby_small',
+  'head_high',
   'rupture_prolonged',
   'latent_prolonged',
   'urine_protein',
   'urine_acetone',
   'contractions_weak',
+  // Last, because risk factors are also shown beside whichever warning comes first.
+  'admission_risk',
 ] as const;
 
 export type RuleCode = (typeof RULE_CODES)[number];

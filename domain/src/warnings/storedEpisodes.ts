@@ -7,9 +7,16 @@ export function toStoredFinding(finding: Finding): StoredFinding {
   const source = { sourceId: finding.id, at: toIso(finding.at) };
   switch (finding.type) {
     case 'blood_total':
-      return { ...source, type: finding.type, ml: finding.ml };
+    case 'urine_total':
     case 'apgar':
-      return { ...source, type: finding.type, fetus: finding.fetus, score: finding.score };
+    case 'baby_weight':
+    case 'gestation':
+    case 'risk':
+    case 'tear':
+    case 'incomplete_placenta': {
+      const { id, at, ...values } = finding;
+      return { ...source, ...values };
+    }
     case 'waiting':
       return { ...source, type: finding.type, since: toIso(finding.since) };
     default: {
@@ -22,13 +29,20 @@ export function toStoredFinding(finding: Finding): StoredFinding {
   }
 }
 
-function fromStoredFinding(stored: StoredFinding): Finding {
+export function fromStoredFinding(stored: StoredFinding): Finding {
   const source = { id: stored.sourceId, at: Date.parse(stored.at) };
   switch (stored.type) {
     case 'blood_total':
-      return { ...source, type: stored.type, ml: stored.ml };
+    case 'urine_total':
     case 'apgar':
-      return { ...source, type: stored.type, fetus: stored.fetus, score: stored.score };
+    case 'baby_weight':
+    case 'gestation':
+    case 'risk':
+    case 'tear':
+    case 'incomplete_placenta': {
+      const { sourceId, at, ...values } = stored;
+      return { ...source, ...values };
+    }
     case 'waiting':
       return { ...source, type: stored.type, since: Date.parse(stored.since) };
     default: {

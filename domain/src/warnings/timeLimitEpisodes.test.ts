@@ -15,7 +15,16 @@ const firstBaby = caseAdmitted('08:00', { gravida: 1, para: 0 });
 
 describe.each([
   ['latent_prolonged', [dilation('10:00', 2)], { '17:59': 'none', '18:00': 'open' }],
-  ['rupture_prolonged', [liquor('10:00', 'C')], { '10:00+1': 'none', '10:01+1': 'open' }],
+  [
+    'rupture_prolonged',
+    [liquor('10:00', 'C')],
+    { '22:00': 'none', '22:01': 'open', '10:00+1': 'open', '10:01+1': 'urgent' },
+  ],
+  [
+    'rupture_prolonged',
+    [caseAdmitted('10:00', { membranes: 'ruptured' })],
+    { '22:00': 'none', '22:01': 'open' },
+  ],
   [
     'second_stage_prolonged',
     [dilation('10:00', 10)],

@@ -5,7 +5,7 @@ import type { Milestones } from '../labour/milestones';
 import { isAhead } from '../time';
 import type { RuleCode } from './ruleCodes';
 import { timeLimitsOf, type TimeLimit } from './rules/timeLimits';
-import { startEpisode, type Episode, type Finding } from './warning';
+import { episodesFrom, type Episode, type Finding } from './warning';
 
 /** The moment at which the clock alone opens a warning, or makes it urgent. */
 export interface Deadline {
@@ -37,7 +37,7 @@ export function timeLimitEpisodes(milestones: Milestones, labour: Labour, now: n
         since,
       };
       const urgent = urgentAfter !== undefined && waited >= urgentAfter;
-      episodes.push({ ...startEpisode(code, finding, urgent), resolvedAt });
+      episodes.push(...episodesFrom(code, [finding], { urgent, resolvedAt }));
     }
   }
   return episodes;

@@ -15,7 +15,14 @@ export type Finding =
   | Reading
   | ActiveDilation
   | (FindingSource & { type: 'blood_total'; ml: number })
-  | (FindingSource & { type: 'apgar'; score: number; fetus: number })
+  | (FindingSource & { type: 'urine_total'; ml: number })
+  // Without `minute`, it is the score at five minutes.
+  | (FindingSource & { type: 'apgar'; score: number; fetus: number; minute?: 1 })
+  | (FindingSource & { type: 'baby_weight'; grams: number; fetus: number })
+  | (FindingSource & { type: 'gestation'; weeks: number })
+  | (FindingSource & { type: 'risk'; code: string })
+  | (FindingSource & { type: 'tear'; degree: number })
+  | (FindingSource & { type: 'incomplete_placenta' })
   | (FindingSource & { type: 'waiting'; since: number });
 
 /** Consecutive abnormal findings under one rule. */
@@ -36,8 +43,25 @@ export interface Warning extends Episode {
   acknowledgement?: Acknowledgement;
 }
 
-export function startEpisode(ruleCode: RuleCode, finding: Finding, urgent: boolean): Episode {
-  return { ruleCode, findings: [finding], first: finding, latest: finding, worst: finding, urgent };
+/** The findings as one episode, or none if there are none. By default the latest is the worst. */
+export function episodesFrom(
+  ruleCode: RuleCode,
+  unsorted: Finding[],
+  { urgent, worst, resolvedAt }: Pick<Episode, 'urgent' | 'resolvedAt'> & { worst?: Finding },
+): Episode[] {
+  const findings = [...unsorted].sort((a, b) => a.at - b.at);
+  const [first] = findings;
+  if (!first) {
+    return [];
+  }
+  const latest = findings.at(-1) ?? first;
+  return [{ ruleCode, findings, first, latest, worst: worst ?? latest, urgent, resolvedAt }];
+}
+
+export function unresolvedEpisode(ruleCode: RuleCode, episodes: Episode[]): Episode | undefined {
+  return episodes.find(
+    (episode) => episode.ruleCode === ruleCode && episode.resolvedAt === undefined,
+  );
 }
 
 export function isUnresolved({ state }: Pick<Warning, 'state'>): boolean {

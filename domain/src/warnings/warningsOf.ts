@@ -6,18 +6,24 @@ import { WARNING_STATES } from '../records/storedWarning';
 import { toWarning } from './acknowledge';
 import { readingEpisodes } from './readingEpisodes';
 import { RULE_CODES } from './ruleCodes';
+import { admissionEpisodes } from './rules/admission';
 import { apgarEpisodes } from './rules/apgar';
+import { dangerSignEpisodes } from './rules/dangerSigns';
+import { deliveryEpisodes } from './rules/delivery';
 import { haemorrhageEpisodes } from './rules/haemorrhage';
 import { lineEpisodes } from './rules/lines';
+import { lowUrineEpisodes } from './rules/magnesium';
+import { smallBabyEpisodes } from './rules/smallBaby';
 import { fromStoredEpisode } from './storedEpisodes';
 import { timeLimitEpisodes } from './timeLimitEpisodes';
-import type { Episode, Warning } from './warning';
+import { isUnresolved, type Episode, type Warning } from './warning';
 
-/** Open before acknowledged, then urgent first, then the graver rule, then the newer. */
+/** An urgent warning stays above a mild one even once she has acknowledged it. */
 export function byPriority(a: Warning, b: Warning): number {
   return (
-    WARNING_STATES.indexOf(a.state) - WARNING_STATES.indexOf(b.state) ||
+    trueFirst(isUnresolved(a), isUnresolved(b)) ||
     trueFirst(a.urgent, b.urgent) ||
+    WARNING_STATES.indexOf(a.state) - WARNING_STATES.indexOf(b.state) ||
     RULE_CODES.indexOf(a.ruleCode) - RULE_CODES.indexOf(b.ruleCode) ||
     b.first.at - a.first.at
   );
@@ -25,12 +31,18 @@ export function byPriority(a: Warning, b: Warning): number {
 
 /** What today's rules find in a labour. */
 export function applyRules(labour: Labour, timeline: Timeline, now: number): Episode[] {
+  const ofReadings = readingEpisodes(labour, timeline, now);
   return [
-    ...readingEpisodes(timeline, now),
+    ...ofReadings,
+    ...dangerSignEpisodes(timeline, ofReadings),
+    ...lowUrineEpisodes(timeline, now),
+    ...admissionEpisodes(labour, timeline.milestones, now),
     ...lineEpisodes(timeline, now),
     ...timeLimitEpisodes(timeline.milestones, labour, now),
     ...haemorrhageEpisodes(timeline),
+    ...deliveryEpisodes(labour, timeline.milestones),
     ...apgarEpisodes(labour),
+    ...smallBabyEpisodes(labour),
   ];
 }
 

@@ -1,10 +1,8 @@
-import { hasMotherDied, isReferred, type Birth, type ReportTag } from '@lahira/domain';
+import { hasMotherDied, isReferred, LIMITS, type Birth, type ReportTag } from '@lahira/domain';
 import type { ReportedLabour } from './readMonth';
 
-const LOW_BIRTH_WEIGHT_GRAMS = 2500;
-
 function hasLowBirthWeight({ weightGrams }: Birth): boolean {
-  return weightGrams !== undefined && weightGrams < LOW_BIRTH_WEIGHT_GRAMS;
+  return weightGrams !== undefined && weightGrams < LIMITS.birthWeight.below;
 }
 
 /** What one case adds to each count of the report. */

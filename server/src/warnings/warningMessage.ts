@@ -1,7 +1,17 @@
 import type { RuleCode, StoredFinding } from '@lahira/domain';
 
 const SENTENCES: Record<RuleCode, string> = {
-  haemorrhage: 'Blood loss reached the limit for a haemorrhage',
+  haemorrhage: 'Blood loss reached the limit for a haemorrhage, or bleeding was heavy',
+  danger_sign: 'The mother had a danger sign',
+  magnesium_toxicity: 'Breathing was slow or the knee reflex absent on magnesium',
+  placenta_incomplete: 'The placenta was not complete',
+  baby_danger: 'The baby had a danger sign',
+  breathing_abnormal: 'The breathing rate was abnormal',
+  tear_severe: 'The tear was severe',
+  urine_low: 'There was little urine on magnesium',
+  baby_small: 'The baby was small or early',
+  head_high: 'The head was still high in the active phase',
+  admission_risk: 'There was a risk factor at admission',
   uterus_soft: 'The uterus was not contracted',
   placenta_retained: 'The placenta was not out 30 minutes after the birth',
   apgar_low: 'The Apgar score was low',
@@ -31,7 +41,17 @@ function describeValue(finding: StoredFinding): string | number | undefined {
   switch (finding.type) {
     case 'waiting':
     case 'urine':
+    case 'incomplete_placenta':
       return undefined;
+    case 'baby_weight':
+      return `${finding.grams} g`;
+    case 'gestation':
+      return `${finding.weeks} weeks`;
+    case 'tear':
+      return `degree ${finding.degree}`;
+    case 'risk':
+      return finding.code;
+    case 'urine_total':
     case 'blood_total':
       return `${finding.ml} mL`;
     case 'apgar':

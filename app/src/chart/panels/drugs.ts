@@ -1,5 +1,7 @@
-import { isInfusion, type Entry } from '@lahira/domain';
+import { isInfusion, readingValueOf, type Entry } from '@lahira/domain';
+import type { Locale } from '@i18n/locale';
 import { describeNote } from '@text/describeNote';
+import { describeValue } from '@text/describeReading';
 import { describeRecord } from '@text/describeRecord';
 import { cellsOf, foldsOf } from '../cells';
 import type { ChartModel } from '../chartModel';
@@ -10,8 +12,11 @@ const TOP = 2;
 const BOTTOM = 80;
 const MAX_LETTERS = 13;
 
-/** A note or a drug. The chart has room for only the start of its text. */
+/** A note, a drug or a danger sign. The chart has room for only the start of its text. */
 export function isFreeText({ entity, record }: Entry): boolean {
+  if (entity === 'observation') {
+    return record.type === 'sign';
+  }
   return entity === 'note' || (entity === 'medication' && !isInfusion(record));
 }
 
@@ -22,15 +27,26 @@ function shorten(text: string): string {
   return letters.length > MAX_LETTERS ? `${start.replace(/ \S*$/, '')}…` : start;
 }
 
+/** In a shared cell a danger sign is shown before a drug, and a drug before a note. */
+function contentOf(entry: Entry, locale: Locale): { text: string; priority: number } {
+  switch (entry.entity) {
+    case 'observation':
+      return {
+        text: describeValue(readingValueOf(entry.record.type, entry.record), locale),
+        priority: 2,
+      };
+    case 'note':
+      return { text: describeNote(entry.record, locale.words), priority: 0 };
+    default:
+      return { text: describeRecord(entry, locale), priority: 1 };
+  }
+}
+
 export function drugsPanel({ axis, entries, locale }: ChartModel): Panel {
   const given = entries.filter(isFreeText).map((entry) => ({
     id: entry.record.id,
     at: entry.at,
-    text:
-      entry.entity === 'note'
-        ? describeNote(entry.record, locale.words)
-        : describeRecord(entry, locale),
-    priority: entry.entity === 'note' ? 0 : 1,
+    ...contentOf(entry, locale),
   }));
   const cells = cellsOf(axis, given);
 

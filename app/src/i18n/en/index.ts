@@ -11,6 +11,7 @@ import { labourWords } from './labour';
 import { leavingWords } from './leaving';
 import { questionWords } from './questions';
 import { recordWords } from './record';
+import { warningWords } from './warnings';
 
 export const english = {
   ...accountWords,
@@ -26,4 +27,5 @@ export const english = {
   ...leavingWords,
   ...questionWords,
   ...recordWords,
+  ...warningWords,
 };

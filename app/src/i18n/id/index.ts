@@ -11,6 +11,7 @@ import { labourWords } from './labour';
 import { leavingWords } from './leaving';
 import { questionWords } from './questions';
 import { recordWords } from './record';
+import { warningWords } from './warnings';
 
 /** Model-written, from the terms on the Indonesian partograph form. */
 export const indonesian = {
@@ -27,4 +28,5 @@ export const indonesian = {
   ...leavingWords,
   ...questionWords,
   ...recordWords,
+  ...warningWords,
 };

@@ -20,6 +20,7 @@ import type { LabourProps } from '@components/WithLabour';
 import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
+import { describeRisks } from '@text/describeCase';
 import { describeReading, describeValue } from '@text/describeReading';
 import { titleOfWarning } from '@text/describeWarning';
 import { layout } from '@theme/layout';
@@ -49,6 +50,7 @@ export const CaseCard = memo(({ labour }: LabourProps) => {
   const who = describeWho(caseRecord, locale);
   const worst = warnings.find(isUnresolved);
   const openCount = warnings.filter(({ state }) => state === 'open').length;
+  const risks = describeRisks(caseRecord, words);
   const needsUpdate = labour.unknownRecords.length > 0;
   const unborn = unbornFetuses(labour);
   const dilation = unborn.length > 0 ? latestReading(assessment, 'dilation') : undefined;
@@ -79,6 +81,12 @@ export const CaseCard = memo(({ labour }: LabourProps) => {
           </View>
           {nextDue && <DueChip due={nextDue} caseRecord={caseRecord} />}
         </View>
+        {risks !== '' && (
+          <Text
+            variant="caption"
+            color="warning"
+            numberOfLines={1}>{`${words.fields.riskFactors}: ${risks}`}</Text>
+        )}
         <View style={styles.findings}>
           <Text variant="label" numberOfLines={1}>
             {latest ||
@@ -91,10 +99,15 @@ export const CaseCard = memo(({ labour }: LabourProps) => {
               <Badge
                 {...warningAppearance(worst)}
                 label={joinParts([
-                  openCount > 1 && String(openCount),
+                  worst.state === 'open' && openCount > 1 && String(openCount),
                   titleOfWarning(worst, words),
                 ])}
               />
+            )}
+            {worst?.state === 'acknowledged' && openCount > 0 && (
+              <View>
+                <Badge variant="danger" icon="warning" label={String(openCount)} />
+              </View>
             )}
             {needsUpdate && <Badge variant="info" icon="notice" label={words.common.needsUpdate} />}
             {!worst && !needsUpdate && (

@@ -1,10 +1,13 @@
 import {
+  acknowledgement,
   CASE_ID,
   caseAdmitted,
   changed,
   dilation,
   everythingAt,
   fhr,
+  labourWith,
+  temp,
 } from '@lahira/domain/test/labours';
 import { screen } from '@testing-library/react-native';
 import { choose, renderApp, tap } from '../../../test/renderApp';
@@ -102,4 +105,22 @@ it.each([
   ['Sukarti', 'S'],
 ])('makes %s into %s', (name, initials) => {
   expect(initialsOf(name)).toBe(initials);
+});
+
+it('puts a cord prolapse ticked at admission first, and names it', async () => {
+  const prolapse = inBed('2').map((entry) => changed(entry, { riskFactors: ['cord_prolapse'] }));
+
+  await renderApp({ entries: [...inBed('1', fhr('09:50', 105)), ...prolapse] });
+
+  const [first] = await screen.findAllByTestId('case-card');
+  expect(first).toHaveTextContent(/Bed 2.*No observations yet.*Cord prolapse/);
+});
+
+it('keeps an acknowledged urgent warning on the card when a mild one opens', async () => {
+  const slow = fhr('09:00', 90);
+  const seen = acknowledgement('09:05', 'fhr_abnormal', labourWith(slow));
+
+  await renderApp({ entries: inBed('1', slow, seen, temp('09:30', 38)) });
+
+  expect(await screen.findByTestId('case-card')).toHaveTextContent(/Abnormal FHR/);
 });

@@ -1,43 +1,41 @@
 import { isUnresolved } from '@lahira/domain';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { Badge } from '@components/ui/Badge';
 import { Button } from '@components/ui/Button';
 import { Icon } from '@components/ui/Icon';
-import { Badge } from '@components/ui/Badge';
 import { Text } from '@components/ui/Text';
 import { Touchable } from '@components/ui/Touchable';
 import { warningAppearance } from '@components/warningAppearance';
 import type { LabourProps } from '@components/WithLabour';
 import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
+import { useNow } from '@hooks/useNow';
 import { useTheme } from '@hooks/useTheme';
-import { describeFinding, titleOfWarning } from '@text/describeWarning';
 import { describeRisks } from '@text/describeCase';
-import { joinParts } from '@utils/joinParts';
+import { summaryOfWarning, titleOfWarning } from '@text/describeWarning';
 import { VARIANTS } from '@theme/colors';
 import { layout } from '@theme/layout';
 import { radius, space } from '@theme/metrics';
+import { joinParts } from '@utils/joinParts';
+import { lateWarningsOf } from '../warnings/lateWarningsOf';
 
-/** The most pressing warning or, while there is none, her risk factors. */
-export function WarningBar({ labour }: LabourProps) {
+function LiveWarnings({ labour }: LabourProps) {
   const locale = useLocale();
-  const { words, format } = locale;
+  const { words } = locale;
   const { colors } = useTheme();
   const { navigate } = useNavigation();
+  const now = useNow();
   const [top, ...others] = useAssessment(labour).warnings.filter(isUnresolved);
   const caseId = labour.case.id;
-
   if (!top) {
-    const risks = describeRisks(labour.case, words);
-    return risks ? (
-      <View style={[layout.row, styles.row]}>
-        <Badge variant="warning" icon="warning" label={risks} />
-      </View>
-    ) : null;
+    return null;
   }
 
   const { variant, icon } = warningAppearance(top);
   const { background, foreground } = VARIANTS[variant];
+  const othersOpen = others.filter(({ state }) => state === 'open').length;
+  const coversOpenOnes = top.state === 'acknowledged' && othersOpen > 0;
   return (
     <View style={[layout.columns, styles.row]}>
       <Touchable
@@ -46,21 +44,29 @@ export function WarningBar({ labour }: LabourProps) {
         style={[layout.row, styles.bar, { backgroundColor: colors[background] }]}>
         <Icon name={icon} color={foreground} size={20} />
         <View style={layout.fill}>
-          <Text variant="label" color={foreground}>
-            {titleOfWarning(top, words)}
-          </Text>
-          <Text variant="caption" color={foreground} numberOfLines={1}>
+          <View style={layout.row}>
+            <Text variant="label" color={foreground} numberOfLines={2} style={layout.fill}>
+              {titleOfWarning(top, words)}
+            </Text>
+            {others.length > 0 && (
+              <Text variant="label" color={foreground}>{`+${others.length}`}</Text>
+            )}
+          </View>
+          <Text variant="caption" color={foreground} numberOfLines={2}>
             {joinParts([
-              describeFinding(top.worst, labour.case, locale),
-              top.worst.type !== 'waiting' && format.clock(top.worst.at),
+              summaryOfWarning(top, labour.case, now, locale),
               top.state === 'acknowledged' && words.warnings.acknowledged,
               top.state === 'open' && top.urgent && words.warnings.urgent,
             ])}
           </Text>
+          {coversOpenOnes && (
+            <View style={layout.row}>
+              <Badge variant="danger" icon="warning" label={words.warnings.countOpen(othersOpen)} />
+            </View>
+          )}
         </View>
-        {others.length > 0 && <Text variant="label" color={foreground}>{`+${others.length}`}</Text>}
       </Touchable>
-      {[top, ...others].some(({ urgent }) => urgent) && (
+      {top.urgent && (
         <Button
           size="sm"
           variant="inverse"
@@ -69,6 +75,45 @@ export function WarningBar({ labour }: LabourProps) {
         />
       )}
     </View>
+  );
+}
+
+function PastWarnings({ labour }: LabourProps) {
+  const { words } = useLocale();
+  const { navigate } = useNavigation();
+  const { warnings } = useAssessment(labour);
+  return (
+    warnings.length > 0 && (
+      <Button
+        size="sm"
+        variant="neutral"
+        icon="time"
+        label={words.warnings.history(warnings.length)}
+        onPress={() => navigate('Warnings', { caseId: labour.case.id })}
+        style={styles.row}
+      />
+    )
+  );
+}
+
+/** Her most pressing warning and her risk factors. Once her care has ended, they are history. */
+export function WarningBar({ labour }: LabourProps) {
+  const { words } = useLocale();
+  const { warnings, milestones } = useAssessment(labour);
+  const now = useNow();
+  const isLive = milestones.closedAt === undefined || lateWarningsOf(labour, now).length > 0;
+  const barNamesRisks = isLive && warnings.find(isUnresolved)?.ruleCode === 'admission_risk';
+  const risks = barNamesRisks ? labour.case.riskNotes : describeRisks(labour.case, words);
+
+  return (
+    <>
+      {isLive ? <LiveWarnings labour={labour} /> : <PastWarnings labour={labour} />}
+      {risks !== '' && (
+        <View style={[layout.row, styles.row]}>
+          <Badge variant={isLive ? 'warning' : 'neutral'} icon="warning" label={risks} />
+        </View>
+      )}
+    </>
   );
 }
 

@@ -1,5 +1,6 @@
 import {
   ACTION_LINE_LAG,
+  isAfterBirth,
   isBeingCorrected,
   secondStageSince,
   type Assessment,
@@ -50,11 +51,12 @@ export function describeTrend(
     second: secondStageSince(milestones),
     third: lastBirthAt,
     fourth: placentaAt,
+    postnatal: undefined,
   }[stage];
   if (since !== undefined) {
     return partograph.stageFor(stageName, format.duration(now - since));
   }
-  if (stage === 'fourth') {
+  if (isAfterBirth(stage)) {
     return stageName;
   }
 

@@ -1,4 +1,4 @@
-import { isUnresolved, type Finding, type Warning } from '@lahira/domain';
+import { isUnresolved, nextCheckFor, twinNumberOf, type Warning } from '@lahira/domain';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Badge } from '@components/ui/Badge';
@@ -8,95 +8,85 @@ import { Text } from '@components/ui/Text';
 import { warningAppearance } from '@components/warningAppearance';
 import type { LabourProps } from '@components/WithLabour';
 import { useColleagues } from '@hooks/queries/useColleagues';
+import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
-import { useOverlays } from '@hooks/useOverlays';
-import { describeFinding, titleOfWarning } from '@text/describeWarning';
+import { nameOfType } from '@text/describeReading';
+import { describeResponses } from '@text/describeResponses';
+import { describeWait } from '@text/describeTime';
+import { describeLimit, titleOfWarning } from '@text/describeWarning';
 import { layout } from '@theme/layout';
 import { joinParts } from '@utils/joinParts';
-import { AcknowledgeSheet } from './AcknowledgeSheet';
-import { lateWarningsOf } from './lateWarningsOf';
+import { FindingLines } from './FindingLines';
 
-export function WarningCard({ labour, warning }: LabourProps & { warning: Warning }) {
+interface Props extends LabourProps {
+  warning: Warning;
+  /** Her care has ended, so it calls for nothing. */
+  isHistory: boolean;
+  onAcknowledge(): void;
+}
+
+export function WarningCard({ labour, warning, isHistory, onAcknowledge }: Props) {
   const locale = useLocale();
   const {
     format,
     words: { warnings: words },
   } = locale;
   const { navigate } = useNavigation();
-  const { openSheet } = useOverlays();
   const { nameOf } = useColleagues();
+  const { due } = useAssessment(labour);
   const now = useNow();
-  const { state, urgent, first, worst, latest, resolvedAt, acknowledgement } = warning;
+  const { state, urgent, resolvedAt } = warning;
 
-  const line = (finding: Finding, label?: string) => (
-    <Text variant="small">
-      {label !== undefined && `${label}: `}
-      <Text variant="label">{describeFinding(finding, labour.case, locale)}</Text>
-      {` · ${format.moment(finding.at, now)}`}
-    </Text>
-  );
-  const acknowledge = () =>
-    openSheet((close) => <AcknowledgeSheet labour={labour} warning={warning} close={close} />);
-  const isLate = lateWarningsOf(labour, now).some(
-    (late) => late.ruleCode === warning.ruleCode && late.first.id === first.id,
-  );
-  const canRefer = urgent && isUnresolved(warning);
-  const canAcknowledge = state === 'open' && (!labour.outcome || isLate);
+  const isLive = isUnresolved(warning) && !isHistory;
+  const stoodAtClosing = isUnresolved(warning) && isHistory;
+  const next = isLive ? nextCheckFor(warning, due) : undefined;
+  const responses = describeResponses(warning, labour, nameOf, now, locale);
 
   return (
     <Card testID={`warning-${warning.ruleCode}`}>
       <View style={layout.stack}>
         <View style={layout.row}>
-          <Badge
-            {...warningAppearance(warning)}
-            label={joinParts([
-              words[state],
-              resolvedAt !== undefined && format.moment(resolvedAt, now),
-              canRefer && words.urgent,
-            ])}
-          />
+          {stoodAtClosing ? (
+            <Badge icon="time" label={words.unresolvedAtClosing} />
+          ) : (
+            <Badge
+              {...warningAppearance(warning)}
+              label={joinParts([
+                words[state],
+                resolvedAt !== undefined && format.moment(resolvedAt, now),
+                isLive && urgent && words.urgent,
+              ])}
+            />
+          )}
         </View>
         <Text variant="strong" role="heading">
           {titleOfWarning(warning, locale.words)}
         </Text>
-        {first.id === latest.id ? (
-          line(first)
-        ) : (
-          <View>
-            {line(first, words.first)}
-            {worst.id !== first.id && worst.id !== latest.id && line(worst, words.worst)}
-            {line(latest, words.latest)}
-          </View>
-        )}
-        {acknowledgement && (
-          <Text variant="small" color="textSecondary">
-            {joinParts(
-              [
-                words.acknowledgedBy(
-                  nameOf(acknowledgement.recordedBy),
-                  format.moment(acknowledgement.acknowledgedAt, now),
-                ),
-                acknowledgement.note,
-              ],
-              ': ',
-            )}
+        <FindingLines warning={warning} caseRecord={labour.case} />
+        {next && (
+          <Text variant="small">
+            {`${words.nextCheck}: `}
+            <Text variant="label">{`${nameOfType(next.type, locale.words, twinNumberOf(labour.case, next.fetus))} · ${format.clock(next.at)}`}</Text>
+            {` (${describeWait(next.at - now, locale)})`}
           </Text>
         )}
+        <Text variant="small" color="textSecondary">
+          {describeLimit(warning, locale)}
+        </Text>
+        {responses.length > 0 && <Text variant="small">{responses.join('\n')}</Text>}
       </View>
-      {(canRefer || canAcknowledge) && (
+      {isLive && (
         <View style={layout.wrap}>
-          {canRefer && (
-            <Button
-              grow
-              variant="inverse"
-              icon="refer"
-              label={words.refer}
-              onPress={() => navigate('Referral', { caseId: labour.case.id })}
-            />
-          )}
-          {canAcknowledge && (
-            <Button grow variant="soft" label={words.acknowledge} onPress={acknowledge} />
+          <Button
+            grow
+            variant={urgent ? 'inverse' : 'neutral'}
+            icon="refer"
+            label={words.refer}
+            onPress={() => navigate('Referral', { caseId: labour.case.id })}
+          />
+          {state === 'open' && (
+            <Button grow variant="soft" label={words.acknowledge} onPress={onAcknowledge} />
           )}
         </View>
       )}

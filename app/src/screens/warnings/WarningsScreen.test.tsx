@@ -1,11 +1,23 @@
-import { bp, dilation } from '@lahira/domain/test/labours';
-import { screen } from '@testing-library/react-native';
-import { atBedside, tap, type } from '../../../test/renderApp';
+import {
+  acknowledgement,
+  birth,
+  bloodLoss,
+  bp,
+  caseAdmitted,
+  dilation,
+  labourWith,
+  placenta,
+  pulse,
+  temp,
+  uterus,
+} from '@lahira/domain/test/labours';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { atBedside, renderApp, tap, type } from '../../../test/renderApp';
 
 it('lists the rule, its first, worst and latest value, and their times', async () => {
   await atBedside([bp('08:00', 142, 90), bp('09:00', 170, 112), bp('09:30', 150, 95)]);
 
-  await tap(/^High blood pressure/);
+  await tap(/^Severe hypertension/);
 
   expect(screen.getByTestId('warning-bp_high')).toHaveTextContent(
     /Urgent.*First: BP 142\/90 · 08:00.*Worst: BP 170\/112 · 09:00.*Latest: BP 150\/95 · 09:30/,
@@ -16,7 +28,7 @@ it('shows who acknowledged a warning, and her note', async () => {
   await atBedside([bp('09:30', 150, 95)]);
   await tap(/^High blood pressure/, 'Acknowledge');
 
-  await type({ 'What you did': 'Called the doctor' });
+  await type({ 'Anything else': 'Called the doctor' });
   await tap('Acknowledge');
 
   expect(await screen.findByText('Acknowledged by Sari at 10:00: Called the doctor')).toBeVisible();
@@ -39,4 +51,86 @@ it.each([
   await atBedside([dilation('08:00', 4), dilation(clock, 4)], { clock });
 
   expect(screen.getByText(title)).toBeVisible();
+});
+
+it('gives an absent pulse its own title', async () => {
+  await atBedside([pulse('10:00', 'absent')]);
+
+  expect(screen.getByText('No pulse felt')).toBeVisible();
+});
+
+it('says when the next check is due and which limit was crossed, and offers Refer', async () => {
+  await atBedside([bp('10:00', 150, 95)]);
+
+  await tap(/^High blood pressure/);
+
+  expect(screen.getByTestId('warning-bp_high')).toHaveTextContent(
+    /Next check: BP · 11:00.*Limit: systolic 140 or diastolic 90, or more.*Refer/,
+  );
+});
+
+describe('in a haemorrhage', () => {
+  const bleeding = [
+    birth('09:20'),
+    placenta('09:30'),
+    bloodLoss('09:40', 600),
+    uterus('09:40', 'soft'),
+    bp('09:45', 80, 50),
+    bloodLoss('09:55', 10),
+  ];
+
+  it('gives the total and the time that it began', async () => {
+    await atBedside(bleeding);
+
+    expect(screen.getByText('610 mL in all · since 09:40 · Urgent')).toBeVisible();
+  });
+
+  it('acknowledges every warning at once, with her actions', async () => {
+    await atBedside(bleeding);
+
+    await tap(/^Haemorrhage/, 'Acknowledge all 3');
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Help called' }));
+    await tap('Acknowledge');
+
+    expect(await screen.findAllByText('Acknowledged by Sari at 10:00: Help called')).toHaveLength(
+      3,
+    );
+  });
+});
+
+describe('with an acknowledged urgent warning and a mild open one', () => {
+  const severe = bp('09:00', 170, 115);
+  const entries = [
+    severe,
+    acknowledgement('09:05', 'bp_high', labourWith(severe)),
+    temp('09:30', 38),
+  ];
+
+  it('keeps the urgent one on the bar', async () => {
+    await atBedside(entries);
+
+    expect(screen.getByRole('button', { name: /^Severe hypertension/ })).toHaveTextContent(
+      /1 open/,
+    );
+  });
+});
+
+it('keeps her risk factors in view beside a warning', async () => {
+  await renderApp({
+    entries: [caseAdmitted('08:00', { riskNotes: 'Asthma' }), bp('09:30', 150, 95)],
+  });
+
+  await tap(/^SA/);
+
+  expect(screen.getByText('Asthma')).toBeVisible();
+});
+
+it("shows a closed case's warnings as history", async () => {
+  await renderApp({ entries: [caseAdmitted('08:00'), bp('09:00', 170, 115), closing('09:30')] });
+
+  await tap(/History/, /Siti/, 'Past warnings (1)');
+
+  const card = screen.getByTestId('warning-bp_high');
+  expect(card).toHaveTextContent(/^Unresolved at closing/);
+  expect(card).not.toHaveTextContent(/Refer|Acknowledge/);
 });

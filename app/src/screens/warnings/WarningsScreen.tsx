@@ -1,25 +1,57 @@
-import { Header } from '@components/ui/Header';
+import type { Warning } from '@lahira/domain';
+import { Button } from '@components/ui/Button';
 import { EmptyMessage } from '@components/ui/EmptyMessage';
+import { Header } from '@components/ui/Header';
 import { Screen } from '@components/ui/Screen';
 import { UnknownDataNotice } from '@components/UnknownDataNotice';
 import type { LabourProps } from '@components/WithLabour';
 import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
+import { useNow } from '@hooks/useNow';
+import { useOverlays } from '@hooks/useOverlays';
 import { describeCase } from '@text/describeCase';
+import { AcknowledgeSheet } from './AcknowledgeSheet';
+import { lateWarningsOf } from './lateWarningsOf';
 import { WarningCard } from './WarningCard';
+
+const keyOf = ({ ruleCode, first }: Warning) => ruleCode + first.id;
 
 export function WarningsScreen({ labour }: LabourProps) {
   const { words } = useLocale();
-  const { warnings } = useAssessment(labour);
+  const { openSheet } = useOverlays();
+  const { warnings, milestones } = useAssessment(labour);
+  const late = lateWarningsOf(labour, useNow());
+
+  // One that came in after the closing is news to everybody, and so is not history yet.
+  const isHistory = (warning: Warning) =>
+    milestones.closedAt !== undefined && !late.some((other) => keyOf(other) === keyOf(warning));
+  const open = warnings.filter((warning) => warning.state === 'open' && !isHistory(warning));
+  const acknowledge = (seen: Warning[]) =>
+    openSheet((close) => <AcknowledgeSheet labour={labour} warnings={seen} close={close} />);
+
   return (
     <Screen
-      header={<Header title={words.warnings.title} subtitle={describeCase(labour.case, words)} />}>
+      header={<Header title={words.warnings.title} subtitle={describeCase(labour.case, words)} />}
+      footer={
+        open.length > 1 && (
+          <Button
+            label={words.warnings.acknowledgeAll(open.length)}
+            onPress={() => acknowledge(open)}
+          />
+        )
+      }>
       <UnknownDataNotice labour={labour} />
       {warnings.length === 0 && labour.unknownRecords.length === 0 && (
         <EmptyMessage icon="ticked" message={words.warnings.empty} />
       )}
       {warnings.map((warning) => (
-        <WarningCard key={warning.ruleCode + warning.first.id} labour={labour} warning={warning} />
+        <WarningCard
+          key={keyOf(warning)}
+          labour={labour}
+          warning={warning}
+          isHistory={isHistory(warning)}
+          onAcknowledge={() => acknowledge([warning])}
+        />
       ))}
     </Screen>
   );

@@ -1,27 +1,35 @@
 import { babiesOf, type Labour } from '../../labour/labour';
-import { minuteOf } from '../../time';
-import type { Episode, Finding } from '../warning';
+import { MINUTE, minuteOf } from '../../time';
+import { LIMITS } from '../limits';
+import { episodesFrom, type Episode, type Finding } from '../warning';
 
 type LowScore = Extract<Finding, { type: 'apgar' }>;
 
-function lowScores(labour: Labour): LowScore[] {
-  const scores: LowScore[] = [];
-  for (const { id, fetus, birthAt, liveBirth, apgar5 } of babiesOf(labour)) {
-    if (liveBirth && apgar5 !== undefined && apgar5 < 7) {
-      scores.push({ type: 'apgar', id, at: minuteOf(birthAt), score: apgar5, fetus });
+/**
+ * A live baby with a low score at one or five minutes. A good score at five minutes resolves a low
+ * one at one minute. A low score at five minutes never resolves.
+ */
+export function apgarEpisodes(labour: Labour): Episode[] {
+  const superseded: LowScore[] = [];
+  const standing: LowScore[] = [];
+  for (const { id, fetus, birthAt, apgar1, apgar5 } of babiesOf(labour).filter(
+    ({ liveBirth }) => liveBirth,
+  )) {
+    const source = { type: 'apgar', id, at: minuteOf(birthAt), fetus } as const;
+    if (apgar1 !== undefined && apgar1 < LIMITS.apgar.below) {
+      const list = apgar5 === undefined ? standing : superseded;
+      list.push({ ...source, score: apgar1, minute: 1 });
+    }
+    if (apgar5 !== undefined && apgar5 < LIMITS.apgar.below) {
+      standing.push({ ...source, score: apgar5 });
     }
   }
-  return scores.sort((a, b) => a.at - b.at);
-}
 
-/** A live baby under 7 at five minutes. It never resolves. */
-export function apgarEpisodes(labour: Labour): Episode[] {
-  const findings = lowScores(labour);
-  const first = findings[0];
-  const latest = findings.at(-1);
-  if (!first || !latest) {
-    return [];
-  }
-  const worst = findings.reduce((lowest, baby) => (baby.score < lowest.score ? baby : lowest));
-  return [{ ruleCode: 'apgar_low', findings, first, latest, worst, urgent: true }];
+  const [lowest] = [...standing].sort((a, b) => a.score - b.score);
+  const [lastBorn] = [...superseded].sort((a, b) => b.at - a.at);
+  return episodesFrom('apgar_low', [...superseded, ...standing], {
+    urgent: true,
+    worst: lowest,
+    resolvedAt: lastBorn && !lowest ? lastBorn.at + 5 * MINUTE : undefined,
+  });
 }

@@ -1,11 +1,14 @@
+import { LIMITS } from '../limits';
 import { always, type ReadingRule } from '../readingRule';
+
+const { fhr, moulding, highHead, babyBreathing, babyTemp } = LIMITS;
 
 const abnormalHeartRate: ReadingRule<'fhr'> = {
   code: 'fhr_abnormal',
   type: 'fhr',
-  isAbnormal: ({ bpm }) => bpm < 110 || bpm > 160,
-  isUrgent: ({ bpm }) => bpm < 100 || bpm > 180,
-  severity: ({ bpm }) => Math.max(110 - bpm, bpm - 160),
+  isAbnormal: ({ bpm }) => bpm < fhr.below || bpm > fhr.above,
+  isUrgent: ({ bpm }) => bpm < fhr.urgentBelow || bpm > fhr.urgentAbove,
+  severity: ({ bpm }) => Math.max(fhr.below - bpm, bpm - fhr.above),
   offScale: ['absent', 'below', 'above'],
 };
 
@@ -20,8 +23,45 @@ const abnormalLiquor: ReadingRule<'liquor'> = {
 const severeMoulding: ReadingRule<'moulding'> = {
   code: 'moulding_severe',
   type: 'moulding',
-  isAbnormal: ({ grade }) => grade === 3,
+  isAbnormal: ({ grade }) => grade === moulding.grade,
   isUrgent: always,
 };
 
-export const BABY_RULES = [abnormalHeartRate, abnormalLiquor, severeMoulding];
+const headStillHigh: ReadingRule<'descent'> = {
+  code: 'head_high',
+  type: 'descent',
+  opensOnlyWhen: ({ mayBeFirstBirth, activePhaseBegun }) => mayBeFirstBirth && activePhaseBegun,
+  isAbnormal: ({ fifths }) => fifths === highHead.fifths,
+  resolvesAtBirth: true,
+};
+
+const unwellBaby: ReadingRule<'baby_check'> = {
+  code: 'baby_danger',
+  type: 'baby_check',
+  isAbnormal: ({ code }) => code !== 'well',
+  isUrgent: always,
+};
+
+const abnormalBabyBreathing: ReadingRule<'baby_breathing'> = {
+  code: 'baby_danger',
+  type: 'baby_breathing',
+  isAbnormal: ({ perMinute }) => perMinute < babyBreathing.below || perMinute > babyBreathing.above,
+  isUrgent: always,
+};
+
+const abnormalBabyTemperature: ReadingRule<'baby_temp'> = {
+  code: 'baby_danger',
+  type: 'baby_temp',
+  isAbnormal: ({ celsius }) => celsius < babyTemp.below || celsius > babyTemp.above,
+  isUrgent: ({ celsius }) => celsius < babyTemp.urgentBelow || celsius > babyTemp.above,
+};
+
+export const BABY_RULES = [
+  abnormalHeartRate,
+  abnormalLiquor,
+  severeMoulding,
+  headStillHigh,
+  unwellBaby,
+  abnormalBabyBreathing,
+  abnormalBabyTemperature,
+];

@@ -1,10 +1,13 @@
+import { LIMITS } from '../limits';
 import { always, type ReadingRule } from '../readingRule';
+
+const { countAbove, secondsAbove, weakCountUpTo, weakSecondsBelow } = LIMITS.contractions;
 
 const excessiveContractions: ReadingRule<'contraction'> = {
   code: 'contractions_excessive',
   type: 'contraction',
   opensOnlyWhen: ({ onOxytocin }) => onOxytocin,
-  isAbnormal: ({ count }) => count > 5,
+  isAbnormal: ({ count }) => count > countAbove,
   isUrgent: always,
   offScale: ['above'],
 };
@@ -13,14 +16,14 @@ const frequentContractions: ReadingRule<'contraction'> = {
   code: 'contractions_frequent',
   type: 'contraction',
   opensOnlyWhen: ({ onOxytocin }) => !onOxytocin,
-  isAbnormal: ({ count }) => count > 5,
+  isAbnormal: ({ count }) => count > countAbove,
   offScale: ['above'],
 };
 
 const longContractions: ReadingRule<'contraction'> = {
   code: 'contractions_long',
   type: 'contraction',
-  isAbnormal: ({ seconds = 0 }) => seconds > 60,
+  isAbnormal: ({ seconds = 0 }) => seconds > secondsAbove,
   isUrgent: (_, { onOxytocin }) => onOxytocin,
   severity: ({ seconds = 0 }) => seconds,
 };
@@ -29,7 +32,7 @@ const weakContractions: ReadingRule<'contraction'> = {
   code: 'contractions_weak',
   type: 'contraction',
   opensOnlyWhen: ({ activePhaseBegun }) => activePhaseBegun,
-  isAbnormal: ({ count, seconds = 0 }) => count <= 2 || seconds < 20,
+  isAbnormal: ({ count, seconds = 0 }) => count <= weakCountUpTo || seconds < weakSecondsBelow,
   severity: ({ count, seconds = 0 }) => -count * seconds,
 };
 

@@ -1,9 +1,10 @@
+import { compact } from '../../compact';
+import { isMeasured, measuredOf, type Reading } from '../../labour/readings';
 import type { Timeline } from '../../labour/timeline';
-import { isMeasured, type Reading } from '../../labour/readings';
+import { LIMITS } from '../limits';
 import type { Episode, Finding } from '../warning';
 
-const HAEMORRHAGE_ML = 500;
-const HAEMORRHAGE_WITH_SHOCK_ML = 300;
+const { bloodLoss, shock } = LIMITS;
 
 type BloodTotal = Extract<Finding, { type: 'blood_total' }>;
 
@@ -20,10 +21,10 @@ function runningTotals(readings: Reading[]): BloodTotal[] {
 
 function isShockSign(vital: Reading): boolean {
   if (isMeasured(vital, 'pulse')) {
-    return vital.bpm > 100;
+    return vital.bpm > shock.pulseAbove;
   }
   if (isMeasured(vital, 'bp')) {
-    return vital.systolic < 100 || vital.diastolic < 60;
+    return vital.systolic < shock.systolicBelow || vital.diastolic < shock.diastolicBelow;
   }
   if (vital.type === 'bp') {
     return vital.offScale !== 'above';
@@ -32,38 +33,76 @@ function isShockSign(vital: Reading): boolean {
   return vital.type === 'pulse';
 }
 
-/** 500 mL, or 300 mL with a shock sign, whichever came first. */
+/** A heavy loss, or a smaller one with a shock sign, whichever came first. */
 function openingTime(totals: BloodTotal[], firstShockSign?: Reading): number | undefined {
   const times: number[] = [];
-  const heavyLoss = totals.find(({ ml }) => ml >= HAEMORRHAGE_ML);
+  const heavyLoss = totals.find(({ ml }) => ml >= bloodLoss.mlFrom);
   if (heavyLoss) {
     times.push(heavyLoss.at);
   }
-  const lossWithShock = totals.find(({ ml }) => ml >= HAEMORRHAGE_WITH_SHOCK_ML);
+  const lossWithShock = totals.find(({ ml }) => ml >= bloodLoss.mlWithShockFrom);
   if (lossWithShock && firstShockSign) {
     times.push(Math.max(lossWithShock.at, firstShockSign.at));
   }
   return times.length > 0 ? Math.min(...times) : undefined;
 }
 
+/** The total that makes it a haemorrhage, dated at the moment when it did. */
+function openingTotal(totals: BloodTotal[], firstShockSign?: Reading): BloodTotal | undefined {
+  const opensAt = openingTime(totals, firstShockSign);
+  if (opensAt === undefined) {
+    return undefined;
+  }
+  const soFar = totals.filter(({ at }) => at <= opensAt);
+  const total = soFar.find(({ ml }) => ml >= bloodLoss.mlFrom) ?? (soFar.at(-1) as BloodTotal);
+  return { ...total, at: opensAt };
+}
+
+/** The totals that are each well above the last one that counted. A trickle is not a new finding. */
+function furtherLosses(totals: BloodTotal[], mlAtOpening: number): BloodTotal[] {
+  const further: BloodTotal[] = [];
+  for (const total of totals) {
+    if (total.ml >= (further.at(-1)?.ml ?? mlAtOpening) + bloodLoss.furtherMl) {
+      further.push(total);
+    }
+  }
+  return further;
+}
+
 /**
- * It never resolves. A pulse above the systolic needs no check of its own: either the pulse is
- * above 100 or the systolic is below it.
+ * It never resolves, and its worst is always the whole loss so far. A pulse above the systolic needs
+ * no check of its own: one of the two is then past its limit.
  */
 export function haemorrhageEpisodes({ readings, milestones }: Timeline): Episode[] {
   const { firstBirthAt } = milestones;
   const sinceBirth = readings.filter(({ at }) => firstBirthAt !== undefined && at >= firstBirthAt);
-  const signs = sinceBirth.filter(isShockSign);
+  const shockSigns = sinceBirth.filter(isShockSign);
+  const heavyBleeds = measuredOf(readings, 'sign').filter(({ code }) => code === 'heavy_bleeding');
   const totals = runningTotals(readings);
-  const opensAt = openingTime(totals, signs[0]);
-  if (opensAt === undefined) {
+
+  const [first] = compact([heavyBleeds[0], openingTotal(totals, shockSigns[0])]).sort(
+    (a, b) => a.at - b.at,
+  );
+  if (!first) {
     return [];
   }
-
-  const totalAtOpening = totals.filter(({ at }) => at <= opensAt).at(-1) as BloodTotal;
-  const first = { ...totalAtOpening, at: opensAt };
-  const laterTotals = totals.filter(({ at }) => at > opensAt);
-  const latest = laterTotals.at(-1) ?? first;
-  const findings = [first, ...laterTotals, ...signs].sort((a, b) => a.at - b.at);
-  return [{ ruleCode: 'haemorrhage', findings, first, latest, worst: latest, urgent: true }];
+  const totalAtOpening =
+    first.type === 'blood_total' ? first : totals.filter(({ at }) => at < first.at).at(-1);
+  const findings = [
+    first,
+    ...furtherLosses(totals, totalAtOpening?.ml ?? 0),
+    ...heavyBleeds.filter((bleed) => bleed !== first),
+    ...shockSigns,
+  ].sort((a, b) => a.at - b.at);
+  const latest = findings.at(-1) ?? first;
+  return [
+    {
+      ruleCode: 'haemorrhage',
+      findings,
+      first,
+      latest,
+      worst: totals.at(-1) ?? first,
+      urgent: true,
+    },
+  ];
 }

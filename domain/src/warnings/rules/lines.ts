@@ -1,12 +1,9 @@
-import type { Timeline } from '../../labour/timeline';
 import { ACTION_LINE_LAG } from '../../labour/progress';
-import { MINUTE } from '../../time';
+import type { Timeline } from '../../labour/timeline';
 import { collectEpisodes } from '../collectEpisodes';
+import { LIMITS } from '../limits';
 import type { RuleCode } from '../ruleCodes';
 import type { Episode } from '../warning';
-
-/** On paper's half-hour grid, a mark this close is plotted on the action line. */
-export const NEARING_ACTION_LAG = ACTION_LINE_LAG - 15 * MINUTE;
 
 interface LineRule {
   code: RuleCode;
@@ -15,7 +12,7 @@ interface LineRule {
 }
 
 const LINE_RULES: LineRule[] = [
-  { code: 'alert_line', opensAboveLag: 0, urgentFromLag: NEARING_ACTION_LAG },
+  { code: 'alert_line', opensAboveLag: 0, urgentFromLag: LIMITS.lag.nearingActionLine },
   { code: 'action_line', opensAboveLag: ACTION_LINE_LAG, urgentFromLag: ACTION_LINE_LAG },
 ];
 

@@ -1,6 +1,8 @@
+import { earliest } from '../../earliest';
 import { babiesOf, type Labour } from '../../labour/labour';
 import { secondStageSince, type Milestones } from '../../labour/milestones';
-import { HOUR, MINUTE } from '../../time';
+import { MINUTE } from '../../time';
+import { LIMITS } from '../limits';
 import type { RuleCode } from '../ruleCodes';
 
 /** A rule that opens with the clock alone. */
@@ -30,34 +32,39 @@ function isThirdStageTimed({ placentaAt, placentaOutBy }: Milestones, labour: La
 }
 
 export function timeLimitsOf(milestones: Milestones, labour: Labour): TimeLimit[] {
-  const { para } = labour.case;
+  const { para, membranes, ruptureAt } = labour.case;
+  // An unknown parity takes the shorter limit.
+  const secondStage = para === 0 ? LIMITS.secondStage.firstBirth : LIMITS.secondStage.laterBirth;
+  // Membranes that ruptured at an unknown time did so by the admission at the latest.
+  const isRuptureUntimed = membranes === 'ruptured' && ruptureAt === undefined;
   const { latentAt, activeAt, rupturedAt, firstBirthAt, lastBirthAt, placentaOutBy } = milestones;
   return [
     {
       code: 'latent_prolonged',
       since: latentAt,
       until: [activeAt, firstBirthAt],
-      opensAfter: 8 * HOUR,
+      opensAfter: LIMITS.latentPhase.from,
     },
     {
       code: 'rupture_prolonged',
-      since: rupturedAt,
+      since: isRuptureUntimed ? earliest([milestones.admittedAt, rupturedAt]) : rupturedAt,
       until: [lastBirthAt],
-      opensAfter: moreThan(24 * HOUR),
+      opensAfter: moreThan(LIMITS.rupture.above),
+      urgentAfter: moreThan(LIMITS.rupture.urgentAbove),
     },
     {
       code: 'second_stage_prolonged',
       since: secondStageSince(milestones),
       until: [lastBirthAt],
-      opensAfter: para === 0 ? 2 * HOUR : HOUR,
-      urgentAfter: para === 0 ? 3 * HOUR : 2 * HOUR,
+      opensAfter: secondStage.from,
+      urgentAfter: secondStage.urgentFrom,
     },
     {
       code: 'placenta_retained',
       since: isThirdStageTimed(milestones, labour) ? lastBirthAt : undefined,
       until: [placentaOutBy],
-      opensAfter: moreThan(30 * MINUTE),
-      urgentAfter: moreThan(30 * MINUTE),
+      opensAfter: moreThan(LIMITS.placenta.above),
+      urgentAfter: moreThan(LIMITS.placenta.above),
     },
   ];
 }

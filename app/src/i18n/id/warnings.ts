@@ -1,0 +1,29 @@
+import type { warningWords as english } from '../en/warnings';
+import { limits } from './limits';
+
+export const warningWords: typeof english = {
+  limits,
+  warnings: {
+    title: 'Peringatan',
+    empty: 'Tidak ada peringatan pada persalinan ini.',
+    urgent: 'Darurat',
+    open: 'Belum ditangani',
+    acknowledged: 'Ditindaklanjuti',
+    resolved: 'Teratasi',
+    unresolvedAtClosing: 'Belum teratasi saat ditutup',
+    first: 'Pertama',
+    worst: 'Terburuk',
+    latest: 'Terakhir',
+    limit: 'Batas',
+    nextCheck: 'Periksa berikutnya',
+    countOpen: (count: number) => `${count} baru`,
+    history: (count: number) => `Riwayat peringatan (${count})`,
+    acknowledge: 'Tindak lanjuti',
+    acknowledgeAll: (count: number) => `Tindak lanjuti semua (${count})`,
+    actions: 'Tindakan Anda',
+    note: 'Lainnya',
+    response: 'Tindak lanjut',
+    acknowledgedBy: (name: string, time: string) => `Ditindaklanjuti oleh ${name} pukul ${time}`,
+    refer: 'Rujuk',
+  },
+};

@@ -1,0 +1,63 @@
+import {
+  acknowledgement,
+  birth,
+  caseAdmitted,
+  descent,
+  dilation,
+  labourWith,
+  warningStatus,
+} from '../../../test/labours';
+
+const status = (details, ...entries) =>
+  warningStatus('admission_risk', labourWith(caseAdmitted('08:00', details), ...entries));
+
+it.each([
+  [{}, 'none'],
+  [{ gestationWeeks: 37 }, 'none'],
+  [{ gestationWeeks: undefined }, 'none'],
+  [{ gestationWeeks: 36 }, 'open'],
+  [{ fetusCount: 2 }, 'open'],
+  [{ riskFactors: ['previous_caesarean'] }, 'open'],
+  [{ riskFactors: ['bleeding'] }, 'urgent'],
+  [{ riskFactors: ['jaundice', 'cord_prolapse'] }, 'urgent'],
+])('an admission with %j is %s', (details, expected) => {
+  expect(status(details)).toBe(expected);
+});
+
+it('stays open after the first twin', () => {
+  expect(status({ fetusCount: 2 }, birth('10:00'))).toBe('open');
+});
+
+it('resolves at the last birth', () => {
+  expect(status({ fetusCount: 2 }, birth('10:00'), birth('10:10', { fetus: 2 }))).toBe('resolved');
+});
+
+it('opens again when another risk factor is ticked', () => {
+  const known = { riskFactors: ['jaundice'] };
+  const seen = acknowledgement('08:05', 'admission_risk', labourWith(caseAdmitted('08:00', known)));
+
+  expect(status(known, seen)).toBe('acknowledged');
+  expect(status({ riskFactors: ['jaundice', 'infection'] }, seen)).toBe('open');
+});
+
+describe('a high head', () => {
+  const headStatus = (para, ...entries) =>
+    warningStatus('head_high', labourWith(caseAdmitted('08:00', { para }), ...entries));
+
+  it.each([
+    [0, 4, 5, 'open'],
+    [undefined, 4, 5, 'open'],
+    [1, 4, 5, 'none'],
+    [0, 3, 5, 'none'],
+    [0, 4, 4, 'none'],
+  ])('with para %s at %s cm and %s/5 is %s', (para, cm, fifths, expected) => {
+    expect(headStatus(para, dilation('09:00', cm), descent('09:00', fifths))).toBe(expected);
+  });
+
+  it.each([
+    ['a lower head', descent('11:00', 4)],
+    ['the birth', birth('11:00')],
+  ])('resolves with %s', (_, entry) => {
+    expect(headStatus(0, dilation('09:00', 4), descent('09:00', 5), entry)).toBe('resolved');
+  });
+});

@@ -1,5 +1,5 @@
 import type { SyncedRecord, Write } from '@lahira/domain';
-import type { Database } from '@services/database';
+import type { Database, Statement } from '@services/database';
 import type { WriteState } from './outbox';
 
 export interface QueuedWrite {
@@ -35,6 +35,11 @@ const LATEST_COPY = `SELECT later.copy FROM outbox later
   WHERE later.position >= outbox.position AND later.entity = outbox.entity AND later.id = outbox.id
     AND later.state <> 'denied'
   ORDER BY later.position DESC LIMIT 1`;
+
+/** Must run before answered writes are dropped, or a conflict would show values that she has corrected. */
+export function keepLatestCopyInConflicts(): Statement {
+  return [`UPDATE outbox SET copy = (${LATEST_COPY}) WHERE state = 'conflict'`, []];
+}
 
 export async function unsyncedWrites(db: Database, caseId: string): Promise<QueuedWrite[]> {
   const rows = await db.select<OutboxRow>(

@@ -7,7 +7,7 @@ import { compareMembersWithKept, compareWithKept } from './compareWithKept';
 import { storeFacility } from './facility';
 import { storeMember } from './members';
 import { dropAnswered, requeueEarlyWrites } from './outbox';
-import { caseIdsWithWrites } from './readOutbox';
+import { caseIdsWithWrites, keepLatestCopyInConflicts } from './readOutbox';
 import { entityOfList, storeRecord, type ArrivedRecord, type PulledRecord } from './records';
 import { dropSettledConflicts } from './resolveConflict';
 
@@ -40,7 +40,7 @@ export async function storePage(db: Database, pulled: PullReply): Promise<string
     ...(await casesToIndex(db, page, records)).map(indexCase),
     ...(page.members ?? []).map(storeMember),
     ...(page.facility ? [storeFacility(page.facility)] : []),
-    ...(answered.length > 0 ? [dropAnswered()] : []),
+    ...(answered.length > 0 ? [keepLatestCopyInConflicts(), dropAnswered()] : []),
     ...(await requeueEarlyWrites(db, arrived)),
   ];
   if (statements.length > 0) {

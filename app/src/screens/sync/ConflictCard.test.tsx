@@ -1,7 +1,7 @@
 import { at, birth, CASE_ID, caseAdmitted, iso } from '@lahira/domain/test/labours';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { storeResults } from '@db/outbox';
-import { writesToSend } from '@db/readOutbox';
+import { unsyncedWrites } from '@db/readOutbox';
 import { saveDrafts } from '@db/saveDrafts';
 import { ENGLISH } from '../../../test/documentDataOf';
 import { SARI } from '../../../test/oldSqlite';
@@ -15,7 +15,7 @@ async function recordAnotherTimeAndWeight({ databases }) {
   const fields = { birthAt: iso('09:03'), weightGrams: 3200 };
   const drafts = [{ entity: 'birth', id: colleagues.record.id, fields }];
   await saveDrafts(db, { caseId: CASE_ID, author: SARI, now: at('09:03'), drafts });
-  const [{ writeId }] = await writesToSend(db, 1);
+  const { writeId } = (await unsyncedWrites(db, CASE_ID))[0].write;
   await storeResults(db, [{ writeId, status: 'conflict', heldFields: Object.keys(fields) }]);
 }
 

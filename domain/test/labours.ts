@@ -1,3 +1,4 @@
+import { withoutFields } from '../src';
 import {
   acknowledgedFindings,
   assembleLabour,
@@ -125,6 +126,12 @@ export function caseAdmitted(clock, details?) {
       ...details,
     },
   };
+}
+
+/** An admission with nothing known but its time. */
+export function urgentArrival(clock, details?) {
+  const { entity, record } = caseAdmitted(clock);
+  return { entity, record: { ...withoutFields(record, Object.keys(CASE_FIELDS)), ...details } };
 }
 
 /** She is admitted at 08:00, unless an admission is among the entries. */

@@ -23,7 +23,8 @@ export interface Step {
   fetus?: number;
 }
 
-export type EntryFlow = 'round' | 'fullExam' | EntryKind;
+/** A kind gets a sheet for each baby that it applies to. A step is one sheet, for one baby. */
+export type EntryFlow = 'round' | 'fullExam' | EntryKind | Step;
 
 /** What falls due this soon joins the round, to save her coming back for it. */
 const NEARLY_DUE = 15 * MINUTE;
@@ -39,7 +40,7 @@ function roundTypes({ stage, due }: Assessment, now: number): ObservationType[] 
   return [...new Set([...always, ...nearlyDue, ...withDilation])];
 }
 
-function kindsOf(flow: EntryFlow, assessment: Assessment, now: number): EntryKind[] {
+function kindsOf(flow: Exclude<EntryFlow, Step>, assessment: Assessment, now: number): EntryKind[] {
   if (flow === 'fullExam') {
     return OBSERVATION_TYPES.filter((type) => viewOf(type).inFullExam);
   }
@@ -52,6 +53,9 @@ export function stepsOf(
   assessment: Assessment,
   now: number,
 ): Step[] {
+  if (typeof flow === 'object') {
+    return [flow];
+  }
   return kindsOf(flow, assessment, now).flatMap((kind): Step[] => {
     if (!isObservationKind(kind) || OBSERVATIONS[kind].subject === 'mother') {
       return [{ kind }];

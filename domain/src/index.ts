@@ -42,6 +42,7 @@ export * from './records/conflict';
 export * from './records/deliveryNotes';
 export * from './records/deliverySections';
 export * from './records/drugNames';
+export * from './records/drugRoutes';
 export * from './records/entities';
 export * from './records/fieldTypes';
 export * from './records/fields';

@@ -6,8 +6,8 @@ import { measuredOf } from './readings';
 /** Danger that comes after a longer calm than this is a new emergency. */
 const LONGEST_CALM = 2 * HOUR;
 
-function urgentTimesOf({ findings, first }: Warning): number[] {
-  return findings.map(({ at }) => at).filter((at) => at >= first.at);
+function urgentTimesOf({ findings, first, urgentSince = first.at }: Warning): number[] {
+  return findings.map(({ at }) => at).filter((at) => at >= urgentSince);
 }
 
 /** When her latest emergency began: with a danger sign, or a warning that is still urgent. */

@@ -6,6 +6,7 @@ import type { Birth } from '../records/birth';
 import type { Case } from '../records/case';
 import type { DeliveryNotes } from '../records/deliveryNotes';
 import { drugNamed } from '../records/drugNames';
+import { isDripDose } from '../records/drugRoutes';
 import { isOxytocinInjection, type Medication } from '../records/medication';
 import type { Note } from '../records/note';
 import type { Observation } from '../records/observation';
@@ -65,6 +66,7 @@ export function injectionsOf(
     minuteOf(givenAt) >= birthAt - LATE_BIRTH_STAMP;
   return withoutDeleted(labour.medications)
     .filter((medication) => isOxytocinInjection(medication) || isTypedAsDrug(medication))
+    .filter(({ dose }) => !isDripDose(dose))
     .sort((a, b) => Date.parse(a.givenAt) - Date.parse(b.givenAt));
 }
 

@@ -1,5 +1,6 @@
 import { compareText, trueFirst } from '../compare';
 import { drugNamed } from '../records/drugNames';
+import { isDripDose } from '../records/drugRoutes';
 import { isInfusion } from '../records/medication';
 import { MINUTE } from '../time';
 import { entriesOf, isReadingOrDrug, type ReadingOrDrug } from './entries';
@@ -22,11 +23,20 @@ export function amountOf({ entity, record }: ReadingOrDrug): string | undefined 
   return isInfusion(record) ? undefined : (drugNamed(record.name) ?? record.name.toLowerCase());
 }
 
+const isDrip = ({ entity, record }: ReadingOrDrug) =>
+  entity === 'medication' && isDripDose(record.dose);
+
+/** A bag and an injection of oxytocin are two doses. */
+function isBagAndInjection(a: ReadingOrDrug, b: ReadingOrDrug): boolean {
+  return amountOf(a) === 'oxytocin' && isDrip(a) !== isDrip(b);
+}
+
 function mayBeOne(a: ReadingOrDrug, b: ReadingOrDrug): boolean {
   return (
     a.record.recordedBy !== b.record.recordedBy &&
     Math.abs(a.at - b.at) <= LONGEST_GAP &&
     amountOf(a) === amountOf(b) &&
+    !isBagAndInjection(a, b) &&
     !a.record.separateFrom?.includes(b.record.id) &&
     !b.record.separateFrom?.includes(a.record.id)
   );

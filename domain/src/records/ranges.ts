@@ -24,6 +24,8 @@ export const RANGES = {
   /** Fingers from the navel: negative is below it. */
   fundalHeight: whole(-5, 5),
   oxytocinUnitsPerL: { min: 0, max: 20, step: 0.1 },
+  /** In one bag after the birth, where the limit for labour does not hold. */
+  oxytocinUnitsInBag: { min: 0.5, max: 80, step: 0.5 },
   oxytocinDrops: whole(0, 60),
   age: whole(10, 60),
   gravida: whole(1, 20),

@@ -45,6 +45,7 @@ function toEpisode(ruleCode: RuleCode, results: AbnormalResults, resolvedAt?: nu
     latest: findings.at(-1) ?? first,
     worst: findingOf(worst),
     urgent: worst.urgent,
+    urgentSince: results.find(({ urgent }) => urgent)?.reading.at,
     resolvedAt,
   };
 }

@@ -34,6 +34,8 @@ export interface Episode {
   latest: Finding;
   worst: Finding;
   urgent: boolean;
+  /** For an episode of readings, the time of the first urgent one. */
+  urgentSince?: number;
   resolvedAt?: number;
 }
 

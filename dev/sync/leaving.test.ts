@@ -2,16 +2,10 @@ import { series } from '@lahira/domain';
 import { removeMember } from '@api/services/facilityApi';
 import { fetchAudit } from '@api/services/recordsApi';
 import { openCaseIds } from '@db/caseIndex';
+import { endSessions, storedOn } from './leaving';
 import { ratesOn, syncInTurn, twoPhones } from './twoPhones';
 
 const clinic = twoPhones();
-
-/** Leaves out the error log and the clock, which hold nothing of a user's and are kept. */
-function storedOn({ services: { databases, keystore, settings } }) {
-  return [...databases.files.keys(), ...keystore.values.keys(), ...settings.values.keys()].filter(
-    (key) => key !== 'errorLog' && key !== 'clock',
-  );
-}
 
 it('leaves nothing on the phone after a sign-out with everything sent', async () => {
   await clinic.dewi.auth().signOut();
@@ -48,10 +42,7 @@ describe('when she signs out with a write waiting and someone from another facil
 
 describe('when the server no longer knows her session', () => {
   beforeEach(async () => {
-    await clinic.api.db
-      .deleteFrom('sessions')
-      .where('userId', '=', clinic.dewi.session().user.id)
-      .execute();
+    await endSessions(clinic.api, clinic.dewi.session().user.id);
     await clinic.dewi.sync();
     await clinic.dewi.observe(clinic.caseId);
   });

@@ -29,12 +29,14 @@ export async function startUpgradedApi() {
 }
 
 /** Today's app on Dewi's version 1 phone, and the records that it held before migrating. */
-export async function startUpgradedPhone(api) {
+export async function startUpgradedPhone(api, { isSignedOut = false } = {}) {
   const phone = await startPhone(api);
   const { databases, settings, keystore } = phone.services;
   phone.installDatabase(stored.databaseName, await readFixture('phone.db'));
   Object.entries(stored.settings).forEach(([key, value]) => settings.values.set(key, value));
-  Object.entries(stored.keystore).forEach(([key, value]) => keystore.values.set(key, value));
+  if (!isSignedOut) {
+    Object.entries(stored.keystore).forEach(([key, value]) => keystore.values.set(key, value));
+  }
   const db = await databases.open(stored.databaseName);
   const rows = await db.select('SELECT entity, record FROM records');
 

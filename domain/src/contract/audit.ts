@@ -5,7 +5,7 @@ import { DENIAL_REASONS, WRITE_STATUSES } from './sync';
 
 const fieldsSchema = z.record(z.string(), z.unknown());
 
-const auditEntrySchema = z.object({
+export const auditEntrySchema = z.object({
   writeId: z.string(),
   entity: openCode(ENTITY_NAMES),
   id: z.string(),
@@ -15,6 +15,8 @@ const auditEntrySchema = z.object({
   late: z.boolean(),
   userId: z.string(),
   userName: z.string(),
+  /** The member who sent it, or took it into the record, for its author. */
+  sentBy: z.string().optional(),
   /** The member whose phone put it back after a restore. */
   putBackBy: z.string().optional(),
   /** When she entered it, corrected for her phone's clock. */

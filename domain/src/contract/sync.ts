@@ -60,6 +60,8 @@ export type Write = z.output<typeof writeSchema>;
 /** Each write is checked apart from the request, so that a bad one is denied alone. */
 export const pushRequestSchema = z.object({
   sentAt: instantSchema,
+  /** The colleague who made the writes, where the sender carries them for her. */
+  authorId: idSchema.optional(),
   cursor: cursorSchema.nullish(),
   maxBytes: maxBytesSchema,
   writes: z.array(z.unknown()).max(PUSH_LIMITS.writes),

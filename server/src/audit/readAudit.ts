@@ -40,6 +40,7 @@ function toAuditEntries(row: LogRow): AuditEntry[] {
     id: write.id,
     userId: row.userId,
     userName: row.userName,
+    sentBy: row.sentBy ?? undefined,
     putBackBy: row.putBackBy ?? undefined,
     before: row.before ?? undefined,
     late: row.late && part.status === 'ok',

@@ -3,6 +3,7 @@ import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import { ApiError } from '../http/ApiError';
 import { verifyAccessToken } from './accessTokens';
+import { memberRemovedError } from './removal';
 
 type Request = Pick<FastifyRequest, 'headers'>;
 
@@ -18,17 +19,26 @@ export interface CallingMember {
   sessionId: string;
   facilityId: string;
   role: Role;
-  isRemoved: boolean;
+  removedAt: Date | null;
+  hasLeft: boolean | null;
   lastSyncAt: Date | null;
 }
 
 export async function requireSession(context: Context, { headers }: Request): Promise<Caller> {
   const token = headers.authorization?.replace(/^Bearer /i, '') ?? '';
   const sessionId = await verifyAccessToken(context, token);
-  const { authId, id, facilityId, role, removedAt, lastSyncAt } = await context.db
+  const { authId, id, facilityId, role, removedAt, hasLeft, lastSyncAt } = await context.db
     .selectFrom('sessions')
     .leftJoin('users', 'users.id', 'sessions.userId')
-    .select(['sessions.authId', 'users.id', 'facilityId', 'role', 'removedAt', 'lastSyncAt'])
+    .select([
+      'sessions.authId',
+      'users.id',
+      'facilityId',
+      'role',
+      'removedAt',
+      'hasLeft',
+      'lastSyncAt',
+    ])
     .where('sessions.id', '=', sessionId)
     .executeTakeFirstOrThrow(() => new ApiError('unauthorized'));
   if (!id || !facilityId || !role) {
@@ -37,11 +47,11 @@ export async function requireSession(context: Context, { headers }: Request): Pr
   return {
     sessionId,
     authId,
-    member: { id, sessionId, facilityId, role, isRemoved: removedAt !== null, lastSyncAt },
+    member: { id, sessionId, facilityId, role, removedAt, hasLeft, lastSyncAt },
   };
 }
 
-/** For a push only: a removed member's unsent writes are still logged for the audit. */
+/** For a push only: a removed member's unsent writes are kept for a coordinator. */
 export async function requireMemberEvenIfRemoved(
   context: Context,
   request: Request,
@@ -55,8 +65,8 @@ export async function requireMemberEvenIfRemoved(
 
 export async function requireMember(context: Context, request: Request): Promise<CallingMember> {
   const member = await requireMemberEvenIfRemoved(context, request);
-  if (member.isRemoved) {
-    throw new ApiError('member_removed');
+  if (member.removedAt) {
+    throw memberRemovedError(member.hasLeft);
   }
   return member;
 }

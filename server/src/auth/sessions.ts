@@ -4,6 +4,7 @@ import type { Context } from '../context';
 import { findMembership } from '../facility/findMembership';
 import { ApiError } from '../http/ApiError';
 import { signAccessToken } from './accessTokens';
+import { mayHandOver, memberRemovedError } from './removal';
 
 export const IDLE_LIMIT = 90 * DAY;
 
@@ -43,15 +44,26 @@ export async function startSession(context: Context, email: string): Promise<Ver
 export async function refreshSession(context: Context, refreshToken: string): Promise<string> {
   const { db, now } = context;
   const session = await db
-    .updateTable('sessions')
-    .set({ lastUsedAt: new Date(now()) })
+    .selectFrom('sessions')
+    .leftJoin('users', 'users.id', 'sessions.userId')
+    .select(['sessions.id', 'lastUsedAt', 'role', 'removedAt', 'hasLeft'])
     .where('refreshHash', '=', hashToken(refreshToken))
-    .where('lastUsedAt', '>', new Date(now() - IDLE_LIMIT))
-    .returning(({ selectFrom }) => [
-      'id',
-      selectFrom('users').select('role').whereRef('users.id', '=', 'sessions.userId').as('role'),
-    ])
     .executeTakeFirstOrThrow(() => new ApiError('unauthorized'));
+
+  if (session.removedAt) {
+    // Her token can only hand writes over, so a lapsed session gets one too.
+    if (!mayHandOver(session.removedAt, now())) {
+      throw memberRemovedError(session.hasLeft);
+    }
+  } else if (now() - session.lastUsedAt.getTime() >= IDLE_LIMIT) {
+    throw new ApiError('unauthorized');
+  } else {
+    await db
+      .updateTable('sessions')
+      .set({ lastUsedAt: new Date(now()) })
+      .where('id', '=', session.id)
+      .execute();
+  }
   return signAccessToken(context, session.id, session.role ?? undefined);
 }
 

@@ -67,6 +67,8 @@ export interface Tables {
     createdAt: Date;
     changedAt: Date | null;
     removedAt: Date | null;
+    /** She ended the membership herself. */
+    hasLeft: Generated<boolean>;
     lastSyncAt: Date | null;
     newTo: Generated<string[]>;
     seq: number;
@@ -93,8 +95,11 @@ export interface Tables {
     before: Fields | null;
     result: WriteResult;
     late: boolean;
+    sentBy: string | null;
     putBackBy: string | null;
   };
+  /** The writes in the log that wait for a coordinator, with the session that brought each. */
+  handedOver: { position: number; authorId: string; sessionId: string };
   restores: { markedAt: Date };
 }
 

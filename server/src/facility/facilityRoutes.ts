@@ -5,8 +5,8 @@ import {
 } from '@lahira/domain';
 import { requireSession } from '../auth/callers';
 import { guardRoutes } from '../auth/guardRoutes';
+import { memberRemovedError } from '../auth/removal';
 import type { Routes } from '../context';
-import { ApiError } from '../http/ApiError';
 import { bindSessionToMembership, createFacility, joinFacility } from './enrol';
 
 export const facilityRoutes: Routes = async (server, context) => {
@@ -15,8 +15,8 @@ export const facilityRoutes: Routes = async (server, context) => {
   // A removed member must sign in again, so that the old facility's writes cannot reach a new one.
   const callerOf = guardRoutes(server, async (request) => {
     const caller = await requireSession(context, request);
-    if (caller.member?.isRemoved) {
-      throw new ApiError('member_removed');
+    if (caller.member?.removedAt) {
+      throw memberRemovedError(caller.member.hasLeft);
     }
     return caller;
   });

@@ -142,6 +142,11 @@ export function leaveFacility(
 ): Promise<void> {
   return db.transaction().execute(async (transaction) => {
     await endMembership(transaction, facilityId, userId, leftAt);
+    await transaction
+      .updateTable('users')
+      .set({ hasLeft: true })
+      .where('id', '=', userId)
+      .execute();
     if (!(await isEmptyFacility(transaction, facilityId))) {
       await requireCoordinatorLeft(transaction, facilityId);
     }

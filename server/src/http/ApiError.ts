@@ -6,7 +6,7 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   wrong_code: 'The code is wrong or has expired.',
   token_expired: 'The access token has expired.',
   unauthorized: 'Sign in again.',
-  member_removed: 'This member was removed from the facility.',
+  member_removed: 'This member was removed from the facility or, with hasLeft, has left it.',
   no_facility: 'Create or join a facility first.',
   coordinator_only: 'Only a coordinator may do this.',
   not_found: 'There is no such thing here.',
@@ -29,10 +29,16 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
 export class ApiError extends Error {
   readonly code: ErrorCode;
   readonly statusCode: number;
+  /** Added to the reply. */
+  readonly fields?: object;
 
-  constructor(code: ErrorCode, details: { message?: string; cause?: unknown } = {}) {
+  constructor(
+    code: ErrorCode,
+    details: { message?: string; cause?: unknown; fields?: object } = {},
+  ) {
     super(details.message ?? ERROR_MESSAGES[code], { cause: details.cause });
     this.code = code;
+    this.fields = details.fields;
     this.statusCode = ERROR_STATUS[code];
   }
 }

@@ -11,7 +11,7 @@ const COORDINATOR: ErrorCode[] = [...MEMBER, 'coordinator_only'];
 const ERRORS_BY_ROUTE: Record<string, ErrorCode[]> = {
   'POST /auth/code': [...BODY, 'locked', 'too_many_codes', 'mail_failed', 'mail_slow'],
   'POST /auth/verify': [...BODY, 'wrong_code', 'locked'],
-  'POST /auth/refresh': [...BODY, 'unauthorized'],
+  'POST /auth/refresh': [...BODY, 'unauthorized', 'member_removed'],
   'POST /auth/sign-out': BODY,
   'GET /facility': MEMBER,
   'POST /facility': [...BODY, ...SESSION, 'already_member', 'facility_exists'],
@@ -29,6 +29,8 @@ const ERRORS_BY_ROUTE: Record<string, ErrorCode[]> = {
     'last_coordinator',
   ],
   'DELETE /facility/members/:id/notice': [...COORDINATOR, 'invalid_request', 'not_found'],
+  'GET /facility/handed-over': COORDINATOR,
+  'POST /facility/handed-over': [...BODY, ...COORDINATOR, 'not_found'],
   'GET /facility/report': [...COORDINATOR, 'invalid_request'],
   'POST /sync': [...BODY, ...MEMBER, 'unknown_cursor'],
   'GET /sync': [...MEMBER, 'invalid_request', 'unknown_cursor'],
@@ -42,7 +44,8 @@ const ERRORS_BY_ROUTE: Record<string, ErrorCode[]> = {
 
 function errorSchema(codes: ErrorCode[]): z.ZodType {
   const description = codes.map((code) => `${code}: ${ERROR_MESSAGES[code]}`).join(' ');
-  return z.object({ code: z.enum(codes), message: z.string() }).describe(description);
+  const extra = codes.includes('member_removed') ? { hasLeft: z.boolean().optional() } : {};
+  return z.object({ code: z.enum(codes), message: z.string(), ...extra }).describe(description);
 }
 
 /** A route's error responses by HTTP status. `route` is a method and a path: `GET /sync`. */

@@ -26,9 +26,9 @@ export function handleError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): FastifyReply {
-  const { code, message, statusCode, cause } = toApiError(error);
+  const { code, message, statusCode, cause, fields } = toApiError(error);
   if (cause) {
     request.log.error({ err: cause }, message);
   }
-  return reply.status(statusCode).send({ code, message });
+  return reply.status(statusCode).send({ code, message, ...fields });
 }

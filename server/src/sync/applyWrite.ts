@@ -8,20 +8,20 @@ import {
   type Write,
   type WriteResult,
 } from '@lahira/domain';
-import type { CallingMember } from '../auth/callers';
 import type { FieldEdit } from '../db/tables';
 import { denialReasonOf } from './denialReasonOf';
 import { answersConflict, arrivesLate, atClosingOf, keepAdditions } from './lateWrites';
 import { mergeFields, rememberEdit } from './mergeFields';
 import type { PushRecords } from './PushRecords';
 import { updateCase } from './updateCase';
+import type { Writer } from './writer';
 
 interface Applying {
   write: Write;
   edit: FieldEdit;
   caseId: string;
   records: PushRecords;
-  writer: CallingMember;
+  writer: Writer;
 }
 
 interface SortedFields {
@@ -80,7 +80,8 @@ function storeChanges(
   }
 
   const checkedWrite = { entity, id, fields: parsed.data, editedAt: toIso(edit.at) };
-  const built = { ...buildRecord(checkedWrite, writer, stored?.record), version: edit.version };
+  const author = { id: writer.author.id, facilityId: writer.facilityId };
+  const built = { ...buildRecord(checkedWrite, author, stored?.record), version: edit.version };
   const isLateEntry = entity !== 'case' && arrivesLate(write, caseId, records);
   const record = isLateEntry ? { ...built, late: true } : built;
   records.put(entity, record, {
@@ -97,7 +98,7 @@ export function applyWrite(
   editedAt: number,
   caseId: string,
   records: PushRecords,
-  writer: CallingMember,
+  writer: Writer,
 ): WriteResult {
   const { writeId, entity, id, baseVersion } = write;
   const reason = denialReasonOf(write, editedAt, caseId, records, writer);

@@ -54,7 +54,10 @@ function strikesOutOwnNote(
   records: PushRecords,
   writer: CallingMember,
 ): boolean {
-  const isOwnNote = entity === 'note' && records.find('note', id)?.record.recordedBy === writer.id;
+  const note = entity === 'note' ? records.find('note', id) : undefined;
+  // The session that carried a colleague's note may also carry her Undo.
+  const isOwnNote =
+    note?.record.recordedBy === writer.id || note?.merge.lastSessionId === writer.sessionId;
   return isOwnNote && Object.keys(fields).every((name) => name === 'deleted');
 }
 

@@ -6,12 +6,12 @@ import {
   type Write,
 } from '@lahira/domain';
 import type { Insertable } from 'kysely';
-import type { CallingMember } from '../auth/callers';
 import type { Tables } from '../db/tables';
 import { applyWrite } from './applyWrite';
 import { namedCaseId, type IncomingWrite } from './incomingWrite';
 import { arrivesLate } from './lateWrites';
 import type { PushRecords } from './PushRecords';
+import type { Writer } from './writer';
 
 export type LogEntry = Insertable<Tables['writeLog']>;
 
@@ -35,13 +35,14 @@ function targetOf(
 export function processWrite(
   { sent, writeId, write, editedAt }: IncomingWrite,
   records: PushRecords,
-  writer: CallingMember,
+  writer: Writer,
   now: number,
 ): LogEntry {
   const { caseId, before } = targetOf(write, records);
   const entry = {
     facilityId: writer.facilityId,
-    userId: writer.id,
+    userId: writer.author.id,
+    sentBy: writer.author.id === writer.id ? null : writer.id,
     writeId: idSchema.safeParse(writeId).data ?? null,
     caseId,
     editedAt: new Date(editedAt),
@@ -55,7 +56,7 @@ export function processWrite(
     late: false,
   });
 
-  if (writer.isRemoved) {
+  if (writer.author.removedAt) {
     return denied('member_removed');
   }
   if (!write) {

@@ -1,9 +1,10 @@
-import { caseIdOf, type PushReply, type pushRequestSchema, type WriteResult } from '@lahira/domain';
+import type { PushReply, pushRequestSchema, WriteResult } from '@lahira/domain';
 import type { z } from 'zod';
 import type { CallingMember } from '../auth/callers';
 import type { Context } from '../context';
 import type { Database } from '../db/tables';
-import { deriveCase } from '../warnings/deriveCase';
+import { keepForCoordinator } from '../handedOver/handedOverWrites';
+import { deriveChangedCases } from '../warnings/deriveCase';
 import { lockFacility } from './commits';
 import { isCaughtUp, readCursor, type Cursor } from './cursor';
 import { readIncomingWrites, type IncomingWrite } from './incomingWrite';
@@ -13,10 +14,11 @@ import { readChanges } from './readChanges';
 import { readEarlierResults, readTouchedCases } from './readForPush';
 import { storePush } from './storePush';
 import { toPage } from './toPage';
+import { findWriter, type Writer } from './writer';
 
 async function processWrites(
   transaction: Database,
-  writer: CallingMember,
+  writer: Writer,
   incoming: IncomingWrite[],
   now: number,
 ) {
@@ -38,31 +40,33 @@ async function processWrites(
     }
   }
 
-  const changedCaseIds = new Set(records.changedRows().map(({ record }) => caseIdOf(record)));
-  for (const caseId of changedCaseIds) {
-    deriveCase(records, caseId, now);
-  }
+  deriveChangedCases(records, now);
   return { results, log, changed: records.changedRows() };
 }
 
 /** One transaction: after an error nothing is stored, and the phone sends it all again. */
 export function push(
   context: Context,
-  writer: CallingMember,
+  sender: CallingMember,
   request: z.output<typeof pushRequestSchema>,
 ): Promise<PushReply> {
-  const { facilityId, isRemoved } = writer;
+  const { facilityId } = sender;
   const now = context.now();
   const incoming = readIncomingWrites(request.writes, Date.parse(request.sentAt), now);
 
   return context.db.transaction().execute(async (transaction) => {
     const before = await lockFacility(transaction, facilityId);
     let cursor: Cursor | undefined;
-    if (request.cursor && !isRemoved) {
+    if (request.cursor && !sender.removedAt) {
       cursor = await readCursor(transaction, facilityId, before, request.cursor);
     }
+    const writer = await findWriter(transaction, sender, request.authorId);
     const { results, log, changed } = await processWrites(transaction, writer, incoming, now);
     const after = await storePush(transaction, facilityId, before, changed, log);
+    if (writer.author.removedAt) {
+      await keepForCoordinator(transaction, writer, log);
+      return { results };
+    }
     if (!cursor) {
       return { results };
     }

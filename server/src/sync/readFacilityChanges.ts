@@ -6,14 +6,21 @@ async function changedMembers(db: Database, facilityId: string, since: number): 
   const users = await db
     .selectFrom('users')
     .select(['id', 'name', 'regNumber', 'role', 'removedAt', 'newTo'])
+    .select(({ selectFrom, fn }) =>
+      selectFrom('handedOver')
+        .select(fn.countAll<number>().as('count'))
+        .whereRef('authorId', '=', 'users.id')
+        .as('handedOver'),
+    )
     .where('facilityId', '=', facilityId)
     .where('seq', '>', since)
     .execute();
-  return users.map(({ regNumber, removedAt, newTo, ...user }) => ({
+  return users.map(({ regNumber, removedAt, newTo, handedOver, ...user }) => ({
     ...user,
     regNumber: regNumber ?? undefined,
     removed: removedAt !== null,
     newTo: newTo.length > 0 ? newTo : undefined,
+    handedOver: handedOver || undefined,
   }));
 }
 

@@ -7,7 +7,7 @@ import {
 import { requireMember, requireMemberEvenIfRemoved } from '../auth/callers';
 import { guardRoutes } from '../auth/guardRoutes';
 import type { Routes } from '../context';
-import { ApiError } from '../http/ApiError';
+import { pushAfterRemoval } from '../handedOver/pushAfterRemoval';
 import { pull } from './pull';
 import { push } from './push';
 import { updateLastSyncAt } from './updateLastSyncAt';
@@ -24,10 +24,10 @@ export const syncRoutes: Routes = async (server, context) => {
     { schema: { body: pushRequestSchema, response: { 200: pushReplySchema } } },
     async (request) => {
       const member = callerOf(request);
-      const reply = await push(context, member, request.body);
-      if (member.isRemoved) {
-        throw new ApiError('member_removed');
+      if (member.removedAt) {
+        return pushAfterRemoval(context, member, member.removedAt, request.body);
       }
+      const reply = await push(context, member, request.body);
       await updateLastSyncAt(context, member);
       return reply;
     },

@@ -1,5 +1,6 @@
 import {
   assessLabour,
+  caseIdOf,
   changedFields,
   episodesByTodaysRules,
   toIso,
@@ -84,5 +85,11 @@ export function deriveCase(records: PushRecords, caseId: string, now: number): v
     if (differs(stored ?? {}, warning)) {
       records.put('warning', { ...warning, version: (stored?.version ?? 0) + 1 });
     }
+  }
+}
+
+export function deriveChangedCases(records: PushRecords, now: number): void {
+  for (const caseId of new Set(records.changedRows().map(({ record }) => caseIdOf(record)))) {
+    deriveCase(records, caseId, now);
   }
 }

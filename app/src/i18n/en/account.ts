@@ -56,7 +56,7 @@ export const accountWords = {
     leaveMessage:
       'Its records will be erased from your phones, and reminders will stop. Your entries stay with the facility under your name.',
     leaveHint:
-      'This phone sends its entries first. If you use another phone too, sync that one before you leave. Afterwards, sign in again to join or create a facility.',
+      'This phone sends its entries first. What is unsent on another phone of yours goes to the coordinator for review. Afterwards, sign in again to join or create a facility.',
     leaveNow: 'Leave',
   },
   about: {

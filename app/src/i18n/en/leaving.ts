@@ -16,11 +16,10 @@ export const leavingWords = {
     left: 'You have left the facility, so its records were erased from this phone.',
   },
   handedOver: {
-    title: 'Entries from former members',
+    title: 'Handed-over entries',
     notice: (name: string, count: number) =>
-      `${name} is no longer a member. Entries from her phone that are not in the record: ${count}.`,
-    review: 'Review',
-    hint: 'These arrived after her membership ended. They are on no chart until you take them in.',
+      `Entries to review from former member ${name}: ${count}`,
+    hint: 'These came from a phone after its owner had left or been removed. They are on no chart until you take them in.',
     newCase: 'Not in the record yet',
     unknownCase: 'Unknown case',
     showAll: (count: number) => `Show all ${count}`,

@@ -58,7 +58,7 @@ export const accountWords: typeof english = {
     leaveMessage:
       'Datanya akan dihapus dari ponsel Anda dan pengingat berhenti. Catatan Anda tetap ada di fasilitas atas nama Anda.',
     leaveHint:
-      'Ponsel ini mengirim catatannya dahulu. Jika Anda juga memakai ponsel lain, sinkronkan ponsel itu lebih dulu. Setelah itu, masuk lagi untuk bergabung atau membuat fasilitas.',
+      'Ponsel ini mengirim catatannya dahulu. Catatan yang belum terkirim di ponsel Anda yang lain akan ditinjau bidan koordinator. Setelah itu, masuk lagi untuk bergabung atau membuat fasilitas.',
     leaveNow: 'Tinggalkan',
   },
   about: {

@@ -18,9 +18,7 @@ export const leavingWords: typeof english = {
   },
   handedOver: {
     title: 'Catatan mantan anggota',
-    notice: (name: string, count: number) =>
-      `${name} bukan anggota lagi. ${count} catatan dari ponselnya belum masuk rekam medis.`,
-    review: 'Tinjau',
+    notice: (name: string, count: number) => `Tinjau ${count} catatan dari mantan anggota ${name}`,
     hint: 'Catatan ini tiba setelah keanggotaannya berakhir, dan baru tampil di partograf setelah Anda terima.',
     newCase: 'Belum ada di rekam medis',
     unknownCase: 'Kasus tidak dikenal',

@@ -44,6 +44,11 @@ function AuditCard({ line, labour }: LabourProps & { line: AuditLine }) {
         <Text variant="small" color="textSecondary">
           {words.audit.by(nameOf(line.userId), format.dateTime(line.editedAt))}
         </Text>
+        {line.sentBy && (
+          <Text variant="small" color="textSecondary">
+            {words.handedOver.sentBy(nameOf(line.sentBy))}
+          </Text>
+        )}
         {line.putBackBy && (
           <Text variant="small" color="textSecondary">
             {words.audit.putBackBy(nameOf(line.putBackBy))}
@@ -56,13 +61,12 @@ function AuditCard({ line, labour }: LabourProps & { line: AuditLine }) {
 
 export function AuditScreen({ labour }: LabourProps) {
   const { words } = useLocale();
-  const { me } = useColleagues();
   const { data: log, error, refetch } = useAudit(labour.case.id);
   let lines: AuditLine[] | undefined;
   if (error) {
-    lines = offlineLines(labour, me.id);
+    lines = offlineLines(labour);
   } else if (log) {
-    lines = [...loggedLines(log), ...unsentLines(labour, me.id, ['pending'])];
+    lines = [...loggedLines(log), ...unsentLines(labour, ['pending'])];
   }
   const failure = errorCodeOf(error);
   const retry = { label: words.common.retry, onPress: refetch };

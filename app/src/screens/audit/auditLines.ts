@@ -12,7 +12,7 @@ import type { LocalLabour, SyncState } from '@db/localLabour';
 /** One write, from the server's log or from the phone. */
 export interface AuditLine extends Pick<
   AuditEntry,
-  'entity' | 'fields' | 'before' | 'userId' | 'editedAt' | 'reason' | 'putBackBy'
+  'entity' | 'fields' | 'before' | 'userId' | 'editedAt' | 'reason' | 'sentBy' | 'putBackBy'
 > {
   key: string;
   state: SyncState;
@@ -39,19 +39,15 @@ function currentFields(entity: Entity, record: SyncedRecord): Pick<AuditLine, 'f
   return { fields: editableFieldsOf(entity, record), before: record.updatedBy ? {} : undefined };
 }
 
-export function unsentLines(
-  { queuedWrites }: LocalLabour,
-  userId: string,
-  states: SyncState[],
-): AuditLine[] {
+export function unsentLines({ queuedWrites }: LocalLabour, states: SyncState[]): AuditLine[] {
   return states.flatMap((state) =>
     queuedWrites
       .filter((own) => own.state === state)
-      .map(({ write: { writeId, entity, editedAt }, copy, reason }) => ({
+      .map(({ write: { writeId, entity, editedAt }, copy, authorId, reason }) => ({
         key: writeId,
         entity,
         ...currentFields(entity, copy),
-        userId,
+        userId: authorId,
         editedAt,
         reason,
         state,
@@ -60,7 +56,7 @@ export function unsentLines(
 }
 
 /** With no server: each record as it now stands, deleted ones included, and her unsynced writes. */
-export function offlineLines(labour: LocalLabour, userId: string): AuditLine[] {
+export function offlineLines(labour: LocalLabour): AuditLine[] {
   const unsent = labour.queuedWrites.filter(({ state }) => state !== 'answered');
   const synced = recordsOf(labour)
     .filter(
@@ -76,7 +72,7 @@ export function offlineLines(labour: LocalLabour, userId: string): AuditLine[] {
       late: 'late' in record && record.late,
       state: 'synced',
     }));
-  return [...synced, ...unsentLines(labour, userId, ['pending', 'conflict', 'denied'])].sort(
+  return [...synced, ...unsentLines(labour, ['pending', 'conflict', 'denied'])].sort(
     (a, b) => Date.parse(a.editedAt) - Date.parse(b.editedAt),
   );
 }

@@ -1,0 +1,39 @@
+import { admit, observe } from '@lahira/server/test/writes';
+import { inEveryAppearance } from './everyAppearance';
+
+inEveryAppearance('leaving', async ({ clinic, open, shoot }) => {
+  const dewi = await clinic.newMidwife();
+  await clinic.sari.call(`DELETE /facility/members/${dewi.user.id}`);
+  const admission = admit({ patientName: 'Nurhayati Kusumaningrum' });
+  await dewi.push(
+    admission,
+    ...[140, 136, 144].map((valueNum) => observe(admission.id, { valueNum })),
+  );
+
+  const phone = await open(clinic.sari);
+  const { handedOver, settings, signOut } = phone.words;
+  await shoot(phone, 'notice');
+  await phone.tap(/Dewi/);
+  await shoot(phone, 'handed-over');
+  await phone.button(handedOver.take).scrollIntoViewIfNeeded();
+  await shoot(phone, 'handed-over-end');
+  await phone.tap(handedOver.take);
+  await phone.text(handedOver.empty).waitFor();
+  await shoot(phone, 'taken');
+
+  await phone.goBack();
+  await phone.tap(/^NK/);
+  await phone.setOffline(true);
+  await phone.record('pulse', '90');
+  await phone.goBack();
+  await phone.openTab(settings.title);
+  await phone.tap(settings.signOut);
+  await shoot(phone, 'sign-out-offline');
+  await phone.tap(settings.signOut);
+  await phone.text(signOut.leftovers).waitFor();
+  await shoot(phone, 'signed-out');
+  await phone.page.reload();
+  await phone.text(signOut.leftovers).waitFor();
+  await phone.setOffline(false);
+  await phone.text(signOut.leftovers).waitFor({ state: 'hidden' });
+});

@@ -1,0 +1,14 @@
+import { DAY } from '@lahira/domain';
+import { ApiError } from '../http/ApiError';
+
+const HAND_OVER_WITHIN = 30 * DAY;
+
+/** Whether her phone may still send in what it recorded before it knew. */
+export function mayHandOver(removedAt: Date, now: number): boolean {
+  return now - removedAt.getTime() < HAND_OVER_WITHIN;
+}
+
+/** Leaving has the same code, because it is the only one on which version 1 erases a phone. */
+export function memberRemovedError(hasLeft: boolean | null): ApiError {
+  return new ApiError('member_removed', { fields: hasLeft ? { hasLeft } : undefined });
+}

@@ -1,0 +1,38 @@
+import type { CallingMember } from '../auth/callers';
+import type { Database } from '../db/tables';
+import { allocateSeq } from '../sync/commits';
+import { coordinatorIds } from './members';
+
+/**
+ * She left a facility that seemed empty, while a phone of hers still held a case. Nobody is there
+ * to take it in, so she is a member again, unless she has joined another. Returns whether she is.
+ */
+export function undoLeavingIfAlone(
+  db: Database,
+  { id, facilityId }: CallingMember,
+): Promise<boolean> {
+  return db.transaction().execute(async (transaction) => {
+    const seq = await allocateSeq(transaction, facilityId);
+    if ((await coordinatorIds(transaction, facilityId)).length > 0) {
+      return false;
+    }
+    const { numUpdatedRows } = await transaction
+      .updateTable('users')
+      .set({ removedAt: null, hasLeft: false, seq })
+      .where('id', '=', id)
+      .where('hasLeft', '=', true)
+      .where('role', '=', 'coordinator')
+      .where(({ not, exists, selectFrom }) =>
+        not(
+          exists(
+            selectFrom('users as other')
+              .select('other.id')
+              .whereRef('other.authId', '=', 'users.authId')
+              .where('other.removedAt', 'is', null),
+          ),
+        ),
+      )
+      .executeTakeFirstOrThrow();
+    return numUpdatedRows > 0;
+  });
+}

@@ -1,0 +1,66 @@
+import { randomUUID } from 'node:crypto';
+import { upgradedWriteFields, type HandOverDecision, type HandOverResult } from '@lahira/domain';
+import type { CallingMember } from '../auth/callers';
+import type { Context } from '../context';
+import type { Database } from '../db/tables';
+import { ApiError } from '../http/ApiError';
+import { lockFacility } from '../sync/commits';
+import { processWrite } from '../sync/processWrite';
+import { readTouchedCases } from '../sync/readForPush';
+import { storePush } from '../sync/storePush';
+import { deriveChangedCases } from '../warnings/deriveCase';
+import { announceWaitingWrites, readWaitingWrites } from './handedOverWrites';
+
+type WaitingWrites = Awaited<ReturnType<typeof readWaitingWrites>>;
+
+/** Each is applied as a new write by its author, with the coordinator's rights. */
+async function applyWaitingWrites(
+  transaction: Database,
+  coordinator: CallingMember,
+  waiting: WaitingWrites,
+  now: number,
+) {
+  const batch = waiting.map(({ write }) => write);
+  const incoming = waiting.map(({ write: refused, authorId, sessionId, editedAt }) => {
+    const fields = { ...refused.fields, ...upgradedWriteFields(refused, batch) };
+    const write = { ...refused, writeId: randomUUID(), fields };
+    // Merging goes by what the phone that made the write had seen, so the session stays hers.
+    const writer = { ...coordinator, sessionId, author: { id: authorId, removedAt: null } };
+    return { sent: write, write, writeId: write.writeId, editedAt: editedAt.getTime(), writer };
+  });
+  const records = await readTouchedCases(transaction, coordinator.facilityId, incoming);
+  const log = incoming.map((each) => processWrite(each, records, each.writer, now));
+  deriveChangedCases(records, now);
+  return { log, changed: records.changedRows() };
+}
+
+export function decideOnWrites(
+  { db, now }: Context,
+  coordinator: CallingMember,
+  { decision, writeIds }: HandOverDecision,
+): Promise<HandOverResult> {
+  const { facilityId } = coordinator;
+  return db.transaction().execute(async (transaction) => {
+    const latest = await lockFacility(transaction, facilityId);
+    const waiting = await readWaitingWrites(transaction, facilityId, writeIds);
+    if (waiting.length === 0) {
+      throw new ApiError('not_found');
+    }
+
+    let refused = 0;
+    if (decision === 'take') {
+      const { log, changed } = await applyWaitingWrites(transaction, coordinator, waiting, now());
+      await storePush(transaction, facilityId, latest, changed, log);
+      refused = log.filter(({ result }) => result.status !== 'ok').length;
+    }
+
+    const positions = waiting.map(({ position }) => position);
+    await transaction.deleteFrom('handedOver').where('position', 'in', positions).execute();
+    await announceWaitingWrites(
+      transaction,
+      facilityId,
+      waiting.map(({ authorId }) => authorId),
+    );
+    return { refused };
+  });
+}

@@ -3,10 +3,19 @@ import { withoutDeleted, type Labour } from '../labour/labour';
 import type { Acknowledgement, AcknowledgementFields } from '../records/acknowledgement';
 import type { Note } from '../records/note';
 import type { StoredFinding } from '../records/storedFinding';
+import { LIMITS } from './limits';
 import { findingKey, toStoredFinding } from './storedEpisodes';
 import type { Episode, Warning } from './warning';
 
 type Acknowledged = Pick<AcknowledgementFields, 'ruleCode' | 'seen' | 'urgent'>;
+
+/** Version 1 warned of a rupture only at what is now its urgent limit, and did not call that urgent. */
+function wasUrgent({ ruleCode, seen, urgent }: Acknowledged): boolean {
+  const isPastUrgentLimit = (finding: StoredFinding) =>
+    finding.type === 'waiting' &&
+    Date.parse(finding.at) - Date.parse(finding.since) > LIMITS.rupture.urgentAbove;
+  return urgent || (ruleCode === 'rupture_prolonged' && seen.some(isPastUrgentLimit));
+}
 
 /** An acknowledgement given before a warning turned urgent does not count once it has. */
 function notYetAcknowledged(
@@ -14,7 +23,7 @@ function notYetAcknowledged(
   earlier: Acknowledged[],
 ): StoredFinding[] {
   const counted = earlier.filter(
-    (given) => given.ruleCode === ruleCode && (given.urgent || !urgent),
+    (given) => given.ruleCode === ruleCode && (wasUrgent(given) || !urgent),
   );
   const keys = new Set(counted.flatMap((given) => given.seen).map(findingKey));
   return seen.filter((finding) => !keys.has(findingKey(finding)));

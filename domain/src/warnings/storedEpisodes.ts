@@ -62,7 +62,9 @@ export function fromStoredFinding(stored: StoredFinding): Finding {
 
 /** Equal for two findings with the same stored fields. PostgreSQL reorders keys, so they are sorted. */
 export function findingKey(finding: StoredFinding): string {
-  return JSON.stringify(finding, Object.keys(finding).sort());
+  // A wait is known by its start. The time at which it opened a warning moves with the limit.
+  const fields = finding.type === 'waiting' ? { ...finding, at: undefined } : finding;
+  return JSON.stringify(fields, Object.keys(fields).sort());
 }
 
 export function toStoredEpisode(episode: Episode): StoredEpisode {

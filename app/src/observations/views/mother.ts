@@ -1,4 +1,4 @@
-import { DIPSTICK_CODES, series } from '@lahira/domain';
+import { DIPSTICK_CODES, LIMITS, series } from '@lahira/domain';
 import { joinParts } from '@utils/joinParts';
 import { codeInput, numberInput, tensFrom } from '../inputs';
 import type { ChartCell, ObservationViews } from '../ObservationView';
@@ -11,7 +11,11 @@ function dipstickCell(grade?: number): ChartCell | undefined {
   if (grade === undefined) {
     return undefined;
   }
-  return { text: describeDipstick(grade), priority: grade, canBeAbnormal: grade > 0 };
+  return {
+    text: describeDipstick(grade),
+    priority: grade,
+    canBeAbnormal: grade >= LIMITS.dipstick.plusesFrom,
+  };
 }
 
 export const motherViews = {

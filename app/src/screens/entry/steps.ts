@@ -6,6 +6,7 @@ import {
   MINUTE,
   OBSERVATION_TYPES,
   OBSERVATIONS,
+  POSTNATAL_TYPES,
   subjectsOf,
   twinNumberOf,
   type Assessment,
@@ -32,12 +33,18 @@ const NEARLY_DUE = 15 * MINUTE;
 function roundTypes({ stage, due }: Assessment, now: number): ObservationType[] {
   const askedFor = (when: 'always' | 'with dilation') =>
     OBSERVATION_TYPES.filter((type) => viewOf(type).round === when);
-  const always = isAfterBirth(stage) ? EVERY_CHECK_TYPES : askedFor('always');
   const nearlyDue = OBSERVATION_TYPES.filter((type) =>
     due.some((next) => next.type === type && next.at < now + NEARLY_DUE),
   );
+  if (stage === 'postnatal') {
+    const inCheckOrder = POSTNATAL_TYPES.filter((type) => nearlyDue.includes(type));
+    return nearlyDue.length > 0 ? [...new Set([...inCheckOrder, ...nearlyDue])] : POSTNATAL_TYPES;
+  }
+  if (isAfterBirth(stage)) {
+    return [...new Set<ObservationType>([...EVERY_CHECK_TYPES, ...nearlyDue, 'baby_check'])];
+  }
   const withDilation = nearlyDue.includes('dilation') ? askedFor('with dilation') : [];
-  return [...new Set([...always, ...nearlyDue, ...withDilation])];
+  return [...new Set([...askedFor('always'), ...nearlyDue, ...withDilation])];
 }
 
 function kindsOf(flow: Exclude<EntryFlow, Step>, assessment: Assessment, now: number): EntryKind[] {

@@ -12,7 +12,7 @@ it('shares a short text, signed with her name and registration number', async ()
 
   expect(services.shared).toEqual([
     expect.stringMatching(
-      /Siti Aminah.*High blood pressure: BP 170\/112 · 09:50 · Urgent.*Sari, STR-17, Puskesmas Melati$/s,
+      /Siti Aminah.*Severe hypertension: BP 170\/112 · 09:50 · Urgent.*Sari, STR-17, Puskesmas Melati$/s,
     ),
   ]);
 });

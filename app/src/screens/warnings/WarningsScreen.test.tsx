@@ -4,6 +4,7 @@ import {
   bloodLoss,
   bp,
   caseAdmitted,
+  closing,
   dilation,
   labourWith,
   placenta,

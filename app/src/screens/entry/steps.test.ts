@@ -1,0 +1,58 @@
+import {
+  assessed,
+  at,
+  birth,
+  caseAdmitted,
+  drug,
+  everythingAt,
+  labourWith,
+  placenta,
+} from '@lahira/domain/test/labours';
+import { stepsOf } from './steps';
+
+function roundAt(clock, ...entries) {
+  const labour = labourWith(...entries);
+  return stepsOf('round', labour, assessed(labour, clock), at(clock));
+}
+
+const kindsAt = (clock, ...entries) => roundAt(clock, ...entries).map(({ kind }) => kind);
+
+it('asks for blood pressure, urine, breathing and reflex an hour after magnesium', () => {
+  expect(kindsAt('11:00', ...everythingAt('10:00'), drug('10:00', 'MgSO4'))).toEqual([
+    'fhr',
+    'contraction',
+    'pulse',
+    'bp',
+    'urine',
+    'breathing',
+    'reflex',
+  ]);
+});
+
+it("ends a round after the birth with each twin's check", () => {
+  const twins = [
+    caseAdmitted('08:00', { fetusCount: 2 }),
+    birth('09:40'),
+    birth('09:50', { fetus: 2 }),
+  ];
+
+  expect(roundAt('10:05', ...twins).slice(-2)).toEqual([
+    { kind: 'baby_check', fetus: 1 },
+    { kind: 'baby_check', fetus: 2 },
+  ]);
+});
+
+it('asks nothing about a stillborn baby', () => {
+  expect(kindsAt('10:05', birth('09:50', { liveBirth: false }))).not.toContain('baby_check');
+});
+
+it('asks the lighter check once she is postnatal', () => {
+  expect(kindsAt('12:50', birth('09:50'), placenta('10:00'))).toEqual([
+    'bp',
+    'pulse',
+    'uterus',
+    'blood_loss',
+    'temp',
+    'baby_check',
+  ]);
+});

@@ -7,6 +7,7 @@ import { clockCorrections } from './migrations/005-clockCorrections';
 import { caseNotices } from './migrations/006-caseNotices';
 import { authors } from './migrations/007-authors';
 import { keptCopies } from './migrations/008-keptCopies';
+import { recordedDoses } from './migrations/009-recordedDoses';
 import { recheckUnknownRecords } from './records';
 
 /** Reads what it needs, and gives the statements to run. They run in one transaction. */
@@ -25,6 +26,7 @@ const MIGRATIONS: Migration[] = [
   caseNotices,
   authors,
   keptCopies,
+  recordedDoses,
 ];
 
 export async function migrate(db: Database): Promise<void> {

@@ -1,5 +1,6 @@
 import { caseIdOf, ENTITIES, ENTITY_NAMES, hasUnknownData } from '@lahira/domain';
 import type { Database, Statement } from '@services/database';
+import { doseKeyOf } from './recordedDoses';
 
 export interface PulledRecord {
   id: string;
@@ -28,7 +29,7 @@ export function storeRecord(
   pulledAt: string | null,
 ): Statement {
   return [
-    'INSERT OR REPLACE INTO records (caseId, entity, id, record, hasUnknownData, pulledAt) VALUES (?, ?, ?, ?, ?, ?)',
+    'INSERT OR REPLACE INTO records (caseId, entity, id, record, hasUnknownData, pulledAt, doseKey) VALUES (?, ?, ?, ?, ?, ?, ?)',
     [
       caseIdOf(record),
       entity,
@@ -36,6 +37,7 @@ export function storeRecord(
       JSON.stringify(record),
       hasUnknownData(entity, record) ? 1 : 0,
       pulledAt,
+      doseKeyOf(entity, record),
     ],
   ];
 }

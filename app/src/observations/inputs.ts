@@ -34,7 +34,6 @@ export interface TextInput {
   control: 'text';
   name: string;
   label: string;
-  isOptional?: boolean;
   multiline?: boolean;
 }
 

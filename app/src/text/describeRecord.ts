@@ -12,13 +12,17 @@ import type { Locale, Words } from '@i18n/locale';
 import { joinParts } from '@utils/joinParts';
 import { describeTimeAndCause } from './describeBirth';
 import { describeCode } from './describeCode';
+import { describeDrugName } from './describeDrug';
 import { describeNote } from './describeNote';
 import { describeReading } from './describeReading';
 
 function describeMedication(medication: MedicationFields, { words, format }: Locale): string {
   const { kind, name, dose, doseUnitsPerL, dropsPerMin } = medication;
   if (!isInfusion(medication)) {
-    return joinParts([kind === 'oxytocin' ? words.types.oxytocin : name, dose], ' ');
+    return joinParts(
+      [kind === 'oxytocin' ? words.types.oxytocin : describeDrugName(name, words), dose],
+      ' ',
+    );
   }
   const rate = joinParts(
     [

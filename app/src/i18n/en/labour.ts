@@ -54,7 +54,6 @@ export const labourWords = {
     perLitre: '1 litre (U/L)',
     stopOxytocin: 'Stop oxytocin',
     drugName: 'Drug or fluid',
-    dose: 'Dose and route',
     noteText: 'What was done or seen',
     lossSinceLast: 'mL since the last entry',
     fifths: 'Fifths palpable',

@@ -56,7 +56,6 @@ export const labourWords: typeof english = {
     perLitre: '1 liter (U/L)',
     stopOxytocin: 'Hentikan oksitosin',
     drugName: 'Nama obat atau cairan',
-    dose: 'Dosis dan cara pemberian',
     noteText: 'Tindakan atau temuan',
     lossSinceLast: 'mL sejak catatan terakhir',
     fifths: 'Perlimaan',

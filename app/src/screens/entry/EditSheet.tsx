@@ -4,9 +4,9 @@ import type { LocalLabour } from '@db/localLabour';
 import { useSave } from '@hooks/queries/useSave';
 import { useLocale } from '@hooks/useLocale';
 import type { InputValues } from '@observations/inputs';
-import { EntrySheet } from './EntrySheet';
 import { inputValuesOf } from './entryDraft';
-import { stepOfEntry, type EditableEntry } from './steps';
+import { EntrySheet } from './EntrySheet';
+import { stepOfEntry, type EditableEntry, type Step } from './steps';
 import { useRecordEntry } from './useRecordEntry';
 
 interface Props {
@@ -22,9 +22,8 @@ export function EditSheet({ labour, entry, close }: Props) {
   const record = useRecordEntry(labour, entry);
   const takenAt = entry.entity === 'observation' ? entry.record.takenAt : entry.record.givenAt;
   const [time, setTime] = useState<number | undefined>(Date.parse(takenAt));
-  const step = stepOfEntry(entry);
 
-  async function save(values: InputValues): Promise<void> {
+  async function save(step: Step, values: InputValues): Promise<void> {
     const recorded = await record(step, values, time);
     if (recorded) {
       close();
@@ -36,7 +35,7 @@ export function EditSheet({ labour, entry, close }: Props) {
   return (
     <EntrySheet
       labour={labour}
-      step={step}
+      step={stepOfEntry(entry)}
       correcting={inputValuesOf(entry, format)}
       progress={words.common.edit}
       time={time}

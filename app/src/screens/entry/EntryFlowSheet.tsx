@@ -30,7 +30,7 @@ export function EntryFlowSheet({ labour, flow, close }: Props) {
         progress={hasSeveralSteps ? `${index + 1}/${steps.length}` : undefined}
         time={time}
         onChooseTime={chooseTime}
-        onSave={(values) => save(step, values)}
+        onSave={save}
         onSkip={hasSeveralSteps || lastSave ? () => skip() : undefined}
         onClose={() => finish()}>
         {lastSave && <LastSave labour={labour} saved={lastSave} onUndo={undo} />}

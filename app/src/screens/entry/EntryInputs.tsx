@@ -1,6 +1,6 @@
 import { OBSERVATIONS, type OffScaleType } from '@lahira/domain';
-import { KeyPad } from '@components/ui/KeyPad';
 import { Input } from '@components/ui/Input';
+import { KeyPad } from '@components/ui/KeyPad';
 import { useLocale } from '@hooks/useLocale';
 import type { CodeInput, EntryInput, InputValues, TextInput } from '@observations/inputs';
 import { describeOffScale } from '@text/describeReading';
@@ -37,11 +37,10 @@ export function EntryInputs({ kind, inputs, values, onChange }: Props) {
     );
   };
 
-  const textBox = ({ name, label, isOptional, multiline }: TextInput) => (
+  const textBox = ({ name, label, multiline }: TextInput) => (
     <Input
       key={name}
       label={label}
-      isOptional={isOptional}
       multiline={multiline}
       value={values[name] ?? ''}
       onChangeText={(text) => onChange({ [name]: text })}

@@ -139,7 +139,7 @@ it('records another drug with its dose', async () => {
   const app = await atBedside();
   await tap('Add', 'Add Drug');
 
-  await type({ 'Drug or fluid': 'RL', 'Dose and route': '500 mL IV' });
+  await type({ 'Drug or fluid': 'RL', Dose: '500 mL IV' });
   await tap('Save RL 500 mL IV');
 
   expect((await app.stored()).medications).toMatchObject([

@@ -12,15 +12,15 @@ import { useLocale } from '@hooks/useLocale';
 import type { InputValues } from '@observations/inputs';
 import { describeCase } from '@text/describeCase';
 import { describeRecord } from '@text/describeRecord';
-import { describeValidationError } from '@text/describeValidationError';
 import { layout } from '@theme/layout';
 import { joinParts } from '@utils/joinParts';
-import { bagValuesOf, checkDraft, draftOf } from './entryDraft';
+import { DrugInputs } from './drugs/DrugInputs';
+import { WideOpenKey } from './drugs/WideOpenKey';
 import { EntryInputs } from './EntryInputs';
-import { inputsOf } from './inputs';
 import { LastValue } from './LastValue';
 import type { Step } from './steps';
 import { TimeButton } from './TimeButton';
+import { useEntryForm } from './useEntryForm';
 
 interface Props extends PropsWithChildren {
   labour: LocalLabour;
@@ -31,14 +31,15 @@ interface Props extends PropsWithChildren {
   /** Undefined means now. */
   time?: number;
   onChooseTime(time?: number): void;
-  onSave(values: InputValues): Promise<void>;
+  /** The step is the one that she ended on, which for oxytocin may not be the one given. */
+  onSave(step: Step, values: InputValues): Promise<void>;
   onSkip?(): void;
   onClose(): void;
 }
 
 export function EntrySheet({
   labour,
-  step,
+  step: firstStep,
   correcting,
   progress,
   time,
@@ -53,42 +54,29 @@ export function EntrySheet({
   const { infusions } = useAssessment(labour);
   const dialogs = useDialogs();
   const save = useAction(onSave);
-  const [changes, setChanges] = useState<InputValues>({});
+  const [step, setStep] = useState(firstStep);
   const [showsError, setShowsError] = useState(false);
+  const form = useEntryForm(labour, step, time, correcting);
+  const { values, result, change } = form;
 
-  const dripSoFar =
-    step.kind === 'oxytocin' ? infusions.filter(({ at }) => time === undefined || at <= time) : [];
-  // A measurement always starts empty, but the same bag hangs until she changes it.
-  const bag = dripSoFar.filter(({ unitsPerL }) => unitsPerL !== undefined).at(-1);
-  const values = { ...(correcting ?? bagValuesOf(bag ?? {}, locale.format)), ...changes };
-  const inputs = inputsOf(step.kind, words);
-  const checked = checkDraft(draftOf(step, values, 0), labour.case.id);
   const saveLabel =
-    checked.entry && step.kind !== 'note'
-      ? words.entry.save(describeRecord(checked.entry, locale))
+    result.entry && step.kind !== 'note'
+      ? words.entry.save(describeRecord(result.entry, locale))
       : words.common.save;
   const canStop = step.kind === 'oxytocin' && !correcting && isDripRunning(infusions);
-
-  function describeError(field: string, error: string): string {
-    const named =
-      error === 'systolic_not_above_diastolic'
-        ? undefined
-        : inputs.find(({ name }) => name === field);
-    const label = field === 'doseUnitsPerL' ? 'U/L' : named?.label;
-    return joinParts([label, describeValidationError(error, locale)], ': ');
-  }
+  const canOpenDrip = form.isInLabour && !correcting;
 
   const footer = (
     <>
-      {showsError && !checked.entry && (
-        <Notice message={describeError(checked.field, checked.error)} />
-      )}
+      {showsError && !result.entry && <Notice message={result.message} />}
       <View style={layout.columns}>
         {onSkip && <Button variant="neutral" label={words.entry.skip} onPress={onSkip} />}
         <Button
           grow
           label={saveLabel}
-          onPress={() => (checked.entry ? save.run(values) : setShowsError(true))}
+          onPress={() =>
+            result.entry ? save.run(result.step, result.values) : setShowsError(true)
+          }
         />
       </View>
     </>
@@ -102,7 +90,7 @@ export function EntrySheet({
       ])}
       subtitle={joinParts([progress, describeCase(labour.case, words)])}
       footer={footer}
-      onClose={() => dialogs.confirmDiscard(Object.values(changes).some(Boolean), onClose)}>
+      onClose={() => dialogs.confirmDiscard(form.hasChanges, onClose)}>
       {children}
       <View style={layout.row}>
         <View style={layout.fill}>{!correcting && <LastValue labour={labour} step={step} />}</View>
@@ -113,15 +101,19 @@ export function EntrySheet({
           variant="inverse"
           icon="stop"
           label={words.entry.stopOxytocin}
-          onPress={() => save.run({ dropsPerMin: '0' })}
+          onPress={() => save.run(step, { dropsPerMin: '0' })}
         />
       )}
-      <EntryInputs
-        kind={step.kind}
-        inputs={inputs}
-        values={values}
-        onChange={(more) => setChanges((before) => ({ ...before, ...more }))}
-      />
+      {step.kind === 'drug' ? (
+        <DrugInputs
+          values={values}
+          onChange={change}
+          onOpenDrip={canOpenDrip ? () => setStep({ kind: 'oxytocin' }) : undefined}
+        />
+      ) : (
+        <EntryInputs kind={step.kind} inputs={form.inputs} values={values} onChange={change} />
+      )}
+      {form.isDripAfterBirth && <WideOpenKey values={values} onChange={change} />}
     </Sheet>
   );
 }

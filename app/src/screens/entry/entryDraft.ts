@@ -1,4 +1,13 @@
-import { ENTITIES, parseNumber, toIso, type EntityRecord, type Infusion } from '@lahira/domain';
+import {
+  ENTITIES,
+  parseNumber,
+  routeIn,
+  toIso,
+  withRoute,
+  type EntityRecord,
+  type Infusion,
+} from '@lahira/domain';
+import type { z } from 'zod';
 import type { Draft } from '@db/saveDrafts';
 import type { Format } from '@i18n/createFormat';
 import type { InputValues } from '@observations/inputs';
@@ -9,6 +18,11 @@ export const OXYTOCIN = 'Oxytocin';
 
 function unitsPerLitre(units: number | undefined, bagMl = 1000): number | undefined {
   return units === undefined ? undefined : (units * 1000) / bagMl;
+}
+
+/** A route that she typed in the dose stands. Otherwise the one that she picked is added. */
+function doseOf({ dose = '', route }: InputValues): string | undefined {
+  return route && !routeIn(dose) ? withRoute(dose, route) : dose.trim() || undefined;
 }
 
 export function draftOf(
@@ -38,7 +52,7 @@ export function draftOf(
       };
     }
     case 'drug': {
-      const given = { name: text('name'), dose: text('dose'), givenAt: at };
+      const given = { name: text('name'), dose: doseOf(values), givenAt: at };
       const isStillOxytocin =
         before?.kind === 'oxytocin' && given.name === before.name && given.dose;
       return {
@@ -67,15 +81,22 @@ export function draftOf(
   }
 }
 
-type Checked = { entry: EntityRecord } | { entry?: undefined; field: string; error: string };
+/** The first thing that is wrong with her values. */
+export interface Refusal {
+  field: string;
+  error: string;
+}
 
-/** The entry that the draft would make, or the first thing wrong with it. */
+export function refusalOf({ issues: [issue] }: z.ZodError): Refusal {
+  return { field: issue?.path.join() ?? '', error: issue?.message ?? 'invalid' };
+}
+
+type Checked = { entry: EntityRecord } | ({ entry?: undefined } & Refusal);
+
+/** The entry that the draft would make, or why it makes none. */
 export function checkDraft({ entity, fields }: Draft, caseId: string): Checked {
   const { data, error } = ENTITIES[entity].schema.safeParse({ ...fields, caseId });
-  const [issue] = error?.issues ?? [];
-  return issue
-    ? { field: issue.path.join(), error: issue.message }
-    : { entry: { entity, record: data } as EntityRecord };
+  return error ? refusalOf(error) : { entry: { entity, record: data } as EntityRecord };
 }
 
 /** A drip's bag as she entered it: 5 units in 500 mL, not 10 U/L. */

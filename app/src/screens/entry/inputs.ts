@@ -31,7 +31,7 @@ export function inputsOf(kind: EntryKind, words: Words): EntryInput[] {
     case 'drug':
       return [
         { control: 'text', name: 'name', label: entry.drugName },
-        { control: 'text', name: 'dose', label: entry.dose, isOptional: true },
+        { control: 'text', name: 'dose', label: words.fields.dose },
       ];
     case 'note':
       return [{ control: 'text', name: 'text', label: entry.noteText, multiline: true }];

@@ -1,0 +1,61 @@
+import { birth, bloodLoss, bp, iso, sign } from '@lahira/domain/test/labours';
+import { screen } from '@testing-library/react-native';
+import { atBedside, tap } from '../../../test/renderApp';
+
+it('records a danger sign in one tap more', async () => {
+  const app = await atBedside();
+
+  await tap('Emergency', 'Cord prolapse');
+
+  expect((await app.stored()).observations).toMatchObject([
+    { type: 'sign', code: 'cord_prolapse', takenAt: iso('10:00') },
+  ]);
+});
+
+it('brings the signs back when she undoes a wrong one', async () => {
+  await atBedside();
+
+  await tap('Emergency', 'Fit', 'Undo');
+
+  expect(await screen.findByRole('button', { name: 'Unconscious' })).toBeVisible();
+});
+
+it('records an action as its code, in one tap', async () => {
+  const app = await atBedside();
+
+  await tap('Emergency', 'Help called');
+
+  expect((await app.stored()).notes).toMatchObject([{ action: 'help_called', deleted: false }]);
+});
+
+it('strikes an action out on Undo', async () => {
+  const app = await atBedside();
+
+  await tap('Emergency', 'Oxygen', 'Undo');
+
+  expect((await app.stored()).notes).toMatchObject([{ deleted: true }]);
+});
+
+it('shows the time since the emergency began', async () => {
+  await atBedside([sign('09:48', 'fit')]);
+
+  await tap('Emergency');
+
+  expect(screen.getByTestId('emergency-timer')).toHaveTextContent(/12 min.*since 09:48/);
+});
+
+it('shows a vital sign with when it is next due', async () => {
+  await atBedside([bp('09:55', 170, 110)]);
+
+  await tap('Emergency');
+
+  expect(screen.getByLabelText('BP · 09:55, 170/110 (!), in 10 min')).toBeVisible();
+});
+
+it('shows the blood total', async () => {
+  await atBedside([birth('09:30'), bloodLoss('09:40', 400), bloodLoss('09:55', 200)]);
+
+  await tap('Emergency');
+
+  expect(screen.getByLabelText(/^Blood in all · 09:55, 600 mL/)).toBeVisible();
+});

@@ -1,0 +1,73 @@
+import { birth, drug, oxytocin } from '@lahira/domain/test/labours';
+import { screen } from '@testing-library/react-native';
+import { atBedside, choose, tap, type } from '../../../../test/renderApp';
+
+it('chooses no dose for her, even where only one was ever recorded', async () => {
+  await atBedside([drug('08:30', 'miso (Cytotec)', '800 mcg rektal')]);
+
+  await tap('Add', 'Add Drug', 'Misoprostol');
+
+  expect(await screen.findByRole('radio', { name: '800 mcg rektal' })).not.toBeChecked();
+});
+
+it('adds the picked route to a typed dose', async () => {
+  const app = await atBedside();
+  await tap('Add', 'Add Drug', 'Tranexamic acid');
+
+  await choose('Route', 'IV');
+  await type({ Dose: '1 g' });
+  await tap('Save Tranexamic acid 1 g IV');
+
+  expect((await app.stored()).medications).toMatchObject([{ dose: '1 g IV' }]);
+});
+
+it('shows a drug that was picked in Indonesian in English', async () => {
+  await atBedside([drug('09:00', 'Asam traneksamat', '1 g IV')]);
+
+  await tap('Table');
+
+  expect(screen.getByText('Tranexamic acid 1 g IV')).toBeVisible();
+});
+
+it('leads from oxytocin on the list to the drip in labour', async () => {
+  const app = await atBedside();
+  await tap('Add', 'Add Drug', 'Oxytocin', 'Drip');
+
+  await choose('Drops a minute', '8');
+  await tap(/^Save Oxytocin/);
+
+  expect((await app.stored()).medications).toMatchObject([{ kind: 'oxytocin', dropsPerMin: 8 }]);
+});
+
+it('records 20 U in 500 mL after the birth, as a drug with its dose', async () => {
+  const app = await atBedside([birth('09:30')]);
+  await tap('Add', 'Add Oxytocin');
+
+  await choose('Units are in', '500 mL');
+  await choose('Units', '20');
+  await choose('Wide open', 'Wide open');
+  await tap(/^Save Oxytocin/);
+
+  expect((await app.stored()).medications).toMatchObject([
+    { kind: 'other', name: 'Oxytocin', dose: '20 U/500 mL drip, wide open' },
+  ]);
+});
+
+it('still refuses 20 U in 500 mL in labour', async () => {
+  await atBedside();
+  await tap('Add', 'Add Oxytocin');
+
+  await choose('Units are in', '500 mL');
+  await choose('Units', '20');
+  await tap('Save');
+
+  expect(screen.getByText('U/L: Enter a number from 0 to 20')).toBeVisible();
+});
+
+it('can stop the drip of the labour after the birth', async () => {
+  await atBedside([oxytocin('09:00', 8, 10), birth('09:30')]);
+
+  await tap('Add', 'Add Oxytocin', 'Stop oxytocin');
+
+  expect(screen.getByText('Saved Oxytocin stopped')).toBeVisible();
+});

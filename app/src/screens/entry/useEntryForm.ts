@@ -1,0 +1,74 @@
+import type { EntityRecord } from '@lahira/domain';
+import { useState } from 'react';
+import type { LocalLabour } from '@db/localLabour';
+import { useAssessment } from '@hooks/useAssessment';
+import { useLocale } from '@hooks/useLocale';
+import type { InputValues } from '@observations/inputs';
+import { describeValidationError } from '@text/describeValidationError';
+import { joinParts } from '@utils/joinParts';
+import { dripAfterBirthInputs, dripAsDrug } from './drugs/dripAfterBirth';
+import { bagValuesOf, checkDraft, draftOf, type Refusal } from './entryDraft';
+import { inputsOf } from './inputs';
+import type { Step } from './steps';
+
+/** What Save would store, or the message that says why it cannot. */
+type Result =
+  { entry: EntityRecord; step: Step; values: InputValues } | { entry?: undefined; message: string };
+
+/** The values in one entry sheet. An undefined `time` means now. */
+export function useEntryForm(
+  labour: LocalLabour,
+  step: Step,
+  time?: number,
+  correcting?: InputValues,
+) {
+  const locale = useLocale();
+  const { words, format } = locale;
+  const { infusions, milestones } = useAssessment(labour);
+  const [changes, setChanges] = useState<InputValues>({});
+
+  const isByThen = (at: number) => time === undefined || at <= time;
+  const isInLabour = milestones.lastBirthAt === undefined || !isByThen(milestones.lastBirthAt);
+  const isNewDrip = step.kind === 'oxytocin' && !correcting;
+  const isDripAfterBirth = isNewDrip && !isInLabour;
+  const inputs = isDripAfterBirth ? dripAfterBirthInputs(words) : inputsOf(step.kind, words);
+
+  // A measurement always starts empty, but in labour the same bag hangs until she changes it.
+  const bag = infusions
+    .filter(({ at, unitsPerL }) => isByThen(at) && unitsPerL !== undefined)
+    .at(-1);
+  const start = bag && isNewDrip && isInLabour ? bagValuesOf(bag, format) : correcting;
+  const values = { ...start, ...changes };
+
+  function refuse({ field, error }: Refusal): Result {
+    const named =
+      error === 'systolic_not_above_diastolic'
+        ? undefined
+        : inputs.find(({ name }) => name === field);
+    const label = field === 'doseUnitsPerL' ? 'U/L' : named?.label;
+    return { message: joinParts([label, describeValidationError(error, locale)], ': ') };
+  }
+
+  function checkAs(storedStep: Step, storedValues: InputValues): Result {
+    const checked = checkDraft(draftOf(storedStep, storedValues, 0), labour.case.id);
+    return checked.entry ? { ...checked, step: storedStep, values: storedValues } : refuse(checked);
+  }
+
+  function check(): Result {
+    if (!isDripAfterBirth) {
+      return checkAs(step, values);
+    }
+    const drip = dripAsDrug(values, locale);
+    return 'drug' in drip ? checkAs({ kind: 'drug' }, drip.drug) : refuse(drip);
+  }
+
+  return {
+    inputs,
+    values,
+    isInLabour,
+    isDripAfterBirth,
+    result: check(),
+    hasChanges: Object.values(changes).some(Boolean),
+    change: (more: InputValues) => setChanges((before) => ({ ...before, ...more })),
+  };
+}

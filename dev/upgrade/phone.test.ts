@@ -1,6 +1,7 @@
 import { assessLabour, recordsOf } from '@lahira/domain';
 import { at } from '@lahira/domain/test/labours';
 import { signIn } from '@lahira/server/test/callers';
+import { readRecordedDoses } from '@db/recordedDoses';
 import { hasUnknownRecords } from '@db/records';
 import { resolveConflict } from '@db/resolveConflict';
 import { createPreferenceStore } from '@store/createPreferenceStore';
@@ -41,6 +42,12 @@ describe.each([
 ])('an upgraded phone %s', (_, connect) => {
   beforeAll(() => start().then(connect));
   afterAll(stop);
+
+  it('can offer the doses that were typed before', async () => {
+    const doses = await readRecordedDoses(dewi.session().db);
+
+    expect(doses.map(({ dose }) => dose).sort()).toEqual(['0,2 mg IM', '10 U IM']);
+  });
 
   it('is still signed in', () => {
     expect(dewi.session().user.name).toBe('Dewi');

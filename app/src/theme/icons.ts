@@ -15,12 +15,12 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import Diameter from 'lucide-react-native/icons/diameter';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Droplets from 'lucide-react-native/icons/droplets';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
@@ -112,7 +112,7 @@ export const icons = {
   pulse: Activity,
   bp: Gauge,
   temp: Thermometer,
-  dilation: Diameter,
+  dilation: CircleDot,
   descent: ArrowDownToLine,
   liquor: Waves,
   moulding: Blend,

@@ -22,6 +22,8 @@ const TYPED_NAMES = {
   ],
   misoprostol: ['misoprostol', 'cytotec', 'gastrul'],
   tranexamic_acid: ['tranexamic', 'traneksamat', 'tranexamat', 'txa', 'kalnex'],
+  ringer_lactate: ['rl', 'ringerlaktat', 'ringerlactate', 'ringerslactate'],
+  saline: ['nacl', 'saline'],
   magnesium_sulfate: [
     'magnesium',
     'magnesiumsulfat',
@@ -49,8 +51,6 @@ const TYPED_NAMES = {
   lidocaine: ['lidocaine', 'lidocain', 'lidokain'],
   paracetamol: ['paracetamol', 'parasetamol', 'pct'],
   mefenamic_acid: ['mefenamic', 'mefenamat'],
-  ringer_lactate: ['rl', 'ringerlaktat', 'ringerlactate', 'ringerslactate'],
-  saline: ['nacl', 'saline'],
   dextrose: ['dextrose', 'dekstrosa', 'd5'],
   oxygen: ['oxygen', 'oksigen', 'o2'],
   vitamin_k1: ['vitamink', 'vitk', 'fitomenadion', 'phytomenadione'],

@@ -23,7 +23,12 @@ export function BarButton({ icon, label, variant = 'soft', ...props }: Props) {
   return (
     <Touchable
       aria-label={label}
-      style={[styles.button, canWrap && layout.shrink, { backgroundColor: colors[background] }]}
+      style={[
+        styles.button,
+        variant === 'primary' && styles.main,
+        canWrap && layout.shrink,
+        { backgroundColor: colors[background] },
+      ]}
       {...props}>
       <Icon name={icon} color={foreground} size={20} />
       <Text variant="caption" color={foreground} align="center">
@@ -35,4 +40,5 @@ export function BarButton({ icon, label, variant = 'soft', ...props }: Props) {
 
 const styles = StyleSheet.create({
   button: { flexGrow: 1, alignItems: 'center', padding: space.xs, borderRadius: radius.control },
+  main: { flexGrow: 3 },
 });

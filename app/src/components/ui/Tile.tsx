@@ -10,15 +10,17 @@ interface Props extends PropsWithChildren {
   label: string;
   /** Without one, the tile has no background. */
   variant?: Variant;
+  /** Takes half of a row in place of a third. */
+  isWide?: boolean;
   onPress(): void;
 }
 
 /** A button in a `TileGrid`. */
-export function Tile({ label, variant, onPress, children }: Props) {
+export function Tile({ label, variant, isWide, onPress, children }: Props) {
   const { colors } = useTheme();
   const backgroundColor = variant ? colors[VARIANTS[variant].background] : undefined;
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.tile}>
+    <Touchable aria-label={label} onPress={onPress} style={[styles.tile, isWide && styles.wide]}>
       <View style={[styles.face, { backgroundColor }]}>{children}</View>
     </Touchable>
   );
@@ -41,6 +43,7 @@ export function TileGrid({ title, children }: PropsWithChildren<{ title?: string
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -10 },
   tile: { width: '33.3%', padding: 2 },
+  wide: { width: '50%' },
   face: {
     flexGrow: 1,
     alignItems: 'center',

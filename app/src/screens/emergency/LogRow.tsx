@@ -1,5 +1,5 @@
 import type { Entry } from '@lahira/domain';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from '@components/ui/Text';
 import { Touchable } from '@components/ui/Touchable';
 import { useColleagues } from '@hooks/queries/useColleagues';
@@ -7,6 +7,7 @@ import { useLocale } from '@hooks/useLocale';
 import { flagged } from '@text/describeReading';
 import { describeRecord } from '@text/describeRecord';
 import { layout } from '@theme/layout';
+import { space } from '@theme/metrics';
 
 interface Props {
   entry: Entry;
@@ -18,7 +19,7 @@ export function LogRow({ entry, isAbnormal, onPress }: Props) {
   const locale = useLocale();
   const { nameOf } = useColleagues();
   return (
-    <Touchable testID="log-row" onPress={onPress} style={layout.row}>
+    <Touchable testID="log-row" onPress={onPress} style={[layout.row, styles.row]}>
       <Text variant="value">{locale.format.clock(entry.at)}</Text>
       <View style={layout.fill}>
         <Text variant="label" color={isAbnormal ? 'danger' : 'text'}>
@@ -31,3 +32,5 @@ export function LogRow({ entry, isAbnormal, onPress }: Props) {
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({ row: { paddingVertical: space.xs } });

@@ -1,4 +1,11 @@
-import { entriesOf, latestReading, type Assessment } from '@lahira/domain';
+import {
+  drugOf,
+  entriesOf,
+  isInfusion,
+  latestReading,
+  type Assessment,
+  type Entry,
+} from '@lahira/domain';
 import { Text } from '@components/ui/Text';
 import type { LocalLabour } from '@db/localLabour';
 import { useAssessment } from '@hooks/useAssessment';
@@ -8,8 +15,19 @@ import type { Locale } from '@i18n/locale';
 import { describeValue } from '@text/describeReading';
 import { describeRecord } from '@text/describeRecord';
 import { describeAge } from '@text/describeTime';
-import { isObservationKind } from './inputs';
-import { stepOfEntry, type Step } from './steps';
+import { isObservationKind, type EntryKind } from './inputs';
+import type { Step } from './steps';
+
+/** Oxytocin is a drip or a dose, and a dose is a drug too. */
+function isOfKind({ entity, record }: Entry, kind: EntryKind): boolean {
+  if (entity !== 'medication') {
+    return entity === kind;
+  }
+  if (kind === 'oxytocin') {
+    return drugOf(record) === 'oxytocin';
+  }
+  return kind === 'drug' && !isInfusion(record);
+}
 
 function lastOf(
   { kind, fetus }: Step,
@@ -19,10 +37,7 @@ function lastOf(
 ) {
   if (!isObservationKind(kind)) {
     const last = entriesOf(labour)
-      .filter(
-        (entry) =>
-          kind === (entry.entity === 'medication' ? stepOfEntry(entry).kind : entry.entity),
-      )
+      .filter((entry) => isOfKind(entry, kind))
       .at(-1);
     return last ? { at: last.at, text: describeRecord(last, locale) } : undefined;
   }

@@ -12,6 +12,6 @@ export function WideOpenKey({ values, onChange }: Props) {
   const label = useLocale().words.drugSheet.wideOpen;
   const onPress = () => onChange({ rate: 'wide open', dropsPerMin: '' });
   return (
-    <KeyPad label={label} columns={1} keys={[{ label, isChosen: isWideOpen(values), onPress }]} />
+    <KeyPad label={label} columns={3} keys={[{ label, isChosen: isWideOpen(values), onPress }]} />
   );
 }

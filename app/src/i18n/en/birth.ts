@@ -9,7 +9,7 @@ export const birthWords = {
     delivered: 'Delivered',
     placenta: 'Placenta',
     totalLoss: 'Blood loss in all',
-    add: '+ mL',
+    add: 'Enter',
     checks: 'Checks after the birth',
     condition: 'Condition at birth',
     unlikelyWeightTitle: 'Is the weight right?',

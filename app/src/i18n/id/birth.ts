@@ -11,7 +11,7 @@ export const birthWords: typeof english = {
     delivered: 'Sudah lahir',
     placenta: 'Plasenta',
     totalLoss: 'Total perdarahan',
-    add: '+ mL',
+    add: 'Tambah',
     checks: 'Pemantauan kala IV',
     condition: 'Keadaan saat lahir',
     unlikelyWeightTitle: 'Berat badan sudah benar?',

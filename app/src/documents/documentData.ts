@@ -10,7 +10,7 @@ export interface DocumentData {
   facility: Pick<Facility, 'name' | 'address' | 'phone'>;
   /** Who is writing it. */
   midwife: Signatory;
-  /** Who recorded the birth, or else the midwife. */
+  /** Who signs the partograph: the member who attended the birth, or else the midwife. */
   attendant: Signatory;
   nameOf(userId: string): string;
   locale: Locale;

@@ -2,10 +2,10 @@ import type { User } from '../contract/facility';
 import { earliest } from '../earliest';
 import type { ObservationType } from '../observations/observationTypes';
 import type { Acknowledgement } from '../records/acknowledgement';
-import type { Birth } from '../records/birth';
-import type { Case } from '../records/case';
+import type { BabyCareField, Birth } from '../records/birth';
+import { twinNumberOf, type Case } from '../records/case';
 import type { DeliveryNotes } from '../records/deliveryNotes';
-import { drugNamed } from '../records/drugNames';
+import { drugNamed, drugOf, type Drug } from '../records/drugNames';
 import { isDripDose } from '../records/drugRoutes';
 import { isOxytocinInjection, type Medication } from '../records/medication';
 import type { Note } from '../records/note';
@@ -68,6 +68,28 @@ export function injectionsOf(
     .filter((medication) => isOxytocinInjection(medication) || isTypedAsDrug(medication))
     .filter(({ dose }) => !isDripDose(dose))
     .sort((a, b) => Date.parse(a.givenAt) - Date.parse(b.givenAt));
+}
+
+const DRUG_OF_CARE: Partial<Record<BabyCareField, Drug>> = {
+  vitaminKAt: 'vitamin_k1',
+  eyeOintmentAt: 'eye_ointment',
+  hepatitisBAt: 'hb0',
+};
+
+/** When the baby had this care. A drug's entry names no baby, so it counts only for a single one. */
+export function careTimeOf(
+  care: BabyCareField,
+  birth: Pick<Birth, BabyCareField | 'fetus' | 'birthAt'>,
+  labour: Labour,
+): string | undefined {
+  const drug = DRUG_OF_CARE[care];
+  if (birth[care] !== undefined || !drug || twinNumberOf(labour.case, birth.fetus) !== undefined) {
+    return birth[care];
+  }
+  return withoutDeleted(labour.medications)
+    .filter((given) => drugOf(given) === drug && minuteOf(given.givenAt) >= minuteOf(birth.birthAt))
+    .map(({ givenAt }) => givenAt)
+    .sort()[0];
 }
 
 /** The highest baby's number among the births and readings, and at least 1. */

@@ -21,7 +21,7 @@ export interface Milestones {
   /** Set once every baby is born. */
   lastBirthAt?: number;
   placentaAt?: number;
-  /** The placenta's time or, if she only said whether it is complete, when the notes were saved. */
+  /** The placenta's time. Without one: her arrival if it was out by then, or when the notes said so. */
   placentaOutBy?: number;
   /** When her care ended. It stays set while the record is reopened only to be corrected. */
   closedAt?: number;
@@ -48,13 +48,21 @@ export function unbornFetuses(labour: Labour): number[] {
   return born.length >= expected.length ? [] : expected.filter((fetus) => !born.includes(fetus));
 }
 
-function placentaOutBy({ deliveryNotes }: Labour): number | undefined {
+function placentaOutBy({ deliveryNotes, case: { admittedAt } }: Labour): number | undefined {
   if (deliveryNotes?.placentaAt !== undefined) {
     return minuteOf(deliveryNotes.placentaAt);
+  }
+  if (deliveryNotes?.placentaBeforeArrival) {
+    return minuteOf(admittedAt);
   }
   return deliveryNotes?.placentaComplete === undefined
     ? undefined
     : minuteOf(deliveryNotes.updatedAt);
+}
+
+/** A rupture at an unknown time counts from her admission, when it was found. */
+function rupturedBy({ membranes, ruptureAt, admittedAt }: Labour['case']): number | undefined {
+  return optionalMinute(ruptureAt ?? (membranes === 'ruptured' ? admittedAt : undefined));
 }
 
 export function milestonesOf(labour: Labour, readings: Reading[]): Milestones {
@@ -67,7 +75,7 @@ export function milestonesOf(labour: Labour, readings: Reading[]): Milestones {
 
   return {
     admittedAt: minuteOf(labour.case.admittedAt),
-    rupturedAt: earliest([optionalMinute(labour.case.ruptureAt) ?? firstFluid?.at, birthTimes[0]]),
+    rupturedAt: earliest([rupturedBy(labour.case) ?? firstFluid?.at, birthTimes[0]]),
     latentAt: firstDilation && firstDilation.cm < ACTIVE_PHASE_CM ? firstDilation.at : undefined,
     activeAt: dilations.find(({ cm }) => cm >= ACTIVE_PHASE_CM)?.at,
     fullyDilatedAt: fullyDilatedSince(dilations),

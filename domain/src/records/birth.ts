@@ -60,6 +60,10 @@ export const birthFieldsSchema = z.object({
 export type BirthFields = z.output<typeof birthFieldsSchema>;
 export type Birth = BirthFields & EntryMetadata;
 
+export function isBirthMode(mode: unknown): boolean {
+  return BIRTH_MODES.some((birthMode) => birthMode === mode);
+}
+
 export function isBornBeforeArrival(
   { birthAt }: Pick<BirthFields, 'birthAt'>,
   { admittedAt }: { admittedAt: string },

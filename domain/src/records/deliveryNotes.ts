@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { BabyCareField } from './birth';
 import { idSchema, instantSchema, manyOf, oneOf, text } from './fields';
 import type { EntryMetadata } from './metadata';
 
@@ -60,6 +61,7 @@ export const deliveryNotesFieldsSchema = z.object({
   stage3Management: line,
   stage3Result: line,
 
+  // Version 1 asked these two here. Each birth now holds them: see `VERSION_1_NEWBORN_FIELDS`.
   newbornCare: manyOf(NEWBORN_CARE).optional(),
   breastfedWithinHour: yesOrNo,
   birthDefect: line,
@@ -74,3 +76,20 @@ export const deliveryNotesFieldsSchema = z.object({
 
 export type DeliveryNotesFields = z.output<typeof deliveryNotesFieldsSchema>;
 export type DeliveryNotes = DeliveryNotesFields & EntryMetadata;
+
+/** No form asks them any more, but those that are stored still show and print. */
+export const VERSION_1_NEWBORN_FIELDS = ['newbornCare', 'breastfedWithinHour'] as const;
+
+const VERSION_1_TICKS = {
+  vitaminKAt: 'vitamin_k',
+  eyeOintmentAt: 'eye_ointment',
+  hepatitisBAt: 'hepatitis_b',
+} as const;
+
+/** Version 1 recorded newborn care as one tick for the case, with no time. */
+export function wasTickedInNotes(care: BabyCareField, notes?: DeliveryNotesFields): boolean {
+  if (care === 'imdAt') {
+    return notes?.breastfedWithinHour === true;
+  }
+  return notes?.newbornCare?.includes(VERSION_1_TICKS[care]) ?? false;
+}

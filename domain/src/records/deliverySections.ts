@@ -1,4 +1,8 @@
-import { deliveryNotesFieldsSchema, type DeliveryNotesFields } from './deliveryNotes';
+import {
+  deliveryNotesFieldsSchema,
+  VERSION_1_NEWBORN_FIELDS,
+  type DeliveryNotesFields,
+} from './deliveryNotes';
 import { fieldTypeOf, type FieldType } from './fieldTypes';
 
 export type DeliveryField = Exclude<keyof DeliveryNotesFields, 'caseId'>;
@@ -41,19 +45,25 @@ export const DELIVERY_SECTIONS = [
   },
   {
     section: 'newborn',
-    fields: [
-      'newbornCare',
-      'breastfedWithinHour',
-      'birthDefect',
-      'newbornProblem',
-      'newbornManagement',
-      'newbornResult',
-    ],
+    fields: ['birthDefect', 'newbornProblem', 'newbornManagement', 'newbornResult'],
   },
   { section: 'stage4', fields: ['stage4Problem', 'stage4Management', 'stage4Result'] },
 ] as const satisfies { section: string; fields: DeliveryField[] }[];
 
 export type DeliverySection = (typeof DELIVERY_SECTIONS)[number]['section'];
+
+/** Answers that belong to a section, though its form does not ask them. */
+const UNASKED_FIELDS: Partial<Record<DeliverySection, readonly DeliveryField[]>> = {
+  stage3: ['placentaBeforeArrival'],
+  newborn: VERSION_1_NEWBORN_FIELDS,
+};
+
+export function unaskedAnswersIn(
+  section: DeliverySection,
+  notes?: DeliveryNotesFields,
+): DeliveryField[] {
+  return (UNASKED_FIELDS[section] ?? []).filter((name) => notes?.[name] !== undefined);
+}
 
 export function deliveryFieldType(field: DeliveryField): FieldType {
   return fieldTypeOf(deliveryNotesFieldsSchema.shape[field]);

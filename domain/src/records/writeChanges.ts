@@ -1,11 +1,22 @@
 import { z } from 'zod';
 import type { Write } from '../contract/sync';
 import { minuteOf } from '../time';
+import { BABY_CARE_FIELDS } from './birth';
 import { changedFields, isSameValue, type Fields } from './changes';
 import { ENTITIES, type Entity } from './entities';
 import { fieldTypeOf } from './fieldTypes';
 
-export const APGAR_FIELDS = ['apgar1', 'apgar5'];
+export const APGAR_FIELDS = ['apgar1', 'apgar5', 'apgar10'] as const;
+
+/** Whoever fills in one of these, with an Apgar score above 0, has said that the baby lived. */
+export const SIGNS_OF_LIFE = [
+  ...APGAR_FIELDS,
+  ...BABY_CARE_FIELDS,
+  'referredAt',
+  'referralCause',
+  'diedAt',
+  'deathCause',
+];
 
 /** They tell which record it is or how it began, so only the write that creates it sets them. */
 const SET_AT_CREATION: Partial<Record<Entity, string[]>> = {
@@ -34,8 +45,7 @@ export function givenFields(entity: Entity, record: object): Fields {
       given[name] = values[name];
     }
   }
-  // Whoever gave an Apgar score above 0 has said that the baby lived.
-  if (entity === 'birth' && APGAR_FIELDS.some((name) => given[name])) {
+  if (entity === 'birth' && SIGNS_OF_LIFE.some((name) => given[name])) {
     given.liveBirth ??= true;
   }
   return given;

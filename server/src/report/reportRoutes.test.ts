@@ -106,6 +106,51 @@ it('puts a baby in the register of the month of its birth', async () => {
   });
 });
 
+it('counts a woman who went home not in labour under that outcome alone', async () => {
+  const { caseList } = await reportAfter([close(caseId, { mode: 'not_in_labour' })]);
+
+  expect(caseList[0].countedIn).toEqual(['cases', 'not_in_labour']);
+});
+
+it('counts a woman who died undelivered as a maternal death', async () => {
+  expect(await reportAfter([close(caseId, { mode: 'died_undelivered' })])).toMatchObject({
+    maternalDeaths: 1,
+    outcomes: { died_undelivered: 1 },
+  });
+});
+
+it('counts a baby who was referred and died as a live birth, not a stillbirth', async () => {
+  const later = '2026-02-01T13:00:00+07:00';
+
+  expect(await reportAfter([birth({ referredAt: later, diedAt: later })])).toMatchObject({
+    liveBirths: 1,
+    stillbirths: 0,
+    newbornReferrals: 1,
+    newbornDeaths: 1,
+    referrals: 0,
+  });
+});
+
+it('names no member in the register for a birth that a traditional attendant attended', async () => {
+  const { register } = await reportAfter([birth({ attendedBy: 'traditional_attendant' })]);
+
+  expect([register[0].attendedBy, register[0].attendant]).toEqual([
+    'traditional_attendant',
+    undefined,
+  ]);
+});
+
+it('lists the baby of a woman whose name and age are not known', async () => {
+  const { register } = await reportAfter([
+    edit(newCase, { patientName: null, age: null }),
+    birth(),
+  ]);
+
+  expect(register.map(({ patientName, age }) => [patientName, age])).toEqual([
+    [undefined, undefined],
+  ]);
+});
+
 it('gives the last six months, across a new year', async () => {
   const { trend } = await reportAfter([], '2026-03');
 

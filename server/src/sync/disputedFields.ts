@@ -1,9 +1,9 @@
 import {
-  APGAR_FIELDS,
   applyChanges,
   ENTITIES,
   givenFields,
   isSameValue,
+  SIGNS_OF_LIFE,
   type Entity,
   type Fields,
 } from '@lahira/domain';
@@ -25,7 +25,7 @@ export function clashingFields(
 
   const names = Object.keys(changes).filter(clashes);
   // These go together, or the merge would make a stillbirth with an Apgar score.
-  const signsOfLife = ['liveBirth', ...APGAR_FIELDS];
+  const signsOfLife = ['liveBirth', ...SIGNS_OF_LIFE];
   if (
     signsOfLife.some((name) => name in changes) &&
     'liveBirth' in herValues &&

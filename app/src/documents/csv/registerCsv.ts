@@ -1,6 +1,7 @@
 import { localClock, type RegisterRow, type Report } from '@lahira/domain';
-import { describeFieldValue } from '@text/describeField';
 import type { Locale } from '@i18n/locale';
+import { describeAttendant, describeTimeAndCause } from '@text/describeBirth';
+import { describeFieldValue } from '@text/describeField';
 import { toCsv, type CsvCell } from './toCsv';
 
 /** Excel would drop the zeros of 001234 and make a date of 12-03-24. */
@@ -11,7 +12,7 @@ function asText(recordNumber = ''): string {
 /** One row for each baby born in the month. */
 export function registerCsv({ register }: Report, locale: Locale): string {
   const { words, format } = locale;
-  const { fields } = words;
+  const { fields, baby } = words;
   const inWords = (value: unknown) => describeFieldValue(value, locale);
   const columns: [string, (row: RegisterRow) => CsvCell][] = [
     [words.form.date, (row) => format.date(row.birthAt)],
@@ -35,7 +36,19 @@ export function registerCsv({ register }: Report, locale: Locale): string {
     [`${words.types.blood_loss} (mL)`, (row) => row.bloodLossMl],
     [fields.motherCondition, (row) => inWords(row.motherCondition)],
     [words.codes.referred, (row) => inWords(row.referred)],
-    [words.form.attendant, (row) => row.attendant],
+    [words.form.attendant, (row) => row.attendant ?? describeAttendant(row, () => '', words)],
+    [fields.place, (row) => inWords(row.place)],
+    [`${fields.headCm} (cm)`, (row) => row.headCm],
+    [fields.apgar10, (row) => row.apgar10],
+    [
+      baby.referred(baby.single),
+      (row) => describeTimeAndCause(row.referredAt, row.referralCause, locale),
+    ],
+    [baby.died(baby.single), (row) => describeTimeAndCause(row.diedAt, row.deathCause, locale)],
+    [
+      baby.died(baby.mother),
+      (row) => describeTimeAndCause(row.motherDiedAt, row.motherDeathCause, locale),
+    ],
   ];
   return toCsv(
     [

@@ -9,15 +9,17 @@ import {
   outcomeOfCare,
   REQUIRED_CHECKS,
   series,
-  twinNumberOf,
+  unaskedAnswersIn,
   type DeliveryField,
   type DeliverySection,
 } from '@lahira/domain';
 import type { Locale } from '@i18n/locale';
+import { describeTimeAndCause } from '@text/describeBirth';
 import { describeChecks } from '@text/describeChecks';
 import { describeField, describeFieldValue, labelOfField } from '@text/describeField';
-import { describeBaby, nameOfBirth } from '@text/describeRecord';
 import { joinParts } from '@utils/joinParts';
+import { babyFacts } from '../babyFacts';
+import { describeAttendants } from '../describeAttendants';
 import type { DocumentData } from '../documentData';
 import { factsHtml, tableHtml, type Fact } from '../html/blocks';
 
@@ -41,12 +43,8 @@ function answerTo(field: DeliveryField, { labour, locale }: DocumentData): Fact 
 }
 
 /** What the form asks and the record already knows, so that she never enters it twice. */
-function knownFacts({
-  labour,
-  assessment,
-  attendant,
-  locale,
-}: DocumentData): Record<DeliverySection, Fact[]> {
+function knownFacts(documentData: DocumentData): Record<DeliverySection, Fact[]> {
+  const { labour, assessment, locale } = documentData;
   const { words, format } = locale;
   const { form, fields } = words;
   const {
@@ -64,15 +62,12 @@ function knownFacts({
     const delay = between(lastBirthAt, minuteOf(givenAt));
     return joinParts([dose, format.clock(givenAt), delay && form.afterBirth(delay)]);
   });
-  const babies = babiesOf(labour).map((birth) => ({
-    label: nameOfBirth(twinNumberOf(labour.case, birth.fetus), words),
-    value: joinParts([format.dateTime(birth.birthAt), describeBaby(birth, locale)]),
-  }));
+  const babies = babiesOf(labour).flatMap((birth) => babyFacts(birth, documentData));
 
   return {
     general: [
       { label: form.date, value: lastBirthAt === undefined ? '' : format.date(lastBirthAt) },
-      { label: form.attendant, value: attendant.name },
+      { label: form.attendant, value: describeAttendants(documentData) },
       {
         label: words.entities.referral,
         value: joinParts([
@@ -102,9 +97,13 @@ function knownFacts({
     ],
     newborn: babies.length > 0 ? babies : [{ label: words.birth.babyBorn, value: '' }],
     stage4: [
+      { label: words.closeCase.outcome, value: describeFieldValue(outcome?.mode, locale) },
       {
         label: fields.motherCondition,
-        value: describeFieldValue(outcome?.motherCondition, locale),
+        value: joinParts([
+          describeFieldValue(outcome?.motherCondition, locale),
+          describeTimeAndCause(outcome?.diedAt, outcome?.deathCause, locale),
+        ]),
       },
     ],
   };
@@ -125,7 +124,12 @@ export function backSheetHtml(documentData: DocumentData): string {
   const sections = DELIVERY_SECTIONS.map(({ section, fields }) =>
     factsHtml({
       title: documentData.locale.words.deliveryNotes[section],
-      facts: [...known[section], ...fields.map((field) => answerTo(field, documentData))],
+      facts: [
+        ...known[section],
+        ...[...unaskedAnswersIn(section, documentData.labour.deliveryNotes), ...fields].map(
+          (field) => answerTo(field, documentData),
+        ),
+      ],
     }),
   );
   return sections.join('') + checksHtml(documentData);

@@ -1,7 +1,10 @@
 import {
   afterBirthChecksOf,
+  attendedByOf,
+  babiesOf,
   entriesOf,
   groupBy,
+  isMemberId,
   isOxytocinInjection,
   ZONES,
   type Entry,
@@ -34,7 +37,7 @@ function headingHtml(documentData: DocumentData): string {
   const rows = [
     [
       cell(fields.patientName, caseRecord.patientName),
-      cell(words.referral.pregnancy, describePregnancy(caseRecord, words)),
+      cell(words.referral.pregnancy, describePregnancy(caseRecord, words) || undefined),
       cell(fields.mrn, caseRecord.mrn),
     ],
     [
@@ -96,6 +99,11 @@ export function partographHtml(documentData: DocumentData, paper: PaperSize): st
   const remainder = remainderHtml(sheets, documentData) + reopeningsHtml(documentData);
   const caseLabel = joinParts([labour.case.patientName, labour.case.mrn, facility.name]);
 
+  const hasAttended = babiesOf(labour).every((birth) => {
+    const attendedBy = attendedByOf(birth, labour.case);
+    return attendedBy !== undefined && isMemberId(attendedBy);
+  });
+  const signsAs = hasAttended ? form.attendant : locale.words.codes.midwife;
   const toFillByHand = factsHtml({
     title: '',
     facts: [form.lastMeal, form.lastDrink].map((label) => ({ label, value: '' })),
@@ -114,7 +122,7 @@ export function partographHtml(documentData: DocumentData, paper: PaperSize): st
       headingHtml(documentData) +
       chartSvg(panels, axis) +
       toFillByHand +
-      signatureHtml(form.attendant, attendant)
+      signatureHtml(signsAs, attendant)
     );
   });
   const back = titleHtml(form.backTitle, caseLabel) + backSheetHtml(documentData);

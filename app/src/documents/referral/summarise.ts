@@ -5,12 +5,15 @@ import {
   isUnresolved,
   latestReading,
   OBSERVATION_TYPES,
+  outcomeOfCare,
   twinNumberOf,
   type Entry,
   type Warning,
 } from '@lahira/domain';
+import { describeMotherDeath } from '@text/describeBirth';
 import { describePregnancy, describeRisks, nameOfPatient } from '@text/describeCase';
 import { describeCode } from '@text/describeCode';
+import { describeFieldValue } from '@text/describeField';
 import { describeValue, flagged, nameOfType } from '@text/describeReading';
 import { describeRecord } from '@text/describeRecord';
 import { describeUnknownRecords } from '@text/describeUnknownRecords';
@@ -18,6 +21,7 @@ import { describeFinding, titleOfWarning } from '@text/describeWarning';
 import { joinParts } from '@utils/joinParts';
 import type { DocumentData } from '../documentData';
 import type { Fact, FactSection } from '../html/blocks';
+import { birthFacts } from './birthFacts';
 
 const fact = (label: string, value = ''): Fact => ({ label, value });
 
@@ -62,6 +66,7 @@ function patientFacts(documentData: DocumentData): Fact[] {
   const { words, format } = documentData.locale;
   const { fields } = words;
   const caseRecord = documentData.labour.case;
+  const outcome = outcomeOfCare(documentData.labour);
   return [
     fact(fields.patientName, nameOfPatient(caseRecord, words)),
     fact(words.referral.pregnancy, describePregnancy(caseRecord, words)),
@@ -71,6 +76,8 @@ function patientFacts(documentData: DocumentData): Fact[] {
     fact(fields.painsSince, caseRecord.painsSince ? format.dateTime(caseRecord.painsSince) : ''),
     fact(fields.membranes, describeMembranes(documentData)),
     fact(words.referral.stage, words.stages[documentData.assessment.stage]),
+    fact(words.closeCase.outcome, describeFieldValue(outcome?.mode, documentData.locale)),
+    fact(fields.motherCondition, describeMotherDeath(outcome, documentData.locale)),
     fact(fields.riskFactors, describeRisks(caseRecord, words)),
   ];
 }
@@ -132,7 +139,7 @@ export function summarise(documentData: DocumentData) {
       fact(words.incomplete, describeUnknownRecords(labour, now, locale)),
     ]),
     observations: section(words.lastObservations, observationFacts(documentData)),
-    births: section(words.babies, entryFacts('birth')),
+    births: section(words.babies, birthFacts(documentData)),
     given: section(words.given, entryFacts('medication', 'note')),
     resolvedWarnings: section(words.resolvedWarnings, warningFacts(false)),
   };

@@ -31,6 +31,15 @@ export function BabyFields({ path = '', asksMode = true, mayBeUnborn }: Props) {
         <NumberField name={`${path}apgar1`} label={fields.apgar1} />
         <NumberField name={`${path}apgar5`} label={fields.apgar5} />
       </View>
+      <View style={layout.columns}>
+        <NumberField name={`${path}apgar10`} label={fields.apgar10} />
+        <NumberField
+          name={`${path}headCm`}
+          label={fields.headCm}
+          unit="cm"
+          keyboardType="decimal-pad"
+        />
+      </View>
       <ChoiceField isOptional name={`${path}babySex`} label={fields.babySex} options={['F', 'M']} />
       <ChoiceField
         name={`${path}liveBirth`}

@@ -11,6 +11,9 @@ import { useServices } from '@hooks/useServices';
 import type { Routes } from '@navigation/routes';
 import { describeCase } from '@text/describeCase';
 import { nameOfBirth } from '@text/describeRecord';
+import { AttendantFields } from './AttendantFields';
+import { BabyCareFields } from './BabyCareFields';
+import { BabyEndingFields } from './BabyEndingFields';
 import { BabyFields } from './BabyFields';
 import { birthSchema } from './babySchema';
 import { birthDraft } from './birthDraft';
@@ -37,6 +40,15 @@ export function BirthScreen({ labour }: LabourProps) {
       onSave={(baby) => save(birthDraft(asOpened, fetus, baby))}>
       <Card>
         <BabyFields />
+      </Card>
+      <Card title={words.baby.care}>
+        <BabyCareFields />
+      </Card>
+      <Card>
+        <AttendantFields />
+      </Card>
+      <Card>
+        <BabyEndingFields />
       </Card>
     </FormScreen>
   );

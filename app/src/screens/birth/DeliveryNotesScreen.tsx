@@ -3,6 +3,7 @@ import {
   deliveryNotesFieldsSchema,
   isAhead,
   minuteOf,
+  unaskedAnswersIn,
   validationError,
   type Milestones,
 } from '@lahira/domain';
@@ -43,7 +44,8 @@ function notesSchema(now: () => number, { lastBirthAt, placentaAt: recordedAt }:
 }
 
 function NotesForm({ labour }: LabourProps) {
-  const { words } = useLocale();
+  const locale = useLocale();
+  const { words } = locale;
   const { save } = useSave(labour.case.id);
   const { milestones } = useAssessment(labour);
   const [before] = useState(labour.deliveryNotes);
@@ -60,6 +62,13 @@ function NotesForm({ labour }: LabourProps) {
       </Text>
       {DELIVERY_SECTIONS.map(({ section, fields }) => (
         <Card key={section} title={words.deliveryNotes[section]}>
+          {unaskedAnswersIn(section, before).map((name) => (
+            <DetailRow
+              key={name}
+              label={labelOfField(name, words)}
+              value={describeField('deliveryNotes', name, before?.[name], locale)}
+            />
+          ))}
           {fields.map((name) => (
             <DeliveryQuestion key={name} name={name} />
           ))}
@@ -78,7 +87,7 @@ function ClosedNotes({ labour }: LabourProps) {
         <Header title={words.entities.deliveryNotes} subtitle={describeCase(labour.case, words)} />
       }>
       {DELIVERY_SECTIONS.map(({ section, fields }) => {
-        const answered = fields
+        const answered = [...unaskedAnswersIn(section, labour.deliveryNotes), ...fields]
           .map((name) => ({
             name,
             value: describeField('deliveryNotes', name, labour.deliveryNotes?.[name], locale),

@@ -1,13 +1,16 @@
 import {
+  APGAR_FIELDS,
   babiesOf,
+  BABY_CARE_FIELDS,
   birthFieldsSchema,
-  checkEntryTime,
-  validationError,
-  type Case,
+  isAhead,
+  isBornBeforeArrival,
+  takesAttendantName,
   type Labour,
+  type ValidationCode,
 } from '@lahira/domain';
 import type { z } from 'zod';
-import { checkBirthOrder } from './birthOrder';
+import { checkBirthOrder, checkTimeAfterBirth } from './birthOrder';
 
 export const babyFieldsSchema = birthFieldsSchema.omit({
   caseId: true,
@@ -18,28 +21,73 @@ export const babyFieldsSchema = birthFieldsSchema.omit({
 
 export type Baby = z.output<typeof babyFieldsSchema>;
 
-export function babySchema(caseRecord: Case, now: () => number) {
-  const checkTime = ({ birthAt }: Baby) =>
-    checkEntryTime(Date.parse(birthAt), Date.parse(caseRecord.admittedAt), now());
+export const BABY_ENDINGS = [
+  { code: 'referred', time: 'referredAt', cause: 'referralCause' },
+  { code: 'died', time: 'diedAt', cause: 'deathCause' },
+] as const;
+
+/** What can only follow a live birth. */
+export const LATER_TIMES = [...BABY_CARE_FIELDS, 'referredAt', 'diedAt'] as const;
+
+export function withoutStrayName<Attended extends Pick<Baby, 'attendedBy' | 'attendantName'>>(
+  fields: Attended,
+): Attended {
+  return takesAttendantName(fields.attendedBy) ? fields : { ...fields, attendantName: undefined };
+}
+
+function checkLaterEvents(
+  baby: Partial<Baby> & Pick<Baby, 'birthAt'>,
+  now: number,
+  context: z.RefinementCtx,
+): void {
+  for (const name of LATER_TIMES) {
+    const message = checkTimeAfterBirth(baby[name], baby.birthAt, now);
+    if (message) {
+      context.addIssue({ code: 'custom', message, path: [name] });
+    }
+  }
+  for (const { time, cause } of BABY_ENDINGS) {
+    if (baby[time] && !baby[cause]) {
+      context.addIssue({ code: 'custom', message: 'required', path: [cause] });
+    }
+  }
+}
+
+export function babyEndingSchema({ birthAt }: Baby, now: () => number) {
   return babyFieldsSchema
-    .refine((baby) => checkTime(baby) !== 'ahead', validationError('time_ahead', 'birthAt'))
-    .refine(
-      (baby) => ['fine', 'ahead'].includes(checkTime(baby)),
-      validationError('time_before_admission', 'birthAt'),
-    )
-    .refine(
-      ({ liveBirth, apgar1 = 0 }) => liveBirth || apgar1 === 0,
-      validationError('stillborn_with_apgar', 'apgar1'),
-    )
-    .refine(
-      ({ liveBirth, apgar5 = 0 }) => liveBirth || apgar5 === 0,
-      validationError('stillborn_with_apgar', 'apgar5'),
-    );
+    .pick({ referredAt: true, referralCause: true, diedAt: true, deathCause: true })
+    .superRefine((ending, context) => checkLaterEvents({ ...ending, birthAt }, now(), context));
+}
+
+export function babySchema(labour: Labour, now: () => number) {
+  // Unless she is known to have arrived delivered, a birth before her admission is a slip.
+  const arrivedDelivered = babiesOf(labour).some((baby) => isBornBeforeArrival(baby, labour.case));
+
+  return babyFieldsSchema.overwrite(withoutStrayName).superRefine((baby, context) => {
+    const refuse = (field: string, message: ValidationCode) =>
+      context.addIssue({ code: 'custom', message, path: [field] });
+
+    if (isAhead(Date.parse(baby.birthAt), now())) {
+      refuse('birthAt', 'time_ahead');
+    }
+    if (!arrivedDelivered && isBornBeforeArrival(baby, labour.case)) {
+      refuse('birthAt', 'time_before_admission');
+    }
+    checkLaterEvents(baby, now(), context);
+    if (!baby.liveBirth) {
+      for (const name of APGAR_FIELDS.filter((score) => baby[score])) {
+        refuse(name, 'stillborn_with_apgar');
+      }
+      for (const name of LATER_TIMES.filter((time) => baby[time])) {
+        refuse(name, 'only_for_live_birth');
+      }
+    }
+  });
 }
 
 /** One baby, checked against the other births and the placenta as they are recorded. */
 export function birthSchema(labour: Labour, fetus: number, now: () => number) {
-  return babySchema(labour.case, now).superRefine(({ birthAt }, context) => {
+  return babySchema(labour, now).superRefine(({ birthAt }, context) => {
     const message = checkBirthOrder(
       { fetus, birthAt },
       babiesOf(labour),

@@ -1,4 +1,4 @@
-import { minuteOf, type BirthFields } from '@lahira/domain';
+import { isAhead, minuteOf, type BirthFields } from '@lahira/domain';
 
 type BirthTime = Pick<BirthFields, 'fetus' | 'birthAt'>;
 
@@ -19,4 +19,19 @@ export function checkBirthOrder(
     return 'birth_after_placenta';
   }
   return undefined;
+}
+
+/** For the time of something that follows the birth, if it has one. */
+export function checkTimeAfterBirth(
+  time: string | undefined,
+  birthAt: string,
+  now: number,
+): 'time_ahead' | 'time_before_birth' | undefined {
+  if (time === undefined) {
+    return undefined;
+  }
+  if (isAhead(minuteOf(time), now)) {
+    return 'time_ahead';
+  }
+  return minuteOf(time) < minuteOf(birthAt) ? 'time_before_birth' : undefined;
 }

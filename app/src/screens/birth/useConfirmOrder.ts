@@ -38,7 +38,11 @@ export function useConfirmBirthOrder(labour: Labour, fetus: number): ConfirmOrde
     }
     // The placenta belonged to the birth that she deleted, and must not return with this one.
     if (notes && labour.births.some((birth) => birth.fetus === fetus && birth.deleted)) {
-      const fields = { placentaAt: undefined, placentaComplete: undefined };
+      const fields = {
+        placentaAt: undefined,
+        placentaComplete: undefined,
+        placentaBeforeArrival: undefined,
+      };
       return [{ entity: 'deliveryNotes', before: notes, fields }];
     }
     return problem && notes?.placentaAt ? offerToClearPlacenta(notes.placentaAt) : [];

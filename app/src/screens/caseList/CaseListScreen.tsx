@@ -1,37 +1,57 @@
+import type { Labour } from '@lahira/domain';
 import { useNavigation } from '@react-navigation/native';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { SyncBanner } from '@components/SyncBanner';
 import { Button } from '@components/ui/Button';
 import { EmptyMessage } from '@components/ui/EmptyMessage';
 import { TopHeader } from '@components/ui/Header';
 import { QueryView } from '@components/ui/QueryView';
 import { Screen } from '@components/ui/Screen';
+import { Text } from '@components/ui/Text';
 import { useCaseNotices } from '@hooks/queries/useCaseNotices';
 import { useActiveLabours } from '@hooks/queries/useLabours';
 import { assessmentOf } from '@hooks/useAssessment';
 import { useFacility } from '@hooks/useFacility';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
+import { useOverlays } from '@hooks/useOverlays';
 import { layout } from '@theme/layout';
 import { space } from '@theme/metrics';
 import { JoinNotices } from '../members/JoinNotices';
 import { CaseCard } from './CaseCard';
 import { CaseNoticeCard } from './CaseNoticeCard';
-import { mostUrgentFirst } from './caseOrder';
+import { inSections } from './caseOrder';
+import { sectionOf } from './caseSections';
+import { UrgentArrivalSheet } from './UrgentArrivalSheet';
 import { useStableOrder } from './useStableOrder';
 
 export function CaseListScreen() {
-  const { caseList: words } = useLocale().words;
+  const { caseList: words, caseSections, arrival } = useLocale().words;
   const { navigate } = useNavigation();
+  const { openSheet } = useOverlays();
   const facility = useFacility();
   const now = useNow();
   const query = useActiveLabours();
   const { notices, remove } = useCaseNotices();
-  const assessedCases = (query.data ?? []).map((labour) => ({
-    caseId: labour.case.id,
-    assessment: assessmentOf(labour, now),
-  }));
-  const { order, isOutOfOrder, sortAgain } = useStableOrder(mostUrgentFirst(assessedCases));
+  const assessedCases = (query.data ?? []).map((labour) => {
+    const assessment = assessmentOf(labour, now);
+    return { caseId: labour.case.id, assessment, section: sectionOf(assessment) };
+  });
+  const { order, isOutOfOrder, sortAgain } = useStableOrder(inSections(assessedCases));
+  const placeOf = (labour: Labour) => order.findIndex(({ caseId }) => caseId === labour.case.id);
+
+  /** The screen's own title heads the labours while they come first. */
+  function headingAt(index: number) {
+    const section = order[index]?.section;
+    if (section === undefined || section === (order[index - 1]?.section ?? 'labour')) {
+      return null;
+    }
+    return (
+      <Text role="heading" variant="strong" color="textSecondary">
+        {caseSections[section]}
+      </Text>
+    );
+  }
 
   return (
     <Screen
@@ -52,20 +72,33 @@ export function CaseListScreen() {
       }
       banner={<SyncBanner />}
       footer={
-        <Button
-          grow
-          variant={order.length > 0 ? 'soft' : 'primary'}
-          icon="add"
-          label={words.newCase}
-          onPress={() => navigate('NewCase')}
-        />
+        <>
+          <Button
+            grow
+            variant="neutral"
+            label={arrival.title}
+            onPress={() => openSheet((close) => <UrgentArrivalSheet close={close} />)}
+          />
+          <Button
+            grow
+            variant={order.length > 0 ? 'soft' : 'primary'}
+            icon="add"
+            label={words.newCase}
+            onPress={() => navigate('NewCase')}
+          />
+        </>
       }>
       <QueryView query={query}>
         {(labours) => (
           <FlatList
-            data={[...labours].sort((a, b) => order.indexOf(a.case.id) - order.indexOf(b.case.id))}
+            data={[...labours].sort((a, b) => placeOf(a) - placeOf(b))}
             keyExtractor={(labour) => labour.case.id}
-            renderItem={({ item }) => <CaseCard labour={item} />}
+            renderItem={({ item, index }) => (
+              <View style={layout.stack}>
+                {headingAt(index)}
+                <CaseCard labour={item} />
+              </View>
+            )}
             ListHeaderComponent={
               notices.length > 0 ? (
                 <>

@@ -1,7 +1,12 @@
 import { trueFirst, type Assessment } from '@lahira/domain';
+import { CASE_SECTIONS, type CaseSection } from './caseSections';
 
-export interface AssessedCase {
+export interface ListedCase {
   caseId: string;
+  section: CaseSection;
+}
+
+interface AssessedCase extends ListedCase {
   assessment: Pick<Assessment, 'warnings' | 'due'>;
 }
 
@@ -18,22 +23,33 @@ function highestSeverity({ assessment }: AssessedCase): number {
 }
 
 /** Urgent warnings first, then other warnings, then whoever is due the soonest. */
-export function mostUrgentFirst(cases: AssessedCase[]): string[] {
+function mostUrgentFirst(cases: AssessedCase[]): AssessedCase[] {
   const nextDue = ({ assessment }: AssessedCase) => assessment.due[0]?.at ?? 0;
   const hasDue = ({ assessment }: AssessedCase) => assessment.due.length > 0;
-  return [...cases]
-    .sort(
-      (a, b) =>
-        highestSeverity(b) - highestSeverity(a) ||
-        trueFirst(hasDue(a), hasDue(b)) ||
-        nextDue(a) - nextDue(b),
-    )
-    .map(({ caseId }) => caseId);
+  return [...cases].sort(
+    (a, b) =>
+      highestSeverity(b) - highestSeverity(a) ||
+      trueFirst(hasDue(a), hasDue(b)) ||
+      nextDue(a) - nextDue(b),
+  );
+}
+
+/** A part that holds an urgent warning goes first, so that a bleeding mother is never below the fold. */
+export function inSections(cases: AssessedCase[]): ListedCase[] {
+  const sorted = mostUrgentFirst(cases);
+  const urgent = sorted.filter((one) => highestSeverity(one) >= SEVERITY.urgent.acknowledged);
+  const sections = [...new Set([...urgent.map(({ section }) => section), ...CASE_SECTIONS])];
+  return sorted
+    .sort((a, b) => sections.indexOf(a.section) - sections.indexOf(b.section))
+    .map(({ caseId, section }) => ({ caseId, section }));
 }
 
 /** The order on screen, with new cases added at the end so that no card moves. */
-export function appendNewCases(shown: string[], sorted: string[]): string[] {
-  const remaining = shown.filter((caseId) => sorted.includes(caseId));
-  const added = sorted.filter((caseId) => !shown.includes(caseId));
-  return [...remaining, ...added];
+export function appendNewCases(shown: ListedCase[], sorted: ListedCase[]): ListedCase[] {
+  const isIn = (list: ListedCase[], { caseId }: ListedCase) =>
+    list.some((other) => other.caseId === caseId);
+  return [
+    ...shown.filter((one) => isIn(sorted, one)),
+    ...sorted.filter((one) => !isIn(shown, one)),
+  ];
 }

@@ -1,11 +1,12 @@
+import { isSameValue } from '@lahira/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useIsForeground } from '@hooks/useIsForeground';
 import { useIsScreenCovered } from '@hooks/useOverlays';
-import { appendNewCases } from './caseOrder';
+import { appendNewCases, type ListedCase } from './caseOrder';
 
 /** Sorts only while the list cannot be tapped, so that a tap never lands on a card that just moved. */
-export function useStableOrder(sorted: string[]) {
+export function useStableOrder(sorted: ListedCase[]) {
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   const isCovered = useIsScreenCovered();
@@ -13,8 +14,8 @@ export function useStableOrder(sorted: string[]) {
 
   const canBeTapped = isFocused && isForeground && !isCovered;
   const order = canBeTapped ? appendNewCases(shown, sorted) : sorted;
-  if (order.join() !== shown.join()) {
+  if (!isSameValue(order, shown)) {
     setShown(order);
   }
-  return { order, isOutOfOrder: order.join() !== sorted.join(), sortAgain: () => setShown(sorted) };
+  return { order, isOutOfOrder: !isSameValue(order, sorted), sortAgain: () => setShown(sorted) };
 }

@@ -15,7 +15,7 @@ describe('the review of a case with entries missing', () => {
   it('points out what is missing', () => {
     expect(
       screen.getByText(
-        'Not recorded: Weight, Oxytocin injection, Placenta, Blood loss, 6 of the 6 checks after the birth, Delivery notes',
+        'Not recorded: Weight, Oxytocin injection, Placenta, Blood loss, 6 of the 6 checks after the birth, First breastfeed (IMD), Vitamin K1, Eye ointment, HB0 vaccine, Delivery notes',
       ),
     ).toBeVisible();
   });

@@ -1,15 +1,12 @@
 import {
   babiesOf,
+  BABY_CARE_FIELDS,
   fetusNumbers,
-  MOTHER_CONDITIONS,
-  OUTCOME_MODES,
   twinNumberOf,
   unbornFetuses,
 } from '@lahira/domain';
 import { useWatch } from 'react-hook-form';
-import { ChoiceField } from '@components/form/ChoiceField';
 import { FormScreen } from '@components/form/FormScreen';
-import { SelectField } from '@components/form/SelectField';
 import { Card } from '@components/ui/Card';
 import { Text } from '@components/ui/Text';
 import { useDialogs } from '@components/ui/useDialogs';
@@ -18,10 +15,15 @@ import { useSave } from '@hooks/queries/useSave';
 import { useLocale } from '@hooks/useLocale';
 import { useOverlays } from '@hooks/useOverlays';
 import { describeCase } from '@text/describeCase';
+import { BabyCareFields } from '../birth/BabyCareFields';
+import { BabyEndingFields } from '../birth/BabyEndingFields';
 import { BabyFields } from '../birth/BabyFields';
 import { useConfirmWeight } from '../birth/useConfirmWeight';
+import { AdmissionGapsCard } from './AdmissionGapsCard';
 import { closingDrafts, type Closing } from './closing';
 import { ClosingReview } from './ClosingReview';
+import { OutcomeCard } from './OutcomeCard';
+import { endsUndelivered } from './outcomeSchema';
 import { useClosingForm } from './useClosingForm';
 
 export function CloseCaseScreen({ labour }: LabourProps) {
@@ -32,8 +34,9 @@ export function CloseCaseScreen({ labour }: LabourProps) {
   const confirmWeight = useConfirmWeight(labour);
   const { form, hasRecordChanged } = useClosingForm(labour);
   const babies = useWatch({ control: form.control, name: 'babies' });
-  const isReferredOut =
-    useWatch({ control: form.control, name: 'outcome.mode' }) === 'referred_out';
+  const outcomeMode = useWatch({ control: form.control, name: 'outcome.mode' });
+  const isReferredOut = outcomeMode === 'referred_out';
+  const { errors } = form.formState;
   const subtitle = describeCase(labour.case, words);
 
   async function review(closing: Closing): Promise<boolean> {
@@ -70,22 +73,22 @@ export function CloseCaseScreen({ labour }: LabourProps) {
       submitLabel={words.closeCase.review}
       confirm={review}
       onSave={close}>
-      <Card>
-        <SelectField name="outcome.mode" label={words.closeCase.outcome} options={OUTCOME_MODES} />
-        <ChoiceField
-          isOptional
-          name="outcome.motherCondition"
-          label={words.fields.motherCondition}
-          options={MOTHER_CONDITIONS}
-        />
-      </Card>
+      <OutcomeCard />
+      <AdmissionGapsCard labour={labour} />
       {fetusNumbers(labour.case)
         .slice(0, babies.length)
         .map((fetus, index) => {
           const twin = twinNumberOf(labour.case, fetus);
           const hasOwnMode =
             Boolean(babies[index]?.mode) || babiesOf(labour).some(({ mode }) => mode);
-          const mayBeUnborn = isReferredOut && unbornFetuses(labour).includes(fetus);
+          const isUnborn = unbornFetuses(labour).includes(fetus);
+          const mayBeUnborn = isReferredOut && isUnborn;
+          // The care is recorded on the baby's card, and shown here only if it no longer fits.
+          const hasCareError = BABY_CARE_FIELDS.some((name) => errors.babies?.[index]?.[name]);
+          const path = `babies.${index}.`;
+          if (isUnborn && endsUndelivered(outcomeMode)) {
+            return null;
+          }
           return (
             <Card
               key={fetus}
@@ -97,10 +100,12 @@ export function CloseCaseScreen({ labour }: LabourProps) {
                 </Text>
               )}
               <BabyFields
-                path={`babies.${index}.`}
+                path={path}
                 asksMode={isReferredOut || twin !== undefined || hasOwnMode}
                 mayBeUnborn={mayBeUnborn}
               />
+              {hasCareError && <BabyCareFields path={path} />}
+              <BabyEndingFields path={path} />
             </Card>
           );
         })}

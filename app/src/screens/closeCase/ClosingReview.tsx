@@ -1,9 +1,10 @@
-import { twinNumberOf } from '@lahira/domain';
+import { isBirthMode, twinNumberOf } from '@lahira/domain';
 import { DetailRow } from '@components/ui/DetailRow';
 import { Notice } from '@components/ui/Notice';
 import type { LabourProps } from '@components/WithLabour';
 import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
+import { describeBabyDeath, describeBabyReferral, describeTimeAndCause } from '@text/describeBirth';
 import { describeBaby, nameOfBirth } from '@text/describeRecord';
 import { joinParts } from '@utils/joinParts';
 import { bornBabies, type Closing } from './closing';
@@ -13,26 +14,37 @@ import { replacedAtClosing } from './replacedAtClosing';
 export function ClosingReview({ labour, closing }: LabourProps & { closing: Closing }) {
   const locale = useLocale();
   const { words, format } = locale;
-  const { mode, motherCondition } = closing.outcome;
+  const { mode, motherCondition, diedAt, deathCause } = closing.outcome;
   const missing = missingAtClosing(labour, useAssessment(labour), closing, words);
   const replaced = replacedAtClosing(labour, closing, locale);
   const babies = bornBabies(closing.babies);
   const modeDiffers =
-    mode !== 'referred_out' &&
-    babies.every((baby) => baby.mode !== undefined && baby.mode !== mode);
+    isBirthMode(mode) && babies.every((baby) => baby.mode !== undefined && baby.mode !== mode);
 
   return (
     <>
       <DetailRow label={words.closeCase.outcome} value={words.codes[mode]} />
       <DetailRow
         label={words.fields.motherCondition}
-        value={motherCondition ? words.codes[motherCondition] : words.common.notRecorded}
+        value={
+          motherCondition
+            ? joinParts([
+                words.codes[motherCondition],
+                describeTimeAndCause(diedAt, deathCause, locale),
+              ])
+            : words.common.notRecorded
+        }
       />
       {babies.map((baby) => (
         <DetailRow
           key={baby.fetus}
           label={nameOfBirth(twinNumberOf(labour.case, baby.fetus), words)}
-          value={joinParts([format.dateTime(baby.birthAt), describeBaby(baby, locale)])}
+          value={joinParts([
+            format.dateTime(baby.birthAt),
+            describeBaby(baby, locale),
+            describeBabyReferral(baby, labour.case, locale),
+            describeBabyDeath(baby, labour.case, locale),
+          ])}
         />
       ))}
       {modeDiffers && <Notice message={words.review.modeDiffers} />}

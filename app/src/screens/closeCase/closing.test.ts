@@ -6,10 +6,12 @@ import {
   bloodLoss,
   bp,
   caseAdmitted,
+  drug,
   iso,
   labourWith,
   placenta,
   pulse,
+  urgentArrival,
   uterus,
 } from '@lahira/domain/test/labours';
 import { ENGLISH } from '../../../test/documentDataOf';
@@ -19,11 +21,13 @@ import { missingAtClosing } from './missingAtClosing';
 const TWINS = caseAdmitted('08:00', { fetusCount: 2 });
 
 /** Submits the form with this outcome and these changes to each baby. */
-function submit(labour, mode, changes = []) {
-  const { outcome, babies } = closingValues(labour, ENGLISH.format);
-  return closingSchema(labour, () => at('12:00')).safeParse({
-    outcome: { ...outcome, mode },
-    babies: babies.map((baby, index) => ({ ...baby, ...changes[index] })),
+function submit(labour, mode, changes = [], more = {}) {
+  const values = closingValues(labour, ENGLISH.format);
+  const outcome = { ...values.outcome, mode, ...more.outcome };
+  return closingSchema(labour, () => at('12:00'), outcome).safeParse({
+    outcome,
+    admission: { ...values.admission, ...more.admission },
+    babies: values.babies.map((baby, index) => ({ ...baby, ...changes[index] })),
   });
 }
 
@@ -118,6 +122,25 @@ describe('what the review lists as not recorded', () => {
     expect(missingWith(...pulses)).toContain('6 of the 6 checks after the birth');
   });
 
+  it('counts an injection typed as a drug when the birth is first entered at closing', () => {
+    const labour = labourWith(drug('09:01', 'oksitosin', '10 IU'));
+    const closing = submit(labour, 'spontaneous_vaginal', [{ birthAt: iso('09:00') }]).data;
+
+    expect(missingAtClosing(labour, assessed(labour), closing, ENGLISH.words)).not.toContain(
+      'Oxytocin injection',
+    );
+  });
+
+  it('counts vitamin K1 that was recorded as a drug', () => {
+    expect(missingWith(drug('09:30', 'Vit K', '1 mg'))).not.toContain('Vitamin K1');
+  });
+
+  it('counts vitamin K1 that version 1 ticked in the delivery notes', () => {
+    expect(missingWith(placenta('09:10', { newbornCare: ['vitamin_k'] }))).not.toContain(
+      'Vitamin K1',
+    );
+  });
+
   it('counts a whole check', () => {
     const check = [
       bp('09:15', 120, 80),
@@ -136,7 +159,90 @@ describe('what the review lists as not recorded', () => {
 
   it('names the blank sections of notes that are begun', () => {
     expect(missingWith(placenta('09:10', { place: 'facility', episiotomy: false }))).toContain(
-      'Delivery notes (Third stage, Newborn)',
+      'Delivery notes (Third stage)',
     );
+  });
+});
+
+describe('an ending without a birth', () => {
+  const DEATH = { outcome: { diedAt: iso('11:00'), deathCause: 'Eclampsia' } };
+
+  it('needs no baby when she went home not in labour', () => {
+    expect(submit(labourWith(), 'not_in_labour').data.babies).toEqual([null]);
+  });
+
+  it.each(['not_in_labour', 'died_undelivered'])('refuses %s after a birth', (mode) => {
+    expect(errorsOf(submit(labourWith(birth('09:00')), mode, [], DEATH))).toEqual([
+      'outcome.mode birth_is_recorded',
+    ]);
+  });
+
+  it('takes a death between the births of twins', () => {
+    expect(submit(labourWith(TWINS, birth('09:00')), 'died_undelivered', [], DEATH).success).toBe(
+      true,
+    );
+  });
+
+  it('stores a woman who died undelivered as dead', () => {
+    expect(submit(labourWith(), 'died_undelivered', [], DEATH).data.outcome).toMatchObject({
+      motherCondition: 'died',
+      ...DEATH.outcome,
+    });
+  });
+
+  it('drops the time of a death that she has unticked', () => {
+    expect(submit(labourWith(), 'referred_out', [], DEATH).data.outcome.diedAt).toBeUndefined();
+  });
+});
+
+describe('a death', () => {
+  it("needs the time and cause of the mother's", () => {
+    const died = { outcome: { motherCondition: 'died' } };
+
+    expect(errorsOf(submit(labourWith(birth('09:00')), 'caesarean', [], died))).toEqual([
+      'outcome.diedAt required',
+      'outcome.deathCause required',
+    ]);
+  });
+
+  it.each([
+    [{ diedAt: iso('09:30') }, 'deathCause required'],
+    [{ diedAt: iso('08:59'), deathCause: 'Asphyxia' }, 'diedAt time_before_birth'],
+    [{ diedAt: iso('12:30'), deathCause: 'Asphyxia' }, 'diedAt time_ahead'],
+    [
+      { diedAt: iso('09:30'), deathCause: 'Asphyxia', liveBirth: false },
+      'diedAt only_for_live_birth',
+    ],
+  ])("refuses a baby's given as %j", (baby, error) => {
+    expect(errorsOf(submit(labourWith(birth('09:00')), 'caesarean', [baby]))).toEqual([
+      `babies.0.${error}`,
+    ]);
+  });
+});
+
+describe('closing an urgent arrival', () => {
+  const labour = labourWith(urgentArrival('08:00'), birth('06:00'));
+  const admission = { patientName: 'Siti', age: '26', gravida: '2', para: '1' };
+
+  it('asks for her name, age and parity', () => {
+    expect(errorsOf(submit(labour, 'spontaneous_vaginal'))).toEqual(
+      Object.keys(admission).map((name) => `admission.${name} required`),
+    );
+  });
+
+  it('lets her gestation and time of rupture stay unknown', () => {
+    expect(submit(labour, 'spontaneous_vaginal', [], { admission }).success).toBe(true);
+  });
+
+  it('refuses more births than her pregnancies allow', () => {
+    const tooMany = { admission: { ...admission, para: '5' } };
+
+    expect(errorsOf(submit(labour, 'spontaneous_vaginal', [], tooMany))).toEqual([
+      'admission.gravida births_exceed_pregnancies',
+    ]);
+  });
+
+  it('needs no name for a woman who was referred before she could give one', () => {
+    expect(submit(labour, 'referred_out').success).toBe(true);
   });
 });

@@ -1,8 +1,8 @@
 import {
   babiesOf,
   fetusNumbers,
+  isBirthMode,
   isReferred,
-  outcomeFieldsSchema,
   unbornFetuses,
   type Fields,
   type Labour,
@@ -14,34 +14,40 @@ import type { Format } from '@i18n/createFormat';
 import { babyFieldsSchema, babySchema, type Baby } from '../birth/babySchema';
 import { birthDraft } from '../birth/birthDraft';
 import { checkBirthOrder } from '../birth/birthOrder';
-
-const outcomeSchema = outcomeFieldsSchema.omit({
-  caseId: true,
-  closingNumber: true,
-  careEndedAt: true,
-});
+import { admissionSchema, closingAdmissionFields } from './admissionSchema';
+import { closingOutcomeFields, endsUndelivered, outcomeSchema } from './outcomeSchema';
 
 export interface ClosingValues {
   outcome: Fields;
+  admission: Fields;
   babies: Fields[];
 }
 
 const isBlank = ({ liveBirth, ...details }: Fields) =>
-  liveBirth && Object.values(details).every((value) => value === '');
+  liveBirth &&
+  Object.values(details)
+    .flat()
+    .every((value) => value === '');
 
 /** Only a single baby with no mode of its own takes the outcome's. */
-function withOutcomeMode({ outcome, babies }: ClosingValues): ClosingValues {
+function withOutcomeMode(values: ClosingValues): ClosingValues {
+  const { outcome, babies } = values;
   const [baby] = babies;
-  const takesMode = babies.length === 1 && baby?.mode === '' && outcome.mode !== 'referred_out';
-  return { outcome, babies: takesMode ? [{ ...baby, mode: outcome.mode }] : babies };
+  const takesMode = babies.length === 1 && baby?.mode === '' && isBirthMode(outcome.mode);
+  return { ...values, babies: takesMode ? [{ ...baby, mode: outcome.mode }] : babies };
 }
 
-/** A woman who was referred out may not have given birth. Otherwise each baby needs its time. */
-function withoutUnborn({ outcome, babies }: ClosingValues) {
-  // A baby cannot be unborn if a later one is born.
-  const isUnborn = (index: number) =>
-    outcome.mode === 'referred_out' && babies.slice(index).every(isBlank);
-  return { outcome, babies: babies.map((baby, index) => (isUnborn(index) ? null : baby)) };
+/** A woman who was referred out may not have given birth. After a birth here, each baby needs its time. */
+function withoutUnborn(values: ClosingValues, labour: Labour) {
+  const { outcome, babies } = values;
+  function isUnborn(index: number): boolean {
+    if (endsUndelivered(outcome.mode)) {
+      return unbornFetuses(labour).includes(index + 1);
+    }
+    // A baby cannot be unborn if a later one is born.
+    return outcome.mode === 'referred_out' && babies.slice(index).every(isBlank);
+  }
+  return { ...values, babies: babies.map((baby, index) => (isUnborn(index) ? null : baby)) };
 }
 
 /** The babies who are born, each with its number. */
@@ -50,9 +56,9 @@ export function bornBabies(babies: (Baby | null)[]): (Baby & { fetus: number })[
 }
 
 /** Its output is what Review shows and what is stored. */
-export function closingSchema(labour: Labour, now: () => number) {
+export function closingSchema(labour: Labour, now: () => number, chosenOutcome: Fields) {
   const babiesSchema = z
-    .array(formSchemaOf(babySchema(labour.case, now)).nullable())
+    .array(formSchemaOf(babySchema(labour, now)).nullable())
     .superRefine((babies, context) => {
       const births = bornBabies(babies);
       for (const birth of births) {
@@ -65,10 +71,16 @@ export function closingSchema(labour: Labour, now: () => number) {
   const babyCount = fetusNumbers(labour.case).length;
   return z
     .custom<ClosingValues>()
-    .transform(({ outcome, babies }) => ({ outcome, babies: babies.slice(0, babyCount) }))
+    .transform((values) => ({ ...values, babies: values.babies.slice(0, babyCount) }))
     .transform(withOutcomeMode)
-    .transform(withoutUnborn)
-    .pipe(z.object({ outcome: formSchemaOf(outcomeSchema), babies: babiesSchema }));
+    .transform((values) => withoutUnborn(values, labour))
+    .pipe(
+      z.object({
+        outcome: formSchemaOf(outcomeSchema(labour, now)),
+        admission: formSchemaOf(admissionSchema(labour, chosenOutcome)),
+        babies: babiesSchema,
+      }),
+    );
 }
 
 export type Closing = z.output<ReturnType<typeof closingSchema>>;
@@ -79,7 +91,8 @@ export function closingValues(labour: Labour, format: Format): ClosingValues {
   const recordedMode = births.find(({ mode }) => mode)?.mode;
   const mode = births.length === 0 && isReferred(labour) ? 'referred_out' : recordedMode;
   return {
-    outcome: toFormValues(outcomeSchema, labour.reopenedOutcome ?? { mode }, format),
+    outcome: toFormValues(closingOutcomeFields, labour.reopenedOutcome ?? { mode }, format),
+    admission: toFormValues(closingAdmissionFields, labour.case, format),
     babies: fetusNumbers(labour.case).map((fetus) =>
       toFormValues(
         babyFieldsSchema,
@@ -91,7 +104,7 @@ export function closingValues(labour: Labour, format: Format): ClosingValues {
 }
 
 /** The outcome comes last, because nothing can be written after it. */
-export function closingDrafts(labour: Labour, { outcome, babies }: Closing): Draft[] {
+export function closingDrafts(labour: Labour, { outcome, admission, babies }: Closing): Draft[] {
   const unborn = unbornFetuses(labour);
   const births = bornBabies(babies).map((baby) =>
     birthDraft(
@@ -100,5 +113,9 @@ export function closingDrafts(labour: Labour, { outcome, babies }: Closing): Dra
       unborn.includes(baby.fetus) ? { ...baby, recordedAtClosing: true } : baby,
     ),
   );
-  return [...births, { entity: 'outcome', fields: outcome }];
+  return [
+    { entity: 'case', before: labour.case, fields: admission },
+    ...births,
+    { entity: 'outcome', fields: outcome },
+  ];
 }

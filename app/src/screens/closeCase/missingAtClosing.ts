@@ -1,26 +1,26 @@
 import {
+  BABY_CARE_FIELDS,
+  careTimeOf,
   countChecksDone,
   DELIVERY_SECTIONS,
   injectionsOf,
+  isBabyHere,
   REQUIRED_CHECKS,
+  wasTickedInNotes,
+  type BabyCareField,
   type DeliveryField,
   type DeliverySection,
   type Labour,
   type Timeline,
 } from '@lahira/domain';
 import type { Words } from '@i18n/locale';
-import type { Closing } from './closing';
+import type { Baby } from '../birth/babySchema';
+import { unknownAdmissionFields } from '../caseForm/admissionGaps';
+import { bornBabies, type Closing } from './closing';
 
-/** The first and fourth stage's sections hold only problems, so they may rightly be blank. */
-function blankDeliveryNotes(
-  { deliveryNotes }: Labour,
-  hasLiveBirth: boolean,
-  words: Words,
-): string | undefined {
+/** The other sections hold only problems, so they may rightly be blank. */
+function blankDeliveryNotes({ deliveryNotes }: Labour, words: Words): string | undefined {
   const expected: DeliverySection[] = ['general', 'stage2', 'stage3'];
-  if (hasLiveBirth) {
-    expected.push('newborn');
-  }
   // The placenta's time comes from a tap outside the notes.
   const isAnswered = (name: DeliveryField) => {
     const answer = deliveryNotes?.[name];
@@ -38,6 +38,15 @@ function blankDeliveryNotes(
   return blank.length === expected.length ? title : `${title} (${blank.join(', ')})`;
 }
 
+function missingCare(labour: Labour, babies: (Baby & { fetus: number })[]): BabyCareField[] {
+  const stillHere = babies.filter(isBabyHere);
+  return BABY_CARE_FIELDS.filter(
+    (name) =>
+      !wasTickedInNotes(name, labour.deliveryNotes) &&
+      stillHere.some((baby) => careTimeOf(name, baby, labour) === undefined),
+  );
+}
+
 /** What a full record would have and this one lacks. It is pointed out, and never blocks. */
 export function missingAtClosing(
   labour: Labour,
@@ -45,25 +54,28 @@ export function missingAtClosing(
   closing: Closing,
   words: Words,
 ): string[] {
-  const babies = closing.babies.filter((baby) => baby !== null);
+  const babies = bornBabies(closing.babies);
+  const admission = unknownAdmissionFields(labour)
+    .filter((name) => closing.admission[name] === undefined)
+    .map((name) => words.fields[name]);
   if (babies.length === 0) {
-    return [];
+    return admission;
   }
   const checksDone = countChecksDone(timeline);
   return [
+    ...admission,
     babies.some(({ mode }) => mode === undefined) && words.fields.mode,
     babies.some(({ weightGrams }) => weightGrams === undefined) && words.fields.weightGrams,
     babies.some(({ liveBirth, apgar5 }) => liveBirth && apgar5 === undefined) &&
       words.fields.apgar5,
-    injectionsOf(labour).length === 0 && words.form.injection,
-    timeline.milestones.placentaAt === undefined && words.birth.placenta,
+    injectionsOf(labour, babies).length === 0 && words.form.injection,
+    timeline.milestones.placentaAt === undefined &&
+      !labour.deliveryNotes?.placentaBeforeArrival &&
+      words.birth.placenta,
     timeline.bloodLossMl === undefined && words.types.blood_loss,
     checksDone < REQUIRED_CHECKS &&
       words.closeCase.checksMissing(REQUIRED_CHECKS - checksDone, REQUIRED_CHECKS),
-    blankDeliveryNotes(
-      labour,
-      babies.some(({ liveBirth }) => liveBirth),
-      words,
-    ),
+    ...missingCare(labour, babies).map((name) => words.fields[name]),
+    blankDeliveryNotes(labour, words),
   ].filter((missing) => typeof missing === 'string');
 }

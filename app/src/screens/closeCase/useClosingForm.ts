@@ -4,30 +4,37 @@ import { useEffect, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useLocale } from '@hooks/useLocale';
 import { useServices } from '@hooks/useServices';
-import { closingSchema, closingValues } from './closing';
+import { closingSchema, closingValues, type Closing, type ClosingValues } from './closing';
 
 /** Each field follows a colleague's changes to the record, unless she has changed it herself. */
 export function useClosingForm(labour: Labour) {
   const { now } = useServices();
   const stored = closingValues(labour, useLocale().format);
-  const form = useForm({
+  const form = useForm<ClosingValues, unknown, Closing>({
     shouldFocusError: false,
-    resolver: zodResolver(closingSchema(labour, now)),
+    resolver: (values, ...rest) =>
+      zodResolver(closingSchema(labour, now, values.outcome))(values, ...rest),
     defaultValues: stored,
   });
   const followed = useRef(stored);
 
   useEffect(() => {
-    function follow(path: 'outcome' | `babies.${number}`, before: Fields, after: Fields): void {
+    function follow(
+      path: 'outcome' | 'admission' | `babies.${number}`,
+      before: Fields,
+      after: Fields,
+    ): void {
       for (const [name, value] of Object.entries(after)) {
-        if (value !== before[name] && form.getValues(`${path}.${name}`) === before[name]) {
+        const isUntouched = isSameValue(form.getValues(`${path}.${name}`), before[name]);
+        if (isUntouched && !isSameValue(value, before[name])) {
           form.setValue(`${path}.${name}`, value);
         }
       }
     }
 
-    const { outcome, babies } = followed.current;
+    const { outcome, admission, babies } = followed.current;
     follow('outcome', outcome, stored.outcome);
+    follow('admission', admission, stored.admission);
     stored.babies.forEach((baby, index) => follow(`babies.${index}`, babies[index] ?? {}, baby));
     followed.current = stored;
   });

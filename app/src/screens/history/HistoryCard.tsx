@@ -1,4 +1,11 @@
-import { babiesOf, isReferred, outcomeOfCare, type RuleCode } from '@lahira/domain';
+import {
+  babiesOf,
+  isBirthMode,
+  isReferred,
+  outcomeOfCare,
+  twinNumberOf,
+  type RuleCode,
+} from '@lahira/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
@@ -9,6 +16,7 @@ import { Text } from '@components/ui/Text';
 import { Touchable } from '@components/ui/Touchable';
 import type { LabourProps } from '@components/WithLabour';
 import { useLocale } from '@hooks/useLocale';
+import { describeDeaths } from '@text/describeBirth';
 import { nameOfPatient } from '@text/describeCase';
 import { describeCode } from '@text/describeCode';
 import { describeBaby } from '@text/describeRecord';
@@ -27,9 +35,18 @@ export const HistoryCard = memo(({ labour }: LabourProps) => {
   const marks = MARKED_RULES.filter((code) =>
     labour.storedWarnings.some(({ ruleCode }) => ruleCode === code),
   );
-  const babies = babiesOf(labour).map(({ liveBirth, babySex, weightGrams }) =>
-    describeBaby({ liveBirth, babySex, weightGrams }, locale),
-  );
+  const babies = babiesOf(labour).map((birth) => {
+    const { fetus, birthAt, liveBirth, babySex, weightGrams } = birth;
+    const twin = twinNumberOf(labour.case, fetus);
+    return joinParts([
+      twin !== undefined && words.readings.baby(twin),
+      twin !== undefined &&
+        format.date(birthAt) !== format.date(admittedAt) &&
+        format.date(birthAt),
+      describeBaby({ liveBirth, babySex, weightGrams }, locale),
+      birth.referredAt && words.baby.referred(words.baby.single),
+    ]);
+  });
 
   return (
     <Touchable testID="history-card" onPress={() => navigate('Partograph', { caseId: id })}>
@@ -41,13 +58,21 @@ export const HistoryCard = memo(({ labour }: LabourProps) => {
           <Text variant="small" color="textSecondary">
             {joinParts([joinParts([format.date(admittedAt), mrn]), ...babies], '\n')}
           </Text>
+          {describeDeaths(labour, locale).map((death) => (
+            <Text key={death} variant="label">
+              {death}
+            </Text>
+          ))}
         </View>
         <View style={layout.wrap}>
           {labour.reopenedOutcome && (
             <Badge variant="info" icon="edit" label={words.entities.reopening} />
           )}
           {mode && mode !== 'referred_out' && (
-            <Badge variant="soft" label={describeCode(words.codes, mode, words)} />
+            <Badge
+              variant={isBirthMode(mode) ? 'soft' : 'neutral'}
+              label={describeCode(words.codes, mode, words)}
+            />
           )}
           {isReferred({ ...labour, outcome }) && (
             <Badge icon="refer" label={words.codes.referred} />

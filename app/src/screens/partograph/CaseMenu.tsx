@@ -15,6 +15,7 @@ import { useLocale } from '@hooks/useLocale';
 import { useShare } from '@hooks/useShare';
 import type { CaseRoute } from '@navigation/routes';
 import { describePregnancy, describeRisks, nameOfPatient } from '@text/describeCase';
+import { useOpenBirthTimes } from '../birthTimes/useOpenBirthTimes';
 import { useReopen } from '../reopen/useReopen';
 
 export function CaseMenu({ labour, close }: LabourProps & { close(): void }) {
@@ -27,6 +28,7 @@ export function CaseMenu({ labour, close }: LabourProps & { close(): void }) {
   const caseRecord = labour.case;
   const { save } = useSave(caseRecord.id);
   const isActive = !labour.outcome;
+  const openBirthTimes = useOpenBirthTimes(caseRecord.id);
   const reopen = useReopen(labour);
   const risks = describeRisks(caseRecord, words);
 
@@ -34,6 +36,11 @@ export function CaseMenu({ labour, close }: LabourProps & { close(): void }) {
     close();
     navigation.navigate(route, { caseId: caseRecord.id });
   };
+
+  function showBirthTimes(): void {
+    close();
+    openBirthTimes();
+  }
 
   function showReopenSheet(): void {
     close();
@@ -66,6 +73,14 @@ export function CaseMenu({ labour, close }: LabourProps & { close(): void }) {
       <View>
         {isActive && (
           <ListRow icon="edit" title={words.caseForm.editTitle} onPress={goTo('EditCase')} />
+        )}
+        {isActive && (
+          <ListRow
+            icon="birth"
+            title={words.arrival.birthTimes}
+            detail={words.arrival.birthTimesHint}
+            onPress={showBirthTimes}
+          />
         )}
         <ListRow icon="warning" title={words.warnings.title} onPress={goTo('Warnings')} />
         <ListRow icon="refer" title={words.referral.title} onPress={goTo('Referral')} />

@@ -1,4 +1,4 @@
-import { isAfterBirth, outcomeOfCare } from '@lahira/domain';
+import { isAfterBirth, outcomeOfCare, type Assessment } from '@lahira/domain';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -21,6 +21,7 @@ import { EntryTable } from './EntryTable';
 import { LatestValues } from './LatestValues';
 import { PartographHeader } from './PartographHeader';
 import { QuickAddBar } from './QuickAddBar';
+import { RecordNotices } from './RecordNotices';
 import { useShowEntries } from './useShowEntries';
 import { WarningBar } from './WarningBar';
 
@@ -34,6 +35,16 @@ const SIDE_PANE_WIDTH = 290;
 
 type ViewName = keyof typeof VIEWS;
 
+/** The first is the one that opens. A first twin has a card while the second is still to come. */
+function viewsOffered({ stage, milestones }: Assessment): [ViewName, ...ViewName[]] {
+  if (isAfterBirth(stage)) {
+    return ['afterBirth', 'chart', 'table'];
+  }
+  return milestones.firstBirthAt === undefined
+    ? ['chart', 'table']
+    : ['chart', 'table', 'afterBirth'];
+}
+
 export function PartographScreen({ labour }: LabourProps) {
   const locale = useLocale();
   const assessment = useAssessment(labour);
@@ -45,15 +56,14 @@ export function PartographScreen({ labour }: LabourProps) {
   // The birth resets her choice, so that the after-birth view opens.
   const isDelivered = isAfterBirth(assessment.stage);
   const [choice, setChoice] = useState<{ view: ViewName; isDelivered: boolean }>();
-  const offered = isDelivered
-    ? (['afterBirth', 'chart', 'table'] as const)
-    : (['chart', 'table'] as const);
+  const offered = viewsOffered(assessment);
   const view = choice?.isDelivered === isDelivered ? choice.view : offered[0];
   const { Content } = VIEWS[view];
 
   const summary = (
     <View style={styles.summary}>
       <WarningBar labour={labour} />
+      <RecordNotices labour={labour} />
       <UnknownDataNotice labour={labour} />
       <DuplicateNotice labour={labour} />
       {!outcomeOfCare(labour) && <LatestValues labour={labour} />}

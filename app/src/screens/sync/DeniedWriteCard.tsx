@@ -6,6 +6,7 @@ import { Text } from '@components/ui/Text';
 import { useDialogs } from '@components/ui/useDialogs';
 import type { LabourProps } from '@components/WithLabour';
 import type { QueuedWrite } from '@db/readOutbox';
+import { useColleagues } from '@hooks/queries/useColleagues';
 import { useOutboxActions } from '@hooks/queries/useOutboxActions';
 import { useAction } from '@hooks/useAction';
 import { useLocale } from '@hooks/useLocale';
@@ -19,10 +20,11 @@ export function DeniedWriteCard({ labour, denied }: LabourProps & { denied: Queu
   const { write, reason } = denied;
   const locale = useLocale();
   const { words, format } = locale;
+  const { nameOf } = useColleagues();
   const outbox = useOutboxActions();
   const dialogs = useDialogs();
   const reopen = useReopen(labour);
-  const { title, details } = describeDenied(denied, labour.case, locale);
+  const { title, details } = describeDenied(denied, labour.case, locale, nameOf);
   const needsReopening = reason === 'case_closed' && labour.outcome !== undefined;
 
   const sendAgain = useAction(() => outbox.sendAgain(denied, labour));

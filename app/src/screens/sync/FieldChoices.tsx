@@ -1,9 +1,9 @@
 import {
-  APGAR_FIELDS,
   applyChanges,
   CHOICES,
   differencesIn,
   pickFields,
+  SIGNS_OF_LIFE,
   withoutFields,
   type Choice,
   type Conflict,
@@ -11,6 +11,7 @@ import {
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Text } from '@components/ui/Text';
+import { useColleagues } from '@hooks/queries/useColleagues';
 import { useLocale } from '@hooks/useLocale';
 import { labelOfField } from '@text/describeField';
 import { layout } from '@theme/layout';
@@ -25,10 +26,11 @@ interface Props {
 
 export function FieldChoices({ conflict, onDecided }: Props) {
   const locale = useLocale();
+  const { nameOf } = useColleagues();
   const [chosen, setChosen] = useState<Record<string, Choice>>({});
   const differences = differencesIn(conflict);
-  // The Apgar scores go with the choice of live birth or stillbirth.
-  const followers = 'liveBirth' in differences ? APGAR_FIELDS : [];
+  // The Apgar scores and later care go with the choice of live birth or stillbirth.
+  const followers = 'liveBirth' in differences ? SIGNS_OF_LIFE : [];
   const names = Object.keys(withoutFields(differences, followers));
 
   function choose(field: string, side: Choice): void {
@@ -55,7 +57,7 @@ export function FieldChoices({ conflict, onDecided }: Props) {
             key={side}
             conflict={conflict}
             side={side}
-            value={describeFieldOf(conflict.entity, conflict[side], name, locale)}
+            value={describeFieldOf(conflict.entity, conflict[side], name, locale, nameOf)}
             isChosen={chosen[name] === side}
             onChoose={() => choose(name, side)}
           />

@@ -10,6 +10,7 @@ import {
 } from '@lahira/domain';
 import type { QueuedWrite } from '@db/readOutbox';
 import type { Locale, Words } from '@i18n/locale';
+import { describeAttendant } from '@text/describeBirth';
 import { describeField, labelOfField } from '@text/describeField';
 import { describeRecord, nameOfBirth } from '@text/describeRecord';
 
@@ -39,11 +40,15 @@ export function describeFieldOf(
   record: SyncedRecord,
   name: string,
   locale: Locale,
+  nameOf: (userId: string) => string,
 ): string {
   const { codes, decide } = locale.words;
   const fields: Fields = { ...record };
   if (name === 'liveBirth') {
     return fields.liveBirth ? codes.live : codes.stillborn;
+  }
+  if (name === 'attendedBy' && typeof fields.attendedBy === 'string') {
+    return describeAttendant({ attendedBy: fields.attendedBy }, nameOf, locale.words);
   }
   return describeField(entity, name, fields[name], locale) || decide.empty;
 }
@@ -53,6 +58,7 @@ export function describeDenied(
   { write, copy, heldFields }: QueuedWrite,
   caseRecord: Case,
   locale: Locale,
+  nameOf: (userId: string) => string,
 ): { title: string; details: string[] } {
   const { entity, fields } = write;
   const { merge } = ENTITIES[entity];
@@ -68,7 +74,7 @@ export function describeDenied(
     title: nameOfRecord(entity, copy, caseRecord, locale.words),
     details: names.map(
       (name) =>
-        `${labelOfField(name, locale.words)}: ${describeFieldOf(entity, copy, name, locale)}`,
+        `${labelOfField(name, locale.words)}: ${describeFieldOf(entity, copy, name, locale, nameOf)}`,
     ),
   };
 }

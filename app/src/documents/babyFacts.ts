@@ -1,0 +1,41 @@
+import {
+  BABY_CARE_FIELDS,
+  careTimeOf,
+  twinNumberOf,
+  wasTickedInNotes,
+  type Birth,
+} from '@lahira/domain';
+import { describeTimeAndCause } from '@text/describeBirth';
+import { describeFieldValue } from '@text/describeField';
+import { describeBaby, nameOfBirth } from '@text/describeRecord';
+import { joinParts } from '@utils/joinParts';
+import type { DocumentData } from './documentData';
+import type { Fact } from './html/blocks';
+
+/** All that is recorded of one baby. Care that was not recorded has an empty value. */
+export function babyFacts(birth: Birth, { labour, locale }: DocumentData): Fact[] {
+  const { words, format } = locale;
+  const twin = twinNumberOf(labour.case, birth.fetus);
+  const fact = (label: string, value: string) => ({
+    label: twin === undefined ? label : `${label} (${words.readings.baby(twin)})`,
+    value,
+  });
+  const born = {
+    label: nameOfBirth(twin, words),
+    value: joinParts([format.dateTime(birth.birthAt), describeBaby(birth, locale)]),
+  };
+  const care = BABY_CARE_FIELDS.map((name) => {
+    const time = careTimeOf(name, birth, labour);
+    const untimed = wasTickedInNotes(name, labour.deliveryNotes) ? words.baby.tickedInNotes : '';
+    return fact(
+      words.fields[name],
+      time ? format.moment(time, Date.parse(birth.birthAt)) : untimed,
+    );
+  });
+  const events = [
+    fact(words.fields.resuscitation, describeFieldValue(birth.resuscitation, locale)),
+    fact(words.codes.referred, describeTimeAndCause(birth.referredAt, birth.referralCause, locale)),
+    fact(words.codes.died, describeTimeAndCause(birth.diedAt, birth.deathCause, locale)),
+  ];
+  return [born, ...(birth.liveBirth ? care : []), ...events.filter(({ value }) => value)];
+}

@@ -1,0 +1,119 @@
+import {
+  babiesHere,
+  BABY_CARE_FIELDS,
+  latestReading,
+  OBSERVATION_TYPES,
+  OBSERVATIONS,
+  twinNumberOf,
+  type Birth,
+  type ObservationType,
+} from '@lahira/domain';
+import { useNavigation } from '@react-navigation/native';
+import { Card } from '@components/ui/Card';
+import { ListRow } from '@components/ui/ListRow';
+import { WithLabour } from '@components/WithLabour';
+import { useAssessment } from '@hooks/useAssessment';
+import { useLocale } from '@hooks/useLocale';
+import { useNow } from '@hooks/useNow';
+import { useOverlays } from '@hooks/useOverlays';
+import { describeBabyDeath, describeBabyReferral } from '@text/describeBirth';
+import { describeFieldValue } from '@text/describeField';
+import { describeValue, flagged, nameOfType } from '@text/describeReading';
+import { describeBaby, nameOfBirth } from '@text/describeRecord';
+import { joinParts } from '@utils/joinParts';
+import { useOpenEntry } from '../entry/useOpenEntry';
+import type { LabourViewProps } from '../partograph/LabourViewProps';
+import { BabyCareRow } from './BabyCareRow';
+import { BabyEndingSheet } from './BabyEndingSheet';
+import { RowButton } from './RowButton';
+
+const BABY_TYPES = OBSERVATION_TYPES.filter((type) => OBSERVATIONS[type].subject === 'baby');
+
+/** One baby as a patient: the birth, the latest checks, the routine care and how it ended. */
+export function BabyCard({ labour, birth, onTapEntries }: LabourViewProps & { birth: Birth }) {
+  const locale = useLocale();
+  const { words, format } = locale;
+  const { navigate } = useNavigation();
+  const { openSheet } = useOverlays();
+  const assessment = useAssessment(labour);
+  const now = useNow();
+  const caseId = labour.case.id;
+  const { add } = useOpenEntry(caseId);
+  const { fetus } = birth;
+  const twin = twinNumberOf(labour.case, fetus);
+  const isActive = !labour.outcome;
+  const mayRecord = isActive && babiesHere(labour).includes(birth);
+  const resuscitation = describeFieldValue(birth.resuscitation, locale);
+  const ending = joinParts(
+    [
+      describeBabyReferral(birth, labour.case, locale),
+      describeBabyDeath(birth, labour.case, locale),
+    ],
+    '\n',
+  );
+
+  const openEnding = () =>
+    openSheet((close) => (
+      <WithLabour caseId={caseId}>
+        {(current) => <BabyEndingSheet caseRecord={current.case} birth={birth} close={close} />}
+      </WithLabour>
+    ));
+
+  function describeLatest(type: ObservationType): string {
+    const reading = latestReading(assessment, type, fetus);
+    if (!reading) {
+      return words.common.notRecorded;
+    }
+    const value = flagged(describeValue(reading, locale), assessment.abnormalIds.has(reading.id));
+    return joinParts([value, format.moment(reading.at, now)]);
+  }
+
+  return (
+    <Card isList testID={`baby-card-${fetus}`}>
+      <ListRow
+        icon="birth"
+        title={`${nameOfBirth(twin, words)} ${format.moment(birth.birthAt, now)}`}
+        detail={describeBaby(birth, locale) || (isActive ? words.birth.addDetails : undefined)}
+        onPress={() => (isActive ? navigate('Birth', { caseId, fetus }) : onTapEntries([birth.id]))}
+      />
+      {resuscitation !== '' && (
+        <ListRow title={words.fields.resuscitation} detail={resuscitation} />
+      )}
+      {birth.liveBirth && (
+        <>
+          {BABY_TYPES.map((type) => (
+            <ListRow
+              key={type}
+              title={words.shortTypes[type]}
+              detail={describeLatest(type)}
+              trailing={
+                mayRecord && (
+                  <RowButton
+                    what={nameOfType(type, words, twin)}
+                    label={words.birth.add}
+                    onPress={() => add({ kind: type, fetus: twin })}
+                  />
+                )
+              }
+            />
+          ))}
+          {BABY_CARE_FIELDS.map((name) => (
+            <BabyCareRow
+              key={name}
+              labour={labour}
+              birth={birth}
+              name={name}
+              mayRecord={mayRecord}
+            />
+          ))}
+        </>
+      )}
+      {(mayRecord || ending !== '') && (
+        <ListRow
+          title={ending || words.baby.referredOrDied}
+          onPress={isActive ? openEnding : undefined}
+        />
+      )}
+    </Card>
+  );
+}

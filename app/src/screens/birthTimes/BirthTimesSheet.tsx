@@ -1,0 +1,91 @@
+import { BIRTH_PLACES, toIso, twinNumberOf } from '@lahira/domain';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { ChoiceField } from '@components/form/ChoiceField';
+import { FormSheet } from '@components/form/FormSheet';
+import { TimeField } from '@components/form/TimeField';
+import { useRecordForm } from '@components/form/useRecordForm';
+import type { LabourProps } from '@components/WithLabour';
+import { useSave } from '@hooks/queries/useSave';
+import { useLocale } from '@hooks/useLocale';
+import { useServices } from '@hooks/useServices';
+import { describeCase } from '@text/describeCase';
+import { joinParts } from '@utils/joinParts';
+import { AttendantFields } from '../birth/AttendantFields';
+import {
+  birthTimesDrafts,
+  birthTimesSchema,
+  isPlacentaInDoubt,
+  recordedTimes,
+  subjectOfSheet,
+  type BirthTimes,
+} from './birthTimes';
+import { QuickTimeField } from './QuickTimeField';
+
+interface Props extends LabourProps {
+  /** What she has already said, in starting an urgent arrival. */
+  known?: Partial<BirthTimes>;
+  close(): void;
+}
+
+/** For a birth that is entered afterwards. Its times may precede her arrival, which they do not move. */
+export function BirthTimesSheet({ labour, known, close }: Props) {
+  const { words } = useLocale();
+  const { fields } = words;
+  const { now } = useServices();
+  const { save } = useSave(labour.case.id);
+  // Only what she changes from this copy is sent, so a colleague's entry meanwhile survives.
+  const [asOpened] = useState(labour);
+  const [openedAt] = useState(() => toIso(now()));
+  const form = useRecordForm(birthTimesSchema(asOpened, now), {
+    ...recordedTimes(asOpened),
+    ...known,
+  });
+  const times = useWatch({ control: form.control }) as BirthTimes;
+  const { fetus, isLastBaby } = subjectOfSheet(asOpened);
+  const twin = twinNumberOf(asOpened.case, fetus);
+
+  return (
+    <FormSheet
+      form={form}
+      title={words.arrival.birthTimes}
+      subtitle={describeCase(labour.case, words)}
+      onSave={(checked) => save(...birthTimesDrafts(asOpened, checked))}
+      close={close}>
+      <TimeField name="admittedAt" label={fields.admittedAt} />
+      <QuickTimeField
+        name="birthAt"
+        label={joinParts([fields.birthAt, twin !== undefined && words.readings.baby(twin)])}
+        from={openedAt}
+        minutes={[-20, -15, -10, -5, 0]}
+      />
+      {isLastBaby && (
+        <>
+          <QuickTimeField
+            canClear
+            name="injectionAt"
+            label={words.birth.injection}
+            from={times.birthAt}
+            minutes={[0, 1, 2, 3, 5]}
+          />
+          <QuickTimeField
+            canClear
+            name="placentaAt"
+            label={fields.placentaAt}
+            from={times.birthAt}
+            minutes={[3, 5, 8, 10, 15]}
+          />
+          {times.birthAt !== '' && isPlacentaInDoubt(times) && (
+            <ChoiceField
+              name="placentaBeforeArrival"
+              label={fields.placentaBeforeArrival}
+              options={[true, false]}
+            />
+          )}
+        </>
+      )}
+      <ChoiceField isOptional name="place" label={fields.place} options={BIRTH_PLACES} />
+      <AttendantFields />
+    </FormSheet>
+  );
+}

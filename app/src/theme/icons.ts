@@ -32,9 +32,9 @@ import Hand from 'lucide-react-native/icons/hand';
 import Heart from 'lucide-react-native/icons/heart';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Info from 'lucide-react-native/icons/info';
-import List from 'lucide-react-native/icons/list';
 import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Maximize from 'lucide-react-native/icons/maximize';
 import Minus from 'lucide-react-native/icons/minus';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import OctagonPause from 'lucide-react-native/icons/octagon-pause';
@@ -50,6 +50,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import Siren from 'lucide-react-native/icons/siren';
 import Smile from 'lucide-react-native/icons/smile';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import Table from 'lucide-react-native/icons/table';
 import TestTube from 'lucide-react-native/icons/test-tube';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -86,7 +87,8 @@ export const icons = {
   birth: Baby,
   refer: Ambulance,
   chart: ChartLine,
-  table: List,
+  table: Table,
+  overview: Maximize,
   zoomIn: ZoomIn,
   zoomOut: ZoomOut,
   edit: Pencil,

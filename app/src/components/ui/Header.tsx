@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '@hooks/useLocale';
-import { space } from '@theme/metrics';
+import { size, space } from '@theme/metrics';
 import { IconButton } from './IconButton';
 import { TitleBlock } from './TitleBlock';
 
 interface Props extends PropsWithChildren {
   title: string;
   subtitle?: string;
+  titleLines?: number;
 }
 
 /** A header with a back button. */
@@ -35,6 +36,6 @@ export function TopHeader({ children, ...titles }: Props) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', minHeight: 56 },
-  top: { paddingHorizontal: space.gutter, paddingTop: space.sm },
+  header: { flexDirection: 'row', alignItems: 'center', minHeight: size.touch },
+  top: { minHeight: 56, paddingHorizontal: space.gutter, paddingTop: space.sm },
 });

@@ -1,11 +1,12 @@
 import { useEffect, useEffectEvent, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsSideways } from '@hooks/useIsSideways';
 import { useLocale } from '@hooks/useLocale';
 import { useServices } from '@hooks/useServices';
 import { useTheme } from '@hooks/useTheme';
 import { layout } from '@theme/layout';
-import { radius, space } from '@theme/metrics';
+import { radius, size, space } from '@theme/metrics';
 import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { StandingNotice } from './StandingNotice';
@@ -14,16 +15,20 @@ import { TitleBlock } from './TitleBlock';
 interface Props extends PropsWithChildren {
   title: string;
   subtitle?: string;
+  /** Comes before the body. Sideways it stands beside it, with the title and the footer. */
+  lead?: ReactNode;
   footer?: ReactNode;
   onClose(): void;
 }
 
 /** Open one with `openSheet`. It is not a native modal, so toasts and sheets can cover it. */
-export function Sheet({ title, subtitle, footer, onClose, children }: Props) {
+export function Sheet({ title, subtitle, lead, footer, onClose, children }: Props) {
   const { colors } = useTheme();
   const { words } = useLocale();
   const { backButton } = useServices();
   const { top, right, bottom, left } = useSafeAreaInsets();
+  const isSplit = useIsSideways() && lead !== undefined;
+  const footerView = footer ? <View style={styles.body}>{footer}</View> : null;
 
   const onBack = useEffectEvent(onClose);
   useEffect(() => backButton.intercept(() => onBack()), [backButton]);
@@ -48,15 +53,25 @@ export function Sheet({ title, subtitle, footer, onClose, children }: Props) {
         style={[
           layout.column,
           styles.sheet,
+          isSplit && styles.splitSheet,
           { backgroundColor: colors.surface, paddingBottom: bottom },
         ]}>
-        <View style={styles.header}>
-          <TitleBlock title={title} subtitle={subtitle} titleLines={3} />
-          <IconButton icon="close" label={words.common.close} onPress={onClose} />
+        <View style={isSplit && layout.fill}>
+          <View style={styles.header}>
+            <TitleBlock title={title} subtitle={subtitle} titleLines={3} />
+            <IconButton icon="close" label={words.common.close} onPress={onClose} />
+          </View>
+          <StandingNotice />
+          {isSplit && <FormScrollView contentStyle={styles.body}>{lead}</FormScrollView>}
+          {isSplit && footerView}
         </View>
-        <StandingNotice />
-        <FormScrollView contentStyle={styles.body}>{children}</FormScrollView>
-        {footer && <View style={styles.body}>{footer}</View>}
+        <View style={isSplit ? styles.keysPane : layout.shrink}>
+          <FormScrollView contentStyle={[styles.body, isSplit && styles.keys]}>
+            {!isSplit && lead}
+            {children}
+          </FormScrollView>
+        </View>
+        {!isSplit && footerView}
       </View>
     </KeyboardAvoidingView>
   );
@@ -65,6 +80,9 @@ export function Sheet({ title, subtitle, footer, onClose, children }: Props) {
 const styles = StyleSheet.create({
   backdrop: { flex: 1, justifyContent: 'flex-end' },
   sheet: { flexShrink: 1, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
+  splitSheet: { flex: 1, flexDirection: 'row' },
+  keysPane: { width: size.phone },
+  keys: { paddingTop: space.xs, paddingBottom: space.xs, gap: space.xs },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsSideways } from '@hooks/useIsSideways';
 import { useTheme } from '@hooks/useTheme';
 import { VARIANTS, type Variant } from '@theme/colors';
 import { radius, space } from '@theme/metrics';
@@ -18,15 +19,19 @@ interface Props extends PropsWithChildren {
 /** A button in a `TileGrid`. */
 export function Tile({ label, variant, isWide, onPress, children }: Props) {
   const { colors } = useTheme();
+  const isSideways = useIsSideways();
   const backgroundColor = variant ? colors[VARIANTS[variant].background] : undefined;
   return (
-    <Touchable aria-label={label} onPress={onPress} style={[styles.tile, isWide && styles.wide]}>
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.tile, isSideways && styles.sidewaysTile, isWide && styles.wide]}>
       <View style={[styles.face, { backgroundColor }]}>{children}</View>
     </Touchable>
   );
 }
 
-/** Three tiles to a row. */
+/** Three tiles to a row, or six sideways. */
 export function TileGrid({ title, children }: PropsWithChildren<{ title?: string }>) {
   return (
     <View>
@@ -44,6 +49,7 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -10 },
   tile: { width: '33.3%', padding: 2 },
   wide: { width: '50%' },
+  sidewaysTile: { width: '16.6%' },
   face: {
     flexGrow: 1,
     alignItems: 'center',

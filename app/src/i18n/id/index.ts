@@ -9,6 +9,7 @@ import { documentsWords } from './documents';
 import { emergencyWords } from './emergency';
 import { labourWords } from './labour';
 import { leavingWords } from './leaving';
+import { overviewWords } from './overview';
 import { questionWords } from './questions';
 import { recordWords } from './record';
 import { warningWords } from './warnings';
@@ -26,6 +27,7 @@ export const indonesian = {
   ...emergencyWords,
   ...labourWords,
   ...leavingWords,
+  ...overviewWords,
   ...questionWords,
   ...recordWords,
   ...warningWords,

@@ -89,21 +89,27 @@ export function EntrySheet({
         step.fetus !== undefined && words.readings.baby(step.fetus),
       ])}
       subtitle={joinParts([progress, describeCase(labour.case, words)])}
+      lead={
+        <>
+          {children}
+          <View style={layout.row}>
+            <View style={layout.fill}>
+              {!correcting && <LastValue labour={labour} step={step} />}
+            </View>
+            <TimeButton caseRecord={labour.case} time={time} onChoose={onChooseTime} />
+          </View>
+          {canStop && (
+            <Button
+              variant="inverse"
+              icon="stop"
+              label={words.entry.stopOxytocin}
+              onPress={() => save.run(step, { dropsPerMin: '0' })}
+            />
+          )}
+        </>
+      }
       footer={footer}
       onClose={() => dialogs.confirmDiscard(form.hasChanges, onClose)}>
-      {children}
-      <View style={layout.row}>
-        <View style={layout.fill}>{!correcting && <LastValue labour={labour} step={step} />}</View>
-        <TimeButton caseRecord={labour.case} time={time} onChoose={onChooseTime} />
-      </View>
-      {canStop && (
-        <Button
-          variant="inverse"
-          icon="stop"
-          label={words.entry.stopOxytocin}
-          onPress={() => save.run(step, { dropsPerMin: '0' })}
-        />
-      )}
       {step.kind === 'drug' ? (
         <DrugInputs
           values={values}

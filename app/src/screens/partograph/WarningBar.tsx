@@ -104,13 +104,17 @@ export function WarningBar({ labour }: LabourProps) {
   const isLive = milestones.closedAt === undefined || lateWarningsOf(labour, now).length > 0;
   const barNamesRisks = isLive && warnings.find(isUnresolved)?.ruleCode === 'admission_risk';
   const risks = barNamesRisks ? labour.case.riskNotes : describeRisks(labour.case, words);
+  const riskColor = isLive ? 'warning' : 'textSecondary';
 
   return (
     <>
       {isLive ? <LiveWarnings labour={labour} /> : <PastWarnings labour={labour} />}
       {risks !== '' && (
-        <View style={[layout.row, styles.row]}>
-          <Badge variant={isLive ? 'warning' : 'neutral'} icon="warning" label={risks} />
+        <View style={[layout.row, styles.risks]}>
+          <Icon name="warning" color={riskColor} size={14} />
+          <Text variant="caption" color={riskColor} numberOfLines={1} style={layout.fill}>
+            {risks}
+          </Text>
         </View>
       )}
     </>
@@ -119,6 +123,7 @@ export function WarningBar({ labour }: LabourProps) {
 
 const styles = StyleSheet.create({
   row: { marginBottom: space.xs },
+  risks: { paddingHorizontal: space.sm },
   bar: {
     flex: 1,
     paddingHorizontal: space.sm,

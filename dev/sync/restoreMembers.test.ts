@@ -1,6 +1,12 @@
 import { apiForTests } from '@lahira/server/test/apiForTests';
 import { NEW_FACILITY, newEmail, signIn } from '@lahira/server/test/callers';
-import { changeFacility, changeRole, fetchMembers, removeMember } from '@api/services/facilityApi';
+import {
+  changeFacility,
+  changeProfile,
+  changeRole,
+  fetchMembers,
+  removeMember,
+} from '@api/services/facilityApi';
 import { fetchAudit } from '@api/services/recordsApi';
 import { backUp, labourOnServer, mark, wardForTests } from './backUp';
 import { startPhone } from './phone';
@@ -24,6 +30,8 @@ describe("a restore loses Rina's removal, Dewi's promotion and the facility's ne
     await syncInTurn(sari, dewi);
     await restore();
     await mark(api);
+    // An edit of her own must not shield her from the removal.
+    await changeProfile(rina.session().client, { name: 'Rina', regNumber: 'STR-9' });
     await dewi.sync();
   });
 

@@ -65,7 +65,8 @@ export interface Tables {
     regNumber: string | null;
     role: Role;
     createdAt: Date;
-    changedAt: Date | null;
+    roleChangedAt: Date | null;
+    profileChangedAt: Date | null;
     removedAt: Date | null;
     /** She ended the membership herself. */
     hasLeft: Generated<boolean>;

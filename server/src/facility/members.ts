@@ -42,7 +42,7 @@ export async function changeMember(
   const seq = await allocateSeq(transaction, facilityId);
   await transaction
     .updateTable('users')
-    .set({ changedAt: sql`now()`, ...change, seq })
+    .set({ ...change, seq })
     .where('facilityId', '=', facilityId)
     .where('id', '=', userId)
     .where('removedAt', 'is', null)
@@ -75,7 +75,7 @@ export function changeRole(
   role: Role,
 ): Promise<void> {
   return db.transaction().execute(async (transaction) => {
-    await changeMember(transaction, facilityId, userId, { role });
+    await changeMember(transaction, facilityId, userId, { role, roleChangedAt: sql`now()` });
     await requireCoordinatorLeft(transaction, facilityId);
   });
 }
@@ -86,7 +86,7 @@ export function changeProfile(
   userId: string,
   { name, regNumber }: Profile,
 ): Promise<void> {
-  const change = { name, regNumber: regNumber || null };
+  const change = { name, regNumber: regNumber || null, profileChangedAt: sql<Date>`now()` };
   return db
     .transaction()
     .execute((transaction) => changeMember(transaction, facilityId, userId, change));

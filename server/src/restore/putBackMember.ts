@@ -1,5 +1,5 @@
 import { idSchema, profileSchema, ROLES, type HeldCopy, type PutBackResult } from '@lahira/domain';
-import type { Selectable } from 'kysely';
+import type { Selectable, Updateable } from 'kysely';
 import { z } from 'zod';
 import type { Database, Tables } from '../db/tables';
 import { changeMember, coordinatorIds, endMembership } from '../facility/members';
@@ -28,16 +28,21 @@ async function addLostMember(
     .execute();
 }
 
-function hasNothingNew(
+/** What the copy changes. A role or a name that was set since it was given out stays. */
+function lostChanges(
   copy: MemberCopy,
-  heldAt: string,
+  heldAt: Date,
   stored: Selectable<Tables['users']>,
-): boolean {
-  const { name, regNumber = null, role, removed } = copy;
-  const isSame =
-    !removed && name === stored.name && regNumber === stored.regNumber && role === stored.role;
-  const hasChangedSince = stored.changedAt !== null && stored.changedAt > new Date(heldAt);
-  return isSame || hasChangedSince || stored.removedAt !== null;
+): Updateable<Tables['users']> {
+  const { name, regNumber = null, role } = copy;
+  const isOlder = (changedAt: Date | null) => changedAt === null || changedAt <= heldAt;
+  const hasNewRole = role !== stored.role && isOlder(stored.roleChangedAt);
+  const hasNewProfile =
+    (name !== stored.name || regNumber !== stored.regNumber) && isOlder(stored.profileChangedAt);
+  return {
+    ...(hasNewRole ? { role, roleChangedAt: heldAt } : {}),
+    ...(hasNewProfile ? { name, regNumber, profileChangedAt: heldAt } : {}),
+  };
 }
 
 async function leavesCoordinator(
@@ -67,7 +72,9 @@ export async function putBackMember(
     .where('id', '=', copy.id)
     .executeTakeFirst();
 
-  if (stored && hasNothingNew(copy, heldAt, stored)) {
+  const changes = stored ? lostChanges(copy, new Date(heldAt), stored) : {};
+  const hasNews = copy.removed || Object.keys(changes).length > 0;
+  if (stored && (stored.removedAt !== null || !hasNews)) {
     return { status: 'settled' };
   }
   if (!mayPutBack(offer, heldAt)) {
@@ -84,15 +91,9 @@ export async function putBackMember(
     return { status: 'waiting' };
   }
 
-  const { id, name, regNumber = null, role } = copy;
-  await changeMember(transaction, facilityId, id, {
-    name,
-    regNumber,
-    role,
-    changedAt: new Date(heldAt),
-  });
+  await changeMember(transaction, facilityId, copy.id, changes);
   if (copy.removed) {
-    await endMembership(transaction, facilityId, id, new Date(offer.now));
+    await endMembership(transaction, facilityId, copy.id, new Date(offer.now));
   }
   return { status: 'settled' };
 }

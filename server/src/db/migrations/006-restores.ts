@@ -11,7 +11,8 @@ export const restores: Migration = {
 
       -- A member whom a restore lost comes back as a name only, so that her entries keep it.
       alter table users
-        add column "changedAt" timestamptz,
+        add column "roleChangedAt" timestamptz,
+        add column "profileChangedAt" timestamptz,
         alter column "authId" drop not null,
         add constraint "memberHasAccount" check ("authId" is not null or "removedAt" is not null);
     `.execute(db);

@@ -1,3 +1,4 @@
+import diagnoses from './diagnoses.json';
 import { searchDiagnoses } from './searchDiagnoses';
 
 const codesFor = (query) => searchDiagnoses(query).map(({ code }) => code);
@@ -20,6 +21,93 @@ it.each([
   expect(codesFor(query).slice(0, 3)).toContain(code);
 });
 
+it.each([
+  ['Eklamsia', 'O15.9'],
+  ['Inversio uteri', 'O71.2'],
+  ['ketuban pecah sebelum waktunya', 'O42.9'],
+  ['syok hipovolemik', 'O75.1'],
+  ['plasenta belum lahir', 'O73.0'],
+  ['retensio plst', 'O73.0'],
+  ['persalinan kurang bulan', 'O60.1'],
+  ['kesempitan panggul', 'O33.1'],
+  ['neonatus asfiksia sedang', 'P21.1'],
+  ['Covid 19', 'O98.5'],
+  ['obstructed labour', 'O66.9'],
+])('puts the code for "%s" first', (query, code) => {
+  expect(codesFor(query)[0]).toBe(code);
+});
+
+it.each([
+  ['KPD 12 jam', 'KPD'],
+  ['susp. PEB', 'PEB'],
+  ['G3P1A1 38 mgg inpartu kala I fase aktif dengan KPD', 'KPD'],
+  ['janin tunggal hidup intra uterin, letak kepala, dengan KPD', 'KPD'],
+])('finds for "%s" only what "%s" finds', (line, diagnosis) => {
+  expect(codesFor(line)).toEqual(codesFor(diagnosis));
+});
+
+it('finds each diagnosis of a line that has three', () => {
+  expect(codesFor('PEB + KPD + bekas SC').slice(0, 3).sort()).toEqual(['O14.1', 'O34.2', 'O42.9']);
+});
+
+it('finds nothing in the line of a normal labour', () => {
+  expect(codesFor('G1P0A0 hamil 39 mgg inpartu kala I fase aktif')).toEqual([]);
+});
+
+it.each([
+  ['eklamsia', 'O14.0'],
+  ['pre eklamsia', 'O15.9'],
+  ['preklamsi', 'O15.9'],
+  ['KPD', 'O33.9'],
+  ['CPD', 'O42.9'],
+  ['PEB', 'O14.0'],
+  ['hipotensi', 'O16'],
+  ['kala II', 'O63.0'],
+  ['anemia berat', 'O14.1'],
+])('does not mistake "%s" for %s', (query, code) => {
+  expect(codesFor(query)).not.toContain(code);
+});
+
+it.each([
+  ['retensio plasenta dengan perdarahan', 'O72.0'],
+  ['retensio plasenta tanpa perdarahan', 'O73.0'],
+])('tells with from without in "%s"', (query, code) => {
+  expect(codesFor(query)[0]).toBe(code);
+});
+
+it.each(['derajat 3', 'derajat tiga', 'tk III', 'grade 3b'])(
+  'reads "%s" as a third-degree tear',
+  (degree) => {
+    expect(codesFor(`ruptur perineum ${degree}`)[0]).toBe('O70.2');
+  },
+);
+
+it.each([
+  ['infeksi intra uterin', 'O41.1'],
+  ['mal posisi', 'O32.9'],
+  ['poli hidramnion', 'O40'],
+  ['gawatjanin', 'O68.9'],
+])('forgives the spacing of "%s"', (query, code) => {
+  expect(codesFor(query)[0]).toBe(code);
+});
+
+it.each([
+  ['letaknya melintang', 'O32.2'],
+  ['kemacetan persalinan', 'O66.9'],
+])('reads through the affixes of "%s"', (query, code) => {
+  expect(codesFor(query)[0]).toBe(code);
+});
+
+it.each(['ke', 'ketu', 'ketuban p', 'ketuban pecah di'])('answers the unfinished "%s"', (query) => {
+  expect(codesFor(query)).toContain('O42.9');
+});
+
+it('keeps the list in code order, which is how a heading is known', () => {
+  const codes = diagnoses.map(({ code }) => code);
+
+  expect(codes).toEqual([...new Set(codes)].sort());
+});
+
 it.each(['O66.1', 'o661', ' O 66,1 ', '066.1'])('reads "%s" as a code', (query) => {
   expect(searchDiagnoses(query)).toEqual([
     {
@@ -39,6 +127,7 @@ it.each([
   ['obstruted labour', 'O66.9'],
   ['postpartum hemorrhage', 'O72.1'],
   ['asfeksia', 'P21.9'],
+  ['retentio placentae', 'O73.0'],
 ])('forgives the spelling of "%s"', (query, code) => {
   expect(codesFor(query)).toContain(code);
 });

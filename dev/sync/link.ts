@@ -86,6 +86,8 @@ export async function startLink(apiUrl: string) {
       relay(request, response).catch(() => socket.destroy());
     }
   });
+  // On a busy machine, an idle connection could be closed just as the phone uses it again.
+  proxy.keepAliveTimeout = 0;
   proxy.on('connection', (socket) => sockets.push(socket));
   await once(proxy.listen(0, '127.0.0.1'), 'listening');
   link.url = `http://127.0.0.1:${(proxy.address() as AddressInfo).port}`;

@@ -17,6 +17,7 @@ import { useNow } from '@hooks/useNow';
 import { useOverlays } from '@hooks/useOverlays';
 import { layout } from '@theme/layout';
 import { space } from '@theme/metrics';
+import { HandedOverNotices } from '../handedOver/HandedOverNotices';
 import { JoinNotices } from '../members/JoinNotices';
 import { CaseCard } from './CaseCard';
 import { CaseNoticeCard } from './CaseNoticeCard';
@@ -70,7 +71,12 @@ export function CaseListScreen() {
           )}
         </TopHeader>
       }
-      banner={<SyncBanner />}
+      banner={
+        <>
+          <SyncBanner />
+          <HandedOverNotices />
+        </>
+      }
       footer={
         <>
           <Button

@@ -24,6 +24,7 @@ import { describeMembranes } from '../referral/summarise';
 import { backSheetHtml } from './backSheet';
 import { entriesNotShown, frontSheetsOf, type FrontSheet } from './frontSheets';
 import { reopeningsHtml } from './reopeningsHtml';
+import { warningsHtml } from './warningsHtml';
 
 const CELL = '{{label}}: <b>{{value}}</b>';
 const HEADING = `<table>{{#rows}}<tr>{{#.}}<td>${CELL}</td>{{/.}}</tr>{{/rows}}</table>
@@ -96,7 +97,8 @@ export function partographHtml(documentData: DocumentData, paper: PaperSize): st
   const { labour, facility, attendant, locale } = documentData;
   const { form } = locale.words;
   const sheets = frontSheetsOf(documentData);
-  const remainder = remainderHtml(sheets, documentData) + reopeningsHtml(documentData);
+  const remainder =
+    remainderHtml(sheets, documentData) + warningsHtml(documentData) + reopeningsHtml(documentData);
   const caseLabel = joinParts([labour.case.patientName, labour.case.mrn, facility.name]);
 
   const hasAttended = babiesOf(labour).every((birth) => {

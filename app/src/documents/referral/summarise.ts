@@ -17,7 +17,7 @@ import { describeFieldValue } from '@text/describeField';
 import { describeValue, flagged, nameOfType } from '@text/describeReading';
 import { describeRecord } from '@text/describeRecord';
 import { describeUnknownRecords } from '@text/describeUnknownRecords';
-import { describeFinding, titleOfWarning } from '@text/describeWarning';
+import { summaryOfWarning, titleOfWarning } from '@text/describeWarning';
 import { joinParts } from '@utils/joinParts';
 import type { DocumentData } from '../documentData';
 import type { Fact, FactSection } from '../html/blocks';
@@ -104,12 +104,11 @@ function observationFacts({ labour, assessment, locale, now }: DocumentData): Fa
 
 function warningFact(warning: Warning, { labour, locale, now }: DocumentData): Fact {
   const { words, format } = locale;
-  const { worst, urgent, resolvedAt, acknowledgement } = warning;
+  const { urgent, resolvedAt, acknowledgement } = warning;
   return fact(
     titleOfWarning(warning, words),
     joinParts([
-      describeFinding(worst, labour.case, locale),
-      format.moment(worst.at, now),
+      summaryOfWarning(warning, labour.case, now, locale),
       resolvedAt === undefined && urgent && words.warnings.urgent,
       resolvedAt !== undefined && `${words.warnings.resolved} ${format.moment(resolvedAt, now)}`,
       acknowledgement?.note,

@@ -35,6 +35,7 @@ export function WarningsScreen({ labour }: LabourProps) {
       footer={
         open.length > 1 && (
           <Button
+            grow
             label={words.warnings.acknowledgeAll(open.length)}
             onPress={() => acknowledge(open)}
           />

@@ -1,0 +1,40 @@
+import {
+  acknowledgement,
+  babyBreathing,
+  babyCheck,
+  babyTemp,
+  birth,
+  bloodLoss,
+  breathing,
+  changed,
+  dilation,
+  labourWith,
+  note,
+  reflex,
+  sign,
+} from '@lahira/domain/test/labours';
+import { documentDataOf } from '../../../test/documentDataOf';
+import { partographHtml } from './partographHtml';
+
+it('prints a warning with who acknowledged it and her actions', () => {
+  const bleeding = [birth('09:50'), bloodLoss('10:00', 600)];
+  const seen = acknowledgement('10:02', 'haemorrhage', labourWith(...bleeding));
+  const action = changed(note('10:02', 'Help called'), { action: 'help_called' });
+
+  expect(partographHtml(documentDataOf(...bleeding, seen, action), 'A4')).toMatch(
+    /Haemorrhage: 600 mL in all.*Acknowledged by Sari at 10:02: Help called/s,
+  );
+});
+
+it.each([
+  [/Breathing 31.*\(!\)/, breathing('09:00', 31)],
+  [/Reflex Absent/, reflex('09:00', 'absent')],
+  [/Danger sign Fit \(!\)/, sign('09:00', 'fit')],
+  [/Floppy \(!\)/, babyCheck('10:00', 'floppy')],
+  [/71.{1,6}min \(!\)/, babyBreathing('10:00', 71)],
+  [/35\.2 °C \(!\)/, babyTemp('10:00', 35.2)],
+])('prints %s', (text, entry) => {
+  expect(partographHtml(documentDataOf(dilation('08:00', 8), birth('09:50'), entry), 'A4')).toMatch(
+    text,
+  );
+});

@@ -1,17 +1,19 @@
+import { iso } from '@lahira/domain/test/labours';
 import { admit, observe } from '@lahira/server/test/writes';
 import { inEveryAppearance } from './everyAppearance';
 
 inEveryAppearance('leaving', async ({ clinic, open, shoot }) => {
   const dewi = await clinic.newMidwife();
   await clinic.sari.call(`DELETE /facility/members/${dewi.user.id}`);
-  const admission = admit({ patientName: 'Nurhayati Kusumaningrum' });
+  const admission = admit({ patientName: 'Nurhayati Kusumaningrum', admittedAt: iso('08:00') });
   await dewi.push(
     admission,
-    ...[140, 136, 144].map((valueNum) => observe(admission.id, { valueNum })),
+    ...['08:30', '09:00', '09:30'].map((time) => observe(admission.id, { takenAt: iso(time) })),
   );
 
   const phone = await open(clinic.sari);
   const { handedOver, settings, signOut } = phone.words;
+  await phone.button(/Dewi/).waitFor();
   await shoot(phone, 'notice');
   await phone.tap(/Dewi/);
   await shoot(phone, 'handed-over');

@@ -15,11 +15,11 @@ export const CLOSED_OFFLINE = 'f43c66b4-46f7-4cf7-b1ae-7c731f4f5d27';
 const readFixture = (name) => readFile(path.join(__dirname, 'fixtures/v1', name));
 
 /** Today's server on the version 1 dump, and the records that the dump held before migrating. */
-export async function startUpgradedApi() {
+export async function startUpgradedApi(sqlBeforeMigrating = '') {
   const database = await createScratchDatabase();
   const client = new pg.Client(database.url);
   await client.connect();
-  await client.query(String(await readFixture('server.sql')));
+  await client.query(String(await readFixture('server.sql')) + sqlBeforeMigrating);
   const { rows } = await client.query('select entity, record from public.records');
   await client.end();
 

@@ -19,7 +19,7 @@ export const leavingWords: typeof english = {
   handedOver: {
     title: 'Catatan mantan anggota',
     notice: (name: string, count: number) => `Tinjau ${count} catatan dari mantan anggota ${name}`,
-    hint: 'Catatan ini tiba setelah keanggotaannya berakhir, dan baru tampil di partograf setelah Anda terima.',
+    hint: 'Catatan ini tiba setelah pencatatnya bukan anggota lagi, dan baru tampil di partograf setelah Anda terima.',
     newCase: 'Belum ada di rekam medis',
     unknownCase: 'Kasus tidak dikenal',
     showAll: (count: number) => `Lihat semua (${count})`,

@@ -30,7 +30,7 @@ function EntryLine({ entry, caseRecord }: { entry: HandedOverEntry; caseRecord?:
   return (
     <View accessible>
       <Text variant="label">{joinParts([action, title])}</Text>
-      {details.length > 0 && <Text variant="small">{joinParts(details)}</Text>}
+      {details.length > 0 && <Text variant="small">{details.join('\n')}</Text>}
       <Text variant="small" color="textSecondary">
         {words.audit.by(nameOf(entry.userId), format.dateTime(entry.editedAt))}
       </Text>

@@ -65,6 +65,10 @@ function findByName(query: string): Diagnosis[] {
 
 /** Takes a code, a name or a whole line of a register, and gives the best match first. */
 export function searchDiagnoses(query: string): Diagnosis[] {
+  // The referral screen opens with an empty search, and must not wait for the index.
+  if (query.trim() === '') {
+    return [];
+  }
   const typedCode = query.toUpperCase().replace(/[\s.,]/g, '');
   const found = LOOKS_LIKE_A_CODE.test(typedCode) ? findByCode(typedCode) : findByName(query);
   return found.slice(0, MOST_RESULTS);

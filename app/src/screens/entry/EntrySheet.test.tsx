@@ -1,6 +1,6 @@
 import { contraction, dilation, fhr, iso, oxytocin } from '@lahira/domain/test/labours';
 import { screen } from '@testing-library/react-native';
-import { atBedside, choose, tap, type } from '../../../test/renderApp';
+import { atBedside, choose, DATABASE_NAME, tap, type } from '../../../test/renderApp';
 
 describe('a new reading', () => {
   let app;
@@ -76,7 +76,7 @@ describe('a new reading', () => {
 
   describe('when the value cannot be stored', () => {
     beforeEach(async () => {
-      app.services.databases.files.get('lahira-sari.db').run('PRAGMA query_only = 1');
+      app.services.databases.files.get(DATABASE_NAME).run('PRAGMA query_only = 1');
       await choose('Fetal heart rate', '140');
       await tap('Save FHR 140');
     });

@@ -14,6 +14,7 @@ import { describeCase } from '@text/describeCase';
 import { describeRecord } from '@text/describeRecord';
 import { layout } from '@theme/layout';
 import { joinParts } from '@utils/joinParts';
+import { BabyDrugs } from './drugs/BabyDrugs';
 import { DrugInputs } from './drugs/DrugInputs';
 import { WideOpenKey } from './drugs/WideOpenKey';
 import { EntryInputs } from './EntryInputs';
@@ -114,8 +115,9 @@ export function EntrySheet({
         <DrugInputs
           values={values}
           onChange={change}
-          onOpenDrip={canOpenDrip ? () => setStep({ kind: 'oxytocin' }) : undefined}
-        />
+          onOpenDrip={canOpenDrip ? () => setStep({ kind: 'oxytocin' }) : undefined}>
+          {!correcting && <BabyDrugs labour={labour} />}
+        </DrugInputs>
       ) : (
         <EntryInputs kind={step.kind} inputs={form.inputs} values={values} onChange={change} />
       )}

@@ -1,4 +1,4 @@
-import { birth, drug, oxytocin } from '@lahira/domain/test/labours';
+import { birth, drug, iso, oxytocin } from '@lahira/domain/test/labours';
 import { screen } from '@testing-library/react-native';
 import { atBedside, choose, tap, type } from '../../../../test/renderApp';
 
@@ -70,4 +70,15 @@ it('can stop the drip of the labour after the birth', async () => {
   await tap('Add', 'Add Oxytocin', 'Stop oxytocin');
 
   expect(screen.getByText('Saved Oxytocin stopped')).toBeVisible();
+});
+
+it("puts the baby's vitamin K1 on the birth record, and not among the drugs", async () => {
+  const app = await atBedside([birth('09:30')]);
+
+  await tap('Add', 'Add Drug', /^Vitamin K1/);
+
+  expect(await app.stored()).toMatchObject({
+    births: [{ vitaminKAt: iso('10:00') }],
+    medications: [],
+  });
 });

@@ -6,6 +6,7 @@ import {
   caseAdmitted,
   dilation,
   injection,
+  iso,
   placenta,
   pulse,
   temp,
@@ -99,6 +100,7 @@ test('six rounds in two hours complete the checks after the birth', async ({ cli
   for (const clock of CHECK_TIMES) {
     await clinic.setClock(clock);
     await checkAfterBirth(phone, { withTemperature: ['08:15', '09:30', '10:00'].includes(clock) });
+    await phone.enter([phone.words.types.baby_check, phone.words.readings.wellBaby]);
     await phone.sheet.waitFor({ state: 'hidden' });
   }
 
@@ -111,7 +113,13 @@ test.describe('closing a fully recorded labour', () => {
   test.beforeEach(async ({ clinic }) => {
     phone = await clinic.atBedside(
       caseAdmitted('04:00'),
-      birth('07:50', BABY),
+      birth('07:50', {
+        ...BABY,
+        imdAt: iso('07:55'),
+        vitaminKAt: iso('08:50'),
+        eyeOintmentAt: iso('08:50'),
+        hepatitisBAt: iso('09:50'),
+      }),
       injection('07:50'),
       placenta('08:00'),
       ...CHECK_TIMES.flatMap((clock) => [

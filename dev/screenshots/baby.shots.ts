@@ -68,7 +68,6 @@ inEveryAppearance('twin-babies', async ({ clinic, open, shoot, keep }) => {
   await phone.tap(baby.referredOrDied);
   await phone.tick(phone.words.codes.referred);
   await shoot(phone, 'referred');
-  await phone.goBack();
-  await phone.tap(phone.words.common.discard, partograph.menu);
+  await phone.tap(phone.words.common.close, phone.words.common.discard, partograph.menu);
   await keep('partograph.pdf', await phone.shared(partograph.print));
 });

@@ -57,3 +57,14 @@ it('shows care that version 1 ticked in the delivery notes', async () => {
 
   expect(screen.getByTestId('baby-card-1')).toHaveTextContent(/Vitamin K1Ticked, with no time/);
 });
+
+it("shares a referred baby's letter without referring the mother", async () => {
+  const app = await atBedside([
+    birth('09:00', { referredAt: iso('09:40'), referralCause: 'Asphyxia' }),
+  ]);
+
+  await tap(/^Referral summary/);
+
+  expect(app.services.shared).toEqual([expect.stringContaining('Asphyxia')]);
+  expect((await app.stored()).referral).toBeUndefined();
+});

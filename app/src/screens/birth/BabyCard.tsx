@@ -26,6 +26,7 @@ import type { LabourViewProps } from '../partograph/LabourViewProps';
 import { BabyCareRow } from './BabyCareRow';
 import { BabyEndingSheet } from './BabyEndingSheet';
 import { RowButton } from './RowButton';
+import { ShareSummaryRow } from './ShareSummaryRow';
 
 const BABY_TYPES = OBSERVATION_TYPES.filter((type) => OBSERVATIONS[type].subject === 'baby');
 
@@ -114,6 +115,7 @@ export function BabyCard({ labour, birth, onTapEntries }: LabourViewProps & { bi
           onPress={isActive ? openEnding : undefined}
         />
       )}
+      {birth.referredAt !== undefined && <ShareSummaryRow labour={labour} />}
     </Card>
   );
 }

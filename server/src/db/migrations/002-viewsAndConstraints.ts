@@ -59,6 +59,7 @@ const views = sql`
   from records, jsonb_to_record(record) as fields (
     type text, "takenAt" timestamptz,
     "valueNum" numeric, "valueNum2" numeric, code text, code2 text, fetus integer,
+    "entryNumber" integer, "separateFrom" uuid[],
     deleted boolean, late boolean,
     "recordedBy" uuid, "createdAt" timestamptz,
     "updatedBy" uuid, "updatedAt" timestamptz, version integer
@@ -69,7 +70,8 @@ const views = sql`
   select id, "facilityId", "caseId", fields.*
   from records, jsonb_to_record(record) as fields (
     kind text, name text, "givenAt" timestamptz,
-    "doseUnitsPerL" numeric, "dropsPerMin" integer, dose text,
+    "doseUnitsPerL" numeric, "bagMl" integer, "dropsPerMin" integer, dose text,
+    "entryNumber" integer, "separateFrom" uuid[],
     deleted boolean, late boolean,
     "recordedBy" uuid, "createdAt" timestamptz,
     "updatedBy" uuid, "updatedAt" timestamptz, version integer

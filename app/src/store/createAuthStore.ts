@@ -68,8 +68,10 @@ export function createAuthStore(services: AppServices, errorLog: ErrorLog): Stor
       return signedIn().some(workplaces.membershipEndOf) ? signOut() : tidy();
     }
 
-    async function tidy(): Promise<void> {
-      await workplaces.tidy(signedIn());
+    /** What was left must be sent even if erasing the rest fails. */
+    const tidy = () => workplaces.tidy(signedIn()).finally(listOtherWorkplaces);
+
+    function listOtherWorkplaces(): void {
       const otherWorkplaces = workplaces.notInUse();
       if (!shallow(otherWorkplaces, get().otherWorkplaces)) {
         set({ otherWorkplaces });

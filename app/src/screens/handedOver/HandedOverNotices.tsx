@@ -3,7 +3,7 @@ import { Strip } from '@components/ui/Strip';
 import { useColleagues } from '@hooks/queries/useColleagues';
 import { useLocale } from '@hooks/useLocale';
 
-/** Above the list, because the entries may be about a woman in labour who is on no other screen. */
+/** Always in view, because the entries may be about a woman in labour who is on no other screen. */
 export function HandedOverNotices() {
   const { handedOver: words } = useLocale().words;
   const { navigate } = useNavigation();

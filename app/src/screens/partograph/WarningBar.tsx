@@ -48,7 +48,12 @@ function LiveWarnings({ labour }: LabourProps) {
             <Text variant="label" color={foreground} numberOfLines={2} style={layout.fill}>
               {titleOfWarning(top, words)}
             </Text>
-            {others.length > 0 && (
+            {coversOpenOnes && (
+              <View>
+                <Badge variant="danger" label={words.warnings.countOpen(othersOpen)} />
+              </View>
+            )}
+            {!coversOpenOnes && others.length > 0 && (
               <Text variant="label" color={foreground}>{`+${others.length}`}</Text>
             )}
           </View>
@@ -59,11 +64,6 @@ function LiveWarnings({ labour }: LabourProps) {
               top.state === 'open' && top.urgent && words.warnings.urgent,
             ])}
           </Text>
-          {coversOpenOnes && (
-            <View style={layout.row}>
-              <Badge variant="danger" icon="warning" label={words.warnings.countOpen(othersOpen)} />
-            </View>
-          )}
         </View>
       </Touchable>
       {top.urgent && (

@@ -1,9 +1,9 @@
 import { at, birth, closing, dilation, everythingAt, fhr } from '@lahira/domain/test/labours';
 import { lightColors } from '@theme/colors';
 import { startOfLine, tapHeartRate } from './chart';
+import { expect, test } from './fixtures';
 import { readPdf } from './pdf';
 import { admitThroughForm, createFacility, signIn } from './routines';
-import { expect, test } from './fixtures';
 
 test('acceptance check 1: a new case appears with no observations yet', async ({ clinic }) => {
   const phone = await clinic.phoneOf(clinic.sari);
@@ -85,17 +85,13 @@ test('acceptance check 6: three offline observations sync to a second device', a
   await first.record('pulse', '80');
   await first.record('dilation', '5');
   await first.tap('Table');
-  await expect(first.text('Ratna · Not yet sent')).toHaveCount(3);
+  await expect(first.button(/Ratna · Not yet sent/)).toHaveCount(3);
   await first.setOffline(false);
 
-  await expect(first.text('Ratna · Synced')).toHaveCount(3);
+  await expect(first.button(/Ratna · Synced/)).toHaveCount(3);
   await second.openCase();
   await second.tap('Table');
-  await expect(second.button(/Ratna · Synced/)).toHaveText([
-    /FHR 140/,
-    /Pulse 80/,
-    /Dilation 5 cm/,
-  ]);
+  await expect(second.button(/Ratna · Synced/)).toHaveText(['140', '5 cm', '80']);
 });
 
 test('acceptance check 7: six contractions on oxytocin warn', async ({ clinic }) => {

@@ -38,7 +38,9 @@ test('a reading saved offline while the case was being closed ends up on both', 
 
   for (const phone of [dewi, sari]) {
     await phone.tap('Table');
-    await expect(phone.button(/Pulse 90/)).toContainText('Dewi · Arrived after closing · Synced');
+    await expect(phone.button(/Pulse 90/)).toHaveAccessibleName(
+      /Dewi · Arrived after closing · Synced/,
+    );
   }
 });
 

@@ -22,7 +22,8 @@ inEveryAppearance('labours', async ({ clinic, open, shoot }) => {
   await page.reload();
   await phone.openCase(1);
   await shoot(phone, 'partograph');
-  await phone.button(words.partograph.zoomIn).scrollIntoViewIfNeeded();
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, 600);
   await shoot(phone, 'partograph-foot');
   await phone.tap(words.partograph.table);
   await shoot(phone, 'table');

@@ -32,6 +32,8 @@ export interface ChartModel extends Plot {
   axis: Axis;
   /** The gap between two lines of a graph. */
   gridStep: number;
+  /** The earliest time in view, where the chart is wider than the screen. Lines are named after it. */
+  viewStart?: number;
   locale: Locale;
 }
 

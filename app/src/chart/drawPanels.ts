@@ -27,13 +27,17 @@ const PANELS = [
 
 export type PlacedPanel = Panel & { top: number };
 
+/** Places panels one below another. */
+export function stackPanels(panels: Panel[]): PlacedPanel[] {
+  return panels.map((panel, index) => ({ ...panel, top: heightOf(panels.slice(0, index)) }));
+}
+
+export function heightOf(panels: Panel[]): number {
+  return panels.reduce((sum, { height }) => sum + height, 0);
+}
+
 /** The partograph as plain shapes, from the top down. Screen and paper both draw these. */
 export function drawPanels(model: ChartModel): PlacedPanel[] {
   const clipped = clipToAxis(model);
-  let bottom = 0;
-  return PANELS.map((draw) => {
-    const panel = { ...draw(clipped), top: bottom };
-    bottom += panel.height;
-    return panel;
-  });
+  return stackPanels(PANELS.map((draw) => draw(clipped)));
 }

@@ -79,6 +79,12 @@ export function label(text: string, { x, y }: Point, style: Partial<TextShape> =
   };
 }
 
+/** About how wide a text is drawn, for laying it out without measuring it. */
+export function textWidth(text: string, size = TEXT_SIZE): number {
+  const ems = [...text].reduce((sum, character) => sum + (character === ' ' ? 0.3 : 0.6), 0);
+  return ems * size;
+}
+
 export function combine(...drawings: Drawing[]): Drawing {
   return {
     shapes: drawings.flatMap(({ shapes }) => shapes),

@@ -33,6 +33,16 @@ export function screenSpan(plot: LabourPlot, now: number): Span {
   return spanCovering(plot.admittedAt, showsNow ? [...times, now] : times, 24);
 }
 
+/** The hours in which something happened, with the present and the start of the action line. */
+export function overviewSpan(plot: LabourPlot, now: number): Span {
+  const span = screenSpan(plot, now);
+  const last = Math.max(
+    focusOf(span, plot, now),
+    ...plot.times.filter((time) => covers(span, time)),
+  );
+  return { start: span.start, hours: Math.max(10, Math.ceil((last - span.start) / HOUR) + 2) };
+}
+
 export function referralSpan(plot: LabourPlot, now: number): Span {
   return spanCovering(plot.admittedAt, timesNear(anchorOf(plot, now), REFERRAL_REACH, plot), 12);
 }

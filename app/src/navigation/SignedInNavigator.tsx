@@ -20,6 +20,7 @@ import { ProfileScreen } from '@screens/settings/ProfileScreen';
 import { SignInScreen } from '@screens/signIn/SignInScreen';
 import { SyncStatusScreen } from '@screens/sync/SyncStatusScreen';
 import { WarningsScreen } from '@screens/warnings/WarningsScreen';
+import { BesideCaseList } from './BesideCaseList';
 import type { Routes } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -27,7 +28,11 @@ const Stack = createNativeStackNavigator<Routes>();
 
 const CASE_SCREENS = (
   <>
-    <Stack.Screen name="Partograph" component={caseScreen(PartographScreen)} />
+    <Stack.Screen
+      name="Partograph"
+      component={caseScreen(PartographScreen)}
+      layout={({ children }) => <BesideCaseList>{children}</BesideCaseList>}
+    />
     <Stack.Screen name="EditCase" component={caseScreen(EditCaseScreen)} />
     <Stack.Screen name="Warnings" component={caseScreen(WarningsScreen)} />
     <Stack.Screen name="Emergency" component={caseScreen(EmergencyScreen)} />

@@ -1,22 +1,20 @@
-import { measuredOf, type CervixPoint, type Line } from '@lahira/domain';
-import { AXIS_MARGIN, endOf, xOf } from '../axis';
+import { measuredOf } from '@lahira/domain';
+import { AXIS_MARGIN, endOf, widthOf, xOf } from '../axis';
 import type { ChartModel } from '../chartModel';
-import { clipLine } from '../clip';
 import { graph, marginLabel, type Graph } from '../grid';
+import { guideLines, type Locate } from '../guideLines';
 import { box, circle, cross, line } from '../marks';
 import {
   combine,
   label,
   path,
   staticShapes,
-  type ChartColor,
+  textWidth,
   type Drawing,
   type Panel,
   type Point,
   type Shape,
 } from '../shapes';
-
-type Locate = (point: CervixPoint) => Point;
 
 const crosses = (points: Point[]) => path(points.map(cross), { stroke: 'text', width: 2 });
 const rings = (points: Point[]) =>
@@ -24,26 +22,6 @@ const rings = (points: Point[]) =>
     points.map((point) => circle(point, 4)),
     { stroke: 'primary', fill: 'surface', width: 1.6 },
   );
-
-function guideLine(
-  visible: Line | undefined,
-  name: string,
-  color: ChartColor,
-  side: 'above' | 'below',
-  locate: Locate,
-): Shape[] {
-  if (!visible) {
-    return [];
-  }
-  const start = locate(visible.from);
-  const end = locate(visible.to);
-  const rotation = (Math.atan2(end.y - start.y, end.x - start.x) * 180) / Math.PI;
-  const anchorPoint = { x: start.x + 14, y: start.y + (side === 'above' ? -14 : 6) };
-  return [
-    ...path([line([start, end])], { stroke: color, width: 2 }),
-    label(name, anchorPoint, { color, rotation, anchor: 'start' }),
-  ];
-}
 
 function latentShading({ axis, latentPhase, locale }: ChartModel, { yOf }: Graph): Shape[] {
   const until = Math.min(latentPhase?.endedAt ?? endOf(axis), endOf(axis));
@@ -85,13 +63,12 @@ function births(
   return {
     shapes: [
       ...path(uprights, { stroke: 'primary', width: 2 }),
-      ...marks.map(({ at, fetus, x, y }) =>
-        label(
-          `${hasTwins ? words.birth.twinBorn(fetus) : words.chart.born} ${format.clock(at)}`,
-          { x: x + 4, y },
-          { anchor: 'start', color: 'primary' },
-        ),
-      ),
+      ...marks.map(({ at, fetus, x, y }) => {
+        const text = `${hasTwins ? words.birth.twinBorn(fetus) : words.chart.born} ${format.clock(at)}`;
+        return x + 4 + textWidth(text) <= widthOf(axis)
+          ? label(text, { x: x + 4, y }, { anchor: 'start', color: 'primary' })
+          : label(text, { x: x - 4, y }, { anchor: 'end', color: 'primary' });
+      }),
     ],
     targets: marks,
   };
@@ -123,17 +100,11 @@ function examinations({ readings, abnormalIds }: ChartModel, locate: Locate): Dr
 }
 
 export function cervixPanel(model: ChartModel): Panel {
-  const { axis, gridStep, lines } = model;
+  const { axis, gridStep } = model;
   const { chart } = model.locale.words;
   const cervix = graph(axis, { min: 0, max: 10, perLine: 1 }, gridStep * 1.5);
   const { yOf } = cervix;
   const locate: Locate = ({ at, cm }) => ({ x: xOf(axis, at), y: yOf(cm) });
-  const guides = lines
-    ? [
-        ...guideLine(clipLine(lines.alert, axis), chart.alert, 'warning', 'above', locate),
-        ...guideLine(clipLine(lines.action, axis), chart.action, 'danger', 'below', locate),
-      ]
-    : [];
 
   return {
     name: 'cervix',
@@ -146,7 +117,7 @@ export function cervixPanel(model: ChartModel): Panel {
       ...cervix.numbers,
     ],
     ...combine(
-      staticShapes(latentShading(model, cervix), cervix.grid, guides),
+      staticShapes(latentShading(model, cervix), cervix.grid, guideLines(model, locate)),
       births(model, cervix),
       examinations(model, locate),
     ),

@@ -3,14 +3,16 @@ import type { Locale } from '@i18n/locale';
 import { describeNote } from '@text/describeNote';
 import { describeValue } from '@text/describeReading';
 import { describeRecord } from '@text/describeRecord';
-import { cellsOf, foldsOf } from '../cells';
+import { cellsOf } from '../cells';
 import type { ChartModel } from '../chartModel';
 import { grid, marginLabel } from '../grid';
-import { label, path, type Panel } from '../shapes';
+import { label, type Panel } from '../shapes';
 
 const TOP = 2;
 const BOTTOM = 80;
 const MAX_LETTERS = 13;
+/** Leaves room for the count of a cell's other entries. */
+const MAX_LETTERS_WHEN_SHARED = 10;
 
 /** A note, a drug or a danger sign. The chart has room for only the start of its text. */
 export function isFreeText({ entity, record }: Entry): boolean {
@@ -21,10 +23,10 @@ export function isFreeText({ entity, record }: Entry): boolean {
 }
 
 /** It cuts between words where it can, since half of a dose would read as another dose. */
-function shorten(text: string): string {
+function shorten(text: string, maxLetters: number): string {
   const letters = [...text.replace(/\s+/g, ' ')];
-  const start = letters.slice(0, MAX_LETTERS + 1).join('');
-  return letters.length > MAX_LETTERS ? `${start.replace(/ \S*$/, '')}…` : start;
+  const start = letters.slice(0, maxLetters + 1).join('');
+  return letters.length > maxLetters ? `${start.replace(/ \S*$/, '')}…` : start;
 }
 
 /** In a shared cell a danger sign is shown before a drug, and a drug before a note. */
@@ -59,14 +61,18 @@ export function drugsPanel({ axis, entries, locale }: ChartModel): Panel {
     ],
     shapes: [
       ...grid(axis, TOP, 1, BOTTOM - TOP),
-      ...cells.map(({ x, width, shown }) =>
+      ...cells.map(({ x, width, shown, ids }) =>
         label(
-          shorten(shown.text),
+          shorten(shown.text, ids.length > 1 ? MAX_LETTERS_WHEN_SHARED : MAX_LETTERS),
           { x: x + width / 2 + 3, y: BOTTOM - 6 },
           { anchor: 'start', rotation: -90, size: 9 },
         ),
       ),
-      ...path(foldsOf(cells, TOP), { fill: 'textSecondary' }),
+      ...cells
+        .filter(({ ids }) => ids.length > 1)
+        .map(({ x, width, ids }) =>
+          label(`+${ids.length - 1}`, { x: x + width / 2, y: TOP + 6 }, { color: 'primary' }),
+        ),
     ],
     targets: cells.map(({ x, width, ids }) => ({
       x: x + width / 2,

@@ -1,18 +1,21 @@
 import { HOUR, series } from '@lahira/domain';
 import { xOf } from '../axis';
-import { grid, marginLabel, ROW_HEIGHT } from '../grid';
 import type { ChartModel } from '../chartModel';
+import { grid, marginLabel, ROW_HEIGHT } from '../grid';
 import { label, staticShapes, type Panel, type TextShape } from '../shapes';
 
 const HOURS_ROW = 1 + ROW_HEIGHT / 2;
 const CLOCK_ROW = HOURS_ROW + ROW_HEIGHT;
 
-/** Each hour's clock time, just right of its line, as on paper. */
+const CLOCK_WIDTH = 32;
+
+/** Each hour's clock time, just right of its line, as on paper. Narrow hours share one. */
 export function clockTimes(
   { axis, locale }: Pick<ChartModel, 'axis' | 'locale'>,
   y: number,
 ): TextShape[] {
-  return series(axis.hours, axis.start, HOUR).map((time) =>
+  const hoursEach = Math.ceil(CLOCK_WIDTH / axis.hourWidth);
+  return series(Math.floor(axis.hours / hoursEach), axis.start, hoursEach * HOUR).map((time) =>
     label(locale.format.clock(time), { x: xOf(axis, time) + 2, y }, { anchor: 'start' }),
   );
 }

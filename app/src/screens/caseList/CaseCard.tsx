@@ -20,6 +20,7 @@ import type { LabourProps } from '@components/WithLabour';
 import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
+import { useTheme } from '@hooks/useTheme';
 import { describeRisks } from '@text/describeCase';
 import { describeReading, describeValue } from '@text/describeReading';
 import { titleOfWarning } from '@text/describeWarning';
@@ -28,6 +29,7 @@ import { space } from '@theme/metrics';
 import { joinParts } from '@utils/joinParts';
 import { useOpenEntry } from '../entry/useOpenEntry';
 import { describeWho } from './describeWho';
+import { useOpenCaseId } from './useOpenCaseId';
 
 /** Every card has the same lines, so a new warning never pushes the cards below it down. */
 export const CaseCard = memo(({ labour }: LabourProps) => {
@@ -36,7 +38,9 @@ export const CaseCard = memo(({ labour }: LabourProps) => {
   const { navigate } = useNavigation();
   const assessment = useAssessment(labour);
   const now = useNow();
+  const { colors } = useTheme();
   const caseRecord = labour.case;
+  const isOpen = useOpenCaseId() === caseRecord.id;
   const { add } = useOpenEntry(caseRecord.id);
 
   const {
@@ -64,7 +68,12 @@ export const CaseCard = memo(({ labour }: LabourProps) => {
   const last = readings.at(-1);
 
   return (
-    <Card testID="case-card" style={styles.card}>
+    <Card
+      testID="case-card"
+      style={[
+        styles.card,
+        isOpen && { borderColor: colors.primary, backgroundColor: colors.primaryLight },
+      ]}>
       <Touchable
         onPress={() => navigate('Partograph', { caseId: caseRecord.id })}
         style={styles.summary}>

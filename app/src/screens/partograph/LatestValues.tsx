@@ -1,10 +1,13 @@
 import {
   compact,
   latestReading,
+  MINUTE,
   OBSERVATIONS,
+  trueFirst,
   twinNumberOf,
   typesInOrder,
   unbornFetuses,
+  type Reading,
 } from '@lahira/domain';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Text } from '@components/ui/Text';
@@ -17,6 +20,8 @@ import { phaseOf, viewOf } from '@observations/observationViews';
 import { describeValue, flagged, nameOfType } from '@text/describeReading';
 import { describeAge } from '@text/describeTime';
 import { space } from '@theme/metrics';
+import { fonts } from '@theme/typography';
+import { joinParts } from '@utils/joinParts';
 import { useOpenEntry } from '../entry/useOpenEntry';
 
 /** A tap on a value adds the next reading of its type. */
@@ -31,20 +36,37 @@ export function LatestValues({ labour }: LabourProps) {
     return compact(fetuses.map((fetus) => latestReading(assessment, type, fetus)));
   });
 
+  const isAbnormal = ({ id }: Reading) => assessment.abnormalIds.has(id);
+  // Only about four fit a small phone, and an abnormal one must be among them.
+  latest.sort((a, b) => trueFirst(isAbnormal(a), isAbnormal(b)));
+
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} testID="latest-values">
       {latest.map((reading) => {
-        const isAbnormal = assessment.abnormalIds.has(reading.id);
+        const name = nameOfType(
+          reading.type,
+          locale.words,
+          twinNumberOf(labour.case, reading.fetus),
+        );
+        const value = flagged(describeValue(reading, locale), isAbnormal(reading));
+        const age = now - reading.at;
         return (
-          <Touchable key={reading.id} onPress={() => add(reading.type)} style={styles.value}>
+          <Touchable
+            key={reading.id}
+            aria-label={joinParts([name, value, describeAge(age, locale)])}
+            onPress={() => add(reading.type)}
+            style={styles.value}>
             <Text variant="caption" color="textSecondary">
-              {nameOfType(reading.type, locale.words, twinNumberOf(labour.case, reading.fetus))}
+              {name}
             </Text>
-            <Text variant="value" color={isAbnormal ? 'danger' : 'text'}>
-              {flagged(describeValue(reading, locale), isAbnormal)}
+            <Text
+              variant="label"
+              color={isAbnormal(reading) ? 'danger' : 'text'}
+              style={styles.figure}>
+              {value}
             </Text>
             <Text variant="caption" color="textSecondary">
-              {describeAge(now - reading.at, locale)}
+              {age < MINUTE ? describeAge(age, locale) : locale.format.duration(age)}
             </Text>
           </Touchable>
         );
@@ -53,4 +75,8 @@ export function LatestValues({ labour }: LabourProps) {
   );
 }
 
-const styles = StyleSheet.create({ value: { paddingHorizontal: space.sm } });
+const styles = StyleSheet.create({
+  value: { paddingHorizontal: space.xs },
+  // The margin brings the three lines within the height of a touch target.
+  figure: { fontFamily: fonts.bold, marginVertical: -2 },
+});

@@ -1,3 +1,5 @@
+import type { PropsWithChildren } from 'react';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { DueChip } from '@components/DueChip';
 import { Header } from '@components/ui/Header';
 import { IconButton } from '@components/ui/IconButton';
@@ -9,10 +11,14 @@ import { describeBed, describeParity, nameOfPatient } from '@text/describeCase';
 import { joinParts } from '@utils/joinParts';
 import { CaseMenu } from './CaseMenu';
 
-export function PartographHeader({ labour }: LabourProps) {
+/** Up to this height the chart cannot spare a second line for a long name. */
+const SMALL_PHONE_HEIGHT = 700;
+
+export function PartographHeader({ labour, children }: PropsWithChildren<LabourProps>) {
   const { words } = useLocale();
   const { openSheet } = useOverlays();
   const [nextDue] = useAssessment(labour).due;
+  const hasRoomToWrap = useSafeAreaFrame().height > SMALL_PHONE_HEIGHT;
   const caseRecord = labour.case;
   const openMenu = () =>
     openSheet((close) => (
@@ -24,7 +30,9 @@ export function PartographHeader({ labour }: LabourProps) {
   return (
     <Header
       title={nameOfPatient(caseRecord, words)}
+      titleLines={hasRoomToWrap ? 3 : 1}
       subtitle={joinParts([describeBed(caseRecord, words), describeParity(caseRecord)])}>
+      {children}
       {nextDue && <DueChip due={nextDue} caseRecord={caseRecord} />}
       <IconButton icon="menu" label={words.partograph.menu} onPress={openMenu} />
     </Header>

@@ -10,7 +10,7 @@ import {
   oxytocin,
   urine,
 } from '@lahira/domain/test/labours';
-import { isHiddenFromAccessibility, screen } from '@testing-library/react-native';
+import { fireEvent, isHiddenFromAccessibility, screen } from '@testing-library/react-native';
 import { atBedside, tap } from '../../../test/renderApp';
 
 it('draws a full 24-hour chart with fewer than 400 native views', async () => {
@@ -28,9 +28,19 @@ it('draws a full 24-hour chart with fewer than 400 native views', async () => {
   ]);
 
   await atBedside(entries, { clock: '07:00+1' });
+  fireEvent.scroll(screen.getByRole('img', { name: 'Partograph' }));
 
   const views = screen.getByTestId('chart').findAll(({ type }) => typeof type === 'string');
   expect(views.length).toBeLessThan(400);
+});
+
+it('draws the panels below the screen only once she scrolls', async () => {
+  await atBedside(everythingAt('09:00'));
+  expect(screen.queryByTestId('panel-urine')).toBeNull();
+
+  fireEvent.scroll(screen.getByRole('img', { name: 'Partograph' }));
+
+  expect(screen.getByTestId('panel-urine')).toBeVisible();
 });
 
 it('gives every control a role and a label', async () => {

@@ -1,27 +1,24 @@
-import { isAfterBirth, outcomeOfCare, type Assessment } from '@lahira/domain';
+import { isAfterBirth, type Assessment } from '@lahira/domain';
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { SyncBanner } from '@components/SyncBanner';
-import { IconButton } from '@components/ui/IconButton';
-import { Screen } from '@components/ui/Screen';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ChartPlace } from '@chart/overview';
 import { Text } from '@components/ui/Text';
 import { UnknownDataNotice } from '@components/UnknownDataNotice';
 import type { LabourProps } from '@components/WithLabour';
 import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
-import { layout } from '@theme/layout';
 import { space } from '@theme/metrics';
 import { AfterBirthView } from '../birth/AfterBirthView';
 import { DuplicateNotice } from '../entry/DuplicateNotice';
 import { LiveChart } from './chart/LiveChart';
 import { describeTrend } from './describeTrend';
-import { EntryTable } from './EntryTable';
-import { LatestValues } from './LatestValues';
-import { PartographHeader } from './PartographHeader';
-import { QuickAddBar } from './QuickAddBar';
+import { Overview } from './overview/Overview';
+import { PartographLayout } from './PartographLayout';
 import { RecordNotices } from './RecordNotices';
+import { EntryTable } from './table/EntryTable';
+import { Toolbar } from './Toolbar';
 import { useShowEntries } from './useShowEntries';
 import { WarningBar } from './WarningBar';
 
@@ -30,8 +27,6 @@ const VIEWS = {
   table: { Content: EntryTable, icon: 'table' },
   afterBirth: { Content: AfterBirthView, icon: 'birth' },
 } as const;
-
-const SIDE_PANE_WIDTH = 290;
 
 type ViewName = keyof typeof VIEWS;
 
@@ -50,75 +45,67 @@ export function PartographScreen({ labour }: LabourProps) {
   const assessment = useAssessment(labour);
   const now = useNow();
   const showEntries = useShowEntries(labour.case.id);
-  const { width, height } = useSafeAreaFrame();
-  const isSideways = width > height;
+  const insets = useSafeAreaInsets();
+  const width = useSafeAreaFrame().width - insets.left - insets.right;
+  const [showsOverview, setShowsOverview] = useState(false);
 
   // The birth resets her choice, so that the after-birth view opens.
   const isDelivered = isAfterBirth(assessment.stage);
-  const [choice, setChoice] = useState<{ view: ViewName; isDelivered: boolean }>();
+  const [choice, setChoice] = useState<{
+    view: ViewName;
+    isDelivered: boolean;
+    place?: ChartPlace;
+  }>();
   const offered = viewsOffered(assessment);
   const view = choice?.isDelivered === isDelivered ? choice.view : offered[0];
   const { Content } = VIEWS[view];
 
-  const summary = (
-    <View style={styles.summary}>
+  function openOverview(): void {
+    setChoice({ view, isDelivered });
+    setShowsOverview(true);
+  }
+
+  function goTo(place: ChartPlace): void {
+    setChoice({ view: 'chart', isDelivered, place });
+    setShowsOverview(false);
+  }
+
+  if (showsOverview) {
+    return <Overview labour={labour} onTap={goTo} onClose={() => setShowsOverview(false)} />;
+  }
+
+  const buttons = [
+    { icon: 'overview' as const, label: locale.words.overview.open, onPress: openOverview },
+    ...offered
+      .filter((other) => other !== view)
+      .map((other) => ({
+        icon: VIEWS[other].icon,
+        label: locale.words.partograph[other],
+        onPress: () => setChoice({ view: other, isDelivered }),
+      })),
+  ];
+  const notices = (
+    <>
       <WarningBar labour={labour} />
       <RecordNotices labour={labour} />
       <UnknownDataNotice labour={labour} />
       <DuplicateNotice labour={labour} />
-      {!outcomeOfCare(labour) && <LatestValues labour={labour} />}
-      <View style={styles.trend}>
-        <Text variant="caption" color="textSecondary" style={layout.fill}>
-          {describeTrend(labour, assessment, now, locale)}
-        </Text>
-        {offered
-          .filter((other) => other !== view)
-          .map((other) => (
-            <IconButton
-              key={other}
-              icon={VIEWS[other].icon}
-              color="primary"
-              label={locale.words.partograph[other]}
-              onPress={() => setChoice({ view: other, isDelivered })}
-            />
-          ))}
-      </View>
-    </View>
-  );
-  const content = (
-    <View style={layout.fill}>
-      <Content
-        labour={labour}
-        width={isSideways ? width - SIDE_PANE_WIDTH : width}
-        onTapEntries={showEntries}
-      />
-    </View>
+    </>
   );
 
   return (
-    <Screen scrollsItself>
-      <View style={styles.panes}>
-        <View style={isSideways ? styles.sidePane : layout.fill}>
-          <PartographHeader labour={labour} />
-          {isSideways ? <ScrollView>{summary}</ScrollView> : summary}
-          {!isSideways && content}
-          <SyncBanner />
-          <QuickAddBar labour={labour} />
-        </View>
-        {isSideways && content}
-      </View>
-    </Screen>
+    <PartographLayout
+      labour={labour}
+      notices={notices}
+      toolbar={<Toolbar labour={labour} buttons={buttons} />}>
+      {view !== 'table' && (
+        <Text variant="caption" color="textSecondary" style={styles.trend}>
+          {describeTrend(labour, assessment, now, locale)}
+        </Text>
+      )}
+      <Content labour={labour} width={width} place={choice?.place} onTapEntries={showEntries} />
+    </PartographLayout>
   );
 }
 
-const styles = StyleSheet.create({
-  panes: { flex: 1, flexDirection: 'row' },
-  sidePane: { width: SIDE_PANE_WIDTH },
-  summary: { paddingHorizontal: space.sm },
-  trend: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: space.sm,
-    marginRight: -space.sm,
-  },
-});
+const styles = StyleSheet.create({ trend: { paddingHorizontal: space.sm } });

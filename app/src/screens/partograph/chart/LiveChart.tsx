@@ -1,39 +1,58 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { widthOf } from '@chart/axis';
-import { LABEL_WIDTH } from '@chart/drawPanels';
+import { heightOf, LABEL_WIDTH } from '@chart/drawPanels';
 import { idsNear } from '@chart/idsNear';
+import type { ChartPlace } from '@chart/overview';
 import { PanelLabels } from '@components/chart/PanelLabels';
 import { Badge } from '@components/ui/Badge';
-import { Button } from '@components/ui/Button';
 import { useIsForeground } from '@hooks/useIsForeground';
 import { useLocale } from '@hooks/useLocale';
 import { useTheme } from '@hooks/useTheme';
 import { layout } from '@theme/layout';
+import { size } from '@theme/metrics';
 import type { LabourViewProps } from '../LabourViewProps';
 import { ChartTiles } from './ChartTiles';
 import { ClockStrip } from './ClockStrip';
 import { useChart } from './useChart';
-import { useChartGestures, ZOOMS } from './useChartGestures';
-import { useTimeScroll } from './useTimeScroll';
+import { useChartGestures } from './useChartGestures';
+import { usePanelScroll } from './usePanelScroll';
+import { focusToCentre, useTimeScroll } from './useTimeScroll';
+import { ZoomButtons } from './ZoomButtons';
 
-export function LiveChart({ labour, width, onTapEntries }: LabourViewProps & { width: number }) {
+interface Props extends LabourViewProps {
+  width: number;
+  /** Without one, the chart opens at the present. */
+  place?: ChartPlace;
+}
+
+export function LiveChart({ labour, width, place, onTapEntries }: Props) {
   const { partograph: words, offChart } = useLocale().words;
   const { colors } = useTheme();
   const [zoom, setZoom] = useState(1);
-  const { axis, panels, nowX, focusAt, lastEntryAt, entriesOutside } = useChart(labour, zoom);
+  const viewWidth = width - LABEL_WIDTH;
+  const { axis, panels, nowX, focusAt, lastEntryAt, entriesOutside } = useChart(
+    labour,
+    zoom,
+    viewWidth,
+  );
+  const openAt = place ? focusToCentre(axis, viewWidth, place.at) : focusAt;
   const { scrollView, offset, firstTile, onScroll, scrollTo } = useTimeScroll(
     axis,
-    width - LABEL_WIDTH,
-    focusAt,
+    viewWidth,
+    openAt,
   );
-  const gesture = useChartGestures(zoom, setZoom, (point) => onTapEntries(idsNear(panels, point)));
-  const stepZoom = (steps: number) => setZoom(ZOOMS[ZOOMS.indexOf(zoom) + steps] ?? zoom);
+  const { drawnPanels, scrollViewProps } = usePanelScroll(panels, place?.panel);
+  const gestures = useChartGestures(zoom, setZoom, (point) => onTapEntries(idsNear(panels, point)));
 
   // A new reading, a turn of the phone or a return to the app brings the present back into view.
   const isForeground = useIsForeground();
-  const showPresent = useEffectEvent(() => scrollTo(focusAt));
+  const hasOpened = useRef(false);
+  const showPresent = useEffectEvent(() => {
+    scrollTo(hasOpened.current ? focusAt : openAt);
+    hasOpened.current = true;
+  });
   useEffect(() => showPresent(), [lastEntryAt, isForeground, width]);
 
   return (
@@ -46,49 +65,47 @@ export function LiveChart({ labour, width, onTapEntries }: LabourViewProps & { w
       ]}>
       {entriesOutside > 0 && <Badge icon="table" label={offChart.seeTable(entriesOutside)} />}
       <ClockStrip axis={axis} offset={offset} firstTile={firstTile} />
-      <ScrollView>
-        <View accessible role="img" aria-label={words.title} style={styles.panels}>
-          <PanelLabels panels={panels} />
-          <Animated.ScrollView
-            horizontal
-            ref={scrollView}
-            onScroll={onScroll}
-            scrollEventThrottle={16}
-            onContentSizeChange={() => scrollTo()}>
-            <GestureDetector gesture={gesture}>
-              <View collapsable={false}>
-                <ChartTiles panels={panels} width={widthOf(axis)} firstInView={firstTile} />
-                {nowX !== undefined && (
-                  <View style={[styles.nowLine, { left: nowX, backgroundColor: colors.primary }]} />
-                )}
-              </View>
+      <GestureDetector gesture={gestures.scrollDown}>
+        <ScrollView {...scrollViewProps} scrollEventThrottle={100}>
+          <View
+            accessible
+            role="img"
+            aria-label={words.title}
+            style={[styles.panels, { height: heightOf(panels) }]}>
+            <PanelLabels panels={drawnPanels} />
+            <GestureDetector gesture={gestures.scrollAcross}>
+              <Animated.ScrollView
+                horizontal
+                ref={scrollView}
+                onScroll={onScroll}
+                scrollEventThrottle={16}
+                contentContainerStyle={styles.hours}
+                onContentSizeChange={() => scrollTo()}>
+                <GestureDetector gesture={gestures.pinchOrTap}>
+                  <View collapsable={false}>
+                    <ChartTiles
+                      panels={drawnPanels}
+                      width={widthOf(axis)}
+                      firstInView={firstTile}
+                    />
+                    {nowX !== undefined && (
+                      <View
+                        style={[styles.nowLine, { left: nowX, backgroundColor: colors.primary }]}
+                      />
+                    )}
+                  </View>
+                </GestureDetector>
+              </Animated.ScrollView>
             </GestureDetector>
-          </Animated.ScrollView>
-        </View>
-        {lastEntryAt === undefined && (
-          <View style={styles.emptyLabel}>
-            <Badge label={words.noObservations} />
           </View>
-        )}
-        <View style={layout.row}>
-          <Button
-            grow
-            size="sm"
-            variant="ghost"
-            icon="zoomOut"
-            label={words.zoomOut}
-            onPress={() => stepZoom(-1)}
-          />
-          <Button
-            grow
-            size="sm"
-            variant="ghost"
-            icon="zoomIn"
-            label={words.zoomIn}
-            onPress={() => stepZoom(1)}
-          />
-        </View>
-      </ScrollView>
+          {lastEntryAt === undefined && (
+            <View style={styles.emptyLabel}>
+              <Badge label={words.noObservations} />
+            </View>
+          )}
+        </ScrollView>
+      </GestureDetector>
+      <ZoomButtons zoom={zoom} onZoom={setZoom} />
     </View>
   );
 }
@@ -96,6 +113,8 @@ export function LiveChart({ labour, width, onTapEntries }: LabourViewProps & { w
 const styles = StyleSheet.create({
   chart: { borderTopWidth: 1 },
   panels: { flexDirection: 'row' },
+  // The last hour can be scrolled clear of the zoom buttons.
+  hours: { paddingRight: size.touch },
   nowLine: {
     position: 'absolute',
     top: 0,

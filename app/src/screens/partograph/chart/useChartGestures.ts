@@ -1,9 +1,19 @@
 import { useRef } from 'react';
-import { useCompetingGestures, usePinchGesture, useTapGesture } from 'react-native-gesture-handler';
+import {
+  useCompetingGestures,
+  useNativeGesture,
+  usePinchGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler';
 import type { Point } from '@chart/shapes';
 
 /** A few fixed steps, so that a pinch redraws the chart a few times and not on every frame. */
 export const ZOOMS = [0.75, 1, 1.5, 2, 3];
+
+/** Set up as gesture-handler's own ScrollView is. */
+function useScrollGesture() {
+  return useNativeGesture({ disallowInterruption: true, shouldCancelWhenOutside: false });
+}
 
 function nearestZoom(wanted: number): number {
   return ZOOMS.reduce((best, zoom) =>
@@ -19,7 +29,11 @@ export function useChartGestures(
   const zoomAtStart = useRef(zoom);
   const usedTwoFingers = useRef(false);
 
+  // On Android a plain scroll view takes the touch as soon as a finger moves, which cancels a pinch.
+  const scrollDown = useScrollGesture();
+  const scrollAcross = useScrollGesture();
   const pinch = usePinchGesture({
+    simultaneousWith: [scrollDown, scrollAcross],
     onActivate() {
       zoomAtStart.current = zoom;
     },
@@ -37,5 +51,5 @@ export function useChartGestures(
       }
     },
   });
-  return useCompetingGestures(pinch, tap);
+  return { scrollDown, scrollAcross, pinchOrTap: useCompetingGestures(pinch, tap) };
 }

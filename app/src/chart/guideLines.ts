@@ -1,0 +1,52 @@
+import { HOUR, type CervixPoint, type Line } from '@lahira/domain';
+import { endOf, widthOf } from './axis';
+import type { ChartModel } from './chartModel';
+import { clipLine } from './clip';
+import { line } from './marks';
+import { label, path, textWidth, type ChartColor, type Point, type Shape } from './shapes';
+
+export type Locate = (point: CervixPoint) => Point;
+
+/** How far along its line a name starts, and how far above or below it. */
+const INDENT = 12;
+const GAP = 10;
+
+/** Half a letter's height, and a little more. */
+const TOP_MARGIN = 6;
+
+/** The alert and action lines, each with its name along it and wholly inside the panel. */
+export function guideLines(
+  { axis, lines, locale, viewStart = axis.start }: ChartModel,
+  locate: Locate,
+): Shape[] {
+  const inView = { start: viewStart, hours: (endOf(axis) - viewStart) / HOUR };
+
+  function draw(whole: Line, name: string, color: ChartColor, side: 'above' | 'below'): Shape[] {
+    const onAxis = clipLine(whole, axis);
+    if (!onAxis) {
+      return [];
+    }
+    const start = locate((clipLine(onAxis, inView) ?? onAxis).from);
+    const end = locate(onAxis.to);
+    const angle = Math.atan2(end.y - start.y, end.x - start.x);
+    const length = textWidth(name) + 4;
+    const highest = TOP_MARGIN - length * Math.sin(angle);
+    const x = Math.min(start.x + INDENT, widthOf(axis) - length);
+    const onLine = start.y + (x - start.x) * Math.tan(angle);
+    const fitsAbove = side === 'above' && onLine - GAP >= highest;
+    const y = fitsAbove ? onLine - GAP : Math.max(highest, onLine + GAP);
+    return [
+      ...path([line([locate(onAxis.from), end])], { stroke: color, width: 2 }),
+      label(name, { x, y }, { color, rotation: (angle * 180) / Math.PI, anchor: 'start' }),
+    ];
+  }
+
+  if (!lines) {
+    return [];
+  }
+  const { chart } = locale.words;
+  return [
+    ...draw(lines.alert, chart.alert, 'warning', 'above'),
+    ...draw(lines.action, chart.action, 'danger', 'below'),
+  ];
+}

@@ -1,0 +1,40 @@
+import { outcomeOfCare } from '@lahira/domain';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@components/ui/Icon';
+import { Text } from '@components/ui/Text';
+import { Touchable } from '@components/ui/Touchable';
+import type { LabourProps } from '@components/WithLabour';
+import { useTheme } from '@hooks/useTheme';
+import type { IconName } from '@theme/icons';
+import { layout } from '@theme/layout';
+import { space } from '@theme/metrics';
+import { LatestValues } from './LatestValues';
+
+interface Props extends LabourProps {
+  buttons: { icon: IconName; label: string; onPress(): void }[];
+}
+
+/** Her latest values, and beside them a button for each of the other views. */
+export function Toolbar({ labour, buttons }: Props) {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.toolbar}>
+      <View style={layout.fill}>{!outcomeOfCare(labour) && <LatestValues labour={labour} />}</View>
+      <View style={[styles.divider, { backgroundColor: colors.border }]} />
+      {buttons.map(({ icon, label, onPress }) => (
+        <Touchable key={icon} aria-label={label} onPress={onPress} style={styles.button}>
+          <Icon name={icon} color="primary" size={20} />
+          <Text variant="caption" color="primary">
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row', paddingLeft: space.xs },
+  divider: { width: 1, marginVertical: space.xs },
+  button: { alignItems: 'center', paddingHorizontal: space.xs },
+});

@@ -121,7 +121,7 @@ test.describe('closing a fully recorded labour', () => {
         hepatitisBAt: iso('09:50'),
       }),
       injection('07:50'),
-      placenta('08:00'),
+      placenta('08:00', { place: 'facility', episiotomy: false, placentaComplete: true }),
       ...CHECK_TIMES.flatMap((clock) => [
         bp(clock, 120, 80),
         pulse(clock, 80),

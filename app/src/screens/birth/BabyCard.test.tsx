@@ -17,7 +17,7 @@ it('records vitamin K1 for one twin in one tap', async () => {
 it("takes one twin's temperature without asking for the other's", async () => {
   const app = await atBedside(twinsBorn());
 
-  await tap(/temp \(Baby 2\): Add/);
+  await tap(/temp \(Baby 2\): Enter/);
   await choose(/temperature/, '37');
   await tap(/^Save/);
 

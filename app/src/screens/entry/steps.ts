@@ -1,4 +1,5 @@
 import {
+  AFTER_BIRTH_TYPES,
   EVERY_CHECK_TYPES,
   fetusNumbers,
   isAfterBirth,
@@ -37,7 +38,7 @@ function roundTypes({ stage, due }: Assessment, now: number): ObservationType[] 
     due.some((next) => next.type === type && next.at < now + NEARLY_DUE),
   );
   if (stage === 'postnatal') {
-    const inCheckOrder = POSTNATAL_TYPES.filter((type) => nearlyDue.includes(type));
+    const inCheckOrder = AFTER_BIRTH_TYPES.filter((type) => nearlyDue.includes(type));
     return nearlyDue.length > 0 ? [...new Set([...inCheckOrder, ...nearlyDue])] : POSTNATAL_TYPES;
   }
   if (isAfterBirth(stage)) {

@@ -56,3 +56,15 @@ it('asks the lighter check once she is postnatal', () => {
     'baby_check',
   ]);
 });
+
+it('asks the last check of the two hours in the order of the others', () => {
+  expect(kindsAt('12:00', birth('09:50'), placenta('10:00'))).toEqual([
+    'bp',
+    'pulse',
+    'uterus',
+    'bladder',
+    'blood_loss',
+    'temp',
+    'baby_check',
+  ]);
+});

@@ -55,6 +55,8 @@ export const CaseCard = memo(({ labour }: LabourProps) => {
   const worst = warnings.find(isUnresolved);
   const openCount = warnings.filter(({ state }) => state === 'open').length;
   const risks = describeRisks(caseRecord, words);
+  const { admittedAt, lastBirthAt = admittedAt } = milestones;
+  const since = stage === 'postnatal' ? lastBirthAt : admittedAt;
   const needsUpdate = labour.unknownRecords.length > 0;
   const unborn = unbornFetuses(labour);
   const dilation = unborn.length > 0 ? latestReading(assessment, 'dilation') : undefined;
@@ -85,7 +87,7 @@ export const CaseCard = memo(({ labour }: LabourProps) => {
             <Text variant="small" color="textSecondary" numberOfLines={1}>
               {isBeingCorrected(labour)
                 ? words.reopen.beingCorrected
-                : joinParts([words.stages[stage], format.duration(now - milestones.admittedAt)])}
+                : joinParts([words.stages[stage], format.duration(now - since)])}
             </Text>
           </View>
           {nextDue && <DueChip due={nextDue} caseRecord={caseRecord} />}

@@ -24,7 +24,7 @@ it.each([
   [0, '0 mnt'],
   [59, '59 mnt'],
   [120, '2 jam'],
-  [1505, '25j 5m'],
+  [1505, '25 jam 5 mnt'],
   [-90, '0 mnt'],
 ])('writes %i minutes as %s', (minutes, written) => {
   expect(duration(minutes * MINUTE)).toBe(written);

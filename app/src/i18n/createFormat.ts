@@ -5,7 +5,12 @@ interface Conventions {
   decimalMark: string;
   thousandsMark: string;
   clockMark: string;
-  units: { minutes: string; hours: string; days: string };
+  units: {
+    minutes: string;
+    hours: string;
+    hoursAndMinutes(hours: number, minutes: number): string;
+    days: string;
+  };
 }
 
 /** Epoch milliseconds, or a stored ISO time. */
@@ -51,9 +56,7 @@ export function createFormat(
       if (hours <= 0) {
         return `${minutes} ${units.minutes}`;
       }
-      return minutes === 0
-        ? `${hours} ${units.hours}`
-        : `${hours}${units.hours[0]} ${minutes}${units.minutes[0]}`;
+      return minutes === 0 ? `${hours} ${units.hours}` : units.hoursAndMinutes(hours, minutes);
     },
   };
 }

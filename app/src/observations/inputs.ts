@@ -18,6 +18,8 @@ export interface NumberInput {
   keys: number[];
   /** What a key says, where that is more than its number. */
   keyLabel?(key: number): string;
+  /** How many keys stand in a row, where their labels need more room than a number. */
+  columns?: number;
   /** Set where a second key adds the last digit: 1 after tens, 0.1 after whole degrees. */
   lastDigit?: number;
 }

@@ -7,15 +7,16 @@ import {
   type OffScaleType,
   type ReadingValue,
 } from '@lahira/domain';
-import { viewOf } from '@observations/observationViews';
 import type { Locale, Words } from '@i18n/locale';
+import { viewOf } from '@observations/observationViews';
 
 const SCALES = { fhr: RANGES.fhr, pulse: RANGES.pulse, contraction: RANGES.contractionCount };
 
 /** Blood pressure has two scales, so it gets words in place of a limit. */
 export function describeOffScale(type: OffScaleType, code: OffScale, { offScale }: Words): string {
   if (code === 'absent') {
-    return type === 'bp' ? offScale.unreadable : offScale.absent;
+    const { notHeard, notFelt, unreadable, absent } = offScale;
+    return { fhr: notHeard, pulse: notFelt, bp: unreadable, contraction: absent }[type];
   }
   if (type === 'bp') {
     return offScale[code];

@@ -49,6 +49,8 @@ export const clinicalWords = {
   },
   offScale: {
     absent: 'Absent',
+    notHeard: 'Absent',
+    notFelt: 'Absent',
     unreadable: 'Unreadable',
     below: 'Too low',
     above: 'Too high',

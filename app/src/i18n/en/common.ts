@@ -40,8 +40,9 @@ export const commonWords = {
   units: {
     minutes: 'min',
     hours: 'h',
+    hoursAndMinutes: (hours: number, minutes: number) => `${hours}h ${minutes}m`,
     days: 'days',
-    seconds: 's',
+    contractions: (count: number, seconds?: number) => `${count} × ${seconds} s`,
     bpm: 'bpm',
     perTenMinutes: 'in 10 min',
     drops: 'drops/min',

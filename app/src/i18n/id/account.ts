@@ -27,9 +27,9 @@ export const accountWords: typeof english = {
     create: 'Buat baru',
     joinHint: 'Koordinator Anda dapat melihat kodenya di Pengaturan, Anggota.',
     joinAgain: (facility: string) =>
-      `Ponsel ini menyimpan catatan ${facility}. Catatan dikirim setelah Anda bergabung lagi.`,
+      `Ponsel ini menyimpan entri ${facility}. Entri dikirim setelah Anda bergabung lagi.`,
     joinOrCreateAgain: (facility: string) =>
-      `Ponsel ini menyimpan catatan ${facility}. Catatan dikirim setelah Anda bergabung lagi, atau membuat fasilitas dengan nama yang sama.`,
+      `Ponsel ini menyimpan entri ${facility}. Entri dikirim setelah Anda bergabung lagi, atau membuat fasilitas dengan nama yang sama.`,
     createHint: 'Anda akan menjadi koordinatornya.',
     facilityName: 'Nama fasilitas',
     facilityType: 'Jenis fasilitas',
@@ -40,7 +40,7 @@ export const accountWords: typeof english = {
     title: 'Pengaturan',
     language: 'Bahasa',
     theme: 'Tema',
-    system: 'Ikut ponsel',
+    system: 'Ikuti sistem',
     light: 'Terang',
     dark: 'Gelap',
     paper: 'Kertas cetak',
@@ -48,7 +48,7 @@ export const accountWords: typeof english = {
   },
   membership: {
     profile: 'Data Anda',
-    profileHint: 'Catatan Anda sebelumnya juga akan memakai nama baru. Menyimpan perlu sinyal.',
+    profileHint: 'Entri Anda sebelumnya juga akan memakai nama baru. Menyimpan perlu sinyal.',
     facility: 'Data fasilitas',
     address: 'Alamat',
     phone: 'Nomor telepon',
@@ -56,9 +56,9 @@ export const accountWords: typeof english = {
       'Data ini tampil di semua ponsel dan dokumen. Zona waktu baru mengubah tampilan semua jam, termasuk yang lalu. Menyimpan perlu sinyal.',
     leave: 'Tinggalkan fasilitas',
     leaveMessage:
-      'Datanya akan dihapus dari ponsel Anda dan pengingat berhenti. Catatan Anda tetap ada di fasilitas atas nama Anda.',
+      'Datanya akan dihapus dari ponsel Anda dan pengingat berhenti. Entri Anda tetap ada di fasilitas atas nama Anda.',
     leaveHint:
-      'Ponsel ini mengirim catatannya dahulu. Catatan yang belum terkirim di ponsel Anda yang lain akan ditinjau bidan koordinator. Setelah itu, masuk lagi untuk bergabung atau membuat fasilitas.',
+      'Ponsel ini mengirim entrinya dahulu. Entri yang belum terkirim di ponsel Anda yang lain akan ditinjau bidan koordinator. Setelah itu, masuk lagi untuk bergabung atau membuat fasilitas.',
     leaveNow: 'Tinggalkan',
   },
   about: {
@@ -111,7 +111,7 @@ export const accountWords: typeof english = {
     remove: 'Keluarkan dari fasilitas',
     removeNow: 'Keluarkan',
     removeMessage: (name: string) =>
-      `${name} kehilangan akses, dan data di ponselnya dihapus saat sinkron berikutnya. Namanya tetap ada pada catatannya. Kode gabung diganti.`,
+      `${name} kehilangan akses, dan data di ponselnya dihapus saat sinkron berikutnya. Namanya tetap ada pada entrinya. Kode gabung diganti.`,
   },
   sync: {
     title: 'Status sinkron',
@@ -119,16 +119,16 @@ export const accountWords: typeof english = {
     lastSynced: (when: string) => `Terakhir sinkron ${when}`,
     never: 'Belum pernah sinkron',
     allSent: 'Semua data di ponsel ini sudah terkirim.',
-    offline: 'Offline. Catatan tersimpan di ponsel ini.',
-    failed: 'Sinkron gagal. Catatan Anda aman dan akan dikirim nanti.',
-    failing: 'Sinkron gagal. Catatan tersimpan di ponsel ini.',
-    needsYou: (count: number) => `${count} catatan perlu keputusan Anda`,
+    offline: 'Offline. Entri tersimpan di ponsel ini.',
+    failed: 'Sinkron gagal. Entri Anda aman dan akan dikirim nanti.',
+    failing: 'Sinkron gagal. Entri tersimpan di ponsel ini.',
+    needsYou: (count: number) => `${count} entri perlu keputusan Anda`,
     andMore: (count: number) => `dan ${count} lainnya`,
-    conflictHint: 'Catatan ini diubah oleh dua orang. Pilih yang dipakai.',
-    keepMine: 'Pakai milik saya',
-    keepTheirs: 'Pakai miliknya',
-    dismiss: 'Singkirkan',
-    dismissMessage: 'Catatan ini hilang dari ponsel. Audit di server menyimpannya sebagai ditolak.',
+    conflictHint: 'Entri ini diubah oleh dua orang. Pilih yang dipakai.',
+    keepMine: 'Pakai versi saya',
+    keepTheirs: 'Pakai versi rekan',
+    dismiss: 'Hapus',
+    dismissMessage: 'Entri ini hilang dari ponsel. Audit di server menyimpannya sebagai ditolak.',
   },
   syncStates: {
     synced: 'Terkirim',

@@ -55,7 +55,7 @@ export const birthWords: typeof english = {
     stage3: 'Kala III',
     newborn: 'Bayi baru lahir',
     stage4: 'Kala IV',
-    hint: 'Waktu, berat badan, obat dan perdarahan diambil dari catatan.',
+    hint: 'Waktu, berat badan, obat dan perdarahan diambil dari partograf.',
   },
   closeCase: {
     title: 'Tutup kasus',
@@ -81,8 +81,7 @@ export const birthWords: typeof english = {
   },
   audit: {
     title: 'Audit',
-    phoneCopy:
-      'Berikut data yang ada di ponsel. Nilai lama dari catatan yang diubah ada di server.',
+    phoneCopy: 'Berikut data yang ada di ponsel. Nilai lama dari entri yang diubah ada di server.',
     added: 'Dicatat',
     edited: 'Diubah',
     deleted: 'Dihapus',

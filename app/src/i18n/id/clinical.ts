@@ -3,7 +3,7 @@ import type { clinicalWords as english } from '../en/clinical';
 export const clinicalWords: typeof english = {
   types: {
     fhr: 'Denyut jantung janin',
-    contraction: 'Kontraksi',
+    contraction: 'Kontraksi (his)',
     pulse: 'Nadi',
     bp: 'Tekanan darah',
     temp: 'Suhu',
@@ -36,7 +36,7 @@ export const clinicalWords: typeof english = {
     liquor: 'Ketuban',
     moulding: 'Penyusupan',
     urine: 'Urine',
-    uterus: 'Uterus',
+    uterus: 'Kontraksi',
     bladder: 'K. kemih',
     blood_loss: 'Perdarahan',
     breathing: 'Napas',
@@ -51,6 +51,8 @@ export const clinicalWords: typeof english = {
   },
   offScale: {
     absent: 'Tidak ada',
+    notHeard: 'Tidak terdengar',
+    notFelt: 'Tidak teraba',
     unreadable: 'Tak terukur',
     below: 'Terlalu rendah',
     above: 'Terlalu tinggi',
@@ -189,7 +191,7 @@ export const clinicalWords: typeof english = {
     contractions_long: 'His terlalu lama',
     contractions_weak: 'His lemah',
     moulding_severe: 'Penyusupan berat',
-    urine_protein: 'Protein dalam urine',
+    urine_protein: 'Proteinuria',
     urine_acetone: 'Aseton dalam urine',
     uterus_soft: 'Uterus lembek',
     haemorrhage: 'Perdarahan pascasalin',

@@ -10,7 +10,7 @@ export const clockWords: typeof english = {
     byPhone: 'Jam ponsel',
     byLahira: 'Perkiraan Lahira',
     another: 'Waktu lain',
-    movedBanner: (count: number) => `Periksa ${count} catatan dari jam yang salah`,
+    movedBanner: (count: number) => `Periksa ${count} entri dari jam yang salah`,
     movedTitle: 'Jam tadi salah',
     movedMessage:
       'Sampai Anda memilih, semua ponsel memakai waktu sebenarnya. Hapus centang jika waktu lama sudah benar.',

@@ -4,7 +4,7 @@ export const closingWords: typeof english = {
   offChart: {
     seeTable: (count: number) => `${count} lagi di tabel, di luar grafik ini`,
     caption: (count: number, start: string) =>
-      `Grafik ini dimulai ${start}. Data di luar grafik: ${count}.`,
+      `Grafik ini dimulai ${start}. Entri di luar grafik: ${count}.`,
   },
   review: {
     replaces: 'Ini mengganti yang sudah tercatat',
@@ -23,7 +23,7 @@ export const closingWords: typeof english = {
     savesLate: 'Isian yang sudah dimulai masih bisa disimpan.',
     savingRestores: 'Menyimpan akan memulihkan kasus ini.',
     leftOpen: (warnings: string) => `Belum teratasi: ${warnings}`,
-    lateWarning: (warnings: string) => `Peringatan dari data susulan: ${warnings}`,
+    lateWarning: (warnings: string) => `Peringatan dari entri susulan: ${warnings}`,
     open: 'Buka kasus',
     seeWarning: 'Lihat peringatan',
     dismiss: 'Mengerti',

@@ -9,7 +9,7 @@ export const questionWords: typeof english = {
     intactAt: (time: string) => `Ketuban tercatat masih utuh sesudahnya, pada ${time}.`,
     repeatTitle: 'Sudah tercatat',
     repeatMessage: (what: string, time: string) => `${what} sudah ada di partograf pada ${time}.`,
-    dripTitle: 'Ada data drip sesudahnya',
+    dripTitle: 'Ada entri drip sesudahnya',
     dripMessage: (time: string) =>
       `Drip tercatat berjalan pada ${time}, jadi tetap dianggap berjalan setelah ini.`,
     isRight: 'Sudah benar',
@@ -38,7 +38,7 @@ export const questionWords: typeof english = {
     check: 'Periksa',
     title: 'Satu kali atau dua kali?',
     message: (what: string, name: string) =>
-      `Jika satu kali, data dari ${name} dipakai (${what}) dan yang lain dihapus.`,
+      `Jika satu kali, entri dari ${name} dipakai (${what}) dan yang lain dihapus.`,
     closed: 'Kasus ini sudah ditutup. Buka kembali untuk menjawab.',
     one: 'Satu kali',
     two: 'Dua kali',

@@ -16,12 +16,14 @@ function describeFundalHeight(fingers: number | undefined, { readings }: Words):
 
 export const afterBirthViews = {
   uterus: {
-    inputs: ({ types, codes, readings, entry }) => [
-      codeInput('code', types.uterus, UTERUS_CODES, (code) => codes[code]),
-      numberInput('valueNum', 'fundalHeight', readings.fundalHeight, {
-        caption: entry.fingersFromNavel,
+    inputs: (words) => [
+      codeInput('code', words.types.uterus, UTERUS_CODES, (code) => words.codes[code]),
+      numberInput('valueNum', 'fundalHeight', words.readings.fundalHeight, {
+        caption: words.entry.fingersFromNavel,
         midpoint: 0,
         keys: series(6, -3),
+        keyLabel: (fingers) => describeFundalHeight(fingers, words),
+        columns: 3,
       }),
     ],
     describe: ({ tone, fingersFromNavel }, { words }) =>

@@ -33,7 +33,7 @@ export const labourViews = {
       }),
     ],
     describe: ({ count, seconds }, { words }) =>
-      count === 0 ? '0' : `${count} × ${seconds} ${words.units.seconds}`,
+      count === 0 ? '0' : words.units.contractions(count, seconds),
     chart: 'graph',
     checkColumns: [],
     round: 'always',

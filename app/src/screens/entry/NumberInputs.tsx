@@ -44,7 +44,7 @@ export function NumberInputs({ inputs, values, onChange }: Props) {
         label={label}
         showsLabel={inputs.length > 1 && !lastDigit}
         keys={keys}
-        columns={keys.length > 7 ? Math.ceil(keys.length / 2) : keys.length}
+        columns={input.columns ?? (keys.length > 7 ? Math.ceil(keys.length / 2) : keys.length)}
       />
     );
   }

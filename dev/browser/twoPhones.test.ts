@@ -93,7 +93,7 @@ test.describe('a removed member with three unsent readings', () => {
     expect(await dewi.reminders('pending')).toEqual([]);
   });
 
-  test('hands the readings over to the audit', async () => {
+  test('leaves the readings in the audit', async () => {
     await sari.goBack();
     await sari.openTab('Labours');
     await sari.openCase();

@@ -12,15 +12,15 @@ inEveryAppearance('leaving', async ({ clinic, open, shoot }) => {
   );
 
   const phone = await open(clinic.sari);
-  const { handedOver, settings, signOut } = phone.words;
+  const { formerMemberEntries, settings, signOut } = phone.words;
   await phone.button(/Dewi/).waitFor();
   await shoot(phone, 'notice');
   await phone.tap(/Dewi/);
-  await shoot(phone, 'handed-over');
-  await phone.button(handedOver.take).scrollIntoViewIfNeeded();
-  await shoot(phone, 'handed-over-end');
-  await phone.tap(handedOver.take);
-  await phone.text(handedOver.empty).waitFor();
+  await shoot(phone, 'former-member-entries');
+  await phone.button(formerMemberEntries.take).scrollIntoViewIfNeeded();
+  await shoot(phone, 'former-member-entries-end');
+  await phone.tap(formerMemberEntries.take);
+  await phone.text(formerMemberEntries.empty).waitFor();
   await shoot(phone, 'taken');
 
   await phone.goBack();

@@ -4,7 +4,7 @@ export * from './contract/audit';
 export * from './contract/auth';
 export * from './contract/errors';
 export * from './contract/facility';
-export * from './contract/handedOver';
+export * from './contract/formerMemberEntries';
 export * from './contract/putBack';
 export * from './contract/report';
 export * from './contract/sync';

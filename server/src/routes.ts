@@ -6,7 +6,7 @@ import { diagnosisRoutes } from './diagnoses/diagnosisRoutes';
 import { facilityRoutes } from './facility/facilityRoutes';
 import { memberRoutes } from './facility/memberRoutes';
 import { ownMembershipRoutes } from './facility/ownMembershipRoutes';
-import { handedOverRoutes } from './handedOver/handedOverRoutes';
+import { formerMemberRoutes } from './formerMember/formerMemberRoutes';
 import { reportRoutes } from './report/reportRoutes';
 import { putBackRoutes } from './restore/putBackRoutes';
 import { syncRoutes } from './sync/syncRoutes';
@@ -18,7 +18,7 @@ const ROUTE_PLUGINS = [
   facilityRoutes,
   memberRoutes,
   ownMembershipRoutes,
-  handedOverRoutes,
+  formerMemberRoutes,
   syncRoutes,
   timeRoutes,
   waitRoutes,

@@ -14,7 +14,7 @@ export const queryKeys = {
 
   recordedDoses: ['recordedDoses'] as const,
   members: ['members'] as const,
-  handedOver: ['handedOver'] as const,
+  formerMemberEntries: ['formerMemberEntries'] as const,
   keptAtSignOut: ['keptAtSignOut'] as const,
   report: (month: string) => ['report', month] as const,
   diagnoses: (query: string) => ['diagnoses', query] as const,

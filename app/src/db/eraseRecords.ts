@@ -35,7 +35,7 @@ export async function eraseSyncedRecords(db: Database): Promise<void> {
 }
 
 /** A coordinator decides on these now. Gives the cases that they were in. */
-export async function eraseHandedOverWrites(db: Database): Promise<string[]> {
+export async function eraseFormerMemberWrites(db: Database): Promise<string[]> {
   const rows = await db.select<{ caseId: string }>(
     "SELECT DISTINCT caseId FROM outbox WHERE reason = 'member_removed'",
   );

@@ -8,7 +8,7 @@ import { EditCaseScreen } from '@screens/caseForm/EditCaseScreen';
 import { NewCaseScreen } from '@screens/caseForm/NewCaseScreen';
 import { CloseCaseScreen } from '@screens/closeCase/CloseCaseScreen';
 import { EmergencyScreen } from '@screens/emergency/EmergencyScreen';
-import { HandedOverScreen } from '@screens/handedOver/HandedOverScreen';
+import { FormerMemberEntriesScreen } from '@screens/formerMember/FormerMemberEntriesScreen';
 import { MembersScreen } from '@screens/members/MembersScreen';
 import { PartographScreen } from '@screens/partograph/PartographScreen';
 import { ReferralScreen } from '@screens/referral/ReferralScreen';
@@ -48,7 +48,7 @@ const COORDINATOR_SCREENS = (
   <>
     <Stack.Screen name="Facility" component={FacilityScreen} />
     <Stack.Screen name="Members" component={MembersScreen} />
-    <Stack.Screen name="HandedOver" component={HandedOverScreen} />
+    <Stack.Screen name="FormerMemberEntries" component={FormerMemberEntriesScreen} />
     <Stack.Screen name="Report" component={ReportScreen} />
     <Stack.Screen name="ReportCases" component={ReportCasesScreen} />
   </>

@@ -18,7 +18,7 @@ export type Routes = Record<CaseRoute, { caseId: string }> & {
   LeaveFacility: undefined;
   Facility: undefined;
   Members: undefined;
-  HandedOver: undefined;
+  FormerMemberEntries: undefined;
   Report: undefined;
   ReportCases: { month: string; tag: string; label: string };
 };

@@ -1,4 +1,4 @@
-import { eraseHandedOverWrites, eraseSyncedRecords } from '@db/eraseRecords';
+import { eraseFormerMemberWrites, eraseSyncedRecords } from '@db/eraseRecords';
 import { authorsWithWritesToSend } from '@db/nextPush';
 import { mayHoldOnlyCopy } from '@db/onlyCopy';
 import { countWaiting } from '@db/readOutbox';
@@ -11,7 +11,7 @@ export async function eraseLeftovers(
   signedOut: SignIn[],
   isMember: (signIn: SignIn) => boolean,
 ): Promise<SignIn[]> {
-  const caseIds = await eraseHandedOverWrites(db);
+  const caseIds = await eraseFormerMemberWrites(db);
   if (caseIds.length > 0) {
     syncedChanges.setState({ caseIds });
   }

@@ -37,7 +37,7 @@ async function send(
   { userId, client }: Sender,
   { authorId, writes, bytes }: Push,
   cursor?: string,
-): Promise<{ isHandedOver: boolean; changes?: PullReply }> {
+): Promise<{ isFromFormerMember: boolean; changes?: PullReply }> {
   const { db, budget, now, announce } = parts;
   const isOwn = authorId === userId;
   const request = {
@@ -65,15 +65,15 @@ async function send(
     }));
   await storeResults(db, results);
   announce(await caseIdsOfWrites(db, writes));
-  return { isHandedOver: !reply, changes: reply?.changes };
+  return { isFromFormerMember: !reply, changes: reply?.changes };
 }
 
 /** At once, because her time for it is limited and a colleague's write may be stuck in front. */
-async function handOverTheRest(parts: PushParts, sender: Sender): Promise<void> {
+async function pushAsFormerMember(parts: PushParts, sender: Sender): Promise<void> {
   const push = await nextPush(parts.db, bytesForWrites(parts), sender.userId);
   if (push.writes.length > 0) {
     await send(parts, sender, push);
-    await handOverTheRest(parts, sender);
+    await pushAsFormerMember(parts, sender);
   }
 }
 
@@ -86,9 +86,9 @@ export async function pushNext(parts: PushParts, cursor?: string): Promise<PullR
   let refusal: unknown;
   for (const sender of [...own, ...colleagues]) {
     try {
-      const { isHandedOver, changes } = await send(parts, sender, push, cursor);
-      if (isHandedOver) {
-        await handOverTheRest(parts, sender);
+      const { isFromFormerMember, changes } = await send(parts, sender, push, cursor);
+      if (isFromFormerMember) {
+        await pushAsFormerMember(parts, sender);
       }
       return changes;
     } catch (error) {

@@ -41,7 +41,7 @@ export const memberSchema = userSchema
     /** The user ids of the coordinators who have yet to dismiss the notice of her joining. */
     newTo: z.array(z.string()).optional(),
     /** How many of her writes came after her membership ended, and wait for a coordinator. */
-    handedOver: z.number().optional(),
+    formerMemberEntries: z.number().optional(),
   });
 export type Member = z.output<typeof memberSchema>;
 

@@ -1,11 +1,11 @@
 import { DAY } from '@lahira/domain';
 import { ApiError } from '../http/ApiError';
 
-const HAND_OVER_WITHIN = 30 * DAY;
+const MAY_PUSH_AFTER_REMOVAL_FOR = 30 * DAY;
 
 /** Whether her phone may still send in what it recorded before it knew. */
-export function mayHandOver(removedAt: Date, now: number): boolean {
-  return now - removedAt.getTime() < HAND_OVER_WITHIN;
+export function mayStillPush(removedAt: Date, now: number): boolean {
+  return now - removedAt.getTime() < MAY_PUSH_AFTER_REMOVAL_FOR;
 }
 
 /** Leaving has the same code, because it is the only one on which version 1 erases a phone. */

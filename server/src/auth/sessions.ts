@@ -4,7 +4,7 @@ import type { Context } from '../context';
 import { findMembership } from '../facility/findMembership';
 import { ApiError } from '../http/ApiError';
 import { signAccessToken } from './accessTokens';
-import { mayHandOver, memberRemovedError } from './removal';
+import { mayStillPush, memberRemovedError } from './removal';
 
 export const IDLE_LIMIT = 90 * DAY;
 
@@ -51,8 +51,8 @@ export async function refreshSession(context: Context, refreshToken: string): Pr
     .executeTakeFirstOrThrow(() => new ApiError('unauthorized'));
 
   if (session.removedAt) {
-    // Her token can only hand writes over, so a lapsed session gets one too.
-    if (!mayHandOver(session.removedAt, now())) {
+    // Her token can only send her last writes, so a lapsed session gets one too.
+    if (!mayStillPush(session.removedAt, now())) {
       throw memberRemovedError(session.hasLeft);
     }
   } else if (now() - session.lastUsedAt.getTime() >= IDLE_LIMIT) {

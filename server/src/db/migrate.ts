@@ -5,7 +5,7 @@ import { storedFindings } from './migrations/003-storedFindings';
 import { codesAndDetails } from './migrations/004-codesAndDetails';
 import { pruningAndPaging } from './migrations/005-pruningAndPaging';
 import { restores } from './migrations/006-restores';
-import { handedOver } from './migrations/007-handedOver';
+import { formerMemberEntries } from './migrations/007-formerMemberEntries';
 import type { Database } from './tables';
 
 /** A released migration never changes. Add the next one here. */
@@ -16,7 +16,7 @@ const MIGRATIONS = {
   '004-codesAndDetails': codesAndDetails,
   '005-pruningAndPaging': pruningAndPaging,
   '006-restores': restores,
-  '007-handedOver': handedOver,
+  '007-formerMemberEntries': formerMemberEntries,
 };
 
 /** Safe to run from several processes at once: Kysely holds a lock while it migrates. */

@@ -100,7 +100,7 @@ export interface Tables {
     putBackBy: string | null;
   };
   /** The writes in the log that wait for a coordinator, with the session that brought each. */
-  handedOver: { position: number; authorId: string; sessionId: string };
+  formerMemberEntries: { position: number; authorId: string; sessionId: string };
   restores: { markedAt: Date };
 }
 

@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import type { CallingMember } from '../auth/callers';
 import type { Context } from '../context';
 import type { Database } from '../db/tables';
-import { keepForCoordinator } from '../handedOver/handedOverWrites';
+import { keepForCoordinator } from '../formerMember/formerMemberWrites';
 import { deriveChangedCases } from '../warnings/deriveCase';
 import { lockFacility } from './commits';
 import { isCaughtUp, readCursor, type Cursor } from './cursor';

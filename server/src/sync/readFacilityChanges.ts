@@ -7,20 +7,20 @@ async function changedMembers(db: Database, facilityId: string, since: number): 
     .selectFrom('users')
     .select(['id', 'name', 'regNumber', 'role', 'removedAt', 'newTo'])
     .select(({ selectFrom, fn }) =>
-      selectFrom('handedOver')
+      selectFrom('formerMemberEntries')
         .select(fn.countAll<number>().as('count'))
         .whereRef('authorId', '=', 'users.id')
-        .as('handedOver'),
+        .as('formerMemberEntries'),
     )
     .where('facilityId', '=', facilityId)
     .where('seq', '>', since)
     .execute();
-  return users.map(({ regNumber, removedAt, newTo, handedOver, ...user }) => ({
+  return users.map(({ regNumber, removedAt, newTo, formerMemberEntries, ...user }) => ({
     ...user,
     regNumber: regNumber ?? undefined,
     removed: removedAt !== null,
     newTo: newTo.length > 0 ? newTo : undefined,
-    handedOver: handedOver || undefined,
+    formerMemberEntries: formerMemberEntries || undefined,
   }));
 }
 

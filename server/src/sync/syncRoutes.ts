@@ -7,7 +7,7 @@ import {
 import { requireMember, requireMemberEvenIfRemoved } from '../auth/callers';
 import { guardRoutes } from '../auth/guardRoutes';
 import type { Routes } from '../context';
-import { pushAfterRemoval } from '../handedOver/pushAfterRemoval';
+import { pushAfterRemoval } from '../formerMember/pushAfterRemoval';
 import { pull } from './pull';
 import { push } from './push';
 import { updateLastSyncAt } from './updateLastSyncAt';

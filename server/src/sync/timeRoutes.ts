@@ -1,7 +1,7 @@
 import { timeReplySchema, toIso } from '@lahira/domain';
 import type { Routes } from '../context';
 
-/** It needs no token: a removed member's phone asks too, before it hands over its writes. */
+/** It needs no token: a removed member's phone asks too, before it sends its writes. */
 export const timeRoutes: Routes = async (server, { now }) => {
   server.get(
     '/time',

@@ -20,7 +20,7 @@ export function useColleagues() {
   return {
     me,
     newcomers,
-    withHandedOverEntries: data.filter(({ handedOver }) => handedOver !== undefined),
+    withWaitingEntries: data.filter(({ formerMemberEntries }) => formerMemberEntries !== undefined),
     currentMembers: data.filter(({ removed }) => !removed),
     find,
     nameOf: (userId: string) => find(userId)?.name ?? words.common.unknownPerson,

@@ -15,8 +15,8 @@ export const leavingWords = {
       'Entries are still waiting on this phone. They go at the next signal. If this notice stays, sign in.',
     left: 'You have left the facility, so its records were erased from this phone.',
   },
-  handedOver: {
-    title: 'Handed-over entries',
+  formerMemberEntries: {
+    title: 'Entries of former members',
     notice: (name: string, count: number) =>
       `Entries to review from former member ${name}: ${count}`,
     hint: 'These came from a phone after its owner had left or been removed. They are on no chart until you take them in.',

@@ -16,7 +16,7 @@ export const leavingWords: typeof english = {
       'Masih ada catatan di ponsel ini yang dikirim begitu ada sinyal. Jika pesan ini tetap muncul, silakan masuk.',
     left: 'Anda telah meninggalkan fasilitas, sehingga datanya dihapus dari ponsel ini.',
   },
-  handedOver: {
+  formerMemberEntries: {
     title: 'Catatan mantan anggota',
     notice: (name: string, count: number) => `Tinjau ${count} catatan dari mantan anggota ${name}`,
     hint: 'Catatan ini tiba setelah pencatatnya bukan anggota lagi, dan baru tampil di partograf setelah Anda terima.',

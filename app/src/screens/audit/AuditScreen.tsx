@@ -46,7 +46,7 @@ function AuditCard({ line, labour }: LabourProps & { line: AuditLine }) {
         </Text>
         {line.sentBy && (
           <Text variant="small" color="textSecondary">
-            {words.handedOver.sentBy(nameOf(line.sentBy))}
+            {words.formerMemberEntries.sentBy(nameOf(line.sentBy))}
           </Text>
         )}
         {line.putBackBy && (

@@ -17,7 +17,7 @@ import { useNow } from '@hooks/useNow';
 import { useOverlays } from '@hooks/useOverlays';
 import { layout } from '@theme/layout';
 import { space } from '@theme/metrics';
-import { HandedOverNotices } from '../handedOver/HandedOverNotices';
+import { FormerMemberNotices } from '../formerMember/FormerMemberNotices';
 import { JoinNotices } from '../members/JoinNotices';
 import { CaseCard } from './CaseCard';
 import { CaseNoticeCard } from './CaseNoticeCard';
@@ -74,7 +74,7 @@ export function CaseListScreen() {
       banner={
         <>
           <SyncBanner />
-          <HandedOverNotices />
+          <FormerMemberNotices />
         </>
       }
       footer={

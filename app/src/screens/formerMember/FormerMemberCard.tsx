@@ -1,4 +1,4 @@
-import { ENTITIES, type CaseFields, type HandedOverEntry } from '@lahira/domain';
+import { ENTITIES, type CaseFields, type FormerMemberEntry } from '@lahira/domain';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@components/ui/Badge';
@@ -7,7 +7,7 @@ import { Card } from '@components/ui/Card';
 import { Text } from '@components/ui/Text';
 import { useDialogs } from '@components/ui/useDialogs';
 import { useColleagues } from '@hooks/queries/useColleagues';
-import { useDecideOnHandedOver } from '@hooks/queries/useHandedOver';
+import { useDecideOnFormerMemberEntries } from '@hooks/queries/useFormerMemberEntries';
 import { useLabour } from '@hooks/queries/useLabours';
 import { useAction } from '@hooks/useAction';
 import { useLocale } from '@hooks/useLocale';
@@ -20,7 +20,7 @@ import { describeWrite } from '../audit/describeWrite';
 
 const SHOWN_AT_FIRST = 3;
 
-function EntryLine({ entry, caseRecord }: { entry: HandedOverEntry; caseRecord?: CaseFields }) {
+function EntryLine({ entry, caseRecord }: { entry: FormerMemberEntry; caseRecord?: CaseFields }) {
   const locale = useLocale();
   const { words, format } = locale;
   const { nameOf } = useColleagues();
@@ -39,18 +39,18 @@ function EntryLine({ entry, caseRecord }: { entry: HandedOverEntry; caseRecord?:
 }
 
 /** One woman's entries. They are taken in or left out together, since they build on each other. */
-export function HandedOverCard({
+export function FormerMemberCard({
   caseId,
   entries,
 }: {
   caseId: string;
-  entries: HandedOverEntry[];
+  entries: FormerMemberEntry[];
 }) {
   const { words: allWords } = useLocale();
-  const words = allWords.handedOver;
+  const words = allWords.formerMemberEntries;
   const { showToast } = useOverlays();
   const dialogs = useDialogs();
-  const decide = useDecideOnHandedOver();
+  const decide = useDecideOnFormerMemberEntries();
   const { data: labour } = useLabour(caseId);
   const [showsAll, setShowsAll] = useState(false);
 

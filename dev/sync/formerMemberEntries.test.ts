@@ -1,6 +1,9 @@
 import { DAY } from '@lahira/domain';
 import { endMembership } from '@api/services/facilityApi';
-import { decideOnHandedOver, fetchHandedOver } from '@api/services/handedOverApi';
+import {
+  decideOnFormerMemberEntries,
+  fetchFormerMemberEntries,
+} from '@api/services/formerMemberApi';
 import { fetchAudit } from '@api/services/recordsApi';
 import { readMembers } from '@db/members';
 import { remove, signOutOffline, storedOn } from './leaving';
@@ -17,12 +20,16 @@ beforeEach(() => {
   ({ user } = dewi.session());
 });
 
-const waiting = () => fetchHandedOver(sari.session().client);
+const waiting = () => fetchFormerMemberEntries(sari.session().client);
 const dewiOnSarisPhone = async () =>
   (await readMembers(sari.session().db)).find(({ id }) => id === user.id);
 
 async function decide(decision) {
-  const result = await decideOnHandedOver(sari.session().client, decision, await waiting());
+  const result = await decideOnFormerMemberEntries(
+    sari.session().client,
+    decision,
+    await waiting(),
+  );
   await sari.sync();
   return result;
 }
@@ -44,7 +51,7 @@ describe('a woman whom a removed member admitted offline', () => {
   });
 
   it("is announced on the coordinator's phone", async () => {
-    expect((await dewiOnSarisPhone()).handedOver).toBe(3);
+    expect((await dewiOnSarisPhone()).formerMemberEntries).toBe(3);
   });
 
   it('has every entry listed under her case', async () => {
@@ -75,27 +82,27 @@ describe('a woman whom a removed member admitted offline', () => {
   it('is no longer announced after the decision', async () => {
     await decide('take');
 
-    expect(await dewiOnSarisPhone()).not.toHaveProperty('handedOver');
+    expect(await dewiOnSarisPhone()).not.toHaveProperty('formerMemberEntries');
   });
 
   it('cannot be decided on twice', async () => {
     const entries = await waiting();
     await decide('leave_out');
 
-    await expect(decideOnHandedOver(sari.session().client, 'take', entries)).rejects.toThrow(
-      'not_found',
-    );
+    await expect(
+      decideOnFormerMemberEntries(sari.session().client, 'take', entries),
+    ).rejects.toThrow('not_found');
   });
 
   it("is not listed for another facility's coordinator", async () => {
     await dewi.enrol();
 
-    expect(await fetchHandedOver(dewi.session().client)).toEqual([]);
+    expect(await fetchFormerMemberEntries(dewi.session().client)).toEqual([]);
   });
 });
 
-it('does not list handed-over entries for a midwife', async () => {
-  await expect(fetchHandedOver(dewi.session().client)).rejects.toThrow('coordinator_only');
+it('does not list a former member’s entries for a midwife', async () => {
+  await expect(fetchFormerMemberEntries(dewi.session().client)).rejects.toThrow('coordinator_only');
 });
 
 it("does not let a taken edit replace a colleague's correction", async () => {
@@ -114,7 +121,7 @@ it("does not let a taken edit replace a colleague's correction", async () => {
 describe("a removed member's unsent reading", () => {
   beforeEach(() => dewi.observe(caseId));
 
-  it('is handed over and erased if she had signed out', async () => {
+  it('is sent and erased if she had signed out', async () => {
     await signOutOffline(dewi);
     await remove(sari, user.id);
 
@@ -124,7 +131,7 @@ describe("a removed member's unsent reading", () => {
     expect(storedOn(dewi)).toEqual([]);
   });
 
-  it('is handed over and erased if her session had lapsed', async () => {
+  it('is sent and erased if her session had lapsed', async () => {
     await passDays(50);
     await passDays(50);
     expect((await dewi.sync()).failure).toBe('unauthorized');
@@ -158,7 +165,7 @@ describe("a removed member's unsent reading", () => {
 });
 
 describe('leaving a facility', () => {
-  it('hands over an entry that she saves while the request is in flight', async () => {
+  it('sends an entry that she saves while the request is in flight', async () => {
     dewi.link.inFlight = async () => {
       dewi.link.inFlight = () => dewi.observe(caseId);
     };

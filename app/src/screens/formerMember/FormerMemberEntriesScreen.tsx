@@ -3,18 +3,18 @@ import { Header } from '@components/ui/Header';
 import { QueryView } from '@components/ui/QueryView';
 import { Screen } from '@components/ui/Screen';
 import { Text } from '@components/ui/Text';
-import { useHandedOver } from '@hooks/queries/useHandedOver';
+import { useFormerMemberEntries } from '@hooks/queries/useFormerMemberEntries';
 import { useFacility } from '@hooks/useFacility';
 import { useLocale } from '@hooks/useLocale';
-import { HandedOverCard } from './HandedOverCard';
+import { FormerMemberCard } from './FormerMemberCard';
 
-export function HandedOverScreen() {
-  const { handedOver: words } = useLocale().words;
+export function FormerMemberEntriesScreen() {
+  const { formerMemberEntries: words } = useLocale().words;
   const facility = useFacility();
 
   return (
     <Screen header={<Header title={words.title} subtitle={facility.name} />}>
-      <QueryView query={useHandedOver()}>
+      <QueryView query={useFormerMemberEntries()}>
         {(cases) =>
           cases.length === 0 ? (
             <EmptyMessage icon="members" message={words.empty} />
@@ -24,7 +24,7 @@ export function HandedOverScreen() {
                 {words.hint}
               </Text>
               {cases.map(([caseId, entries]) => (
-                <HandedOverCard key={caseId} caseId={caseId} entries={entries} />
+                <FormerMemberCard key={caseId} caseId={caseId} entries={entries} />
               ))}
             </>
           )

@@ -3,7 +3,7 @@ import {
   compact,
   PUSH_LIMITS,
   writeSchema,
-  type HandedOverEntry,
+  type FormerMemberEntry,
 } from '@lahira/domain';
 import { loggedWrite } from '../audit/loggedWrite';
 import { anyOf } from '../db/anyOf';
@@ -40,7 +40,7 @@ export async function keepForCoordinator(
     .where('facilityId', '=', facilityId)
     .where('writeId', '=', anyOf(writeIds));
   await transaction
-    .insertInto('handedOver')
+    .insertInto('formerMemberEntries')
     .columns(['position', 'authorId', 'sessionId'])
     .expression(logged)
     .execute();
@@ -50,24 +50,30 @@ export async function keepForCoordinator(
 /** In the order in which they arrived. With `writeIds`, only those. */
 export async function readWaitingWrites(db: Database, facilityId: string, writeIds?: string[]) {
   let query = db
-    .selectFrom('handedOver')
-    .innerJoin('writeLog', 'writeLog.position', 'handedOver.position')
-    .selectAll('handedOver')
+    .selectFrom('formerMemberEntries')
+    .innerJoin('writeLog', 'writeLog.position', 'formerMemberEntries.position')
+    .selectAll('formerMemberEntries')
     .select(['write', 'caseId', 'before', 'editedAt'])
     .where('facilityId', '=', facilityId);
   if (writeIds) {
     query = query.where('writeId', '=', anyOf(writeIds));
   }
-  const rows = await query.orderBy('handedOver.position').limit(PUSH_LIMITS.writes).execute();
+  const rows = await query
+    .orderBy('formerMemberEntries.position')
+    .limit(PUSH_LIMITS.writes)
+    .execute();
   return rows.map((row) => ({
     ...row,
     write: writeSchema.parse(JSON.parse(loggedWrite(row.write))),
   }));
 }
 
-export async function listHandedOver(db: Database, facilityId: string): Promise<HandedOverEntry[]> {
-  const latestByRecord = new Map<string, HandedOverEntry>();
-  const entries: HandedOverEntry[] = [];
+export async function listFormerMemberEntries(
+  db: Database,
+  facilityId: string,
+): Promise<FormerMemberEntry[]> {
+  const latestByRecord = new Map<string, FormerMemberEntry>();
+  const entries: FormerMemberEntry[] = [];
   for (const { write, ...row } of await readWaitingWrites(db, facilityId)) {
     const { writeId, entity, id, fields } = write;
     // An edit names no case, and the record that it changes may be waiting too.

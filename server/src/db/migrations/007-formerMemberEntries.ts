@@ -6,15 +6,15 @@ const tables = sql`
 
   alter table users add column "hasLeft" boolean not null default false;
 
-  create table "handedOver" (
+  create table "formerMemberEntries" (
     position bigint primary key,
     "authorId" uuid not null references users,
     "sessionId" text not null
   );
-  create index on "handedOver" ("authorId");
+  create index on "formerMemberEntries" ("authorId");
 `;
 
-export const handedOver: Migration = {
+export const formerMemberEntries: Migration = {
   async up(db) {
     await tables.execute(db);
 
@@ -24,7 +24,7 @@ export const handedOver: Migration = {
     const readable = rows.filter(({ write }) => writeSchema.safeParse(JSON.parse(write)).success);
     // Version 1 did not log the session, so her id stands for it.
     await sql`
-      insert into "handedOver"
+      insert into "formerMemberEntries"
       select position, "userId", "userId"::text from "writeLog"
       where position = any(${readable.map(({ position }) => position)})
     `.execute(db);

@@ -1,7 +1,7 @@
 import type { PushReply, pushRequestSchema } from '@lahira/domain';
 import type { z } from 'zod';
 import type { CallingMember } from '../auth/callers';
-import { mayHandOver, memberRemovedError } from '../auth/removal';
+import { mayStillPush, memberRemovedError } from '../auth/removal';
 import type { Context } from '../context';
 import { undoLeavingIfAlone } from '../facility/undoLeaving';
 import { push } from '../sync/push';
@@ -14,7 +14,7 @@ export async function pushAfterRemoval(
   request: z.output<typeof pushRequestSchema>,
 ): Promise<PushReply> {
   const { authorId = member.id, writes } = request;
-  if (writes.length > 0 && authorId === member.id && mayHandOver(removedAt, context.now())) {
+  if (writes.length > 0 && authorId === member.id && mayStillPush(removedAt, context.now())) {
     if (member.hasLeft && (await undoLeavingIfAlone(context.db, member))) {
       return push(context, { ...member, removedAt: null }, request);
     }

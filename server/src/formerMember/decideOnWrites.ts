@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { upgradedWriteFields, type HandOverDecision, type HandOverResult } from '@lahira/domain';
+import { upgradedWriteFields, type DecisionResult, type EntriesDecision } from '@lahira/domain';
 import type { CallingMember } from '../auth/callers';
 import type { Context } from '../context';
 import type { Database } from '../db/tables';
@@ -9,7 +9,7 @@ import { processWrite } from '../sync/processWrite';
 import { readTouchedCases } from '../sync/readForPush';
 import { storePush } from '../sync/storePush';
 import { deriveChangedCases } from '../warnings/deriveCase';
-import { announceWaitingWrites, readWaitingWrites } from './handedOverWrites';
+import { announceWaitingWrites, readWaitingWrites } from './formerMemberWrites';
 
 type WaitingWrites = Awaited<ReturnType<typeof readWaitingWrites>>;
 
@@ -37,8 +37,8 @@ async function applyWaitingWrites(
 export function decideOnWrites(
   { db, now }: Context,
   coordinator: CallingMember,
-  { decision, writeIds }: HandOverDecision,
-): Promise<HandOverResult> {
+  { decision, writeIds }: EntriesDecision,
+): Promise<DecisionResult> {
   const { facilityId } = coordinator;
   return db.transaction().execute(async (transaction) => {
     const latest = await lockFacility(transaction, facilityId);
@@ -55,7 +55,10 @@ export function decideOnWrites(
     }
 
     const positions = waiting.map(({ position }) => position);
-    await transaction.deleteFrom('handedOver').where('position', 'in', positions).execute();
+    await transaction
+      .deleteFrom('formerMemberEntries')
+      .where('position', 'in', positions)
+      .execute();
     await announceWaitingWrites(
       transaction,
       facilityId,

@@ -19,7 +19,7 @@ afterAll(() => api.stop());
 it("lets a coordinator take in a removed member's admission that version 1 refused", async () => {
   const sari = await signIn(api, 'sari@clinic.test');
 
-  await sari.call('POST /facility/handed-over', {
+  await sari.call('POST /facility/former-member-entries', {
     decision: 'take',
     writeIds: [admission.writeId],
   });

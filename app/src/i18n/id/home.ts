@@ -1,0 +1,21 @@
+import type { homeWords as english } from '../en/home';
+
+export const homeWords: typeof english = {
+  home: {
+    greeting: (name: string) => `Halo, ${name}`,
+    women: (count: number) => `${count} ibu`,
+    warnings: (count: number) => `${count} peringatan`,
+    overdue: (count: number) => `${count} terlambat`,
+    admitted: (age: string) => `Masuk ${age}`,
+    gaveBirth: (age: string) => `Melahirkan ${age}`,
+  },
+  welcome: {
+    title: (babies: number) =>
+      babies === 1 ? 'Selamat datang, si kecil' : 'Selamat datang, si kembar',
+    message: 'Selamat untuk ibu, dan untuk Anda.',
+  },
+  auditSections: {
+    lines: (count: number) => `${count} entri`,
+    changed: (count: number) => `${count} perubahan`,
+  },
+};

@@ -47,6 +47,7 @@ export * from './records/drugRoutes';
 export * from './records/entities';
 export * from './records/fieldTypes';
 export * from './records/fields';
+export * from './records/identity';
 export * from './records/medication';
 export * from './records/note';
 export * from './records/observation';

@@ -51,3 +51,11 @@ export function describeRisks(caseRecord: CaseFields, words: Words): string {
     ', ',
   );
 }
+
+export function describeAddress({ address, village, district, regency }: CaseFields): string {
+  return joinParts([address, village, district, regency], ', ');
+}
+
+export function describeDiagnosis(diagnosed?: { icdCode?: string; icdTitle?: string }): string {
+  return joinParts([diagnosed?.icdCode, diagnosed?.icdTitle], ' ');
+}

@@ -1,3 +1,4 @@
+import { describeDiagnosis } from './describeCase';
 import {
   compact,
   isInfusion,
@@ -92,6 +93,7 @@ export function describeRecord(
         record.motherCondition &&
           `${words.fields.motherCondition}: ${describeCode(words.codes, record.motherCondition, words)}`,
         describeTimeAndCause(record.diedAt, record.deathCause, locale),
+        describeDiagnosis(record),
       ]);
     default:
       return words.entities[entity];

@@ -52,6 +52,11 @@ export const birthFieldsSchema = z.object({
   attendedBy: z.union([idSchema, oneOf(OTHER_ATTENDANTS)], validationError('required')).optional(),
   /** For an attendant who is not a member. */
   attendantName: text('line').optional(),
+  babyName: text('line').optional(),
+  /** Anak ke. It is asked, since para + 1 is wrong after twins or a death. */
+  childNumber: numberIn('childNumber').optional(),
+  /** The facility's own number for the birth letter. */
+  letterNumber: text('short').optional(),
   /** It was first recorded in Close case, so nobody was timing the placenta. */
   recordedAtClosing: z.boolean().optional(),
   deleted: deletedFlag,

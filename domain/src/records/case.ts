@@ -1,3 +1,4 @@
+import { identityFields } from './identity';
 import { z } from 'zod';
 import { series } from '../numbers';
 import { LIMITS } from '../warnings/limits';
@@ -37,6 +38,7 @@ export const caseFieldsSchema = z.object({
   painsSince: instantSchema.optional(),
   bed: text('short').optional(),
   address: text('line').optional(),
+  ...identityFields,
   fetusCount: numberIn('fetus').optional(),
   riskFactors: manyOf(RISK_FACTORS).optional(),
   riskNotes: text('paragraph').default(''),

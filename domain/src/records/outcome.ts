@@ -23,6 +23,9 @@ export const outcomeFieldsSchema = z.object({
   /** The mother's. A baby's death is on its birth. */
   diedAt: instantSchema.optional(),
   deathCause: text('line').optional(),
+  /** The final diagnosis. One in her own words has no code. */
+  icdCode: text('short').optional(),
+  icdTitle: text('line').optional(),
   closingNumber: closingNumberSchema,
   /** When this closing only ended a correction: the time at which her care had ended. */
   careEndedAt: instantSchema.optional(),

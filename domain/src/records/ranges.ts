@@ -33,6 +33,7 @@ export const RANGES = {
   abortus: whole(0, 20),
   gestationWeeks: whole(20, 45),
   fetus: whole(1, 4),
+  childNumber: whole(1, 25),
   weightGrams: whole(200, 7000),
   lengthCm: { min: 15, max: 70, step: 0.1 },
   headCm: { min: 15, max: 50, step: 0.1 },

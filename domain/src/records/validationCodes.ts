@@ -6,6 +6,8 @@ export type SimpleValidationCode =
   | 'email_invalid'
   | 'code_invalid'
   | 'join_code_invalid'
+  | 'nik_invalid'
+  | 'jkn_number_invalid'
   | 'systolic_not_above_diastolic'
   | 'births_exceed_pregnancies'
   | 'birth_after_placenta'

@@ -102,6 +102,8 @@ export const commonWords = {
     birth_not_recorded: 'Record the birth first',
     births_out_of_order: 'Babies are numbered in order of birth. Check the times',
     stillborn_with_apgar: 'A stillborn baby has no Apgar above 0',
+    nik_invalid: 'A NIK has 16 digits',
+    jkn_number_invalid: 'A JKN number has 13 digits, with its leading zeros',
     time_before_birth: 'That is before the birth',
     range: (min: string, max: string) => `Enter a number from ${min} to ${max}`,
     step: (step: string) => `Enter it in steps of ${step}`,

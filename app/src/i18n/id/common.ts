@@ -106,6 +106,8 @@ export const commonWords: typeof english = {
     birth_not_recorded: 'Catat kelahiran bayi dahulu',
     births_out_of_order: 'Nomor bayi mengikuti urutan lahir. Periksa waktunya',
     stillborn_with_apgar: 'Apgar bayi lahir mati tidak lebih dari 0',
+    nik_invalid: 'NIK terdiri dari 16 angka',
+    jkn_number_invalid: 'No. JKN terdiri dari 13 angka, termasuk nol di depan',
     time_before_birth: 'Waktu itu sebelum bayi lahir',
     range: (min: string, max: string) => `Isi angka ${min} sampai ${max}`,
     step: (step: string) => `Isi dengan kelipatan ${step}`,

@@ -47,6 +47,8 @@ const views = sql`
     gravida integer, para integer, abortus integer,
     "gestationWeeks" integer, "fetusCount" integer, "riskFactors" text[], "riskNotes" text,
     membranes text, "ruptureAt" timestamptz, "painsSince" timestamptz, "admittedAt" timestamptz,
+    nik text, "jknNumber" text, payer text, village text, district text, regency text,
+    "fatherName" text, "fatherNik" text, "fatherOccupation" text,
     "activePhaseStart" timestamptz, "alertStartDilation" numeric,
     status text, "closedAt" timestamptz, deleted boolean,
     "createdBy" uuid, "createdAt" timestamptz,
@@ -97,6 +99,7 @@ const views = sql`
     "eyeOintmentAt" timestamptz, "hepatitisBAt" timestamptz,
     "referredAt" timestamptz, "referralCause" text, "diedAt" timestamptz, "deathCause" text,
     "attendedBy" text, "attendantName" text,
+    "babyName" text, "childNumber" integer, "letterNumber" text,
     "recordedAtClosing" boolean, deleted boolean, late boolean,
     "recordedBy" uuid, "createdAt" timestamptz,
     "updatedBy" uuid, "updatedAt" timestamptz, version integer
@@ -106,6 +109,8 @@ const views = sql`
   create view outcomes as
   select
     outcome."facilityId", outcome."caseId", fields.*, "firstBaby".*,
+    outcome.record->>'icdCode' as "finalIcdCode",
+    outcome.record->>'icdTitle' as "finalIcdTitle",
     coalesce(referral.record->>'referralReason', referral.record->>'suggestedReason') as "referralReason",
     referral.record->>'icdCode' as "icdCode",
     referral.record->>'icdTitle' as "icdTitle",

@@ -19,7 +19,7 @@ import { readLabour } from '@db/readLabour';
 import { countWaiting } from '@db/readOutbox';
 import type { Draft } from '@db/saveDrafts';
 import { createErrorLog } from '@errors/createErrorLog';
-import { createAuthStore } from '@store/createAuthStore';
+import { createStores } from '@store/createStores';
 import { startLink } from './link';
 
 const loadingSqlite = initSqlJs();
@@ -43,9 +43,9 @@ export async function startPhone(api: TestApi) {
   };
   const errorLog = createErrorLog(device);
   const services = withTrueTime(device, errorLog);
-  let store = createAuthStore(services, errorLog);
+  let stores = createStores(services, errorLog);
 
-  const auth = () => store.getState();
+  const auth = () => stores.auth.getState();
   const session = () => auth().session!;
   const save = async (caseId: string, draft: object) =>
     (await session().save(caseId, [draft as Draft]))[0]!;
@@ -64,8 +64,8 @@ export async function startPhone(api: TestApi) {
   async function restart() {
     await services.clock.settled();
     Object.assign(services, withTrueTime(device, errorLog));
-    store = createAuthStore(services, errorLog);
-    await auth().resume();
+    stores = createStores(services, errorLog);
+    await stores.start();
   }
 
   async function signIn(email = newEmail()) {
@@ -79,6 +79,7 @@ export async function startPhone(api: TestApi) {
     services,
     errorLog,
     auth,
+    preferences: () => stores.preferences.getState(),
     session,
     save,
     sync,
@@ -117,6 +118,12 @@ export async function startPhone(api: TestApi) {
     closeCase: (caseId: string) =>
       save(caseId, { entity: 'outcome', fields: { mode: 'referred_out' } }),
     labour: (caseId: string) => readLabour(session().db, caseId),
+    /** The cases that have a reminder pending, once every workplace has planned. */
+    async ringingCaseIds() {
+      const workplaces = [session(), ...auth().otherWorkplaces];
+      await Promise.all(workplaces.map(({ reminders }) => reminders.plan()));
+      return [...new Set(services.reminders.pending.map(({ caseId }) => caseId))];
+    },
     unsent: () => countWaiting(session().db),
     discard() {
       link.close();

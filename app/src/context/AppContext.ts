@@ -1,20 +1,14 @@
-import type { StoreApi } from 'zustand';
 import { withTrueTime, type AppServices } from '@clock/withTrueTime';
 import { createFileSharer, type FileSharer } from '@documents/createFileSharer';
 import { createErrorLog, type ErrorLog } from '@errors/createErrorLog';
 import type { DeviceServices } from '@services/deviceServices';
-import { createAuthStore, type AuthState } from '@store/createAuthStore';
-import { createOverlayStore, type Overlays } from '@store/createOverlayStore';
-import { createPreferenceStore, type PreferenceState } from '@store/createPreferenceStore';
+import { createStores, type Stores } from '@store/createStores';
 import { requiredContext } from './requiredContext';
 
 /** Made once for each `App`, not for each module, so that a test can run several phones. */
-export interface AppContextValue {
+export interface AppContextValue extends Stores {
   services: AppServices;
   errorLog: ErrorLog;
-  auth: StoreApi<AuthState>;
-  preferences: StoreApi<PreferenceState>;
-  overlays: StoreApi<Overlays>;
   shareFile: FileSharer;
 }
 
@@ -22,21 +16,12 @@ export function createAppContext(device: DeviceServices): AppContextValue {
   const errorLog = createErrorLog(device);
   const services = withTrueTime(device, errorLog);
   services.uncaughtErrors.setHandler(errorLog.record);
-  const overlays = createOverlayStore(errorLog);
-  const auth = createAuthStore(services, errorLog);
-  // A sheet cannot be drawn without its session, so it must close before the next render.
-  auth.subscribe(({ session }, before) => {
-    if (session !== before.session) {
-      overlays.getState().closeAllSheets();
-    }
-  });
+  const stores = createStores(services, errorLog);
   return {
+    ...stores,
     services,
     errorLog,
-    auth,
-    preferences: createPreferenceStore(services.settings),
-    overlays,
-    shareFile: createFileSharer(services, overlays.getState().showError),
+    shareFile: createFileSharer(services, stores.overlays.getState().showError),
   };
 }
 

@@ -4,7 +4,7 @@ import { useNow } from './useNow';
 
 const lastAssessed = new WeakMap<LocalLabour, { now: number; assessment: Assessment }>();
 
-/** Cached, because the list, the chart's screen, a sheet and the reminders all need the same one. */
+/** Cached, because the list, the chart's screen and a sheet all need the same one. */
 export function assessmentOf(labour: LocalLabour, now: number): Assessment {
   const last = lastAssessed.get(labour);
   const assessment =

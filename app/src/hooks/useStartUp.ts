@@ -4,7 +4,7 @@ import type { QueryState } from './queries/QueryState';
 
 /** Reads the stored preferences and session. It needs no network. */
 export function useStartUp(): QueryState<true> {
-  const { services, errorLog, auth, preferences, overlays } = useAppContext();
+  const { services, errorLog, overlays, start: startStores } = useAppContext();
   const [state, setState] = useState<{ data?: true; error?: Error }>({});
 
   const start = useCallback(() => {
@@ -12,14 +12,14 @@ export function useStartUp(): QueryState<true> {
     services.files
       .clear()
       .catch((error: unknown) => overlays.getState().showError(error, 'start-up'));
-    Promise.all([preferences.getState().load(), auth.getState().resume()]).then(
+    startStores().then(
       () => setState({ data: true }),
       (error: Error) => {
         errorLog.record('start-up', error);
         setState({ error });
       },
     );
-  }, [services, errorLog, auth, preferences, overlays]);
+  }, [services, errorLog, overlays, startStores]);
   useEffect(start, [start]);
 
   return { data: state.data, error: state.error ?? null, refetch: start };

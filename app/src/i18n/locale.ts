@@ -23,6 +23,10 @@ const CONVENTIONS = {
   en: { words: english, tag: 'en-GB', decimalMark: '.', thousandsMark: ',', clockMark: ':' },
 };
 
+export function wordsOf(language: Language): Words {
+  return CONVENTIONS[language].words;
+}
+
 export function createLocale(language: Language, timeZone: TimeZone): Locale {
   const { words, ...marks } = CONVENTIONS[language];
   return {

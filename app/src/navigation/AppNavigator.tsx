@@ -13,7 +13,7 @@ import { useAutoSync } from '@hooks/useAutoSync';
 import { useWatchClock } from '@hooks/useClock';
 import { useErrorLog } from '@hooks/useErrorLog';
 import { useLocale } from '@hooks/useLocale';
-import { useScheduleReminders } from '@hooks/useScheduleReminders';
+import { usePlanOnPermission } from '@hooks/usePlanOnPermission';
 import { useStartUp } from '@hooks/useStartUp';
 import { NavigationRoot } from './NavigationRoot';
 import { SignedInNavigator } from './SignedInNavigator';
@@ -25,7 +25,7 @@ function BackgroundTasks() {
   useAutoSync();
   useWatchClock();
   useClockPrompts();
-  useScheduleReminders(labours);
+  usePlanOnPermission();
   useAskToNotify(Boolean(labours?.length));
   return null;
 }

@@ -13,6 +13,8 @@ interface UpdateOptions {
   missingPermissions?: ReminderPermission[];
   /** Delays an overdue reminder, so that copying old paper notes rings no alarm. */
   isEntering?: boolean;
+  /** How many workplaces share the phone's limit on pending reminders. */
+  workplaceCount?: number;
 }
 
 export interface ReminderManager {
@@ -51,7 +53,7 @@ export function createReminderManager(
 
   async function update(
     cases: WatchedCase[],
-    { texts, missingPermissions = [], isEntering }: UpdateOptions,
+    { texts, missingPermissions = [], isEntering, workplaceCount }: UpdateOptions,
   ): Promise<void> {
     const previous = await readReminderPlan(db);
     const time = now();
@@ -59,10 +61,12 @@ export function createReminderManager(
     const clockError = clock.state.getState().error;
     // Alarms go by the phone's clock. One set under another error may not have rung when planned.
     const onTime = previous.filter((old) => !isClockError(clockError - (old.clockError ?? 0)));
-    const plan = planReminders(cases, onTime, time, earliestRing).map((reminder) => ({
-      ...reminder,
-      clockError,
-    }));
+    const plan = planReminders(cases, onTime, time, earliestRing, workplaceCount).map(
+      (reminder) => ({
+        ...reminder,
+        clockError,
+      }),
+    );
 
     // An alarm keeps its wording, and stays silent or inexact if it was set without a permission.
     const settings = JSON.stringify({ texts, missingPermissions, clockError });

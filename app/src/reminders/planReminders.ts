@@ -65,13 +65,14 @@ export function planReminders(
   previous: PlannedReminder[],
   now: number,
   earliestRing = now,
+  workplaceCount = 1,
 ): PlannedReminder[] {
   const rung = previous.filter(({ ringsAt }) => ringsAt <= now);
   const plan = cases.flatMap((watched) => planCase(watched, rung, earliestRing));
   const firstOverLimit = plan
     .filter(({ ringsItself, ringsAt }) => ringsItself && ringsAt > now)
     .sort((a, b) => a.ringsAt - b.ringsAt)
-    .at(MAX_PENDING);
+    .at(Math.floor(MAX_PENDING / workplaceCount));
   if (!firstOverLimit) {
     return plan;
   }

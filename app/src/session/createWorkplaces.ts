@@ -1,6 +1,8 @@
 import type { Facility } from '@lahira/domain';
+import type { StoreApi } from 'zustand/vanilla';
 import type { AppServices } from '@clock/withTrueTime';
 import type { ErrorLog } from '@errors/createErrorLog';
+import type { ReminderSettings } from '@reminders/reminderSettings';
 import type { MembershipEnd } from './createSenders';
 import { readSignedOut, storeSignedOut, type SignIn } from './credentials';
 import { eraseLeftovers } from './eraseLeftovers';
@@ -36,6 +38,7 @@ function without(signIns: SignIn[], others: SignIn[]): SignIn[] {
 export function createWorkplaces(
   services: AppServices,
   errorLog: ErrorLog,
+  reminderSettings: StoreApi<ReminderSettings>,
   { onSyncEnd, onForgotten }: Listeners,
 ): Workplaces {
   const { keystore, databases } = services;
@@ -65,6 +68,7 @@ export function createWorkplaces(
       facilityAtSignIn: facility,
       signIns,
       isInUse,
+      reminderSettings,
       onMembershipEnd: (userId, end) => membershipEnds.set(userId, end),
     });
     workplace.sync.status.subscribe(({ isSyncing }, before) => {

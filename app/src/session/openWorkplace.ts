@@ -11,7 +11,8 @@ import { hasWritesToSend } from '@db/nextPush';
 import { mayHoldOnlyCopy, stopDoubtingServer } from '@db/onlyCopy';
 import { saveDrafts, type Draft } from '@db/saveDrafts';
 import type { ErrorLog } from '@errors/createErrorLog';
-import { createReminderManager, type ReminderManager } from '@reminders/createReminderManager';
+import type { ReminderSettings } from '@reminders/reminderSettings';
+import { startReminders, type Reminders } from '@reminders/startReminders';
 import type { Database } from '@services/database';
 import { createByteBudget } from '@sync/createByteBudget';
 import { createSyncLoop, type SyncLoop } from '@sync/createSyncLoop';
@@ -32,7 +33,7 @@ export interface Workplace {
   db: Database;
   cursorStore: CursorStore;
   sync: SyncLoop;
-  reminders: ReminderManager;
+  reminders: Reminders;
   /** The cases that sync has just changed. */
   syncedChanges: StoreApi<{ caseIds: string[] }>;
   senders: Senders;
@@ -45,6 +46,7 @@ interface WorkplaceOptions {
   facilityAtSignIn: Facility;
   signIns: SignIn[];
   isInUse: boolean;
+  reminderSettings: StoreApi<ReminderSettings>;
   onMembershipEnd(userId: string, end: MembershipEnd): void;
 }
 
@@ -57,7 +59,7 @@ export function databaseNameOf(facilityId: string): string {
 export async function openWorkplace(
   services: AppServices,
   errorLog: ErrorLog,
-  { facilityAtSignIn, signIns, isInUse, onMembershipEnd }: WorkplaceOptions,
+  { facilityAtSignIn, signIns, isInUse, reminderSettings, onMembershipEnd }: WorkplaceOptions,
 ): Promise<Workplace> {
   const { databases, settings, clock, now } = services;
   const db = await databases.open(databaseNameOf(facilityAtSignIn.id));
@@ -111,7 +113,8 @@ export async function openWorkplace(
   });
   const logFailure = (error: unknown) => errorLog.record('sync', error);
   const sync = createSyncLoop(syncWithServer, isInUse ? watcher : NO_WATCHER, logFailure, syncedAt);
-  const reminders = createReminderManager(services, db);
+  const reminders = startReminders(services, db, facilityAtSignIn.id, reminderSettings);
+  syncedChanges.subscribe(({ caseIds }) => reminders.plan(caseIds));
 
   return {
     isInUse,
@@ -122,9 +125,11 @@ export async function openWorkplace(
     reminders,
     syncedChanges,
     senders,
-    saveAs(author, caseId, drafts) {
+    async saveAs(author, caseId, drafts) {
       const save = { caseId, drafts, author, now: now() };
-      return corrections.inTurn(() => saveDrafts(db, save));
+      const records = await corrections.inTurn(() => saveDrafts(db, save));
+      reminders.plan([caseId]);
+      return records;
     },
     async close() {
       const stopped = sync.stop();

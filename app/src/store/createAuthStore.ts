@@ -5,6 +5,7 @@ import { revokeSession, verifyCode } from '@api/services/authApi';
 import { enrol, type Enrolment } from '@api/services/facilityApi';
 import type { AppServices } from '@clock/withTrueTime';
 import type { ErrorLog } from '@errors/createErrorLog';
+import type { ReminderSettings } from '@reminders/reminderSettings';
 import { readAwaitedCode } from '@session/awaitedCode';
 import type { MembershipEnd } from '@session/createSenders';
 import { createWorkplaces } from '@session/createWorkplaces';
@@ -44,7 +45,11 @@ export interface AuthState extends CodeSlice {
   leaveFacility(): Promise<void>;
 }
 
-export function createAuthStore(services: AppServices, errorLog: ErrorLog): StoreApi<AuthState> {
+export function createAuthStore(
+  services: AppServices,
+  errorLog: ErrorLog,
+  reminderSettings: StoreApi<ReminderSettings>,
+): StoreApi<AuthState> {
   const { keystore, files } = services;
   const publicClient = createPublicClient(services.apiUrl);
   const enqueue = createQueue();
@@ -58,7 +63,7 @@ export function createAuthStore(services: AppServices, errorLog: ErrorLog): Stor
   }
 
   return createStore<AuthState>((set, get) => {
-    const workplaces = createWorkplaces(services, errorLog, {
+    const workplaces = createWorkplaces(services, errorLog, reminderSettings, {
       onSyncEnd: () => enqueue(afterSync).catch(logFailedWipe),
       onForgotten: revoke,
     });

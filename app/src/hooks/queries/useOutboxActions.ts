@@ -9,24 +9,29 @@ import { useServices } from '../useServices';
 import { refreshCases } from './refreshCases';
 
 export function useOutboxActions() {
-  const { db, sync, user } = useSession();
+  const { db, sync, reminders, user } = useSession();
   const { now } = useServices();
   const queryClient = useQueryClient();
+
+  function showChange(caseId: string): Promise<void> {
+    reminders.plan([caseId]);
+    return refreshCases(queryClient, [caseId]);
+  }
 
   return {
     async choose(conflict: Conflict, choice: Choice): Promise<void> {
       await resolveConflict(db, conflict, choice, now(), user.id);
-      await refreshCases(queryClient, [caseIdOf(conflict.mine)]);
+      await showChange(caseIdOf(conflict.mine));
       sync.syncNow();
     },
     async dismiss(denied: QueuedWrite): Promise<void> {
       await dismissDenied(db, denied);
-      await refreshCases(queryClient, [caseIdOf(denied.copy)]);
+      await showChange(caseIdOf(denied.copy));
     },
     canSendAgain,
     async sendAgain(denied: QueuedWrite, labour: Labour): Promise<void> {
       await sendAgain(db, denied, labour, now(), user.id);
-      await refreshCases(queryClient, [labour.case.id]);
+      await showChange(labour.case.id);
       sync.syncNow();
     },
   };

@@ -1,0 +1,53 @@
+import { assessLabour, startOfMinute } from '@lahira/domain';
+import { openCaseIds } from '@db/caseIndex';
+import { readLabour } from '@db/readLabour';
+import type { Database } from '@services/database';
+import type { WatchedCase } from './planReminders';
+
+interface WatchedCases {
+  /** What is due in each open case. Only new and changed cases are read from the database. */
+  read(): Promise<WatchedCase[]>;
+  markChanged(caseIds: string[]): void;
+  markAllChanged(): void;
+}
+
+interface AssessedCase {
+  watched: WatchedCase;
+  assessedAt: number;
+}
+
+/** A deadline that passes opens a warning, which can bring other checks forward. */
+function hasPassedDeadline({ watched, assessedAt }: AssessedCase, now: number): boolean {
+  return watched.deadlines.some(({ at }) => at > assessedAt && at <= now);
+}
+
+async function readWatchedCase(db: Database, caseId: string, now: number): Promise<WatchedCase> {
+  const labour = await readLabour(db, caseId);
+  if (!labour || labour.outcome || labour.case.deleted) {
+    return { caseId, due: [], deadlines: [] };
+  }
+  const { due, deadlines } = assessLabour(labour, now, labour.withServerCopies);
+  return { caseId, due, deadlines };
+}
+
+/** Make one call at a time. */
+export function createWatchedCases(db: Database, now: () => number): WatchedCases {
+  const byCaseId = new Map<string, AssessedCase>();
+
+  async function readOne(caseId: string): Promise<WatchedCase> {
+    const known = byCaseId.get(caseId);
+    if (known && !hasPassedDeadline(known, now())) {
+      return known.watched;
+    }
+    const assessedAt = startOfMinute(now());
+    const watched = await readWatchedCase(db, caseId, assessedAt);
+    byCaseId.set(caseId, { watched, assessedAt });
+    return watched;
+  }
+
+  return {
+    read: async () => Promise.all((await openCaseIds(db)).map(readOne)),
+    markChanged: (caseIds) => caseIds.forEach((caseId) => byCaseId.delete(caseId)),
+    markAllChanged: () => byCaseId.clear(),
+  };
+}

@@ -1,0 +1,70 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { AppServices } from '@clock/withTrueTime';
+import type { ErrorLog } from '@errors/createErrorLog';
+import { wordsOf } from '@i18n/locale';
+import type { ReminderSettings } from '@reminders/reminderSettings';
+import { createAuthStore, type AuthState } from './createAuthStore';
+import { createOverlayStore, type Overlays } from './createOverlayStore';
+import { createPreferenceStore, type PreferenceState } from './createPreferenceStore';
+
+export interface Stores {
+  auth: StoreApi<AuthState>;
+  preferences: StoreApi<PreferenceState>;
+  overlays: StoreApi<Overlays>;
+  /** Reads what is stored and opens the workplaces. It needs no network and no screen. */
+  start(): Promise<void>;
+}
+
+/** The app's stores, and how each follows the others. */
+export function createStores(services: AppServices, errorLog: ErrorLog): Stores {
+  const preferences = createPreferenceStore(services.settings);
+  const overlays = createOverlayStore(errorLog);
+  const reminderSettings = createStore<ReminderSettings>((_, get) => ({
+    language: preferences.getState().language,
+    isEntering: false,
+    onFailure(error) {
+      errorLog.record('reminders', error);
+      overlays.getState().showToast(wordsOf(get().language).reminders.failed);
+    },
+  }));
+  const auth = createAuthStore(services, errorLog, reminderSettings);
+
+  function chooseRingingFacilities(): void {
+    const { session } = auth.getState();
+    const isRinging = session && preferences.getState().remindersOn;
+    reminderSettings.setState({ facilityIds: isRinging ? [session.facility.getState().id] : [] });
+  }
+
+  auth.subscribe(({ session }, before) => {
+    if (session !== before.session) {
+      chooseRingingFacilities();
+      // A sheet cannot be drawn without its session, so it must close before the next render.
+      overlays.getState().closeAllSheets();
+    }
+  });
+  preferences.subscribe(({ language, remindersOn }, before) => {
+    if (language !== before.language) {
+      reminderSettings.setState({ language });
+    }
+    if (remindersOn !== before.remindersOn && auth.getState().session) {
+      chooseRingingFacilities();
+    }
+  });
+  overlays.subscribe(({ sheets }) => {
+    const isEntering = sheets.length > 0;
+    if (isEntering !== reminderSettings.getState().isEntering) {
+      reminderSettings.setState({ isEntering });
+    }
+  });
+
+  return {
+    auth,
+    preferences,
+    overlays,
+    async start() {
+      // First, or a reminder that she has switched off could ring.
+      await preferences.getState().load();
+      await auth.getState().resume();
+    },
+  };
+}

@@ -1,4 +1,3 @@
-import { withoutFields } from '../src';
 import {
   acknowledgedFindings,
   assembleLabour,
@@ -6,6 +5,7 @@ import {
   DAY,
   ENTITIES,
   toIso,
+  withoutFields,
   type Labour,
 } from '../src';
 import { CASE_FIELDS } from './caseFields';
@@ -98,6 +98,9 @@ export const closing = (clock, mode = 'spontaneous_vaginal') =>
   entry('outcome', clock, { id: CASE_ID, mode });
 export const reopening = (clock, careGoesOn = false) =>
   entry('reopening', clock, { reason: 'Wrong weight', careGoesOn });
+
+export const handover = (clock, recordedBy, step, details?) =>
+  entry('handover', clock, { recordedBy, step, ...details });
 
 export const changed = ({ entity, record }, fields) => ({
   entity,

@@ -4,6 +4,7 @@ import {
   caseIdOf,
   changesOf,
   ENTITIES,
+  revivesCase,
   storedWarningsIn,
   withoutDeleted,
   type CaseRow,
@@ -54,11 +55,11 @@ function applyWrite(row: CaseRow | undefined, queued: QueuedWrite): CaseRow {
 }
 
 /** What the server will do to the case itself, which she must see meanwhile. */
-function caseChangesOf({ entity, fields }: Write): Fields {
-  if (entity === 'reopening') {
+function caseChangesOf(write: Write): Fields {
+  if (write.entity === 'reopening') {
     return { closedWarnings: null };
   }
-  return fields.deleted === true ? {} : { deleted: false };
+  return revivesCase(write) ? { deleted: false } : {};
 }
 
 function applyWrites(server: Rows, writes: QueuedWrite[]): Labour | undefined {
@@ -89,7 +90,7 @@ export function toLocalLabour(
 
   // A denied edit shows the server's copy. A denied new entry has none, and stays in view.
   const staysInView = (denied: QueuedWrite) =>
-    !serverCopyOf(denied) && denied.write.entity !== 'reopening';
+    !serverCopyOf(denied) && !['reopening', 'handover'].includes(denied.write.entity);
   const shown = queuedWrites.filter((queued) => queued.state !== 'denied' || staysInView(queued));
   const labour = applyWrites(server, shown);
   if (!labour) {

@@ -8,6 +8,7 @@ import { caseNotices } from './migrations/006-caseNotices';
 import { authors } from './migrations/007-authors';
 import { keptCopies } from './migrations/008-keptCopies';
 import { recordedDoses } from './migrations/009-recordedDoses';
+import { offDuty } from './migrations/010-offDuty';
 import { recheckUnknownRecords } from './records';
 
 /** Reads what it needs, and gives the statements to run. They run in one transaction. */
@@ -27,6 +28,7 @@ const MIGRATIONS: Migration[] = [
   authors,
   keptCopies,
   recordedDoses,
+  offDuty,
 ];
 
 export async function migrate(db: Database): Promise<void> {

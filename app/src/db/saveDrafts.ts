@@ -4,11 +4,14 @@ import {
   closingFieldsOf,
   editableFieldsOf,
   ENTITIES,
+  handoversInOrder,
   isAllowedAfterClosing,
   keepingUnknownValues,
+  outcomeOfCare,
   toIso,
   type Case,
   type Entity,
+  type Fields,
   type Labour,
   type NewFields,
   type RecordOf,
@@ -20,6 +23,7 @@ import { AppError } from '@errors/AppError';
 import type { Database, Statement } from '@services/database';
 import { indexCase } from './caseIndex';
 import { numberEntries } from './numberEntries';
+import { markOnDuty } from './offDuty';
 import { queueWrite } from './outbox';
 import { readLabour } from './readLabour';
 
@@ -46,6 +50,14 @@ function knownCaseVersion(labour?: Labour, begunAtVersion?: number): number {
   return labour ? labour.case.version : 0;
 }
 
+/** The fields that tie a record to the one before it. */
+function linkingFieldsOf(entity: Entity, labour: Labour): Fields {
+  if (entity === 'handover') {
+    return { follows: handoversInOrder(labour).at(-1)?.id };
+  }
+  return closingFieldsOf(entity, labour);
+}
+
 function prepare(
   { entity, before, ...draft }: Draft,
   { caseId, author, now }: Save,
@@ -57,7 +69,7 @@ function prepare(
   const checked = keepingUnknownValues(schema, before).parse({
     ...before,
     ...draft.fields,
-    ...(labour ? closingFieldsOf(entity, labour) : {}),
+    ...(labour ? linkingFieldsOf(entity, labour) : {}),
     caseId,
   });
   const copy = buildRecord({ entity, id, fields: checked, editedAt }, author, before);
@@ -91,6 +103,15 @@ function maySaveOnClosedCase({ entity, before, begunAtVersion }: Draft): boolean
   return begunAtVersion !== undefined || isAllowedAfterClosing(entity, isNew(before));
 }
 
+/** Closing a case, correcting one and declining a handover can all be done from home. */
+function putsOnDuty(draft: Draft, labour?: Labour): boolean {
+  if (draft.entity === 'handover') {
+    return draft.fields.step !== 'declined';
+  }
+  const hasCareEnded = labour !== undefined && outcomeOfCare(labour) !== undefined;
+  return draft.entity !== 'outcome' && !hasCareEnded;
+}
+
 /** Stores every draft or none, and gives each record as it now stands. */
 export async function saveDrafts(db: Database, save: Save): Promise<SyncedRecord[]> {
   const labour = await readLabour(db, save.caseId);
@@ -100,6 +121,9 @@ export async function saveDrafts(db: Database, save: Save): Promise<SyncedRecord
   const prepared = numberEntries(save.drafts, labour).map((draft) => prepare(draft, save, labour));
   const statements = prepared.flatMap((draft) => draft.statements);
   if (statements.length > 0) {
+    if (save.drafts.every((draft) => putsOnDuty(draft, labour))) {
+      statements.push(markOnDuty(save.author.id));
+    }
     await db.batch(statements).catch((cause: unknown) => {
       throw new AppError('not_saved', cause);
     });

@@ -1,13 +1,12 @@
-import { fetusesOnRecord } from './labour';
-import { withSuggestions } from '../records/referral';
 import { OBSERVATION_TYPES } from '../observations/observationTypes';
 import type { Entity, RecordOf } from '../records/entities';
 import type { Observation } from '../records/observation';
+import { withSuggestions } from '../records/referral';
 import type { StoredWarning } from '../records/storedWarning';
 import { isReadable } from '../records/unknownData';
 import { minuteOf } from '../time';
 import { reopeningsOf } from './closings';
-import type { Labour, UnknownRecord } from './labour';
+import { fetusesOnRecord, type Labour, type UnknownRecord } from './labour';
 
 export interface CaseRow {
   entity: string;
@@ -59,6 +58,7 @@ export function assembleLabour(rows: CaseRow[]): Labour | undefined {
     outcome: isReopened ? undefined : outcome,
     reopenedOutcome: isReopened ? outcome : undefined,
     reopenings,
+    handovers: all('handover'),
     unknownRecords: rows
       .filter((row) => row.hasUnknownData && !row.record.deleted)
       .map(toUnknownRecord),

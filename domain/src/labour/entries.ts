@@ -37,6 +37,7 @@ export function recordsOf(labour: Labour): EntityRecord[] {
     deliveryNotes: [labour.deliveryNotes],
     outcome: [labour.outcome ?? labour.reopenedOutcome],
     reopening: labour.reopenings,
+    handover: labour.handovers,
   };
   return Object.entries(lists).flatMap(([entity, records]) =>
     compact<object>(records).map((record) => ({ entity, record }) as EntityRecord),

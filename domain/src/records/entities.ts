@@ -4,6 +4,7 @@ import { birthFieldsSchema, type Birth } from './birth';
 import { caseFieldsSchema, caseMetadataSchema, type Case } from './case';
 import type { Fields } from './changes';
 import { deliveryNotesFieldsSchema, type DeliveryNotes } from './deliveryNotes';
+import { handoverFieldsSchema, type Handover } from './handover';
 import { medicationFieldsSchema, type Medication } from './medication';
 import { entryMetadataSchema } from './metadata';
 import { noteFieldsSchema, type Note } from './note';
@@ -23,6 +24,7 @@ export interface RecordOf {
   reopening: Reopening;
   acknowledgement: Acknowledgement;
   note: Note;
+  handover: Handover;
 }
 
 export type Entity = keyof RecordOf;
@@ -115,6 +117,12 @@ export const ENTITIES = {
     merge: 'append_only',
     onePerCase: false,
   },
+  handover: {
+    list: 'handovers',
+    ...schemas(handoverFieldsSchema),
+    merge: 'append_only',
+    onePerCase: false,
+  },
 } as const satisfies Record<Entity, EntityRules>;
 
 export const ENTITY_NAMES = Object.keys(ENTITIES) as Entity[];
@@ -138,9 +146,10 @@ export function editableFieldsOf(entity: Entity, record: object): Fields {
   );
 }
 
-/** A closed case is read-only, except for its referral, its reopening, acknowledgements and new notes. */
+/** A closed case is read-only, except for its referral, reopening, acknowledgements, handovers and new notes. */
 export function isAllowedAfterClosing(entity: Entity, isNew: boolean): boolean {
   return (
-    ['referral', 'reopening', 'acknowledgement'].includes(entity) || (entity === 'note' && isNew)
+    ['referral', 'reopening', 'acknowledgement', 'handover'].includes(entity) ||
+    (entity === 'note' && isNew)
   );
 }

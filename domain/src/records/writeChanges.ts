@@ -35,6 +35,11 @@ export function createsEntry({ fields }: Pick<Write, 'fields'>): boolean {
   return 'caseId' in fields;
 }
 
+/** Whether it brings back a case that was deleted as empty. A handover adds nothing to keep. */
+export function revivesCase({ entity, fields }: Pick<Write, 'entity' | 'fields'>): boolean {
+  return entity !== 'handover' && fields.deleted !== true;
+}
+
 /** The fields that somebody filled in. A default, such as an unknown sex, is not among them. */
 export function givenFields(entity: Entity, record: object): Fields {
   const values: Fields = { ...record };

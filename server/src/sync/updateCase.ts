@@ -1,4 +1,4 @@
-import type { SyncedRecord, Write } from '@lahira/domain';
+import { revivesCase, type SyncedRecord, type Write } from '@lahira/domain';
 import type { PushRecords } from './PushRecords';
 
 /** An outcome closes its case, a reopening opens it, and any entry restores one deleted as empty. */
@@ -31,7 +31,7 @@ export function updateCase(
       closedAt: undefined,
       closedWarnings: undefined,
     });
-  } else if (caseRecord.deleted && write.fields.deleted !== true) {
+  } else if (caseRecord.deleted && revivesCase(write)) {
     records.put('case', next);
   }
 }

@@ -7,6 +7,7 @@ import { commonWords } from './common';
 import { correctionsWords } from './corrections';
 import { documentsWords } from './documents';
 import { emergencyWords } from './emergency';
+import { handoverWords } from './handover';
 import { labourWords } from './labour';
 import { leavingWords } from './leaving';
 import { overviewWords } from './overview';
@@ -25,6 +26,7 @@ export const indonesian = {
   ...correctionsWords,
   ...documentsWords,
   ...emergencyWords,
+  ...handoverWords,
   ...labourWords,
   ...leavingWords,
   ...overviewWords,

@@ -117,6 +117,7 @@ export function describeWrite(
     return at === undefined ? '' : format.dateTime(at);
   };
   const entry = toEntry(after);
+  const offeredTo = after.entity === 'handover' ? after.record.offeredTo : undefined;
   const time = oldAndNew(timeOf(before), timeOf(after));
   return {
     action,
@@ -127,6 +128,7 @@ export function describeWrite(
     details: compact([
       entry ? describeEntryTime(entry, time, words) : undefined,
       ...(entity === 'birth' ? describeBirthDetails(write, locale, context) : []),
+      offeredTo ? `${words.handover.colleague}: ${context.nameOf(offeredTo)}` : undefined,
       write.fields.separateFrom ? words.fields.separateFrom : undefined,
     ]),
   };

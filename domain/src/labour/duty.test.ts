@@ -1,0 +1,67 @@
+import {
+  byDewi,
+  closing,
+  fhr,
+  handover,
+  iso,
+  labourWith,
+  referral,
+  reopening,
+} from '../../test/labours';
+import { careOf, isOnDuty, ringingFor } from './duty';
+
+const LEFT = referral('09:00', { leftAt: iso('09:15') });
+const womanWith = (...entries) => careOf(labourWith(...entries), []);
+const rings = (woman, { on, offDuty = [] }) => ringingFor(on, offDuty, [woman]).length > 0;
+
+describe("Sari's woman on the ward", () => {
+  it('rings for a colleague on duty', () => {
+    expect(rings(womanWith(), { on: ['dewi'] })).toBe(true);
+  });
+
+  it('does not ring for a colleague off duty', () => {
+    expect(rings(womanWith(), { on: ['dewi'], offDuty: ['dewi'] })).toBe(false);
+  });
+
+  it('rings on a shared phone while anyone on it is on duty', () => {
+    expect(rings(womanWith(), { on: ['dewi', 'rina'], offDuty: ['dewi'] })).toBe(true);
+  });
+
+  it('rings for Sari even if she had gone off duty', () => {
+    expect(rings(womanWith(), { on: ['sari'], offDuty: ['sari'] })).toBe(true);
+  });
+});
+
+it('keeps nobody on duty for a record that is only being corrected', () => {
+  expect(isOnDuty('sari', ['sari'], [womanWith(closing('09:00'), reopening('10:00'))])).toBe(false);
+});
+
+it('still rings for a referred woman who has not left', () => {
+  expect(rings(womanWith(referral('09:00', {})), { on: ['dewi'] })).toBe(true);
+});
+
+describe('a woman who left at 09:15', () => {
+  const ESCORT = handover('09:10', 'dewi', 'escort_started');
+  const BACK = handover('10:00', 'dewi', 'escort_ended');
+
+  it('does not ring for her midwife who stayed', () => {
+    expect(rings(womanWith(LEFT, fhr('09:15', 140)), { on: ['sari'] })).toBe(false);
+  });
+
+  it('rings for the midwife who goes with her', () => {
+    expect(rings(womanWith(LEFT, ESCORT), { on: ['dewi'] })).toBe(true);
+  });
+
+  it('rings for a midwife who records on the way', () => {
+    expect(rings(womanWith(LEFT, byDewi(fhr('09:30', 140))), { on: ['dewi'] })).toBe(true);
+  });
+
+  it('stops ringing once that midwife is no longer with her', () => {
+    expect(rings(womanWith(LEFT, byDewi(fhr('09:30', 140)), BACK), { on: ['dewi'] })).toBe(false);
+  });
+
+  it('goes on ringing in the ambulance when a colleague on the ward accepts her late', () => {
+    const woman = womanWith(LEFT, ESCORT, handover('09:20', 'rina', 'accepted'));
+    expect(rings(woman, { on: ['dewi'] })).toBe(true);
+  });
+});

@@ -1,0 +1,71 @@
+import type { Member } from '../contract/facility';
+import { minuteOf } from '../time';
+import { outcomeOfCare } from './closings';
+import { entriesOf, isReadingOrDrug } from './entries';
+import type { Labour } from './labour';
+import { answerableFor, handoversInOrder } from './responsibility';
+
+/** Who looks after a woman just now. */
+export interface Care {
+  /** They cannot be off duty, and she always rings for them. */
+  carerIds: string[];
+  /** She also rings for every colleague on duty. */
+  isOnWard: boolean;
+}
+
+/** She was referred, and has set off. */
+export function hasLeft({ referral }: Labour): boolean {
+  return referral?.leftAt !== undefined;
+}
+
+/** Who goes with her: whoever said so, or recorded on the way, and has not said otherwise since. */
+export function escortsOf(labour: Labour): string[] {
+  const leftAt = labour.referral?.leftAt;
+  const onTheWay = entriesOf(labour)
+    .filter(isReadingOrDrug)
+    .filter(({ at }) => leftAt !== undefined && at > minuteOf(leftAt))
+    .map(({ record }) => record);
+  const steps = handoversInOrder(labour).filter(
+    ({ step }) => step === 'escort_started' || step === 'escort_ended',
+  );
+
+  function isWithHer(userId: string): boolean {
+    const last = steps.filter(({ recordedBy }) => recordedBy === userId).at(-1);
+    if (last?.step !== 'escort_ended') {
+      return true;
+    }
+    return onTheWay.some(
+      ({ recordedBy, createdAt }) => recordedBy === userId && createdAt > last.createdAt,
+    );
+  }
+  return [...new Set([...steps, ...onTheWay].map(({ recordedBy }) => recordedBy))].filter(
+    isWithHer,
+  );
+}
+
+export function careOf(labour: Labour, members: Member[]): Care {
+  if (outcomeOfCare(labour) || labour.case.deleted) {
+    return { carerIds: [], isOnWard: false };
+  }
+  if (hasLeft(labour)) {
+    return { carerIds: escortsOf(labour), isOnWard: false };
+  }
+  return { carerIds: answerableFor(labour, members), isOnWard: true };
+}
+
+/** A woman in her care keeps her on duty, also if she had gone off duty before. */
+export function isOnDuty(userId: string, offDutyIds: string[], women: Care[]): boolean {
+  return !offDutyIds.includes(userId) || women.some(({ carerIds }) => carerIds.includes(userId));
+}
+
+/** The women who ring on a phone that these members are signed in to. */
+export function ringingFor<Woman extends Care>(
+  userIds: string[],
+  offDutyIds: string[],
+  women: Woman[],
+): Woman[] {
+  const onDuty = userIds.filter((userId) => isOnDuty(userId, offDutyIds, women));
+  return women.filter(({ carerIds, isOnWard }) =>
+    onDuty.some((userId) => isOnWard || carerIds.includes(userId)),
+  );
+}

@@ -11,7 +11,7 @@ import { isOxytocinInjection, type Medication } from '../records/medication';
 import type { Note } from '../records/note';
 import type { Observation } from '../records/observation';
 import type { Outcome } from '../records/outcome';
-import { hasReferralDetails, type Referral } from '../records/referral';
+import type { Referral } from '../records/referral';
 import type { Reopening } from '../records/reopening';
 import { MINUTE, minuteOf } from '../time';
 
@@ -114,8 +114,4 @@ export function isEmptyLabour({ observations, medications, births }: Labour): bo
 /** Who may delete a case. It must also be empty. */
 export function mayDeleteCase(user: Pick<User, 'id' | 'role'>, { createdBy }: Case): boolean {
   return user.role === 'coordinator' || user.id === createdBy;
-}
-
-export function isReferred({ outcome, referral }: Labour): boolean {
-  return outcome?.mode === 'referred_out' || hasReferralDetails(referral);
 }

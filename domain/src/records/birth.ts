@@ -1,9 +1,11 @@
+import { OTHER_ATTENDANTS } from './person';
 import { v5 as uuidFromName } from 'uuid';
 import { z } from 'zod';
 import { minuteOf } from '../time';
 import { deletedFlag, idSchema, instantSchema, manyOf, numberIn, oneOf, text } from './fields';
 import type { EntryMetadata } from './metadata';
-import { validationError } from './validationCodes';
+import { personSchema } from './person';
+import { transferFields } from './transfer';
 
 export const BIRTH_MODES = ['spontaneous_vaginal', 'assisted_vaginal', 'caesarean'] as const;
 export const BABY_SEXES = ['F', 'M', 'unknown'] as const;
@@ -19,9 +21,6 @@ export const RESUSCITATION_STEPS = [
 /** The times of the routine care that every live baby gets. */
 export const BABY_CARE_FIELDS = ['imdAt', 'vitaminKAt', 'eyeOintmentAt', 'hepatitisBAt'] as const;
 export type BabyCareField = (typeof BABY_CARE_FIELDS)[number];
-
-/** Who may attend a birth, besides a member of the facility. */
-export const OTHER_ATTENDANTS = ['other_person', 'traditional_attendant', 'nobody'] as const;
 
 /** One tap records the time, so every detail is optional. */
 export const birthFieldsSchema = z.object({
@@ -45,11 +44,14 @@ export const birthFieldsSchema = z.object({
   hepatitisBAt: instantSchema.optional(),
   referredAt: instantSchema.optional(),
   referralCause: text('line').optional(),
+  ...transferFields,
+  lastFeedAt: instantSchema.optional(),
+  /** What a referred baby was given beyond the routine care. A drug's entry names no baby. */
+  babyTreatment: text('paragraph').optional(),
   /** For a baby who was born alive. */
   diedAt: instantSchema.optional(),
   deathCause: text('line').optional(),
-  /** A member's id or a code. It is one field, so that two phones' answers cannot be mixed. */
-  attendedBy: z.union([idSchema, oneOf(OTHER_ATTENDANTS)], validationError('required')).optional(),
+  attendedBy: personSchema.optional(),
   /** For an attendant who is not a member. */
   attendantName: text('line').optional(),
   babyName: text('line').optional(),

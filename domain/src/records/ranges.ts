@@ -32,6 +32,8 @@ export const RANGES = {
   para: whole(0, 20),
   abortus: whole(0, 20),
   gestationWeeks: whole(20, 45),
+  /** In g/dL. */
+  haemoglobin: { min: 1, max: 25, step: 0.1 },
   fetus: whole(1, 4),
   childNumber: whole(1, 25),
   weightGrams: whole(200, 7000),

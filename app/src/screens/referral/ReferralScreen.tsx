@@ -1,19 +1,19 @@
-import { hasReferralDetails, REFERRAL_CHECKLIST } from '@lahira/domain';
+import { isClosedAsReferred, isReferred, REFERRAL_CHECKLIST } from '@lahira/domain';
 import { FormProvider } from 'react-hook-form';
 import { CheckboxField } from '@components/form/ChoiceField';
 import { TextField } from '@components/form/TextField';
 import { TimeField } from '@components/form/TimeField';
+import { useLeaveGuard } from '@components/form/useLeaveGuard';
 import { Button } from '@components/ui/Button';
 import { Card } from '@components/ui/Card';
 import { Header } from '@components/ui/Header';
 import { Screen } from '@components/ui/Screen';
+import { useDialogs } from '@components/ui/useDialogs';
 import type { LabourProps } from '@components/WithLabour';
 import { referralHtml } from '@documents/referral/referralHtml';
 import { referralText } from '@documents/referral/referralText';
 import { useAction } from '@hooks/useAction';
-import { useDialogs } from '@components/ui/useDialogs';
 import { useDocumentData } from '@hooks/useDocumentData';
-import { useLeaveGuard } from '@components/form/useLeaveGuard';
 import { useOverlays } from '@hooks/useOverlays';
 import { useShare } from '@hooks/useShare';
 import { useSubmit } from '@hooks/useSubmit';
@@ -87,7 +87,7 @@ export function ReferralScreen({ labour }: LabourProps) {
           <CheckboxField name="checklist" label={fields.checklist} options={REFERRAL_CHECKLIST} />
         </Card>
         <ReferralPreview labour={labour} />
-        {hasReferralDetails(labour.referral) && (
+        {isReferred(labour) && !isClosedAsReferred(labour) && (
           <Button variant="neutral" label={referral.callOff} onPress={askToCallOff.run} />
         )}
       </Screen>

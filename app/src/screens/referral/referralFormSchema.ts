@@ -5,6 +5,7 @@ export const answersSchema = referralFieldsSchema.omit({
   caseId: true,
   suggestedReason: true,
   suggestedDecidedAt: true,
+  suggestedReferredBy: true,
 });
 
 export type Answers = z.output<typeof answersSchema>;

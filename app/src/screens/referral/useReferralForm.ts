@@ -1,6 +1,6 @@
 import {
   editableFieldsOf,
-  hasReferralDetails,
+  isReferred,
   isUnresolved,
   toIso,
   type ReferralFields,
@@ -56,7 +56,7 @@ export function useReferralForm(documentData: DocumentData) {
   const { save } = useSave(labour.case.id);
   const [before, setBefore] = useState(labour.referral);
   const [suggestion, setSuggestion] = useState(() =>
-    hasReferralDetails(before) ? undefined : suggestionFrom(documentData),
+    isReferred(labour) ? undefined : suggestionFrom(documentData),
   );
   const shown = suggestion ?? before ?? {};
   const form = useRecordForm(

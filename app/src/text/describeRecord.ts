@@ -87,6 +87,8 @@ export function describeRecord(
         `${words.entities.reopening}: ${record.reason}`,
         record.careGoesOn && words.fields.careGoesOn,
       ]);
+    case 'handover':
+      return joinParts([describeCode(words.handoverSteps, record.step, words), record.note]);
     case 'outcome':
       return joinParts([
         `${words.entities.outcome}: ${describeCode(words.codes, record.mode, words)}`,

@@ -1,3 +1,4 @@
+import type { Handover } from '../records/handover';
 import type { User } from '../contract/facility';
 import { earliest } from '../earliest';
 import type { ObservationType } from '../observations/observationTypes';
@@ -38,6 +39,7 @@ export interface Labour {
   /** The closing that was taken back. Set only while the case is reopened. */
   reopenedOutcome?: Outcome;
   reopenings: Reopening[];
+  handovers: Handover[];
   unknownRecords: UnknownRecord[];
 }
 

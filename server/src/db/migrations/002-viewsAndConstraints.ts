@@ -22,7 +22,7 @@ const constraints = sql`
     add constraint "seqIsUnique" unique ("facilityId", seq),
     add constraint "entityIsKnown" check (entity in (
       'case', 'observation', 'medication', 'birth', 'referral', 'deliveryNotes', 'outcome',
-      'reopening', 'acknowledgement', 'note', 'warning'
+      'reopening', 'acknowledgement', 'note', 'handover', 'warning'
     )),
     add constraint "recordIsObject" check (jsonb_typeof(record) = 'object'),
     add constraint "mergeIsObject" check (jsonb_typeof(merge) = 'object');
@@ -105,6 +105,14 @@ const views = sql`
     "updatedBy" uuid, "updatedAt" timestamptz, version integer
   )
   where entity = 'birth';
+
+  create view handovers as
+  select id, "facilityId", "caseId", fields.*
+  from records, jsonb_to_record(record) as fields (
+    step text, "offeredTo" uuid, note text, follows uuid,
+    "recordedBy" uuid, "createdAt" timestamptz
+  )
+  where entity = 'handover';
 
   create view outcomes as
   select

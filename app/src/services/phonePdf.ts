@@ -1,10 +1,8 @@
 import RNFS from 'react-native-fs';
 import { generatePDF } from 'react-native-html-to-pdf';
 import type { PdfPrinter } from './documents';
+import { IOS_MARGIN } from './paperSizes';
 import { prepareFilePath } from './phoneFiles';
-
-/** In points. iOS takes no margin from `@page`, and Android ignores this one. */
-const IOS_MARGIN = 20;
 
 export const phonePdf: PdfPrinter = {
   async print(name, html, { width, height }) {

@@ -1,5 +1,6 @@
 import Mustache from 'mustache';
-import type { Signatory } from '../documentData';
+import { joinParts } from '@utils/joinParts';
+import type { DocumentData, Signatory } from '../documentData';
 
 export interface Fact {
   label: string;
@@ -22,6 +23,13 @@ const TABLE = `<h2>{{title}}</h2><table class="ruled">
 <thead><tr>{{#heads}}<th>{{.}}</th>{{/heads}}</tr></thead>
 {{#rows}}<tr>{{#.}}<td>{{.}}</td>{{/.}}</tr>{{/rows}}
 </table>`;
+
+export function letterheadHtml({ name, address, phone }: DocumentData['facility']): string {
+  return Mustache.render('<div class="letterhead whole"><b>{{name}}</b><p>{{contact}}</p></div>', {
+    name,
+    contact: joinParts([address, phone]),
+  });
+}
 
 export function titleHtml(title: string, subtitle: string): string {
   return Mustache.render('<h1>{{title}}</h1><p class="centred">{{subtitle}}</p>', {
@@ -47,9 +55,12 @@ export function tableHtml(title: string, heads: string[], rows: string[][]): str
 }
 
 export function signatureHtml(role: string, { name, regNumber }: Signatory): string {
-  return Mustache.render('<div class="signature">{{role}}<b>{{name}}</b>{{regNumber}}</div>', {
-    role,
-    name,
-    regNumber,
-  });
+  return Mustache.render(
+    '<div class="signature whole">{{role}}<b>{{name}}</b>{{regNumber}}</div>',
+    {
+      role,
+      name,
+      regNumber,
+    },
+  );
 }

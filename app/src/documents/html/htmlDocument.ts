@@ -1,24 +1,30 @@
 import Mustache from 'mustache';
 import type { PaperSize } from '@services/documents';
+import { usableArea } from '@services/paperSizes';
+import { nameOfPatient } from '@text/describeCase';
+import { joinParts } from '@utils/joinParts';
 import type { DocumentData } from '../documentData';
+import { PAGINATE, PAGINATE_HASH } from './paginate';
 
 // Mustache escapes {{this}}. Only markup that we have built goes in {{{this}}}.
 const DOCUMENT = `<!doctype html>
 <html lang="{{language}}">
 <head>
 <meta charset="utf-8">
-<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; script-src '${PAGINATE_HASH}'">
 <title>{{title}}</title>
 <style>
-  @page { size: {{paper.width}}pt {{paper.height}}pt; margin: 26pt 30pt; }
+  @page { size: {{paper.width}}pt {{paper.height}}pt; margin: 36pt 30pt; }
   * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
-  body { margin: 0; font: 8.5pt/1.3 Roboto, Helvetica, Arial, sans-serif; color: #000; overflow-wrap: anywhere; }
+  body { width: {{page.width}}pt; margin: 0 auto; -webkit-text-size-adjust: none; word-break: break-word; font: 8.5pt/1.3 Roboto, Helvetica, Arial, sans-serif; color: #000; }
+  header { display: flex; margin-bottom: 3pt; font-size: 7.5pt; white-space: nowrap; }
+  header b { flex: 1; padding-right: 8pt; overflow: hidden; text-overflow: ellipsis; }
   h1 { margin: 0 0 4pt; font-size: 13pt; text-align: center; text-transform: uppercase; }
   h2 { margin: 7pt 0 2pt; border-bottom: 0.7pt solid #000; font-size: 9pt; text-transform: uppercase; page-break-after: avoid; }
   p { margin: 0 0 3pt; }
   svg { display: block; width: 100%; page-break-inside: avoid; }
   table { width: 100%; border-collapse: collapse; }
-  tr, .signature { page-break-inside: avoid; }
+  tr, .whole { page-break-inside: avoid; }
   th, td { padding: 0.8pt 3pt 0.8pt 0; text-align: left; vertical-align: top; white-space: pre-line; }
   .facts { display: flex; flex-wrap: wrap; }
   .fact { display: flex; width: 100%; margin: 0; padding: 1pt 6pt 1pt 0; page-break-inside: avoid; }
@@ -36,18 +42,40 @@ const DOCUMENT = `<!doctype html>
   .centred { text-align: center; }
   .signature { width: 40%; margin: 6pt 0 0 auto; text-align: center; }
   .signature b { display: block; margin-top: 26pt; border-top: 0.5pt solid #000; }
+  .letterhead { margin-bottom: 8pt; border-bottom: 2.5pt double #000; font-size: 9pt; text-align: center; }
+  .letterhead b { font-size: 14pt; text-transform: uppercase; }
+  .run-on, .run-on * { white-space: normal !important; }
   section + section { page-break-before: always; }
 </style>
 </head>
-<body>{{#pages}}<section>{{{.}}}</section>{{/pages}}</body>
+<body data-page-height="{{pageHeightPx}}">
+{{#pages}}<section><header><b>{{patient}}</b><span>{{pageWord}} <span class="page-number"></span></span></header>{{{.}}}</section>{{/pages}}
+<script>{{{script}}}</script>
+</body>
 </html>`;
 
-/** Each of `pages` starts a new sheet. It loads nothing, so it prints with no signal. */
+const PIXELS_PER_POINT = 96 / 72;
+
+/**
+ * Each of `pages` starts a new sheet and runs on over as many as it needs. Every sheet has her name
+ * and its number. The document loads nothing, so it prints with no signal.
+ */
 export function htmlDocument(
   title: string,
   pages: string[],
-  { locale }: DocumentData,
+  { labour, locale: { words, language } }: DocumentData,
   paper: PaperSize,
 ): string {
-  return Mustache.render(DOCUMENT, { title, pages, paper, language: locale.language });
+  const page = usableArea(paper);
+  return Mustache.render(DOCUMENT, {
+    title,
+    pages,
+    paper,
+    page,
+    pageHeightPx: Math.floor(page.height * PIXELS_PER_POINT),
+    patient: joinParts([nameOfPatient(labour.case, words), labour.case.mrn]),
+    pageWord: words.papers.page,
+    language,
+    script: PAGINATE,
+  });
 }

@@ -11,6 +11,7 @@ import { handoverWords } from './handover';
 import { labourWords } from './labour';
 import { leavingWords } from './leaving';
 import { overviewWords } from './overview';
+import { papersWords } from './papers';
 import { questionWords } from './questions';
 import { recordWords } from './record';
 import { warningWords } from './warnings';
@@ -29,6 +30,7 @@ export const english = {
   ...labourWords,
   ...leavingWords,
   ...overviewWords,
+  ...papersWords,
   ...questionWords,
   ...recordWords,
   ...warningWords,

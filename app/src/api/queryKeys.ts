@@ -12,6 +12,7 @@ export const queryKeys = {
   unknownRecords: ['lists', 'unknownRecords'] as const,
   colleagues: ['lists', 'colleagues'] as const,
 
+  recentDestinations: ['recentDestinations'] as const,
   recordedDoses: ['recordedDoses'] as const,
   members: ['members'] as const,
   formerMemberEntries: ['formerMemberEntries'] as const,

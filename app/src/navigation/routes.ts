@@ -6,12 +6,14 @@ export type CaseRoute =
   | 'DeliveryNotes'
   | 'CloseCase'
   | 'Referral'
+  | 'Summary'
   | 'Audit';
 
 export type Routes = Record<CaseRoute, { caseId: string }> & {
   Tabs: undefined;
   NewCase: undefined;
   Birth: { caseId: string; fetus: number };
+  BabyReferral: { caseId: string; fetus: number };
   SyncStatus: undefined;
   SignInAgain: undefined;
   Profile: undefined;

@@ -62,7 +62,7 @@ export type ReferralFields = z.output<typeof referralFieldsSchema>;
 export type Referral = ReferralFields & EntryMetadata;
 
 /** A suggestion stands in for a field that nobody has filled. */
-export function withSuggestions(referral: Referral): Referral {
+export function withSuggestions<Stored extends Partial<ReferralFields>>(referral: Stored): Stored {
   const { suggestedReason, suggestedDecidedAt, leftAt } = referral;
   // A colleague who was offline can open the form after the woman has left.
   const isTooLate =

@@ -74,3 +74,21 @@ export function isUnresolved({ state }: Pick<Warning, 'state'>): boolean {
 export function lagOfFinding(finding: Finding): number | undefined {
   return 'lag' in finding ? finding.lag : undefined;
 }
+
+const NEWBORN_RULES: RuleCode[] = ['baby_danger', 'apgar_low', 'baby_small'];
+
+/** The born baby whom its worst finding is about. Undefined for the mother's warnings. */
+export function newbornOf({ ruleCode, worst }: Episode): number | undefined {
+  if (!NEWBORN_RULES.includes(ruleCode)) {
+    return undefined;
+  }
+  return 'fetus' in worst ? worst.fetus : 1;
+}
+
+/** Twins share one warning for each rule. An early birth names no baby, and is about them all. */
+export function isAboutNewborn(warning: Episode, fetus: number): boolean {
+  return (
+    newbornOf(warning) !== undefined &&
+    warning.findings.some((finding) => !('fetus' in finding) || finding.fetus === fetus)
+  );
+}

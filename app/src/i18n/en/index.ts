@@ -14,6 +14,7 @@ import { overviewWords } from './overview';
 import { papersWords } from './papers';
 import { questionWords } from './questions';
 import { recordWords } from './record';
+import { referralWords } from './referral';
 import { warningWords } from './warnings';
 
 export const english = {
@@ -33,5 +34,6 @@ export const english = {
   ...papersWords,
   ...questionWords,
   ...recordWords,
+  ...referralWords,
   ...warningWords,
 };

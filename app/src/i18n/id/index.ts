@@ -14,6 +14,7 @@ import { overviewWords } from './overview';
 import { papersWords } from './papers';
 import { questionWords } from './questions';
 import { recordWords } from './record';
+import { referralWords } from './referral';
 import { warningWords } from './warnings';
 
 /** Model-written, from the terms on the Indonesian partograph form. */
@@ -34,5 +35,6 @@ export const indonesian = {
   ...papersWords,
   ...questionWords,
   ...recordWords,
+  ...referralWords,
   ...warningWords,
 };

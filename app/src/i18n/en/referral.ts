@@ -1,0 +1,33 @@
+export const referralWords = {
+  letter: {
+    summaryTitle: 'Case summary',
+    babyTitle: 'Newborn referral',
+    death: 'Death',
+    drugs: 'Drugs and drips',
+    dripRunning: 'Drip running',
+    dripChanges: 'Oxytocin drip',
+    notes: 'Actions and notes',
+    delivery: 'Course of the birth',
+    latest: (finding: string) => `latest ${finding}`,
+    worst: (finding: string) => `worst ${finding}`,
+    earlier: (readings: string) => `earlier ${readings}`,
+    result: 'How it ended',
+    babyOf: (mother: string) => `Baby of ${mother}`,
+    name: 'Name',
+    findings: 'Findings',
+    treatment: 'Treatment',
+    drugsBeforeBirth: 'Her drugs before the birth',
+  },
+  referralForm: {
+    notReferred: 'She has not been referred. Sharing this summary does not refer her.',
+    refer: 'Refer her',
+    closedAsReferred:
+      'The case is closed as referred. To call that off, reopen it and change its outcome.',
+    babyCaseClosed: 'The case is closed. Reopen it to change this letter.',
+    recent: 'Recent destinations',
+    details: 'Phone, blood and allergies',
+    journey: 'Journey and referrer',
+    resultHint: 'Add this when you hear, also after closing the case.',
+    nobody: 'Nobody',
+  },
+};

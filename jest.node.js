@@ -15,5 +15,5 @@ module.exports = {
     ],
   },
   // These ship only as ES modules.
-  transformIgnorePatterns: ['/node_modules/(?!(jose|uuid)/)'],
+  transformIgnorePatterns: ['/node_modules/(?!(@noble|jose|uuid)/)'],
 };

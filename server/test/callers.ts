@@ -13,7 +13,6 @@ export interface ApiWithInbox {
   inbox: { codeFor(email: string): string | undefined };
 }
 
-
 type Headers = Record<string, string>;
 
 /** `request` is a method and a path, such as `GET /health`. */
@@ -39,11 +38,16 @@ export async function call<Reply>(
 
 export const newEmail = () => `${randomUUID()}@clinic.test`;
 
-export async function signIn(api: ApiWithInbox, email = newEmail()) {
+export async function signIn(
+  api: ApiWithInbox,
+  email = newEmail(),
+  options?: { addsMembership: boolean },
+) {
   await call(api, 'POST /auth/code', { email });
   const { body: session } = await call<VerifyReply>(api, 'POST /auth/verify', {
     email,
     code: api.inbox.codeFor(email),
+    ...options,
   });
 
   const callWithToken = <Reply>(

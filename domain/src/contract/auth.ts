@@ -19,6 +19,8 @@ export const verifyRequestSchema = codeRequestSchema.extend({
     .string(validationError('required'))
     .overwrite((typed) => typed.replace(/[\s-]/g, ''))
     .regex(/^\d{6}$/, validationError('code_invalid')),
+  /** She wants a session with no membership, in which to create or join one more facility. */
+  addsMembership: z.boolean().optional(),
 });
 
 export const refreshRequestSchema = z.object({ refreshToken: z.string().min(1).max(200) });
@@ -26,9 +28,16 @@ export const refreshRequestSchema = z.object({ refreshToken: z.string().min(1).m
 export const refreshReplySchema = z.object({ accessToken: z.string() });
 
 /** User and facility are null until she has created or joined a facility. */
-export const verifyReplySchema = refreshReplySchema.extend({
+const newSessionSchema = refreshReplySchema.extend({
   refreshToken: z.string(),
   user: userSchema.nullable(),
   facility: facilitySchema.nullable(),
 });
+export type NewSession = z.output<typeof newSessionSchema>;
+
+/** A session for her oldest membership, which is all that version 1 reads, and one for each other. */
+export const verifyReplySchema = newSessionSchema.extend({
+  otherSessions: newSessionSchema.array().optional(),
+});
+
 export type VerifyReply = z.output<typeof verifyReplySchema>;

@@ -7,7 +7,7 @@ import {
 } from '@lahira/domain';
 import { z } from 'zod';
 import type { Routes } from '../context';
-import { endSession, refreshSession, startSession } from './sessions';
+import { endSession, refreshSession, startSessions } from './sessions';
 import { redeemCode, sendCode } from './signInCodes';
 
 export const authRoutes: Routes = async (server, context) => {
@@ -25,7 +25,7 @@ export const authRoutes: Routes = async (server, context) => {
     { schema: { security: [], body: verifyRequestSchema, response: { 200: verifyReplySchema } } },
     async ({ body, ip }) => {
       await redeemCode(context, body.email, body.code, ip);
-      return startSession(context, body.email);
+      return startSessions(context, body.email, body.addsMembership);
     },
   );
 

@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { DAY, type VerifyReply } from '@lahira/domain';
+import { DAY, type NewSession, type VerifyReply } from '@lahira/domain';
 import type { Context } from '../context';
-import { findMembership } from '../facility/findMembership';
+import { findMemberships, type Membership } from '../facility/findMemberships';
 import { ApiError } from '../http/ApiError';
 import { signAccessToken } from './accessTokens';
 import { mayStillPush, memberRemovedError } from './removal';
@@ -12,15 +12,12 @@ function hashToken(refreshToken: string): string {
   return createHash('sha256').update(refreshToken).digest('hex');
 }
 
-export async function startSession(context: Context, email: string): Promise<VerifyReply> {
+async function startSession(
+  context: Context,
+  authId: string,
+  membership?: Membership,
+): Promise<NewSession> {
   const { db, now } = context;
-  const account = await db
-    .insertInto('accounts')
-    .values({ email })
-    .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  const membership = await findMembership(db, account.id);
   const user = membership?.user ?? null;
   const facility = membership?.facility ?? null;
   const refreshToken = randomBytes(32).toString('base64url');
@@ -30,7 +27,7 @@ export async function startSession(context: Context, email: string): Promise<Ver
     .insertInto('sessions')
     .values({
       id,
-      authId: account.id,
+      authId,
       userId: user?.id,
       refreshHash: hashToken(refreshToken),
       lastUsedAt: new Date(now()),
@@ -38,6 +35,25 @@ export async function startSession(context: Context, email: string): Promise<Ver
     .execute();
   const accessToken = await signAccessToken(context, id, user?.role);
   return { accessToken, refreshToken, user, facility };
+}
+
+/** One session for each membership. Only a sign-in code starts one, so none leads to another. */
+export async function startSessions(
+  context: Context,
+  email: string,
+  addsMembership = false,
+): Promise<VerifyReply> {
+  const account = await context.db
+    .insertInto('accounts')
+    .values({ email })
+    .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  const memberships = await findMemberships(context.db, account.id);
+  const main = addsMembership ? undefined : memberships[0];
+  const others = memberships.filter((membership) => membership !== main);
+  const start = (membership?: Membership) => startSession(context, account.id, membership);
+  return { ...(await start(main)), otherSessions: await Promise.all(others.map(start)) };
 }
 
 /** The refresh token does not rotate, since a lost reply would sign a midwife out during a labour. */

@@ -6,6 +6,7 @@ import { codesAndDetails } from './migrations/004-codesAndDetails';
 import { pruningAndPaging } from './migrations/005-pruningAndPaging';
 import { restores } from './migrations/006-restores';
 import { formerMemberEntries } from './migrations/007-formerMemberEntries';
+import { severalMemberships } from './migrations/008-severalMemberships';
 import type { Database } from './tables';
 
 /** A released migration never changes. Add the next one here. */
@@ -17,6 +18,7 @@ const MIGRATIONS = {
   '005-pruningAndPaging': pruningAndPaging,
   '006-restores': restores,
   '007-formerMemberEntries': formerMemberEntries,
+  '008-severalMemberships': severalMemberships,
 };
 
 /** Safe to run from several processes at once: Kysely holds a lock while it migrates. */

@@ -29,7 +29,7 @@ it('joins as a midwife with the code typed loosely', async () => {
   expect(body.user).toMatchObject({ facilityId: facility.id, role: 'midwife' });
 });
 
-it('refuses a second facility', async () => {
+it('refuses a second facility in the same session', async () => {
   const sari = await newCoordinator(api);
 
   expect((await sari.call('POST /facility', NEW_FACILITY)).body.code).toBe('already_member');

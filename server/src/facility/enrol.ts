@@ -12,33 +12,54 @@ import type { Context } from '../context';
 import type { Database } from '../db/tables';
 import { ApiError } from '../http/ApiError';
 import { allocateSeq } from '../sync/commits';
-import { findMembership } from './findMembership';
+import { findMemberships } from './findMemberships';
 import { facilityIdByJoinCode, newJoinCode } from './joinCodes';
 import { coordinatorIds } from './members';
 
 type NewUser = Omit<User, 'id' | 'createdAt'> & { role: Role; createdAt: Date };
 
-async function addUser(transaction: Database, user: NewUser): Promise<void> {
+/** Gives her id. One who is a member already keeps the membership that she has. */
+async function addUser(transaction: Database, user: NewUser): Promise<string> {
   const seq = await allocateSeq(transaction, user.facilityId);
+  const memberships = await findMemberships(transaction, user.authId);
+  const existing = memberships.find(({ facility }) => facility.id === user.facilityId);
+  if (existing) {
+    return existing.user.id;
+  }
   const newTo = await coordinatorIds(transaction, user.facilityId);
-  await transaction
+  const { id } = await transaction
     .insertInto('users')
     .values({ ...user, seq, newTo })
-    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return id;
+}
+
+/** A session is bound once, and never moves to another membership of the same account. */
+async function bindSession(db: Database, sessionId: string, userId: string): Promise<void> {
+  await db
+    .updateTable('sessions')
+    .set({ userId })
+    .where('id', '=', sessionId)
+    .where('userId', 'is', null)
     .returning('id')
     .executeTakeFirstOrThrow(() => new ApiError('already_member'));
 }
 
 export function createFacility(
   { db, now }: Context,
-  { authId }: Caller,
+  { authId, sessionId }: Caller,
   { facility, formerId, ...profile }: CreateFacilityRequest,
 ): Promise<void> {
   const createdAt = new Date(now());
   return db.transaction().execute(async (transaction) => {
-    // First, so that a repeat after a lost reply is not told that her own facility exists.
-    if (await findMembership(transaction, authId)) {
-      throw new ApiError('already_member');
+    // She has set it up on another phone since this one signed in.
+    const sameName = (await findMemberships(transaction, authId)).find(
+      (membership) => membership.facility.name.toLowerCase() === facility.name.toLowerCase(),
+    );
+    if (sameName) {
+      await bindSession(transaction, sessionId, sameName.user.id);
+      return;
     }
     const { id } = await transaction
       .insertInto('facilities')
@@ -52,19 +73,20 @@ export function createFacility(
       .onConflict((conflict) => conflict.column('id').doNothing())
       .returning('id')
       .executeTakeFirstOrThrow(() => new ApiError('facility_exists'));
-    await addUser(transaction, {
+    const userId = await addUser(transaction, {
       ...profile,
       authId,
       facilityId: id,
       role: 'coordinator',
       createdAt,
     });
+    await bindSession(transaction, sessionId, userId);
   });
 }
 
 export async function joinFacility(
   context: Context,
-  { authId }: Caller,
+  { authId, sessionId }: Caller,
   { joinCode, ...profile }: JoinFacilityRequest,
   ip: string,
 ): Promise<void> {
@@ -82,27 +104,30 @@ export async function joinFacility(
     createdAt: new Date(context.now()),
   };
   await context.db.transaction().execute(async (transaction) => {
-    await addUser(transaction, user);
+    await bindSession(transaction, sessionId, await addUser(transaction, user));
     // Checked again under the facility's lock: its last coordinator may have left meanwhile.
     await facilityIdByJoinCode(transaction, joinCode, context.now());
   });
 }
 
-/** A session is bound once, and never moves to a later membership of the same account. */
-export async function bindSessionToMembership(
+/** A session that began before she had a facility is bound to her oldest membership. */
+export async function membershipOfSession(
   context: Context,
   { authId, sessionId }: Caller,
 ): Promise<MembershipReply> {
-  const membership = await findMembership(context.db, authId);
+  const { userId } = await context.db
+    .selectFrom('sessions')
+    .select('userId')
+    .where('id', '=', sessionId)
+    .executeTakeFirstOrThrow(() => new ApiError('unauthorized'));
+  const memberships = await findMemberships(context.db, authId);
+  const membership = userId ? memberships.find(({ user }) => user.id === userId) : memberships[0];
   if (!membership) {
     throw new ApiError('no_facility');
   }
-  await context.db
-    .updateTable('sessions')
-    .set({ userId: membership.user.id })
-    .where('id', '=', sessionId)
-    .where('userId', 'is', null)
-    .execute();
+  if (!userId) {
+    await bindSession(context.db, sessionId, membership.user.id);
+  }
   return {
     ...membership,
     accessToken: await signAccessToken(context, sessionId, membership.user.role),

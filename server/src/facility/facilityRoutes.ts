@@ -3,11 +3,20 @@ import {
   joinFacilityRequestSchema,
   membershipReplySchema,
 } from '@lahira/domain';
-import { requireSession } from '../auth/callers';
+import { requireSession, type Caller } from '../auth/callers';
 import { guardRoutes } from '../auth/guardRoutes';
 import { memberRemovedError } from '../auth/removal';
 import type { Routes } from '../context';
-import { bindSessionToMembership, createFacility, joinFacility } from './enrol';
+import { ApiError } from '../http/ApiError';
+import { createFacility, joinFacility, membershipOfSession } from './enrol';
+
+/** A repeat after a lost reply is refused here, and the phone then asks for the membership. */
+function requireNoMembership(caller: Caller): Caller {
+  if (caller.member) {
+    throw new ApiError('already_member');
+  }
+  return caller;
+}
 
 export const facilityRoutes: Routes = async (server, context) => {
   const response = { 200: membershipReplySchema };
@@ -22,16 +31,16 @@ export const facilityRoutes: Routes = async (server, context) => {
   });
 
   server.get('/facility', { schema: { response } }, async (request) =>
-    bindSessionToMembership(context, callerOf(request)),
+    membershipOfSession(context, callerOf(request)),
   );
 
   server.post(
     '/facility',
     { schema: { body: createFacilityRequestSchema, response } },
     async (request) => {
-      const caller = callerOf(request);
+      const caller = requireNoMembership(callerOf(request));
       await createFacility(context, caller, request.body);
-      return bindSessionToMembership(context, caller);
+      return membershipOfSession(context, caller);
     },
   );
 
@@ -39,9 +48,9 @@ export const facilityRoutes: Routes = async (server, context) => {
     '/facility/join',
     { schema: { body: joinFacilityRequestSchema, response } },
     async (request) => {
-      const caller = callerOf(request);
+      const caller = requireNoMembership(callerOf(request));
       await joinFacility(context, caller, request.body, request.ip);
-      return bindSessionToMembership(context, caller);
+      return membershipOfSession(context, caller);
     },
   );
 };

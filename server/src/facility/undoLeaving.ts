@@ -5,7 +5,7 @@ import { coordinatorIds } from './members';
 
 /**
  * She left a facility that seemed empty, while a phone of hers still held a case. Nobody is there
- * to take it in, so she is a member again, unless she has joined another. Returns whether she is.
+ * to take it in, so she is a member again. Returns whether she is.
  */
 export function undoLeavingIfAlone(
   db: Database,
@@ -22,16 +22,6 @@ export function undoLeavingIfAlone(
       .where('id', '=', id)
       .where('hasLeft', '=', true)
       .where('role', '=', 'coordinator')
-      .where(({ not, exists, selectFrom }) =>
-        not(
-          exists(
-            selectFrom('users as other')
-              .select('other.id')
-              .whereRef('other.authId', '=', 'users.authId')
-              .where('other.removedAt', 'is', null),
-          ),
-        ),
-      )
       .executeTakeFirstOrThrow();
     return numUpdatedRows > 0;
   });

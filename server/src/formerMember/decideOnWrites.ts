@@ -25,7 +25,7 @@ async function applyWaitingWrites(
     const fields = { ...refused.fields, ...upgradedWriteFields(refused, batch) };
     const write = { ...refused, writeId: randomUUID(), fields };
     // Merging goes by what the phone that made the write had seen, so the session stays hers.
-    const writer = { ...coordinator, sessionId, author: { id: authorId, removedAt: null } };
+    const writer = { ...coordinator, sessionId, author: { ...coordinator, id: authorId } };
     return { sent: write, write, writeId: write.writeId, editedAt: editedAt.getTime(), writer };
   });
   const records = await readTouchedCases(transaction, coordinator.facilityId, incoming);

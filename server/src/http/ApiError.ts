@@ -11,7 +11,7 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   coordinator_only: 'Only a coordinator may do this.',
   not_found: 'There is no such thing here.',
   wrong_join_code: 'The join code is wrong or has expired.',
-  already_member: 'This account already belongs to a facility.',
+  already_member: 'This session already belongs to a facility.',
   facility_exists: 'This facility is set up already. Join it with its code.',
   last_coordinator: 'A facility must keep one coordinator.',
   unknown_cursor:

@@ -8,8 +8,8 @@ import {
   type Outcome,
   type Write,
 } from '@lahira/domain';
-import type { CallingMember } from '../auth/callers';
 import { clashingFields } from './disputedFields';
+import { hasRight, type Writer } from './writer';
 
 function replacesUnseenValues({ fields, base }: Write, reopened: Outcome): boolean {
   const changes = changedFields(reopened, editableFieldsOf('outcome', fields));
@@ -21,7 +21,7 @@ export function closingDenialOf(
   write: Write,
   editedAt: number,
   labour: Labour,
-  writer: CallingMember,
+  writer: Writer,
 ): DenialReason | undefined {
   const { outcome, reopenedOutcome } = labour;
   const named = write.fields.closingNumber ?? 1;
@@ -37,7 +37,10 @@ export function closingDenialOf(
   if (named !== closingNumberOf(latest)) {
     return 'case_closed';
   }
-  if (write.entity === 'reopening' && !mayReopen(writer, labour, editedAt)) {
+  if (
+    write.entity === 'reopening' &&
+    !hasRight(writer, (member) => mayReopen(member, labour, editedAt))
+  ) {
     return 'too_late_to_reopen';
   }
   return undefined;

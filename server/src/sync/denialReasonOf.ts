@@ -12,6 +12,7 @@ import type { CallingMember } from '../auth/callers';
 import { closingDenialOf } from './closingDenialOf';
 import { answersConflict, arrivesLate, knewOfClosing } from './lateWrites';
 import type { PushRecords } from './PushRecords';
+import { hasRight, type Writer } from './writer';
 
 function deletesCase({ entity, fields }: Write): boolean {
   return entity === 'case' && fields.deleted === true;
@@ -67,7 +68,7 @@ export function denialReasonOf(
   editedAt: number,
   caseId: string,
   records: PushRecords,
-  writer: CallingMember,
+  writer: Writer,
 ): DenialReason | undefined {
   if (namesUnknownRecord(write, caseId, records)) {
     return 'unknown_record';
@@ -94,7 +95,7 @@ export function denialReasonOf(
   }
   if (deletesCase(write) && records.find('case', caseId)) {
     const labour = records.labourOf(caseId);
-    if (!mayDeleteCase(writer, labour.case)) {
+    if (!hasRight(writer, (member) => mayDeleteCase(member, labour.case))) {
       return 'not_allowed';
     }
     if (!isEmptyLabour(labour)) {

@@ -3,6 +3,7 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Ambulance from 'lucide-react-native/icons/ambulance';
 import Archive from 'lucide-react-native/icons/archive';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
 import Baby from 'lucide-react-native/icons/baby';
 import Ban from 'lucide-react-native/icons/ban';
@@ -21,6 +22,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Delete from 'lucide-react-native/icons/delete';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Droplets from 'lucide-react-native/icons/droplets';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
@@ -31,7 +33,9 @@ import GlassWater from 'lucide-react-native/icons/glass-water';
 import Hand from 'lucide-react-native/icons/hand';
 import Heart from 'lucide-react-native/icons/heart';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Hospital from 'lucide-react-native/icons/hospital';
 import Info from 'lucide-react-native/icons/info';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Maximize from 'lucide-react-native/icons/maximize';
@@ -55,6 +59,8 @@ import TestTube from 'lucide-react-native/icons/test-tube';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import UserRound from 'lucide-react-native/icons/user-round';
 import Users from 'lucide-react-native/icons/users';
 import Waves from 'lucide-react-native/icons/waves';
 import Wind from 'lucide-react-native/icons/wind';
@@ -101,6 +107,12 @@ export const icons = {
   members: Users,
   reminder: Bell,
   signOut: LogOut,
+  switcher: ArrowLeftRight,
+  midwife: UserRound,
+  addColleague: UserPlus,
+  workplace: Hospital,
+  pin: KeyRound,
+  erase: Delete,
   search: Search,
   sync: RefreshCw,
   synced: CloudCheck,

@@ -12,6 +12,7 @@ import { labourWords } from './labour';
 import { leavingWords } from './leaving';
 import { overviewWords } from './overview';
 import { papersWords } from './papers';
+import { peopleWords } from './people';
 import { questionWords } from './questions';
 import { recordWords } from './record';
 import { referralWords } from './referral';
@@ -31,6 +32,7 @@ export const english = {
   ...labourWords,
   ...leavingWords,
   ...overviewWords,
+  ...peopleWords,
   ...papersWords,
   ...questionWords,
   ...recordWords,

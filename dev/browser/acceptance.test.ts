@@ -56,7 +56,7 @@ test('acceptance check 5: blood pressure 90/120 is rejected', async ({ clinic })
   const phone = await clinic.atBedside();
 
   await phone.startEntry('bp');
-  await phone.enter(['Systolic', '90'], ['Last digit', '0'], ['Diastolic', '120']);
+  await phone.enter(['Systolic', '90'], ['Diastolic', '120']);
 
   await expect(phone.sheet.getByRole('alert')).toHaveText('Systolic must exceed diastolic');
 });

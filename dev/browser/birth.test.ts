@@ -16,13 +16,13 @@ import { expect, test } from './fixtures';
 
 async function checkAfterBirth(phone, { bpm = '80', millilitres = '20', withTemperature = false }) {
   await phone.tap('Round');
-  await phone.enter(['Systolic', '120'], ['Last digit', '0'], ['Diastolic', '80']);
-  await phone.enter(['Pulse', bpm]);
-  await phone.enter(['Uterus', 'Firm'], ['Fundal height', '-2']);
-  await phone.enter(['Bladder', 'Empty']);
-  await phone.enter(['Blood loss', millilitres]);
+  await phone.press(['Systolic', '120'], ['Diastolic', '80'], ['Last digit', '0']);
+  await phone.press(['Pulse', bpm], ['Last digit', '0']);
+  await phone.press(['Uterus', 'Firm'], ['Fundal height', '2 below the navel']);
+  await phone.press(['Bladder', 'Empty']);
+  await phone.press(['Blood loss', millilitres]);
   if (withTemperature) {
-    await phone.enter(['Temperature', '37']);
+    await phone.press(['Temperature', '37'], ['Last digit', '.0']);
   }
 }
 
@@ -100,7 +100,7 @@ test('six rounds in two hours complete the checks after the birth', async ({ cli
   for (const clock of CHECK_TIMES) {
     await clinic.setClock(clock);
     await checkAfterBirth(phone, { withTemperature: ['08:15', '09:30', '10:00'].includes(clock) });
-    await phone.enter([phone.words.types.baby_check, phone.words.readings.wellBaby]);
+    await phone.press([phone.words.types.baby_check, phone.words.readings.wellBaby]);
     await phone.sheet.waitFor({ state: 'hidden' });
   }
 
@@ -187,6 +187,7 @@ test('300 mL with pulse 110 warns of haemorrhage before the check is over', asyn
   const phone = await clinic.atBedside(birth('09:40'), placenta('09:50'));
 
   await checkAfterBirth(phone, { bpm: '110', millilitres: '300' });
+  await phone.tap('Save Blood loss 300 mL');
 
   await expect(phone.sheet.getByRole('alert')).toHaveText('Haemorrhage: Blood loss 300 mL');
 });

@@ -1,6 +1,6 @@
-import { everythingAt, fhr } from '@lahira/domain/test/labours';
-import { readPdf } from './pdf';
+import { birth, everythingAt, fhr, placenta, temp } from '@lahira/domain/test/labours';
 import { expect, test } from './fixtures';
+import { readPdf } from './pdf';
 
 /** Case List, half an hour after everything was last recorded. */
 async function atCaseList(clinic) {
@@ -9,10 +9,13 @@ async function atCaseList(clinic) {
 }
 
 async function enterUnevenRound(phone) {
-  await phone.enter(['Fetal heart rate', '140'], ['Last digit', '4']);
-  await phone.enter(['Count in 10 min', '3'], ['Seconds', '45']);
-  await phone.enter(['Pulse', '80'], ['Last digit', '4']);
+  await phone.press(['Fetal heart rate', '140'], ['Last digit', '4']);
+  await phone.press(['Count in 10 min', '3'], ['Seconds', '45']);
+  await phone.press(['Pulse', '80'], ['Last digit', '4']);
 }
+
+const keyOf = ({ sheet }, group, name) =>
+  sheet.getByRole('radiogroup', { name: group }).getByRole('radio', { name, exact: true });
 
 /** What reached the server for 10:00. */
 const recorded =
@@ -24,7 +27,7 @@ const recorded =
         [type, valueNum, valueNum2, code, code2].filter(Boolean).join(' '),
       );
 
-test('FHR 144, 3 × 45 s and pulse 84 take 10 taps', async ({ clinic }) => {
+test('FHR 144, 3 × 45 s and pulse 84 take 7 taps', async ({ clinic }) => {
   const phone = await atCaseList(clinic);
 
   await phone.startRound();
@@ -32,38 +35,34 @@ test('FHR 144, 3 × 45 s and pulse 84 take 10 taps', async ({ clinic }) => {
 
   await expect.poll(recorded(clinic)).toEqual(['fhr 144', 'contraction 3 45', 'pulse 84']);
   await expect(phone.sheet).toBeHidden();
-  expect(phone.taps).toBe(10);
+  expect(phone.taps).toBe(7);
 });
 
-test('FHR 140, 3 × 40 s and pulse 80 take 8 taps', async ({ clinic }) => {
+test('FHR 140, 3 × 40 s and pulse 80 take 7 taps, with Save in place of a last 0', async ({
+  clinic,
+}) => {
   const phone = await atCaseList(clinic);
 
   await phone.startRound();
   await phone.enter(['Fetal heart rate', '140']);
-  await phone.enter(['Count in 10 min', '3'], ['Seconds', '40']);
+  await phone.press(['Count in 10 min', '3'], ['Seconds', '40']);
   await phone.enter(['Pulse', '80']);
 
   await expect.poll(recorded(clinic)).toEqual(['fhr 140', 'contraction 3 40', 'pulse 80']);
-  expect(phone.taps).toBe(8);
+  expect(phone.taps).toBe(7);
 });
 
-test('a full examination takes 30 taps', async ({ clinic }) => {
+test('a full examination takes 21 taps', async ({ clinic }) => {
   const phone = await atCaseList(clinic);
 
   await phone.openCase();
   await phone.tap('Full exam');
   await enterUnevenRound(phone);
-  await phone.enter(
-    ['Systolic', '120'],
-    ['Last digit', '4'],
-    ['Diastolic', '80'],
-    ['Last digit', '2'],
-  );
-  await phone.enter(['Temperature', '36'], ['Last digit', '.8']);
-  await phone.enter(['Dilation', '6']);
-  await phone.enter(['Descent', '3/5']);
-  await phone.enter(['Liquor', 'C · Clear']);
-  await phone.enter(['Moulding', '0']);
+  await phone.press(['Systolic', '120'], ['Last digit', '4']);
+  await phone.press(['Diastolic', '80'], ['Last digit', '2']);
+  await phone.press(['Temperature', '36'], ['Last digit', '.8']);
+  await phone.press(['Dilation', '6'], ['Descent', '3/5']);
+  await phone.press(['Liquor', 'C · Clear'], ['Moulding', '0']);
   await phone.enter(['Protein', '−'], ['Acetone', '+']);
 
   await expect
@@ -80,7 +79,32 @@ test('a full examination takes 30 taps', async ({ clinic }) => {
       'moulding 0',
       'urine 0 1',
     ]);
-  expect(phone.taps).toBe(30);
+  expect(phone.taps).toBe(21);
+});
+
+test('a check after the birth, with the baby, takes 12 taps', async ({ clinic }) => {
+  await clinic.admit(birth('09:25'), placenta('09:30'), temp('09:45', 37));
+  const phone = await clinic.phoneOf(clinic.sari);
+
+  await phone.startRound();
+  await phone.press(['Systolic', '110'], ['Last digit', '8']);
+  await phone.press(['Diastolic', '70'], ['Last digit', '6']);
+  await phone.press(['Pulse', '80'], ['Last digit', '4']);
+  await phone.press(['Uterus', 'Firm'], ['Fundal height', '2 below the navel']);
+  await phone.press(['Bladder', 'Empty'], ['Blood loss', '20']);
+  await phone.press([phone.words.types.baby_check, phone.words.readings.wellBaby]);
+
+  await expect
+    .poll(recorded(clinic))
+    .toEqual([
+      'bp 118 76',
+      'pulse 84',
+      'uterus -2 firm',
+      'bladder empty',
+      'blood_loss 20',
+      'baby_check well',
+    ]);
+  expect(phone.taps).toBe(12);
 });
 
 test('a referral PDF with a destination and a diagnosis is 5 taps from a warning', async ({
@@ -120,4 +144,42 @@ test('a double tap on Skip skips one sheet', async ({ clinic }) => {
   await phone.button('Skip').dblclick({ delay: 40 });
 
   await expect(phone.sheet).toContainText('2/3');
+});
+
+test('a double tap on a dilation stores no descent', async ({ clinic }) => {
+  const phone = await clinic.atBedside();
+  await phone.tap('Full exam', 'Skip', 'Skip', 'Skip', 'Skip', 'Skip');
+
+  await keyOf(phone, 'Dilation', '5').dblclick({ delay: 60 });
+
+  await expect(phone.sheet.getByRole('alert')).toHaveText(['Saved Dilation 5 cm']);
+  await phone.tap('Close');
+  await expect.poll(recorded(clinic)).toEqual(['dilation 5']);
+});
+
+test('a double tap on a systolic gives no diastolic', async ({ clinic }) => {
+  const phone = await clinic.atBedside();
+  await phone.startEntry('bp');
+
+  await keyOf(phone, 'Systolic', '120').dblclick({ delay: 40 });
+
+  await expect(phone.box('Diastolic')).toHaveValue('');
+});
+
+test("the sheet's top, its keys and Save keep their places through a round", async ({ clinic }) => {
+  const phone = await clinic.atBedside();
+  async function placesOn(group) {
+    const pads = [group, 'Last digit'].map((name) => phone.sheet.getByRole('radiogroup', { name }));
+    await pads[0].hover();
+    const parts = [phone.sheet, ...pads, phone.saveButton()];
+    return Promise.all(parts.map(async (part) => (await part.boundingBox()).y));
+  }
+  await phone.tap('Round');
+  const first = await placesOn('Fetal heart rate');
+
+  await enterUnevenRound(phone);
+  const pressure = await placesOn('Systolic');
+  await phone.tap('Skip');
+
+  expect([pressure, await placesOn('Temperature')]).toEqual([first, first]);
 });

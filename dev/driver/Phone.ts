@@ -74,11 +74,16 @@ export class Phone {
   saveButton = () =>
     this.sheet.getByRole('button', { name: new RegExp(`^${this.words.common.save}`) });
 
-  /** Presses each key, given as its group and its label, and then Save. */
-  async enter(...keys: [group: string, label: string][]): Promise<void> {
+  /** Presses each key, given as its group and its label. In a round, that stores a normal value. */
+  async press(...keys: [group: string, label: string][]): Promise<void> {
     for (const [group, label] of keys) {
       await this.choose(group, label);
     }
+  }
+
+  /** Presses the keys, and then Save. */
+  async enter(...keys: [group: string, label: string][]): Promise<void> {
+    await this.press(...keys);
     await this.tap(this.saveButton());
   }
 

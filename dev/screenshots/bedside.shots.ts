@@ -45,16 +45,12 @@ inEveryAppearance('entry', async ({ clinic, open, shoot }) => {
   await shoot(phone, 'fhr');
   await phone.enter();
   await phone.choose(readings.count, '3');
-  await phone.choose(readings.duration, '45');
   await shoot(phone, 'contraction');
-  await phone.enter();
-  await phone.tap(entry.skip);
-  await phone.enter(
-    [readings.systolic, '100'],
-    [entry.lastDigit, '0'],
-    [readings.diastolic, '120'],
-  );
-  for (const name of ['bp-refused', 'temp', 'dilation', 'descent', 'liquor', 'moulding', 'urine']) {
+  await phone.press([readings.duration, '45'], [types.pulse, '80'], [entry.lastDigit, '4']);
+  await phone.enter([readings.systolic, '100'], [readings.diastolic, '120']);
+  await shoot(phone, 'bp-refused');
+  await phone.tap(entry.skip, common.discard);
+  for (const name of ['temp', 'dilation', 'descent', 'liquor', 'moulding', 'urine']) {
     await shoot(phone, name);
     await phone.tap(entry.skip);
   }

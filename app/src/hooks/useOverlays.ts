@@ -5,7 +5,7 @@ import type { Overlays } from '@store/createOverlayStore';
 /** Only the actions, so that a toast does not render every caller again. */
 export function useOverlays(): Omit<
   Overlays,
-  'sheets' | 'toast' | 'tapBlockCount' | 'areTapsBlocked'
+  'sheets' | 'toast' | 'tapBlockCount' | 'areTapsBlocked' | 'copiedCaseId'
 > {
   return useAppContext().overlays.getInitialState();
 }

@@ -3,6 +3,9 @@ import { series, type RangeName } from '@lahira/domain';
 /** What she has entered so far, as text, under the record's field names. */
 export type InputValues = Partial<Record<string, string>>;
 
+/** How she changed a value. A first key, such as 140, still needs its last digit. */
+export type InputGesture = 'first key' | 'last key' | 'typed or stepped';
+
 export interface NumberInput {
   control: 'number';
   name: string;
@@ -22,6 +25,8 @@ export interface NumberInput {
   columns?: number;
   /** Set where a second key adds the last digit: 1 after tens, 0.1 after whole degrees. */
   lastDigit?: number;
+  /** Its box also takes the whole pair, as in `160/100`. */
+  isHalfOfPair?: boolean;
 }
 
 export interface CodeInput {

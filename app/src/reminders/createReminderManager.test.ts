@@ -120,6 +120,18 @@ it('holds an overdue one back while she is entering readings', async () => {
   expect(ringsUntil('12:00')).toEqual(['fhr 11:02']);
 });
 
+it('keeps the case that she is copying quiet for 15 minutes after each save', async () => {
+  await planAt('11:00', upToDate, { isEntering: true, copiedCaseId: CASE_ID });
+
+  expect(ringsUntil('12:00')).toEqual(['fhr 11:15']);
+});
+
+it("still rings for one woman while she copies another's notes", async () => {
+  await planAt('11:00', upToDate, { isEntering: true, copiedCaseId: 'another case' });
+
+  expect(ringsUntil('12:00')).toEqual(['fhr 11:02']);
+});
+
 it('rings for a warning that the clock alone opens', async () => {
   await planAt('10:00', [birth('10:00')]);
 

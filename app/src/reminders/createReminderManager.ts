@@ -11,8 +11,10 @@ export type ReminderTexts = Record<PlannedReminder['kind'], ReminderText>;
 interface UpdateOptions {
   texts: ReminderTexts;
   missingPermissions?: ReminderPermission[];
-  /** Delays an overdue reminder, so that copying old paper notes rings no alarm. */
+  /** Delays an overdue reminder, which the entry in hand may be about to satisfy. */
   isEntering?: boolean;
+  /** The case whose paper notes she is copying. Its record lags behind her, so nothing of it rings. */
+  copiedCaseId?: string;
   /** How many workplaces share the phone's limit on pending reminders. */
   workplaceCount?: number;
 }
@@ -25,6 +27,8 @@ export interface ReminderManager {
 }
 
 const QUIET_WHILE_ENTERING = 2 * MINUTE;
+/** Each save renews it. It has an end, in case she is called away with the sheet open. */
+const QUIET_WHILE_COPYING = 15 * MINUTE;
 
 const ringing = (plan: PlannedReminder[]) => plan.filter(({ ringsItself }) => ringsItself);
 
@@ -53,15 +57,17 @@ export function createReminderManager(
 
   async function update(
     cases: WatchedCase[],
-    { texts, missingPermissions = [], isEntering, workplaceCount }: UpdateOptions,
+    { texts, missingPermissions = [], isEntering, copiedCaseId, workplaceCount }: UpdateOptions,
   ): Promise<void> {
     const previous = await readReminderPlan(db);
     const time = now();
     const earliestRing = isEntering ? time + QUIET_WHILE_ENTERING : time;
+    const earliestRingOf = (caseId: string) =>
+      caseId === copiedCaseId ? time + QUIET_WHILE_COPYING : earliestRing;
     const clockError = clock.state.getState().error;
     // Alarms go by the phone's clock. One set under another error may not have rung when planned.
     const onTime = previous.filter((old) => !isClockError(clockError - (old.clockError ?? 0)));
-    const plan = planReminders(cases, onTime, time, earliestRing, workplaceCount).map(
+    const plan = planReminders(cases, onTime, time, earliestRingOf, workplaceCount).map(
       (reminder) => ({
         ...reminder,
         clockError,

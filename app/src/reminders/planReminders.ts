@@ -59,16 +59,16 @@ function planCase(
   });
 }
 
-/** Which reminders should be pending. One that is past and has not rung rings at `earliestRing`. */
+/** Which reminders should be pending. One that is past and has not rung rings as early as its case may. */
 export function planReminders(
   cases: WatchedCase[],
   previous: PlannedReminder[],
   now: number,
-  earliestRing = now,
+  earliestRingOf: (caseId: string) => number,
   workplaceCount = 1,
 ): PlannedReminder[] {
   const rung = previous.filter(({ ringsAt }) => ringsAt <= now);
-  const plan = cases.flatMap((watched) => planCase(watched, rung, earliestRing));
+  const plan = cases.flatMap((watched) => planCase(watched, rung, earliestRingOf(watched.caseId)));
   const firstOverLimit = plan
     .filter(({ ringsItself, ringsAt }) => ringsItself && ringsAt > now)
     .sort((a, b) => a.ringsAt - b.ringsAt)

@@ -7,5 +7,6 @@ export interface ReminderSettings {
   language: Language;
   /** A sheet is open. */
   isEntering: boolean;
+  copiedCaseId?: string;
   onFailure(error: unknown): void;
 }

@@ -36,7 +36,7 @@ export function startReminders(
 
   async function update(changedCaseIds: string[]): Promise<void> {
     watchedCases.markChanged(changedCaseIds);
-    const { facilityIds, language, isEntering } = settings.getState();
+    const { facilityIds, language, isEntering, copiedCaseId } = settings.getState();
     if (isStopped || !facilityIds) {
       return;
     }
@@ -49,6 +49,7 @@ export function startReminders(
       texts: textsIn(language),
       missingPermissions: await services.reminders.missingPermissions(),
       isEntering,
+      copiedCaseId,
       workplaceCount: facilityIds.length,
     });
   }

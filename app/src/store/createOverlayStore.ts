@@ -13,6 +13,9 @@ export interface Overlays {
   tapBlockCount: number;
   /** True for a moment after a sheet opens or closes. */
   areTapsBlocked: boolean;
+  /** The case whose paper notes she is copying in a sheet. */
+  copiedCaseId?: string;
+  setCopiedCase(caseId?: string): void;
   openSheet(render: (close: () => void) => ReactNode): void;
   closeAllSheets(): void;
   /** Blocks taps briefly, so that the second tap of a double tap does not hit the next screen. */
@@ -45,6 +48,7 @@ export function createOverlayStore(errorLog: ErrorLog): StoreApi<Overlays> {
         set({ sheets: [...get().sheets, { id, content: render(close) }], toast: undefined });
         blockTaps();
       },
+      setCopiedCase: (copiedCaseId) => set({ copiedCaseId }),
       closeAllSheets: () => set({ sheets: [] }),
       guardAgainstDoubleTap: blockTaps,
       showToast: (message, onUndo) => set({ toast: { message, onUndo } }),

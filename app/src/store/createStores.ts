@@ -50,10 +50,11 @@ export function createStores(services: AppServices, errorLog: ErrorLog): Stores 
       chooseRingingFacilities();
     }
   });
-  overlays.subscribe(({ sheets }) => {
+  overlays.subscribe(({ sheets, copiedCaseId }) => {
+    const before = reminderSettings.getState();
     const isEntering = sheets.length > 0;
-    if (isEntering !== reminderSettings.getState().isEntering) {
-      reminderSettings.setState({ isEntering });
+    if (isEntering !== before.isEntering || copiedCaseId !== before.copiedCaseId) {
+      reminderSettings.setState({ isEntering, copiedCaseId });
     }
   });
 

@@ -27,15 +27,20 @@ function satisfiesDueTime(reading: Reading, now: number): boolean {
   return !isDipstickOnly && !isAhead(reading.at, now);
 }
 
-/** When each observation is next due, the soonest first. Of several watches, the soonest wins. */
+/**
+ * When each observation is next due, the soonest first. Of several watches, the soonest wins.
+ * A check that was `skipped` at some time counts as taken then.
+ */
 export function dueTimesOf(
   labour: Labour,
   timeline: Timeline,
   warnings: Warning[],
   now: number,
+  skipped: Due[] = [],
 ): Due[] {
   const { admittedAt } = timeline.milestones;
-  const taken = timeline.readings.filter((reading) => satisfiesDueTime(reading, now));
+  const readings = timeline.readings.filter((reading) => satisfiesDueTime(reading, now));
+  const taken = [...readings, ...skipped].sort((a, b) => a.at - b.at);
   const afterBleeding = watchesAfterBleeding(warnings);
   const watches = [
     ...routineWatches(timeline, afterBleeding, now),

@@ -56,4 +56,5 @@ export const observationFieldsSchema = z
   })
   .superRefine((fields, context) => checkObservationValues(fields.type, fields, context));
 
-export type Observation = z.output<typeof observationFieldsSchema> & EntryMetadata;
+export type ObservationFields = z.output<typeof observationFieldsSchema>;
+export type Observation = ObservationFields & EntryMetadata;

@@ -12,11 +12,13 @@ interface Props {
   message: string;
   variant?: Variant;
   icon?: IconName;
+  /** Two lines take no more height than one, so that what is under it stays put. */
+  isCompact?: boolean;
   action?: { label: string; onPress(): void };
 }
 
 /** A message on a tinted background, with an optional action. */
-export function Notice({ message, variant = 'info', icon = 'notice', action }: Props) {
+export function Notice({ message, variant = 'info', icon = 'notice', isCompact, action }: Props) {
   const { colors } = useTheme();
   const { background, foreground } = VARIANTS[variant];
   return (
@@ -27,7 +29,7 @@ export function Notice({ message, variant = 'info', icon = 'notice', action }: P
         aria-live="polite"
         variant="label"
         color={foreground}
-        style={styles.message}>
+        style={isCompact ? layout.fill : styles.message}>
         {message}
       </Text>
       {action && (

@@ -4,10 +4,8 @@ import { useStore } from 'zustand';
 import { useAppContext } from '@context/AppContext';
 import { useOverlays } from '@hooks/useOverlays';
 import { layout } from '@theme/layout';
+import { DOUBLE_TAP_GAP } from './DoubleTapShield';
 import { ToastView } from './ToastView';
-
-/** Android's and iOS's own limit for the gap in a double tap. */
-const DOUBLE_TAP_GAP = 300;
 
 function TapBlocker() {
   const { overlays } = useAppContext();

@@ -18,11 +18,13 @@ interface Props extends PropsWithChildren {
   /** Comes before the body. Sideways it stands beside it, with the title and the footer. */
   lead?: ReactNode;
   footer?: ReactNode;
+  /** Fills the screen's height, so that its top stays put when another sheet takes its place. */
+  isTall?: boolean;
   onClose(): void;
 }
 
 /** Open one with `openSheet`. It is not a native modal, so toasts and sheets can cover it. */
-export function Sheet({ title, subtitle, lead, footer, onClose, children }: Props) {
+export function Sheet({ title, subtitle, lead, footer, isTall, onClose, children }: Props) {
   const { colors } = useTheme();
   const { words } = useLocale();
   const { backButton } = useServices();
@@ -53,6 +55,7 @@ export function Sheet({ title, subtitle, lead, footer, onClose, children }: Prop
         style={[
           layout.column,
           styles.sheet,
+          isTall && layout.fill,
           isSplit && styles.splitSheet,
           { backgroundColor: colors.surface, paddingBottom: bottom },
         ]}>
@@ -65,7 +68,7 @@ export function Sheet({ title, subtitle, lead, footer, onClose, children }: Prop
           {isSplit && <FormScrollView contentStyle={styles.body}>{lead}</FormScrollView>}
           {isSplit && footerView}
         </View>
-        <View style={isSplit ? styles.keysPane : layout.shrink}>
+        <View style={isSplit ? styles.keysPane : styles.bodyPane}>
           <FormScrollView contentStyle={[styles.body, isSplit && styles.keys]}>
             {!isSplit && lead}
             {children}
@@ -81,6 +84,7 @@ const styles = StyleSheet.create({
   backdrop: { flex: 1, justifyContent: 'flex-end' },
   sheet: { flexShrink: 1, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
   splitSheet: { flex: 1, flexDirection: 'row' },
+  bodyPane: { flexGrow: 1, flexShrink: 1 },
   keysPane: { width: size.phone },
   keys: { paddingTop: space.xs, paddingBottom: space.xs, gap: space.xs },
   header: {

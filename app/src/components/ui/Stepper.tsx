@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useLocale } from '@hooks/useLocale';
 import { useTheme } from '@hooks/useTheme';
@@ -10,6 +11,9 @@ export interface StepperBox {
   label: string;
   caption: string;
   value: string;
+  /** The next keys go to this box. */
+  isActive: boolean;
+  ref?: Ref<TextInput>;
   onChange(typed: string): void;
   onFocus(): void;
 }
@@ -18,11 +22,11 @@ interface Props {
   /** One value, or a pair such as systolic and diastolic. */
   boxes: StepperBox[];
   /** The label of the box that the buttons change. */
-  activeLabel: string;
+  steppedLabel: string;
   onStep(direction: 1 | -1): void;
 }
 
-export function Stepper({ boxes, activeLabel, onStep }: Props) {
+export function Stepper({ boxes, steppedLabel, onStep }: Props) {
   const { colors } = useTheme();
   const { words } = useLocale();
   const buttonStyle = [styles.button, { backgroundColor: colors.primaryLight }];
@@ -31,13 +35,14 @@ export function Stepper({ boxes, activeLabel, onStep }: Props) {
       <IconButton
         icon="subtract"
         color="primary"
-        label={words.common.less(activeLabel)}
+        label={words.common.less(steppedLabel)}
         onPress={() => onStep(-1)}
         style={buttonStyle}
       />
-      {boxes.map(({ label, caption, value, onChange, onFocus }) => (
+      {boxes.map(({ label, caption, value, isActive, ref, onChange, onFocus }) => (
         <View key={label} style={styles.box}>
           <TextInput
+            ref={ref}
             aria-label={label}
             value={value}
             onChangeText={onChange}
@@ -50,13 +55,13 @@ export function Stepper({ boxes, activeLabel, onStep }: Props) {
               styles.input,
               {
                 color: colors.text,
-                borderColor: label === activeLabel ? colors.primary : colors.border,
+                borderColor: isActive ? colors.primary : colors.border,
               },
             ]}
           />
           <Text
             variant="caption"
-            color={label === activeLabel ? 'primary' : 'textSecondary'}
+            color={isActive ? 'primary' : 'textSecondary'}
             align="center"
             numberOfLines={1}>
             {caption}
@@ -66,7 +71,7 @@ export function Stepper({ boxes, activeLabel, onStep }: Props) {
       <IconButton
         icon="add"
         color="primary"
-        label={words.common.more(activeLabel)}
+        label={words.common.more(steppedLabel)}
         onPress={() => onStep(1)}
         style={buttonStyle}
       />
@@ -74,13 +79,33 @@ export function Stepper({ boxes, activeLabel, onStep }: Props) {
   );
 }
 
+/** Stands in a stepper's place, on a sheet whose value is a choice. */
+export function Readout({ value, caption }: { value?: string; caption: string }) {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden>
+      <View style={[styles.readout, { borderColor: colors.primary }]}>
+        <Text variant="heading" align="center" numberOfLines={1}>
+          {value}
+        </Text>
+      </View>
+      <Text variant="caption" color="primary" align="center" numberOfLines={1}>
+        {caption}
+      </Text>
+    </View>
+  );
+}
+
+const VALUE_HEIGHT = 54;
+
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   button: { width: size.stepper, height: size.stepper, borderRadius: radius.card },
   box: { flex: 1, marginHorizontal: 2 },
+  readout: { height: VALUE_HEIGHT, justifyContent: 'center', borderBottomWidth: 2 },
   input: {
     width: '100%',
-    height: 54,
+    height: VALUE_HEIGHT,
     padding: 0,
     borderBottomWidth: 2,
     textAlign: 'center',

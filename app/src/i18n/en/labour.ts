@@ -29,6 +29,8 @@ export const labourWords = {
     save: (what: string) => `Save ${what}`,
     saved: (what: string) => `Saved ${what}`,
     deleted: (what: string) => `Deleted ${what}`,
+    savesItself: 'A normal value is saved at its last key',
+    checkThenSave: 'Not saved yet. Check it, then tap Save',
     undone: 'Undone',
     offScale: 'Outside the scale',
     lastDigit: 'Last digit',

@@ -31,6 +31,8 @@ export const labourWords: typeof english = {
     save: (what: string) => `Simpan ${what}`,
     saved: (what: string) => `Tersimpan: ${what}`,
     deleted: (what: string) => `Dihapus: ${what}`,
+    savesItself: 'Nilai normal tersimpan begitu lengkap',
+    checkThenSave: 'Belum tersimpan. Periksa, lalu Simpan',
     undone: 'Dibatalkan',
     offScale: 'Di luar skala',
     lastDigit: 'Angka terakhir',

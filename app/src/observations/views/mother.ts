@@ -37,8 +37,16 @@ export const motherViews = {
   },
   bp: {
     inputs: ({ readings }) => [
-      numberInput('valueNum', 'systolic', readings.systolic, { midpoint: 120, ...tensFrom(80) }),
-      numberInput('valueNum2', 'diastolic', readings.diastolic, { midpoint: 80, ...tensFrom(30) }),
+      numberInput('valueNum', 'systolic', readings.systolic, {
+        midpoint: 120,
+        isHalfOfPair: true,
+        ...tensFrom(80),
+      }),
+      numberInput('valueNum2', 'diastolic', readings.diastolic, {
+        midpoint: 80,
+        isHalfOfPair: true,
+        ...tensFrom(30),
+      }),
     ],
     describe: ({ systolic, diastolic }) => `${systolic}/${diastolic}`,
     chart: 'graph',

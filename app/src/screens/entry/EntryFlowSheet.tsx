@@ -1,4 +1,6 @@
+import { Notice } from '@components/ui/Notice';
 import type { LocalLabour } from '@db/localLabour';
+import { useLocale } from '@hooks/useLocale';
 import { EntrySheet } from './EntrySheet';
 import { LastSave } from './LastSave';
 import type { EntryFlow } from './steps';
@@ -10,31 +12,40 @@ interface Props {
   close(): void;
 }
 
-/** New entries, one type at a time. Each Save stores its type at once and brings the next. */
+/** New entries, one type at a time. Each is stored at once and brings the next. */
 export function EntryFlowSheet({ labour, flow, close }: Props) {
-  const { steps, position, time, lastSave, chooseTime, save, skip, undo, finish } = useEntryFlow(
+  const { words } = useLocale();
+  const { place, sheetNumber, isRoundOrExam, time, lastSave, ...actions } = useEntryFlow(
     labour,
     flow,
     close,
   );
-  const index = position % steps.length;
+  const { steps, index } = place;
   const step = steps[index];
+  if (!step) {
+    return null;
+  }
   const hasSeveralSteps = steps.length > 1;
-
   return (
-    step && (
-      <EntrySheet
-        key={position}
-        labour={labour}
-        step={step}
-        progress={hasSeveralSteps ? `${index + 1}/${steps.length}` : undefined}
-        time={time}
-        onChooseTime={chooseTime}
-        onSave={save}
-        onSkip={hasSeveralSteps || lastSave ? () => skip() : undefined}
-        onClose={() => finish()}>
-        {lastSave && <LastSave labour={labour} saved={lastSave} onUndo={undo} />}
-      </EntrySheet>
-    )
+    <EntrySheet
+      key={sheetNumber}
+      labour={labour}
+      step={step}
+      progress={hasSeveralSteps ? `${index + 1}/${steps.length}` : undefined}
+      time={time}
+      needsNoSave={isRoundOrExam ? actions.needsNoSave : undefined}
+      onChooseTime={actions.chooseTime}
+      onSave={actions.save}
+      onSkip={isRoundOrExam || hasSeveralSteps || lastSave ? actions.skip : undefined}
+      onClose={() => actions.finish()}>
+      {lastSave && <LastSave labour={labour} saved={lastSave} onUndo={actions.undo} />}
+      {!lastSave && isRoundOrExam && (
+        <Notice
+          isCompact
+          variant="neutral"
+          message={place.isRedo ? words.entry.undone : words.entry.savesItself}
+        />
+      )}
+    </EntrySheet>
   );
 }

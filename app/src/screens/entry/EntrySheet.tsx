@@ -9,7 +9,7 @@ import type { LocalLabour } from '@db/localLabour';
 import { useAction } from '@hooks/useAction';
 import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
-import type { InputValues } from '@observations/inputs';
+import type { InputGesture, InputValues } from '@observations/inputs';
 import { describeCase } from '@text/describeCase';
 import { describeRecord } from '@text/describeRecord';
 import { layout } from '@theme/layout';
@@ -21,6 +21,7 @@ import { EntryInputs } from './EntryInputs';
 import { LastValue } from './LastValue';
 import type { Step } from './steps';
 import { TimeButton } from './TimeButton';
+import { useAutoSave } from './useAutoSave';
 import { useEntryForm } from './useEntryForm';
 
 interface Props extends PropsWithChildren {
@@ -31,10 +32,12 @@ interface Props extends PropsWithChildren {
   progress?: string;
   /** Undefined means now. */
   time?: number;
+  /** Given in a round or an examination, where such a value is stored at its last key. */
+  needsNoSave?(step: Step, values: InputValues): boolean;
   onChooseTime(time?: number): void;
   /** The step is the one that she ended on, which for oxytocin may not be the one given. */
   onSave(step: Step, values: InputValues): Promise<void>;
-  onSkip?(): void;
+  onSkip?(step: Step): Promise<void>;
   onClose(): void;
 }
 
@@ -44,6 +47,7 @@ export function EntrySheet({
   correcting,
   progress,
   time,
+  needsNoSave,
   onChooseTime,
   onSave,
   onSkip,
@@ -59,6 +63,16 @@ export function EntrySheet({
   const [showsError, setShowsError] = useState(false);
   const form = useEntryForm(labour, step, time, correcting);
   const { values, result, change } = form;
+  const skip = useAction(async () => onSkip?.(step));
+  const isRoundOrExam = needsNoSave !== undefined;
+  const autoSave = useAutoSave({ step, inputs: form.inputs, needsNoSave, save: save.run });
+
+  function enter(changes: InputValues, gesture: InputGesture): void {
+    if (!save.isRunning) {
+      change(changes);
+      autoSave.afterChange({ ...values, ...changes }, gesture);
+    }
+  }
 
   const saveLabel =
     result.entry && step.kind !== 'note'
@@ -69,9 +83,19 @@ export function EntrySheet({
 
   const footer = (
     <>
-      {showsError && !result.entry && <Notice message={result.message} />}
+      {(showsError || autoSave.isHeldBack) && !result.entry && <Notice message={result.message} />}
+      {autoSave.isHeldBack && result.entry && (
+        <Notice isCompact message={words.entry.checkThenSave} />
+      )}
       <View style={layout.columns}>
-        {onSkip && <Button variant="neutral" label={words.entry.skip} onPress={onSkip} />}
+        {onSkip && (
+          <Button
+            variant="neutral"
+            label={words.entry.skip}
+            disabled={save.isRunning}
+            onPress={() => dialogs.confirmDiscard(form.hasChanges, skip.run)}
+          />
+        )}
         <Button
           grow
           label={saveLabel}
@@ -110,6 +134,7 @@ export function EntrySheet({
         </>
       }
       footer={footer}
+      isTall={isRoundOrExam}
       onClose={() => dialogs.confirmDiscard(form.hasChanges, onClose)}>
       {step.kind === 'drug' ? (
         <DrugInputs
@@ -119,7 +144,13 @@ export function EntrySheet({
           {!correcting && <BabyDrugs labour={labour} />}
         </DrugInputs>
       ) : (
-        <EntryInputs kind={step.kind} inputs={form.inputs} values={values} onChange={change} />
+        <EntryInputs
+          kind={step.kind}
+          inputs={form.inputs}
+          values={values}
+          alignsKeys={isRoundOrExam}
+          onChange={enter}
+        />
       )}
       {form.isDripAfterBirth && <WideOpenKey values={values} onChange={change} />}
     </Sheet>

@@ -35,12 +35,14 @@ export function LastSave({ labour, saved, onUndo }: Props) {
 
   return warning ? (
     <Notice
+      isCompact
       {...warningAppearance(warning)}
       message={`${titleOfWarning(warning, words)}: ${saved.description}`}
       action={undo}
     />
   ) : (
     <Notice
+      isCompact
       variant="soft"
       icon="ticked"
       message={words.entry.saved(saved.description)}

@@ -1,5 +1,5 @@
 import { clamp, RANGES } from '@lahira/domain';
-import type { NumberInput } from '@observations/inputs';
+import type { InputValues, NumberInput } from '@observations/inputs';
 
 const toTenths = (value: number) => Math.round(value * 10) / 10;
 
@@ -21,4 +21,10 @@ export function splitIntoKeys(value: number, lastDigit: number): { first: number
 
 export function withLastDigit(value: number, digit: number, lastDigit: number): number {
   return toTenths(splitIntoKeys(value, lastDigit).first + digit * lastDigit);
+}
+
+/** `160/100` typed in one box, as the values of both. Undefined for text without a stroke. */
+export function splitPair(typed: string): InputValues | undefined {
+  const pair = /^([^/\\]+)[/\\](.*)$/.exec(typed.normalize('NFKC'));
+  return pair ? { valueNum: pair[1]?.trim(), valueNum2: pair[2]?.trim() } : undefined;
 }

@@ -29,7 +29,7 @@ export interface Step {
 export type EntryFlow = 'round' | 'fullExam' | EntryKind | Step;
 
 /** What falls due this soon joins the round, to save her coming back for it. */
-const NEARLY_DUE = 15 * MINUTE;
+export const NEARLY_DUE = 15 * MINUTE;
 
 function roundTypes({ stage, due }: Assessment, now: number): ObservationType[] {
   const askedFor = (when: 'always' | 'with dilation') =>
@@ -74,6 +74,13 @@ export function stepsOf(
     const fetuses = isLateEntry ? fetusNumbers(labour.case) : present;
     return fetuses.map((fetus) => ({ kind, fetus: twinNumberOf(labour.case, fetus) }));
   });
+}
+
+/** The steps so far, and then those of `wanted` that are not among them. */
+export function withLaterSteps(soFar: Step[], wanted: Step[]): Step[] {
+  const isNew = ({ kind, fetus }: Step) =>
+    !soFar.some((step) => step.kind === kind && step.fetus === fetus);
+  return [...soFar, ...wanted.filter(isNew)];
 }
 
 export type EditableEntry = ReadingOrDrug;

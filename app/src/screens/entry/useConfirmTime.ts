@@ -1,4 +1,4 @@
-import { babiesOf, checkEntryTime, toIso } from '@lahira/domain';
+import { babiesOf, checkEntryTime, toIso, type EntryTimeVerdict } from '@lahira/domain';
 import { useDialogs } from '@components/ui/useDialogs';
 import type { LocalLabour } from '@db/localLabour';
 import type { Draft } from '@db/saveDrafts';
@@ -13,6 +13,12 @@ interface ConfirmedTime {
   drafts: Draft[];
 }
 
+export function verdictOnTime(time: number, labour: LocalLabour, now: number): EntryTimeVerdict {
+  // What was done between a birth elsewhere and her arrival must not move her admission.
+  const birthTimes = babiesOf(labour).map(({ birthAt }) => Date.parse(birthAt));
+  return checkEntryTime(time, Math.min(Date.parse(labour.case.admittedAt), ...birthTimes), now);
+}
+
 /** Checks an entry's time, and asks her what to do if it is wrong. Undefined means do not save. */
 export function useConfirmTime(labour: LocalLabour) {
   const { words, format } = useLocale();
@@ -20,9 +26,6 @@ export function useConfirmTime(labour: LocalLabour) {
   const { showToast } = useOverlays();
   const dialogs = useDialogs();
   const admittedAt = Date.parse(labour.case.admittedAt);
-  // What was done between a birth elsewhere and her arrival must not move her admission.
-  const birthTimes = babiesOf(labour).map(({ birthAt }) => Date.parse(birthAt));
-  const recordStartsAt = Math.min(admittedAt, ...birthTimes);
   const subtitle = describeCase(labour.case, words);
 
   async function offerToMoveAdmission(time: number): Promise<ConfirmedTime | undefined> {
@@ -44,7 +47,7 @@ export function useConfirmTime(labour: LocalLabour) {
   }
 
   async function confirmTime(time: number): Promise<ConfirmedTime | undefined> {
-    switch (checkEntryTime(time, recordStartsAt, now())) {
+    switch (verdictOnTime(time, labour, now())) {
       case 'fine':
         return { time, drafts: [] };
       case 'before_admission':

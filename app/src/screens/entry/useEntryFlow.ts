@@ -1,17 +1,30 @@
-import { isAhead } from '@lahira/domain';
+import { isAhead, type Due } from '@lahira/domain';
 import { useState } from 'react';
 import { useSession } from '@context/SessionContext';
 import type { LocalLabour } from '@db/localLabour';
+import { useReadLabour } from '@hooks/queries/useReadLabour';
 import { useSave } from '@hooks/queries/useSave';
 import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useOverlays } from '@hooks/useOverlays';
 import { useServices } from '@hooks/useServices';
 import type { InputValues } from '@observations/inputs';
-import { stepsOf, type EntryFlow, type Step } from './steps';
+import { isObservationKind } from './inputs';
+import { columnSteps, isPaperTime, nextColumn } from './paperColumns';
+import { stepsOf, withLaterSteps, type EntryFlow, type Step } from './steps';
 import { useDuplicates } from './useDuplicates';
 import { useFlowTime } from './useFlowTime';
+import { useIsRoutine } from './useIsRoutine';
 import { useRecordEntry, type Recorded } from './useRecordEntry';
+
+interface Place {
+  /** The sheets of this round, or of this column of her paper notes. */
+  steps: Step[];
+  index: number;
+  skipped: Due[];
+  /** She came back to this sheet with Undo. */
+  isRedo?: boolean;
+}
 
 /** Where she is in a flow of sheets, and what Save, Skip and Undo do there. */
 export function useEntryFlow(labour: LocalLabour, flow: EntryFlow, close: () => void) {
@@ -20,15 +33,25 @@ export function useEntryFlow(labour: LocalLabour, flow: EntryFlow, close: () => 
   const { words } = useLocale();
   const { guardAgainstDoubleTap } = useOverlays();
   const { offerUndo } = useSave(labour.case.id);
+  const readLabour = useReadLabour(labour.case.id);
   const assessment = useAssessment(labour);
   const record = useRecordEntry(labour);
   const duplicates = useDuplicates(labour);
+  const isRoutine = useIsRoutine(labour);
+  const { time, ...flowTime } = useFlowTime(labour.case);
 
-  const [steps] = useState(() => stepsOf(flow, labour, assessment, now()));
-  const [position, setPosition] = useState(0);
-  const { time, chooseTime, resume, offerNextColumn } = useFlowTime(labour.case);
-  const [saves, setSaves] = useState<(Recorded & { position: number })[]>([]);
+  const [liveSteps] = useState(() => stepsOf(flow, labour, assessment, now()));
+  const [place, setPlace] = useState<Place>({ steps: liveSteps, index: 0, skipped: [] });
+  const [sheetNumber, setSheetNumber] = useState(1);
+  const [saves, setSaves] = useState<(Recorded & { place: Place })[]>([]);
   const lastSave = saves.at(-1);
+  const isRoundOrExam = flow === 'round' || flow === 'fullExam';
+
+  function goTo(next: Place): void {
+    guardAgainstDoubleTap();
+    setPlace(next);
+    setSheetNumber(sheetNumber + 1);
+  }
 
   /** The whole flow goes to the server in one request, as the sheet closes. */
   function finish(last: Recorded | undefined = lastSave): void {
@@ -39,46 +62,82 @@ export function useEntryFlow(labour: LocalLabour, flow: EntryFlow, close: () => 
     }
   }
 
-  async function moveOn(last?: Recorded): Promise<void> {
-    guardAgainstDoubleTap();
-    if ((position + 1) % steps.length > 0) {
-      setPosition(position + 1);
-    } else if (await offerNextColumn((last ?? lastSave)?.time === time)) {
-      setPosition(position + 1);
+  /** The sheets of her paper's next column, if she is copying and wants to go on. */
+  async function askForNextColumn(skipped: Due[], last?: Recorded): Promise<Step[] | undefined> {
+    if (time === undefined || !flowTime.isCopying) {
+      return undefined;
+    }
+    const stored = (await readLabour()) ?? labour;
+    const next = nextColumn(time, now(), (column) =>
+      isRoundOrExam ? columnSteps(stored, column, skipped) : liveSteps,
+    );
+    if (next && (await flowTime.offerNextColumn(time, next.time, last?.time === time))) {
+      return next.steps;
+    }
+    return undefined;
+  }
+
+  async function moveOn(skipped: Due[], last: Recorded | undefined = lastSave): Promise<void> {
+    if (place.index + 1 < place.steps.length) {
+      goTo({ steps: place.steps, index: place.index + 1, skipped });
+      return;
+    }
+    const steps = await askForNextColumn(skipped, last);
+    if (steps) {
+      goTo({ steps, index: 0, skipped });
     } else {
       finish(last);
     }
   }
 
   async function save(step: Step, values: InputValues): Promise<void> {
-    const resumed = await resume();
+    const resumed = await flowTime.resume();
     const recorded = resumed ? await record(step, values, resumed.time) : undefined;
     if (!recorded) {
       return;
     }
     if (await duplicates.dropsAsDuplicate(recorded.first)) {
-      await moveOn();
+      await moveOn(place.skipped);
       return;
     }
     // A full exam has one time. So has any flow whose time she gave in place of a wrong clock.
     if (flow === 'fullExam' || isAhead(recorded.time, now())) {
-      chooseTime(recorded.time);
+      flowTime.chooseTime(recorded.time);
     }
-    setSaves([...saves, { ...recorded, position }]);
-    await moveOn(recorded);
+    setSaves([...saves, { ...recorded, place }]);
+    await moveOn(place.skipped, recorded);
+  }
+
+  function skip({ kind, fetus = 1 }: Step): Promise<void> {
+    const skipped = isObservationKind(kind) ? [{ type: kind, fetus, at: time ?? now() }] : [];
+    return moveOn([...place.skipped, ...skipped]);
   }
 
   async function undo(): Promise<void> {
     if (lastSave) {
       await lastSave.undo();
-      guardAgainstDoubleTap();
       setSaves(saves.slice(0, -1));
-      setPosition(lastSave.position);
+      goTo({ ...lastSave.place, isRedo: true });
       if (time !== undefined) {
-        chooseTime(lastSave.time);
+        flowTime.chooseTime(lastSave.time);
       }
     }
   }
 
-  return { steps, position, time, lastSave, chooseTime, save, skip: moveOn, undo, finish };
+  /** The rest of a round follows the time that she picks. The sheet in hand stays, with its values. */
+  function chooseTime(picked?: number): void {
+    flowTime.chooseTime(picked);
+    if (flow === 'round') {
+      const isFromPaper = picked !== undefined && isPaperTime(picked, now());
+      const wanted = isFromPaper ? columnSteps(labour, picked, []) : liveSteps;
+      const soFar = place.steps.slice(0, place.index + 1);
+      setPlace({ ...place, steps: withLaterSteps(soFar, wanted), skipped: [] });
+    }
+  }
+
+  const needsNoSave = (step: Step, values: InputValues) =>
+    !place.isRedo && !flowTime.isPaused() && isRoutine(step, values, time);
+
+  const actions = { chooseTime, needsNoSave, save, skip, undo, finish };
+  return { place, sheetNumber, isRoundOrExam, time, lastSave, ...actions };
 }

@@ -1,11 +1,11 @@
 import { MINUTE, type Case } from '@lahira/domain';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useDialogs } from '@components/ui/useDialogs';
 import { useLocale } from '@hooks/useLocale';
+import { useOverlays } from '@hooks/useOverlays';
 import { useServices } from '@hooks/useServices';
 import { describeCase } from '@text/describeCase';
-
-const PAPER_COLUMN = 30 * MINUTE;
+import { isPaperTime } from './paperColumns';
 
 /** An examination that takes longer than this was interrupted. */
 const LONGEST_EXAM = 15 * MINUTE;
@@ -15,19 +15,33 @@ export function useFlowTime(caseRecord: Case) {
   const { words, format } = useLocale();
   const { now } = useServices();
   const dialogs = useDialogs();
+  const { setCopiedCase } = useOverlays();
   const [chosen, setChosen] = useState<{ time: number; chosenAt: number }>();
+  // It stays true for the paper's last column, which may be only minutes old.
+  const [hasCopied, setHasCopied] = useState(false);
   const subtitle = describeCase(caseRecord, words);
-  // When she has set a time well in the past, she is probably copying paper notes.
-  const isCopying =
-    chosen !== undefined && chosen.chosenAt - chosen.time > PAPER_COLUMN + 5 * MINUTE;
+  const isCopying = chosen !== undefined && isPaperTime(chosen.time, chosen.chosenAt);
+
+  useEffect(() => {
+    if (!hasCopied) {
+      return undefined;
+    }
+    setCopiedCase(caseRecord.id);
+    return () => setCopiedCase(undefined);
+  }, [hasCopied, caseRecord.id, setCopiedCase]);
 
   function chooseTime(time?: number): void {
     setChosen(time === undefined ? undefined : { time, chosenAt: now() });
+    setHasCopied(time !== undefined && (hasCopied || isPaperTime(time, now())));
+  }
+
+  function isPaused(): boolean {
+    return chosen !== undefined && !isCopying && now() - chosen.chosenAt > LONGEST_EXAM;
   }
 
   /** The time for the next save, which she confirms after a pause. Undefined if she backs out. */
   async function resume(): Promise<{ time?: number } | undefined> {
-    if (!chosen || isCopying || now() - chosen.chosenAt <= LONGEST_EXAM) {
+    if (!chosen || !isPaused()) {
       return { time: chosen?.time };
     }
     const earlier = format.moment(chosen.time, now());
@@ -47,16 +61,16 @@ export function useFlowTime(caseRecord: Case) {
   }
 
   /** True if she goes on to the next column of her paper notes. */
-  async function offerNextColumn(hasSavedThisOne: boolean): Promise<boolean> {
-    if (!isCopying) {
-      return false;
-    }
-    const next = chosen.time + PAPER_COLUMN;
+  async function offerNextColumn(
+    column: number,
+    next: number,
+    hasSavedThisOne: boolean,
+  ): Promise<boolean> {
     const describe = hasSavedThisOne ? words.entry.copyOnMessage : words.entryTime.nothingCopied;
     const goesOn = await dialogs.confirm({
       title: words.entry.copyOnTitle,
       subtitle,
-      message: describe(format.moment(chosen.time, now())),
+      message: describe(format.moment(column, now())),
       yes: words.entry.copyOn(format.clock(next)),
       no: words.common.done,
     });
@@ -66,5 +80,5 @@ export function useFlowTime(caseRecord: Case) {
     return goesOn;
   }
 
-  return { time: chosen?.time, chooseTime, resume, offerNextColumn };
+  return { time: chosen?.time, isCopying, chooseTime, isPaused, resume, offerNextColumn };
 }

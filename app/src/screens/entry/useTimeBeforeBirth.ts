@@ -9,7 +9,7 @@ import type { Step } from './steps';
 import { usePickTime } from './usePickTime';
 
 /** The birth after which this reading cannot have been taken, if it has happened. */
-function endedByBirthAt(
+export function endedByBirthAt(
   { kind, fetus }: Step,
   labour: Labour,
   lastBirthAt?: number,
@@ -19,6 +19,10 @@ function endedByBirthAt(
   }
   const twin = babiesOf(labour).find((baby) => baby.fetus === fetus);
   return twin ? minuteOf(twin.birthAt) : lastBirthAt;
+}
+
+export function isDatedBy(birthAt: number, chosenTime?: number): boolean {
+  return chosenTime !== undefined && startOfMinute(chosenTime) <= birthAt;
 }
 
 /**
@@ -37,7 +41,7 @@ export function useTimeBeforeBirth(labour: LocalLabour) {
     if (birthAt === undefined) {
       return chosenTime ?? now();
     }
-    if (chosenTime !== undefined && startOfMinute(chosenTime) <= birthAt) {
+    if (isDatedBy(birthAt, chosenTime)) {
       return chosenTime;
     }
 

@@ -122,7 +122,7 @@ test('acceptance check 8: a closed case moves to History and cannot be edited', 
   await expect(phone.text('No active labours.')).toBeVisible();
   await phone.openTab('History');
   await phone.tap(/Siti Aminah.*3,100 g.*Spontaneous vaginal/, 'Chart');
-  await expect(phone.button(/^Add /)).toHaveText(['Note']);
+  await expect(phone.button(/^Add /)).toHaveText(['Add Note']);
   await tapHeartRate(phone, '09:00', 140);
   await expect(phone.sheet).toContainText('FHR 140');
   await expect(phone.button(/^(Edit|Delete)$/)).toHaveCount(0);

@@ -4,7 +4,13 @@ import { readReminderPlan, storeReminderPlan, type PlannedReminder } from '@db/r
 import type { Database } from '@services/database';
 import type { ReminderPermission, ReminderText } from '@services/reminderScheduler';
 import { createQueue } from '@utils/createQueue';
-import { isSameCaseAndType, planReminders, type WatchedCase } from './planReminders';
+import {
+  isSameCaseAndType,
+  isSameReminder,
+  planReminders,
+  type WatchedCase,
+} from './planReminders';
+import { rememberRung } from './rememberRung';
 
 export type ReminderTexts = Record<PlannedReminder['kind'], ReminderText>;
 
@@ -33,7 +39,7 @@ const QUIET_WHILE_COPYING = 15 * MINUTE;
 const ringing = (plan: PlannedReminder[]) => plan.filter(({ ringsItself }) => ringsItself);
 
 function isSameAlarm(a: PlannedReminder, b: PlannedReminder): boolean {
-  return isSameCaseAndType(a, b) && a.ringsAt === b.ringsAt && a.wantedAt === b.wantedAt;
+  return isSameReminder(a, b) && a.ringsAt === b.ringsAt;
 }
 
 export function createReminderManager(
@@ -77,8 +83,8 @@ export function createReminderManager(
     // An alarm keeps its wording, and stays silent or inexact if it was set without a permission.
     const settings = JSON.stringify({ texts, missingPermissions, clockError });
     const mustReschedulePending = settings !== scheduledSettings;
-    const alreadyRung = ringing(onTime).filter(({ ringsAt }) => ringsAt <= time);
-    const upToDate = mustReschedulePending ? alreadyRung : ringing(onTime);
+    const rung = onTime.filter(({ ringsAt }) => ringsAt <= time);
+    const upToDate = ringing(mustReschedulePending ? rung : onTime);
     const toSchedule = ringing(plan).filter(
       (wanted) => !upToDate.some((old) => isSameAlarm(old, wanted)),
     );
@@ -89,7 +95,7 @@ export function createReminderManager(
       ),
     );
     scheduledSettings = settings;
-    await replacePlan(previous, plan);
+    await replacePlan(previous, [...plan, ...rememberRung(rung, plan, cases)]);
   }
 
   return {

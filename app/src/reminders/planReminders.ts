@@ -35,6 +35,10 @@ export function isSameCaseAndType(a: Reminder, b: Reminder): boolean {
   return a.caseId === b.caseId && a.type === b.type;
 }
 
+export function isSameReminder(a: Reminder, b: Reminder): boolean {
+  return isSameCaseAndType(a, b) && a.wantedAt === b.wantedAt;
+}
+
 function planCase(
   watched: WatchedCase,
   rung: PlannedReminder[],
@@ -42,9 +46,7 @@ function planCase(
 ): PlannedReminder[] {
   let previousRingAt: number | undefined;
   return remindersOf(watched).map((reminder) => {
-    const alreadyRung = rung.find(
-      (old) => isSameCaseAndType(old, reminder) && old.wantedAt === reminder.wantedAt,
-    );
+    const alreadyRung = rung.find((old) => isSameReminder(old, reminder));
     if (alreadyRung) {
       return alreadyRung;
     }

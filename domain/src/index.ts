@@ -24,6 +24,7 @@ export * from './labour/entryDoubts';
 export * from './labour/entryTime';
 export * from './labour/labour';
 export * from './labour/labourAsOf';
+export { courseAt } from './labour/magnesium';
 export * from './labour/milestones';
 export * from './labour/nextCheckFor';
 export * from './labour/oxytocin';

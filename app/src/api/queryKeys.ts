@@ -13,6 +13,7 @@ export const queryKeys = {
   colleagues: ['lists', 'colleagues'] as const,
 
   recentDestinations: ['recentDestinations'] as const,
+  offDutyIds: ['lists', 'offDutyIds'] as const,
   recordedDoses: ['recordedDoses'] as const,
   members: ['members'] as const,
   formerMemberEntries: ['formerMemberEntries'] as const,

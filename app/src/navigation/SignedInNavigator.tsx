@@ -9,6 +9,8 @@ import { NewCaseScreen } from '@screens/caseForm/NewCaseScreen';
 import { CloseCaseScreen } from '@screens/closeCase/CloseCaseScreen';
 import { EmergencyScreen } from '@screens/emergency/EmergencyScreen';
 import { FormerMemberEntriesScreen } from '@screens/formerMember/FormerMemberEntriesScreen';
+import { AcceptHandoverScreen } from '@screens/handover/AcceptHandoverScreen';
+import { HandOverScreen } from '@screens/handover/HandOverScreen';
 import { MembersScreen } from '@screens/members/MembersScreen';
 import { PartographScreen } from '@screens/partograph/PartographScreen';
 import { ReferralScreen } from '@screens/referral/ReferralScreen';
@@ -60,6 +62,8 @@ export function SignedInNavigator() {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="NewCase" component={NewCaseScreen} />
+      <Stack.Screen name="HandOver" component={HandOverScreen} />
+      <Stack.Screen name="AcceptHandover" component={AcceptHandoverScreen} />
       <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
       <Stack.Screen name="SignInAgain" component={SignInScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />

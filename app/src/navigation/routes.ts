@@ -14,6 +14,8 @@ export type Routes = Record<CaseRoute, { caseId: string }> & {
   NewCase: undefined;
   Birth: { caseId: string; fetus: number };
   BabyReferral: { caseId: string; fetus: number };
+  HandOver: undefined;
+  AcceptHandover: undefined;
   SyncStatus: undefined;
   SignInAgain: undefined;
   Profile: undefined;

@@ -8,6 +8,7 @@ import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
 import Baby from 'lucide-react-native/icons/baby';
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
 import Blend from 'lucide-react-native/icons/blend';
 import Calendar from 'lucide-react-native/icons/calendar';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
@@ -31,6 +32,7 @@ import Gavel from 'lucide-react-native/icons/gavel';
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import GlassWater from 'lucide-react-native/icons/glass-water';
 import Hand from 'lucide-react-native/icons/hand';
+import Handshake from 'lucide-react-native/icons/handshake';
 import Heart from 'lucide-react-native/icons/heart';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Hospital from 'lucide-react-native/icons/hospital';
@@ -106,6 +108,8 @@ export const icons = {
   report: ChartColumn,
   members: Users,
   reminder: Bell,
+  offDuty: BellOff,
+  handover: Handshake,
   signOut: LogOut,
   switcher: ArrowLeftRight,
   midwife: UserRound,

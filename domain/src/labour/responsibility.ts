@@ -63,11 +63,16 @@ export function responsibleAt(labour: Labour, time: number): string {
   return afterSteps(labour, steps).midwifeId;
 }
 
-/** Her midwife or, once that one is no longer a member, the coordinators until someone takes over. */
-export function answerableFor(labour: Labour, members: Member[]): string[] {
+/** Her midwife is no longer a member. */
+export function hasLostHerMidwife(labour: Labour, members: Member[]): boolean {
   const { midwifeId } = responsibilityOf(labour);
-  if (!members.some(({ id, removed }) => id === midwifeId && removed)) {
-    return [midwifeId];
+  return members.some(({ id, removed }) => id === midwifeId && removed);
+}
+
+/** Her midwife, or for want of one the coordinators, until someone takes her over. */
+export function answerableFor(labour: Labour, members: Member[]): string[] {
+  if (!hasLostHerMidwife(labour, members)) {
+    return [responsibilityOf(labour).midwifeId];
   }
   return members
     .filter(({ role, removed }) => role === 'coordinator' && !removed)

@@ -20,6 +20,8 @@ export function useColleagues() {
   return {
     me,
     newcomers,
+    members: data,
+    colleagues: data.filter(({ id, removed }) => id !== user.id && !removed),
     withWaitingEntries: data.filter(({ formerMemberEntries }) => formerMemberEntries !== undefined),
     currentMembers: data.filter(({ removed }) => !removed),
     find,

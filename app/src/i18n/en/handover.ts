@@ -21,7 +21,6 @@ export const handoverWords = {
     noneIncoming: 'No handover is waiting for you.',
     accept: (count: number) => `Accept ${women(count)}`,
     decline: 'Decline',
-    nowYours: (count: number) => `Now yours: ${women(count)}`,
     responsible: 'Responsible midwife',
     takeOver: 'Take over',
     formerMember: (name: string) => `${name} (no longer a member)`,

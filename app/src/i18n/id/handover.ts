@@ -21,7 +21,6 @@ export const handoverWords: typeof english = {
     noneIncoming: 'Tidak ada serah terima yang menunggu Anda.',
     accept: (count) => `Terima ${count} pasien`,
     decline: 'Tolak',
-    nowYours: (count) => `${count} pasien kini pada Anda`,
     responsible: 'Bidan penanggung jawab',
     takeOver: 'Ambil alih',
     formerMember: (name) => `${name} (bukan anggota lagi)`,

@@ -16,6 +16,7 @@ import { useShare } from '@hooks/useShare';
 import type { CaseRoute } from '@navigation/routes';
 import { describePregnancy, describeRisks, nameOfPatient } from '@text/describeCase';
 import { useOpenBirthTimes } from '../birthTimes/useOpenBirthTimes';
+import { ResponsibleRow } from '../handover/ResponsibleRow';
 import { useReopen } from '../reopen/useReopen';
 
 export function CaseMenu({ labour, close }: LabourProps & { close(): void }) {
@@ -71,6 +72,7 @@ export function CaseMenu({ labour, close }: LabourProps & { close(): void }) {
       onClose={close}>
       {risks !== '' && <Notice variant="warning" icon="warning" message={risks} />}
       <View>
+        <ResponsibleRow labour={labour} closeMenu={close} />
         {isActive && (
           <ListRow icon="edit" title={words.caseForm.editTitle} onPress={goTo('EditCase')} />
         )}

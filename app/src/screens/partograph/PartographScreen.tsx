@@ -12,6 +12,7 @@ import { useNow } from '@hooks/useNow';
 import { space } from '@theme/metrics';
 import { AfterBirthView } from '../birth/AfterBirthView';
 import { DuplicateNotice } from '../entry/DuplicateNotice';
+import { LatestHandoverNote } from '../handover/LatestHandoverNote';
 import { LiveChart } from './chart/LiveChart';
 import { describeTrend } from './describeTrend';
 import { Overview } from './overview/Overview';
@@ -88,6 +89,7 @@ export function PartographScreen({ labour }: LabourProps) {
     <>
       <WarningBar labour={labour} />
       <RecordNotices labour={labour} />
+      <LatestHandoverNote labour={labour} />
       <UnknownDataNotice labour={labour} />
       <DuplicateNotice labour={labour} />
     </>

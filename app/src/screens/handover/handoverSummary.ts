@@ -1,0 +1,124 @@
+import {
+  compact,
+  courseAt,
+  drugOf,
+  entriesOf,
+  fetusNumbers,
+  groupBy,
+  isDripRunning,
+  isUnresolved,
+  latestReading,
+  OBSERVATION_TYPES,
+  twinNumberOf,
+  type Entry,
+} from '@lahira/domain';
+import type { DocumentData } from '@documents/documentData';
+import type { Fact } from '@documents/html/blocks';
+import { describeCase, describePregnancy, describeRisks } from '@text/describeCase';
+import { describeReading, flagged, nameOfType } from '@text/describeReading';
+import { describeRecord } from '@text/describeRecord';
+import { describeWait } from '@text/describeTime';
+import { describeUnknownRecords } from '@text/describeUnknownRecords';
+import { describeWarning } from '@text/describeWarning';
+import { joinParts } from '@utils/joinParts';
+import { describeTrend } from '../partograph/describeTrend';
+
+type Source = Pick<DocumentData, 'labour' | 'assessment' | 'locale' | 'now'>;
+
+export interface SummaryLine extends Fact {
+  isWarning?: boolean;
+}
+
+/** The last value of each type, on one line for each time. The newest first. */
+function describeLatest({ labour, assessment, locale, now }: Source): string {
+  const { words, format } = locale;
+  const { abnormalIds, bloodLossMl } = assessment;
+  const latest = OBSERVATION_TYPES.filter((type) => type !== 'blood_loss')
+    .flatMap((type) =>
+      compact(fetusNumbers(labour.case).map((fetus) => latestReading(assessment, type, fetus))),
+    )
+    .sort((a, b) => b.at - a.at);
+
+  const lines = [...groupBy(latest, ({ at }) => format.moment(at, now))].map(([time, readings]) => {
+    const values = readings.map((reading) =>
+      flagged(
+        describeReading(reading, locale, twinNumberOf(labour.case, reading.fetus)),
+        abnormalIds.has(reading.id),
+      ),
+    );
+    return `${time}: ${joinParts(values)}`;
+  });
+  if (bloodLossMl !== undefined) {
+    lines.push(`${words.birth.totalLoss}: ${format.millilitres(bloodLossMl)}`);
+  }
+  return lines.length > 0 ? lines.join('\n') : words.caseList.noObservations;
+}
+
+function describeWarnings({ labour, assessment, locale }: Source): string {
+  return assessment.warnings
+    .filter(isUnresolved)
+    .map((warning) =>
+      joinParts([describeWarning(warning, labour.case, locale), warning.acknowledgement?.note]),
+    )
+    .join('\n');
+}
+
+/** The oxytocin drip, and the last dose of magnesium while that still acts. */
+function describeDrugsRunning({ labour, assessment, locale, now }: Source): string {
+  const { infusions, magnesiumCourses } = assessment;
+  const drugs = entriesOf(labour).filter((entry) => entry.entity === 'medication');
+  const running: (Entry | undefined)[] = [];
+  if (isDripRunning(infusions)) {
+    running.push(drugs.find(({ record }) => record.id === infusions.at(-1)?.id));
+  }
+  if (courseAt(now, magnesiumCourses)) {
+    running.push(drugs.filter(({ record }) => drugOf(record) === 'magnesium_sulfate').at(-1));
+  }
+  return compact(running)
+    .map((entry) => `${locale.format.moment(entry.at, now)}: ${describeRecord(entry, locale)}`)
+    .join('\n');
+}
+
+/** By the clock, so that it is still right when a message is read later. */
+function describeDueTimes({ labour, assessment, locale, now }: Source): string {
+  const lines = [...groupBy(assessment.due, ({ at }) => at)].map(([at, due]) => {
+    const names = due.map(({ type, fetus }) =>
+      nameOfType(type, locale.words, twinNumberOf(labour.case, fetus)),
+    );
+    const line = `${locale.format.moment(at, now)}: ${names.join(', ')}`;
+    return at < now ? `${line} (${describeWait(at - now, locale)})` : line;
+  });
+  return lines.join('\n');
+}
+
+/** What the next midwife must know, from the record. A line with nothing to say is left out. */
+export function handoverSummary(source: Source): SummaryLine[] {
+  const { labour, assessment, locale, now } = source;
+  const { words } = locale;
+  const { summary } = words.handover;
+  return [
+    { label: summary.progress, value: describeTrend(labour, assessment, now, locale) },
+    { label: summary.warnings, value: describeWarnings(source), isWarning: true },
+    { label: words.fields.riskFactors, value: describeRisks(labour.case, words) },
+    { label: summary.latest, value: describeLatest(source) },
+    { label: summary.running, value: describeDrugsRunning(source) },
+    { label: summary.due, value: describeDueTimes(source) },
+    { label: words.referral.incomplete, value: describeUnknownRecords(labour, now, locale) ?? '' },
+  ].filter(({ value }) => value !== '');
+}
+
+/** One woman's part of a chat message or an SMS. */
+export function handoverText(source: Source, note?: string): string {
+  const caseRecord = source.labour.case;
+  const { words } = source.locale;
+  return joinParts(
+    [
+      joinParts([describeCase(caseRecord, words), describePregnancy(caseRecord, words)]),
+      ...handoverSummary(source).map(
+        ({ label, value }) => `${label}: ${value.split('\n').join('; ')}`,
+      ),
+      note && `${words.handover.note}: ${note}`,
+    ],
+    '\n',
+  );
+}

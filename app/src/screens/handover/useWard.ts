@@ -1,0 +1,17 @@
+import { careOf, compareText, hasLostHerMidwife, responsibilityOf } from '@lahira/domain';
+import type { LocalLabour } from '@db/localLabour';
+import { useColleagues } from '@hooks/queries/useColleagues';
+
+/** How the women on the ward stand to the member in front. Each list is in order of arrival. */
+export function useWard(labours: LocalLabour[]) {
+  const { me, members } = useColleagues();
+  const onWard = labours
+    .filter((labour) => careOf(labour, members).isOnWard)
+    .sort((a, b) => compareText(a.case.admittedAt, b.case.admittedAt));
+
+  return {
+    mine: onWard.filter((labour) => responsibilityOf(labour).midwifeId === me.id),
+    offeredToMe: onWard.filter((labour) => responsibilityOf(labour).offer?.offeredTo === me.id),
+    withoutMidwife: onWard.filter((labour) => hasLostHerMidwife(labour, members)),
+  };
+}

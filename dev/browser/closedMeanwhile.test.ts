@@ -21,7 +21,7 @@ test('delivery notes in progress are saved after a colleague closes the case', a
   clinic,
 }) => {
   const { caseId, dewi, sariPushes } = await dewiAtBedside(clinic);
-  await dewi.tap('Delivery notes');
+  await dewi.tap('Delivery notes', 'Newborn');
   await dewi.page.getByRole('textbox', { name: 'Birth defect' }).fill('Cleft lip');
 
   await sariPushes(close(caseId));

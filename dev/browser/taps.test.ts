@@ -107,6 +107,36 @@ test('a check after the birth, with the baby, takes 12 taps', async ({ clinic })
   expect(phone.taps).toBe(12);
 });
 
+test('the delivery notes of a normal birth, with her husband there, take 6 taps', async ({
+  clinic,
+}) => {
+  await clinic.admit(birth('09:25'), placenta('09:30'));
+  const phone = await clinic.phoneOf(clinic.sari);
+
+  await phone.openCase();
+  await phone.tap('Delivery notes', 'All of this is right', 'Second stage');
+  await phone.tick('Husband');
+  await phone.tap('Save');
+
+  await expect
+    .poll(async () => (await clinic.sari.pull()).deliveryNotes)
+    .toMatchObject([
+      {
+        place: 'facility',
+        episiotomy: false,
+        companions: ['husband'],
+        fetalDistress: false,
+        shoulderDystocia: false,
+        cordTraction: true,
+        fundalMassage: true,
+        placentaComplete: true,
+        tearDegree: '0',
+        atony: false,
+      },
+    ]);
+  expect(phone.taps).toBe(6);
+});
+
 test('a referral PDF with a destination and a diagnosis is 5 taps from a warning', async ({
   clinic,
 }) => {

@@ -1,3 +1,5 @@
+import type { DeliverySection } from '@lahira/domain';
+
 export type CaseRoute =
   | 'Partograph'
   | 'EditCase'
@@ -12,6 +14,8 @@ export type CaseRoute =
 export type Routes = Record<CaseRoute, { caseId: string }> & {
   Tabs: undefined;
   NewCase: undefined;
+  /** With a section, she has come to correct an answer in it. */
+  DeliveryNotes: { section?: DeliverySection };
   Birth: { caseId: string; fetus: number };
   BabyReferral: { caseId: string; fetus: number };
   HandOver: undefined;

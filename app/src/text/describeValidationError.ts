@@ -14,6 +14,10 @@ export function describeValidationError(code: string, { words, format }: Locale)
     const { min, max } = RANGES[subject as RangeName];
     return words.validation.range(format.number(min), format.number(max));
   }
+  if (kind === 'unreadable') {
+    const examples: Partial<Record<string, string>> = words.figures.examples;
+    return examples[subject ?? ''] ?? words.figures.oneNumber;
+  }
   if (kind === 'step') {
     const { step } = RANGES[subject as RangeName];
     return step === 1 ? words.validation.whole : words.validation.step(format.number(step));

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { toIso } from '../time';
-import { validationError } from './validationCodes';
 import { RANGES, TEXT_LIMITS, type RangeName, type TextSize } from './ranges';
+import { validationError, type ValidationCode } from './validationCodes';
 
 export const idSchema = z.guid().toLowerCase();
 
@@ -14,8 +14,14 @@ export const instantSchema = z.iso
 export function numberIn(name: RangeName) {
   const { min, max, step } = RANGES[name];
   const outOfRange = validationError(`range:${name}`);
+  function whyNoNumber(input: unknown): ValidationCode {
+    if (input === undefined) {
+      return 'required';
+    }
+    return Number.isNaN(input) ? `unreadable:${name}` : `range:${name}`;
+  }
   return z
-    .number({ error: ({ input }) => (input === undefined ? 'required' : outOfRange.error) })
+    .number({ error: ({ input }) => whyNoNumber(input) })
     .min(min, outOfRange)
     .max(max, outOfRange)
     .multipleOf(step, validationError(`step:${name}`));

@@ -51,7 +51,7 @@ it('takes every tenth of a degree from 34 to 42', () => {
 it.each([
   ['fhr', [49], 'range:fhr'],
   ['fhr', [221], 'range:fhr'],
-  ['fhr', [NaN], 'range:fhr'],
+  ['fhr', [NaN], 'unreadable:fhr'],
   ['fhr', [], 'required'],
   ['dilation', [10.5], 'range:dilation'],
   ['dilation', [4.3], 'step:dilation'],

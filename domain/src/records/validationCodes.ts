@@ -25,7 +25,11 @@ export type SimpleValidationCode =
 
 /** What a schema gives as an issue's message. The app turns the code into words. */
 export type ValidationCode =
-  SimpleValidationCode | `range:${RangeName}` | `step:${RangeName}` | `long:${TextSize}`;
+  | SimpleValidationCode
+  | `range:${RangeName}`
+  | `unreadable:${RangeName}`
+  | `step:${RangeName}`
+  | `long:${TextSize}`;
 
 /** Zod's options for a check that fails with this code, at a field if one is named. */
 export function validationError(

@@ -15,6 +15,13 @@ export function TextField({ name, ...box }: InputProps & { name: string }) {
   );
 }
 
+/** The number pad has no keys for `39+5` or `2,9`. */
+const KEYBOARDS: Partial<Record<string, InputProps['keyboardType']>> = {
+  gestationWeeks: 'phone-pad',
+  weightGrams: 'decimal-pad',
+};
+
 export function NumberField(props: InputProps & { name: string }) {
-  return <TextField grow keyboardType="number-pad" {...props} />;
+  const field = props.name.replace(/.*\./, '');
+  return <TextField grow keyboardType={KEYBOARDS[field] ?? 'number-pad'} {...props} />;
 }

@@ -1,15 +1,15 @@
-import { fieldTypeOf, keepingUnknownValues, parseNumber, type Fields } from '@lahira/domain';
+import { fieldTypeOf, keepingUnknownValues, parseFieldNumber, type Fields } from '@lahira/domain';
 import { z } from 'zod';
 import type { Format } from '@i18n/createFormat';
 
 // A form holds what she typed: numbers as text, and '' where a record has nothing.
 
-function parseValue(value: unknown, field: z.ZodType): unknown {
+function parseValue(name: string, value: unknown, field: z.ZodType): unknown {
   if (typeof value !== 'string') {
     return value;
   }
   if (fieldTypeOf(field).kind === 'number') {
-    return parseNumber(value);
+    return parseFieldNumber(name, value);
   }
   return value.trim() === '' ? undefined : value.trim();
 }
@@ -21,7 +21,10 @@ export function formSchemaOf<Schema extends z.ZodObject>(
 ): z.ZodType<z.output<Schema>, Fields> {
   const parseValues = (values: Fields) =>
     Object.fromEntries(
-      Object.entries(schema.shape).map(([name, field]) => [name, parseValue(values[name], field)]),
+      Object.entries(schema.shape).map(([name, field]) => [
+        name,
+        parseValue(name, values[name], field),
+      ]),
     );
   return z.preprocess(parseValues, keepingUnknownValues(schema, record)) as z.ZodType<
     z.output<Schema>,

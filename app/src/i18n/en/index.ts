@@ -14,6 +14,7 @@ import { overviewWords } from './overview';
 import { papersWords } from './papers';
 import { peopleWords } from './people';
 import { questionWords } from './questions';
+import { quickEntryWords } from './quickEntry';
 import { recordWords } from './record';
 import { referralWords } from './referral';
 import { warningWords } from './warnings';
@@ -35,6 +36,7 @@ export const english = {
   ...peopleWords,
   ...papersWords,
   ...questionWords,
+  ...quickEntryWords,
   ...recordWords,
   ...referralWords,
   ...warningWords,

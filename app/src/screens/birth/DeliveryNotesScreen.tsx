@@ -3,15 +3,18 @@ import {
   deliveryNotesFieldsSchema,
   isAhead,
   minuteOf,
+  recordedAnswers,
   unaskedAnswersIn,
+  usualAnswers,
   validationError,
   type Milestones,
 } from '@lahira/domain';
+import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useState } from 'react';
 import { FormScreen } from '@components/form/FormScreen';
 import { useRecordForm } from '@components/form/useRecordForm';
-import { Card } from '@components/ui/Card';
 import { DetailRow } from '@components/ui/DetailRow';
+import { FoldingSection } from '@components/ui/FoldingSection';
 import { Header } from '@components/ui/Header';
 import { Screen } from '@components/ui/Screen';
 import { Text } from '@components/ui/Text';
@@ -20,9 +23,11 @@ import { useSave } from '@hooks/queries/useSave';
 import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useServices } from '@hooks/useServices';
+import type { Routes } from '@navigation/routes';
 import { describeCase } from '@text/describeCase';
-import { describeField, labelOfField } from '@text/describeField';
-import { DeliveryQuestion } from './DeliveryQuestion';
+import { DeliverySectionFields } from './DeliverySectionFields';
+import { describeAnswers } from './describeAnswers';
+import { UsualCourseCard } from './UsualCourseCard';
 
 function notesSchema(now: () => number, { lastBirthAt, placentaAt: recordedAt }: Milestones) {
   return deliveryNotesFieldsSchema
@@ -44,12 +49,15 @@ function notesSchema(now: () => number, { lastBirthAt, placentaAt: recordedAt }:
 }
 
 function NotesForm({ labour }: LabourProps) {
-  const locale = useLocale();
-  const { words } = locale;
+  const { words } = useLocale();
   const { save } = useSave(labour.case.id);
-  const { milestones } = useAssessment(labour);
+  const { params } = useRoute<RouteProp<Routes, 'DeliveryNotes'>>();
+  const assessment = useAssessment(labour);
   const [before] = useState(labour.deliveryNotes);
-  const form = useRecordForm(notesSchema(useServices().now, milestones), before);
+  const form = useRecordForm(notesSchema(useServices().now, assessment.milestones), {
+    ...before,
+    ...recordedAnswers(labour, assessment),
+  });
 
   return (
     <FormScreen
@@ -57,23 +65,19 @@ function NotesForm({ labour }: LabourProps) {
       title={words.entities.deliveryNotes}
       subtitle={describeCase(labour.case, words)}
       onSave={(fields) => save({ entity: 'deliveryNotes', before, fields })}>
+      {!params.section && <UsualCourseCard usual={usualAnswers(labour, assessment)} />}
+      {DELIVERY_SECTIONS.map(({ section, fields }) => (
+        <DeliverySectionFields
+          key={section}
+          section={section}
+          fields={fields}
+          stored={before}
+          startsOpen={section === params.section}
+        />
+      ))}
       <Text variant="small" color="textSecondary">
         {words.deliveryNotes.hint}
       </Text>
-      {DELIVERY_SECTIONS.map(({ section, fields }) => (
-        <Card key={section} title={words.deliveryNotes[section]}>
-          {unaskedAnswersIn(section, before).map((name) => (
-            <DetailRow
-              key={name}
-              label={labelOfField(name, words)}
-              value={describeField('deliveryNotes', name, before?.[name], locale)}
-            />
-          ))}
-          {fields.map((name) => (
-            <DeliveryQuestion key={name} name={name} />
-          ))}
-        </Card>
-      ))}
     </FormScreen>
   );
 }
@@ -87,23 +91,22 @@ function ClosedNotes({ labour }: LabourProps) {
         <Header title={words.entities.deliveryNotes} subtitle={describeCase(labour.case, words)} />
       }>
       {DELIVERY_SECTIONS.map(({ section, fields }) => {
-        const answered = [...unaskedAnswersIn(section, labour.deliveryNotes), ...fields]
-          .map((name) => ({
-            name,
-            value: describeField('deliveryNotes', name, labour.deliveryNotes?.[name], locale),
-          }))
-          .filter(({ value }) => value);
+        const names = [...unaskedAnswersIn(section, labour.deliveryNotes), ...fields];
+        const answered = describeAnswers(names, labour.deliveryNotes, locale);
         return (
-          <Card key={section} title={words.deliveryNotes[section]}>
-            {answered.map(({ name, value }) => (
-              <DetailRow key={name} label={labelOfField(name, words)} value={value} />
+          <FoldingSection
+            key={section}
+            title={words.deliveryNotes[section]}
+            startsOpen={answered.length > 0}>
+            {answered.map(({ name, label, value }) => (
+              <DetailRow key={name} label={label} value={value} />
             ))}
             {answered.length === 0 && (
               <Text variant="small" color="textSecondary">
                 {words.common.notRecorded}
               </Text>
             )}
-          </Card>
+          </FoldingSection>
         );
       })}
     </Screen>

@@ -83,7 +83,7 @@ export function ThirdStageCard({ labour }: LabourProps) {
           trailing={
             placentaAt !== undefined && <Text variant="value">{format.clock(placentaAt)}</Text>
           }
-          onPress={() => navigate('DeliveryNotes', { caseId })}
+          onPress={() => navigate('DeliveryNotes', { caseId, section: 'stage3' })}
         />
       )}
       <ListRow

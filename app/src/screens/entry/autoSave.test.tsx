@@ -1,4 +1,4 @@
-import { dilation, everythingAt, iso } from '@lahira/domain/test/labours';
+import { birth, dilation, everythingAt, iso } from '@lahira/domain/test/labours';
 import { screen } from '@testing-library/react-native';
 import { atBedside, choose, tap, type } from '../../../test/renderApp';
 
@@ -161,4 +161,13 @@ describe('while she copies a round from paper', () => {
       expect.objectContaining({ valueNum: 36.8, takenAt: iso('10:00') }),
     );
   });
+});
+
+it('names the cause when a blood loss is typed as a range', async () => {
+  await atBedside([birth('09:50')]);
+  await tap('Blood loss: Add');
+  await type({ 'Blood loss': '100-150' });
+  await tap('Save');
+
+  expect(screen.getByText('Blood loss: Enter one number, with no range or words')).toBeVisible();
 });

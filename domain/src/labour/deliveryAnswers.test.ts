@@ -1,0 +1,86 @@
+import {
+  assessed,
+  birth,
+  bloodLoss,
+  changed,
+  deleted,
+  drug,
+  fhr,
+  injection,
+  labourWith,
+  note,
+  placenta,
+  sign,
+  uterus,
+} from '../../test/labours';
+import { recordedAnswers, usualAnswers } from './deliveryAnswers';
+
+const DELIVERED = [birth('09:00'), injection('09:01'), placenta('09:10')];
+
+const action = (clock, code) => changed(note(clock, code), { action: code });
+
+function answersOf(answers, entries) {
+  const labour = labourWith(...entries);
+  return answers(labour, assessed(labour, '10:00'));
+}
+
+describe('what is already recorded', () => {
+  it.each([
+    [{ atonyCare: ['methylergometrine'] }, drug('09:20', 'Inj. Methergin', '0,2 mg IM')],
+    [{ atonyCare: ['oxytocin_drip'] }, drug('09:20', 'RL + oksitosin', '20 U, 28 tpm')],
+    [{ atonyCare: ['bimanual_compression'] }, action('09:20', 'bimanual_compression')],
+    [{ placentaCare: ['manual_removal'] }, action('09:10', 'manual_removal')],
+    [{ shoulderDystocia: true }, sign('08:58', 'shoulder_dystocia')],
+  ])('gives %j', (answers, entry) => {
+    expect(answersOf(recordedAnswers, [...DELIVERED, entry])).toEqual(answers);
+  });
+
+  it('takes nothing from a deleted dose', () => {
+    expect(answersOf(recordedAnswers, [...DELIVERED, deleted(drug('09:20', 'Methergin'))])).toEqual(
+      {},
+    );
+  });
+
+  it('does not put back a tick that she took away', () => {
+    const entries = [
+      birth('09:00'),
+      placenta('09:10', { atonyCare: [] }),
+      drug('09:20', 'Methergin'),
+    ];
+
+    expect(answersOf(recordedAnswers, entries)).toEqual({});
+  });
+});
+
+describe('the usual course', () => {
+  it.each([
+    ['fetalDistress', fhr('08:30', 95)],
+    ['shoulderDystocia', sign('08:58', 'shoulder_dystocia')],
+    ['placentaComplete', action('09:10', 'manual_removal')],
+    ['atony', uterus('09:20', 'soft')],
+    ['atony', drug('09:20', 'metilergometrin')],
+  ])('leaves %s to her when the record puts it in doubt', (name, entry) => {
+    expect(answersOf(usualAnswers, DELIVERED)).toHaveProperty(name);
+    expect(answersOf(usualAnswers, [...DELIVERED, entry])).not.toHaveProperty(name);
+  });
+
+  it('says nothing of a placenta that is not out', () => {
+    expect(answersOf(usualAnswers, [birth('09:55')])).not.toHaveProperty('placentaComplete');
+  });
+
+  it("leaves a colleague's answer alone", () => {
+    const entries = [birth('09:00'), placenta('09:10', { tearDegree: '2' })];
+
+    expect(answersOf(usualAnswers, entries)).not.toHaveProperty('tearDegree');
+  });
+
+  it.each([
+    ['before the birth', []],
+    ['for a birth before her arrival', [birth('07:00')]],
+    ['for a caesarean', [birth('09:00', { mode: 'caesarean' })]],
+    ['for a stillbirth', [birth('09:00', { liveBirth: false })]],
+    ['after a haemorrhage', [...DELIVERED, bloodLoss('09:20', 600)]],
+  ])('is not offered %s', (_when, entries) => {
+    expect(answersOf(usualAnswers, entries)).toEqual({});
+  });
+});

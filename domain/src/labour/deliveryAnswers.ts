@@ -1,0 +1,99 @@
+import { isBornBeforeArrival } from '../records/birth';
+import type { DeliveryNotesFields } from '../records/deliveryNotes';
+import type { DeliveryField } from '../records/deliverySections';
+import { drugOf } from '../records/drugNames';
+import { isDripDose } from '../records/drugRoutes';
+import type { CareAction } from '../records/note';
+import { minuteOf } from '../time';
+import type { RuleCode } from '../warnings/ruleCodes';
+import type { Assessment } from './assessLabour';
+import { babiesOf, withoutDeleted, type Labour } from './labour';
+import { measuredOf } from './readings';
+
+export type DeliveryAnswers = Pick<DeliveryNotesFields, DeliveryField>;
+
+/** What someone has answered in the notes stands. */
+function unansweredOf(answers: DeliveryAnswers, { deliveryNotes }: Labour): DeliveryAnswers {
+  return Object.fromEntries(
+    Object.entries(answers).filter(
+      ([name]) => deliveryNotes?.[name as DeliveryField] === undefined,
+    ),
+  );
+}
+
+function wasDone(action: CareAction, { notes }: Labour): boolean {
+  return withoutDeleted(notes).some((note) => note.action === action);
+}
+
+function atonyCareOf(labour: Labour, { milestones: { lastBirthAt } }: Assessment) {
+  const drugs = withoutDeleted(labour.medications).filter(
+    ({ givenAt }) => lastBirthAt !== undefined && minuteOf(givenAt) >= lastBirthAt,
+  );
+  const care: DeliveryAnswers['atonyCare'] = [];
+  if (wasDone('bimanual_compression', labour)) {
+    care.push('bimanual_compression');
+  }
+  if (drugs.some((drug) => drugOf(drug) === 'methylergometrine')) {
+    care.push('methylergometrine');
+  }
+  if (drugs.some((drug) => drugOf(drug) === 'oxytocin' && isDripDose(drug.dose))) {
+    care.push('oxytocin_drip');
+  }
+  return care;
+}
+
+function hadShoulderDystocia({ readings }: Assessment): boolean {
+  return measuredOf(readings, 'sign').some(({ code }) => code === 'shoulder_dystocia');
+}
+
+/** The answers that her drugs, actions and signs already give. */
+export function recordedAnswers(labour: Labour, assessment: Assessment): DeliveryAnswers {
+  const answers: DeliveryAnswers = {};
+  const atonyCare = atonyCareOf(labour, assessment);
+  if (atonyCare.length > 0) {
+    answers.atonyCare = atonyCare;
+  }
+  if (hadShoulderDystocia(assessment)) {
+    answers.shoulderDystocia = true;
+  }
+  if (wasDone('massage', labour)) {
+    answers.fundalMassage = true;
+  }
+  if (wasDone('manual_removal', labour)) {
+    answers.placentaCare = ['manual_removal'];
+  }
+  return unansweredOf(answers, labour);
+}
+
+/** The answers of a normal birth here, except any that the record puts in doubt. */
+export function usualAnswers(labour: Labour, assessment: Assessment): DeliveryAnswers {
+  const { warnings, milestones } = assessment;
+  const isNormalBirth = babiesOf(labour).every(
+    ({ liveBirth, mode = 'spontaneous_vaginal', birthAt }) =>
+      liveBirth && mode === 'spontaneous_vaginal' && !isBornBeforeArrival({ birthAt }, labour.case),
+  );
+  if (milestones.lastBirthAt === undefined || !isNormalBirth) {
+    return {};
+  }
+  const hasWarned = (...codes: RuleCode[]) =>
+    warnings.some(({ ruleCode }) => codes.includes(ruleCode));
+
+  const answers: DeliveryAnswers = { place: 'facility', episiotomy: false, tearDegree: '0' };
+  if (!hasWarned('fhr_abnormal', 'liquor_abnormal')) {
+    answers.fetalDistress = false;
+  }
+  if (!hadShoulderDystocia(assessment)) {
+    answers.shoulderDystocia = false;
+  }
+  const isPlacentaOut = milestones.placentaAt !== undefined;
+  if (isPlacentaOut && !hasWarned('placenta_retained') && !wasDone('manual_removal', labour)) {
+    answers.cordTraction = true;
+    answers.fundalMassage = true;
+    answers.placentaComplete = true;
+  }
+  if (isPlacentaOut && !hasWarned('uterus_soft') && atonyCareOf(labour, assessment).length === 0) {
+    answers.atony = false;
+  }
+  // A haemorrhage has a cause, which may be any of these.
+  return hasWarned('haemorrhage') ? {} : unansweredOf(answers, labour);
+}

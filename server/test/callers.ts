@@ -101,5 +101,5 @@ export type ApiMember = Awaited<ReturnType<typeof newMember>>;
 
 export const newCoordinator = (api: ApiWithInbox) => newMember(api, 'POST /facility', NEW_FACILITY);
 
-export const newColleague = (api: ApiWithInbox, { facility }: MembershipReply) =>
-  newMember(api, 'POST /facility/join', { name: 'Dewi', joinCode: facility.joinCode });
+export const newColleague = (api: ApiWithInbox, { facility }: MembershipReply, name = 'Dewi') =>
+  newMember(api, 'POST /facility/join', { name, joinCode: facility.joinCode });

@@ -87,6 +87,24 @@ it('does not ring it a second time, even after a restart', async () => {
   expect(ringsUntil('12:00')).toEqual([]);
 });
 
+describe('when the reading that answered a reminder is undone', () => {
+  beforeEach(async () => {
+    await planAt('10:00', upToDate);
+    ringsUntil('10:35');
+    await planAt('10:36', [...upToDate, fhr('10:36', 140)]);
+    await planAt('10:37', upToDate);
+  });
+
+  it('does not ring it again', () => {
+    expect(ringsUntil('12:00')).toEqual([]);
+  });
+
+  it('still rings for the next reading', async () => {
+    await planAt('10:38', [...upToDate, fhr('10:38', 140)]);
+    expect(ringsUntil('12:00')).toEqual(['fhr 11:13']);
+  });
+});
+
 it('sets pending ones again after a restart, since a force-stop drops them', async () => {
   await planAt('10:00', upToDate);
   startApp();

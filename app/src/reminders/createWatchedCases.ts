@@ -1,18 +1,22 @@
-import { assessLabour, startOfMinute } from '@lahira/domain';
+import { assessLabour, compact, startOfMinute, type Labour } from '@lahira/domain';
 import { openCaseIds } from '@db/caseIndex';
 import { readLabour } from '@db/readLabour';
 import type { Database } from '@services/database';
 import type { WatchedCase } from './planReminders';
 
+export interface WatchedLabour extends WatchedCase {
+  labour: Labour;
+}
+
 interface WatchedCases {
-  /** What is due in each open case. Only new and changed cases are read from the database. */
-  read(): Promise<WatchedCase[]>;
+  /** What is due in each active case. Only new and changed cases are read from the database. */
+  read(): Promise<WatchedLabour[]>;
   markChanged(caseIds: string[]): void;
   markAllChanged(): void;
 }
 
 interface AssessedCase {
-  watched: WatchedCase;
+  watched: WatchedLabour;
   assessedAt: number;
 }
 
@@ -21,32 +25,38 @@ function hasPassedDeadline({ watched, assessedAt }: AssessedCase, now: number): 
   return watched.deadlines.some(({ at }) => at > assessedAt && at <= now);
 }
 
-async function readWatchedCase(db: Database, caseId: string, now: number): Promise<WatchedCase> {
+async function readWatchedCase(
+  db: Database,
+  caseId: string,
+  now: number,
+): Promise<WatchedLabour | undefined> {
   const labour = await readLabour(db, caseId);
   if (!labour || labour.outcome || labour.case.deleted) {
-    return { caseId, due: [], deadlines: [] };
+    return undefined;
   }
   const { due, deadlines } = assessLabour(labour, now, labour.withServerCopies);
-  return { caseId, due, deadlines };
+  return { caseId, labour, due, deadlines };
 }
 
 /** Make one call at a time. */
 export function createWatchedCases(db: Database, now: () => number): WatchedCases {
   const byCaseId = new Map<string, AssessedCase>();
 
-  async function readOne(caseId: string): Promise<WatchedCase> {
+  async function readOne(caseId: string): Promise<WatchedLabour | undefined> {
     const known = byCaseId.get(caseId);
     if (known && !hasPassedDeadline(known, now())) {
       return known.watched;
     }
     const assessedAt = startOfMinute(now());
     const watched = await readWatchedCase(db, caseId, assessedAt);
-    byCaseId.set(caseId, { watched, assessedAt });
+    if (watched) {
+      byCaseId.set(caseId, { watched, assessedAt });
+    }
     return watched;
   }
 
   return {
-    read: async () => Promise.all((await openCaseIds(db)).map(readOne)),
+    read: async () => compact(await Promise.all((await openCaseIds(db)).map(readOne))),
     markChanged: (caseIds) => caseIds.forEach((caseId) => byCaseId.delete(caseId)),
     markAllChanged: () => byCaseId.clear(),
   };

@@ -13,9 +13,9 @@ export interface Care {
   isOnWard: boolean;
 }
 
-/** She was referred, and has set off. */
-export function hasLeft({ referral }: Labour): boolean {
-  return referral?.leftAt !== undefined;
+/** She was referred and has set off, and her case has yet to be closed. */
+export function hasLeft(labour: Labour): boolean {
+  return labour.referral?.leftAt !== undefined && !outcomeOfCare(labour);
 }
 
 /** Who goes with her: whoever said so, or recorded on the way, and has not said otherwise since. */

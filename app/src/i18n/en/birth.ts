@@ -29,6 +29,8 @@ export const birthWords = {
     mother: 'Mother',
   },
   caseSections: {
+    escorted: 'Referred, on the way with you',
+    left: 'Referred and left',
     labour: 'In labour or just delivered',
     postnatal: 'Postnatal',
   },

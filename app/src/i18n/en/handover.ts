@@ -22,6 +22,7 @@ export const handoverWords = {
     accept: (count: number) => `Accept ${women(count)}`,
     decline: 'Decline',
     responsible: 'Responsible midwife',
+    with: (name: string) => `With ${name}`,
     takeOver: 'Take over',
     formerMember: (name: string) => `${name} (no longer a member)`,
     needsMidwife: (who: string) => `${who}: her midwife is no longer a member. Take her over.`,

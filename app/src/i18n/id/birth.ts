@@ -31,6 +31,8 @@ export const birthWords: typeof english = {
     mother: 'Ibu',
   },
   caseSections: {
+    escorted: 'Dirujuk, Anda dampingi',
+    left: 'Dirujuk, sudah berangkat',
     labour: 'Bersalin',
     postnatal: 'Nifas',
   },

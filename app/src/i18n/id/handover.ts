@@ -22,6 +22,7 @@ export const handoverWords: typeof english = {
     accept: (count) => `Terima ${count} pasien`,
     decline: 'Tolak',
     responsible: 'Bidan penanggung jawab',
+    with: (name) => `PJ ${name}`,
     takeOver: 'Ambil alih',
     formerMember: (name) => `${name} (bukan anggota lagi)`,
     needsMidwife: (who) => `${who}: bidannya bukan anggota lagi. Ambil alih pasien ini.`,

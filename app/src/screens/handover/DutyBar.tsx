@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@components/ui/Button';
 import { Notice } from '@components/ui/Notice';
 import type { LocalLabour } from '@db/localLabour';
@@ -8,6 +8,7 @@ import { useDuty } from '@hooks/queries/useDuty';
 import { useAction } from '@hooks/useAction';
 import { useLocale } from '@hooks/useLocale';
 import { layout } from '@theme/layout';
+import { space } from '@theme/metrics';
 import { useWard } from './useWard';
 
 const FILTERS = ['mine', 'everyone'] as const;
@@ -29,8 +30,11 @@ export function DutyBar({ labours, filter, onFilter }: Props) {
   const goOff = useAction(duty.goOff);
   const goOn = useAction(duty.goOn);
 
+  if (colleagues.length === 0 && duty.isOnDuty) {
+    return null;
+  }
   return (
-    <>
+    <View style={[layout.column, layout.stack, styles.bar]}>
       {colleagues.length > 0 && (
         <View style={layout.row}>
           <View role="radiogroup" aria-label={words.show} style={[layout.row, layout.grow]}>
@@ -73,6 +77,10 @@ export function DutyBar({ labours, filter, onFilter }: Props) {
           action={{ label: words.goOn, onPress: goOn.run }}
         />
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: space.gutter, paddingVertical: space.xs },
+});

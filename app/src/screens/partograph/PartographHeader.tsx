@@ -9,6 +9,7 @@ import { useLocale } from '@hooks/useLocale';
 import { useOverlays } from '@hooks/useOverlays';
 import { describeBed, describeParity, nameOfPatient } from '@text/describeCase';
 import { joinParts } from '@utils/joinParts';
+import { useEscort } from '../handover/useEscort';
 import { CaseMenu } from './CaseMenu';
 
 /** Up to this height the chart cannot spare a second line for a long name. */
@@ -19,6 +20,7 @@ export function PartographHeader({ labour, children }: PropsWithChildren<LabourP
   const { openSheet } = useOverlays();
   const [nextDue] = useAssessment(labour).due;
   const hasRoomToWrap = useSafeAreaFrame().height > SMALL_PHONE_HEIGHT;
+  const { hasLeftWithoutMe } = useEscort(labour);
   const caseRecord = labour.case;
   const openMenu = () =>
     openSheet((close) => (
@@ -33,7 +35,7 @@ export function PartographHeader({ labour, children }: PropsWithChildren<LabourP
       titleLines={hasRoomToWrap ? 3 : 1}
       subtitle={joinParts([describeBed(caseRecord, words), describeParity(caseRecord)])}>
       {children}
-      {nextDue && <DueChip due={nextDue} caseRecord={caseRecord} />}
+      {nextDue && !hasLeftWithoutMe && <DueChip due={nextDue} caseRecord={caseRecord} />}
       <IconButton icon="menu" label={words.partograph.menu} onPress={openMenu} />
     </Header>
   );

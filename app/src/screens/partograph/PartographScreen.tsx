@@ -13,6 +13,7 @@ import { space } from '@theme/metrics';
 import { AfterBirthView } from '../birth/AfterBirthView';
 import { DuplicateNotice } from '../entry/DuplicateNotice';
 import { LatestHandoverNote } from '../handover/LatestHandoverNote';
+import { LeftNotice } from '../handover/LeftNotice';
 import { LiveChart } from './chart/LiveChart';
 import { describeTrend } from './describeTrend';
 import { Overview } from './overview/Overview';
@@ -89,6 +90,7 @@ export function PartographScreen({ labour }: LabourProps) {
     <>
       <WarningBar labour={labour} />
       <RecordNotices labour={labour} />
+      <LeftNotice labour={labour} />
       <LatestHandoverNote labour={labour} />
       <UnknownDataNotice labour={labour} />
       <DuplicateNotice labour={labour} />

@@ -1,27 +1,24 @@
-import { twinNumberOf, type Case, type Due } from '@lahira/domain';
+import type { Case, Due } from '@lahira/domain';
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
 import { useTheme } from '@hooks/useTheme';
-import { describeWait } from '@text/describeTime';
-import { nameOfType } from '@text/describeReading';
+import { describeDue } from '@text/describeDue';
 import { VARIANTS } from '@theme/colors';
 import { radius, space } from '@theme/metrics';
-import { Icon } from './ui/Icon';
 import { Text } from './ui/Text';
 
 /** The next observation, and how long until it is due or since it was. */
 export function DueChip({ due, caseRecord }: { due: Due; caseRecord: Case }) {
   const locale = useLocale();
   const { colors } = useTheme();
-  const wait = due.at - useNow();
-  const { background, foreground } = VARIANTS[wait > 0 ? 'neutral' : 'warning'];
+  const now = useNow();
+  const { background, foreground } = VARIANTS[due.at > now ? 'neutral' : 'warning'];
 
   return (
     <View testID="due" style={[styles.chip, { backgroundColor: colors[background] }]}>
-      <Icon name={wait > 0 ? 'time' : 'late'} color={foreground} size={16} />
-      <Text variant="caption" color={foreground} maxFontSizeMultiplier={1.15}>
-        {`${nameOfType(due.type, locale.words, twinNumberOf(caseRecord, due.fetus))}\n${describeWait(wait, locale)}`}
+      <Text variant="caption" color={foreground} align="center">
+        {describeDue(due, caseRecord, now, locale)}
       </Text>
     </View>
   );
@@ -29,9 +26,8 @@ export function DueChip({ due, caseRecord }: { due: Due; caseRecord: Case }) {
 
 const styles = StyleSheet.create({
   chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
+    // A longer text wraps, which leaves room for her name beside it.
+    maxWidth: 124,
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,
     borderRadius: radius.control,

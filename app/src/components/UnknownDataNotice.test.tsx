@@ -43,7 +43,7 @@ it('does not say "No warnings" on the card of a case with an unknown entry', asy
   await renderApp({ entries: [caseAdmitted('08:00'), unknownType] });
 
   expect(await screen.findByTestId('case-card')).toHaveTextContent(
-    /observations yetNeeds a newer LahiraRound/,
+    / lateNeeds a newer LahiraRound/,
   );
 });
 

@@ -1,5 +1,6 @@
 import {
   acknowledgement,
+  birth,
   CASE_ID,
   caseAdmitted,
   changed,
@@ -28,7 +29,7 @@ it('shows initials, bed, stage, time in labour, what is due, the last findings a
   await renderApp({ entries: inBed('3', ...everythingAt('09:40'), fhr('09:50', 105)) });
 
   expect(await screen.findByTestId('case-card')).toHaveTextContent(
-    /SA · Bed 3.*Active phase · 9 h.*FHR in 5 min.*5 cm · FHR 105.*Abnormal FHR/,
+    /SA · Bed 3.*Active phase.*G\dP\d.* · Admitted 9 h ago.*5 cm · FHR 105.*FHR in 5 min.*Abnormal FHR/,
   );
 });
 
@@ -123,4 +124,38 @@ it('keeps an acknowledged urgent warning on the card when a mild one opens', asy
   await renderApp({ entries: inBed('1', slow, seen, temp('09:30', 38)) });
 
   expect(await screen.findByTestId('case-card')).toHaveTextContent(/Abnormal FHR/);
+});
+
+it('does not put an unexamined woman in the latent phase', async () => {
+  await renderApp({ entries: inBed('1') });
+
+  expect(await screen.findByTestId('case-card')).not.toHaveTextContent(/Latent/);
+});
+
+it('draws her dilation once she is examined', async () => {
+  await renderApp({ entries: inBed('1', dilation('09:00', 5)) });
+
+  expect(await screen.findByTestId('dilation-sketch')).toBeVisible();
+});
+
+it('counts the checks on the card after the birth', async () => {
+  await renderApp({ entries: [caseAdmitted('08:00'), birth('09:50')] });
+
+  expect(await screen.findByTestId('case-card')).toHaveTextContent(/0\/6/);
+});
+
+it('says who is signed in', async () => {
+  await renderApp();
+
+  expect(screen.getByRole('heading', { name: 'Hello, Sari' })).toBeVisible();
+});
+
+it('sums up the ward', async () => {
+  await renderApp({
+    entries: [...inBed('1'), ...inBed('2', ...everythingAt('09:50'), fhr('09:58', 105))],
+  });
+
+  expect(await screen.findByTestId('ward-summary')).toHaveTextContent(
+    /2 women.*1 warning.*1 overdue/,
+  );
 });

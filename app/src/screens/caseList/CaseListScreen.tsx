@@ -4,14 +4,12 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { SyncBanner } from '@components/SyncBanner';
 import { Button } from '@components/ui/Button';
 import { EmptyMessage } from '@components/ui/EmptyMessage';
-import { TopHeader } from '@components/ui/Header';
 import { QueryView } from '@components/ui/QueryView';
 import { Screen } from '@components/ui/Screen';
-import { Text } from '@components/ui/Text';
+import { SectionHeading } from '@components/ui/SectionHeading';
 import { useCaseNotices } from '@hooks/queries/useCaseNotices';
 import { useActiveLabours } from '@hooks/queries/useLabours';
 import { assessmentOf } from '@hooks/useAssessment';
-import { useFacility } from '@hooks/useFacility';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
 import { useOverlays } from '@hooks/useOverlays';
@@ -23,14 +21,16 @@ import { CaseCard } from './CaseCard';
 import { CaseNoticeCard } from './CaseNoticeCard';
 import { inSections } from './caseOrder';
 import { sectionOf } from './caseSections';
+import { distinctTitles } from './describeWho';
+import { HomeHeader } from './HomeHeader';
 import { UrgentArrivalSheet } from './UrgentArrivalSheet';
 import { useStableOrder } from './useStableOrder';
 
 export function CaseListScreen() {
-  const { caseList: words, caseSections, arrival } = useLocale().words;
+  const locale = useLocale();
+  const { caseList: words, caseSections, arrival } = locale.words;
   const { navigate } = useNavigation();
   const { openSheet } = useOverlays();
-  const facility = useFacility();
   const now = useNow();
   const query = useActiveLabours();
   const { notices, remove } = useCaseNotices();
@@ -39,6 +39,10 @@ export function CaseListScreen() {
     return { caseId: labour.case.id, assessment, section: sectionOf(assessment) };
   });
   const { order, isOutOfOrder, sortAgain } = useStableOrder(inSections(assessedCases));
+  const titleOf = distinctTitles(
+    (query.data ?? []).map((labour) => labour.case),
+    locale,
+  );
   const placeOf = (labour: Labour) => order.findIndex(({ caseId }) => caseId === labour.case.id);
 
   /** The screen's own title heads the labours while they come first. */
@@ -47,11 +51,7 @@ export function CaseListScreen() {
     if (section === undefined || section === (order[index - 1]?.section ?? 'labour')) {
       return null;
     }
-    return (
-      <Text role="heading" variant="strong" color="textSecondary">
-        {caseSections[section]}
-      </Text>
-    );
+    return <SectionHeading title={caseSections[section]} />;
   }
 
   return (
@@ -59,7 +59,7 @@ export function CaseListScreen() {
       isTab
       scrollsItself
       header={
-        <TopHeader title={words.title} subtitle={facility.name}>
+        <HomeHeader assessments={assessedCases.map(({ assessment }) => assessment)}>
           {isOutOfOrder && (
             <Button
               size="sm"
@@ -69,7 +69,7 @@ export function CaseListScreen() {
               onPress={sortAgain}
             />
           )}
-        </TopHeader>
+        </HomeHeader>
       }
       banner={
         <>
@@ -102,7 +102,7 @@ export function CaseListScreen() {
             renderItem={({ item, index }) => (
               <View style={layout.stack}>
                 {headingAt(index)}
-                <CaseCard labour={item} />
+                <CaseCard labour={item} title={titleOf(item.case)} />
               </View>
             )}
             ListHeaderComponent={
@@ -122,7 +122,8 @@ export function CaseListScreen() {
             ListEmptyComponent={<EmptyMessage icon="labours" message={words.empty} />}
             // Below the labours, so that a notice never pushes an urgent one off the screen.
             ListFooterComponent={JoinNotices}
-            contentContainerStyle={[layout.column, layout.page]}
+            initialNumToRender={5}
+            contentContainerStyle={[layout.column, layout.page, styles.list]}
           />
         )}
       </QueryView>
@@ -130,4 +131,7 @@ export function CaseListScreen() {
   );
 }
 
-const styles = StyleSheet.create({ notices: { gap: space.md } });
+const styles = StyleSheet.create({
+  list: { paddingTop: space.xs, gap: space.sm },
+  notices: { gap: space.md },
+});

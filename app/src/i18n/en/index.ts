@@ -8,6 +8,7 @@ import { correctionsWords } from './corrections';
 import { documentsWords } from './documents';
 import { emergencyWords } from './emergency';
 import { handoverWords } from './handover';
+import { homeWords } from './home';
 import { labourWords } from './labour';
 import { leavingWords } from './leaving';
 import { overviewWords } from './overview';
@@ -30,6 +31,7 @@ export const english = {
   ...documentsWords,
   ...emergencyWords,
   ...handoverWords,
+  ...homeWords,
   ...labourWords,
   ...leavingWords,
   ...overviewWords,

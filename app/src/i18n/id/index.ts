@@ -8,6 +8,7 @@ import { correctionsWords } from './corrections';
 import { documentsWords } from './documents';
 import { emergencyWords } from './emergency';
 import { handoverWords } from './handover';
+import { homeWords } from './home';
 import { labourWords } from './labour';
 import { leavingWords } from './leaving';
 import { overviewWords } from './overview';
@@ -31,6 +32,7 @@ export const indonesian = {
   ...documentsWords,
   ...emergencyWords,
   ...handoverWords,
+  ...homeWords,
   ...labourWords,
   ...leavingWords,
   ...overviewWords,

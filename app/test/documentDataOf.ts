@@ -12,7 +12,7 @@ export function documentDataOf(...entries) {
     assessment: assessed(labour),
     facility: { name: 'Puskesmas Melati' },
     midwife: SARI,
-    attendant: SARI,
+    findMember: () => SARI,
     nameOf: () => SARI.name,
     locale: ENGLISH,
     now: at('23:00'),

@@ -1,5 +1,5 @@
 import { groupBy } from '@lahira/domain';
-import type { Shape, TextShape } from './shapes';
+import { ANCHOR_SHIFT, type Shape, type TextShape } from './shapes';
 
 /** Many short labels as one SVG text, with a position for each character. */
 export interface LabelBatch extends Pick<TextShape, 'text' | 'color' | 'size'> {
@@ -36,8 +36,6 @@ const WIDTHS: Record<string, number> = {
   M: 0.87,
   U: 0.71,
 };
-
-const ANCHOR_SHIFT = { start: 0, middle: 0.5, end: 1 };
 
 function canBatch(shape: Shape): shape is TextShape {
   return (

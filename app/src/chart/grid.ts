@@ -62,6 +62,7 @@ interface Scale {
 }
 
 export interface Graph {
+  width: number;
   height: number;
   /** The y of the scale's highest and lowest values. */
   top: number;
@@ -81,6 +82,7 @@ export function graph(axis: Axis, { min, max, perLine }: Scale, lineGap: number)
     (_, row) => lineGap >= 10 || row % 2 === 0,
   );
   return {
+    width: widthOf(axis),
     height: rows * lineGap + 2 * GRAPH_MARGIN,
     top: yOf(max),
     bottom: yOf(min),

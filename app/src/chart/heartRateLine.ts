@@ -1,8 +1,8 @@
 import type { Reading } from '@lahira/domain';
 import { xOf } from './axis';
+import type { ChartModel } from './chartModel';
 import type { Graph } from './grid';
 import { circle, diamond, line } from './marks';
-import type { ChartModel } from './chartModel';
 import { edgeLabel, offScaleMark } from './offScale';
 import { label, path, type Drawing, type Target, type TextShape } from './shapes';
 
@@ -48,7 +48,9 @@ export function heartRateLine(
   const normal = points.filter(({ isAbnormal }) => !isAbnormal).map((point) => circle(point, 2.4));
   const abnormal = points.filter(({ isAbnormal }) => isAbnormal).map(diamond);
   const twinNumbers = isHollow
-    ? points.slice(-1).map(({ x, y }) => label(String(fetus), { x: x + 9, y }))
+    ? points
+        .slice(-1)
+        .map(({ x, y }) => label(String(fetus), { x: Math.min(x + 9, graph.width - 3), y }))
     : [];
 
   return {

@@ -1,6 +1,6 @@
 import type { OffScale } from '@lahira/domain';
 import type { Graph } from './grid';
-import { label, type Point, type TextShape } from './shapes';
+import { label, textWidth, type Point, type TextShape } from './shapes';
 
 const SYMBOLS: Record<OffScale, string> = { absent: 'Ø', below: '<<', above: '>>' };
 
@@ -13,13 +13,14 @@ export function offScaleMark(offScale: OffScale, graph: Graph): { y: number; sym
 export function edgeLabel(
   text: string,
   { x, y }: Point,
-  { height }: Graph,
+  { width, height }: Graph,
   isAbnormal: boolean,
 ): TextShape {
   const inward = y < height / 2 ? 6 : -6;
+  const fitsRight = x + 6 + textWidth(text, 9) <= width;
   return label(
     text,
-    { x: x + 6, y: y + inward },
-    { anchor: 'start', size: 9, color: isAbnormal ? 'danger' : 'text' },
+    { x: fitsRight ? x + 6 : x - 6, y: y + inward },
+    { anchor: fitsRight ? 'start' : 'end', size: 9, color: isAbnormal ? 'danger' : 'text' },
   );
 }

@@ -79,6 +79,9 @@ export function label(text: string, { x, y }: Point, style: Partial<TextShape> =
   };
 }
 
+/** The share of a text's width that lies left of its x. */
+export const ANCHOR_SHIFT = { start: 0, middle: 0.5, end: 1 };
+
 /** About how wide a text is drawn, for laying it out without measuring it. */
 export function textWidth(text: string, size = TEXT_SIZE): number {
   const ems = [...text].reduce((sum, character) => sum + (character === ' ' ? 0.3 : 0.6), 0);

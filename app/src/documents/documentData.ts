@@ -10,8 +10,7 @@ export interface DocumentData {
   facility: Pick<Facility, 'name' | 'address' | 'phone'>;
   /** Who is writing it. */
   midwife: Signatory;
-  /** Who signs the partograph: the member who attended the birth, or else the midwife. */
-  attendant: Signatory;
+  findMember(userId: string): Signatory | undefined;
   nameOf(userId: string): string;
   locale: Locale;
   now: number;

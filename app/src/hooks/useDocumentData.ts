@@ -1,4 +1,3 @@
-import { attendedByOf, babiesOf } from '@lahira/domain';
 import type { LocalLabour } from '@db/localLabour';
 import type { DocumentData } from '@documents/documentData';
 import { useColleagues } from './queries/useColleagues';
@@ -9,15 +8,12 @@ import { useNow } from './useNow';
 
 export function useDocumentData(labour: LocalLabour): DocumentData {
   const { me, find, nameOf } = useColleagues();
-  const [birth] = babiesOf(labour);
-  const attendedBy = birth ? attendedByOf(birth, labour.case) : undefined;
-  const member = attendedBy ? find(attendedBy) : undefined;
   return {
     labour,
     assessment: useAssessment(labour),
     facility: useFacility(),
     midwife: me,
-    attendant: member ?? me,
+    findMember: find,
     nameOf,
     locale: useLocale(),
     now: useNow(),

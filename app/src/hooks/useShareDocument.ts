@@ -5,7 +5,7 @@ import type { PaperSize } from '@services/documents';
 import { useDocumentData } from './useDocumentData';
 import { useShare } from './useShare';
 
-export type DocumentWriter = (documentData: DocumentData, paper: PaperSize) => string;
+type DocumentWriter = (documentData: DocumentData, paper: PaperSize) => string;
 
 /** Shares a PDF about one case, under a name that no other case's file has. */
 export function useShareDocument(labour: LocalLabour) {

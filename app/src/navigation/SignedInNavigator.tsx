@@ -11,7 +11,9 @@ import { EmergencyScreen } from '@screens/emergency/EmergencyScreen';
 import { FormerMemberEntriesScreen } from '@screens/formerMember/FormerMemberEntriesScreen';
 import { AcceptHandoverScreen } from '@screens/handover/AcceptHandoverScreen';
 import { HandOverScreen } from '@screens/handover/HandOverScreen';
+import { IdentityScreen } from '@screens/identity/IdentityScreen';
 import { MembersScreen } from '@screens/members/MembersScreen';
+import { PapersScreen } from '@screens/papers/PapersScreen';
 import { PartographScreen } from '@screens/partograph/PartographScreen';
 import { ReferralScreen } from '@screens/referral/ReferralScreen';
 import { ReportCasesScreen } from '@screens/report/ReportCasesScreen';
@@ -42,6 +44,8 @@ const CASE_SCREENS = (
     <Stack.Screen name="DeliveryNotes" component={caseScreen(DeliveryNotesScreen)} />
     <Stack.Screen name="CloseCase" component={caseScreen(CloseCaseScreen)} />
     <Stack.Screen name="Referral" component={caseScreen(ReferralScreen)} />
+    <Stack.Screen name="Identity" component={caseScreen(IdentityScreen)} />
+    <Stack.Screen name="Papers" component={caseScreen(PapersScreen)} />
     <Stack.Screen name="Audit" component={caseScreen(AuditScreen)} />
   </>
 );

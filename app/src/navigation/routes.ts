@@ -7,6 +7,8 @@ export type CaseRoute =
   | 'Emergency'
   | 'DeliveryNotes'
   | 'CloseCase'
+  | 'Identity'
+  | 'Papers'
   | 'Referral'
   | 'Summary'
   | 'Audit';

@@ -14,7 +14,7 @@ type FieldName = { [E in Entity]: keyof NewFields<E> }[Entity];
 
 /** Each stage's problem, management and result share one label. */
 type StageField = `${string}${'Problem' | 'Management' | 'Result'}`;
-const STAGE_FIELD = /(Problem|Management|Result)$/;
+export const STAGE_FIELD = /(Problem|Management|Result)$/;
 
 export function labelOfField(name: string, words: Words): string {
   const labels: Record<Exclude<FieldName, StageField>, string> = words.fields;

@@ -3,6 +3,7 @@ import type { Locale } from '@i18n/locale';
 import { describeNote } from '@text/describeNote';
 import { describeValue } from '@text/describeReading';
 import { describeRecord } from '@text/describeRecord';
+import { shorten } from '@utils/shorten';
 import { cellsOf } from '../cells';
 import type { ChartModel } from '../chartModel';
 import { grid, marginLabel } from '../grid';
@@ -20,13 +21,6 @@ export function isFreeText({ entity, record }: Entry): boolean {
     return record.type === 'sign';
   }
   return entity === 'note' || (entity === 'medication' && !isInfusion(record));
-}
-
-/** It cuts between words where it can, since half of a dose would read as another dose. */
-function shorten(text: string, maxLetters: number): string {
-  const letters = [...text.replace(/\s+/g, ' ')];
-  const start = letters.slice(0, maxLetters + 1).join('');
-  return letters.length > maxLetters ? `${start.replace(/ \S*$/, '')}…` : start;
 }
 
 /** In a shared cell a danger sign is shown before a drug, and a drug before a note. */

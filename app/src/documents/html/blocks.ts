@@ -14,10 +14,18 @@ export interface FactSection {
   facts: Fact[];
 }
 
+export function fact(label: string, value = ''): Fact {
+  return { label, value };
+}
+
+export function blankLabels(facts: Fact[]): string[] {
+  return facts.filter(({ value }) => !value).map(({ label }) => label);
+}
+
 const TICKS =
   '{{#ticks}}<span class="tick"><i>{{#isTicked}}X{{/isTicked}}</i>{{name}}</span>{{/ticks}}';
 const FACT = `<p class="fact{{#isShort}} short{{/isShort}}"><span class="label">{{label}}</span><b{{#isBlank}} class="blank"{{/isBlank}}>{{value}}${TICKS}</b></p>`;
-const FACTS = `{{#title}}<h2>{{title}}</h2>{{/title}}<div class="facts">{{#facts}}${FACT}{{/facts}}</div>`;
+const FACTS = `{{#title}}<h2>{{title}}</h2>{{/title}}{{#facts.length}}<div class="facts">{{#facts}}${FACT}{{/facts}}</div>{{/facts.length}}`;
 
 const TABLE = `<h2>{{title}}</h2><table class="ruled">
 <thead><tr>{{#heads}}<th>{{.}}</th>{{/heads}}</tr></thead>

@@ -38,10 +38,33 @@ const DOCUMENT = `<!doctype html>
   .back .fact { padding-top: 0.3pt; padding-bottom: 0.3pt; }
   .back .short { width: 50%; }
   .back .short .label { width: 54.6%; }
+  .back .thirds .short { width: 33%; }
+  .back .thirds .short .label { width: auto; }
   .ruled tr > :first-child { width: 1%; white-space: nowrap; }
+  .spaced { margin-top: 14pt; }
+  .right { text-align: right; }
+  .account th:last-child { width: 24%; }
   .centred { text-align: center; }
   .signature { width: 40%; margin: 6pt 0 0 auto; text-align: center; }
   .signature b { display: block; margin-top: 26pt; border-top: 0.5pt solid #000; }
+  .signatures { display: flex; justify-content: flex-end; }
+  .signatures .signature { width: 36%; margin: 0 0 0 10pt; }
+  .signatures .facts { flex: 1; }
+  .signatures .label { width: auto; align-self: flex-end; }
+  .form { font-size: 8pt; line-height: 1.2; }
+  .form h1 { margin: 0; font-size: 12pt; }
+  .form h2 { margin: 3pt 0 1pt; font-size: 8pt; }
+  .form h3 { margin: 1pt 0 0; font-size: 7.5pt; font-style: italic; }
+  .form p { margin: 0; }
+  .form .ruled th, .form .ruled td { height: 11pt; padding: 0.3pt 3pt; }
+  .form .signature b { margin-top: 20pt; }
+  .even th { width: 13%; white-space: nowrap; }
+  .heading span { margin-right: 10pt; }
+  .entries { display: flex; flex-wrap: wrap; font-size: 7.5pt; }
+  .entries p { padding-right: 3pt; }
+  .certificate { font-size: 10.5pt; line-height: 1.5; }
+  .certificate h2, .certificate .signatures { margin-top: 14pt; }
+  .certificate .signature b { min-height: 1em; margin-top: 48pt; }
   .letterhead { margin-bottom: 8pt; border-bottom: 2.5pt double #000; font-size: 9pt; text-align: center; }
   .letterhead b { font-size: 14pt; text-transform: uppercase; }
   .run-on, .run-on * { white-space: normal !important; }

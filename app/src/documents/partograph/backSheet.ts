@@ -1,45 +1,32 @@
 import {
   babiesOf,
-  compact,
   DELIVERY_SECTIONS,
-  deliveryFieldType,
+  HOUR,
   injectionsOf,
   isReferred,
+  MINUTE,
   minuteOf,
   outcomeOfCare,
-  REQUIRED_CHECKS,
-  series,
   unaskedAnswersIn,
   type DeliveryField,
   type DeliverySection,
 } from '@lahira/domain';
-import type { Locale } from '@i18n/locale';
 import { describeTimeAndCause } from '@text/describeBirth';
-import { describeChecks } from '@text/describeChecks';
-import { describeField, describeFieldValue, labelOfField } from '@text/describeField';
+import { describeDiagnosis } from '@text/describeCase';
+import { describeFieldValue, STAGE_FIELD } from '@text/describeField';
 import { joinParts } from '@utils/joinParts';
 import { babyFacts } from '../babyFacts';
 import { describeAttendants } from '../describeAttendants';
 import type { DocumentData } from '../documentData';
-import { factsHtml, tableHtml, type Fact } from '../html/blocks';
+import { factsHtml, type Fact } from '../html/blocks';
+import { answerTo, ticked, withWhyNot } from './backSheetAnswers';
+import { checksHtml, counsellingHtml } from './backSheetTables';
 
-function ticked(label: string, options: readonly unknown[], answer: unknown, locale: Locale): Fact {
-  const answers = compact([answer].flat());
-  // An answer from a newer release is not among the options, and gets a box of its own.
-  const ticks = [...new Set([...options, ...answers])].map((option) => ({
-    name: describeFieldValue(option, locale),
-    isTicked: answers.includes(option),
-  }));
-  return { label, value: '', ticks };
-}
-
-function answerTo(field: DeliveryField, { labour, locale }: DocumentData): Fact {
-  const label = labelOfField(field, locale.words);
-  const answer = labour.deliveryNotes?.[field];
-  const question = deliveryFieldType(field);
-  return question.kind === 'choice' || question.kind === 'checkboxes'
-    ? ticked(label, question.options, answer, locale)
-    : { label, value: describeField('deliveryNotes', field, answer, locale) };
+/** Undefined unless both times are known. */
+function isWithin(limit: number, birthAt?: number, time?: string): boolean | undefined {
+  return birthAt === undefined || time === undefined
+    ? undefined
+    : minuteOf(time) - birthAt <= limit;
 }
 
 /** What the form asks and the record already knows, so that she never enters it twice. */
@@ -62,7 +49,17 @@ function knownFacts(documentData: DocumentData): Record<DeliverySection, Fact[]>
     const delay = between(lastBirthAt, minuteOf(givenAt));
     return joinParts([dose, format.clock(givenAt), delay && form.afterBirth(delay)]);
   });
-  const babies = babiesOf(labour).flatMap((birth) => babyFacts(birth, documentData));
+  const isInjectedInTime = isWithin(2 * MINUTE, lastBirthAt, injectionsOf(labour)[0]?.givenAt);
+  const babies = babiesOf(labour).flatMap((birth) => {
+    const isFedInTime = isWithin(HOUR, minuteOf(birth.birthAt), birth.imdAt);
+    const feeding = withWhyNot(
+      yesOrNo(fields.breastfedWithinHour, isFedInTime),
+      isFedInTime,
+      locale,
+    );
+    const asksFeeding = birth.liveBirth && labour.deliveryNotes?.breastfedWithinHour === undefined;
+    return [...babyFacts(birth, documentData), ...(asksFeeding ? feeding : [])];
+  });
 
   return {
     general: [
@@ -93,10 +90,16 @@ function knownFacts(documentData: DocumentData): Record<DeliverySection, Fact[]>
         value: bloodLossMl === undefined ? '' : format.millilitres(bloodLossMl),
       },
       { label: form.injection, value: injection },
+      ...withWhyNot(
+        yesOrNo(words.printedForm.injectionInTime, isInjectedInTime),
+        isInjectedInTime,
+        locale,
+      ),
       { label: form.secondInjection, value: repeats.join('; ') },
     ],
     newborn: babies.length > 0 ? babies : [{ label: words.birth.babyBorn, value: '' }],
     stage4: [
+      { label: words.papers.finalDiagnosis, value: describeDiagnosis(outcome) },
       { label: words.closeCase.outcome, value: describeFieldValue(outcome?.mode, locale) },
       {
         label: fields.motherCondition,
@@ -109,28 +112,22 @@ function knownFacts(documentData: DocumentData): Record<DeliverySection, Fact[]>
   };
 }
 
-function checksHtml({ assessment, locale }: DocumentData): string {
-  const { titles, checks } = describeChecks(assessment, locale);
-  const rows = series(Math.max(REQUIRED_CHECKS, checks.length)).map((row) => [
-    String(row + 1),
-    checks[row]?.time ?? '',
-    ...titles.map((_, column) => checks[row]?.cells[column]?.text ?? ''),
-  ]);
-  return tableHtml(locale.words.birth.checks, ['No.', locale.words.chart.time, ...titles], rows);
-}
-
 export function backSheetHtml(documentData: DocumentData): string {
+  const { labour, locale } = documentData;
   const known = knownFacts(documentData);
-  const sections = DELIVERY_SECTIONS.map(({ section, fields }) =>
-    factsHtml({
-      title: documentData.locale.words.deliveryNotes[section],
-      facts: [
-        ...known[section],
-        ...[...unaskedAnswersIn(section, documentData.labour.deliveryNotes), ...fields].map(
-          (field) => answerTo(field, documentData),
-        ),
-      ],
-    }),
-  );
-  return sections.join('') + checksHtml(documentData);
+  const answersTo = (fields: DeliveryField[]) =>
+    fields.flatMap((field) => answerTo(field, documentData));
+  const sections = DELIVERY_SECTIONS.map(({ section, fields }) => {
+    const asked = [...unaskedAnswersIn(section, labour.deliveryNotes), ...fields];
+    const facts = [
+      ...known[section],
+      ...answersTo(asked.filter((field) => !STAGE_FIELD.test(field))),
+    ];
+    const problem = answersTo(asked.filter((field) => STAGE_FIELD.test(field)));
+    return (
+      factsHtml({ title: locale.words.deliveryNotes[section], facts }) +
+      `<div class="thirds">${factsHtml({ title: '', facts: problem })}</div>`
+    );
+  });
+  return sections.join('') + checksHtml(documentData) + counsellingHtml(documentData);
 }

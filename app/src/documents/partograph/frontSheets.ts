@@ -1,27 +1,27 @@
-import {
-  ACTIVE_PHASE_CM,
-  HOUR,
-  linesFrom,
-  MINUTE,
-  series,
-  type Entry,
-  type Progress,
-} from '@lahira/domain';
+import { ACTIVE_PHASE_CM, HOUR, linesFrom, MINUTE, series, type Progress } from '@lahira/domain';
 import type { Axis } from '@chart/axis';
 import { plotOf } from '@chart/chartModel';
 import { drawPanels, type PlacedPanel } from '@chart/drawPanels';
-import { isFreeText } from '@chart/panels/drugs';
 import { CHART_REACH } from '@chart/span';
 import type { DocumentData } from '../documentData';
+import type { Fact } from '../html/blocks';
+import { countHeadingLines, headingOf } from './frontHeading';
+import { withoutSmudges } from './legibility';
 
 const SHEET_HOURS = 16;
-const HOUR_WIDTH = 38;
+/** Any wider, and the chart's smallest text would print under 7 pt on A4. */
+const HOUR_WIDTH = 36;
+
 const GRID_STEP = 10;
+/** The heading has room for this many lines, and each step off the grid's height frees a few more. */
+const HEADING_LINES = 7;
+const LINES_A_STEP = 2.5;
 
 /** A reading taken just before the first examination belongs on the chart with it. */
 const SAME_ROUND = 15 * MINUTE;
 
 export interface FrontSheet {
+  heading: Fact[][];
   axis: Axis;
   panels: PlacedPanel[];
 }
@@ -38,7 +38,8 @@ function formLines(start: number, progress?: Progress): Progress['lines'] {
  * The active phase on the form's 16-hour sheets. Its lines are fixed, so the clock is set to put
  * the first examination on the alert line. Before the active phase there is one empty sheet.
  */
-export function frontSheetsOf({ labour, assessment, locale }: DocumentData): FrontSheet[] {
+export function frontSheetsOf(documentData: DocumentData): FrontSheet[] {
+  const { labour, assessment, facility, locale } = documentData;
   const plot = plotOf(labour);
   const { admittedAt, lastBirthAt } = assessment.milestones;
   const first = assessment.progress?.start;
@@ -61,6 +62,9 @@ export function frontSheetsOf({ labour, assessment, locale }: DocumentData): Fro
       hoursBefore,
       isUntimed: !first,
     };
+    const from = Math.max(axis.start, (first?.at ?? start) - SAME_ROUND);
+    const heading = headingOf(axis, from, documentData);
+    const extraLines = Math.max(0, countHeadingLines(heading, facility.name) - HEADING_LINES);
     const panels = drawPanels({
       readings: plot.readings.filter(({ at }) => isCharted(at)),
       infusions: plot.infusions.filter(({ at }) => isCharted(at)),
@@ -69,22 +73,9 @@ export function frontSheetsOf({ labour, assessment, locale }: DocumentData): Fro
       hasTwins: plot.hasTwins,
       lines: hoursBefore === 0 ? lines : undefined,
       axis,
-      gridStep: GRID_STEP,
+      gridStep: GRID_STEP - extraLines / LINES_A_STEP,
       locale,
     });
-    return { axis, panels };
+    return { heading, axis, panels: panels.map(withoutSmudges) };
   });
-}
-
-/** The entries that no sheet shows in full: off the sheets, sharing a cell, or cut short. */
-export function entriesNotShown(entries: Entry[], sheets: FrontSheet[]): Entry[] {
-  const targets = sheets.flatMap(({ panels }) => panels.flatMap((panel) => panel.targets));
-  const drawn = new Set(targets.flatMap(({ ids }) => ids));
-  const sharingACell = new Set(
-    targets.filter(({ ids }) => ids.length > 1).flatMap(({ ids }) => ids),
-  );
-  return entries.filter(
-    (entry) =>
-      !drawn.has(entry.record.id) || sharingACell.has(entry.record.id) || isFreeText(entry),
-  );
 }

@@ -35,10 +35,7 @@ export const documentsWords = {
     injection: 'Oxytocin injection',
     afterBirth: (duration: string) => `${duration} after the birth`,
     secondInjection: 'Oxytocin repeated',
-    latent: 'Latent phase',
-    others: 'Entries that the chart cannot show in full',
     overleaf: 'More entries are in the annex',
-    annexTitle: 'ANNEX TO THE PARTOGRAPH',
   },
   report: {
     title: 'Facility report',

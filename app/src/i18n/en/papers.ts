@@ -1,7 +1,7 @@
 export const papersWords = {
   papers: {
     title: 'Papers',
-    hint: 'Birth letter and claim file',
+    hint: 'Identity, birth letter and claim file',
     page: 'Page',
     share: 'Share PDF',
     complete: 'Nothing is missing.',

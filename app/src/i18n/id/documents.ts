@@ -37,10 +37,7 @@ export const documentsWords: typeof english = {
     injection: 'Suntikan oksitosin',
     afterBirth: (duration: string) => `${duration} setelah lahir`,
     secondInjection: 'Pemberian oksitosin ulang',
-    latent: 'Observasi fase laten',
-    others: 'Entri yang tidak termuat penuh di grafik',
     overleaf: 'Entri lainnya ada di lampiran',
-    annexTitle: 'LAMPIRAN PARTOGRAF',
   },
   report: {
     title: 'Laporan fasilitas',

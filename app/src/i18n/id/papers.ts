@@ -3,7 +3,7 @@ import type { papersWords as english } from '../en/papers';
 export const papersWords: typeof english = {
   papers: {
     title: 'Dokumen',
-    hint: 'Surat keterangan lahir dan berkas klaim',
+    hint: 'Identitas, surat keterangan lahir, berkas klaim',
     page: 'Halaman',
     share: 'Bagikan PDF',
     complete: 'Data sudah lengkap.',

@@ -10,9 +10,8 @@ import { partographHtml } from '@documents/partograph/partographHtml';
 import { useColleagues } from '@hooks/queries/useColleagues';
 import { useSave } from '@hooks/queries/useSave';
 import { useAction } from '@hooks/useAction';
-import { useDocumentData } from '@hooks/useDocumentData';
 import { useLocale } from '@hooks/useLocale';
-import { useShare } from '@hooks/useShare';
+import { useShareDocument } from '@hooks/useShareDocument';
 import type { CaseRoute } from '@navigation/routes';
 import { describePregnancy, describeRisks, nameOfPatient } from '@text/describeCase';
 import { useOpenBirthTimes } from '../birthTimes/useOpenBirthTimes';
@@ -24,8 +23,7 @@ export function CaseMenu({ labour, close }: LabourProps & { close(): void }) {
   const navigation = useNavigation();
   const { me } = useColleagues();
   const dialogs = useDialogs();
-  const share = useShare();
-  const documentData = useDocumentData(labour);
+  const shareDocument = useShareDocument(labour);
   const caseRecord = labour.case;
   const { save } = useSave(caseRecord.id);
   const isActive = !labour.outcome;
@@ -48,9 +46,7 @@ export function CaseMenu({ labour, close }: LabourProps & { close(): void }) {
     reopen?.();
   }
 
-  const print = useAction(() =>
-    share.pdf(words.partograph.title, (paper) => partographHtml(documentData, paper)).then(close),
-  );
+  const print = useAction(() => shareDocument(words.partograph.title, partographHtml).then(close));
 
   const deleteCase = useAction(async () => {
     const question = {
@@ -92,6 +88,12 @@ export function CaseMenu({ labour, close }: LabourProps & { close(): void }) {
           title={words.partograph.print}
           trailing={print.isRunning && <ActivityIndicator />}
           onPress={print.run}
+        />
+        <ListRow
+          icon="share"
+          title={words.papers.title}
+          detail={words.papers.hint}
+          onPress={goTo('Papers')}
         />
         <ListRow icon="audit" title={words.audit.title} onPress={goTo('Audit')} />
         {isActive && (

@@ -12,7 +12,8 @@ import { BabyBornButton } from '../birth/BabyBornButton';
 import { useOpenEntry } from '../entry/useOpenEntry';
 
 export function QuickAddBar({ labour }: LabourProps) {
-  const { closeCase, emergency, entry, quickAdd, referral, reopen, shortTypes } = useLocale().words;
+  const { closeCase, emergency, entry, papers, quickAdd, referral, reopen, shortTypes } =
+    useLocale().words;
   const { colors } = useTheme();
   const { navigate } = useNavigation();
   const isDelivered = isAfterBirth(useAssessment(labour).stage);
@@ -26,6 +27,7 @@ export function QuickAddBar({ labour }: LabourProps) {
       <View style={bar}>
         <BarButton icon="note" label={entry.add(shortTypes.note)} onPress={() => add('note')} />
         <BarButton icon="refer" label={referral.title} onPress={goTo('Referral')} />
+        <BarButton variant="primary" icon="print" label={papers.title} onPress={goTo('Papers')} />
       </View>
     );
   }

@@ -1,0 +1,34 @@
+import { birth, caseAdmitted, iso } from '@lahira/domain/test/labours';
+import { PAPER_SIZES } from '@services/paperSizes';
+import { documentDataOf } from '../../../test/documentDataOf';
+import { claimHtml, missingFromClaim } from './claimHtml';
+
+it.each([
+  ['is well', {}, ['Birth letter', 'Birth letter']],
+  ['died later', { diedAt: iso('10:00') }, ['Birth letter', 'Birth letter']],
+  ['was stillborn', { liveBirth: false }, ['Birth letter']],
+])('holds a letter for each live birth when the second twin %s', (_, details, letters) => {
+  const data = documentDataOf(
+    caseAdmitted('08:00', { fetusCount: 2 }),
+    birth('09:00'),
+    birth('09:10', { fetus: 2, ...details }),
+  );
+
+  expect(claimHtml(data, PAPER_SIZES.A4).match(/(?<=<h1>)[^<]+/g)).toEqual([
+    'PARTOGRAPH',
+    'DELIVERY NOTES',
+    ...letters,
+    'Claim file',
+  ]);
+});
+
+it.each([
+  ['jkn', true],
+  ['local_cover', false],
+])('with %s as the payer, misses a JKN number: %s', (payer, isMissed) => {
+  const missing = missingFromClaim(
+    documentDataOf(caseAdmitted('08:00', { payer }), birth('09:00')),
+  );
+
+  expect(missing.includes('JKN (BPJS) number')).toBe(isMissed);
+});

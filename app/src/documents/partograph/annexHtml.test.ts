@@ -1,0 +1,81 @@
+import { afterBirthChecksOf, entriesOf, injectionsOf } from '@lahira/domain';
+import { bp, dilation, fhr } from '@lahira/domain/test/labours';
+import fc from 'fast-check';
+import Mustache from 'mustache';
+import { describeRecord } from '@text/describeRecord';
+import { documentDataOf } from '../../../test/documentDataOf';
+import { anyLabours, normalLabours } from '../../../test/variedLabours';
+import { annexHtml } from './annexHtml';
+import { frontSheetsOf } from './frontSheets';
+
+function annexWith(...entries) {
+  const data = documentDataOf(...entries);
+  return annexHtml(frontSheetsOf(data), data).replace(/&#x2F;/g, '/');
+}
+
+const active = dilation('08:00', 4);
+
+it('lists three severe pressures within 45 minutes', () => {
+  expect(
+    annexWith(active, bp('09:00', 190, 120), bp('09:20', 210, 130), bp('09:45', 185, 115)),
+  ).toMatch(/190.120.*210.130.*185.115/);
+});
+
+it('lists three heart rates below the scale', () => {
+  expect(annexWith(active, fhr('09:00', 76), fhr('09:05', 60), fhr('09:10', 68))).toMatch(
+    /FHR 76.*FHR 60.*FHR 68/,
+  );
+});
+
+it('lists normal heart rates whose dots run together', () => {
+  expect(annexWith(active, fhr('09:00', 140), fhr('09:05', 142))).toMatch(/FHR 140.*FHR 142/);
+});
+
+it('does not call the readings of a woman who was never examined latent', () => {
+  expect(annexWith(fhr('09:00', 140))).toMatch(/In labour.*FHR 140/s);
+});
+
+it('calls the readings before 4 cm latent once she was examined', () => {
+  expect(annexWith(fhr('09:00', 140), dilation('09:10', 2))).toMatch(/Latent phase.*FHR 140/s);
+});
+
+it('gives each entry of any labour a mark of its own, a row on the back or a place in the annex', () => {
+  const isPrinted = (recorded) => {
+    const data = documentDataOf(...recorded);
+    const entries = entriesOf(data.labour);
+    const sheets = frontSheetsOf(data);
+    const lines = annexHtml(sheets, data).split('</p>');
+    const typeOf = new Map(data.labour.observations.map(({ id, type }) => [id, type]));
+    const alone = sheets
+      .flatMap(({ panels }) => panels.filter(({ name }) => name !== 'drugs'))
+      .flatMap(({ targets }) =>
+        targets.filter(({ x, y, ids }) => {
+          const alike = targets.filter((other) => typeOf.get(other.ids[0]) === typeOf.get(ids[0]));
+          return (
+            alike
+              .filter((other) => Math.hypot(other.x - x, other.y - y) < 5)
+              .flatMap((near) => near.ids).length === 1
+          );
+        }),
+      );
+    const checked = afterBirthChecksOf(data.assessment).flatMap(({ readings }) =>
+      Object.values(readings),
+    );
+    const shown = [
+      ...alone.flatMap(({ ids }) => ids),
+      ...[...checked, ...data.labour.births, ...injectionsOf(data.labour)].map(({ id }) => id),
+    ];
+    const isListed = (entry) =>
+      lines.some(
+        (line) =>
+          line.includes(`<b>${data.locale.format.clock(entry.at)}</b>`) &&
+          line.includes(Mustache.escape(describeRecord(entry, data.locale))),
+      );
+
+    expect(entries.filter((entry) => !shown.includes(entry.record.id) && !isListed(entry))).toEqual(
+      [],
+    );
+  };
+
+  fc.assert(fc.property(fc.oneof(anyLabours, normalLabours), isPrinted), { seed: 1, numRuns: 30 });
+});

@@ -1,0 +1,80 @@
+import { isDripRunning, ZONES } from '@lahira/domain';
+import Mustache from 'mustache';
+import { endOf, type Axis } from '@chart/axis';
+import { describeAddress, describePregnancy, describeRisks } from '@text/describeCase';
+import { describeRecord } from '@text/describeRecord';
+import { joinParts } from '@utils/joinParts';
+import { shorten } from '@utils/shorten';
+import type { DocumentData } from '../documentData';
+import { fact, type Fact } from '../html/blocks';
+import { describeMembranes } from '../referral/summarise';
+
+const HEADING =
+  '{{#rows}}<p class="heading">{{#.}}<span>{{label}}: <b>{{value}}{{^value}}–{{/value}}</b></span> {{/.}}</p>{{/rows}}';
+
+/** The front sheet cannot run on, so the annex has a longer text in full. */
+const MAX_LETTERS = 200;
+const LETTERS_A_LINE = 95;
+
+function longTexts({ labour, locale: { words } }: DocumentData): [Fact, Fact] {
+  return [
+    { label: words.fields.address, value: describeAddress(labour.case) },
+    { label: words.fields.riskFactors, value: describeRisks(labour.case, words) },
+  ];
+}
+
+export function shortenedInHeading(documentData: DocumentData): Fact[] {
+  return longTexts(documentData).filter(({ value }) => value.length > MAX_LETTERS);
+}
+
+/** A drip that was set before the sheet's first entry has no cell on it. */
+function runningDrip(from: number, { labour, assessment, locale }: DocumentData): Fact[] {
+  const { runningDrip: label, since } = locale.words.printedForm;
+  const earlier = assessment.infusions.filter(({ at }) => at < from);
+  const record = labour.medications.find(({ id }) => id === earlier.at(-1)?.id);
+  if (!record || !isDripRunning(earlier)) {
+    return [];
+  }
+  const rate = describeRecord({ entity: 'medication', record }, locale);
+  return [{ label, value: `${rate}, ${since(locale.format.dateTime(record.givenAt))}` }];
+}
+
+/** The lines above the chart of a sheet whose entries begin at `from`. */
+export function headingOf(axis: Axis, from: number, documentData: DocumentData): Fact[][] {
+  const { words, format, timeZone } = documentData.locale;
+  const { fields } = words;
+  const caseRecord = documentData.labour.case;
+  const [address, risks] = longTexts(documentData);
+  const dates = axis.isUntimed ? [] : [...new Set([axis.start, endOf(axis) - 1].map(format.date))];
+  const rows = [
+    [
+      fact(fields.patientName, caseRecord.patientName),
+      fact(words.referral.pregnancy, describePregnancy(caseRecord, words)),
+      fact(fields.mrn, caseRecord.mrn),
+    ],
+    [
+      fact(fields.admittedAt, `${format.dateTime(caseRecord.admittedAt)} ${ZONES[timeZone].label}`),
+      fact(fields.membranes, describeMembranes(documentData)),
+      fact(fields.painsSince, caseRecord.painsSince ? format.dateTime(caseRecord.painsSince) : ''),
+    ],
+    [address, risks],
+    [
+      fact(words.printedForm.sheetDate, joinParts(dates, ' – ')),
+      ...runningDrip(from, documentData),
+    ],
+  ];
+  return rows.map((row) => row.map(({ label, value }) => fact(label, shorten(value, MAX_LETTERS))));
+}
+
+/** At most how many lines the heading takes, with the facility's name above it. */
+export function countHeadingLines(rows: Fact[][], facilityName: string): number {
+  const texts = rows.map((row) => row.map(({ label, value }) => `${label}: ${value}`).join(' '));
+  return [facilityName, ...texts].reduce(
+    (sum, text) => sum + Math.ceil(text.length / LETTERS_A_LINE),
+    0,
+  );
+}
+
+export function headingHtml(rows: Fact[][]): string {
+  return Mustache.render(HEADING, { rows });
+}

@@ -1,0 +1,115 @@
+import {
+  babiesOf,
+  BABY_CARE_FIELDS,
+  entriesOf,
+  isReferred,
+  minuteOf,
+  outcomeOfCare,
+  recordsOf,
+} from '@lahira/domain';
+import {
+  describeBabyDeath,
+  describeBabyReferral,
+  describeMotherDeath,
+  nameOfBaby,
+} from '@text/describeBirth';
+import { flagged } from '@text/describeReading';
+import { describeRecord } from '@text/describeRecord';
+import { describeFinding } from '@text/describeWarning';
+import { joinParts } from '@utils/joinParts';
+import type { DocumentData } from '../documentData';
+
+export interface TimedEvent {
+  at: number;
+  text: string;
+  /** Left out for a field of a form, which anybody may have filled in at any time. */
+  record?: { recordedBy: string; createdAt: string };
+}
+
+/** No event if its time is not recorded. */
+function eventAt(
+  time: string | undefined,
+  text: string,
+  record?: TimedEvent['record'],
+): TimedEvent[] {
+  return time === undefined ? [] : [{ at: minuteOf(time), text, record }];
+}
+
+function formEvents({ labour, locale }: DocumentData): TimedEvent[] {
+  const { words } = locale;
+  const { fields, entities } = words;
+  const { referral, deliveryNotes } = labour;
+  const outcome = outcomeOfCare(labour);
+  return [
+    ...eventAt(deliveryNotes?.placentaAt, fields.placentaAt),
+    ...eventAt(
+      isReferred(labour) ? referral?.decidedAt : undefined,
+      joinParts([entities.referral, fields.decidedAt, referral?.referralReason]),
+    ),
+    ...eventAt(
+      referral?.leftAt,
+      joinParts([entities.referral, fields.leftAt, referral?.destination]),
+    ),
+    ...babiesOf(labour).flatMap((baby) => [
+      ...BABY_CARE_FIELDS.flatMap((care) =>
+        eventAt(baby[care], joinParts([nameOfBaby(labour.case, baby.fetus, words), fields[care]])),
+      ),
+      ...eventAt(baby.referredAt, describeBabyReferral(baby, labour.case, locale)),
+      ...eventAt(baby.diedAt, describeBabyDeath(baby, labour.case, locale)),
+    ]),
+    ...eventAt(outcome?.diedAt, describeMotherDeath(outcome, locale)),
+  ];
+}
+
+/** A warning opens with its first finding, which may not be its worst. */
+function warningEvents({ labour, assessment, locale }: DocumentData): TimedEvent[] {
+  const { rules, warnings, timedAccount } = locale.words;
+  return assessment.warnings.flatMap(({ ruleCode, first, resolvedAt }) => {
+    const text = timedAccount.warning(
+      joinParts([rules[ruleCode], describeFinding(first, labour.case, locale)]),
+    );
+    const opened = { at: first.at, text };
+    return resolvedAt === undefined
+      ? [opened]
+      : [opened, { at: resolvedAt, text: `${warnings.resolved}: ${rules[ruleCode]}` }];
+  });
+}
+
+function decisionEvents({ labour, locale }: DocumentData): TimedEvent[] {
+  return recordsOf(labour).flatMap((entityRecord) => {
+    const { entity, record } = entityRecord;
+    switch (entity) {
+      case 'acknowledgement':
+        return eventAt(record.acknowledgedAt, describeRecord(entityRecord, locale), record);
+      case 'handover':
+      case 'outcome':
+      case 'reopening':
+        return eventAt(record.createdAt, describeRecord(entityRecord, locale), record);
+      default:
+        return [];
+    }
+  });
+}
+
+/** All that the record dates, in the order in which it happened. */
+export function eventsOf(documentData: DocumentData): TimedEvent[] {
+  const { labour, assessment, locale } = documentData;
+  const admission = (['painsSince', 'ruptureAt', 'admittedAt'] as const).flatMap((name) =>
+    eventAt(labour.case[name], locale.words.fields[name]),
+  );
+  const entries = entriesOf(labour).map((entry) => ({
+    at: entry.at,
+    text: flagged(
+      describeRecord(entry, locale, labour.case),
+      assessment.abnormalIds.has(entry.record.id),
+    ),
+    record: entry.record,
+  }));
+  return [
+    ...admission,
+    ...entries,
+    ...warningEvents(documentData),
+    ...formEvents(documentData),
+    ...decisionEvents(documentData),
+  ].sort((a, b) => a.at - b.at);
+}

@@ -1,0 +1,38 @@
+import {
+  birth,
+  bloodLoss,
+  changed,
+  closing,
+  fhr,
+  iso,
+  referral,
+} from '@lahira/domain/test/labours';
+import { PAPER_SIZES } from '@services/paperSizes';
+import { documentDataOf } from '../../../test/documentDataOf';
+import { timedAccountHtml } from './timedAccountHtml';
+
+const accountOf = (...entries) =>
+  timedAccountHtml({ changes: [], isPhoneCopy: false }, documentDataOf(...entries), PAPER_SIZES.A4);
+
+it('tells a death in the order in which things happened', () => {
+  const died = changed(closing('12:00'), {
+    motherCondition: 'died',
+    diedAt: iso('10:40'),
+    deathCause: 'Atony',
+  });
+  const sent = referral('09:30', { leftAt: iso('10:15'), destination: 'RSUD' });
+
+  expect(accountOf(died, sent, bloodLoss('09:20', 900), birth('09:00'))).toMatch(
+    /09:00.*Baby born.*09:20.*900 mL.*WARNING.*09:30.*Decided.*10:15.*RSUD.*10:40.*Atony.*12:00.*Case closed/s,
+  );
+});
+
+it('says when an entry was made long after its time', () => {
+  expect(accountOf(changed(fhr('09:00', 140), { createdAt: iso('11:30') }))).toContain(
+    'Sari · entered 11:30',
+  );
+});
+
+it('opens a warning with the value that was known then', () => {
+  expect(accountOf(fhr('09:00', 105), fhr('09:15', 70)).match(/WARNING[^<]*/)[0]).toContain('105');
+});

@@ -1,0 +1,113 @@
+import { groupBy, MINUTE, minuteOf, outcomeOfCare, ZONES } from '@lahira/domain';
+import type { PaperSize } from '@services/documents';
+import { describeDeaths } from '@text/describeBirth';
+import {
+  describeAddress,
+  describeDiagnosis,
+  describePregnancy,
+  describeRisks,
+} from '@text/describeCase';
+import { describeFieldValue } from '@text/describeField';
+import { describeUnknownRecords } from '@text/describeUnknownRecords';
+import { joinParts } from '@utils/joinParts';
+import { describeAttendants } from '../describeAttendants';
+import type { DocumentData } from '../documentData';
+import { fact, factsHtml, letterheadHtml, tableHtml, titleHtml, type Fact } from '../html/blocks';
+import { htmlDocument } from '../html/htmlDocument';
+import { eventsOf, type TimedEvent } from './eventsOf';
+
+/** What the audit adds to the record as it stands. */
+export interface Corrections {
+  changes: { editedAt: string; userId: string; text: string }[];
+  /** The server's log could not be had. */
+  isPhoneCopy: boolean;
+}
+
+/** An entry made within this long of its time counts as made at the bedside. */
+const PROMPT_ENTRY = 10 * MINUTE;
+
+function summaryFacts(documentData: DocumentData): Fact[] {
+  const { labour, locale, now } = documentData;
+  const { words } = locale;
+  const outcome = outcomeOfCare(labour);
+  return [
+    fact(words.fields.patientName, labour.case.patientName),
+    fact(words.referral.pregnancy, describePregnancy(labour.case, words)),
+    fact(words.fields.address, describeAddress(labour.case)),
+    fact(words.fields.riskFactors, describeRisks(labour.case, words)),
+    fact(words.form.attendant, describeAttendants(documentData)),
+    fact(
+      words.closeCase.outcome,
+      joinParts(
+        [describeFieldValue(outcome?.mode, locale), ...describeDeaths(labour, locale)],
+        '\n',
+      ),
+    ),
+    fact(words.papers.finalDiagnosis, describeDiagnosis(outcome)),
+    fact(words.referral.incomplete, describeUnknownRecords(labour, now, locale)),
+  ].filter(({ value }) => value);
+}
+
+/** One row for what one person recorded of one minute. */
+function eventRows(documentData: DocumentData): string[][] {
+  const {
+    nameOf,
+    locale: { words, format },
+  } = documentData;
+  function sourceOf({ at, record }: TimedEvent): string {
+    if (!record) {
+      return '';
+    }
+    const isLate = minuteOf(record.createdAt) - at > PROMPT_ENTRY;
+    return joinParts([
+      nameOf(record.recordedBy),
+      isLate && words.timedAccount.entered(format.moment(record.createdAt, at)),
+    ]);
+  }
+  const rows = groupBy(eventsOf(documentData), (event) => `${event.at} ${sourceOf(event)}`);
+  return [...rows.values()].map((events) => [
+    format.dateTime(events[0].at),
+    events.map(({ text }) => text).join('; '),
+    sourceOf(events[0]),
+  ]);
+}
+
+/** The case minute by minute, for the review of a death or a near miss. */
+export function timedAccountHtml(
+  { changes, isPhoneCopy }: Corrections,
+  documentData: DocumentData,
+  paper: PaperSize,
+): string {
+  const { facility, nameOf, locale, now } = documentData;
+  const { words, format, timeZone } = locale;
+  const { timedAccount } = words;
+  const heads = [words.entry.time, timedAccount.event, words.entry.recordedBy];
+  const changeRows = changes.map(({ editedAt, text, userId }) => [
+    format.dateTime(editedAt),
+    text,
+    nameOf(userId),
+  ]);
+  const parts = [
+    letterheadHtml(facility),
+    titleHtml(
+      timedAccount.title,
+      joinParts([
+        `${format.dateTime(now)} ${ZONES[timeZone].label}`,
+        isPhoneCopy && timedAccount.phoneCopy,
+      ]),
+    ),
+    factsHtml({ title: '', facts: summaryFacts(documentData) }),
+    tableHtml(timedAccount.events, heads, eventRows(documentData)),
+    tableHtml(
+      timedAccount.changes,
+      heads,
+      changeRows.length > 0 ? changeRows : [['', timedAccount.noChanges, '']],
+    ),
+  ];
+  return htmlDocument(
+    timedAccount.title,
+    [`<div class="account">${parts.join('')}</div>`],
+    documentData,
+    paper,
+  );
+}

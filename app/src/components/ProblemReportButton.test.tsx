@@ -39,7 +39,7 @@ describe('in Settings', () => {
     await waitForLogEntry(services, 'sync');
 
     expect(await shareReport(services)).toMatch(
-      /sync · .*\nAppError unreachable.*POST \/auth\/refresh.*ECONNRESET/s,
+      /sync · .*\nAppError unreachable.*GET \/time.*ECONNRESET/s,
     );
   });
 

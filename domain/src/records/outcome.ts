@@ -23,9 +23,10 @@ export const outcomeFieldsSchema = z.object({
   /** The mother's. A baby's death is on its birth. */
   diedAt: instantSchema.optional(),
   deathCause: text('line').optional(),
-  /** The final diagnosis. One in her own words has no code. */
+  /** The final diagnosis. Where she picked no code, it is in her own words. */
   icdCode: text('short').optional(),
   icdTitle: text('line').optional(),
+  diagnosisText: text('line').optional(),
   closingNumber: closingNumberSchema,
   /** When this closing only ended a correction: the time at which her care had ended. */
   careEndedAt: instantSchema.optional(),

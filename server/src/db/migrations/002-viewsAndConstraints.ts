@@ -118,7 +118,7 @@ const views = sql`
   select
     outcome."facilityId", outcome."caseId", fields.*, "firstBaby".*,
     outcome.record->>'icdCode' as "finalIcdCode",
-    outcome.record->>'icdTitle' as "finalIcdTitle",
+    coalesce(outcome.record->>'icdTitle', outcome.record->>'diagnosisText') as "finalDiagnosis",
     coalesce(referral.record->>'referralReason', referral.record->>'suggestedReason') as "referralReason",
     referral.record->>'icdCode' as "icdCode",
     referral.record->>'icdTitle' as "icdTitle",

@@ -37,6 +37,7 @@ export async function startTestEnvironment(browser: Browser) {
     }));
     const page = await browser.newPage({
       ...SMALL_PHONE,
+      reducedMotion: 'reduce',
       storageState: { cookies: [], origins: [{ origin, localStorage }] },
     });
     await page.goto(`${origin}/phone.html`);

@@ -5,10 +5,11 @@ import { createLocale, type Locale } from '@i18n/locale';
 import { darkColors, lightColors, type Colors } from '@theme/colors';
 import { useAppContext } from './AppContext';
 import { requiredContext } from './requiredContext';
+import { useReducesMotion } from './useReducesMotion';
 
 interface Appearance {
   locale: Locale;
-  theme: { isDark: boolean; colors: Colors };
+  theme: { isDark: boolean; colors: Colors; reducesMotion: boolean };
 }
 
 const [AppearanceContext, useAppearance] = requiredContext<Appearance>('AppearanceContext');
@@ -20,6 +21,7 @@ const signedOutFacility = createStore(() => ({ timeZone: 'Asia/Jakarta' as const
 export function AppearanceProvider({ children }: PropsWithChildren) {
   const { preferences, auth } = useAppContext();
   const { language, theme: themeChoice } = useStore(preferences);
+  const reducesMotion = useReducesMotion();
   const systemScheme = useColorScheme();
   const { session } = useStore(auth);
   const timeZone = useStore(
@@ -30,8 +32,8 @@ export function AppearanceProvider({ children }: PropsWithChildren) {
 
   const locale = useMemo(() => createLocale(language, timeZone), [language, timeZone]);
   const appearance = useMemo(
-    () => ({ locale, theme: { isDark, colors: isDark ? darkColors : lightColors } }),
-    [locale, isDark],
+    () => ({ locale, theme: { isDark, colors: isDark ? darkColors : lightColors, reducesMotion } }),
+    [locale, isDark, reducesMotion],
   );
   return (
     <AppearanceContext value={appearance}>

@@ -7,6 +7,7 @@ import { describeError, stackFrames } from './describeError';
 
 export type ErrorSource =
   | UncaughtErrorKind
+  | 'accessibility'
   | 'action'
   | 'clock'
   | 'error log'

@@ -29,9 +29,9 @@ export function describeBed({ bed }: CaseFields, words: Words): string | undefin
   return bed ? words.caseList.bed(bed) : undefined;
 }
 
-/** Her name and her bed, so that no entry goes on the wrong woman's chart. */
+/** Keeps an entry off the wrong woman's chart. Her name is first, since a line is cut at its end. */
 export function describeCase(caseRecord: CaseFields, words: Words): string {
-  return joinParts([describeBed(caseRecord, words), nameOfPatient(caseRecord, words)]);
+  return joinParts([nameOfPatient(caseRecord, words), describeBed(caseRecord, words)]);
 }
 
 export function describePregnancy(caseRecord: CaseFields, { units }: Words): string {

@@ -6,7 +6,7 @@ import { useTheme } from '@hooks/useTheme';
 import type { Words } from '@i18n/locale';
 import { layout } from '@theme/layout';
 import { size } from '@theme/metrics';
-import { fonts, textStyles } from '@theme/typography';
+import { fonts, MAX_TEXT_SCALE, textStyles } from '@theme/typography';
 import { FieldFrame, useFieldBox } from '../ui/FieldFrame';
 import { Icon } from '../ui/Icon';
 
@@ -43,7 +43,7 @@ export function SelectField({ name, label, options }: Props) {
             pickerProps={{ 'aria-label': label }}
             touchableWrapperProps={{ role: 'combobox', 'aria-label': label }}
             // Without this the text box takes the tap on iOS, and the picker never opens.
-            textInputProps={{ pointerEvents: 'none' }}
+            textInputProps={{ pointerEvents: 'none', maxFontSizeMultiplier: MAX_TEXT_SCALE }}
             style={{
               inputIOS: input,
               inputAndroid: input,

@@ -1,8 +1,8 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '@hooks/useTheme';
 import type { IconName } from '@theme/icons';
-import { radius, space } from '@theme/metrics';
+import { space } from '@theme/metrics';
+import { Halo } from './Halo';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -14,12 +14,11 @@ interface Props extends PropsWithChildren {
 
 /** Fills a screen that has nothing else to show, and says what to do next. */
 export function EmptyMessage({ icon, title, message, children }: Props) {
-  const { colors } = useTheme();
   return (
     <View style={styles.container}>
-      <View style={[styles.badge, { backgroundColor: colors.primaryLight }]}>
-        <Icon name={icon} color="primary" size={32} />
-      </View>
+      <Halo size={128}>
+        <Icon name={icon} color="primary" size={36} />
+      </Halo>
       {title !== undefined && (
         <Text variant="heading" role="heading" align="center">
           {title}
@@ -41,5 +40,4 @@ const styles = StyleSheet.create({
     gap: space.md,
     padding: space.xl,
   },
-  badge: { padding: space.gutter, borderRadius: radius.pill },
 });

@@ -5,6 +5,7 @@ import { layout } from '@theme/layout';
 import { size, space } from '@theme/metrics';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { TintedIcon } from './TintedIcon';
 import { Touchable } from './Touchable';
 
 interface Props {
@@ -18,7 +19,7 @@ interface Props {
 export function ListRow({ title, detail, icon, trailing, onPress }: Props) {
   const content = (
     <>
-      {icon && <Icon name={icon} color="primary" />}
+      {icon && <TintedIcon name={icon} />}
       <View style={layout.fill}>
         <Text>{title}</Text>
         {detail ? (

@@ -5,6 +5,7 @@ import { useAppContext } from '@context/AppContext';
 import { useOverlays } from '@hooks/useOverlays';
 import { layout } from '@theme/layout';
 import { DOUBLE_TAP_GAP } from './DoubleTapShield';
+import { SheetSlide } from './SheetSlide';
 import { ToastView } from './ToastView';
 
 function TapBlocker() {
@@ -47,7 +48,7 @@ export function OverlayHost({ children }: PropsWithChildren) {
           aria-hidden={sheet !== top}
           collapsable={false}
           style={StyleSheet.absoluteFill}>
-          {sheet.content}
+          <SheetSlide>{sheet.content}</SheetSlide>
         </View>
       ))}
       <ToastView />

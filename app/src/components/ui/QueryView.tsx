@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
 import { errorCodeOf } from '@errors/AppError';
 import type { QueryState } from '@hooks/queries/QueryState';
 import { useLocale } from '@hooks/useLocale';
-import { useTheme } from '@hooks/useTheme';
-import { layout } from '@theme/layout';
 import { Button } from './Button';
 import { EmptyMessage } from './EmptyMessage';
+import { Skeleton } from './Skeleton';
 
 interface Props<Data> {
   query: QueryState<Data>;
@@ -16,7 +14,6 @@ interface Props<Data> {
 /** A query's loading and error states, and then its data. */
 export function QueryView<Data>({ query: { data, error, refetch }, children }: Props<Data>) {
   const { words } = useLocale();
-  const { colors } = useTheme();
   if (error) {
     const code = errorCodeOf(error);
     return (
@@ -29,14 +26,7 @@ export function QueryView<Data>({ query: { data, error, refetch }, children }: P
     );
   }
   if (data === undefined) {
-    return (
-      <ActivityIndicator
-        aria-label={words.common.loading}
-        size="large"
-        color={colors.primary}
-        style={layout.fill}
-      />
-    );
+    return <Skeleton />;
   }
   return children(data);
 }

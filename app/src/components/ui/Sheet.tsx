@@ -9,6 +9,7 @@ import { layout } from '@theme/layout';
 import { radius, size, space } from '@theme/metrics';
 import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
+import { SlidingView } from './SheetSlide';
 import { StandingNotice } from './StandingNotice';
 import { TitleBlock } from './TitleBlock';
 
@@ -48,7 +49,7 @@ export function Sheet({ title, subtitle, lead, footer, isTall, onClose, children
         },
       ]}>
       <Pressable aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} />
-      <View
+      <SlidingView
         role="dialog"
         aria-modal
         aria-label={title}
@@ -75,7 +76,7 @@ export function Sheet({ title, subtitle, lead, footer, isTall, onClose, children
           </FormScrollView>
         </View>
         {!isSplit && footerView}
-      </View>
+      </SlidingView>
     </KeyboardAvoidingView>
   );
 }

@@ -1,7 +1,8 @@
-import { FlatList, View } from 'react-native';
+import { HOUR } from '@lahira/domain';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { SyncMark } from '@components/SyncMark';
 import { Badge } from '@components/ui/Badge';
-import { Card } from '@components/ui/Card';
+import { FoldingSection } from '@components/ui/FoldingSection';
 import { Header } from '@components/ui/Header';
 import { Notice } from '@components/ui/Notice';
 import { QueryView } from '@components/ui/QueryView';
@@ -12,22 +13,29 @@ import { errorCodeOf } from '@errors/AppError';
 import { useAudit } from '@hooks/queries/useAudit';
 import { useColleagues } from '@hooks/queries/useColleagues';
 import { useLocale } from '@hooks/useLocale';
+import { useTheme } from '@hooks/useTheme';
 import { describeCase } from '@text/describeCase';
 import { describeCode } from '@text/describeCode';
 import { layout } from '@theme/layout';
+import { space } from '@theme/metrics';
+import { auditHours, summariseHour } from './auditHours';
 import { loggedLines, offlineLines, unsentLines, type AuditLine } from './auditLines';
 import { describeWrite } from './describeWrite';
 
-function AuditCard({ line, labour }: LabourProps & { line: AuditLine }) {
+function AuditRow({ line, labour }: LabourProps & { line: AuditLine }) {
   const { nameOf } = useColleagues();
   const locale = useLocale();
   const { words, format } = locale;
+  const { colors } = useTheme();
   const { action, title, details } = describeWrite(line, locale, {
     caseRecord: labour.case,
     nameOf,
   });
   return (
-    <Card accessible testID="audit-line" style={layout.stack}>
+    <View
+      accessible
+      testID="audit-line"
+      style={[layout.stack, styles.row, { borderColor: colors.border }]}>
       <View style={layout.wrap}>
         <Badge label={action} />
         {line.late && <Badge icon="time" label={words.entry.late} />}
@@ -55,12 +63,14 @@ function AuditCard({ line, labour }: LabourProps & { line: AuditLine }) {
           </Text>
         )}
       </View>
-    </Card>
+    </View>
   );
 }
 
 export function AuditScreen({ labour }: LabourProps) {
-  const { words } = useLocale();
+  const locale = useLocale();
+  const { words, format } = locale;
+  const { nameOf } = useColleagues();
   const { data: log, error, refetch } = useAudit(labour.case.id);
   let lines: AuditLine[] | undefined;
   if (error) {
@@ -78,9 +88,18 @@ export function AuditScreen({ labour }: LabourProps) {
       <QueryView query={{ data: lines, error: null, refetch }}>
         {(oldestFirst) => (
           <FlatList
-            data={[...oldestFirst].reverse()}
-            keyExtractor={({ key, state }) => key + state}
-            renderItem={({ item }) => <AuditCard line={item} labour={labour} />}
+            data={auditHours(oldestFirst)}
+            keyExtractor={({ start }) => String(start)}
+            renderItem={({ item: hour, index }) => (
+              <FoldingSection
+                title={`${format.dateTime(hour.start)}–${format.clock(hour.start + HOUR)}`}
+                summary={summariseHour(hour.lines, nameOf, locale)}
+                startsOpen={index === 0}>
+                {hour.lines.map((line) => (
+                  <AuditRow key={line.key + line.state} line={line} labour={labour} />
+                ))}
+              </FoldingSection>
+            )}
             ListHeaderComponent={
               error && (
                 <Notice
@@ -98,3 +117,5 @@ export function AuditScreen({ labour }: LabourProps) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ row: { borderTopWidth: 1, paddingTop: space.md } });

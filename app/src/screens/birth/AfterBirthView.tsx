@@ -11,17 +11,21 @@ import type { LabourViewProps } from '../partograph/LabourViewProps';
 import { BabyCard } from './BabyCard';
 import { BeforeBirthCard } from './BeforeBirthCard';
 import { ChecksTable } from './ChecksTable';
+import { showsWelcome } from './showsWelcome';
 import { ThirdStageCard } from './ThirdStageCard';
+import { Welcome } from './Welcome';
 
 /** The third and fourth stage, and each baby. Between twins' births it holds only the first baby. */
 export function AfterBirthView({ labour, onTapEntries }: LabourViewProps) {
   const { words } = useLocale();
   const { navigate } = useNavigation();
-  const isDelivered = isAfterBirth(useAssessment(labour).stage);
+  const assessment = useAssessment(labour);
+  const isDelivered = isAfterBirth(assessment.stage);
 
   return (
     <ScrollView contentContainerStyle={[layout.column, styles.view]}>
       {isDelivered && <ThirdStageCard labour={labour} />}
+      {showsWelcome(labour, assessment) && <Welcome babies={babiesOf(labour).length} />}
       {babiesOf(labour).map((birth) => (
         <BabyCard key={birth.id} labour={labour} birth={birth} onTapEntries={onTapEntries} />
       ))}

@@ -6,12 +6,15 @@ import { Text } from '@components/ui/Text';
 import { Touchable } from '@components/ui/Touchable';
 import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
+import { useTextScale } from '@hooks/useTextScale';
 import { useTheme } from '@hooks/useTheme';
 import { describeChecks } from '@text/describeChecks';
-import { joinParts } from '@utils/joinParts';
 import type { ColorName } from '@theme/colors';
 import { space } from '@theme/metrics';
+import { joinParts } from '@utils/joinParts';
 import type { LabourViewProps } from '../partograph/LabourViewProps';
+
+const CELL = { width: 79, height: 38 };
 
 /** A column for each check, with the newest in view. */
 export function ChecksTable({ labour, onTapEntries }: LabourViewProps) {
@@ -22,9 +25,11 @@ export function ChecksTable({ labour, onTapEntries }: LabourViewProps) {
   const { titles, checks } = describeChecks(assessment, locale);
   const done = Math.min(countChecksDone(assessment), REQUIRED_CHECKS);
 
+  const textScale = useTextScale();
+  const cellSize = { width: CELL.width * textScale, height: CELL.height * textScale };
   const cell = (text: string, color: ColorName, key?: number) => (
-    <View key={key} style={[styles.cell, { borderColor: colors.border }]}>
-      <Text variant="caption" color={color} numberOfLines={2} maxFontSizeMultiplier={1.1}>
+    <View key={key} style={[styles.cell, cellSize, { borderColor: colors.border }]}>
+      <Text variant="caption" color={color} numberOfLines={2}>
         {text}
       </Text>
     </View>
@@ -65,8 +70,6 @@ export function ChecksTable({ labour, onTapEntries }: LabourViewProps) {
 const styles = StyleSheet.create({
   table: { flexDirection: 'row' },
   cell: {
-    width: 79,
-    height: 38,
     justifyContent: 'center',
     paddingRight: space.xs,
     borderTopWidth: 1,

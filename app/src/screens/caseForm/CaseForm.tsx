@@ -1,6 +1,6 @@
 import { MEMBRANES, RISK_FACTORS, type CaseFields } from '@lahira/domain';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CheckboxField, ChoiceField } from '@components/form/ChoiceField';
 import { FormScreen } from '@components/form/FormScreen';
 import { NumberField, TextField } from '@components/form/TextField';
@@ -49,12 +49,18 @@ export function CaseForm({
   return (
     <FormScreen form={form} confirm={confirm} {...screen}>
       <Card>
-        <TextField
-          name="patientName"
-          label={fields.patientName}
-          autoCapitalize="words"
-          {...thenFocus('age')}
-        />
+        <View style={layout.columns}>
+          <TextField
+            grow
+            name="patientName"
+            label={fields.patientName}
+            autoCapitalize="words"
+            {...thenFocus('age')}
+          />
+          <View style={styles.bed}>
+            <TextField name="bed" label={fields.bed} {...thenFocus('age')} />
+          </View>
+        </View>
         <View style={layout.columns}>
           <NumberField
             name="age"
@@ -83,10 +89,7 @@ export function CaseForm({
         <TimeField name="admittedAt" label={fields.admittedAt} />
       </Card>
       <Card title={caseForm.extras}>
-        <View style={layout.columns}>
-          <TextField grow name="bed" label={fields.bed} />
-          <TextField grow name="mrn" label={fields.mrn} autoCapitalize="characters" />
-        </View>
+        <TextField name="mrn" label={fields.mrn} autoCapitalize="characters" />
         <ChoiceField
           isOptional
           name="fetusCount"
@@ -101,3 +104,5 @@ export function CaseForm({
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({ bed: { width: '31%' } });

@@ -11,7 +11,7 @@ describe('a new reading', () => {
   });
 
   it('names the woman and her bed', () => {
-    expect(screen.getByText('Bed 3 · Siti Aminah')).toBeVisible();
+    expect(screen.getByText('Siti Aminah · Bed 3')).toBeVisible();
   });
 
   it('starts empty', () => {

@@ -8,11 +8,13 @@ import {
 } from '@lahira/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SyncMark } from '@components/SyncMark';
 import { Badge } from '@components/ui/Badge';
 import { Card } from '@components/ui/Card';
+import { Icon } from '@components/ui/Icon';
 import { Text } from '@components/ui/Text';
+import { TintedIcon } from '@components/ui/TintedIcon';
 import { Touchable } from '@components/ui/Touchable';
 import type { LabourProps } from '@components/WithLabour';
 import { useLocale } from '@hooks/useLocale';
@@ -20,7 +22,9 @@ import { describeDeaths } from '@text/describeBirth';
 import { nameOfPatient } from '@text/describeCase';
 import { describeCode } from '@text/describeCode';
 import { describeBaby } from '@text/describeRecord';
+import type { IconName } from '@theme/icons';
 import { layout } from '@theme/layout';
+import { space } from '@theme/metrics';
 import { joinParts } from '@utils/joinParts';
 
 const MARKED_RULES: RuleCode[] = ['haemorrhage', 'action_line', 'alert_line'];
@@ -48,21 +52,35 @@ export const HistoryCard = memo(({ labour }: LabourProps) => {
     ]);
   });
 
+  const deaths = describeDeaths(labour, locale);
+  const wasReferred = isReferred({ ...labour, outcome });
+
+  let icon: IconName = 'history';
+  if (wasReferred) {
+    icon = 'refer';
+  } else if (deaths.length === 0 && babiesOf(labour).some(({ liveBirth }) => liveBirth)) {
+    icon = 'birth';
+  }
+
   return (
     <Touchable testID="history-card" onPress={() => navigate('Partograph', { caseId: id })}>
       <Card>
-        <View>
-          <Text variant="strong" numberOfLines={2}>
-            {nameOfPatient(labour.case, words)}
-          </Text>
-          <Text variant="small" color="textSecondary">
-            {joinParts([joinParts([format.date(admittedAt), mrn]), ...babies], '\n')}
-          </Text>
-          {describeDeaths(labour, locale).map((death) => (
-            <Text key={death} variant="label">
-              {death}
+        <View style={styles.top}>
+          <TintedIcon name={icon} variant={icon === 'birth' ? 'soft' : 'neutral'} />
+          <View style={layout.fill}>
+            <Text variant="strong" numberOfLines={2}>
+              {nameOfPatient(labour.case, words)}
             </Text>
-          ))}
+            <Text variant="small" color="textSecondary">
+              {joinParts([joinParts([format.date(admittedAt), mrn]), ...babies], '\n')}
+            </Text>
+            {deaths.map((death) => (
+              <Text key={death} variant="label">
+                {death}
+              </Text>
+            ))}
+          </View>
+          <Icon name="forward" color="textSecondary" size={18} />
         </View>
         <View style={layout.wrap}>
           {labour.reopenedOutcome && (
@@ -74,9 +92,7 @@ export const HistoryCard = memo(({ labour }: LabourProps) => {
               label={describeCode(words.codes, mode, words)}
             />
           )}
-          {isReferred({ ...labour, outcome }) && (
-            <Badge icon="refer" label={words.codes.referred} />
-          )}
+          {wasReferred && <Badge icon="refer" label={words.codes.referred} />}
           {marks.map((code) => (
             <Badge key={code} variant="warning" icon="warning" label={words.rules[code]} />
           ))}
@@ -87,4 +103,8 @@ export const HistoryCard = memo(({ labour }: LabourProps) => {
       </Card>
     </Touchable>
   );
+});
+
+const styles = StyleSheet.create({
+  top: { flexDirection: 'row', alignItems: 'center', gap: space.md },
 });

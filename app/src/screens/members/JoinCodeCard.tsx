@@ -42,7 +42,8 @@ export function JoinCodeCard({ joinCode, expiresAt }: { joinCode: string; expire
         variant="entry"
         color="primary"
         align="center"
-        allowFontScaling={false}
+        numberOfLines={1}
+        adjustsFontSizeToFit
         style={styles.code}>
         {joinCode}
       </Text>

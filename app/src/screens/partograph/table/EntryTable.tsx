@@ -1,5 +1,5 @@
 import type { Entry } from '@lahira/domain';
-import { Animated, FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Animated, FlatList, StyleSheet, View } from 'react-native';
 import { EmptyMessage } from '@components/ui/EmptyMessage';
 import { Text } from '@components/ui/Text';
 import { syncStatesOf } from '@db/localLabour';
@@ -7,10 +7,10 @@ import { useColleagues } from '@hooks/queries/useColleagues';
 import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
+import { useTextScale } from '@hooks/useTextScale';
 import { useTheme } from '@hooks/useTheme';
 import { phaseOf } from '@observations/observationViews';
 import { space } from '@theme/metrics';
-import { MAX_TEXT_SCALE } from '@theme/typography';
 import { joinParts } from '@utils/joinParts';
 import type { LabourViewProps } from '../LabourViewProps';
 import { tableColumns } from './tableColumns';
@@ -30,7 +30,7 @@ export function EntryTable({ labour, width, onTapEntries }: LabourViewProps & { 
   const { nameOf } = useColleagues();
   const assessment = useAssessment(labour);
   const now = useNow();
-  const textScale = Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
+  const textScale = useTextScale();
   const { pinned, onScroll } = usePinnedLeft();
 
   const syncStates = syncStatesOf(labour);

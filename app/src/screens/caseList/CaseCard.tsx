@@ -1,4 +1,4 @@
-import { isBeingCorrected } from '@lahira/domain';
+import { isBeingCorrected, responsibilityOf } from '@lahira/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +8,7 @@ import { Card } from '@components/ui/Card';
 import { Text } from '@components/ui/Text';
 import { Touchable } from '@components/ui/Touchable';
 import type { LabourProps } from '@components/WithLabour';
+import { useColleagues } from '@hooks/queries/useColleagues';
 import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
@@ -44,6 +45,8 @@ export const CaseCard = memo(({ labour, title }: Props) => {
   const now = useNow();
   const { colors } = useTheme();
   const textScale = useTextScale();
+  const { me, nameOf } = useColleagues();
+  const { midwifeId } = responsibilityOf(labour);
   const caseRecord = labour.case;
   const isOpen = useOpenCaseId() === caseRecord.id;
   const { add } = useOpenEntry(caseRecord.id);
@@ -71,7 +74,11 @@ export const CaseCard = memo(({ labour, title }: Props) => {
             )}
           </View>
           <Text variant="caption" color="textSecondary" numberOfLines={1}>
-            {joinParts([describeParity(caseRecord), describeStay(assessment, now, locale)])}
+            {joinParts([
+              describeParity(caseRecord),
+              describeStay(assessment, now, locale),
+              midwifeId !== me.id && words.handover.with(nameOf(midwifeId)),
+            ])}
           </Text>
           {risks !== '' && (
             <Text variant="caption" color="warning" numberOfLines={1}>

@@ -1,4 +1,4 @@
-import type { Labour } from '@lahira/domain';
+import { hasLeft } from '@lahira/domain';
 import { useNavigation } from '@react-navigation/native';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { SyncBanner } from '@components/SyncBanner';
@@ -9,46 +9,41 @@ import { Screen } from '@components/ui/Screen';
 import { SectionHeading } from '@components/ui/SectionHeading';
 import { useCaseNotices } from '@hooks/queries/useCaseNotices';
 import { useActiveLabours } from '@hooks/queries/useLabours';
-import { assessmentOf } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
-import { useNow } from '@hooks/useNow';
 import { useOverlays } from '@hooks/useOverlays';
 import { layout } from '@theme/layout';
 import { space } from '@theme/metrics';
 import { FormerMemberNotices } from '../formerMember/FormerMemberNotices';
+import { DutyBar } from '../handover/DutyBar';
+import { HandoverNotices } from '../handover/HandoverNotices';
 import { JoinNotices } from '../members/JoinNotices';
 import { CaseCard } from './CaseCard';
 import { CaseNoticeCard } from './CaseNoticeCard';
-import { inSections } from './caseOrder';
-import { sectionOf } from './caseSections';
 import { distinctTitles } from './describeWho';
 import { HomeHeader } from './HomeHeader';
+import { LeftCard } from './LeftCard';
 import { UrgentArrivalSheet } from './UrgentArrivalSheet';
-import { useStableOrder } from './useStableOrder';
+import { useListedLabours } from './useListedLabours';
 
 export function CaseListScreen() {
   const locale = useLocale();
   const { caseList: words, caseSections, arrival } = locale.words;
   const { navigate } = useNavigation();
   const { openSheet } = useOverlays();
-  const now = useNow();
   const query = useActiveLabours();
   const { notices, remove } = useCaseNotices();
-  const assessedCases = (query.data ?? []).map((labour) => {
-    const assessment = assessmentOf(labour, now);
-    return { caseId: labour.case.id, assessment, section: sectionOf(assessment) };
-  });
-  const { order, isOutOfOrder, sortAgain } = useStableOrder(inSections(assessedCases));
+  const labours = query.data ?? [];
+  const { rows, wardAssessments, filter, setFilter, isOutOfOrder, sortAgain } =
+    useListedLabours(labours);
   const titleOf = distinctTitles(
-    (query.data ?? []).map((labour) => labour.case),
+    labours.map((labour) => labour.case),
     locale,
   );
-  const placeOf = (labour: Labour) => order.findIndex(({ caseId }) => caseId === labour.case.id);
 
   /** The screen's own title heads the labours while they come first. */
   function headingAt(index: number) {
-    const section = order[index]?.section;
-    if (section === undefined || section === (order[index - 1]?.section ?? 'labour')) {
+    const section = rows[index]?.section;
+    if (section === undefined || section === (rows[index - 1]?.section ?? 'labour')) {
       return null;
     }
     return <SectionHeading title={caseSections[section]} />;
@@ -59,7 +54,7 @@ export function CaseListScreen() {
       isTab
       scrollsItself
       header={
-        <HomeHeader assessments={assessedCases.map(({ assessment }) => assessment)}>
+        <HomeHeader assessments={wardAssessments}>
           {isOutOfOrder && (
             <Button
               size="sm"
@@ -75,6 +70,7 @@ export function CaseListScreen() {
         <>
           <SyncBanner />
           <FormerMemberNotices />
+          <HandoverNotices labours={labours} />
         </>
       }
       footer={
@@ -87,22 +83,27 @@ export function CaseListScreen() {
           />
           <Button
             grow
-            variant={order.length > 0 ? 'soft' : 'primary'}
+            variant={labours.length > 0 ? 'soft' : 'primary'}
             icon="add"
             label={words.newCase}
             onPress={() => navigate('NewCase')}
           />
         </>
       }>
+      {query.data && <DutyBar labours={labours} filter={filter} onFilter={setFilter} />}
       <QueryView query={query}>
-        {(labours) => (
+        {() => (
           <FlatList
-            data={[...labours].sort((a, b) => placeOf(a) - placeOf(b))}
-            keyExtractor={(labour) => labour.case.id}
-            renderItem={({ item, index }) => (
+            data={rows}
+            keyExtractor={({ labour }) => labour.case.id}
+            renderItem={({ item: { labour }, index }) => (
               <View style={layout.stack}>
                 {headingAt(index)}
-                <CaseCard labour={item} title={titleOf(item.case)} />
+                {hasLeft(labour) ? (
+                  <LeftCard labour={labour} title={titleOf(labour.case)} />
+                ) : (
+                  <CaseCard labour={labour} title={titleOf(labour.case)} />
+                )}
               </View>
             )}
             ListHeaderComponent={
@@ -119,7 +120,12 @@ export function CaseListScreen() {
               ) : null
             }
             ListHeaderComponentStyle={styles.notices}
-            ListEmptyComponent={<EmptyMessage icon="labours" message={words.empty} />}
+            ListEmptyComponent={
+              <EmptyMessage
+                icon="labours"
+                message={labours.length > 0 ? locale.words.duty.noneMine : words.empty}
+              />
+            }
             // Below the labours, so that a notice never pushes an urgent one off the screen.
             ListFooterComponent={JoinNotices}
             initialNumToRender={5}

@@ -3,8 +3,12 @@ import {
   birth,
   bloodLoss,
   dilation,
+  fhr,
+  handover,
+  iso,
   labourWith,
   placenta,
+  referral,
 } from '@lahira/domain/test/labours';
 import { appendNewCases, inSections } from './caseOrder';
 import { sectionOf } from './caseSections';
@@ -14,8 +18,9 @@ const DELIVERED = [birth('08:20'), placenta('08:30')];
 function listAt(clock, entriesByCase) {
   return inSections(
     Object.entries(entriesByCase).map(([caseId, entries]) => {
-      const assessment = assessed(labourWith(...entries), clock);
-      return { caseId, assessment, section: sectionOf(assessment) };
+      const labour = labourWith(...entries);
+      const assessment = assessed(labour, clock);
+      return { caseId, assessment, section: sectionOf(labour, assessment, 'sari') };
     }),
   );
 }
@@ -44,4 +49,23 @@ it('moves no card to another part while the list can be tapped', () => {
   const shown = listAt('10:29', { siti: DELIVERED });
 
   expect(appendNewCases(shown, listAt('10:30', { siti: DELIVERED }))).toEqual(shown);
+});
+
+describe('a woman who left with an urgent warning', () => {
+  const LEFT = [fhr('08:10', 80), referral('08:15', { leftAt: iso('08:30') })];
+
+  it('comes last, in a part of her own', () => {
+    expect(listAt('12:00', { siti: LEFT, maria: [fhr('11:55', 140)] })).toEqual([
+      { caseId: 'maria', section: 'labour' },
+      { caseId: 'siti', section: 'left' },
+    ]);
+  });
+
+  it('comes first for the midwife who goes with her', () => {
+    const [first] = listAt('12:00', {
+      maria: [],
+      siti: [...LEFT, handover('08:30', 'sari', 'escort_started')],
+    });
+    expect(first).toEqual({ caseId: 'siti', section: 'escorted' });
+  });
 });

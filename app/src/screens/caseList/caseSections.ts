@@ -1,9 +1,13 @@
-import type { Assessment } from '@lahira/domain';
+import { escortsOf, hasLeft, type Assessment, type Labour } from '@lahira/domain';
 
 /** The parts of Case List, in their usual order. Each has a heading in `words.caseSections`. */
-export const CASE_SECTIONS = ['labour', 'postnatal'] as const;
+export const CASE_SECTIONS = ['escorted', 'labour', 'postnatal', 'left'] as const;
 export type CaseSection = (typeof CASE_SECTIONS)[number];
 
-export function sectionOf({ stage }: Assessment): CaseSection {
+/** Where the woman stands on this member's list. */
+export function sectionOf(labour: Labour, { stage }: Assessment, userId: string): CaseSection {
+  if (hasLeft(labour)) {
+    return escortsOf(labour).includes(userId) ? 'escorted' : 'left';
+  }
   return stage === 'postnatal' ? 'postnatal' : 'labour';
 }

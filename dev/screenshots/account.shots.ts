@@ -81,7 +81,7 @@ inEveryAppearance('sync', async ({ clinic, open, shoot }) => {
   await phone.goBack();
   await phone.tap(/140/, words.partograph.table);
   await phone.setOffline(true);
-  await phone.tap(/ 140/, words.common.edit);
+  await phone.tap(new RegExp(`^${words.shortTypes.fhr} 140`), words.common.edit);
   await shoot(phone, 'edit');
   await phone.enter([words.types.fhr, '130']);
   await phone.openFromMenu(words.closeCase.title);

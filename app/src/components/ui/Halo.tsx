@@ -20,7 +20,7 @@ export function Halo({ size, children }: PropsWithChildren<{ size: number }>) {
         <Circle cx={8} cy={69} r={3} opacity={0.3} />
         <Circle cx={21} cy={14} r={1.75} opacity={0.3} />
       </Svg>
-      {children}
+      <View>{children}</View>
     </View>
   );
 }

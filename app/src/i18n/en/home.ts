@@ -12,6 +12,11 @@ export const homeWords = {
       babies === 1 ? 'Welcome, little one' : 'Welcome, little ones',
     message: 'Congratulations to the mother, and to you.',
   },
+  settingsSections: {
+    facility: 'Facility',
+    phone: 'On this phone',
+    app: 'Help and account',
+  },
   auditSections: {
     lines: (count: number): string => (count === 1 ? '1 entry' : `${count} entries`),
     changed: (count: number) => `${count} changed`,

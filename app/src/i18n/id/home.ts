@@ -14,6 +14,11 @@ export const homeWords: typeof english = {
       babies === 1 ? 'Selamat datang, si kecil' : 'Selamat datang, si kembar',
     message: 'Selamat untuk ibu, dan untuk Anda.',
   },
+  settingsSections: {
+    facility: 'Fasilitas',
+    phone: 'Di ponsel ini',
+    app: 'Bantuan dan akun',
+  },
   auditSections: {
     lines: (count: number) => `${count} entri`,
     changed: (count: number) => `${count} perubahan`,

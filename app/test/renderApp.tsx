@@ -42,7 +42,13 @@ export async function renderApp({
   if (user) {
     await services.keystore.set(
       'credentials',
-      JSON.stringify({ accessToken, refreshToken: 'r', user, facility: FACILITY }),
+      JSON.stringify({
+        accessToken,
+        refreshToken: 'r',
+        email: 'sari@clinic.test',
+        user,
+        facility: FACILITY,
+      }),
     );
   }
   services.connectivity.set(false);

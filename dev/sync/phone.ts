@@ -68,9 +68,9 @@ export async function startPhone(api: TestApi) {
     await stores.start();
   }
 
-  async function signIn(email = newEmail()) {
+  async function signIn(email = newEmail(), options?: { addsWorkplace: boolean }) {
     await auth().requestCode(email);
-    await auth().signIn(email, api.inbox.codeFor(email));
+    await auth().signIn(email, api.inbox.codeFor(email), options);
   }
 
   return {
@@ -79,6 +79,7 @@ export async function startPhone(api: TestApi) {
     services,
     errorLog,
     auth,
+    lock: () => stores.lock.getState(),
     preferences: () => stores.preferences.getState(),
     session,
     save,

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useHasUnknownRecords } from '@hooks/queries/useHasUnknownRecords';
 import { useUndecidedCount } from '@hooks/queries/useUndecidedCount';
+import { useHasLapsed } from '@hooks/useHasLapsed';
 import { useLocale } from '@hooks/useLocale';
 import { useSyncStatus } from '@hooks/useSyncStatus';
 import { ClockBanner } from './clock/ClockBanner';
+import { EndedSignInNotice } from './EndedSignInNotice';
 import { Strip } from './ui/Strip';
 
 /** Whatever she should know about the connection, the clock and entries that need her decision. */
@@ -12,6 +14,7 @@ export function SyncBanner() {
   const { words } = useLocale();
   const failure = useSyncStatus('failure');
   const isOffline = !useSyncStatus('isOnline') || failure === 'unreachable';
+  const hasLapsed = useHasLapsed();
   const undecided = useUndecidedCount();
   const needsUpdate = useHasUnknownRecords();
   const isFailing = !isOffline && failure !== undefined && failure !== 'unauthorized';
@@ -25,7 +28,8 @@ export function SyncBanner() {
           onPress={() => navigate('SyncStatus')}
         />
       )}
-      {failure === 'unauthorized' && (
+      <EndedSignInNotice />
+      {hasLapsed && (
         <Strip
           icon="denied"
           message={words.errors.unauthorized}

@@ -8,7 +8,7 @@ import { useOverlays } from './useOverlays';
 
 /** Keeps her workplace syncing, and ties it to the screens and the failure toast. */
 export function useAutoSync(): void {
-  const { sync, syncedChanges } = useSession();
+  const { sync, syncedChanges, client } = useSession();
   const { showToastIfNoneShown } = useOverlays();
   const { words } = useLocale();
   const queryClient = useQueryClient();
@@ -18,6 +18,11 @@ export function useAutoSync(): void {
     [syncedChanges, queryClient],
   );
   useKeepSyncing(sync);
+
+  // After she signs in again, without waiting out the old session's back-off.
+  useEffect(() => {
+    sync.syncNow();
+  }, [sync, client]);
 
   // Toast only the first of several failures, and not while the offline banner is showing.
   useEffect(

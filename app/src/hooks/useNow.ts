@@ -3,7 +3,7 @@ import { useSyncExternalStore } from 'react';
 import { useServices } from './useServices';
 
 // Timers pause in the background, so each tick reads the clock instead of counting.
-function everySecond(check: () => void): () => void {
+export function everySecond(check: () => void): () => void {
   const timer = setInterval(check, 1000);
   return () => clearInterval(timer);
 }

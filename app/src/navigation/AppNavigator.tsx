@@ -15,9 +15,12 @@ import { useErrorLog } from '@hooks/useErrorLog';
 import { useLocale } from '@hooks/useLocale';
 import { usePlanOnPermission } from '@hooks/usePlanOnPermission';
 import { useStartUp } from '@hooks/useStartUp';
+import { LockCover } from './LockCover';
 import { NavigationRoot } from './NavigationRoot';
+import { RecorderProvider } from './RecorderProvider';
 import { SignedInNavigator } from './SignedInNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
+import { useTappedCase } from './useOpenTappedCase';
 
 /** Its own component, so that a sync or a save does not render the navigators again. */
 function BackgroundTasks() {
@@ -30,10 +33,37 @@ function BackgroundTasks() {
   return null;
 }
 
+function Screens() {
+  const { session } = useAuth();
+  const errorLog = useErrorLog();
+  const tappedCase = useTappedCase();
+
+  if (!session) {
+    return (
+      <NavigationRoot>
+        <SignedOutNavigator />
+      </NavigationRoot>
+    );
+  }
+  return (
+    <SessionContext key={session.user.id} value={session}>
+      <QueryScope>
+        <BackgroundTasks />
+        {/* Sync and reminders are outside the boundary, so they keep running after a crash. */}
+        <ErrorBoundary errorLog={errorLog}>
+          <RecorderProvider>
+            <NavigationRoot tappedCase={tappedCase}>
+              <SignedInNavigator />
+            </NavigationRoot>
+          </RecorderProvider>
+        </ErrorBoundary>
+      </QueryScope>
+    </SessionContext>
+  );
+}
+
 export function AppNavigator() {
   const startUp = useStartUp();
-  const { session, credentials } = useAuth();
-  const errorLog = useErrorLog();
   const { words } = useLocale();
 
   if (startUp.error) {
@@ -53,24 +83,9 @@ export function AppNavigator() {
       </Screen>
     );
   }
-  if (!session) {
-    return (
-      <NavigationRoot>
-        <SignedOutNavigator />
-      </NavigationRoot>
-    );
-  }
   return (
-    <SessionContext key={credentials?.refreshToken} value={session}>
-      <QueryScope>
-        <BackgroundTasks />
-        {/* Sync and reminders are outside the boundary, so they keep running after a crash. */}
-        <ErrorBoundary errorLog={errorLog}>
-          <NavigationRoot opensReminders>
-            <SignedInNavigator />
-          </NavigationRoot>
-        </ErrorBoundary>
-      </QueryScope>
-    </SessionContext>
+    <LockCover>
+      <Screens />
+    </LockCover>
   );
 }

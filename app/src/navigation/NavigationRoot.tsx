@@ -1,16 +1,14 @@
 import {
   NavigationContainer,
-  StackActions,
   useNavigationContainerRef,
   type Theme,
 } from '@react-navigation/native';
-import { useEffect, useMemo, useState, type PropsWithChildren } from 'react';
+import { useMemo, useState, type PropsWithChildren } from 'react';
 import { OverlayHost } from '@components/ui/OverlayHost';
-import { useIsSheetOpen, useOverlays } from '@hooks/useOverlays';
-import { useServices } from '@hooks/useServices';
+import { useOverlays } from '@hooks/useOverlays';
 import { useTheme } from '@hooks/useTheme';
-import { TEST_REMINDER } from '@reminders/planReminders';
 import { fonts } from '@theme/typography';
+import { useOpenTappedCase, type TappedCase } from './useOpenTappedCase';
 
 function useNavigationTheme(): Theme {
   const { isDark, colors } = useTheme();
@@ -32,32 +30,13 @@ function useNavigationTheme(): Theme {
 }
 
 export function NavigationRoot({
-  opensReminders = false,
+  tappedCase,
   children,
-}: PropsWithChildren<{ opensReminders?: boolean }>) {
+}: PropsWithChildren<{ tappedCase?: TappedCase }>) {
   const navigation = useNavigationContainerRef();
-  const { reminders } = useServices();
   const { hideUndoToast } = useOverlays();
   const [isReady, setIsReady] = useState(false);
-  // A tapped reminder waits for an open sheet, which would otherwise cover another case's chart.
-  const canOpen = !useIsSheetOpen() && isReady && opensReminders;
-
-  useEffect(() => {
-    if (!canOpen) {
-      return undefined;
-    }
-    return reminders.watchTaps((caseId) => {
-      const { name, params } = navigation.getCurrentRoute() ?? {};
-      const isShown =
-        name === 'Partograph' &&
-        params !== undefined &&
-        'caseId' in params &&
-        params.caseId === caseId;
-      if (caseId !== TEST_REMINDER && !isShown) {
-        navigation.dispatch(StackActions.push('Partograph', { caseId }));
-      }
-    });
-  }, [canOpen, reminders, navigation]);
+  useOpenTappedCase(navigation, isReady ? tappedCase : undefined);
 
   return (
     <NavigationContainer

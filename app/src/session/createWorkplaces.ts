@@ -4,19 +4,19 @@ import type { AppServices } from '@clock/withTrueTime';
 import type { ErrorLog } from '@errors/createErrorLog';
 import type { ReminderSettings } from '@reminders/reminderSettings';
 import type { MembershipEnd } from './createSenders';
-import { readSignedOut, storeSignedOut, type SignIn } from './credentials';
+import { readSignedOut, storeSignedOut, withoutSessions, type SignIn } from './credentials';
 import { eraseLeftovers } from './eraseLeftovers';
 import { databaseNameOf, openWorkplace, type Workplace } from './openWorkplace';
 
 /** The facilities on this phone. Make one call at a time. */
-interface Workplaces {
+export interface Workplaces {
   /** Opens the facility's workplace, or updates its sign-ins if it is open. */
   open(facility: Facility, signedIn: SignIn[]): Promise<Workplace>;
   /** Keeps her tokens until `tidy` finds that nothing needs them. */
   addSignedOut(signIn: SignIn): Promise<void>;
   /** Erases what is no longer needed of those who have signed out, and an unused database. */
   tidy(signedIn: SignIn[]): Promise<void>;
-  notInUse(): Workplace[];
+  all(): Workplace[];
   /** Undefined unless the server has said, since the app started, that it has ended. */
   membershipEndOf(signIn: SignIn): MembershipEnd | undefined;
 }
@@ -28,11 +28,6 @@ interface Listeners {
 
 function at(facility: Facility, signIns: SignIn[]): SignIn[] {
   return signIns.filter((signIn) => signIn.facility.id === facility.id);
-}
-
-function without(signIns: SignIn[], others: SignIn[]): SignIn[] {
-  const tokens = others.map(({ refreshToken }) => refreshToken);
-  return signIns.filter(({ refreshToken }) => !tokens.includes(refreshToken));
 }
 
 export function createWorkplaces(
@@ -52,22 +47,20 @@ export function createWorkplaces(
   }
 
   async function open(facility: Facility, signedIn: SignIn[]): Promise<Workplace> {
-    const signIns = at(facility, [
-      ...signedIn,
-      ...without(await readSignedOut(keystore), signedIn),
-    ]);
-    const isInUse = at(facility, signedIn).length > 0;
+    const here = at(facility, signedIn);
+    const signedOut = at(facility, withoutSessions(await readSignedOut(keystore), signedIn));
+    const isInUse = here.length > 0;
     const current = byFacilityId.get(facility.id);
     if (current?.isInUse === isInUse) {
-      await current.senders.set(signIns);
+      await current.senders.set(here, signedOut);
       return current;
     }
 
     await close(facility);
     const workplace = await openWorkplace(services, errorLog, {
       facilityAtSignIn: facility,
-      signIns,
-      isInUse,
+      signedIn: here,
+      signedOut,
       reminderSettings,
       onMembershipEnd: (userId, end) => membershipEnds.set(userId, end),
     });
@@ -83,27 +76,30 @@ export function createWorkplaces(
   async function tidyOne(facility: Facility, signedIn: SignIn[]): Promise<void> {
     const workplace = await open(facility, signedIn);
     // She is in both lists if the app was ended while she signed out.
-    const signedOut = without(await readSignedOut(keystore), signedIn);
+    const signedOut = withoutSessions(await readSignedOut(keystore), signedIn);
     const isMember = ({ user }: SignIn) => !membershipEnds.has(user.id);
     const staying = await eraseLeftovers(workplace, at(facility, signedOut), isMember);
 
     if (workplace.isInUse || staying.length > 0) {
-      await workplace.senders.set([...at(facility, signedIn), ...staying]);
+      await workplace.senders.set(at(facility, signedIn), staying);
     } else {
       await close(facility);
       await workplace.cursorStore.clear();
       await databases.remove(databaseNameOf(facility.id));
     }
     // Last, so that an interrupted wipe is finished at the next start.
-    const forgotten = without(at(facility, signedOut), staying);
-    await storeSignedOut(keystore, without(signedOut, forgotten));
+    const forgotten = withoutSessions(at(facility, signedOut), staying);
+    await storeSignedOut(keystore, withoutSessions(signedOut, forgotten));
     forgotten.forEach(onForgotten);
   }
 
   return {
     open,
     async addSignedOut(signIn) {
-      await storeSignedOut(keystore, [signIn, ...without(await readSignedOut(keystore), [signIn])]);
+      await storeSignedOut(keystore, [
+        signIn,
+        ...withoutSessions(await readSignedOut(keystore), [signIn]),
+      ]);
     },
     async tidy(signedIn) {
       const signedOut = await readSignedOut(keystore);
@@ -112,7 +108,7 @@ export function createWorkplaces(
         await tidyOne(facility, signedIn);
       }
     },
-    notInUse: () => [...byFacilityId.values()].filter(({ isInUse }) => !isInUse),
+    all: () => [...byFacilityId.values()],
     membershipEndOf: ({ user }) => membershipEnds.get(user.id),
   };
 }

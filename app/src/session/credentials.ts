@@ -1,8 +1,8 @@
-import type { Facility, User, VerifyReply } from '@lahira/domain';
+import type { Facility, NewSession, User } from '@lahira/domain';
 import type { KeyValueStore } from '@services/keyValueStore';
 
 /** The tokens, the user and the facility: enough to open the app offline. */
-export interface Credentials extends VerifyReply {
+export interface Credentials extends NewSession {
   email: string;
 }
 
@@ -12,24 +12,18 @@ export interface SignIn extends Credentials {
   facility: Facility;
 }
 
-const KEY = 'credentials';
 const SIGNED_OUT_KEY = 'signedOut';
 
 export function isSignIn(credentials?: Credentials): credentials is SignIn {
   return Boolean(credentials?.user && credentials.facility);
 }
 
-export async function readCredentials(keystore: KeyValueStore): Promise<Credentials | undefined> {
-  const stored = await keystore.get(KEY);
-  return stored ? JSON.parse(stored) : undefined;
-}
-
-export function storeCredentials(keystore: KeyValueStore, credentials: Credentials): Promise<void> {
-  return keystore.set(KEY, JSON.stringify(credentials));
-}
-
-export function removeCredentials(keystore: KeyValueStore): Promise<void> {
-  return keystore.remove(KEY);
+export function withoutSessions<Each extends Credentials>(
+  all: Each[],
+  others: Credentials[],
+): Each[] {
+  const tokens = others.map(({ refreshToken }) => refreshToken);
+  return all.filter(({ refreshToken }) => !tokens.includes(refreshToken));
 }
 
 /** Members who have signed out, the latest first. Their tokens only send what they left. */

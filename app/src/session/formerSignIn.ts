@@ -1,29 +1,23 @@
 import type { Enrolment } from '@api/services/facilityApi';
 import { toSearchText } from '@db/caseIndex';
-import { readMembers } from '@db/members';
 import type { KeyValueStore } from '@services/keyValueStore';
 import { readSignedOut, type SignIn } from './credentials';
 import type { Workplace } from './openWorkplace';
+import { ownSignInsIn, type Roster } from './roster';
+import { withSyncedDetails, workplaceOf } from './withSyncedDetails';
 
-/** Her latest sign-in at one of these workplaces, with the role and details that it last synced. */
+/** Her latest sign-in at a facility whose records are still here, and where she has none now. */
 export async function findFormerSignIn(
   keystore: KeyValueStore,
   workplaces: Workplace[],
-  email: string,
+  roster: Roster,
 ): Promise<SignIn | undefined> {
-  const signIn = (await readSignedOut(keystore)).find((each) => each.email === email);
-  const workplace = workplaces.find(
-    ({ facility }) => facility.getState().id === signIn?.facility.id,
-  );
-  if (!signIn || !workplace) {
-    return undefined;
-  }
-  const member = (await readMembers(workplace.db)).find(({ id }) => id === signIn.user.id);
-  return {
-    ...signIn,
-    user: { ...signIn.user, ...member },
-    facility: workplace.facility.getState(),
-  };
+  const currentIds = ownSignInsIn(roster).map(({ facility }) => facility.id);
+  const former = (await readSignedOut(keystore))
+    .filter(({ email }) => email === roster.credentials?.email)
+    .filter(({ facility }) => !currentIds.includes(facility.id))
+    .find((signIn) => workplaceOf(signIn, workplaces));
+  return former ? withSyncedDetails(former, workplaces) : undefined;
 }
 
 /** A facility is the one that a restore lost only if its coordinator gives it the same name again. */

@@ -1,21 +1,24 @@
 import type { SyncedRecord, User } from '@lahira/domain';
 import type { ApiClient } from '@api/client';
 import type { Draft } from '@db/saveDrafts';
+import type { SignIn } from './credentials';
 import type { Workplace } from './openWorkplace';
 
 /** A workplace as the member in front uses it. */
 export interface Session extends Workplace {
   user: User;
+  email: string;
   client: ApiClient;
   save(caseId: string, drafts: Draft[]): Promise<SyncedRecord[]>;
 }
 
-/** She must be the workplace's first sign-in. */
-export function openSession(workplace: Workplace, user: User): Session {
+export function openSession(workplace: Workplace, signIn: SignIn): Session {
+  const { user, email } = signIn;
   return {
     ...workplace,
     user,
-    client: workplace.senders.firstClient(),
+    email,
+    client: workplace.senders.clientOf(signIn),
     save: (caseId, drafts) => workplace.saveAs(user, caseId, drafts),
   };
 }

@@ -19,10 +19,10 @@ import { createSyncLoop, type SyncLoop } from '@sync/createSyncLoop';
 import { createWatcher, type Watcher } from '@sync/createWatcher';
 import { createCursorStore, type CursorStore } from '@sync/cursorStore';
 import { pushWithoutPulling } from '@sync/pushNext';
-import { syncOnce } from '@sync/syncOnce';
 import { createSenders, type MembershipEnd, type Senders } from './createSenders';
 import type { SignIn } from './credentials';
 import { followClock } from './followClock';
+import { confirmRemovals, syncUnderAnySession } from './syncUnderAnySession';
 
 /** One facility's part of the phone. It stays open while its members come and go. */
 export interface Workplace {
@@ -44,8 +44,8 @@ export interface Workplace {
 
 interface WorkplaceOptions {
   facilityAtSignIn: Facility;
-  signIns: SignIn[];
-  isInUse: boolean;
+  signedIn: SignIn[];
+  signedOut: SignIn[];
   reminderSettings: StoreApi<ReminderSettings>;
   onMembershipEnd(userId: string, end: MembershipEnd): void;
 }
@@ -59,7 +59,7 @@ export function databaseNameOf(facilityId: string): string {
 export async function openWorkplace(
   services: AppServices,
   errorLog: ErrorLog,
-  { facilityAtSignIn, signIns, isInUse, reminderSettings, onMembershipEnd }: WorkplaceOptions,
+  { facilityAtSignIn, signedIn, signedOut, reminderSettings, onMembershipEnd }: WorkplaceOptions,
 ): Promise<Workplace> {
   const { databases, settings, clock, now } = services;
   const db = await databases.open(databaseNameOf(facilityAtSignIn.id));
@@ -68,7 +68,8 @@ export async function openWorkplace(
   const requests = new AbortController();
   const { signal } = requests;
   const senders = createSenders({ services, db, signal, onMembershipEnd });
-  await senders.set(signIns);
+  await senders.set(signedIn, signedOut);
+  const isInUse = signedIn.length > 0;
 
   const cursorStore = createCursorStore(settings, await databaseIdOf(db));
   const syncedChanges = createStore<{ caseIds: string[] }>(() => ({ caseIds: [] }));
@@ -83,25 +84,19 @@ export async function openWorkplace(
     clock.doubtIfBefore(syncedAt);
   }
 
-  const budget = createByteBudget(now);
+  const parts = { db, budget: createByteBudget(now), now, announce, cursorStore, announceFacility };
+  const logFailure = (error: unknown) => errorLog.record('sync', error);
   async function syncWithServer(): Promise<{ serverTime: string }> {
     // Before every push, so that no time from a wrong clock reaches a colleague.
     await clock.measure(() => fetchServerTime(publicClient));
     await corrections.catchUp();
 
-    const parts = {
-      db,
-      client: senders.firstClient(),
-      senders: senders.all(),
-      budget,
-      now,
-      announce,
-    };
     if (!isInUse && !(await mayHoldOnlyCopy(db))) {
-      await pushWithoutPulling(parts);
+      await pushWithoutPulling({ ...parts, client: senders.firstClient(), senders: senders.all() });
       return { serverTime: toIso(now()) };
     }
-    const page = await syncOnce({ ...parts, cursorStore, announceFacility });
+    const page = await syncUnderAnySession(senders, parts);
+    await confirmRemovals(senders, parts, logFailure);
     await stopDoubtingServer(db);
     return page;
   }
@@ -111,7 +106,6 @@ export async function openWorkplace(
     hasWritesToSend: () => hasWritesToSend(db),
     now,
   });
-  const logFailure = (error: unknown) => errorLog.record('sync', error);
   const sync = createSyncLoop(syncWithServer, isInUse ? watcher : NO_WATCHER, logFailure, syncedAt);
   const reminders = startReminders(services, db, facilityAtSignIn.id, reminderSettings);
   syncedChanges.subscribe(({ caseIds }) => reminders.plan(caseIds));

@@ -1,59 +1,64 @@
+import { compact } from '@lahira/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { shallow } from 'zustand/vanilla/shallow';
 import { createPublicClient, createSessionClient } from '@api/client';
 import { revokeSession, verifyCode } from '@api/services/authApi';
 import { enrol, type Enrolment } from '@api/services/facilityApi';
 import type { AppServices } from '@clock/withTrueTime';
+import { AppError } from '@errors/AppError';
 import type { ErrorLog } from '@errors/createErrorLog';
 import type { ReminderSettings } from '@reminders/reminderSettings';
 import { readAwaitedCode } from '@session/awaitedCode';
-import type { MembershipEnd } from '@session/createSenders';
 import { createWorkplaces } from '@session/createWorkplaces';
-import {
-  isSignIn,
-  readCredentials,
-  removeCredentials,
-  storeCredentials,
-  type Credentials,
-  type SignIn,
-} from '@session/credentials';
-import { findFormerSignIn, withFormerId } from '@session/formerSignIn';
+import { withoutSessions, type Credentials } from '@session/credentials';
+import { withFormerId } from '@session/formerSignIn';
 import { leaveFacility } from '@session/leaveFacility';
-import { openSession, type Session } from '@session/openSession';
-import type { Workplace } from '@session/openWorkplace';
+import {
+  afterSignIn,
+  ownSignInsIn,
+  peopleIn,
+  readRoster,
+  sessionsIn,
+  withInFront,
+} from '@session/roster';
 import { syncBriefly } from '@sync/syncBriefly';
 import { createQueue } from '@utils/createQueue';
 import { createCodeSlice, type CodeSlice } from './createCodeSlice';
+import type { LockState } from './createLockStore';
+import type { PreferenceState } from './createPreferenceStore';
+import { createRosterKeeper, type RosterState } from './createRosterKeeper';
 
-export interface AuthState extends CodeSlice {
-  /** Set once the sign-in code is verified. */
-  credentials?: Credentials;
-  /** Set once the user also has a facility. */
-  session?: Session;
-  /** Those that no screen shows. They hold what was left by members who signed out. */
-  otherWorkplaces: Workplace[];
-  /** Set if the last session ended because her membership did. */
-  membershipEnd?: MembershipEnd;
-  /** Set while she has no facility, if the phone still holds the records of her last one. */
-  formerSignIn?: SignIn;
+export interface AuthState extends CodeSlice, RosterState {
   resume(): Promise<void>;
-  signIn(email: string, code: string): Promise<void>;
+  /** With `addsWorkplace` she goes on to create or join one more facility. */
+  signIn(email: string, code: string, options?: { addsWorkplace?: boolean }): Promise<void>;
   enrol(enrolment: Enrolment): Promise<void>;
-  /** Erases the records. What the server may lack stays until it has been sent. */
+  /** Brings her to the front and unlocks, if the PIN is hers. Gives whether it was. */
+  unlockAs(email: string, pin: string): Promise<boolean>;
+  changeWorkplace(facilityId: string): Promise<void>;
+  /** From all her workplaces. The last member's sign-out erases a facility's records, once sent. */
   signOut(): Promise<void>;
-  /** Also signs her out, since a session belongs to one membership for good. */
+  /** Only from the workplace in front, or from setting one up. */
+  signOutHere(): Promise<void>;
+  /** Also signs her out there, since a session belongs to one membership for good. */
   leaveFacility(): Promise<void>;
+  dismissEndedSignIn(): void;
+}
+
+interface OtherStores {
+  lock: StoreApi<LockState>;
+  preferences: StoreApi<PreferenceState>;
+  reminderSettings: StoreApi<ReminderSettings>;
 }
 
 export function createAuthStore(
   services: AppServices,
   errorLog: ErrorLog,
-  reminderSettings: StoreApi<ReminderSettings>,
+  { lock, preferences, reminderSettings }: OtherStores,
 ): StoreApi<AuthState> {
-  const { keystore, files } = services;
+  const { keystore } = services;
+  const { hasPin, checkPin, unlock, ask } = lock.getState();
   const publicClient = createPublicClient(services.apiUrl);
   const enqueue = createQueue();
-  const logFailedWipe = (error: unknown) => errorLog.record('wipe', error);
 
   /** Nothing waits for this: the token is already deleted here, and lapses on the server. */
   function revoke({ refreshToken }: Credentials): void {
@@ -64,108 +69,113 @@ export function createAuthStore(
 
   return createStore<AuthState>((set, get) => {
     const workplaces = createWorkplaces(services, errorLog, reminderSettings, {
-      onSyncEnd: () => enqueue(afterSync).catch(logFailedWipe),
+      onSyncEnd() {
+        enqueue(roster.afterSync).catch((error: unknown) => errorLog.record('wipe', error));
+      },
       onForgotten: revoke,
     });
-    const signedIn = () => [get().credentials].filter(isSignIn);
+    const roster = createRosterKeeper({
+      services,
+      errorLog,
+      workplaces,
+      lock,
+      preferences,
+      revoke,
+      get,
+      set,
+    });
 
-    function afterSync(): Promise<void> {
-      return signedIn().some(workplaces.membershipEndOf) ? signOut() : tidy();
+    async function bringToFront(credentials?: Credentials): Promise<void> {
+      if (!credentials) {
+        throw new AppError('member_removed');
+      }
+      await roster.change(withInFront(get(), credentials, hasPin));
     }
 
-    /** What was left must be sent even if erasing the rest fails. */
-    const tidy = () => workplaces.tidy(signedIn()).finally(listOtherWorkplaces);
-
-    function listOtherWorkplaces(): void {
-      const otherWorkplaces = workplaces.notInUse();
-      if (!shallow(otherWorkplaces, get().otherWorkplaces)) {
-        set({ otherWorkplaces });
-      }
-    }
-
-    async function activate(credentials?: Credentials): Promise<void> {
-      let session: Session | undefined;
-      if (isSignIn(credentials)) {
-        const { facility, user } = credentials;
-        session = openSession(await workplaces.open(facility, [credentials]), user);
-      }
-      set({ credentials, session, formerSignIn: undefined });
-      await tidy().catch(logFailedWipe);
-      if (credentials && !session) {
-        const { otherWorkplaces } = get();
-        set({ formerSignIn: await findFormerSignIn(keystore, otherWorkplaces, credentials.email) });
-      }
-    }
-
-    async function switchTo(credentials: Credentials): Promise<void> {
-      const previous = get().credentials;
-      if (isSignIn(previous)) {
-        await workplaces.addSignedOut(previous);
-        await files.clear();
-      }
-      await storeCredentials(keystore, credentials);
-      set({ membershipEnd: undefined });
-      await activate(credentials);
-    }
-
-    async function signOut(): Promise<void> {
-      const { credentials } = get();
-      if (isSignIn(credentials)) {
-        await workplaces.addSignedOut(credentials);
-      }
-      await removeCredentials(keystore);
-      // The screens go first, so that nothing is saved while the records are erased.
-      set({ credentials: undefined, session: undefined });
-
-      if (isSignIn(credentials)) {
-        await tidy();
-        await files.clear();
-        set({ membershipEnd: workplaces.membershipEndOf(credentials) });
-      } else if (credentials) {
-        revoke(credentials);
-      }
-    }
-
-    async function syncAndSignOut(): Promise<void> {
+    async function syncAndSignOut(leaving: (Credentials | undefined)[]): Promise<void> {
       const { session } = get();
       if (session) {
         await syncBriefly(session.sync);
       }
-      await signOut();
+      await roster.signOut(compact(leaving));
     }
 
     return {
       ...createCodeSlice(services, publicClient, set),
+      signIns: [],
       otherWorkplaces: [],
+
       resume: () =>
         enqueue(async () => {
           if (!get().credentials) {
             set({ awaitedCode: await readAwaitedCode(keystore, services.now()) });
-            await activate(await readCredentials(keystore));
+            const stored = await readRoster(keystore);
+            lock.setState({ isLocked: hasPin(stored.credentials?.email) });
+            await roster.open(stored);
           }
         }),
-      async signIn(email, code) {
-        const reply = await verifyCode(publicClient, email, code);
-        await enqueue(() => switchTo({ ...reply, email }));
+
+      async signIn(email, code, { addsWorkplace } = {}) {
+        const { otherSessions = [], ...reply } = await verifyCode(
+          publicClient,
+          email,
+          code,
+          addsWorkplace,
+        );
+        const main = { ...reply, email };
+        const others = otherSessions.map((session) => ({ ...session, email }));
+        await enqueue(() => roster.change(afterSignIn(get(), main, others, hasPin)));
+        withoutSessions([main, ...others], sessionsIn(get())).forEach(revoke);
+        set({ membershipEnd: undefined });
+
+        const hasForgottenPin = lock.getState().prompt?.asks === 'sign_in' && hasPin(email);
+        unlock();
+        if (hasForgottenPin) {
+          ask({ asks: 'new_pin', email });
+        }
         await get().stopAwaitingCode();
       },
+
       async enrol(enrolment) {
         const { credentials, formerSignIn } = get();
         if (credentials) {
           const client = createSessionClient(services, credentials);
           const membership = await enrol(client, withFormerId(enrolment, formerSignIn));
-          await enqueue(() => switchTo({ ...credentials, ...membership }));
+          await enqueue(() => bringToFront({ ...credentials, ...membership }));
         }
       },
-      signOut: () => enqueue(syncAndSignOut),
+
+      async unlockAs(email, pin) {
+        if (!(await checkPin(email, pin))) {
+          return false;
+        }
+        await enqueue(async () => {
+          if (email !== get().credentials?.email) {
+            await bringToFront(peopleIn(get()).find((person) => person.email === email));
+          }
+          unlock();
+        });
+        return true;
+      },
+
+      changeWorkplace: (facilityId) =>
+        enqueue(() =>
+          bringToFront(ownSignInsIn(get()).find(({ facility }) => facility.id === facilityId)),
+        ),
+
+      signOut: () => enqueue(() => syncAndSignOut([get().credentials, ...ownSignInsIn(get())])),
+      signOutHere: () => enqueue(() => syncAndSignOut([get().credentials])),
+
       leaveFacility: () =>
         enqueue(async () => {
-          const { session } = get();
+          const { session, credentials } = get();
           if (session) {
             await leaveFacility(session);
-            await syncAndSignOut();
+            await syncAndSignOut([credentials]);
           }
         }),
+
+      dismissEndedSignIn: () => set({ endedSignIn: undefined }),
     };
   });
 }

@@ -3,12 +3,15 @@ import type { AppServices } from '@clock/withTrueTime';
 import type { ErrorLog } from '@errors/createErrorLog';
 import { wordsOf } from '@i18n/locale';
 import type { ReminderSettings } from '@reminders/reminderSettings';
+import { ownSignInsIn } from '@session/roster';
 import { createAuthStore, type AuthState } from './createAuthStore';
+import { createLockStore, type LockState } from './createLockStore';
 import { createOverlayStore, type Overlays } from './createOverlayStore';
 import { createPreferenceStore, type PreferenceState } from './createPreferenceStore';
 
 export interface Stores {
   auth: StoreApi<AuthState>;
+  lock: StoreApi<LockState>;
   preferences: StoreApi<PreferenceState>;
   overlays: StoreApi<Overlays>;
   /** Reads what is stored and opens the workplaces. It needs no network and no screen. */
@@ -27,17 +30,24 @@ export function createStores(services: AppServices, errorLog: ErrorLog): Stores 
       overlays.getState().showToast(wordsOf(get().language).reminders.failed);
     },
   }));
-  const auth = createAuthStore(services, errorLog, reminderSettings);
+  const lock = createLockStore(services);
+  const auth = createAuthStore(services, errorLog, { lock, preferences, reminderSettings });
 
+  /** Her switch does not silence a workplace where only a colleague is signed in. */
   function chooseRingingFacilities(): void {
-    const { session } = auth.getState();
-    const isRinging = session && preferences.getState().remindersOn;
-    reminderSettings.setState({ facilityIds: isRinging ? [session.facility.getState().id] : [] });
+    const roster = auth.getState();
+    const facilityIds = new Set(roster.signIns.map(({ facility }) => facility.id));
+    if (!preferences.getState().remindersOn) {
+      ownSignInsIn(roster).forEach(({ facility }) => facilityIds.delete(facility.id));
+    }
+    reminderSettings.setState({ facilityIds: [...facilityIds] });
   }
 
-  auth.subscribe(({ session }, before) => {
-    if (session !== before.session) {
+  auth.subscribe(({ session, signIns }, before) => {
+    if (signIns !== before.signIns) {
       chooseRingingFacilities();
+    }
+    if (session?.user.id !== before.session?.user.id) {
       // A sheet cannot be drawn without its session, so it must close before the next render.
       overlays.getState().closeAllSheets();
     }
@@ -60,11 +70,13 @@ export function createStores(services: AppServices, errorLog: ErrorLog): Stores 
 
   return {
     auth,
+    lock,
     preferences,
     overlays,
     async start() {
       // First, or a reminder that she has switched off could ring.
       await preferences.getState().load();
+      await lock.getState().load();
       await auth.getState().resume();
     },
   };

@@ -25,7 +25,7 @@ export interface PushParts {
   announce(caseIds: string[]): void;
 }
 
-const SESSION_ENDED: AppErrorCode[] = ['unauthorized', 'no_facility', 'member_removed'];
+export const SESSION_ENDED: AppErrorCode[] = ['unauthorized', 'no_facility', 'member_removed'];
 
 /** The writes take up to half of the call's bytes, and the page that comes back the rest. */
 function bytesForWrites({ budget }: PushParts): number {

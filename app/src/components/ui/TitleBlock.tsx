@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { space } from '@theme/metrics';
+import { Subtitle } from './Subtitle';
 import { Text } from './Text';
 
 interface Props {
@@ -15,11 +16,7 @@ export function TitleBlock({ title, subtitle, variant = 'heading', titleLines = 
       <Text variant={variant} role="heading" numberOfLines={titleLines}>
         {title}
       </Text>
-      {subtitle ? (
-        <Text variant="small" color="textSecondary" numberOfLines={1}>
-          {subtitle}
-        </Text>
-      ) : null}
+      <Subtitle text={subtitle} />
     </View>
   );
 }

@@ -1,6 +1,5 @@
 export const peopleWords = {
   pin: {
-    title: 'PIN',
     set: 'Set a PIN',
     hint: 'Lahira asks for it when it starts, and after five minutes away. Reminders still ring.',
     change: 'Change PIN',
@@ -38,8 +37,8 @@ export const peopleWords = {
       `That reminder is for ${facility}. ${name} can open it.`,
     recordsStay:
       'The records and reminders stay on this phone for your colleagues. Your unsent entries go at the next signal, in your name.',
-    alsoSignsOutOf: (facilities: string) =>
-      `You are also signed out of ${facilities}. Signing in again needs a signal.`,
+    alsoSignsOutOf: (facility: string) =>
+      `You are also signed out of ${facility}, whose labours you can then no longer open here. Signing in again needs a signal.`,
     signOutOnlyOf: (facility: string) => `Sign out of ${facility} only`,
   },
 };

@@ -2,7 +2,6 @@ import type { peopleWords as english } from '../en/people';
 
 export const peopleWords: typeof english = {
   pin: {
-    title: 'PIN',
     set: 'Buat PIN',
     hint: 'Diminta saat Lahira dibuka dan setelah ditinggal lima menit. Pengingat tetap berbunyi.',
     change: 'Ubah PIN',
@@ -40,8 +39,8 @@ export const peopleWords: typeof english = {
       `Pengingat itu untuk ${facility}. ${name} dapat membukanya.`,
     recordsStay:
       'Data dan pengingat tetap ada di ponsel ini untuk rekan Anda. Catatan Anda yang belum terkirim dikirim atas nama Anda begitu ada sinyal.',
-    alsoSignsOutOf: (facilities: string) =>
-      `Anda juga keluar dari akun di ${facilities}. Untuk masuk lagi perlu sinyal.`,
+    alsoSignsOutOf: (facility: string) =>
+      `Anda juga keluar dari akun di ${facility}, sehingga tidak dapat lagi membuka persalinannya di sini. Untuk masuk lagi perlu sinyal.`,
     signOutOnlyOf: (facility: string) => `Keluar dari akun di ${facility} saja`,
   },
 };

@@ -3,6 +3,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@components/ui/Badge';
 import { TitleBlock } from '@components/ui/TitleBlock';
+import { NO_RECORDER, RecorderContext } from '@context/RecorderContext';
 import { useColleagues } from '@hooks/queries/useColleagues';
 import { useFacility } from '@hooks/useFacility';
 import { useLocale } from '@hooks/useLocale';
@@ -10,6 +11,7 @@ import { useNow } from '@hooks/useNow';
 import type { Variant } from '@theme/colors';
 import { layout } from '@theme/layout';
 import { size, space } from '@theme/metrics';
+import { SwitcherButton } from '../switcher/SwitcherButton';
 
 interface Props {
   /** One for each woman in the facility's care. */
@@ -51,8 +53,12 @@ export function HomeHeader({ assessments, children }: PropsWithChildren<Props>) 
   return (
     <View style={[layout.column, styles.header]}>
       <View style={[layout.row, styles.greeting]}>
-        <TitleBlock title={home.greeting(me.name)} subtitle={facility.name} />
+        {/* These titles already name both. */}
+        <RecorderContext value={NO_RECORDER}>
+          <TitleBlock title={home.greeting(me.name)} subtitle={facility.name} />
+        </RecorderContext>
         {children}
+        <SwitcherButton />
       </View>
       {assessments.length > 0 && <WardSummary assessments={assessments} />}
     </View>

@@ -17,7 +17,9 @@ import { THEME_CHOICES } from '@store/createPreferenceStore';
 import { describeCode } from '@text/describeCode';
 import { describeLastSync } from '@text/describeTime';
 import { joinParts } from '@utils/joinParts';
+import { SwitcherButton } from '../switcher/SwitcherButton';
 import { AboutCard } from './AboutCard';
+import { AccessSettings } from './AccessSettings';
 import { ReminderSettings } from './ReminderSettings';
 import { SignOutButton } from './SignOutButton';
 
@@ -33,7 +35,13 @@ export function SettingsScreen() {
   const lastSync = describeLastSync(useSyncStatus('syncedAt'), useNow(), locale);
 
   return (
-    <Screen isTab header={<TopHeader title={words.settings.title} />}>
+    <Screen
+      isTab
+      header={
+        <TopHeader title={words.settings.title}>
+          <SwitcherButton />
+        </TopHeader>
+      }>
       <Card isList>
         <ListRow
           icon="round"
@@ -81,6 +89,7 @@ export function SettingsScreen() {
           onPress={(paper) => change({ paper })}
         />
       </Card>
+      <AccessSettings />
       <AboutCard />
       <SignOutButton />
       <Button

@@ -6,16 +6,30 @@ import { useKeptAtSignOut } from '@hooks/queries/useKeptAtSignOut';
 import { useActiveLabours } from '@hooks/queries/useLabours';
 import { useAction } from '@hooks/useAction';
 import { useAuth } from '@hooks/useAuth';
+import { useFacility } from '@hooks/useFacility';
 import { useLocale } from '@hooks/useLocale';
+import type { SignIn } from '@session/credentials';
+import { ownSignInsIn } from '@session/roster';
+
+interface SheetProps {
+  /** Her other workplaces that she signs out of too. */
+  elsewhere: SignIn[];
+  onAnswer(isConfirmed?: boolean): void;
+}
 
 /** It opens without waiting for the network, and changes its words when the server answers. */
-function SignOutSheet({ onAnswer }: { onAnswer(isConfirmed?: boolean): void }) {
-  const { settings, signOut: words } = useLocale().words;
+function SignOutSheet({ elsewhere, onAnswer }: SheetProps) {
+  const { settings, people, signOut: words } = useLocale().words;
+  const here = useFacility();
+  const signInsHere = useAuth().signIns.filter(({ facility }) => facility.id === here.id);
+  const hasColleagueHere = signInsHere.length > 1;
   const { kept, hasSynced } = useKeptAtSignOut();
   const { data: labours = [] } = useActiveLabours();
 
   let message = words.unconfirmed;
-  if (kept?.everything) {
+  if (hasColleagueHere) {
+    message = people.recordsStay;
+  } else if (kept?.everything) {
     message = words.onlyCopy;
   } else if (kept && kept.writes > 0) {
     message = words.waiting(kept.writes);
@@ -27,10 +41,18 @@ function SignOutSheet({ onAnswer }: { onAnswer(isConfirmed?: boolean): void }) {
     <ConfirmationSheet
       title={words.title}
       details={
-        labours.length > 0 &&
-        !hasSynced && (
-          <Notice variant="inverse" icon="offline" message={words.noWayBack(labours.length)} />
-        )
+        <>
+          {labours.length > 0 && !hasSynced && !hasColleagueHere && (
+            <Notice variant="inverse" icon="offline" message={words.noWayBack(labours.length)} />
+          )}
+          {elsewhere.map(({ facility }) => (
+            <Notice
+              key={facility.id}
+              icon="workplace"
+              message={people.alsoSignsOutOf(facility.name)}
+            />
+          ))}
+        </>
       }
       message={message}
       yes={settings.signOut}
@@ -40,22 +62,45 @@ function SignOutSheet({ onAnswer }: { onAnswer(isConfirmed?: boolean): void }) {
 }
 
 export function SignOutButton() {
-  const { settings: words } = useLocale().words;
+  const { settings, people } = useLocale().words;
   const auth = useAuth();
-  const dialogs = useDialogs();
+  const here = useFacility();
+  const { prompt } = useDialogs();
+  const elsewhere = ownSignInsIn(auth).filter(({ facility }) => facility.id !== here.id);
 
+  const confirm = (alsoLeaving: SignIn[]) =>
+    prompt<boolean | undefined>((answer) => (
+      <SignOutSheet elsewhere={alsoLeaving} onAnswer={answer} />
+    ));
   const signOut = useAction(async () => {
-    if (await dialogs.prompt<boolean | undefined>((answer) => <SignOutSheet onAnswer={answer} />)) {
+    if (await confirm(elsewhere)) {
       await auth.signOut();
     }
   });
+  const signOutHere = useAction(async () => {
+    if (await confirm([])) {
+      await auth.signOutHere();
+    }
+  });
+
   return (
-    <Button
-      variant="neutral"
-      icon="signOut"
-      label={words.signOut}
-      loading={signOut.isRunning}
-      onPress={signOut.run}
-    />
+    <>
+      <Button
+        variant="neutral"
+        icon="signOut"
+        label={settings.signOut}
+        loading={signOut.isRunning}
+        onPress={signOut.run}
+      />
+      {elsewhere.length > 0 && (
+        <Button
+          size="sm"
+          variant="ghost"
+          label={people.signOutOnlyOf(here.name)}
+          loading={signOutHere.isRunning}
+          onPress={signOutHere.run}
+        />
+      )}
+    </>
   );
 }

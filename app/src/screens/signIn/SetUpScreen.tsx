@@ -25,6 +25,7 @@ import { useAction } from '@hooks/useAction';
 import { useAuth } from '@hooks/useAuth';
 import { useLocale } from '@hooks/useLocale';
 import type { SignIn } from '@session/credentials';
+import { ownSignInsIn } from '@session/roster';
 import { StepScreen } from './StepScreen';
 
 const MODES = ['join', 'create'] as const;
@@ -35,33 +36,40 @@ const SCHEMAS: Record<Mode, z.ZodType<Enrolment, Fields>> = {
   create: formSchemaOf(createFacilityRequestSchema),
 };
 
-function startingValues(former?: SignIn): Fields {
+function startingValues(former?: SignIn, elsewhere?: SignIn): Fields {
+  const { name = '', regNumber = '' } = (former ?? elsewhere)?.user ?? {};
   if (former) {
-    const { name, regNumber = '' } = former.user;
     return { name, regNumber, joinCode: '', facility: former.facility };
   }
   const phoneOffset = -new Date().getTimezoneOffset() * MINUTE;
   const timeZone = TIME_ZONES.find((zone) => ZONES[zone].offset === phoneOffset) ?? '';
-  return { name: '', regNumber: '', joinCode: '', facility: { name: '', type: '', timeZone } };
+  return { name, regNumber, joinCode: '', facility: { name: '', type: '', timeZone } };
 }
 
 export function SetUpScreen() {
   const { words } = useLocale();
   const { setUp } = words;
-  const { credentials, formerSignIn, enrol, signOut } = useAuth();
+  const { credentials, signIns, formerSignIn, enrol, signOutHere } = useAuth();
+  const [elsewhere] = ownSignInsIn({ credentials, signIns });
   const [mode, setMode] = useState<Mode>('join');
   const form = useForm({
     resolver: zodResolver(SCHEMAS[mode]),
-    values: startingValues(formerSignIn),
+    values: startingValues(formerSignIn, elsewhere),
   });
-  const changeEmail = useAction(signOut);
+  const giveUp = useAction(signOutHere);
   const describeKept =
     formerSignIn?.user.role === 'coordinator' ? setUp.joinOrCreateAgain : setUp.joinAgain;
 
   return (
     <StepScreen
       form={form}
-      header={<TopHeader title={setUp.title} subtitle={credentials?.email} />}
+      header={
+        <TopHeader
+          title={elsewhere ? words.people.addWorkplace : setUp.title}
+          titleLines={2}
+          subtitle={credentials?.email}
+        />
+      }
       submitLabel={setUp.submit}
       onSubmit={enrol}>
       {formerSignIn && <Notice message={describeKept(formerSignIn.facility.name)} />}
@@ -91,7 +99,12 @@ export function SetUpScreen() {
       <Text variant="small" color="textSecondary">
         {mode === 'join' ? setUp.joinHint : setUp.createHint}
       </Text>
-      <Button size="sm" variant="ghost" label={words.signIn.otherEmail} onPress={changeEmail.run} />
+      <Button
+        size="sm"
+        variant="ghost"
+        label={signIns.length > 0 ? words.common.cancel : words.signIn.otherEmail}
+        onPress={giveUp.run}
+      />
     </StepScreen>
   );
 }

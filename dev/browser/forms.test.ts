@@ -9,3 +9,13 @@ test('a refused form scrolls to its first error', async ({ clinic }) => {
 
   await expect(phone.page.getByLabel('Patient name')).toBeInViewport();
 });
+
+test('160/100 typed key by key in one box fills both', async ({ clinic }) => {
+  const phone = await clinic.atBedside();
+  await phone.startEntry('bp');
+  await phone.tap(phone.box('Systolic'));
+
+  await phone.page.keyboard.type('160/100', { delay: 100 });
+
+  await expect(phone.saveButton()).toHaveText('Save BP 160/100');
+});

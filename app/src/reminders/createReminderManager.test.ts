@@ -150,6 +150,12 @@ it("still rings for one woman while she copies another's notes", async () => {
   expect(ringsUntil('12:00')).toEqual(['fhr 11:02']);
 });
 
+it('rings for a retained placenta on time while she copies', async () => {
+  await planAt('10:25', [birth('10:00')], { isEntering: true, copiedCaseId: CASE_ID });
+
+  expect(ringsUntil('10:35')).toEqual(['placenta_retained_urgent 10:31']);
+});
+
 it('rings for a warning that the clock alone opens', async () => {
   await planAt('10:00', [birth('10:00')]);
 

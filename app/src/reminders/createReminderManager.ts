@@ -19,7 +19,7 @@ interface UpdateOptions {
   missingPermissions?: ReminderPermission[];
   /** Delays an overdue reminder, which the entry in hand may be about to satisfy. */
   isEntering?: boolean;
-  /** The case whose paper notes she is copying. Its record lags behind her, so nothing of it rings. */
+  /** The case whose paper notes she is copying. Its record lags behind her, so it only seems overdue. */
   copiedCaseId?: string;
   /** How many workplaces share the phone's limit on pending reminders. */
   workplaceCount?: number;
@@ -68,12 +68,15 @@ export function createReminderManager(
     const previous = await readReminderPlan(db);
     const time = now();
     const earliestRing = isEntering ? time + QUIET_WHILE_ENTERING : time;
-    const earliestRingOf = (caseId: string) =>
-      caseId === copiedCaseId ? time + QUIET_WHILE_COPYING : earliestRing;
+    const watchedCases = cases.map((watched) =>
+      watched.caseId === copiedCaseId
+        ? { ...watched, quietUntil: time + QUIET_WHILE_COPYING }
+        : watched,
+    );
     const clockError = clock.state.getState().error;
     // Alarms go by the phone's clock. One set under another error may not have rung when planned.
     const onTime = previous.filter((old) => !isClockError(clockError - (old.clockError ?? 0)));
-    const plan = planReminders(cases, onTime, time, earliestRingOf, workplaceCount).map(
+    const plan = planReminders(watchedCases, onTime, time, earliestRing, workplaceCount).map(
       (reminder) => ({
         ...reminder,
         clockError,

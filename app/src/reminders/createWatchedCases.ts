@@ -3,6 +3,7 @@ import { openCaseIds } from '@db/caseIndex';
 import { readLabour } from '@db/readLabour';
 import type { Database } from '@services/database';
 import type { WatchedCase } from './planReminders';
+import { quietUntilOf } from './quietUntilOf';
 
 export interface WatchedLabour extends WatchedCase {
   labour: Labour;
@@ -35,7 +36,7 @@ async function readWatchedCase(
     return undefined;
   }
   const { due, deadlines } = assessLabour(labour, now, labour.withServerCopies);
-  return { caseId, labour, due, deadlines };
+  return { caseId, labour, due, deadlines, quietUntil: quietUntilOf(labour, now) };
 }
 
 /** Make one call at a time. */

@@ -3,6 +3,8 @@ import type { PlannedReminder, Reminder } from '@db/reminderPlan';
 
 export interface WatchedCase extends Pick<Assessment, 'due' | 'deadlines'> {
   caseId: string;
+  /** No overdue reminder rings before this. A warning still does. */
+  quietUntil?: number;
 }
 
 /** The case id and the type of the reminder that Settings sends as a test. */
@@ -45,12 +47,17 @@ function planCase(
   earliestRing: number,
 ): PlannedReminder[] {
   let previousRingAt: number | undefined;
-  return remindersOf(watched).map((reminder) => {
+  function ringTimeOf({ kind, wantedAt }: Reminder): number {
+    const quietUntil = kind === 'overdue' ? watched.quietUntil : undefined;
+    return Math.max(wantedAt, earliestRing, quietUntil ?? earliestRing);
+  }
+  const inRingOrder = remindersOf(watched).sort((a, b) => ringTimeOf(a) - ringTimeOf(b));
+  return inRingOrder.map((reminder) => {
     const alreadyRung = rung.find((old) => isSameReminder(old, reminder));
     if (alreadyRung) {
       return alreadyRung;
     }
-    const ringsAt = Math.max(reminder.wantedAt, earliestRing);
+    const ringsAt = ringTimeOf(reminder);
     // A warning never rings early, or the midwife would look before it had opened.
     const groupingWindow = reminder.kind === 'warning' ? 0 : GROUPING_WINDOW;
     if (previousRingAt !== undefined && ringsAt - previousRingAt <= groupingWindow) {
@@ -61,16 +68,16 @@ function planCase(
   });
 }
 
-/** Which reminders should be pending. One that is past and has not rung rings as early as its case may. */
+/** Which reminders should be pending. One that is past and has not rung rings at `earliestRing`. */
 export function planReminders(
   cases: WatchedCase[],
   previous: PlannedReminder[],
   now: number,
-  earliestRingOf: (caseId: string) => number,
+  earliestRing: number,
   workplaceCount = 1,
 ): PlannedReminder[] {
   const rung = previous.filter(({ ringsAt }) => ringsAt <= now);
-  const plan = cases.flatMap((watched) => planCase(watched, rung, earliestRingOf(watched.caseId)));
+  const plan = cases.flatMap((watched) => planCase(watched, rung, earliestRing));
   const firstOverLimit = plan
     .filter(({ ringsItself, ringsAt }) => ringsItself && ringsAt > now)
     .sort((a, b) => a.ringsAt - b.ringsAt)

@@ -8,7 +8,6 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { DetailRow } from '@components/ui/DetailRow';
 import { FoldingSection } from '@components/ui/FoldingSection';
 import { useLocale } from '@hooks/useLocale';
-import { joinParts } from '@utils/joinParts';
 import { DeliveryQuestion } from './DeliveryQuestion';
 import { describeAnswers } from './describeAnswers';
 
@@ -30,7 +29,7 @@ export function DeliverySectionFields({ section, fields, stored, startsOpen }: P
   return (
     <FoldingSection
       title={locale.words.deliveryNotes[section]}
-      summary={joinParts(answers.map(({ label, value }) => `${label}: ${value}`))}
+      summary={answers.map(({ label, value }) => `${label}: ${value}`).join('\n')}
       startsOpen={startsOpen}
       mustOpen={fields.some((name) => name in errors)}>
       {unasked.map(({ name, label, value }) => (

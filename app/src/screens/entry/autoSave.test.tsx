@@ -1,5 +1,5 @@
-import { birth, dilation, everythingAt, iso } from '@lahira/domain/test/labours';
-import { screen } from '@testing-library/react-native';
+import { at, birth, dilation, everythingAt, iso } from '@lahira/domain/test/labours';
+import { screen, waitFor } from '@testing-library/react-native';
 import { atBedside, choose, tap, type } from '../../../test/renderApp';
 
 async function keyHeartRate(tens, digit) {
@@ -150,6 +150,16 @@ describe('while she copies a round from paper', () => {
     expect(screen.getByText(/^1\/3/)).toBeVisible();
   });
 
+  it('puts off the reminder that a copied reading leaves overdue', async () => {
+    await keyHeartRate('140', '4');
+
+    await waitFor(() =>
+      expect(app.services.reminders.pending).toContainEqual(
+        expect.objectContaining({ type: 'fhr', fireAt: at('12:15') }),
+      ),
+    );
+  });
+
   it("asks the next column's own readings", async () => {
     await skip(3);
     await tap('Go on to 10:00');
@@ -165,7 +175,7 @@ describe('while she copies a round from paper', () => {
 
 it('names the cause when a blood loss is typed as a range', async () => {
   await atBedside([birth('09:50')]);
-  await tap('Blood loss: Add');
+  await tap('Add', 'Add Blood loss');
   await type({ 'Blood loss': '100-150' });
   await tap('Save');
 

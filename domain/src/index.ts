@@ -41,6 +41,8 @@ export * from './labour/timeline';
 export * from './numbers';
 export type { OffScale } from './observations/defineObservation';
 export * from './observations/observationTypes';
+export * from './quality/figures';
+export * from './quality/qualityOf';
 export * from './records/acknowledgement';
 export * from './records/birth';
 export * from './records/buildRecord';

@@ -6,3 +6,7 @@ export function clamp(value: number, min: number, max: number): number {
 export function series(count: number, first = 0, step = 1): number[] {
   return Array.from({ length: count }, (_, index) => first + index * step);
 }
+
+export function sum(values: number[]): number {
+  return values.reduce((total, value) => total + value, 0);
+}

@@ -9,7 +9,7 @@ import type { Reading } from './readings';
 import { routineWatches } from './routineWatches';
 import { subjectsOf } from './subjects';
 import type { Timeline } from './timeline';
-import { hasLapsed, nextCheckOf } from './watch';
+import { hasLapsed, nextCheckOf, type Watch } from './watch';
 
 export interface Due {
   type: ObservationType;
@@ -22,14 +22,41 @@ export interface Due {
 export const REMINDER_DELAY = 5 * MINUTE;
 
 /** A reading dated ahead satisfies nothing, and urine falls due only for its volume. */
-function satisfiesDueTime(reading: Reading, now: number): boolean {
+export function satisfiesDueTime(reading: Reading, now: number): boolean {
   const isDipstickOnly = reading.type === 'urine' && reading.ml === undefined;
   return !isDipstickOnly && !isAhead(reading.at, now);
 }
 
+/** Every reason to take a check that holds now. */
+export function watchesOf(timeline: Timeline, warnings: Warning[], now: number): Watch[] {
+  const afterBleeding = watchesAfterBleeding(warnings);
+  return [
+    ...routineWatches(timeline, afterBleeding, now),
+    ...afterBleeding,
+    ...closerWatches(timeline, warnings),
+  ].filter((watch) => !hasLapsed(watch, now));
+}
+
+/** When a check that was last taken at `takenAt` is next due. Of several watches, the soonest wins. */
+export function dueTimeOf(
+  { type, fetus }: Omit<Due, 'at'>,
+  takenAt: number | undefined,
+  watches: Watch[],
+  admittedAt: number,
+): number | undefined {
+  const at = earliest(
+    watches
+      .filter((watch) => watch.types.includes(type))
+      .filter((watch) => watch.fetus === undefined || watch.fetus === fetus)
+      .map((watch) => nextCheckOf(watch, takenAt, admittedAt)),
+  );
+  // After a birth at home, nothing was due before she arrived.
+  return at === undefined ? undefined : Math.max(at, admittedAt);
+}
+
 /**
- * When each observation is next due, the soonest first. Of several watches, the soonest wins.
- * A check that was `skipped` at some time counts as taken then.
+ * When each observation is next due, the soonest first. A check that was `skipped` at some time
+ * counts as taken then.
  */
 export function dueTimesOf(
   labour: Labour,
@@ -38,26 +65,14 @@ export function dueTimesOf(
   now: number,
   skipped: Due[] = [],
 ): Due[] {
-  const { admittedAt } = timeline.milestones;
   const readings = timeline.readings.filter((reading) => satisfiesDueTime(reading, now));
   const taken = [...readings, ...skipped].sort((a, b) => a.at - b.at);
-  const afterBleeding = watchesAfterBleeding(warnings);
-  const watches = [
-    ...routineWatches(timeline, afterBleeding, now),
-    ...afterBleeding,
-    ...closerWatches(timeline, warnings),
-  ].filter((watch) => !hasLapsed(watch, now));
+  const watches = watchesOf(timeline, warnings, now);
 
   function dueOf(type: ObservationType, fetus: number): Due | undefined {
     const last = taken.filter((reading) => reading.type === type && reading.fetus === fetus).at(-1);
-    const at = earliest(
-      watches
-        .filter((watch) => watch.types.includes(type))
-        .filter((watch) => watch.fetus === undefined || watch.fetus === fetus)
-        .map((watch) => nextCheckOf(watch, last?.at, admittedAt)),
-    );
-    // After a birth at home, nothing was due before she arrived.
-    return at === undefined ? undefined : { type, fetus, at: Math.max(at, admittedAt) };
+    const at = dueTimeOf({ type, fetus }, last?.at, watches, timeline.milestones.admittedAt);
+    return at === undefined ? undefined : { type, fetus, at };
   }
 
   const due = OBSERVATION_TYPES.flatMap((type) =>

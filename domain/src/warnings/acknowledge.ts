@@ -10,7 +10,7 @@ import type { Episode, Warning } from './warning';
 type Acknowledged = Pick<AcknowledgementFields, 'ruleCode' | 'seen' | 'urgent'>;
 
 /** Version 1 warned of a rupture only at what is now its urgent limit, and did not call that urgent. */
-function wasUrgent({ ruleCode, seen, urgent }: Acknowledged): boolean {
+export function wasUrgent({ ruleCode, seen, urgent }: Acknowledged): boolean {
   const isPastUrgentLimit = (finding: StoredFinding) =>
     finding.type === 'waiting' &&
     Date.parse(finding.at) - Date.parse(finding.since) > LIMITS.rupture.urgentAbove;

@@ -1,0 +1,188 @@
+import {
+  acknowledgement,
+  at,
+  birth,
+  byDewi,
+  caseAdmitted,
+  changed,
+  closing,
+  dilation,
+  everythingAt,
+  fhr,
+  handover,
+  injection,
+  iso,
+  labourWith,
+  referral,
+  reopening,
+  sign,
+} from '../../test/labours';
+import { episodesByTodaysRules } from '../warnings/closedWarnings';
+import { figureOf } from './figures';
+import { qualityOf } from './qualityOf';
+
+function figure(name, entries, midwifeId?) {
+  return figureOf(name, [qualityOf(labourWith(...entries, closing('16:00')))], midwifeId);
+}
+
+const acknowledged = (clock, ruleCode, entries) => [
+  ...entries,
+  acknowledgement(clock, ruleCode, labourWith(...entries)),
+];
+
+it('gives no figures while her care goes on', () => {
+  expect(qualityOf(labourWith(fhr('08:00', 140)))).toEqual({});
+});
+
+it('keeps the figures while the record is being corrected', () => {
+  const closed = [fhr('08:00', 140), closing('09:00')];
+
+  expect(qualityOf(labourWith(...closed, reopening('15:00')))).toEqual(
+    qualityOf(labourWith(...closed)),
+  );
+});
+
+it('puts a missed check down to the midwife who was responsible when it fell due', () => {
+  const entries = [
+    ...everythingAt('08:00'),
+    handover('08:10', 'dewi', 'taken_over'),
+    closing('08:50'),
+  ];
+
+  expect(['sari', 'dewi'].map((id) => figure('checksOnTime', entries, id))).toEqual([
+    { done: 6, outOf: 6 },
+    { done: 0, outOf: 3 },
+  ]);
+});
+
+describe('the wait for an acknowledgement', () => {
+  const worsening = acknowledged('09:34', 'fhr_abnormal', [
+    ...acknowledged('09:01', 'fhr_abnormal', [fhr('09:00', 105)]),
+    fhr('09:30', 90),
+  ]);
+
+  it('runs from when the warning turned urgent', () => {
+    expect(figure('acknowledgement', worsening)).toMatchObject({ outOf: 1, medianMinutes: 4 });
+  });
+
+  it("is the same from a closed case's stored warnings", () => {
+    const closedWarnings = episodesByTodaysRules(labourWith(...worsening), at('16:00'));
+
+    expect(
+      figure('acknowledgement', [caseAdmitted('08:00', { closedWarnings }), ...worsening]),
+    ).toMatchObject({ outOf: 1, medianMinutes: 4 });
+  });
+
+  it('runs from the saving of an entry that was copied later', () => {
+    const copied = changed(fhr('09:00', 90), { createdAt: iso('15:00'), updatedAt: iso('15:00') });
+
+    expect(
+      figure('acknowledgement', acknowledged('15:01', 'fhr_abnormal', [copied])).medianMinutes,
+    ).toBe(1);
+  });
+
+  it('runs from the urgent limit of a wait', () => {
+    const pushing = [caseAdmitted('08:00', { para: 1 }), dilation('08:00', 10)];
+
+    expect(
+      figure('acknowledgement', acknowledged('10:07', 'second_stage_prolonged', pushing))
+        .medianMinutes,
+    ).toBe(7);
+  });
+
+  it('runs from the first urgent danger sign', () => {
+    const signs = [sign('09:00', 'headache'), sign('10:00', 'fit')];
+
+    expect(
+      figure('acknowledgement', acknowledged('10:02', 'danger_sign', signs)).medianMinutes,
+    ).toBe(2);
+  });
+
+  it('has no minutes for a warning that nobody acknowledged', () => {
+    expect(figure('acknowledgement', [fhr('09:00', 90)])).toEqual({ done: 0, outOf: 1 });
+  });
+
+  it('belongs to the midwife who acknowledged', () => {
+    const [reading, given] = acknowledged('09:03', 'fhr_abnormal', [fhr('09:00', 90)]);
+
+    expect(figure('acknowledgement', [reading, byDewi(given)], 'dewi').done).toBe(1);
+  });
+});
+
+describe('the waits for a referral', () => {
+  const pastActionLine = [dilation('08:00', 4), dilation('14:00', 5)];
+  const referred = referral('14:20', { leftAt: iso('14:50') });
+
+  it.each([
+    ['referralDecision', 20],
+    ['referralDeparture', 50],
+  ])('%s runs from the action line', (name, minutes) => {
+    expect(figure(name, [...pastActionLine, referred]).medianMinutes).toBe(minutes);
+  });
+
+  it('do not run from a warning that had long resolved', () => {
+    const entries = [fhr('09:00', 90), fhr('09:05', 140), ...pastActionLine, referred];
+
+    expect(figure('referralDecision', entries).medianMinutes).toBe(20);
+  });
+
+  it('show a woman who passed the action line and was not referred', () => {
+    expect(figure('referralDecision', pastActionLine)).toEqual({ done: 0, outOf: 1 });
+  });
+
+  it('leave out a referral that no urgent warning came before', () => {
+    expect(figure('referralDecision', [referred]).outOf).toBe(0);
+  });
+
+  it("leave out a baby's warning", () => {
+    expect(figure('referralDecision', [birth('15:50', { apgar5: 4 })]).outOf).toBe(0);
+  });
+});
+
+describe('oxytocin within a minute', () => {
+  it.each([
+    ['10:01', 1],
+    ['10:02', 0],
+  ])('given at %s after a birth at 10:00 counts %i', (clock, done) => {
+    expect(figure('oxytocinInTime', [birth('10:00'), injection(clock)])).toEqual({
+      done,
+      outOf: 1,
+    });
+  });
+
+  it('follows the second twin', () => {
+    const twins = [
+      caseAdmitted('08:00', { fetusCount: 2 }),
+      birth('10:00'),
+      birth('10:20', { fetus: 2 }),
+    ];
+
+    expect(figure('oxytocinInTime', [...twins, injection('10:21')])).toEqual({ done: 1, outOf: 1 });
+  });
+
+  it('is not asked after a birth before her arrival', () => {
+    expect(figure('oxytocinInTime', [birth('07:00')]).outOf).toBe(0);
+  });
+});
+
+it('counts an entry saved more than 15 minutes after its time as copied later', () => {
+  const savedAt = (clock) => changed(fhr('09:00', 140), { createdAt: iso(clock) });
+
+  expect(figure('bedsideEntries', [savedAt('09:15'), savedAt('09:16')])).toEqual({
+    done: 1,
+    outOf: 2,
+  });
+});
+
+it('takes the median and the longest of the waits of all cases', () => {
+  const withWaits = (...minutes) => ({
+    acknowledgement: [{ midwifeId: 'sari', done: minutes.length, outOf: 3, minutes }],
+  });
+
+  expect(figureOf('acknowledgement', [withWaits(60, 2, 10), withWaits(4)])).toEqual({
+    done: 4,
+    outOf: 6,
+    medianMinutes: 7,
+    longestMinutes: 60,
+  });
+});

@@ -1,0 +1,105 @@
+import { earliest } from '../earliest';
+import type { Assessment } from '../labour/assessLabour';
+import { recordsOf } from '../labour/entries';
+import type { Labour } from '../labour/labour';
+import { measuredOf } from '../labour/readings';
+import { referralDecisionOf } from '../labour/referralDecision';
+import { responsibleAt } from '../labour/responsibility';
+import { isMemberId } from '../records/birth';
+import { MINUTE, minuteOf } from '../time';
+import { acknowledgementsOf, wasUrgent } from '../warnings/acknowledge';
+import { urgentSince } from '../warnings/rules/dangerSigns';
+import { timeLimitsOf } from '../warnings/rules/timeLimits';
+import { newbornOf, type Warning } from '../warnings/warning';
+import { applyRules } from '../warnings/warningsOf';
+import type { Occasion } from './figures';
+
+export interface UrgentWarning extends Warning {
+  urgentSince: number;
+}
+
+const minutesBetween = (from: number, to: number) => Math.max(0, to - from) / MINUTE;
+
+/** Each with the time at which it turned urgent, the earliest first. The action line is always one. */
+export function urgentWarningsOf(
+  labour: Labour,
+  assessment: Assessment,
+  now: number,
+): UrgentWarning[] {
+  // A closed case stores its warnings without that time, so the rules are asked again.
+  const episodes = applyRules(labour, assessment, now);
+  const limits = timeLimitsOf(assessment.milestones, labour);
+
+  function turnedUrgentAt({ ruleCode, first }: Warning): number | undefined {
+    const limit = limits.find(({ code }) => code === ruleCode);
+    if (first.type === 'waiting' && limit?.urgentAfter !== undefined) {
+      return first.since + limit.urgentAfter;
+    }
+    if (ruleCode === 'danger_sign') {
+      const signs = measuredOf(assessment.readings, 'sign');
+      return earliest(signs.map((sign) => urgentSince(sign, episodes)));
+    }
+    return episodes.find(
+      (episode) => episode.ruleCode === ruleCode && episode.first.id === first.id,
+    )?.urgentSince;
+  }
+
+  return assessment.warnings
+    .filter(({ urgent }) => urgent)
+    .map((warning) => ({ ...warning, urgentSince: turnedUrgentAt(warning) ?? warning.first.at }))
+    .sort((a, b) => a.urgentSince - b.urgentSince);
+}
+
+/** A warning cannot be acknowledged before its entry is saved, which may be long after the event. */
+function shownAt(warning: UrgentWarning, labour: Labour, acknowledgedAt: number): number {
+  const finding = warning.findings.find(({ at }) => at >= warning.urgentSince);
+  const saves = recordsOf(labour)
+    .filter(({ record }) => finding?.type !== 'waiting' && record.id === finding?.id)
+    .flatMap(({ record }) => [minuteOf(record.createdAt), minuteOf(record.updatedAt)]);
+  return Math.max(warning.urgentSince, ...saves.filter((savedAt) => savedAt <= acknowledgedAt));
+}
+
+export function acknowledgementOf(warning: UrgentWarning, labour: Labour): Occasion {
+  const given = acknowledgementsOf(warning, labour.acknowledgements).find(wasUrgent);
+  if (!given) {
+    return { midwifeId: responsibleAt(labour, warning.urgentSince), wasDone: false };
+  }
+  const acknowledgedAt = minuteOf(given.acknowledgedAt);
+  const minutes = minutesBetween(shownAt(warning, labour, acknowledgedAt), acknowledgedAt);
+  return { midwifeId: given.recordedBy, wasDone: true, minutes };
+}
+
+/** The oldest warning that still stood at the decision, or else the last one before it. */
+function warningBehind(decidedAt: number, warnings: UrgentWarning[]): UrgentWarning | undefined {
+  const before = warnings.filter((warning) => warning.urgentSince <= decidedAt);
+  const standing = before.find(
+    ({ resolvedAt }) => resolvedAt === undefined || resolvedAt >= decidedAt,
+  );
+  return standing ?? before.at(-1);
+}
+
+/** Undefined if the mother had no urgent warning, or was referred before she had one. */
+export function referralWaitsOf(
+  urgent: UrgentWarning[],
+  labour: Labour,
+): { decision: Occasion; departure?: Occasion } | undefined {
+  const hers = urgent.filter((warning) => newbornOf(warning) === undefined);
+  const decision = referralDecisionOf(labour);
+  const warning = decision ? warningBehind(minuteOf(decision.decidedAt), hers) : hers[0];
+  if (!warning) {
+    return undefined;
+  }
+  if (!decision) {
+    return { decision: { midwifeId: responsibleAt(labour, warning.urgentSince), wasDone: false } };
+  }
+
+  const { decidedAt, referredBy } = decision;
+  const midwifeId = isMemberId(referredBy)
+    ? referredBy
+    : responsibleAt(labour, minuteOf(decidedAt));
+  const waitUntil = (time?: string): Occasion =>
+    time === undefined
+      ? { midwifeId, wasDone: false }
+      : { midwifeId, wasDone: true, minutes: minutesBetween(warning.urgentSince, minuteOf(time)) };
+  return { decision: waitUntil(decidedAt), departure: waitUntil(labour.referral?.leftAt) };
+}

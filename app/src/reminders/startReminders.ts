@@ -1,8 +1,10 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { AppServices } from '@clock/withTrueTime';
+import { openCaseIds } from '@db/caseIndex';
 import { wordsOf, type Language } from '@i18n/locale';
 import type { Database } from '@services/database';
 import { createQueue } from '@utils/createQueue';
+import { chooseRinging, silentCase } from './chooseRinging';
 import { createReminderManager, type ReminderTexts } from './createReminderManager';
 import { createWatchedCases } from './createWatchedCases';
 import type { ReminderSettings } from './reminderSettings';
@@ -28,6 +30,7 @@ export function startReminders(
   db: Database,
   facilityId: string,
   settings: StoreApi<ReminderSettings>,
+  signedInIds: () => string[],
 ): Reminders {
   const manager = createReminderManager(services, db);
   const watchedCases = createWatchedCases(db, services.now);
@@ -45,7 +48,10 @@ export function startReminders(
       // Checks can lapse before reminders are switched on again.
       watchedCases.markAllChanged();
     }
-    await manager.update(isRinging ? await watchedCases.read() : [], {
+    const cases = isRinging
+      ? await chooseRinging(db, signedInIds(), await watchedCases.read())
+      : (await openCaseIds(db)).map(silentCase);
+    await manager.update(cases, {
       texts: textsIn(language),
       missingPermissions: await services.reminders.missingPermissions(),
       isEntering,

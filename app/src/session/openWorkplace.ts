@@ -107,7 +107,9 @@ export async function openWorkplace(
     now,
   });
   const sync = createSyncLoop(syncWithServer, isInUse ? watcher : NO_WATCHER, logFailure, syncedAt);
-  const reminders = startReminders(services, db, facilityAtSignIn.id, reminderSettings);
+  const reminders = startReminders(services, db, facilityAtSignIn.id, reminderSettings, () =>
+    senders.pullers().map(({ userId }) => userId),
+  );
   syncedChanges.subscribe(({ caseIds }) => reminders.plan(caseIds));
 
   return {

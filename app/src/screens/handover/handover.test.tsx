@@ -1,0 +1,157 @@
+import {
+  caseAdmitted,
+  drug,
+  everythingAt,
+  fhr,
+  handover,
+  iso,
+  oxytocin,
+  referral,
+} from '@lahira/domain/test/labours';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { pullInto, SARI } from '../../../test/oldSqlite';
+import { choose, DATABASE_NAME, flush, renderApp, tap, type } from '../../../test/renderApp';
+
+const DEWI = {
+  id: '00000000-0000-4000-8000-0000000000de',
+  name: 'Dewi',
+  role: 'midwife',
+  removed: false,
+};
+const HERS = caseAdmitted('08:00');
+const DEWIS = caseAdmitted('08:00', { createdBy: DEWI.id });
+const OFFER = handover('09:50', DEWI.id, 'offered', { offeredTo: SARI.id, note: 'Wants to walk' });
+
+/** Sari's Case List, with no signal, in a facility that also has this colleague. */
+function onWard(entries, colleague = DEWI) {
+  return renderApp({
+    entries,
+    prepare: async ({ databases }) =>
+      pullInto(await databases.open(DATABASE_NAME), [], {
+        members: [{ ...SARI, removed: false }, colleague],
+      }),
+  });
+}
+
+const stepsOf = async (app) => (await app.stored()).handovers.map(({ step }) => step);
+
+async function sharedText(...entries) {
+  const app = await onWard([HERS, ...entries]);
+  await tap('Hand over');
+  await type({ 'Note for Siti Aminah': 'Wants to walk' });
+  await tap('Share as text');
+  return app.services.shared[0];
+}
+
+it('shows a midwife who works alone nothing of handover or duty', async () => {
+  await onWard([HERS], { ...DEWI, removed: true });
+  await screen.findByTestId('case-card');
+  expect(screen.queryByText(/Hand over|duty|Mine|With /)).toBeNull();
+});
+
+describe('a handover made with no signal', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await onWard([HERS]);
+    await tap('Hand over');
+    await type({ 'Note for Siti Aminah': 'Wants to walk' });
+    await tap('Hand over 1 woman');
+  });
+
+  it('does not let her go off duty', async () => {
+    await screen.findByText(/^Your handover is not sent yet/);
+    expect(screen.queryByText('Go off duty')).toBeNull();
+  });
+
+  it('can be shared afterwards with its note', async () => {
+    await tap(/^Your handover is not sent yet/, 'Share as text');
+    expect(app.services.shared[0]).toContain('Note: Wants to walk');
+  });
+
+  it('can be withdrawn', async () => {
+    await tap('Hand over', 'Withdraw');
+    expect(await stepsOf(app)).toEqual(['offered', 'withdrawn']);
+  });
+});
+
+it('does not hand over a woman whom she unticks', async () => {
+  await onWard([HERS]);
+  await tap('Hand over');
+  const tick = await screen.findByRole('checkbox', { name: 'Siti Aminah' });
+  await flush(() => fireEvent.press(tick));
+  expect(screen.getByRole('button', { name: 'Hand over 0 women' })).toBeDisabled();
+});
+
+it('shares a summary written from the record', async () => {
+  const text = await sharedText(
+    ...everythingAt('09:45'),
+    fhr('09:50', 100),
+    oxytocin('09:00', 8),
+    drug('09:10', 'MgSO4', '4 g'),
+  );
+  expect(text.split('\n')).toEqual([
+    expect.stringMatching(/^Handover · Sari → Dewi · Puskesmas Melati/),
+    '',
+    expect.stringMatching(/^Siti Aminah/),
+    expect.stringMatching(/^Progress: Active phase/),
+    expect.stringMatching(/^Warnings: .*FHR 100/),
+    expect.stringMatching(/^Latest: 09:50: FHR 100 \(!\); 09:45: .*5 cm/),
+    expect.stringMatching(/^Drugs running: 09:00: Oxytocin.* 8 drops.*; 09:10: MgSO4 4 g$/),
+    expect.stringMatching(/^Due: .*13:45: .*Dilation/),
+    'Note: Wants to walk',
+  ]);
+});
+
+it('does not call a stopped drip running', async () => {
+  expect(await sharedText(oxytocin('09:00', 8), oxytocin('09:30', 0))).not.toContain(
+    'Drugs running',
+  );
+});
+
+it("keeps the note on the woman's first screen after she accepts", async () => {
+  await onWard([DEWIS, OFFER]);
+  await tap(/^Handover from Dewi/, 'Accept 1 woman', /^SA/);
+  expect(await screen.findByText('Wants to walk')).toBeVisible();
+});
+
+it('tells her that a colleague declined', async () => {
+  await onWard([
+    HERS,
+    handover('09:50', SARI.id, 'offered', { offeredTo: DEWI.id }),
+    handover('09:55', DEWI.id, 'declined'),
+  ]);
+  expect(await screen.findByText('Dewi declined your handover')).toBeVisible();
+});
+
+it("lets her take over a colleague's woman unasked", async () => {
+  const app = await onWard([DEWIS]);
+  await tap(/^SA/, 'More', /^Responsible midwife/, 'Take over');
+  expect(await stepsOf(app)).toEqual(['taken_over']);
+});
+
+it('asks her to take over a woman whose midwife was removed', async () => {
+  const app = await onWard([DEWIS], { ...DEWI, removed: true });
+  await tap(/her midwife is no longer a member/, 'Take over');
+  expect(await stepsOf(app)).toEqual(['taken_over']);
+});
+
+it("leaves a colleague's woman out of her own list", async () => {
+  await onWard([DEWIS]);
+  await choose('Show', 'Mine');
+  expect(await screen.findByText(/^You have no women/)).toBeVisible();
+});
+
+it('says that she is off duty once her reminders are cancelled', async () => {
+  const { services } = await onWard([DEWIS, ...everythingAt('09:45')]);
+  await tap('Go off duty');
+  await screen.findByText(/^You are off duty/);
+  expect(services.reminders.pending).toEqual([]);
+});
+
+it('shows a woman who has left as left, with closing in place of what is late', async () => {
+  await onWard([HERS, referral('08:15', { leftAt: iso('08:30'), destination: 'RSUD Kota' })]);
+  expect(await screen.findByTestId('left-card')).toHaveTextContent(
+    /^SALeft 08:30 · RSUD KotaDoes not ring for youI go with herClose case$/,
+  );
+});

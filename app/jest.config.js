@@ -6,6 +6,6 @@ module.exports = {
   transform: { '\\.(m?js|tsx?)$': ['babel-jest', { configFile: `${__dirname}/babel.config.js` }] },
   // These ship as ES modules or with Flow types.
   transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@react-navigation|lucide-react-native|@noble|uuid))',
+    '/node_modules/(?!(@?react-native|@react-navigation|lucide-react-native|@noble|@sayem314|uuid))',
   ],
 };

@@ -6,6 +6,8 @@ import type { DeviceServices } from '@services/deviceServices';
 import { phoneBackButton } from '@services/phoneBackButton';
 import { createPhoneConnectivity } from '@services/phoneConnectivity';
 import { phoneDatabases } from '@services/phoneDatabases';
+import { phoneDisplay } from '@services/phoneDisplay';
+import { phoneFeedback } from '@services/phoneFeedback';
 import { phoneFiles } from '@services/phoneFiles';
 import { phoneKeystore } from '@services/phoneKeystore';
 import { phonePdf } from '@services/phonePdf';
@@ -30,6 +32,8 @@ export const phoneServices: DeviceServices = {
   files: phoneFiles,
   sharing: phoneSharing,
   backButton: phoneBackButton,
+  display: phoneDisplay,
+  feedback: phoneFeedback,
   uncaughtErrors: phoneUncaughtErrors,
   DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
 };

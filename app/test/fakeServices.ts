@@ -3,14 +3,16 @@ import type { Databases } from '@services/database';
 import type { DateTimePickerProps } from '@services/dateTimePicker';
 import type { DeviceServices } from '@services/deviceServices';
 import type { SharedFile } from '@services/documents';
-import type { KeyValueStore } from '@services/keyValueStore';
+import type { Keystore } from '@services/keystore';
 import { FakeBackButton } from './fakeBackButton';
 import { FakeConnectivity } from './fakeConnectivity';
+import { FakeDisplay } from './fakeDisplay';
+import { FakeFeedback } from './fakeFeedback';
 import { FakeReminders } from './fakeReminders';
 import { FakeUncaughtErrors } from './fakeUncaughtErrors';
 import { sqlJsDatabase } from './sqlJsDatabase';
 
-function memoryStore(): KeyValueStore & { values: Map<string, string> } {
+function memoryStore(): Keystore & { values: Map<string, string> } {
   const values = new Map<string, string>();
   return {
     values,
@@ -21,6 +23,7 @@ function memoryStore(): KeyValueStore & { values: Map<string, string> } {
     async remove(key) {
       values.delete(key);
     },
+    clear: async () => values.clear(),
   };
 }
 
@@ -70,6 +73,8 @@ export function fakeServices(apiUrl: string, now: () => number, newSqlite: () =>
     },
     sharing: { shareFile: ({ path }) => share(cache.get(path)), shareText: share },
     backButton: new FakeBackButton(),
+    display: new FakeDisplay(),
+    feedback: new FakeFeedback(),
     uncaughtErrors: new FakeUncaughtErrors(),
     DateTimePicker(props: DateTimePickerProps) {
       picker.shown = props;

@@ -1,3 +1,4 @@
+import { checkBundledRoots, checkReadTimeout } from './checkAndroidNetwork';
 // Checks all that can be checked of the phone builds without Android's or Apple's SDK.
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -17,6 +18,12 @@ try {
 
   checkIosVersion();
   console.log('✓ The Xcode project has the version in app/package.json');
+
+  checkBundledRoots();
+  console.log('✓ The certificates bundled for Android are public roots');
+
+  checkReadTimeout();
+  console.log("✓ Android's read time-out outlasts a waiting request");
 
   checkAutolinking();
   console.log('✓ Autolinking finds every native library on both platforms');

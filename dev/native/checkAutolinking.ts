@@ -6,6 +6,7 @@ const NATIVE_LIBRARIES = [
   '@react-native-community/datetimepicker',
   '@react-native-community/netinfo',
   '@react-native-picker/picker',
+  '@sayem314/react-native-keep-awake',
   'react-native-fs',
   'react-native-gesture-handler',
   'react-native-get-random-values',

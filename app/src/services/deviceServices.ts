@@ -2,7 +2,10 @@ import type { BackButton } from './backButton';
 import type { Connectivity } from './connectivity';
 import type { Databases } from './database';
 import type { DateTimePicker } from './dateTimePicker';
+import type { Display } from './display';
 import type { Files, PdfPrinter, Sharing } from './documents';
+import type { Feedback } from './feedback';
+import type { Keystore } from './keystore';
 import type { KeyValueStore } from './keyValueStore';
 import type { ReminderScheduler } from './reminderScheduler';
 import type { UncaughtErrors } from './uncaughtErrors';
@@ -15,8 +18,8 @@ export interface DeviceServices {
   /** Milliseconds since the phone was switched on, sleep included. Setting the clock leaves it. */
   uptime(): number;
   databases: Databases;
-  /** For tokens: encrypted by the platform. */
-  keystore: KeyValueStore;
+  /** For tokens and PINs. */
+  keystore: Keystore;
   /** For preferences, the sync cursor and the error log. */
   settings: KeyValueStore;
   connectivity: Connectivity;
@@ -25,6 +28,8 @@ export interface DeviceServices {
   files: Files;
   sharing: Sharing;
   backButton: BackButton;
+  display: Display;
+  feedback: Feedback;
   uncaughtErrors: UncaughtErrors;
   DateTimePicker: DateTimePicker;
 }

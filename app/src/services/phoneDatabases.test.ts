@@ -74,6 +74,53 @@ it('keeps nothing from a batch in which one statement fails', async () => {
   expect(await database.select('SELECT * FROM readings')).toEqual([]);
 });
 
+describe('on a full disk', () => {
+  const overflow = () =>
+    database.batch([
+      [ADD, ['a', 1]],
+      [ADD, ['b'.repeat(100_000), 2]],
+      [ADD, ['c', 3]],
+    ]);
+
+  beforeEach(() => database.select('PRAGMA max_page_count = 5'));
+
+  it('keeps nothing from a batch, not even the statements that would fit', async () => {
+    await Promise.allSettled([overflow()]);
+
+    expect(await database.select('SELECT id FROM readings')).toEqual([]);
+  });
+
+  it('gives the full disk as the reason', async () => {
+    await expect(overflow()).rejects.toThrow('database or disk is full');
+  });
+
+  it('takes the next batch that fits', async () => {
+    await Promise.allSettled([overflow(), database.batch([[ADD, ['d', 4]]])]);
+
+    expect(await database.select('SELECT id FROM readings')).toEqual([{ id: 'd' }]);
+  });
+});
+
+it('keeps nothing from a batch whose commit fails', async () => {
+  await database.select('PRAGMA foreign_keys = ON');
+  await database.select(
+    'CREATE TABLE marks (id REFERENCES readings DEFERRABLE INITIALLY DEFERRED)',
+  );
+
+  await Promise.allSettled([database.batch([["INSERT INTO marks VALUES ('missing')", []]])]);
+
+  expect(await database.select('SELECT id FROM marks')).toEqual([]);
+});
+
+it('never shows a query half of a batch', async () => {
+  database.batch([
+    [ADD, ['a', 1]],
+    [ADD, ['b', 2]],
+  ]);
+
+  expect(await database.select('SELECT id FROM readings')).toHaveLength(2);
+});
+
 it('rejects a failed batch with an Error that gives the reason', async () => {
   const batch = database.batch([['DELETE FROM missing', []]]);
 

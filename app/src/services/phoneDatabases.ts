@@ -3,45 +3,71 @@ import SQLite, {
   type OnFailure,
   type ResultSet,
 } from 'react-native-sqlite-storage';
-import type { Databases } from './database';
+import { createQueue } from '@utils/createQueue';
+import type { Databases, SqlValue, Statement } from './database';
 
 /** On iOS this is the one folder that the driver keeps out of backups. */
 const location = 'default';
 
 const openNames = new Set<string>();
 
+/** One call at a time, so that nothing runs inside another call's transaction. */
+const enqueue = createQueue();
+
 export const phoneDatabases: Databases = {
   async open(name) {
-    const connection = await connect(name);
-    openNames.add(name);
+    const connection = await enqueue(async () => {
+      const opened = await connect(name);
+      openNames.add(name);
+      return opened;
+    });
     return {
-      async select<Row>(sql: string, params: string[] = []) {
-        requireOpen(name);
-        return query<Row>(connection, sql, params);
-      },
-      async batch(statements) {
-        requireOpen(name);
-        await promisify<void>((done, fail) => connection.sqlBatch(statements, done, fail));
-      },
+      select: <Row>(sql: string, params: string[] = []) =>
+        enqueue(() => {
+          requireOpen(name);
+          return query<Row>(connection, sql, params);
+        }),
+      batch: (statements) =>
+        enqueue(() => {
+          requireOpen(name);
+          return runInTransaction(connection, statements);
+        }),
     };
   },
 
-  async remove(name) {
-    openNames.delete(name);
-    const connection = await connect(name);
-    // The driver refuses to close while busy. It works in order, so this waits for earlier calls.
-    await query(connection, 'SELECT 1', []);
-    // Deleting alone would leave records behind in the write-ahead log on iOS.
-    await promisify<void>((done, fail) => connection.close(done, fail));
-    await promisify<void>((done, fail) => SQLite.deleteDatabase({ name, location }, done, fail));
-  },
+  remove: (name) =>
+    enqueue(async () => {
+      openNames.delete(name);
+      const connection = await connect(name);
+      // Deleting alone would leave records behind in the write-ahead log on iOS.
+      await promisify<void>((done, fail) => connection.close(done, fail));
+      await promisify<void>((done, fail) => SQLite.deleteDatabase({ name, location }, done, fail));
+    }),
 };
+
+/**
+ * The driver's `sqlBatch` carries on after a failed statement. A full disk ends the transaction, so
+ * each statement after it would be committed by itself.
+ */
+async function runInTransaction(connection: Connection, statements: Statement[]): Promise<void> {
+  try {
+    await query(connection, 'BEGIN', []);
+    for (const [sql, params] of statements) {
+      await query(connection, sql, params);
+    }
+    await query(connection, 'COMMIT', []);
+  } catch (error) {
+    // This fails if SQLite has already rolled back, and must not hide the reason.
+    await Promise.allSettled([query(connection, 'ROLLBACK', [])]);
+    throw error;
+  }
+}
 
 function connect(name: string): Promise<Connection> {
   return promisify((done, fail) => SQLite.openDatabase({ name, location }, done, fail));
 }
 
-async function query<Row>(connection: Connection, sql: string, params: string[]): Promise<Row[]> {
+async function query<Row>(connection: Connection, sql: string, params: SqlValue[]): Promise<Row[]> {
   const result = await promisify<ResultSet<Row>>((done, fail) =>
     connection.executeSql(sql, params, done, fail),
   );

@@ -1,4 +1,5 @@
 import { NativeModules } from 'react-native';
+import { createFileSharer } from '@documents/createFileSharer';
 
 const A4 = { width: 595, height: 842 };
 
@@ -43,4 +44,33 @@ it('replaces an earlier PDF of the same name', async () => {
   const { path } = await phonePdf.print('referral', '<p>Dewi</p>', A4);
 
   expect(disk.get(path)).toBe('<p>Dewi</p>');
+});
+
+describe('when iOS fails to load the page and never answers', () => {
+  const printReferral = () => phonePdf.print('referral', '<p>Sari</p>', A4);
+
+  beforeEach(() => {
+    jest.useFakeTimers();
+    convert.mockReturnValueOnce(new Promise(() => {}));
+  });
+
+  afterEach(() => jest.useRealTimers());
+
+  it('gives up', async () => {
+    const results = Promise.allSettled([printReferral()]);
+
+    await jest.advanceTimersByTimeAsync(31_000);
+
+    expect(await results).toMatchObject([{ status: 'rejected' }]);
+  });
+
+  it('shares the next document', async () => {
+    const sharing = { shareFile: jest.fn() };
+    const share = createFileSharer({ sharing }, jest.fn());
+    Promise.allSettled([share(printReferral), share(printReferral)]);
+
+    await jest.advanceTimersByTimeAsync(31_000);
+
+    expect(sharing.shareFile).toHaveBeenCalledTimes(1);
+  });
 });

@@ -16,7 +16,6 @@ declare module 'react-native-sqlite-storage' {
       onDone: (result: ResultSet<Row>) => void,
       onFailure: OnFailure,
     ): void;
-    sqlBatch(statements: [string, Value[]][], onDone: () => void, onFailure: OnFailure): void;
     close(onDone: () => void, onFailure: OnFailure): void;
   }
 

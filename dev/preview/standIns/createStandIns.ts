@@ -1,4 +1,6 @@
 import { FakeConnectivity } from '@lahira/app/test/fakeConnectivity';
+import { FakeDisplay } from '@lahira/app/test/fakeDisplay';
+import { FakeFeedback } from '@lahira/app/test/fakeFeedback';
 import { FakeReminders } from '@lahira/app/test/fakeReminders';
 import { settableClock, type ClockSetting } from '@lahira/domain/test/settableClock';
 import type { DeviceServices } from '@services/deviceServices';
@@ -69,6 +71,8 @@ export function createStandIns(name: string, backend: BackendState) {
     reminders: controls.reminders,
     ...browserDocuments(),
     backButton: escapeKey(),
+    display: new FakeDisplay(),
+    feedback: new FakeFeedback(),
     uncaughtErrors: browserUncaughtErrors(),
     DateTimePicker: BrowserDateTimePicker,
   };

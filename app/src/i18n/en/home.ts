@@ -10,7 +10,7 @@ export const homeWords = {
   welcome: {
     title: (babies: number): string =>
       babies === 1 ? 'Welcome, little one' : 'Welcome, little ones',
-    message: 'Congratulations to the mother, and to you.',
+    message: 'Congratulations to the family.',
   },
   settingsSections: {
     facility: 'Facility',

@@ -12,7 +12,7 @@ export const homeWords: typeof english = {
   welcome: {
     title: (babies: number) =>
       babies === 1 ? 'Selamat datang, si kecil' : 'Selamat datang, si kembar',
-    message: 'Selamat untuk ibu, dan untuk Anda.',
+    message: 'Semoga sehat selalu.',
   },
   settingsSections: {
     facility: 'Fasilitas',

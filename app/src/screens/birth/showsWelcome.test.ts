@@ -9,12 +9,6 @@ import {
 import { showsWelcome } from './showsWelcome';
 
 const WELL = birth('09:50', { apgar1: 8 });
-const NO_DETAILS = {
-  babySex: undefined,
-  weightGrams: undefined,
-  apgar1: undefined,
-  apgar5: undefined,
-};
 const TWINS = caseAdmitted('08:00', { fetusCount: 2 });
 
 function isWelcomed(entries, clock = '10:00') {
@@ -27,7 +21,7 @@ it('welcomes a baby with a good Apgar score', () => {
 });
 
 it.each([
-  ['a birth of which only the time is known', [birth('09:50', NO_DETAILS)]],
+  ['a birth of which only the time is known', [birth('09:50')]],
   ['a stillbirth', [birth('09:50', { liveBirth: false, babySex: 'F' })]],
   ['a low Apgar score', [birth('09:50', { apgar1: 5 })]],
   ['a haemorrhage', [WELL, bloodLoss('09:55', 600)]],

@@ -19,7 +19,8 @@ export function showsWelcome(labour: Labour, assessment: Assessment): boolean {
   }
   // One tap records any birth as live, so wait until she has said something about the baby.
   const isKnownAlive = (birth: Birth) =>
-    (birth.apgar1 ?? birth.apgar5 ?? birth.babySex ?? birth.weightGrams) !== undefined ||
+    (birth.apgar1 ?? birth.apgar5 ?? birth.weightGrams) !== undefined ||
+    birth.babySex !== 'unknown' ||
     latestReading(assessment, 'baby_check', birth.fetus) !== undefined;
   const isInDanger = warnings
     .filter(isUnresolved)

@@ -64,7 +64,7 @@ export const CaseCard = memo(({ labour, title }: Props) => {
       <Touchable onPress={() => navigate('Partograph', { caseId: caseRecord.id })}>
         <View style={styles.summary}>
           <View style={layout.row}>
-            <Text variant="heading" numberOfLines={1} ellipsizeMode="middle" style={styles.title}>
+            <Text variant="heading" numberOfLines={1} ellipsizeMode="middle" style={layout.fill}>
               {title}
             </Text>
             {isBeingCorrected(labour) ? (
@@ -119,7 +119,6 @@ export const CaseCard = memo(({ labour, title }: Props) => {
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden' },
   summary: { paddingHorizontal: space.md, paddingTop: space.sm, paddingBottom: 6 },
-  title: { flexGrow: 1, maxWidth: '75%' },
   findings: { marginTop: space.xs, marginRight: ROUND_WIDTH + space.xs },
   round: { position: 'absolute', right: space.md, width: ROUND_WIDTH, paddingHorizontal: 0 },
 });

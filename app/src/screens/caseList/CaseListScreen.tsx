@@ -77,12 +77,14 @@ export function CaseListScreen() {
         <>
           <Button
             grow
+            size="sm"
             variant="neutral"
             label={arrival.title}
             onPress={() => openSheet((close) => <UrgentArrivalSheet close={close} />)}
           />
           <Button
             grow
+            size="sm"
             variant={labours.length > 0 ? 'soft' : 'primary'}
             icon="add"
             label={words.newCase}

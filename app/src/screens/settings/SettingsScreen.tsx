@@ -6,6 +6,7 @@ import { ChoiceGroup } from '@components/ui/ChoiceGroup';
 import { TopHeader } from '@components/ui/Header';
 import { ListRow } from '@components/ui/ListRow';
 import { Screen } from '@components/ui/Screen';
+import { SectionHeading } from '@components/ui/SectionHeading';
 import { useColleagues } from '@hooks/queries/useColleagues';
 import { useFacility } from '@hooks/useFacility';
 import { useLocale } from '@hooks/useLocale';
@@ -55,8 +56,11 @@ export function SettingsScreen() {
           detail={lastSync}
           onPress={() => navigate('SyncStatus')}
         />
-        {me.role === 'coordinator' && (
-          <>
+      </Card>
+      {me.role === 'coordinator' && (
+        <>
+          <SectionHeading title={words.settingsSections.facility} />
+          <Card isList>
             <ListRow icon="report" title={words.report.title} onPress={() => navigate('Report')} />
             <ListRow
               icon="members"
@@ -68,9 +72,10 @@ export function SettingsScreen() {
               title={words.membership.facility}
               onPress={() => navigate('Facility')}
             />
-          </>
-        )}
-      </Card>
+          </Card>
+        </>
+      )}
+      <SectionHeading title={words.settingsSections.phone} />
       <ReminderSettings />
       <Card>
         <LanguageChoices />
@@ -90,6 +95,7 @@ export function SettingsScreen() {
         />
       </Card>
       <AccessSettings />
+      <SectionHeading title={words.settingsSections.app} />
       <AboutCard />
       <SignOutButton />
       <Button

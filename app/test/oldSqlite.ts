@@ -15,6 +15,9 @@ export const SARI = {
   role: 'coordinator',
 };
 
+/** For a record that names her in a field, which takes only a real id. */
+export const AS_MEMBER = { user: { ...SARI, id: '00000000-0000-4000-8000-00000000a001' } };
+
 export async function emptyDatabase() {
   const db = sqlJsDatabase(newOldSqlite());
   await migrate(db);

@@ -29,7 +29,7 @@ test('the referral is a letter and a chart, with her text as she typed it', asyn
     liquor('09:00', 'C'),
     drug('09:10', 'RL <500 mL>'),
   );
-  await phone.openFromMenu('Referral summary');
+  await phone.openFromMenu('Refer her');
 
   const { pages } = await readPdf(await phone.shared('Share PDF'));
 
@@ -38,7 +38,7 @@ test('the referral is a letter and a chart, with her text as she typed it', asyn
     expect.stringMatching(/PARTOGRAPH.*Alert.*Action/),
   ]);
   expect(pages[0]).toMatch(
-    /BAKSOKUDA.*Previous caesarean.*FHR 138.*RL <500 mL>.*Liquor Meconium.*Resolved 09:00.*Sari/,
+    /BAKSOKUDA.*Previous caesarean.*RL <500 mL>.*FHR 138.*Liquor Meconium.*Resolved 09:00.*Sari/,
   );
 });
 

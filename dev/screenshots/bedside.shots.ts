@@ -112,7 +112,7 @@ inEveryAppearance('referral', async ({ clinic, open, shoot, keep }) => {
   const phone = await open(clinic.sari);
   const { referral, fields, codes, partograph } = phone.words;
   await phone.openCase();
-  await phone.openFromMenu(referral.title);
+  await phone.openFromMenu(phone.words.referralForm.refer);
   await phone.type({
     [fields.destination]: 'RSUD Kota',
     [referral.searchDiagnosis]: 'partus lama',
@@ -121,7 +121,7 @@ inEveryAppearance('referral', async ({ clinic, open, shoot, keep }) => {
   await phone.tap(/O63\.9/);
   await phone.tick(codes.transport);
   await shoot(phone, 'checklist');
-  await phone.text(referral.given).scrollIntoViewIfNeeded();
+  await phone.text(referral.lastObservations).scrollIntoViewIfNeeded();
   await shoot(phone, 'summary');
   await keep('referral.txt', await phone.shared(referral.shareText));
   await keep('referral.pdf', await phone.shared(referral.sharePdf));

@@ -1,13 +1,13 @@
 import { assessLabour, DAY, HOUR, MINUTE, toIso } from '@lahira/domain';
 import { at, caseAdmitted, changed, dilation, fhr, pulse } from '@lahira/domain/test/labours';
 import fc from 'fast-check';
-import { frontSheetsOf } from './partograph/frontSheets';
-import { referralChart } from './referral/referralChart';
-import { documentDataOf } from '../../test/documentDataOf';
-import { readChart } from '../../test/readChart';
 import { plotOf } from '@chart/chartModel';
 import { drawPanels } from '@chart/drawPanels';
 import { screenSpan } from '@chart/span';
+import { documentDataOf } from '../../test/documentDataOf';
+import { readChart } from '../../test/readChart';
+import { frontSheetsOf } from './partograph/frontSheets';
+import { referralChart } from './referral/referralChart';
 
 const SHEETS = {
   screen({ labour, locale, now }) {
@@ -15,7 +15,7 @@ const SHEETS = {
     const axis = { ...screenSpan(plot, now), hourWidth: 44 };
     return [{ axis, panels: drawPanels({ ...plot, axis, gridStep: 8, locale }) }];
   },
-  referral: ({ labour, locale, now }) => [referralChart(labour, locale, now)],
+  referral: ({ labour, locale, now }) => referralChart(labour, locale, now),
   form: frontSheetsOf,
 };
 

@@ -9,12 +9,12 @@ import {
   labourWith,
   note,
 } from '@lahira/domain/test/labours';
-import { frontSheetsOf } from './partograph/frontSheets';
-import { referralChart } from './referral/referralChart';
-import { documentDataOf, ENGLISH } from '../../test/documentDataOf';
 import { covers } from '@chart/axis';
 import { plotOf } from '@chart/chartModel';
 import { focusOf, referralSpan, screenSpan } from '@chart/span';
+import { documentDataOf, ENGLISH } from '../../test/documentDataOf';
+import { frontSheetsOf } from './partograph/frontSheets';
+import { referralChart } from './referral/referralChart';
 
 const NOW = at('12:00');
 const plotWith = (...entries) => plotOf(labourWith(...entries));
@@ -65,7 +65,7 @@ describe('an admission eight days back', () => {
   it('says on the referral that an old entry is left out', () => {
     const labour = labourWith(admission, fhrAt(NOW - 8 * DAY), fhr('09:10', 140));
 
-    expect(referralChart(labour, ENGLISH, NOW).panels.at(-1).shapes).toMatchObject([
+    expect(referralChart(labour, ENGLISH, NOW)[0].panels.at(-1).shapes).toMatchObject([
       { text: 'This chart starts at 07/01/2027, 09:00. Entries outside it: 1.' },
     ]);
   });

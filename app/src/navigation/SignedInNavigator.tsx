@@ -15,7 +15,8 @@ import { IdentityScreen } from '@screens/identity/IdentityScreen';
 import { MembersScreen } from '@screens/members/MembersScreen';
 import { PapersScreen } from '@screens/papers/PapersScreen';
 import { PartographScreen } from '@screens/partograph/PartographScreen';
-import { ReferralScreen } from '@screens/referral/ReferralScreen';
+import { BabyReferralScreen } from '@screens/referral/BabyReferralScreen';
+import { ReferralScreen, SummaryScreen } from '@screens/referral/ReferralScreen';
 import { ReportCasesScreen } from '@screens/report/ReportCasesScreen';
 import { ReportScreen } from '@screens/report/ReportScreen';
 import { FacilityScreen } from '@screens/settings/FacilityScreen';
@@ -44,6 +45,8 @@ const CASE_SCREENS = (
     <Stack.Screen name="DeliveryNotes" component={caseScreen(DeliveryNotesScreen)} />
     <Stack.Screen name="CloseCase" component={caseScreen(CloseCaseScreen)} />
     <Stack.Screen name="Referral" component={caseScreen(ReferralScreen)} />
+    <Stack.Screen name="Summary" component={caseScreen(SummaryScreen)} />
+    <Stack.Screen name="BabyReferral" component={caseScreen(BabyReferralScreen)} />
     <Stack.Screen name="Identity" component={caseScreen(IdentityScreen)} />
     <Stack.Screen name="Papers" component={caseScreen(PapersScreen)} />
     <Stack.Screen name="Audit" component={caseScreen(AuditScreen)} />

@@ -50,7 +50,7 @@ function phaseAt(at: number, { assessment, locale }: DocumentData): string {
   return latentAt !== undefined && (activeAt === undefined || at < activeAt) ? latent : inLabour;
 }
 
-function entriesHtml(entries: Entry[], documentData: DocumentData): string {
+export function entriesHtml(entries: Entry[], documentData: DocumentData): string {
   const { assessment, locale } = documentData;
   const { format } = locale;
   const describe = (entry: Entry) =>

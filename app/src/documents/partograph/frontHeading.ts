@@ -5,9 +5,9 @@ import { describeAddress, describePregnancy, describeRisks } from '@text/describ
 import { describeRecord } from '@text/describeRecord';
 import { joinParts } from '@utils/joinParts';
 import { shorten } from '@utils/shorten';
+import { describeMembranes } from '../describeMembranes';
 import type { DocumentData } from '../documentData';
 import { fact, type Fact } from '../html/blocks';
-import { describeMembranes } from '../referral/summarise';
 
 const HEADING =
   '{{#rows}}<p class="heading">{{#.}}<span>{{label}}: <b>{{value}}{{^value}}–{{/value}}</b></span> {{/.}}</p>{{/rows}}';

@@ -1,27 +1,43 @@
-import { babiesOf, unaskedAnswersIn, type DeliveryField } from '@lahira/domain';
-import { describeField, labelOfField } from '@text/describeField';
+import {
+  babiesOf,
+  DELIVERY_SECTIONS,
+  unaskedAnswersIn,
+  type DeliveryField,
+  type DeliverySection,
+} from '@lahira/domain';
+import { describeField, labelWithStage } from '@text/describeField';
 import { babyFacts } from '../babyFacts';
 import { describeAttendants } from '../describeAttendants';
 import type { DocumentData } from '../documentData';
-import type { Fact } from '../html/blocks';
+import { fact, type Fact } from '../html/blocks';
 
-/** Each baby, and then where the birth was, who attended and whether the placenta is out. */
+/** The back sheet asks these, and they change nothing that a hospital does. */
+const LEFT_OUT: DeliveryField[] = ['placeAddress', 'companions', 'cordTraction', 'fundalMassage'];
+
+/** What these sections of the delivery notes say. */
+export function deliveryFacts(
+  sections: DeliverySection[],
+  { labour, locale }: DocumentData,
+): Fact[] {
+  const notes = labour.deliveryNotes;
+  return DELIVERY_SECTIONS.filter(({ section }) => sections.includes(section))
+    .flatMap(({ section, fields }) => [...unaskedAnswersIn(section, notes), ...fields])
+    .filter((name) => !LEFT_OUT.includes(name))
+    .map((name) =>
+      fact(
+        labelWithStage(name, locale.words),
+        describeField('deliveryNotes', name, notes?.[name], locale),
+      ),
+    );
+}
+
+/** The mother's side of the birth, and then each baby. */
 export function birthFacts(documentData: DocumentData): Fact[] {
   const { labour, locale } = documentData;
-  const notes = labour.deliveryNotes;
-  const answers: DeliveryField[] = [
-    ...unaskedAnswersIn('newborn', notes),
-    'place',
-    'placentaAt',
-    ...unaskedAnswersIn('stage3', notes),
-  ];
-
   return [
+    ...deliveryFacts(['stage1', 'stage2', 'stage3', 'stage4'], documentData),
     ...babiesOf(labour).flatMap((birth) => babyFacts(birth, documentData)),
-    ...answers.map((name) => ({
-      label: labelOfField(name, locale.words),
-      value: describeField('deliveryNotes', name, notes?.[name], locale),
-    })),
-    { label: locale.words.form.attendant, value: describeAttendants(documentData) },
+    ...deliveryFacts(['general', 'newborn'], documentData),
+    fact(locale.words.form.attendant, describeAttendants(documentData)),
   ];
 }

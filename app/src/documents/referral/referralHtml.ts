@@ -1,45 +1,64 @@
-import { REFERRAL_CHECKLIST, ZONES } from '@lahira/domain';
+import { entriesOf, ZONES } from '@lahira/domain';
 import type { PaperSize } from '@services/documents';
 import { joinParts } from '@utils/joinParts';
 import type { DocumentData } from '../documentData';
-import { factsHtml, signatureHtml, titleHtml } from '../html/blocks';
+import { factsHtml, letterheadHtml, signatureHtml, titleHtml } from '../html/blocks';
 import { chartSvg } from '../html/chartSvg';
 import { htmlDocument } from '../html/htmlDocument';
+import { entriesHtml } from '../partograph/annexHtml';
+import { legibleIds, withoutSmudges } from '../partograph/legibility';
+import { describeRunningDrip } from './drugFacts';
+import type { LetterSection } from './letter';
+import { motherLetter } from './motherLetter';
 import { referralChart } from './referralChart';
-import { filled, summarise } from './summarise';
 
-export function referralHtml(documentData: DocumentData, paper: PaperSize): string {
-  const { labour, facility, midwife, locale, now } = documentData;
-  const { words, format, timeZone } = locale;
-  const { referral, ...rest } = summarise(documentData);
-  const { axis, panels } = referralChart(labour, locale, now);
-
-  const ticks = REFERRAL_CHECKLIST.map((item) => ({
-    name: words.codes[item],
-    isTicked: labour.referral?.checklist?.includes(item) ?? false,
+/** A page for each sheet. Under the last go the readings that no sheet shows legibly. */
+function chartPages(documentData: DocumentData): string[] {
+  const { labour, assessment, locale, now } = documentData;
+  const { form, letter, printedForm } = locale.words;
+  const sheets = referralChart(labour, locale, now).map((sheet) => ({
+    ...sheet,
+    panels: sheet.panels.map(withoutSmudges),
   }));
-  const checklist = { label: words.fields.checklist, value: '', ticks };
-  const letter = [
-    titleHtml(
-      words.referral.title,
-      joinParts([
-        facility.name,
-        facility.address,
-        facility.phone,
-        `${format.dateTime(now)} ${ZONES[timeZone].label}`,
-      ]),
-    ),
-    factsHtml({ ...referral, facts: [...referral.facts, checklist] }),
-    ...filled(Object.values(rest)).map(factsHtml),
-    signatureHtml(words.referral.referredBy, midwife),
-  ];
-  const chart =
-    titleHtml(words.form.title, joinParts([labour.case.patientName, labour.case.mrn])) +
-    chartSvg(panels, axis);
-  return htmlDocument(
-    words.referral.title,
-    [`<div class="letter">${letter.join('')}</div>`, chart],
-    documentData,
-    paper,
+  const entries = entriesOf(labour);
+  const legible = new Set(
+    sheets.flatMap(({ panels }) => panels).flatMap((panel) => legibleIds(panel, entries)),
   );
+  const unshown = entries.filter(
+    ({ entity, record }) => entity === 'observation' && !legible.has(record.id),
+  );
+  const annex =
+    unshown.length > 0
+      ? factsHtml({ title: printedForm.annex, facts: [] }) + entriesHtml(unshown, documentData)
+      : '';
+
+  return sheets.map(({ axis, panels, dates }, index) => {
+    const earlier = assessment.infusions.filter(({ at }) => at < axis.start);
+    const drip = describeRunningDrip(earlier, documentData);
+    const subtitle = joinParts([dates, drip && `${letter.dripRunning}: ${drip}`]);
+    const isLast = index === sheets.length - 1;
+    return titleHtml(form.title, subtitle) + chartSvg(panels, axis) + (isLast ? annex : '');
+  });
+}
+
+/** Short answers share a line, as on the back sheet, so that an emergency fits on the first page. */
+function sectionHtml(section: LetterSection): string {
+  return section.isTimed ? factsHtml(section) : `<div class="back">${factsHtml(section)}</div>`;
+}
+
+export function referralHtml(
+  documentData: DocumentData,
+  paper: PaperSize,
+  letter = motherLetter(documentData),
+): string {
+  const { facility, locale, now } = documentData;
+  const { title, referral, sections, signsAs, signatory } = letter;
+  const body = [
+    letterheadHtml(facility),
+    titleHtml(title, `${locale.format.dateTime(now)} ${ZONES[locale.timeZone].label}`),
+    ...[referral, ...sections].map(sectionHtml),
+    signatureHtml(signsAs, signatory),
+  ];
+  const pages = [`<div class="letter">${body.join('')}</div>`, ...chartPages(documentData)];
+  return htmlDocument(title, pages, documentData, paper);
 }

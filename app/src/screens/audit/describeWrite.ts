@@ -15,7 +15,8 @@ import {
 import type { Locale, Words } from '@i18n/locale';
 import { describeAttendant } from '@text/describeBirth';
 import { describeEntryTime } from '@text/describeEntryTime';
-import { describeField, labelWithStage } from '@text/describeField';
+import { labelWithStage } from '@text/describeField';
+import { describeFieldWithNames } from '@text/describePerson';
 import { describeRecord } from '@text/describeRecord';
 import type { AuditLine } from './auditLines';
 
@@ -50,12 +51,17 @@ function oldAndNew(old: string | undefined, now: string): string {
   return old && old !== now ? `${old} → ${now || '–'}` : now;
 }
 
-function describeEachField(entity: Entity, { fields, before }: Written, locale: Locale): string[] {
+function describeEachField(
+  entity: Entity,
+  { fields, before }: Written,
+  locale: Locale,
+  nameOf: WriteContext['nameOf'],
+): string[] {
   const lines: string[] = [];
   for (const [name, value] of Object.entries(fields)) {
     const change = oldAndNew(
-      describeField(entity, name, before?.[name], locale),
-      describeField(entity, name, value, locale),
+      describeFieldWithNames(entity, name, before?.[name], locale, nameOf),
+      describeFieldWithNames(entity, name, value, locale, nameOf),
     );
     if (change !== '' && name !== 'caseId' && name !== 'deleted') {
       lines.push(`${labelWithStage(name, locale.words)}: ${change}`);
@@ -70,6 +76,13 @@ const BIRTH_DETAILS = [
   ...BABY_CARE_FIELDS,
   'referredAt',
   'referralCause',
+  'destination',
+  'acceptedBy',
+  'escort',
+  'referredBy',
+  'referrerName',
+  'lastFeedAt',
+  'babyTreatment',
   'diedAt',
   'deathCause',
 ];
@@ -81,6 +94,7 @@ function describeBirthDetails(write: Written, locale: Locale, { nameOf }: WriteC
     'birth',
     { ...write, fields: pickFields(write.fields, changed) },
     locale,
+    nameOf,
   );
   const before = describeAttendant(write.before ?? {}, nameOf, words);
   const after = describeAttendant(applyChanges(write.before ?? {}, write.fields), nameOf, words);
@@ -108,7 +122,7 @@ export function describeWrite(
     return {
       action,
       title: words.entities[entity],
-      details: describeEachField(entity, write, locale),
+      details: describeEachField(entity, write, locale, context.nameOf),
     };
   }
 

@@ -63,7 +63,7 @@ it("shares a referred baby's letter without referring the mother", async () => {
     birth('09:00', { referredAt: iso('09:40'), referralCause: 'Asphyxia' }),
   ]);
 
-  await tap(/^Referral summary/);
+  await tap(/^Newborn referral/, 'Share PDF');
 
   expect(app.services.shared).toEqual([expect.stringContaining('Asphyxia')]);
   expect((await app.stored()).referral).toBeUndefined();

@@ -26,7 +26,6 @@ import type { LabourViewProps } from '../partograph/LabourViewProps';
 import { BabyCareRow } from './BabyCareRow';
 import { BabyEndingSheet } from './BabyEndingSheet';
 import { RowButton } from './RowButton';
-import { ShareSummaryRow } from './ShareSummaryRow';
 
 const BABY_TYPES = OBSERVATION_TYPES.filter((type) => OBSERVATIONS[type].subject === 'baby');
 
@@ -115,7 +114,14 @@ export function BabyCard({ labour, birth, onTapEntries }: LabourViewProps & { bi
           onPress={isActive ? openEnding : undefined}
         />
       )}
-      {birth.referredAt !== undefined && <ShareSummaryRow labour={labour} />}
+      {birth.referredAt !== undefined && (
+        <ListRow
+          icon="refer"
+          title={words.letter.babyTitle}
+          detail={birth.destination}
+          onPress={() => navigate('BabyReferral', { caseId, fetus })}
+        />
+      )}
     </Card>
   );
 }

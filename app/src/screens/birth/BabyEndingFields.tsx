@@ -4,6 +4,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { TextField } from '@components/form/TextField';
 import { TimeField } from '@components/form/TimeField';
 import { ChoiceGroup } from '@components/ui/ChoiceGroup';
+import { useColleagues } from '@hooks/queries/useColleagues';
 import { useLocale } from '@hooks/useLocale';
 import { useServices } from '@hooks/useServices';
 import { BABY_ENDINGS } from './babySchema';
@@ -12,6 +13,7 @@ import { BABY_ENDINGS } from './babySchema';
 export function BabyEndingFields({ path = '' }: { path?: string }) {
   const { baby, codes, fields } = useLocale().words;
   const { now } = useServices();
+  const { me } = useColleagues();
   const { setValue } = useFormContext();
   const times: string[] = useWatch({ name: BABY_ENDINGS.map(({ time }) => path + time) });
   const ticked = BABY_ENDINGS.filter((_, index) => times[index]);
@@ -20,6 +22,9 @@ export function BabyEndingFields({ path = '' }: { path?: string }) {
     const time = ticked.includes(ending) ? '' : toIso(now());
     setValue(path + ending.time, time, { shouldDirty: true });
     setValue(path + ending.cause, '', { shouldDirty: true });
+    if (ending.code === 'referred') {
+      setValue(`${path}referredBy`, time ? me.id : '', { shouldDirty: true });
+    }
   }
 
   return (

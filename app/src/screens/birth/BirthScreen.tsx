@@ -2,6 +2,7 @@ import { twinNumberOf } from '@lahira/domain';
 import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useState } from 'react';
 import { FormScreen } from '@components/form/FormScreen';
+import { PersonFields } from '@components/form/PersonFields';
 import { useRecordForm } from '@components/form/useRecordForm';
 import { Card } from '@components/ui/Card';
 import type { LabourProps } from '@components/WithLabour';
@@ -11,7 +12,6 @@ import { useServices } from '@hooks/useServices';
 import type { Routes } from '@navigation/routes';
 import { describeCase } from '@text/describeCase';
 import { nameOfBirth } from '@text/describeRecord';
-import { AttendantFields } from './AttendantFields';
 import { BabyCareFields } from './BabyCareFields';
 import { BabyEndingFields } from './BabyEndingFields';
 import { BabyFields } from './BabyFields';
@@ -45,7 +45,7 @@ export function BirthScreen({ labour }: LabourProps) {
         <BabyCareFields />
       </Card>
       <Card>
-        <AttendantFields />
+        <PersonFields name="attendedBy" />
       </Card>
       <Card>
         <BabyEndingFields />

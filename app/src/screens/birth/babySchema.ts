@@ -55,8 +55,37 @@ function checkLaterEvents(
 
 export function babyEndingSchema({ birthAt }: Baby, now: () => number) {
   return babyFieldsSchema
-    .pick({ referredAt: true, referralCause: true, diedAt: true, deathCause: true })
+    .pick({
+      referredAt: true,
+      referredBy: true,
+      referralCause: true,
+      diedAt: true,
+      deathCause: true,
+    })
     .superRefine((ending, context) => checkLaterEvents({ ...ending, birthAt }, now(), context));
+}
+
+export function babyReferralSchema({ birthAt }: Baby, now: () => number) {
+  return babyFieldsSchema
+    .pick({
+      destination: true,
+      referralCause: true,
+      acceptedBy: true,
+      lastFeedAt: true,
+      babyTreatment: true,
+      referredAt: true,
+      escort: true,
+      referredBy: true,
+      referrerName: true,
+    })
+    .superRefine((referral, context) => {
+      checkLaterEvents({ ...referral, birthAt }, now(), context);
+      // No other form shows the last feed, so only this one can refuse it.
+      const message = checkTimeAfterBirth(referral.lastFeedAt, birthAt, now());
+      if (message) {
+        context.addIssue({ code: 'custom', message, path: ['lastFeedAt'] });
+      }
+    });
 }
 
 export function babySchema(labour: Labour, now: () => number) {

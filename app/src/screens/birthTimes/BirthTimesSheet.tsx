@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ChoiceField } from '@components/form/ChoiceField';
 import { FormSheet } from '@components/form/FormSheet';
+import { PersonFields } from '@components/form/PersonFields';
 import { TimeField } from '@components/form/TimeField';
 import { useRecordForm } from '@components/form/useRecordForm';
 import type { LabourProps } from '@components/WithLabour';
@@ -11,7 +12,6 @@ import { useLocale } from '@hooks/useLocale';
 import { useServices } from '@hooks/useServices';
 import { describeCase } from '@text/describeCase';
 import { joinParts } from '@utils/joinParts';
-import { AttendantFields } from '../birth/AttendantFields';
 import {
   birthTimesDrafts,
   birthTimesSchema,
@@ -85,7 +85,7 @@ export function BirthTimesSheet({ labour, known, close }: Props) {
         </>
       )}
       <ChoiceField isOptional name="place" label={fields.place} options={BIRTH_PLACES} />
-      <AttendantFields />
+      <PersonFields name="attendedBy" />
     </FormSheet>
   );
 }

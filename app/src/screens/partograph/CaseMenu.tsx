@@ -1,4 +1,4 @@
-import { isEmptyLabour, mayDeleteCase } from '@lahira/domain';
+import { isEmptyLabour, isReferred, mayDeleteCase } from '@lahira/domain';
 import { useNavigation } from '@react-navigation/native';
 import { ActivityIndicator, View } from 'react-native';
 import { ListRow } from '@components/ui/ListRow';
@@ -81,7 +81,10 @@ export function CaseMenu({ labour, close }: LabourProps & { close(): void }) {
           />
         )}
         <ListRow icon="warning" title={words.warnings.title} onPress={goTo('Warnings')} />
-        <ListRow icon="refer" title={words.referral.title} onPress={goTo('Referral')} />
+        {isActive && !isReferred(labour) && (
+          <ListRow icon="refer" title={words.referralForm.refer} onPress={goTo('Referral')} />
+        )}
+        <ListRow icon="share" title={words.referral.title} onPress={goTo('Summary')} />
         <ListRow icon="exam" title={words.entities.deliveryNotes} onPress={goTo('DeliveryNotes')} />
         <ListRow
           icon="print"

@@ -26,7 +26,7 @@ export function QuickAddBar({ labour }: LabourProps) {
     return (
       <View style={bar}>
         <BarButton icon="note" label={entry.add(shortTypes.note)} onPress={() => add('note')} />
-        <BarButton icon="refer" label={referral.title} onPress={goTo('Referral')} />
+        <BarButton icon="refer" label={referral.title} onPress={goTo('Summary')} />
         <BarButton variant="primary" icon="print" label={papers.title} onPress={goTo('Papers')} />
       </View>
     );

@@ -11,6 +11,7 @@ import type { LabourProps } from '@components/WithLabour';
 import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
+import { useRefer } from '@hooks/useRefer';
 import { useTheme } from '@hooks/useTheme';
 import { describeRisks } from '@text/describeCase';
 import { summaryOfWarning, titleOfWarning } from '@text/describeWarning';
@@ -28,6 +29,7 @@ function LiveWarnings({ labour }: LabourProps) {
   const now = useNow();
   const [top, ...others] = useAssessment(labour).warnings.filter(isUnresolved);
   const caseId = labour.case.id;
+  const refer = useRefer(caseId);
   if (!top) {
     return null;
   }
@@ -71,7 +73,7 @@ function LiveWarnings({ labour }: LabourProps) {
           size="sm"
           variant="inverse"
           label={words.warnings.refer}
-          onPress={() => navigate('Referral', { caseId })}
+          onPress={() => refer(top)}
         />
       )}
     </View>

@@ -1,28 +1,30 @@
 import { TEXT_LIMITS } from '@lahira/domain';
-import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { FieldFrame } from '@components/ui/FieldFrame';
 import { IconButton } from '@components/ui/IconButton';
+import { Input } from '@components/ui/Input';
 import { ListRow } from '@components/ui/ListRow';
 import { Text } from '@components/ui/Text';
-import { Input } from '@components/ui/Input';
 import { useDiagnoses } from '@hooks/queries/useDiagnoses';
 import { useLocale } from '@hooks/useLocale';
+import { joinParts } from '@utils/joinParts';
 
 const MAX_SHOWN = 8;
 
+/** What she types is kept as the diagnosis, unless she picks a code for it. */
 export function DiagnosisField() {
   const { words, language } = useLocale();
   const { field: icdCode } = useController({ name: 'icdCode' });
   const { field: icdTitle } = useController({ name: 'icdTitle' });
-  const [query, setQuery] = useState('');
+  const { field: typed } = useController({ name: 'diagnosisText' });
+  const query: string = typed.value;
   const found = useDiagnoses(query);
 
   function choose(code: string, title: string): void {
     icdCode.onChange(code);
     icdTitle.onChange(title);
-    setQuery('');
+    typed.onChange('');
   }
 
   if (icdCode.value) {
@@ -35,7 +37,11 @@ export function DiagnosisField() {
     );
     return (
       <FieldFrame label={words.fields.icdTitle}>
-        <ListRow title={icdTitle.value} detail={icdCode.value} trailing={clear} />
+        <ListRow
+          title={icdTitle.value}
+          detail={joinParts([icdCode.value, query])}
+          trailing={clear}
+        />
       </FieldFrame>
     );
   }
@@ -45,7 +51,7 @@ export function DiagnosisField() {
         icon="search"
         label={words.referral.searchDiagnosis}
         value={query}
-        onChangeText={setQuery}
+        onChangeText={typed.onChange}
         maxLength={TEXT_LIMITS.line}
         autoCapitalize="none"
       />

@@ -5,40 +5,48 @@ import { PanelLabels } from '@components/chart/PanelLabels';
 import { PanelStack } from '@components/chart/PanelStack';
 import { Card } from '@components/ui/Card';
 import { DetailRow } from '@components/ui/DetailRow';
+import { Text } from '@components/ui/Text';
 import type { LabourProps } from '@components/WithLabour';
+import type { DocumentData } from '@documents/documentData';
+import type { Letter } from '@documents/referral/letter';
 import { referralChart } from '@documents/referral/referralChart';
-import { filled, summarise } from '@documents/referral/summarise';
 import { useDocumentData } from '@hooks/useDocumentData';
 import { layout } from '@theme/layout';
 
-/** A very long labour is drawn smaller, since Android makes one bitmap of each panel. */
-const WIDEST_CHART = 1000;
+const CHART_SCALE = 0.85;
 
-/** What the referral will say, beyond what she types. */
-export const ReferralPreview = memo(({ labour }: LabourProps) => {
+interface Props extends LabourProps {
+  letterOf(documentData: DocumentData): Letter;
+}
+
+/** What the letter will say, beyond what she types. */
+export const ReferralPreview = memo(({ labour, letterOf }: Props) => {
   const documentData = useDocumentData(labour);
   const { locale, now } = documentData;
-  const { referral, ...generated } = summarise(documentData);
-  const { axis, panels } = useMemo(() => referralChart(labour, locale, now), [labour, locale, now]);
-  const scale = Math.min(0.85, WIDEST_CHART / widthOf(axis));
+  const sheets = useMemo(() => referralChart(labour, locale, now), [labour, locale, now]);
 
   return (
     <>
-      {filled(Object.values(generated)).map(({ title, facts }) => (
+      {letterOf(documentData).sections.map(({ title, facts }) => (
         <Card key={title} title={title} style={layout.stack}>
           {facts.map(({ label, value }, index) => (
             <DetailRow key={index} label={label} value={value} />
           ))}
         </Card>
       ))}
-      <Card title={locale.words.partograph.title}>
-        <View aria-hidden style={styles.chart}>
-          <PanelLabels panels={panels} scale={scale} />
-          <ScrollView horizontal>
-            <PanelStack panels={panels} left={0} width={widthOf(axis)} scale={scale} />
-          </ScrollView>
-        </View>
-      </Card>
+      {sheets.map(({ axis, panels, dates }) => (
+        <Card key={dates} title={locale.words.partograph.title}>
+          <Text variant="small" color="textSecondary">
+            {dates}
+          </Text>
+          <View aria-hidden style={styles.chart}>
+            <PanelLabels panels={panels} scale={CHART_SCALE} />
+            <ScrollView horizontal>
+              <PanelStack panels={panels} left={0} width={widthOf(axis)} scale={CHART_SCALE} />
+            </ScrollView>
+          </View>
+        </Card>
+      ))}
     </>
   );
 });

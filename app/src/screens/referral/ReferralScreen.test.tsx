@@ -1,12 +1,13 @@
 import { isReferred } from '@lahira/domain';
-import { bp, referral } from '@lahira/domain/test/labours';
+import { babyCheck, birth, bp, iso, referral } from '@lahira/domain/test/labours';
 import { screen } from '@testing-library/react-native';
-import { atBedside, tap, type } from '../../../test/renderApp';
+import { AS_MEMBER } from '../../../test/oldSqlite';
+import { atBedside, choose, tap, type } from '../../../test/renderApp';
 
 const severe = bp('09:50', 170, 112);
 
 it('shares a short text, signed with her name and registration number', async () => {
-  const { services } = await atBedside([severe]);
+  const { services } = await atBedside([severe], AS_MEMBER);
 
   await tap('Refer', 'As text');
 
@@ -18,7 +19,7 @@ it('shares a short text, signed with her name and registration number', async ()
 });
 
 it('lets her go on recording after referring', async () => {
-  await atBedside([severe]);
+  await atBedside([severe], AS_MEMBER);
 
   await tap('Refer', 'As text', 'Back');
 
@@ -31,7 +32,7 @@ describe('when sharing fails', () => {
   beforeEach(async () => {
     const prepare = ({ sharing }) =>
       Object.assign(sharing, { shareText: () => Promise.reject(new Error('No app')) });
-    app = await atBedside([severe], { prepare });
+    app = await atBedside([severe], { ...AS_MEMBER, prepare });
     await tap('Refer');
     await type({ Destination: 'RSUD Kota' });
     await tap('As text');
@@ -47,7 +48,7 @@ describe('when sharing fails', () => {
 });
 
 it('no longer counts a referral that she calls off', async () => {
-  const app = await atBedside([severe, referral('09:55', { destination: 'RSUD' })]);
+  const app = await atBedside([severe, referral('09:55', { destination: 'RSUD' })], AS_MEMBER);
 
   await tap('Refer', 'Call off the referral', 'Yes');
 
@@ -55,7 +56,7 @@ it('no longer counts a referral that she calls off', async () => {
 });
 
 it('sends an untouched suggestion as a suggestion only', async () => {
-  const app = await atBedside([severe]);
+  const app = await atBedside([severe], AS_MEMBER);
 
   await tap('Refer', 'Save');
 
@@ -64,11 +65,12 @@ it('sends an untouched suggestion as a suggestion only', async () => {
     'caseId',
     'suggestedDecidedAt',
     'suggestedReason',
+    'suggestedReferredBy',
   ]);
 });
 
 it('does not bring back a suggestion that she has cleared', async () => {
-  const app = await atBedside([severe]);
+  const app = await atBedside([severe], AS_MEMBER);
   await tap('Refer', 'Save');
 
   await type({ 'Reason for referral': '' });
@@ -81,11 +83,66 @@ it.each([
   ['09:30', 'She cannot leave before the referral is decided'],
   ['10:00+31', 'That time has not come yet'],
 ])('refuses a referral decided at 10:00 that left at %s', async (clock, message) => {
-  const app = await atBedside([severe]);
+  const app = await atBedside([severe], AS_MEMBER);
   await tap('Refer', /^Left.*Pick a time$/);
 
   await app.pick(clock);
   await tap('Save');
 
   expect(screen.getByText(message)).toBeVisible();
+});
+
+it('shares a diagnosis that she typed and did not pick', async () => {
+  const { services } = await atBedside([severe], AS_MEMBER);
+  await tap('Refer');
+
+  await type({ 'Search a diagnosis or code': 'PEB dengan impending' });
+  await tap('As text');
+
+  expect(services.shared[0]).toContain('Diagnosis: PEB dengan impending');
+});
+
+it('signs with the referrer whom she chooses', async () => {
+  const { services } = await atBedside([severe], AS_MEMBER);
+  await tap('Refer');
+
+  await choose('Referred by', 'Someone else');
+  await type({ "Referrer's name": 'dr. Adi' });
+  await tap('As text');
+
+  expect(services.shared[0]).toMatch(/dr\. Adi, Puskesmas Melati$/);
+});
+
+it('takes a recent destination in one tap', async () => {
+  const app = await atBedside([severe, birth('09:00', { destination: 'RS Anak' })], AS_MEMBER);
+  await tap('Refer');
+
+  await choose('Recent destinations', 'RS Anak');
+  await tap('Save');
+
+  expect((await app.stored()).referral.destination).toBe('RS Anak');
+});
+
+describe("Refer on a baby's warning", () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await atBedside([birth('09:50'), babyCheck('09:55', 'blue')], AS_MEMBER);
+    await tap('Refer');
+    await type({ Destination: 'RS Anak' });
+    await tap('As text');
+  });
+
+  it("makes the baby's own letter", () => {
+    expect(app.services.shared[0]).toMatch(
+      /^NEWBORN REFERRAL\nDestination: RS Anak.*Sari, STR-17/s,
+    );
+  });
+
+  it('refers the baby and not the mother', async () => {
+    const labour = await app.stored();
+
+    expect(labour.births[0].referredAt).toBe(iso('10:00'));
+    expect(isReferred(labour)).toBe(false);
+  });
 });

@@ -1,7 +1,7 @@
 import { isAhead, minuteOf, referralFieldsSchema, type ValidationCode } from '@lahira/domain';
 import type { z } from 'zod';
 
-export const answersSchema = referralFieldsSchema.omit({
+const answersSchema = referralFieldsSchema.omit({
   caseId: true,
   suggestedReason: true,
   suggestedDecidedAt: true,

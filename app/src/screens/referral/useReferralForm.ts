@@ -2,82 +2,92 @@ import {
   editableFieldsOf,
   isReferred,
   isUnresolved,
+  newbornOf,
+  SUMMARY_FIELDS,
   toIso,
+  withoutFields,
+  withSuggestions,
   type ReferralFields,
 } from '@lahira/domain';
 import { useState } from 'react';
-import { toFormValues } from '@components/form/formValues';
-import { useRecordForm } from '@components/form/useRecordForm';
+import { useLiveRecordForm } from '@components/form/useLiveRecordForm';
+import type { LocalLabour } from '@db/localLabour';
 import type { DocumentData } from '@documents/documentData';
-import { useReadLabour } from '@hooks/queries/useReadLabour';
-import { useSave } from '@hooks/queries/useSave';
+import { useColleagues } from '@hooks/queries/useColleagues';
+import { useAssessment } from '@hooks/useAssessment';
+import { useLocale } from '@hooks/useLocale';
 import { useServices } from '@hooks/useServices';
 import { titleOfWarning } from '@text/describeWarning';
-import { answersSchema, referralFormSchema, type Answers } from './referralFormSchema';
+import { referralFormSchema, type Answers } from './referralFormSchema';
+import { useSaveLetter } from './useSaveLetter';
+
+type Changes = Partial<ReferralFields>;
 
 const SUGGESTED_FIELDS = [
   ['referralReason', 'suggestedReason'],
   ['decidedAt', 'suggestedDecidedAt'],
+  ['referredBy', 'suggestedReferredBy'],
 ] as const;
 
-/** A new referral starts from the unresolved warnings, so that in a hurry she need type nothing. */
-function suggestionFrom({ labour, assessment, locale, now }: DocumentData): Answers {
-  const titles = assessment.warnings
-    .filter(isUnresolved)
-    .map((warning) => titleOfWarning(warning, locale.words));
-  return labour.outcome
-    ? {}
-    : { referralReason: titles.join('; ') || undefined, decidedAt: toIso(now) };
-}
-
 /** A suggestion that she left alone is stored as one. What she typed or cleared replaces it. */
-function fieldsToStore(
-  answers: Answers,
-  shown: Answers,
-  isSuggestion: boolean,
-): Partial<ReferralFields> {
-  const { referralReason, decidedAt, ...others } = answers;
-  const fields: Partial<ReferralFields> = others;
+function fieldsToStore(edits: Changes, suggestion?: Changes): Changes {
+  const fields = { ...suggestion, ...edits };
   for (const [typed, suggested] of SUGGESTED_FIELDS) {
-    if (answers[typed] !== shown[typed]) {
-      fields[typed] = answers[typed];
+    if (typed in edits) {
       fields[suggested] = undefined;
-    } else if (isSuggestion) {
-      fields[suggested] = shown[typed];
     }
   }
   return fields;
 }
 
-export function useReferralForm(documentData: DocumentData) {
-  const { labour, locale } = documentData;
-  const readLabour = useReadLabour(labour.case.id);
+export function useReferralForm(labour: LocalLabour, isSummary: boolean) {
+  const { words } = useLocale();
   const { now } = useServices();
-  const { save } = useSave(labour.case.id);
-  const [before, setBefore] = useState(labour.referral);
-  const [suggestion, setSuggestion] = useState(() =>
-    isReferred(labour) ? undefined : suggestionFrom(documentData),
-  );
-  const shown = suggestion ?? before ?? {};
-  const form = useRecordForm(
+  const { me } = useColleagues();
+  const { warnings } = useAssessment(labour);
+  const saveLetter = useSaveLetter(labour);
+
+  /** A referral starts from her unresolved warnings, so that in a hurry she need type nothing. */
+  function suggest(): Changes {
+    const titles = warnings
+      .filter((warning) => isUnresolved(warning) && newbornOf(warning) === undefined)
+      .map((warning) => titleOfWarning(warning, words));
+    return {
+      suggestedReason: titles.join('; ') || undefined,
+      suggestedDecidedAt: toIso(now()),
+      suggestedReferredBy: me.id,
+    };
+  }
+
+  const [suggestion, setSuggestion] = useState(isSummary ? undefined : suggest);
+  // Once it is decided, here or by a colleague, calling it off must not bring the suggestion back.
+  if (suggestion && isReferred(labour)) {
+    setSuggestion(undefined);
+  }
+  const shown = withSuggestions({ ...labour.referral, ...suggestion });
+  const { form, hasEdits, editsIn, restartFrom } = useLiveRecordForm(
     referralFormSchema({ now, admittedAt: labour.case.admittedAt, shown }),
     shown,
   );
 
-  /** Gives the document data with the referral as it now stands, a colleague's edits included. */
-  async function saveFields(fields: Partial<ReferralFields>): Promise<DocumentData> {
-    await save({ entity: 'referral', before, fields });
-    const referral = (await readLabour())?.referral;
-    setBefore(referral);
-    setSuggestion(undefined);
-    form.reset(toFormValues(answersSchema, referral, locale.format));
-    return { ...documentData, labour: { ...labour, referral } };
+  async function saveFields(fields: Changes, editedFrom?: Changes): Promise<DocumentData> {
+    const before = labour.referral ? { ...labour.referral, ...editedFrom } : undefined;
+    const saved = await saveLetter({ entity: 'referral', before, fields });
+    restartFrom(saved.labour.referral ?? {});
+    return saved;
+  }
+
+  function saveAnswers(answers: Answers, suggested?: Changes): Promise<DocumentData> {
+    const { edits, editedFrom } = editsIn(answers);
+    return saveFields(fieldsToStore(edits, suggested), editedFrom);
   }
 
   return {
     form,
-    store: (answers: Answers) =>
-      saveFields(fieldsToStore(answers, shown, suggestion !== undefined)),
-    callOff: () => saveFields(editableFieldsOf('referral', {})),
+    hasEdits,
+    isReferring: suggestion !== undefined || isReferred(labour),
+    store: (answers: Answers) => saveAnswers(answers, suggestion),
+    refer: (answers: Answers) => saveAnswers(answers, suggest()),
+    callOff: () => saveFields(withoutFields(editableFieldsOf('referral', {}), SUMMARY_FIELDS)),
   };
 }

@@ -10,8 +10,8 @@ import {
 } from '@lahira/domain';
 import type { QueuedWrite } from '@db/readOutbox';
 import type { Locale, Words } from '@i18n/locale';
-import { describeAttendant } from '@text/describeBirth';
-import { describeField, labelOfField } from '@text/describeField';
+import { labelOfField } from '@text/describeField';
+import { describeFieldWithNames } from '@text/describePerson';
 import { describeRecord, nameOfBirth } from '@text/describeRecord';
 
 export function describeCopy(entity: Entity, record: SyncedRecord, locale: Locale): string {
@@ -47,10 +47,7 @@ export function describeFieldOf(
   if (name === 'liveBirth') {
     return fields.liveBirth ? codes.live : codes.stillborn;
   }
-  if (name === 'attendedBy' && typeof fields.attendedBy === 'string') {
-    return describeAttendant({ attendedBy: fields.attendedBy }, nameOf, locale.words);
-  }
-  return describeField(entity, name, fields[name], locale) || decide.empty;
+  return describeFieldWithNames(entity, name, fields[name], locale, nameOf) || decide.empty;
 }
 
 /** An entry is told whole. Of a form or a birth, the fields that were refused are listed. */

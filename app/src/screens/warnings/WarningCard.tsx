@@ -1,5 +1,4 @@
 import { isUnresolved, nextCheckFor, twinNumberOf, type Warning } from '@lahira/domain';
-import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Badge } from '@components/ui/Badge';
 import { Button } from '@components/ui/Button';
@@ -11,6 +10,7 @@ import { useColleagues } from '@hooks/queries/useColleagues';
 import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
+import { useRefer } from '@hooks/useRefer';
 import { nameOfType } from '@text/describeReading';
 import { describeResponses } from '@text/describeResponses';
 import { describeWait } from '@text/describeTime';
@@ -32,7 +32,7 @@ export function WarningCard({ labour, warning, isHistory, onAcknowledge }: Props
     format,
     words: { warnings: words },
   } = locale;
-  const { navigate } = useNavigation();
+  const refer = useRefer(labour.case.id);
   const { nameOf } = useColleagues();
   const { due } = useAssessment(labour);
   const now = useNow();
@@ -83,7 +83,7 @@ export function WarningCard({ labour, warning, isHistory, onAcknowledge }: Props
             variant={urgent ? 'inverse' : 'neutral'}
             icon="refer"
             label={words.refer}
-            onPress={() => navigate('Referral', { caseId: labour.case.id })}
+            onPress={() => refer(warning)}
           />
           {state === 'open' && (
             <Button grow variant="soft" label={words.acknowledge} onPress={onAcknowledge} />

@@ -1,0 +1,46 @@
+import { changedFields, withoutFields, type Fields } from '@lahira/domain';
+import { useEffect, useRef } from 'react';
+import { useWatch } from 'react-hook-form';
+import type { z } from 'zod';
+import { useLocale } from '@hooks/useLocale';
+import { toFormValues } from './formValues';
+import { useRecordForm } from './useRecordForm';
+
+/** A form that stays open. Each field follows the record, unless she has changed it herself. */
+export function useLiveRecordForm<Schema extends z.ZodObject>(schema: Schema, record: object) {
+  const { format } = useLocale();
+  const form = useRecordForm(schema, record);
+  const seen = useRef<Fields>({ ...record });
+  const typed = useWatch({ control: form.control });
+
+  const editedIn = (values: Fields) =>
+    Object.keys(changedFields(toFormValues(schema, seen.current, format), values));
+
+  function onlyEdited(values: Fields): Partial<z.output<Schema>> {
+    const edited = editedIn(form.getValues()).map((name) => [name, values[name]]);
+    return Object.fromEntries(edited);
+  }
+
+  useEffect(() => {
+    const values = form.getValues();
+    const differing = changedFields(values, toFormValues(schema, record, format));
+    const news = withoutFields(differing, editedIn(values));
+    seen.current = { ...record, ...onlyEdited(seen.current) };
+    Object.entries(news).forEach(([name, value]) => form.setValue(name, value));
+  });
+
+  return {
+    form,
+    hasEdits: editedIn(typed).length > 0,
+    /** Her answers in the fields that she changed, and the values that she changed them from. */
+    editsIn: (answers: z.output<Schema>) => ({
+      edits: onlyEdited(answers),
+      editedFrom: onlyEdited(seen.current),
+    }),
+    /** After a save. */
+    restartFrom(saved: object): void {
+      seen.current = { ...saved };
+      form.reset(toFormValues(schema, saved, format));
+    },
+  };
+}

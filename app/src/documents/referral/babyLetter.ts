@@ -1,0 +1,118 @@
+import {
+  entriesOf,
+  minuteOf,
+  newbornOf,
+  outcomeOfCare,
+  twinNumberOf,
+  type Birth,
+} from '@lahira/domain';
+import { describeMotherDeath } from '@text/describeBirth';
+import {
+  describeAddress,
+  describePregnancy,
+  describeRisks,
+  nameOfPatient,
+} from '@text/describeCase';
+import { describeField } from '@text/describeField';
+import { describeRecord } from '@text/describeRecord';
+import { describeUnknownRecords } from '@text/describeUnknownRecords';
+import { joinParts } from '@utils/joinParts';
+import { babyFacts } from '../babyFacts';
+import { describeMembranes } from '../describeMembranes';
+import type { DocumentData } from '../documentData';
+import { fact, type Fact } from '../html/blocks';
+import { deliveryFacts } from './birthFacts';
+import { filled, referrerOf, section, type Letter } from './letter';
+import { describeBloodGroup } from './patientFacts';
+import { describeLatest } from './readingFacts';
+import { warningFact } from './warningFact';
+
+const REFERRAL_FIELDS = [
+  'destination',
+  'acceptedBy',
+  'referralCause',
+  'referredAt',
+  'escort',
+] as const;
+const FINDING_TYPES = ['baby_temp', 'baby_breathing', 'baby_check'] as const;
+
+function identityFacts(birth: Birth, { labour, locale: { words } }: DocumentData): Fact[] {
+  const { gestationWeeks } = labour.case;
+  const twin = twinNumberOf(labour.case, birth.fetus);
+  const name = birth.babyName ?? words.letter.babyOf(nameOfPatient(labour.case, words));
+  return [
+    fact(words.letter.name, joinParts([name, twin !== undefined && words.readings.baby(twin)])),
+    fact(
+      words.fields.gestationWeeks,
+      gestationWeeks ? `${gestationWeeks} ${words.units.weeks}` : '',
+    ),
+  ];
+}
+
+/** What of the pregnancy and the labour bears on the baby. */
+function motherFacts(birth: Birth, documentData: DocumentData): Fact[] {
+  const { labour, assessment, locale, now } = documentData;
+  const { words, format } = locale;
+  const { fields } = words;
+  const bornAt = minuteOf(birth.birthAt);
+  const warnings = assessment.warnings.filter(
+    (warning) =>
+      newbornOf(warning) === undefined &&
+      warning.ruleCode !== 'admission_risk' &&
+      warning.first.at <= bornAt,
+  );
+  const drugs = entriesOf(labour)
+    .filter(({ entity, at }) => entity === 'medication' && at < bornAt)
+    .map((entry) => joinParts([describeRecord(entry, locale), format.moment(entry.at, now)]));
+  return [
+    fact(fields.patientName, nameOfPatient(labour.case, words)),
+    fact(words.letter.death, describeMotherDeath(outcomeOfCare(labour), locale)),
+    fact(words.referral.pregnancy, describePregnancy(labour.case, words)),
+    fact(fields.riskFactors, describeRisks(labour.case, words)),
+    fact(fields.bloodGroup, describeBloodGroup(documentData)),
+    fact(fields.contactPhone, labour.referral?.contactPhone),
+    fact(fields.mrn, labour.case.mrn),
+    fact(fields.jknNumber, labour.case.jknNumber),
+    fact(fields.address, describeAddress(labour.case)),
+    fact(fields.membranes, describeMembranes(documentData)),
+    fact(words.types.liquor, describeLatest('liquor', 1, documentData)),
+    ...warnings.map((warning) => warningFact(warning, documentData)),
+    fact(words.letter.drugsBeforeBirth, drugs.join('; ')),
+    ...deliveryFacts(['general', 'stage1', 'stage2'], documentData),
+  ];
+}
+
+/** One newborn's own referral, after the baby's half of WHO's referral record. */
+export function babyLetter(birth: Birth, documentData: DocumentData): Letter {
+  const { labour, locale, now } = documentData;
+  const { letter, referral, fields, entities, baby, common, shortTypes, readings } = locale.words;
+  const twin = twinNumberOf(labour.case, birth.fetus);
+  const answer = (name: (typeof REFERRAL_FIELDS)[number] | 'lastFeedAt' | 'babyTreatment') =>
+    fact(fields[name], describeField('birth', name, birth[name], locale));
+  const orNotRecorded = ({ label, value }: Fact) => fact(label, value || common.notRecorded);
+  const findings = FINDING_TYPES.map((type) =>
+    fact(shortTypes[type], describeLatest(type, birth.fetus, documentData)),
+  );
+
+  return {
+    title: twin === undefined ? letter.babyTitle : `${letter.babyTitle} (${readings.baby(twin)})`,
+    referral: section(entities.referral, REFERRAL_FIELDS.map(answer)),
+    sections: filled([
+      section(
+        baby.single,
+        [...identityFacts(birth, documentData), ...babyFacts(birth, documentData)].map(
+          orNotRecorded,
+        ),
+      ),
+      section(letter.findings, [
+        ...[...findings, answer('lastFeedAt')].map(orNotRecorded),
+        ...deliveryFacts(['newborn'], documentData),
+        fact(referral.incomplete, describeUnknownRecords(labour, now, locale)),
+      ]),
+      section(letter.treatment, [answer('babyTreatment')]),
+      section(baby.mother, motherFacts(birth, documentData)),
+    ]),
+    signsAs: fields.referredBy,
+    signatory: referrerOf(birth, documentData),
+  };
+}

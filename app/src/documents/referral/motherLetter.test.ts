@@ -1,0 +1,117 @@
+import {
+  birth,
+  bp,
+  changed,
+  closing,
+  drug,
+  iso,
+  note,
+  oxytocin,
+  placenta,
+  referral,
+  sign,
+  urine,
+} from '@lahira/domain/test/labours';
+import { documentDataOf } from '../../../test/documentDataOf';
+import { LETTER_FORMS } from '../../../test/letterForms';
+import { motherLetter } from './motherLetter';
+
+describe.each(LETTER_FORMS)('the referral as %s', (_form, write) => {
+  function written(...entries) {
+    const data = documentDataOf(...entries);
+    return write(data, motherLetter(data));
+  }
+  const notes = ['09:10', '09:20', '09:30', '09:40', '09:50'].map((clock) => note(clock, 'Seen'));
+
+  it('keeps magnesium, however many notes follow it', () => {
+    expect(written(drug('09:00', 'MgSO4', '4 g IV'), ...notes)).toContain('09:00: MgSO4 4 g IV');
+  });
+
+  it('says that a drip is running, however many notes follow it', () => {
+    expect(written(oxytocin('09:00', 12, 10), ...notes)).toMatch(
+      /Drip running: Oxytocin 10 U\/L, 12 .* since 09:00/,
+    );
+  });
+
+  it('lists a stopped drip without calling it running', () => {
+    const letter = written(oxytocin('09:00', 12, 10), oxytocin('09:30', 0));
+
+    expect(letter).toMatch(/09:00 10 U\/L, 12 .*; 09:30 stopped/);
+    expect(letter).not.toContain('Drip running');
+  });
+
+  it.each([
+    [{}, 'Placenta delivered: 07/01/2027, 09:40'],
+    [{ placentaComplete: false }, 'Placenta complete: No'],
+    [{ tearDegree: '4' }, 'Perineal tear, degree: 4'],
+    [{ atony: true }, 'Uterine atony: Yes'],
+    [{ placentaCare: ['manual_removal'] }, 'Manual removal'],
+    [{ shoulderDystocia: true }, 'Shoulder dystocia: Yes'],
+  ])('tells of %j in the delivery notes', (details, expected) => {
+    expect(written(birth('09:00'), placenta('09:40', details))).toContain(expected);
+  });
+
+  it("tells of the mother's death before her name", () => {
+    const died = changed(closing('11:00'), { motherCondition: 'died', diedAt: iso('10:40') });
+
+    expect(written(birth('09:00'), died)).toMatch(/Mother died 07\/01\/2027, 10:40.*Patient name/s);
+  });
+
+  it('keeps protein +++ after an entry of volume alone', () => {
+    const letter = written(urine('09:30', '3'), urine('09:44', undefined, undefined, 200));
+
+    expect(letter).toContain('200 mL · 09:44; earlier Protein +++ (!) · 09:30');
+  });
+
+  it("tells a warning's worst value from its latest", () => {
+    expect(written(bp('09:00', 190, 120), bp('09:30', 150, 95))).toContain(
+      'worst BP 190/120 · 09:00; latest BP 150/95 · 09:30',
+    );
+  });
+
+  it('gives the time of each fit', () => {
+    expect(written(sign('09:00', 'fit'), sign('09:20', 'fit'))).toMatch(
+      /09:20; earlier Fit.* 09:00/,
+    );
+  });
+
+  it.each([
+    [{ contactPhone: '0812 3456' }, 'phone: 0812 3456'],
+    [{ haemoglobin: 7.5 }, 'Hb: 7.5 g/dL'],
+    [{ bloodGroup: 'group_ab', rhesus: 'rh_negative' }, 'Blood group: AB Rh−'],
+    [{ allergies: 'Penicillin' }, 'Allergies: Penicillin'],
+    [{}, 'Allergies: Not recorded'],
+    [{ acceptedBy: 'dr. Rina' }, 'Accepted by: dr. Rina'],
+    [{ diagnosisText: 'susp. solusio' }, 'Diagnosis: susp. solusio'],
+  ])('gives %j', (details, expected) => {
+    expect(written(referral('10:00', details))).toContain(expected);
+  });
+});
+
+it('calls a letter with no decision behind it a summary', () => {
+  expect(motherLetter(documentDataOf(birth('09:00'), closing('11:00'))).title).toBe('Case summary');
+});
+
+describe('the signature', () => {
+  const DEWI = { name: 'Dewi', regNumber: 'STR-22' };
+  const signatoryOf = (details) =>
+    motherLetter({
+      ...documentDataOf(referral('10:00', details)),
+      findMember: (id) => (id === 'dewi' ? DEWI : undefined),
+      nameOf: () => DEWI.name,
+    }).signatory;
+
+  it("is the referrer's, whoever prints", () => {
+    expect(signatoryOf({ referredBy: 'dewi' })).toEqual(DEWI);
+  });
+
+  it('can be that of somebody who is not a member', () => {
+    expect(signatoryOf({ referredBy: 'other_person', referrerName: 'dr. Adi' })).toEqual({
+      name: 'dr. Adi',
+    });
+  });
+
+  it('is left blank for nobody', () => {
+    expect(signatoryOf({ referredBy: 'nobody' })).toEqual({ name: '' });
+  });
+});

@@ -1,0 +1,99 @@
+import {
+  entriesOf,
+  isReferred,
+  isUnresolved,
+  outcomeOfCare,
+  REFERRAL_CHECKLIST,
+  referralDecisionOf,
+} from '@lahira/domain';
+import { describeDeaths } from '@text/describeBirth';
+import { describeField } from '@text/describeField';
+import { describeUnknownRecords } from '@text/describeUnknownRecords';
+import { joinParts } from '@utils/joinParts';
+import type { DocumentData } from '../documentData';
+import { fact, type Fact } from '../html/blocks';
+import { birthFacts } from './birthFacts';
+import { drugFacts, entryFact } from './drugFacts';
+import { filled, referrerOf, section, timedSection, type Letter } from './letter';
+import { patientFacts } from './patientFacts';
+import { readingFacts } from './readingFacts';
+import { warningFact } from './warningFact';
+
+const RESULT_FIELDS = ['motherResult', 'resultBirthMode', 'babyResult', 'resultNote'] as const;
+
+/** The referral's own, or else the final one. */
+function describeDiagnosis({ labour }: DocumentData): string {
+  const { referral } = labour;
+  const outcome = outcomeOfCare(labour);
+  const coded = joinParts([referral?.icdCode, referral?.icdTitle], ' ');
+  return (
+    joinParts([coded, referral?.diagnosisText], '; ') ||
+    joinParts([outcome?.icdCode, outcome?.icdTitle], ' ')
+  );
+}
+
+function referralFacts(documentData: DocumentData): Fact[] {
+  const { labour, locale } = documentData;
+  const { fields, codes } = locale.words;
+  const { referral } = labour;
+  const diagnosis = fact(fields.icdTitle, describeDiagnosis(documentData));
+  if (!isReferred(labour)) {
+    return [diagnosis];
+  }
+  const ticks = REFERRAL_CHECKLIST.map((item) => ({
+    name: codes[item],
+    isTicked: referral?.checklist?.includes(item) ?? false,
+  }));
+  return [
+    fact(fields.destination, referral?.destination),
+    fact(fields.acceptedBy, referral?.acceptedBy),
+    fact(fields.referralReason, referral?.referralReason),
+    diagnosis,
+    fact(fields.decidedAt, describeField('referral', 'decidedAt', referral?.decidedAt, locale)),
+    fact(fields.leftAt, describeField('referral', 'leftAt', referral?.leftAt, locale)),
+    fact(fields.escort, referral?.escort),
+    { label: fields.checklist, value: '', ticks },
+  ];
+}
+
+/** Her referral or, where nobody has decided on one, a summary that its writer signs. */
+export function motherLetter(documentData: DocumentData): Letter {
+  const { labour, assessment, locale, now } = documentData;
+  const { referral, letter, entities, fields, codes } = locale.words;
+  const decision = referralDecisionOf(labour);
+  const deaths = describeDeaths(labour, locale).map((death) => fact(letter.death, death));
+  const notes = entriesOf(labour).filter(({ entity }) => entity === 'note');
+  const result = RESULT_FIELDS.map((name) =>
+    fact(fields[name], describeField('referral', name, labour.referral?.[name], locale)),
+  );
+  const warningFacts = (unresolved: boolean) =>
+    assessment.warnings
+      .filter((warning) => isUnresolved(warning) === unresolved)
+      .map((warning) => warningFact(warning, documentData));
+
+  return {
+    title: decision ? referral.title : letter.summaryTitle,
+    referral: section(decision ? entities.referral : '', [
+      ...deaths,
+      ...referralFacts(documentData),
+    ]),
+    sections: filled([
+      section(referral.patient, patientFacts(documentData)),
+      section(referral.openWarnings, [
+        ...warningFacts(true),
+        fact(referral.incomplete, describeUnknownRecords(labour, now, locale)),
+      ]),
+      timedSection(letter.drugs, drugFacts(documentData)),
+      section(referral.lastObservations, readingFacts(documentData)),
+      section(letter.delivery, birthFacts(documentData)),
+      timedSection(
+        letter.notes,
+        notes.map((note) => entryFact(note, documentData)),
+      ),
+      section(referral.resolvedWarnings, warningFacts(false)),
+      section(letter.result, result),
+    ]),
+    signsAs: decision ? fields.referredBy : codes.midwife,
+    signatory: decision ? referrerOf(decision, documentData) : documentData.midwife,
+  };
+}

@@ -1,0 +1,52 @@
+import { hasMotherDied, outcomeOfCare } from '@lahira/domain';
+import {
+  describeAddress,
+  describePregnancy,
+  describeRisks,
+  nameOfPatient,
+} from '@text/describeCase';
+import { describeFieldValue } from '@text/describeField';
+import { joinParts } from '@utils/joinParts';
+import { describeMembranes } from '../describeMembranes';
+import type { DocumentData } from '../documentData';
+import { fact, type Fact } from '../html/blocks';
+
+export function describeBloodGroup({ labour: { referral }, locale }: DocumentData): string {
+  const parts = [referral?.bloodGroup, referral?.rhesus];
+  return joinParts(
+    parts.map((code) => describeFieldValue(code, locale)),
+    ' ',
+  );
+}
+
+export function patientFacts(documentData: DocumentData): Fact[] {
+  const { labour, assessment, locale } = documentData;
+  const { words, format } = locale;
+  const { fields } = words;
+  const { notRecorded } = words.common;
+  const caseRecord = labour.case;
+  const { haemoglobin, allergies, contactPhone } = labour.referral ?? {};
+  const outcome = outcomeOfCare(labour);
+  // A death is told at the head of the letter.
+  const condition = hasMotherDied(outcome) ? undefined : outcome?.motherCondition;
+  return [
+    fact(fields.patientName, nameOfPatient(caseRecord, words)),
+    fact(words.referral.pregnancy, describePregnancy(caseRecord, words)),
+    fact(fields.riskFactors, describeRisks(caseRecord, words)),
+    // Left out, these would read as if there were nothing to tell.
+    fact(fields.allergies, allergies ?? notRecorded),
+    fact(fields.bloodGroup, describeBloodGroup(documentData) || notRecorded),
+    fact(fields.haemoglobin, haemoglobin ? `${format.number(haemoglobin)} g/dL` : notRecorded),
+    fact(fields.contactPhone, contactPhone),
+    fact(fields.mrn, caseRecord.mrn),
+    fact(fields.nik, caseRecord.nik),
+    fact(fields.jknNumber, caseRecord.jknNumber),
+    fact(fields.address, describeAddress(caseRecord)),
+    fact(fields.admittedAt, format.dateTime(caseRecord.admittedAt)),
+    fact(fields.painsSince, caseRecord.painsSince ? format.dateTime(caseRecord.painsSince) : ''),
+    fact(words.referral.stage, words.stages[assessment.stage]),
+    fact(fields.membranes, describeMembranes(documentData)),
+    fact(words.closeCase.outcome, describeFieldValue(outcome?.mode, locale)),
+    fact(fields.motherCondition, describeFieldValue(condition, locale)),
+  ];
+}

@@ -1,0 +1,64 @@
+import { isReferred, referralDecisionOf } from '@lahira/domain';
+import { birth, bp, caseAdmitted, closing, iso, referral } from '@lahira/domain/test/labours';
+import { screen } from '@testing-library/react-native';
+import { AS_MEMBER } from '../../../test/oldSqlite';
+import { atBedside, choose, renderApp, tap, type } from '../../../test/renderApp';
+
+async function onClosedCase(...entries) {
+  const app = await renderApp({
+    entries: [caseAdmitted('08:00', { status: 'closed' }), ...entries],
+  });
+  await tap(/^History/, /Siti Aminah/, 'More', 'Referral summary');
+  return app;
+}
+
+it('refers nobody by sharing the summary of a labour', async () => {
+  const app = await atBedside([bp('09:50', 170, 112)], AS_MEMBER);
+
+  await tap('More', 'Referral summary', 'As text');
+
+  expect(app.services.shared).toEqual([expect.stringMatching(/^CASE SUMMARY/)]);
+  expect(isReferred(await app.stored())).toBe(false);
+});
+
+it('refers nobody by sharing a closed normal birth with its diagnosis', async () => {
+  const app = await onClosedCase(birth('09:00'), closing('09:50'));
+
+  await type({ 'Search a diagnosis or code': 'Partus normal' });
+  await tap('As text');
+
+  expect(isReferred(await app.stored())).toBe(false);
+});
+
+it('records the decision as soon as she refers from the summary', async () => {
+  const app = await atBedside([], AS_MEMBER);
+
+  await tap('More', 'Referral summary', 'Refer her');
+
+  expect(referralDecisionOf(await app.stored()).decidedAt).toBe(iso('10:00'));
+});
+
+it('offers no calling off on a case that is closed as referred', async () => {
+  await onClosedCase(referral('09:30', { destination: 'RSUD' }), closing('09:50', 'referred_out'));
+
+  expect(await screen.findByText(/^The case is closed as referred/)).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Call off the referral' })).toBeNull();
+});
+
+it('keeps her allergies when the referral is called off', async () => {
+  const app = await atBedside([referral('09:55', { allergies: 'Penicillin' })], AS_MEMBER);
+
+  await tap('More', 'Referral summary', 'Call off the referral', 'Yes');
+
+  expect((await app.stored()).referral.allergies).toBe('Penicillin');
+});
+
+it('takes how it ended after the case is closed', async () => {
+  const app = await onClosedCase(closing('09:50', 'referred_out'));
+
+  await tap('How it ended');
+  await choose('Birth after the referral', 'Caesarean');
+  await tap('Save');
+
+  expect((await app.stored()).referral.resultBirthMode).toBe('caesarean');
+});

@@ -1,0 +1,55 @@
+import { isAboutNewborn, isUnresolved, toIso, type Birth, type BirthFields } from '@lahira/domain';
+import { useState } from 'react';
+import type { z } from 'zod';
+import { useLiveRecordForm } from '@components/form/useLiveRecordForm';
+import type { LocalLabour } from '@db/localLabour';
+import type { DocumentData } from '@documents/documentData';
+import { useColleagues } from '@hooks/queries/useColleagues';
+import { useAssessment } from '@hooks/useAssessment';
+import { useLocale } from '@hooks/useLocale';
+import { useServices } from '@hooks/useServices';
+import { titleOfWarning } from '@text/describeWarning';
+import { babyReferralSchema } from '../birth/babySchema';
+import { useSaveLetter } from './useSaveLetter';
+
+export function useBabyReferralForm(labour: LocalLabour, birth: Birth) {
+  const { words } = useLocale();
+  const { now } = useServices();
+  const { me } = useColleagues();
+  const { warnings } = useAssessment(labour);
+  const saveLetter = useSaveLetter(labour);
+
+  const [suggestion, setSuggestion] = useState((): Partial<BirthFields> | undefined => ({
+    referredAt: toIso(now()),
+    referredBy: me.id,
+    referralCause: warnings
+      .filter((warning) => isUnresolved(warning) && isAboutNewborn(warning, birth.fetus))
+      .map((warning) => titleOfWarning(warning, words))
+      .join('; '),
+  }));
+  if (suggestion && birth.referredAt !== undefined) {
+    setSuggestion(undefined);
+  }
+  const { form, hasEdits, editsIn, restartFrom } = useLiveRecordForm(
+    babyReferralSchema(birth, now),
+    {
+      ...birth,
+      ...suggestion,
+    },
+  );
+
+  async function store(
+    answers: z.output<ReturnType<typeof babyReferralSchema>>,
+  ): Promise<DocumentData> {
+    const { edits, editedFrom } = editsIn(answers);
+    const saved = await saveLetter({
+      entity: 'birth',
+      before: suggestion ? birth : { ...birth, ...editedFrom },
+      fields: { ...suggestion, ...edits },
+    });
+    restartFrom(answers);
+    return saved;
+  }
+
+  return { form, hasEdits, store };
+}

@@ -9,6 +9,7 @@ import { authors } from './migrations/007-authors';
 import { keptCopies } from './migrations/008-keptCopies';
 import { recordedDoses } from './migrations/009-recordedDoses';
 import { offDuty } from './migrations/010-offDuty';
+import { unsavedForms } from './migrations/011-unsavedForms';
 import { recheckUnknownRecords } from './records';
 
 /** Reads what it needs, and gives the statements to run. They run in one transaction. */
@@ -29,6 +30,7 @@ const MIGRATIONS: Migration[] = [
   keptCopies,
   recordedDoses,
   offDuty,
+  unsavedForms,
 ];
 
 export async function migrate(db: Database): Promise<void> {

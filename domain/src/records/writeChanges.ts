@@ -61,7 +61,7 @@ export function ticksIn(value: unknown): unknown[] {
 }
 
 /** `current`, plus what she ticked and less what she unticked. Null when nothing is left. */
-function mergeTicks(
+export function mergeTicks(
   options: readonly unknown[],
   base: unknown[],
   hers: unknown[],

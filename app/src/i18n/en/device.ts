@@ -1,0 +1,17 @@
+export const deviceWords = {
+  unsavedForm: {
+    restored: 'What you had typed is back. It is not saved yet.',
+    changedMeanwhile: (fields: string) => `Changed meanwhile, so shown as saved: ${fields}.`,
+    caseClosed: 'A form that you had begun cannot be saved, because its case has been closed.',
+  },
+  damagedKey: {
+    title: 'Your sign-in cannot be read',
+    message:
+      'Try again first. If that does not help, sign in again, which needs a signal. Your entries stay on this phone, also the unsent ones. Do not clear the app’s data.',
+    signIn: 'Sign in again',
+    confirmTitle: 'Sign in again?',
+    confirmMessage:
+      'Everyone on this phone will need a new code by e-mail, and a new PIN. Unsent entries are sent once a member of their facility has signed in.',
+  },
+  announcements: { newWarning: 'New warning' },
+};

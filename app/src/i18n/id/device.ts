@@ -1,0 +1,19 @@
+import type { deviceWords as english } from '../en/device';
+
+export const deviceWords: typeof english = {
+  unsavedForm: {
+    restored: 'Isian Anda tadi sudah dipulihkan, tetapi belum tersimpan.',
+    changedMeanwhile: (fields) => `Sudah diubah sejak itu, jadi tampil sesuai catatan: ${fields}.`,
+    caseClosed: 'Formulir yang tadi Anda isi tidak dapat disimpan karena kasusnya sudah ditutup.',
+  },
+  damagedKey: {
+    title: 'Data masuk Anda tidak terbaca',
+    message:
+      'Coba lagi dulu. Jika tetap gagal, masuk kembali saat ada sinyal. Catatan Anda tetap ada di HP ini, termasuk yang belum terkirim. Jangan hapus data aplikasi.',
+    signIn: 'Masuk kembali',
+    confirmTitle: 'Masuk kembali?',
+    confirmMessage:
+      'Semua pengguna HP ini akan perlu kode baru lewat email dan PIN baru. Catatan yang belum terkirim akan dikirim setelah anggota fasilitasnya masuk.',
+  },
+  announcements: { newWarning: 'Peringatan baru' },
+};

@@ -7,12 +7,27 @@ const EVERYTHING = [...ROUND, 'bp', 'temp', 'dilation', 'descent', 'liquor', 'mo
 const kindsAt = (clock, entries, skipped = []) =>
   columnSteps(labourWith(...entries), at(clock), skipped).map(({ kind }) => kind);
 
-it.each([
-  ['08:30', ROUND],
-  ['10:00', [...ROUND, 'temp']],
-  ['12:00', EVERYTHING],
-])('asks at %s what had fallen due since 08:00', (clock, kinds) => {
-  expect(kindsAt(clock, everythingAt('08:00'))).toEqual(kinds);
+it('asks for four hours of paper just what the paper has, so that she skips nothing', () => {
+  const paper = {
+    '08:00': EVERYTHING,
+    '08:30': ROUND,
+    '09:00': ROUND,
+    '09:30': ROUND,
+    '10:00': [...ROUND, 'temp'],
+    '10:30': ROUND,
+    '11:00': ROUND,
+    '11:30': ROUND,
+    '12:00': EVERYTHING,
+  };
+  const copied = [];
+  const asked = {};
+
+  for (const [clock, kinds] of Object.entries(paper)) {
+    asked[clock] = kindsAt(clock, copied);
+    copied.push(...everythingAt(clock).filter(({ record }) => kinds.includes(record.type)));
+  }
+
+  expect(asked).toEqual(paper);
 });
 
 it('takes no notice of what happened later', () => {

@@ -154,6 +154,11 @@ describe('the phone of Dewi, who is off duty', () => {
     expect(await dewi.ringingCaseIds()).toEqual([]);
   });
 
+  it('rings once a colleague signs in on it too', async () => {
+    await dewi.enrol({ name: 'Ani', joinCode: sari.auth().credentials.facility.joinCode });
+    expect(await dewi.ringingCaseIds()).toEqual([caseId]);
+  });
+
   it('rings again once she records', async () => {
     await dewi.observe(caseId);
     expect(await dewi.ringingCaseIds()).toEqual([caseId]);

@@ -69,6 +69,12 @@ describe('a handover made with no signal', () => {
     expect(app.services.shared[0]).toContain('Note: Wants to walk');
   });
 
+  it('is in the audit with the colleague and the note', async () => {
+    await tap(/^SA/, 'More', 'Audit');
+    expect(await screen.findByText(/Handover offered · Wants to walk/)).toBeVisible();
+    expect(screen.getByText(/Hand over to: Dewi/)).toBeVisible();
+  });
+
   it('can be withdrawn', async () => {
     await tap('Hand over', 'Withdraw');
     expect(await stepsOf(app)).toEqual(['offered', 'withdrawn']);

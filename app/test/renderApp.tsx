@@ -26,6 +26,7 @@ export async function renderApp({
   laterEntries = [],
   clock = '10:00',
   user = SARI,
+  firstText = user ? FACILITY.name : 'Lahira',
   prepare = (_services) => {},
 } = {}) {
   const time = { now: typeof clock === 'string' ? at(clock) : clock };
@@ -55,7 +56,7 @@ export async function renderApp({
   await prepare(services);
 
   render(<App services={services} />);
-  await screen.findByText(user ? FACILITY.name : 'Lahira');
+  await screen.findByText(firstText);
   await flush();
   return {
     services,

@@ -2,7 +2,7 @@ import { compact } from '@lahira/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createPublicClient, createSessionClient } from '@api/client';
 import { revokeSession, verifyCode } from '@api/services/authApi';
-import { enrol, type Enrolment } from '@api/services/facilityApi';
+import { enrol } from '@api/services/facilityApi';
 import type { AppServices } from '@clock/withTrueTime';
 import { AppError } from '@errors/AppError';
 import type { ErrorLog } from '@errors/createErrorLog';
@@ -22,27 +22,11 @@ import {
 } from '@session/roster';
 import { syncBriefly } from '@sync/syncBriefly';
 import { createQueue } from '@utils/createQueue';
-import { createCodeSlice, type CodeSlice } from './createCodeSlice';
+import type { AuthState } from './authState';
+import { createCodeSlice } from './createCodeSlice';
 import type { LockState } from './createLockStore';
 import type { PreferenceState } from './createPreferenceStore';
-import { createRosterKeeper, type RosterState } from './createRosterKeeper';
-
-export interface AuthState extends CodeSlice, RosterState {
-  resume(): Promise<void>;
-  /** With `addsWorkplace` she goes on to create or join one more facility. */
-  signIn(email: string, code: string, options?: { addsWorkplace?: boolean }): Promise<void>;
-  enrol(enrolment: Enrolment): Promise<void>;
-  /** Brings her to the front and unlocks, if the PIN is hers. Gives whether it was. */
-  unlockAs(email: string, pin: string): Promise<boolean>;
-  changeWorkplace(facilityId: string): Promise<void>;
-  /** From all her workplaces. The last member's sign-out erases a facility's records, once sent. */
-  signOut(): Promise<void>;
-  /** Only from the workplace in front, or from setting one up. */
-  signOutHere(): Promise<void>;
-  /** Also signs her out there, since a session belongs to one membership for good. */
-  leaveFacility(): Promise<void>;
-  dismissEndedSignIn(): void;
-}
+import { createRosterKeeper } from './createRosterKeeper';
 
 interface OtherStores {
   lock: StoreApi<LockState>;
@@ -56,7 +40,7 @@ export function createAuthStore(
   { lock, preferences, reminderSettings }: OtherStores,
 ): StoreApi<AuthState> {
   const { keystore } = services;
-  const { hasPin, checkPin, unlock, ask } = lock.getState();
+  const { hasPin, checkPin, unlock, unlockByEmail } = lock.getState();
   const publicClient = createPublicClient(services.apiUrl);
   const enqueue = createQueue();
 
@@ -127,12 +111,7 @@ export function createAuthStore(
         await enqueue(() => roster.change(afterSignIn(get(), main, others, hasPin)));
         withoutSessions([main, ...others], sessionsIn(get())).forEach(revoke);
         set({ membershipEnd: undefined });
-
-        const hasForgottenPin = lock.getState().prompt?.asks === 'sign_in' && hasPin(email);
-        unlock();
-        if (hasForgottenPin) {
-          ask({ asks: 'new_pin', email });
-        }
+        unlockByEmail(email);
         await get().stopAwaitingCode();
       },
 

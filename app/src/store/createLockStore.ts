@@ -24,6 +24,8 @@ export interface LockState {
   checkPin(email: string, pin: string): Promise<boolean>;
   lock(): void;
   unlock(): void;
+  /** After a sign-in code. Someone who gave one in place of her PIN chooses a new PIN. */
+  unlockByEmail(email: string): void;
   ask(prompt: LockPrompt | undefined): void;
   goAway(): void;
   comeBack(): void;
@@ -77,6 +79,10 @@ export function createLockStore({ keystore, uptime }: DeviceServices): StoreApi<
         set({ isLocked: true, prompt: prompt?.asks === 'sign_in' ? prompt : undefined });
       },
       unlock: () => set({ isLocked: false, prompt: undefined }),
+      unlockByEmail(email) {
+        const hasForgottenPin = get().prompt?.asks === 'sign_in' && get().hasPin(email);
+        set({ isLocked: false, prompt: hasForgottenPin ? { asks: 'new_pin', email } : undefined });
+      },
       ask: (prompt) => set({ prompt }),
       goAway: () => set({ awaySince: get().awaySince ?? uptime() }),
       comeBack() {

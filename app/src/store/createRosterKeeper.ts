@@ -41,6 +41,7 @@ interface Parts {
 export function createRosterKeeper(parts: Parts) {
   const { services, errorLog, workplaces, lock, preferences, revoke, get, set } = parts;
   const { keystore, files } = services;
+  const logFailedWipe = (error: unknown) => errorLog.record('wipe', error);
 
   function otherWorkplacesOf({ credentials, signIns }: Roster): Workplace[] {
     const others = workplaces.all().filter(({ facility, isInUse }) => {
@@ -100,7 +101,7 @@ export function createRosterKeeper(parts: Parts) {
 
   async function open(roster: Roster): Promise<void> {
     await show(roster);
-    await tidy().catch((error: unknown) => errorLog.record('wipe', error));
+    await tidy().catch(logFailedWipe);
     if (roster.credentials && !get().session) {
       set({ formerSignIn: await findFormerSignIn(keystore, workplaces.all(), roster) });
     }
@@ -108,7 +109,7 @@ export function createRosterKeeper(parts: Parts) {
 
   async function change(next: Roster): Promise<void> {
     if (get().session) {
-      await files.clear();
+      await files.clear().catch(logFailedWipe);
     }
     await store(next);
     await open(next);

@@ -1,5 +1,6 @@
 import { CASE_ID, caseAdmitted } from '@lahira/domain/test/labours';
 import { screen } from '@testing-library/react-native';
+import { storeRoster } from '@session/roster';
 import {
   PINS,
   stayAwayUntil,
@@ -42,6 +43,20 @@ it('keeps an open form beneath the lock, also when Back is pressed', async () =>
   await typePin(PINS.sari);
 
   expect(await screen.findByDisplayValue('Rina')).toBeOnTheScreen();
+});
+
+it('takes the PIN of a midwife who has no facility at the moment', async () => {
+  const credentials = { email: 'sari@clinic.test', user: null, facility: null };
+  await renderUnlocked({
+    user: null,
+    firstText: credentials.email,
+    async prepare(services) {
+      await withPins(services);
+      await storeRoster(services.keystore, { credentials, signIns: [] });
+    },
+  });
+
+  expect(await screen.findByRole('heading', { name: 'Welcome' })).toBeOnTheScreen();
 });
 
 it('changes midwife in two taps and her PIN, and says who is recording on the partograph', async () => {

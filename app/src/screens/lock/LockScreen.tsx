@@ -50,9 +50,8 @@ export function LockScreen({ prompt }: { prompt: LockPrompt }) {
     return <AddWorkplaceSteps email={prompt.email} header={headerOf(words.people.addWorkplace)} />;
   }
 
-  const people = peopleIn(auth);
-  // A sync can take her off the phone while her PIN is being asked for.
-  const person = people.find((each) => each.email === prompt.email) ?? people[0];
+  // She is not listed while she has no facility, or if a sync has just taken her off the phone.
+  const person = peopleIn(auth).find((each) => each.email === prompt.email) ?? auth.credentials;
   if (!person) {
     return null;
   }

@@ -10,13 +10,13 @@ import { useAuth } from '@hooks/useAuth';
 import { useLocale } from '@hooks/useLocale';
 import { useLock } from '@hooks/useLock';
 import { useOverlays } from '@hooks/useOverlays';
-import type { SignIn } from '@session/credentials';
+import type { Credentials } from '@session/credentials';
 import { isShared } from '@session/roster';
 import { space } from '@theme/metrics';
 import { ColleagueRows } from '../switcher/ColleagueRows';
 
 interface Props extends PropsWithChildren {
-  person: SignIn;
+  person: Credentials;
   closeButton: ReactNode;
 }
 
@@ -48,7 +48,7 @@ export function PinScreen({ person, closeButton, children }: Props) {
   return (
     <Screen
       header={
-        <TopHeader title={person.user.name} subtitle={person.facility.name}>
+        <TopHeader title={person.user?.name ?? person.email} subtitle={person.facility?.name}>
           {closeButton}
         </TopHeader>
       }>

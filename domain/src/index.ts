@@ -2,6 +2,7 @@ export * from './compact';
 export * from './compare';
 export * from './contract/audit';
 export * from './contract/auth';
+export * from './contract/caseRecords';
 export * from './contract/errors';
 export * from './contract/facility';
 export * from './contract/formerMemberEntries';

@@ -52,7 +52,12 @@ export function describeRisks(caseRecord: CaseFields, words: Words): string {
   );
 }
 
-export function describeAddress({ address, village, district, regency }: CaseFields): string {
+export function describeAddress({
+  address,
+  village,
+  district,
+  regency,
+}: Pick<CaseFields, 'address' | 'village' | 'district' | 'regency'>): string {
   return joinParts([address, village, district, regency], ', ');
 }
 

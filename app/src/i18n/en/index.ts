@@ -18,6 +18,7 @@ import { questionWords } from './questions';
 import { quickEntryWords } from './quickEntry';
 import { recordWords } from './record';
 import { referralWords } from './referral';
+import { reportWords } from './report';
 import { warningWords } from './warnings';
 
 export const english = {
@@ -41,5 +42,6 @@ export const english = {
   ...quickEntryWords,
   ...recordWords,
   ...referralWords,
+  ...reportWords,
   ...warningWords,
 };

@@ -18,6 +18,7 @@ import { questionWords } from './questions';
 import { quickEntryWords } from './quickEntry';
 import { recordWords } from './record';
 import { referralWords } from './referral';
+import { reportWords } from './report';
 import { warningWords } from './warnings';
 
 /** Model-written, from the terms on the Indonesian partograph form. */
@@ -42,5 +43,6 @@ export const indonesian = {
   ...quickEntryWords,
   ...recordWords,
   ...referralWords,
+  ...reportWords,
   ...warningWords,
 };

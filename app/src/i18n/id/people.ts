@@ -38,7 +38,7 @@ export const peopleWords: typeof english = {
     colleaguesReminder: (name: string, facility: string) =>
       `Pengingat itu untuk ${facility}. ${name} dapat membukanya.`,
     recordsStay:
-      'Data dan pengingat tetap ada di ponsel ini untuk rekan Anda. Catatan Anda yang belum terkirim dikirim atas nama Anda begitu ada sinyal.',
+      'Data dan pengingat tetap ada di ponsel ini untuk rekan Anda. Entri Anda yang belum terkirim dikirim atas nama Anda begitu ada sinyal.',
     alsoSignsOutOf: (facility: string) =>
       `Anda juga keluar dari akun di ${facility}, sehingga tidak dapat lagi membuka persalinannya di sini. Untuk masuk lagi perlu sinyal.`,
     signOutOnlyOf: (facility: string) => `Keluar dari akun di ${facility} saja`,

@@ -40,7 +40,7 @@ export function CaseListScreen() {
     locale,
   );
 
-  /** The screen's own title heads the labours while they come first. */
+  /** The labours need no heading while they come first. */
   function headingAt(index: number) {
     const section = rows[index]?.section;
     if (section === undefined || section === (rows[index - 1]?.section ?? 'labour')) {

@@ -10,7 +10,7 @@ import { warningAppearance } from '@components/warningAppearance';
 import type { LabourProps } from '@components/WithLabour';
 import { useSession } from '@context/SessionContext';
 import type { CaseNotice } from '@db/caseNotices';
-import { useLabour } from '@hooks/queries/useLabours';
+import { useActiveLabours, useLabour } from '@hooks/queries/useLabours';
 import { useAction } from '@hooks/useAction';
 import { useAssessment } from '@hooks/useAssessment';
 import { useColleagueEnding } from '@hooks/useColleagueEnding';
@@ -19,7 +19,7 @@ import { useNow } from '@hooks/useNow';
 import { titleOfWarning } from '@text/describeWarning';
 import { layout } from '@theme/layout';
 import { lateWarningsOf } from '../warnings/lateWarningsOf';
-import { describeWho } from './describeWho';
+import { distinctTitles } from './describeWho';
 
 interface Props {
   notice: CaseNotice;
@@ -42,6 +42,7 @@ function LoadedCard({
   const { user } = useSession();
   const now = useNow();
   const ending = useColleagueEnding(labour);
+  const { data: listed = [] } = useActiveLabours();
   const remove = useAction(onRemove);
   const unresolved = useAssessment(labour).warnings.filter(isUnresolved);
   const late = lateWarningsOf(labour, now);
@@ -65,13 +66,15 @@ function LoadedCard({
   }
   const warnings = kind === 'late' ? late : unresolved;
   const [worst] = warnings;
+  const others = listed.map((other) => other.case).filter(({ id }) => id !== caseId);
+  const titleOf = distinctTitles([labour.case, ...others], locale);
   const titles = warnings.map((warning) => titleOfWarning(warning, words)).join('; ');
 
   return (
     <Card testID="case-notice">
       <View>
         <Text variant="heading" numberOfLines={1}>
-          {describeWho(labour.case, locale)}
+          {titleOf(labour.case)}
         </Text>
         <Text variant="small" color="textSecondary" aria-live="polite">
           {ending ?? words.entities.outcome}

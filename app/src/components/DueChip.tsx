@@ -29,7 +29,9 @@ const styles = StyleSheet.create({
     // A longer text wraps, which leaves room for her name beside it.
     maxWidth: 124,
     paddingHorizontal: space.sm,
-    paddingVertical: space.xs,
+    // No vertical padding, so that three lines still fit the header.
+    minHeight: 36,
+    justifyContent: 'center',
     borderRadius: radius.control,
   },
 });

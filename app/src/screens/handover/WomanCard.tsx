@@ -7,9 +7,10 @@ import { Touchable } from '@components/ui/Touchable';
 import type { LabourProps } from '@components/WithLabour';
 import { useLocale } from '@hooks/useLocale';
 import { useTheme } from '@hooks/useTheme';
-import { describeCase, describePregnancy } from '@text/describeCase';
+import { describeBed, describeCase, describePregnancy, nameOfPatient } from '@text/describeCase';
 import { layout } from '@theme/layout';
 import { space } from '@theme/metrics';
+import { joinParts } from '@utils/joinParts';
 import { Summary } from './Summary';
 
 interface Props extends LabourProps, PropsWithChildren {
@@ -21,7 +22,6 @@ interface Props extends LabourProps, PropsWithChildren {
 export function WomanCard({ labour, isTicked, onToggle, children }: Props) {
   const { words } = useLocale();
   const { colors } = useTheme();
-  const title = describeCase(labour.case, words);
   const boxColors = isTicked
     ? { borderColor: colors.primary, backgroundColor: colors.primary }
     : { borderColor: colors.borderStrong };
@@ -30,14 +30,14 @@ export function WomanCard({ labour, isTicked, onToggle, children }: Props) {
     <Card testID="handover-card" style={layout.stack}>
       <Touchable
         role="checkbox"
-        aria-label={title}
+        aria-label={describeCase(labour.case, words)}
         aria-checked={isTicked}
         onPress={onToggle}
         style={layout.row}>
         <View style={layout.fill}>
-          <Text variant="strong">{title}</Text>
+          <Text variant="strong">{nameOfPatient(labour.case, words)}</Text>
           <Text variant="caption" color="textSecondary">
-            {describePregnancy(labour.case, words)}
+            {joinParts([describeBed(labour.case, words), describePregnancy(labour.case, words)])}
           </Text>
         </View>
         <View style={[styles.box, boxColors]}>

@@ -58,7 +58,7 @@ export function ReferralScreen({
         </Card>
       )}
       <DetailsCard />
-      {isReferring && <JourneyCard />}
+      {isReferring && <JourneyCard labour={labour} />}
       {isReferred(labour) && <ResultSection />}
       <ReferralPreview labour={labour} letterOf={motherLetter} />
       {isClosedAsReferred(labour) && <Notice message={referralForm.closedAsReferred} />}

@@ -3,6 +3,7 @@ import {
   BIRTH_MODES,
   BLOOD_GROUPS,
   MOTHER_CONDITIONS,
+  outcomeOfCare,
   REFERRAL_CHECKLIST,
   RHESUS_TYPES,
 } from '@lahira/domain';
@@ -13,7 +14,9 @@ import { TextField } from '@components/form/TextField';
 import { TimeField } from '@components/form/TimeField';
 import { Card } from '@components/ui/Card';
 import { FoldingSection } from '@components/ui/FoldingSection';
+import type { LabourProps } from '@components/WithLabour';
 import { useLocale } from '@hooks/useLocale';
+import { EscortButton } from '../handover/EscortButton';
 
 export function DetailsCard() {
   const { fields, referralForm } = useLocale().words;
@@ -33,12 +36,13 @@ export function DetailsCard() {
   );
 }
 
-export function JourneyCard() {
+export function JourneyCard({ labour }: LabourProps) {
   const { fields, referralForm } = useLocale().words;
   return (
     <Card title={referralForm.journey}>
       <TimeField name="decidedAt" label={fields.decidedAt} />
       <TimeField canClear name="leftAt" label={fields.leftAt} />
+      {!outcomeOfCare(labour) && <EscortButton labour={labour} />}
       <TextField name="escort" label={fields.escort} autoCapitalize="words" />
       <CheckboxField name="checklist" label={fields.checklist} options={REFERRAL_CHECKLIST} />
       <PersonFields name="referredBy" />

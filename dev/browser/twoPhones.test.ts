@@ -81,11 +81,12 @@ test.describe('a removed member with three unsent readings', () => {
     await dewi.text('You were removed from the facility').waitFor();
   });
 
-  test('is left with only her preferences and the error log', async () => {
+  test('is left with only her preferences, the clock and the error log', async () => {
     const { origins } = await dewi.page.context().storageState({ indexedDB: true });
     const [{ localStorage, indexedDB }] = origins;
 
     expect(localStorage.map(({ name }) => name).sort()).toEqual([
+      'test/a/settings/clock',
       'test/a/settings/errorLog',
       'test/a/settings/preferences',
     ]);

@@ -25,7 +25,7 @@ interface UpdateOptions {
   workplaceCount?: number;
 }
 
-export interface ReminderManager {
+interface ReminderManager {
   /** Schedules and cancels the phone's notifications to match the cases. */
   update(cases: WatchedCase[], options: UpdateOptions): Promise<void>;
   /** Cancels every reminder, and ignores later updates. */

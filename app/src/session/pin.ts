@@ -6,7 +6,7 @@ import type { KeyValueStore } from '@services/keyValueStore';
 
 export const PIN_LENGTH = 4;
 
-export interface StoredPin {
+interface StoredPin {
   salt: string;
   iterations: number;
   hash: string;

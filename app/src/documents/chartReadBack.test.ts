@@ -62,7 +62,11 @@ describe.each(Object.keys(SHEETS))('the chart on the %s', (kind) => {
       fc.property(labours, (labour) => {
         const data = documentOf(labour);
         const sheets = SHEETS[kind](data).map(readChart);
-        check({ ...data, lines: sheets[0].lines, points: sheets.flatMap(({ points }) => points) });
+        check({
+          ...data,
+          lines: sheets.find((sheet) => sheet.lines.alert_line).lines,
+          points: sheets.flatMap(({ points }) => points),
+        });
       }),
       { seed: 1, numRuns: 60, examples: [[LATE_ACTIVE_PHASE]] },
     );

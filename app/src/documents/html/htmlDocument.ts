@@ -34,7 +34,7 @@ const DOCUMENT = `<!doctype html>
   .tick { margin-right: 6pt; font-weight: normal; white-space: nowrap; display: inline-block; }
   .tick i { display: inline-block; width: 8pt; height: 8pt; margin-right: 2pt; border: 0.6pt solid #000; font: bold 7pt/7pt Arial, sans-serif; text-align: center; vertical-align: middle; }
   .blank { border-bottom: 0.5pt dotted #777; }
-  .letter { font-size: 9pt; }
+  .letter { font-size: 9pt; line-height: 1.15; }
   .back .fact { padding-top: 0.3pt; padding-bottom: 0.3pt; }
   .back .short { width: 50%; }
   .back .short .label { width: 54.6%; }

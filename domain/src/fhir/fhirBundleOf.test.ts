@@ -1,0 +1,219 @@
+import { Fhir } from 'fhir';
+import {
+  at,
+  babyBreathing,
+  babyCheck,
+  babyTemp,
+  birth,
+  bladder,
+  bloodLoss,
+  bp,
+  breathing,
+  caseAdmitted,
+  changed,
+  closing,
+  contraction,
+  deleted,
+  descent,
+  dilation,
+  drug,
+  fhr,
+  iso,
+  labourWith,
+  liquor,
+  moulding,
+  ofTwin,
+  oxytocin,
+  placenta,
+  pulse,
+  referral,
+  reflex,
+  sign,
+  temp,
+  urine,
+  uterus,
+} from '../../test/labours';
+import { OBSERVATION_TYPES } from '../observations/observationTypes';
+import { fhirBundleOf } from './fhirBundleOf';
+
+const NIK = '3201014501990001';
+
+function bundleOf(...entries) {
+  const bundle = fhirBundleOf({
+    labour: labourWith(...entries),
+    facility: { id: 'melati', name: 'Puskesmas Melati', timeZone: 'Asia/Jakarta' },
+    findMember: () => ({ name: 'Sari' }),
+    now: at('23:00'),
+  });
+  return JSON.parse(JSON.stringify(bundle));
+}
+
+function resourcesIn({ entry }, type) {
+  return entry.map(({ resource }) => resource).filter(({ resourceType }) => resourceType === type);
+}
+
+function observationIn(bundle, name) {
+  return resourcesIn(bundle, 'Observation').find(({ code }) => code.text === name);
+}
+
+const TWINS = [
+  caseAdmitted('08:00', {
+    nik: NIK,
+    mrn: '12E3',
+    village: 'Sukamaju',
+    fetusCount: 2,
+    abortus: 0,
+    painsSince: iso('04:00'),
+  }),
+  fhr('09:00', 140),
+  ofTwin(2, fhr('09:00', 'absent')),
+  contraction('09:00', 3, 40),
+  contraction('09:30', 0),
+  pulse('09:00', 80),
+  bp('09:00', 170, 110),
+  temp('09:00', 36.8),
+  dilation('09:00', 10),
+  descent('09:00', 0),
+  liquor('09:00', 'M'),
+  moulding('09:00', '1'),
+  urine('09:00', '3'),
+  breathing('09:00', 18),
+  reflex('09:00', 'present'),
+  sign('09:05', 'fit'),
+  drug('09:06', 'MgSO4', '4 g IV'),
+  oxytocin('09:10', 8, 5),
+  oxytocin('09:40', 0),
+  birth('10:00', {
+    mode: 'spontaneous_vaginal',
+    babySex: 'F',
+    weightGrams: 2300,
+    apgar1: 7,
+    vitaminKAt: iso('11:00'),
+    diedAt: iso('12:00'),
+    deathCause: 'Asfiksia',
+  }),
+  birth('10:10', { fetus: 2, liveBirth: false }),
+  placenta('10:20', { placentaComplete: true, tearDegree: '2' }),
+  uterus('10:30', 'firm'),
+  bladder('10:30', 'empty'),
+  bloodLoss('10:30', 200),
+  babyCheck('10:30', 'well'),
+  babyBreathing('10:30', 44),
+  babyTemp('10:30', 36.9),
+  referral('10:40', { icdCode: 'O15.1', icdTitle: 'Eclampsia in labour' }),
+  changed(closing('13:00'), { icdTitle: 'Eklamsia', motherCondition: 'died' }),
+];
+
+const URGENT_ARRIVAL = [
+  caseAdmitted('08:00', {
+    patientName: undefined,
+    age: undefined,
+    gravida: undefined,
+    para: undefined,
+    gestationWeeks: undefined,
+  }),
+];
+
+it('is tested with every type of observation', () => {
+  const types = labourWith(...TWINS).observations.map(({ type }) => type);
+
+  expect(new Set(types)).toEqual(new Set(OBSERVATION_TYPES));
+});
+
+describe.each([
+  ['closed twins', TWINS],
+  ['an arrival of whom nothing is known', URGENT_ARRIVAL],
+])('the bundle of %s', (_, entries) => {
+  const bundle = bundleOf(...entries);
+  const urls = bundle.entry.map(({ fullUrl }) => fullUrl);
+
+  it('is valid FHIR R4', () => {
+    const { messages } = new Fhir().validate(bundle, { errorOnUnexpected: true });
+
+    // The validator holds no LOINC or SNOMED codes, so it warns of every one.
+    const problems = messages.filter(
+      ({ severity, message }) => severity !== 'info' && !/loinc|snomed/.test(message),
+    );
+    expect(problems).toEqual([]);
+  });
+
+  it('resolves every reference', () => {
+    const references = [...JSON.stringify(bundle).matchAll(/"reference":"(.*?)"/g)].map(
+      ([, url]) => url,
+    );
+
+    expect(urls).toEqual(expect.arrayContaining(references));
+  });
+
+  it('gives each resource its own address', () => {
+    expect(new Set(urls).size).toBe(urls.length);
+  });
+
+  it('has no empty element', () => {
+    expect(JSON.stringify(bundle)).not.toMatch(/""|\[\]|\{\}|null/);
+  });
+
+  it('gives every time in UTC', () => {
+    const times = [
+      ...JSON.stringify(bundle).matchAll(/"(?:\w+DateTime|start|end|timestamp)":"(.*?)"/g),
+    ].map(([, time]) => time);
+
+    expect(times).toEqual(times.map((time) => new Date(time).toISOString()));
+  });
+});
+
+it('codes both parts of a blood pressure', () => {
+  expect(observationIn(bundleOf(bp('09:00', 170, 110)), 'Blood pressure').component).toMatchObject([
+    { code: { coding: [{ code: '8480-6' }] }, valueQuantity: { value: 170, code: 'mm[Hg]' } },
+    { code: { coding: [{ code: '8462-4' }] }, valueQuantity: { value: 110, code: 'mm[Hg]' } },
+  ]);
+});
+
+it('leaves a deleted reading out', () => {
+  expect(observationIn(bundleOf(deleted(pulse('09:00', 80))), 'Pulse')).toBeUndefined();
+});
+
+it('says which twin a heart rate belongs to', () => {
+  const bundle = bundleOf(caseAdmitted('08:00', { fetusCount: 2 }), ofTwin(2, fhr('09:00', 140)));
+
+  expect(observationIn(bundle, 'Fetal heart rate').focus).toEqual([{ display: 'Baby 2' }]);
+});
+
+it("makes a baby's temperature the baby's", () => {
+  const born = birth('10:00');
+
+  expect(observationIn(bundleOf(born, babyTemp('10:30', 36.9)), 'Temperature').subject).toEqual({
+    reference: `urn:uuid:${born.record.id}`,
+  });
+});
+
+it("identifies a newborn by the mother's NIK", () => {
+  const [, baby] = resourcesIn(
+    bundleOf(caseAdmitted('08:00', { nik: NIK }), birth('10:00')),
+    'Patient',
+  );
+
+  expect(baby.identifier).toEqual([{ system: 'https://fhir.kemkes.go.id/id/nik-ibu', value: NIK }]);
+});
+
+it("dates a birth just after midnight by the facility's day", () => {
+  const [, baby] = resourcesIn(bundleOf(birth('00:30+1')), 'Patient');
+
+  expect(baby.birthDate).toBe('2027-01-08');
+});
+
+it('ends a drip at its stop', () => {
+  const bundle = bundleOf(oxytocin('09:00', 8, 5), oxytocin('09:40', 0));
+
+  expect(resourcesIn(bundle, 'MedicationAdministration')).toMatchObject([
+    { status: 'completed', effectivePeriod: { start: iso('09:00'), end: iso('09:40') } },
+  ]);
+});
+
+it('gives a coded diagnosis under ICD-10', () => {
+  const bundle = bundleOf(referral('10:00', { icdCode: 'O15.1', icdTitle: 'Eclampsia in labour' }));
+
+  expect(resourcesIn(bundle, 'Condition')).toMatchObject([
+    { code: { coding: [{ system: 'http://hl7.org/fhir/sid/icd-10', code: 'O15.1' }] } },
+  ]);
+});

@@ -1,0 +1,72 @@
+import { babiesOf, withoutDeleted, type Labour } from '../labour/labour';
+import type { Timeline } from '../labour/timeline';
+import type { Birth } from '../records/birth';
+import { isInfusion } from '../records/medication';
+import { toIso } from '../time';
+import { derivedId, encounterIdOf, quantity, referenceTo, type Resource } from './resources';
+
+function administration(id: string, patientId: string, drugName: string): Resource {
+  return {
+    resourceType: 'MedicationAdministration',
+    id,
+    status: 'completed',
+    medicationCodeableConcept: { text: drugName },
+    subject: referenceTo(patientId),
+    context: referenceTo(encounterIdOf(patientId)),
+  };
+}
+
+function doses({ case: caseRecord, medications }: Labour): Resource[] {
+  return withoutDeleted(medications)
+    .filter((medication) => !isInfusion(medication))
+    .map(({ id, name, dose, givenAt, recordedBy }) => ({
+      ...administration(id, caseRecord.id, name),
+      effectiveDateTime: givenAt,
+      performer: [{ actor: referenceTo(recordedBy) }],
+      // FHIR's `dosage` must hold a number, and a dose here is text.
+      note: dose ? [{ text: dose }] : undefined,
+    }));
+}
+
+/** One for each rate of the oxytocin drip, until the next change. */
+function dripRates({ case: caseRecord, outcome }: Labour, { infusions }: Timeline): Resource[] {
+  const statusWithNoStop = outcome ? 'unknown' : 'in-progress';
+  const rates: Resource[] = [];
+  infusions.forEach(({ id, at, dropsPerMin, unitsPerL }, index) => {
+    const next = infusions[index + 1];
+    if (dropsPerMin > 0) {
+      rates.push({
+        ...administration(id, caseRecord.id, 'Oxytocin'),
+        status: next ? 'completed' : statusWithNoStop,
+        effectivePeriod: { start: toIso(at), end: next ? toIso(next.at) : undefined },
+        dosage: {
+          text: unitsPerL === undefined ? undefined : `${unitsPerL} U/L`,
+          rateQuantity: quantity(dropsPerMin, '{drop}/min'),
+        },
+      });
+    }
+  });
+  return rates;
+}
+
+function newbornDrugs(birth: Birth): Resource[] {
+  const times = {
+    'Vitamin K1': birth.vitaminKAt,
+    'Eye ointment': birth.eyeOintmentAt,
+    'Hepatitis B vaccine (HB0)': birth.hepatitisBAt,
+  };
+  return Object.entries(times)
+    .filter(([, givenAt]) => givenAt !== undefined)
+    .map(([name, givenAt]) => ({
+      ...administration(derivedId(birth.id, name), birth.id, name),
+      effectiveDateTime: givenAt,
+    }));
+}
+
+export function medicationsOf(labour: Labour, timeline: Timeline): Resource[] {
+  return [
+    ...doses(labour),
+    ...dripRates(labour, timeline),
+    ...babiesOf(labour).flatMap(newbornDrugs),
+  ];
+}

@@ -1,0 +1,85 @@
+import type { Facility } from '../contract/facility';
+import { careEndOf, outcomeOfCare } from '../labour/closings';
+import { babiesOf, type Labour } from '../labour/labour';
+import { isBornBeforeArrival, type Birth } from '../records/birth';
+import { twinNumberOf, type Case } from '../records/case';
+import { hasMotherDied } from '../records/outcome';
+import { localDay } from '../timeZones';
+import { encounterIdOf, listOf, referenceTo, type Resource } from './resources';
+
+const NIK = 'https://fhir.kemkes.go.id/id/nik';
+const MOTHERS_NIK = 'https://fhir.kemkes.go.id/id/nik-ibu';
+const INPATIENT = { system: 'http://terminology.hl7.org/CodeSystem/v3-ActCode', code: 'IMP' };
+const GENDERS = { F: 'female', M: 'male', unknown: 'unknown' };
+
+type Place = Pick<Facility, 'id' | 'timeZone'>;
+
+function identifier(value: string | undefined, kind: object): object | undefined {
+  return value ? { ...kind, value } : undefined;
+}
+
+function addressOf({ address, village, district, regency }: Case): object | undefined {
+  const line = [address, village, district, regency].filter(Boolean);
+  return line.length > 0 ? { line, country: 'ID' } : undefined;
+}
+
+function mother(labour: Labour): Resource {
+  const { id, patientName, nik, mrn, jknNumber } = labour.case;
+  const outcome = outcomeOfCare(labour);
+  const hasDied = hasMotherDied(outcome);
+  return {
+    resourceType: 'Patient',
+    id,
+    identifier: listOf(
+      identifier(nik, { system: NIK }),
+      identifier(mrn, { type: { text: 'Medical record number' } }),
+      identifier(jknNumber, { type: { text: 'JKN number' } }),
+    ),
+    name: patientName ? [{ text: patientName }] : undefined,
+    gender: 'female',
+    address: listOf(addressOf(labour.case)),
+    deceasedDateTime: hasDied ? outcome?.diedAt : undefined,
+    deceasedBoolean: hasDied && !outcome?.diedAt ? true : undefined,
+  };
+}
+
+function baby(birth: Birth, labour: Labour, { timeZone }: Place): Resource {
+  return {
+    resourceType: 'Patient',
+    id: birth.id,
+    identifier: listOf(identifier(labour.case.nik, { system: MOTHERS_NIK })),
+    name: birth.babyName ? [{ text: birth.babyName }] : undefined,
+    gender: GENDERS[birth.babySex],
+    birthDate: localDay(Date.parse(birth.birthAt), timeZone),
+    multipleBirthInteger: twinNumberOf(labour.case, birth.fetus),
+    deceasedDateTime: birth.liveBirth ? birth.diedAt : undefined,
+    deceasedBoolean: birth.liveBirth ? undefined : true,
+  };
+}
+
+function encounter(patientId: string, start: string, labour: Labour, facility: Place): Resource {
+  const end = careEndOf(labour);
+  return {
+    resourceType: 'Encounter',
+    id: encounterIdOf(patientId),
+    status: end === undefined ? 'in-progress' : 'finished',
+    class: INPATIENT,
+    subject: referenceTo(patientId),
+    period: { start, end },
+    serviceProvider: referenceTo(facility.id),
+  };
+}
+
+/** The mother and each baby, each with an Encounter. */
+export function patientsOf(labour: Labour, facility: Place): Resource[] {
+  const { id: motherId, admittedAt } = labour.case;
+  const resources = [mother(labour), encounter(motherId, admittedAt, labour, facility)];
+  for (const birth of babiesOf(labour)) {
+    const arrivedAt = isBornBeforeArrival(birth, labour.case) ? admittedAt : birth.birthAt;
+    resources.push(baby(birth, labour, facility), {
+      ...encounter(birth.id, arrivedAt, labour, facility),
+      partOf: referenceTo(encounterIdOf(motherId)),
+    });
+  }
+  return resources;
+}

@@ -2,6 +2,7 @@ import { series } from '@lahira/domain';
 import {
   birth,
   caseAdmitted,
+  closing,
   dilation,
   drug,
   everythingAt,
@@ -85,4 +86,43 @@ test('a 30-hour labour runs on to a second front sheet, on F4', async ({ clinic 
       /DELIVERY NOTES.*Latent phase.*08:00 FHR 142; Dilation 2 cm.*13:00 FHR 142/,
     ),
   ]);
+});
+
+test('the claim file is two taps from a closed case, with no signal', async ({ clinic }) => {
+  await clinic.admit(
+    admitted,
+    dilation('08:00', 8),
+    birth('09:00', { babyName: 'Putu' }),
+    closing('09:55'),
+  );
+  const phone = await clinic.phoneOf(clinic.sari);
+  await phone.openTab('History');
+  await phone.tap(phone.part('history-card'));
+  await phone.setOffline(true);
+
+  await phone.tap('Papers');
+  const { pages } = await readPdf(await phone.shared('Claim file: Share PDF'));
+
+  expect(pages).toEqual([
+    expect.stringContaining(`${NAME} Page 1/4 PARTOGRAPH`),
+    expect.stringContaining('DELIVERY NOTES'),
+    expect.stringMatching(/BIRTH LETTER.*Thursday.*Putu.*Attendant Sari/),
+    expect.stringContaining('CLAIM FILE'),
+  ]);
+});
+
+test('the timed account gives what a corrected entry said before', async ({ clinic }) => {
+  const phone = await clinic.atBedside(admitted, birth('09:00', { babyName: 'Putu' }));
+  await phone.openFromMenu(/^Papers/);
+  await phone.tap(/^Identity/);
+  await phone.type({ "Baby's name": 'Kadek' });
+  await phone.tap('Save');
+  await phone.button('Claim file: Share PDF').waitFor();
+  await expect.poll(() => clinic.sari.pull()).toMatchObject({ births: [{ babyName: 'Kadek' }] });
+  await phone.goBack();
+  await phone.openFromMenu('Audit');
+
+  const { pages } = await readPdf(await phone.shared('Print as a timed account'));
+
+  expect(pages).toEqual([expect.stringMatching(/09:00 Baby born.*CORRECTIONS.*Putu → Kadek/)]);
 });

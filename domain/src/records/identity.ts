@@ -30,3 +30,7 @@ export const identityFields = {
   fatherNik: nikSchema.optional(),
   fatherOccupation: text('line').optional(),
 };
+
+export function needsJknNumber({ payer = 'jkn' }: { payer?: string }): boolean {
+  return payer === 'jkn';
+}

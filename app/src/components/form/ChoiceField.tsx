@@ -23,13 +23,18 @@ function useChoices<Value>({ name, label, options, labelOf }: Props<Value>) {
 /** One of a few. In an optional field, a second tap takes the choice back. */
 export function ChoiceField<Value>({
   isOptional,
+  presumed,
   ...props
-}: Props<Value> & { isOptional?: boolean }) {
+}: Props<Value> & {
+  isOptional?: boolean;
+  /** Shown as chosen while the field is empty. It is not stored. */
+  presumed?: Value;
+}) {
   const { field, choices } = useChoices(props);
   return (
     <ChoiceGroup
       {...choices}
-      chosen={[field.value]}
+      chosen={[field.value === '' ? (presumed ?? '') : field.value]}
       onPress={(option) => field.onChange(isOptional && option === field.value ? '' : option)}
     />
   );

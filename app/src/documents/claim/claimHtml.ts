@@ -1,4 +1,4 @@
-import { babiesOf, outcomeOfCare } from '@lahira/domain';
+import { babiesOf, needsJknNumber, outcomeOfCare } from '@lahira/domain';
 import type { PaperSize } from '@services/documents';
 import { describeAddress, describeDiagnosis, describePregnancy } from '@text/describeCase';
 import { describeFieldValue } from '@text/describeField';
@@ -20,12 +20,11 @@ function claimFacts(documentData: DocumentData): Fact[] {
   const mother = labour.case;
   const outcome = outcomeOfCare(labour);
   const [firstBorn] = babiesOf(labour);
-  const needsJknNumber = mother.payer === undefined || mother.payer === 'jkn';
   return [
     fact(words.birthLetter.motherName, mother.patientName),
     fact(fields.nik, mother.nik),
     fact(fields.payer, describeFieldValue(mother.payer, locale)),
-    fact(fields.jknNumber, mother.jknNumber ?? (needsJknNumber ? '' : '–')),
+    fact(fields.jknNumber, mother.jknNumber ?? (needsJknNumber(mother) ? '' : '–')),
     fact(fields.address, describeAddress(mother)),
     fact(fields.contactPhone, labour.referral?.contactPhone),
     fact(words.referral.pregnancy, describePregnancy(mother, words)),

@@ -21,6 +21,7 @@ import { space } from '@theme/metrics';
 import { auditHours, summariseHour } from './auditHours';
 import { loggedLines, offlineLines, unsentLines, type AuditLine } from './auditLines';
 import { describeWrite } from './describeWrite';
+import { PrintAccountButton } from './PrintAccountButton';
 
 function AuditRow({ line, labour }: LabourProps & { line: AuditLine }) {
   const { nameOf } = useColleagues();
@@ -84,6 +85,9 @@ export function AuditScreen({ labour }: LabourProps) {
   return (
     <Screen
       scrollsItself
+      footer={
+        lines && <PrintAccountButton labour={labour} lines={lines} isPhoneCopy={Boolean(error)} />
+      }
       header={<Header title={words.audit.title} subtitle={describeCase(labour.case, words)} />}>
       <QueryView query={{ data: lines, error: null, refetch }}>
         {(oldestFirst) => (

@@ -85,6 +85,9 @@ const BIRTH_DETAILS = [
   'babyTreatment',
   'diedAt',
   'deathCause',
+  'babyName',
+  'childNumber',
+  'letterNumber',
 ];
 
 function describeBirthDetails(write: Written, locale: Locale, { nameOf }: WriteContext): string[] {

@@ -18,12 +18,14 @@ import { BabyFields } from './BabyFields';
 import { birthSchema } from './babySchema';
 import { birthDraft } from './birthDraft';
 import { useConfirmWeight } from './useConfirmWeight';
+import { usePresumedAttendant } from './usePresumedAttendant';
 
 export function BirthScreen({ labour }: LabourProps) {
   const { words } = useLocale();
   const { now } = useServices();
   const { fetus } = useRoute<RouteProp<Routes, 'Birth'>>().params;
   const { save } = useSave(labour.case.id);
+  const presumedAttendant = usePresumedAttendant(labour);
   const confirmWeight = useConfirmWeight(labour);
   const [asOpened] = useState(labour);
   const form = useRecordForm(
@@ -45,7 +47,7 @@ export function BirthScreen({ labour }: LabourProps) {
         <BabyCareFields />
       </Card>
       <Card>
-        <PersonFields name="attendedBy" />
+        <PersonFields name="attendedBy" presumed={presumedAttendant(fetus)} />
       </Card>
       <Card>
         <BabyEndingFields />

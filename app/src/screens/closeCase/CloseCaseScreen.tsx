@@ -7,6 +7,7 @@ import {
 } from '@lahira/domain';
 import { useWatch } from 'react-hook-form';
 import { FormScreen } from '@components/form/FormScreen';
+import { PersonFields } from '@components/form/PersonFields';
 import { Card } from '@components/ui/Card';
 import { Text } from '@components/ui/Text';
 import { useDialogs } from '@components/ui/useDialogs';
@@ -19,6 +20,9 @@ import { BabyCareFields } from '../birth/BabyCareFields';
 import { BabyEndingFields } from '../birth/BabyEndingFields';
 import { BabyFields } from '../birth/BabyFields';
 import { useConfirmWeight } from '../birth/useConfirmWeight';
+import { usePresumedAttendant } from '../birth/usePresumedAttendant';
+import { IdentityCard } from '../identity/IdentityCard';
+import { DiagnosisField } from '../referral/DiagnosisField';
 import { AdmissionGapsCard } from './AdmissionGapsCard';
 import { closingDrafts, type Closing } from './closing';
 import { ClosingReview } from './ClosingReview';
@@ -31,6 +35,7 @@ export function CloseCaseScreen({ labour }: LabourProps) {
   const { showToast } = useOverlays();
   const { save } = useSave(labour.case.id);
   const dialogs = useDialogs();
+  const presumedAttendant = usePresumedAttendant(labour);
   const confirmWeight = useConfirmWeight(labour);
   const { form, hasRecordChanged } = useClosingForm(labour);
   const babies = useWatch({ control: form.control, name: 'babies' });
@@ -104,11 +109,16 @@ export function CloseCaseScreen({ labour }: LabourProps) {
                 asksMode={isReferredOut || twin !== undefined || hasOwnMode}
                 mayBeUnborn={mayBeUnborn}
               />
+              <PersonFields name="attendedBy" path={path} presumed={presumedAttendant(fetus)} />
               {hasCareError && <BabyCareFields path={path} />}
               <BabyEndingFields path={path} />
             </Card>
           );
         })}
+      <Card title={words.papers.finalDiagnosis}>
+        <DiagnosisField path="outcome." />
+      </Card>
+      <IdentityCard labour={labour} />
     </FormScreen>
   );
 }

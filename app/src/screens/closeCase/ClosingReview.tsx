@@ -2,12 +2,21 @@ import { isBirthMode, twinNumberOf } from '@lahira/domain';
 import { DetailRow } from '@components/ui/DetailRow';
 import { Notice } from '@components/ui/Notice';
 import type { LabourProps } from '@components/WithLabour';
+import { useColleagues } from '@hooks/queries/useColleagues';
 import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
-import { describeBabyDeath, describeBabyReferral, describeTimeAndCause } from '@text/describeBirth';
+import {
+  describeAttendant,
+  describeBabyDeath,
+  describeBabyReferral,
+  describeTimeAndCause,
+} from '@text/describeBirth';
+import { describeDiagnosis } from '@text/describeCase';
 import { describeBaby, nameOfBirth } from '@text/describeRecord';
 import { joinParts } from '@utils/joinParts';
+import { usePresumedAttendant } from '../birth/usePresumedAttendant';
 import { bornBabies, type Closing } from './closing';
+import { identityGaps } from './identityGaps';
 import { missingAtClosing } from './missingAtClosing';
 import { replacedAtClosing } from './replacedAtClosing';
 
@@ -18,6 +27,15 @@ export function ClosingReview({ labour, closing }: LabourProps & { closing: Clos
   const missing = missingAtClosing(labour, useAssessment(labour), closing, words);
   const replaced = replacedAtClosing(labour, closing, locale);
   const babies = bornBabies(closing.babies);
+  const gaps = identityGaps(labour.case, babies, words);
+  const { nameOf } = useColleagues();
+  const presumedAttendant = usePresumedAttendant(labour);
+  const attendantOf = ({
+    fetus,
+    attendedBy = presumedAttendant(fetus),
+    attendantName,
+  }: (typeof babies)[number]) =>
+    describeAttendant({ attendedBy, attendantName }, nameOf, words) || words.common.notRecorded;
   const modeDiffers =
     isBirthMode(mode) && babies.every((baby) => baby.mode !== undefined && baby.mode !== mode);
 
@@ -47,12 +65,25 @@ export function ClosingReview({ labour, closing }: LabourProps & { closing: Clos
           ])}
         />
       ))}
+      {babies.length > 0 && (
+        <DetailRow
+          label={words.fields.attendedBy}
+          value={[...new Set(babies.map(attendantOf))].join(', ')}
+        />
+      )}
+      <DetailRow
+        label={words.papers.finalDiagnosis}
+        value={describeDiagnosis(closing.outcome) || words.common.notRecorded}
+      />
       {modeDiffers && <Notice message={words.review.modeDiffers} />}
       {replaced.length > 0 && (
         <Notice icon="edit" message={`${words.review.replaces}: ${replaced.join(', ')}`} />
       )}
       {missing.length > 0 && (
         <Notice message={`${words.closeCase.missing}: ${missing.join(', ')}`} />
+      )}
+      {gaps.length > 0 && (
+        <Notice variant="neutral" message={words.identity.gaps(gaps.join(', '))} />
       )}
     </>
   );

@@ -13,11 +13,11 @@ import { joinParts } from '@utils/joinParts';
 const MAX_SHOWN = 8;
 
 /** What she types is kept as the diagnosis, unless she picks a code for it. */
-export function DiagnosisField() {
+export function DiagnosisField({ path = '' }: { path?: string }) {
   const { words, language } = useLocale();
-  const { field: icdCode } = useController({ name: 'icdCode' });
-  const { field: icdTitle } = useController({ name: 'icdTitle' });
-  const { field: typed } = useController({ name: 'diagnosisText' });
+  const { field: icdCode } = useController({ name: `${path}icdCode` });
+  const { field: icdTitle } = useController({ name: `${path}icdTitle` });
+  const { field: typed } = useController({ name: `${path}diagnosisText` });
   const query: string = typed.value;
   const found = useDiagnoses(query);
 

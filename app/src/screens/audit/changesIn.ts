@@ -1,0 +1,43 @@
+import type { DocumentData } from '@documents/documentData';
+import type { Corrections } from '@documents/timedAccount/timedAccountHtml';
+import { describeCode } from '@text/describeCode';
+import { joinParts } from '@utils/joinParts';
+import type { AuditLine } from './auditLines';
+import { describeWrite } from './describeWrite';
+
+function isRefused({ state }: AuditLine): boolean {
+  return state === 'denied' || state === 'conflict';
+}
+
+/** Filling in a blank corrects nothing. An empty `before` is the phone's, which cannot tell. */
+function isCorrection({ fields, before }: AuditLine): boolean {
+  if (!before) {
+    return fields.deleted === true;
+  }
+  const known = Object.keys(before);
+  return known.length === 0 || known.some((name) => name in fields);
+}
+
+/** The writes that a reader of the record as it stands would not know of. */
+export function changesIn(
+  lines: AuditLine[],
+  { labour, locale, nameOf }: DocumentData,
+): Corrections['changes'] {
+  const { words } = locale;
+  return lines
+    .filter((line) => isRefused(line) || isCorrection(line) || line.late)
+    .map((line) => {
+      const { action, title, details } = describeWrite(line, locale, {
+        caseRecord: labour.case,
+        nameOf,
+      });
+      const text = joinParts([
+        `${action}: ${title}`,
+        ...details,
+        line.late && words.entry.late,
+        isRefused(line) && words.timedAccount.notAccepted,
+        line.reason && describeCode(words.denials, line.reason, words),
+      ]);
+      return { editedAt: line.editedAt, userId: line.userId, text };
+    });
+}

@@ -64,9 +64,14 @@ describe('a real pull with a record of every kind', () => {
       create('referral', { caseId, destination: 'RSUD' }),
       create('deliveryNotes', { caseId, episiotomy: false }),
       create('note', { caseId, text: 'Infus RL', notedAt: now }),
+      create('handover', { caseId, step: 'offered', offeredTo: dewi.user.id, note: 'Puasa' }),
       close(caseId),
     );
     await dewi.push(observe(caseId, { type: 'dilation', valueNum: 6 }));
+    await sari.push(
+      create('reopening', { caseId, reason: 'Berat salah', careGoesOn: false }),
+      close(caseId, { closingNumber: 2 }),
+    );
     page = await sari.pull();
   });
 

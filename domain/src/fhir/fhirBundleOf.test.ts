@@ -130,9 +130,9 @@ describe.each([
   it('is valid FHIR R4', () => {
     const { messages } = new Fhir().validate(bundle, { errorOnUnexpected: true });
 
-    // The validator holds no LOINC or SNOMED codes, so it warns of every one.
+    // The validator holds no LOINC, SNOMED or ICD-10 codes, so it warns of every one.
     const problems = messages.filter(
-      ({ severity, message }) => severity !== 'info' && !/loinc|snomed/.test(message),
+      ({ severity, message }) => severity !== 'info' && !/loinc|snomed|icd-10/.test(message),
     );
     expect(problems).toEqual([]);
   });

@@ -1,4 +1,4 @@
-import { risksOf, type CaseFields } from '@lahira/domain';
+import { risksOf, type CaseFields, type Outcome } from '@lahira/domain';
 import type { Words } from '@i18n/locale';
 import { joinParts } from '@utils/joinParts';
 import { describeCode } from './describeCode';
@@ -61,6 +61,8 @@ export function describeAddress({
   return joinParts([address, village, district, regency], ', ');
 }
 
-export function describeDiagnosis(diagnosed?: { icdCode?: string; icdTitle?: string }): string {
-  return joinParts([diagnosed?.icdCode, diagnosed?.icdTitle], ' ');
+export function describeDiagnosis(
+  diagnosed?: Pick<Outcome, 'icdCode' | 'icdTitle' | 'diagnosisText'>,
+): string {
+  return joinParts([diagnosed?.icdCode, diagnosed?.icdTitle, diagnosed?.diagnosisText], ' ');
 }

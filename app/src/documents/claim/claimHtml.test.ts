@@ -1,4 +1,4 @@
-import { birth, caseAdmitted, iso } from '@lahira/domain/test/labours';
+import { birth, caseAdmitted, changed, closing, iso } from '@lahira/domain/test/labours';
 import { PAPER_SIZES } from '@services/paperSizes';
 import { documentDataOf } from '../../../test/documentDataOf';
 import { claimHtml, missingFromClaim } from './claimHtml';
@@ -31,4 +31,12 @@ it.each([
   );
 
   expect(missing.includes('JKN (BPJS) number')).toBe(isMissed);
+});
+
+it('prints a final diagnosis in her own words', () => {
+  const closed = changed(closing('11:00'), { diagnosisText: 'P2A0 partus spontan' });
+
+  expect(claimHtml(documentDataOf(birth('09:00'), closed), PAPER_SIZES.A4)).toContain(
+    'P2A0 partus spontan',
+  );
 });

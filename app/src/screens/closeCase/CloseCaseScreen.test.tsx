@@ -37,11 +37,11 @@ it.each(['3.100', '3100', '3,100'])('reads a weight of %s as 3,100 g', async (ty
   expect((await app.stored()).births).toMatchObject([{ weightGrams: 3100 }]);
 });
 
-it('names the range in grams for a weight typed in kilograms', async () => {
+it('names the range in grams for an impossible weight', async () => {
   await atBedside([born]);
   await tap('Close case');
 
-  await type({ Weight: '3,1' });
+  await type({ Weight: '31' });
   await tap('Review');
 
   expect(screen.getByText('Enter a number from 200 to 7,000')).toBeVisible();

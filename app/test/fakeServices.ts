@@ -2,7 +2,7 @@ import type { Database as SqlJs } from 'sql.js';
 import type { Databases } from '@services/database';
 import type { DateTimePickerProps } from '@services/dateTimePicker';
 import type { DeviceServices } from '@services/deviceServices';
-import type { SharedFile } from '@services/documents';
+import { WORKBOOK_TYPE, type SharedFile } from '@services/documents';
 import type { Keystore } from '@services/keystore';
 import { FakeBackButton } from './fakeBackButton';
 import { FakeConnectivity } from './fakeConnectivity';
@@ -69,6 +69,8 @@ export function fakeServices(apiUrl: string, now: () => number, newSqlite: () =>
     pdf: { print: (name, html) => write(`${name}.pdf`, html, 'application/pdf') },
     files: {
       writeCsv: (name, csv) => write(`${name}.csv`, csv, 'text/csv'),
+      writeWorkbook: (name, bytes) =>
+        write(`${name}.xlsx`, new Uint8Array(bytes).join(), WORKBOOK_TYPE),
       clear: async () => cache.clear(),
     },
     sharing: { shareFile: ({ path }) => share(cache.get(path)), shareText: share },

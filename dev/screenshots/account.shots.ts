@@ -42,29 +42,16 @@ inEveryAppearance('start', async ({ clinic, open, shoot }) => {
   await shoot(phone, 'no-history');
 });
 
-inEveryAppearance('coordinator', async ({ clinic, open, shoot, keep }) => {
+inEveryAppearance('coordinator', async ({ clinic, open, shoot }) => {
   await clinic.admit(...slowLabour());
   await clinic.admit(...delivered(), closing('10:00'));
   await clinic.newMidwife();
   const phone = await open(clinic.sari);
-  const { settings, report, members } = phone.words;
+  const { settings, members } = phone.words;
   await phone.openTab(settings.title);
   await shoot(phone, 'settings');
   await phone.button(settings.signOut).scrollIntoViewIfNeeded();
   await shoot(phone, 'settings-foot');
-  await phone.tap(report.title);
-  await shoot(phone, 'report');
-  await phone.button(/: 2$/).scrollIntoViewIfNeeded();
-  await shoot(phone, 'report-charts');
-  await keep('register.csv', await phone.shared(report.exportRegister));
-  await phone.tap(phone.part('report-count').first());
-  await shoot(phone, 'report-cases');
-  await phone.goBack();
-  await phone.setOffline(true);
-  await phone.tap(report.previous);
-  await shoot(phone, 'report-offline');
-  await phone.setOffline(false);
-  await phone.goBack();
   await phone.tap(members.title);
   await shoot(phone, 'members');
   await phone.tap(/^Dewi/);

@@ -7,6 +7,7 @@ export * from './contract/errors';
 export * from './contract/facility';
 export * from './contract/formerMemberEntries';
 export * from './contract/putBack';
+export * from './contract/register';
 export * from './contract/report';
 export * from './contract/sync';
 export * from './contract/time';

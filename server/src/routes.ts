@@ -9,6 +9,7 @@ import { ownMembershipRoutes } from './facility/ownMembershipRoutes';
 import { formerMemberRoutes } from './formerMember/formerMemberRoutes';
 import { reportRoutes } from './report/reportRoutes';
 import { putBackRoutes } from './restore/putBackRoutes';
+import { caseRecordRoutes } from './sync/caseRecordRoutes';
 import { syncRoutes } from './sync/syncRoutes';
 import { timeRoutes } from './sync/timeRoutes';
 import { waitRoutes } from './sync/waitRoutes';
@@ -23,6 +24,7 @@ const ROUTE_PLUGINS = [
   timeRoutes,
   waitRoutes,
   putBackRoutes,
+  caseRecordRoutes,
   auditRoutes,
   reportRoutes,
   diagnosisRoutes,

@@ -1,4 +1,4 @@
-/** A change to a case makes stale its labour, its audit and everything under `lists`. */
+/** A change to a case makes stale its labour, its audit and everything under `lists` and `reports`. */
 export const queryKeys = {
   labour: (caseId: string) => ['labour', caseId] as const,
   audit: (caseId: string) => ['audit', caseId] as const,
@@ -18,7 +18,10 @@ export const queryKeys = {
   members: ['members'] as const,
   formerMemberEntries: ['formerMemberEntries'] as const,
   keptAtSignOut: ['keptAtSignOut'] as const,
-  report: (month: string) => ['report', month] as const,
+  reports: ['reports'] as const,
+  report: (month: string) => ['reports', month] as const,
+  reportCases: (selection: object) => ['reports', 'cases', selection] as const,
+  savedReport: (month: string) => ['savedReport', month] as const,
   diagnoses: (query: string) => ['diagnoses', query] as const,
   missingPermissions: ['missingPermissions'] as const,
 };

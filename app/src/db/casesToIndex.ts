@@ -2,7 +2,7 @@ import { caseIdOf, groupBy, type Case, type PullReply } from '@lahira/domain';
 import type { Database } from '@services/database';
 import type { ArrivedRecord } from './records';
 
-async function isIndexed(db: Database, caseId: string): Promise<boolean> {
+export async function isIndexed(db: Database, caseId: string): Promise<boolean> {
   return (await db.select('SELECT id FROM caseIndex WHERE id = ?', [caseId])).length > 0;
 }
 

@@ -10,6 +10,7 @@ import { keptCopies } from './migrations/008-keptCopies';
 import { recordedDoses } from './migrations/009-recordedDoses';
 import { offDuty } from './migrations/010-offDuty';
 import { unsavedForms } from './migrations/011-unsavedForms';
+import { savedReports } from './migrations/012-savedReports';
 import { recheckUnknownRecords } from './records';
 
 /** Reads what it needs, and gives the statements to run. They run in one transaction. */
@@ -31,6 +32,7 @@ const MIGRATIONS: Migration[] = [
   recordedDoses,
   offDuty,
   unsavedForms,
+  savedReports,
 ];
 
 export async function migrate(db: Database): Promise<void> {

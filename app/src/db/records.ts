@@ -27,9 +27,10 @@ export function storeRecord(
   entity: string,
   record: PulledRecord,
   pulledAt: string | null,
+  ifStored: 'REPLACE' | 'IGNORE' = 'REPLACE',
 ): Statement {
   return [
-    'INSERT OR REPLACE INTO records (caseId, entity, id, record, hasUnknownData, pulledAt, doseKey) VALUES (?, ?, ?, ?, ?, ?, ?)',
+    `INSERT OR ${ifStored} INTO records (caseId, entity, id, record, hasUnknownData, pulledAt, doseKey) VALUES (?, ?, ?, ?, ?, ?, ?)`,
     [
       caseIdOf(record),
       entity,

@@ -1,7 +1,7 @@
+import { useAppContext } from '@context/AppContext';
 import { AppError } from '@errors/AppError';
 import { PAPER_SIZES } from '@services/paperSizes';
 import { usePreference } from './usePreference';
-import { useAppContext } from '@context/AppContext';
 
 export function useShare() {
   const { services, shareFile } = useAppContext();
@@ -18,6 +18,8 @@ export function useShare() {
       withShareError(shareFile(() => pdf.print(name, htmlFor(paper), paper))),
     csv: (name: string, content: string) =>
       withShareError(shareFile(() => files.writeCsv(name, content))),
+    workbook: (name: string, content: ArrayBuffer) =>
+      withShareError(shareFile(() => files.writeWorkbook(name, content))),
     text: (text: string) => withShareError(sharing.shareText(text)),
   };
 }

@@ -1,4 +1,4 @@
-import type { DeliverySection } from '@lahira/domain';
+import type { DeliverySection, ReportSelection } from '@lahira/domain';
 
 export type CaseRoute =
   | 'Partograph'
@@ -30,7 +30,7 @@ export type Routes = Record<CaseRoute, { caseId: string }> & {
   Members: undefined;
   FormerMemberEntries: undefined;
   Report: undefined;
-  ReportCases: { month: string; tag: string; label: string };
+  ReportCases: { selection: ReportSelection; title: string; scope?: string };
 };
 
 export type TabRoutes = { CaseList: undefined; History: undefined; Settings: undefined };

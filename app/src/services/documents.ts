@@ -4,9 +4,11 @@ export interface PaperSize {
   height: number;
 }
 
+export const WORKBOOK_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
 export interface SharedFile {
   path: string;
-  mimeType: 'application/pdf' | 'text/csv';
+  mimeType: 'application/pdf' | 'text/csv' | typeof WORKBOOK_TYPE;
 }
 
 export interface PdfPrinter {
@@ -17,7 +19,8 @@ export interface PdfPrinter {
 export interface Files {
   /** The name has no extension. */
   writeCsv(name: string, content: string): Promise<SharedFile>;
-  /** Deletes every PDF and CSV that the app has made. */
+  writeWorkbook(name: string, content: ArrayBuffer): Promise<SharedFile>;
+  /** Deletes every file that the app has made for sharing. */
   clear(): Promise<void>;
 }
 

@@ -9,7 +9,7 @@ NativeModules.RNFSManager = {
   removeListeners: jest.fn(),
   exists: async (path) => disk.has(path),
   unlink: async (path) => disk.delete(path),
-  writeFile: async (path, base64) => disk.set(path, Buffer.from(base64, 'base64').toString()),
+  writeFile: async (path, base64) => disk.set(path, Buffer.from(base64, 'base64')),
   readDir: async () => [...disk.keys()].map((path) => ({ path, name: basename(path) })),
 };
 const { phoneFiles } = require('./phoneFiles');
@@ -19,7 +19,21 @@ beforeEach(() => disk.clear());
 it('writes a CSV file in UTF-8', async () => {
   const { path } = await phoneFiles.writeCsv('report', 'suhu,38 °C');
 
-  expect(disk.get(path)).toBe('suhu,38 °C');
+  expect(String(disk.get(path))).toBe('suhu,38 °C');
+});
+
+it("writes a workbook's bytes unchanged", async () => {
+  const { path } = await phoneFiles.writeWorkbook('report', Uint8Array.of(80, 0, 128, 255).buffer);
+
+  expect([...disk.get(path)]).toEqual([80, 0, 128, 255]);
+});
+
+it('clears a workbook', async () => {
+  await phoneFiles.writeWorkbook('report', new ArrayBuffer(1));
+
+  await phoneFiles.clear();
+
+  expect(disk.size).toBe(0);
 });
 
 it('keeps characters that would break a path out of the name', async () => {

@@ -1,11 +1,14 @@
 import RNFS from 'react-native-fs';
-import type { Files } from './documents';
+import { WORKBOOK_TYPE, type Files } from './documents';
 
 /** In no backup, within the share sheet's reach, and where html-to-pdf writes. */
 const FOLDER = RNFS.TemporaryDirectoryPath;
 
 /** Gives the path for a document, deleting any earlier one of the same name. */
-export async function prepareFilePath(name: string, extension: 'pdf' | 'csv'): Promise<string> {
+export async function prepareFilePath(
+  name: string,
+  extension: 'pdf' | 'xlsx' | 'csv',
+): Promise<string> {
   // The libraries read a path as a URL, in which "/", "#", "?" and "%" have meanings.
   const path = `${FOLDER}/${name.replace(/\W+/g, '-')}.${extension}`;
   if (await RNFS.exists(path)) {
@@ -21,9 +24,17 @@ export const phoneFiles: Files = {
     return { path, mimeType: 'text/csv' };
   },
 
+  async writeWorkbook(name, content) {
+    const path = await prepareFilePath(name, 'xlsx');
+    // With 'ascii', the library writes each character's code as one byte.
+    const characters = Array.from(new Uint8Array(content), (byte) => String.fromCharCode(byte));
+    await RNFS.writeFile(path, characters.join(''), 'ascii');
+    return { path, mimeType: WORKBOOK_TYPE };
+  },
+
   async clear() {
     const entries = await RNFS.readDir(FOLDER);
-    const documents = entries.filter(({ name }) => /\.(pdf|csv)$/.test(name));
+    const documents = entries.filter(({ name }) => /\.(pdf|xlsx|csv)$/.test(name));
     await Promise.all(documents.map(({ path }) => RNFS.unlink(path)));
   },
 };

@@ -1,5 +1,5 @@
 import type { DeviceServices } from '@services/deviceServices';
-import type { SharedFile } from '@services/documents';
+import { WORKBOOK_TYPE, type SharedFile } from '@services/documents';
 
 function download(name: string, content = new Blob()): void {
   Object.assign(document.createElement('a'), {
@@ -29,6 +29,7 @@ export function browserDocuments(): Pick<DeviceServices, 'pdf' | 'files' | 'shar
     },
     files: {
       writeCsv: async (name, csv) => keep(`${name}.csv`, new Blob([csv]), 'text/csv'),
+      writeWorkbook: async (name, bytes) => keep(`${name}.xlsx`, new Blob([bytes]), WORKBOOK_TYPE),
       clear: async () => cache.clear(),
     },
     sharing: {

@@ -1,9 +1,37 @@
 import { z } from 'zod';
-import { BABY_SEXES, BIRTH_MODES, birthFieldsSchema } from '../records/birth';
+import { QUALITY_FIGURES } from '../quality/figures';
 import { caseFieldsSchema } from '../records/case';
-import { BIRTH_PLACES } from '../records/deliveryNotes';
-import { openCode } from '../records/fields';
-import { MOTHER_CONDITIONS, OUTCOME_MODES } from '../records/outcome';
+import { idSchema, openCode } from '../records/fields';
+import { OUTCOME_MODES } from '../records/outcome';
+import { RULE_CODES } from '../warnings/ruleCodes';
+
+/** Every count, in the order and the groups in which it is shown. */
+export const COUNT_GROUPS = [
+  { group: 'admissions', counts: ['cases', 'active', 'alertLine', 'actionLine'] },
+  {
+    group: 'births',
+    counts: [
+      'deliveries',
+      'births',
+      'liveBirths',
+      'stillbirths',
+      'boys',
+      'girls',
+      'lowBirthWeight',
+      'normalBirthWeight',
+    ],
+  },
+  { group: 'newbornCare', counts: ['imd', 'vitaminK', 'hepatitisB'] },
+  { group: 'complications', counts: ['preEclampsia', 'haemorrhages', 'asphyxia'] },
+  { group: 'referrals', counts: ['referrals', 'referredBeforeBirth', 'newbornReferrals'] },
+  { group: 'deaths', counts: ['maternalDeaths', 'newbornDeaths'] },
+] as const;
+
+export const REPORT_COUNTS = COUNT_GROUPS.flatMap(({ counts }) => counts);
+export type ReportCount = (typeof REPORT_COUNTS)[number];
+
+/** The name of a count or an outcome. */
+export type ReportTag = ReportCount | (typeof OUTCOME_MODES)[number];
 
 export const reportQuerySchema = z.object({
   month: z.string().regex(/^[12]\d{3}-(0[1-9]|1[0-2])$/),
@@ -11,66 +39,77 @@ export const reportQuerySchema = z.object({
 
 const count = z.number();
 
-/** Those from `liveBirths` to `newbornDeaths` count babies. The rest count cases. */
-const countsSchema = z.object({
-  cases: count,
-  active: count,
-  alertLine: count,
-  actionLine: count,
-  referrals: count,
-  liveBirths: count,
-  stillbirths: count,
-  lowBirthWeight: count,
-  newbornReferrals: count,
-  newbornDeaths: count,
-  haemorrhages: count,
-  maternalDeaths: count,
+function eachOf<Name extends string, Schema extends z.ZodType>(
+  names: readonly Name[],
+  schema: Schema,
+) {
+  return z.object(Object.fromEntries(names.map((name) => [name, schema])) as Record<Name, Schema>);
+}
+
+const countsSchema = eachOf(REPORT_COUNTS, count);
+export type ReportCounts = z.output<typeof countsSchema>;
+
+const figureSchema = z.object({
+  done: count,
+  outOf: count,
+  medianMinutes: z.number().optional(),
+  longestMinutes: z.number().optional(),
 });
+const figuresSchema = eachOf(QUALITY_FIGURES, figureSchema);
 
-export const REPORT_COUNTS = countsSchema.keyof().options;
-
-const REPORT_TAGS = [...REPORT_COUNTS, ...OUTCOME_MODES];
-
-/** The name of a count or an outcome. */
-export type ReportTag = (typeof REPORT_TAGS)[number];
-
-const reportCaseSchema = caseFieldsSchema
-  .pick({ patientName: true, mrn: true, admittedAt: true })
-  .extend({ id: z.string(), countedIn: z.array(openCode(REPORT_TAGS)) });
-
-export const registerRowSchema = z.object({
-  ...caseFieldsSchema.pick({
-    patientName: true,
-    mrn: true,
-    age: true,
-    address: true,
-    gravida: true,
-    para: true,
-    abortus: true,
-    gestationWeeks: true,
-  }).shape,
-  ...birthFieldsSchema.omit({ deleted: true, recordedAtClosing: true, resuscitation: true }).shape,
-  mode: openCode(BIRTH_MODES).optional(),
-  babySex: openCode(BABY_SEXES),
-  motherCondition: openCode(MOTHER_CONDITIONS).optional(),
-  motherDiedAt: z.string().optional(),
-  motherDeathCause: z.string().optional(),
-  place: openCode(BIRTH_PLACES).optional(),
-  bloodLossMl: z.number().optional(),
-  referred: z.boolean(),
-  attendedBy: z.string().optional(),
-  /** The name of the member who attended, if one did. */
-  attendant: z.string().optional(),
+/** Her diagnosis or her own words. Failing those, the gravest warning at the decision. */
+const referralReasonSchema = z.object({
+  text: z.string().optional(),
+  ruleCode: openCode(RULE_CODES).optional(),
 });
-export type RegisterRow = z.output<typeof registerRowSchema>;
+export type ReferralReason = z.output<typeof referralReasonSchema>;
 
-/** A month goes by admission in the facility's time zone. The register alone goes by date of birth. */
+/** Cases go by admission, and births, referrals and deaths by their own dates, in the facility's zone. */
 export const reportSchema = countsSchema.extend({
   month: z.string(),
   outcomes: z.record(openCode(OUTCOME_MODES), count),
   /** Six months, ending with this one. */
-  trend: z.array(z.object({ month: z.string(), cases: count })),
-  caseList: z.array(reportCaseSchema),
-  register: z.array(registerRowSchema),
+  trend: z.array(
+    z.object({
+      month: z.string(),
+      cases: count,
+      births: count,
+      referrals: count,
+      checksOnTime: figureSchema,
+    }),
+  ),
+  /** The one with no name holds the women whose village is not recorded. */
+  villages: z.array(
+    z.object({ key: z.string(), name: z.string().optional(), counts: countsSchema }),
+  ),
+  referralReasons: z.array(referralReasonSchema.extend({ key: z.string(), count })),
+  /** Of the closed cases among those admitted in the month. */
+  quality: figuresSchema,
+  midwives: z.array(z.object({ id: z.string(), quality: figuresSchema })),
 });
 export type Report = z.output<typeof reportSchema>;
+
+export const reportCasesQuerySchema = reportQuerySchema.extend({
+  tag: z.enum([...REPORT_COUNTS, ...OUTCOME_MODES, ...QUALITY_FIGURES]),
+  /** The `key` of a village, or of a referral reason. */
+  village: z.string().optional(),
+  reason: z.string().optional(),
+  midwifeId: idSchema.optional(),
+  offset: z.coerce.number().int().min(0).default(0),
+});
+
+/** One number of the report, whose cases are wanted. */
+export type ReportSelection = Omit<z.output<typeof reportCasesQuerySchema>, 'offset' | 'tag'> & {
+  tag: string;
+};
+
+const reportCaseSchema = caseFieldsSchema
+  .pick({ patientName: true, mrn: true })
+  .extend({ id: z.string(), countedAt: z.string(), figure: figureSchema.optional() });
+export type ReportCase = z.output<typeof reportCaseSchema>;
+
+export const reportCasesSchema = z.object({
+  cases: z.array(reportCaseSchema),
+  nextOffset: z.number().optional(),
+});
+export type ReportCases = z.output<typeof reportCasesSchema>;

@@ -12,7 +12,7 @@ import type { CaseQuality, Occasion, Tally } from './figures';
 import { acknowledgementOf, referralWaitsOf, urgentWarningsOf } from './responses';
 
 /** An entry that was saved later than this after its time was copied from paper or memory. */
-export const BEDSIDE_WITHIN = 15 * MINUTE;
+const BEDSIDE_WITHIN = 15 * MINUTE;
 
 function bedsideEntriesOf(labour: Labour): Occasion[] {
   return entriesOf(labour)

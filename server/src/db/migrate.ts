@@ -7,6 +7,7 @@ import { pruningAndPaging } from './migrations/005-pruningAndPaging';
 import { restores } from './migrations/006-restores';
 import { formerMemberEntries } from './migrations/007-formerMemberEntries';
 import { severalMemberships } from './migrations/008-severalMemberships';
+import { caseSummaries } from './migrations/009-caseSummaries';
 import type { Database } from './tables';
 
 /** A released migration never changes. Add the next one here. */
@@ -19,6 +20,7 @@ const MIGRATIONS = {
   '006-restores': restores,
   '007-formerMemberEntries': formerMemberEntries,
   '008-severalMemberships': severalMemberships,
+  '009-caseSummaries': caseSummaries,
 };
 
 /** Safe to run from several processes at once: Kysely holds a lock while it migrates. */

@@ -7,7 +7,8 @@ import type {
   SyncedRecord,
   WriteResult,
 } from '@lahira/domain';
-import type { Generated, Kysely } from 'kysely';
+import type { Generated, JSONColumnType, Kysely } from 'kysely';
+import type { CaseSummary } from '../report/caseSummary';
 
 /** Who last set a field of a record that is merged field by field, and when. */
 export interface FieldEdit {
@@ -101,6 +102,13 @@ export interface Tables {
   };
   /** The writes in the log that wait for a coordinator, with the session that brought each. */
   formerMemberEntries: { position: number; authorId: string; sessionId: string };
+  caseSummaries: Omit<CaseSummary, 'events'> & {
+    facilityId: string;
+    /** The times of its first and last events. */
+    firstAt: Date;
+    lastAt: Date;
+    events: JSONColumnType<CaseSummary['events']>;
+  };
   restores: { markedAt: Date };
 }
 

@@ -82,5 +82,17 @@ it('reports none of their cases', async () => {
     `GET /facility/report?month=2027-01&facilityId=${owner.facility.id}`,
   );
 
-  expect(body).toMatchObject({ cases: 0, caseList: [] });
+  expect(body).toMatchObject({ cases: 0, villages: [] });
+});
+
+it.each([
+  '/facility/report/cases?month=2027-01&tag=cases',
+  '/facility/report/register?month=2027-01',
+  `/cases/${newCase.id}/records`,
+])('names their patient only to them in %s', async (path) => {
+  await owner.push(create('birth', { caseId: newCase.id, birthAt: '2027-01-07T04:00:00Z' }));
+  const namesHer = async (member) =>
+    JSON.stringify((await member.call(`GET ${path}`)).body).includes('Rahasia');
+
+  expect([await namesHer(owner), await namesHer(outsider)]).toEqual([true, false]);
 });

@@ -42,6 +42,8 @@ it.each([
   ['PUT /facility', NEW_FACILITY.facility],
   ['DELETE /facility/members/:id/notice', undefined],
   ['GET /facility/report?month=2027-01', undefined],
+  ['GET /facility/report/cases?month=2027-01&tag=cases', undefined],
+  ['GET /facility/report/register?month=2027-01', undefined],
   ['DELETE /facility/members/:id', undefined],
   ['PATCH /facility/members/:id', { role: 'coordinator' }],
 ])('answers a midwife 403 on %s', async (request, body) => {

@@ -31,7 +31,7 @@ async function applyWaitingWrites(
   const records = await readTouchedCases(transaction, coordinator.facilityId, incoming);
   const log = incoming.map((each) => processWrite(each, records, each.writer, now));
   deriveChangedCases(records, now);
-  return { log, changed: records.changedRows() };
+  return { log, records };
 }
 
 export function decideOnWrites(
@@ -49,8 +49,8 @@ export function decideOnWrites(
 
     let refused = 0;
     if (decision === 'take') {
-      const { log, changed } = await applyWaitingWrites(transaction, coordinator, waiting, now());
-      await storePush(transaction, facilityId, latest, changed, log);
+      const { log, records } = await applyWaitingWrites(transaction, coordinator, waiting, now());
+      await storePush(transaction, facilityId, latest, records, log);
       refused = log.filter(({ result }) => result.status !== 'ok').length;
     }
 

@@ -1,68 +1,63 @@
 import {
-  attendedByOf,
-  isReferred,
-  localMonth,
+  compareText,
+  figuresOf,
+  groupBy,
   OUTCOME_MODES,
-  registerRowSchema,
   REPORT_COUNTS,
-  timelineOf,
-  type RegisterRow,
+  trueFirst,
   type Report,
   type ReportTag,
 } from '@lahira/domain';
-import { countsOfCase } from './countsOfCase';
-import type { MonthRecords, ReportedLabour } from './readMonth';
+import type { CaseSummary } from './caseSummary';
+import { reasonKeyOf, villageKeyOf } from './groupKeys';
+import { countedIn } from './readMonth';
 
-const TAGS = [...REPORT_COUNTS, ...OUTCOME_MODES];
-
-function sumCounts<Tag extends ReportTag>(
+function countEach<Tag extends ReportTag>(
   tags: readonly Tag[],
-  cases: { counts: Record<ReportTag, number> }[],
+  cases: CaseSummary[],
 ): Record<Tag, number> {
-  const totals = tags.map((tag) => [tag, cases.reduce((sum, { counts }) => sum + counts[tag], 0)]);
-  return Object.fromEntries(totals);
+  const byTag = groupBy(
+    cases.flatMap(({ events }) => events),
+    ({ tag }) => tag,
+  );
+  const counts = tags.map((tag) => [tag, byTag.get(tag)?.length ?? 0]);
+  return Object.fromEntries(counts);
 }
 
-function registerRowsOf(labour: ReportedLabour, userNames: Map<string, string>): RegisterRow[] {
-  return labour.births.map((birth) => {
-    const attendedBy = attendedByOf(birth, labour.case);
-    return registerRowSchema.parse({
-      ...labour.case,
-      ...birth,
-      motherCondition: labour.outcome?.motherCondition,
-      motherDiedAt: labour.outcome?.diedAt,
-      motherDeathCause: labour.outcome?.deathCause,
-      place: labour.deliveryNotes?.place,
-      bloodLossMl: timelineOf(labour).bloodLossMl,
-      referred: isReferred(labour),
-      attendedBy,
-      attendant: attendedBy === undefined ? undefined : userNames.get(attendedBy),
-    });
-  });
+/** In alphabetical order, with the women of no recorded village last. */
+function villagesOf(cases: CaseSummary[]): Report['villages'] {
+  const counted = cases.filter(({ events }) => events.length > 0);
+  return [...groupBy(counted, villageKeyOf)]
+    .map(([key, ofVillage]) => ({
+      key,
+      name: key === '' ? undefined : ofVillage[0].details.village,
+      counts: countEach(REPORT_COUNTS, ofVillage),
+    }))
+    .sort((a, b) => trueFirst(a.key !== '', b.key !== '') || compareText(a.key, b.key));
 }
 
-export function buildReport({ month, timeZone, labours, trend, userNames }: MonthRecords): Report {
-  const isInMonth = (time: string) => localMonth(Date.parse(time), timeZone) === month;
-  const admitted = labours
-    .filter((labour) => isInMonth(labour.case.admittedAt))
-    .map((labour) => ({ ...labour.case, counts: countsOfCase(labour) }))
-    .sort((a, b) => a.admittedAt.localeCompare(b.admittedAt));
+function referralReasonsOf(cases: CaseSummary[]): Report['referralReasons'] {
+  return [...groupBy(countedIn('referrals', cases), reasonKeyOf)]
+    .map(([key, referred]) => ({
+      key,
+      ...referred[0].details.referralReason,
+      count: referred.length,
+    }))
+    .sort((a, b) => b.count - a.count || compareText(a.key, b.key));
+}
 
+export function buildReport(month: string, cases: CaseSummary[], trend: Report['trend']): Report {
+  const qualities = countedIn('cases', cases).map(({ quality }) => quality);
+  const tallies = qualities.flatMap((quality) => Object.values(quality).flat());
+  const midwifeIds = new Set(tallies.map(({ midwifeId }) => midwifeId));
   return {
     month,
-    ...sumCounts(REPORT_COUNTS, admitted),
-    outcomes: sumCounts(OUTCOME_MODES, admitted),
+    ...countEach(REPORT_COUNTS, cases),
+    outcomes: countEach(OUTCOME_MODES, cases),
     trend,
-    caseList: admitted.map(({ id, patientName, mrn, admittedAt, counts }) => ({
-      id,
-      patientName,
-      mrn,
-      admittedAt,
-      countedIn: TAGS.filter((tag) => counts[tag] > 0),
-    })),
-    register: labours
-      .flatMap((labour) => registerRowsOf(labour, userNames))
-      .filter(({ birthAt }) => isInMonth(birthAt))
-      .sort((a, b) => a.birthAt.localeCompare(b.birthAt) || a.fetus - b.fetus),
+    villages: villagesOf(cases),
+    referralReasons: referralReasonsOf(cases),
+    quality: figuresOf(qualities),
+    midwives: [...midwifeIds].map((id) => ({ id, quality: figuresOf(qualities, id) })),
   };
 }

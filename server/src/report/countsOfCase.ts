@@ -1,32 +1,123 @@
-import { hasMotherDied, isReferred, LIMITS, type Birth, type ReportTag } from '@lahira/domain';
-import type { ReportedLabour } from './readMonth';
+import {
+  babiesOf,
+  careEndOf,
+  careTimeOf,
+  compact,
+  compareText,
+  hasMotherDied,
+  LIMITS,
+  measuredOf,
+  outcomeOfCare,
+  referralDecisionOf,
+  wasTickedInNotes,
+  type Assessment,
+  type BabyCareField,
+  type Birth,
+  type Labour,
+  type ReportCount,
+  type ReportTag,
+  type RuleCode,
+} from '@lahira/domain';
 
-function hasLowBirthWeight({ weightGrams }: Birth): boolean {
-  return weightGrams !== undefined && weightGrams < LIMITS.birthWeight.below;
+/** One addition to one count. Its time decides the month. */
+export interface CountedEvent {
+  tag: ReportTag;
+  at: string;
+  /** Set where a baby is counted, and not the mother. */
+  fetus?: number;
 }
 
-/** What one case adds to each count of the report. */
-export function countsOfCase(labour: ReportedLabour): Record<ReportTag, number> {
-  const { outcome, births, warningCodes } = labour;
-  const liveBirths = births.filter(({ liveBirth }) => liveBirth);
+/** The time under each count that applies. */
+type CountTimes = Partial<Record<ReportCount, string>>;
+
+const PRE_ECLAMPSIA_CODES = /^O1[145]/;
+
+const timeIf = (applies: boolean, time?: string) => (applies ? time : undefined);
+
+function hasWarned(code: RuleCode, { warnings }: Assessment): boolean {
+  return warnings.some(({ ruleCode }) => ruleCode === code);
+}
+
+/** By her diagnosis, or by high blood pressure with protein, a fit or magnesium. */
+function hadPreEclampsia(labour: Labour, assessment: Assessment): boolean {
+  const codes = compact([outcomeOfCare(labour)?.icdCode, labour.referral?.icdCode]);
+  const hasFurtherSign =
+    hasWarned('urine_protein', assessment) ||
+    measuredOf(assessment.readings, 'sign').some(({ code }) => code === 'fit') ||
+    assessment.magnesiumCourses.length > 0;
+  return (
+    codes.some((code) => PRE_ECLAMPSIA_CODES.test(code)) ||
+    (hasWarned('bp_high', assessment) && hasFurtherSign)
+  );
+}
+
+function hadAsphyxia({ apgar1, apgar5, resuscitation = [] }: Birth): boolean {
+  const hasLowScore = compact([apgar1, apgar5]).some((score) => score < LIMITS.apgar.below);
+  return hasLowScore || resuscitation.includes('ventilated');
+}
+
+function countsOfBaby(baby: Birth, labour: Labour): CountTimes {
+  const { birthAt, babySex, weightGrams } = baby;
+  if (!baby.liveBirth) {
+    return { births: birthAt, stillbirths: birthAt };
+  }
+  const had = (care: BabyCareField) =>
+    careTimeOf(care, baby, labour) !== undefined || wasTickedInNotes(care, labour.deliveryNotes);
+  const isWeighed = weightGrams !== undefined;
   return {
-    cases: 1,
-    active: outcome === undefined ? 1 : 0,
-    spontaneous_vaginal: outcome?.mode === 'spontaneous_vaginal' ? 1 : 0,
-    assisted_vaginal: outcome?.mode === 'assisted_vaginal' ? 1 : 0,
-    caesarean: outcome?.mode === 'caesarean' ? 1 : 0,
-    referred_out: outcome?.mode === 'referred_out' ? 1 : 0,
-    not_in_labour: outcome?.mode === 'not_in_labour' ? 1 : 0,
-    died_undelivered: outcome?.mode === 'died_undelivered' ? 1 : 0,
-    alertLine: warningCodes.includes('alert_line') ? 1 : 0,
-    actionLine: warningCodes.includes('action_line') ? 1 : 0,
-    referrals: isReferred(labour) ? 1 : 0,
-    liveBirths: liveBirths.length,
-    stillbirths: births.length - liveBirths.length,
-    lowBirthWeight: liveBirths.filter(hasLowBirthWeight).length,
-    newbornReferrals: liveBirths.filter(({ referredAt }) => referredAt !== undefined).length,
-    newbornDeaths: liveBirths.filter(({ diedAt }) => diedAt !== undefined).length,
-    haemorrhages: warningCodes.includes('haemorrhage') ? 1 : 0,
-    maternalDeaths: hasMotherDied(outcome) ? 1 : 0,
+    births: birthAt,
+    liveBirths: birthAt,
+    boys: timeIf(babySex === 'M', birthAt),
+    girls: timeIf(babySex === 'F', birthAt),
+    lowBirthWeight: timeIf(isWeighed && weightGrams < LIMITS.birthWeight.below, birthAt),
+    normalBirthWeight: timeIf(isWeighed && weightGrams >= LIMITS.birthWeight.below, birthAt),
+    imd: timeIf(had('imdAt'), birthAt),
+    vitaminK: timeIf(had('vitaminKAt'), birthAt),
+    hepatitisB: timeIf(had('hepatitisBAt'), birthAt),
+    asphyxia: timeIf(hadAsphyxia(baby), birthAt),
+    newbornReferrals: baby.referredAt,
+    newbornDeaths: baby.diedAt,
   };
+}
+
+function countsOfMother(labour: Labour, assessment: Assessment): CountTimes {
+  const { admittedAt } = labour.case;
+  const outcome = outcomeOfCare(labour);
+  const [birthAt] = babiesOf(labour)
+    .map((baby) => baby.birthAt)
+    .sort(compareText);
+  const referredAt = referralDecisionOf(labour)?.decidedAt;
+  const diedAt = timeIf(hasMotherDied(outcome), outcome?.diedAt ?? careEndOf(labour));
+  const isReferredFirst =
+    referredAt !== undefined && (birthAt === undefined || referredAt < birthAt);
+  const endedAt = birthAt ?? referredAt ?? diedAt ?? admittedAt;
+  return {
+    cases: admittedAt,
+    alertLine: timeIf(hasWarned('alert_line', assessment), admittedAt),
+    actionLine: timeIf(hasWarned('action_line', assessment), admittedAt),
+    deliveries: birthAt,
+    preEclampsia: timeIf(hadPreEclampsia(labour, assessment), endedAt),
+    haemorrhages: timeIf(hasWarned('haemorrhage', assessment), endedAt),
+    referrals: referredAt,
+    referredBeforeBirth: timeIf(isReferredFirst, referredAt),
+    maternalDeaths: diedAt,
+    ...(outcome ? { [outcome.mode]: endedAt } : { active: admittedAt }),
+  };
+}
+
+function toEvents(times: CountTimes, fetus?: number): CountedEvent[] {
+  return Object.entries(times)
+    .filter(([, at]) => at !== undefined)
+    .map(([tag, at]) => ({ tag: tag as ReportTag, at, fetus }));
+}
+
+/** What one case adds to the report. The screen, the lists and the register all go by this. */
+export function countsOfCase(labour: Labour, assessment: Assessment): CountedEvent[] {
+  if (labour.case.deleted) {
+    return [];
+  }
+  return [
+    ...toEvents(countsOfMother(labour, assessment)),
+    ...babiesOf(labour).flatMap((baby) => toEvents(countsOfBaby(baby, labour), baby.fetus)),
+  ];
 }

@@ -1,120 +1,67 @@
-import {
-  addMonths,
-  assembleLabour,
-  groupBy,
-  localMonth,
-  outcomeOfCare,
-  series,
-  startOfLocalDay,
-  storedWarningsIn,
-  toIso,
-  type Labour,
-  type RuleCode,
-  type TimeZone,
-} from '@lahira/domain';
-import { sql } from 'kysely';
-import { anyOf } from '../db/anyOf';
-import { recordsOf } from '../db/recordRows';
+import { addMonths, startOfLocalDay, toIso, type ReportTag, type TimeZone } from '@lahira/domain';
 import type { Database } from '../db/tables';
+import type { CaseSummary } from './caseSummary';
 
-/** Its only observations are blood losses, since the report uses no others. */
-export interface ReportedLabour extends Labour {
-  /** The rule of each warning that the case had, resolved ones included. */
-  warningCodes: RuleCode[];
-}
-
-export interface MonthRecords {
-  month: string;
+/** One month of one facility, from `start` up to but not including `end`. */
+export interface FacilityMonth {
+  facilityId: string;
   timeZone: TimeZone;
-  /** Admitted, or delivered, in the month. */
-  labours: ReportedLabour[];
-  trend: { month: string; cases: number }[];
-  userNames: Map<string, string>;
+  month: string;
+  start: string;
+  end: string;
 }
 
-const TREND_MONTHS = 6;
-
-/** Stored times are all in UTC, so they compare correctly as text. */
-const TIME_OF = {
-  case: sql<string>`record->>'admittedAt'`,
-  birth: sql<string>`record->>'birthAt'`,
-};
-
-async function readLabours(
-  db: Database,
+export function toFacilityMonth(
   facilityId: string,
-  caseIds: string[],
-): Promise<ReportedLabour[]> {
-  const rows = await recordsOf(db, facilityId)
-    .select(['entity', 'caseId', 'record'])
-    .where('caseId', '=', anyOf(caseIds))
-    .where(sql<boolean>`(entity <> 'observation' or record->>'type' = 'blood_loss')`)
-    .where(sql`record->>'deleted'`, 'is distinct from', 'true')
-    .execute();
-
-  const labours: ReportedLabour[] = [];
-  for (const caseRows of groupBy(rows, ({ caseId }) => caseId).values()) {
-    const labour = assembleLabour(caseRows);
-    if (labour) {
-      const warningCodes = storedWarningsIn(caseRows).map(({ ruleCode }) => ruleCode);
-      labours.push({ ...labour, outcome: outcomeOfCare(labour), warningCodes });
-    }
-  }
-  return labours;
+  timeZone: TimeZone,
+  month: string,
+): FacilityMonth {
+  const startOf = (first: string) => toIso(startOfLocalDay(`${first}-01`, timeZone));
+  return { facilityId, timeZone, month, start: startOf(month), end: startOf(addMonths(month, 1)) };
 }
 
-/** The cases admitted, or the babies born, from `start` up to but not including `end`. */
-function readDatedBetween(
-  db: Database,
-  facilityId: string,
-  entity: 'case' | 'birth',
-  start: string,
-  end: string,
-): Promise<{ caseId: string; time: string }[]> {
-  const time = TIME_OF[entity];
-  return recordsOf(db, facilityId)
-    .select(['caseId', time.as('time')])
-    .where('entity', '=', entity)
-    .where(time, '>=', start)
-    .where(time, '<', end)
-    .where(sql`record->>'deleted'`, '=', 'false')
-    .execute();
-}
-
-export async function readMonth(
+export async function findMonth(
   db: Database,
   facilityId: string,
   month: string,
-): Promise<MonthRecords> {
+): Promise<FacilityMonth> {
   const { timeZone } = await db
     .selectFrom('facilities')
     .select('timeZone')
     .where('id', '=', facilityId)
     .executeTakeFirstOrThrow();
-  const startOf = (monthOffset: number) =>
-    toIso(startOfLocalDay(`${addMonths(month, monthOffset)}-01`, timeZone));
-  const firstTrendOffset = 1 - TREND_MONTHS;
-  const end = startOf(1);
+  return toFacilityMonth(facilityId, timeZone, month);
+}
 
-  const cases = await readDatedBetween(db, facilityId, 'case', startOf(firstTrendOffset), end);
-  const casesByMonth = groupBy(cases, ({ time }) => localMonth(Date.parse(time), timeZone));
-  const admitted = casesByMonth.get(month) ?? [];
-  const births = await readDatedBetween(db, facilityId, 'birth', startOf(0), end);
-  const caseIds = [...admitted, ...births].map(({ caseId }) => caseId);
-  const users = await db
-    .selectFrom('users')
-    .select(['id', 'name'])
+/** The summaries that may have an event in the month. */
+export function summariesIn(db: Database, { facilityId, start, end }: FacilityMonth) {
+  return db
+    .selectFrom('caseSummaries')
     .where('facilityId', '=', facilityId)
-    .execute();
-  const trendMonths = series(TREND_MONTHS, firstTrendOffset).map((monthOffset) =>
-    addMonths(month, monthOffset),
-  );
+    .where('lastAt', '>=', new Date(start))
+    .where('firstAt', '<', new Date(end));
+}
 
-  return {
-    month,
-    timeZone,
-    labours: await readLabours(db, facilityId, caseIds),
-    trend: trendMonths.map((each) => ({ month: each, cases: casesByMonth.get(each)?.length ?? 0 })),
-    userNames: new Map(users.map(({ id, name }) => [id, name])),
-  };
+/** In the order of their ids, each with only the events of this month. */
+export async function readMonth(
+  db: Database,
+  month: FacilityMonth,
+  page?: { after?: string; size: number },
+): Promise<CaseSummary[]> {
+  let query = summariesIn(db, month)
+    .select(['caseId', 'details', 'events', 'quality'])
+    .orderBy('caseId')
+    .limit(page?.size ?? null);
+  if (page?.after !== undefined) {
+    query = query.where('caseId', '>', page.after);
+  }
+  // Stored times are all in UTC, so they compare correctly as text.
+  return (await query.execute()).map((summary) => ({
+    ...summary,
+    events: summary.events.filter(({ at }) => at >= month.start && at < month.end),
+  }));
+}
+
+export function countedIn(tag: ReportTag, cases: CaseSummary[]): CaseSummary[] {
+  return cases.filter(({ events }) => events.some((event) => event.tag === tag));
 }

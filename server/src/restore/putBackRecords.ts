@@ -59,6 +59,6 @@ export async function putBackRecords(
     deriveCase(records, caseId, offer.now);
   }
   const latest = await readLatestCommit(transaction, facilityId);
-  await storePush(transaction, facilityId, latest, records.changedRows(), log);
+  await storePush(transaction, facilityId, latest, records, log);
   return results;
 }

@@ -11,6 +11,7 @@ import {
 } from '@lahira/domain';
 import type { RecordRow } from '../db/recordRows';
 import type { MergeState } from '../db/tables';
+import type { CaseSummary } from '../report/caseSummary';
 
 type RecordByKind = RecordOf & { warning: StoredWarning };
 
@@ -29,6 +30,8 @@ function keyOf(entity: keyof RecordByKind, id: string): string {
 
 /** The cases that one push touches, held in memory so that they are read once and written once. */
 export class PushRecords {
+  /** Of the cases that changed. */
+  readonly summaries: CaseSummary[] = [];
   private readonly rowsBeforePush: PushRow[];
   private readonly rows: Map<string, PushRow>;
   private readonly changed = new Map<string, PushRow>();

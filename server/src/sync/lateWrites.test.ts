@@ -123,9 +123,9 @@ describe('reopening', () => {
     await sari.push(reopen({ careGoesOn }));
 
     const { body } = await sari.call(
-      `GET /facility/report?month=${localMonth(Date.now(), 'Asia/Jakarta')}`,
+      `GET /facility/report/cases?tag=${tag}&month=${localMonth(Date.now(), 'Asia/Jakarta')}`,
     );
 
-    expect(body.caseList.find(({ id }) => id === caseId).countedIn).toContain(tag);
+    expect(body.cases.map(({ id }) => id)).toContain(caseId);
   });
 });

@@ -41,7 +41,7 @@ async function processWrites(
   }
 
   deriveChangedCases(records, now);
-  return { results, log, changed: records.changedRows() };
+  return { results, log, records };
 }
 
 /** One transaction: after an error nothing is stored, and the phone sends it all again. */
@@ -61,8 +61,8 @@ export function push(
       cursor = await readCursor(transaction, facilityId, before, request.cursor);
     }
     const writer = await findWriter(transaction, sender, request.authorId);
-    const { results, log, changed } = await processWrites(transaction, writer, incoming, now);
-    const after = await storePush(transaction, facilityId, before, changed, log);
+    const { results, log, records } = await processWrites(transaction, writer, incoming, now);
+    const after = await storePush(transaction, facilityId, before, records, log);
     if (writer.author.removedAt) {
       await keepForCoordinator(transaction, writer, log);
       return { results };
@@ -71,7 +71,7 @@ export function push(
       return { results };
     }
     const { maxBytes } = request;
-    const ownChanges = toPage(changed, after, now);
+    const ownChanges = toPage(records.changedRows(), after, now);
     if (isCaughtUp(cursor, before) && isSmallPage(ownChanges, maxBytes)) {
       // The phone lacks only what this push changed, which is already in memory.
       return { results, changes: ownChanges };

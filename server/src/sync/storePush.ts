@@ -1,9 +1,10 @@
 import { caseIdOf } from '@lahira/domain';
 import { loggedWrite } from '../audit/loggedWrite';
 import type { Database, Tables } from '../db/tables';
+import { storeSummaries } from '../report/storeSummaries';
 import { storeCommit, type LatestCommit } from './commits';
 import type { LogEntry } from './processWrite';
-import type { PushRow } from './PushRecords';
+import type { PushRecords } from './PushRecords';
 
 /** Keeps an insert under PostgreSQL's limit of 65,535 parameters. */
 const ROWS_PER_INSERT = 500;
@@ -29,9 +30,10 @@ export async function storePush(
   transaction: Database,
   facilityId: string,
   latest: LatestCommit,
-  changed: PushRow[],
+  records: PushRecords,
   log: LogEntry[],
 ): Promise<LatestCommit> {
+  const changed = records.changedRows();
   if (log.length === 0 && changed.length === 0) {
     return latest;
   }
@@ -44,6 +46,7 @@ export async function storePush(
   }));
 
   await upsertRecords(transaction, rows);
+  await storeSummaries(transaction, facilityId, records.summaries);
   const entries = log.map((entry) => ({ ...entry, write: loggedWrite(entry.write) }));
   if (entries.length > 0) {
     await transaction.insertInto('writeLog').values(entries).execute();

@@ -12,6 +12,7 @@ import {
   type Warning,
 } from '@lahira/domain';
 import { v5 as uuidFromName } from 'uuid';
+import { summariseCase } from '../report/caseSummary';
 import type { PushRecords } from '../sync/PushRecords';
 import { warningMessage } from './warningMessage';
 
@@ -54,14 +55,14 @@ function closedWarningsOf(
   return episodesByTodaysRules(labour, now);
 }
 
-/** Stores what follows from a case's records: where its lines start, and its warnings. */
+/** Stores what follows from a case's records: where its lines start, its warnings and its summary. */
 export function deriveCase(records: PushRecords, caseId: string, now: number): void {
   const labour = records.labourOf(caseId);
   const closedWarnings = closedWarningsOf(labour, records.labourBeforePush(caseId), now);
-  const { progress, warnings } = assessLabour(
-    { ...labour, case: { ...labour.case, closedWarnings } },
-    now,
-  );
+  const judged = { ...labour, case: { ...labour.case, closedWarnings } };
+  const assessment = assessLabour(judged, now);
+  const { progress, warnings } = assessment;
+  records.summaries.push(summariseCase(judged, assessment));
 
   const derived = {
     activePhaseStart: progress ? toIso(progress.start.at) : undefined,

@@ -2,7 +2,6 @@ import {
   joinCodeReplySchema,
   membershipReplySchema,
   membersReplySchema,
-  reportSchema,
   type CreateFacilityRequest,
   type FacilityDetails,
   type JoinCodeReply,
@@ -10,7 +9,6 @@ import {
   type MembershipReply,
   type MembersReply,
   type Profile,
-  type Report,
   type Role,
 } from '@lahira/domain';
 import { errorCodeOf } from '@errors/AppError';
@@ -70,8 +68,4 @@ export async function endMembership(client: ApiClient): Promise<void> {
       throw error;
     }
   }
-}
-
-export function fetchReport(client: ApiClient, month: string): Promise<Report> {
-  return parseReply(reportSchema, client.get('/facility/report', { params: { month } }));
 }

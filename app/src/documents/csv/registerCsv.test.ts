@@ -1,38 +1,41 @@
 import { ENGLISH, INDONESIAN } from '../../../test/documentDataOf';
 import { registerCsv } from './registerCsv';
 
-const BABY = {
-  birthAt: '2027-01-31T17:30:00Z',
-  patientName: 'Siti',
-  weightGrams: 3100,
-  lengthCm: 49.5,
-};
+const csvOf = (rows, locale = INDONESIAN) => registerCsv(rows, { locale, nameOf: () => 'Sari' });
 
-const rowOf = (details, locale = INDONESIAN) =>
-  registerCsv({ register: [{ ...BABY, ...details }] }, locale).split('\r\n')[1];
+function rowOf(mother, locale?) {
+  const baby = { weightGrams: 3100, lengthCm: 49.5 };
+  return csvOf([{ at: '2027-01-04T17:30:00Z', countedIn: [], mother, baby }], locale).split(
+    '\r\n',
+  )[1];
+}
 
 it('starts with the mark that tells Excel it is UTF-8', () => {
-  expect(registerCsv({ register: [] }, INDONESIAN)).toMatch(/^\ufeffTanggal;/);
+  expect(csvOf([])).toMatch(/^\ufeffTanggal,/);
 });
 
-it.each([
-  [INDONESIAN, ';3100;49,5;'],
-  [ENGLISH, ',3100,49.5,'],
-])("uses the language's separator and decimal mark (%#)", (locale, cells) => {
-  expect(rowOf({}, locale)).toContain(cells);
+it.each([INDONESIAN, ENGLISH])('uses commas and decimal points in $language', (locale) => {
+  expect(rowOf({}, locale)).toContain(',3100,49.5,');
 });
 
-it("dates a birth in the facility's time zone", () => {
-  expect(rowOf({})).toMatch(/^01\/02\/2027;00:30;/);
+it("gives a birth an ISO date in the facility's time zone", () => {
+  expect(rowOf({})).toMatch(/^2027-01-05,00:30,/);
 });
 
 it.each(['=1+1', '+62', '-Siti', '@Siti', '=1+1\nSiti'])(
   'keeps the name %j as text',
   (patientName) => {
-    expect(rowOf({ patientName })).toContain(`;"'${patientName}";`);
+    expect(rowOf({ patientName })).toContain(`,"'${patientName}",`);
   },
 );
 
-it("keeps a record number's leading zeros", () => {
-  expect(rowOf({ mrn: '001234' })).toContain(';RM 001234;');
+it.each([
+  [{ mrn: '001234' }, 'RM 001234'],
+  [{ mrn: '12E3' }, 'RM 12E3'],
+  [{ mrn: 'MAR-24' }, 'RM MAR-24'],
+  [{ mrn: 'RM-7' }, 'RM-7'],
+  [{ nik: '3201234567890123' }, 'NIK 3201234567890123'],
+  [{ jknNumber: '0001234567890' }, 'JKN 0001234567890'],
+])('writes %j so that no program takes it for a number or a date', (mother, cell) => {
+  expect(rowOf(mother)).toContain(`,${cell},`);
 });

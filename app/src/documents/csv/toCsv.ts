@@ -1,5 +1,4 @@
 import Papa from 'papaparse';
-import type { Locale } from '@i18n/locale';
 
 export type CsvCell = string | number | undefined;
 
@@ -9,11 +8,16 @@ const BYTE_ORDER_MARK = '\ufeff';
 /** Papa Parse's own pattern misses a formula that runs over several lines. */
 const STARTS_A_FORMULA = /^[=+\-@\t\r]/;
 
-/** Where the decimal mark is a comma, Excel expects semicolons between the columns. */
-export function toCsv(rows: CsvCell[][], { format }: Locale): string {
-  const cells = rows.map((row) =>
-    row.map((cell) => (typeof cell === 'number' ? format.plainNumber(cell) : cell)),
+/** A program may split at either of these, whichever the file uses. */
+const HAS_DELIMITER = /[,;]/;
+
+export function toCsv(rows: CsvCell[][], delimiter: ',' | ';'): string {
+  return (
+    BYTE_ORDER_MARK +
+    Papa.unparse(rows, {
+      delimiter,
+      escapeFormulae: STARTS_A_FORMULA,
+      quotes: (cell: CsvCell) => HAS_DELIMITER.test(String(cell)),
+    })
   );
-  const delimiter = format.decimalMark === ',' ? ';' : ',';
-  return BYTE_ORDER_MARK + Papa.unparse(cells, { delimiter, escapeFormulae: STARTS_A_FORMULA });
 }

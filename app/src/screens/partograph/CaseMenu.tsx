@@ -17,6 +17,7 @@ import { describePregnancy, describeRisks, nameOfPatient } from '@text/describeC
 import { useOpenBirthTimes } from '../birthTimes/useOpenBirthTimes';
 import { ResponsibleRow } from '../handover/ResponsibleRow';
 import { useReopen } from '../reopen/useReopen';
+import { CaseQualityRow } from '../report/CaseQualityRow';
 
 export function CaseMenu({ labour, close }: LabourProps & { close(): void }) {
   const { words } = useLocale();
@@ -98,6 +99,7 @@ export function CaseMenu({ labour, close }: LabourProps & { close(): void }) {
           detail={words.papers.hint}
           onPress={goTo('Papers')}
         />
+        <CaseQualityRow labour={labour} closeMenu={close} />
         <ListRow icon="audit" title={words.audit.title} onPress={goTo('Audit')} />
         {isActive && (
           <ListRow icon="closeCase" title={words.closeCase.title} onPress={goTo('CloseCase')} />

@@ -1,57 +1,27 @@
-import type { Report } from '@lahira/domain';
-import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
-import { Card } from '@components/ui/Card';
+import type { ReportCounts as Counts } from '@lahira/domain';
 import { ListRow } from '@components/ui/ListRow';
 import { Text } from '@components/ui/Text';
 import { useLocale } from '@hooks/useLocale';
-import { useTheme } from '@hooks/useTheme';
-import { describeReport, type ReportLine } from '@text/describeReport';
-import { radius, space } from '@theme/metrics';
+import { describeCounts } from '@text/describeReport';
+import { ReportCard } from './ReportCard';
+import type { OpenCases } from './useOpenCases';
 
-export function ReportCounts({ report }: { report: Report }) {
+export function ReportCounts({ counts, onOpen }: { counts: Counts; onOpen: OpenCases }) {
   const { words, format } = useLocale();
-  const { colors } = useTheme();
-  const { navigate } = useNavigation();
-  const { counts, outcomes } = describeReport(report, words);
-  const closed = Math.max(1, report.cases - report.active);
-
-  const row = ({ tag, label, count }: ReportLine) => (
-    <ListRow
-      key={tag}
-      title={label}
-      trailing={
-        <Text testID="report-count" variant="value">
-          {format.number(count)}
-        </Text>
-      }
-      onPress={() => navigate('ReportCases', { month: report.month, tag, label })}
-    />
-  );
-
-  return (
-    <>
-      <Card isList>{counts.map(row)}</Card>
-      <Card title={words.report.outcomes} style={styles.outcomes}>
-        {outcomes.map((line) => (
-          <View key={line.tag}>
-            {row(line)}
-            <View style={[styles.bar, { backgroundColor: colors.surfaceSecondary }]}>
-              <View
-                style={[
-                  styles.bar,
-                  { backgroundColor: colors.primary, width: `${(100 * line.count) / closed}%` },
-                ]}
-              />
-            </View>
-          </View>
-        ))}
-      </Card>
-    </>
-  );
+  return describeCounts(counts, words).map(({ title, basis, lines }) => (
+    <ReportCard key={title} title={title} basis={basis}>
+      {lines.map(({ tag, label, count }) => (
+        <ListRow
+          key={tag}
+          title={label}
+          trailing={
+            <Text testID="report-count" variant="value">
+              {format.number(count)}
+            </Text>
+          }
+          onPress={() => onOpen(label, { tag })}
+        />
+      ))}
+    </ReportCard>
+  ));
 }
-
-const styles = StyleSheet.create({
-  outcomes: { gap: 0, paddingBottom: space.gutter },
-  bar: { height: space.sm, borderRadius: radius.pill },
-});

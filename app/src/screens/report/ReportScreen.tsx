@@ -1,95 +1,79 @@
-import { addMonths, localMonth, ZONES, type Report } from '@lahira/domain';
+import { localMonth, ZONES } from '@lahira/domain';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Button } from '@components/ui/Button';
 import { Header } from '@components/ui/Header';
-import { IconButton } from '@components/ui/IconButton';
+import { Notice } from '@components/ui/Notice';
 import { QueryView } from '@components/ui/QueryView';
 import { Screen } from '@components/ui/Screen';
 import { Text } from '@components/ui/Text';
-import { registerCsv } from '@documents/csv/registerCsv';
-import { reportCsv } from '@documents/csv/reportCsv';
 import { useReport } from '@hooks/queries/useReport';
-import { useAction } from '@hooks/useAction';
 import { useFacility } from '@hooks/useFacility';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
-import { useShare } from '@hooks/useShare';
-import { layout } from '@theme/layout';
+import { ByMidwife, ByVillage, ReferralReasons } from './Breakdowns';
+import { HeadlineTiles } from './HeadlineTiles';
+import { MonthPicker } from './MonthPicker';
+import { OutcomeChart } from './OutcomeChart';
+import { QualityCard } from './QualityCard';
 import { ReportCounts } from './ReportCounts';
 import { TrendChart } from './TrendChart';
-
-function Exports({ report }: { report: Report }) {
-  const locale = useLocale();
-  const { report: words } = locale.words;
-  const share = useShare();
-  const exportAs = useAction((name: string, write: typeof reportCsv) =>
-    share.csv(`${name} ${report.month}`, write(report, locale)),
-  );
-  return (
-    <>
-      <Button
-        grow
-        size="sm"
-        variant="soft"
-        icon="share"
-        label={words.exportRegister}
-        onPress={() => exportAs.run(words.exportRegister, registerCsv)}
-      />
-      <Button
-        grow
-        size="sm"
-        icon="share"
-        label={words.exportReport}
-        onPress={() => exportAs.run(words.title, reportCsv)}
-      />
-    </>
-  );
-}
+import { useExportMonth } from './useExportMonth';
+import { useOpenCases } from './useOpenCases';
 
 export function ReportScreen() {
-  const {
-    timeZone,
-    format,
-    words: { report: words },
-  } = useLocale();
+  const { timeZone, format, words } = useLocale();
   const facility = useFacility();
   const thisMonth = localMonth(useNow(), timeZone);
   const [month, setMonth] = useState(thisMonth);
   const query = useReport(month);
+  const exporting = useExportMonth(month, query.settled);
+  const openCases = useOpenCases(month);
 
   return (
     <Screen
-      header={<Header title={words.title} subtitle={facility.name} />}
-      footer={query.data && <Exports report={query.data} />}>
-      <View>
-        <View style={layout.row}>
-          <IconButton
-            icon="back"
-            color="primary"
-            label={words.previous}
-            onPress={() => setMonth(addMonths(month, -1))}
+      header={<Header title={words.report.title} subtitle={facility.name} />}
+      banner={
+        query.staleSince !== undefined && (
+          <Notice
+            variant="neutral"
+            icon="time"
+            message={words.report.savedCopy(format.dateTime(query.staleSince))}
+            action={{ label: words.common.retry, onPress: query.refetch }}
           />
-          <Text variant="heading" align="center" style={layout.fill}>
-            {format.month(month)}
-          </Text>
-          <IconButton
-            icon="forward"
-            color="primary"
-            label={words.next}
-            disabled={month >= thisMonth}
-            onPress={() => setMonth(addMonths(month, 1))}
+        )
+      }
+      footer={
+        query.data && (
+          <Button
+            grow
+            icon="share"
+            label={words.report.export}
+            loading={exporting.isRunning}
+            disabled={exporting.isRunning}
+            onPress={exporting.start}
           />
-        </View>
-        <Text variant="small" color="textSecondary" align="center">
-          {words.basis(ZONES[timeZone].label)}
-        </Text>
-      </View>
+        )
+      }>
+      <MonthPicker month={month} thisMonth={thisMonth} onChoose={setMonth} />
       <QueryView query={query}>
         {(report) => (
           <>
-            <ReportCounts report={report} />
+            <HeadlineTiles report={report} onOpen={openCases} />
+            <Text variant="small" color="textSecondary">
+              {words.report.basis(ZONES[timeZone].label)}
+            </Text>
+            <OutcomeChart report={report} onOpen={openCases} />
             <TrendChart report={report} onChooseMonth={setMonth} />
+            <QualityCard
+              title={words.quality.title}
+              basis={words.quality.basis}
+              figures={report.quality}
+              onOpen={openCases}
+            />
+            <ByMidwife report={report} onOpen={openCases} />
+            <ByVillage report={report} onOpen={openCases} />
+            <ReferralReasons report={report} onOpen={openCases} />
+            <ReportCounts counts={report} onOpen={openCases} />
           </>
         )}
       </QueryView>

@@ -1,0 +1,58 @@
+import {
+  minuteOf,
+  newbornOf,
+  qualityOf,
+  referralDecisionOf,
+  RULE_CODES,
+  type Assessment,
+  type CaseFields,
+  type CaseQuality,
+  type Labour,
+  type ReferralReason,
+} from '@lahira/domain';
+import { countsOfCase, type CountedEvent } from './countsOfCase';
+
+/** All that the report needs of a case. It is stored whenever the case changes. */
+export interface CaseSummary {
+  caseId: string;
+  details: Pick<CaseFields, 'patientName' | 'mrn' | 'village' | 'admittedAt'> & {
+    referralReason?: ReferralReason;
+  };
+  events: CountedEvent[];
+  quality: CaseQuality;
+}
+
+/** The report shows the start of a reason. The register has all of it. */
+const SHOWN_LETTERS = 80;
+
+function referralReasonOf(labour: Labour, { warnings }: Assessment): ReferralReason | undefined {
+  const decision = referralDecisionOf(labour);
+  if (!decision) {
+    return undefined;
+  }
+  const { icdTitle, diagnosisText, referralReason, suggestedReason } = labour.referral ?? {};
+  // A suggested reason holds values and times, so no two of them would be counted together.
+  const ownReason = referralReason === suggestedReason ? undefined : referralReason;
+  const text = [icdTitle, diagnosisText, ownReason].find(Boolean);
+  if (text) {
+    return { text: [...text].slice(0, SHOWN_LETTERS).join('') };
+  }
+  const decidedAt = minuteOf(decision.decidedAt);
+  const standing = warnings
+    .filter((warning) => newbornOf(warning) === undefined && warning.first.at <= decidedAt)
+    .filter(({ resolvedAt }) => resolvedAt === undefined || resolvedAt >= decidedAt);
+  return {
+    ruleCode: RULE_CODES.find((code) => standing.some(({ ruleCode }) => ruleCode === code)),
+  };
+}
+
+export function summariseCase(labour: Labour, assessment: Assessment): CaseSummary {
+  const { id, patientName, mrn, village, admittedAt } = labour.case;
+  const referralReason = referralReasonOf(labour, assessment);
+  return {
+    caseId: id,
+    details: { patientName, mrn, village, admittedAt, referralReason },
+    events: countsOfCase(labour, assessment),
+    quality: qualityOf(labour),
+  };
+}

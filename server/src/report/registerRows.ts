@@ -1,0 +1,148 @@
+import {
+  attendedByOf,
+  babiesOf,
+  compareText,
+  isBirthMode,
+  outcomeOfCare,
+  referralDecisionOf,
+  registerBabySchema,
+  timelineOf,
+  type Birth,
+  type Labour,
+  type ReferralRow,
+  type RegisterMother,
+  type RegisterRow,
+  type ReportTag,
+} from '@lahira/domain';
+import type { CountedEvent } from './countsOfCase';
+
+/** The events that give a row, and the order in which they date it. */
+const ROW_EVENTS: ReportTag[] = [
+  'births',
+  'referredBeforeBirth',
+  'maternalDeaths',
+  'newbornDeaths',
+];
+
+/** The mother's counts that the register shows. */
+const MOTHER_COUNTS: ReportTag[] = [
+  'deliveries',
+  'preEclampsia',
+  'haemorrhages',
+  'referrals',
+  'referredBeforeBirth',
+  'maternalDeaths',
+];
+
+function referralDiagnosisOf({ referral }: Labour) {
+  return { icdCode: referral?.icdCode, icdTitle: referral?.icdTitle ?? referral?.diagnosisText };
+}
+
+function motherOf(labour: Labour): RegisterMother {
+  const { id, patientName, mrn, nik, jknNumber, payer, age, gravida, para, abortus } = labour.case;
+  const { gestationWeeks, address, village, district, regency } = labour.case;
+  const outcome = outcomeOfCare(labour);
+  const { icdCode, icdTitle } = outcome?.icdTitle ? outcome : referralDiagnosisOf(labour);
+  const decision = referralDecisionOf(labour);
+  return {
+    caseId: id,
+    patientName,
+    mrn,
+    nik,
+    jknNumber,
+    payer,
+    age,
+    gravida,
+    para,
+    abortus,
+    gestationWeeks,
+    address,
+    village,
+    district,
+    regency,
+    icdCode,
+    icdTitle,
+    contactPhone: labour.referral?.contactPhone,
+    condition: outcome?.motherCondition,
+    referredAt: decision?.decidedAt,
+    referralReason: decision ? labour.referral?.referralReason : undefined,
+    diedAt: outcome?.diedAt,
+    deathCause: outcome?.deathCause,
+  };
+}
+
+function babyOf(birth: Birth, labour: Labour): RegisterRow['baby'] {
+  const closedAs = outcomeOfCare(labour)?.mode;
+  return registerBabySchema.parse({
+    ...birth,
+    mode: birth.mode ?? (isBirthMode(closedAs) ? closedAs : undefined),
+    place: labour.deliveryNotes?.place,
+    attendedBy: attendedByOf(birth, labour.case),
+  });
+}
+
+/**
+ * A case's rows in the month of these events. Each event is on one row only, so that the columns add
+ * up to the report: the mother's are on her first baby's row, or else on a row of her own.
+ */
+export function registerRowsOf(labour: Labour, events: CountedEvent[]): RegisterRow[] {
+  const hers = events.filter(({ tag }) => MOTHER_COUNTS.includes(tag));
+  const [firstBirth] = events
+    .filter(({ tag }) => tag === 'births')
+    .sort((a, b) => compareText(a.at, b.at));
+
+  function rowsOf(birth?: Birth): RegisterRow[] {
+    const own = birth ? events.filter(({ fetus }) => fetus === birth.fetus) : [];
+    const holdsMother = birth?.fetus === firstBirth?.fetus;
+    const shown = holdsMother ? [...own, ...hers] : own;
+    const [dating] = ROW_EVENTS.flatMap((wanted) => shown.filter(({ tag }) => tag === wanted));
+    if (!dating) {
+      return [];
+    }
+    return [
+      {
+        at: dating.at,
+        countedIn: shown.map(({ tag }) => tag),
+        mother: motherOf(labour),
+        baby: birth ? babyOf(birth, labour) : undefined,
+        bloodLossMl: holdsMother ? timelineOf(labour).bloodLossMl : undefined,
+      },
+    ];
+  }
+
+  return [...rowsOf(), ...babiesOf(labour).flatMap((birth) => rowsOf(birth))];
+}
+
+function referralOfMother(labour: Labour) {
+  const { referralReason, destination, leftAt, motherResult, babyResult } = labour.referral ?? {};
+  const { referredBy, referrerName } = referralDecisionOf(labour) ?? {};
+  return {
+    reason: referralReason,
+    ...referralDiagnosisOf(labour),
+    destination,
+    referredBy,
+    referrerName,
+    leftAt,
+    motherResult,
+    babyResult,
+  };
+}
+
+function referralOfBaby({ fetus, referralCause, destination, referredBy, referrerName }: Birth) {
+  return { fetus, reason: referralCause, destination, referredBy, referrerName };
+}
+
+export function referralRowsOf(labour: Labour, events: CountedEvent[]): ReferralRow[] {
+  const isBeforeBirth = events.some(({ tag }) => tag === 'referredBeforeBirth');
+  return events
+    .filter(({ tag }) => tag === 'referrals' || tag === 'newbornReferrals')
+    .map(({ tag, at, fetus }) => {
+      const baby = babiesOf(labour).find((birth) => birth.fetus === fetus);
+      return {
+        at,
+        countedIn: !baby && isBeforeBirth ? [tag, 'referredBeforeBirth'] : [tag],
+        mother: motherOf(labour),
+        ...(baby ? referralOfBaby(baby) : referralOfMother(labour)),
+      };
+    });
+}

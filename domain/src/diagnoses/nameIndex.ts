@@ -10,6 +10,8 @@ export interface Name {
   words: string[];
   /** Whether its code only heads others, as O63 does O63.0. */
   isHeading: boolean;
+  /** Whether it joins two findings, as "hipertensi dengan proteinuria" does. */
+  isCompound: boolean;
 }
 
 export interface NameIndex {
@@ -23,6 +25,8 @@ export interface NameIndex {
 const FORMAL_ENDING =
   /, unspecified.*|, (waktu )?tidak dirinci| complicating .*| pada kehamilan, .*/;
 
+const JOINING_WORD = / (dengan|dan|karena|pada|bercampur|with|and|due|on) /;
+
 function listNames(): Name[] {
   return diagnoses.flatMap(({ typedAs, ...diagnosis }, position) => {
     const isHeading = diagnoses[position + 1]?.code.startsWith(diagnosis.code) ?? false;
@@ -30,6 +34,7 @@ function listNames(): Name[] {
       diagnosis,
       words: withoutRepeats(searchWords(name.replace(FORMAL_ENDING, ''))),
       isHeading,
+      isCompound: JOINING_WORD.test(name),
     }));
   });
 }

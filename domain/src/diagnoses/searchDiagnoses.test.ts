@@ -32,6 +32,8 @@ it.each([
   ['kesempitan panggul', 'O33.1'],
   ['neonatus asfiksia sedang', 'P21.1'],
   ['Covid 19', 'O98.5'],
+  ['terlepasnya plasenta sebelum waktunya', 'O45.9'],
+  ['riwayat perdarahan postpartum', 'Z35.2'],
   ['obstructed labour', 'O66.9'],
 ])('puts the code for "%s" first', (query, code) => {
   expect(codesFor(query)[0]).toBe(code);
@@ -72,6 +74,38 @@ it.each([
   ['retensio plasenta dengan perdarahan', 'O72.0'],
   ['retensio plasenta tanpa perdarahan', 'O73.0'],
 ])('tells with from without in "%s"', (query, code) => {
+  expect(codesFor(query)[0]).toBe(code);
+});
+
+it.each([
+  'HBsAg negatif',
+  'HIV non reaktif, sifilis NR',
+  'protein urine (-)',
+  'gawat janin (-)',
+  'kejang tidak ada',
+  'tanpa ketuban pecah dini',
+  'tanpa perdarahan pervaginam',
+  'tidak ada tanda-tanda infeksi',
+  'bukan PEB',
+])('offers nothing for the denial "%s"', (query) => {
+  expect(codesFor(query)).toEqual([]);
+});
+
+it.each([
+  ['KPD HBsAg negatif', 'KPD'],
+  ['KPD tanpa perdarahan', 'KPD'],
+  ['tanpa gawat janin, KPD', 'KPD'],
+  ['hipertensi, proteinuria (-)', 'hipertensi'],
+])('keeps what "%s" does not deny', (line, diagnosis) => {
+  expect(codesFor(line)).toEqual(codesFor(diagnosis));
+});
+
+it.each([
+  ['Rh (-)', 'O36.0'],
+  ['DJJ (-)', 'O36.4'],
+  ['DJJ tidak ada', 'O36.4'],
+  ['tidak ada gerakan janin', 'O36.8'],
+])('reads the absence in "%s" as a diagnosis', (query, code) => {
   expect(codesFor(query)[0]).toBe(code);
 });
 

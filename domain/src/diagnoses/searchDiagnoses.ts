@@ -1,4 +1,5 @@
 import type { SearchResult } from 'minisearch';
+import { markDenials, withoutDenied } from './denials';
 import diagnoses from './diagnoses.json';
 import type { Diagnosis } from './diagnosis';
 import { fixSpacing } from './fixSpacing';
@@ -25,13 +26,14 @@ function findByCode(typedCode: string): Diagnosis[] {
     .map(({ code, title, titleId }) => ({ code, title, titleId }));
 }
 
-function wordsOf(query: string, knownWords: Set<string>): string[] {
-  const words = searchWords(query);
+function wordsOf(query: string, { names, knownWords }: NameIndex): string[] {
+  const words = searchWords(markDenials(query));
   const typed = query.trim().toLowerCase();
   if (words.length === 0 && FIRST_LETTERS.test(typed)) {
     return [typed];
   }
-  return withoutRepeats(fixSpacing(words, knownWords).map((word) => knownStem(word, knownWords)));
+  const stems = fixSpacing(words, knownWords).map((word) => knownStem(word, knownWords));
+  return withoutRepeats(withoutDenied(stems, names));
 }
 
 /** A short name that she typed whole beats a long one that shares some words with her line. */
@@ -44,7 +46,7 @@ function scoreOf(name: Name, match: SearchResult): number {
 function findByName(query: string): Diagnosis[] {
   index ??= buildNameIndex();
   const { names, knownWords, miniSearch } = index;
-  const words = wordsOf(query, knownWords);
+  const words = wordsOf(query, index);
   const matches = miniSearch.search(words.join(' '), {
     prefix: (word, position) =>
       position === words.length - 1 || (word.length > 3 && !knownWords.has(word)),

@@ -29,6 +29,7 @@ const FILLER_WORDS = new Set(
   foldSpelling(
     `dengan dgn dg dan atau pada dalam di ke dari yang karena akibat ec atas indikasi untuk sejak
     selama saat masa susp suspek suspect curiga dugaan diagnosa dx ny pasien umur uk aterm
+    asuhan kebidanan kasus kejadian mengalami disertai adanya terjadi
     jam menit mnt hari minggu mgg mg tahun thn th cm gram gr kg ml mmhg
     of the and or in to by due for with`,
   ).split(/\s+/),
@@ -37,7 +38,7 @@ const FILLER_WORDS = new Set(
 const GENERAL_WORDS = new Set(
   searchWords(
     `ibu, bayi, janin, hamil, inpartu, nifas, kala I, kala II, fase laten, fase aktif,
-    tidak, riwayat, tinggi, rendah, berat, sedang, ringan, kurang`,
+    tidak, riwayat, tinggi, rendah, berat, sedang, ringan, kurang, negatif, tanpa perdarahan`,
   ).flatMap(synonymsOf),
 );
 

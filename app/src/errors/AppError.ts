@@ -5,6 +5,7 @@ export type AppErrorCode =
   | 'unreachable'
   | 'case_closed'
   | 'entries_waiting'
+  | 'in_practice'
   | 'not_saved'
   | 'not_shared'
   | 'needs_update'

@@ -18,6 +18,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
@@ -27,10 +28,12 @@ import Delete from 'lucide-react-native/icons/delete';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Droplets from 'lucide-react-native/icons/droplets';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import FastForward from 'lucide-react-native/icons/fast-forward';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Gavel from 'lucide-react-native/icons/gavel';
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import GlassWater from 'lucide-react-native/icons/glass-water';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Hand from 'lucide-react-native/icons/hand';
 import Handshake from 'lucide-react-native/icons/handshake';
 import Heart from 'lucide-react-native/icons/heart';
@@ -84,6 +87,9 @@ export const icons = {
   labours: HeartPulse,
   history: Archive,
   settings: Settings,
+  help: CircleQuestionMark,
+  practice: GraduationCap,
+  moveClock: FastForward,
   warning: TriangleAlert,
   urgent: Siren,
   notice: Info,

@@ -7,10 +7,27 @@ import { isSevereBp } from '../warnings/rules/mother';
 import { unresolvedEpisode, type Episode } from '../warnings/warning';
 import { measuredOf } from './readings';
 import type { Timeline } from './timeline';
-import type { Watch } from './watch';
+import type { Interval, Watch } from './watch';
 
 export const BLEEDING_TYPES: ObservationType[] = ['bp', 'pulse', 'uterus', 'blood_loss'];
 export const DANGER_SIGN_TYPES: ObservationType[] = ['bp', 'pulse', 'fhr'];
+
+/** The watches below and the app's Help both read these. */
+export const CLOSER_INTERVALS = {
+  abnormalFhr: { types: ['fhr'], every: 15 * MINUTE },
+  pastAlertLine: { types: ['dilation'], every: 2 * HOUR },
+  highBp: { types: ['bp'], every: HOUR },
+  severeBp: { types: ['bp'], every: 15 * MINUTE },
+  lowBpOrFastPulse: { types: ['bp', 'pulse'], every: 15 * MINUTE },
+  dangerSign: { types: DANGER_SIGN_TYPES, every: 15 * MINUTE },
+  magnesium: { types: ['breathing', 'reflex', 'bp', 'urine'], every: HOUR },
+  bleeding: { types: BLEEDING_TYPES, every: 15 * MINUTE },
+  sickBaby: { types: ['baby_check'], every: 15 * MINUTE },
+} satisfies Record<string, Interval>;
+
+export const CLOSER_WATCH_LASTS = { dangerSign: HOUR, bleeding: 4 * HOUR, sickBaby: 2 * HOUR };
+
+export const BLEEDING_SLOWS = { after: HOUR, toEvery: 30 * MINUTE };
 
 /** Each finding of a haemorrhage or a soft uterus starts four hours of checks, whenever it comes. */
 export function watchesAfterBleeding(episodes: Episode[]): Watch[] {
@@ -18,11 +35,10 @@ export function watchesAfterBleeding(episodes: Episode[]): Watch[] {
     .filter(({ ruleCode }) => ruleCode === 'haemorrhage' || ruleCode === 'uterus_soft')
     .flatMap(({ findings, first }) => findings.filter(({ at }) => at >= first.at))
     .map(({ at }) => ({
-      types: BLEEDING_TYPES,
+      ...CLOSER_INTERVALS.bleeding,
       from: at,
-      every: 15 * MINUTE,
-      later: { from: at + HOUR, every: 30 * MINUTE },
-      until: at + 4 * HOUR,
+      later: { from: at + BLEEDING_SLOWS.after, every: BLEEDING_SLOWS.toEvery },
+      until: at + CLOSER_WATCH_LASTS.bleeding,
     }));
 }
 
@@ -42,35 +58,30 @@ export function closerWatches(
     .filter((finding) => 'fetus' in finding);
 
   return [
-    ...everOpened('fhr_abnormal').map((): Watch => ({ types: ['fhr'], every: 15 * MINUTE })),
-    ...unresolved('alert_line').map((): Watch => ({ types: ['dilation'], every: 2 * HOUR })),
-    ...unresolved('bp_high').map(({ latest }): Watch => ({
-      types: ['bp'],
-      every: isSevereBp(latest) ? 15 * MINUTE : HOUR,
-    })),
+    ...everOpened('fhr_abnormal').map(() => CLOSER_INTERVALS.abnormalFhr),
+    ...unresolved('alert_line').map(() => CLOSER_INTERVALS.pastAlertLine),
+    ...unresolved('bp_high').map(({ latest }) =>
+      isSevereBp(latest) ? CLOSER_INTERVALS.severeBp : CLOSER_INTERVALS.highBp,
+    ),
     ...unresolved('bp_low', 'pulse_high').map(({ first }): Watch => ({
-      types: ['bp', 'pulse'],
+      ...CLOSER_INTERVALS.lowBpOrFastPulse,
       from: first.at,
-      every: 15 * MINUTE,
     })),
     ...urgentSignTimes.map((from): Watch => ({
-      types: DANGER_SIGN_TYPES,
+      ...CLOSER_INTERVALS.dangerSign,
       from,
-      every: 15 * MINUTE,
-      until: from + HOUR,
+      until: from + CLOSER_WATCH_LASTS.dangerSign,
     })),
     ...magnesiumCourses.map(({ from, until }): Watch => ({
-      types: ['breathing', 'reflex', 'bp', 'urine'],
+      ...CLOSER_INTERVALS.magnesium,
       from,
-      every: HOUR,
       until,
     })),
     ...sickBabyFindings.map(({ fetus, at }): Watch => ({
-      types: ['baby_check'],
+      ...CLOSER_INTERVALS.sickBaby,
       fetus,
       from: at,
-      every: 15 * MINUTE,
-      until: at + 2 * HOUR,
+      until: at + CLOSER_WATCH_LASTS.sickBaby,
     })),
   ];
 }

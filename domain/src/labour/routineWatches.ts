@@ -4,23 +4,33 @@ import { HOUR, isAhead, MINUTE } from '../time';
 import { AFTER_BIRTH_TYPES, EVERY_CHECK_TYPES } from './afterBirthChecks';
 import { fourthStageOf } from './milestones';
 import type { Timeline } from './timeline';
-import type { Watch } from './watch';
+import type { Interval, Watch } from './watch';
 
-const THROUGHOUT_LABOUR: Watch[] = [
+const THROUGHOUT_LABOUR: Interval[] = [
   { types: ['pulse'], every: 30 * MINUTE },
   { types: ['temp'], every: 2 * HOUR },
   { types: ['bp'], every: 4 * HOUR },
 ];
 
-const FIRST_STAGE: Watch[] = [
+export const FIRST_STAGE_INTERVALS: Interval[] = [
+  ...THROUGHOUT_LABOUR,
   { types: ['fhr', 'contraction'], every: 30 * MINUTE },
   { types: ['dilation'], every: 4 * HOUR },
 ];
 
-const SECOND_STAGE: Watch[] = [
+export const SECOND_STAGE_INTERVALS: Interval[] = [
+  ...THROUGHOUT_LABOUR,
   { types: ['fhr'], every: 5 * MINUTE },
   { types: ['contraction'], every: 15 * MINUTE },
 ];
+
+/** `slowsAfter` counts from the placenta. */
+export const AFTER_BIRTH_INTERVALS = {
+  every: 15 * MINUTE,
+  slowsAfter: HOUR,
+  thenEvery: 30 * MINUTE,
+  othersEvery: HOUR,
+};
 
 export const POSTNATAL_TYPES: ObservationType[] = [
   'bp',
@@ -31,16 +41,17 @@ export const POSTNATAL_TYPES: ObservationType[] = [
   'baby_check',
 ];
 
-const POSTNATAL_HOURS = [3, 4, 8, 12, 16, 20, 24];
+export const POSTNATAL_HOURS = [3, 4, 8, 12, 16, 20, 24];
 
 function twoHourWatches(birthAt: number, fourthStage?: { from: number; until: number }): Watch[] {
+  const { every, slowsAfter, thenEvery, othersEvery } = AFTER_BIRTH_INTERVALS;
   const until = fourthStage?.until;
-  const later = fourthStage ? { from: fourthStage.from + HOUR, every: 30 * MINUTE } : undefined;
+  const later = fourthStage ? { from: fourthStage.from + slowsAfter, every: thenEvery } : undefined;
   return [
     {
       types: [...EVERY_CHECK_TYPES, 'baby_check'],
       from: birthAt,
-      every: 15 * MINUTE,
+      every,
       later,
       until,
     },
@@ -48,8 +59,8 @@ function twoHourWatches(birthAt: number, fourthStage?: { from: number; until: nu
     {
       types: AFTER_BIRTH_TYPES,
       from: birthAt,
-      every: 15 * MINUTE,
-      later: { from: birthAt + MINUTE, every: HOUR },
+      every,
+      later: { from: birthAt + MINUTE, every: othersEvery },
       until,
     },
   ];
@@ -75,10 +86,7 @@ export function routineWatches(
   if (lastBirthAt === undefined) {
     // A 10 cm that is dated ahead must not stop the examinations.
     const isDatedAhead = fullyDilatedAt !== undefined && isAhead(fullyDilatedAt, now);
-    return [
-      ...THROUGHOUT_LABOUR,
-      ...(stage === 'second' && !isDatedAhead ? SECOND_STAGE : FIRST_STAGE),
-    ];
+    return stage === 'second' && !isDatedAhead ? SECOND_STAGE_INTERVALS : FIRST_STAGE_INTERVALS;
   }
   const fourthStage = fourthStageOf(milestones);
   const postnatal = fourthStage

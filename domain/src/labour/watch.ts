@@ -25,6 +25,8 @@ interface AtTimes extends Watched {
 /** One reason to take some observations again, and how often. */
 export type Watch = AtIntervals | AtTimes;
 
+export type Interval = Pick<AtIntervals, 'types' | 'every'>;
+
 /** A check made this long before its set time counts for it. */
 const EARLY_ALLOWANCE = 30 * MINUTE;
 

@@ -78,6 +78,7 @@ export const commonWords = {
     unavailable: 'The server is not ready. Try again shortly.',
     case_closed: 'Not saved: this case is closed. You can still add a note.',
     not_saved: "Not saved. The phone's storage may be full: free some space and try again.",
+    in_practice: 'Practice does not use the server.',
     not_shared: 'It could not be shared. Nothing was lost, so try again.',
     needs_update: "The server's answer needs a newer Lahira. Update the app.",
     unexpected: 'Something went wrong. Try again.',

@@ -82,6 +82,7 @@ export const commonWords: typeof english = {
     unavailable: 'Server belum siap. Coba sebentar lagi.',
     case_closed: 'Tidak tersimpan: kasus sudah ditutup. Anda masih bisa menambah catatan.',
     not_saved: 'Tidak tersimpan. Memori ponsel mungkin penuh: kosongkan sebagian, lalu coba lagi.',
+    in_practice: 'Latihan tidak memakai server.',
     not_shared: 'Gagal dibagikan. Tidak ada data yang hilang, silakan coba lagi.',
     needs_update: 'Jawaban server perlu Lahira versi baru. Perbarui aplikasi.',
     unexpected: 'Terjadi kesalahan. Coba lagi.',

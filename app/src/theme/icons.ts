@@ -114,6 +114,7 @@ export const icons = {
   report: ChartColumn,
   members: Users,
   reminder: Bell,
+  silent: BellOff,
   offDuty: BellOff,
   handover: Handshake,
   signOut: LogOut,

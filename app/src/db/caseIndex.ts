@@ -17,6 +17,7 @@ export function indexCase({
   admittedAt,
   patientName = '',
   mrn = '',
+  nik = '',
 }: Case): Statement {
   return [
     'INSERT OR REPLACE INTO caseIndex (id, status, admittedAt, searchText) VALUES (?, ?, ?, ?)',
@@ -24,7 +25,7 @@ export function indexCase({
       id,
       deleted ? 'deleted' : status,
       admittedAt,
-      `${toSearchText(patientName)} ${toSearchText(mrn)}`,
+      `${toSearchText(patientName)} ${toSearchText(mrn)} ${nik}`,
     ],
   ];
 }

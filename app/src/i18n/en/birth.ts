@@ -71,12 +71,12 @@ export const birthWords = {
   },
   history: {
     title: 'History',
-    search: 'Name or record number',
+    search: 'Name, record number or NIK',
     from: 'Admitted from',
     until: 'Until',
     anyDate: 'Any date',
     empty: 'Closed cases will appear here.',
-    noMatch: 'No closed case matches. Try fewer letters or other dates.',
+    noMatch: 'No closed case matches. Try fewer letters, other dates or fewer filters.',
   },
   audit: {
     title: 'Audit',

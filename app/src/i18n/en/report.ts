@@ -125,6 +125,5 @@ export const reportWords = {
     notReferred: 'Nobody referred',
     anyWarning: 'Any warning',
     urgentWarning: 'Any urgent warning',
-    noMatch: 'No closed case matches. Try fewer filters.',
   },
 };

@@ -74,12 +74,12 @@ export const birthWords: typeof english = {
   },
   history: {
     title: 'Riwayat',
-    search: 'Nama atau No. RM',
+    search: 'Nama, No. RM atau NIK',
     from: 'Masuk sejak',
     until: 'Sampai',
     anyDate: 'Semua',
     empty: 'Kasus yang sudah ditutup akan tampil di sini.',
-    noMatch: 'Tidak ada kasus yang cocok. Coba huruf atau tanggal lain.',
+    noMatch: 'Tidak ada kasus yang cocok. Coba huruf, tanggal atau saringan lain.',
   },
   audit: {
     title: 'Audit',

@@ -132,6 +132,5 @@ export const reportWords: typeof english = {
     notReferred: 'Tanpa rujukan',
     anyWarning: 'Ada peringatan',
     urgentWarning: 'Ada peringatan darurat',
-    noMatch: 'Tidak ada kasus yang cocok. Coba kurangi saringan.',
   },
 };

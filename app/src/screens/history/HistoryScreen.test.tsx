@@ -1,6 +1,6 @@
 import { caseAdmitted, changed, closing } from '@lahira/domain/test/labours';
 import { screen, waitFor } from '@testing-library/react-native';
-import { renderApp, tap, type } from '../../../test/renderApp';
+import { choose, renderApp, tap, type } from '../../../test/renderApp';
 
 const closedCase = (id, clock) => [
   caseAdmitted(clock, { id, patientName: id, status: 'closed' }),
@@ -23,7 +23,7 @@ beforeEach(async () => {
 });
 
 it('narrows the list as she types', async () => {
-  await type({ 'Name or record number': 'BUDI' });
+  await type({ 'Name, record number or NIK': 'BUDI' });
 
   await waitFor(() => expect(names()).toEqual(['Budiarti']));
 });
@@ -35,4 +35,12 @@ it("filters by whole days in the facility's time zone", async () => {
   await app.pick('06:00+1');
 
   await waitFor(() => expect(names()).toEqual(['Budiarti']));
+});
+
+it('says that no case matches a filter', async () => {
+  await tap('Filter');
+  await choose('Outcome', 'Caesarean');
+  await tap('Done');
+
+  expect(await screen.findByText(/^No closed case matches/)).toBeVisible();
 });

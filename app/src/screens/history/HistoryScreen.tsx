@@ -1,16 +1,18 @@
 import { DAY, localDay, startOfLocalDay, TEXT_LIMITS, toIso } from '@lahira/domain';
 import { useState } from 'react';
 import { FlatList, View } from 'react-native';
-import { TopHeader } from '@components/ui/Header';
-import { QueryView } from '@components/ui/QueryView';
 import { EmptyMessage } from '@components/ui/EmptyMessage';
-import { Screen } from '@components/ui/Screen';
+import { TopHeader } from '@components/ui/Header';
 import { Input } from '@components/ui/Input';
+import { QueryView } from '@components/ui/QueryView';
+import { Screen } from '@components/ui/Screen';
 import { TimeInput } from '@components/ui/TimeInput';
+import type { HistoryChoices } from '@db/historyChoices';
 import { useHistory } from '@hooks/queries/useHistory';
 import { useLocale } from '@hooks/useLocale';
 import { layout } from '@theme/layout';
 import { HistoryCard } from './HistoryCard';
+import { ChosenFilters, FilterButton } from './HistoryFilters';
 
 export function HistoryScreen() {
   const {
@@ -20,12 +22,15 @@ export function HistoryScreen() {
   const [search, setSearch] = useState('');
   const [from, setFrom] = useState('');
   const [until, setUntil] = useState('');
+  const [choices, setChoices] = useState<HistoryChoices>({});
+  const isFiltered = [search, from, until, ...Object.values(choices)].some(Boolean);
 
   const startOfDay = (picked: string, daysOn: number) =>
     picked
       ? toIso(startOfLocalDay(localDay(Date.parse(picked), timeZone), timeZone) + daysOn * DAY)
       : undefined;
   const history = useHistory({
+    ...choices,
     search,
     admittedFrom: startOfDay(from, 0),
     admittedBefore: startOfDay(until, 1),
@@ -51,14 +56,22 @@ export function HistoryScreen() {
         <TimeInput {...dateBox} label={words.from} value={from} onChange={setFrom} />
         <TimeInput {...dateBox} label={words.until} value={until} onChange={setUntil} />
       </View>
+      <ChosenFilters choices={choices} onChange={setChoices} />
     </View>
   );
   const nothing = (
-    <EmptyMessage icon="history" message={search || from || until ? words.noMatch : words.empty} />
+    <EmptyMessage icon="history" message={isFiltered ? words.noMatch : words.empty} />
   );
 
   return (
-    <Screen isTab scrollsItself header={<TopHeader title={words.title} />}>
+    <Screen
+      isTab
+      scrollsItself
+      header={
+        <TopHeader title={words.title}>
+          <FilterButton choices={choices} onChange={setChoices} />
+        </TopHeader>
+      }>
       <FlatList
         data={history.data}
         keyExtractor={(labour) => labour.case.id}

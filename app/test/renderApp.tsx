@@ -63,6 +63,13 @@ export async function renderApp({
     stored: () => readLabour(db, CASE_ID),
     pick: (picked) => flush(() => services.picker.shown.onPick(at(picked))),
     pressBack: () => flush(() => services.backButton.press()),
+    /** Ends the app and starts it again. These entries arrive from a colleague in between. */
+    async restart(arriving = []) {
+      screen.unmount();
+      await pullInto(db, arriving);
+      render(<App services={services} />);
+      await flush();
+    },
     setClock(later) {
       time.now = at(later);
     },

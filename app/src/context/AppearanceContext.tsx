@@ -1,4 +1,4 @@
-import { useMemo, type PropsWithChildren } from 'react';
+import { useEffect, useMemo, type PropsWithChildren } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { createStore, useStore } from 'zustand';
 import { createLocale, type Locale } from '@i18n/locale';
@@ -19,7 +19,7 @@ const signedOutFacility = createStore(() => ({ timeZone: 'Asia/Jakarta' as const
 
 /** Works out the language and the theme once, for every piece of text on the screen. */
 export function AppearanceProvider({ children }: PropsWithChildren) {
-  const { preferences, auth } = useAppContext();
+  const { preferences, auth, services } = useAppContext();
   const { language, theme: themeChoice } = useStore(preferences);
   const reducesMotion = useReducesMotion();
   const systemScheme = useColorScheme();
@@ -35,6 +35,8 @@ export function AppearanceProvider({ children }: PropsWithChildren) {
     () => ({ locale, theme: { isDark, colors: isDark ? darkColors : lightColors, reducesMotion } }),
     [locale, isDark, reducesMotion],
   );
+  useEffect(() => services.display.setTheme(themeChoice), [services, themeChoice]);
+
   return (
     <AppearanceContext value={appearance}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />

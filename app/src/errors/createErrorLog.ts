@@ -19,6 +19,7 @@ export type ErrorSource =
   | 'sign-out'
   | 'start-up'
   | 'sync'
+  | 'unsaved form'
   | 'wipe';
 
 const logEntrySchema = z.object({

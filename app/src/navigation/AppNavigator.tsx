@@ -15,17 +15,22 @@ import { useErrorLog } from '@hooks/useErrorLog';
 import { useLocale } from '@hooks/useLocale';
 import { usePlanOnPermission } from '@hooks/usePlanOnPermission';
 import { useStartUp } from '@hooks/useStartUp';
+import { useWarningFeedback } from '@hooks/useWarningFeedback';
+import { DamagedKeyScreen } from '@screens/signIn/DamagedKeyScreen';
+import { UnreadableSecretError } from '@services/keystore';
 import { LockCover } from './LockCover';
 import { NavigationRoot } from './NavigationRoot';
 import { RecorderProvider } from './RecorderProvider';
 import { SignedInNavigator } from './SignedInNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
-import { useTappedCase } from './useOpenTappedCase';
+import { useTappedCase, type TappedCase } from './useOpenTappedCase';
+import { useReopenForms } from './useReopenForms';
 
 /** Its own component, so that a sync or a save does not render the navigators again. */
 function BackgroundTasks() {
   const { data: labours } = useActiveLabours();
   useAutoSync();
+  useWarningFeedback(labours);
   useWatchClock();
   useClockPrompts();
   usePlanOnPermission();
@@ -33,9 +38,23 @@ function BackgroundTasks() {
   return null;
 }
 
+/** Sync and reminders are outside this boundary, so they keep running after a crash. */
+function SignedInScreens({ tappedCase }: { tappedCase: TappedCase }) {
+  const errorLog = useErrorLog();
+  const reopenForms = useReopenForms();
+  return (
+    <ErrorBoundary errorLog={errorLog}>
+      <RecorderProvider>
+        <NavigationRoot tappedCase={tappedCase} onReady={reopenForms}>
+          <SignedInNavigator />
+        </NavigationRoot>
+      </RecorderProvider>
+    </ErrorBoundary>
+  );
+}
+
 function Screens() {
   const { session } = useAuth();
-  const errorLog = useErrorLog();
   const tappedCase = useTappedCase();
 
   if (!session) {
@@ -49,14 +68,7 @@ function Screens() {
     <SessionContext key={session.user.id} value={session}>
       <QueryScope>
         <BackgroundTasks />
-        {/* Sync and reminders are outside the boundary, so they keep running after a crash. */}
-        <ErrorBoundary errorLog={errorLog}>
-          <RecorderProvider>
-            <NavigationRoot tappedCase={tappedCase}>
-              <SignedInNavigator />
-            </NavigationRoot>
-          </RecorderProvider>
-        </ErrorBoundary>
+        <SignedInScreens tappedCase={tappedCase} />
       </QueryScope>
     </SessionContext>
   );
@@ -66,6 +78,9 @@ export function AppNavigator() {
   const startUp = useStartUp();
   const { words } = useLocale();
 
+  if (startUp.error instanceof UnreadableSecretError) {
+    return <DamagedKeyScreen onRetry={startUp.refetch} />;
+  }
   if (startUp.error) {
     return (
       <ErrorScreen

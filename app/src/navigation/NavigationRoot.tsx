@@ -8,7 +8,7 @@ import { OverlayHost } from '@components/ui/OverlayHost';
 import { useOverlays } from '@hooks/useOverlays';
 import { useTheme } from '@hooks/useTheme';
 import { fonts } from '@theme/typography';
-import { useOpenTappedCase, type TappedCase } from './useOpenTappedCase';
+import { useOpenTappedCase, type Navigation, type TappedCase } from './useOpenTappedCase';
 
 function useNavigationTheme(): Theme {
   const { isDark, colors } = useTheme();
@@ -29,10 +29,12 @@ function useNavigationTheme(): Theme {
   }, [isDark, colors]);
 }
 
-export function NavigationRoot({
-  tappedCase,
-  children,
-}: PropsWithChildren<{ tappedCase?: TappedCase }>) {
+interface Props extends PropsWithChildren {
+  tappedCase?: TappedCase;
+  onReady?(navigation: Navigation): void;
+}
+
+export function NavigationRoot({ tappedCase, onReady, children }: Props) {
   const navigation = useNavigationContainerRef();
   const { hideUndoToast } = useOverlays();
   const [isReady, setIsReady] = useState(false);
@@ -43,7 +45,10 @@ export function NavigationRoot({
       ref={navigation}
       theme={useNavigationTheme()}
       onStateChange={hideUndoToast}
-      onReady={() => setIsReady(true)}>
+      onReady={() => {
+        setIsReady(true);
+        onReady?.(navigation);
+      }}>
       <OverlayHost>{children}</OverlayHost>
     </NavigationContainer>
   );

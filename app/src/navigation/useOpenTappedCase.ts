@@ -9,7 +9,7 @@ import { useServices } from '@hooks/useServices';
 import { TEST_REMINDER } from '@reminders/planReminders';
 import type { Workplace } from '@session/openWorkplace';
 
-type Navigation = NavigationContainerRef<ReactNavigation.RootParamList>;
+export type Navigation = NavigationContainerRef<ReactNavigation.RootParamList>;
 
 /** The case of a tapped reminder. It is kept above the navigator, which a change of workplace replaces. */
 export interface TappedCase {

@@ -1,6 +1,7 @@
 import type { Facility } from '@lahira/domain';
 import type { StoreApi } from 'zustand/vanilla';
 import type { AppServices } from '@clock/withTrueTime';
+import { eraseUnsavedFormsExcept } from '@db/unsavedForms';
 import type { ErrorLog } from '@errors/createErrorLog';
 import type { ReminderSettings } from '@reminders/reminderSettings';
 import type { MembershipEnd } from './createSenders';
@@ -78,6 +79,10 @@ export function createWorkplaces(
     // She is in both lists if the app was ended while she signed out.
     const signedOut = withoutSessions(await readSignedOut(keystore), signedIn);
     const isMember = ({ user }: SignIn) => !membershipEnds.has(user.id);
+    await eraseUnsavedFormsExcept(
+      workplace.db,
+      signedIn.map(({ user }) => user.id),
+    );
     const staying = await eraseLeftovers(workplace, at(facility, signedOut), isMember);
 
     if (workplace.isInUse || staying.length > 0) {

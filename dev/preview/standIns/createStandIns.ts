@@ -8,6 +8,7 @@ import type { BackendState } from '../controlRoutes';
 import { browserDatabases } from './browserDatabases';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserDocuments } from './browserDocuments';
+import { browserKeystore } from './browserKeystore';
 import { browserStore } from './browserStore';
 import { browserUncaughtErrors } from './browserUncaughtErrors';
 import { escapeKey } from './escapeKey';
@@ -20,6 +21,8 @@ interface PhoneControls {
   /** Sets the phone's own clock this far ahead of the true time. */
   setClockError(error: number): void;
   reboot(): void;
+  /** From the next start, the sign-ins cannot be read. */
+  damageKey(): Promise<void>;
   reminders: FakeReminders;
   isOffline(): boolean;
   setOffline(isOffline: boolean): void;
@@ -34,6 +37,7 @@ declare global {
 export function createStandIns(name: string, backend: BackendState) {
   const clock = settableClock(backend.clock);
   const keyPrefix = `${backend.databaseId}/${name}`;
+  const keystore = browserKeystore(`${keyPrefix}/keystore`);
   const connectivity = new FakeConnectivity();
   const controls: PhoneControls = {
     clock,
@@ -43,6 +47,7 @@ export function createStandIns(name: string, backend: BackendState) {
       localStorage.setItem(`${keyPrefix}/bootedAt`, String(clock.now()));
       location.reload();
     },
+    damageKey: keystore.damage,
     reminders: new FakeReminders(),
     isOffline: () => document.cookie.includes(`offline-${name}=true`),
     // The preview's proxy drops each request that comes with this cookie.
@@ -65,7 +70,7 @@ export function createStandIns(name: string, backend: BackendState) {
     now,
     uptime: () => clock.now() - bootedAt,
     databases: browserDatabases(keyPrefix),
-    keystore: browserStore(`${keyPrefix}/keystore`),
+    keystore,
     settings: browserStore(`${keyPrefix}/settings`),
     connectivity,
     reminders: controls.reminders,

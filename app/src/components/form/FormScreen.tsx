@@ -6,9 +6,12 @@ import { useSubmit } from '@hooks/useSubmit';
 import { Button } from '../ui/Button';
 import { Header } from '../ui/Header';
 import { Screen } from '../ui/Screen';
+import { RestoredNotice } from './RestoredNotice';
 import { useLeaveGuard } from './useLeaveGuard';
+import type { UnsavedFormOptions } from './useUnsavedForm';
 
-interface Props<FormValues extends FieldValues, Checked> extends PropsWithChildren {
+interface Props<FormValues extends FieldValues, Checked>
+  extends PropsWithChildren, Pick<UnsavedFormOptions, 'stored'> {
   form: UseFormReturn<FormValues, unknown, Checked>;
   title: string;
   subtitle?: string;
@@ -24,6 +27,7 @@ interface Props<FormValues extends FieldValues, Checked> extends PropsWithChildr
 
 export function FormScreen<FormValues extends FieldValues, Checked>({
   form,
+  stored,
   title,
   subtitle,
   submitLabel,
@@ -35,7 +39,7 @@ export function FormScreen<FormValues extends FieldValues, Checked>({
 }: Props<FormValues, Checked>) {
   const { words } = useLocale();
   const { goBack } = useNavigation();
-  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  const { notice, allowLeaving } = useLeaveGuard(form, { stored });
   const submit = useSubmit(form, async (values) => {
     if (!confirm || (await confirm(values))) {
       await onSave(values);
@@ -52,6 +56,7 @@ export function FormScreen<FormValues extends FieldValues, Checked>({
     <FormProvider {...form}>
       <Screen
         header={<Header title={title} subtitle={subtitle} />}
+        banner={<RestoredNotice message={notice} />}
         footer={
           <Button
             grow

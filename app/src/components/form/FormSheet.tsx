@@ -1,13 +1,17 @@
 import type { PropsWithChildren } from 'react';
 import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { Notice } from '@components/ui/Notice';
 import { useLocale } from '@hooks/useLocale';
 import { useSubmit } from '@hooks/useSubmit';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 import { useDialogs } from '../ui/useDialogs';
+import { useUnsavedForm } from './useUnsavedForm';
 
 interface Props<FormValues extends FieldValues, Checked> extends PropsWithChildren {
   form: UseFormReturn<FormValues, unknown, Checked>;
+  /** Names this form and its record. What she had typed is put back under this name. */
+  id: string;
   title: string;
   subtitle: string;
   onSave(values: Checked): Promise<unknown>;
@@ -17,6 +21,7 @@ interface Props<FormValues extends FieldValues, Checked> extends PropsWithChildr
 /** A short form in a sheet, which closes once it is saved. */
 export function FormSheet<FormValues extends FieldValues, Checked>({
   form,
+  id,
   title,
   subtitle,
   onSave,
@@ -26,7 +31,13 @@ export function FormSheet<FormValues extends FieldValues, Checked>({
   const { words } = useLocale();
   const dialogs = useDialogs();
   const { isDirty } = form.formState;
-  const submit = useSubmit(form, (values) => onSave(values).then(close));
+  const { notice, forget } = useUnsavedForm(form, { id });
+  const submit = useSubmit(form, (values) => onSave(values).then(leave));
+
+  function leave(): void {
+    forget();
+    close();
+  }
 
   return (
     <FormProvider {...form}>
@@ -34,7 +45,8 @@ export function FormSheet<FormValues extends FieldValues, Checked>({
         title={title}
         subtitle={subtitle}
         footer={<Button label={words.common.save} onPress={submit.run} />}
-        onClose={() => dialogs.confirmDiscard(isDirty, close)}>
+        onClose={() => dialogs.confirmDiscard(isDirty, leave)}>
+        {notice ? <Notice message={notice} /> : null}
         {children}
       </Sheet>
     </FormProvider>

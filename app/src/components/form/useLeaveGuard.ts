@@ -1,17 +1,39 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useDialogs } from '../ui/useDialogs';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { useDialogs } from '@components/ui/useDialogs';
+import { useUnsavedForm, type UnsavedFormOptions } from './useUnsavedForm';
 
-/** Asks before a filled form is dropped. Call what it returns once the form is saved and may go. */
-export function useLeaveGuard(hasUnsavedChanges: boolean): () => void {
+/** Asks before a screen's filled form is dropped, and brings it back if the app is ended. */
+export function useLeaveGuard<Values extends FieldValues, Checked>(
+  form: UseFormReturn<Values, unknown, Checked>,
+  { hasEdits = form.formState.isDirty, ...options }: UnsavedFormOptions = {},
+) {
   const navigation = useNavigation();
+  const { name, params } = useRoute();
   const dialogs = useDialogs();
   const isSaved = useRef(false);
+  const { caseId, fetus }: { caseId?: string; fetus?: number } = params ?? {};
+  const { notice, forget } = useUnsavedForm(form, {
+    ...options,
+    hasEdits,
+    id: [name, caseId, fetus].join('/'),
+    route: { name, params },
+  });
 
-  usePreventRemove(hasUnsavedChanges, ({ data }) =>
-    dialogs.confirmDiscard(!isSaved.current, () => navigation.dispatch(data.action)),
+  usePreventRemove(hasEdits, ({ data }) =>
+    dialogs.confirmDiscard(!isSaved.current, () => {
+      forget();
+      navigation.dispatch(data.action);
+    }),
   );
-  return () => {
-    isSaved.current = true;
+
+  return {
+    notice,
+    /** Call it once the form is saved and may go. */
+    allowLeaving(): void {
+      isSaved.current = true;
+      forget();
+    },
   };
 }

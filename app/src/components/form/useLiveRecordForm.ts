@@ -7,7 +7,12 @@ import { toFormValues } from './formValues';
 import { useRecordForm } from './useRecordForm';
 
 /** A form that stays open. Each field follows the record, unless she has changed it herself. */
-export function useLiveRecordForm<Schema extends z.ZodObject>(schema: Schema, record: object) {
+export function useLiveRecordForm<Schema extends z.ZodObject>(
+  schema: Schema,
+  record: object,
+  /** The record without what the form only suggests. */
+  stored: object | undefined,
+) {
   const { format } = useLocale();
   const form = useRecordForm(schema, record);
   const seen = useRef<Fields>({ ...record });
@@ -31,7 +36,12 @@ export function useLiveRecordForm<Schema extends z.ZodObject>(schema: Schema, re
 
   return {
     form,
-    hasEdits: editedIn(typed).length > 0,
+    /** For `useLeaveGuard`. */
+    unsaved: {
+      hasEdits: editedIn(typed).length > 0,
+      stored: toFormValues(schema, stored, format),
+      suggested: toFormValues(schema, record, format),
+    },
     /** Her answers in the fields that she changed, and the values that she changed them from. */
     editsIn: (answers: z.output<Schema>) => ({
       edits: onlyEdited(answers),

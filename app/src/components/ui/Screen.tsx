@@ -33,6 +33,8 @@ export function Screen({ header, footer, banner, scrollsItself, isTab, children 
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the bottom inset, which would otherwise stay as a gap above it.
+      keyboardVerticalOffset={-safeArea.paddingBottom}
       style={[layout.fill, { backgroundColor: colors.background }]}>
       <View style={[layout.fill, safeArea]}>
         {header}

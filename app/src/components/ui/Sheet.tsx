@@ -39,6 +39,7 @@ export function Sheet({ title, subtitle, lead, footer, isTall, onClose, children
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      keyboardVerticalOffset={-bottom}
       style={[
         styles.backdrop,
         {

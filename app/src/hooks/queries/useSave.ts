@@ -5,6 +5,7 @@ import { queryKeys } from '@api/queryKeys';
 import { useSession } from '@context/SessionContext';
 import type { Draft } from '@db/saveDrafts';
 import { undoDrafts } from '@db/undoDrafts';
+import { useServices } from '@hooks/useServices';
 import { useLocale } from '../useLocale';
 import { useOverlays } from '../useOverlays';
 import { refreshCases } from './refreshCases';
@@ -18,6 +19,7 @@ export interface Saved {
 /** How a screen writes to a case. Each resolves once SQLite has it and the screens show it. */
 export function useSave(caseId: string) {
   const session = useSession();
+  const { feedback } = useServices();
   const queryClient = useQueryClient();
   const { showToast, showError } = useOverlays();
   const { words } = useLocale();
@@ -32,6 +34,8 @@ export function useSave(caseId: string) {
       caseId,
       drafts.map((draft) => ({ ...draft, begunAtVersion })),
     );
+    // Before the refresh, or it would cut short the buzz of a warning that this opens.
+    feedback.buzz('saved');
     await refreshCases(queryClient, [caseId]);
     const first = { entity: drafts[0]?.entity, record: records[0] } as EntityRecord;
     return { first, undo: () => save(...undoDrafts(drafts, records)) };

@@ -5,6 +5,7 @@ import { clockWords } from './clock';
 import { closingWords } from './closing';
 import { commonWords } from './common';
 import { correctionsWords } from './corrections';
+import { deviceWords } from './device';
 import { documentsWords } from './documents';
 import { emergencyWords } from './emergency';
 import { handoverWords } from './handover';
@@ -29,6 +30,7 @@ export const english = {
   ...clockWords,
   ...commonWords,
   ...correctionsWords,
+  ...deviceWords,
   ...documentsWords,
   ...emergencyWords,
   ...handoverWords,

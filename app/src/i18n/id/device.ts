@@ -9,11 +9,11 @@ export const deviceWords: typeof english = {
   damagedKey: {
     title: 'Data masuk Anda tidak terbaca',
     message:
-      'Coba lagi dulu. Jika tetap gagal, masuk kembali saat ada sinyal. Catatan Anda tetap ada di HP ini, termasuk yang belum terkirim. Jangan hapus data aplikasi.',
+      'Coba lagi dulu. Jika tetap gagal, masuk kembali saat ada sinyal. Catatan Anda tetap ada di ponsel ini, termasuk yang belum terkirim. Jangan hapus data aplikasi.',
     signIn: 'Masuk kembali',
     confirmTitle: 'Masuk kembali?',
     confirmMessage:
-      'Semua pengguna HP ini akan perlu kode baru lewat email dan PIN baru. Catatan yang belum terkirim akan dikirim setelah anggota fasilitasnya masuk.',
+      'Semua pengguna ponsel ini akan perlu kode baru lewat email dan PIN baru. Catatan yang belum terkirim akan dikirim setelah anggota fasilitasnya masuk.',
   },
   announcements: { newWarning: 'Peringatan baru' },
 };

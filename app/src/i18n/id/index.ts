@@ -5,6 +5,7 @@ import { clockWords } from './clock';
 import { closingWords } from './closing';
 import { commonWords } from './common';
 import { correctionsWords } from './corrections';
+import { deviceWords } from './device';
 import { documentsWords } from './documents';
 import { emergencyWords } from './emergency';
 import { handoverWords } from './handover';
@@ -30,6 +31,7 @@ export const indonesian = {
   ...clockWords,
   ...commonWords,
   ...correctionsWords,
+  ...deviceWords,
   ...documentsWords,
   ...emergencyWords,
   ...handoverWords,

@@ -23,6 +23,7 @@ export function BabyEndingSheet({ caseRecord, birth, close }: Props) {
   return (
     <FormSheet
       form={form}
+      id={`BabyEnding/${birth.id}`}
       title={nameOfBaby(caseRecord, birth.fetus, words)}
       subtitle={describeCase(caseRecord, words)}
       onSave={(fields) => save({ entity: 'birth', before: birth, fields })}

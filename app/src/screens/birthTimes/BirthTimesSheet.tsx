@@ -48,6 +48,7 @@ export function BirthTimesSheet({ labour, known, close }: Props) {
   return (
     <FormSheet
       form={form}
+      id={`BirthTimes/${labour.case.id}/${fetus}`}
       title={words.arrival.birthTimes}
       subtitle={describeCase(labour.case, words)}
       onSave={(checked) => save(...birthTimesDrafts(asOpened, checked))}

@@ -46,8 +46,11 @@ export function CaseForm({
       onSubmitEditing: () => form.setFocus(next),
     }) as const;
 
+  // Nothing of a new case is stored, so its time of admission is kept with what she types.
+  const stored = recorded ? undefined : {};
+
   return (
-    <FormScreen form={form} confirm={confirm} {...screen}>
+    <FormScreen form={form} stored={stored} confirm={confirm} {...screen}>
       <Card>
         <View style={layout.columns}>
           <TextField

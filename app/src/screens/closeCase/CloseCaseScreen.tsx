@@ -37,7 +37,7 @@ export function CloseCaseScreen({ labour }: LabourProps) {
   const dialogs = useDialogs();
   const presumedAttendant = usePresumedAttendant(labour);
   const confirmWeight = useConfirmWeight(labour);
-  const { form, hasRecordChanged } = useClosingForm(labour);
+  const { form, stored, hasRecordChanged } = useClosingForm(labour);
   const babies = useWatch({ control: form.control, name: 'babies' });
   const outcomeMode = useWatch({ control: form.control, name: 'outcome.mode' });
   const isReferredOut = outcomeMode === 'referred_out';
@@ -73,6 +73,7 @@ export function CloseCaseScreen({ labour }: LabourProps) {
   return (
     <FormScreen
       form={form}
+      stored={stored}
       title={words.closeCase.title}
       subtitle={subtitle}
       submitLabel={words.closeCase.review}

@@ -41,6 +41,7 @@ export function useClosingForm(labour: Labour) {
 
   return {
     form,
+    stored,
     /** For a handler that has waited: whether the record has changed since it began. */
     hasRecordChanged: () => !isSameValue(followed.current, stored),
   };

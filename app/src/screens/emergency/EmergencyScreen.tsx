@@ -8,6 +8,7 @@ import { Text } from '@components/ui/Text';
 import { TileGrid } from '@components/ui/Tile';
 import type { LabourProps } from '@components/WithLabour';
 import { useAssessment } from '@hooks/useAssessment';
+import { useKeepScreenOn } from '@hooks/useKeepScreenOn';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
 import { layout } from '@theme/layout';
@@ -33,6 +34,7 @@ export function EmergencyScreen({ labour }: LabourProps) {
   const now = useNow();
   const caseId = labour.case.id;
   const { add, choose } = useOpenEntry(caseId);
+  useKeepScreenOn();
   const showEntries = useShowEntries(caseId);
   const startedAt = emergencyStartOf(assessment, now);
   const log = entriesOf(labour)

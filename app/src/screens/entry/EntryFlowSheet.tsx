@@ -1,5 +1,6 @@
 import { Notice } from '@components/ui/Notice';
 import type { LocalLabour } from '@db/localLabour';
+import { useKeepScreenOn } from '@hooks/useKeepScreenOn';
 import { useLocale } from '@hooks/useLocale';
 import { EntrySheet } from './EntrySheet';
 import { LastSave } from './LastSave';
@@ -20,6 +21,7 @@ export function EntryFlowSheet({ labour, flow, close }: Props) {
     flow,
     close,
   );
+  useKeepScreenOn(isRoundOrExam);
   const { steps, index } = place;
   const step = steps[index];
   if (!step) {

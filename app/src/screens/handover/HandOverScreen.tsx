@@ -2,6 +2,7 @@ import { compareText } from '@lahira/domain';
 import { useNavigation } from '@react-navigation/native';
 import { FormProvider } from 'react-hook-form';
 import { ChoiceField } from '@components/form/ChoiceField';
+import { RestoredNotice } from '@components/form/RestoredNotice';
 import { TextField } from '@components/form/TextField';
 import { useLeaveGuard } from '@components/form/useLeaveGuard';
 import { Button } from '@components/ui/Button';
@@ -30,7 +31,7 @@ function HandOverForm({ labours }: { labours: LocalLabour[] }) {
   const { colleagues, nameOf } = useColleagues();
   const { mine } = useWard(labours);
   const { form, ticks, offer, shareText } = useHandOverForm(mine);
-  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  const { notice, allowLeaving } = useLeaveGuard(form);
   const count = ticks.ticked.length;
   const colleagueIds = colleagues
     .map(({ id }) => id)
@@ -64,6 +65,7 @@ function HandOverForm({ labours }: { labours: LocalLabour[] }) {
             />
           </Header>
         }
+        banner={<RestoredNotice message={notice} />}
         footer={
           <Button grow label={words.send(count)} disabled={count === 0} onPress={submit.run} />
         }>

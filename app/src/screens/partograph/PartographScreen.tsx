@@ -7,6 +7,7 @@ import { Text } from '@components/ui/Text';
 import { UnknownDataNotice } from '@components/UnknownDataNotice';
 import type { LabourProps } from '@components/WithLabour';
 import { useAssessment } from '@hooks/useAssessment';
+import { useKeepScreenOn } from '@hooks/useKeepScreenOn';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
 import { space } from '@theme/metrics';
@@ -45,6 +46,7 @@ function viewsOffered({ stage, milestones }: Assessment): [ViewName, ...ViewName
 export function PartographScreen({ labour }: LabourProps) {
   const locale = useLocale();
   const assessment = useAssessment(labour);
+  useKeepScreenOn(assessment.stage === 'second' && assessment.milestones.closedAt === undefined);
   const now = useNow();
   const showEntries = useShowEntries(labour.case.id);
   const insets = useSafeAreaInsets();

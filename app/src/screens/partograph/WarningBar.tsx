@@ -41,7 +41,6 @@ function LiveWarnings({ labour }: LabourProps) {
   return (
     <View style={[layout.columns, styles.row]}>
       <Touchable
-        aria-live="polite"
         onPress={() => navigate('Warnings', { caseId })}
         style={[layout.row, styles.bar, { backgroundColor: colors[background] }]}>
         <Icon name={icon} color={foreground} size={20} />

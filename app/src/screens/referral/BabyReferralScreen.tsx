@@ -25,7 +25,7 @@ import { useBabyReferralForm } from './useBabyReferralForm';
 function BabyReferral({ labour, birth }: LabourProps & { birth: Birth }) {
   const { words } = useLocale();
   const { fields, letter, referralForm } = words;
-  const { form, hasEdits, store } = useBabyReferralForm(labour, birth);
+  const { form, unsaved, store } = useBabyReferralForm(labour, birth);
   const [wasClosed] = useState(labour.outcome !== undefined);
   const letterOf = useCallback(
     (documentData: DocumentData) => {
@@ -43,7 +43,7 @@ function BabyReferral({ labour, birth }: LabourProps & { birth: Birth }) {
         describeCase(labour.case, words),
       ])}
       form={form}
-      hasEdits={hasEdits}
+      unsaved={unsaved}
       store={store}
       letterOf={letterOf}>
       {wasClosed ? (

@@ -1,7 +1,9 @@
 import type { Fields } from '@lahira/domain';
 import type { PropsWithChildren } from 'react';
 import { FormProvider, type UseFormReturn } from 'react-hook-form';
+import { RestoredNotice } from '@components/form/RestoredNotice';
 import { useLeaveGuard } from '@components/form/useLeaveGuard';
+import type { UnsavedFormOptions } from '@components/form/useUnsavedForm';
 import { Button } from '@components/ui/Button';
 import { Header } from '@components/ui/Header';
 import { Screen } from '@components/ui/Screen';
@@ -19,7 +21,7 @@ interface Props<Answers> extends PropsWithChildren {
   title: string;
   subtitle: string;
   form: UseFormReturn<Fields, unknown, Answers>;
-  hasEdits: boolean;
+  unsaved: UnsavedFormOptions;
   /** Saves, and gives the case as it then stands. */
   store(answers: Answers): Promise<DocumentData>;
   letterOf(documentData: DocumentData): Letter;
@@ -30,7 +32,7 @@ export function LetterScreen<Answers>({
   title,
   subtitle,
   form,
-  hasEdits,
+  unsaved,
   store,
   letterOf,
   children,
@@ -38,7 +40,7 @@ export function LetterScreen<Answers>({
   const { common, referral } = useLocale().words;
   const { showToast } = useOverlays();
   const share = useShare();
-  useLeaveGuard(hasEdits);
+  const { notice } = useLeaveGuard(form, unsaved);
 
   // Each saves first, so a share that fails loses nothing.
   const save = useSubmit(form, (answers) => store(answers).then(() => showToast(common.saved)));
@@ -72,7 +74,7 @@ export function LetterScreen<Answers>({
 
   return (
     <FormProvider {...form}>
-      <Screen header={header} footer={footer}>
+      <Screen header={header} banner={<RestoredNotice message={notice} />} footer={footer}>
         {children}
       </Screen>
     </FormProvider>

@@ -26,7 +26,7 @@ export function ReferralScreen({
   const { words } = useLocale();
   const { fields, referral, referralForm, common } = words;
   const dialogs = useDialogs();
-  const { form, hasEdits, isReferring, store, refer, callOff } = useReferralForm(labour, isSummary);
+  const { form, unsaved, isReferring, store, refer, callOff } = useReferralForm(labour, isSummary);
   const referHer = useSubmit(form, refer);
   const askToCallOff = useAction(async () => {
     const question = { title: referral.callOff, message: referral.callOffMessage };
@@ -40,7 +40,7 @@ export function ReferralScreen({
       title={referral.title}
       subtitle={describeCase(labour.case, words)}
       form={form}
-      hasEdits={hasEdits}
+      unsaved={unsaved}
       store={store}
       letterOf={motherLetter}>
       {isReferring ? (

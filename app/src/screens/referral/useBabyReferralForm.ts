@@ -30,12 +30,13 @@ export function useBabyReferralForm(labour: LocalLabour, birth: Birth) {
   if (suggestion && birth.referredAt !== undefined) {
     setSuggestion(undefined);
   }
-  const { form, hasEdits, editsIn, restartFrom } = useLiveRecordForm(
+  const { form, unsaved, editsIn, restartFrom } = useLiveRecordForm(
     babyReferralSchema(birth, now),
     {
       ...birth,
       ...suggestion,
     },
+    birth,
   );
 
   async function store(
@@ -51,5 +52,5 @@ export function useBabyReferralForm(labour: LocalLabour, birth: Birth) {
     return saved;
   }
 
-  return { form, hasEdits, store };
+  return { form, unsaved, store };
 }

@@ -65,9 +65,10 @@ export function useReferralForm(labour: LocalLabour, isSummary: boolean) {
     setSuggestion(undefined);
   }
   const shown = withSuggestions({ ...labour.referral, ...suggestion });
-  const { form, hasEdits, editsIn, restartFrom } = useLiveRecordForm(
+  const { form, unsaved, editsIn, restartFrom } = useLiveRecordForm(
     referralFormSchema({ now, admittedAt: labour.case.admittedAt, shown }),
     shown,
+    labour.referral,
   );
 
   async function saveFields(fields: Changes, editedFrom?: Changes): Promise<DocumentData> {
@@ -84,7 +85,7 @@ export function useReferralForm(labour: LocalLabour, isSummary: boolean) {
 
   return {
     form,
-    hasEdits,
+    unsaved,
     isReferring: suggestion !== undefined || isReferred(labour),
     store: (answers: Answers) => saveAnswers(answers, suggestion),
     refer: (answers: Answers) => saveAnswers(answers, suggest()),

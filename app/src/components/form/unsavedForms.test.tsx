@@ -1,0 +1,155 @@
+import { birth, CASE_ID, caseAdmitted, closing, fhr } from '@lahira/domain/test/labours';
+import { screen } from '@testing-library/react-native';
+import { atBedside, choose, flush, renderApp, tap, type } from '../../../test/renderApp';
+
+const RESTORED = 'What you had typed is back. It is not saved yet.';
+const born = birth('09:00', { mode: 'spontaneous_vaginal', apgar5: 9 });
+const changed = ({ entity, record }, fields) => ({
+  entity,
+  record: { ...record, ...fields, version: record.version + 1000 },
+});
+let app;
+
+describe('an admission that was half filled when the app was ended', () => {
+  async function finishAdmission() {
+    await screen.findByText(RESTORED);
+    await type({ Gestation: '39', Gravida: '2', Para: '1' });
+    await choose('Membranes', 'Intact');
+    await tap('Start partograph');
+  }
+
+  async function restartAtCaseList() {
+    await app.restart();
+    await tap('New case');
+  }
+
+  beforeEach(async () => {
+    app = await renderApp();
+    await tap('New case');
+    await type({ 'Patient name': 'Rina', Age: '26' });
+    app.setClock('10:20');
+    await app.restart();
+    await screen.findByText(RESTORED);
+  });
+
+  it('opens again with what she had typed', () => {
+    expect(screen.getByDisplayValue('Rina')).toBeVisible();
+  });
+
+  it('keeps the time at which she began it', () => {
+    expect(screen.getByText(/10:00/)).toBeVisible();
+  });
+
+  it('survives being ended again', async () => {
+    await flush();
+    await app.restart();
+
+    expect(await screen.findByDisplayValue('Rina')).toBeVisible();
+  });
+
+  it('is not in the settings, which a backup may include', () => {
+    expect([...app.services.settings.values.values()].join()).not.toContain('Rina');
+  });
+
+  it('does not come back once it is saved', async () => {
+    await finishAdmission();
+
+    await restartAtCaseList();
+
+    expect(screen.queryByDisplayValue('Rina')).toBeNull();
+  });
+
+  it('does not come back once it is discarded', async () => {
+    await tap('Back', 'Discard');
+
+    await restartAtCaseList();
+
+    expect(screen.queryByDisplayValue('Rina')).toBeNull();
+  });
+});
+
+describe('an edit of an admission that a colleague has changed meanwhile', () => {
+  beforeEach(async () => {
+    app = await atBedside();
+    await tap('More', 'Edit admission');
+    await type({ Bed: '4', Age: '31' });
+    await app.restart([changed(caseAdmitted('08:00'), { bed: '5', gestationWeeks: 38 })]);
+    await screen.findByDisplayValue('31');
+  });
+
+  it('saves only what the colleague left alone', async () => {
+    await tap('Save');
+
+    expect((await app.stored()).case).toMatchObject({ age: 31, bed: '5', gestationWeeks: 38 });
+  });
+
+  it('names the field that was not put back', () => {
+    expect(screen.getByText(/Changed meanwhile, so shown as saved: Bed\./)).toBeVisible();
+  });
+});
+
+it('brings back delivery notes, also in a folded section', async () => {
+  app = await atBedside([born]);
+  await tap('Delivery notes', 'Newborn');
+  await type({ 'Birth defect': 'Labioskizis' });
+
+  await app.restart();
+  await screen.findByText(RESTORED);
+  await tap('Save');
+
+  expect((await app.stored()).deliveryNotes.birthDefect).toBe('Labioskizis');
+});
+
+describe('a half-filled referral', () => {
+  beforeEach(async () => {
+    app = await atBedside([fhr('09:55', 90)]);
+    await tap('Refer');
+    await type({ Destination: 'RSUD Kota' });
+    app.setClock('10:05');
+    await app.restart();
+    await screen.findByText(RESTORED);
+  });
+
+  it('can be saved as she left it', async () => {
+    await tap('Save');
+
+    expect(Object.values((await app.stored()).referral)).toContain('RSUD Kota');
+  });
+
+  it('is no longer called unsaved once it is saved', async () => {
+    await tap('Save');
+
+    expect(screen.queryByText(RESTORED)).toBeNull();
+  });
+
+  it('waits under the case of a tapped reminder', async () => {
+    await flush(() => app.services.reminders.tap(CASE_ID));
+
+    await tap('Back');
+
+    expect(screen.getByDisplayValue('RSUD Kota')).toBeVisible();
+  });
+});
+
+describe('a half-filled closing', () => {
+  beforeEach(async () => {
+    app = await atBedside([born]);
+    await tap('Close case');
+    await type({ Weight: '3100' });
+  });
+
+  it("is saved beside a colleague's later Apgar score", async () => {
+    await app.restart([changed(born, { apgar5: 8 })]);
+    await screen.findByText(RESTORED);
+
+    await tap('Review', 'Close case');
+
+    expect((await app.stored()).births).toMatchObject([{ weightGrams: 3100, apgar5: 8 }]);
+  });
+
+  it('says that it cannot be saved if a colleague has closed the case', async () => {
+    await app.restart([closing('10:00')]);
+
+    expect(await screen.findByText(/its case has been closed/)).toBeVisible();
+  });
+});

@@ -41,6 +41,7 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Hospital from 'lucide-react-native/icons/hospital';
 import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import ListFilter from 'lucide-react-native/icons/list-filter';
 import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Maximize from 'lucide-react-native/icons/maximize';
@@ -125,6 +126,7 @@ export const icons = {
   pin: KeyRound,
   erase: Delete,
   search: Search,
+  filter: ListFilter,
   sync: RefreshCw,
   synced: CloudCheck,
   pending: CloudUpload,

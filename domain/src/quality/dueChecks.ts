@@ -8,7 +8,7 @@ import { fetusNumbers } from '../records/case';
 import { MINUTE } from '../time';
 import { watchPeriodsOf, type WatchPeriod } from './watchPeriods';
 
-export interface DueCheck extends Due {
+interface DueCheck extends Due {
   /** It was made no later than the minute in which its reminder rings. */
   isOnTime: boolean;
 }

@@ -14,7 +14,7 @@ import { newbornOf, type Warning } from '../warnings/warning';
 import { applyRules } from '../warnings/warningsOf';
 import type { Occasion } from './figures';
 
-export interface UrgentWarning extends Warning {
+interface UrgentWarning extends Warning {
   urgentSince: number;
 }
 

@@ -3,7 +3,12 @@ import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { queryKeys } from '@api/queryKeys';
-import { fetchReport, fetchReportCases } from '@api/services/reportApi';
+import {
+  fetchReport,
+  fetchReportCases,
+  fetchWholeMonth,
+  type WholeMonth,
+} from '@api/services/reportApi';
 import { useSession } from '@context/SessionContext';
 import { readSavedReport, saveReport } from '@db/savedReports';
 import { fetchMissingCase } from '@sync/fetchMissingCase';
@@ -85,4 +90,10 @@ export function useFetchMissingCase(): (caseId: string) => Promise<void> {
     await fetchMissingCase(db, client, caseId);
     await queryClient.invalidateQueries({ queryKey: queryKeys.labour(caseId) });
   };
+}
+
+/** For an export, which is never made from a cached copy. */
+export function useFetchWholeMonth(): (month: string) => Promise<WholeMonth> {
+  const { client } = useSession();
+  return (month) => fetchWholeMonth(client, month);
 }

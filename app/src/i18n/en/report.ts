@@ -93,7 +93,7 @@ export const reportWords = {
   qualityFigures: {
     checksOnTime: {
       title: 'Checks on time',
-      outOf: (done: string, all: string) => `${done} of ${all} due checks, at most 5 min late`,
+      outOf: (done: string, all: string) => `${done} of ${all} due checks made within 5 min`,
     },
     acknowledgement: {
       title: 'Urgent warning to acknowledgement',

@@ -98,7 +98,7 @@ export const reportWords: typeof english = {
   qualityFigures: {
     checksOnTime: {
       title: 'Periksa tepat waktu',
-      outOf: (done: string, all: string) => `${done} dari ${all} jadwal, telat paling lama 5 mnt`,
+      outOf: (done: string, all: string) => `${done} dari ${all} jadwal dipenuhi dalam 5 mnt`,
     },
     acknowledgement: {
       title: 'Peringatan darurat sampai ditindaklanjuti',

@@ -86,7 +86,7 @@ export function FilterButton({ choices, onChange }: Props) {
     <Button
       size="sm"
       variant="soft"
-      icon="expand"
+      icon="filter"
       label={words.historyFilter.title}
       onPress={() => ask().then(onChange)}
     />

@@ -71,7 +71,7 @@ export function ByMidwife({ report, onOpen }: ReportPartProps) {
   );
 }
 
-const VILLAGE_HEADLINES = ['cases', 'births', 'referrals'] as const;
+const VILLAGE_HEADLINES = ['cases', 'births'] as const;
 
 export function ByVillage({ report, onOpen }: ReportPartProps) {
   const { words, format } = useLocale();

@@ -2,9 +2,9 @@ import { localMonth, ZONES } from '@lahira/domain';
 import { useState } from 'react';
 import { Button } from '@components/ui/Button';
 import { Header } from '@components/ui/Header';
-import { Notice } from '@components/ui/Notice';
 import { QueryView } from '@components/ui/QueryView';
 import { Screen } from '@components/ui/Screen';
+import { Strip } from '@components/ui/Strip';
 import { Text } from '@components/ui/Text';
 import { useReport } from '@hooks/queries/useReport';
 import { useFacility } from '@hooks/useFacility';
@@ -34,11 +34,10 @@ export function ReportScreen() {
       header={<Header title={words.report.title} subtitle={facility.name} />}
       banner={
         query.staleSince !== undefined && (
-          <Notice
-            variant="neutral"
+          <Strip
+            variant="inverse"
             icon="time"
             message={words.report.savedCopy(format.dateTime(query.staleSince))}
-            action={{ label: words.common.retry, onPress: query.refetch }}
           />
         )
       }

@@ -1,14 +1,13 @@
 import type { Report } from '@lahira/domain';
 import { View } from 'react-native';
-import { fetchWholeMonth } from '@api/services/reportApi';
 import { ListRow } from '@components/ui/ListRow';
 import { Sheet } from '@components/ui/Sheet';
 import { useDialogs } from '@components/ui/useDialogs';
-import { useSession } from '@context/SessionContext';
 import { registerCsv } from '@documents/csv/registerCsv';
 import { reportCsv } from '@documents/csv/reportCsv';
 import { monthWorkbook } from '@documents/workbook/monthWorkbook';
 import { useColleagues } from '@hooks/queries/useColleagues';
+import { useFetchWholeMonth } from '@hooks/queries/useReport';
 import { useAction } from '@hooks/useAction';
 import { useLocale } from '@hooks/useLocale';
 import { useShare } from '@hooks/useShare';
@@ -47,7 +46,7 @@ function ExportSheet({ onChoose }: { onChoose(kind: ExportKind | undefined): voi
 export function useExportMonth(month: string, shownReport: () => Promise<Report | undefined>) {
   const locale = useLocale();
   const { words } = locale;
-  const { client } = useSession();
+  const fetchWholeMonth = useFetchWholeMonth();
   const { nameOf } = useColleagues();
   const dialogs = useDialogs();
   const share = useShare();
@@ -55,10 +54,10 @@ export function useExportMonth(month: string, shownReport: () => Promise<Report 
 
   const shareAs = useAction(async (kind: ExportKind) => {
     if (kind === 'workbook') {
-      const wholeMonth = await fetchWholeMonth(client, month);
+      const wholeMonth = await fetchWholeMonth(month);
       await share.workbook(name, await monthWorkbook(wholeMonth, { locale, nameOf }));
     } else if (kind === 'register') {
-      const { register } = await fetchWholeMonth(client, month);
+      const { register } = await fetchWholeMonth(month);
       await share.csv(
         `${words.workbook.register} ${month}`,
         registerCsv(register, { locale, nameOf }),

@@ -9,12 +9,14 @@ import { deviceWords } from './device';
 import { documentsWords } from './documents';
 import { emergencyWords } from './emergency';
 import { handoverWords } from './handover';
+import { helpWords } from './help';
 import { homeWords } from './home';
 import { labourWords } from './labour';
 import { leavingWords } from './leaving';
 import { overviewWords } from './overview';
 import { papersWords } from './papers';
 import { peopleWords } from './people';
+import { practiceWords } from './practice';
 import { questionWords } from './questions';
 import { quickEntryWords } from './quickEntry';
 import { recordWords } from './record';
@@ -34,12 +36,14 @@ export const english = {
   ...documentsWords,
   ...emergencyWords,
   ...handoverWords,
+  ...helpWords,
   ...homeWords,
   ...labourWords,
   ...leavingWords,
   ...overviewWords,
   ...peopleWords,
   ...papersWords,
+  ...practiceWords,
   ...questionWords,
   ...quickEntryWords,
   ...recordWords,

@@ -66,6 +66,11 @@ export function createPublicClient(apiUrl: string, signal?: AbortSignal): ApiCli
   return client;
 }
 
+/** Refuses every call before it reaches the network. */
+export function createPracticeClient(): ApiClient {
+  return axios.create({ adapter: () => Promise.reject(new AppError('in_practice')) });
+}
+
 /** Bound to one session, so that a call still under way can never go out as the next user. */
 export function createSessionClient(
   { apiUrl, now }: DeviceServices,

@@ -3,7 +3,7 @@ import { endOf, widthOf } from './axis';
 import type { ChartModel } from './chartModel';
 import { clipLine } from './clip';
 import { line } from './marks';
-import { label, path, textWidth, type ChartColor, type Point, type Shape } from './shapes';
+import { label, path, textWidth, type Point, type Shape } from './shapes';
 
 export type Locate = (point: CervixPoint) => Point;
 
@@ -14,6 +14,14 @@ const GAP = 10;
 /** Half a letter's height, and a little more. */
 const TOP_MARGIN = 6;
 
+const COLORS = { alert: 'warning', action: 'danger' } as const;
+
+type GuideKind = keyof typeof COLORS;
+
+export function guideLine(kind: GuideKind, ends: Point[]): Shape[] {
+  return path([line(ends)], { stroke: COLORS[kind], width: 2 });
+}
+
 /** The alert and action lines, each with its name along it and wholly inside the panel. */
 export function guideLines(
   { axis, lines, locale, viewStart = axis.start }: ChartModel,
@@ -21,7 +29,9 @@ export function guideLines(
 ): Shape[] {
   const inView = { start: viewStart, hours: (endOf(axis) - viewStart) / HOUR };
 
-  function draw(whole: Line, name: string, color: ChartColor, side: 'above' | 'below'): Shape[] {
+  function draw(whole: Line, kind: GuideKind, side: 'above' | 'below'): Shape[] {
+    const name = locale.words.chart[kind];
+    const color = COLORS[kind];
     const onAxis = clipLine(whole, axis);
     if (!onAxis) {
       return [];
@@ -36,7 +46,7 @@ export function guideLines(
     const fitsAbove = side === 'above' && onLine - GAP >= highest;
     const y = fitsAbove ? onLine - GAP : Math.max(highest, onLine + GAP);
     return [
-      ...path([line([locate(onAxis.from), end])], { stroke: color, width: 2 }),
+      ...guideLine(kind, [locate(onAxis.from), end]),
       label(name, { x, y }, { color, rotation: (angle * 180) / Math.PI, anchor: 'start' }),
     ];
   }
@@ -44,9 +54,5 @@ export function guideLines(
   if (!lines) {
     return [];
   }
-  const { chart } = locale.words;
-  return [
-    ...draw(lines.alert, chart.alert, 'warning', 'above'),
-    ...draw(lines.action, chart.action, 'danger', 'below'),
-  ];
+  return [...draw(lines.alert, 'alert', 'above'), ...draw(lines.action, 'action', 'below')];
 }

@@ -4,7 +4,15 @@ import type { ChartModel } from './chartModel';
 import type { Graph } from './grid';
 import { circle, diamond, line } from './marks';
 import { edgeLabel, offScaleMark } from './offScale';
-import { label, path, type Drawing, type Target, type TextShape } from './shapes';
+import {
+  label,
+  path,
+  type Drawing,
+  type MarkedPoint,
+  type Shape,
+  type Target,
+  type TextShape,
+} from './shapes';
 
 /** `edgeText` is set where the mark's position alone does not show the rate. */
 function positionOf(reading: Reading, graph: Graph): { y: number; edgeText?: string } | undefined {
@@ -17,6 +25,17 @@ function positionOf(reading: Reading, graph: Graph): { y: number; edgeText?: str
     return { y: graph.yOf(bpm), edgeText: graph.isInRange(bpm) ? undefined : String(bpm) };
   }
   return undefined;
+}
+
+export function heartRateMarks(points: MarkedPoint[], isHollow = false): Shape[] {
+  const color = isHollow ? 'text' : 'primary';
+  const normal = points.filter(({ isAbnormal }) => !isAbnormal).map((point) => circle(point, 2.4));
+  const abnormal = points.filter(({ isAbnormal }) => isAbnormal).map(diamond);
+  return [
+    ...path([line(points)], { stroke: color, width: 1.4, isDashed: isHollow }),
+    ...path(normal, { stroke: color, fill: isHollow ? 'surface' : color, width: 1.2 }),
+    ...path(abnormal, { stroke: 'danger', fill: isHollow ? 'surface' : 'danger', width: 1.2 }),
+  ];
 }
 
 /** Dots joined by a line. The second twin's line is dashed, with hollow dots. */
@@ -44,9 +63,6 @@ export function heartRateLine(
   }
 
   const isHollow = fetus > 1;
-  const color = isHollow ? 'text' : 'primary';
-  const normal = points.filter(({ isAbnormal }) => !isAbnormal).map((point) => circle(point, 2.4));
-  const abnormal = points.filter(({ isAbnormal }) => isAbnormal).map(diamond);
   const twinNumbers = isHollow
     ? points
         .slice(-1)
@@ -54,13 +70,7 @@ export function heartRateLine(
     : [];
 
   return {
-    shapes: [
-      ...path([line(points)], { stroke: color, width: 1.4, isDashed: isHollow }),
-      ...path(normal, { stroke: color, fill: isHollow ? 'surface' : color, width: 1.2 }),
-      ...path(abnormal, { stroke: 'danger', fill: isHollow ? 'surface' : 'danger', width: 1.2 }),
-      ...edgeLabels,
-      ...twinNumbers,
-    ],
+    shapes: [...heartRateMarks(points, isHollow), ...edgeLabels, ...twinNumbers],
     targets: points,
   };
 }

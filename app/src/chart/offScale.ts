@@ -2,11 +2,18 @@ import type { OffScale } from '@lahira/domain';
 import type { Graph } from './grid';
 import { label, textWidth, type Point, type TextShape } from './shapes';
 
-const SYMBOLS: Record<OffScale, string> = { absent: 'Ø', below: '<<', above: '>>' };
+export const OFF_SCALE_SYMBOLS: Record<OffScale, string> = {
+  absent: 'Ø',
+  below: '<<',
+  above: '>>',
+};
 
 /** A reading without a number is drawn at the graph's edge, with a symbol beside it. */
 export function offScaleMark(offScale: OffScale, graph: Graph): { y: number; symbol: string } {
-  return { y: offScale === 'above' ? graph.top : graph.bottom, symbol: SYMBOLS[offScale] };
+  return {
+    y: offScale === 'above' ? graph.top : graph.bottom,
+    symbol: OFF_SCALE_SYMBOLS[offScale],
+  };
 }
 
 /** A label beside a mark at the graph's edge, moved inwards so that it is not cut off. */

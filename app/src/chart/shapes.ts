@@ -17,6 +17,10 @@ export interface Point {
   y: number;
 }
 
+export interface MarkedPoint extends Point {
+  isAbnormal?: boolean;
+}
+
 export interface PathShape {
   kind: 'path';
   d: string;

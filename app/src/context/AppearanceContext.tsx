@@ -12,8 +12,7 @@ interface Appearance {
   theme: { isDark: boolean; colors: Colors; reducesMotion: boolean };
 }
 
-const [AppearanceContext, useAppearance] = requiredContext<Appearance>('AppearanceContext');
-export { useAppearance };
+export const [AppearanceContext, useAppearance] = requiredContext<Appearance>('AppearanceContext');
 
 const signedOutFacility = createStore(() => ({ timeZone: 'Asia/Jakarta' as const }));
 

@@ -66,6 +66,11 @@ export function storeResults(db: Database, results: WriteResult[]): Promise<void
   return db.batch(results.map(storeResult));
 }
 
+/** For Practice, which has no server. Its writes stay in this state, and so show as saved. */
+export function acceptWithoutSending(db: Database): Promise<void> {
+  return db.batch([["UPDATE outbox SET state = 'answered' WHERE state = 'pending'", []]]);
+}
+
 export function dropAnswered(): Statement {
   return ["DELETE FROM outbox WHERE state = 'answered'", []];
 }

@@ -14,10 +14,12 @@ import { useWatchClock } from '@hooks/useClock';
 import { useErrorLog } from '@hooks/useErrorLog';
 import { useLocale } from '@hooks/useLocale';
 import { usePlanOnPermission } from '@hooks/usePlanOnPermission';
+import { usePractice } from '@hooks/usePractice';
 import { useStartUp } from '@hooks/useStartUp';
 import { useWarningFeedback } from '@hooks/useWarningFeedback';
 import { DamagedKeyScreen } from '@screens/signIn/DamagedKeyScreen';
 import { UnreadableSecretError } from '@services/keystore';
+import { InPractice } from './InPractice';
 import { LockCover } from './LockCover';
 import { NavigationRoot } from './NavigationRoot';
 import { RecorderProvider } from './RecorderProvider';
@@ -39,7 +41,7 @@ function BackgroundTasks() {
 }
 
 /** Sync and reminders are outside this boundary, so they keep running after a crash. */
-function SignedInScreens({ tappedCase }: { tappedCase: TappedCase }) {
+function SignedInScreens({ tappedCase }: { tappedCase?: TappedCase }) {
   const errorLog = useErrorLog();
   const reopenForms = useReopenForms();
   return (
@@ -55,6 +57,7 @@ function SignedInScreens({ tappedCase }: { tappedCase: TappedCase }) {
 
 function Screens() {
   const { session } = useAuth();
+  const { ward } = usePractice();
   const tappedCase = useTappedCase();
 
   if (!session) {
@@ -68,7 +71,13 @@ function Screens() {
     <SessionContext key={session.user.id} value={session}>
       <QueryScope>
         <BackgroundTasks />
-        <SignedInScreens tappedCase={tappedCase} />
+        {ward ? (
+          <InPractice ward={ward} tappedCaseId={tappedCase.caseId}>
+            <SignedInScreens />
+          </InPractice>
+        ) : (
+          <SignedInScreens tappedCase={tappedCase} />
+        )}
       </QueryScope>
     </SessionContext>
   );

@@ -11,6 +11,7 @@ import { EmergencyScreen } from '@screens/emergency/EmergencyScreen';
 import { FormerMemberEntriesScreen } from '@screens/formerMember/FormerMemberEntriesScreen';
 import { AcceptHandoverScreen } from '@screens/handover/AcceptHandoverScreen';
 import { HandOverScreen } from '@screens/handover/HandOverScreen';
+import { HelpScreen } from '@screens/help/HelpScreen';
 import { IdentityScreen } from '@screens/identity/IdentityScreen';
 import { MembersScreen } from '@screens/members/MembersScreen';
 import { PapersScreen } from '@screens/papers/PapersScreen';
@@ -71,6 +72,7 @@ export function SignedInNavigator() {
       <Stack.Screen name="NewCase" component={NewCaseScreen} />
       <Stack.Screen name="HandOver" component={HandOverScreen} />
       <Stack.Screen name="AcceptHandover" component={AcceptHandoverScreen} />
+      <Stack.Screen name="Help" component={HelpScreen} />
       <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
       <Stack.Screen name="SignInAgain" component={SignInScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />

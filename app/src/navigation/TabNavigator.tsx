@@ -7,10 +7,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@components/ui/Icon';
 import { Text } from '@components/ui/Text';
 import { useLocale } from '@hooks/useLocale';
+import { usePractice } from '@hooks/usePractice';
 import { useTextScale } from '@hooks/useTextScale';
 import { useTheme } from '@hooks/useTheme';
 import { CaseListScreen } from '@screens/caseList/CaseListScreen';
 import { HistoryScreen } from '@screens/history/HistoryScreen';
+import { PracticeScreen } from '@screens/practice/PracticeScreen';
 import { SettingsScreen } from '@screens/settings/SettingsScreen';
 import type { IconName } from '@theme/icons';
 import { radius } from '@theme/metrics';
@@ -46,6 +48,7 @@ function tab(title: string, icon: IconName): BottomTabNavigationOptions {
 export function TabNavigator() {
   const { words } = useLocale();
   const labelHeight = textStyles.caption.lineHeight * useTextScale();
+  const isInPractice = usePractice().ward !== undefined;
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs.Navigator
@@ -64,11 +67,19 @@ export function TabNavigator() {
         component={HistoryScreen}
         options={tab(words.history.title, 'history')}
       />
-      <Tabs.Screen
-        name="Settings"
-        component={SettingsScreen}
-        options={tab(words.settings.title, 'settings')}
-      />
+      {isInPractice ? (
+        <Tabs.Screen
+          name="Practice"
+          component={PracticeScreen}
+          options={tab(words.practice.title, 'practice')}
+        />
+      ) : (
+        <Tabs.Screen
+          name="Settings"
+          component={SettingsScreen}
+          options={tab(words.settings.title, 'settings')}
+        />
+      )}
     </Tabs.Navigator>
   );
 }

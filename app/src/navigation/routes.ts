@@ -22,6 +22,7 @@ export type Routes = Record<CaseRoute, { caseId: string }> & {
   BabyReferral: { caseId: string; fetus: number };
   HandOver: undefined;
   AcceptHandover: undefined;
+  Help: undefined;
   SyncStatus: undefined;
   SignInAgain: undefined;
   Profile: undefined;
@@ -33,7 +34,12 @@ export type Routes = Record<CaseRoute, { caseId: string }> & {
   ReportCases: { selection: ReportSelection; title: string; scope?: string };
 };
 
-export type TabRoutes = { CaseList: undefined; History: undefined; Settings: undefined };
+export type TabRoutes = {
+  CaseList: undefined;
+  History: undefined;
+  Settings: undefined;
+  Practice: undefined;
+};
 
 export type SignedOutRoutes = { SignIn: undefined; SetUp: undefined };
 

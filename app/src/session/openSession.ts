@@ -1,11 +1,16 @@
 import type { SyncedRecord, User } from '@lahira/domain';
 import type { ApiClient } from '@api/client';
 import type { Draft } from '@db/saveDrafts';
+import type { Senders } from './createSenders';
 import type { SignIn } from './credentials';
 import type { Workplace } from './openWorkplace';
 
-/** A workplace as the member in front uses it. */
-export interface Session extends Workplace {
+/** A workplace, or Practice, as the member in front uses it. */
+export interface Session extends Pick<
+  Workplace,
+  'facility' | 'db' | 'sync' | 'reminders' | 'syncedChanges'
+> {
+  senders: Pick<Senders, 'lapsed'>;
   user: User;
   email: string;
   client: ApiClient;

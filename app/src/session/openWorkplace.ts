@@ -16,7 +16,7 @@ import { startReminders, type Reminders } from '@reminders/startReminders';
 import type { Database } from '@services/database';
 import { createByteBudget } from '@sync/createByteBudget';
 import { createSyncLoop, type SyncLoop } from '@sync/createSyncLoop';
-import { createWatcher, type Watcher } from '@sync/createWatcher';
+import { createWatcher, NO_WATCHER } from '@sync/createWatcher';
 import { createCursorStore, type CursorStore } from '@sync/cursorStore';
 import { pushWithoutPulling } from '@sync/pushNext';
 import { createSenders, type MembershipEnd, type Senders } from './createSenders';
@@ -49,8 +49,6 @@ interface WorkplaceOptions {
   reminderSettings: StoreApi<ReminderSettings>;
   onMembershipEnd(userId: string, end: MembershipEnd): void;
 }
-
-const NO_WATCHER: Watcher = { start() {}, stop() {} };
 
 export function databaseNameOf(facilityId: string): string {
   return `lahira-facility-${facilityId}.db`;

@@ -9,6 +9,7 @@ import type { AuthState } from './authState';
 import { createAuthStore } from './createAuthStore';
 import { createLockStore, type LockState } from './createLockStore';
 import { createOverlayStore, type Overlays } from './createOverlayStore';
+import { createPracticeStore, type PracticeState } from './createPracticeStore';
 import { createPreferenceStore, type PreferenceState } from './createPreferenceStore';
 
 export interface Stores {
@@ -16,6 +17,7 @@ export interface Stores {
   lock: StoreApi<LockState>;
   preferences: StoreApi<PreferenceState>;
   overlays: StoreApi<Overlays>;
+  practice: StoreApi<PracticeState>;
   /** Reads what is stored and opens the workplaces. It needs no network and no screen. */
   start(): Promise<void>;
 }
@@ -75,6 +77,7 @@ export function createStores(services: AppServices, errorLog: ErrorLog): Stores 
     lock,
     preferences,
     overlays,
+    practice: createPracticeStore(services, errorLog, { auth, preferences, overlays }),
     async start() {
       // First, or a reminder that she has switched off could ring.
       await preferences.getState().load();

@@ -25,6 +25,8 @@ export interface Watcher {
   stop(): void;
 }
 
+export const NO_WATCHER: Watcher = { start() {}, stop() {} };
+
 /** How often the outbox is looked at, and the server asked where it cannot hold a request. */
 const POLL_INTERVAL = 15_000;
 

@@ -11,6 +11,7 @@ import {
   staticShapes,
   textWidth,
   type Drawing,
+  type MarkedPoint,
   type Panel,
   type Point,
   type Shape,
@@ -22,6 +23,19 @@ const rings = (points: Point[]) =>
     points.map((point) => circle(point, 4)),
     { stroke: 'primary', fill: 'surface', width: 1.6 },
   );
+
+export function dilationMarks(points: MarkedPoint[]): Shape[] {
+  const abnormal = points.filter(({ isAbnormal }) => isAbnormal);
+  return [
+    ...path([line(points)], { stroke: 'text', width: 1.4 }),
+    ...crosses(points.filter(({ isAbnormal }) => !isAbnormal)),
+    ...path(abnormal.map(cross), { stroke: 'danger', width: 3 }),
+  ];
+}
+
+export function descentMarks(points: Point[]): Shape[] {
+  return [...path([line(points)], { stroke: 'primary', width: 1.4 }), ...rings(points)];
+}
 
 function latentShading({ axis, latentPhase, locale }: ChartModel, { yOf }: Graph): Shape[] {
   const until = Math.min(latentPhase?.endedAt ?? endOf(axis), endOf(axis));
@@ -85,16 +99,7 @@ function examinations({ readings, abnormalIds }: ChartModel, locate: Locate): Dr
     ids: [id],
   }));
   return {
-    shapes: [
-      ...path([line(descents)], { stroke: 'primary', width: 1.4 }),
-      ...rings(descents),
-      ...path([line(dilations)], { stroke: 'text', width: 1.4 }),
-      ...crosses(dilations.filter(({ isAbnormal }) => !isAbnormal)),
-      ...path(dilations.filter(({ isAbnormal }) => isAbnormal).map(cross), {
-        stroke: 'danger',
-        width: 3,
-      }),
-    ],
+    shapes: [...descentMarks(descents), ...dilationMarks(dilations)],
     targets: [...dilations, ...descents],
   };
 }

@@ -25,16 +25,18 @@ interface Square {
   shading: Shading;
 }
 
-function shadingOf(seconds = 0): Shading {
-  if (seconds < 20) {
+export const HATCHED_SECONDS = { from: 20, to: 40 };
+
+export function shadingOf(seconds = 0): Shading {
+  if (seconds < HATCHED_SECONDS.from) {
     return 'dotted';
   }
-  return seconds <= 40 ? 'hatched' : 'solid';
+  return seconds <= HATCHED_SECONDS.to ? 'hatched' : 'solid';
 }
 
 const topOf = (count: number) => TOP + (ROWS - Math.min(count, ROWS)) * SQUARE_HEIGHT;
 
-function shade(squares: Square[], color: ChartColor): Shape[] {
+export function shade(squares: Square[], color: ChartColor): Shape[] {
   const drawn = (draw: typeof box, ...shadings: Shading[]) =>
     squares
       .filter(({ shading }) => shadings.includes(shading))

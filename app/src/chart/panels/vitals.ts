@@ -1,17 +1,17 @@
 import { isMeasured, type Reading } from '@lahira/domain';
 import { xOf } from '../axis';
-import { heartRateLine } from '../heartRateLine';
-import { edgeLabel, offScaleMark } from '../offScale';
-import { graph, marginLabel, type Graph } from '../grid';
-import { circle, doubleArrow } from '../marks';
 import type { ChartModel } from '../chartModel';
+import { graph, marginLabel, type Graph } from '../grid';
+import { heartRateLine } from '../heartRateLine';
+import { circle, doubleArrow } from '../marks';
+import { edgeLabel, offScaleMark } from '../offScale';
 import {
   combine,
   path,
   staticShapes,
   type Drawing,
+  type MarkedPoint,
   type Panel,
-  type Point,
   type Shape,
 } from '../shapes';
 
@@ -43,6 +43,18 @@ function arrowPositionOf(reading: Reading, vitals: Graph): ArrowPosition | undef
   return undefined;
 }
 
+type Arrow = MarkedPoint & { bottom: number };
+
+export function pressureMarks(arrows: Arrow[]): Shape[] {
+  const draw = (arrow: Arrow) => doubleArrow(arrow, arrow.bottom);
+  const normal = arrows.filter(({ isAbnormal }) => !isAbnormal).map(draw);
+  const abnormal = arrows.filter(({ isAbnormal }) => isAbnormal).map(draw);
+  return [
+    ...path(normal, { stroke: 'text', width: 1.5 }),
+    ...path(abnormal, { stroke: 'danger', width: 2.6 }),
+  ];
+}
+
 function bloodPressures({ axis, readings, abnormalIds }: ChartModel, vitals: Graph): Drawing {
   const arrows = readings
     .map((reading) => {
@@ -54,14 +66,7 @@ function bloodPressures({ axis, readings, abnormalIds }: ChartModel, vitals: Gra
       return { ...position, x: xOf(axis, at), ids: [id], isAbnormal: abnormalIds.has(id) };
     })
     .filter((arrow) => arrow !== undefined);
-  const draw = (arrow: Point & ArrowPosition) => doubleArrow(arrow, arrow.bottom);
-  const normal = arrows.filter(({ isAbnormal }) => !isAbnormal).map(draw);
-  const abnormal = arrows.filter(({ isAbnormal }) => isAbnormal).map(draw);
-
-  const shapes: Shape[] = [
-    ...path(normal, { stroke: 'text', width: 1.5 }),
-    ...path(abnormal, { stroke: 'danger', width: 2.6 }),
-  ];
+  const shapes = pressureMarks(arrows);
   for (const { x, edge, isAbnormal } of arrows) {
     if (edge) {
       shapes.push(edgeLabel(edge.text, { x, y: edge.y }, vitals, isAbnormal));

@@ -56,6 +56,7 @@ export function SettingsScreen() {
           detail={lastSync}
           onPress={() => navigate('SyncStatus')}
         />
+        <ListRow icon="help" title={words.help.row} onPress={() => navigate('Help')} />
       </Card>
       {me.role === 'coordinator' && (
         <>

@@ -13,6 +13,7 @@ export * from './contract/sync';
 export * from './contract/time';
 export * from './diagnoses/diagnosis';
 export * from './diagnoses/searchDiagnoses';
+export * from './fhir/fhirBundleOf';
 export * from './groupBy';
 export * from './labour/afterBirthChecks';
 export * from './labour/assembleLabour';
@@ -38,7 +39,13 @@ export * from './labour/readings';
 export * from './labour/responsibility';
 export * from './labour/referralDecision';
 export * from './labour/routineReading';
-export { AFTER_BIRTH_INTERVALS, FIRST_STAGE_INTERVALS, POSTNATAL_HOURS, POSTNATAL_TYPES, SECOND_STAGE_INTERVALS } from './labour/routineWatches';
+export {
+  AFTER_BIRTH_INTERVALS,
+  FIRST_STAGE_INTERVALS,
+  POSTNATAL_HOURS,
+  POSTNATAL_TYPES,
+  SECOND_STAGE_INTERVALS,
+} from './labour/routineWatches';
 export * from './labour/subjects';
 export * from './labour/timeline';
 export type { Interval } from './labour/watch';

@@ -6,6 +6,7 @@ import { diagnosisRoutes } from './diagnoses/diagnosisRoutes';
 import { facilityRoutes } from './facility/facilityRoutes';
 import { memberRoutes } from './facility/memberRoutes';
 import { ownMembershipRoutes } from './facility/ownMembershipRoutes';
+import { fhirRoutes } from './fhir/fhirRoutes';
 import { formerMemberRoutes } from './formerMember/formerMemberRoutes';
 import { reportRoutes } from './report/reportRoutes';
 import { putBackRoutes } from './restore/putBackRoutes';
@@ -26,6 +27,7 @@ const ROUTE_PLUGINS = [
   putBackRoutes,
   caseRecordRoutes,
   auditRoutes,
+  fhirRoutes,
   reportRoutes,
   diagnosisRoutes,
   healthRoutes,

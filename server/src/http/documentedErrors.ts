@@ -39,6 +39,7 @@ const ERRORS_BY_ROUTE: Record<string, ErrorCode[]> = {
   'POST /sync/put-back': [...BODY, ...MEMBER],
   'GET /sync/wait': [...MEMBER, 'invalid_request'],
   'GET /cases/:id/records': [...MEMBER, 'invalid_request', 'not_found'],
+  'GET /cases/:id/fhir': [...COORDINATOR, 'invalid_request', 'not_found'],
   'GET /cases/:id/audit': [...MEMBER, 'invalid_request', 'not_found'],
   'GET /diagnoses': [...MEMBER, 'invalid_request'],
   'GET /time': [],

@@ -1,4 +1,5 @@
 import { assessLabour, possibleDuplicatesIn, toIso } from '@lahira/domain';
+import { startPhone } from './phone';
 import { syncInTurn, twoPhones } from './twoPhones';
 
 const clinic = twoPhones();
@@ -37,6 +38,20 @@ it('stops asking on every phone once one midwife says that two blood losses were
   await syncInTurn(dewi, sari);
 
   expect(possibleDuplicatesIn(await sari.labour(caseId))).toEqual([]);
+});
+
+it('asks about a blood loss that one sign-in recorded on two phones', async () => {
+  const { sari, caseId, api } = clinic;
+  const second = await startPhone(api);
+  await second.signIn(sari.auth().credentials.email);
+  await second.sync();
+  await record(sari, { type: 'blood_loss', valueNum: 200 });
+  await record(second, { type: 'blood_loss', valueNum: 200 });
+
+  await syncInTurn(second, sari);
+  second.discard();
+
+  expect(possibleDuplicatesIn(await sari.labour(caseId))).toHaveLength(1);
 });
 
 it('keeps a typed referral reason when an offline colleague later saves the suggestion', async () => {

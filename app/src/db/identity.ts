@@ -9,6 +9,11 @@ export async function databaseIdOf(db: Database): Promise<string> {
   return identity.id;
 }
 
+/** Short, since every entry carries it. */
+export async function phoneIdOf(db: Database): Promise<string> {
+  return (await databaseIdOf(db)).slice(0, 8);
+}
+
 /** Set by a migration after which the phone's copies may be incomplete. */
 export async function needsFullPull(db: Database): Promise<boolean> {
   return (await db.select('SELECT id FROM identity WHERE needsFullPull = 1')).length > 0;

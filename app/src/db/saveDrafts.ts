@@ -22,6 +22,7 @@ import { v7 as uuid } from 'uuid';
 import { AppError } from '@errors/AppError';
 import type { Database, Statement } from '@services/database';
 import { indexCase } from './caseIndex';
+import { phoneIdOf } from './identity';
 import { numberEntries } from './numberEntries';
 import { markOnDuty } from './offDuty';
 import { queueWrite } from './outbox';
@@ -118,7 +119,8 @@ export async function saveDrafts(db: Database, save: Save): Promise<SyncedRecord
   if (labour?.outcome && !save.drafts.every(maySaveOnClosedCase)) {
     throw new AppError('case_closed');
   }
-  const prepared = numberEntries(save.drafts, labour).map((draft) => prepare(draft, save, labour));
+  const drafts = numberEntries(save.drafts, await phoneIdOf(db), labour);
+  const prepared = drafts.map((draft) => prepare(draft, save, labour));
   const statements = prepared.flatMap((draft) => draft.statements);
   if (statements.length > 0) {
     if (save.drafts.every((draft) => putsOnDuty(draft, labour))) {

@@ -31,9 +31,15 @@ function isBagAndInjection(a: ReadingOrDrug, b: ReadingOrDrug): boolean {
   return amountOf(a) === 'oxytocin' && isDrip(a) !== isDrip(b);
 }
 
+/** By two midwives, or under one sign-in on two phones. */
+function areFromTwoSources({ record: a }: ReadingOrDrug, { record: b }: ReadingOrDrug): boolean {
+  const arePhonesKnown = a.phoneId !== undefined && b.phoneId !== undefined;
+  return a.recordedBy !== b.recordedBy || (arePhonesKnown && a.phoneId !== b.phoneId);
+}
+
 function mayBeOne(a: ReadingOrDrug, b: ReadingOrDrug): boolean {
   return (
-    a.record.recordedBy !== b.record.recordedBy &&
+    areFromTwoSources(a, b) &&
     Math.abs(a.at - b.at) <= LONGEST_GAP &&
     amountOf(a) === amountOf(b) &&
     !isBagAndInjection(a, b) &&

@@ -130,6 +130,7 @@ export const recordWords = {
     doseUnitsPerL: 'Units a litre',
     bagMl: 'Bag, mL',
     entryNumber: 'Order of entry',
+    phoneId: 'Entered on phone',
     separateFrom: 'Confirmed as separate from a similar entry',
     suggestedReason: 'Suggested reason',
     suggestedDecidedAt: 'Suggested time of decision',

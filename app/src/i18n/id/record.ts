@@ -132,6 +132,7 @@ export const recordWords: typeof english = {
     doseUnitsPerL: 'Unit per liter',
     bagMl: 'Kantong, mL',
     entryNumber: 'Urutan pencatatan',
+    phoneId: 'Dicatat di ponsel',
     separateFrom: 'Dipastikan berbeda dari entri yang mirip',
     suggestedReason: 'Usulan alasan merujuk',
     suggestedDecidedAt: 'Usulan waktu keputusan rujuk',

@@ -61,7 +61,7 @@ const views = sql`
   from records, jsonb_to_record(record) as fields (
     type text, "takenAt" timestamptz,
     "valueNum" numeric, "valueNum2" numeric, code text, code2 text, fetus integer,
-    "entryNumber" integer, "separateFrom" uuid[],
+    "entryNumber" integer, "phoneId" text, "separateFrom" uuid[],
     deleted boolean, late boolean,
     "recordedBy" uuid, "createdAt" timestamptz,
     "updatedBy" uuid, "updatedAt" timestamptz, version integer
@@ -73,7 +73,7 @@ const views = sql`
   from records, jsonb_to_record(record) as fields (
     kind text, name text, "givenAt" timestamptz,
     "doseUnitsPerL" numeric, "bagMl" integer, "dropsPerMin" integer, dose text,
-    "entryNumber" integer, "separateFrom" uuid[],
+    "entryNumber" integer, "phoneId" text, "separateFrom" uuid[],
     deleted boolean, late boolean,
     "recordedBy" uuid, "createdAt" timestamptz,
     "updatedBy" uuid, "updatedAt" timestamptz, version integer

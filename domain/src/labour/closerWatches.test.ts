@@ -109,6 +109,12 @@ describe('bleeding three hours after the placenta', () => {
     expect(dueAt('10:00', type, ...bleeding)).toBe('10:15');
   });
 
+  it('leaves a pulse that was long overdue as late as it was', () => {
+    const entries = [...delivered, pulse('09:50', 80), bloodLoss('11:30', 600)];
+
+    expect(dueAt('11:30', 'pulse', ...entries)).toBe('10:50');
+  });
+
   it.each([
     ['10:45', '11:00'],
     ['11:00', '11:30'],

@@ -29,8 +29,10 @@ export const CLOSER_WATCH_LASTS = { dangerSign: HOUR, bleeding: 4 * HOUR, sickBa
 
 export const BLEEDING_SLOWS = { after: HOUR, toEvery: 30 * MINUTE };
 
+export type BleedingWatch = Watch & { from: number; until: number };
+
 /** Each finding of a haemorrhage or a soft uterus starts four hours of checks, whenever it comes. */
-export function watchesAfterBleeding(episodes: Episode[]): Watch[] {
+export function watchesAfterBleeding(episodes: Episode[]): BleedingWatch[] {
   return episodes
     .filter(({ ruleCode }) => ruleCode === 'haemorrhage' || ruleCode === 'uterus_soft')
     .flatMap(({ findings, first }) => findings.filter(({ at }) => at >= first.at))

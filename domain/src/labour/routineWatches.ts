@@ -1,10 +1,10 @@
-import { compact } from '../compact';
 import type { ObservationType } from '../observations/observationTypes';
 import { HOUR, isAhead, MINUTE } from '../time';
 import { AFTER_BIRTH_TYPES, EVERY_CHECK_TYPES } from './afterBirthChecks';
+import type { BleedingWatch } from './closerWatches';
 import { fourthStageOf } from './milestones';
 import type { Timeline } from './timeline';
-import type { Interval, Watch } from './watch';
+import { LATE_ALLOWANCE, type Interval, type Watch } from './watch';
 
 const THROUGHOUT_LABOUR: Interval[] = [
   { types: ['pulse'], every: 30 * MINUTE },
@@ -66,20 +66,30 @@ function twoHourWatches(birthAt: number, fourthStage?: { from: number; until: nu
   ];
 }
 
-function postnatalWatches(birthAt: number, postnatalAt: number, afterBleeding: Watch[]): Watch[] {
+/** The checks after bleeding replace a postnatal one that is due about then, but not one long missed. */
+function takesPlaceOf(time: number, { from, until }: BleedingWatch): boolean {
+  return from - LATE_ALLOWANCE <= time && time <= until;
+}
+
+function postnatalWatches(
+  birthAt: number,
+  postnatalAt: number,
+  afterBleeding: BleedingWatch[],
+): Watch[] {
   const times = POSTNATAL_HOURS.map((hours) => birthAt + hours * HOUR);
   return POSTNATAL_TYPES.map((type) => {
-    // The closer checks after bleeding take the place of these for as long as they last.
     const replacing = afterBleeding.filter(({ types }) => types.includes(type));
-    const from = Math.max(postnatalAt, ...compact(replacing.map(({ until }) => until)));
-    return { types: [type], times: times.filter((time) => time > from), until: times.at(-1) };
+    const wanted = times.filter(
+      (time) => time > postnatalAt && !replacing.some((watch) => takesPlaceOf(time, watch)),
+    );
+    return { types: [type], times: wanted, until: times.at(-1) };
   });
 }
 
 /** What falls due in her stage when all is well. */
 export function routineWatches(
   { stage, milestones }: Timeline,
-  afterBleeding: Watch[],
+  afterBleeding: BleedingWatch[],
   now: number,
 ): Watch[] {
   const { fullyDilatedAt, lastBirthAt } = milestones;

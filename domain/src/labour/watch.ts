@@ -31,7 +31,7 @@ export type Interval = Pick<AtIntervals, 'types' | 'every'>;
 const EARLY_ALLOWANCE = 30 * MINUTE;
 
 /** A missed check stays due for this long after its watch has ended. */
-const LATE_ALLOWANCE = 30 * MINUTE;
+export const LATE_ALLOWANCE = 30 * MINUTE;
 
 export function hasLapsed({ until }: Watch, now: number): boolean {
   return until !== undefined && now > until + LATE_ALLOWANCE;

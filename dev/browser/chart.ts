@@ -18,6 +18,8 @@ export async function startOfLine(phone, colour) {
 }
 
 export async function tapHeartRate(phone, clock, bpm) {
+  // Waits until the screen takes taps.
+  await phone.button('Zoom in').hover();
   const panel = await phone.part('panel-fhr').boundingBox();
   const { x, y } = heartRateAt(clock, bpm);
   await phone.page.touchscreen.tap(panel.x + x, panel.y + y);

@@ -6,6 +6,7 @@ import {
   dilation,
   everythingAt,
   fhr,
+  handover,
   pulse,
 } from '@lahira/domain/test/labours';
 import { lightColors } from '@theme/colors';
@@ -36,6 +37,10 @@ test.describe('on a small phone with a warning and risk factors', () => {
   for (const [kind, more] of [
     ['a warning', []],
     ['an urgent warning', [bp('09:58', 170, 112)]],
+    [
+      'a warning and a handover note',
+      [handover('09:58', 'sari', 'taken_over', { note: 'Wants to walk' })],
+    ],
   ]) {
     test(`the chart gets 60% of the height under ${kind}`, async ({ clinic }) => {
       const phone = await clinic.atBedside(...slowLabourAtRisk(), ...more);

@@ -167,6 +167,20 @@ test('a double tap on Save stores one entry and leaves the next sheet untouched'
   await expect.poll(async () => (await clinic.sari.pull()).observations.length).toBe(7);
 });
 
+test('a double tap on Start partograph does not reach Baby born on the next screen', async ({
+  clinic,
+}) => {
+  const phone = await clinic.phoneOf(clinic.sari);
+  await phone.tap('New case');
+  await phone.type({ 'Patient name': 'Siti', Age: '26', Gestation: '39', Gravida: '2', Para: '1' });
+  await phone.choose('Membranes', 'Intact');
+
+  await phone.button('Start partograph').dblclick({ delay: 80 });
+
+  await phone.tap('Round');
+  await expect(phone.sheet).toContainText('Fetal heart rate');
+});
+
 test('a double tap on Skip skips one sheet', async ({ clinic }) => {
   const phone = await atCaseList(clinic);
   await phone.startRound();

@@ -36,15 +36,20 @@ interface Props extends PropsWithChildren {
 
 export function NavigationRoot({ tappedCase, onReady, children }: Props) {
   const navigation = useNavigationContainerRef();
-  const { hideUndoToast } = useOverlays();
+  const { hideUndoToast, guardAgainstDoubleTap } = useOverlays();
   const [isReady, setIsReady] = useState(false);
   useOpenTappedCase(navigation, isReady ? tappedCase : undefined);
+
+  function onScreenChange(): void {
+    hideUndoToast();
+    guardAgainstDoubleTap();
+  }
 
   return (
     <NavigationContainer
       ref={navigation}
       theme={useNavigationTheme()}
-      onStateChange={hideUndoToast}
+      onStateChange={onScreenChange}
       onReady={() => {
         setIsReady(true);
         onReady?.(navigation);

@@ -11,6 +11,7 @@ export type SimpleValidationCode =
   | 'systolic_not_above_diastolic'
   | 'births_exceed_pregnancies'
   | 'birth_after_placenta'
+  | 'birth_after_baby_check'
   | 'birth_not_recorded'
   | 'birth_is_recorded'
   | 'only_for_live_birth'

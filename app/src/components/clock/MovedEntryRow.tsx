@@ -25,7 +25,7 @@ export function MovedEntryRow({ entry, isTicked, onToggle }: Props) {
   const now = useNow();
   const title = ENTITIES[entry.entity].onePerCase
     ? describeCode(words.fields, entry.field, words)
-    : describeRecord(entry.current, locale);
+    : describeRecord(entry.current, locale, entry.labour.case);
   const detail = words.clock.fromTo(
     format.moment(entry.stampedAt, now),
     format.moment(entry.movedTo, now),

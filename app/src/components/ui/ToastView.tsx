@@ -15,7 +15,7 @@ const BOTTOM_BARS = 124;
 
 export function ToastView() {
   const toast = useStore(useAppContext().overlays, (overlays) => overlays.toast);
-  const { hideToast } = useOverlays();
+  const { hideToast, guardAgainstDoubleTap } = useOverlays();
   const { words } = useLocale();
   const { top, right, bottom, left } = useSafeAreaInsets();
 
@@ -45,6 +45,7 @@ export function ToastView() {
   const { message, onUndo } = toast;
   function undo(): void {
     hideToast();
+    guardAgainstDoubleTap();
     onUndo();
   }
   return (

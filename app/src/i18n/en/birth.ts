@@ -63,7 +63,8 @@ export const birthWords = {
     birthOptional: 'Leave this empty if she had not given birth.',
     review: 'Review',
     reviewTitle: 'Close this case?',
-    reviewMessage: 'A closed case cannot be changed. It still takes notes and a referral.',
+    reviewMessage:
+      'A closed case stops ringing, and takes only notes and a referral. It can be reopened to correct a mistake.',
     missing: 'Not recorded',
     checksMissing: (missing: number, wanted: number) =>
       `${missing} of the ${wanted} checks after the birth`,

@@ -9,6 +9,12 @@ export const closingWords = {
     modeDiffers: 'The outcome is not the mode of birth of any baby.',
     changedMeanwhile: 'A colleague has just changed this record. Review it again.',
   },
+  nextTwin: {
+    title: (fetus: number) => `Is baby ${fetus} born too?`,
+    message: (name: string, fetus: number) =>
+      `${name} has just recorded the birth of baby ${fetus}.`,
+  },
+  mistakenBirth: { delete: 'Not born yet: delete this birth' },
   earlyPlacenta: {
     title: 'The placenta is already recorded',
     message: (time: string) =>

@@ -98,6 +98,7 @@ export const commonWords = {
     time_before_admission: 'That is before her admission',
     time_after_first_entry: 'She has an entry from before that time',
     birth_after_placenta: 'That is after the placenta was delivered',
+    birth_after_baby_check: 'The baby has a check from before that time. Correct it first',
     birth_is_recorded: 'A birth is recorded. Choose another outcome, or delete the birth first',
     only_for_live_birth: 'This is only for a baby who was born alive',
     birth_not_recorded: 'Record the birth first',

@@ -13,6 +13,7 @@ export const correctionsWords = {
     onPrint: 'Reopened after closing',
   },
   decide: {
+    inRecord: 'In the record now',
     fieldsHint: 'You and a colleague gave different values here. Everything else is kept.',
     sendAgain: 'Send again',
     empty: 'Empty',

@@ -20,6 +20,7 @@ export const emergencyWords = {
   drugSheet: {
     recordedHere: 'Recorded before at this facility',
     dosesFailed: 'Earlier doses could not be read. Type the dose.',
+    forBaby: 'For the baby',
     route: 'Route',
     wideOpen: 'Wide open',
     dripInLabour: 'A drip in labour is charted with its rate.',

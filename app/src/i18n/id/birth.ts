@@ -66,7 +66,7 @@ export const birthWords: typeof english = {
     review: 'Tinjau',
     reviewTitle: 'Tutup kasus ini?',
     reviewMessage:
-      'Kasus yang ditutup tidak dapat diubah. Catatan dan rujukan masih bisa ditambahkan.',
+      'Setelah ditutup, pengingat berhenti dan hanya catatan dan rujukan yang bisa ditambahkan. Kasus bisa dibuka kembali untuk koreksi.',
     missing: 'Belum tercatat',
     checksMissing: (missing: number, wanted: number) =>
       `${missing} dari ${wanted} pemantauan kala IV`,

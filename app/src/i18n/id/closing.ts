@@ -11,6 +11,11 @@ export const closingWords: typeof english = {
     modeDiffers: 'Hasil akhir tidak sama dengan cara lahir bayi.',
     changedMeanwhile: 'Rekan Anda baru saja mengubah data ini. Tinjau lagi.',
   },
+  nextTwin: {
+    title: (fetus: number) => `Apakah bayi ${fetus} juga sudah lahir?`,
+    message: (name: string, fetus: number) => `${name} baru saja mencatat kelahiran bayi ${fetus}.`,
+  },
+  mistakenBirth: { delete: 'Belum lahir: hapus kelahiran ini' },
   earlyPlacenta: {
     title: 'Plasenta sudah tercatat',
     message: (time: string) =>

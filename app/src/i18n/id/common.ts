@@ -101,6 +101,7 @@ export const commonWords: typeof english = {
     time_before_admission: 'Waktu itu sebelum ibu masuk',
     time_after_first_entry: 'Sudah ada entri sebelum waktu itu',
     birth_after_placenta: 'Waktu itu setelah plasenta lahir',
+    birth_after_baby_check: 'Ada pemeriksaan bayi sebelum waktu itu. Koreksi dulu',
     birth_is_recorded:
       'Kelahiran sudah tercatat. Pilih hasil akhir lain, atau hapus dulu kelahirannya',
     only_for_live_birth: 'Hanya untuk bayi yang lahir hidup',

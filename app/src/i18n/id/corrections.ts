@@ -15,6 +15,7 @@ export const correctionsWords: typeof english = {
     onPrint: 'Dibuka kembali setelah ditutup',
   },
   decide: {
+    inRecord: 'Yang tercatat sekarang',
     fieldsHint: 'Isian Anda dan rekan berbeda di bagian ini. Isian lainnya tetap tersimpan.',
     sendAgain: 'Kirim ulang',
     empty: 'Kosong',

@@ -22,6 +22,7 @@ export const emergencyWords: typeof english = {
   drugSheet: {
     recordedHere: 'Pernah dicatat di fasilitas ini',
     dosesFailed: 'Dosis sebelumnya tidak terbaca. Ketik dosisnya.',
+    forBaby: 'Untuk bayi',
     route: 'Cara pemberian',
     wideOpen: 'Guyur',
     dripInLabour: 'Drip selama persalinan dicatat dengan tetesannya.',

@@ -25,6 +25,7 @@ import { useOpenEntry } from '../entry/useOpenEntry';
 import type { LabourViewProps } from '../partograph/LabourViewProps';
 import { BabyCareRow } from './BabyCareRow';
 import { BabyEndingSheet } from './BabyEndingSheet';
+import { DeleteBirthRow } from './DeleteBirthRow';
 import { RowButton } from './RowButton';
 
 const BABY_TYPES = OBSERVATION_TYPES.filter((type) => OBSERVATIONS[type].subject === 'baby');
@@ -44,6 +45,9 @@ export function BabyCard({ labour, birth, onTapEntries }: LabourViewProps & { bi
   const isActive = !labour.outcome;
   const mayRecord = isActive && babiesHere(labour).includes(birth);
   const resuscitation = describeFieldValue(birth.resuscitation, locale);
+  const details = describeBaby(birth, locale);
+  const mayBeStrayTap =
+    mayRecord && details === '' && assessment.milestones.placentaOutBy === undefined;
   const ending = joinParts(
     [
       describeBabyReferral(birth, labour.case, locale),
@@ -73,7 +77,7 @@ export function BabyCard({ labour, birth, onTapEntries }: LabourViewProps & { bi
       <ListRow
         icon="birth"
         title={`${nameOfBirth(twin, words)} ${format.moment(birth.birthAt, now)}`}
-        detail={describeBaby(birth, locale) || (isActive ? words.birth.addDetails : undefined)}
+        detail={details || (isActive ? words.birth.addDetails : undefined)}
         onPress={() => (isActive ? navigate('Birth', { caseId, fetus }) : onTapEntries([birth.id]))}
       />
       {resuscitation !== '' && (
@@ -122,6 +126,7 @@ export function BabyCard({ labour, birth, onTapEntries }: LabourViewProps & { bi
           onPress={() => navigate('BabyReferral', { caseId, fetus })}
         />
       )}
+      {mayBeStrayTap && <DeleteBirthRow labour={labour} birth={birth} />}
     </Card>
   );
 }

@@ -5,7 +5,10 @@ import {
   birthFieldsSchema,
   isAhead,
   isBornBeforeArrival,
+  minuteOf,
+  OBSERVATIONS,
   takesAttendantName,
+  timelineOf,
   type Labour,
   type ValidationCode,
 } from '@lahira/domain';
@@ -114,7 +117,20 @@ export function babySchema(labour: Labour, now: () => number) {
   });
 }
 
-/** One baby, checked against the other births and the placenta as they are recorded. */
+/** Whether moving the birth to this time would leave one of the baby's own readings before it. */
+function passesOwnReading(labour: Labour, fetus: number, birthAt: string): boolean {
+  const recorded = babiesOf(labour).find((baby) => baby.fetus === fetus);
+  if (!recorded) {
+    return false;
+  }
+  return timelineOf(labour)
+    .readings.filter(
+      (reading) => OBSERVATIONS[reading.type].subject === 'baby' && reading.fetus === fetus,
+    )
+    .some(({ at }) => minuteOf(recorded.birthAt) <= at && at < minuteOf(birthAt));
+}
+
+/** One baby, checked against its readings, the other births and the placenta as they are recorded. */
 export function birthSchema(labour: Labour, fetus: number, now: () => number) {
   return babySchema(labour, now).superRefine(({ birthAt }, context) => {
     const message = checkBirthOrder(
@@ -124,6 +140,8 @@ export function birthSchema(labour: Labour, fetus: number, now: () => number) {
     );
     if (message) {
       context.addIssue({ code: 'custom', message, path: ['birthAt'] });
+    } else if (passesOwnReading(labour, fetus, birthAt)) {
+      context.addIssue({ code: 'custom', message: 'birth_after_baby_check', path: ['birthAt'] });
     }
   });
 }

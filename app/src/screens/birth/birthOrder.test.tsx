@@ -1,4 +1,13 @@
-import { at, birth, caseAdmitted, iso, labourWith, placenta } from '@lahira/domain/test/labours';
+import {
+  at,
+  babyCheck,
+  birth,
+  byDewi,
+  caseAdmitted,
+  iso,
+  labourWith,
+  placenta,
+} from '@lahira/domain/test/labours';
 import { screen } from '@testing-library/react-native';
 import { atBedside, choose, tap } from '../../../test/renderApp';
 import { birthSchema } from './babySchema';
@@ -46,4 +55,44 @@ describe('one tap', () => {
 
     expect((await app.stored()).deliveryNotes).toBeUndefined();
   });
+});
+
+it("refuses a baby's check that is dated before its birth", async () => {
+  const app = await atBedside([birth('09:55')]);
+  await tap('Add', 'Add Baby check', 'Time: Now');
+  await choose('Time', '10 min ago');
+  await choose('Baby’s condition', /^Well/);
+  await tap(/^Save Baby/);
+
+  expect(screen.getByText('That is before the birth')).toBeVisible();
+  expect((await app.stored()).observations).toEqual([]);
+});
+
+it("refuses to move a birth past the baby's own check", () => {
+  const labour = labourWith(birth('09:00'), babyCheck('09:15', 'well'));
+  const { error } = birthSchema(labour, 1, () => at('10:00')).safeParse({ birthAt: iso('09:16') });
+
+  expect(error.issues).toMatchObject([{ message: 'birth_after_baby_check' }]);
+});
+
+it("asks before a second twin's birth if a colleague has only just recorded the first", async () => {
+  const app = await atBedside([TWINS, byDewi(birth('10:00'))]);
+  await tap('Baby 2 born');
+
+  expect(screen.getByText('Is baby 2 born too?')).toBeVisible();
+  expect((await app.stored()).births).toHaveLength(1);
+});
+
+it("takes back a stray Baby born from the baby's card", async () => {
+  await atBedside([birth('09:55')]);
+  await tap('Not born yet: delete this birth', 'Delete');
+
+  expect(await screen.findByRole('button', { name: 'Full exam' })).toBeVisible();
+});
+
+it('numbers the first twin in the emergency log', async () => {
+  await atBedside([TWINS, birth('09:55')]);
+  await tap('Emergency');
+
+  expect(await screen.findByTestId('log-row')).toHaveTextContent(/Baby 1 born/);
 });

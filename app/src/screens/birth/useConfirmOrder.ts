@@ -1,7 +1,8 @@
-import { babiesOf, minuteOf, type Labour } from '@lahira/domain';
+import { babiesOf, MINUTE, minuteOf, type Labour } from '@lahira/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useDialogs } from '@components/ui/useDialogs';
 import type { Draft } from '@db/saveDrafts';
+import { useColleagues } from '@hooks/queries/useColleagues';
 import { useLocale } from '@hooks/useLocale';
 import { useOverlays } from '@hooks/useOverlays';
 import { describeCase } from '@text/describeCase';
@@ -10,12 +11,33 @@ import { checkBirthOrder } from './birthOrder';
 /** Gives the corrections to save with a one-tap entry. Undefined means do not save. */
 export type ConfirmOrder = (time: string) => Promise<Draft[] | undefined>;
 
+/** Two midwives who both tap for one birth do so within this time. */
+const SAME_BIRTH_WITHIN = 3 * MINUTE;
+
 export function useConfirmBirthOrder(labour: Labour, fetus: number): ConfirmOrder {
   const { words, format } = useLocale();
   const { navigate } = useNavigation();
   const { showToast } = useOverlays();
   const dialogs = useDialogs();
+  const { me, nameOf } = useColleagues();
   const notes = labour.deliveryNotes;
+
+  /** A colleague's tap turns the button under her thumb from the first twin's into the second's. */
+  async function confirmAnotherBaby(birthAt: string): Promise<boolean> {
+    const justRecorded = babiesOf(labour).find(
+      ({ recordedBy, createdAt }) =>
+        recordedBy !== me.id && Date.parse(birthAt) - Date.parse(createdAt) < SAME_BIRTH_WITHIN,
+    );
+    if (!justRecorded) {
+      return true;
+    }
+    return dialogs.confirm({
+      title: words.nextTwin.title(fetus),
+      subtitle: describeCase(labour.case, words),
+      message: words.nextTwin.message(nameOf(justRecorded.recordedBy), justRecorded.fetus),
+      yes: words.birth.twinBorn(fetus),
+    });
+  }
 
   async function offerToClearPlacenta(placentaAt: string): Promise<Draft[] | undefined> {
     const agrees = await dialogs.confirm({
@@ -30,6 +52,9 @@ export function useConfirmBirthOrder(labour: Labour, fetus: number): ConfirmOrde
   }
 
   return async (birthAt) => {
+    if (!(await confirmAnotherBaby(birthAt))) {
+      return undefined;
+    }
     const problem = checkBirthOrder({ fetus, birthAt }, babiesOf(labour), notes?.placentaAt);
     if (problem === 'births_out_of_order') {
       showToast(words.validation[problem]);

@@ -9,7 +9,6 @@ import { useColleagues } from '@hooks/queries/useColleagues';
 import { useSave } from '@hooks/queries/useSave';
 import { useAction } from '@hooks/useAction';
 import { useLocale } from '@hooks/useLocale';
-import { useOverlays } from '@hooks/useOverlays';
 import { useServices } from '@hooks/useServices';
 import type { BirthTimes } from '../birthTimes/birthTimes';
 import { useOpenBirthTimes } from '../birthTimes/useOpenBirthTimes';
@@ -20,14 +19,12 @@ export function UrgentArrivalSheet({ close }: { close(): void }) {
   const { navigate } = useNavigation();
   const { now } = useServices();
   const { me } = useColleagues();
-  const { guardAgainstDoubleTap } = useOverlays();
   const [caseId] = useState(() => uuid());
   const { save } = useSave(caseId);
   const openBirthTimes = useOpenBirthTimes(caseId);
 
   const start = useAction(async (birth?: Partial<BirthTimes>) => {
     await save({ entity: 'case', fields: { admittedAt: toIso(now()) } });
-    guardAgainstDoubleTap();
     close();
     navigate('Partograph', { caseId });
     if (birth) {

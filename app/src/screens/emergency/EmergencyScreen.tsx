@@ -97,7 +97,7 @@ export function EmergencyScreen({ labour }: LabourProps) {
         }
         renderItem={({ item: entry }) => (
           <LogRow
-            entry={entry}
+            entry={entry} caseRecord={labour.case}
             isAbnormal={assessment.abnormalIds.has(entry.record.id)}
             onPress={() => showEntries([entry.record.id])}
           />

@@ -1,4 +1,4 @@
-import type { Entry } from '@lahira/domain';
+import type { Case, Entry } from '@lahira/domain';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@components/ui/Text';
 import { Touchable } from '@components/ui/Touchable';
@@ -11,11 +11,12 @@ import { space } from '@theme/metrics';
 
 interface Props {
   entry: Entry;
+  caseRecord: Case;
   isAbnormal: boolean;
   onPress(): void;
 }
 
-export function LogRow({ entry, isAbnormal, onPress }: Props) {
+export function LogRow({ entry, caseRecord, isAbnormal, onPress }: Props) {
   const locale = useLocale();
   const { nameOf } = useColleagues();
   return (
@@ -23,7 +24,7 @@ export function LogRow({ entry, isAbnormal, onPress }: Props) {
       <Text variant="value">{locale.format.clock(entry.at)}</Text>
       <View style={layout.fill}>
         <Text variant="label" color={isAbnormal ? 'danger' : 'text'}>
-          {flagged(describeRecord(entry, locale), isAbnormal)}
+          {flagged(describeRecord(entry, locale, caseRecord), isAbnormal)}
         </Text>
         <Text variant="caption" color="textSecondary">
           {nameOf(entry.record.recordedBy)}

@@ -7,7 +7,7 @@ import type { InputValues } from '@observations/inputs';
 import { checkDraft, draftOf } from './entryDraft';
 import type { Step } from './steps';
 import { verdictOnTime } from './useConfirmTime';
-import { endedByBirthAt, isDatedBy } from './useTimeBeforeBirth';
+import { endedByBirthAt, isBeforeOwnBirth, isDatedBy } from './useTimeBeforeBirth';
 
 /** Whether these values make a normal reading, with nothing to ask about it or its time. */
 export function useIsRoutine(labour: LocalLabour) {
@@ -22,6 +22,7 @@ export function useIsRoutine(labour: LocalLabour) {
     return (
       entry?.entity === 'observation' &&
       (birthAt === undefined || isDatedBy(birthAt, chosenTime)) &&
+      !isBeforeOwnBirth(step, labour, time) &&
       verdictOnTime(time, labour, now()) === 'fine' &&
       isRoutineReading(entry.record, me.id, labour, now())
     );

@@ -1,10 +1,18 @@
-import { babiesOf, MINUTE, minuteOf, startOfMinute, type Labour } from '@lahira/domain';
+import {
+  babiesOf,
+  MINUTE,
+  minuteOf,
+  OBSERVATIONS,
+  startOfMinute,
+  type Labour,
+} from '@lahira/domain';
 import type { LocalLabour } from '@db/localLabour';
 import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useOverlays } from '@hooks/useOverlays';
 import { useServices } from '@hooks/useServices';
 import { BEFORE_BIRTH_TYPES } from '@observations/observationViews';
+import { isObservationKind } from './inputs';
 import type { Step } from './steps';
 import { usePickTime } from './usePickTime';
 
@@ -19,6 +27,15 @@ export function endedByBirthAt(
   }
   const twin = babiesOf(labour).find((baby) => baby.fetus === fetus);
   return twin ? minuteOf(twin.birthAt) : lastBirthAt;
+}
+
+/** A reading of a baby who was not yet born at that time. */
+export function isBeforeOwnBirth({ kind, fetus = 1 }: Step, labour: Labour, time: number): boolean {
+  return (
+    isObservationKind(kind) &&
+    OBSERVATIONS[kind].subject === 'baby' &&
+    babiesOf(labour).some((baby) => baby.fetus === fetus && time < minuteOf(baby.birthAt))
+  );
 }
 
 export function isDatedBy(birthAt: number, chosenTime?: number): boolean {
@@ -37,6 +54,10 @@ export function useTimeBeforeBirth(labour: LocalLabour) {
   const pickTime = usePickTime(labour.case);
 
   return async (step: Step, chosenTime?: number): Promise<number | undefined> => {
+    if (chosenTime !== undefined && isBeforeOwnBirth(step, labour, chosenTime)) {
+      showToast(words.validation.time_before_birth);
+      return undefined;
+    }
     const birthAt = endedByBirthAt(step, labour, milestones.lastBirthAt);
     if (birthAt === undefined) {
       return chosenTime ?? now();

@@ -18,7 +18,7 @@ import { WomanCard } from './WomanCard';
 function Offers({ labours }: { labours: LocalLabour[] }) {
   const { handover: words, handoverSteps } = useLocale().words;
   const { goBack } = useNavigation();
-  const { showToast, guardAgainstDoubleTap } = useOverlays();
+  const { showToast } = useOverlays();
   const saveHandovers = useSaveHandovers();
   const { offeredToMe } = useWard(labours);
   const { ticked, isTicked, toggle } = useTicks(offeredToMe);
@@ -28,7 +28,6 @@ function Offers({ labours }: { labours: LocalLabour[] }) {
     await saveHandovers(ticked.map((labour) => ({ caseId: labour.case.id, step })));
     showToast(handoverSteps[step]);
     if (count === offeredToMe.length) {
-      guardAgainstDoubleTap();
       goBack();
     }
   });

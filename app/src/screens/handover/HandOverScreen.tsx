@@ -14,7 +14,6 @@ import { Text } from '@components/ui/Text';
 import type { LocalLabour } from '@db/localLabour';
 import { useColleagues } from '@hooks/queries/useColleagues';
 import { useLocale } from '@hooks/useLocale';
-import { useOverlays } from '@hooks/useOverlays';
 import { useSubmit } from '@hooks/useSubmit';
 import { nameOfPatient } from '@text/describeCase';
 import { OfferNotice } from './OfferNotice';
@@ -27,7 +26,6 @@ function HandOverForm({ labours }: { labours: LocalLabour[] }) {
   const { words: allWords } = useLocale();
   const words = allWords.handover;
   const { goBack } = useNavigation();
-  const { guardAgainstDoubleTap } = useOverlays();
   const { colleagues, nameOf } = useColleagues();
   const { mine } = useWard(labours);
   const { form, ticks, offer, shareText } = useHandOverForm(mine);
@@ -40,7 +38,6 @@ function HandOverForm({ labours }: { labours: LocalLabour[] }) {
   const submit = useSubmit(form, async (values) => {
     await offer(values);
     allowLeaving();
-    guardAgainstDoubleTap();
     goBack();
   });
 

@@ -6,16 +6,15 @@ import { Badge } from '@components/ui/Badge';
 import { Button } from '@components/ui/Button';
 import { Card } from '@components/ui/Card';
 import { DetailRow } from '@components/ui/DetailRow';
-import { useDialogs } from '@components/ui/useDialogs';
 import type { LabourProps } from '@components/WithLabour';
 import { syncStatesOf } from '@db/localLabour';
-import type { Draft } from '@db/saveDrafts';
 import { useColleagues } from '@hooks/queries/useColleagues';
 import { useSave } from '@hooks/queries/useSave';
 import { useAction } from '@hooks/useAction';
 import { useLocale } from '@hooks/useLocale';
 import { describeRecord } from '@text/describeRecord';
 import { layout } from '@theme/layout';
+import { useDeleteEntry } from '../entry/useDeleteEntry';
 import { useOpenEntry } from '../entry/useOpenEntry';
 
 interface Props extends LabourProps {
@@ -29,9 +28,9 @@ export function EntryCard({ labour, entry, close }: Props) {
   const { navigate } = useNavigation();
   const { me, nameOf } = useColleagues();
   const caseId = labour.case.id;
-  const { save, offerUndo } = useSave(caseId);
+  const { offerUndo } = useSave(caseId);
   const openEntry = useOpenEntry(caseId);
-  const dialogs = useDialogs();
+  const deleteEntry = useDeleteEntry(labour);
 
   const { id, recordedBy, updatedBy, late } = entry.record;
   const description = describeRecord(entry, locale, labour.case);
@@ -55,19 +54,8 @@ export function EntryCard({ labour, entry, close }: Props) {
   }
 
   const remove = useAction(async () => {
-    if (
-      await dialogs.confirm({
-        title: words.entry.deleteTitle,
-        subtitle: description,
-        message: words.entry.deleteMessage,
-        yes: words.common.delete,
-      })
-    ) {
-      const saved = await save({
-        entity: entry.entity,
-        before: entry.record,
-        fields: { deleted: true },
-      } as Draft);
+    const saved = await deleteEntry(entry);
+    if (saved) {
       close();
       offerUndo(words.entry.deleted(description), saved);
     }

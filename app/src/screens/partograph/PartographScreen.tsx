@@ -1,4 +1,4 @@
-import { isAfterBirth, type Assessment } from '@lahira/domain';
+import { isAfterBirth, isUnresolved, type Assessment } from '@lahira/domain';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import { useAssessment } from '@hooks/useAssessment';
 import { useKeepScreenOn } from '@hooks/useKeepScreenOn';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
+import { useOverlays } from '@hooks/useOverlays';
 import { space } from '@theme/metrics';
 import { AfterBirthView } from '../birth/AfterBirthView';
 import { DuplicateNotice } from '../entry/DuplicateNotice';
@@ -49,6 +50,7 @@ export function PartographScreen({ labour }: LabourProps) {
   useKeepScreenOn(assessment.stage === 'second' && assessment.milestones.closedAt === undefined);
   const now = useNow();
   const showEntries = useShowEntries(labour.case.id);
+  const { guardAgainstDoubleTap } = useOverlays();
   const insets = useSafeAreaInsets();
   const width = useSafeAreaFrame().width - insets.left - insets.right;
   const [showsOverview, setShowsOverview] = useState(false);
@@ -69,13 +71,18 @@ export function PartographScreen({ labour }: LabourProps) {
     setShowsOverview(true);
   }
 
+  function closeOverview(): void {
+    setShowsOverview(false);
+    guardAgainstDoubleTap();
+  }
+
   function goTo(place: ChartPlace): void {
     setChoice({ view: 'chart', isDelivered, place });
-    setShowsOverview(false);
+    closeOverview();
   }
 
   if (showsOverview) {
-    return <Overview labour={labour} onTap={goTo} onClose={() => setShowsOverview(false)} />;
+    return <Overview labour={labour} onTap={goTo} onClose={closeOverview} />;
   }
 
   const buttons = [
@@ -88,12 +95,14 @@ export function PartographScreen({ labour }: LabourProps) {
         onPress: () => setChoice({ view: other, isDelivered }),
       })),
   ];
+  // The chart cannot spare a row for both a warning and a note.
+  const isCrowded = view === 'chart' && assessment.warnings.some(isUnresolved);
   const notices = (
     <>
       <WarningBar labour={labour} />
       <RecordNotices labour={labour} />
       <LeftNotice labour={labour} />
-      <LatestHandoverNote labour={labour} />
+      {!isCrowded && <LatestHandoverNote labour={labour} />}
       <UnknownDataNotice labour={labour} />
       <DuplicateNotice labour={labour} />
     </>
@@ -103,7 +112,11 @@ export function PartographScreen({ labour }: LabourProps) {
     <PartographLayout
       labour={labour}
       notices={notices}
-      toolbar={<Toolbar labour={labour} buttons={buttons} />}>
+      toolbar={
+        <Toolbar labour={labour} buttons={buttons}>
+          {isCrowded && <LatestHandoverNote labour={labour} isNarrow />}
+        </Toolbar>
+      }>
       {view !== 'table' && (
         <Text variant="caption" color="textSecondary" style={styles.trend}>
           {describeTrend(labour, assessment, now, locale)}

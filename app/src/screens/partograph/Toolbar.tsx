@@ -1,4 +1,5 @@
 import { outcomeOfCare } from '@lahira/domain';
+import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@components/ui/Icon';
 import { Text } from '@components/ui/Text';
@@ -10,16 +11,17 @@ import { layout } from '@theme/layout';
 import { space } from '@theme/metrics';
 import { LatestValues } from './LatestValues';
 
-interface Props extends LabourProps {
+interface Props extends PropsWithChildren<LabourProps> {
   buttons: { icon: IconName; label: string; onPress(): void }[];
 }
 
 /** Her latest values, and beside them a button for each of the other views. */
-export function Toolbar({ labour, buttons }: Props) {
+export function Toolbar({ labour, buttons, children }: Props) {
   const { colors } = useTheme();
   return (
     <View style={styles.toolbar}>
       <View style={layout.fill}>{!outcomeOfCare(labour) && <LatestValues labour={labour} />}</View>
+      {children}
       <View style={[styles.divider, { backgroundColor: colors.border }]} />
       {buttons.map(({ icon, label, onPress }) => (
         <Touchable key={icon} aria-label={label} onPress={onPress} style={styles.button}>

@@ -43,7 +43,7 @@ export function ConflictCard({ caseRecord, conflict }: { caseRecord: Case; confl
         key={side}
         conflict={conflict}
         side={side}
-        value={describeCopy(entity, conflict[side], locale)}
+        value={describeCopy(entity, conflict[side], caseRecord, locale)}
         detail={entry ? `${words.entry.time}: ${format.moment(entry.at, now)}` : undefined}
         onChoose={() => keep.run(conflict, side)}
       />

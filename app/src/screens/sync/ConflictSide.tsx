@@ -1,4 +1,10 @@
-import { lastWriterOf, type Choice, type Conflict, type EntityRecord } from '@lahira/domain';
+import {
+  ENTITIES,
+  lastWriterOf,
+  type Choice,
+  type Conflict,
+  type EntityRecord,
+} from '@lahira/domain';
 import { View } from 'react-native';
 import { Button } from '@components/ui/Button';
 import { Text } from '@components/ui/Text';
@@ -22,13 +28,15 @@ export function ConflictSide({ conflict, side, value, detail, isChosen, onChoose
   const now = useNow();
   const record = conflict[side];
   const writer = nameOf(lastWriterOf({ entity: conflict.entity, record } as EntityRecord));
+  // In a merged record the last writer, often she herself, need not be who gave this value.
+  const isMerged = side === 'theirs' && ENTITIES[conflict.entity].merge === 'user_chooses_field';
   return (
     <View testID={`copy-${side}`} style={[layout.fill, layout.stack]}>
       <View style={layout.grow}>
         <Text variant="value">{value}</Text>
         {detail !== undefined && <Text variant="small">{detail}</Text>}
         <Text variant="small" color="textSecondary">
-          {`${writer}, ${format.moment(record.updatedAt, now)}`}
+          {isMerged ? words.decide.inRecord : `${writer}, ${format.moment(record.updatedAt, now)}`}
         </Text>
       </View>
       <Button

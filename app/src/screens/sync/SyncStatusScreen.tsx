@@ -55,7 +55,7 @@ function UnsyncedWrites({ labours }: { labours: LocalLabour[] }) {
             <ListRow
               key={write.writeId}
               icon="pending"
-              title={describeCopy(write.entity, copy, locale)}
+              title={describeCopy(write.entity, copy, caseRecord, locale)}
               detail={joinParts([
                 format.moment(write.editedAt, now),
                 describeCase(caseRecord, words),

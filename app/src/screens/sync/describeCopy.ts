@@ -14,11 +14,16 @@ import { labelOfField } from '@text/describeField';
 import { describeFieldWithNames } from '@text/describePerson';
 import { describeRecord, nameOfBirth } from '@text/describeRecord';
 
-export function describeCopy(entity: Entity, record: SyncedRecord, locale: Locale): string {
+export function describeCopy(
+  entity: Entity,
+  record: SyncedRecord,
+  caseRecord: Case,
+  locale: Locale,
+): string {
   if (!isReadable(entity, record)) {
     return locale.words.common.needsUpdate;
   }
-  const description = describeRecord({ entity, record } as EntityRecord, locale);
+  const description = describeRecord({ entity, record } as EntityRecord, locale, caseRecord);
   return 'deleted' in record && record.deleted
     ? locale.words.entry.deleted(description)
     : description;
@@ -62,7 +67,7 @@ export function describeDenied(
   const isByField =
     merge === 'newest_field_wins' || (merge === 'user_chooses_field' && heldFields !== undefined);
   if (!isByField || 'deleted' in fields) {
-    return { title: describeCopy(entity, copy, locale), details: [] };
+    return { title: describeCopy(entity, copy, caseRecord, locale), details: [] };
   }
   const names = (heldFields ?? Object.keys(fields)).filter(
     (name) => name in fields && name !== 'caseId',

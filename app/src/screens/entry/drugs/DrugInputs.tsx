@@ -22,7 +22,7 @@ interface Props extends PropsWithChildren {
   onOpenDrip?(): void;
 }
 
-/** The list of names, with `children` under it, and once she has picked or typed one, its dose. */
+/** The list of names, with `children` above it, and once she has picked or typed one, its dose. */
 export function DrugInputs({ values, onChange, onOpenDrip, children }: Props) {
   const { common, drugs, drugSheet, entry } = useLocale().words;
   const recorded = useRecordedDoses();
@@ -38,6 +38,7 @@ export function DrugInputs({ values, onChange, onOpenDrip, children }: Props) {
 
   const list = (
     <>
+      {children}
       <View style={styles.names}>
         {MOTHER_DRUGS.map((listed) => (
           <Button
@@ -51,7 +52,6 @@ export function DrugInputs({ values, onChange, onOpenDrip, children }: Props) {
           />
         ))}
       </View>
-      {children}
     </>
   );
   const dose = (

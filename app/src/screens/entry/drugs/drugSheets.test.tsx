@@ -75,7 +75,7 @@ it('can stop the drip of the labour after the birth', async () => {
 it("puts the baby's vitamin K1 on the birth record, and not among the drugs", async () => {
   const app = await atBedside([birth('09:30')]);
 
-  await tap('Add', 'Add Drug', /^Vitamin K1/);
+  await tap('Add', 'Add Drug', 'For the baby', /^Vitamin K1/);
 
   expect(await app.stored()).toMatchObject({
     births: [{ vitaminKAt: iso('10:00') }],

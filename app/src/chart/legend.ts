@@ -47,7 +47,7 @@ export function legendOf({ legend, types, liquor, liquorLetters }: Words): Legen
   return [
     { shapes: heartRateMarks(RISING), meaning: legend.heartRate },
     { shapes: heartRateMarks(RISING, true), meaning: legend.secondTwin },
-    { shapes: cell(liquorLetters.C), meaning: `${types.liquor}: ${letters.join(', ')}` },
+    { shapes: cell(liquorLetters.C), meaning: [types.liquor, ...letters].join('\n') },
     { shapes: dilationMarks(RISING), meaning: legend.dilation },
     { shapes: descentMarks(FALLING), meaning: legend.descent },
     { shapes: guideLine('alert', RISING), meaning: legend.alertLine },

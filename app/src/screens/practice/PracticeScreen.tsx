@@ -46,7 +46,7 @@ export function PracticeScreen() {
         <ListRow icon="help" title={help.title} onPress={() => navigate('Help')} />
       </Card>
       <Text variant="small" color="textSecondary">
-        {practice.about} {practice.neverRings}
+        {practice.neverRings}
       </Text>
     </Screen>
   );

@@ -11,10 +11,16 @@ async function inPractice(realEntries = []) {
 
 const admit = () => tap('Urgent arrival', 'Not yet delivered');
 
-it('says how the real ward stands', async () => {
+it('says that a real labour is active', async () => {
+  await inPractice([caseAdmitted('08:00')]);
+
+  expect(screen.getByText('1 real labour is waiting')).toBeVisible();
+});
+
+it('says that a real labour has an open warning', async () => {
   await inPractice([caseAdmitted('08:00'), fhr('09:50', 100)]);
 
-  expect(screen.getByText('1 real labour · 1 warning')).toBeVisible();
+  expect(screen.getByText('Real ward: 1 warning')).toBeVisible();
 });
 
 it('records at the time that she has moved the clock to', async () => {

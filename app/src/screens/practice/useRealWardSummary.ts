@@ -2,7 +2,6 @@ import { useActiveLabours } from '@hooks/queries/useLabours';
 import { assessmentOf } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
-import { joinParts } from '@utils/joinParts';
 
 /** What waits for her outside Practice. Call it outside `PracticeScope`. */
 export function useRealWardSummary(): string {
@@ -15,8 +14,8 @@ export function useRealWardSummary(): string {
   const open = labours
     .flatMap((labour) => assessmentOf(labour, now).warnings)
     .filter(({ state }) => state === 'open');
-  return joinParts([
-    practice.realLabours(labours.length),
-    open.length > 0 && home.warnings(open.length),
-  ]);
+  if (open.length > 0) {
+    return practice.inRealWard(home.warnings(open.length));
+  }
+  return practice.realLabours(labours.length);
 }

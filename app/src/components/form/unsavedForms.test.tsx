@@ -1,5 +1,6 @@
 import { birth, CASE_ID, caseAdmitted, closing, fhr } from '@lahira/domain/test/labours';
 import { screen } from '@testing-library/react-native';
+import { AS_MEMBER } from '../../../test/oldSqlite';
 import { atBedside, choose, flush, renderApp, tap, type } from '../../../test/renderApp';
 
 const RESTORED = 'What you had typed is back. It is not saved yet.';
@@ -102,7 +103,7 @@ it('brings back delivery notes, also in a folded section', async () => {
 
 describe('a half-filled referral', () => {
   beforeEach(async () => {
-    app = await atBedside([fhr('09:55', 90)]);
+    app = await atBedside([fhr('09:55', 90)], AS_MEMBER);
     await tap('Refer');
     await type({ Destination: 'RSUD Kota' });
     app.setClock('10:05');
@@ -113,7 +114,7 @@ describe('a half-filled referral', () => {
   it('can be saved as she left it', async () => {
     await tap('Save');
 
-    expect(Object.values((await app.stored()).referral)).toContain('RSUD Kota');
+    expect((await app.stored()).referral.destination).toBe('RSUD Kota');
   });
 
   it('is no longer called unsaved once it is saved', async () => {

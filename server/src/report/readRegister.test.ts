@@ -78,6 +78,16 @@ it("lists a baby's referral with the baby's own reason", async () => {
   expect(referrals).toMatchObject([{ fetus: 1, reason: 'Asfiksia' }]);
 });
 
+it("shows a final diagnosis in her own words in place of the referral's", async () => {
+  const { register } = await registerAfter([
+    birth(),
+    refer({ diagnosisText: 'HPP' }),
+    closing({ diagnosisText: 'Atonia uteri' }),
+  ]);
+
+  expect(register[0].mother.icdTitle).toBe('Atonia uteri');
+});
+
 it('names no member for a birth that a traditional attendant attended', async () => {
   const { register } = await registerAfter([birth({ attendedBy: 'traditional_attendant' })]);
 

@@ -9,6 +9,8 @@ import {
   timelineOf,
   type Birth,
   type Labour,
+  type Outcome,
+  type Referral,
   type ReferralRow,
   type RegisterMother,
   type RegisterRow,
@@ -34,15 +36,17 @@ const MOTHER_COUNTS: ReportTag[] = [
   'maternalDeaths',
 ];
 
-function referralDiagnosisOf({ referral }: Labour) {
-  return { icdCode: referral?.icdCode, icdTitle: referral?.icdTitle ?? referral?.diagnosisText };
+/** One in her own words has a title and no code. */
+function diagnosisIn(record?: Outcome | Referral) {
+  return { icdCode: record?.icdCode, icdTitle: record?.icdTitle ?? record?.diagnosisText };
 }
 
 function motherOf(labour: Labour): RegisterMother {
   const { id, patientName, mrn, nik, jknNumber, payer, age, gravida, para, abortus } = labour.case;
   const { gestationWeeks, address, village, district, regency } = labour.case;
   const outcome = outcomeOfCare(labour);
-  const { icdCode, icdTitle } = outcome?.icdTitle ? outcome : referralDiagnosisOf(labour);
+  const final = diagnosisIn(outcome);
+  const { icdCode, icdTitle } = final.icdTitle ? final : diagnosisIn(labour.referral);
   const decision = referralDecisionOf(labour);
   return {
     caseId: id,
@@ -118,7 +122,7 @@ function referralOfMother(labour: Labour) {
   const { referredBy, referrerName } = referralDecisionOf(labour) ?? {};
   return {
     reason: referralReason,
-    ...referralDiagnosisOf(labour),
+    ...diagnosisIn(labour.referral),
     destination,
     referredBy,
     referrerName,

@@ -6,6 +6,7 @@ import { urgentSince } from '../warnings/rules/dangerSigns';
 import { isSevereBp } from '../warnings/rules/mother';
 import { unresolvedEpisode, type Episode } from '../warnings/warning';
 import { measuredOf } from './readings';
+import { isInFirstStage } from './routineWatches';
 import type { Timeline } from './timeline';
 import type { Interval, Watch } from './watch';
 
@@ -45,10 +46,8 @@ export function watchesAfterBleeding(episodes: Episode[]): BleedingWatch[] {
 }
 
 /** What else falls due sooner because of a warning or a drug. */
-export function closerWatches(
-  { readings, magnesiumCourses }: Timeline,
-  episodes: Episode[],
-): Watch[] {
+export function closerWatches(timeline: Timeline, episodes: Episode[], now: number): Watch[] {
+  const { readings, magnesiumCourses } = timeline;
   const unresolved = (...codes: RuleCode[]) =>
     compact(codes.map((code) => unresolvedEpisode(code, episodes)));
   const everOpened = (code: RuleCode) => episodes.filter(({ ruleCode }) => ruleCode === code);
@@ -58,10 +57,12 @@ export function closerWatches(
   const sickBabyFindings = unresolved('baby_danger', 'apgar_low')
     .flatMap(({ findings }) => findings)
     .filter((finding) => 'fetus' in finding);
+  // The warning outlasts the first stage, but there is then no cervix to examine.
+  const slowProgress = isInFirstStage(timeline, now) ? unresolved('alert_line') : [];
 
   return [
     ...everOpened('fhr_abnormal').map(() => CLOSER_INTERVALS.abnormalFhr),
-    ...unresolved('alert_line').map(() => CLOSER_INTERVALS.pastAlertLine),
+    ...slowProgress.map(() => CLOSER_INTERVALS.pastAlertLine),
     ...unresolved('bp_high').map(({ latest }) =>
       isSevereBp(latest) ? CLOSER_INTERVALS.severeBp : CLOSER_INTERVALS.highBp,
     ),

@@ -119,3 +119,15 @@ describe('after the birth', () => {
 it('has nothing due in a closed case', () => {
   expect(assessed(labourWith(closing('10:00'))).due).toEqual([]);
 });
+
+describe('right of the alert line', () => {
+  const slowLabour = [dilation('05:00', 4), dilation('09:00', 5)];
+
+  it('stops asking for dilation at 10 cm', () => {
+    expect(dueOf('dilation', ...slowLabour, dilation('11:30', 10))).toBeUndefined();
+  });
+
+  it('stops asking for dilation at the birth', () => {
+    expect(dueOf('dilation', ...slowLabour, birth('10:30'))).toBeUndefined();
+  });
+});

@@ -33,7 +33,7 @@ export function watchesOf(timeline: Timeline, warnings: Warning[], now: number):
   return [
     ...routineWatches(timeline, afterBleeding, now),
     ...afterBleeding,
-    ...closerWatches(timeline, warnings),
+    ...closerWatches(timeline, warnings, now),
   ].filter((watch) => !hasLapsed(watch, now));
 }
 

@@ -86,19 +86,24 @@ function postnatalWatches(
   });
 }
 
+/** A 10 cm that is dated ahead does not end it, so that the examinations go on. */
+export function isInFirstStage({ milestones }: Timeline, now: number): boolean {
+  const { fullyDilatedAt, firstBirthAt } = milestones;
+  const isFullyDilated = fullyDilatedAt !== undefined && !isAhead(fullyDilatedAt, now);
+  return !isFullyDilated && firstBirthAt === undefined;
+}
+
 /** What falls due in her stage when all is well. */
 export function routineWatches(
-  { stage, milestones }: Timeline,
+  timeline: Timeline,
   afterBleeding: BleedingWatch[],
   now: number,
 ): Watch[] {
-  const { fullyDilatedAt, lastBirthAt } = milestones;
+  const { lastBirthAt } = timeline.milestones;
   if (lastBirthAt === undefined) {
-    // A 10 cm that is dated ahead must not stop the examinations.
-    const isDatedAhead = fullyDilatedAt !== undefined && isAhead(fullyDilatedAt, now);
-    return stage === 'second' && !isDatedAhead ? SECOND_STAGE_INTERVALS : FIRST_STAGE_INTERVALS;
+    return isInFirstStage(timeline, now) ? FIRST_STAGE_INTERVALS : SECOND_STAGE_INTERVALS;
   }
-  const fourthStage = fourthStageOf(milestones);
+  const fourthStage = fourthStageOf(timeline.milestones);
   const postnatal = fourthStage
     ? postnatalWatches(lastBirthAt, fourthStage.until, afterBleeding)
     : [];

@@ -1,15 +1,16 @@
-import { useState } from 'react';
+import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '@components/ErrorBoundary';
-import { AppContext, createAppContext } from '@context/AppContext';
+import { AppContext, type AppContextValue } from '@context/AppContext';
 import { AppearanceProvider } from '@context/AppearanceContext';
 import { AppNavigator } from '@navigation/AppNavigator';
 import { OtherWorkplaces } from '@navigation/OtherWorkplaces';
-import type { DeviceServices } from '@services/deviceServices';
 
-export function App({ services }: { services: DeviceServices }) {
-  const [app] = useState(() => createAppContext(services));
+export function App({ app }: { app: AppContextValue }) {
+  // Android can end the screens and keep the stores, whose sheets belong to those screens.
+  useEffect(() => () => app.overlays.getState().closeAllSheets(), [app]);
+
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

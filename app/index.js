@@ -1,14 +1,16 @@
 // First, because Hermes has no `crypto` and every record's id needs it.
 import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
-import { phoneServices } from './phoneServices';
-import { collectReminderTaps } from '@services/reminderTaps';
+import { createAppContext } from '@context/AppContext';
 import { App } from './App';
 import { name } from './app.json';
+import { phoneServices } from './phoneServices';
+
+// Made outside React, since the system also starts the app with no screen, to sync.
+const app = createAppContext(phoneServices);
 
 function Root() {
-  return <App services={phoneServices} />;
+  return <App app={app} />;
 }
 
-collectReminderTaps();
 AppRegistry.registerComponent(name, () => Root);

@@ -4,6 +4,7 @@ import { IosDateTimePicker } from '@components/dateTimePicker/IosDateTimePicker'
 import { findApiUrl } from '@services/apiUrl';
 import type { DeviceServices } from '@services/deviceServices';
 import { phoneBackButton } from '@services/phoneBackButton';
+import { phoneBackground } from '@services/phoneBackground';
 import { createPhoneConnectivity } from '@services/phoneConnectivity';
 import { phoneDatabases } from '@services/phoneDatabases';
 import { phoneDisplay } from '@services/phoneDisplay';
@@ -28,6 +29,7 @@ export const phoneServices: DeviceServices = {
   settings: phoneSettings,
   connectivity: createPhoneConnectivity(apiUrl),
   reminders: phoneReminders,
+  background: phoneBackground,
   pdf: phonePdf,
   files: phoneFiles,
   sharing: phoneSharing,

@@ -2,9 +2,11 @@ import type {
   ReminderPermission,
   ReminderScheduler,
   ReminderText,
+  RingOptions,
+  SettingsPage,
 } from '@services/reminderScheduler';
 
-export interface FakeReminder {
+export interface FakeReminder extends RingOptions {
   caseId: string;
   type: string;
   fireAt: number;
@@ -17,16 +19,30 @@ export class FakeReminders implements ReminderScheduler {
   rung: FakeReminder[] = [];
   answer: 'granted' | 'denied' = 'granted';
   timesAsked = 0;
-  settingsOpened: ReminderPermission[] = [];
+  /** Apart from notifications, which go by `answer`. */
+  missing: ReminderPermission[] = [];
+  isBatterySaverInstalled = false;
+  settingsOpened: SettingsPage[] = [];
+  silencedCaseIds: string[] = [];
   private readonly tapListeners = new Set<(caseId: string) => void>();
 
-  async schedule(caseId: string, type: string, fireAt: number, text: ReminderText) {
+  async schedule(
+    caseId: string,
+    type: string,
+    fireAt: number,
+    text: ReminderText,
+    options?: RingOptions,
+  ) {
     this.drop(caseId, type);
-    this.pending.push({ caseId, type, fireAt, text });
+    this.pending.push({ caseId, type, fireAt, text, ...options });
   }
 
   async cancel(caseId: string, type: string) {
     this.drop(caseId, type);
+  }
+
+  async silence(caseId: string) {
+    this.silencedCaseIds.push(caseId);
   }
 
   async permission() {
@@ -35,11 +51,15 @@ export class FakeReminders implements ReminderScheduler {
   }
 
   async missingPermissions(): Promise<ReminderPermission[]> {
-    return this.answer === 'denied' ? ['notifications'] : [];
+    return this.answer === 'denied' ? ['notifications', ...this.missing] : this.missing;
   }
 
-  async openSettings(permission: ReminderPermission) {
-    this.settingsOpened.push(permission);
+  async hasBatterySaver() {
+    return this.isBatterySaverInstalled;
+  }
+
+  async openSettings(page: SettingsPage) {
+    this.settingsOpened.push(page);
   }
 
   watchTaps(listener: (caseId: string) => void) {

@@ -5,6 +5,7 @@ import type { DeviceServices } from '@services/deviceServices';
 import { WORKBOOK_TYPE, type SharedFile } from '@services/documents';
 import type { Keystore } from '@services/keystore';
 import { FakeBackButton } from './fakeBackButton';
+import { FakeBackground } from './fakeBackground';
 import { FakeConnectivity } from './fakeConnectivity';
 import { FakeDisplay } from './fakeDisplay';
 import { FakeFeedback } from './fakeFeedback';
@@ -66,6 +67,7 @@ export function fakeServices(apiUrl: string, now: () => number, newSqlite: () =>
     settings: memoryStore(),
     connectivity: new FakeConnectivity(),
     reminders: new FakeReminders(),
+    background: new FakeBackground(),
     pdf: { print: (name, html) => write(`${name}.pdf`, html, 'application/pdf') },
     files: {
       writeCsv: (name, csv) => write(`${name}.csv`, csv, 'text/csv'),

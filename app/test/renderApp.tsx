@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { at, CASE_ID, caseAdmitted } from '@lahira/domain/test/labours';
 import { act, configure, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { createAppContext } from '@context/AppContext';
 import { migrate } from '@db/migrate';
 import { readLabour } from '@db/readLabour';
 import { databaseNameOf } from '@session/openWorkplace';
@@ -55,7 +56,7 @@ export async function renderApp({
   services.connectivity.set(false);
   await prepare(services);
 
-  render(<App services={services} />);
+  render(<App app={createAppContext(services)} />);
   await screen.findByText(firstText);
   await flush();
   return {
@@ -67,7 +68,7 @@ export async function renderApp({
     async restart(arriving = []) {
       screen.unmount();
       await pullInto(db, arriving);
-      render(<App services={services} />);
+      render(<App app={createAppContext(services)} />);
       await flush();
     },
     setClock(later) {

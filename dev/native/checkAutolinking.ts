@@ -7,6 +7,7 @@ const NATIVE_LIBRARIES = [
   '@react-native-community/netinfo',
   '@react-native-picker/picker',
   '@sayem314/react-native-keep-awake',
+  'react-native-background-fetch',
   'react-native-fs',
   'react-native-gesture-handler',
   'react-native-get-random-values',

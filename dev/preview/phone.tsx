@@ -1,3 +1,4 @@
+import { createAppContext } from '@context/AppContext';
 import { App } from '@lahira/app/App';
 import { createRoot } from 'react-dom/client';
 import { readBackendState } from './backend';
@@ -9,5 +10,5 @@ const name = new URLSearchParams(location.search).get('name') ?? 'a';
 readBackendState().then((backend) => {
   const { services, controls } = createStandIns(name, backend);
   window.phone = controls;
-  createRoot(document.querySelector('#root')!).render(<App services={services} />);
+  createRoot(document.querySelector('#root')!).render(<App app={createAppContext(services)} />);
 });

@@ -20,6 +20,7 @@ import { countWaiting } from '@db/readOutbox';
 import type { Draft } from '@db/saveDrafts';
 import { createErrorLog } from '@errors/createErrorLog';
 import { createStores } from '@store/createStores';
+import { syncInBackground } from '@store/syncInBackground';
 import { startLink } from './link';
 
 const loadingSqlite = initSqlJs();
@@ -50,8 +51,7 @@ export async function startPhone(api: TestApi) {
   const save = async (caseId: string, draft: object) =>
     (await session().save(caseId, [draft as Draft]))[0]!;
 
-  /** The store erases what it can after each sync, and `resume` waits its turn behind that. */
-  const afterSync = () => auth().resume();
+  const afterSync = () => auth().settled();
 
   async function sync() {
     const loop = session().sync;
@@ -89,6 +89,14 @@ export async function startPhone(api: TestApi) {
       await Promise.all(auth().otherWorkplaces.map((workplace) => workplace.sync.syncNow()));
       await afterSync();
     },
+    /** As when the system wakes the app, which it may have ended before. */
+    wake({ wasEnded = false } = {}) {
+      if (wasEnded) {
+        stores = createStores(services, errorLog);
+      }
+      return syncInBackground(stores, services.clock);
+    },
+    start: () => stores.start(),
     signIn,
     async enrol(enrolment: Enrolment = NEW_FACILITY, email?: string) {
       await signIn(email);

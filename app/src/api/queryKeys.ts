@@ -24,4 +24,5 @@ export const queryKeys = {
   savedReport: (month: string) => ['savedReport', month] as const,
   diagnoses: (query: string) => ['diagnoses', query] as const,
   missingPermissions: ['missingPermissions'] as const,
+  hasBatterySaver: ['hasBatterySaver'] as const,
 };

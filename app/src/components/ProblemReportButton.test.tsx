@@ -1,8 +1,9 @@
 import { caseAdmitted, everythingAt } from '@lahira/domain/test/labours';
 import { render, screen, waitFor } from '@testing-library/react-native';
+import { createAppContext } from '@context/AppContext';
 import { App } from '../../App';
-import { fakeServices } from '../../test/fakeServices';
 import { version } from '../../package.json';
+import { fakeServices } from '../../test/fakeServices';
 import { renderApp, tap, type } from '../../test/renderApp';
 
 const fail = () => Promise.reject(new RangeError('Siti Aminah'));
@@ -93,7 +94,7 @@ it('shares why the app could not start', async () => {
   await services.settings.set('preferences', JSON.stringify({ language: 'en' }));
   services.keystore.get = fail;
 
-  render(<App services={services} />);
+  render(<App app={createAppContext(services)} />);
 
   expect(await shareReport(services)).toMatch(/start-up · .*\nRangeError/);
 });

@@ -3,9 +3,10 @@ import { createFileSharer, type FileSharer } from '@documents/createFileSharer';
 import { createErrorLog, type ErrorLog } from '@errors/createErrorLog';
 import type { DeviceServices } from '@services/deviceServices';
 import { createStores, type Stores } from '@store/createStores';
+import { syncInBackground } from '@store/syncInBackground';
 import { requiredContext } from './requiredContext';
 
-/** Made once for each `App`, not for each module, so that a test can run several phones. */
+/** Made once by the entry point. The screens and the background task share it, whichever starts first. */
 export interface AppContextValue extends Stores {
   services: AppServices;
   errorLog: ErrorLog;
@@ -17,6 +18,10 @@ export function createAppContext(device: DeviceServices): AppContextValue {
   const services = withTrueTime(device, errorLog);
   services.uncaughtErrors.setHandler(errorLog.record);
   const stores = createStores(services, errorLog);
+  const logFailure = (error: unknown) => errorLog.record('background', error);
+  services.background
+    .register(() => syncInBackground(stores, services.clock).catch(logFailure))
+    .catch(logFailure);
   return {
     ...stores,
     services,

@@ -2,9 +2,10 @@ import type { Database } from '@services/database';
 
 export interface Reminder {
   caseId: string;
-  /** An observation's type, or the rule that the clock opens. */
+  /** An observation's type, or a warning's rule. */
   type: string;
-  kind: 'overdue' | 'warning';
+  /** The clock opens a `warning` or an `urgent` one. A `colleague` recorded an urgent one. */
+  kind: 'overdue' | 'warning' | 'urgent' | 'colleague';
   /** When it ought to ring. */
   wantedAt: number;
 }
@@ -15,6 +16,10 @@ export interface PlannedReminder extends Reminder {
   ringsItself: boolean;
   /** How far the phone's clock was ahead when its alarm was set. */
   clockError?: number;
+  /** It rings again until it is answered. */
+  repeats?: boolean;
+  /** The phone failed to set or cancel its alarm, so the next plan tries again. */
+  hasFailed?: boolean;
 }
 
 export async function readReminderPlan(db: Database): Promise<PlannedReminder[]> {

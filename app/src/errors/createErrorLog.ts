@@ -9,6 +9,7 @@ export type ErrorSource =
   | UncaughtErrorKind
   | 'accessibility'
   | 'action'
+  | 'background'
   | 'clock'
   | 'error log'
   | 'mutation'

@@ -7,6 +7,10 @@ export function useLockWhenAway(): void {
 
   useEffect(() => {
     const { hasPin, goAway, comeBack } = lock.getState();
+    // The screens can be made anew after she has come back.
+    if (AppState.currentState !== 'background') {
+      comeBack();
+    }
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') {
         comeBack();

@@ -1,4 +1,4 @@
-import { StackActions, type NavigationContainerRef } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useAppContext } from '@context/AppContext';
 import { readLabourOutline } from '@db/readLabour';
@@ -8,8 +8,7 @@ import { useIsSheetOpen, useOverlays } from '@hooks/useOverlays';
 import { useServices } from '@hooks/useServices';
 import { TEST_REMINDER } from '@reminders/planReminders';
 import type { Workplace } from '@session/openWorkplace';
-
-export type Navigation = NavigationContainerRef<ReactNavigation.RootParamList>;
+import { showCase, type Navigation } from './showCase';
 
 /** The case of a tapped reminder. It is kept above the navigator, which a change of workplace replaces. */
 export interface TappedCase {
@@ -34,15 +33,6 @@ async function findFacilityId(
     }
   }
   return undefined;
-}
-
-function showCase(navigation: Navigation, caseId: string): void {
-  const { name, params } = navigation.getCurrentRoute() ?? {};
-  const isShown =
-    name === 'Partograph' && params !== undefined && 'caseId' in params && params.caseId === caseId;
-  if (!isShown) {
-    navigation.dispatch(StackActions.push('Partograph', { caseId }));
-  }
 }
 
 /** A form with typed text asks before it closes. Gives false if she goes on with it instead. */
@@ -92,3 +82,5 @@ export function useOpenTappedCase(navigation: Navigation, tapped?: TappedCase): 
     }
   }, [caseToOpen, showError]);
 }
+
+export type { Navigation };

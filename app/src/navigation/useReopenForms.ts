@@ -5,7 +5,7 @@ import { deleteUnsavedForm, readUnsavedScreens, type FormRoute } from '@db/unsav
 import { useLocale } from '@hooks/useLocale';
 import { useOverlays } from '@hooks/useOverlays';
 import type { Routes } from './routes';
-import type { Navigation } from './useOpenTappedCase';
+import type { Navigation } from './showCase';
 
 const NEED_AN_OPEN_CASE: string[] = [
   'EditCase',

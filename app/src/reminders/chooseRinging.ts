@@ -2,6 +2,7 @@ import { careOf, ringingFor } from '@lahira/domain';
 import { readMembers } from '@db/members';
 import { readOffDutyIds } from '@db/offDuty';
 import type { Database } from '@services/database';
+import { colleagueWarningsOf } from './colleagueWarningsOf';
 import type { WatchedLabour } from './createWatchedCases';
 import type { WatchedCase } from './planReminders';
 
@@ -17,7 +18,11 @@ export async function chooseRinging(
   watched: WatchedLabour[],
 ): Promise<WatchedCase[]> {
   const members = await readMembers(db);
-  const women = watched.map((woman) => ({ ...woman, ...careOf(woman.labour, members) }));
+  const women = watched.map((woman) => ({
+    ...woman,
+    ...careOf(woman.labour, members),
+    colleagueWarnings: colleagueWarningsOf(woman.labour, woman.warnings, userIds),
+  }));
   const ringing = ringingFor(userIds, await readOffDutyIds(db), women);
   return women.map((woman) => (ringing.includes(woman) ? woman : silentCase(woman.caseId)));
 }

@@ -12,12 +12,13 @@ import {
 } from '@lahira/domain/test/labours';
 import { withTrueTime } from '@clock/withTrueTime';
 import { createErrorLog } from '@errors/createErrorLog';
+import { ringTimesOf } from '@services/ringTimesOf';
 import { FakeReminders } from '../../test/fakeReminders';
 import { fakeServices } from '../../test/fakeServices';
 import { emptyDatabase } from '../../test/oldSqlite';
 import { createReminderManager } from './createReminderManager';
 
-const TEXTS = { overdue: { title: 'overdue' }, warning: { title: 'warning' } };
+const TEXTS = { overdue: { title: 'overdue' }, urgent: { title: 'urgent' } };
 const upToDate = everythingAt('10:00');
 let db;
 let reminders;
@@ -162,6 +163,14 @@ it('rings for a warning that the clock alone opens', async () => {
   expect(ringsUntil('11:00')).toEqual(['pulse 10:20', 'placenta_retained_urgent 10:31']);
 });
 
+it('sounds a retained placenta as urgent', async () => {
+  await planAt('10:00', [birth('10:00')]);
+
+  expect(described(reminders.pending.filter(({ isUrgent }) => isUrgent))).toEqual([
+    'placenta_retained_urgent 10:31',
+  ]);
+});
+
 describe('with 40 cases', () => {
   beforeEach(async () => {
     now = at('10:00');
@@ -173,7 +182,12 @@ describe('with 40 cases', () => {
   });
 
   it('keeps within the 64 pending notifications that iOS allows', () => {
-    expect(reminders.pending.length).toBeLessThanOrEqual(64);
+    const times = reminders.pending.flatMap((reminder) => ringTimesOf(reminder.fireAt, reminder));
+    expect(times.length).toBeLessThanOrEqual(64);
+  });
+
+  it('still repeats some of them', () => {
+    expect(reminders.pending.filter(({ repeats }) => repeats)).toHaveLength(6);
   });
 
   it("keeps every case's first reminder", () => {

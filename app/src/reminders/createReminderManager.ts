@@ -4,6 +4,7 @@ import { readReminderPlan, storeReminderPlan, type PlannedReminder } from '@db/r
 import type { Database } from '@services/database';
 import type { ReminderPermission, ReminderText } from '@services/reminderScheduler';
 import { createQueue } from '@utils/createQueue';
+import { changeAlarms, type Failure } from './changeAlarms';
 import {
   isSameCaseAndType,
   isSameReminder,
@@ -11,6 +12,7 @@ import {
   type WatchedCase,
 } from './planReminders';
 import { rememberRung } from './rememberRung';
+import { ringOptionsOf } from './ringOptionsOf';
 
 export type ReminderTexts = Record<PlannedReminder['kind'], ReminderText>;
 
@@ -26,7 +28,10 @@ interface UpdateOptions {
 }
 
 interface ReminderManager {
-  /** Schedules and cancels the phone's notifications to match the cases. */
+  /**
+   * Schedules and cancels the phone's notifications to match the cases.
+   * If one of them fails, it rejects after doing the rest.
+   */
   update(cases: WatchedCase[], options: UpdateOptions): Promise<void>;
   /** Cancels every reminder, and ignores later updates. */
   stop(): Promise<void>;
@@ -39,7 +44,7 @@ const QUIET_WHILE_COPYING = 15 * MINUTE;
 const ringing = (plan: PlannedReminder[]) => plan.filter(({ ringsItself }) => ringsItself);
 
 function isSameAlarm(a: PlannedReminder, b: PlannedReminder): boolean {
-  return isSameReminder(a, b) && a.ringsAt === b.ringsAt;
+  return isSameReminder(a, b) && a.ringsAt === b.ringsAt && a.repeats === b.repeats;
 }
 
 export function createReminderManager(
@@ -51,13 +56,32 @@ export function createReminderManager(
   let scheduledSettings: string | undefined;
   let isStopped = false;
 
-  async function replacePlan(previous: PlannedReminder[], plan: PlannedReminder[]): Promise<void> {
-    const dropped = ringing(previous).filter(
+  function cancelUnwanted(
+    previous: PlannedReminder[],
+    plan: PlannedReminder[],
+  ): Promise<Failure[]> {
+    const unwanted = ringing(previous).filter(
       (old) => !ringing(plan).some((kept) => isSameCaseAndType(old, kept)),
     );
-    await Promise.all(dropped.map(({ caseId, type }) => reminders.cancel(caseId, type)));
-    if (JSON.stringify(plan) !== JSON.stringify(previous)) {
-      await storeReminderPlan(db, plan);
+    return changeAlarms(unwanted, ({ caseId, type }) => reminders.cancel(caseId, type));
+  }
+
+  async function storeResult(
+    previous: PlannedReminder[],
+    plan: PlannedReminder[],
+    failures: Failure[],
+  ): Promise<void> {
+    const failed = failures.map(({ reminder }) => reminder);
+    const result = [
+      ...plan.filter((reminder) => !failed.includes(reminder)),
+      ...failed.map((reminder) => ({ ...reminder, hasFailed: true })),
+    ];
+    if (JSON.stringify(result) !== JSON.stringify(previous)) {
+      await storeReminderPlan(db, result);
+    }
+    const [failure] = failures;
+    if (failure) {
+      throw failure.error;
     }
   }
 
@@ -75,7 +99,9 @@ export function createReminderManager(
     );
     const clockError = clock.state.getState().error;
     // Alarms go by the phone's clock. One set under another error may not have rung when planned.
-    const onTime = previous.filter((old) => !isClockError(clockError - (old.clockError ?? 0)));
+    const onTime = previous
+      .filter(({ hasFailed }) => !hasFailed)
+      .filter((old) => !isClockError(clockError - (old.clockError ?? 0)));
     const plan = planReminders(watchedCases, onTime, time, earliestRing, workplaceCount).map(
       (reminder) => ({
         ...reminder,
@@ -92,13 +118,16 @@ export function createReminderManager(
       (wanted) => !upToDate.some((old) => isSameAlarm(old, wanted)),
     );
 
-    await Promise.all(
-      toSchedule.map(({ caseId, type, ringsAt, kind }) =>
-        reminders.schedule(caseId, type, ringsAt + clockError, texts[kind]),
-      ),
-    );
+    // Cancelling comes first, to make room under the limit on pending notifications.
+    const notCancelled = await cancelUnwanted(previous, plan);
+    const notScheduled = await changeAlarms(toSchedule, (reminder) => {
+      const { caseId, type, ringsAt, kind } = reminder;
+      const options = ringOptionsOf(reminder);
+      return reminders.schedule(caseId, type, ringsAt + clockError, texts[kind], options);
+    });
     scheduledSettings = settings;
-    await replacePlan(previous, [...plan, ...rememberRung(rung, plan, cases)]);
+    const remembered = rememberRung(rung, plan, cases);
+    await storeResult(previous, [...plan, ...remembered], [...notCancelled, ...notScheduled]);
   }
 
   return {
@@ -109,7 +138,10 @@ export function createReminderManager(
     },
     stop() {
       isStopped = true;
-      return enqueue(async () => replacePlan(await readReminderPlan(db), []));
+      return enqueue(async () => {
+        const previous = await readReminderPlan(db);
+        await storeResult(previous, [], await cancelUnwanted(previous, []));
+      });
     },
   };
 }

@@ -1,4 +1,4 @@
-import { assessLabour, compact, startOfMinute, type Labour } from '@lahira/domain';
+import { assessLabour, compact, startOfMinute, type Labour, type Warning } from '@lahira/domain';
 import { openCaseIds } from '@db/caseIndex';
 import { readLabour } from '@db/readLabour';
 import type { Database } from '@services/database';
@@ -7,6 +7,7 @@ import { quietUntilOf } from './quietUntilOf';
 
 export interface WatchedLabour extends WatchedCase {
   labour: Labour;
+  warnings: Warning[];
 }
 
 interface WatchedCases {
@@ -35,8 +36,20 @@ async function readWatchedCase(
   if (!labour || labour.outcome || labour.case.deleted) {
     return undefined;
   }
-  const { due, deadlines } = assessLabour(labour, now, labour.withServerCopies);
-  return { caseId, labour, due, deadlines, quietUntil: quietUntilOf(labour, now) };
+  const { due, deadlines, warnings } = assessLabour(labour, now, labour.withServerCopies);
+  const acknowledged = warnings.filter(({ state }) => state === 'acknowledged');
+  const unanswered = deadlines.filter(
+    ({ at, ruleCode }) =>
+      at > now || !acknowledged.some((warning) => warning.ruleCode === ruleCode),
+  );
+  return {
+    caseId,
+    labour,
+    warnings,
+    due,
+    deadlines: unanswered,
+    quietUntil: quietUntilOf(labour, now),
+  };
 }
 
 /** Make one call at a time. */

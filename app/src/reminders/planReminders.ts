@@ -1,10 +1,14 @@
-import { MINUTE, REMINDER_DELAY, type Assessment } from '@lahira/domain';
+import { MINUTE, REMINDER_DELAY, trueFirst, type Assessment } from '@lahira/domain';
 import type { PlannedReminder, Reminder } from '@db/reminderPlan';
+import type { ColleagueWarning } from './colleagueWarningsOf';
+import { fitPendingLimit } from './fitPendingLimit';
+import { isUrgent } from './ringOptionsOf';
 
 export interface WatchedCase extends Pick<Assessment, 'due' | 'deadlines'> {
   caseId: string;
   /** No overdue reminder rings before this. A warning still does. */
   quietUntil?: number;
+  colleagueWarnings?: ColleagueWarning[];
 }
 
 /** The case id and the type of the reminder that Settings sends as a test. */
@@ -13,15 +17,18 @@ export const TEST_REMINDER = 'test';
 /** Reminders this close ring once, since a round's readings are saved a minute or two apart. */
 const GROUPING_WINDOW = 3 * MINUTE;
 
-/** iOS keeps 64 pending notifications. Later ones are scheduled by a later plan. */
-const MAX_PENDING = 60;
-
-function remindersOf({ caseId, due, deadlines }: WatchedCase): Reminder[] {
+function remindersOf({ caseId, due, deadlines, colleagueWarnings = [] }: WatchedCase): Reminder[] {
   return [
+    ...colleagueWarnings.map(({ ruleCode, since }): Reminder => ({
+      caseId,
+      type: `${ruleCode}_colleague`,
+      kind: 'colleague',
+      wantedAt: since,
+    })),
     ...deadlines.map(({ ruleCode, at, urgent }): Reminder => ({
       caseId,
       type: urgent ? `${ruleCode}_urgent` : ruleCode,
-      kind: 'warning',
+      kind: urgent ? 'urgent' : 'warning',
       wantedAt: at,
     })),
     ...due.map(({ type, fetus, at }): Reminder => ({
@@ -44,14 +51,21 @@ export function isSameReminder(a: Reminder, b: Reminder): boolean {
 function planCase(
   watched: WatchedCase,
   rung: PlannedReminder[],
+  now: number,
   earliestRing: number,
 ): PlannedReminder[] {
   let previousRingAt: number | undefined;
   function ringTimeOf({ kind, wantedAt }: Reminder): number {
+    // Nothing that she is entering can be the answer to news that she has not had.
+    if (kind === 'colleague') {
+      return now;
+    }
     const quietUntil = kind === 'overdue' ? watched.quietUntil : undefined;
     return Math.max(wantedAt, earliestRing, quietUntil ?? earliestRing);
   }
-  const inRingOrder = remindersOf(watched).sort((a, b) => ringTimeOf(a) - ringTimeOf(b));
+  const inRingOrder = remindersOf(watched).sort(
+    (a, b) => ringTimeOf(a) - ringTimeOf(b) || trueFirst(isUrgent(a), isUrgent(b)),
+  );
   return inRingOrder.map((reminder) => {
     const alreadyRung = rung.find((old) => isSameReminder(old, reminder));
     if (alreadyRung) {
@@ -59,7 +73,7 @@ function planCase(
     }
     const ringsAt = ringTimeOf(reminder);
     // A warning never rings early, or the midwife would look before it had opened.
-    const groupingWindow = reminder.kind === 'warning' ? 0 : GROUPING_WINDOW;
+    const groupingWindow = reminder.kind === 'overdue' ? GROUPING_WINDOW : 0;
     if (previousRingAt !== undefined && ringsAt - previousRingAt <= groupingWindow) {
       return { ...reminder, ringsAt: previousRingAt, ringsItself: false };
     }
@@ -77,13 +91,6 @@ export function planReminders(
   workplaceCount = 1,
 ): PlannedReminder[] {
   const rung = previous.filter(({ ringsAt }) => ringsAt <= now);
-  const plan = cases.flatMap((watched) => planCase(watched, rung, earliestRing));
-  const firstOverLimit = plan
-    .filter(({ ringsItself, ringsAt }) => ringsItself && ringsAt > now)
-    .sort((a, b) => a.ringsAt - b.ringsAt)
-    .at(Math.floor(MAX_PENDING / workplaceCount));
-  if (!firstOverLimit) {
-    return plan;
-  }
-  return plan.filter(({ ringsAt }) => ringsAt < firstOverLimit.ringsAt);
+  const plan = cases.flatMap((watched) => planCase(watched, rung, now, earliestRing));
+  return fitPendingLimit(plan, rung, now, workplaceCount);
 }

@@ -1,15 +1,20 @@
-import type { StoreApi } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AppServices } from '@clock/withTrueTime';
 import { openCaseIds } from '@db/caseIndex';
 import { wordsOf, type Language } from '@i18n/locale';
 import type { Database } from '@services/database';
+import type { ReminderPermission } from '@services/reminderScheduler';
 import { createQueue } from '@utils/createQueue';
+import { withTimeout } from '@utils/withTimeout';
+import { LONGEST_CALL } from './changeAlarms';
 import { chooseRinging, silentCase } from './chooseRinging';
 import { createReminderManager, type ReminderTexts } from './createReminderManager';
 import { createWatchedCases } from './createWatchedCases';
 import type { ReminderSettings } from './reminderSettings';
 
 export interface Reminders {
+  /** Whether the last plan failed. */
+  status: StoreApi<{ hasFailed: boolean }>;
   /** Resolves once the phone's alarms match the database. A failure goes to `onFailure`. */
   plan(changedCaseIds?: string[]): Promise<void>;
   /** Cancels every reminder, and plans no more. */
@@ -17,10 +22,13 @@ export interface Reminders {
 }
 
 function textsIn(language: Language): ReminderTexts {
-  const { overdueTitle, warningTitle, body, channel } = wordsOf(language).reminders;
+  const words = wordsOf(language).reminders;
+  const { body, channel, urgentChannel } = words;
   return {
-    overdue: { title: overdueTitle, body, channel },
-    warning: { title: warningTitle, body, channel },
+    overdue: { title: words.overdueTitle, body, channel },
+    warning: { title: words.warningTitle, body, channel },
+    urgent: { title: words.urgentTitle, body, channel: urgentChannel },
+    colleague: { title: words.colleagueTitle, body, channel: urgentChannel },
   };
 }
 
@@ -35,7 +43,19 @@ export function startReminders(
   const manager = createReminderManager(services, db);
   const watchedCases = createWatchedCases(db, services.now);
   const enqueue = createQueue();
+  const status = createStore(() => ({ hasFailed: false }));
+  const { onFailure } = settings.getState();
   let isStopped = false;
+
+  /** If the phone will not say, the alarms are set and cancelled all the same. */
+  async function readMissingPermissions(): Promise<ReminderPermission[]> {
+    try {
+      return await withTimeout(services.reminders.missingPermissions(), LONGEST_CALL);
+    } catch (error) {
+      onFailure(error);
+      return [];
+    }
+  }
 
   async function update(changedCaseIds: string[]): Promise<void> {
     watchedCases.markChanged(changedCaseIds);
@@ -43,7 +63,10 @@ export function startReminders(
     if (isStopped || !facilityIds) {
       return;
     }
-    const isRinging = facilityIds.includes(facilityId);
+    const missingPermissions = await readMissingPermissions();
+    // Android 13 rejects a notification that she has not allowed.
+    const isRinging =
+      facilityIds.includes(facilityId) && !missingPermissions.includes('notifications');
     if (!isRinging) {
       // Checks can lapse before reminders are switched on again.
       watchedCases.markAllChanged();
@@ -53,15 +76,22 @@ export function startReminders(
       : (await openCaseIds(db)).map(silentCase);
     await manager.update(cases, {
       texts: textsIn(language),
-      missingPermissions: await services.reminders.missingPermissions(),
+      missingPermissions,
       isEntering,
       copiedCaseId,
       workplaceCount: facilityIds.length,
     });
   }
 
-  const plan = (changedCaseIds: string[] = []) =>
-    enqueue(() => update(changedCaseIds)).catch(settings.getState().onFailure);
+  async function plan(changedCaseIds: string[] = []): Promise<void> {
+    try {
+      await enqueue(() => update(changedCaseIds));
+      status.setState({ hasFailed: false });
+    } catch (error) {
+      status.setState({ hasFailed: true });
+      onFailure(error);
+    }
+  }
 
   const stopFollowingSettings = settings.subscribe(() => plan());
   const stopFollowingClock = services.clock.state.subscribe(({ error }, before) => {
@@ -73,12 +103,14 @@ export function startReminders(
   plan();
 
   return {
+    status,
     plan,
     stop() {
       isStopped = true;
       stopFollowingSettings();
       stopFollowingClock();
-      return enqueue(manager.stop);
+      // A failure must not keep her records from being erased at sign-out.
+      return enqueue(manager.stop).catch(onFailure);
     },
   };
 }

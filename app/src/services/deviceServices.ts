@@ -1,4 +1,5 @@
 import type { BackButton } from './backButton';
+import type { Background } from './background';
 import type { Connectivity } from './connectivity';
 import type { Databases } from './database';
 import type { DateTimePicker } from './dateTimePicker';
@@ -24,6 +25,7 @@ export interface DeviceServices {
   settings: KeyValueStore;
   connectivity: Connectivity;
   reminders: ReminderScheduler;
+  background: Background;
   pdf: PdfPrinter;
   files: Files;
   sharing: Sharing;

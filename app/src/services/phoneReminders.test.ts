@@ -1,71 +1,49 @@
-import { Linking, NativeModules, Platform } from 'react-native';
+import { at } from '@lahira/domain/test/labours';
+import { AlarmType, AndroidImportance } from 'react-native-notify-kit';
+import { nativePhone } from '../../test/nativePhone';
 
-const NOW = Date.parse('2027-01-07T03:00:00Z');
-const LATER = NOW + 35 * 60_000;
+const NOW = at('10:00');
+const LATER = at('10:35');
 const TEXT = { title: 'Check due', body: 'Open Lahira', channel: 'Reminders' };
-const ALLOWED = { authorizationStatus: 1, android: { alarm: 1 } };
-const REFUSED = { ...ALLOWED, authorizationStatus: 0 };
+let phone;
+let reminders;
 
-const pending = new Map();
-const tray = new Map();
-const native = {
-  addListener: jest.fn(),
-  removeListeners: jest.fn(),
-  getConstants: () => ({ ANDROID_API_LEVEL: 34 }),
-  createChannel: jest.fn(async () => {}),
-  createTriggerNotification: async ({ id }, trigger) => pending.set(id, trigger),
-  displayNotification: async (notification) => tray.set(notification.id, notification),
-  async cancelAllNotificationsWithIds([id]) {
-    pending.delete(id);
-    tray.delete(id);
-  },
-  requestPermission: jest.fn(async () => ALLOWED),
-  getNotificationSettings: jest.fn(async () => ALLOWED),
-  isChannelBlocked: jest.fn(async () => false),
-  openNotificationSettings: jest.fn(),
-  openAlarmPermissionSettings: jest.fn(),
-};
-NativeModules.NotifeeApiModule = native;
-Platform.OS = 'android';
-const { AlarmType, AndroidImportance } = require('react-native-notify-kit');
-const { phoneReminders } = require('./phoneReminders');
-
-jest.useFakeTimers({ now: NOW });
+function startOn(os) {
+  phone = nativePhone(os);
+  reminders = phone.reminders;
+}
+const pendingTimes = () => [...phone.pending.values()].map(({ timestamp }) => timestamp);
 
 beforeEach(() => {
-  Platform.OS = 'android';
-  pending.clear();
-  tray.clear();
+  jest.useFakeTimers({ now: NOW });
+  startOn('android');
 });
 
 describe('a reminder', () => {
   it('is set as an alarm clock, which Doze does not hold back', async () => {
-    await phoneReminders.schedule('sari', 'fhr', LATER, TEXT);
+    await reminders.schedule('sari', 'fhr', LATER, TEXT);
 
-    expect([...pending.values()]).toMatchObject([
+    expect([...phone.pending.values()]).toMatchObject([
       { timestamp: LATER, alarmManager: { type: AlarmType.SET_ALARM_CLOCK } },
     ]);
   });
 
-  it('has a channel with sound and high importance', async () => {
-    await phoneReminders.schedule('sari', 'fhr', LATER, TEXT);
+  it("has a channel with sound and high importance, in place of version 1's", async () => {
+    phone.channels.set('reminders', {});
 
-    expect(native.createChannel.mock.lastCall[0]).toMatchObject({
-      name: 'Reminders',
-      sound: 'default',
-      importance: AndroidImportance.HIGH,
-    });
+    await reminders.schedule('sari', 'fhr', LATER, TEXT);
+
+    expect([...phone.channels.values()]).toMatchObject([
+      { id: 'reminder-alarms', sound: 'default', importance: AndroidImportance.HIGH },
+    ]);
   });
 
   it('is time-sensitive on iOS, and rings while the app is in front', async () => {
-    // The library reads the platform once, as it loads.
-    await jest.isolateModulesAsync(async () => {
-      const iosModules = require('react-native').NativeModules;
-      iosModules.NotifeeApiModule = { ...native, cancelNotification: jest.fn() };
-      await require('./phoneReminders').phoneReminders.schedule('sari', 'fhr', NOW, TEXT);
-    });
+    startOn('ios');
 
-    expect(tray.get('sari:fhr').ios).toMatchObject({
+    await reminders.schedule('sari', 'fhr', NOW, TEXT);
+
+    expect(phone.rung[0].ios).toMatchObject({
       sound: 'default',
       interruptionLevel: 'timeSensitive',
       foregroundPresentationOptions: { banner: true, sound: true },
@@ -76,103 +54,142 @@ describe('a reminder', () => {
     ['has passed', NOW - 60_000],
     ['is too near for an alarm', NOW + 500],
   ])('rings at once when its time %s', async (_when, fireAt) => {
-    await phoneReminders.schedule('sari', 'fhr', fireAt, TEXT);
+    await reminders.schedule('sari', 'fhr', fireAt, TEXT);
 
-    expect([...tray.values()]).toMatchObject([{ title: 'Check due', data: { caseId: 'sari' } }]);
+    expect(phone.rung).toMatchObject([{ title: 'Check due' }]);
   });
 
-  it('replaces the pending one when it rings at once', async () => {
-    await phoneReminders.schedule('sari', 'fhr', LATER, TEXT);
-    await phoneReminders.schedule('sari', 'fhr', NOW, TEXT);
+  it('repeats three times, two minutes apart', async () => {
+    await reminders.schedule('sari', 'fhr', LATER, TEXT, { repeats: true });
 
-    expect(pending.size).toBe(0);
+    expect(pendingTimes()).toEqual([at('10:35'), at('10:37'), at('10:39'), at('10:41')]);
+  });
+
+  it('replaces the pending one and its repeats', async () => {
+    await reminders.schedule('sari', 'fhr', LATER, TEXT, { repeats: true });
+    await reminders.schedule('sari', 'fhr', at('11:05'), TEXT);
+
+    expect(pendingTimes()).toEqual([at('11:05')]);
+  });
+
+  it('replaces one that version 1 set', async () => {
+    phone.pending.set('sari:fhr', { timestamp: at('10:20') });
+
+    await reminders.schedule('sari', 'fhr', LATER, TEXT);
+
+    expect(pendingTimes()).toEqual([LATER]);
   });
 
   it('leaves those of other women and other types alone', async () => {
-    await phoneReminders.schedule('sari', 'fhr', LATER, TEXT);
-    await phoneReminders.schedule('sari', 'bp', LATER, TEXT);
-    await phoneReminders.schedule('dewi', 'fhr', LATER, TEXT);
+    await reminders.schedule('sari', 'fhr_2', LATER, TEXT);
+    await reminders.schedule('dewi', 'fhr', LATER, TEXT);
+    await reminders.schedule('sari', 'fhr', LATER, TEXT);
 
-    expect(pending.size).toBe(3);
+    expect(phone.pending.size).toBe(3);
   });
 
-  it('is no longer pending once cancelled', async () => {
-    await phoneReminders.schedule('sari', 'fhr', LATER, TEXT);
-    await phoneReminders.cancel('sari', 'fhr');
+  it('leaves the tray and stops repeating once cancelled', async () => {
+    await reminders.schedule('sari', 'fhr', NOW, TEXT, { repeats: true });
+    await reminders.cancel('sari', 'fhr');
 
-    expect(pending.size).toBe(0);
+    expect([...phone.tray, ...phone.pending]).toEqual([]);
   });
 
-  it('leaves the tray once cancelled', async () => {
-    await phoneReminders.schedule('sari', 'fhr', NOW, TEXT);
-    await phoneReminders.cancel('sari', 'fhr');
+  it('is silenced without her later ones', async () => {
+    await reminders.schedule('sari', 'fhr', NOW, TEXT, { repeats: true });
+    await reminders.schedule('sari', 'bp', LATER, TEXT);
 
-    expect(tray.size).toBe(0);
-  });
-});
+    await reminders.silence('sari');
 
-describe('notifications', () => {
-  it('is granted when she allows notifications', async () => {
-    expect(await phoneReminders.permission()).toBe('granted');
-  });
-
-  it('is denied when she refuses them', async () => {
-    native.requestPermission.mockResolvedValueOnce(REFUSED);
-
-    expect(await phoneReminders.permission()).toBe('denied');
+    expect(pendingTimes()).toEqual([LATER]);
   });
 });
 
-describe('missing permissions', () => {
-  it('are none when everything is allowed', async () => {
-    expect(await phoneReminders.missingPermissions()).toEqual([]);
+describe('an urgent warning', () => {
+  const ring = () => reminders.schedule('sari', 'fhr', NOW, TEXT, { isUrgent: true });
+
+  it('lights the screen and loops its sound', async () => {
+    await ring();
+
+    expect(phone.rung[0].android).toMatchObject({ lightUpScreen: true, loopSound: true });
   });
 
-  it('include refused notifications', async () => {
-    native.getNotificationSettings.mockResolvedValueOnce(REFUSED);
+  it('has a channel with a sound of its own', async () => {
+    await ring();
 
-    expect(await phoneReminders.missingPermissions()).toEqual(['notifications']);
+    expect(phone.channels.get(phone.rung[0].android.channelId).sound).toBe('urgent_alarm');
   });
 
-  it('include a blocked channel', async () => {
-    native.isChannelBlocked.mockResolvedValueOnce(true);
+  it('has the long sound on iOS', async () => {
+    startOn('ios');
 
-    expect(await phoneReminders.missingPermissions()).toEqual(['notifications']);
+    await ring();
+
+    expect(phone.rung[0].ios.sound).toBe('urgent_alarm.wav');
+  });
+});
+
+describe('permissions', () => {
+  it.each([
+    ['granted', true],
+    ['denied', false],
+  ])('reports that notifications are %s', async (answer, allowsNotifications) => {
+    Object.assign(phone, { allowsNotifications });
+
+    expect(await reminders.permission()).toBe(answer);
   });
 
-  it('include exact alarms being switched off', async () => {
-    native.getNotificationSettings.mockResolvedValueOnce({ ...ALLOWED, android: { alarm: 0 } });
+  it.each(['android', 'ios'])('misses none on %s when everything is allowed', async (os) => {
+    startOn(os);
 
-    expect(await phoneReminders.missingPermissions()).toEqual(['exact_alarms']);
+    expect(await reminders.missingPermissions()).toEqual([]);
+  });
+
+  it.each([
+    ['notifications', { allowsNotifications: false }],
+    ['channels', { blockedChannelId: 'urgent-alarms' }],
+    ['exact_alarms', { allowsExactAlarms: false }],
+    ['background', { allowsBackground: false }],
+  ])('misses %s when that is switched off', async (permission, setting) => {
+    Object.assign(phone, setting);
+
+    expect(await reminders.missingPermissions()).toEqual([permission]);
+  });
+
+  it.each([
+    [true, 'AutoStartManagementActivity'],
+    [false, null],
+  ])('gives %s for a battery saver whose screen is %s', async (hasOne, batterySaverScreen) => {
+    Object.assign(phone, { batterySaverScreen });
+
+    expect(await reminders.hasBatterySaver()).toBe(hasOne);
   });
 });
 
 describe("the phone's settings", () => {
-  it('open at alarms when exact alarms are off', async () => {
-    await phoneReminders.openSettings('exact_alarms');
+  it.each([
+    ['notifications', 'openNotificationSettings'],
+    ['exact_alarms', 'openAlarmPermissionSettings'],
+    ['battery_saver', 'openPowerManagerSettings'],
+  ])('open at the page for %s', async (page, method) => {
+    await reminders.openSettings(page);
 
-    expect(native.openAlarmPermissionSettings).toHaveBeenCalled();
+    expect(phone.notifee[method]).toHaveBeenCalled();
   });
 
-  it("open at the app's notifications when they are refused", async () => {
-    await phoneReminders.openSettings('notifications');
+  it('open at the channel that is blocked', async () => {
+    phone.blockedChannelId = 'urgent-alarms';
 
-    expect(native.openNotificationSettings).toHaveBeenLastCalledWith(null);
-  });
+    await reminders.openSettings('channels');
 
-  it('open at the channel when that is blocked', async () => {
-    native.isChannelBlocked.mockResolvedValueOnce(true);
-
-    await phoneReminders.openSettings('notifications');
-
-    expect(native.openNotificationSettings).toHaveBeenLastCalledWith('reminders');
+    expect(phone.notifee.openNotificationSettings).toHaveBeenCalledWith('urgent-alarms');
   });
 
   it("open at the app's page on iOS, where the library opens nothing", async () => {
-    Platform.OS = 'ios';
+    startOn('ios');
 
-    await phoneReminders.openSettings('notifications');
+    await reminders.openSettings('notifications');
 
-    expect(Linking.openSettings).toHaveBeenCalled();
+    expect(phone.openAppSettings).toHaveBeenCalled();
   });
 });

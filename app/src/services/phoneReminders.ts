@@ -1,45 +1,43 @@
 import { Linking, Platform } from 'react-native';
+import BackgroundFetch from 'react-native-background-fetch';
 import notifee, {
   AlarmType,
-  AndroidCategory,
-  AndroidImportance,
   AndroidNotificationSetting,
   AuthorizationStatus,
   TriggerType,
   type Notification,
   type NotificationSettings,
 } from 'react-native-notify-kit';
-import type { ReminderPermission, ReminderScheduler, ReminderText } from './reminderScheduler';
-import { watchReminderTaps } from './reminderTaps';
-
-/** Android fixes a channel's sound and importance on first use: changing them takes a new id. */
-const CHANNEL_ID = 'reminders';
-
-/** Android 7 reads these from the notification, and later versions from its channel. */
-const LOUD = { importance: AndroidImportance.HIGH, sound: 'default' };
+import { cancelRings } from './phoneRings';
+import { watchReminderTaps } from './reminderEvents';
+import { CHANNEL_IDS, toChannel, toNotification } from './reminderNotification';
+import type { ReminderPermission, ReminderScheduler } from './reminderScheduler';
+import { ringTimesOf } from './ringTimesOf';
 
 /** iOS rounds an alarm down to the second, and never rings one that is then in the past. */
 const SHORTEST_ALARM_MS = 2_000;
 
+/** It played on the notification stream, and would linger in the phone's settings. */
+const VERSION_1_CHANNEL_ID = 'reminders';
+
 export const phoneReminders: ReminderScheduler = {
-  async schedule(caseId, type, fireAt, text) {
-    await notifee.createChannel({ id: CHANNEL_ID, name: text.channel, ...LOUD });
+  async schedule(caseId, type, fireAt, text, options = {}) {
+    await notifee.createChannel(toChannel(text, options));
+    await notifee.deleteChannel(VERSION_1_CHANNEL_ID);
     await phoneReminders.cancel(caseId, type);
 
-    const notification = toNotification(caseId, type, text);
-    if (fireAt - Date.now() < SHORTEST_ALARM_MS) {
-      await notifee.displayNotification(notification);
-      return;
+    const firstAt = Math.max(fireAt, Date.now());
+    for (const [index, time] of ringTimesOf(firstAt, options).entries()) {
+      await ringAt(time, toNotification({ caseId, type, firstAt, index }, text, options));
     }
-    await notifee.createTriggerNotification(notification, {
-      type: TriggerType.TIMESTAMP,
-      timestamp: fireAt,
-      // Doze holds every other kind of alarm back by minutes.
-      alarmManager: { type: AlarmType.SET_ALARM_CLOCK },
-    });
   },
 
-  cancel: (caseId, type) => notifee.cancelNotification(notificationId(caseId, type)),
+  cancel: (caseId, type) => cancelRings(caseId, (ring) => ring.type === type),
+
+  silence(caseId) {
+    const answeredAt = Date.now();
+    return cancelRings(caseId, ({ firstAt }) => firstAt <= answeredAt);
+  },
 
   async permission() {
     return isAuthorized(await notifee.requestPermission()) ? 'granted' : 'denied';
@@ -48,22 +46,33 @@ export const phoneReminders: ReminderScheduler = {
   async missingPermissions() {
     const settings = await notifee.getNotificationSettings();
     const missingPermissions: ReminderPermission[] = [];
-    if (!isAuthorized(settings) || (await notifee.isChannelBlocked(CHANNEL_ID))) {
+    if (!isAuthorized(settings)) {
       missingPermissions.push('notifications');
+    } else if (await findBlockedChannel()) {
+      missingPermissions.push('channels');
     }
     if (settings.android.alarm === AndroidNotificationSetting.DISABLED) {
       missingPermissions.push('exact_alarms');
     }
+    if ((await BackgroundFetch.status()) !== BackgroundFetch.STATUS_AVAILABLE) {
+      missingPermissions.push('background');
+    }
     return missingPermissions;
   },
 
-  async openSettings(permission) {
-    if (Platform.OS === 'ios') {
+  async hasBatterySaver() {
+    return Boolean((await notifee.getPowerManagerInfo()).activity);
+  },
+
+  async openSettings(page) {
+    if (Platform.OS === 'ios' || page === 'background') {
       await Linking.openSettings();
-    } else if (permission === 'exact_alarms') {
+    } else if (page === 'exact_alarms') {
       await notifee.openAlarmPermissionSettings();
-    } else if (await notifee.isChannelBlocked(CHANNEL_ID)) {
-      await notifee.openNotificationSettings(CHANNEL_ID);
+    } else if (page === 'battery_saver') {
+      await notifee.openPowerManagerSettings();
+    } else if (page === 'channels') {
+      await notifee.openNotificationSettings(await findBlockedChannel());
     } else {
       await notifee.openNotificationSettings();
     }
@@ -72,25 +81,26 @@ export const phoneReminders: ReminderScheduler = {
   watchTaps: watchReminderTaps,
 };
 
-function notificationId(caseId: string, type: string): string {
-  return `${caseId}:${type}`;
+async function ringAt(time: number, notification: Notification): Promise<void> {
+  if (time - Date.now() < SHORTEST_ALARM_MS) {
+    await notifee.displayNotification(notification);
+    return;
+  }
+  await notifee.createTriggerNotification(notification, {
+    type: TriggerType.TIMESTAMP,
+    timestamp: time,
+    // Doze holds every other kind of alarm back by minutes.
+    alarmManager: { type: AlarmType.SET_ALARM_CLOCK },
+  });
 }
 
-function toNotification(caseId: string, type: string, { title, body }: ReminderText): Notification {
-  return {
-    id: notificationId(caseId, type),
-    title,
-    body,
-    data: { caseId },
-    android: {
-      ...LOUD,
-      channelId: CHANNEL_ID,
-      category: AndroidCategory.ALARM,
-      smallIcon: 'ic_notification',
-      showTimestamp: true,
-    },
-    ios: { sound: 'default', interruptionLevel: 'timeSensitive' },
-  };
+async function findBlockedChannel(): Promise<string | undefined> {
+  for (const id of CHANNEL_IDS) {
+    if (await notifee.isChannelBlocked(id)) {
+      return id;
+    }
+  }
+  return undefined;
 }
 
 function isAuthorized({ authorizationStatus }: NotificationSettings): boolean {

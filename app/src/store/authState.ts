@@ -4,6 +4,8 @@ import type { RosterState } from './createRosterKeeper';
 
 export interface AuthState extends CodeSlice, RosterState {
   resume(): Promise<void>;
+  /** Resolves after the changes under way, such as the erasing that follows a sync. */
+  settled(): Promise<void>;
   /** With `addsWorkplace` she goes on to create or join one more facility. */
   signIn(email: string, code: string, options?: { addsWorkplace?: boolean }): Promise<void>;
   enrol(enrolment: Enrolment): Promise<void>;

@@ -99,6 +99,8 @@ export function createAuthStore(
           }
         }),
 
+      settled: () => enqueue(async () => {}),
+
       async signIn(email, code, { addsWorkplace } = {}) {
         const { otherSessions = [], ...reply } = await verifyCode(
           publicClient,

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Paper } from '@services/paperSizes';
 import type { Language } from '@i18n/locale';
 import type { KeyValueStore } from '@services/keyValueStore';
+import type { Paper } from '@services/paperSizes';
 
 export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
 
@@ -10,7 +10,7 @@ export interface Preferences {
   theme: (typeof THEME_CHOICES)[number];
   remindersOn: boolean;
   paper: Paper;
-  hasAskedToNotify: boolean;
+  hasSetUpRinging: boolean;
 }
 
 export interface PreferenceState extends Preferences {
@@ -26,7 +26,7 @@ export function createPreferenceStore(settings: KeyValueStore): StoreApi<Prefere
     theme: 'system',
     remindersOn: true,
     paper: 'A4',
-    hasAskedToNotify: false,
+    hasSetUpRinging: false,
     async load() {
       set(JSON.parse((await settings.get(KEY)) ?? '{}'));
     },

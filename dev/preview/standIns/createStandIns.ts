@@ -1,3 +1,4 @@
+import { FakeBackground } from '@lahira/app/test/fakeBackground';
 import { FakeConnectivity } from '@lahira/app/test/fakeConnectivity';
 import { FakeDisplay } from '@lahira/app/test/fakeDisplay';
 import { FakeFeedback } from '@lahira/app/test/fakeFeedback';
@@ -39,6 +40,7 @@ export function createStandIns(name: string, backend: BackendState) {
   const keyPrefix = `${backend.databaseId}/${name}`;
   const keystore = browserKeystore(`${keyPrefix}/keystore`);
   const connectivity = new FakeConnectivity();
+  const background = new FakeBackground();
   const controls: PhoneControls = {
     clock,
     clockError: () => Number(localStorage.getItem(`${keyPrefix}/clockError`)),
@@ -63,7 +65,11 @@ export function createStandIns(name: string, backend: BackendState) {
   followBrowser();
   addEventListener('online', followBrowser);
   addEventListener('offline', followBrowser);
-  setInterval(() => controls.reminders.ringUntil(now()), 500);
+  setInterval(() => {
+    if (controls.reminders.ringUntil(now()).length > 0) {
+      background.wake();
+    }
+  }, 500);
 
   const services: DeviceServices = {
     apiUrl: `/api/${name}`,
@@ -74,6 +80,7 @@ export function createStandIns(name: string, backend: BackendState) {
     settings: browserStore(`${keyPrefix}/settings`),
     connectivity,
     reminders: controls.reminders,
+    background,
     ...browserDocuments(),
     backButton: escapeKey(),
     display: new FakeDisplay(),

@@ -1,6 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { queryKeys } from '@api/queryKeys';
-import type { ReminderPermission } from '@services/reminderScheduler';
+import type { SettingsPage } from '@services/reminderScheduler';
 import { useIsForeground } from '../useIsForeground';
 import { useServices } from '../useServices';
 
@@ -15,25 +15,29 @@ export function useMissingPermissions() {
   });
 }
 
-export function useRequestPermission() {
+export function useHasBatterySaver() {
+  const { reminders } = useServices();
+  return useQuery({
+    queryKey: queryKeys.hasBatterySaver,
+    queryFn: () => reminders.hasBatterySaver(),
+  });
+}
+
+/** Gives a function that shows the system's question, or else opens that page of the phone's settings. */
+export function useAskOrOpenSettings(): (page: SettingsPage) => void {
   const { reminders } = useServices();
   const queryClient = useQueryClient();
-  const { mutate } = useMutation({
-    mutationFn: (request: () => Promise<unknown>) => request(),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: queryKeys.missingPermissions }),
-  });
 
-  async function askOrOpenSettings(permission: ReminderPermission): Promise<void> {
-    // Only notifications have a system dialog. Exact alarms are switched on in the settings.
-    if (permission === 'notifications' && (await reminders.permission()) === 'granted') {
+  async function askOrOpenSettings(page: SettingsPage): Promise<void> {
+    // Only notifications have a system dialog.
+    if (page === 'notifications' && (await reminders.permission()) === 'granted') {
       return;
     }
-    await reminders.openSettings(permission);
+    await reminders.openSettings(page);
   }
 
-  return {
-    askPermission: () => mutate(() => reminders.permission()),
-    askOrOpenSettings: (permission: ReminderPermission) =>
-      mutate(() => askOrOpenSettings(permission)),
-  };
+  return useMutation({
+    mutationFn: askOrOpenSettings,
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: queryKeys.missingPermissions }),
+  }).mutate;
 }

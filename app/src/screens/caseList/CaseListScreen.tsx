@@ -17,6 +17,7 @@ import { FormerMemberNotices } from '../formerMember/FormerMemberNotices';
 import { DutyBar } from '../handover/DutyBar';
 import { HandoverNotices } from '../handover/HandoverNotices';
 import { JoinNotices } from '../members/JoinNotices';
+import { NotRingingStrip } from '../ringing/NotRingingStrip';
 import { CaseCard } from './CaseCard';
 import { CaseNoticeCard } from './CaseNoticeCard';
 import { distinctTitles } from './describeWho';
@@ -69,6 +70,7 @@ export function CaseListScreen() {
       banner={
         <>
           <SyncBanner />
+          {labours.length > 0 && <NotRingingStrip />}
           <FormerMemberNotices />
           <HandoverNotices labours={labours} />
         </>

@@ -4,7 +4,11 @@ import { Card } from '@components/ui/Card';
 import { ListRow } from '@components/ui/ListRow';
 import { Notice } from '@components/ui/Notice';
 import { Touchable } from '@components/ui/Touchable';
-import { useMissingPermissions, useRequestPermission } from '@hooks/queries/useReminderPermissions';
+import {
+  useAskOrOpenSettings,
+  useHasBatterySaver,
+  useMissingPermissions,
+} from '@hooks/queries/useReminderPermissions';
 import { useAction } from '@hooks/useAction';
 import { useLocale } from '@hooks/useLocale';
 import { useOverlays } from '@hooks/useOverlays';
@@ -22,7 +26,8 @@ export function ReminderSettings() {
   const { reminders, clock } = useServices();
   const { showToast } = useOverlays();
   const { data: missingPermissions = [] } = useMissingPermissions();
-  const { askOrOpenSettings } = useRequestPermission();
+  const { data: hasBatterySaver } = useHasBatterySaver();
+  const askOrOpenSettings = useAskOrOpenSettings();
   const isOn = usePreference('remindersOn');
   const change = useChangePreferences();
 
@@ -59,6 +64,12 @@ export function ReminderSettings() {
             action={{ label: words.allow, onPress: () => askOrOpenSettings(permission) }}
           />
         ))}
+      {isOn && hasBatterySaver && (
+        <Notice
+          message={words.battery_saver}
+          action={{ label: words.open, onPress: () => askOrOpenSettings('battery_saver') }}
+        />
+      )}
       {isOn && !missingPermissions.includes('notifications') && (
         <Button size="sm" variant="soft" label={words.test} onPress={sendTest.run} />
       )}

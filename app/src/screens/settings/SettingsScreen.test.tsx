@@ -36,9 +36,13 @@ it('cancels every reminder when they are switched off', async () => {
 });
 
 it("leads to the phone's settings when notifications are refused", async () => {
-  const reminders = await inSettings((services) =>
-    Object.assign(services.reminders, { answer: 'denied' }),
-  );
+  const reminders = await inSettings((services) => {
+    services.reminders.answer = 'denied';
+    return services.settings.set(
+      'preferences',
+      JSON.stringify({ language: 'en', hasSetUpRinging: true }),
+    );
+  });
 
   await tap('Allow');
 

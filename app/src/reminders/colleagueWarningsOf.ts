@@ -1,0 +1,34 @@
+import { lastWriterOf, recordsOf, type Labour, type RuleCode, type Warning } from '@lahira/domain';
+
+export interface ColleagueWarning {
+  ruleCode: RuleCode;
+  /** A warning rings once for each value of this. */
+  since: number;
+}
+
+/** More readings do not ring it again, unless they open it after it was acknowledged. */
+function openSince({ urgentSince, first, acknowledgement }: Warning): number {
+  const start = urgentSince ?? first.at;
+  return acknowledgement ? Math.max(start, Date.parse(acknowledgement.acknowledgedAt)) : start;
+}
+
+/** The urgent warnings that nobody has acknowledged, and that none of these members recorded. */
+export function colleagueWarningsOf(
+  labour: Labour,
+  warnings: Warning[],
+  userIds: string[],
+): ColleagueWarning[] {
+  function isFromColleague({ latest }: Warning): boolean {
+    // The clock opens this kind, and it rings as a deadline.
+    if (latest.type === 'waiting') {
+      return false;
+    }
+    return recordsOf(labour)
+      .filter(({ record }) => record.id === latest.id)
+      .every((source) => !userIds.includes(lastWriterOf(source)));
+  }
+  return warnings
+    .filter(({ urgent, state }) => urgent && state === 'open')
+    .filter(isFromColleague)
+    .map((warning) => ({ ruleCode: warning.ruleCode, since: openSince(warning) }));
+}

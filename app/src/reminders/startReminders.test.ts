@@ -1,0 +1,138 @@
+import { series } from '@lahira/domain';
+import { at, caseAdmitted, changed, everythingAt } from '@lahira/domain/test/labours';
+import { createStore } from 'zustand/vanilla';
+import { withTrueTime } from '@clock/withTrueTime';
+import { createErrorLog } from '@errors/createErrorLog';
+import { fakeServices } from '../../test/fakeServices';
+import { nativePhone } from '../../test/nativePhone';
+import { emptyDatabase, pullInto, SARI } from '../../test/oldSqlite';
+import { LONGEST_CALL } from './changeAlarms';
+import { startReminders } from './startReminders';
+
+const hang = () => new Promise(() => {});
+const onFailure = jest.fn();
+let db;
+let phone;
+
+/** At 11:00 her heart rate is overdue, and her temperature and blood pressure are still to come. */
+function start() {
+  const device = { ...fakeServices('', () => Date.now()), reminders: phone.reminders };
+  const services = withTrueTime(device, createErrorLog(device));
+  const settings = createStore(() => ({
+    facilityIds: [SARI.facilityId],
+    language: 'en',
+    onFailure,
+  }));
+  return startReminders(services, db, SARI.facilityId, settings, () => [SARI.id]);
+}
+
+async function started() {
+  const reminders = start();
+  await jest.advanceTimersByTimeAsync(0);
+  return reminders;
+}
+
+const pendingTypes = () =>
+  [...new Set([...phone.pending.keys()].map((id) => id.split(':')[1]))].sort();
+const failOnce = (method) =>
+  jest.spyOn(phone.notifee, method).mockRejectedValueOnce(new Error('failed'));
+
+beforeEach(async () => {
+  db = await emptyDatabase();
+  await pullInto(db, [caseAdmitted('08:00'), ...everythingAt('10:00')]);
+  phone = nativePhone();
+  onFailure.mockClear();
+  jest.useFakeTimers({ now: at('11:00') });
+});
+afterEach(() => jest.useRealTimers());
+
+describe('with notifications refused on Android 13', () => {
+  it('reports no failure for an overdue reading', async () => {
+    phone.allowsNotifications = false;
+
+    await started();
+
+    expect(onFailure).not.toHaveBeenCalled();
+  });
+
+  it('rings for that reading once she allows them', async () => {
+    phone.allowsNotifications = false;
+    const reminders = await started();
+
+    phone.allowsNotifications = true;
+    await reminders.plan();
+
+    expect(phone.rung).toMatchObject([{ title: 'An observation is overdue' }]);
+  });
+});
+
+describe('when the phone rejects one reminder', () => {
+  let reminders;
+  beforeEach(async () => {
+    failOnce('displayNotification');
+    reminders = await started();
+  });
+
+  it('sets the others', () => {
+    expect(pendingTypes()).toEqual(['bp', 'temp']);
+  });
+
+  it('says that the plan failed', () => {
+    expect(reminders.status.getState().hasFailed).toBe(true);
+  });
+
+  it('rings it at the next plan', async () => {
+    await reminders.plan();
+
+    expect(phone.rung).toHaveLength(1);
+  });
+
+  it('cancels the others at sign-out', async () => {
+    await reminders.stop();
+
+    expect(pendingTypes()).toEqual([]);
+  });
+});
+
+it('cancels later what the phone failed to cancel', async () => {
+  const reminders = await started();
+  failOnce('getTriggerNotificationIds');
+  await reminders.stop();
+
+  await reminders.stop();
+
+  expect(pendingTypes()).toEqual([]);
+});
+
+it('lets her sign out behind a call that never answers', async () => {
+  jest.spyOn(phone.notifee, 'createTriggerNotification').mockImplementationOnce(hang);
+  const reminders = await started();
+
+  const stopped = reminders.stop();
+  await jest.advanceTimersByTimeAsync(LONGEST_CALL);
+  await stopped;
+
+  expect(pendingTypes()).toEqual([]);
+});
+
+it('sets the alarms when the permissions cannot be read', async () => {
+  failOnce('getNotificationSettings');
+
+  await started();
+
+  expect(pendingTypes()).toEqual(['bp', 'fhr', 'temp']);
+});
+
+it('keeps 30 overdue cases and their repeats within the 64 notifications of iOS', async () => {
+  phone = nativePhone('ios');
+  await pullInto(
+    db,
+    series(30).map(() => changed(caseAdmitted('08:00'), { id: crypto.randomUUID() })),
+  );
+  const reminders = await started();
+
+  await jest.advanceTimersByTimeAsync(1000);
+  await reminders.plan();
+
+  expect([phone.rung.length, phone.pending.size <= 64]).toEqual([31, true]);
+});

@@ -7,7 +7,6 @@ import { QueryScope } from '@context/QueryScope';
 import { SessionContext } from '@context/SessionContext';
 import { errorCodeOf } from '@errors/AppError';
 import { useActiveLabours } from '@hooks/queries/useLabours';
-import { useAskToNotify } from '@hooks/useAskToNotify';
 import { useAuth } from '@hooks/useAuth';
 import { useAutoSync } from '@hooks/useAutoSync';
 import { useWatchClock } from '@hooks/useClock';
@@ -36,7 +35,6 @@ function BackgroundTasks() {
   useWatchClock();
   useClockPrompts();
   usePlanOnPermission();
-  useAskToNotify(Boolean(labours?.length));
   return null;
 }
 

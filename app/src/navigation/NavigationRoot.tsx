@@ -8,7 +8,9 @@ import { OverlayHost } from '@components/ui/OverlayHost';
 import { useOverlays } from '@hooks/useOverlays';
 import { useTheme } from '@hooks/useTheme';
 import { fonts } from '@theme/typography';
-import { useOpenTappedCase, type Navigation, type TappedCase } from './useOpenTappedCase';
+import { RingingTasks } from './RingingTasks';
+import type { Navigation } from './showCase';
+import { useOpenTappedCase, type TappedCase } from './useOpenTappedCase';
 
 function useNavigationTheme(): Theme {
   const { isDark, colors } = useTheme();
@@ -55,6 +57,7 @@ export function NavigationRoot({ tappedCase, onReady, children }: Props) {
         onReady?.(navigation);
       }}>
       <OverlayHost>{children}</OverlayHost>
+      {isReady && tappedCase && <RingingTasks navigation={navigation} />}
     </NavigationContainer>
   );
 }

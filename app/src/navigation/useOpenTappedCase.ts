@@ -82,5 +82,3 @@ export function useOpenTappedCase(navigation: Navigation, tapped?: TappedCase): 
     }
   }, [caseToOpen, showError]);
 }
-
-export type { Navigation };

@@ -18,7 +18,10 @@ export interface Stores {
   preferences: StoreApi<PreferenceState>;
   overlays: StoreApi<Overlays>;
   practice: StoreApi<PracticeState>;
-  /** Reads what is stored and opens the workplaces. It needs no network and no screen. */
+  /**
+   * Reads what is stored and opens the workplaces. It needs no network and no screen.
+   * Every caller shares one start, unless that failed.
+   */
   start(): Promise<void>;
 }
 
@@ -31,7 +34,7 @@ export function createStores(services: AppServices, errorLog: ErrorLog): Stores 
     isEntering: false,
     onFailure(error) {
       errorLog.record('reminders', error);
-      overlays.getState().showToast(wordsOf(get().language).reminders.failed);
+      overlays.getState().showToastIfNoneShown(wordsOf(get().language).reminders.failed);
     },
   }));
   const lock = createLockStore(services);
@@ -72,19 +75,28 @@ export function createStores(services: AppServices, errorLog: ErrorLog): Stores 
     }
   });
 
+  async function load(): Promise<void> {
+    // First, or a reminder that she has switched off could ring.
+    await preferences.getState().load();
+    // A damaged key must fail here even with nobody signed in, or nobody could sign in.
+    await readSignedOut(services.keystore);
+    await lock.getState().load();
+    await auth.getState().resume();
+  }
+  let loading: Promise<void> | undefined;
+
   return {
     auth,
     lock,
     preferences,
     overlays,
     practice: createPracticeStore(services, errorLog, { auth, preferences, overlays }),
-    async start() {
-      // First, or a reminder that she has switched off could ring.
-      await preferences.getState().load();
-      // A damaged key must fail here even with nobody signed in, or nobody could sign in.
-      await readSignedOut(services.keystore);
-      await lock.getState().load();
-      await auth.getState().resume();
+    start() {
+      loading ??= load().catch((error: unknown) => {
+        loading = undefined;
+        throw error;
+      });
+      return loading;
     },
   };
 }

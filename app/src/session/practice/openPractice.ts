@@ -24,7 +24,11 @@ export interface PracticeWard {
 }
 
 /** Practice sets no alarm, so that whatever rings is a real labour. */
-const NO_REMINDERS: Reminders = { async plan() {}, async stop() {} };
+const NO_REMINDERS: Reminders = {
+  status: createStore(() => ({ hasFailed: false })),
+  async plan() {},
+  async stop() {},
+};
 
 /** Keeps the practice clock away from the true clock's stored state. */
 const NO_SETTINGS: KeyValueStore = { get: async () => null, async set() {}, async remove() {} };

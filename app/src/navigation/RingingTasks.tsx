@@ -1,0 +1,34 @@
+import { useEffect, useSyncExternalStore } from 'react';
+import { useErrorLog } from '@hooks/useErrorLog';
+import { useIsForeground } from '@hooks/useIsForeground';
+import { useIsCovered } from '@hooks/useLock';
+import { useIsSheetOpen } from '@hooks/useOverlays';
+import { useServices } from '@hooks/useServices';
+import { useRingingSetUp } from '@screens/ringing/useRingingSetUp';
+import { caseIdOfRoute, type Navigation } from './showCase';
+
+/** What reminders need done as she moves between screens. It draws nothing. */
+export function RingingTasks({ navigation }: { navigation: Navigation }) {
+  const { reminders } = useServices();
+  const errorLog = useErrorLog();
+  const isSheetOpen = useIsSheetOpen();
+  const isCovered = useIsCovered();
+  const isInView = useIsForeground() && !isCovered;
+  const route = useSyncExternalStore(
+    (onChange) => navigation.addListener('state', onChange),
+    () => navigation.getState()?.routes.at(-1),
+  );
+  const screenName = route?.name ?? 'Tabs';
+  const caseId = caseIdOfRoute(route);
+
+  useRingingSetUp(isInView && !isSheetOpen && ['Tabs', 'Partograph'].includes(screenName));
+
+  // Opening her case, or a sheet or screen in it, answers what is ringing for her.
+  useEffect(() => {
+    if (isInView && caseId !== undefined) {
+      reminders.silence(caseId).catch((error: unknown) => errorLog.record('reminders', error));
+    }
+  }, [isInView, caseId, screenName, isSheetOpen, reminders, errorLog]);
+
+  return null;
+}

@@ -1,0 +1,47 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+import { useActiveLabours } from '@hooks/queries/useLabours';
+import { useMissingPermissions } from '@hooks/queries/useReminderPermissions';
+import { useOverlays } from '@hooks/useOverlays';
+import { useChangePreferences, usePreference } from '@hooks/usePreference';
+import { useServices } from '@hooks/useServices';
+import type { SettingsPage } from '@services/reminderScheduler';
+import { RingingSetUpSheet } from './RingingSetUpSheet';
+
+/**
+ * Asks to notify at the phone's first case, whether it was created here or synced. If the phone
+ * needs more than that, it leads her through the rest once she can be interrupted.
+ */
+export function useRingingSetUp(canInterrupt: boolean): void {
+  const { reminders } = useServices();
+  const { openSheet } = useOverlays();
+  const { data: labours = [] } = useActiveLabours();
+  const { refetch: readMissingPermissions } = useMissingPermissions();
+  const changePreferences = useChangePreferences();
+  const isDue = !usePreference('hasSetUpRinging') && labours.length > 0;
+
+  const { mutate: ask, data: steps } = useMutation({
+    async mutationFn(): Promise<SettingsPage[]> {
+      await reminders.permission();
+      const { data: missing = [] } = await readMissingPermissions();
+      return (await reminders.hasBatterySaver()) ? [...missing, 'battery_saver'] : missing;
+    },
+  });
+  useEffect(() => {
+    if (isDue) {
+      ask();
+    }
+  }, [isDue, ask]);
+
+  const leadThrough = useEffectEvent((stepsLeft: SettingsPage[]) => {
+    changePreferences({ hasSetUpRinging: true });
+    if (stepsLeft.length > 0) {
+      openSheet((close) => <RingingSetUpSheet steps={stepsLeft} close={close} />);
+    }
+  });
+  useEffect(() => {
+    if (isDue && steps && canInterrupt) {
+      leadThrough(steps);
+    }
+  }, [isDue, steps, canInterrupt]);
+}

@@ -1,4 +1,5 @@
-import type { Database, SqlValue, Statement } from '@services/database';
+import type { Database, SqlValue } from '@services/database';
+import { insertRows } from './insertRows';
 
 const ROWS_PER_BATCH = 500;
 
@@ -15,15 +16,8 @@ export async function copyTable(table: string, from: Database, to: Database): Pr
     if (!last) {
       return;
     }
-    await to.batch(
-      rows.map(({ position, ...row }): Statement => {
-        const columns = Object.keys(row);
-        return [
-          `INSERT OR IGNORE INTO ${table} (${columns.join()}) VALUES (${columns.map(() => '?').join()})`,
-          Object.values(row),
-        ];
-      }),
-    );
+    const copies = rows.map(({ position, ...row }) => row);
+    await to.batch(insertRows(table, copies, 'IGNORE'));
     lastPosition = last.position;
   }
 }

@@ -1,16 +1,21 @@
 import { upgradedWriteFields, upgradeVersion1Case, type Write } from '@lahira/domain';
 import type { Database, Statement } from '@services/database';
 
+/** Observations are most of a database, and are needed only to explain a warning. */
+const ROWS_TO_UPGRADE = `SELECT entity, record FROM records
+  WHERE caseId = ? AND (entity != 'observation'
+    OR EXISTS (SELECT 1 FROM records WHERE caseId = ? AND entity = 'warning'))`;
+
 async function upgradeRecords(db: Database): Promise<Statement[]> {
   const cases = await db.select<{ caseId: string }>(
     "SELECT DISTINCT caseId FROM records WHERE entity IN ('acknowledgement', 'outcome')",
   );
   const statements: Statement[] = [];
   for (const { caseId } of cases) {
-    const rows = await db.select<{ entity: string; record: string }>(
-      'SELECT entity, record FROM records WHERE caseId = ?',
-      [caseId],
-    );
+    const rows = await db.select<{ entity: string; record: string }>(ROWS_TO_UPGRADE, [
+      caseId,
+      caseId,
+    ]);
     const changed = upgradeVersion1Case(
       rows.map(({ entity, record }) => ({ entity, record: JSON.parse(record) })),
     );

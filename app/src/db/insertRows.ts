@@ -1,0 +1,28 @@
+import { series } from '@lahira/domain';
+import type { SqlValue, Statement } from '@services/database';
+
+/** SQLite's limit on the parameters of one statement, before version 3.32. */
+const MOST_PARAMETERS = 999;
+
+/** Many rows to a statement, because on a phone each statement is a call to native code. */
+export function insertRows(
+  table: string,
+  rows: Record<string, SqlValue>[],
+  ifStored: 'REPLACE' | 'IGNORE',
+): Statement[] {
+  const [first] = rows;
+  if (!first) {
+    return [];
+  }
+  const columns = Object.keys(first);
+  const placeholders = `(${columns.map(() => '?').join()})`;
+  const rowsPerStatement = Math.floor(MOST_PARAMETERS / columns.length);
+
+  return series(Math.ceil(rows.length / rowsPerStatement), 0, rowsPerStatement).map((start) => {
+    const chunk = rows.slice(start, start + rowsPerStatement);
+    return [
+      `INSERT OR ${ifStored} INTO ${table} (${columns.join()}) VALUES ${chunk.map(() => placeholders).join()}`,
+      chunk.flatMap((row) => columns.map((column) => row[column] ?? null)),
+    ];
+  });
+}

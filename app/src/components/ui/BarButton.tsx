@@ -5,6 +5,7 @@ import type { IconName } from '@theme/icons';
 import { layout } from '@theme/layout';
 import { radius, space } from '@theme/metrics';
 import { Icon } from './Icon';
+import { memoButton } from './memoButton';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -15,7 +16,7 @@ interface Props extends TouchableProps {
 }
 
 /** An icon above its label, so that five fit across a small phone. */
-export function BarButton({ icon, label, variant = 'soft', ...props }: Props) {
+export const BarButton = memoButton(({ icon, label, variant = 'soft', ...props }: Props) => {
   const { colors } = useTheme();
   const { background, foreground } = VARIANTS[variant];
   // With large text, only a label of several words can give up width without breaking a word.
@@ -36,7 +37,7 @@ export function BarButton({ icon, label, variant = 'soft', ...props }: Props) {
       </Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: { flexGrow: 1, alignItems: 'center', padding: space.xs, borderRadius: radius.control },

@@ -5,6 +5,7 @@ import type { IconName } from '@theme/icons';
 import { layout } from '@theme/layout';
 import { radius, space } from '@theme/metrics';
 import { Icon } from './Icon';
+import { memoButton } from './memoButton';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -19,38 +20,31 @@ interface Props extends TouchableProps {
   grow?: boolean;
 }
 
-export function Button({
-  label,
-  variant = 'primary',
-  size = 'md',
-  icon,
-  loading,
-  grow,
-  style,
-  ...props
-}: Props) {
-  const { colors } = useTheme();
-  const foreground = variant === 'ghost' ? 'primary' : VARIANTS[variant].foreground;
-  const backgroundColor = variant === 'ghost' ? undefined : colors[VARIANTS[variant].background];
-  const isSmall = size === 'sm';
-  return (
-    <Touchable
-      aria-label={label}
-      aria-busy={loading}
-      style={[styles.button, { backgroundColor }, grow && styles.grow, style]}
-      {...props}>
-      {loading && <ActivityIndicator color={colors[foreground]} />}
-      {!loading && icon && <Icon name={icon} color={foreground} size={isSmall ? 18 : 20} />}
-      <Text
-        variant={isSmall ? 'label' : 'strong'}
-        color={foreground}
-        align="center"
-        style={layout.shrink}>
-        {label}
-      </Text>
-    </Touchable>
-  );
-}
+export const Button = memoButton(
+  ({ label, variant = 'primary', size = 'md', icon, loading, grow, style, ...props }: Props) => {
+    const { colors } = useTheme();
+    const foreground = variant === 'ghost' ? 'primary' : VARIANTS[variant].foreground;
+    const backgroundColor = variant === 'ghost' ? undefined : colors[VARIANTS[variant].background];
+    const isSmall = size === 'sm';
+    return (
+      <Touchable
+        aria-label={label}
+        aria-busy={loading}
+        style={[styles.button, { backgroundColor }, grow && styles.grow, style]}
+        {...props}>
+        {loading && <ActivityIndicator color={colors[foreground]} />}
+        {!loading && icon && <Icon name={icon} color={foreground} size={isSmall ? 18 : 20} />}
+        <Text
+          variant={isSmall ? 'label' : 'strong'}
+          color={foreground}
+          align="center"
+          style={layout.shrink}>
+          {label}
+        </Text>
+      </Touchable>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   button: {

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import type { ColorName } from '@theme/colors';
 import type { IconName } from '@theme/icons';
 import { Icon } from './Icon';
+import { memoButton } from './memoButton';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface Props extends TouchableProps {
@@ -10,12 +11,12 @@ interface Props extends TouchableProps {
   color?: ColorName;
 }
 
-export function IconButton({ icon, label, color, style, ...props }: Props) {
+export const IconButton = memoButton(({ icon, label, color, style, ...props }: Props) => {
   return (
     <Touchable aria-label={label} style={[styles.button, style]} {...props}>
       <Icon name={icon} color={color} size={24} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({ button: { alignItems: 'center' } });

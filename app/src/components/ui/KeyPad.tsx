@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@hooks/useTheme';
 import { VARIANTS, type Variant } from '@theme/colors';
 import { radius, size } from '@theme/metrics';
+import { memoButton } from './memoButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -20,8 +21,34 @@ interface Props {
   variant?: Variant;
 }
 
+interface KeyButtonProps extends Key {
+  columns: number;
+  variant: Variant;
+  textVariant: 'label' | 'value';
+}
+
+const KeyButton = memoButton(
+  ({ label, isChosen, isDisabled, onPress, columns, variant, textVariant }: KeyButtonProps) => {
+    const { colors } = useTheme();
+    const { background, foreground } = VARIANTS[isChosen ? 'primary' : variant];
+    return (
+      <Touchable
+        role="radio"
+        aria-checked={isChosen}
+        disabled={isDisabled}
+        onPress={onPress}
+        style={[styles.key, { width: `${Math.floor(1000 / columns) / 10}%` }]}>
+        <View style={[styles.face, { backgroundColor: colors[background] }]}>
+          <Text variant={textVariant} color={foreground} align="center">
+            {label}
+          </Text>
+        </View>
+      </Touchable>
+    );
+  },
+);
+
 export function KeyPad({ label, showsLabel, keys, columns, variant = 'neutral' }: Props) {
-  const { colors } = useTheme();
   const textVariant = keys.some((key) => key.label.length > 4) ? 'label' : 'value';
   return (
     <View role="radiogroup" aria-label={label} style={styles.pad}>
@@ -30,24 +57,15 @@ export function KeyPad({ label, showsLabel, keys, columns, variant = 'neutral' }
           {label}
         </Text>
       )}
-      {keys.map((key) => {
-        const { background, foreground } = VARIANTS[key.isChosen ? 'primary' : variant];
-        return (
-          <Touchable
-            key={key.label}
-            role="radio"
-            aria-checked={key.isChosen}
-            disabled={key.isDisabled}
-            onPress={key.onPress}
-            style={[styles.key, { width: `${Math.floor(1000 / columns) / 10}%` }]}>
-            <View style={[styles.face, { backgroundColor: colors[background] }]}>
-              <Text variant={textVariant} color={foreground} align="center">
-                {key.label}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
+      {keys.map((key) => (
+        <KeyButton
+          key={key.label}
+          {...key}
+          columns={columns}
+          variant={variant}
+          textVariant={textVariant}
+        />
+      ))}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { hasLeft } from '@lahira/domain';
 import { useNavigation } from '@react-navigation/native';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { PausedWhileHidden } from '@components/PausedWhileHidden';
 import { SyncBanner } from '@components/SyncBanner';
 import { Button } from '@components/ui/Button';
 import { EmptyMessage } from '@components/ui/EmptyMessage';
@@ -51,93 +52,96 @@ export function CaseListScreen() {
   }
 
   return (
-    <Screen
-      isTab
-      scrollsItself
-      header={
-        <HomeHeader assessments={wardAssessments}>
-          {isOutOfOrder && (
+    <PausedWhileHidden>
+      <Screen
+        isTab
+        scrollsItself
+        header={
+          <HomeHeader assessments={wardAssessments}>
+            {isOutOfOrder && (
+              <Button
+                size="sm"
+                variant="soft"
+                icon="sync"
+                label={words.sortAgain}
+                onPress={sortAgain}
+              />
+            )}
+          </HomeHeader>
+        }
+        banner={
+          <>
+            <SyncBanner />
+            {labours.length > 0 && <NotRingingStrip />}
+            <FormerMemberNotices />
+            <HandoverNotices labours={labours} />
+          </>
+        }
+        footer={
+          <>
             <Button
+              grow
               size="sm"
-              variant="soft"
-              icon="sync"
-              label={words.sortAgain}
-              onPress={sortAgain}
+              variant="neutral"
+              label={arrival.title}
+              onPress={() => openSheet((close) => <UrgentArrivalSheet close={close} />)}
+            />
+            <Button
+              grow
+              size="sm"
+              variant={labours.length > 0 ? 'soft' : 'primary'}
+              icon="add"
+              label={words.newCase}
+              onPress={() => navigate('NewCase')}
+            />
+          </>
+        }>
+        {query.data && <DutyBar labours={labours} filter={filter} onFilter={setFilter} />}
+        <QueryView query={query}>
+          {() => (
+            <FlatList
+              data={rows}
+              keyExtractor={({ labour }) => labour.case.id}
+              renderItem={({ item: { labour }, index }) => (
+                <View style={layout.stack}>
+                  {headingAt(index)}
+                  {hasLeft(labour) ? (
+                    <LeftCard labour={labour} title={titleOf(labour.case)} />
+                  ) : (
+                    <CaseCard labour={labour} title={titleOf(labour.case)} />
+                  )}
+                </View>
+              )}
+              ListHeaderComponent={
+                notices.length > 0 ? (
+                  <>
+                    {notices.map((notice) => (
+                      <CaseNoticeCard
+                        key={notice.kind + notice.caseId}
+                        notice={notice}
+                        onRemove={() => remove(notice)}
+                      />
+                    ))}
+                  </>
+                ) : null
+              }
+              ListHeaderComponentStyle={styles.notices}
+              ListEmptyComponent={
+                <EmptyMessage
+                  icon="labours"
+                  message={labours.length > 0 ? locale.words.duty.noneMine : words.empty}
+                />
+              }
+              // Below the labours, so that a notice never pushes an urgent one off the screen.
+              ListFooterComponent={JoinNotices}
+              initialNumToRender={5}
+              windowSize={5}
+              contentContainerStyle={[layout.column, layout.page, styles.list]}
             />
           )}
-        </HomeHeader>
-      }
-      banner={
-        <>
-          <SyncBanner />
-          {labours.length > 0 && <NotRingingStrip />}
-          <FormerMemberNotices />
-          <HandoverNotices labours={labours} />
-        </>
-      }
-      footer={
-        <>
-          <Button
-            grow
-            size="sm"
-            variant="neutral"
-            label={arrival.title}
-            onPress={() => openSheet((close) => <UrgentArrivalSheet close={close} />)}
-          />
-          <Button
-            grow
-            size="sm"
-            variant={labours.length > 0 ? 'soft' : 'primary'}
-            icon="add"
-            label={words.newCase}
-            onPress={() => navigate('NewCase')}
-          />
-        </>
-      }>
-      {query.data && <DutyBar labours={labours} filter={filter} onFilter={setFilter} />}
-      <QueryView query={query}>
-        {() => (
-          <FlatList
-            data={rows}
-            keyExtractor={({ labour }) => labour.case.id}
-            renderItem={({ item: { labour }, index }) => (
-              <View style={layout.stack}>
-                {headingAt(index)}
-                {hasLeft(labour) ? (
-                  <LeftCard labour={labour} title={titleOf(labour.case)} />
-                ) : (
-                  <CaseCard labour={labour} title={titleOf(labour.case)} />
-                )}
-              </View>
-            )}
-            ListHeaderComponent={
-              notices.length > 0 ? (
-                <>
-                  {notices.map((notice) => (
-                    <CaseNoticeCard
-                      key={notice.kind + notice.caseId}
-                      notice={notice}
-                      onRemove={() => remove(notice)}
-                    />
-                  ))}
-                </>
-              ) : null
-            }
-            ListHeaderComponentStyle={styles.notices}
-            ListEmptyComponent={
-              <EmptyMessage
-                icon="labours"
-                message={labours.length > 0 ? locale.words.duty.noneMine : words.empty}
-              />
-            }
-            // Below the labours, so that a notice never pushes an urgent one off the screen.
-            ListFooterComponent={JoinNotices}
-            initialNumToRender={5}
-            contentContainerStyle={[layout.column, layout.page, styles.list]}
-          />
-        )}
-      </QueryView>
-    </Screen>
+        </QueryView>
+      </Screen>
+    </PausedWhileHidden>
   );
 }
 

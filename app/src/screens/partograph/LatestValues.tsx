@@ -9,7 +9,9 @@ import {
   unbornFetuses,
   type Reading,
 } from '@lahira/domain';
+import { useDeferredValue } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { memoButton } from '@components/ui/memoButton';
 import { Text } from '@components/ui/Text';
 import { Touchable } from '@components/ui/Touchable';
 import type { LabourProps } from '@components/WithLabour';
@@ -24,6 +26,38 @@ import { fonts } from '@theme/typography';
 import { joinParts } from '@utils/joinParts';
 import { useOpenEntry } from '../entry/useOpenEntry';
 
+/** About as many as fit a small phone. */
+const VALUES_IN_VIEW = 4;
+
+interface ValueProps {
+  name: string;
+  value: string;
+  age: number;
+  isAbnormal: boolean;
+  onPress(): void;
+}
+
+const LatestValue = memoButton(({ name, value, age, isAbnormal, onPress }: ValueProps) => {
+  const locale = useLocale();
+  const figure = flagged(value, isAbnormal);
+  return (
+    <Touchable
+      aria-label={joinParts([name, figure, describeAge(age, locale)])}
+      onPress={onPress}
+      style={styles.value}>
+      <Text variant="caption" color="textSecondary">
+        {name}
+      </Text>
+      <Text variant="label" color={isAbnormal ? 'danger' : 'text'} style={styles.figure}>
+        {figure}
+      </Text>
+      <Text variant="caption" color="textSecondary">
+        {age < MINUTE ? describeAge(age, locale) : locale.format.duration(age)}
+      </Text>
+    </Touchable>
+  );
+});
+
 /** A tap on a value adds the next reading of its type. */
 export function LatestValues({ labour }: LabourProps) {
   const locale = useLocale();
@@ -37,40 +71,24 @@ export function LatestValues({ labour }: LabourProps) {
   });
 
   const isAbnormal = ({ id }: Reading) => assessment.abnormalIds.has(id);
-  // Only about four fit a small phone, and an abnormal one must be among them.
+  // An abnormal value must be among those in view.
   latest.sort((a, b) => trueFirst(isAbnormal(a), isAbnormal(b)));
+  // The others are drawn just after the screen's first frame.
+  const hasOpened = useDeferredValue(true, false);
+  const drawn = hasOpened ? latest : latest.slice(0, VALUES_IN_VIEW);
 
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} testID="latest-values">
-      {latest.map((reading) => {
-        const name = nameOfType(
-          reading.type,
-          locale.words,
-          twinNumberOf(labour.case, reading.fetus),
-        );
-        const value = flagged(describeValue(reading, locale), isAbnormal(reading));
-        const age = now - reading.at;
-        return (
-          <Touchable
-            key={reading.id}
-            aria-label={joinParts([name, value, describeAge(age, locale)])}
-            onPress={() => add(reading.type)}
-            style={styles.value}>
-            <Text variant="caption" color="textSecondary">
-              {name}
-            </Text>
-            <Text
-              variant="label"
-              color={isAbnormal(reading) ? 'danger' : 'text'}
-              style={styles.figure}>
-              {value}
-            </Text>
-            <Text variant="caption" color="textSecondary">
-              {age < MINUTE ? describeAge(age, locale) : locale.format.duration(age)}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {drawn.map((reading) => (
+        <LatestValue
+          key={`${reading.type} ${reading.fetus}`}
+          name={nameOfType(reading.type, locale.words, twinNumberOf(labour.case, reading.fetus))}
+          value={describeValue(reading, locale)}
+          age={now - reading.at}
+          isAbnormal={isAbnormal(reading)}
+          onPress={() => add(reading.type)}
+        />
+      ))}
     </ScrollView>
   );
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ChartPlace } from '@chart/overview';
+import { PausedWhileHidden } from '@components/PausedWhileHidden';
 import { Text } from '@components/ui/Text';
 import { UnknownDataNotice } from '@components/UnknownDataNotice';
 import type { LabourProps } from '@components/WithLabour';
@@ -109,21 +110,23 @@ export function PartographScreen({ labour }: LabourProps) {
   );
 
   return (
-    <PartographLayout
-      labour={labour}
-      notices={notices}
-      toolbar={
-        <Toolbar labour={labour} buttons={buttons}>
-          {isCrowded && <LatestHandoverNote labour={labour} isNarrow />}
-        </Toolbar>
-      }>
-      {view !== 'table' && (
-        <Text variant="caption" color="textSecondary" style={styles.trend}>
-          {describeTrend(labour, assessment, now, locale)}
-        </Text>
-      )}
-      <Content labour={labour} width={width} place={choice?.place} onTapEntries={showEntries} />
-    </PartographLayout>
+    <PausedWhileHidden>
+      <PartographLayout
+        labour={labour}
+        notices={notices}
+        toolbar={
+          <Toolbar labour={labour} buttons={buttons}>
+            {isCrowded && <LatestHandoverNote labour={labour} isNarrow />}
+          </Toolbar>
+        }>
+        {view !== 'table' && (
+          <Text variant="caption" color="textSecondary" style={styles.trend}>
+            {describeTrend(labour, assessment, now, locale)}
+          </Text>
+        )}
+        <Content labour={labour} width={width} place={choice?.place} onTapEntries={showEntries} />
+      </PartographLayout>
+    </PausedWhileHidden>
   );
 }
 

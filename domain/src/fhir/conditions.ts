@@ -33,7 +33,12 @@ export function conditionsOf(labour: Labour): Resource[] {
       text: referral?.icdTitle ?? referral?.diagnosisText,
       icdCode: referral?.icdCode,
     },
-    { patientId, category: 'Final diagnosis', text: outcome?.icdTitle, icdCode: outcome?.icdCode },
+    {
+      patientId,
+      category: 'Final diagnosis',
+      text: outcome?.icdTitle ?? outcome?.diagnosisText,
+      icdCode: outcome?.icdCode,
+    },
     { patientId, category: 'Cause of death', text: outcome?.deathCause },
     ...babiesOf(labour).flatMap(({ id, referralCause, deathCause }) => [
       { patientId: id, category: 'Reason for referral', text: referralCause },

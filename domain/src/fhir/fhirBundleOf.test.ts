@@ -217,3 +217,9 @@ it('gives a coded diagnosis under ICD-10', () => {
     { code: { coding: [{ system: 'http://hl7.org/fhir/sid/icd-10', code: 'O15.1' }] } },
   ]);
 });
+
+it('gives a final diagnosis that has no code in her own words', () => {
+  const bundle = bundleOf(changed(closing('12:00'), { diagnosisText: 'Partus normal' }));
+
+  expect(resourcesIn(bundle, 'Condition')).toMatchObject([{ code: { text: 'Partus normal' } }]);
+});

@@ -30,7 +30,7 @@ export function outcomeOfCare(labour: Labour): Outcome | undefined {
   return isBeingCorrected(labour) ? labour.reopenedOutcome : labour.outcome;
 }
 
-/** A correction does not move it. Undefined while her care goes on. */
+/** When her care ended, which closing again after a correction does not change. Undefined while it goes on. */
 export function careEndOf(labour: Labour): string | undefined {
   const outcome = outcomeOfCare(labour);
   return outcome?.careEndedAt ?? outcome?.createdAt;

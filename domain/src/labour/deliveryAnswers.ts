@@ -12,7 +12,7 @@ import { measuredOf } from './readings';
 
 export type DeliveryAnswers = Pick<DeliveryNotesFields, DeliveryField>;
 
-/** What someone has answered in the notes stands. */
+/** Leaves out the questions that the delivery notes already answer. */
 function unansweredOf(answers: DeliveryAnswers, { deliveryNotes }: Labour): DeliveryAnswers {
   return Object.fromEntries(
     Object.entries(answers).filter(
@@ -77,6 +77,10 @@ export function usualAnswers(labour: Labour, assessment: Assessment): DeliveryAn
   }
   const hasWarned = (...codes: RuleCode[]) =>
     warnings.some(({ ruleCode }) => codes.includes(ruleCode));
+  // A haemorrhage has a cause, which any of the usual answers might deny.
+  if (hasWarned('haemorrhage')) {
+    return {};
+  }
 
   const answers: DeliveryAnswers = { place: 'facility', episiotomy: false, tearDegree: '0' };
   if (!hasWarned('fhr_abnormal', 'liquor_abnormal')) {
@@ -94,6 +98,5 @@ export function usualAnswers(labour: Labour, assessment: Assessment): DeliveryAn
   if (isPlacentaOut && !hasWarned('uterus_soft') && atonyCareOf(labour, assessment).length === 0) {
     answers.atony = false;
   }
-  // A haemorrhage has a cause, which may be any of these.
-  return hasWarned('haemorrhage') ? {} : unansweredOf(answers, labour);
+  return unansweredOf(answers, labour);
 }

@@ -7,9 +7,9 @@ import { answerableFor, handoversInOrder } from './responsibility';
 
 /** Who looks after a woman just now. */
 export interface Care {
-  /** They cannot be off duty, and she always rings for them. */
+  /** They cannot go off duty, and her reminders always ring for them. */
   carerIds: string[];
-  /** She also rings for every colleague on duty. */
+  /** Her reminders also ring for every colleague on duty. */
   isOnWard: boolean;
 }
 
@@ -58,7 +58,7 @@ export function isOnDuty(userId: string, offDutyIds: string[], women: Care[]): b
   return !offDutyIds.includes(userId) || women.some(({ carerIds }) => carerIds.includes(userId));
 }
 
-/** The women who ring on a phone that these members are signed in to. */
+/** The women whose reminders ring on a phone that these members are signed in to. */
 export function ringingFor<Woman extends Care>(
   userIds: string[],
   offDutyIds: string[],

@@ -1,4 +1,3 @@
-import type { Handover } from '../records/handover';
 import type { User } from '../contract/facility';
 import { earliest } from '../earliest';
 import type { ObservationType } from '../observations/observationTypes';
@@ -8,6 +7,7 @@ import { twinNumberOf, type Case } from '../records/case';
 import type { DeliveryNotes } from '../records/deliveryNotes';
 import { drugNamed, drugOf, type Drug } from '../records/drugNames';
 import { isDripDose } from '../records/drugRoutes';
+import type { Handover } from '../records/handover';
 import { isOxytocinInjection, type Medication } from '../records/medication';
 import type { Note } from '../records/note';
 import type { Observation } from '../records/observation';
@@ -102,7 +102,7 @@ export function fetusesOnRecord({
   return Math.max(1, ...withoutDeleted([...births, ...observations]).map(({ fetus = 1 }) => fetus));
 }
 
-/** One above every entry of the case that this phone holds, so no clock has a say in the order. */
+/** One above every entry of the case that this phone holds, so the order depends on no clock. */
 export function nextEntryNumber({ observations, medications }: Labour): number {
   const numbers = [...observations, ...medications].map(({ entryNumber = 0 }) => entryNumber);
   return Math.max(0, ...numbers) + 1;

@@ -1,3 +1,4 @@
+import { sum } from '../numbers';
 import type { Labour } from './labour';
 import { magnesiumCoursesOf, type MagnesiumCourse } from './magnesium';
 import { milestonesOf, stageOf, type Milestones, type Stage } from './milestones';
@@ -30,6 +31,6 @@ export function timelineOf(labour: Labour): Timeline {
     progress: progressOf(measuredOf(readings, 'dilation')),
     milestones,
     stage: stageOf(milestones),
-    bloodLossMl: losses.length > 0 ? losses.reduce((total, { ml }) => total + ml, 0) : undefined,
+    bloodLossMl: losses.length > 0 ? sum(losses.map(({ ml }) => ml)) : undefined,
   };
 }

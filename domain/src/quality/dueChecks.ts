@@ -61,8 +61,10 @@ function followCheck(
   function startPeriod({ from, labour, ...period }: WatchPeriod): void {
     watches = subjectsOf(check.type, labour).includes(check.fetus) ? period.watches : [];
     const wanted = dueTimeOf(check, lastAt, watches, admittedAt);
-    // A closer watch can want a check at a time that has passed. It is owed only from now.
-    const next = wanted === undefined ? undefined : Math.max(wanted, Math.min(dueAt ?? from, from));
+    // A closer watch can want a check at a time that has passed. It is owed only from now,
+    // unless it was already due.
+    const owedFrom = dueAt !== undefined && dueAt < from ? dueAt : from;
+    const next = wanted === undefined ? undefined : Math.max(wanted, owedFrom);
     if (next !== dueAt) {
       dueAt = next;
       countsFrom = from;

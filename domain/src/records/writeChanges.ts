@@ -30,7 +30,7 @@ function changeableFieldsOf(entity: Entity): [string, z.ZodType][] {
   );
 }
 
-/** She did not know of the entry before. An edit does not name the case. */
+/** Only the write that creates an entry carries its `caseId`. */
 export function createsEntry({ fields }: Pick<Write, 'fields'>): boolean {
   return 'caseId' in fields;
 }

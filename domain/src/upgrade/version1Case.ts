@@ -1,7 +1,7 @@
 import { assembleLabour, storedWarningsIn, type CaseRow } from '../labour/assembleLabour';
 import type { Acknowledgement } from '../records/acknowledgement';
 import type { EntityRecord } from '../records/entities';
-import { byAcknowledgedAt, withoutRepeats } from '../warnings/acknowledge';
+import { byAcknowledgedAt, withOnlyNewFindings } from '../warnings/acknowledge';
 import { isVersion1Seen, upgradeSeen } from './version1Findings';
 import { closedWarningsOfVersion1 } from './version1Warnings';
 
@@ -9,7 +9,7 @@ function upgradeAcknowledgements(acknowledgements: Acknowledgement[]): Acknowled
   const upgraded: Acknowledgement[] = [];
   for (const old of [...acknowledgements].sort(byAcknowledgedAt)) {
     if (isVersion1Seen(old.seen)) {
-      const { seen } = withoutRepeats({ ...old, seen: upgradeSeen(old.seen) }, upgraded);
+      const { seen } = withOnlyNewFindings({ ...old, seen: upgradeSeen(old.seen) }, upgraded);
       upgraded.push({ ...old, seen });
     }
   }

@@ -30,7 +30,10 @@ function notYetAcknowledged(
 }
 
 /** Lists only what is new, so that a long episode's acknowledgements do not repeat each other. */
-export function withoutRepeats(acknowledged: Acknowledged, earlier: Acknowledged[]): Acknowledged {
+export function withOnlyNewFindings(
+  acknowledged: Acknowledged,
+  earlier: Acknowledged[],
+): Acknowledged {
   const unseen = notYetAcknowledged(acknowledged, earlier);
   // It needs one finding to say which episode it belongs to.
   return { ...acknowledged, seen: unseen.length > 0 ? unseen : acknowledged.seen.slice(-1) };
@@ -42,7 +45,7 @@ function allFindingsOf({ ruleCode, findings, urgent }: Episode): Acknowledged {
 
 /** What to store when she acknowledges a warning. */
 export function acknowledgedFindings(episode: Episode, earlier: Acknowledgement[]): Acknowledged {
-  return withoutRepeats(allFindingsOf(episode), earlier);
+  return withOnlyNewFindings(allFindingsOf(episode), earlier);
 }
 
 export function byAcknowledgedAt(a: Acknowledgement, b: Acknowledgement): number {

@@ -31,7 +31,7 @@ function referralReasonOf(labour: Labour, { warnings }: Assessment): ReferralRea
     return undefined;
   }
   const { icdTitle, diagnosisText, referralReason, suggestedReason } = labour.referral ?? {};
-  // A suggested reason holds values and times, so no two of them would be counted together.
+  // A suggested reason lists all her warnings, so such a case is counted under the gravest one.
   const ownReason = referralReason === suggestedReason ? undefined : referralReason;
   const text = [icdTitle, diagnosisText, ownReason].find(Boolean);
   if (text) {

@@ -19,6 +19,7 @@ function runningTotals(readings: Reading[]): BloodTotal[] {
   return totals;
 }
 
+/** A pulse above the systolic needs no check of its own, since one of the two is then past its limit. */
 function isShockSign(vital: Reading): boolean {
   if (isMeasured(vital, 'pulse')) {
     return vital.bpm > shock.pulseAbove;
@@ -29,7 +30,7 @@ function isShockSign(vital: Reading): boolean {
   if (vital.type === 'bp') {
     return vital.offScale !== 'above';
   }
-  // What is left of the pulses are those outside the scale.
+  // A pulse that was not measured is absent or outside the scale.
   return vital.type === 'pulse';
 }
 
@@ -44,7 +45,7 @@ function openingTime(totals: BloodTotal[], firstShockSign?: Reading): number | u
   if (lossWithShock && firstShockSign) {
     times.push(Math.max(lossWithShock.at, firstShockSign.at));
   }
-  return times.length > 0 ? Math.min(...times) : undefined;
+  return earliest(times);
 }
 
 /** The total that makes it a haemorrhage, dated at the moment when it did. */
@@ -69,10 +70,7 @@ function furtherLosses(totals: BloodTotal[], mlAtOpening: number): BloodTotal[] 
   return further;
 }
 
-/**
- * It never resolves, and its worst is always the whole loss so far. A pulse above the systolic needs
- * no check of its own: one of the two is then past its limit.
- */
+/** It never resolves, and its worst finding is the whole loss so far. */
 export function haemorrhageEpisodes({ readings, milestones }: Timeline): Episode[] {
   const { firstBirthAt } = milestones;
   const sinceBirth = readings.filter(({ at }) => firstBirthAt !== undefined && at >= firstBirthAt);

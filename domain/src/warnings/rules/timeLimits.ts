@@ -1,4 +1,3 @@
-import { earliest } from '../../earliest';
 import { babiesOf, type Labour } from '../../labour/labour';
 import { secondStageSince, type Milestones } from '../../labour/milestones';
 import { MINUTE } from '../../time';
@@ -32,11 +31,9 @@ function isThirdStageTimed({ placentaAt, placentaOutBy }: Milestones, labour: La
 }
 
 export function timeLimitsOf(milestones: Milestones, labour: Labour): TimeLimit[] {
-  const { para, membranes, ruptureAt } = labour.case;
+  const { para } = labour.case;
   // An unknown parity takes the shorter limit.
   const secondStage = para === 0 ? LIMITS.secondStage.firstBirth : LIMITS.secondStage.laterBirth;
-  // Membranes that ruptured at an unknown time did so by the admission at the latest.
-  const isRuptureUntimed = membranes === 'ruptured' && ruptureAt === undefined;
   const { latentAt, activeAt, rupturedAt, firstBirthAt, lastBirthAt, placentaOutBy } = milestones;
   return [
     {
@@ -47,7 +44,7 @@ export function timeLimitsOf(milestones: Milestones, labour: Labour): TimeLimit[
     },
     {
       code: 'rupture_prolonged',
-      since: isRuptureUntimed ? earliest([milestones.admittedAt, rupturedAt]) : rupturedAt,
+      since: rupturedAt,
       until: [lastBirthAt],
       opensAfter: moreThan(LIMITS.rupture.above),
       urgentAfter: moreThan(LIMITS.rupture.urgentAbove),

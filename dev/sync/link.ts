@@ -20,7 +20,10 @@ interface Throttle {
 /** The headers of a request and of its reply, rounded up. */
 const HEADER_BYTES = 1000;
 
-/** The network between one phone and the API, which a test can spoil. */
+/**
+ * The network between one phone and the API, which a test can spoil. No connection is used twice:
+ * on a busy machine an idle one can be closed just as the next request takes it.
+ */
 export async function startLink(apiUrl: string) {
   const sockets: Socket[] = [];
   const link = {
@@ -56,7 +59,7 @@ export async function startLink(apiUrl: string) {
     const { method, url, headers } = request;
     const losesReply = link.signal === 'loses replies';
     const sent = await buffer(request);
-    const onward = forward(link.apiUrl + url, { method, headers }).end(sent);
+    const onward = forward(link.apiUrl + url, { method, headers, agent: false }).end(sent);
     response.once('close', () => onward.destroy());
     const [reply] = (await once(onward, 'response')) as [IncomingMessage];
     const body = await buffer(reply);
@@ -70,12 +73,15 @@ export async function startLink(apiUrl: string) {
     if (losesReply) {
       throw new Error('The reply was lost');
     }
-    response.writeHead(Number(reply.statusCode), reply.headers).end(body);
+    response
+      .writeHead(Number(reply.statusCode), { ...reply.headers, connection: 'close' })
+      .end(body);
   }
 
   const proxy = createServer((request, response) => {
     const { method, url, socket } = request;
     link.requests.push(`${method} ${url?.split('?')[0]}`);
+    response.setHeader('connection', 'close');
     if (link.signal === 'none') {
       socket.destroy();
     } else if (link.signal === 'login page') {
@@ -86,8 +92,6 @@ export async function startLink(apiUrl: string) {
       relay(request, response).catch(() => socket.destroy());
     }
   });
-  // On a busy machine, an idle connection could be closed just as the phone uses it again.
-  proxy.keepAliveTimeout = 0;
   proxy.on('connection', (socket) => sockets.push(socket));
   await once(proxy.listen(0, '127.0.0.1'), 'listening');
   link.url = `http://127.0.0.1:${(proxy.address() as AddressInfo).port}`;

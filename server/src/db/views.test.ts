@@ -131,6 +131,15 @@ describe('an outcome', () => {
     expect(await rowsOf('outcomes')).toMatchObject([referral]);
   });
 
+  it("keeps the diagnosis at closing apart from the referral's", async () => {
+    await sari.push(
+      create('referral', { caseId, ...referral }),
+      close(caseId, { icdCode: 'O63.0', icdTitle: 'Prolonged first stage' }),
+    );
+
+    expect(await rowsOf('outcomes')).toMatchObject([{ icdCode: 'O66.9', finalIcdCode: 'O63.0' }]);
+  });
+
   it('is one row for twins, with the first baby', async () => {
     await sari.push(
       birth({ fetus: 2, weightGrams: 1900 }),

@@ -97,7 +97,9 @@ const views = sql`
     apgar1 integer, apgar5 integer, apgar10 integer, resuscitation text[],
     "imdAt" timestamptz, "vitaminKAt" timestamptz,
     "eyeOintmentAt" timestamptz, "hepatitisBAt" timestamptz,
-    "referredAt" timestamptz, "referralCause" text, "diedAt" timestamptz, "deathCause" text,
+    "referredAt" timestamptz, "referralCause" text, destination text, "acceptedBy" text,
+    escort text, "referredBy" text, "referrerName" text,
+    "lastFeedAt" timestamptz, "babyTreatment" text, "diedAt" timestamptz, "deathCause" text,
     "attendedBy" text, "attendantName" text,
     "babyName" text, "childNumber" integer, "letterNumber" text,
     "recordedAtClosing" boolean, deleted boolean, late boolean,
@@ -126,7 +128,7 @@ const views = sql`
   from records outcome
   cross join jsonb_to_record(outcome.record) as fields (
     mode text, "motherCondition" text, "diedAt" timestamptz, "deathCause" text,
-    "closingNumber" integer, "careEndedAt" timestamptz,
+    "diagnosisText" text, "closingNumber" integer, "careEndedAt" timestamptz,
     "recordedBy" uuid, "createdAt" timestamptz, "updatedAt" timestamptz, version integer
   )
   left join lateral (

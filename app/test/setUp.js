@@ -6,3 +6,7 @@ jest.mock(
 
 // Motion is off, so that no test waits for an animation.
 require('react-native').AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(true);
+
+// Timers of several minutes, such as the one that deletes a shared file, must not keep Jest running.
+const startTimer = global.setTimeout;
+global.setTimeout = (...args) => startTimer(...args).unref();

@@ -93,7 +93,8 @@ export async function startLink(apiUrl: string) {
     }
   });
   proxy.on('connection', (socket) => sockets.push(socket));
-  await once(proxy.listen(0, '127.0.0.1'), 'listening');
+  // A link that a failed test leaves open must not keep Jest running.
+  await once(proxy.listen(0, '127.0.0.1').unref(), 'listening');
   link.url = `http://127.0.0.1:${(proxy.address() as AddressInfo).port}`;
   return link;
 }

@@ -7,6 +7,7 @@ import {
   series,
 } from '@lahira/domain';
 import { apiForTests } from '@lahira/server/test/apiForTests';
+import { startSecondServer } from '@lahira/server/test/startApi';
 import { dismissDenied } from '@db/outbox';
 import { resolveConflict } from '@db/resolveConflict';
 import { startPhone } from './phone';
@@ -16,7 +17,14 @@ import { syncInTurn } from './twoPhones';
 
 const SEEDS = series(Number(process.env.SIMULATION_SEEDS ?? 8), 1);
 
+let secondServer;
+
+// Declared first, so that it stops before the database is dropped.
+afterAll(() => secondServer.stop());
 const api = apiForTests();
+beforeAll(async () => {
+  secondServer = await startSecondServer(api);
+});
 
 describe.each(SEEDS)('after the shift with seed %i', (seed) => {
   /** Every write that a phone made, and the state in which it was last seen there. */
@@ -40,6 +48,7 @@ describe.each(SEEDS)('after the shift with seed %i', (seed) => {
   beforeAll(async () => {
     phones = await Promise.all(series(3).map(() => startPhone(api)));
     const [first, ...others] = phones;
+    first.link.apiUrl = secondServer.url;
     await first.enrol();
     const { id: facilityId, joinCode } = first.auth().credentials.facility;
     await Promise.all(others.map((phone) => phone.enrol({ name: 'Dewi', joinCode })));
@@ -75,7 +84,7 @@ describe.each(SEEDS)('after the shift with seed %i', (seed) => {
   it('every write was accepted, or was shown as denied or in conflict', () => {
     const answered = (status) =>
       log.filter(({ result }) => result.status === status).map(({ writeId }) => writeId);
-    // Her own later edit can settle a conflict within the sync that raised it.
+    // Her own later edit can end a conflict within the sync that raised it.
     const conflicts = answered('conflict');
     const notShown = [...made].filter(
       ([writeId, state]) =>
@@ -83,6 +92,17 @@ describe.each(SEEDS)('after the shift with seed %i', (seed) => {
     );
 
     expect(answered('ok')).toEqual(expect.arrayContaining(notShown.map(([writeId]) => writeId)));
+  });
+
+  it('no phone is left with a write to send or to confirm', async () => {
+    const unfinished = "SELECT write FROM outbox WHERE state IN ('pending', 'answered')";
+    const left = await Promise.all(phones.map((phone) => phone.session().db.select(unfinished)));
+
+    expect(left.flat()).toEqual([]);
+  });
+
+  it('the server logged each write that a phone made once, and no other', () => {
+    expect(log.map(({ writeId }) => writeId).sort()).toEqual([...made.keys()].sort());
   });
 
   it('every reading is what its accepted writes made it', () => {

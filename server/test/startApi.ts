@@ -39,3 +39,17 @@ export async function startApi(
     },
   };
 }
+
+/** Another server with its own pool on the same database. Unlike a process, it shares the clock. */
+export async function startSecondServer({ database, inbox, clock, droppedConnections }: TestApi) {
+  const db = connectDatabase(database.url, (error) => droppedConnections.push(error));
+  const server = await buildServer({
+    db,
+    databaseUrl: database.url,
+    mailer: smtpMailer(inbox.url, 'lahira@clinic.test'),
+    now: clock.now,
+    secret: TEST_SECRET,
+  });
+  server.addHook('onClose', () => db.destroy());
+  return { url: await server.listen({ host: '127.0.0.1', port: 0 }), stop: () => server.close() };
+}

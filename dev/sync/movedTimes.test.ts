@@ -1,5 +1,6 @@
 import { acknowledgedFindings, birthId, HOUR, MINUTE, toIso } from '@lahira/domain';
 import { iso } from '@lahira/domain/test/labours';
+import { canMoveBack, readMovedEntries } from '@db/movedTimes';
 import { confirmMovedTimes } from '@session/confirmMovedTimes';
 import { syncInTurn } from './twoPhones';
 import { clockOf, wardAtEight } from './wrongClock';
@@ -33,6 +34,15 @@ describe('after a reboot at 10:00 with no signal and a clock three hours fast, a
     await ward.stamp(ward.sari, entity, field, fields);
 
     expect(clockOf(recordIn(await seenByDewi())[field])).toBe('10:00');
+  });
+
+  it('does not offer a colleague to move her note back, which would double it', async () => {
+    await ward.stamp(ward.sari, 'note', 'notedAt', { text: 'Miring kiri' });
+    await ward.sari.sync();
+
+    const [note] = await readMovedEntries(ward.sari.session().db, ward.dewi.session().user.id);
+
+    expect(canMoveBack(note)).toBe(false);
   });
 
   it('moves a birth', async () => {

@@ -39,6 +39,6 @@ export function wardAtEight() {
       stamp(phone, 'medication', 'givenAt', { kind: 'oxytocin', name: 'Oxytocin', dropsPerMin }),
     assessedOn: async (phone) =>
       assessLabour(await phone.labour(clinic.caseId), phone.services.now()),
-    movedOn: (phone) => readMovedEntries(phone.session().db),
+    movedOn: (phone) => readMovedEntries(phone.session().db, phone.session().user.id),
   });
 }

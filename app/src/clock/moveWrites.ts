@@ -33,7 +33,7 @@ interface WriteToMove {
 const shifted = (time: string, shift: number) => toIso(Date.parse(time) + shift);
 
 /** A picker gives whole minutes. "Now" and "10 minutes ago" keep the clock's seconds. */
-function isFromClock(time: string, editedAt: string): boolean {
+export function isFromClock(time: string, editedAt: string): boolean {
   const hasSeconds = Date.parse(time) !== minuteOf(time);
   return hasSeconds || Math.abs(Date.parse(editedAt) - Date.parse(time)) < FUTURE_ALLOWANCE;
 }

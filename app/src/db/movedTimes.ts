@@ -1,4 +1,4 @@
-import { groupBy, recordsOf, type EntityRecord, type Fields } from '@lahira/domain';
+import { groupBy, lastWriterOf, recordsOf, type EntityRecord, type Fields } from '@lahira/domain';
 import type { MovedTime } from '@clock/moveWrites';
 import type { Database, Statement } from '@services/database';
 import type { LocalLabour } from './localLabour';
@@ -9,6 +9,8 @@ import type { Draft } from './saveDrafts';
 export interface MovedEntry extends MovedTime {
   labour: LocalLabour;
   current: EntityRecord;
+  /** On a shared phone, a colleague may have made it. */
+  isColleagues: boolean;
 }
 
 /** A time that is moved twice keeps its first stamp, which is the one that she saw. */
@@ -40,7 +42,7 @@ function stillHolds({ entity, record }: EntityRecord, move: MovedTime): boolean 
 }
 
 /** Case by case, the oldest first. One that has since been deleted or re-timed is left out. */
-export async function readMovedEntries(db: Database): Promise<MovedEntry[]> {
+export async function readMovedEntries(db: Database, userId: string): Promise<MovedEntry[]> {
   const moves = await db.select<MovedTime>(
     'SELECT * FROM movedTimes WHERE stampedAt <> movedTo ORDER BY movedTo',
   );
@@ -51,16 +53,17 @@ export async function readMovedEntries(db: Database): Promise<MovedEntry[]> {
     for (const move of movesOfCase) {
       const current = records.find((record) => stillHolds(record, move));
       if (labour && current) {
-        entries.push({ ...move, labour, current });
+        entries.push({ ...move, labour, current, isColleagues: lastWriterOf(current) !== userId });
       }
     }
   }
   return entries;
 }
 
-/** An acknowledgement never changes, and nor does a closed case. */
-export function canMoveBack({ entity, labour }: MovedEntry): boolean {
-  return entity !== 'acknowledgement' && !labour.outcome;
+/** An acknowledgement and a closed case never change, and only its author can strike out a note. */
+export function canMoveBack({ entity, labour, isColleagues }: MovedEntry): boolean {
+  const isColleaguesNote = entity === 'note' && isColleagues;
+  return entity !== 'acknowledgement' && !isColleaguesNote && !labour.outcome;
 }
 
 export function draftsToMoveBack({ current, field, stampedAt }: MovedEntry): Draft[] {

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'zustand';
 import type { ClockState } from '@clock/clockState';
 import { useServices } from './useServices';
@@ -14,4 +14,27 @@ export function useWatchClock(): void {
     const timer = setInterval(clock.watch, 1000);
     return () => clearInterval(timer);
   }, [clock]);
+}
+
+/** Calls back with the amount by which the times that a wrong clock gave must move. */
+export function useOnTimeCorrected(onCorrected: (shift: number) => void): void {
+  const { clock } = useServices();
+  const notify = useEffectEvent(onCorrected);
+  useEffect(
+    () =>
+      clock.state.subscribe((state, before) => {
+        if (state.corrections !== before.corrections) {
+          notify(state.bootedAt - before.bootedAt);
+        }
+      }),
+    [clock],
+  );
+}
+
+/** The true time at which the component was first drawn. */
+export function useOpenedAt(): number {
+  const { now } = useServices();
+  const [openedAt, setOpenedAt] = useState(now);
+  useOnTimeCorrected((shift) => setOpenedAt((time) => time + shift));
+  return openedAt;
 }

@@ -13,7 +13,7 @@ export function useMovedEntries() {
   const queryClient = useQueryClient();
   const { data: entries = [] } = useQuery({
     queryKey: queryKeys.movedEntries,
-    queryFn: () => readMovedEntries(session.db),
+    queryFn: () => readMovedEntries(session.db, session.user.id),
   });
 
   async function confirm(moveBack: MovedEntry[]): Promise<void> {

@@ -8,6 +8,7 @@ import { TimeField } from '@components/form/TimeField';
 import { useRecordForm } from '@components/form/useRecordForm';
 import type { LabourProps } from '@components/WithLabour';
 import { useSave } from '@hooks/queries/useSave';
+import { useOpenedAt } from '@hooks/useClock';
 import { useLocale } from '@hooks/useLocale';
 import { useServices } from '@hooks/useServices';
 import { describeCase } from '@text/describeCase';
@@ -36,7 +37,7 @@ export function BirthTimesSheet({ labour, known, close }: Props) {
   const { save } = useSave(labour.case.id);
   // Only what she changes from this copy is sent, so a colleague's entry meanwhile survives.
   const [asOpened] = useState(labour);
-  const [openedAt] = useState(() => toIso(now()));
+  const openedAt = toIso(useOpenedAt());
   const form = useRecordForm(birthTimesSchema(asOpened, now), {
     ...recordedTimes(asOpened),
     ...known,

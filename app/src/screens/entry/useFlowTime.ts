@@ -1,6 +1,8 @@
-import { MINUTE, type Case } from '@lahira/domain';
+import { MINUTE, toIso, type Case } from '@lahira/domain';
 import { useEffect, useState } from 'react';
+import { isFromClock } from '@clock/moveWrites';
 import { useDialogs } from '@components/ui/useDialogs';
+import { useOnTimeCorrected } from '@hooks/useClock';
 import { useLocale } from '@hooks/useLocale';
 import { useOverlays } from '@hooks/useOverlays';
 import { useServices } from '@hooks/useServices';
@@ -29,6 +31,14 @@ export function useFlowTime(caseRecord: Case) {
     setCopiedCase(caseRecord.id);
     return () => setCopiedCase(undefined);
   }, [hasCopied, caseRecord.id, setCopiedCase]);
+
+  useOnTimeCorrected((shift) => {
+    if (chosen) {
+      const { time, chosenAt } = chosen;
+      const wasStamped = isFromClock(toIso(time), toIso(chosenAt));
+      setChosen({ time: wasStamped ? time + shift : time, chosenAt: chosenAt + shift });
+    }
+  });
 
   function chooseTime(time?: number): void {
     setChosen(time === undefined ? undefined : { time, chosenAt: now() });

@@ -1,7 +1,10 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { caseAdmitted, iso } from '@lahira/domain/test/labours';
+import { at, CASE_ID, caseAdmitted, iso } from '@lahira/domain/test/labours';
 import { screen } from '@testing-library/react-native';
+import { migrate } from '@db/migrate';
+import { saveDrafts } from '@db/saveDrafts';
+import { databaseNameOf } from '@session/openWorkplace';
 import { flush, renderApp, tap } from '../../../test/renderApp';
 
 let server;
@@ -56,4 +59,24 @@ it('shows the sign-in screen if she is removed while a sheet is open', async () 
   await refuse('member_removed');
 
   expect(await screen.findByText(/^You were removed from the facility/)).toBeVisible();
+});
+
+it('counts an unsent entry at her other workplace', async () => {
+  await renderApp({
+    async prepare({ keystore, databases }) {
+      const here = JSON.parse(await keystore.get('credentials'));
+      const facility = { ...here.facility, id: 'other', name: 'PMB Sari' };
+      const user = { ...here.user, id: 'sari-elsewhere', facilityId: facility.id };
+      const there = { ...here, refreshToken: 'other', user, facility };
+      await keystore.set('signedIn', JSON.stringify([here, there]));
+      const db = await databases.open(databaseNameOf(facility.id));
+      await migrate(db);
+      const drafts = [{ entity: 'case', fields: { admittedAt: iso('09:00') } }];
+      await saveDrafts(db, { caseId: CASE_ID, drafts, author: user, now: at('09:00') });
+    },
+  });
+
+  await tap(/^Settings/, 'Sign out');
+
+  expect(await screen.findByText(/^Entries not sent or not decided yet: 1\./)).toBeVisible();
 });

@@ -23,7 +23,7 @@ function SignOutSheet({ elsewhere, onAnswer }: SheetProps) {
   const here = useFacility();
   const signInsHere = useAuth().signIns.filter(({ facility }) => facility.id === here.id);
   const hasColleagueHere = signInsHere.length > 1;
-  const { kept, hasSynced } = useKeptAtSignOut();
+  const { kept, hasSynced } = useKeptAtSignOut(elsewhere);
   const { data: labours = [] } = useActiveLabours();
 
   let message = words.unconfirmed;

@@ -37,6 +37,7 @@ function memoryDatabases(newSqlite: () => SqlJs): Databases & { files: Map<strin
       files.set(name, sqlite);
       return sqlJsDatabase(sqlite);
     },
+    list: async () => [...files.keys()],
     async remove(name) {
       files.get(name)?.close();
       files.delete(name);

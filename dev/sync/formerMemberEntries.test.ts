@@ -185,6 +185,20 @@ describe('leaving a facility', () => {
     expect(dewi.auth().membershipEnd).toBe('left');
   });
 
+  it('does not keep her off her first phone once her second has taken it back', async () => {
+    await dewi.enrol();
+    const { email } = dewi.session();
+    await sari.signIn(email);
+    await sari.admit();
+    await dewi.auth().leaveFacility();
+    await sari.sync();
+
+    await dewi.signIn(email);
+    await dewi.sync();
+
+    expect(dewi.auth().signIns).toHaveLength(1);
+  });
+
   it('is taken back if she was its only member and a case of hers then arrives', async () => {
     await dewi.enrol();
     const { id } = await dewi.admit();

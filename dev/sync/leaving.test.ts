@@ -13,6 +13,16 @@ it('leaves nothing on the phone after a sign-out with everything sent', async ()
   expect(storedOn(clinic.dewi)).toEqual([]);
 });
 
+it('deletes her documents at sign-out even if the database cannot be deleted', async () => {
+  const { services, auth } = clinic.dewi;
+  await services.files.writeCsv('register', 'Siti Aminah');
+  services.databases.remove = () => Promise.reject(new Error('database is locked'));
+
+  await expect(auth().signOut()).rejects.toThrow('database is locked');
+
+  expect(services.cache.size).toBe(0);
+});
+
 describe('when she signs out with a write waiting and someone from another facility signs in', () => {
   let email;
 

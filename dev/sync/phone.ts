@@ -51,7 +51,7 @@ export async function startPhone(api: TestApi) {
   const save = async (caseId: string, draft: object) =>
     (await session().save(caseId, [draft as Draft]))[0]!;
 
-  const afterSync = () => auth().settled();
+  const afterSync = () => auth().whenIdle();
 
   async function sync() {
     const loop = session().sync;
@@ -62,7 +62,7 @@ export async function startPhone(api: TestApi) {
 
   /** As after the app was killed: only what was stored is left. */
   async function restart() {
-    await services.clock.settled();
+    await services.clock.whenStored();
     Object.assign(services, withTrueTime(device, errorLog));
     stores = createStores(services, errorLog);
     await stores.start();

@@ -2,6 +2,7 @@ import { changeProfile, fetchMembers } from '@api/services/facilityApi';
 import { fetchFormerMemberEntries } from '@api/services/formerMemberApi';
 import { fetchAudit } from '@api/services/recordsApi';
 import { openCaseIds } from '@db/caseIndex';
+import { resolveConflict } from '@db/resolveConflict';
 import { endSessions, remove, signOutOffline, storedOn } from './leaving';
 import { ratesOn, syncInTurn, twoPhones } from './twoPhones';
 
@@ -202,4 +203,22 @@ it('lists her under her new name once it has synced', async () => {
   await ward.sync();
 
   expect(namesOnWard()).toEqual(['Ani Lestari', 'Dewi']);
+});
+
+it("takes Ani's answer to Dewi's conflict after the case was closed", async () => {
+  await coordinator.observe(caseId, 140);
+  await syncInTurn(coordinator, ward);
+  const [reading] = (await ward.labour(caseId)).observations;
+  await coordinator.change('observation', reading, { valueNum: 150 });
+  await changeTo(dewi);
+  await ward.change('observation', reading, { valueNum: 90 });
+  await syncInTurn(coordinator, ward);
+  await coordinator.closeCase(caseId);
+  await syncInTurn(coordinator, ward);
+  const [conflict] = (await ward.labour(caseId)).conflicts;
+
+  await resolveConflict(ward.session().db, conflict, 'mine', Date.now(), ani.id);
+  await syncInTurn(ward, coordinator);
+
+  expect(await ratesOn(coordinator, caseId)).toEqual([90]);
 });

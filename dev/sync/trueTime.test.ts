@@ -80,7 +80,7 @@ describe('a clock that was measured two hours slow', () => {
     ['a sign-out', (phone) => phone.auth().signOut().then(phone.restart)],
   ])('is still allowed for after %s', async (_, interrupt) => {
     await interrupt(ward.sari);
-    await ward.sari.services.clock.settled();
+    await ward.sari.services.clock.whenStored();
 
     expect(timeOn(ward.sari)).toBe('13:00');
   });

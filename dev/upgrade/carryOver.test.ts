@@ -1,6 +1,7 @@
 import { databaseNameOf } from '@session/openWorkplace';
+import { filesOn } from '../sync/leaving';
 import stored from './fixtures/v1/phone.json';
-import { OPEN_CASE, startUpgradedApi, startUpgradedPhone } from './version1';
+import { OPEN_CASE, startUpgradedApi, startUpgradedPhone, TWINS } from './version1';
 
 const { email, user } = JSON.parse(stored.keystore.credentials);
 let api;
@@ -34,6 +35,17 @@ describe('the database that she left at sign-out in version 1', () => {
     await phone.sync();
 
     await phone.signIn(email);
+
+    expect(await waitingReadingAfterSync()).toMatchObject(SENT);
+  });
+
+  it('loses the records that the server has at the first start', () => {
+    expect(filesOn(phone)).not.toContain(TWINS);
+  });
+
+  it('has its reading sent in her name when only a colleague signs in', async () => {
+    await phone.signIn('sari@clinic.test');
+    await phone.sync();
 
     expect(await waitingReadingAfterSync()).toMatchObject(SENT);
   });

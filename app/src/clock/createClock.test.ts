@@ -9,10 +9,10 @@ let device;
 let clock;
 
 async function startApp(changes = {}) {
-  await clock?.settled();
+  await clock?.whenStored();
   Object.assign(phone, changes);
   clock = createClock(device, createErrorLog(device));
-  await clock.settled();
+  await clock.whenStored();
 }
 
 function setClock(error) {

@@ -13,7 +13,7 @@ export interface Clock {
   /** What the phone's own clock says. */
   phoneTime(): number;
   /** Resolves once the stored state has been read, and every change to it stored. */
-  settled(): Promise<void>;
+  whenStored(): Promise<void>;
   /** Notices that the phone's clock has been set. */
   watch(): void;
   /** Asks the server for the time, unless it has lately. Rejects if it must and cannot. */
@@ -99,7 +99,7 @@ export function createClock(
     state,
     now,
     phoneTime,
-    settled: () => storing,
+    whenStored: () => storing,
     watch,
     measure,
     doubtIfBefore(pastTime) {

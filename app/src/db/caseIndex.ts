@@ -1,6 +1,5 @@
 import type { Case } from '@lahira/domain';
 import type { Database, Statement } from '@services/database';
-import { IS_UNSYNCED } from './readOutbox';
 
 /** Leaves out case, accents, spaces and punctuation, so that `rm 01` finds `RM-01`. */
 export function toSearchText(text: string): string {
@@ -30,9 +29,9 @@ export function indexCase({
   ];
 }
 
-/** The cases that are active on the server, and any whole one with unsynced writes. */
+/** The indexed cases that are active on the server, or have writes in the outbox. */
 export const OPEN_CASE_IDS = `SELECT id FROM caseIndex WHERE status = 'active'
-  UNION SELECT caseId FROM outbox WHERE ${IS_UNSYNCED} AND caseId IN (SELECT id FROM caseIndex)`;
+  UNION SELECT caseId FROM outbox WHERE caseId IN (SELECT id FROM caseIndex)`;
 
 export async function openCaseIds(db: Database): Promise<string[]> {
   const rows = await db.select<{ id: string }>(OPEN_CASE_IDS);

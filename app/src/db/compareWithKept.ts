@@ -49,6 +49,6 @@ export function compareMembersWithKept({ members = [], facility }: PullReply): S
       'DELETE FROM keptCopies WHERE caseId = ? AND record = ?',
       [NO_CASE, JSON.stringify(each)],
     ]),
-    ['UPDATE keptCopies SET isWaiting = 0 WHERE isWaiting = 1', []],
+    ['UPDATE keptCopies SET refusedUserId = NULL WHERE refusedUserId IS NOT NULL', []],
   ];
 }

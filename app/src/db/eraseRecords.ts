@@ -34,7 +34,7 @@ export async function eraseSyncedRecords(db: Database): Promise<void> {
   await db.select('PRAGMA wal_checkpoint(TRUNCATE)');
 }
 
-/** A coordinator decides on these now. Gives the cases that they were in. */
+/** The server keeps these for a coordinator. Gives the cases that they were in. */
 export async function eraseFormerMemberWrites(db: Database): Promise<string[]> {
   const rows = await db.select<{ caseId: string }>(
     "SELECT DISTINCT caseId FROM outbox WHERE reason = 'member_removed'",

@@ -13,7 +13,7 @@ export interface KeptCopy extends HeldCopy {
 /** Members and the facility belong to no case. They sort first. */
 export const NO_CASE = '';
 
-/** More than a call can hold. */
+/** More copies than fit in one call. */
 const ROWS_READ = 100;
 
 /** `syncedAt` is the server's time at the last pull. */
@@ -56,16 +56,18 @@ export async function hasKeptRecords(db: Database): Promise<boolean> {
  */
 export async function nextCopies(
   db: Database,
+  userId: string,
   cases: 'open' | 'all',
   maxBytes: number,
 ): Promise<KeptCopy[]> {
   const candidates = await readWhere(
     db,
-    `isWaiting = 0 ${cases === 'open' ? `AND caseId IN (${OPEN_CASE_IDS} UNION SELECT '${NO_CASE}')` : ''}
+    `refusedUserId IS NOT ? ${cases === 'open' ? `AND caseId IN (${OPEN_CASE_IDS} UNION SELECT '${NO_CASE}')` : ''}
      ORDER BY caseId,
        CASE entity WHEN 'case' THEN 1 WHEN 'reopening' THEN 2 WHEN 'outcome' THEN 3 WHEN 'note' THEN 5 ELSE 4 END,
        id, heldAt
      LIMIT ${ROWS_READ}`,
+    [userId],
   );
   const copies: KeptCopy[] = [];
   let bytes = 0;
@@ -83,7 +85,7 @@ export function dropCopy({ rowid }: KeptCopy): Statement {
   return ['DELETE FROM keptCopies WHERE rowid = ?', [rowid]];
 }
 
-/** It is not offered again until the facility or a member changes. */
-export function holdCopyBack({ rowid }: KeptCopy): Statement {
-  return ['UPDATE keptCopies SET isWaiting = 1 WHERE rowid = ?', [rowid]];
+/** She does not offer it again until the facility or a member changes. A colleague may. */
+export function holdCopyBack({ rowid }: KeptCopy, userId: string): Statement {
+  return ['UPDATE keptCopies SET refusedUserId = ? WHERE rowid = ?', [userId, rowid]];
 }

@@ -9,7 +9,7 @@ export interface Push {
   bytes: number;
 }
 
-/** More than a push can hold. */
+/** More writes than fit in one push. */
 const ROWS_READ = 100;
 
 /** For each case, the first closing or deletion that has to follow one of its notes. */

@@ -4,7 +4,6 @@ import { toSearchText } from './caseIndex';
 import { matchesChoices, tracesOf, type HistoryChoices } from './historyChoices';
 import type { LocalLabour } from './localLabour';
 import { readLabourOutline } from './readLabour';
-import { IS_UNSYNCED } from './readOutbox';
 
 export interface HistoryFilter extends HistoryChoices {
   /** Words of the name, the record number or the NIK, in any order. */
@@ -24,14 +23,14 @@ async function readCandidates(
   const terms = search.split(/\s+/).map(toSearchText).filter(Boolean);
   const traces = tracesOf(filter).map(
     (trace) => `AND (EXISTS (SELECT 1 FROM records WHERE caseId = caseIndex.id AND (${trace}))
-      OR id IN (SELECT caseId FROM outbox WHERE ${IS_UNSYNCED}))`,
+      OR id IN (SELECT caseId FROM outbox))`,
   );
   const rows = await db.select<{ id: string }>(
     `SELECT id FROM caseIndex INDEXED BY casesByAdmission
      WHERE admittedAt >= ? AND admittedAt < ? ${'AND instr(searchText, ?) > 0 '.repeat(terms.length)}
        AND (status = 'closed'
          OR EXISTS (SELECT 1 FROM records WHERE caseId = caseIndex.id AND entity = 'outcome')
-         OR id IN (SELECT caseId FROM outbox WHERE entity = 'outcome' AND ${IS_UNSYNCED}))
+         OR id IN (SELECT caseId FROM outbox WHERE entity = 'outcome'))
        ${traces.join(' ')}
      ORDER BY admittedAt DESC, id DESC
      LIMIT ${HISTORY_PAGE_SIZE} OFFSET ${page * HISTORY_PAGE_SIZE}`,

@@ -24,9 +24,6 @@ interface OutboxRow {
   heldFields: string | null;
 }
 
-/** The writes that the server's copies on this phone do not include. */
-export const IS_UNSYNCED = "state IN ('pending', 'answered', 'conflict', 'denied')";
-
 function writeOf({ write, writeId }: Pick<OutboxRow, 'write' | 'writeId'>): Write {
   return { writeId, ...JSON.parse(write) };
 }
@@ -46,7 +43,7 @@ export async function unsyncedWrites(db: Database, caseId: string): Promise<Queu
     `SELECT writeId, write, authorId, state, reason, heldFields,
        CASE state WHEN 'conflict' THEN (${LATEST_COPY}) ELSE copy END AS copy
      FROM outbox
-     WHERE ${IS_UNSYNCED} AND caseId = ? ORDER BY position`,
+     WHERE caseId = ? ORDER BY position`,
     [caseId],
   );
   return rows.map((row) => ({

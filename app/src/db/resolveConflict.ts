@@ -49,7 +49,7 @@ export async function resolveConflict(
 }
 
 /** A later edit, by her or by the colleague, can leave the two copies equal and nothing to choose. */
-export async function dropSettledConflicts(db: Database, changedCaseIds: string[]): Promise<void> {
+export async function dropEmptyConflicts(db: Database, changedCaseIds: string[]): Promise<void> {
   const caseIds = await caseIdsWithWrites(db, 'conflict');
   for (const caseId of caseIds.filter((id) => changedCaseIds.includes(id))) {
     const labour = await readLabour(db, caseId);

@@ -9,7 +9,7 @@ import { storeMember } from './members';
 import { dropAnswered, requeueEarlyWrites } from './outbox';
 import { caseIdsWithWrites, keepLatestCopyInConflicts } from './readOutbox';
 import { entityOfList, storeRecord, type ArrivedRecord, type PulledRecord } from './records';
-import { dropSettledConflicts } from './resolveConflict';
+import { dropEmptyConflicts } from './resolveConflict';
 
 /** The records of every list in the page, also of a list that only a newer release knows. */
 function recordsIn({ members, ...page }: PullReply): ArrivedRecord[] {
@@ -48,7 +48,7 @@ export async function storePage(db: Database, pulled: PullReply): Promise<string
   }
   const changed = [...new Set([...arrived, ...answered])];
   if (changed.length > 0 && !page.hasMore) {
-    await dropSettledConflicts(db, changed);
+    await dropEmptyConflicts(db, changed);
   }
   return changed;
 }

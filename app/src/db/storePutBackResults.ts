@@ -9,11 +9,11 @@ function statementsFor(
   result: PutBackResult | undefined,
   userId: string,
 ): Statement[] {
-  if (result?.status === 'settled') {
+  if (result?.status === 'done') {
     return [dropCopy(copy)];
   }
   if (result?.status !== 'conflict') {
-    return [holdCopyBack(copy)];
+    return [holdCopyBack(copy, userId)];
   }
   const held = copy.record as SyncedRecord;
   const write = {

@@ -12,6 +12,8 @@ export interface Database {
 export interface Databases {
   /** Creates the file if it is missing. Opening an open database again is harmless. */
   open(name: string): Promise<Database>;
+  /** The names of the files in the databases' folder. */
+  list(): Promise<string[]>;
   /** Closes an open database and deletes its file. */
   remove(name: string): Promise<void>;
 }

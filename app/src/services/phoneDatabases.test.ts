@@ -1,8 +1,16 @@
 import { NativeModules } from 'react-native';
 import initSqlJs from 'sql.js';
-import { phoneDatabases } from './phoneDatabases';
 
 const files = new Map();
+NativeModules.RNFSManager = {
+  RNFSLibraryDirectoryPath: '/Library',
+  addListener: jest.fn(),
+  removeListeners: jest.fn(),
+  exists: async (path) => path === '/Library/LocalDatabase',
+  readDir: async () => [...files.keys()].map((name) => ({ name })),
+};
+const { phoneDatabases } = require('./phoneDatabases');
+
 const connected = new Set();
 const ADD = 'INSERT INTO readings VALUES (?, ?)';
 let database;
@@ -169,4 +177,10 @@ describe('removing a database', () => {
 
     await expect(database.batch([[ADD, ['a', 1]]])).rejects.toThrow('removed');
   });
+});
+
+it('lists a database that was opened', async () => {
+  await phoneDatabases.open('other.db');
+
+  expect(await phoneDatabases.list()).toContain('other.db');
 });

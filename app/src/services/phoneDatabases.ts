@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+import RNFS from 'react-native-fs';
 import SQLite, {
   type Connection,
   type OnFailure,
@@ -8,6 +10,12 @@ import type { Databases, SqlValue, Statement } from './database';
 
 /** On iOS this is the one folder that the driver keeps out of backups. */
 const location = 'default';
+
+/** Where the driver keeps that location's files. It has no call that lists them. */
+const FOLDER =
+  Platform.OS === 'ios'
+    ? `${RNFS.LibraryDirectoryPath}/LocalDatabase`
+    : `${RNFS.DocumentDirectoryPath}/../databases`;
 
 const openNames = new Set<string>();
 
@@ -33,6 +41,11 @@ export const phoneDatabases: Databases = {
           return runInTransaction(connection, statements);
         }),
     };
+  },
+
+  async list() {
+    const files = (await RNFS.exists(FOLDER)) ? await RNFS.readDir(FOLDER) : [];
+    return files.map(({ name }) => name);
   },
 
   remove: (name) =>

@@ -5,18 +5,17 @@ import type { Database } from '@services/database';
 import type { DeviceServices } from '@services/deviceServices';
 import type { KeyValueStore } from '@services/keyValueStore';
 import { createCursorStore } from '@sync/cursorStore';
-import { prepareToPutBack } from '@sync/prepareToPutBack';
 
-const CARRIED_TABLES = ['records', 'caseIndex', 'members', 'reminders', 'outbox', 'keptCopies'];
+const CARRIED_TABLES = ['records', 'caseIndex', 'members', 'reminders', 'outbox'];
+
+export function version1DatabaseNameOf(userId: string): string {
+  return `lahira-${userId}.db`;
+}
 
 async function copyDatabase(from: Database, to: Database, settings: KeyValueStore): Promise<void> {
   const oldCursor = createCursorStore(settings, await databaseIdOf(from));
   const newCursor = createCursorStore(settings, await databaseIdOf(to));
   const hasOwnCursor = (await newCursor.read()).cursor !== undefined;
-  if (hasOwnCursor) {
-    // Only her cursor could have shown that the server has lost any of her records since.
-    await prepareToPutBack(from, oldCursor);
-  }
   for (const table of CARRIED_TABLES) {
     await copyTable(table, from, to);
   }
@@ -37,7 +36,7 @@ export async function carryOverVersion1(
   if ((await db.select('SELECT userId FROM carriedOver WHERE userId = ?', [userId])).length > 0) {
     return;
   }
-  const name = `lahira-${userId}.db`;
+  const name = version1DatabaseNameOf(userId);
   const old = await databases.open(name);
   // Opening a missing database creates an empty one.
   if ((await old.select("SELECT name FROM sqlite_master WHERE name = 'outbox'")).length > 0) {

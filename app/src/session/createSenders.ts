@@ -22,6 +22,8 @@ export interface Senders {
   pullers(): Sender[];
   firstClient(): ApiClient;
   clientOf(signIn: SignIn): ApiClient;
+  /** For a removal that her own session cannot report. */
+  noteRemoval(userId: string): void;
 }
 
 interface SenderParts {
@@ -70,7 +72,7 @@ function createSender(
     }
     throw failure;
   });
-  return { userId, client };
+  return { userId, profile: signIn.user, client };
 }
 
 function requireClient(sender?: Sender): ApiClient {
@@ -105,6 +107,7 @@ export function createSenders(parts: SenderParts): Senders {
     },
     all: () => [...byToken.values()],
     pullers,
+    noteRemoval: (userId) => parts.onMembershipEnd(userId, 'removed'),
     firstClient: () => requireClient(pullers()[0]),
     clientOf: ({ refreshToken }) => requireClient(byToken.get(refreshToken)),
   };

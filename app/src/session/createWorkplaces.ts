@@ -20,6 +20,8 @@ export interface Workplaces {
   all(): Workplace[];
   /** Undefined unless the server has said, since the app started, that it has ended. */
   membershipEndOf(signIn: SignIn): MembershipEnd | undefined;
+  /** For a new sign-in, since her leaving may have been undone. */
+  forgetMembershipEnd(signIn: SignIn): void;
 }
 
 interface Listeners {
@@ -115,5 +117,6 @@ export function createWorkplaces(
     },
     all: () => [...byFacilityId.values()],
     membershipEndOf: ({ user }) => membershipEnds.get(user.id),
+    forgetMembershipEnd: ({ user }) => membershipEnds.delete(user.id),
   };
 }

@@ -25,7 +25,7 @@ export async function followClock(
   }
   const tryToCatchUp = () => catchUp().catch((error: unknown) => errorLog.record('clock', error));
 
-  await clock.settled();
+  await clock.whenStored();
   const stop = clock.state.subscribe((state, before) => {
     if (state.corrections !== before.corrections) {
       tryToCatchUp();

@@ -1,5 +1,5 @@
-import { toIso, type PullReply } from '@lahira/domain';
-import { pushWrites } from '@api/services/recordsApi';
+import type { PullReply } from '@lahira/domain';
+import { checkMembership } from '@api/services/recordsApi';
 import { readMembers } from '@db/members';
 import { errorCodeOf } from '@errors/AppError';
 import { SESSION_ENDED } from '@sync/pushNext';
@@ -25,7 +25,7 @@ export async function syncUnderAnySession(senders: Senders, parts: Parts): Promi
   throw refusal;
 }
 
-/** A colleague with nothing to send makes no call, and only a refused call takes her off the phone. */
+/** Finds out how the membership ended of each colleague on the phone whom a pull shows as removed. */
 export async function confirmRemovals(
   senders: Senders,
   { db, now }: Parts,
@@ -35,10 +35,15 @@ export async function confirmRemovals(
   if (colleagues.length === 0) {
     return;
   }
-  const members = await readMembers(db);
-  for (const { userId, client } of colleagues) {
-    if (members.some(({ id, removed }) => id === userId && removed)) {
-      await pushWrites(client, { sentAt: toIso(now()), writes: [] }).catch(onRefusal);
-    }
+  const removedIds = (await readMembers(db))
+    .filter(({ removed, lostInRestore }) => removed && !lostInRestore)
+    .map(({ id }) => id);
+  for (const { userId, client } of colleagues.filter((each) => removedIds.includes(each.userId))) {
+    await checkMembership(client, now()).catch((error: unknown) => {
+      if (errorCodeOf(error) === 'unauthorized') {
+        senders.noteRemoval(userId);
+      }
+      onRefusal(error);
+    });
   }
 }

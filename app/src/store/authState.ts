@@ -1,11 +1,28 @@
 import type { Enrolment } from '@api/services/facilityApi';
+import type { MembershipEnd } from '@session/createSenders';
+import type { SignIn } from '@session/credentials';
+import type { Session } from '@session/openSession';
+import type { Workplace } from '@session/openWorkplace';
+import type { Roster } from '@session/roster';
 import type { CodeSlice } from './createCodeSlice';
-import type { RosterState } from './createRosterKeeper';
+
+export interface RosterState extends Roster {
+  /** Set once the person in front also has a facility. */
+  session?: Session;
+  /** Those that no screen shows. They sync all the same, and ring if someone is signed in there. */
+  otherWorkplaces: Workplace[];
+  /** Set if the last sign-in to go went because her membership ended. */
+  membershipEnd?: MembershipEnd;
+  /** Whose it was, until someone who is still signed in has read the notice. */
+  endedSignIn?: SignIn;
+  /** Set while she has no facility, if the phone still holds the records of her last one. */
+  formerSignIn?: SignIn;
+}
 
 export interface AuthState extends CodeSlice, RosterState {
   resume(): Promise<void>;
   /** Resolves after the changes under way, such as the erasing that follows a sync. */
-  settled(): Promise<void>;
+  whenIdle(): Promise<void>;
   /** With `addsWorkplace` she goes on to create or join one more facility. */
   signIn(email: string, code: string, options?: { addsWorkplace?: boolean }): Promise<void>;
   enrol(enrolment: Enrolment): Promise<void>;

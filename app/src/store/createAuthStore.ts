@@ -9,7 +9,7 @@ import type { ErrorLog } from '@errors/createErrorLog';
 import type { ReminderSettings } from '@reminders/reminderSettings';
 import { readAwaitedCode } from '@session/awaitedCode';
 import { createWorkplaces } from '@session/createWorkplaces';
-import { withoutSessions, type Credentials } from '@session/credentials';
+import { isSignIn, withoutSessions, type Credentials } from '@session/credentials';
 import { withFormerId } from '@session/formerSignIn';
 import { leaveFacility } from '@session/leaveFacility';
 import {
@@ -95,11 +95,11 @@ export function createAuthStore(
             set({ awaitedCode: await readAwaitedCode(keystore, services.now()) });
             const stored = await readRoster(keystore);
             lock.setState({ isLocked: hasPin(stored.credentials?.email) });
-            await roster.open(stored);
+            await roster.start(stored);
           }
         }),
 
-      settled: () => enqueue(async () => {}),
+      whenIdle: () => enqueue(async () => {}),
 
       async signIn(email, code, { addsWorkplace } = {}) {
         const { otherSessions = [], ...reply } = await verifyCode(
@@ -110,6 +110,7 @@ export function createAuthStore(
         );
         const main = { ...reply, email };
         const others = otherSessions.map((session) => ({ ...session, email }));
+        [main, ...others].filter(isSignIn).forEach(workplaces.forgetMembershipEnd);
         await enqueue(() => roster.change(afterSignIn(get(), main, others, hasPin)));
         withoutSessions([main, ...others], sessionsIn(get())).forEach(revoke);
         set({ membershipEnd: undefined });

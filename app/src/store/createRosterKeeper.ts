@@ -2,29 +2,17 @@ import type { StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { AppServices } from '@clock/withTrueTime';
 import type { ErrorLog } from '@errors/createErrorLog';
-import type { MembershipEnd } from '@session/createSenders';
+import { createVersion1Leftovers } from '@session/createVersion1Leftovers';
 import type { Workplaces } from '@session/createWorkplaces';
-import { isSignIn, withoutSessions, type Credentials, type SignIn } from '@session/credentials';
+import { isSignIn, withoutSessions, type Credentials } from '@session/credentials';
 import { findFormerSignIn } from '@session/formerSignIn';
-import { openSession, type Session } from '@session/openSession';
+import { openSession } from '@session/openSession';
 import type { Workplace } from '@session/openWorkplace';
 import { afterSignOut, sessionsIn, storeRoster, type Roster } from '@session/roster';
 import { withSyncedDetails } from '@session/withSyncedDetails';
+import type { RosterState } from './authState';
 import type { LockState } from './createLockStore';
 import type { PreferenceState } from './createPreferenceStore';
-
-export interface RosterState extends Roster {
-  /** Set once the person in front also has a facility. */
-  session?: Session;
-  /** Those that no screen shows. They sync all the same, and ring if someone is signed in there. */
-  otherWorkplaces: Workplace[];
-  /** Set if the last sign-in to go went because her membership ended. */
-  membershipEnd?: MembershipEnd;
-  /** Whose it was, until someone who is still signed in has read the notice. */
-  endedSignIn?: SignIn;
-  /** Set while she has no facility, if the phone still holds the records of her last one. */
-  formerSignIn?: SignIn;
-}
 
 interface Parts {
   services: AppServices;
@@ -41,6 +29,7 @@ interface Parts {
 export function createRosterKeeper(parts: Parts) {
   const { services, errorLog, workplaces, lock, preferences, revoke, get, set } = parts;
   const { keystore, files } = services;
+  const version1Leftovers = createVersion1Leftovers(services);
   const logFailedWipe = (error: unknown) => errorLog.record('wipe', error);
 
   function otherWorkplacesOf({ credentials, signIns }: Roster): Workplace[] {
@@ -107,6 +96,11 @@ export function createRosterKeeper(parts: Parts) {
     }
   }
 
+  async function start(stored: Roster): Promise<void> {
+    await open(stored);
+    await version1Leftovers.eraseRecords().catch(logFailedWipe);
+  }
+
   async function change(next: Roster): Promise<void> {
     if (get().session) {
       await files.clear().catch(logFailedWipe);
@@ -126,8 +120,7 @@ export function createRosterKeeper(parts: Parts) {
     if (!next.credentials) {
       lock.getState().unlock();
     }
-    await tidy();
-    await files.clear();
+    await tidy().finally(() => files.clear());
     const ended = leaving.filter(isSignIn).find(workplaces.membershipEndOf);
     set({
       membershipEnd: ended ? workplaces.membershipEndOf(ended) : undefined,
@@ -142,6 +135,7 @@ export function createRosterKeeper(parts: Parts) {
       return signOut(ended);
     }
     await tidy();
+    await version1Leftovers.sendThrough(workplaces.all());
     const signIns = await Promise.all(
       before.map((each) => withSyncedDetails(each, workplaces.all())),
     );
@@ -151,5 +145,5 @@ export function createRosterKeeper(parts: Parts) {
     }
   }
 
-  return { open, change, signOut, afterSync };
+  return { start, change, signOut, afterSync };
 }

@@ -1,6 +1,13 @@
-import { toIso, type PullReply, type WriteResult } from '@lahira/domain';
+import {
+  profileSchema,
+  toIso,
+  type Profile,
+  type PullReply,
+  type WriteResult,
+} from '@lahira/domain';
 import type { ApiClient } from '@api/client';
-import { pushWrites } from '@api/services/recordsApi';
+import { checkMembership, pushWrites } from '@api/services/recordsApi';
+import { readMembers } from '@db/members';
 import { hasWritesToSend, nextPush, type Push } from '@db/nextPush';
 import { storeResults } from '@db/outbox';
 import { caseIdsOfWrites, countUndecided } from '@db/readOutbox';
@@ -11,6 +18,7 @@ import type { ByteBudget } from './createByteBudget';
 /** A member's session on the server. */
 export interface Sender {
   userId: string;
+  profile: Profile;
   client: ApiClient;
 }
 
@@ -32,6 +40,14 @@ function bytesForWrites({ budget }: PushParts): number {
   return budget.bytes() / 2;
 }
 
+/** The synced members have her latest name, but are erased when the last one signs out. */
+async function profileOf({ db, senders }: PushParts, id?: string): Promise<Profile | undefined> {
+  const known =
+    (await readMembers(db)).find((member) => member.id === id) ??
+    senders.find(({ userId }) => userId === id)?.profile;
+  return profileSchema.safeParse(known).data;
+}
+
 async function send(
   parts: PushParts,
   { userId, client }: Sender,
@@ -43,7 +59,9 @@ async function send(
   const request = {
     sentAt: toIso(now()),
     authorId: isOwn ? undefined : authorId,
-    cursor: client === parts.client ? cursor : undefined,
+    authorProfile: isOwn ? undefined : await profileOf(parts, authorId),
+    // With every push, because a restored server refuses it before applying anything.
+    cursor,
     maxBytes: budget.bytes() - Math.min(bytes, bytesForWrites(parts)),
     writes,
   };
@@ -65,10 +83,12 @@ async function send(
     }));
   await storeResults(db, results);
   announce(await caseIdsOfWrites(db, writes));
-  return { isFromFormerMember: !reply, changes: reply?.changes };
+  // A colleague's session must not pull for someone whose own may have ended.
+  const changes = client === parts.client ? reply?.changes : undefined;
+  return { isFromFormerMember: !reply, changes };
 }
 
-/** At once, because her time for it is limited and a colleague's write may be stuck in front. */
+/** Sends the rest of her writes ahead of the queue, since the server takes them for only 30 days. */
 async function pushAsFormerMember(parts: PushParts, sender: Sender): Promise<void> {
   const push = await nextPush(parts.db, bytesForWrites(parts), sender.userId);
   if (push.writes.length > 0) {
@@ -107,9 +127,9 @@ export async function pushWithoutPulling(parts: PushParts): Promise<void> {
     await pushNext(parts);
   }
   if ((await countUndecided(parts.db)) > 0) {
-    // These stay only while she is a member, which an empty push finds out.
+    // Undecided writes stay on the phone only while their author is a member.
     for (const { client } of parts.senders) {
-      await pushWrites(client, { sentAt: toIso(parts.now()), writes: [] });
+      await checkMembership(client, parts.now());
     }
   }
 }

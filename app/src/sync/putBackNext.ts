@@ -9,9 +9,12 @@ export async function putBackNext(
   { db, senders: [sender], budget, announce }: PushParts,
   cases: 'open' | 'all',
 ): Promise<boolean> {
+  if (!sender) {
+    return false;
+  }
   // The other half of the call's bytes is for a reply that holds conflicts.
-  const copies = await nextCopies(db, cases, budget.bytes() / 2);
-  if (!sender || copies.length === 0) {
+  const copies = await nextCopies(db, sender.userId, cases, budget.bytes() / 2);
+  if (copies.length === 0) {
     return false;
   }
   const results = await budget.measure(() => offerCopies(sender.client, copies));

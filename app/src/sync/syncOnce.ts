@@ -32,8 +32,9 @@ async function savePage(
   await cursorStore.save({ cursor: page.cursor, syncedAt: Date.parse(page.serverTime) });
 }
 
-/** Her writes always go first, also between the pages of a long pull. */
+/** Her writes go before a pull, also between the pages of a long one. */
 async function pushAndPull(parts: SyncParts): Promise<PullReply> {
+  await putBackOpenCases(parts);
   let page: PullReply | undefined;
   let hasWrites = await hasWritesToSend(parts.db);
   while (hasWrites || !page || page.hasMore) {
@@ -58,7 +59,6 @@ async function pushAndPullOrRestart(parts: SyncParts): Promise<PullReply> {
     await prepareToPutBack(parts.db, parts.cursorStore);
     // The first page brings the active cases, and what it brings unchanged need not be offered.
     await savePage(parts, await pull(parts));
-    await putBackOpenCases(parts);
     return pushAndPull(parts);
   }
 }

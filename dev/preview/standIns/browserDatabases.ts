@@ -1,5 +1,5 @@
 import { sqlJsDatabase } from '@lahira/app/test/sqlJsDatabase';
-import { del, get, set } from 'idb-keyval';
+import { del, get, keys, set } from 'idb-keyval';
 import initSqlJs from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import type { Databases } from '@services/database';
@@ -16,6 +16,11 @@ export function browserDatabases(keyPrefix: string): Databases {
         select,
         batch: (statements) => batch(statements).then(() => set(file, sqlite.export())),
       };
+    },
+    async list() {
+      const folder = `${keyPrefix}/`;
+      const files = (await keys<string>()).filter((file) => file.startsWith(folder));
+      return files.map((file) => file.slice(folder.length));
     },
     remove: (name) => del(`${keyPrefix}/${name}`),
   };

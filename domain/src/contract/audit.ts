@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { ENTITY_NAMES } from '../records/entities';
-import { openCode } from '../records/fields';
-import { DENIAL_REASONS, WRITE_STATUSES } from './sync';
+import { idSchema, openCode } from '../records/fields';
+import { BYTES_PER_CALL, DENIAL_REASONS, WRITE_STATUSES } from './sync';
 
 const fieldsSchema = z.record(z.string(), z.unknown());
 
@@ -29,5 +29,12 @@ export const auditEntrySchema = z.object({
 });
 export type AuditEntry = z.output<typeof auditEntrySchema>;
 
-/** Every write to a case, the oldest first. */
+export const auditQuerySchema = z.object({
+  /** Asks for one page, of at most this size once compressed. An empty page is the end. */
+  maxBytes: z.coerce.number().int().min(1).max(BYTES_PER_CALL).optional(),
+  /** The last `writeId` of the page before. */
+  after: idSchema.optional(),
+});
+
+/** The writes to a case, the oldest first. */
 export const auditReplySchema = z.array(auditEntrySchema);

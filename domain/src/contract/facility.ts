@@ -38,6 +38,8 @@ export const memberSchema = userSchema
   .pick({ id: true, name: true, regNumber: true, role: true })
   .extend({
     removed: z.boolean(),
+    /** She counts as removed only because a restore lost her membership. */
+    lostInRestore: z.boolean().optional(),
     /** The user ids of the coordinators who have yet to dismiss the notice of her joining. */
     newTo: z.array(z.string()).optional(),
     /** How many of her writes came after her membership ended, and wait for a coordinator. */

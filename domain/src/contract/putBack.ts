@@ -19,7 +19,7 @@ export const putBackRequestSchema = z.object({
 
 const putBackResultSchema = z.discriminatedUnion('status', [
   /** The server now has the copy, or something newer. */
-  z.object({ status: z.literal('settled') }),
+  z.object({ status: z.literal('done') }),
   /** The server lacks it and may not take it yet. The phone keeps it. */
   z.object({ status: z.literal('waiting') }),
   /** `heldFields` were given other values after the restore, and she must choose. */

@@ -8,7 +8,13 @@ import {
 } from '../records/entities';
 import { idSchema, instantSchema, openCode } from '../records/fields';
 import type { StoredWarning } from '../records/storedWarning';
-import { facilitySchema, memberSchema, type Facility, type Member } from './facility';
+import {
+  facilitySchema,
+  memberSchema,
+  profileSchema,
+  type Facility,
+  type Member,
+} from './facility';
 
 export const PUSH_LIMITS = { writes: 500, bytes: 2 * 1024 * 1024 };
 
@@ -62,6 +68,8 @@ export const pushRequestSchema = z.object({
   sentAt: instantSchema,
   /** The colleague who made the writes, where the sender carries them for her. */
   authorId: idSchema.optional(),
+  /** Her name, for a server that has lost her membership in a restore. */
+  authorProfile: profileSchema.optional(),
   cursor: cursorSchema.nullish(),
   maxBytes: maxBytesSchema,
   writes: z.array(z.unknown()).max(PUSH_LIMITS.writes),

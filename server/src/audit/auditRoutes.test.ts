@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { gzipSync } from 'node:zlib';
 import { series } from '@lahira/domain';
 import { apiForTests } from '../../test/apiForTests';
 import { newCoordinator } from '../../test/callers';
@@ -90,5 +91,27 @@ describe('an oversized write', () => {
     const batches = await Readable.from(readAudit(api.db, facility.id, newCase.id)).toArray();
 
     expect(batches.map(({ length }) => length)).toEqual([1, 1, 1]);
+  });
+});
+
+describe('a page of the audit', () => {
+  const readings = series(50).map(() => observe(newCase.id));
+
+  async function pageAt(query) {
+    const sari = await newCoordinator(api);
+    await sari.push(newCase, ...readings);
+    return (await sari.call(`GET /cases/${newCase.id}/audit?${query}`)).body;
+  }
+
+  it('fits in the bytes asked for', async () => {
+    const page = await pageAt('maxBytes=1500');
+
+    expect(gzipSync(JSON.stringify(page)).length).toBeLessThanOrEqual(1500);
+  });
+
+  it('starts after the write that it names', async () => {
+    const [first] = await pageAt(`maxBytes=1500&after=${readings[9].writeId}`);
+
+    expect(first.id).toBe(readings[10].id);
   });
 });

@@ -1,4 +1,4 @@
-import { ENTITIES, writeSchema, type Entity, type Fields } from '@lahira/domain';
+import { ENTITIES, writeSchema, type Entity, type Fields, type Write } from '@lahira/domain';
 
 /** In characters of JSON. Far more than any write that the app makes. */
 const MAX_WRITE_LENGTH = 32_000;
@@ -38,4 +38,9 @@ export function loggedWrite(json: string): string {
     fields: shortenedFields(entity, fields),
     base: base ? shortenedFields(entity, base) : undefined,
   });
+}
+
+/** It is shortened again, because version 1 logged writes of any size. */
+export function parseLoggedWrite(json: string): Write {
+  return writeSchema.parse(JSON.parse(loggedWrite(json)));
 }

@@ -1,8 +1,9 @@
-import { writeSchema, type AuditEntry } from '@lahira/domain';
+import type { AuditEntry } from '@lahira/domain';
 import { sql } from 'kysely';
 import type { Database } from '../db/tables';
+import { fitPage } from '../sync/pageSize';
 import { auditParts } from './auditParts';
-import { loggedWrite } from './loggedWrite';
+import { parseLoggedWrite } from './loggedWrite';
 
 const ROWS_PER_BATCH = 200;
 /** Version 1 logged writes of any size, so a batch is bounded by bytes too. */
@@ -32,7 +33,7 @@ function readBatch(db: Database, facilityId: string, caseId: string, afterPositi
 type LogRow = Awaited<ReturnType<typeof readBatch>>[number];
 
 function toAuditEntries(row: LogRow): AuditEntry[] {
-  const write = writeSchema.parse(JSON.parse(loggedWrite(row.write)));
+  const write = parseLoggedWrite(row.write);
   return auditParts(write, row.before, row.result).map((part) => ({
     ...part,
     writeId: write.writeId,
@@ -54,8 +55,9 @@ export async function* readAudit(
   db: Database,
   facilityId: string,
   caseId: string,
+  startAfter = 0,
 ): AsyncGenerator<AuditEntry[]> {
-  let afterPosition = 0;
+  let afterPosition = startAfter;
   while (true) {
     const rows = await readBatch(db, facilityId, caseId, afterPosition);
     const last = rows.at(-1);
@@ -65,4 +67,16 @@ export async function* readAudit(
     yield rows.flatMap(toAuditEntries);
     afterPosition = last.position;
   }
+}
+
+export async function readAuditPage(
+  db: Database,
+  facilityId: string,
+  caseId: string,
+  afterPosition: number,
+  maxBytes: number,
+): Promise<AuditEntry[]> {
+  const rows = await readBatch(db, facilityId, caseId, afterPosition);
+  const entriesByRow = rows.map(toAuditEntries);
+  return fitPage(rows.length, maxBytes, (count) => entriesByRow.slice(0, count).flat());
 }

@@ -3,7 +3,7 @@ import { ApiError } from '../http/ApiError';
 
 const MAY_PUSH_AFTER_REMOVAL_FOR = 30 * DAY;
 
-/** Whether her phone may still send in what it recorded before it knew. */
+/** Whether her phone may still send what it recorded before it learned of the removal. */
 export function mayStillPush(removedAt: Date, now: number): boolean {
   return now - removedAt.getTime() < MAY_PUSH_AFTER_REMOVAL_FOR;
 }

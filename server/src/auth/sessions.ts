@@ -37,7 +37,7 @@ async function startSession(
   return { accessToken, refreshToken, user, facility };
 }
 
-/** One session for each membership. Only a sign-in code starts one, so none leads to another. */
+/** One session for each membership. Only a sign-in code starts one: a token cannot get another. */
 export async function startSessions(
   context: Context,
   email: string,

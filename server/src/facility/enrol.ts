@@ -11,6 +11,7 @@ import type { Caller } from '../auth/callers';
 import type { Context } from '../context';
 import type { Database } from '../db/tables';
 import { ApiError } from '../http/ApiError';
+import type { Limiter } from '../http/createLimiter';
 import { allocateSeq } from '../sync/commits';
 import { findMemberships } from './findMemberships';
 import { facilityIdByJoinCode, newJoinCode } from './joinCodes';
@@ -89,6 +90,7 @@ export async function joinFacility(
   { authId, sessionId }: Caller,
   { joinCode, ...profile }: JoinFacilityRequest,
   ip: string,
+  limitJoins: Limiter,
 ): Promise<void> {
   await countAttempt(context, 'wrongJoinCodesByAccount', authId);
   await countAttempt(context, 'wrongJoinCodesByNetwork', ip);
@@ -103,11 +105,13 @@ export async function joinFacility(
     role: 'midwife',
     createdAt: new Date(context.now()),
   };
-  await context.db.transaction().execute(async (transaction) => {
-    await bindSession(transaction, sessionId, await addUser(transaction, user));
-    // Checked again under the facility's lock: its last coordinator may have left meanwhile.
-    await facilityIdByJoinCode(transaction, joinCode, context.now());
-  });
+  await limitJoins(facilityId, () =>
+    context.db.transaction().execute(async (transaction) => {
+      await bindSession(transaction, sessionId, await addUser(transaction, user));
+      // Checked again under the facility's lock: its last coordinator may have left meanwhile.
+      await facilityIdByJoinCode(transaction, joinCode, context.now());
+    }),
+  );
 }
 
 /** A session that began before she had a facility is bound to her oldest membership. */

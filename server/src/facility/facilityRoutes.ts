@@ -8,6 +8,7 @@ import { guardRoutes } from '../auth/guardRoutes';
 import { memberRemovedError } from '../auth/removal';
 import type { Routes } from '../context';
 import { ApiError } from '../http/ApiError';
+import { createJoinLimiter } from '../http/limitEachFacility';
 import { createFacility, joinFacility, membershipOfSession } from './enrol';
 
 /** A repeat after a lost reply is refused here, and the phone then asks for the membership. */
@@ -19,6 +20,7 @@ function requireNoMembership(caller: Caller): Caller {
 }
 
 export const facilityRoutes: Routes = async (server, context) => {
+  const limitJoins = createJoinLimiter();
   const response = { 200: membershipReplySchema };
 
   // A removed member must sign in again, so that the old facility's writes cannot reach a new one.
@@ -49,7 +51,7 @@ export const facilityRoutes: Routes = async (server, context) => {
     { schema: { body: joinFacilityRequestSchema, response } },
     async (request) => {
       const caller = requireNoMembership(callerOf(request));
-      await joinFacility(context, caller, request.body, request.ip);
+      await joinFacility(context, caller, request.body, request.ip, limitJoins);
       return membershipOfSession(context, caller);
     },
   );

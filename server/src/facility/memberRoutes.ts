@@ -9,9 +9,10 @@ import { z } from 'zod';
 import { requireCoordinator } from '../auth/callers';
 import { guardRoutes } from '../auth/guardRoutes';
 import type { Routes } from '../context';
+import { removeMember } from './endMembership';
 import { storeDetails } from './facilityDetails';
 import { liveJoinCode, replaceJoinCode } from './joinCodes';
-import { changeRole, dismissJoinNotice, listMembers, removeMember } from './members';
+import { changeRole, dismissJoinNotice, listMembers } from './members';
 
 export const memberRoutes: Routes = async (server, context) => {
   const callerOf = guardRoutes(server, (request) => requireCoordinator(context, request));

@@ -1,12 +1,10 @@
 import type { ListedMember, Profile, Role } from '@lahira/domain';
 import { sql, type UpdateObject } from 'kysely';
-import { recordsOf } from '../db/recordRows';
 import type { Database, Tables } from '../db/tables';
 import { ApiError } from '../http/ApiError';
 import { allocateSeq } from '../sync/commits';
-import { replaceJoinCode } from './joinCodes';
 
-function currentMembers(db: Database, facilityId: string) {
+export function currentMembers(db: Database, facilityId: string) {
   return db.selectFrom('users').where('facilityId', '=', facilityId).where('removedAt', 'is', null);
 }
 
@@ -50,22 +48,10 @@ export async function changeMember(
     .executeTakeFirstOrThrow(() => new ApiError('not_found'));
 }
 
-async function requireCoordinatorLeft(db: Database, facilityId: string): Promise<void> {
+export async function requireCoordinatorLeft(db: Database, facilityId: string): Promise<void> {
   if ((await coordinatorIds(db, facilityId)).length === 0) {
     throw new ApiError('last_coordinator');
   }
-}
-
-/** It has no member, and no case other than deleted ones. */
-async function isEmptyFacility(db: Database, facilityId: string): Promise<boolean> {
-  const anyMember = await currentMembers(db, facilityId).select('id').limit(1).executeTakeFirst();
-  const anyCase = await recordsOf(db, facilityId)
-    .select('id')
-    .where('entity', '=', 'case')
-    .where(sql`record->>'deleted'`, 'is distinct from', 'true')
-    .limit(1)
-    .executeTakeFirst();
-  return !anyMember && !anyCase;
 }
 
 export function changeRole(
@@ -108,47 +94,5 @@ export function dismissJoinNotice(
       .where('id', '=', userId)
       .returning('id')
       .executeTakeFirstOrThrow(() => new ApiError('not_found'));
-  });
-}
-
-/** Also replaces the join code, so that she cannot join again with it. */
-export async function endMembership(
-  transaction: Database,
-  facilityId: string,
-  userId: string,
-  removedAt: Date,
-): Promise<void> {
-  await changeMember(transaction, facilityId, userId, { removedAt });
-  await replaceJoinCode(transaction, facilityId, removedAt.getTime());
-}
-
-export function removeMember(
-  db: Database,
-  facilityId: string,
-  userId: string,
-  removedAt: Date,
-): Promise<void> {
-  return db.transaction().execute(async (transaction) => {
-    await endMembership(transaction, facilityId, userId, removedAt);
-    await requireCoordinatorLeft(transaction, facilityId);
-  });
-}
-
-export function leaveFacility(
-  db: Database,
-  facilityId: string,
-  userId: string,
-  leftAt: Date,
-): Promise<void> {
-  return db.transaction().execute(async (transaction) => {
-    await endMembership(transaction, facilityId, userId, leftAt);
-    await transaction
-      .updateTable('users')
-      .set({ hasLeft: true })
-      .where('id', '=', userId)
-      .execute();
-    if (!(await isEmptyFacility(transaction, facilityId))) {
-      await requireCoordinatorLeft(transaction, facilityId);
-    }
   });
 }

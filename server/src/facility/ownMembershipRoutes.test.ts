@@ -1,5 +1,5 @@
 import { apiForTests } from '../../test/apiForTests';
-import { newColleague, newCoordinator, newMember } from '../../test/callers';
+import { newColleague, newCoordinator, newMember, signIn } from '../../test/callers';
 import { admit, edit } from '../../test/writes';
 
 const api = apiForTests();
@@ -57,5 +57,31 @@ describe('the last coordinator', () => {
     await sari.push(newCase, edit(newCase, { deleted: true }));
 
     expect((await leave(sari)).status).toBe(204);
+  });
+});
+
+describe('a case that arrives after she has left her empty facility and joined another', () => {
+  const newCase = admit();
+  let elsewhere;
+
+  beforeEach(async () => {
+    const { joinCode } = (await newCoordinator(api)).facility;
+    await leave(sari);
+    elsewhere = await newMember(api, 'POST /facility/join', { name: 'Sari', joinCode }, sari.email);
+    await sari.push(newCase);
+  });
+
+  it('goes to the facility that she left', async () => {
+    expect((await sari.pull()).cases).toMatchObject([{ id: newCase.id }]);
+  });
+
+  it('does not reach the other', async () => {
+    expect(await elsewhere.pullAll()).toEqual({ members: expect.any(Array) });
+  });
+
+  it('leaves her a member of both', async () => {
+    const { user, otherSessions } = await signIn(api, sari.email);
+
+    expect([user.id, otherSessions[0].user.id]).toEqual([sari.user.id, elsewhere.user.id]);
   });
 });

@@ -3,7 +3,8 @@ import { z } from 'zod';
 import { requireMember } from '../auth/callers';
 import { guardRoutes } from '../auth/guardRoutes';
 import type { Routes } from '../context';
-import { changeProfile, leaveFacility } from './members';
+import { leaveFacility } from './endMembership';
+import { changeProfile } from './members';
 
 export const ownMembershipRoutes: Routes = async (server, context) => {
   const callerOf = guardRoutes(server, (request) => requireMember(context, request));

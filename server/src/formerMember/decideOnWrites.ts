@@ -9,15 +9,15 @@ import { processWrite } from '../sync/processWrite';
 import { readTouchedCases } from '../sync/readForPush';
 import { storePush } from '../sync/storePush';
 import { deriveChangedCases } from '../warnings/deriveCase';
-import { announceWaitingWrites, readWaitingWrites } from './formerMemberWrites';
+import { announceFormerMemberWrites, readFormerMemberWrites } from './formerMemberWrites';
 
-type WaitingWrites = Awaited<ReturnType<typeof readWaitingWrites>>;
+type FormerMemberWrites = Awaited<ReturnType<typeof readFormerMemberWrites>>;
 
 /** Each is applied as a new write by its author, with the coordinator's rights. */
-async function applyWaitingWrites(
+async function applyFormerMemberWrites(
   transaction: Database,
   coordinator: CallingMember,
-  waiting: WaitingWrites,
+  waiting: FormerMemberWrites,
   now: number,
 ) {
   const batch = waiting.map(({ write }) => write);
@@ -42,14 +42,19 @@ export function decideOnWrites(
   const { facilityId } = coordinator;
   return db.transaction().execute(async (transaction) => {
     const latest = await lockFacility(transaction, facilityId);
-    const waiting = await readWaitingWrites(transaction, facilityId, writeIds);
+    const waiting = await readFormerMemberWrites(transaction, facilityId, writeIds);
     if (waiting.length === 0) {
       throw new ApiError('not_found');
     }
 
     let refused = 0;
     if (decision === 'take') {
-      const { log, records } = await applyWaitingWrites(transaction, coordinator, waiting, now());
+      const { log, records } = await applyFormerMemberWrites(
+        transaction,
+        coordinator,
+        waiting,
+        now(),
+      );
       await storePush(transaction, facilityId, latest, records, log);
       refused = log.filter(({ result }) => result.status !== 'ok').length;
     }
@@ -59,7 +64,7 @@ export function decideOnWrites(
       .deleteFrom('formerMemberEntries')
       .where('position', 'in', positions)
       .execute();
-    await announceWaitingWrites(
+    await announceFormerMemberWrites(
       transaction,
       facilityId,
       waiting.map(({ authorId }) => authorId),

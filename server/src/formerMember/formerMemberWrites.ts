@@ -5,7 +5,7 @@ import {
   writeSchema,
   type FormerMemberEntry,
 } from '@lahira/domain';
-import { loggedWrite } from '../audit/loggedWrite';
+import { parseLoggedWrite } from '../audit/loggedWrite';
 import { anyOf } from '../db/anyOf';
 import type { Database } from '../db/tables';
 import { allocateSeq } from '../sync/commits';
@@ -13,7 +13,7 @@ import type { LogEntry } from '../sync/processWrite';
 import type { Writer } from '../sync/writer';
 
 /** Phones learn how many of her writes wait by pulling her as a member again. */
-export async function announceWaitingWrites(
+export async function announceFormerMemberWrites(
   transaction: Database,
   facilityId: string,
   authorIds: string[],
@@ -44,11 +44,15 @@ export async function keepForCoordinator(
     .columns(['position', 'authorId', 'sessionId'])
     .expression(logged)
     .execute();
-  await announceWaitingWrites(transaction, facilityId, [author.id]);
+  await announceFormerMemberWrites(transaction, facilityId, [author.id]);
 }
 
 /** In the order in which they arrived. With `writeIds`, only those. */
-export async function readWaitingWrites(db: Database, facilityId: string, writeIds?: string[]) {
+export async function readFormerMemberWrites(
+  db: Database,
+  facilityId: string,
+  writeIds?: string[],
+) {
   let query = db
     .selectFrom('formerMemberEntries')
     .innerJoin('writeLog', 'writeLog.position', 'formerMemberEntries.position')
@@ -64,7 +68,7 @@ export async function readWaitingWrites(db: Database, facilityId: string, writeI
     .execute();
   return rows.map((row) => ({
     ...row,
-    write: writeSchema.parse(JSON.parse(loggedWrite(row.write))),
+    write: parseLoggedWrite(row.write),
   }));
 }
 
@@ -74,7 +78,7 @@ export async function listFormerMemberEntries(
 ): Promise<FormerMemberEntry[]> {
   const latestByRecord = new Map<string, FormerMemberEntry>();
   const entries: FormerMemberEntry[] = [];
-  for (const { write, ...row } of await readWaitingWrites(db, facilityId)) {
+  for (const { write, ...row } of await readFormerMemberWrites(db, facilityId)) {
     const { writeId, entity, id, fields } = write;
     // An edit names no case, and the record that it changes may be waiting too.
     const earlier = latestByRecord.get(`${entity} ${id}`);

@@ -6,7 +6,7 @@ interface Queue {
   waiting: Set<() => void>;
 }
 
-type Limiter = <Result>(key: string, work: () => Promise<Result>) => Promise<Result>;
+export type Limiter = <Result>(key: string, work: () => Promise<Result>) => Promise<Result>;
 
 /** Runs a few tasks at once for each key. One that waits too long for its turn is refused. */
 export function createLimiter(maxRunning: number, maxWaitMs: number): Limiter {

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { series, toIso } from '@lahira/domain';
 import { apiForTests } from '../../test/apiForTests';
-import { newCoordinator } from '../../test/callers';
+import { newCoordinator, signIn } from '../../test/callers';
 import { runAdminSql } from '../../test/scratchDatabase';
 import { admit } from '../../test/writes';
 import { lockFacility } from '../sync/commits';
@@ -21,6 +21,26 @@ async function countLockWaits() {
   );
   return rowCount;
 }
+
+const join = (newcomer) =>
+  newcomer.call('POST /facility/join', { name: 'Dewi', joinCode: stuck.facility.joinCode });
+
+it("takes another facility's push first while twelve people try to join a locked one", async () => {
+  [stuck, other] = await Promise.all([newCoordinator(api), newCoordinator(api)]);
+  const newcomers = await Promise.all(series(12).map(() => signIn(api)));
+  holder = await api.db.startTransaction().execute();
+  await lockFacility(holder, stuck.facility.id);
+  retries = newcomers.map(join);
+  while ((await countLockWaits()) < 1) {
+    await sleep(10);
+  }
+
+  const first = await Promise.race([push(other), ...retries]);
+  await holder.rollback().execute();
+  await Promise.all(retries);
+
+  expect(first.status).toBe(200);
+});
 
 describe("while a facility's row is locked and its phone has tried twelve times", () => {
   beforeEach(async () => {

@@ -1,5 +1,5 @@
 import type { FastifyInstance } from 'fastify';
-import { createLimiter } from './createLimiter';
+import { createLimiter, type Limiter } from './createLimiter';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -12,6 +12,11 @@ declare module 'fastify' {
 const REQUESTS_AT_ONCE = 2;
 /** With a lock wait after it, the answer still comes within the phone's 20 s. */
 const MAX_WAIT = 10_000;
+
+/** Someone who joins has no facility yet, so joining queues apart and can hold one more. */
+export function createJoinLimiter(): Limiter {
+  return createLimiter(1, MAX_WAIT);
+}
 
 /** Makes a facility's requests queue in memory, so that they cannot take the whole pool. */
 export function limitEachFacility(server: FastifyInstance): void {

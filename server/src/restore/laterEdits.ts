@@ -1,5 +1,6 @@
-import { writeSchema, type Fields, type Write } from '@lahira/domain';
+import type { Fields, Write } from '@lahira/domain';
 import { auditParts } from '../audit/auditParts';
+import { parseLoggedWrite } from '../audit/loggedWrite';
 import { anyOf } from '../db/anyOf';
 import type { Database } from '../db/tables';
 import { creatorOf, type RecordCopy } from './recordCopy';
@@ -36,7 +37,7 @@ export async function readEdits(
     .execute();
 
   return log.flatMap(({ result, ...entry }) => {
-    const write = writeSchema.parse(JSON.parse(entry.write));
+    const write = parseLoggedWrite(entry.write);
     return auditParts(write, entry.before, result)
       .filter(({ status }) => status === 'ok')
       .map(({ fields }) => ({ ...entry, write, applied: fields }));

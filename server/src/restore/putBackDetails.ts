@@ -22,11 +22,11 @@ export async function putBackDetails(
   const { facility, detailsChangedAt } = await readFacility(transaction, facilityId);
   const hasChangedSince = detailsChangedAt !== null && detailsChangedAt > new Date(heldAt);
   if (hasChangedSince || isSameValue(details, facilityDetailsSchema.parse(facility))) {
-    return { status: 'settled' };
+    return { status: 'done' };
   }
   if (role !== 'coordinator' || !mayPutBack(offer, heldAt)) {
     return { status: 'waiting' };
   }
   await storeDetails(transaction, facilityId, details, new Date(heldAt));
-  return { status: 'settled' };
+  return { status: 'done' };
 }

@@ -2,8 +2,9 @@ import { idSchema, profileSchema, ROLES, type HeldCopy, type PutBackResult } fro
 import type { Selectable, Updateable } from 'kysely';
 import { z } from 'zod';
 import type { Database, Tables } from '../db/tables';
-import { changeMember, coordinatorIds, endMembership } from '../facility/members';
-import { allocateSeq } from '../sync/commits';
+import { endMembership } from '../facility/endMembership';
+import { changeMember, coordinatorIds } from '../facility/members';
+import { addLostMember } from './addLostMember';
 import { mayPutBack, type Offer } from './offer';
 
 const memberCopySchema = profileSchema.extend({
@@ -12,21 +13,6 @@ const memberCopySchema = profileSchema.extend({
   removed: z.boolean(),
 });
 type MemberCopy = z.output<typeof memberCopySchema>;
-
-/** She gets no access by this: only her name comes back, for her entries. She must join again. */
-async function addLostMember(
-  transaction: Database,
-  { sender: { facilityId }, now }: Offer,
-  { id, name, regNumber, role }: MemberCopy,
-): Promise<void> {
-  const seq = await allocateSeq(transaction, facilityId);
-  const addedAt = new Date(now);
-  await transaction
-    .insertInto('users')
-    .values({ id, facilityId, name, regNumber, role, seq, createdAt: addedAt, removedAt: addedAt })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
-}
 
 /** What the copy changes. A role or a name that was set since it was given out stays. */
 function lostChanges(
@@ -45,7 +31,7 @@ function lostChanges(
   };
 }
 
-async function leavesCoordinator(
+async function keepsACoordinator(
   db: Database,
   facilityId: string,
   copy: MemberCopy,
@@ -75,18 +61,18 @@ export async function putBackMember(
   const changes = stored ? lostChanges(copy, new Date(heldAt), stored) : {};
   const hasNews = copy.removed || Object.keys(changes).length > 0;
   if (stored && (stored.removedAt !== null || !hasNews)) {
-    return { status: 'settled' };
+    return { status: 'done' };
   }
   if (!mayPutBack(offer, heldAt)) {
     return { status: 'waiting' };
   }
   if (!stored) {
-    await addLostMember(transaction, offer, copy);
-    return { status: 'settled' };
+    await addLostMember(transaction, facilityId, copy, offer.now);
+    return { status: 'done' };
   }
   if (
     offer.sender.role !== 'coordinator' ||
-    !(await leavesCoordinator(transaction, facilityId, copy))
+    !(await keepsACoordinator(transaction, facilityId, copy))
   ) {
     return { status: 'waiting' };
   }
@@ -95,5 +81,5 @@ export async function putBackMember(
   if (copy.removed) {
     await endMembership(transaction, facilityId, copy.id, new Date(offer.now));
   }
-  return { status: 'settled' };
+  return { status: 'done' };
 }

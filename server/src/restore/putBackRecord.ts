@@ -43,7 +43,7 @@ function canTake(copy: RecordCopy, target: PutBackTarget): boolean {
   return mayPutBack(target, copy.heldAt) && hasCase && hasAuthors;
 }
 
-/** The first creator stands, and the latest writer. */
+/** The record keeps its earliest creator and its latest writer. */
 function mergedRecord(
   copy: RecordCopy,
   stored: SyncedRecord,
@@ -73,11 +73,11 @@ function addLostRecord(copy: RecordCopy, target: PutBackTarget): PutBackResult {
   }
   const { entity, record } = copy;
   target.records.put(entity, record, { putBackVersion: record.version });
-  // If it was edited, no phone knows from what.
+  // The values before a lost edit are unknown, so the log gets an empty `before`.
   const before = record.updatedBy ? {} : null;
   const merged = { changes: editableFieldsOf(entity, record), heldFields: [] };
   target.log.push(putBackLogEntry({ copy, before, merged, record }, target));
-  return { status: 'settled' };
+  return { status: 'done' };
 }
 
 function mergeIntoStored(
@@ -104,7 +104,7 @@ function mergeIntoStored(
       // The phone has been showing its own copy, so it must pull this one again.
       records.put(entity, stored.record);
     }
-    return { status: 'settled' };
+    return { status: 'done' };
   }
 
   const record = mergedRecord(copy, stored.record, changes, laterEdits.length > 0);
@@ -116,7 +116,7 @@ function mergeIntoStored(
   const before = editableFieldsOf(entity, stored.record);
   target.log.push(putBackLogEntry({ copy, before, merged, record }, target));
   if (heldFields.length === 0) {
-    return { status: 'settled' };
+    return { status: 'done' };
   }
   records.put(entity, record, { choosers: [...(stored.merge.choosers ?? []), sender.id] });
   return { status: 'conflict', record, heldFields };

@@ -1,4 +1,4 @@
-import { caseIdOf, compact, type HeldCopy, type PutBackResult } from '@lahira/domain';
+import { compact, type HeldCopy, type PutBackResult } from '@lahira/domain';
 import { anyOf } from '../db/anyOf';
 import { recordsOf } from '../db/recordRows';
 import type { Database } from '../db/tables';
@@ -54,7 +54,7 @@ export async function putBackRecords(
     results.set(sent, copy ? putBackRecord(copy, target) : { status: 'waiting' });
   }
 
-  for (const caseId of new Set(records.changedRows().map(({ record }) => caseIdOf(record)))) {
+  for (const caseId of records.changedCaseIds()) {
     followEntries(records, caseId);
     deriveCase(records, caseId, offer.now);
   }

@@ -4,8 +4,8 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { MINUTE, toIso } from '@lahira/domain';
 import { apiForTests } from '../../test/apiForTests';
-import { newColleague, newCoordinator, NEW_FACILITY, signIn } from '../../test/callers';
-import { admit, close, create, observe } from '../../test/writes';
+import { NEW_FACILITY, newColleague, newCoordinator, signIn } from '../../test/callers';
+import { admit, close, observe } from '../../test/writes';
 import { markRestore } from './restoreMark';
 
 const api = apiForTests();
@@ -41,7 +41,7 @@ it("takes a copy only once the operator's command has run", async () => {
     env: { PATH: process.env.PATH, DATABASE_URL: api.database.url },
   });
 
-  expect([before, await offer(sari, 'observation', lostReading())]).toEqual(['waiting', 'settled']);
+  expect([before, await offer(sari, 'observation', lostReading())]).toEqual(['waiting', 'done']);
 });
 
 describe('after a restore is marked', () => {

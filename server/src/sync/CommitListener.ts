@@ -39,7 +39,7 @@ export class CommitListener {
   async close(): Promise<void> {
     if (this.connection) {
       const { client, listening } = this.connection;
-      // A client that is ended while it connects never settles. `listen` reports any failure.
+      // Ending a client while it connects would hang. `listen` reports any failure.
       await Promise.allSettled([listening]);
       await this.disconnect(client);
     }

@@ -94,6 +94,10 @@ export class PushRecords {
     return [...this.changed.values()];
   }
 
+  changedCaseIds(): Set<string> {
+    return new Set(this.changedRows().map(({ record }) => caseIdOf(record)));
+  }
+
   private rowsOf(caseId: string): PushRow[] {
     return [...this.rows.values()].filter(({ record }) => caseIdOf(record) === caseId);
   }

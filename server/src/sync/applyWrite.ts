@@ -120,13 +120,15 @@ export function applyWrite(
   }
 
   const { record, merge } = stored;
-  const otherChoosers = (merge.choosers ?? []).filter((userId) => userId !== writer.id);
+  const { choosers = [] } = merge;
+  const otherChoosers = choosers.filter((userId) => userId !== writer.id);
   if (disputed.length > 0) {
     records.put(entity, record, { choosers: [...otherChoosers, writer.id] });
     return { writeId, status: 'conflict', record, heldFields: disputed };
   }
   if (write.isChoice) {
-    records.put(entity, record, { choosers: otherChoosers });
+    const stillAsked = choosers.includes(writer.id) ? otherChoosers : choosers.slice(1);
+    records.put(entity, record, { choosers: stillAsked });
   }
   return { writeId, status: 'ok', version: record.version };
 }

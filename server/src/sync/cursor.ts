@@ -91,7 +91,7 @@ export async function readCursor(
     return cursor;
   }
   const oldestKept = await commits.orderBy('counter').limit(1).executeTakeFirstOrThrow();
-  // So old a commit was pruned, unless a restore lost it. Then the phone may hold newer copies.
+  // A commit this old was pruned. Once a restore is marked, it may instead have been lost.
   if (cursor.since < oldestKept.counter && (await lastRestoreMark(db)) === undefined) {
     return START;
   }

@@ -47,10 +47,13 @@ export function answersConflict(
   records: PushRecords,
   writer: CallingMember,
 ): boolean {
-  // Version 1 sends no base, and does not mark a choice.
-  const isChoice = write.isChoice ?? write.base === undefined;
   const choosers = records.findEdited(write)?.merge.choosers ?? [];
-  return isChoice && choosers.includes(writer.id);
+  if (write.isChoice) {
+    // On a shared phone, a colleague can answer in place of the one who was asked.
+    return choosers.length > 0;
+  }
+  // Version 1 sends no base, and does not mark a choice.
+  return write.base === undefined && choosers.includes(writer.id);
 }
 
 export function knewOfClosing(

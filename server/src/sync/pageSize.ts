@@ -1,20 +1,19 @@
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
-import type { PullReply } from '@lahira/domain';
 
 const compress = promisify(gzip);
 
 /** True for a page that fits even before it is compressed. */
-export function isSmallPage(page: PullReply, maxBytes: number): boolean {
+export function isSmallPage(page: object, maxBytes: number): boolean {
   return Buffer.byteLength(JSON.stringify(page)) <= maxBytes;
 }
 
 /** A page with as many of the rows as fit in `maxBytes` once compressed, and at least one. */
-export async function fitPage(
+export async function fitPage<Page extends object>(
   rowCount: number,
   maxBytes: number,
-  pageOf: (rowCount: number) => PullReply,
-): Promise<PullReply> {
+  pageOf: (rowCount: number) => Page,
+): Promise<Page> {
   const page = pageOf(rowCount);
   if (rowCount <= 1 || isSmallPage(page, maxBytes)) {
     return page;

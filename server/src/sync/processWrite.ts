@@ -62,6 +62,9 @@ export function processWrite(
   if (!write) {
     return denied('invalid');
   }
+  if (writer.isAuthorUnknown) {
+    return denied('unknown_record');
+  }
   if (!caseId) {
     const hasMalformedCaseId = write.fields.caseId !== undefined;
     return denied(hasMalformedCaseId ? 'invalid' : 'unknown_record');

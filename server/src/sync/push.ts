@@ -14,7 +14,7 @@ import { readChanges } from './readChanges';
 import { readEarlierResults, readTouchedCases } from './readForPush';
 import { storePush } from './storePush';
 import { toPage } from './toPage';
-import { findWriter, type Writer } from './writer';
+import { identifyWriter, type Writer } from './writer';
 
 async function processWrites(
   transaction: Database,
@@ -55,12 +55,13 @@ export function push(
   const incoming = readIncomingWrites(request.writes, Date.parse(request.sentAt), now);
 
   return context.db.transaction().execute(async (transaction) => {
+    // This can add a member, so it comes before the facility's counter is read.
+    const writer = await identifyWriter(transaction, sender, request, now);
     const before = await lockFacility(transaction, facilityId);
     let cursor: Cursor | undefined;
     if (request.cursor && !sender.removedAt) {
       cursor = await readCursor(transaction, facilityId, before, request.cursor);
     }
-    const writer = await findWriter(transaction, sender, request.authorId);
     const { results, log, records } = await processWrites(transaction, writer, incoming, now);
     const after = await storePush(transaction, facilityId, before, records, log);
     if (writer.author.removedAt) {

@@ -5,7 +5,7 @@ import { readFacility } from '../facility/facilityDetails';
 async function changedMembers(db: Database, facilityId: string, since: number): Promise<Member[]> {
   const users = await db
     .selectFrom('users')
-    .select(['id', 'name', 'regNumber', 'role', 'removedAt', 'newTo'])
+    .select(['id', 'authId', 'name', 'regNumber', 'role', 'removedAt', 'newTo'])
     .select(({ selectFrom, fn }) =>
       selectFrom('formerMemberEntries')
         .select(fn.countAll<number>().as('count'))
@@ -15,10 +15,11 @@ async function changedMembers(db: Database, facilityId: string, since: number): 
     .where('facilityId', '=', facilityId)
     .where('seq', '>', since)
     .execute();
-  return users.map(({ regNumber, removedAt, newTo, formerMemberEntries, ...user }) => ({
+  return users.map(({ authId, regNumber, removedAt, newTo, formerMemberEntries, ...user }) => ({
     ...user,
     regNumber: regNumber ?? undefined,
     removed: removedAt !== null,
+    lostInRestore: authId === null ? true : undefined,
     newTo: newTo.length > 0 ? newTo : undefined,
     formerMemberEntries: formerMemberEntries || undefined,
   }));

@@ -1,34 +1,52 @@
+import type { Profile } from '@lahira/domain';
 import type { CallingMember } from '../auth/callers';
 import type { Database } from '../db/tables';
+import { addLostMember } from '../restore/addLostMember';
+
+type Author = Pick<CallingMember, 'id' | 'role' | 'removedAt'>;
 
 /** The sender of a write, and the author, whose name it bears. */
 export interface Writer extends CallingMember {
-  author: Pick<CallingMember, 'id' | 'role' | 'removedAt'>;
+  author: Author;
+  /** Such writes are denied, and logged under the sender. */
+  isAuthorUnknown?: boolean;
 }
 
 /** A carried write needs the right in both, so that neither borrows it from the other. */
-export function hasRight(writer: Writer, may: (member: Writer['author']) => boolean): boolean {
+export function hasRight(writer: Writer, may: (member: Author) => boolean): boolean {
   return may(writer) && may(writer.author);
 }
 
-/** The sender stands for an author whom the facility does not know, as after a restore. */
-export async function findWriter(
+async function findAuthor(
   db: Database,
-  sender: CallingMember,
-  authorId?: string,
-): Promise<Writer> {
-  if (!authorId) {
-    return { ...sender, author: sender };
-  }
-  const author = await db
+  facilityId: string,
+  id: string,
+): Promise<Author | undefined> {
+  const user = await db
     .selectFrom('users')
     .select(['id', 'role', 'removedAt', 'authId'])
-    .where('facilityId', '=', sender.facilityId)
-    .where('id', '=', authorId)
+    .where('facilityId', '=', facilityId)
+    .where('id', '=', id)
     .executeTakeFirst();
-  if (author?.authId === null) {
-    // A restore lost her membership. Nobody removed her.
-    return { ...sender, author: { ...author, removedAt: null } };
+  // Nobody removed a member whom a restore lost, so her writes need no coordinator.
+  return user?.authId === null ? { ...user, removedAt: null } : user;
+}
+
+/** An author whom the facility does not know, as after a restore, is added by her profile. */
+export async function identifyWriter(
+  transaction: Database,
+  sender: CallingMember,
+  { authorId: id, authorProfile }: { authorId?: string; authorProfile?: Profile },
+  now: number,
+): Promise<Writer> {
+  if (!id) {
+    return { ...sender, author: sender };
   }
-  return { ...sender, author: author ?? sender };
+  const { facilityId } = sender;
+  let author = await findAuthor(transaction, facilityId, id);
+  if (!author && authorProfile) {
+    await addLostMember(transaction, facilityId, { ...authorProfile, id, role: 'midwife' }, now);
+    author = await findAuthor(transaction, facilityId, id);
+  }
+  return author ? { ...sender, author } : { ...sender, author: sender, isAuthorUnknown: true };
 }

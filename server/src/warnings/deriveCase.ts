@@ -1,6 +1,5 @@
 import {
   assessLabour,
-  caseIdOf,
   changedFields,
   episodesByTodaysRules,
   toIso,
@@ -90,7 +89,7 @@ export function deriveCase(records: PushRecords, caseId: string, now: number): v
 }
 
 export function deriveChangedCases(records: PushRecords, now: number): void {
-  for (const caseId of new Set(records.changedRows().map(({ record }) => caseIdOf(record)))) {
+  for (const caseId of records.changedCaseIds()) {
     deriveCase(records, caseId, now);
   }
 }

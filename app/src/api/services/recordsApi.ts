@@ -1,9 +1,12 @@
 import {
   auditReplySchema,
+  BYTES_PER_CALL,
   pullReplySchema,
   pushReplySchema,
+  toIso,
   waitReplySchema,
   type AuditEntry,
+  type Profile,
   type PullReply,
   type PushReply,
   type WaitReply,
@@ -11,14 +14,25 @@ import {
 } from '@lahira/domain';
 import { parseReply, TIME_OUT, type ApiClient } from '../client';
 
-export function pushWrites(
-  client: ApiClient,
-  push: { sentAt: string; authorId?: string; cursor?: string; maxBytes?: number; writes: Write[] },
-): Promise<PushReply> {
+interface PushRequest {
+  sentAt: string;
+  authorId?: string;
+  authorProfile?: Profile;
+  cursor?: string;
+  maxBytes?: number;
+  writes: Write[];
+}
+
+export function pushWrites(client: ApiClient, push: PushRequest): Promise<PushReply> {
   const answersEach = pushReplySchema.refine(({ results }) =>
     push.writes.every(({ writeId }, index) => results[index]?.writeId === writeId),
   );
   return parseReply(answersEach, client.post('/sync', push));
+}
+
+/** An empty push. It pulls nothing, and is refused if her session or membership has ended. */
+export async function checkMembership(client: ApiClient, now: number): Promise<void> {
+  await pushWrites(client, { sentAt: toIso(now), writes: [] });
 }
 
 export function pullChanges(
@@ -38,6 +52,14 @@ export function waitForChange(
   return parseReply(waitReplySchema, client.get('/sync/wait', { params, timeout, signal }));
 }
 
-export function fetchAudit(client: ApiClient, caseId: string): Promise<AuditEntry[]> {
-  return parseReply(auditReplySchema, client.get(`/cases/${caseId}/audit`));
+/** Page by page, so that no call times out on a weak signal. */
+export async function fetchAudit(client: ApiClient, caseId: string): Promise<AuditEntry[]> {
+  const entries: AuditEntry[] = [];
+  let page: AuditEntry[];
+  do {
+    const params = { maxBytes: BYTES_PER_CALL, after: entries.at(-1)?.writeId };
+    page = await parseReply(auditReplySchema, client.get(`/cases/${caseId}/audit`, { params }));
+    entries.push(...page);
+  } while (page.length > 0);
+  return entries;
 }

@@ -8,12 +8,13 @@ const SQL = [
       id TEXT NOT NULL,
       heldAt TEXT NOT NULL,
       record TEXT NOT NULL,
-      isWaiting INTEGER NOT NULL DEFAULT 0,
+      refusedUserId TEXT,
       PRIMARY KEY (caseId, entity, id, heldAt)
     )`,
   // Version 1 kept its sent writes, to send them again after a restore.
   "DELETE FROM outbox WHERE state = 'sent'",
   "UPDATE outbox SET state = 'pending' WHERE state = 'resend'",
+  'CREATE INDEX outboxByCase ON outbox (caseId)',
 ];
 
 export async function keptCopies(): Promise<Statement[]> {

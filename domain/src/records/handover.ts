@@ -1,3 +1,8 @@
+import { z } from 'zod';
+import { idSchema, oneOf, text } from './fields';
+import type { EntryMetadata } from './metadata';
+import { validationError } from './validationCodes';
+
 const HANDOVER_STEPS = [
   'offered',
   'withdrawn',
@@ -7,3 +12,23 @@ const HANDOVER_STEPS = [
   'escort_started',
   'escort_ended',
 ] as const;
+export type HandoverStep = (typeof HANDOVER_STEPS)[number];
+
+/** One step by its author in who looks after the woman. `responsibilityOf` adds the steps up. */
+export const handoverFieldsSchema = z
+  .object({
+    caseId: idSchema,
+    step: oneOf(HANDOVER_STEPS),
+    /** The user id of the colleague who is asked. */
+    offeredTo: idSchema.optional(),
+    note: text('paragraph').optional(),
+    /** The last step that its author's phone held. */
+    follows: idSchema.optional(),
+  })
+  .refine(({ step, offeredTo }) => step !== 'offered' || offeredTo !== undefined, {
+    path: ['offeredTo'],
+    ...validationError('required'),
+  });
+
+export type HandoverFields = z.output<typeof handoverFieldsSchema>;
+export type Handover = HandoverFields & EntryMetadata;

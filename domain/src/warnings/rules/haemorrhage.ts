@@ -1,4 +1,5 @@
 import { compact } from '../../compact';
+import { earliest } from '../../earliest';
 import { isMeasured, measuredOf, type Reading } from '../../labour/readings';
 import type { Timeline } from '../../labour/timeline';
 import { LIMITS } from '../limits';

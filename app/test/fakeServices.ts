@@ -71,6 +71,7 @@ export function fakeServices(apiUrl: string, now: () => number, newSqlite: () =>
     background: new FakeBackground(),
     pdf: { print: (name, html) => write(`${name}.pdf`, html, 'application/pdf') },
     files: {
+      writeJson: (name, json) => write(`${name}.json`, json, 'application/json'),
       writeCsv: (name, csv) => write(`${name}.csv`, csv, 'text/csv'),
       writeWorkbook: (name, bytes) =>
         write(`${name}.xlsx`, new Uint8Array(bytes).join(), WORKBOOK_TYPE),

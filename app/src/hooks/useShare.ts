@@ -18,6 +18,8 @@ export function useShare() {
       withShareError(shareFile(() => pdf.print(name, htmlFor(paper), paper))),
     csv: (name: string, content: string) =>
       withShareError(shareFile(() => files.writeCsv(name, content))),
+    json: (name: string, content: object) =>
+      withShareError(shareFile(() => files.writeJson(name, JSON.stringify(content)))),
     workbook: (name: string, content: ArrayBuffer) =>
       withShareError(shareFile(() => files.writeWorkbook(name, content))),
     text: (text: string) => withShareError(sharing.shareText(text)),

@@ -8,7 +8,7 @@ export const WORKBOOK_TYPE = 'application/vnd.openxmlformats-officedocument.spre
 
 export interface SharedFile {
   path: string;
-  mimeType: 'application/pdf' | 'text/csv' | typeof WORKBOOK_TYPE;
+  mimeType: 'application/pdf' | 'text/csv' | 'application/json' | typeof WORKBOOK_TYPE;
 }
 
 export interface PdfPrinter {
@@ -19,6 +19,7 @@ export interface PdfPrinter {
 export interface Files {
   /** The name has no extension. */
   writeCsv(name: string, content: string): Promise<SharedFile>;
+  writeJson(name: string, content: string): Promise<SharedFile>;
   writeWorkbook(name: string, content: ArrayBuffer): Promise<SharedFile>;
   /** Deletes every file that the app has made for sharing. */
   clear(): Promise<void>;

@@ -7,7 +7,7 @@ const FOLDER = RNFS.TemporaryDirectoryPath;
 /** Gives the path for a document, deleting any earlier one of the same name. */
 export async function prepareFilePath(
   name: string,
-  extension: 'pdf' | 'xlsx' | 'csv',
+  extension: 'pdf' | 'xlsx' | 'csv' | 'json',
 ): Promise<string> {
   // The libraries read a path as a URL, in which "/", "#", "?" and "%" have meanings.
   const path = `${FOLDER}/${name.replace(/\W+/g, '-')}.${extension}`;
@@ -17,11 +17,19 @@ export async function prepareFilePath(
   return path;
 }
 
+async function writeText(name: string, extension: 'csv' | 'json', text: string): Promise<string> {
+  const path = await prepareFilePath(name, extension);
+  await RNFS.writeFile(path, text, 'utf8');
+  return path;
+}
+
 export const phoneFiles: Files = {
   async writeCsv(name, content) {
-    const path = await prepareFilePath(name, 'csv');
-    await RNFS.writeFile(path, content, 'utf8');
-    return { path, mimeType: 'text/csv' };
+    return { path: await writeText(name, 'csv', content), mimeType: 'text/csv' };
+  },
+
+  async writeJson(name, content) {
+    return { path: await writeText(name, 'json', content), mimeType: 'application/json' };
   },
 
   async writeWorkbook(name, content) {
@@ -34,7 +42,7 @@ export const phoneFiles: Files = {
 
   async clear() {
     const entries = await RNFS.readDir(FOLDER);
-    const documents = entries.filter(({ name }) => /\.(pdf|xlsx|csv)$/.test(name));
+    const documents = entries.filter(({ name }) => /\.(pdf|xlsx|csv|json)$/.test(name));
     await Promise.all(documents.map(({ path }) => RNFS.unlink(path)));
   },
 };

@@ -28,6 +28,7 @@ export function browserDocuments(): Pick<DeviceServices, 'pdf' | 'files' | 'shar
       },
     },
     files: {
+      writeJson: async (name, json) => keep(`${name}.json`, new Blob([json]), 'application/json'),
       writeCsv: async (name, csv) => keep(`${name}.csv`, new Blob([csv]), 'text/csv'),
       writeWorkbook: async (name, bytes) => keep(`${name}.xlsx`, new Blob([bytes]), WORKBOOK_TYPE),
       clear: async () => cache.clear(),

@@ -10,6 +10,8 @@ export const papersWords = {
     signedBy: (names: string) => `To be signed by ${names}`,
     claim: 'Claim file',
     claimHint: 'Her details, the partograph and the birth letter of each live baby',
+    fhir: 'FHIR file',
+    fhirHint: "The whole case, for the facility's record system. It is not sent to SATUSEHAT.",
     serviceDate: 'Date of service',
     finalDiagnosis: 'Final diagnosis',
   },

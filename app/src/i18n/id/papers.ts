@@ -12,6 +12,8 @@ export const papersWords: typeof english = {
     signedBy: (names: string) => `Untuk ditandatangani ${names}`,
     claim: 'Berkas klaim',
     claimHint: 'Data ibu, partograf, dan surat keterangan lahir tiap bayi lahir hidup',
+    fhir: 'Berkas FHIR',
+    fhirHint: 'Seluruh kasus, untuk sistem rekam medis fasilitas. Tidak dikirim ke SATUSEHAT.',
     serviceDate: 'Tanggal pelayanan',
     finalDiagnosis: 'Diagnosis akhir',
   },

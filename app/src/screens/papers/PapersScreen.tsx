@@ -12,6 +12,7 @@ import { useShareDocument } from '@hooks/useShareDocument';
 import { describeCase } from '@text/describeCase';
 import { joinParts } from '@utils/joinParts';
 import { IdentityCard } from '../identity/IdentityCard';
+import { FhirCard } from './FhirCard';
 import { PaperCard } from './PaperCard';
 
 export function PapersScreen({ labour }: LabourProps) {
@@ -51,6 +52,7 @@ export function PapersScreen({ labour }: LabourProps) {
         missing={missingFromClaim(documentData)}
         onShare={() => shareDocument(papers.claim, claimHtml)}
       />
+      <FhirCard labour={labour} />
     </Screen>
   );
 }

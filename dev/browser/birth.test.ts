@@ -168,7 +168,8 @@ test('twins are two births, and one may be stillborn', async ({ clinic }) => {
     dilation('09:40', 10),
   );
 
-  await phone.tap('Baby 1 born', 'Baby 2 born', 'Close case');
+  await phone.tap('Baby 1 born', 'Baby 2 born');
+  await phone.tap(phone.sheet.getByRole('button', { name: 'Baby 2 born' }), 'Close case');
   await phone.select('Outcome', 'Spontaneous vaginal');
   await phone.type({ Weight: '2400' }, phone.part('baby-1'));
   await phone.type({ Weight: '1900' }, phone.part('baby-2'));

@@ -1,6 +1,6 @@
-import type { ObservationType } from '../observations/observationTypes';
+import { OBSERVATIONS, type ObservationType } from '../observations/observationTypes';
 import type { RuleCode } from '../warnings/ruleCodes';
-import type { Warning } from '../warnings/warning';
+import type { Finding, Warning } from '../warnings/warning';
 import { BLEEDING_TYPES, DANGER_SIGN_TYPES } from './closerWatches';
 import type { Due } from './dueTimes';
 
@@ -23,8 +23,20 @@ const FOLLOW_UPS: Partial<Record<RuleCode, ObservationType[]>> = {
   rupture_prolonged: ['temp'],
 };
 
+function isOfBaby({ type }: Extract<Finding, { fetus: number }>): boolean {
+  return type === 'apgar' || type === 'baby_weight' || OBSERVATIONS[type].subject !== 'mother';
+}
+
 /** The soonest check that bears on the warning, or else her next check of any kind. */
 export function nextCheckFor({ ruleCode, findings }: Warning, due: Due[]): Due | undefined {
   const types = FOLLOW_UPS[ruleCode] ?? findings.map(({ type }) => type);
-  return due.find(({ type }) => types.includes(type)) ?? due[0];
+  // With twins, a check of the well one does not follow up the other's warning.
+  const babies = findings.flatMap((finding) =>
+    'fetus' in finding && isOfBaby(finding) ? [finding.fetus] : [],
+  );
+  const relevant = due.filter(
+    ({ type, fetus }) =>
+      OBSERVATIONS[type].subject === 'mother' || babies.length === 0 || babies.includes(fetus),
+  );
+  return relevant.find(({ type }) => types.includes(type)) ?? relevant[0];
 }

@@ -1,16 +1,14 @@
-import { ENTITIES } from '@lahira/domain';
 import { StyleSheet, View } from 'react-native';
 import { canMoveBack, type MovedEntry } from '@hooks/queries/useMovedEntries';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
 import { useTheme } from '@hooks/useTheme';
-import { describeCode } from '@text/describeCode';
-import { describeRecord } from '@text/describeRecord';
 import { VARIANTS } from '@theme/colors';
 import { space } from '@theme/metrics';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Touchable } from '../ui/Touchable';
+import { describeMoved } from './describeMoved';
 
 interface Props {
   entry: MovedEntry;
@@ -23,9 +21,7 @@ export function MovedEntryRow({ entry, isTicked, onToggle }: Props) {
   const { words, format } = locale;
   const { colors } = useTheme();
   const now = useNow();
-  const title = ENTITIES[entry.entity].onePerCase
-    ? describeCode(words.fields, entry.field, words)
-    : describeRecord(entry.current, locale, entry.labour.case);
+  const title = describeMoved(entry, locale);
   const detail = words.clock.fromTo(
     format.moment(entry.stampedAt, now),
     format.moment(entry.movedTo, now),

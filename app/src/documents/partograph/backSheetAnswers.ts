@@ -1,4 +1,4 @@
-import { compact, deliveryFieldType, type DeliveryField } from '@lahira/domain';
+import { compact, deliveryFieldType, recordedAnswers, type DeliveryField } from '@lahira/domain';
 import type { Locale } from '@i18n/locale';
 import { describeField, describeFieldValue, labelOfField } from '@text/describeField';
 import type { DocumentData } from '../documentData';
@@ -26,9 +26,12 @@ export function withWhyNot(fact: Fact, answer: unknown, { words }: Locale): Fact
   return answer === false ? [fact, { label: words.printedForm.whyNot, value: '' }] : [fact];
 }
 
-export function answerTo(field: DeliveryField, { labour, locale }: DocumentData): Fact[] {
+export function answerTo(
+  field: DeliveryField,
+  { labour, assessment, locale }: DocumentData,
+): Fact[] {
   const label = labelOfField(field, locale.words);
-  const answer = labour.deliveryNotes?.[field];
+  const answer = labour.deliveryNotes?.[field] ?? recordedAnswers(labour, assessment)[field];
   const question = deliveryFieldType(field);
   const fact =
     question.kind === 'choice' || question.kind === 'checkboxes'

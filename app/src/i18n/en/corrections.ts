@@ -9,6 +9,7 @@ export const correctionsWords = {
     remindersResume: 'Due times and reminders start again.',
     confirm: 'Reopen',
     beingCorrected: 'Reopened to correct',
+    resumeCare: 'Resume care',
     closeAgain: 'Close again',
     onPrint: 'Reopened after closing',
   },

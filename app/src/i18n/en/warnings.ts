@@ -15,6 +15,7 @@ export const warningWords = {
     latest: 'Latest',
     limit: 'Limit',
     nextCheck: 'Next check',
+    alreadyRecorded: (actions: string) => `Already recorded: ${actions}`,
     countOpen: (count: number) => `${count} open`,
     history: (count: number) => `Past warnings (${count})`,
     acknowledge: 'Acknowledge',

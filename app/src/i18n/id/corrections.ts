@@ -11,6 +11,7 @@ export const correctionsWords: typeof english = {
     remindersResume: 'Jadwal periksa dan pengingat berjalan lagi.',
     confirm: 'Buka kembali',
     beingCorrected: 'Dibuka untuk koreksi',
+    resumeCare: 'Lanjutkan asuhan',
     closeAgain: 'Tutup lagi',
     onPrint: 'Dibuka kembali setelah ditutup',
   },

@@ -16,6 +16,7 @@ export const warningWords: typeof english = {
     latest: 'Terakhir',
     limit: 'Batas',
     nextCheck: 'Periksa berikutnya',
+    alreadyRecorded: (actions: string) => `Sudah tercatat: ${actions}`,
     countOpen: (count: number) => `${count} baru`,
     history: (count: number) => `Riwayat peringatan (${count})`,
     acknowledge: 'Tindak lanjuti',

@@ -68,3 +68,15 @@ it("shares a referred baby's letter without referring the mother", async () => {
   expect(app.services.shared).toEqual([expect.stringContaining('Asphyxia')]);
   expect((await app.stored()).referral).toBeUndefined();
 });
+
+it('records the check of a referred baby who is waiting for the ambulance', async () => {
+  const app = await atBedside([
+    birth('09:00', { referredAt: iso('09:40'), referralCause: 'Asphyxia' }),
+  ]);
+
+  await tap('Baby check: Enter');
+  await choose('Baby’s condition', 'Blue');
+  await tap(/^Save Baby/);
+
+  expect((await app.stored()).observations).toMatchObject([{ type: 'baby_check', code: 'blue' }]);
+});

@@ -1,5 +1,4 @@
 import {
-  babiesHere,
   BABY_CARE_FIELDS,
   latestReading,
   OBSERVATION_TYPES,
@@ -43,7 +42,8 @@ export function BabyCard({ labour, birth, onTapEntries }: LabourViewProps & { bi
   const { fetus } = birth;
   const twin = twinNumberOf(labour.case, fetus);
   const isActive = !labour.outcome;
-  const mayRecord = isActive && babiesHere(labour).includes(birth);
+  // Nothing falls due for a referred baby, but it is still cared for until it leaves, and on the way.
+  const mayRecord = isActive && birth.liveBirth && birth.diedAt === undefined;
   const resuscitation = describeFieldValue(birth.resuscitation, locale);
   const details = describeBaby(birth, locale);
   const mayBeStrayTap =
@@ -126,7 +126,7 @@ export function BabyCard({ labour, birth, onTapEntries }: LabourViewProps & { bi
           onPress={() => navigate('BabyReferral', { caseId, fetus })}
         />
       )}
-      {mayBeStrayTap && <DeleteBirthRow labour={labour} birth={birth} />}
+      {mayBeStrayTap && ending === '' && <DeleteBirthRow labour={labour} birth={birth} />}
     </Card>
   );
 }

@@ -11,7 +11,7 @@ import { checkBirthOrder } from './birthOrder';
 /** Gives the corrections to save with a one-tap entry. Undefined means do not save. */
 export type ConfirmOrder = (time: string) => Promise<Draft[] | undefined>;
 
-/** Two midwives who both tap for one birth do so within this time. */
+/** Two taps that are meant for one birth come within this time. */
 const SAME_BIRTH_WITHIN = 3 * MINUTE;
 
 export function useConfirmBirthOrder(labour: Labour, fetus: number): ConfirmOrder {
@@ -19,14 +19,13 @@ export function useConfirmBirthOrder(labour: Labour, fetus: number): ConfirmOrde
   const { navigate } = useNavigation();
   const { showToast } = useOverlays();
   const dialogs = useDialogs();
-  const { me, nameOf } = useColleagues();
+  const { nameOf } = useColleagues();
   const notes = labour.deliveryNotes;
 
-  /** A colleague's tap turns the button under her thumb from the first twin's into the second's. */
+  /** A tap, also a colleague's, turns the first twin's button into the second's under her thumb. */
   async function confirmAnotherBaby(birthAt: string): Promise<boolean> {
     const justRecorded = babiesOf(labour).find(
-      ({ recordedBy, createdAt }) =>
-        recordedBy !== me.id && Date.parse(birthAt) - Date.parse(createdAt) < SAME_BIRTH_WITHIN,
+      ({ createdAt }) => Date.parse(birthAt) - Date.parse(createdAt) < SAME_BIRTH_WITHIN,
     );
     if (!justRecorded) {
       return true;

@@ -53,7 +53,7 @@ export function CloseCaseScreen({ labour }: LabourProps) {
     const { reviewTitle: title, reviewMessage: message, title: yes } = words.closeCase;
     const isConfirmed = await dialogs.confirm({
       title,
-      subtitle,
+      subtitle: describeCase({ ...labour.case, ...closing.admission }, words),
       message,
       yes,
       details: <ClosingReview labour={labour} closing={closing} />,

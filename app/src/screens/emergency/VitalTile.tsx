@@ -1,3 +1,4 @@
+import { DAY } from '@lahira/domain';
 import { Text } from '@components/ui/Text';
 import { Tile } from '@components/ui/Tile';
 import { useLocale } from '@hooks/useLocale';
@@ -11,7 +12,10 @@ export function VitalTile({ vital, onPress }: { vital: Vital; onPress(): void })
   const locale = useLocale();
   const now = useNow();
   const { name, latest, dueAt } = vital;
-  const heading = joinParts([name, latest && locale.format.moment(latest.at, now)]);
+  // A tile has no room for the date of a reading from just before midnight.
+  const describeTime = (at: number) =>
+    now - at < DAY / 2 ? locale.format.clock(at) : locale.format.moment(at, now);
+  const heading = joinParts([name, latest && describeTime(latest.at)]);
   const value = latest ? flagged(latest.text, latest.isAbnormal) : undefined;
   const wait = dueAt === undefined ? undefined : describeWait(dueAt - now, locale);
   const isDue = dueAt !== undefined && dueAt <= now;

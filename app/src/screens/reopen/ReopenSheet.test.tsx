@@ -46,3 +46,13 @@ it('closes again with the outcome that it had', async () => {
     closingNumber: 2,
   });
 });
+
+it('resumes the care of a woman whose case was reopened only to correct it', async () => {
+  await atBedside([birth('09:00'), closing('09:20'), reopening('09:40')]);
+
+  await tap('Resume care');
+  await type({ Reason: 'She is bleeding' });
+  await tap('Resume care');
+
+  expect(await screen.findByRole('button', { name: 'Emergency' })).toBeVisible();
+});

@@ -1,4 +1,4 @@
-import { reopeningFieldsSchema, type Labour } from '@lahira/domain';
+import { isBeingCorrected, reopeningFieldsSchema, type Labour } from '@lahira/domain';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { ChoiceField } from '@components/form/ChoiceField';
 import { TextField } from '@components/form/TextField';
@@ -19,7 +19,8 @@ export function ReopenSheet({ labour, close }: { labour: Labour; close(): void }
   const { reopen } = words;
   const { save } = useSave(labour.case.id);
   const dialogs = useDialogs();
-  const form = useRecordForm(schema, { careGoesOn: false });
+  const isResuming = isBeingCorrected(labour);
+  const form = useRecordForm(schema, { careGoesOn: isResuming });
   const { isDirty } = form.formState;
   const careGoesOn = useWatch({ control: form.control, name: 'careGoesOn' });
 
@@ -30,21 +31,25 @@ export function ReopenSheet({ labour, close }: { labour: Labour; close(): void }
 
   return (
     <Sheet
-      title={reopen.title}
+      title={isResuming ? reopen.resumeCare : reopen.title}
       subtitle={describeCase(labour.case, words)}
-      footer={<Button label={reopen.confirm} onPress={submit.run} />}
+      footer={
+        <Button label={isResuming ? reopen.resumeCare : reopen.confirm} onPress={submit.run} />
+      }
       onClose={() => dialogs.confirmDiscard(isDirty, close)}>
       <Text variant="small" color="textSecondary">
         {reopen.message}
       </Text>
       <FormProvider {...form}>
         <TextField name="reason" label={words.fields.reason} />
-        <ChoiceField
-          name="careGoesOn"
-          label={reopen.question}
-          options={[false, true]}
-          labelOf={(goesOn) => (goesOn ? reopen.stillInCare : reopen.onlyCorrecting)}
-        />
+        {!isResuming && (
+          <ChoiceField
+            name="careGoesOn"
+            label={reopen.question}
+            options={[false, true]}
+            labelOf={(goesOn) => (goesOn ? reopen.stillInCare : reopen.onlyCorrecting)}
+          />
+        )}
       </FormProvider>
       <Text variant="small" color="textSecondary">
         {careGoesOn ? reopen.remindersResume : reopen.nothingRings}

@@ -4,7 +4,7 @@ import { useNow } from '@hooks/useNow';
 import { useOverlays } from '@hooks/useOverlays';
 import { ReopenSheet } from './ReopenSheet';
 
-/** Opens the sheet that reopens a closed case. Undefined if she may no longer do so. */
+/** Opens the sheet that reopens a case or resumes her care. Undefined if she may no longer do so. */
 export function useReopen(labour: Labour): (() => void) | undefined {
   const { me } = useColleagues();
   const { openSheet } = useOverlays();

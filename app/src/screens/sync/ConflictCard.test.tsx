@@ -24,13 +24,24 @@ const keep = (field, name) =>
     fireEvent.press(within(screen.getByTestId(`field-${field}`)).getByRole('button', { name })),
   );
 
-it("lets her keep a colleague's time of birth and her own weight", async () => {
+async function atSyncStatus() {
   const app = await renderApp({
     entries: [caseAdmitted('08:00'), colleagues],
     prepare: recordAnotherTimeAndWeight,
   });
   await flush(() => fireEvent.press(screen.getByText(words.settings.title)));
   await tap(new RegExp(`^${words.sync.title}`));
+  return app;
+}
+
+it("credits the merged record's value to nobody, since its last writer may not have given it", async () => {
+  await atSyncStatus();
+
+  expect(screen.getAllByTestId('copy-theirs')[0]).toHaveTextContent(/In the record now/);
+});
+
+it("lets her keep a colleague's time of birth and her own weight", async () => {
+  const app = await atSyncStatus();
 
   await keep('birthAt', words.sync.keepTheirs);
   await keep('weightGrams', words.sync.keepMine);

@@ -2,8 +2,10 @@ import {
   acknowledgedFindings,
   acknowledgementFieldsSchema,
   CARE_ACTIONS,
+  HOUR,
   manyOf,
   toIso,
+  withoutDeleted,
   type Labour,
   type Warning,
 } from '@lahira/domain';
@@ -22,11 +24,15 @@ import { useLocale } from '@hooks/useLocale';
 import { useServices } from '@hooks/useServices';
 import { useSubmit } from '@hooks/useSubmit';
 import { describeCase } from '@text/describeCase';
+import { describeNote } from '@text/describeNote';
 import { describeWarning } from '@text/describeWarning';
+import { actionDraft } from '../emergency/actionDraft';
 
 const responseSchema = acknowledgementFieldsSchema
   .pick({ note: true })
   .extend({ actions: manyOf(CARE_ACTIONS).optional() });
+
+const JUST_DONE_WITHIN = HOUR;
 
 interface Props {
   labour: Labour;
@@ -43,6 +49,11 @@ export function AcknowledgeSheet({ labour, warnings, close }: Props) {
   const dialogs = useDialogs();
   const form = useRecordForm(responseSchema);
   const { isDirty } = form.formState;
+  // Ticking one of these would put it in the record a second time.
+  const justDone = withoutDeleted(labour.notes).filter(
+    ({ action, notedAt }) => action !== undefined && now() - Date.parse(notedAt) < JUST_DONE_WITHIN,
+  );
+  const toOffer = CARE_ACTIONS.filter((action) => justDone.every((done) => done.action !== action));
 
   const submit = useSubmit(form, async ({ note, actions = [] }) => {
     // Their shared time is what ties the actions to the acknowledgements.
@@ -55,10 +66,7 @@ export function AcknowledgeSheet({ labour, warnings, close }: Props) {
         acknowledgedAt: time,
       },
     }));
-    const notes = actions.map((action): Draft => ({
-      entity: 'note',
-      fields: { action, text: words.careActions[action], notedAt: time },
-    }));
+    const notes = actions.map((action) => actionDraft(action, time, words));
     await save(...acknowledgements, ...notes);
     close();
   });
@@ -75,11 +83,22 @@ export function AcknowledgeSheet({ labour, warnings, close }: Props) {
           .map((warning) => describeWarning(warning, labour.case, locale))
           .join('\n')}
       />
+      {justDone.length > 0 && (
+        <Notice
+          variant="soft"
+          icon="ticked"
+          message={words.warnings.alreadyRecorded(
+            justDone
+              .map((done) => `${describeNote(done, words)} ${locale.format.clock(done.notedAt)}`)
+              .join(', '),
+          )}
+        />
+      )}
       <FormProvider {...form}>
         <CheckboxField
           name="actions"
           label={words.warnings.actions}
-          options={CARE_ACTIONS}
+          options={toOffer}
           labelOf={(action) => words.careActions[action]}
         />
         <TextField multiline isOptional name="note" label={words.warnings.note} />

@@ -135,3 +135,12 @@ it("shows a closed case's warnings as history", async () => {
   expect(card).toHaveTextContent(/^Unresolved at closing/);
   expect(card).not.toHaveTextContent(/Refer|Acknowledge/);
 });
+
+it('does not offer to record again an action that she tapped on the emergency page', async () => {
+  await atBedside([bp('09:55', 170, 115)]);
+
+  await tap('Emergency', 'Help called', 'Back', /^Severe hypertension/, 'Acknowledge');
+
+  expect(screen.getByText('Already recorded: Help called 10:00')).toBeVisible();
+  expect(screen.queryByRole('checkbox', { name: 'Help called' })).toBeNull();
+});

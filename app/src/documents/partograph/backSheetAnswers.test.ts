@@ -1,0 +1,11 @@
+import { birth, drug, placenta } from '@lahira/domain/test/labours';
+import { documentDataOf } from '../../../test/documentDataOf';
+import { answerTo } from './backSheetAnswers';
+
+const atonyCareWith = (entry) => answerTo('atonyCare', documentDataOf(birth('09:00'), entry));
+
+it('ticks a recorded methylergometrine although the delivery notes were never saved', () => {
+  expect(atonyCareWith(drug('09:20', 'Methergin'))).toEqual(
+    atonyCareWith(placenta('09:10', { atonyCare: ['methylergometrine'] })),
+  );
+});

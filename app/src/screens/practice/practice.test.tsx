@@ -33,6 +33,15 @@ it('records at the time that she has moved the clock to', async () => {
   expect(await screen.findByText(/12:00–13:00/)).toBeVisible();
 });
 
+it('makes a check late on an open chart when she moves the clock on', async () => {
+  await inPractice();
+  await admit();
+
+  await tap('Move the clock on', '+30 min');
+
+  expect(await screen.findByText(/30 min late/)).toBeVisible();
+});
+
 it('leaves for the real case of a tapped reminder, also from an open sheet', async () => {
   const { services } = await inPractice([caseAdmitted('08:00')]);
   await tap('Urgent arrival');

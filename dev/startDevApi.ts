@@ -6,7 +6,8 @@ import {
   urlOfDatabase,
 } from '@lahira/server/test/scratchDatabase';
 import { codeIn } from '@lahira/server/test/startInbox';
-import { seedDemoFacility } from './demo/seedDemoFacility';
+import { DEMO_LOGINS } from './demo/logins';
+import { seedDemo } from './demo/seedDemo';
 import type { PreviewBackend } from './preview/controlRoutes';
 
 const DATABASE = 'lahira_dev';
@@ -47,7 +48,8 @@ export async function startDevApi(isFresh: boolean): Promise<PreviewBackend> {
   await server.listen({ host: process.env.HOST ?? '127.0.0.1', port: PORT });
   const url = `http://127.0.0.1:${PORT}`;
   if (!(await db.selectFrom('facilities').select('id').executeTakeFirst())) {
-    await seedDemoFacility({ url, inbox: { codeFor: (email) => codes.get(email) } }, Date.now());
+    const inbox = { codeFor: (email: string) => codes.get(email) };
+    await seedDemo({ url, inbox }, DEMO_LOGINS, Date.now());
     codes.clear();
   }
   isSeeding = false;

@@ -1,5 +1,5 @@
 import { closing, fhr } from '@lahira/domain/test/labours';
-import { close, edit } from '@lahira/server/test/writes';
+import { edit } from '@lahira/server/test/writes';
 import { signIn } from '../browser/routines';
 import { inEveryAppearance } from './everyAppearance';
 import { delivered, slowLabour } from './sampleLabours';
@@ -59,7 +59,7 @@ inEveryAppearance('coordinator', async ({ clinic, open, shoot }) => {
 });
 
 inEveryAppearance('sync', async ({ clinic, open, shoot }) => {
-  const caseId = await clinic.admit(fhr('09:30', 140));
+  await clinic.admit(fhr('09:30', 140));
   await clinic.admit();
   const phone = await open(await clinic.newMidwife());
   const { words } = phone;
@@ -84,10 +84,10 @@ inEveryAppearance('sync', async ({ clinic, open, shoot }) => {
   await phone.tap(words.common.cancel, new RegExp(words.sync.title));
   await shoot(phone, 'waiting');
   const [{ id }] = (await clinic.sari.pull()).observations;
-  await clinic.sari.push(edit({ entity: 'observation', id }, { valueNum: 150 }), close(caseId));
+  await clinic.sari.push(edit({ entity: 'observation', id }, { valueNum: 150 }));
   await phone.setOffline(false);
   await phone.part('copy-mine').waitFor();
-  await shoot(phone, 'conflict-and-refusal');
+  await shoot(phone, 'conflict');
 });
 
 inEveryAppearance('trouble', async ({ clinic, open, shoot }) => {

@@ -35,7 +35,7 @@ inEveryAppearance('closed-meanwhile', async ({ clinic, open, shoot }) => {
 
   await phone.startEntry('pulse');
   await phone.setOffline(true);
-  await clinic.sari.push({ ...close(caseId), editedAt: iso('10:00') });
+  await clinic.sari.push(close(caseId));
   await phone.setOffline(false);
   await phone.page.getByRole('alert').filter({ hasText: endedCase.savesLate }).waitFor();
   await shoot(phone, 'sheet');

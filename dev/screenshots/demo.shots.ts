@@ -1,11 +1,12 @@
-import { at } from '@lahira/domain/test/labours';
 import { newEmail } from '@lahira/server/test/callers';
 import { seedDemo } from '../demo/seedDemo';
 import { inEveryAppearance } from './everyAppearance';
 
 inEveryAppearance('demo', async ({ clinic, open, shoot }) => {
+  const now = Date.now();
+  clinic.api.clock.stoppedAt = now;
   const logins = { coordinator: newEmail(), midwife: newEmail() };
-  const { coordinator, midwife } = await seedDemo(clinic.api, logins, at('10:00'));
+  const { coordinator, midwife } = await seedDemo(clinic.api, logins, now);
   const phone = await open(midwife);
   const { emergency, history, report, settings } = phone.words;
   await phone.button(/^AC/).waitFor();

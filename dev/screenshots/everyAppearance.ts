@@ -1,6 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { test } from '../browser/fixtures';
+import { expect, test } from '../browser/fixtures';
 
 const APPEARANCES = [
   { language: 'id', theme: 'light' },
@@ -9,6 +9,8 @@ const APPEARANCES = [
   { language: 'en', theme: 'dark' },
   { language: 'id', theme: 'light', textScale: 1.3 },
 ];
+
+const LOADING = '[role=progressbar], [aria-busy=true]';
 
 /** A browser has no setting for large text, so the preview's font sizes are raised instead. */
 function enlargeText(scale) {
@@ -39,6 +41,7 @@ export function inEveryAppearance(scene, play) {
         keep: (name, file) => writeFile(fileFor(name), file),
         async shoot({ page }, name) {
           await page.waitForTimeout(400);
+          await expect(page.locator(LOADING).filter({ visible: true })).toHaveCount(0);
           if (textScale) {
             await page.evaluate(enlargeText, textScale);
           }

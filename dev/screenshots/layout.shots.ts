@@ -31,7 +31,7 @@ inEveryAppearance('layout', async ({ clinic, open, shoot }) => {
   await phone.tap(overview.open);
   await shoot(phone, 'sideways-overview');
   await phone.tap(common.close, partograph.table);
-  await page.getByRole('button', { name: overview.open }).hover();
+  await phone.button(overview.open).hover();
   await page.mouse.move(300, 200);
   await page.mouse.wheel(900, 0);
   await shoot(phone, 'sideways-table');

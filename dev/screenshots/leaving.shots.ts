@@ -24,7 +24,7 @@ inEveryAppearance('leaving', async ({ clinic, open, shoot }) => {
   await shoot(phone, 'taken');
 
   await phone.goBack();
-  await phone.tap(/^NK/);
+  await phone.tap(/^NK /);
   await phone.setOffline(true);
   await phone.record('pulse', '90');
   await phone.goBack();

@@ -6,6 +6,7 @@ import { useTheme } from '@hooks/useTheme';
 import { describeDue } from '@text/describeDue';
 import { VARIANTS } from '@theme/colors';
 import { radius, space } from '@theme/metrics';
+import { keepUnitsTogether } from '@utils/keepTogether';
 import { Text } from './ui/Text';
 
 /** The next observation, and how long until it is due or since it was. */
@@ -18,7 +19,7 @@ export function DueChip({ due, caseRecord }: { due: Due; caseRecord: Case }) {
   return (
     <View testID="due" style={[styles.chip, { backgroundColor: colors[background] }]}>
       <Text variant="caption" color={foreground} align="center">
-        {describeDue(due, caseRecord, now, locale)}
+        {keepUnitsTogether(describeDue(due, caseRecord, now, locale))}
       </Text>
     </View>
   );

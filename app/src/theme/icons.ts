@@ -29,6 +29,7 @@ import Droplet from 'lucide-react-native/icons/droplet';
 import Droplets from 'lucide-react-native/icons/droplets';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import FastForward from 'lucide-react-native/icons/fast-forward';
+import Files from 'lucide-react-native/icons/files';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Gavel from 'lucide-react-native/icons/gavel';
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
@@ -110,6 +111,7 @@ export const icons = {
   delete: Trash2,
   share: Share2,
   print: Printer,
+  papers: Files,
   audit: ScrollText,
   closeCase: Lock,
   report: ChartColumn,

@@ -51,7 +51,7 @@ export function drugFacts(documentData: DocumentData): Fact[] {
   const mayStillRun = !outcomeOfCare(labour) || isClosedAsReferred(labour);
   const rates = infusions.map(
     (infusion) =>
-      `${locale.format.moment(infusion.at, now)} ${describeRate(infusion, documentData)}`,
+      `${locale.format.moment(infusion.at, now)}: ${describeRate(infusion, documentData)}`,
   );
   return [
     fact(letter.dripRunning, mayStillRun ? describeRunningDrip(infusions, documentData) : ''),

@@ -36,7 +36,7 @@ describe.each(LETTER_FORMS)('the referral as %s', (_form, write) => {
   it('lists a stopped drip without calling it running', () => {
     const letter = written(oxytocin('09:00', 12, 10), oxytocin('09:30', 0));
 
-    expect(letter).toMatch(/09:00 10 U\/L, 12 .*; 09:30 stopped/);
+    expect(letter).toMatch(/09:00: 10 U\/L, 12 .*; 09:30: stopped/);
     expect(letter).not.toContain('Drip running');
   });
 

@@ -1,6 +1,7 @@
 export const emergencyWords = {
   quickAdd: {
     add: 'Add',
+    addNote: 'Add Note',
     title: 'Add an entry',
     labour: 'Labour',
     mother: 'Mother',

@@ -15,7 +15,7 @@ export const homeWords = {
   settingsSections: {
     facility: 'Facility',
     phone: 'On this phone',
-    app: 'Help and account',
+    app: 'App and account',
   },
   auditSections: {
     lines: (count: number): string => (count === 1 ? '1 entry' : `${count} entries`),

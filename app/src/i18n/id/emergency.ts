@@ -3,6 +3,7 @@ import type { emergencyWords as english } from '../en/emergency';
 export const emergencyWords: typeof english = {
   quickAdd: {
     add: 'Catat',
+    addNote: 'Tulis catatan',
     title: 'Catat apa?',
     labour: 'Persalinan',
     mother: 'Ibu',

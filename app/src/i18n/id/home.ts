@@ -17,7 +17,7 @@ export const homeWords: typeof english = {
   settingsSections: {
     facility: 'Fasilitas',
     phone: 'Di ponsel ini',
-    app: 'Bantuan dan akun',
+    app: 'Aplikasi dan akun',
   },
   auditSections: {
     lines: (count: number) => `${count} entri`,

@@ -20,6 +20,7 @@ import { layout } from '@theme/layout';
 import { space } from '@theme/metrics';
 import { textStyles } from '@theme/typography';
 import { joinParts } from '@utils/joinParts';
+import { keepUnitsTogether } from '@utils/keepTogether';
 import { useOpenEntry } from '../entry/useOpenEntry';
 import { describeFindings, describeStay } from './card/cardTexts';
 import { ProgressDrawing } from './card/ProgressDrawing';
@@ -94,7 +95,7 @@ export const CaseCard = memo(({ labour, title }: Props) => {
                   testID="due"
                   variant="caption"
                   color={nextDue.at > now ? 'textSecondary' : 'warning'}>
-                  {describeDue(nextDue, caseRecord, now, locale)}
+                  {keepUnitsTogether(describeDue(nextDue, caseRecord, now, locale))}
                 </Text>
               )}
             </View>

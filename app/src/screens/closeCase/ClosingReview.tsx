@@ -1,6 +1,7 @@
 import { isBirthMode, twinNumberOf } from '@lahira/domain';
 import { DetailRow } from '@components/ui/DetailRow';
 import { Notice } from '@components/ui/Notice';
+import { Text } from '@components/ui/Text';
 import type { LabourProps } from '@components/WithLabour';
 import { useColleagues } from '@hooks/queries/useColleagues';
 import { useAssessment } from '@hooks/useAssessment';
@@ -83,7 +84,9 @@ export function ClosingReview({ labour, closing }: LabourProps & { closing: Clos
         <Notice message={`${words.closeCase.missing}: ${missing.join(', ')}`} />
       )}
       {gaps.length > 0 && (
-        <Notice variant="neutral" message={words.identity.gaps(gaps.join(', '))} />
+        <Text variant="small" color="textSecondary">
+          {words.identity.gaps(gaps.join(', '))}
+        </Text>
       )}
     </>
   );

@@ -26,7 +26,7 @@ export function LatestHandoverNote({ labour, isNarrow }: Props) {
   return (
     <Touchable onPress={() => openResponsibility(labour.case.id)}>
       {isNarrow ? (
-        <View style={[styles.narrow, { backgroundColor: colors.surfaceSecondary }]}>
+        <View style={[styles.narrow, { backgroundColor: colors.primaryLight }]}>
           <Text variant="caption" color="primary" numberOfLines={1}>
             {words.entities.handover}
           </Text>
@@ -42,5 +42,10 @@ export function LatestHandoverNote({ labour, isNarrow }: Props) {
 }
 
 const styles = StyleSheet.create({
-  narrow: { width: 2 * size.touch, paddingHorizontal: space.xs, borderRadius: space.sm },
+  narrow: {
+    width: 2 * size.touch,
+    marginLeft: space.xs,
+    paddingHorizontal: space.xs,
+    borderRadius: space.sm,
+  },
 });

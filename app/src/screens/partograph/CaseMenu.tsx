@@ -94,7 +94,7 @@ export function CaseMenu({ labour, close }: LabourProps & { close(): void }) {
           onPress={print.run}
         />
         <ListRow
-          icon="share"
+          icon="papers"
           title={words.papers.title}
           detail={words.papers.hint}
           onPress={goTo('Papers')}

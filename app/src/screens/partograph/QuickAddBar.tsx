@@ -12,8 +12,7 @@ import { BabyBornButton } from '../birth/BabyBornButton';
 import { useOpenEntry } from '../entry/useOpenEntry';
 
 export function QuickAddBar({ labour }: LabourProps) {
-  const { closeCase, emergency, entry, papers, quickAdd, referral, reopen, shortTypes } =
-    useLocale().words;
+  const { closeCase, emergency, entry, papers, quickAdd, referral, reopen } = useLocale().words;
   const { colors } = useTheme();
   const { navigate } = useNavigation();
   const isDelivered = isAfterBirth(useAssessment(labour).stage);
@@ -25,9 +24,9 @@ export function QuickAddBar({ labour }: LabourProps) {
   if (labour.outcome) {
     return (
       <View style={bar}>
-        <BarButton icon="note" label={entry.add(shortTypes.note)} onPress={() => add('note')} />
+        <BarButton icon="note" label={quickAdd.addNote} onPress={() => add('note')} />
         <BarButton icon="refer" label={referral.title} onPress={goTo('Summary')} />
-        <BarButton variant="primary" icon="print" label={papers.title} onPress={goTo('Papers')} />
+        <BarButton variant="primary" icon="papers" label={papers.title} onPress={goTo('Papers')} />
       </View>
     );
   }

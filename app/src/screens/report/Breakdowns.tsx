@@ -10,6 +10,7 @@ import { useLocale } from '@hooks/useLocale';
 import { useOverlays } from '@hooks/useOverlays';
 import { describeReferralReason, describeShare } from '@text/describeReport';
 import { joinParts } from '@utils/joinParts';
+import { keepPartsTogether } from '@utils/keepTogether';
 import { QualityCard } from './QualityCard';
 import { ReportCounts } from './ReportCounts';
 import type { OpenCases, ReportPartProps } from './useOpenCases';
@@ -82,9 +83,11 @@ export function ByVillage({ report, onOpen }: ReportPartProps) {
         <ListRow
           key={key}
           title={name}
-          detail={joinParts(
-            VILLAGE_HEADLINES.map(
-              (tag) => `${words.reportCounts[tag]} ${format.number(counts[tag])}`,
+          detail={keepPartsTogether(
+            joinParts(
+              VILLAGE_HEADLINES.map(
+                (tag) => `${words.reportCounts[tag]} ${format.number(counts[tag])}`,
+              ),
             ),
           )}
           onPress={() =>

@@ -1,5 +1,6 @@
-import { useState, type ComponentType, type PropsWithChildren, type ReactNode } from 'react';
+import type { ComponentType, PropsWithChildren, ReactNode } from 'react';
 import type { LocalLabour } from '@db/localLabour';
+import { useBegunBeforeClosing } from '@hooks/queries/useFormStart';
 import { useLabour } from '@hooks/queries/useLabours';
 import { useColleagueEnding } from '@hooks/useColleagueEnding';
 import { useLocale } from '@hooks/useLocale';
@@ -18,7 +19,7 @@ interface Props {
 function WithEndingNotice({ labour, children }: PropsWithChildren<LabourProps>) {
   const { endedCase } = useLocale().words;
   const ending = useColleagueEnding(labour);
-  const [wasActive] = useState(!labour.outcome);
+  const wasActive = useBegunBeforeClosing(labour);
 
   let message: string | undefined;
   if (ending && labour.case.deleted) {

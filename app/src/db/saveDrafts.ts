@@ -2,6 +2,7 @@ import {
   buildRecord,
   changedFields,
   closingFieldsOf,
+  compact,
   editableFieldsOf,
   ENTITIES,
   handoversInOrder,
@@ -27,6 +28,7 @@ import { numberEntries } from './numberEntries';
 import { markOnDuty } from './offDuty';
 import { queueWrite } from './outbox';
 import { readLabour } from './readLabour';
+import { dropUnsavedForm } from './unsavedForms';
 
 /** A new record or, with `before`, a change to the one that she saw. Undefined clears a field. */
 export type Draft = {
@@ -34,6 +36,8 @@ export type Draft = {
 }[Entity] & {
   /** The case's version when she began, if it was active then. A closing since makes it late. */
   begunAtVersion?: number;
+  /** The form that it comes from. Its kept copy goes in the same batch, so it cannot come back. */
+  formId?: string;
 };
 
 export interface Save {
@@ -126,6 +130,8 @@ export async function saveDrafts(db: Database, save: Save): Promise<SyncedRecord
     if (save.drafts.every((draft) => putsOnDuty(draft, labour))) {
       statements.push(markOnDuty(save.author.id));
     }
+    const formIds = new Set(compact(save.drafts.map(({ formId }) => formId)));
+    formIds.forEach((formId) => statements.push(dropUnsavedForm(save.author.id, formId)));
     await db.batch(statements).catch((cause: unknown) => {
       throw new AppError('not_saved', cause);
     });

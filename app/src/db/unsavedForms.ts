@@ -1,4 +1,4 @@
-import type { Database } from '@services/database';
+import type { Database, Statement } from '@services/database';
 
 /** One field that she has changed in a form. */
 export interface FormEdit {
@@ -9,9 +9,15 @@ export interface FormEdit {
   to: unknown;
 }
 
+export interface FormStart {
+  begunAt: number;
+  /** As in a `Draft`. */
+  begunAtVersion?: number;
+}
+
 export interface FormRoute {
   name: string;
-  params?: { caseId?: string };
+  params?: { caseId?: string; fetus?: number; start?: FormStart };
 }
 
 interface UnsavedForm {
@@ -19,6 +25,10 @@ interface UnsavedForm {
   /** A form in a sheet has none. */
   route?: FormRoute;
   edits: FormEdit[];
+}
+
+export function formIdOf({ name, params }: FormRoute): string {
+  return [name, params?.caseId, params?.fetus].join('/');
 }
 
 export function storeUnsavedForm(
@@ -34,8 +44,12 @@ export function storeUnsavedForm(
   ]);
 }
 
+export function dropUnsavedForm(authorId: string, id: string): Statement {
+  return ['DELETE FROM unsavedForms WHERE authorId = ? AND id = ?', [authorId, id]];
+}
+
 export function deleteUnsavedForm(db: Database, authorId: string, id: string): Promise<void> {
-  return db.batch([['DELETE FROM unsavedForms WHERE authorId = ? AND id = ?', [authorId, id]]]);
+  return db.batch([dropUnsavedForm(authorId, id)]);
 }
 
 export async function readUnsavedEdits(
@@ -51,15 +65,12 @@ export async function readUnsavedEdits(
 }
 
 /** The screens that she left half filled, ending with the one that she last typed in. */
-export async function readUnsavedScreens(
-  db: Database,
-  authorId: string,
-): Promise<{ id: string; route: FormRoute }[]> {
-  const rows = await db.select<{ id: string; route: string }>(
-    'SELECT id, route FROM unsavedForms WHERE authorId = ? AND route IS NOT NULL ORDER BY rowid',
+export async function readUnsavedScreens(db: Database, authorId: string): Promise<FormRoute[]> {
+  const rows = await db.select<{ route: string }>(
+    'SELECT route FROM unsavedForms WHERE authorId = ? AND route IS NOT NULL ORDER BY rowid',
     [authorId],
   );
-  return rows.map(({ id, route }) => ({ id, route: JSON.parse(route) }));
+  return rows.map(({ route }) => JSON.parse(route));
 }
 
 export async function eraseUnsavedFormsExcept(db: Database, authorIds: string[]): Promise<void> {

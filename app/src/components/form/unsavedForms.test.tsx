@@ -1,7 +1,17 @@
-import { birth, CASE_ID, caseAdmitted, closing, fhr } from '@lahira/domain/test/labours';
+import { birth, CASE_ID, caseAdmitted, closing, fhr, iso } from '@lahira/domain/test/labours';
 import { screen } from '@testing-library/react-native';
-import { AS_MEMBER } from '../../../test/oldSqlite';
-import { atBedside, choose, flush, renderApp, tap, type } from '../../../test/renderApp';
+import { unsyncedWrites } from '@db/readOutbox';
+import { readUnsavedScreens } from '@db/unsavedForms';
+import { AS_MEMBER, SARI } from '../../../test/oldSqlite';
+import {
+  atBedside,
+  choose,
+  DATABASE_NAME,
+  flush,
+  renderApp,
+  tap,
+  type,
+} from '../../../test/renderApp';
 
 const RESTORED = 'What you had typed is back. It is not saved yet.';
 const born = birth('09:00', { mode: 'spontaneous_vaginal', apgar5: 9 });
@@ -60,6 +70,18 @@ describe('an admission that was half filled when the app was ended', () => {
     expect(screen.queryByDisplayValue('Rina')).toBeNull();
   });
 
+  it('does not come back if the app is ended the moment that it is saved', async () => {
+    const db = await app.services.databases.open(DATABASE_NAME);
+    let formsAtSave;
+    jest.spyOn(app.services.feedback, 'buzz').mockImplementation(() => {
+      formsAtSave = readUnsavedScreens(db, SARI.id);
+    });
+
+    await finishAdmission();
+
+    expect(await formsAtSave).toEqual([]);
+  });
+
   it('does not come back once it is discarded', async () => {
     await tap('Back', 'Discard');
 
@@ -101,6 +123,35 @@ it('brings back delivery notes, also in a folded section', async () => {
   expect((await app.stored()).deliveryNotes.birthDefect).toBe('Labioskizis');
 });
 
+describe('delivery notes whose case a colleague closed before the restart', () => {
+  beforeEach(async () => {
+    app = await atBedside([born]);
+    await tap('Delivery notes', 'Newborn');
+    await type({ 'Birth defect': 'Labioskizis' });
+    await app.restart([
+      changed(caseAdmitted('08:00'), {}),
+      changed(closing('10:00'), { recordedBy: 'dewi' }),
+    ]);
+    await screen.findByText(RESTORED);
+  });
+
+  it('say that they can still be saved', () => {
+    expect(screen.getByText(/can still be saved/)).toBeVisible();
+  });
+
+  it('are sent as begun before the closing, also after a second restart', async () => {
+    await flush();
+    await app.restart();
+    await screen.findByText(RESTORED);
+
+    await tap('Save');
+
+    const db = await app.services.databases.open(DATABASE_NAME);
+    const [{ write }] = await unsyncedWrites(db, CASE_ID);
+    expect(write.caseVersion).toBeLessThan((await app.stored()).case.version);
+  });
+});
+
 describe('a half-filled referral', () => {
   beforeEach(async () => {
     app = await atBedside([fhr('09:55', 90)], AS_MEMBER);
@@ -115,6 +166,12 @@ describe('a half-filled referral', () => {
     await tap('Save');
 
     expect((await app.stored()).referral.destination).toBe('RSUD Kota');
+  });
+
+  it('keeps the time at which she decided', async () => {
+    await tap('Save');
+
+    expect((await app.stored()).referral.suggestedDecidedAt).toBe(iso('10:00'));
   });
 
   it('is no longer called unsaved once it is saved', async () => {
@@ -148,9 +205,9 @@ describe('a half-filled closing', () => {
     expect((await app.stored()).births).toMatchObject([{ weightGrams: 3100, apgar5: 8 }]);
   });
 
-  it('says that it cannot be saved if a colleague has closed the case', async () => {
+  it('comes back if the case was closed meanwhile', async () => {
     await app.restart([closing('10:00')]);
 
-    expect(await screen.findByText(/its case has been closed/)).toBeVisible();
+    expect(await screen.findByDisplayValue('3100')).toBeVisible();
   });
 });

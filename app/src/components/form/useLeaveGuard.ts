@@ -2,6 +2,8 @@ import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/nat
 import { useRef } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useDialogs } from '@components/ui/useDialogs';
+import { formIdOf, type FormRoute } from '@db/unsavedForms';
+import { useFormStart } from '@hooks/queries/useFormStart';
 import { useUnsavedForm, type UnsavedFormOptions } from './useUnsavedForm';
 
 /** Asks before a screen's filled form is dropped, and brings it back if the app is ended. */
@@ -10,15 +12,15 @@ export function useLeaveGuard<Values extends FieldValues, Checked>(
   { hasEdits = form.formState.isDirty, ...options }: UnsavedFormOptions = {},
 ) {
   const navigation = useNavigation();
-  const { name, params } = useRoute();
+  const { name, params }: FormRoute = useRoute();
   const dialogs = useDialogs();
   const isSaved = useRef(false);
-  const { caseId, fetus }: { caseId?: string; fetus?: number } = params ?? {};
+  const start = useFormStart(params?.caseId);
   const { notice, forget } = useUnsavedForm(form, {
     ...options,
     hasEdits,
-    id: [name, caseId, fetus].join('/'),
-    route: { name, params },
+    id: formIdOf({ name, params }),
+    route: { name, params: { ...params, start } },
   });
 
   usePreventRemove(hasEdits, ({ data }) =>

@@ -1,14 +1,16 @@
-import type { EntityRecord, Labour } from '@lahira/domain';
+import type { EntityRecord } from '@lahira/domain';
+import { NavigationRouteContext } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
-import { queryKeys } from '@api/queryKeys';
+import { useContext } from 'react';
 import { useSession } from '@context/SessionContext';
 import type { Draft } from '@db/saveDrafts';
 import { undoDrafts } from '@db/undoDrafts';
+import { formIdOf } from '@db/unsavedForms';
 import { useServices } from '@hooks/useServices';
 import { useLocale } from '../useLocale';
 import { useOverlays } from '../useOverlays';
 import { refreshCases } from './refreshCases';
+import { useFormStart } from './useFormStart';
 
 export interface Saved {
   /** The record of the first draft, as it now stands. */
@@ -23,16 +25,16 @@ export function useSave(caseId: string) {
   const queryClient = useQueryClient();
   const { showToast, showError } = useOverlays();
   const { words } = useLocale();
-  const [begunAtVersion] = useState(() => {
-    const labour = queryClient.getQueryData<Labour | null>(queryKeys.labour(caseId));
-    return labour?.outcome ? undefined : labour?.case.version;
-  });
+  const { begunAtVersion } = useFormStart(caseId);
+  // A sheet has no route.
+  const route = useContext(NavigationRouteContext);
+  const formId = route ? formIdOf(route) : undefined;
 
   /** Leaves the sync to the caller, so that a round of sheets goes as one request. */
   async function store(...drafts: Draft[]): Promise<Saved> {
     const records = await session.save(
       caseId,
-      drafts.map((draft) => ({ ...draft, begunAtVersion })),
+      drafts.map((draft) => ({ ...draft, begunAtVersion, formId })),
     );
     // Before the refresh, or it would cut short the buzz of a warning that this opens.
     feedback.buzz('saved');

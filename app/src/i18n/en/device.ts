@@ -2,7 +2,6 @@ export const deviceWords = {
   unsavedForm: {
     restored: 'What you had typed is back. It is not saved yet.',
     changedMeanwhile: (fields: string) => `Changed meanwhile, so shown as saved: ${fields}.`,
-    caseClosed: 'A form that you had begun cannot be saved, because its case has been closed.',
   },
   damagedKey: {
     title: 'Your sign-in cannot be read',

@@ -4,7 +4,6 @@ export const deviceWords: typeof english = {
   unsavedForm: {
     restored: 'Isian Anda tadi sudah dipulihkan, tetapi belum tersimpan.',
     changedMeanwhile: (fields) => `Sudah diubah sejak itu, jadi tampil sesuai catatan: ${fields}.`,
-    caseClosed: 'Formulir yang tadi Anda isi tidak dapat disimpan karena kasusnya sudah ditutup.',
   },
   damagedKey: {
     title: 'Data masuk Anda tidak terbaca',

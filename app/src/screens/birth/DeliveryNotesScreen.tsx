@@ -19,6 +19,7 @@ import { Header } from '@components/ui/Header';
 import { Screen } from '@components/ui/Screen';
 import { Text } from '@components/ui/Text';
 import type { LabourProps } from '@components/WithLabour';
+import { useBegunBeforeClosing } from '@hooks/queries/useFormStart';
 import { useSave } from '@hooks/queries/useSave';
 import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
@@ -114,7 +115,6 @@ function ClosedNotes({ labour }: LabourProps) {
 }
 
 export function DeliveryNotesScreen({ labour }: LabourProps) {
-  // A form that she has open stays when a colleague closes the case.
-  const [wasClosed] = useState(labour.outcome !== undefined);
-  return wasClosed ? <ClosedNotes labour={labour} /> : <NotesForm labour={labour} />;
+  const wasActive = useBegunBeforeClosing(labour);
+  return wasActive ? <NotesForm labour={labour} /> : <ClosedNotes labour={labour} />;
 }

@@ -1,6 +1,6 @@
 import { babiesOf, type Birth } from '@lahira/domain';
 import { useRoute, type RouteProp } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { PersonFields } from '@components/form/PersonFields';
 import { TextField } from '@components/form/TextField';
 import { TimeField } from '@components/form/TimeField';
@@ -12,6 +12,7 @@ import { Screen } from '@components/ui/Screen';
 import type { LabourProps } from '@components/WithLabour';
 import type { DocumentData } from '@documents/documentData';
 import { babyLetter } from '@documents/referral/babyLetter';
+import { useBegunBeforeClosing } from '@hooks/queries/useFormStart';
 import { useLocale } from '@hooks/useLocale';
 import type { Routes } from '@navigation/routes';
 import { nameOfBaby } from '@text/describeBirth';
@@ -26,7 +27,7 @@ function BabyReferral({ labour, birth }: LabourProps & { birth: Birth }) {
   const { words } = useLocale();
   const { fields, letter, referralForm } = words;
   const { form, unsaved, store } = useBabyReferralForm(labour, birth);
-  const [wasClosed] = useState(labour.outcome !== undefined);
+  const wasClosed = !useBegunBeforeClosing(labour);
   const letterOf = useCallback(
     (documentData: DocumentData) => {
       const current = documentData.labour.births.find(({ id }) => id === birth.id);

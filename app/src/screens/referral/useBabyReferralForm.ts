@@ -5,6 +5,7 @@ import { useLiveRecordForm } from '@components/form/useLiveRecordForm';
 import type { LocalLabour } from '@db/localLabour';
 import type { DocumentData } from '@documents/documentData';
 import { useColleagues } from '@hooks/queries/useColleagues';
+import { useFormStart } from '@hooks/queries/useFormStart';
 import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useServices } from '@hooks/useServices';
@@ -17,10 +18,11 @@ export function useBabyReferralForm(labour: LocalLabour, birth: Birth) {
   const { now } = useServices();
   const { me } = useColleagues();
   const { warnings } = useAssessment(labour);
+  const { begunAt } = useFormStart(labour.case.id);
   const saveLetter = useSaveLetter(labour);
 
   const [suggestion, setSuggestion] = useState((): Partial<BirthFields> | undefined => ({
-    referredAt: toIso(now()),
+    referredAt: toIso(begunAt),
     referredBy: me.id,
     referralCause: warnings
       .filter((warning) => isUnresolved(warning) && isAboutNewborn(warning, birth.fetus))

@@ -14,6 +14,7 @@ import { useLiveRecordForm } from '@components/form/useLiveRecordForm';
 import type { LocalLabour } from '@db/localLabour';
 import type { DocumentData } from '@documents/documentData';
 import { useColleagues } from '@hooks/queries/useColleagues';
+import { useFormStart } from '@hooks/queries/useFormStart';
 import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useServices } from '@hooks/useServices';
@@ -45,21 +46,22 @@ export function useReferralForm(labour: LocalLabour, isSummary: boolean) {
   const { now } = useServices();
   const { me } = useColleagues();
   const { warnings } = useAssessment(labour);
+  const { begunAt } = useFormStart(labour.case.id);
   const saveLetter = useSaveLetter(labour);
 
   /** A referral starts from her unresolved warnings, so that in a hurry she need type nothing. */
-  function suggest(): Changes {
+  function suggest(decidedAt: number): Changes {
     const titles = warnings
       .filter((warning) => isUnresolved(warning) && newbornOf(warning) === undefined)
       .map((warning) => titleOfWarning(warning, words));
     return {
       suggestedReason: titles.join('; ') || undefined,
-      suggestedDecidedAt: toIso(now()),
+      suggestedDecidedAt: toIso(decidedAt),
       suggestedReferredBy: me.id,
     };
   }
 
-  const [suggestion, setSuggestion] = useState(isSummary ? undefined : suggest);
+  const [suggestion, setSuggestion] = useState(() => (isSummary ? undefined : suggest(begunAt)));
   // Once it is decided, here or by a colleague, calling it off must not bring the suggestion back.
   if (suggestion && isReferred(labour)) {
     setSuggestion(undefined);
@@ -88,7 +90,7 @@ export function useReferralForm(labour: LocalLabour, isSummary: boolean) {
     unsaved,
     isReferring: suggestion !== undefined || isReferred(labour),
     store: (answers: Answers) => saveAnswers(answers, suggestion),
-    refer: (answers: Answers) => saveAnswers(answers, suggest()),
+    refer: (answers: Answers) => saveAnswers(answers, suggest(now())),
     callOff: () => saveFields(withoutFields(editableFieldsOf('referral', {}), SUMMARY_FIELDS)),
   };
 }

@@ -17,12 +17,13 @@ interface Props {
   label: string;
   showsLabel?: boolean;
   keys: Key[];
-  columns: number;
+  /** Without it, the keys share one row by the length of their labels. */
+  columns?: number;
   variant?: Variant;
 }
 
 interface KeyButtonProps extends Key {
-  columns: number;
+  columns?: number;
   variant: Variant;
   textVariant: 'label' | 'value';
 }
@@ -37,7 +38,10 @@ const KeyButton = memoButton(
         aria-checked={isChosen}
         disabled={isDisabled}
         onPress={onPress}
-        style={[styles.key, { width: `${Math.floor(1000 / columns) / 10}%` }]}>
+        style={[
+          styles.key,
+          columns ? { width: `${Math.floor(1000 / columns) / 10}%` } : styles.fitted,
+        ]}>
         <View style={[styles.face, { backgroundColor: colors[background] }]}>
           <Text variant={textVariant} color={foreground} align="center">
             {label}
@@ -75,6 +79,7 @@ const styles = StyleSheet.create({
   pad: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -5 },
   label: { width: '100%', paddingHorizontal: 5 },
   key: { padding: 2 },
+  fitted: { flexGrow: 1 },
   face: {
     flexGrow: 1,
     minHeight: size.touch - 4,

@@ -9,8 +9,8 @@ export const deviceWords: typeof english = {
     title: 'Data masuk Anda tidak terbaca',
     message:
       'Coba lagi dulu. Jika tetap gagal, masuk kembali saat ada sinyal. Catatan Anda tetap ada di ponsel ini, termasuk yang belum terkirim. Jangan hapus data aplikasi.',
-    signIn: 'Masuk kembali',
-    confirmTitle: 'Masuk kembali?',
+    signIn: 'Masuk lagi',
+    confirmTitle: 'Masuk lagi?',
     confirmMessage:
       'Semua pengguna ponsel ini akan perlu kode baru lewat email dan PIN baru. Catatan yang belum terkirim akan dikirim setelah anggota fasilitasnya masuk.',
   },

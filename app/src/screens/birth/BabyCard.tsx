@@ -20,6 +20,7 @@ import { describeFieldValue } from '@text/describeField';
 import { describeValue, flagged, nameOfType } from '@text/describeReading';
 import { describeBaby, nameOfBirth } from '@text/describeRecord';
 import { joinParts } from '@utils/joinParts';
+import { keepPartsTogether } from '@utils/keepTogether';
 import { useOpenEntry } from '../entry/useOpenEntry';
 import type { LabourViewProps } from '../partograph/LabourViewProps';
 import { BabyCareRow } from './BabyCareRow';
@@ -45,7 +46,7 @@ export function BabyCard({ labour, birth, onTapEntries }: LabourViewProps & { bi
   // Nothing falls due for a referred baby, but it is still cared for until it leaves, and on the way.
   const mayRecord = isActive && birth.liveBirth && birth.diedAt === undefined;
   const resuscitation = describeFieldValue(birth.resuscitation, locale);
-  const details = describeBaby(birth, locale);
+  const details = keepPartsTogether(describeBaby(birth, locale));
   const mayBeStrayTap =
     mayRecord && details === '' && assessment.milestones.placentaOutBy === undefined;
   const ending = joinParts(

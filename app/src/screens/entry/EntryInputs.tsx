@@ -79,7 +79,6 @@ export function EntryInputs({ kind, inputs, values, alignsKeys, onChange }: Prop
       {hasOffScale && (
         <KeyPad
           label={words.entry.offScale}
-          columns={offScaleCodes.length}
           keys={offScaleCodes.map((code) => ({
             label: describeOffScale(kind as OffScaleType, code, words),
             isChosen: values.code === code,

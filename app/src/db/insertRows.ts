@@ -1,5 +1,5 @@
-import { series } from '@lahira/domain';
 import type { SqlValue, Statement } from '@services/database';
+import { chunksOf } from '@utils/chunksOf';
 
 /** SQLite's limit on the parameters of one statement, before version 3.32. */
 const MOST_PARAMETERS = 999;
@@ -18,11 +18,8 @@ export function insertRows(
   const placeholders = `(${columns.map(() => '?').join()})`;
   const rowsPerStatement = Math.floor(MOST_PARAMETERS / columns.length);
 
-  return series(Math.ceil(rows.length / rowsPerStatement), 0, rowsPerStatement).map((start) => {
-    const chunk = rows.slice(start, start + rowsPerStatement);
-    return [
-      `INSERT OR ${ifStored} INTO ${table} (${columns.join()}) VALUES ${chunk.map(() => placeholders).join()}`,
-      chunk.flatMap((row) => columns.map((column) => row[column] ?? null)),
-    ];
-  });
+  return chunksOf(rows, rowsPerStatement).map((chunk) => [
+    `INSERT OR ${ifStored} INTO ${table} (${columns.join()}) VALUES ${chunk.map(() => placeholders).join()}`,
+    chunk.flatMap((row) => columns.map((column) => row[column] ?? null)),
+  ]);
 }

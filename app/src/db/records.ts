@@ -1,5 +1,6 @@
 import { caseIdOf, ENTITIES, ENTITY_NAMES, hasUnknownData } from '@lahira/domain';
 import type { Database, Statement } from '@services/database';
+import { insertRows } from './insertRows';
 import { doseKeyOf } from './recordedDoses';
 
 export interface PulledRecord {
@@ -22,25 +23,25 @@ export function entityOfList(list: string): string {
   return ENTITY_NAMES.find((entity) => ENTITIES[entity].list === list) ?? list;
 }
 
-/** `pulledAt` is by the server's clock. Version 1 did not store it. */
-export function storeRecord(
-  entity: string,
-  record: PulledRecord,
-  pulledAt: string | null,
+interface RecordToStore extends ArrivedRecord {
+  /** By the server's clock. Version 1 did not store it. */
+  pulledAt: string | null;
+}
+
+export function storeRecords(
+  records: RecordToStore[],
   ifStored: 'REPLACE' | 'IGNORE' = 'REPLACE',
-): Statement {
-  return [
-    `INSERT OR ${ifStored} INTO records (caseId, entity, id, record, hasUnknownData, pulledAt, doseKey) VALUES (?, ?, ?, ?, ?, ?, ?)`,
-    [
-      caseIdOf(record),
-      entity,
-      record.id,
-      JSON.stringify(record),
-      hasUnknownData(entity, record) ? 1 : 0,
-      pulledAt,
-      doseKeyOf(entity, record),
-    ],
-  ];
+): Statement[] {
+  const rows = records.map(({ entity, record, pulledAt }) => ({
+    caseId: caseIdOf(record),
+    entity,
+    id: record.id,
+    record: JSON.stringify(record),
+    hasUnknownData: hasUnknownData(entity, record) ? 1 : 0,
+    pulledAt,
+    doseKey: doseKeyOf(entity, record),
+  }));
+  return insertRows('records', rows, ifStored);
 }
 
 /** Stores them again, since this release may know what an earlier one did not. */
@@ -49,11 +50,14 @@ export async function recheckUnknownRecords(db: Database): Promise<void> {
     'SELECT entity, record, pulledAt FROM records WHERE hasUnknownData = 1',
   );
   if (rows.length > 0) {
+    const records = rows.map(({ entity, record, pulledAt }) => ({
+      entity: entityOfList(entity),
+      record: JSON.parse(record),
+      pulledAt,
+    }));
     await db.batch([
       ['DELETE FROM records WHERE hasUnknownData = 1', []],
-      ...rows.map(({ entity, record, pulledAt }) =>
-        storeRecord(entityOfList(entity), JSON.parse(record), pulledAt),
-      ),
+      ...storeRecords(records),
     ]);
   }
 }

@@ -8,7 +8,7 @@ import { storeFacility } from './facility';
 import { storeMember } from './members';
 import { dropAnswered, requeueEarlyWrites } from './outbox';
 import { caseIdsWithWrites, keepLatestCopyInConflicts } from './readOutbox';
-import { entityOfList, storeRecord, type ArrivedRecord, type PulledRecord } from './records';
+import { entityOfList, storeRecords, type ArrivedRecord, type PulledRecord } from './records';
 import { dropEmptyConflicts } from './resolveConflict';
 
 /** The records of every list in the page, also of a list that only a newer release knows. */
@@ -31,7 +31,7 @@ export async function storePage(db: Database, pulled: PullReply): Promise<string
   const statements = [
     ...keptChanges,
     ...compareMembersWithKept(page),
-    ...records.map(({ entity, record }) => storeRecord(entity, record, page.serverTime)),
+    ...storeRecords(records.map((each) => ({ ...each, pulledAt: page.serverTime }))),
     ...noteEndedCases(page),
     ...noteLateEntries(
       records.map(({ record }) => record),

@@ -2,7 +2,7 @@ import { pickFields, type Entity, type PutBackResult, type SyncedRecord } from '
 import type { Database, Statement } from '@services/database';
 import { dropCopy, holdCopyBack, type KeptCopy } from './keptCopies';
 import { queueConflict } from './outbox';
-import { storeRecord } from './records';
+import { storeRecords } from './records';
 
 function statementsFor(
   copy: KeptCopy,
@@ -26,7 +26,9 @@ function statementsFor(
   };
   return [
     dropCopy(copy),
-    storeRecord(copy.entity, result.record as SyncedRecord, copy.heldAt),
+    ...storeRecords([
+      { entity: copy.entity, record: result.record as SyncedRecord, pulledAt: copy.heldAt },
+    ]),
     ...queueConflict(write, held, userId),
   ];
 }

@@ -1,7 +1,7 @@
 import type { ApiClient } from '@api/client';
 import { fetchCaseRecords } from '@api/services/reportApi';
 import { isIndexed } from '@db/casesToIndex';
-import { storeRecord } from '@db/records';
+import { storeRecords } from '@db/records';
 import type { Database } from '@services/database';
 
 /** Fetches a case that sync has not yet brought whole. It enters the lists when sync does. */
@@ -16,6 +16,9 @@ export async function fetchMissingCase(
   const { records, serverTime } = await fetchCaseRecords(client, caseId);
   // A pull may have stored a newer copy meanwhile, and would never bring it again.
   await db.batch(
-    records.map(({ entity, record }) => storeRecord(entity, record, serverTime, 'IGNORE')),
+    storeRecords(
+      records.map((arrived) => ({ ...arrived, pulledAt: serverTime })),
+      'IGNORE',
+    ),
   );
 }

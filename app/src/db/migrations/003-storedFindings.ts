@@ -1,30 +1,53 @@
-import { upgradedWriteFields, upgradeVersion1Case, type Write } from '@lahira/domain';
+import { groupBy, upgradedWriteFields, upgradeVersion1Case, type Write } from '@lahira/domain';
 import type { Database, Statement } from '@services/database';
+import { chunksOf } from '@utils/chunksOf';
+import { insertRows } from '../insertRows';
+
+const CASES_PER_READ = 50;
+
+interface Row {
+  caseId: string;
+  entity: string;
+  record: string;
+  hasUnknownData: number;
+}
 
 /** Observations are most of a database, and are needed only to explain a warning. */
-const ROWS_TO_UPGRADE = `SELECT entity, record FROM records
-  WHERE caseId = ? AND (entity != 'observation'
-    OR EXISTS (SELECT 1 FROM records WHERE caseId = ? AND entity = 'warning'))`;
+function readCases(db: Database, caseIds: string[]): Promise<Row[]> {
+  return db.select(
+    `SELECT caseId, entity, record, hasUnknownData FROM records AS wanted
+     WHERE caseId IN (${caseIds.map(() => '?').join()}) AND (entity != 'observation'
+       OR EXISTS (SELECT 1 FROM records WHERE caseId = wanted.caseId AND entity = 'warning'))`,
+    caseIds,
+  );
+}
+
+function changedRowsOf(rowsOfCase: [Row, ...Row[]]) {
+  // The migration before this one flagged whole cases.
+  const [{ caseId, hasUnknownData }] = rowsOfCase;
+  const changed = upgradeVersion1Case(
+    rowsOfCase.map(({ entity, record }) => ({ entity, record: JSON.parse(record) })),
+  );
+  return changed.map(({ entity, record }) => ({
+    caseId,
+    entity,
+    id: record.id,
+    record: JSON.stringify(record),
+    hasUnknownData,
+  }));
+}
 
 async function upgradeRecords(db: Database): Promise<Statement[]> {
   const cases = await db.select<{ caseId: string }>(
     "SELECT DISTINCT caseId FROM records WHERE entity IN ('acknowledgement', 'outcome')",
   );
+  const caseIds = cases.map(({ caseId }) => caseId);
   const statements: Statement[] = [];
-  for (const { caseId } of cases) {
-    const rows = await db.select<{ entity: string; record: string }>(ROWS_TO_UPGRADE, [
-      caseId,
-      caseId,
-    ]);
-    const changed = upgradeVersion1Case(
-      rows.map(({ entity, record }) => ({ entity, record: JSON.parse(record) })),
+  for (const chunk of chunksOf(caseIds, CASES_PER_READ)) {
+    const byCase = groupBy(await readCases(db, chunk), ({ caseId }) => caseId);
+    statements.push(
+      ...insertRows('records', [...byCase.values()].flatMap(changedRowsOf), 'REPLACE'),
     );
-    for (const { entity, record } of changed) {
-      statements.push([
-        'UPDATE records SET record = ? WHERE caseId = ? AND entity = ? AND id = ?',
-        [JSON.stringify(record), caseId, entity, record.id],
-      ]);
-    }
   }
   return statements;
 }

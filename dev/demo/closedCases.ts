@@ -52,7 +52,7 @@ function closedAsReferred(closedAt: number, woman: Fields): Write[] {
   return [...labour, entriesOf(labour[0].id).entry(closedAt, 'outcome', { mode: 'referred_out' })];
 }
 
-/** The writes of each case of the last six months. Every fifth woman was referred. */
+/** The writes of each case of the last six months, oldest first. Every fifth woman was referred. */
 export function closedCases(now: number): Write[][] {
   return DAYS_AGO.map((days, index) => {
     const serial = index + 1;
@@ -61,5 +61,5 @@ export function closedCases(now: number): Write[][] {
     return serial % 5 === 0
       ? closedAsReferred(closedAt, woman)
       : closedAfterBirth(closedAt, woman, serial);
-  });
+  }).reverse();
 }

@@ -5,7 +5,9 @@ import { inventWoman } from './inventWoman';
 
 /** Her next round is due in five minutes. */
 export function normalLabour(now: number): Write[] {
-  return inventLabourUntil(now - 25 * MINUTE, 8, { ...inventWoman('Ani', 101), bed: '1' });
+  const labour = inventLabourUntil(now - 25 * MINUTE, 8, { ...inventWoman('Ani', 101), bed: '1' });
+  const { readings } = entriesOf(labour[0].id);
+  return [...labour, ...readings(now - 175 * MINUTE, { type: 'dilation', valueNum: 6 })];
 }
 
 /** Severe pre-eclampsia, on magnesium, with her warnings still to acknowledge. */
@@ -83,4 +85,6 @@ export function offeredLabour(now: number, offeredTo: string): Write[] {
     note: 'Takut jarum. Ingin didampingi suami.',
   });
   return [...upTo(now, labour), offer];
+  const { readings } = entriesOf(labour[0].id);
+  return [...labour, ...readings(now - 175 * MINUTE, { type: 'dilation', valueNum: 6 })];
 }

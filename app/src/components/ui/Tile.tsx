@@ -13,11 +13,13 @@ interface Props extends PropsWithChildren {
   variant?: Variant;
   /** Takes half of a row in place of a third. */
   isWide?: boolean;
+  /** Also takes the room that its row has left. */
+  grows?: boolean;
   onPress(): void;
 }
 
 /** A button in a `TileGrid`. */
-export function Tile({ label, variant, isWide, onPress, children }: Props) {
+export function Tile({ label, variant, isWide, grows, onPress, children }: Props) {
   const { colors } = useTheme();
   const isSideways = useIsSideways();
   const backgroundColor = variant ? colors[VARIANTS[variant].background] : undefined;
@@ -25,7 +27,12 @@ export function Tile({ label, variant, isWide, onPress, children }: Props) {
     <Touchable
       aria-label={label}
       onPress={onPress}
-      style={[styles.tile, isSideways && styles.sidewaysTile, isWide && styles.wide]}>
+      style={[
+        styles.tile,
+        isSideways && styles.sidewaysTile,
+        isWide && styles.wide,
+        grows && styles.growing,
+      ]}>
       <View style={[styles.face, { backgroundColor }]}>{children}</View>
     </Touchable>
   );
@@ -49,6 +56,7 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -10 },
   tile: { width: '33.3%', padding: 2 },
   wide: { width: '50%' },
+  growing: { flexGrow: 1 },
   sidewaysTile: { width: '16.6%' },
   face: {
     flexGrow: 1,

@@ -24,6 +24,7 @@ export function VitalTile({ vital, onPress }: { vital: Vital; onPress(): void })
     <Tile
       label={joinParts([heading, value ?? locale.words.common.notRecorded, wait], ', ')}
       variant={isDue ? 'warning' : 'neutral'}
+      grows
       onPress={onPress}>
       <Text variant="caption" color="textSecondary" align="center">
         {heading}

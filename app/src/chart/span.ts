@@ -2,8 +2,9 @@ import { DAY, HOUR } from '@lahira/domain';
 import { covers, type Span } from './axis';
 import type { LabourPlot } from './chartModel';
 
-/** How far a chart reaches from its latest entry. One picture on paper must stay legible. */
+/** How far a chart reaches from its latest entry. */
 export const CHART_REACH = 7 * DAY;
+/** Shorter, to keep a referral to a few sheets. */
 const REFERRAL_REACH = 2 * DAY;
 
 /** The latest entry, leaving out any that a wrong clock put far ahead. */

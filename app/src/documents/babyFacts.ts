@@ -16,7 +16,7 @@ import type { Fact } from './html/blocks';
 export function babyFacts(birth: Birth, { labour, locale }: DocumentData): Fact[] {
   const { words, format } = locale;
   const twin = twinNumberOf(labour.case, birth.fetus);
-  const fact = (label: string, value: string) => ({
+  const babyFact = (label: string, value: string) => ({
     label: twin === undefined ? label : `${label} (${words.readings.baby(twin)})`,
     value,
   });
@@ -27,15 +27,18 @@ export function babyFacts(birth: Birth, { labour, locale }: DocumentData): Fact[
   const care = BABY_CARE_FIELDS.map((name) => {
     const time = careTimeOf(name, birth, labour);
     const untimed = wasTickedInNotes(name, labour.deliveryNotes) ? words.baby.tickedInNotes : '';
-    return fact(
+    return babyFact(
       words.fields[name],
       time ? format.moment(time, Date.parse(birth.birthAt)) : untimed,
     );
   });
   const events = [
-    fact(words.fields.resuscitation, describeFieldValue(birth.resuscitation, locale)),
-    fact(words.codes.referred, describeTimeAndCause(birth.referredAt, birth.referralCause, locale)),
-    fact(words.codes.died, describeTimeAndCause(birth.diedAt, birth.deathCause, locale)),
+    babyFact(words.fields.resuscitation, describeFieldValue(birth.resuscitation, locale)),
+    babyFact(
+      words.codes.referred,
+      describeTimeAndCause(birth.referredAt, birth.referralCause, locale),
+    ),
+    babyFact(words.codes.died, describeTimeAndCause(birth.diedAt, birth.deathCause, locale)),
   ];
   return [born, ...(birth.liveBirth ? care : []), ...events.filter(({ value }) => value)];
 }

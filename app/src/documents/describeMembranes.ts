@@ -8,13 +8,13 @@ export function describeMembranes({
 }: DocumentData): string {
   const { rupturedAt } = assessment.milestones;
   const { membranes, ruptureAt } = labour.case;
-  if (rupturedAt === undefined && membranes !== 'ruptured') {
+  if (rupturedAt === undefined) {
     return membranes === undefined
       ? words.codes.unknown
       : describeCode(words.codes, membranes, words);
   }
   // Unless they were seen intact, fluid or a birth shows only that they had ruptured by then.
-  if (rupturedAt === undefined || (ruptureAt === undefined && membranes !== 'intact')) {
+  if (ruptureAt === undefined && membranes !== 'intact') {
     return words.arrival.rupturedAtUnknownTime;
   }
   return `${words.fields.ruptureAt} ${format.dateTime(rupturedAt)}`;

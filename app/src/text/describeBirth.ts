@@ -19,10 +19,19 @@ type BabyEnding = Pick<
   'fetus' | 'referredAt' | 'referralCause' | 'diedAt' | 'deathCause'
 >;
 
+/** `Baby 2`. Undefined for a single baby. */
+export function nameOfTwin(
+  caseRecord: CaseFields,
+  fetus: number,
+  words: Words,
+): string | undefined {
+  const twin = twinNumberOf(caseRecord, fetus);
+  return twin === undefined ? undefined : words.readings.baby(twin);
+}
+
 /** `Baby`, or for one of twins `Baby 2`. */
 export function nameOfBaby(caseRecord: CaseFields, fetus: number, words: Words): string {
-  const twin = twinNumberOf(caseRecord, fetus);
-  return twin === undefined ? words.baby.single : words.readings.baby(twin);
+  return nameOfTwin(caseRecord, fetus, words) ?? words.baby.single;
 }
 
 export function describeAttendant(

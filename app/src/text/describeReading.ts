@@ -2,13 +2,16 @@ import {
   isOffScale,
   OBSERVATIONS,
   RANGES,
+  type Assessment,
   type ObservationType,
   type OffScale,
   type OffScaleType,
+  type Reading,
   type ReadingValue,
 } from '@lahira/domain';
 import type { Locale, Words } from '@i18n/locale';
 import { viewOf } from '@observations/observationViews';
+import { joinParts } from '@utils/joinParts';
 
 const SCALES = { fhr: RANGES.fhr, pulse: RANGES.pulse, contraction: RANGES.contractionCount };
 
@@ -47,4 +50,17 @@ export function describeReading(reading: ReadingValue, locale: Locale, twin?: nu
 /** Marks an abnormal value for colour-blind readers and black-and-white print. */
 export function flagged(value: string, isAbnormal: boolean): string {
   return isAbnormal ? `${value} (!)` : value;
+}
+
+/** `150/95 (!) · 10:30` */
+export function describeValueAndTime(
+  reading: Reading,
+  { abnormalIds }: Assessment,
+  now: number,
+  locale: Locale,
+): string {
+  return joinParts([
+    flagged(describeValue(reading, locale), abnormalIds.has(reading.id)),
+    locale.format.moment(reading.at, now),
+  ]);
 }

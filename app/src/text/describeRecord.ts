@@ -1,39 +1,19 @@
-import { describeDiagnosis } from './describeCase';
 import {
   compact,
-  isInfusion,
   readingValueOf,
   twinNumberOf,
   type BirthFields,
   type CaseFields,
   type EntityRecord,
-  type MedicationFields,
 } from '@lahira/domain';
 import type { Locale, Words } from '@i18n/locale';
 import { joinParts } from '@utils/joinParts';
 import { describeTimeAndCause } from './describeBirth';
+import { describeDiagnosis } from './describeCase';
 import { describeCode } from './describeCode';
-import { describeDrugName } from './describeDrug';
+import { describeMedication } from './describeDrug';
 import { describeNote } from './describeNote';
 import { describeReading } from './describeReading';
-
-function describeMedication(medication: MedicationFields, { words, format }: Locale): string {
-  const { kind, name, dose, doseUnitsPerL, dropsPerMin } = medication;
-  if (!isInfusion(medication)) {
-    return joinParts(
-      [kind === 'oxytocin' ? words.types.oxytocin : describeDrugName(name, words), dose],
-      ' ',
-    );
-  }
-  const rate = joinParts(
-    [
-      doseUnitsPerL !== undefined && `${format.number(doseUnitsPerL)} U/L`,
-      `${dropsPerMin} ${words.units.drops}`,
-    ],
-    ', ',
-  );
-  return `${words.types.oxytocin} ${dropsPerMin ? rate : words.readings.stopped}`;
-}
 
 export function nameOfBirth(twin: number | undefined, { birth }: Words): string {
   return twin ? birth.twinBorn(twin) : birth.babyBorn;
@@ -58,7 +38,15 @@ export function describeBaby(
   ]);
 }
 
-/** Any record in one line. Without her case, a first twin cannot be told from a single baby. */
+/** Without her case, a first twin cannot be told from a single baby. */
+function twinNumberOfBirth({ fetus }: BirthFields, caseRecord?: CaseFields): number | undefined {
+  if (caseRecord) {
+    return twinNumberOf(caseRecord, fetus);
+  }
+  return fetus > 1 ? fetus : undefined;
+}
+
+/** Any record in one line. */
 export function describeRecord(
   { entity, record }: EntityRecord,
   locale: Locale,
@@ -74,7 +62,7 @@ export function describeRecord(
       return `${record.action ? words.fields.action : words.entities.note}: ${describeNote(record, words)}`;
     case 'birth':
       return joinParts([
-        nameOfBirth(twinNumberOf(caseRecord ?? { fetusCount: record.fetus }, record.fetus), words),
+        nameOfBirth(twinNumberOfBirth(record, caseRecord), words),
         describeBaby(record, locale),
       ]);
     case 'acknowledgement':

@@ -5,10 +5,12 @@ import {
   twinNumberOf,
   type Case,
   type Finding,
+  type RuleCode,
   type Warning,
 } from '@lahira/domain';
 import type { Locale, Words } from '@i18n/locale';
 import { joinParts } from '@utils/joinParts';
+import { nameOfTwin } from './describeBirth';
 import { describeCode } from './describeCode';
 import { describeReading } from './describeReading';
 
@@ -34,29 +36,34 @@ function alertLineTitle(lag: number, { rules }: Words): string {
     : rules.alert_line;
 }
 
+/** The rule's name, or a more exact one where the finding has it, such as `No pulse felt`. */
+export function titleOfFinding(ruleCode: RuleCode, finding: Finding, words: Words): string {
+  if (ruleCode === 'alert_line') {
+    return alertLineTitle(lagOfFinding(finding) ?? 0, words);
+  }
+  if (ruleCode === 'bp_high' && isSevereBp(finding)) {
+    return words.rules.bp_severe;
+  }
+  if ('offScale' in finding && finding.offScale === 'absent' && finding.type !== 'contraction') {
+    return words.rules[`${finding.type}_absent`];
+  }
+  return words.rules[ruleCode];
+}
+
 export function titleOfWarning(warning: Warning, words: Words): string {
   const { ruleCode, worst, findings } = warning;
   if (namesEachFinding(warning)) {
     const names = [worst, ...findings].map((finding) => nameOfFinding(finding, words));
     return joinParts([...new Set(names)], ', ');
   }
-  if (ruleCode === 'alert_line') {
-    return alertLineTitle(lagOfFinding(worst) ?? 0, words);
-  }
-  if (ruleCode === 'bp_high' && isSevereBp(worst)) {
-    return words.rules.bp_severe;
-  }
-  if ('offScale' in worst && worst.offScale === 'absent' && worst.type !== 'contraction') {
-    return words.rules[`${worst.type}_absent`];
-  }
-  return words.rules[ruleCode];
+  return titleOfFinding(ruleCode, worst, words);
 }
 
 export function describeFinding(finding: Finding, caseRecord: Case, locale: Locale): string {
   const { words, format } = locale;
   const { readings } = words;
   const ofBaby = (fetus: number, value: string) =>
-    joinParts([value, twinNumberOf(caseRecord, fetus) !== undefined && readings.baby(fetus)]);
+    joinParts([value, nameOfTwin(caseRecord, fetus, words)]);
 
   switch (finding.type) {
     case 'blood_total':

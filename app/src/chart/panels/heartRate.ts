@@ -1,8 +1,9 @@
+import { LIMITS } from '@lahira/domain';
 import { AXIS_MARGIN } from '../axis';
-import { heartRateLine } from '../heartRateLine';
-import { graph, horizontalLine, marginLabel } from '../grid';
-import { box } from '../marks';
 import type { ChartModel } from '../chartModel';
+import { graph, horizontalLine, marginLabel } from '../grid';
+import { heartRateLine } from '../heartRateLine';
+import { box } from '../marks';
 import { combine, path, staticShapes, type Panel } from '../shapes';
 
 export function heartRatePanel(model: ChartModel): Panel {
@@ -10,9 +11,12 @@ export function heartRatePanel(model: ChartModel): Panel {
   const rates = graph(axis, { min: 80, max: 200, perLine: 10 }, gridStep);
   const { height, yOf } = rates;
   const normalBand = box(
-    { x: AXIS_MARGIN, y: yOf(160) },
+    { x: AXIS_MARGIN, y: yOf(LIMITS.fhr.above) },
     axis.hours * axis.hourWidth,
-    yOf(110) - yOf(160),
+    yOf(LIMITS.fhr.below) - yOf(LIMITS.fhr.above),
+  );
+  const urgentLines = [LIMITS.fhr.urgentBelow, LIMITS.fhr.urgentAbove].map((bpm) =>
+    horizontalLine(axis, yOf(bpm)),
   );
   const fetuses = [...new Set(readings.map(({ fetus }) => fetus))];
 
@@ -24,10 +28,7 @@ export function heartRatePanel(model: ChartModel): Panel {
       staticShapes(
         path([normalBand], { fill: 'primaryLight' }),
         rates.grid,
-        path([horizontalLine(axis, yOf(100)), horizontalLine(axis, yOf(180))], {
-          stroke: 'textSecondary',
-          width: 1.5,
-        }),
+        path(urgentLines, { stroke: 'textSecondary', width: 1.5 }),
       ),
       ...fetuses.map((fetus) => heartRateLine(model, rates, 'fhr', fetus)),
     ),

@@ -5,7 +5,7 @@ import type { Axis } from '../axis';
 import { textRow, type TextCell } from '../cells';
 import type { ChartModel } from '../chartModel';
 import { grid, HALF_HOUR, marginLabel, ROW_HEIGHT } from '../grid';
-import { combine, type Panel } from '../shapes';
+import { combine, staticShapes, type Panel } from '../shapes';
 
 const GAP = 2;
 
@@ -21,7 +21,7 @@ function textPanel(name: string, axis: Axis, cellLength: number, rows: Row[]): P
     height: topOf(rows.length) + GAP,
     labels: rows.map(({ title }, row) => marginLabel(title, topOf(row + 0.5))),
     ...combine(
-      { shapes: grid(axis, GAP, rows.length, ROW_HEIGHT, cellLength), targets: [] },
+      staticShapes(grid(axis, GAP, rows.length, ROW_HEIGHT, cellLength)),
       ...rows.map(({ cells }, row) => textRow(axis, topOf(row), cells, cellLength)),
     ),
   };

@@ -1,6 +1,6 @@
 import Mustache from 'mustache';
 import { widthOf, type Axis } from '@chart/axis';
-import { LABEL_WIDTH, type PlacedPanel } from '@chart/drawPanels';
+import { heightOf, LABEL_WIDTH, type PlacedPanel } from '@chart/drawPanels';
 import type { Shape } from '@chart/shapes';
 import { pathAttributes, textAttributes, type Palette } from '@chart/svgAttributes';
 
@@ -37,10 +37,9 @@ function shapeSvg(shape: Shape): string {
 }
 
 export function chartSvg(panels: PlacedPanel[], axis: Axis): string {
-  const height = panels.reduce((sum, panel) => sum + panel.height, 0);
   const groups = panels.map(
     ({ top, labels, shapes }) =>
       `<g transform="translate(${LABEL_WIDTH} ${top})">${[...labels, ...shapes].map(shapeSvg).join('')}</g>`,
   );
-  return `<svg viewBox="0 0 ${LABEL_WIDTH + widthOf(axis)} ${height}">${groups.join('')}</svg>`;
+  return `<svg viewBox="0 0 ${LABEL_WIDTH + widthOf(axis)} ${heightOf(panels)}">${groups.join('')}</svg>`;
 }

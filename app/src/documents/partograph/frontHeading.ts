@@ -1,8 +1,8 @@
-import { isDripRunning, ZONES } from '@lahira/domain';
+import { ZONES } from '@lahira/domain';
 import Mustache from 'mustache';
 import { endOf, type Axis } from '@chart/axis';
 import { describeAddress, describePregnancy, describeRisks } from '@text/describeCase';
-import { describeRecord } from '@text/describeRecord';
+import { describeRunningDrip } from '@text/describeDrug';
 import { joinParts } from '@utils/joinParts';
 import { shorten } from '@utils/shorten';
 import { describeMembranes } from '../describeMembranes';
@@ -28,15 +28,10 @@ export function shortenedInHeading(documentData: DocumentData): Fact[] {
 }
 
 /** A drip that was set before the sheet's first entry has no cell on it. */
-function runningDrip(from: number, { labour, assessment, locale }: DocumentData): Fact[] {
-  const { runningDrip: label, since } = locale.words.printedForm;
+function dripFacts(from: number, { assessment, locale }: DocumentData): Fact[] {
   const earlier = assessment.infusions.filter(({ at }) => at < from);
-  const record = labour.medications.find(({ id }) => id === earlier.at(-1)?.id);
-  if (!record || !isDripRunning(earlier)) {
-    return [];
-  }
-  const rate = describeRecord({ entity: 'medication', record }, locale);
-  return [{ label, value: `${rate}, ${since(locale.format.dateTime(record.givenAt))}` }];
+  const drip = describeRunningDrip(earlier, locale);
+  return drip ? [fact(locale.words.letter.dripRunning, drip)] : [];
 }
 
 /** The lines above the chart of a sheet whose entries begin at `from`. */
@@ -58,10 +53,7 @@ export function headingOf(axis: Axis, from: number, documentData: DocumentData):
       fact(fields.painsSince, caseRecord.painsSince ? format.dateTime(caseRecord.painsSince) : ''),
     ],
     [address, risks],
-    [
-      fact(words.printedForm.sheetDate, joinParts(dates, ' – ')),
-      ...runningDrip(from, documentData),
-    ],
+    [fact(words.printedForm.sheetDate, joinParts(dates, ' – ')), ...dripFacts(from, documentData)],
   ];
   return rows.map((row) => row.map(({ label, value }) => fact(label, shorten(value, MAX_LETTERS))));
 }

@@ -1,12 +1,5 @@
-import {
-  entriesOf,
-  minuteOf,
-  newbornOf,
-  outcomeOfCare,
-  twinNumberOf,
-  type Birth,
-} from '@lahira/domain';
-import { describeMotherDeath } from '@text/describeBirth';
+import { entriesOf, minuteOf, newbornOf, outcomeOfCare, type Birth } from '@lahira/domain';
+import { describeMotherDeath, nameOfTwin } from '@text/describeBirth';
 import {
   describeAddress,
   describePregnancy,
@@ -38,10 +31,9 @@ const FINDING_TYPES = ['baby_temp', 'baby_breathing', 'baby_check'] as const;
 
 function identityFacts(birth: Birth, { labour, locale: { words } }: DocumentData): Fact[] {
   const { gestationWeeks } = labour.case;
-  const twin = twinNumberOf(labour.case, birth.fetus);
   const name = birth.babyName ?? words.letter.babyOf(nameOfPatient(labour.case, words));
   return [
-    fact(words.letter.name, joinParts([name, twin !== undefined && words.readings.baby(twin)])),
+    fact(words.letter.name, joinParts([name, nameOfTwin(labour.case, birth.fetus, words)])),
     fact(
       words.fields.gestationWeeks,
       gestationWeeks ? `${gestationWeeks} ${words.units.weeks}` : '',
@@ -85,8 +77,8 @@ function motherFacts(birth: Birth, documentData: DocumentData): Fact[] {
 /** One newborn's own referral, after the baby's half of WHO's referral record. */
 export function babyLetter(birth: Birth, documentData: DocumentData): Letter {
   const { labour, locale, now } = documentData;
-  const { letter, referral, fields, entities, baby, common, shortTypes, readings } = locale.words;
-  const twin = twinNumberOf(labour.case, birth.fetus);
+  const { letter, referral, fields, entities, baby, common, shortTypes } = locale.words;
+  const twin = nameOfTwin(labour.case, birth.fetus, locale.words);
   const answer = (name: (typeof REFERRAL_FIELDS)[number] | 'lastFeedAt' | 'babyTreatment') =>
     fact(fields[name], describeField('birth', name, birth[name], locale));
   const orNotRecorded = ({ label, value }: Fact) => fact(label, value || common.notRecorded);
@@ -95,7 +87,7 @@ export function babyLetter(birth: Birth, documentData: DocumentData): Letter {
   );
 
   return {
-    title: twin === undefined ? letter.babyTitle : `${letter.babyTitle} (${readings.baby(twin)})`,
+    title: twin ? `${letter.babyTitle} (${twin})` : letter.babyTitle,
     referral: section(entities.referral, REFERRAL_FIELDS.map(answer)),
     sections: filled([
       section(

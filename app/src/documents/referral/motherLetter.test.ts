@@ -29,7 +29,7 @@ describe.each(LETTER_FORMS)('the referral as %s', (_form, write) => {
 
   it('says that a drip is running, however many notes follow it', () => {
     expect(written(oxytocin('09:00', 12, 10), ...notes)).toMatch(
-      /Drip running: Oxytocin 10 U\/L, 12 .* since 09:00/,
+      /Drip running: Oxytocin 10 U\/L, 12 .* since 07.01.2027, 09:00/,
     );
   });
 
@@ -86,6 +86,14 @@ describe.each(LETTER_FORMS)('the referral as %s', (_form, write) => {
   ])('gives %j', (details, expected) => {
     expect(written(referral('10:00', details))).toContain(expected);
   });
+});
+
+it('gives a final diagnosis that she typed without picking a code', () => {
+  const closed = changed(closing('11:00'), { diagnosisText: 'Partus normal' });
+
+  expect(motherLetter(documentDataOf(birth('09:00'), closed)).referral.facts).toEqual([
+    { label: 'Diagnosis', value: 'Partus normal' },
+  ]);
 });
 
 it('calls a letter with no decision behind it a summary', () => {

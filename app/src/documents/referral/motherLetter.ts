@@ -7,9 +7,9 @@ import {
   referralDecisionOf,
 } from '@lahira/domain';
 import { describeDeaths } from '@text/describeBirth';
+import { describeDiagnosis } from '@text/describeCase';
 import { describeField } from '@text/describeField';
 import { describeUnknownRecords } from '@text/describeUnknownRecords';
-import { joinParts } from '@utils/joinParts';
 import type { DocumentData } from '../documentData';
 import { fact, type Fact } from '../html/blocks';
 import { birthFacts } from './birthFacts';
@@ -21,22 +21,14 @@ import { warningFact } from './warningFact';
 
 const RESULT_FIELDS = ['motherResult', 'resultBirthMode', 'babyResult', 'resultNote'] as const;
 
-/** The referral's own, or else the final one. */
-function describeDiagnosis({ labour }: DocumentData): string {
-  const { referral } = labour;
-  const outcome = outcomeOfCare(labour);
-  const coded = joinParts([referral?.icdCode, referral?.icdTitle], ' ');
-  return (
-    joinParts([coded, referral?.diagnosisText], '; ') ||
-    joinParts([outcome?.icdCode, outcome?.icdTitle], ' ')
-  );
-}
-
 function referralFacts(documentData: DocumentData): Fact[] {
   const { labour, locale } = documentData;
   const { fields, codes } = locale.words;
   const { referral } = labour;
-  const diagnosis = fact(fields.icdTitle, describeDiagnosis(documentData));
+  const diagnosis = fact(
+    fields.icdTitle,
+    describeDiagnosis(referral) || describeDiagnosis(outcomeOfCare(labour)),
+  );
   if (!isReferred(labour)) {
     return [diagnosis];
   }

@@ -8,7 +8,7 @@ import {
   type ObservationValues,
   type Reading,
 } from '@lahira/domain';
-import { describeValue, flagged, nameOfType } from '@text/describeReading';
+import { describeValueAndTime, nameOfType } from '@text/describeReading';
 import { joinParts } from '@utils/joinParts';
 import type { DocumentData } from '../documentData';
 import { fact, type Fact } from '../html/blocks';
@@ -60,11 +60,7 @@ export function describeLatest(
   if (!latest) {
     return '';
   }
-  const describe = (reading: Reading) =>
-    joinParts([
-      flagged(describeValue(reading, locale), assessment.abnormalIds.has(reading.id)),
-      locale.format.moment(reading.at, now),
-    ]);
+  const describe = (reading: Reading) => describeValueAndTime(reading, assessment, now, locale);
   const others = assessment.readings
     .filter((reading) => reading.type === type && reading.fetus === fetus && reading !== latest)
     .reverse();

@@ -1,7 +1,7 @@
 import { HOUR, type Labour } from '@lahira/domain';
 import { AXIS_MARGIN, covers, endOf, type Axis, type Span } from '@chart/axis';
 import { plotOf, type Plot } from '@chart/chartModel';
-import { drawPanels, type PlacedPanel } from '@chart/drawPanels';
+import { drawPanels, heightOf, type PlacedPanel } from '@chart/drawPanels';
 import { ROW_HEIGHT } from '@chart/grid';
 import { label, staticShapes } from '@chart/shapes';
 import { countEntriesOutside, referralSpan } from '@chart/span';
@@ -15,7 +15,7 @@ const MIN_SHEET_HOURS = 12;
 function captionPanel(text: string, above: PlacedPanel[]): PlacedPanel {
   return {
     name: 'caption',
-    top: above.reduce((sum, { height }) => sum + height, 0),
+    top: heightOf(above),
     height: ROW_HEIGHT,
     labels: [],
     ...staticShapes([label(text, { x: AXIS_MARGIN, y: ROW_HEIGHT / 2 }, { anchor: 'start' })]),

@@ -1,5 +1,6 @@
 import { entriesOf, ZONES } from '@lahira/domain';
 import type { PaperSize } from '@services/documents';
+import { describeRunningDrip } from '@text/describeDrug';
 import { joinParts } from '@utils/joinParts';
 import type { DocumentData } from '../documentData';
 import { factsHtml, letterheadHtml, signatureHtml, titleHtml } from '../html/blocks';
@@ -7,7 +8,6 @@ import { chartSvg } from '../html/chartSvg';
 import { htmlDocument } from '../html/htmlDocument';
 import { entriesHtml } from '../partograph/annexHtml';
 import { legibleIds, withoutSmudges } from '../partograph/legibility';
-import { describeRunningDrip } from './drugFacts';
 import type { LetterSection } from './letter';
 import { motherLetter } from './motherLetter';
 import { referralChart } from './referralChart';
@@ -34,7 +34,7 @@ function chartPages(documentData: DocumentData): string[] {
 
   return sheets.map(({ axis, panels, dates }, index) => {
     const earlier = assessment.infusions.filter(({ at }) => at < axis.start);
-    const drip = describeRunningDrip(earlier, documentData);
+    const drip = describeRunningDrip(earlier, locale);
     const subtitle = joinParts([dates, drip && `${letter.dripRunning}: ${drip}`]);
     const isLast = index === sheets.length - 1;
     return titleHtml(form.title, subtitle) + chartSvg(panels, axis) + (isLast ? annex : '');

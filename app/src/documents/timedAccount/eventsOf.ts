@@ -15,7 +15,7 @@ import {
 } from '@text/describeBirth';
 import { flagged } from '@text/describeReading';
 import { describeRecord } from '@text/describeRecord';
-import { describeFinding } from '@text/describeWarning';
+import { describeFinding, titleOfFinding } from '@text/describeWarning';
 import { joinParts } from '@utils/joinParts';
 import type { DocumentData } from '../documentData';
 
@@ -63,15 +63,20 @@ function formEvents({ labour, locale }: DocumentData): TimedEvent[] {
 
 /** A warning opens with its first finding, which may not be its worst. */
 function warningEvents({ labour, assessment, locale }: DocumentData): TimedEvent[] {
-  const { rules, warnings, timedAccount } = locale.words;
-  return assessment.warnings.flatMap(({ ruleCode, first, resolvedAt }) => {
-    const text = timedAccount.warning(
-      joinParts([rules[ruleCode], describeFinding(first, labour.case, locale)]),
+  const { words } = locale;
+  return assessment.warnings.flatMap(({ ruleCode, first, worst, resolvedAt }) => {
+    const text = words.timedAccount.warning(
+      joinParts([
+        titleOfFinding(ruleCode, first, words),
+        describeFinding(first, labour.case, locale),
+      ]),
     );
-    const opened = { at: first.at, text };
-    return resolvedAt === undefined
-      ? [opened]
-      : [opened, { at: resolvedAt, text: `${warnings.resolved}: ${rules[ruleCode]}` }];
+    const events = [{ at: first.at, text }];
+    if (resolvedAt !== undefined) {
+      const title = titleOfFinding(ruleCode, worst, words);
+      events.push({ at: resolvedAt, text: `${words.warnings.resolved}: ${title}` });
+    }
+    return events;
   });
 }
 

@@ -5,6 +5,7 @@ import {
   closing,
   fhr,
   iso,
+  pulse,
   referral,
 } from '@lahira/domain/test/labours';
 import { PAPER_SIZES } from '@services/paperSizes';
@@ -35,4 +36,10 @@ it('says when an entry was made long after its time', () => {
 
 it('opens a warning with the value that was known then', () => {
   expect(accountOf(fhr('09:00', 105), fhr('09:15', 70)).match(/WARNING[^<]*/)[0]).toContain('105');
+});
+
+it('does not call an absent pulse slow', () => {
+  const absent = changed(pulse('09:00', 80), { valueNum: undefined, code: 'absent' });
+
+  expect(accountOf(absent)).toContain('WARNING: No pulse felt');
 });

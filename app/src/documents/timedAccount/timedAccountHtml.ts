@@ -23,7 +23,7 @@ export interface Corrections {
   isPhoneCopy: boolean;
 }
 
-/** An entry made within this long of its time counts as made at the bedside. */
+/** An entry that was saved more than this long after its time also says when it was saved. */
 const PROMPT_ENTRY = 10 * MINUTE;
 
 function summaryFacts(documentData: DocumentData): Fact[] {

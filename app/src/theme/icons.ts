@@ -1,5 +1,4 @@
 import Activity from 'lucide-react-native/icons/activity';
-import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Ambulance from 'lucide-react-native/icons/ambulance';
 import Archive from 'lucide-react-native/icons/archive';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
@@ -96,7 +95,6 @@ export const icons = {
   urgent: Siren,
   notice: Info,
   time: Clock,
-  late: AlarmClock,
   date: Calendar,
   round: Stethoscope,
   exam: ClipboardList,

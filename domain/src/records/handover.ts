@@ -12,7 +12,6 @@ const HANDOVER_STEPS = [
   'escort_started',
   'escort_ended',
 ] as const;
-export type HandoverStep = (typeof HANDOVER_STEPS)[number];
 
 /** One step by its author in who looks after the woman. `responsibilityOf` adds the steps up. */
 export const handoverFieldsSchema = z

@@ -1,5 +1,9 @@
 import {
+  babyBreathing,
+  babyCheck,
+  babyTemp,
   birth,
+  breathing,
   CASE_ID,
   caseAdmitted,
   drug,
@@ -7,7 +11,10 @@ import {
   iso,
   labourWith,
   note,
+  ofTwin,
   placenta,
+  reflex,
+  sign,
 } from '@lahira/domain/test/labours';
 import { ENGLISH } from '../../../test/documentDataOf';
 import { describeWrite } from './describeWrite';
@@ -82,5 +89,20 @@ describe('an edit of a birth', () => {
     const context = { ...CONTEXT, caseRecord: { fetusCount: 2 } };
 
     expect(edit({ imdAt: iso('09:10') }, context).title).toBe('Baby 1 born');
+  });
+});
+
+it.each([
+  ['Breathing 14/min', breathing('09:00', 14)],
+  ['Reflex Absent', reflex('09:00', 'absent')],
+  ['Danger sign Fit', sign('09:00', 'fit')],
+  ['Baby check (Baby 2) Blue', ofTwin(2, babyCheck('09:00', 'blue'))],
+  ['Baby’s breathing 70/min', babyBreathing('09:00', 70)],
+  ['Baby’s temp 35.8 °C', babyTemp('09:00', 35.8)],
+])('gives a new "%s" with its time', (title, { entity, record }) => {
+  expect(describeWrite({ entity, fields: record }, ENGLISH, CONTEXT)).toEqual({
+    action: 'Added',
+    title,
+    details: ['Measured 07/01/2027, 09:00'],
   });
 });

@@ -1,15 +1,10 @@
-import {
-  careTimeOf,
-  twinNumberOf,
-  wasTickedInNotes,
-  type BabyCareField,
-  type Birth,
-} from '@lahira/domain';
+import { careTimeOf, wasTickedInNotes, type BabyCareField, type Birth } from '@lahira/domain';
 import { ListRow } from '@components/ui/ListRow';
 import { Text } from '@components/ui/Text';
 import type { LabourProps } from '@components/WithLabour';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
+import { nameOfTwin } from '@text/describeBirth';
 import { joinParts } from '@utils/joinParts';
 import { birthDraft } from './birthDraft';
 import { RowButton } from './RowButton';
@@ -26,8 +21,7 @@ export function BabyCareRow({ labour, birth, name, mayRecord }: Props) {
   const { words, format } = useLocale();
   const now = useNow();
   const title = words.fields[name];
-  const twin = twinNumberOf(labour.case, birth.fetus);
-  const what = joinParts([title, twin !== undefined && words.readings.baby(twin)]);
+  const what = joinParts([title, nameOfTwin(labour.case, birth.fetus, words)]);
   const record = useRecordNow(labour, what, (at) =>
     birthDraft(labour, birth.fetus, { [name]: at }),
   );

@@ -1,14 +1,4 @@
-import {
-  DELIVERY_SECTIONS,
-  deliveryNotesFieldsSchema,
-  isAhead,
-  minuteOf,
-  recordedAnswers,
-  unaskedAnswersIn,
-  usualAnswers,
-  validationError,
-  type Milestones,
-} from '@lahira/domain';
+import { DELIVERY_SECTIONS, recordedAnswers, unaskedAnswersIn, usualAnswers } from '@lahira/domain';
 import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useState } from 'react';
 import { FormScreen } from '@components/form/FormScreen';
@@ -26,28 +16,10 @@ import { useLocale } from '@hooks/useLocale';
 import { useServices } from '@hooks/useServices';
 import type { Routes } from '@navigation/routes';
 import { describeCase } from '@text/describeCase';
+import { deliveryNotesSchema } from './deliveryNotesSchema';
 import { DeliverySectionFields } from './DeliverySectionFields';
 import { describeAnswers } from './describeAnswers';
 import { UsualCourseCard } from './UsualCourseCard';
-
-function notesSchema(now: () => number, { lastBirthAt, placentaAt: recordedAt }: Milestones) {
-  return deliveryNotesFieldsSchema
-    .omit({ caseId: true })
-    .refine(
-      ({ placentaAt }) => !placentaAt || !isAhead(minuteOf(placentaAt), now()),
-      validationError('time_ahead', 'placentaAt'),
-    )
-    .refine(
-      ({ placentaAt }) =>
-        !placentaAt || lastBirthAt === undefined || minuteOf(placentaAt) >= lastBirthAt,
-      validationError('time_before_birth', 'placentaAt'),
-    )
-    .refine(
-      ({ placentaAt }) =>
-        !placentaAt || lastBirthAt !== undefined || minuteOf(placentaAt) === recordedAt,
-      validationError('birth_not_recorded', 'placentaAt'),
-    );
-}
 
 function NotesForm({ labour }: LabourProps) {
   const { words } = useLocale();
@@ -55,7 +27,7 @@ function NotesForm({ labour }: LabourProps) {
   const { params } = useRoute<RouteProp<Routes, 'DeliveryNotes'>>();
   const assessment = useAssessment(labour);
   const [before] = useState(labour.deliveryNotes);
-  const form = useRecordForm(notesSchema(useServices().now, assessment.milestones), {
+  const form = useRecordForm(deliveryNotesSchema(useServices().now, assessment.milestones), {
     ...before,
     ...recordedAnswers(labour, assessment),
   });

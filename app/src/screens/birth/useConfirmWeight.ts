@@ -24,7 +24,7 @@ export function useConfirmWeight(labour: Labour): (grams?: number) => Promise<bo
       title: words.birth.unlikelyWeightTitle,
       subtitle: describeCase(labour.case, words),
       message: words.birth.unlikelyWeightMessage(`${format.number(grams)} g`),
-      yes: words.birth.weightIsRight,
+      yes: words.doubts.isRight,
       no: words.common.edit,
     });
     if (stands) {

@@ -1,4 +1,4 @@
-import { BIRTH_PLACES, toIso, twinNumberOf } from '@lahira/domain';
+import { BIRTH_PLACES, toIso } from '@lahira/domain';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ChoiceField } from '@components/form/ChoiceField';
@@ -11,6 +11,7 @@ import { useSave } from '@hooks/queries/useSave';
 import { useOpenedAt } from '@hooks/useClock';
 import { useLocale } from '@hooks/useLocale';
 import { useServices } from '@hooks/useServices';
+import { nameOfTwin } from '@text/describeBirth';
 import { describeCase } from '@text/describeCase';
 import { joinParts } from '@utils/joinParts';
 import {
@@ -44,7 +45,7 @@ export function BirthTimesSheet({ labour, known, close }: Props) {
   });
   const times = useWatch({ control: form.control }) as BirthTimes;
   const { fetus, isLastBaby } = subjectOfSheet(asOpened);
-  const twin = twinNumberOf(asOpened.case, fetus);
+  const twin = nameOfTwin(asOpened.case, fetus, words);
 
   return (
     <FormSheet
@@ -57,7 +58,7 @@ export function BirthTimesSheet({ labour, known, close }: Props) {
       <TimeField name="admittedAt" label={fields.admittedAt} />
       <QuickTimeField
         name="birthAt"
-        label={joinParts([fields.birthAt, twin !== undefined && words.readings.baby(twin)])}
+        label={joinParts([fields.birthAt, twin])}
         from={openedAt}
         minutes={[-20, -15, -10, -5, 0]}
       />

@@ -1,14 +1,8 @@
-import { WithLabour } from '@components/WithLabour';
-import { useOverlays } from '@hooks/useOverlays';
+import { useOpenCaseSheet } from '@components/useOpenCaseSheet';
 import type { BirthTimes } from './birthTimes';
 import { BirthTimesSheet } from './BirthTimesSheet';
 
 export function useOpenBirthTimes(caseId: string): (known?: Partial<BirthTimes>) => void {
-  const { openSheet } = useOverlays();
-  return (known) =>
-    openSheet((close) => (
-      <WithLabour caseId={caseId}>
-        {(labour) => <BirthTimesSheet labour={labour} known={known} close={close} />}
-      </WithLabour>
-    ));
+  const openCaseSheet = useOpenCaseSheet();
+  return (known) => openCaseSheet(caseId, (props) => <BirthTimesSheet {...props} known={known} />);
 }

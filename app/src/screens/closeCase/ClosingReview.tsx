@@ -26,10 +26,10 @@ export function ClosingReview({ labour, closing }: LabourProps & { closing: Clos
   const { words, format } = locale;
   const { mode, motherCondition, diedAt, deathCause } = closing.outcome;
   const missing = missingAtClosing(labour, useAssessment(labour), closing, words);
-  const replaced = replacedAtClosing(labour, closing, locale);
+  const { nameOf } = useColleagues();
+  const replaced = replacedAtClosing(labour, closing, locale, nameOf);
   const babies = bornBabies(closing.babies);
   const gaps = identityGaps(labour.case, babies, words);
-  const { nameOf } = useColleagues();
   const presumedAttendant = usePresumedAttendant(labour);
   const attendantOf = ({
     fetus,

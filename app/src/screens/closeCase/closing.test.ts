@@ -17,6 +17,7 @@ import {
 import { ENGLISH } from '../../../test/documentDataOf';
 import { closingDrafts, closingSchema, closingValues } from './closing';
 import { missingAtClosing } from './missingAtClosing';
+import { replacedAtClosing } from './replacedAtClosing';
 
 const TWINS = caseAdmitted('08:00', { fetusCount: 2 });
 
@@ -245,4 +246,11 @@ describe('closing an urgent arrival', () => {
   it('needs no name for a woman who was referred before she could give one', () => {
     expect(submit(labour, 'referred_out').success).toBe(true);
   });
+});
+
+it('names the recorded attendant whom closing would replace', () => {
+  const labour = labourWith(birth('09:00', { attendedBy: '00000000-0000-4000-8000-000000000002' }));
+  const closing = submit(labour, 'caesarean', [{ attendedBy: 'nobody' }]).data;
+
+  expect(replacedAtClosing(labour, closing, ENGLISH, () => 'Dewi')).toEqual(['Attended by (Dewi)']);
 });

@@ -70,7 +70,7 @@ export function usePickTime(caseRecord: Case): (question: Question) => Promise<A
   const subtitle = describeCase(caseRecord, words);
 
   /** The clock picker keeps the day. Where she may mean the other side of midnight, she is asked. */
-  async function settleDay(picked: number, shown: number): Promise<number | undefined> {
+  async function confirmDay(picked: number, shown: number): Promise<number | undefined> {
     const { dayTitle: title, aheadMessage, yesterday, dayMessage } = words.entryTime;
     const clock = format.clock(picked);
     if (isAhead(picked, now()) && format.date(picked) === format.date(now())) {
@@ -113,7 +113,7 @@ export function usePickTime(caseRecord: Case): (question: Question) => Promise<A
     const { title, value } = question;
     const picked = await dialogs.pickTime({ mode: choice, title, value });
     const time =
-      choice === 'time' && picked !== undefined ? await settleDay(picked, value) : picked;
+      choice === 'time' && picked !== undefined ? await confirmDay(picked, value) : picked;
     return time === undefined ? undefined : { time };
   };
 }

@@ -103,7 +103,7 @@ export function handoverSummary(source: Source): SummaryLine[] {
     { label: summary.latest, value: describeLatest(source) },
     { label: summary.running, value: describeDrugsRunning(source) },
     { label: summary.due, value: describeDueTimes(source) },
-    { label: words.referral.incomplete, value: describeUnknownRecords(labour, now, locale) ?? '' },
+    { label: words.referral.incomplete, value: describeUnknownRecords(labour, now, locale) },
   ].filter(({ value }) => value !== '');
 }
 

@@ -1,7 +1,8 @@
 import { careOf, handoverNotesOf, responsibilityOf } from '@lahira/domain';
 import { Button } from '@components/ui/Button';
 import { Sheet } from '@components/ui/Sheet';
-import { WithLabour, type LabourProps } from '@components/WithLabour';
+import { useOpenCaseSheet } from '@components/useOpenCaseSheet';
+import type { LabourProps } from '@components/WithLabour';
 import { useColleagues } from '@hooks/queries/useColleagues';
 import { useSaveHandovers } from '@hooks/queries/useSaveHandovers';
 import { useAction } from '@hooks/useAction';
@@ -47,11 +48,6 @@ function ResponsibilitySheet({ labour, close }: LabourProps & { close(): void })
 
 /** Opens a woman's handover notes and summary, from where a colleague can take her over. */
 export function useOpenResponsibility(): (caseId: string) => void {
-  const { openSheet } = useOverlays();
-  return (caseId) =>
-    openSheet((close) => (
-      <WithLabour caseId={caseId}>
-        {(labour) => <ResponsibilitySheet labour={labour} close={close} />}
-      </WithLabour>
-    ));
+  const openCaseSheet = useOpenCaseSheet();
+  return (caseId) => openCaseSheet(caseId, (props) => <ResponsibilitySheet {...props} />);
 }

@@ -1,4 +1,4 @@
-import { babiesOf, twinNumberOf } from '@lahira/domain';
+import { babiesOf } from '@lahira/domain';
 import { Header } from '@components/ui/Header';
 import { Notice } from '@components/ui/Notice';
 import { Screen } from '@components/ui/Screen';
@@ -9,6 +9,7 @@ import { claimHtml, missingFromClaim } from '@documents/claim/claimHtml';
 import { signersOf } from '@documents/signersOf';
 import { useDocumentData } from '@hooks/useDocumentData';
 import { useShareDocument } from '@hooks/useShareDocument';
+import { nameOfTwin } from '@text/describeBirth';
 import { describeCase } from '@text/describeCase';
 import { joinParts } from '@utils/joinParts';
 import { IdentityCard } from '../identity/IdentityCard';
@@ -27,11 +28,8 @@ export function PapersScreen({ labour }: LabourProps) {
       <IdentityCard labour={labour} />
       {liveBirths.length === 0 && <Notice variant="neutral" message={papers.noLiveBirth} />}
       {liveBirths.map((birth) => {
-        const twin = twinNumberOf(labour.case, birth.fetus);
-        const title = joinParts(
-          [words.birthLetter.title, twin !== undefined && words.readings.baby(twin)],
-          ', ',
-        );
+        const twin = nameOfTwin(labour.case, birth.fetus, words);
+        const title = joinParts([words.birthLetter.title, twin], ', ');
         return (
           <PaperCard
             key={birth.id}

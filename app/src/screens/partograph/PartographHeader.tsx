@@ -3,10 +3,10 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { DueChip } from '@components/DueChip';
 import { Header } from '@components/ui/Header';
 import { IconButton } from '@components/ui/IconButton';
-import { WithLabour, type LabourProps } from '@components/WithLabour';
+import { useOpenCaseSheet } from '@components/useOpenCaseSheet';
+import type { LabourProps } from '@components/WithLabour';
 import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
-import { useOverlays } from '@hooks/useOverlays';
 import { describeBed, describeParity, nameOfPatient } from '@text/describeCase';
 import { joinParts } from '@utils/joinParts';
 import { useEscort } from '../handover/useEscort';
@@ -17,17 +17,12 @@ const SMALL_PHONE_HEIGHT = 700;
 
 export function PartographHeader({ labour, children }: PropsWithChildren<LabourProps>) {
   const { words } = useLocale();
-  const { openSheet } = useOverlays();
+  const openCaseSheet = useOpenCaseSheet();
   const [nextDue] = useAssessment(labour).due;
   const hasRoomToWrap = useSafeAreaFrame().height > SMALL_PHONE_HEIGHT;
   const { hasLeftWithoutMe } = useEscort(labour);
   const caseRecord = labour.case;
-  const openMenu = () =>
-    openSheet((close) => (
-      <WithLabour caseId={caseRecord.id}>
-        {(current) => <CaseMenu labour={current} close={close} />}
-      </WithLabour>
-    ));
+  const openMenu = () => openCaseSheet(caseRecord.id, (props) => <CaseMenu {...props} />);
 
   return (
     <Header

@@ -5,6 +5,8 @@ import {
   secondStageSince,
   type Assessment,
   type Labour,
+  type Milestones,
+  type Stage,
 } from '@lahira/domain';
 import type { Locale } from '@i18n/locale';
 import { describeCode } from '@text/describeCode';
@@ -20,6 +22,20 @@ function describeDistance(
   }
   const distance = format.duration(Math.abs(lag));
   return lag > 0 ? partograph.pastLine(distance, line) : partograph.beforeLine(distance, line);
+}
+
+/** Undefined for a stage whose length is not shown. */
+function timedStageStart(stage: Stage, milestones: Milestones): number | undefined {
+  switch (stage) {
+    case 'second':
+      return secondStageSince(milestones);
+    case 'third':
+      return milestones.lastBirthAt;
+    case 'fourth':
+      return milestones.placentaAt;
+    default:
+      return undefined;
+  }
 }
 
 /** Her stage and how she is getting on in it: the pace, and where the last examination lay. */
@@ -43,16 +59,7 @@ export function describeTrend(
     ]);
   }
 
-  const { lastBirthAt, placentaAt } = milestones;
-  const since = {
-    unexamined: undefined,
-    latent: undefined,
-    active: undefined,
-    second: secondStageSince(milestones),
-    third: lastBirthAt,
-    fourth: placentaAt,
-    postnatal: undefined,
-  }[stage];
+  const since = timedStageStart(stage, milestones);
   if (since !== undefined) {
     return partograph.stageFor(stageName, format.duration(now - since));
   }

@@ -2,10 +2,10 @@ import { figuresOf, isSameValue, outcomeOfCare, qualityOf } from '@lahira/domain
 import { useMemo } from 'react';
 import { ListRow } from '@components/ui/ListRow';
 import { Sheet } from '@components/ui/Sheet';
-import { WithLabour, type LabourProps } from '@components/WithLabour';
+import { useOpenCaseSheet } from '@components/useOpenCaseSheet';
+import type { LabourProps } from '@components/WithLabour';
 import { useColleagues } from '@hooks/queries/useColleagues';
 import { useLocale } from '@hooks/useLocale';
-import { useOverlays } from '@hooks/useOverlays';
 import { nameOfPatient } from '@text/describeCase';
 import { QualityCard } from './QualityCard';
 
@@ -30,18 +30,14 @@ function CaseQualitySheet({ labour, close }: LabourProps & { close(): void }) {
 /** In the menu of a case whose care has ended. The phone works its figures out, so they need no signal. */
 export function CaseQualityRow({ labour, closeMenu }: LabourProps & { closeMenu(): void }) {
   const { words } = useLocale();
-  const { openSheet } = useOverlays();
+  const openCaseSheet = useOpenCaseSheet();
   if (!outcomeOfCare(labour)) {
     return null;
   }
 
   function show(): void {
     closeMenu();
-    openSheet((close) => (
-      <WithLabour caseId={labour.case.id}>
-        {(current) => <CaseQualitySheet labour={current} close={close} />}
-      </WithLabour>
-    ));
+    openCaseSheet(labour.case.id, (props) => <CaseQualitySheet {...props} />);
   }
   return <ListRow icon="report" title={words.quality.caseTitle} onPress={show} />;
 }

@@ -1,15 +1,13 @@
 import type { ReportCount } from '@lahira/domain';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@components/ui/Card';
-import { Icon } from '@components/ui/Icon';
 import { Text } from '@components/ui/Text';
+import { TintedIcon } from '@components/ui/TintedIcon';
 import { Touchable } from '@components/ui/Touchable';
 import { useLocale } from '@hooks/useLocale';
-import { useTheme } from '@hooks/useTheme';
 import { describeShare } from '@text/describeReport';
 import type { IconName } from '@theme/icons';
 import { layout } from '@theme/layout';
-import { radius, space } from '@theme/metrics';
 import type { ReportPartProps } from './useOpenCases';
 
 interface Headline {
@@ -22,7 +20,6 @@ interface Headline {
 
 export function HeadlineTiles({ report, onOpen }: ReportPartProps) {
   const { words, format } = useLocale();
-  const { colors } = useTheme();
   const checks = report.quality.checksOnTime;
   const ofCount = (tag: ReportCount, icon: IconName) => ({
     tag,
@@ -52,9 +49,7 @@ export function HeadlineTiles({ report, onOpen }: ReportPartProps) {
               <Text variant="title" style={layout.fill}>
                 {value}
               </Text>
-              <View style={[styles.icon, { backgroundColor: colors.primaryLight }]}>
-                <Icon name={icon} color="primary" size={18} />
-              </View>
+              <TintedIcon name={icon} />
             </View>
             <Text variant="label">{label}</Text>
             {detail !== undefined && (
@@ -72,5 +67,4 @@ export function HeadlineTiles({ report, onOpen }: ReportPartProps) {
 const styles = StyleSheet.create({
   tile: { flexBasis: '40%', flexGrow: 1 },
   card: { flexGrow: 1, gap: 0 },
-  icon: { padding: space.sm, borderRadius: radius.control },
 });

@@ -14,7 +14,6 @@ export const birthWords = {
     condition: 'Condition at birth',
     unlikelyWeightTitle: 'Is the weight right?',
     unlikelyWeightMessage: (weight: string) => `${weight} is unusual for a newborn.`,
-    weightIsRight: 'It is right',
   },
   baby: {
     care: 'Newborn care',

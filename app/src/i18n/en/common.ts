@@ -48,7 +48,6 @@ export const commonWords = {
     drops: 'drops/min',
     years: 'years',
     weeks: 'weeks',
-    fingers: 'fingers',
   },
   errors: {
     unreachable: 'The server cannot be reached. Check your connection and try again.',

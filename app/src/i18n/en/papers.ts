@@ -40,8 +40,6 @@ export const papersWords = {
   },
   printedForm: {
     sheetDate: 'Date of this sheet',
-    runningDrip: 'Drip running',
-    since: (time: string) => `since ${time}`,
     injectionInTime: 'Oxytocin within 2 minutes',
     whyNot: 'If not, why',
     counselling: 'Counselling (KIE)',

@@ -16,7 +16,6 @@ export const birthWords: typeof english = {
     condition: 'Keadaan saat lahir',
     unlikelyWeightTitle: 'Berat badan sudah benar?',
     unlikelyWeightMessage: (weight: string) => `${weight} tidak lazim untuk bayi baru lahir.`,
-    weightIsRight: 'Sudah benar',
   },
   baby: {
     care: 'Asuhan bayi baru lahir',

@@ -79,7 +79,7 @@ export const clinicalWords: typeof english = {
     fit: 'Kejang',
     unconscious: 'Tidak sadar',
     breathless: 'Sesak napas',
-    bleeding_before_birth: 'Perdarahan sebelum lahir',
+    bleeding_before_birth: 'Perdarahan antepartum',
     cord_prolapse: 'Tali pusat menumbung',
     obstruction: 'Tanda partus macet',
     shoulder_dystocia: 'Distosia bahu',

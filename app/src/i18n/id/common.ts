@@ -51,7 +51,6 @@ export const commonWords: typeof english = {
     drops: 'tetes/mnt',
     years: 'tahun',
     weeks: 'minggu',
-    fingers: 'jari',
   },
   errors: {
     unreachable: 'Server tidak terjangkau. Periksa sambungan, lalu coba lagi.',

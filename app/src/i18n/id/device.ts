@@ -3,16 +3,17 @@ import type { deviceWords as english } from '../en/device';
 export const deviceWords: typeof english = {
   unsavedForm: {
     restored: 'Isian Anda tadi sudah dipulihkan, tetapi belum tersimpan.',
-    changedMeanwhile: (fields) => `Sudah diubah sejak itu, jadi tampil sesuai catatan: ${fields}.`,
+    changedMeanwhile: (fields) =>
+      `Sudah diubah sejak itu, jadi tampil seperti yang tersimpan: ${fields}.`,
   },
   damagedKey: {
     title: 'Data masuk Anda tidak terbaca',
     message:
-      'Coba lagi dulu. Jika tetap gagal, masuk kembali saat ada sinyal. Catatan Anda tetap ada di ponsel ini, termasuk yang belum terkirim. Jangan hapus data aplikasi.',
+      'Coba lagi dulu. Jika tetap gagal, masuk lagi saat ada sinyal. Entri Anda tetap ada di ponsel ini, termasuk yang belum terkirim. Jangan hapus data aplikasi.',
     signIn: 'Masuk lagi',
     confirmTitle: 'Masuk lagi?',
     confirmMessage:
-      'Semua pengguna ponsel ini akan perlu kode baru lewat email dan PIN baru. Catatan yang belum terkirim akan dikirim setelah anggota fasilitasnya masuk.',
+      'Semua pengguna ponsel ini akan perlu kode baru lewat e-mail dan PIN baru. Entri yang belum terkirim akan dikirim setelah anggota fasilitasnya masuk.',
   },
   announcements: { newWarning: 'Peringatan baru' },
 };

@@ -43,8 +43,6 @@ export const papersWords: typeof english = {
   },
   printedForm: {
     sheetDate: 'Tanggal lembar ini',
-    runningDrip: 'Drip berjalan',
-    since: (time: string) => `sejak ${time}`,
     injectionInTime: 'Oksitosin < 2 menit',
     whyNot: 'Jika tidak, alasan',
     counselling: 'KIE',
@@ -72,9 +70,9 @@ export const papersWords: typeof english = {
     event: 'Kejadian',
     entered: (time: string) => `dicatat ${time}`,
     warning: (text: string) => `PERINGATAN: ${text}`,
-    changes: 'Koreksi, dan entri yang tidak masuk rekam',
+    changes: 'Koreksi, dan entri yang tidak masuk rekam medis',
     noChanges: 'Tidak ada yang diketahui.',
-    phoneCopy: 'Dibuat dari salinan di HP. Nilai sebelum koreksi tersimpan di server.',
-    notAccepted: 'Tidak masuk rekam',
+    phoneCopy: 'Dibuat dari salinan di ponsel. Nilai sebelum koreksi tersimpan di server.',
+    notAccepted: 'Tidak masuk rekam medis',
   },
 };

@@ -86,7 +86,7 @@ export const recordWords: typeof english = {
     referrerName: 'Nama perujuk',
     suggestedReferredBy: 'Usulan perujuk',
     diagnosisText: 'Diagnosis yang diketik',
-    contactPhone: 'No. HP ibu atau keluarga',
+    contactPhone: 'Telepon ibu atau keluarga',
     haemoglobin: 'Hb',
     bloodGroup: 'Golongan darah',
     rhesus: 'Rhesus',

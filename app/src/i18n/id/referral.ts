@@ -27,7 +27,7 @@ export const referralWords: typeof english = {
       'Kasus ditutup sebagai dirujuk. Untuk membatalkan, buka kembali kasus dan ubah hasil akhirnya.',
     babyCaseClosed: 'Kasus sudah ditutup. Buka kembali untuk mengubah surat ini.',
     recent: 'Tempat rujukan terakhir',
-    details: 'No. HP, darah, dan alergi',
+    details: 'Telepon, darah, dan alergi',
     journey: 'Keberangkatan dan perujuk',
     resultHint: 'Isi saat ada kabar, juga setelah kasus ditutup.',
     nobody: 'Tidak ada',

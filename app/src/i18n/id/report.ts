@@ -58,7 +58,7 @@ export const reportWords: typeof english = {
     imd: 'IMD',
     vitaminK: 'Vitamin K1',
     hepatitisB: 'Imunisasi HB0',
-    preEclampsia: 'Preeklampsia atau eklampsia',
+    preEclampsia: 'Preeklamsia atau eklamsia',
     haemorrhages: 'Perdarahan pascasalin',
     asphyxia: 'Asfiksia',
     referrals: 'Ibu dirujuk',
@@ -69,7 +69,7 @@ export const reportWords: typeof english = {
   },
   workbook: {
     counts: 'Rekap',
-    register: 'Register',
+    register: 'Register persalinan',
     referrals: 'Rujukan',
     claims: 'Klaim JKN',
     time: 'Jam',

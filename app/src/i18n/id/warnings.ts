@@ -24,7 +24,7 @@ export const warningWords: typeof english = {
     actions: 'Tindakan Anda',
     note: 'Lainnya',
     response: 'Tindak lanjut',
-    acknowledgedBy: (name: string, time: string) => `Ditindaklanjuti oleh ${name} pukul ${time}`,
+    acknowledgedBy: (name: string, time: string) => `Ditindaklanjuti oleh ${name} pada ${time}`,
     refer: 'Rujuk',
   },
 };

@@ -58,6 +58,7 @@ export async function workShift(seed, phones, trueClock, afterStep) {
   const shift = { caseIds: [], truth: createTruth(), rebooted: new Set() };
   const dice = fc.noBias(fc.nat(9999));
   await PHONE_ACTIONS.admit({ ...shift, phone: phones[0] });
+  await afterStep(phones[0]);
   for (const phone of phones) {
     await phone.sync();
   }

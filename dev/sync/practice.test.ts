@@ -79,11 +79,11 @@ describe('with its clock moved on', () => {
   beforeEach(() => ward().moveClockOn(4 * HOUR));
 
   it("leaves the true clock's stored state alone", async () => {
-    await dewi.services.clock.settled();
+    await dewi.services.clock.whenStored();
     const stored = await dewi.services.settings.get('clock');
 
     ward().clock.watch();
-    await ward().clock.settled();
+    await ward().clock.whenStored();
 
     expect(await dewi.services.settings.get('clock')).toBe(stored);
   });

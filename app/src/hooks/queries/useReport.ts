@@ -20,7 +20,7 @@ interface ReportState extends QueryState<Report> {
   /** When it was fetched. Set only while it may be out of date. */
   staleSince?: string;
   /** The report, after any refresh that is under way. */
-  settled(): Promise<Report | undefined>;
+  afterRefresh(): Promise<Report | undefined>;
 }
 
 /** The server's report. Until it comes, or if it cannot, the last one that this phone fetched. */
@@ -62,7 +62,7 @@ export function useReport(month: string): ReportState {
     error: shown === null || saved.isError ? error : null,
     refetch,
     staleSince: isCurrent ? undefined : shown?.fetchedAt,
-    async settled() {
+    async afterRefresh() {
       const refreshed = isFetching ? await refetch({ cancelRefetch: false }) : undefined;
       return (refreshed?.data ?? shown)?.report;
     },

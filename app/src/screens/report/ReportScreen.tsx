@@ -26,7 +26,7 @@ export function ReportScreen() {
   const thisMonth = localMonth(useNow(), timeZone);
   const [month, setMonth] = useState(thisMonth);
   const query = useReport(month);
-  const exporting = useExportMonth(month, query.settled);
+  const exporting = useExportMonth(month, query.afterRefresh);
   const openCases = useOpenCases(month);
 
   return (

@@ -10,10 +10,8 @@ import type { Point } from '@chart/shapes';
 /** A few fixed steps, so that a pinch redraws the chart a few times and not on every frame. */
 export const ZOOMS = [0.75, 1, 1.5, 2, 3];
 
-/** Set up as gesture-handler's own ScrollView is. */
-function useScrollGesture() {
-  return useNativeGesture({ disallowInterruption: true, shouldCancelWhenOutside: false });
-}
+/** As in gesture-handler's own ScrollView. A new object would be sent to native code at each render. */
+const SCROLL_GESTURE = { disallowInterruption: true, shouldCancelWhenOutside: false };
 
 function nearestZoom(wanted: number): number {
   return ZOOMS.reduce((best, zoom) =>
@@ -30,8 +28,8 @@ export function useChartGestures(
   const usedTwoFingers = useRef(false);
 
   // On Android a plain scroll view takes the touch as soon as a finger moves, which cancels a pinch.
-  const scrollDown = useScrollGesture();
-  const scrollAcross = useScrollGesture();
+  const scrollDown = useNativeGesture(SCROLL_GESTURE);
+  const scrollAcross = useNativeGesture(SCROLL_GESTURE);
   const pinch = usePinchGesture({
     simultaneousWith: [scrollDown, scrollAcross],
     onActivate() {

@@ -1,4 +1,13 @@
-import { birth, caseAdmitted, closing, fhr, referral } from '@lahira/domain/test/labours';
+import {
+  birth,
+  bloodLoss,
+  caseAdmitted,
+  closing,
+  fhr,
+  placenta,
+  referral,
+  urgentArrival,
+} from '@lahira/domain/test/labours';
 import { screen } from '@testing-library/react-native';
 import { atBedside, renderApp, tap, type } from '../../../test/renderApp';
 
@@ -78,4 +87,22 @@ it('takes a signed note after closing', async () => {
   expect(await screen.findByRole('button', { name: /^Note: Arrived safely/ })).toHaveTextContent(
     /Sari/,
   );
+});
+
+it('reviews an urgent arrival under the name that she has just typed', async () => {
+  await renderApp({ entries: [urgentArrival('08:00'), born] });
+  await tap(/^Arrived/, 'Close case');
+  await type({ 'Patient name': 'Maria Ulfa', Age: '24', Gravida: '2', Para: '1' });
+
+  await tap('Review');
+
+  expect(await screen.findByText('Maria Ulfa')).toBeVisible();
+});
+
+it('points out a warning that nobody has acknowledged', async () => {
+  await atBedside([born, placenta('09:10'), bloodLoss('09:50', 500)]);
+
+  await tap('Close case', 'Review');
+
+  expect(await screen.findByText('Open warnings: Haemorrhage')).toBeVisible();
 });

@@ -14,6 +14,7 @@ import {
 } from '@text/describeBirth';
 import { describeDiagnosis } from '@text/describeCase';
 import { describeBaby, nameOfBirth } from '@text/describeRecord';
+import { titleOfWarning } from '@text/describeWarning';
 import { joinParts } from '@utils/joinParts';
 import { usePresumedAttendant } from '../birth/usePresumedAttendant';
 import { bornBabies, type Closing } from './closing';
@@ -25,7 +26,11 @@ export function ClosingReview({ labour, closing }: LabourProps & { closing: Clos
   const locale = useLocale();
   const { words, format } = locale;
   const { mode, motherCondition, diedAt, deathCause } = closing.outcome;
-  const missing = missingAtClosing(labour, useAssessment(labour), closing, words);
+  const assessment = useAssessment(labour);
+  const openWarnings = assessment.warnings
+    .filter(({ state }) => state === 'open')
+    .map((warning) => titleOfWarning(warning, words));
+  const missing = missingAtClosing(labour, assessment, closing, words);
   const { nameOf } = useColleagues();
   const replaced = replacedAtClosing(labour, closing, locale, nameOf);
   const babies = bornBabies(closing.babies);
@@ -42,6 +47,13 @@ export function ClosingReview({ labour, closing }: LabourProps & { closing: Clos
 
   return (
     <>
+      {openWarnings.length > 0 && (
+        <Notice
+          variant="danger"
+          icon="warning"
+          message={`${words.referral.openWarnings}: ${openWarnings.join(', ')}`}
+        />
+      )}
       <DetailRow label={words.closeCase.outcome} value={words.codes[mode]} />
       <DetailRow
         label={words.fields.motherCondition}

@@ -16,7 +16,7 @@ import { CaseMenu } from './CaseMenu';
 const SMALL_PHONE_HEIGHT = 700;
 
 export function PartographHeader({ labour, children }: PropsWithChildren<LabourProps>) {
-  const { words } = useLocale();
+  const { words, format } = useLocale();
   const openCaseSheet = useOpenCaseSheet();
   const [nextDue] = useAssessment(labour).due;
   const hasRoomToWrap = useSafeAreaFrame().height > SMALL_PHONE_HEIGHT;
@@ -28,7 +28,12 @@ export function PartographHeader({ labour, children }: PropsWithChildren<LabourP
     <Header
       title={nameOfPatient(caseRecord, words)}
       titleLines={hasRoomToWrap ? 3 : 1}
-      subtitle={joinParts([describeBed(caseRecord, words), describeParity(caseRecord)])}>
+      subtitle={joinParts([
+        // Two women whose names are not known yet must not look alike.
+        caseRecord.patientName === undefined && format.clock(caseRecord.admittedAt),
+        describeBed(caseRecord, words),
+        describeParity(caseRecord),
+      ])}>
       {children}
       {nextDue && !hasLeftWithoutMe && <DueChip due={nextDue} caseRecord={caseRecord} />}
       <IconButton icon="menu" label={words.partograph.menu} onPress={openMenu} />

@@ -46,7 +46,7 @@ export function FindingLines({ warning, caseRecord }: { warning: Warning; caseRe
         <Text key={index} variant="small">
           {label !== undefined && `${locale.words.warnings[label]}: `}
           <Text variant="label">{describeFinding(finding, caseRecord, locale)}</Text>
-          {` · ${locale.format.moment(finding.at, now)}`}
+          {finding.type !== 'waiting' && ` · ${locale.format.moment(finding.at, now)}`}
         </Text>
       ))}
     </View>

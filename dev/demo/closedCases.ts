@@ -21,7 +21,7 @@ const FIRST_NAMES = [
 ];
 /** They crowd towards today, so that a month that has just begun has cases too. */
 const DAYS_AGO = [
-  0.5, 1, 2, 3, 4, 6, 9, 14, 20, 27, 35, 44, 52, 61, 72, 80, 91, 103, 112, 125, 138, 150,
+  150, 138, 125, 112, 103, 91, 80, 72, 61, 52, 44, 35, 27, 20, 14, 9, 6, 4, 3, 2, 1, 0.5,
 ];
 
 function closedAfterBirth(closedAt: number, woman: Fields, serial: number): Write[] {
@@ -52,14 +52,14 @@ function closedAsReferred(closedAt: number, woman: Fields): Write[] {
   return [...labour, entriesOf(labour[0].id).entry(closedAt, 'outcome', { mode: 'referred_out' })];
 }
 
-/** The writes of each case of the last six months, oldest first. Every fifth woman was referred. */
+/** The writes of each case of the last six months. Every fifth woman was referred. */
 export function closedCases(now: number): Write[][] {
   return DAYS_AGO.map((days, index) => {
     const serial = index + 1;
     const woman = inventWoman(FIRST_NAMES[index % FIRST_NAMES.length]!, serial);
-    const closedAt = now - days * DAY - index * HOUR;
+    const closedAt = now - days * DAY - (index % 7) * HOUR;
     return serial % 5 === 0
       ? closedAsReferred(closedAt, woman)
       : closedAfterBirth(closedAt, woman, serial);
-  }).reverse();
+  });
 }

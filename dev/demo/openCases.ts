@@ -5,9 +5,7 @@ import { inventWoman } from './inventWoman';
 
 /** Her next round is due in five minutes. */
 export function normalLabour(now: number): Write[] {
-  const labour = inventLabourUntil(now - 25 * MINUTE, 8, { ...inventWoman('Ani', 101), bed: '1' });
-  const { readings } = entriesOf(labour[0].id);
-  return [...labour, ...readings(now - 175 * MINUTE, { type: 'dilation', valueNum: 6 })];
+  return inventLabourUntil(now - 25 * MINUTE, 8, { ...inventWoman('Ani', 101), bed: '1' });
 }
 
 /** Severe pre-eclampsia, on magnesium, with her warnings still to acknowledge. */

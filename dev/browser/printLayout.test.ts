@@ -5,6 +5,7 @@ import fc from 'fast-check';
 import { claimHtml } from '@documents/claim/claimHtml';
 import { frontSheetsOf } from '@documents/partograph/frontSheets';
 import { partographHtml } from '@documents/partograph/partographHtml';
+import { referralHtml } from '@documents/referral/referralHtml';
 import { timedAccountHtml } from '@documents/timedAccount/timedAccountHtml';
 import { IOS_ENLARGEMENT, IOS_MARGIN, PAPER_SIZES } from '@services/paperSizes';
 import { documentDataOf, INDONESIAN } from '../../app/test/documentDataOf';
@@ -70,6 +71,16 @@ test('the back sheet follows the front, however long her name and risks', async 
     const pages = await printAsOnIos(page, partographHtml(data, PAPER_SIZES.A4));
 
     expect(pages[frontSheetsOf(data).length]).toContain('CATATAN PERSALINAN');
+  }
+});
+
+test("a referral's signature is never alone on a page", async ({ page }) => {
+  for (const count of series(15, 26, 2)) {
+    const notes = series(count).map((number) => note('09:00', `Number ${number}.`));
+    await page.goto('about:blank');
+    await page.setContent(referralHtml(documentDataOf(...notes), PAPER_SIZES.A4));
+
+    expect(await page.locator('section:has(.signature) .fact').count()).toBeGreaterThan(0);
   }
 });
 

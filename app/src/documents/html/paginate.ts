@@ -1,7 +1,8 @@
 /**
  * Runs inside the document, as it loads. It moves what overflows a page to a new one, with the
  * same header and table heading, and numbers the pages. The phones' PDF engines cannot repeat a
- * header or count pages, but both run scripts before they print.
+ * header or count pages, but both run scripts before they print. A letter's signature takes the
+ * last lines with it, so that it never stands alone on a page.
  *
  * It is text because Hermes keeps no function's source, and it must suit Android 7's WebView.
  */
@@ -22,6 +23,11 @@ function withItsHeading(block) {
     return withItsHeading(block.parentElement);
   }
   return before.matches('h2, h3, thead') ? withItsHeading(before) : block;
+}
+
+function withLastLines(block, page) {
+  const lastLines = Array.from(page.querySelectorAll('.fact')).slice(-2);
+  return block.matches('.letter > .signature') && lastLines.length > 0 ? lastLines[0] : block;
 }
 
 function moveToNewPage(page, start) {
@@ -48,8 +54,11 @@ Array.from(document.querySelectorAll('p, tr'))
 for (let index = 0; index < pages.length; index++) {
   const page = pages[index];
   const block = firstBelow(page.getBoundingClientRect().top + height, page);
-  if (block && !withItsHeading(block).matches('header + *')) {
-    moveToNewPage(page, withItsHeading(block));
+  if (block) {
+    const start = withItsHeading(withLastLines(block, page));
+    if (!start.matches('header + *')) {
+      moveToNewPage(page, start);
+    }
   }
 }
 
@@ -59,4 +68,4 @@ Array.from(pages).forEach((page, index) => {
 `;
 
 /** The document's security policy lets no other script run. A test gives the new hash after an edit. */
-export const PAGINATE_HASH = 'sha256-bqaaaINoHg2kX+cUVLSWJKy28ogsyxvjeoAxgsGjyrM=';
+export const PAGINATE_HASH = 'sha256-DBBojF4wG1JakIepK1PzOBp6oathw1kNPLrvOxUFpkk=';

@@ -1,8 +1,6 @@
 import {
   BABY_CARE_FIELDS,
   latestReading,
-  OBSERVATION_TYPES,
-  OBSERVATIONS,
   twinNumberOf,
   type Birth,
   type ObservationType,
@@ -15,9 +13,10 @@ import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
 import { useOverlays } from '@hooks/useOverlays';
+import { typesIn } from '@observations/observationViews';
 import { describeBabyDeath, describeBabyReferral } from '@text/describeBirth';
 import { describeFieldValue } from '@text/describeField';
-import { describeValue, flagged, nameOfType } from '@text/describeReading';
+import { describeValueAndTime, nameOfType } from '@text/describeReading';
 import { describeBaby, nameOfBirth } from '@text/describeRecord';
 import { joinParts } from '@utils/joinParts';
 import { keepPartsTogether } from '@utils/keepTogether';
@@ -27,8 +26,6 @@ import { BabyCareRow } from './BabyCareRow';
 import { BabyEndingSheet } from './BabyEndingSheet';
 import { DeleteBirthRow } from './DeleteBirthRow';
 import { RowButton } from './RowButton';
-
-const BABY_TYPES = OBSERVATION_TYPES.filter((type) => OBSERVATIONS[type].subject === 'baby');
 
 /** One baby as a patient: the birth, the latest checks, the routine care and how it ended. */
 export function BabyCard({ labour, birth, onTapEntries }: LabourViewProps & { birth: Birth }) {
@@ -66,11 +63,9 @@ export function BabyCard({ labour, birth, onTapEntries }: LabourViewProps & { bi
 
   function describeLatest(type: ObservationType): string {
     const reading = latestReading(assessment, type, fetus);
-    if (!reading) {
-      return words.common.notRecorded;
-    }
-    const value = flagged(describeValue(reading, locale), assessment.abnormalIds.has(reading.id));
-    return joinParts([value, format.moment(reading.at, now)]);
+    return reading
+      ? describeValueAndTime(reading, assessment, now, locale)
+      : words.common.notRecorded;
   }
 
   return (
@@ -86,7 +81,7 @@ export function BabyCard({ labour, birth, onTapEntries }: LabourViewProps & { bi
       )}
       {birth.liveBirth && (
         <>
-          {BABY_TYPES.map((type) => (
+          {typesIn('baby').map((type) => (
             <ListRow
               key={type}
               title={words.shortTypes[type]}

@@ -1,30 +1,19 @@
-import type { ReactNode } from 'react';
-import { WithLabour } from '@components/WithLabour';
-import type { LocalLabour } from '@db/localLabour';
-import { useOverlays } from '@hooks/useOverlays';
+import { useOpenCaseSheet } from '@components/useOpenCaseSheet';
 import { EditSheet } from './EditSheet';
 import { EntryFlowSheet } from './EntryFlowSheet';
 import { EntryKindsSheet } from './EntryKindsSheet';
 import type { EditableEntry, EntryFlow } from './steps';
 
 export function useOpenEntry(caseId: string) {
-  const { openSheet } = useOverlays();
-
-  function open(render: (labour: LocalLabour, close: () => void) => ReactNode): void {
-    openSheet((close) => (
-      <WithLabour caseId={caseId}>{(labour) => render(labour, close)}</WithLabour>
-    ));
-  }
-
+  const openCaseSheet = useOpenCaseSheet();
   const add = (flow: EntryFlow) =>
-    open((labour, close) => <EntryFlowSheet labour={labour} flow={flow} close={close} />);
+    openCaseSheet(caseId, (props) => <EntryFlowSheet {...props} flow={flow} />);
 
   return {
     add,
     /** Asks which kind of entry to add. */
-    choose: () =>
-      open((labour, close) => <EntryKindsSheet labour={labour} onChoose={add} close={close} />),
+    choose: () => openCaseSheet(caseId, (props) => <EntryKindsSheet {...props} onChoose={add} />),
     edit: (entry: EditableEntry) =>
-      open((labour, close) => <EditSheet labour={labour} entry={entry} close={close} />),
+      openCaseSheet(caseId, (props) => <EditSheet {...props} entry={entry} />),
   };
 }

@@ -3,7 +3,7 @@ import type { AppServices } from '@clock/withTrueTime';
 import type { ErrorLog } from '@errors/createErrorLog';
 import { wordsOf } from '@i18n/locale';
 import type { ReminderSettings } from '@reminders/reminderSettings';
-import { readSignedOut } from '@session/credentials';
+import { eraseAbandonedFacilities } from '@session/eraseAbandonedFacilities';
 import { ownSignInsIn } from '@session/roster';
 import type { AuthState } from './authState';
 import { createAuthStore } from './createAuthStore';
@@ -78,8 +78,8 @@ export function createStores(services: AppServices, errorLog: ErrorLog): Stores 
   async function load(): Promise<void> {
     // First, or a reminder that she has switched off could ring.
     await preferences.getState().load();
-    // A damaged key must fail here even with nobody signed in, or nobody could sign in.
-    await readSignedOut(services.keystore);
+    // This reads every sign-in, so a damaged key fails here even with nobody in front.
+    await eraseAbandonedFacilities(services, errorLog);
     await lock.getState().load();
     await auth.getState().resume();
   }

@@ -6,11 +6,11 @@ export const deviceWords = {
   damagedKey: {
     title: 'Your sign-in cannot be read',
     message:
-      'Try again first. If that does not help, sign in again, which needs a signal. Your entries stay on this phone, also the unsent ones. Do not clear the app’s data.',
+      'Try again first. If that does not help, sign in again, which needs a signal. Unsent entries stay on this phone. Do not clear the app’s data.',
     signIn: 'Sign in again',
     confirmTitle: 'Sign in again?',
     confirmMessage:
-      'Everyone on this phone will need a new code by e-mail, and a new PIN. Unsent entries are sent once a member of their facility has signed in.',
+      'Everyone on this phone will need a new code by e-mail, and a new PIN. Until then, no reminder rings. Unsent entries are sent once a member of their facility has signed in.',
   },
   announcements: { newWarning: 'New warning' },
 };

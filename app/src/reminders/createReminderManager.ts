@@ -23,6 +23,8 @@ interface UpdateOptions {
   isEntering?: boolean;
   /** The case whose paper notes she is copying. Its record lags behind her, so it only seems overdue. */
   copiedCaseId?: string;
+  /** Milliseconds since she opened the sheet or last saved. Both delays count from then. */
+  idleFor?: number;
   /** How many workplaces share the phone's limit on pending reminders. */
   workplaceCount?: number;
 }
@@ -87,14 +89,22 @@ export function createReminderManager(
 
   async function update(
     cases: WatchedCase[],
-    { texts, missingPermissions = [], isEntering, copiedCaseId, workplaceCount }: UpdateOptions,
+    {
+      texts,
+      missingPermissions = [],
+      isEntering,
+      copiedCaseId,
+      idleFor = 0,
+      workplaceCount,
+    }: UpdateOptions,
   ): Promise<void> {
     const previous = await readReminderPlan(db);
     const time = now();
-    const earliestRing = isEntering ? time + QUIET_WHILE_ENTERING : time;
+    const activeAt = time - idleFor;
+    const earliestRing = isEntering ? Math.max(time, activeAt + QUIET_WHILE_ENTERING) : time;
     const watchedCases = cases.map((watched) =>
       watched.caseId === copiedCaseId
-        ? { ...watched, quietUntil: time + QUIET_WHILE_COPYING }
+        ? { ...watched, quietUntil: activeAt + QUIET_WHILE_COPYING }
         : watched,
     );
     const clockError = clock.state.getState().error;

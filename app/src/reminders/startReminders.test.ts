@@ -1,8 +1,9 @@
-import { series } from '@lahira/domain';
-import { at, caseAdmitted, changed, everythingAt } from '@lahira/domain/test/labours';
+import { MINUTE, series } from '@lahira/domain';
+import { at, CASE_ID, caseAdmitted, changed, everythingAt } from '@lahira/domain/test/labours';
 import { createStore } from 'zustand/vanilla';
 import { withTrueTime } from '@clock/withTrueTime';
 import { createErrorLog } from '@errors/createErrorLog';
+import { ringOfId } from '@services/phoneRings';
 import { fakeServices } from '../../test/fakeServices';
 import { nativePhone } from '../../test/nativePhone';
 import { emptyDatabase, pullInto, SARI } from '../../test/oldSqlite';
@@ -15,19 +16,20 @@ let db;
 let phone;
 
 /** At 11:00 her heart rate is overdue, and her temperature and blood pressure are still to come. */
-function start() {
+function start(openSheet?) {
   const device = { ...fakeServices('', () => Date.now()), reminders: phone.reminders };
   const services = withTrueTime(device, createErrorLog(device));
   const settings = createStore(() => ({
     facilityIds: [SARI.facilityId],
     language: 'en',
     onFailure,
+    ...openSheet,
   }));
   return startReminders(services, db, SARI.facilityId, settings, () => [SARI.id]);
 }
 
-async function started() {
-  const reminders = start();
+async function started(openSheet?) {
+  const reminders = start(openSheet);
   await jest.advanceTimersByTimeAsync(0);
   return reminders;
 }
@@ -135,4 +137,30 @@ it('keeps 30 overdue cases and their repeats within the 64 notifications of iOS'
   await reminders.plan();
 
   expect([phone.rung.length, phone.pending.size <= 64]).toEqual([31, true]);
+});
+
+describe.each([
+  ['a sheet', { isEntering: true }, 2],
+  ['the copying of paper notes', { isEntering: true, copiedCaseId: CASE_ID }, 15],
+])('with %s left open', (_, openSheet, quietMinutes) => {
+  const heartRateRingsAt = () =>
+    [...phone.pending.keys()].map(ringOfId).find(({ type }) => type === 'fhr').firstAt;
+  let reminders;
+
+  beforeEach(async () => {
+    reminders = await started(openSheet);
+    await jest.advanceTimersByTimeAsync(MINUTE);
+  });
+
+  it('does not put an overdue reminder off again at each sync', async () => {
+    await reminders.plan([CASE_ID]);
+
+    expect(heartRateRingsAt()).toBe(at('11:00') + quietMinutes * MINUTE);
+  });
+
+  it('puts it off again when she saves', async () => {
+    await reminders.planAfterSave(CASE_ID);
+
+    expect(heartRateRingsAt()).toBe(at('11:01') + quietMinutes * MINUTE);
+  });
 });

@@ -17,6 +17,8 @@ export interface Reminders {
   status: StoreApi<{ hasFailed: boolean }>;
   /** Resolves once the phone's alarms match the database. A failure goes to `onFailure`. */
   plan(changedCaseIds?: string[]): Promise<void>;
+  /** For her own save, which lets an open sheet hold overdue reminders back a little longer. */
+  planAfterSave(caseId: string): Promise<void>;
   /** Cancels every reminder, and plans no more. */
   stop(): Promise<void>;
 }
@@ -46,6 +48,7 @@ export function startReminders(
   const status = createStore(() => ({ hasFailed: false }));
   const { onFailure } = settings.getState();
   let isStopped = false;
+  let activeAtUptime = services.uptime();
 
   /** If the phone will not say, the alarms are set and cancelled all the same. */
   async function readMissingPermissions(): Promise<ReminderPermission[]> {
@@ -79,6 +82,7 @@ export function startReminders(
       missingPermissions,
       isEntering,
       copiedCaseId,
+      idleFor: services.uptime() - activeAtUptime,
       workplaceCount: facilityIds.length,
     });
   }
@@ -93,7 +97,12 @@ export function startReminders(
     }
   }
 
-  const stopFollowingSettings = settings.subscribe(() => plan());
+  function planAfterActivity(changedCaseIds?: string[]): Promise<void> {
+    activeAtUptime = services.uptime();
+    return plan(changedCaseIds);
+  }
+
+  const stopFollowingSettings = settings.subscribe(() => planAfterActivity());
   const stopFollowingClock = services.clock.state.subscribe(({ error }, before) => {
     if (error !== before.error) {
       enqueue(async () => watchedCases.markAllChanged());
@@ -105,6 +114,7 @@ export function startReminders(
   return {
     status,
     plan,
+    planAfterSave: (caseId) => planAfterActivity([caseId]),
     stop() {
       isStopped = true;
       stopFollowingSettings();

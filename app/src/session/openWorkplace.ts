@@ -122,7 +122,7 @@ export async function openWorkplace(
     async saveAs(author, caseId, drafts) {
       const save = { caseId, drafts, author, now: now() };
       const records = await corrections.inTurn(() => saveDrafts(db, save));
-      reminders.plan([caseId]);
+      reminders.planAfterSave(caseId);
       return records;
     },
     async close() {

@@ -27,6 +27,7 @@ export interface PracticeWard {
 const NO_REMINDERS: Reminders = {
   status: createStore(() => ({ hasFailed: false })),
   async plan() {},
+  async planAfterSave() {},
   async stop() {},
 };
 
@@ -60,7 +61,7 @@ export async function openPractice(
     timeZone,
     createdAt,
   };
-  // A coordinator's screens all need the server.
+  // A coordinator's screens need the server, and her FHIR file would bear no mark.
   const user: User = { ...signIn.user, regNumber: undefined, role: 'midwife' };
   await db.batch([storeMember({ id: user.id, name: user.name, role: user.role, removed: false })]);
 

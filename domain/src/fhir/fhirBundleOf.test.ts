@@ -223,3 +223,12 @@ it('gives a final diagnosis that has no code in her own words', () => {
 
   expect(resourcesIn(bundle, 'Condition')).toMatchObject([{ code: { text: 'Partus normal' } }]);
 });
+
+it("ends a baby's encounter at the baby's death, while the mother's goes on", () => {
+  const bundle = bundleOf(birth('10:00', { diedAt: iso('10:40'), deathCause: 'Asfiksia' }));
+
+  expect(resourcesIn(bundle, 'Encounter')).toMatchObject([
+    { status: 'in-progress' },
+    { status: 'finished', period: { end: iso('10:40') } },
+  ]);
+});

@@ -57,15 +57,18 @@ function baby(birth: Birth, labour: Labour, { timeZone }: Place): Resource {
   };
 }
 
-function encounter(patientId: string, start: string, labour: Labour, facility: Place): Resource {
-  const end = careEndOf(labour);
+function encounter(
+  patientId: string,
+  period: { start: string; end?: string },
+  facility: Place,
+): Resource {
   return {
     resourceType: 'Encounter',
     id: encounterIdOf(patientId),
-    status: end === undefined ? 'in-progress' : 'finished',
+    status: period.end === undefined ? 'in-progress' : 'finished',
     class: INPATIENT,
     subject: referenceTo(patientId),
-    period: { start, end },
+    period,
     serviceProvider: referenceTo(facility.id),
   };
 }
@@ -73,11 +76,22 @@ function encounter(patientId: string, start: string, labour: Labour, facility: P
 /** The mother and each baby, each with an Encounter. */
 export function patientsOf(labour: Labour, facility: Place): Resource[] {
   const { id: motherId, admittedAt } = labour.case;
-  const resources = [mother(labour), encounter(motherId, admittedAt, labour, facility)];
+  const careEnd = careEndOf(labour);
+  const resources = [
+    mother(labour),
+    encounter(motherId, { start: admittedAt, end: careEnd }, facility),
+  ];
   for (const birth of babiesOf(labour)) {
     const arrivedAt = isBornBeforeArrival(birth, labour.case) ? admittedAt : birth.birthAt;
+    // A stay cannot end before it began, as it would for a baby who died on the way.
+    const diedHere =
+      birth.diedAt !== undefined && Date.parse(birth.diedAt) >= Date.parse(arrivedAt);
     resources.push(baby(birth, labour, facility), {
-      ...encounter(birth.id, arrivedAt, labour, facility),
+      ...encounter(
+        birth.id,
+        { start: arrivedAt, end: diedHere ? birth.diedAt : careEnd },
+        facility,
+      ),
       partOf: referenceTo(encounterIdOf(motherId)),
     });
   }

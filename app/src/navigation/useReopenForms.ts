@@ -24,7 +24,10 @@ export function useReopenForms(): (navigation: Navigation) => void {
   async function reopen(navigation: Navigation): Promise<void> {
     const reopened: FormRoute[] = [];
     for (const route of await readUnsavedScreens(db, user.id)) {
-      reopened.push(...(await routesTo(route)));
+      // A coordinator's screens go with her role, and one unknown route would void the whole reset.
+      if (navigation.getRootState()?.routeNames.includes(route.name)) {
+        reopened.push(...(await routesTo(route)));
+      }
     }
     if (reopened.length > 0) {
       const shown = navigation.getRootState()?.routes ?? [];

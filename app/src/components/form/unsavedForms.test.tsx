@@ -1,3 +1,4 @@
+import { storeUnsavedForm } from '@db/unsavedForms';
 import { birth, CASE_ID, caseAdmitted, closing, fhr, iso } from '@lahira/domain/test/labours';
 import { screen } from '@testing-library/react-native';
 import { unsyncedWrites } from '@db/readOutbox';
@@ -109,6 +110,18 @@ describe('an edit of an admission that a colleague has changed meanwhile', () =>
   it('names the field that was not put back', () => {
     expect(screen.getByText(/Changed meanwhile, so shown as saved: Bed\./)).toBeVisible();
   });
+});
+
+it("brings back an admission beside a coordinator's form that she may no longer open", async () => {
+  app = await renderApp({ user: { ...SARI, role: 'midwife' } });
+  const db = await app.services.databases.open(DATABASE_NAME);
+  await storeUnsavedForm(db, SARI.id, { id: 'Facility', route: { name: 'Facility' }, edits: [] });
+  await tap('New case');
+  await type({ 'Patient name': 'Rina' });
+
+  await app.restart();
+
+  expect(await screen.findByDisplayValue('Rina')).toBeVisible();
 });
 
 it('brings back delivery notes, also in a folded section', async () => {

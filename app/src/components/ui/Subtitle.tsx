@@ -8,9 +8,11 @@ import { joinParts } from '@utils/joinParts';
 import { Text } from './Text';
 
 /** The line under every title. It also says who is recording and where, if that can change. */
-export function Subtitle({ text }: { text?: string }) {
+export function Subtitle(props: { text?: string }) {
   const { name, facilityName } = useContext(RecorderContext);
   const { people } = useLocale().words;
+  // Some screens are about the facility, and give its name themselves.
+  const text = props.text === facilityName ? undefined : props.text;
   // Three texts would be cut too short to read.
   const isFacilityBelow = Boolean(text && name && facilityName);
   const recorder = joinParts([name, !isFacilityBelow && facilityName]);

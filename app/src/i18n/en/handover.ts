@@ -50,7 +50,7 @@ export const handoverWords = {
     noneMine: 'You have no women. Your colleagues’ are under All.',
     goOff: 'Go off duty',
     goOn: 'Go on duty',
-    isOff: 'You are off duty. No reminders ring for you.',
+    isOff: 'You are off duty. This ward does not ring for you.',
   },
   escort: {
     left: (time: string) => `Left ${time}`,

@@ -50,7 +50,7 @@ export const handoverWords: typeof english = {
     noneMine: 'Tidak ada pasien Anda. Pasien rekan ada di Semua.',
     goOff: 'Lepas dinas',
     goOn: 'Mulai dinas',
-    isOff: 'Anda lepas dinas, tanpa pengingat.',
+    isOff: 'Anda lepas dinas, tanpa pengingat dari sini.',
   },
   escort: {
     left: (time) => `Berangkat ${time}`,

@@ -1,9 +1,10 @@
+import { SARI } from '../../../test/oldSqlite';
 import { CASE_ID, caseAdmitted, fhr } from '@lahira/domain/test/labours';
 import { screen } from '@testing-library/react-native';
 import { flush, renderApp, tap } from '../../../test/renderApp';
 
-async function inPractice(realEntries = []) {
-  const app = await renderApp({ entries: realEntries });
+async function inPractice(realEntries = [], user = SARI) {
+  const app = await renderApp({ entries: realEntries, user });
   await tap('Settings', 'Help and practice', 'Open Practice');
   await screen.findByText('PRACTICE · 10:00');
   return app;
@@ -97,4 +98,13 @@ it('marks a summary that is shared as text', async () => {
   await tap('More', /^Referral summary/, 'As text');
 
   expect(services.shared).toEqual([expect.stringMatching(/^PRACTICE, NOT A REAL PATIENT/)]);
+});
+
+it('offers even a coordinator no FHIR file, which would bear no mark', async () => {
+  await inPractice([], { ...SARI, role: 'coordinator' });
+  await admit();
+
+  await tap('More', /^Papers/);
+
+  expect(screen.queryByText('FHIR file')).toBeNull();
 });

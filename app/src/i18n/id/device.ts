@@ -9,11 +9,11 @@ export const deviceWords: typeof english = {
   damagedKey: {
     title: 'Data masuk Anda tidak terbaca',
     message:
-      'Coba lagi dulu. Jika tetap gagal, masuk lagi saat ada sinyal. Entri Anda tetap ada di ponsel ini, termasuk yang belum terkirim. Jangan hapus data aplikasi.',
+      'Coba lagi dulu. Jika tetap gagal, masuk lagi saat ada sinyal. Entri yang belum terkirim tetap ada di ponsel ini. Jangan hapus data aplikasi.',
     signIn: 'Masuk lagi',
     confirmTitle: 'Masuk lagi?',
     confirmMessage:
-      'Semua pengguna ponsel ini akan perlu kode baru lewat e-mail dan PIN baru. Entri yang belum terkirim akan dikirim setelah anggota fasilitasnya masuk.',
+      'Semua pengguna ponsel ini akan perlu kode baru lewat e-mail dan PIN baru. Sampai saat itu, pengingat tidak berbunyi. Entri yang belum terkirim akan dikirim setelah anggota fasilitasnya masuk.',
   },
   announcements: { newWarning: 'Peringatan baru' },
 };

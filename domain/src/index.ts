@@ -94,5 +94,5 @@ export * from './warnings/closedWarnings';
 export * from './warnings/limits';
 export * from './warnings/ruleCodes';
 export { isSevereBp } from './warnings/rules/mother';
-export { toStoredFinding } from './warnings/storedEpisodes';
+export { fromStoredFinding, toStoredFinding } from './warnings/storedEpisodes';
 export * from './warnings/warning';

@@ -14,6 +14,7 @@ import { describeCode } from './describeCode';
 import { describeMedication } from './describeDrug';
 import { describeNote } from './describeNote';
 import { describeReading } from './describeReading';
+import { titleOfAcknowledged } from './titleOfAcknowledged';
 
 export function nameOfBirth(twin: number | undefined, { birth }: Words): string {
   return twin ? birth.twinBorn(twin) : birth.babyBorn;
@@ -67,7 +68,7 @@ export function describeRecord(
       ]);
     case 'acknowledgement':
       return joinParts([
-        `${words.entities.acknowledgement}: ${describeCode(words.rules, record.ruleCode, words)}`,
+        `${words.entities.acknowledgement}: ${titleOfAcknowledged(record, words)}`,
         record.note,
       ]);
     case 'reopening':

@@ -1,4 +1,5 @@
 import {
+  acknowledgement,
   babyBreathing,
   babyCheck,
   babyTemp,
@@ -6,6 +7,7 @@ import {
   breathing,
   CASE_ID,
   caseAdmitted,
+  changed,
   drug,
   fhr,
   iso,
@@ -13,6 +15,7 @@ import {
   note,
   ofTwin,
   placenta,
+  pulse,
   reflex,
   sign,
 } from '@lahira/domain/test/labours';
@@ -105,4 +108,13 @@ it.each([
     title,
     details: ['Measured 07/01/2027, 09:00'],
   });
+});
+
+it('does not call an acknowledged absent pulse slow', () => {
+  const absent = changed(pulse('09:00', 80), { valueNum: undefined, code: 'absent' });
+  const { entity, record } = acknowledgement('09:01', 'pulse_low', labourWith(absent));
+
+  expect(describeWrite({ entity, fields: record }, ENGLISH, CONTEXT).title).toContain(
+    'Acknowledged: No pulse felt',
+  );
 });

@@ -12,6 +12,7 @@ import {
   type EntityRecord,
   type Fields,
 } from '@lahira/domain';
+import { z } from 'zod';
 import type { Locale, Words } from '@i18n/locale';
 import { describeAttendant } from '@text/describeBirth';
 import { describeEntryTime } from '@text/describeEntryTime';
@@ -28,10 +29,10 @@ interface WriteContext {
 }
 
 function toRecord(entity: Entity, fields?: Fields): EntityRecord | undefined {
-  // The log keeps acknowledgements as each release sent them, and their findings are not shown.
+  // The log keeps acknowledgements as each release sent them, and version 1's findings are text.
   const schema =
     entity === 'acknowledgement'
-      ? acknowledgementFieldsSchema.omit({ seen: true })
+      ? acknowledgementFieldsSchema.extend({ seen: z.array(z.unknown()) })
       : ENTITIES[entity].schema;
   const record = schema.safeParse(fields).data;
   return record ? ({ entity, record } as EntityRecord) : undefined;

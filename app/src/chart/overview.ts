@@ -43,12 +43,14 @@ export function drawOverview(plot: Plot, span: Span, size: Size, locale: Locale)
   const isWide = size.width > size.height;
   const columnWidth = isWide ? size.width / 2 : size.width;
 
-  function draw(hourWidth: number, gridStep: number): PlacedPanel[][] {
-    const panels = drawPanels({ ...plot, axis: { ...span, hourWidth }, gridStep, locale });
+  function draw(shown: Plot, hourWidth: number, gridStep: number): PlacedPanel[][] {
+    const panels = drawPanels({ ...shown, axis: { ...span, hourWidth }, gridStep, locale });
     return isWide ? inHalves(panels) : [panels];
   }
 
-  const heightsAt = (gridStep: number) => draw(MIN_HOUR_WIDTH, gridStep).map(heightOf);
+  // Entries change no panel's height, and drawing them is most of the work.
+  const blank = { ...plot, readings: [], infusions: [], entries: [] };
+  const heightsAt = (gridStep: number) => draw(blank, MIN_HOUR_WIDTH, gridStep).map(heightOf);
   const leastHeights = heightsAt(MIN_GRID_STEP);
   const leastWidth = MARGINS + span.hours * MIN_HOUR_WIDTH;
   const scale = Math.min(
@@ -64,7 +66,7 @@ export function drawOverview(plot: Plot, span: Span, size: Size, locale: Locale)
     return (size.height / scale - least) / (oneStepTaller - least);
   });
   const gridStep = MIN_GRID_STEP + Math.min(...spareSteps);
-  return { axis: { ...span, hourWidth }, scale, columns: draw(hourWidth, gridStep), columnWidth };
+  return { axis: { ...span, hourWidth }, scale, columns: draw(plot, hourWidth, gridStep), columnWidth };
 }
 
 /** The place under a tap. Undefined below the last panel. */

@@ -87,6 +87,17 @@ describe('after a round whose last reading warns', () => {
   });
 });
 
+it('has caught up with what she saved on a chart when she comes back', async () => {
+  await renderApp({ entries: [...inBed('1'), ...inBed('2', ...everythingAt('09:40'))] });
+  await tap(/^SA · Bed 2/, 'Round', 'Skip', 'Skip');
+  await choose('Pulse', '130');
+  await tap('Save Pulse 130', 'Back');
+
+  const [first] = await screen.findAllByTestId('case-card');
+
+  expect(first).toHaveTextContent(/Bed 2.*Fast pulse/);
+});
+
 it('says when there is no connection', async () => {
   await renderApp();
 

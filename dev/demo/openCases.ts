@@ -83,6 +83,4 @@ export function offeredLabour(now: number, offeredTo: string): Write[] {
     note: 'Takut jarum. Ingin didampingi suami.',
   });
   return [...upTo(now, labour), offer];
-  const { readings } = entriesOf(labour[0].id);
-  return [...labour, ...readings(now - 175 * MINUTE, { type: 'dilation', valueNum: 6 })];
 }

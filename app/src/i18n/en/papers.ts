@@ -18,7 +18,7 @@ export const papersWords = {
   identity: {
     title: 'Identity',
     hint: 'NIK, JKN, address, father and baby',
-    reopenFirst: 'Reopen the case to complete it',
+    reopenFirst: 'Reopen the case to change it',
     street: 'Street, RT/RW',
     mother: 'Mother',
     father: 'Father',

@@ -20,7 +20,7 @@ export const papersWords: typeof english = {
   identity: {
     title: 'Identitas',
     hint: 'NIK, JKN, alamat, ayah, dan bayi',
-    reopenFirst: 'Buka kembali untuk melengkapinya',
+    reopenFirst: 'Buka kembali untuk mengubahnya',
     street: 'Jalan/dusun, RT/RW',
     mother: 'Ibu',
     father: 'Ayah',

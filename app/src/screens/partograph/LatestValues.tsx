@@ -11,6 +11,7 @@ import {
 } from '@lahira/domain';
 import { useDeferredValue } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { FadedEdge } from '@components/ui/FadedEdge';
 import { memoButton } from '@components/ui/memoButton';
 import { Text } from '@components/ui/Text';
 import { Touchable } from '@components/ui/Touchable';
@@ -78,18 +79,21 @@ export function LatestValues({ labour }: LabourProps) {
   const drawn = hasOpened ? latest : latest.slice(0, VALUES_IN_VIEW);
 
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} testID="latest-values">
-      {drawn.map((reading) => (
-        <LatestValue
-          key={`${reading.type} ${reading.fetus}`}
-          name={nameOfType(reading.type, locale.words, twinNumberOf(labour.case, reading.fetus))}
-          value={describeValue(reading, locale)}
-          age={now - reading.at}
-          isAbnormal={isAbnormal(reading)}
-          onPress={() => add(reading.type)}
-        />
-      ))}
-    </ScrollView>
+    <>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} testID="latest-values">
+        {drawn.map((reading) => (
+          <LatestValue
+            key={`${reading.type} ${reading.fetus}`}
+            name={nameOfType(reading.type, locale.words, twinNumberOf(labour.case, reading.fetus))}
+            value={describeValue(reading, locale)}
+            age={now - reading.at}
+            isAbnormal={isAbnormal(reading)}
+            onPress={() => add(reading.type)}
+          />
+        ))}
+      </ScrollView>
+      <FadedEdge />
+    </>
   );
 }
 

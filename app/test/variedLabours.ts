@@ -28,6 +28,7 @@ const examination = (clock, cm) => [
   make.temp(clock, 36.8),
 ];
 const check = (clock) => [
+  make.babyCheck(clock, 'well'),
   make.bp(clock, 116, 74),
   make.pulse(clock, 82),
   make.uterus(clock, 'firm'),

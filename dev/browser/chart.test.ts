@@ -46,6 +46,8 @@ test('a tapped point shows its value, time and author', async ({ clinic }) => {
 
 test('a pinch zooms the time axis, and opens no entry', async ({ clinic }) => {
   const phone = await clinic.atBedside(...everythingAt('09:30'));
+  // A screen that has just opened takes no touches, and hovering waits until it does.
+  await phone.part('chart').hover();
   const panel = await phone.part('panel-fhr').boundingBox();
   const touch = await phone.page.context().newCDPSession(phone.page);
   const fingers = (spread) =>

@@ -1,4 +1,3 @@
-import { useDuplicates } from '../entry/useDuplicates';
 import { toIso } from '@lahira/domain';
 import type { LocalLabour } from '@db/localLabour';
 import type { Draft } from '@db/saveDrafts';
@@ -7,7 +6,9 @@ import { useAction } from '@hooks/useAction';
 import { useLocale } from '@hooks/useLocale';
 import { useOverlays } from '@hooks/useOverlays';
 import { useServices } from '@hooks/useServices';
+import { useConfirmDoubts } from '../entry/useConfirmDoubts';
 import { useConfirmTime } from '../entry/useConfirmTime';
+import { useDuplicates } from '../entry/useDuplicates';
 import type { ConfirmOrder } from './useConfirmOrder';
 
 /** One tap records that something has just happened, when her hands are needed elsewhere. */
@@ -23,15 +24,20 @@ export function useRecordNow(
   const { save, offerUndo } = useSave(labour.case.id);
   const { dropsAsDuplicate } = useDuplicates(labour);
   const confirmTime = useConfirmTime(labour);
+  const confirmDoubts = useConfirmDoubts(labour);
 
   return useAction(async () => {
     const confirmed = await confirmTime(now());
     if (!confirmed) {
       return;
     }
+    const draft = draftAt(toIso(confirmed.time));
+    if (!(await confirmDoubts(draft))) {
+      return;
+    }
     const corrections = await confirmOrder(toIso(confirmed.time));
     if (corrections) {
-      const saved = await save(draftAt(toIso(confirmed.time)), ...confirmed.drafts, ...corrections);
+      const saved = await save(draft, ...confirmed.drafts, ...corrections);
       guardAgainstDoubleTap();
       if (!(await dropsAsDuplicate(saved.first))) {
         offerUndo(`${what} ${format.clock(confirmed.time)}`, saved);

@@ -139,6 +139,14 @@ it('shows the true dose of oxytocin that was entered as a drug in the injection 
   expect(screen.getByText('5 U IV · 09:51')).toBeVisible();
 });
 
+it('asks before a second tap records the injection again in the same minute', async () => {
+  const app = await atBedside([birth('09:59')]);
+
+  await tap('Oxytocin 10 U IM: Given', 'Oxytocin 10 U IM: + 10 U IM', 'Cancel');
+
+  expect((await app.stored()).medications).toHaveLength(1);
+});
+
 it('counts once an injection that she and a colleague both record', async () => {
   const app = await atBedside([birth('09:57'), byDewi(injection('09:58'))]);
 

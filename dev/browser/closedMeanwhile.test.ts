@@ -49,3 +49,19 @@ test("Close case keeps her weight and a colleague's length", async ({ clinic }) 
     .poll(async () => (await clinic.sari.pull()).births)
     .toMatchObject([{ weightGrams: 3100, lengthCm: 49 }]);
 });
+
+test('the emergency page takes entries again only once she reopens what a colleague closed', async ({
+  clinic,
+}) => {
+  const { caseId, dewi, sariPushes } = await dewiAtBedside(clinic);
+  await dewi.tap('Emergency');
+
+  await sariPushes(close(caseId));
+  await expect(dewi.button('Reopen to correct')).toBeVisible();
+  await expect(dewi.button(/^Pulse/)).toBeHidden();
+  await dewi.tap('Reopen to correct');
+  await dewi.type({ Reason: 'She is bleeding' });
+  await dewi.tap('Reopen');
+
+  await expect(dewi.button(/^Pulse/)).toBeVisible();
+});

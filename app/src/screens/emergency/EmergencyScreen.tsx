@@ -15,6 +15,7 @@ import { layout } from '@theme/layout';
 import { space } from '@theme/metrics';
 import { useOpenEntry } from '../entry/useOpenEntry';
 import { useShowEntries } from '../partograph/useShowEntries';
+import { useReopen } from '../reopen/useReopen';
 import { ActionTiles } from './ActionTiles';
 import { EmergencyHeader } from './EmergencyHeader';
 import { LogRow } from './LogRow';
@@ -34,6 +35,9 @@ export function EmergencyScreen({ labour }: LabourProps) {
   const now = useNow();
   const caseId = labour.case.id;
   const { add, choose } = useOpenEntry(caseId);
+  const reopen = useReopen(labour);
+  // A colleague may close the case while this page is open.
+  const isActive = !labour.outcome;
   useKeepScreenOn();
   const showEntries = useShowEntries(caseId);
   const startedAt = emergencyStartOf(assessment, now);
@@ -43,13 +47,17 @@ export function EmergencyScreen({ labour }: LabourProps) {
 
   const tiles = (
     <View style={layout.stack}>
-      <SignTiles labour={labour} />
-      <TileGrid title={words.emergency.vitals}>
-        {vitalsOf(labour, assessment, locale).map((vital) => (
-          <VitalTile key={vital.name} vital={vital} onPress={() => add(vital.type)} />
-        ))}
-      </TileGrid>
-      <ActionTiles labour={labour} log={log} />
+      {isActive && (
+        <>
+          <SignTiles labour={labour} />
+          <TileGrid title={words.emergency.vitals}>
+            {vitalsOf(labour, assessment, locale).map((vital) => (
+              <VitalTile key={vital.name} vital={vital} onPress={() => add(vital.type)} />
+            ))}
+          </TileGrid>
+          <ActionTiles labour={labour} log={log} />
+        </>
+      )}
       <Text role="heading" variant="label" color="textSecondary">
         {words.emergency.log}
       </Text>
@@ -69,13 +77,20 @@ export function EmergencyScreen({ labour }: LabourProps) {
         label={words.warnings.refer}
         onPress={() => navigate('Referral', { caseId })}
       />
-      <BarButton icon="add" label={words.quickAdd.add} onPress={choose} />
-      <BarButton
-        variant="primary"
-        icon="drug"
-        label={words.shortTypes.drug}
-        onPress={() => add('drug')}
-      />
+      {isActive && (
+        <>
+          <BarButton icon="add" label={words.quickAdd.add} onPress={choose} />
+          <BarButton
+            variant="primary"
+            icon="drug"
+            label={words.shortTypes.drug}
+            onPress={() => add('drug')}
+          />
+        </>
+      )}
+      {!isActive && reopen && (
+        <BarButton variant="primary" icon="edit" label={words.reopen.title} onPress={reopen} />
+      )}
     </>
   );
 
@@ -97,7 +112,8 @@ export function EmergencyScreen({ labour }: LabourProps) {
         }
         renderItem={({ item: entry }) => (
           <LogRow
-            entry={entry} caseRecord={labour.case}
+            entry={entry}
+            caseRecord={labour.case}
             isAbnormal={assessment.abnormalIds.has(entry.record.id)}
             onPress={() => showEntries([entry.record.id])}
           />

@@ -64,6 +64,7 @@ export const labourWords = {
     recordedBy: 'Recorded by',
     changedBy: 'Changed by',
     late: 'Arrived after closing',
+    changedLate: 'Changed after closing',
     deleteTitle: 'Delete this entry?',
     deleteMessage: 'It leaves the chart and stays in the audit.',
   },

@@ -66,6 +66,7 @@ export const labourWords: typeof english = {
     recordedBy: 'Dicatat oleh',
     changedBy: 'Diubah oleh',
     late: 'Diterima setelah kasus ditutup',
+    changedLate: 'Diubah setelah kasus ditutup',
     deleteTitle: 'Hapus entri ini?',
     deleteMessage: 'Entri hilang dari grafik, tetapi tetap ada di audit.',
   },

@@ -12,6 +12,7 @@ import { useColleagues } from '@hooks/queries/useColleagues';
 import { useSave } from '@hooks/queries/useSave';
 import { useAction } from '@hooks/useAction';
 import { useLocale } from '@hooks/useLocale';
+import { describeLateEntry } from '@text/describeLateEntry';
 import { describeRecord } from '@text/describeRecord';
 import { layout } from '@theme/layout';
 import { useDeleteEntry } from '../entry/useDeleteEntry';
@@ -72,7 +73,7 @@ export function EntryCard({ labour, entry, close }: Props) {
       </View>
       <View style={layout.wrap}>
         <SyncMark state={syncState} />
-        {late && <Badge label={words.entry.late} />}
+        {late && <Badge label={describeLateEntry(entry, words)} />}
       </View>
       {needsDecision && <Button variant="info" label={words.sync.title} onPress={decide} />}
       {mayChange && (

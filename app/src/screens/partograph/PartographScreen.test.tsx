@@ -1,5 +1,6 @@
 import { series } from '@lahira/domain';
 import {
+  birth,
   changed,
   descent,
   everythingAt,
@@ -63,4 +64,12 @@ it('shows a way back from a crash, with her data intact', async () => {
 
   expect(await screen.findByText('FHR 144')).toBeVisible();
   reported.mockRestore();
+});
+
+it('says of a birth that got a detail after closing that it was changed, not that it arrived', async () => {
+  await atBedside([birth('09:00', { lengthCm: 50, late: true, updatedBy: 'dewi' })]);
+
+  await tap('Table');
+
+  expect(await screen.findByText(/Changed after closing/)).toBeVisible();
 });

@@ -10,6 +10,7 @@ import { useNow } from '@hooks/useNow';
 import { useTextScale } from '@hooks/useTextScale';
 import { useTheme } from '@hooks/useTheme';
 import { phaseOf } from '@observations/observationViews';
+import { describeLateEntry } from '@text/describeLateEntry';
 import { space } from '@theme/metrics';
 import { joinParts } from '@utils/joinParts';
 import type { LabourViewProps } from '../LabourViewProps';
@@ -42,10 +43,11 @@ export function EntryTable({ labour, width, onTapEntries }: LabourViewProps & { 
     table.timeWidth + ORIGIN_WIDTH,
   );
 
-  function describeOrigin({ record: { id, recordedBy, late } }: Entry): string {
+  function describeOrigin(entry: Entry): string {
+    const { id, recordedBy, late } = entry.record;
     return joinParts([
       nameOf(recordedBy),
-      late && words.entry.late,
+      late && describeLateEntry(entry, words),
       words.syncStates[syncStates.get(id) ?? 'synced'],
     ]);
   }

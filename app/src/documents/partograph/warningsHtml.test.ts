@@ -26,6 +26,15 @@ it('prints a warning with who acknowledged it and her actions', () => {
   );
 });
 
+it('does not head the acknowledged warnings as if they were all of them', () => {
+  const bleeding = [birth('09:50'), bloodLoss('10:00', 600)];
+  const seen = acknowledgement('10:02', 'haemorrhage', labourWith(...bleeding));
+
+  expect(partographHtml(documentDataOf(...bleeding, seen), 'A4')).toContain(
+    'Acknowledged warnings',
+  );
+});
+
 it.each([
   [/Breathing 31.*\(!\)/, breathing('09:00', 31)],
   [/Reflex Absent/, reflex('09:00', 'absent')],

@@ -14,6 +14,6 @@ export function warningsHtml({ labour, assessment, locale, nameOf, now }: Docume
       describeWarning(warning, labour.case, locale),
       describeResponses(warning, labour, nameOf, now, locale).join('; '),
     ]);
-  const { title, response } = words.warnings;
-  return rows.length > 0 ? tableHtml(title, [words.entry.time, title, response], rows) : '';
+  const { acknowledgedTitle, title, response } = words.warnings;
+  return rows.length > 0 ? tableHtml(acknowledgedTitle, [words.entry.time, title, response], rows) : '';
 }

@@ -23,6 +23,7 @@ export const warningWords = {
     actions: 'What you did',
     note: 'Anything else',
     response: 'Response',
+    acknowledgedTitle: 'Acknowledged warnings',
     acknowledgedBy: (name: string, time: string) => `Acknowledged by ${name} at ${time}`,
     refer: 'Refer',
   },

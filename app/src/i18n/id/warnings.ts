@@ -24,6 +24,7 @@ export const warningWords: typeof english = {
     actions: 'Tindakan Anda',
     note: 'Lainnya',
     response: 'Tindak lanjut',
+    acknowledgedTitle: 'Peringatan yang ditindaklanjuti',
     acknowledgedBy: (name: string, time: string) => `Ditindaklanjuti oleh ${name} pada ${time}`,
     refer: 'Rujuk',
   },

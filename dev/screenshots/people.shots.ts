@@ -8,7 +8,7 @@ inEveryAppearance('people', async ({ clinic, open, shoot }) => {
     admit({ patientName: 'Nurhayati Kusumaningrum', bed: '3', admittedAt: iso('08:00') }),
   );
   const phone = await open(clinic.sari);
-  const { pin, people, settings, signIn, setUp, codes } = phone.words;
+  const { people, settings, signIn, setUp, codes } = phone.words;
 
   async function enterCode(email) {
     await phone.tap(signIn.sendCode);

@@ -24,11 +24,8 @@ it('deletes her documents at sign-out even if the database cannot be deleted', a
 });
 
 describe('when she signs out with a write waiting and someone from another facility signs in', () => {
-  let email;
-
   beforeEach(async () => {
     const { dewi: phone, caseId } = clinic;
-    ({ email } = phone.auth().credentials);
     await phone.observe(caseId);
     phone.link.signal = 'none';
     await phone.auth().signOut();

@@ -27,10 +27,6 @@ interface UnsavedForm {
   edits: FormEdit[];
 }
 
-export function formIdOf({ name, params }: FormRoute): string {
-  return [name, params?.caseId, params?.fetus].join('/');
-}
-
 export function storeUnsavedForm(
   db: Database,
   authorId: string,

@@ -48,7 +48,7 @@ export function unbornFetuses(labour: Labour): number[] {
   return born.length >= expected.length ? [] : expected.filter((fetus) => !born.includes(fetus));
 }
 
-function placentaOutBy({ deliveryNotes, case: { admittedAt } }: Labour): number | undefined {
+function latestPlacentaTime({ deliveryNotes, case: { admittedAt } }: Labour): number | undefined {
   if (deliveryNotes?.placentaAt !== undefined) {
     return minuteOf(deliveryNotes.placentaAt);
   }
@@ -82,7 +82,7 @@ export function milestonesOf(labour: Labour, readings: Reading[]): Milestones {
     firstBirthAt: birthTimes[0],
     lastBirthAt: unbornFetuses(labour).length === 0 ? birthTimes.at(-1) : undefined,
     placentaAt: optionalMinute(labour.deliveryNotes?.placentaAt),
-    placentaOutBy: placentaOutBy(labour),
+    placentaOutBy: latestPlacentaTime(labour),
     closedAt: optionalMinute(careEndOf(labour)),
   };
 }

@@ -2,8 +2,9 @@ import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/nat
 import { useRef } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useDialogs } from '@components/ui/useDialogs';
-import { formIdOf, type FormRoute } from '@db/unsavedForms';
+import type { FormRoute } from '@db/unsavedForms';
 import { useFormStart } from '@hooks/queries/useFormStart';
+import { formIdOf } from '@utils/formIdOf';
 import { useUnsavedForm, type UnsavedFormOptions } from './useUnsavedForm';
 
 /** Asks before a screen's filled form is dropped, and brings it back if the app is ended. */

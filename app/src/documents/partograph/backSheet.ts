@@ -26,7 +26,7 @@ import { checksHtml, counsellingHtml } from './backSheetTables';
 function isWithin(limit: number, birthAt?: number, time?: string): boolean | undefined {
   return birthAt === undefined || time === undefined
     ? undefined
-    : minuteOf(time) - birthAt <= limit;
+    : Math.abs(minuteOf(time) - birthAt) <= limit;
 }
 
 /** What the form asks and the record already knows, so that she never enters it twice. */
@@ -49,7 +49,11 @@ function knownFacts(documentData: DocumentData): Record<DeliverySection, Fact[]>
     const delay = between(lastBirthAt, minuteOf(givenAt));
     return joinParts([dose, format.clock(givenAt), delay && form.afterBirth(delay)]);
   });
-  const isInjectedInTime = isWithin(2 * MINUTE, lastBirthAt, injectionsOf(labour)[0]?.givenAt);
+  // With an unexpected twin, the first injection may have come long before the last birth.
+  const answers = injectionsOf(labour).map(({ givenAt }) =>
+    isWithin(2 * MINUTE, lastBirthAt, givenAt),
+  );
+  const isInjectedInTime = answers.includes(true) ? true : answers[0];
   const babies = babiesOf(labour).flatMap((birth) => {
     const isFedInTime = isWithin(HOUR, minuteOf(birth.birthAt), birth.imdAt);
     const feeding = withWhyNot(

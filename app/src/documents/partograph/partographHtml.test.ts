@@ -106,6 +106,21 @@ describe('the back sheet', () => {
     ).toBe(answer);
   });
 
+  it.each([
+    [['12:00'], 'No'],
+    [['12:00', '12:16'], 'Yes'],
+  ])('measures oxytocin at %s from the second twin, and answers %s', (clocks, answer) => {
+    const twins = [
+      caseAdmitted('08:00', { fetusCount: 2 }),
+      birth('12:00'),
+      birth('12:15', { fetus: 2 }),
+    ];
+
+    expect(
+      printed(...twins, ...clocks.map(injection)).match(/within 2 minutes.*?<i>X<.i>(\w+)/)[1],
+    ).toBe(answer);
+  });
+
   it('leaves room for the reason why routine care was left out', () => {
     expect(printed(birth('12:00'), placenta('12:10', { fundalMassage: false }))).toContain(
       'If not, why',

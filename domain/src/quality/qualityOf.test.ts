@@ -139,6 +139,16 @@ describe('the waits for a referral', () => {
   });
 });
 
+it.each([
+  ['acknowledgement', 2],
+  ['referralDecision', 10],
+])('counts the wait for %s from her arrival if the warning began at home', (name, minutes) => {
+  const retained = [caseAdmitted('08:00'), birth('07:00')];
+  const entries = [...acknowledged('08:02', 'placenta_retained', retained), referral('08:10')];
+
+  expect(figure(name, entries).medianMinutes).toBe(minutes);
+});
+
 describe('oxytocin within a minute', () => {
   it.each([
     ['10:01', 1],

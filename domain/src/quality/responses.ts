@@ -18,7 +18,11 @@ interface UrgentWarning extends Warning {
   urgentSince: number;
 }
 
-const minutesBetween = (from: number, to: number) => Math.max(0, to - from) / MINUTE;
+/** Nobody here could act before she came, so a wait starts at her admission at the earliest. */
+function minutesWaited(from: number, to: number, labour: Labour): number {
+  const start = Math.max(from, minuteOf(labour.case.admittedAt));
+  return Math.max(0, to - start) / MINUTE;
+}
 
 /** Each with the time at which it turned urgent, the earliest first. The action line is always one. */
 export function urgentWarningsOf(
@@ -65,7 +69,7 @@ export function acknowledgementOf(warning: UrgentWarning, labour: Labour): Occas
     return { midwifeId: responsibleAt(labour, warning.urgentSince), wasDone: false };
   }
   const acknowledgedAt = minuteOf(given.acknowledgedAt);
-  const minutes = minutesBetween(shownAt(warning, labour, acknowledgedAt), acknowledgedAt);
+  const minutes = minutesWaited(shownAt(warning, labour, acknowledgedAt), acknowledgedAt, labour);
   return { midwifeId: given.recordedBy, wasDone: true, minutes };
 }
 
@@ -100,6 +104,10 @@ export function referralWaitsOf(
   const waitUntil = (time?: string): Occasion =>
     time === undefined
       ? { midwifeId, wasDone: false }
-      : { midwifeId, wasDone: true, minutes: minutesBetween(warning.urgentSince, minuteOf(time)) };
+      : {
+          midwifeId,
+          wasDone: true,
+          minutes: minutesWaited(warning.urgentSince, minuteOf(time), labour),
+        };
   return { decision: waitUntil(decidedAt), departure: waitUntil(labour.referral?.leftAt) };
 }

@@ -23,6 +23,7 @@ it('signs in with the code that came by SMTP', async () => {
   expect((await verify()).body).toEqual({
     accessToken: expect.any(String),
     refreshToken: expect.any(String),
+    otherSessions: [],
     user: null,
     facility: null,
   });

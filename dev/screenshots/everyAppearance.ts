@@ -14,7 +14,7 @@ const APPEARANCES = [
 function enlargeText(scale) {
   for (const { style } of [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules])) {
     for (const property of ['fontSize', 'lineHeight']) {
-      // The 42 px value on a stepper does not scale on a phone either.
+      // A stepper's 42 px value is left alone, since only a phone's font scale makes its box taller.
       if (style?.[property].endsWith('px') && style[property] !== '42px') {
         style[property] = `calc(${style[property]} * ${scale})`;
       }

@@ -1,9 +1,10 @@
 import type { Ref } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useLocale } from '@hooks/useLocale';
+import { useTextScale } from '@hooks/useTextScale';
 import { useTheme } from '@hooks/useTheme';
 import { radius, size, space } from '@theme/metrics';
-import { textStyles } from '@theme/typography';
+import { MAX_TEXT_SCALE, textStyles } from '@theme/typography';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -29,6 +30,7 @@ interface Props {
 export function Stepper({ boxes, steppedLabel, onStep }: Props) {
   const { colors } = useTheme();
   const { words } = useLocale();
+  const height = VALUE_HEIGHT * useTextScale();
   const buttonStyle = [styles.button, { backgroundColor: colors.primaryLight }];
   return (
     <View style={styles.stepper}>
@@ -49,11 +51,12 @@ export function Stepper({ boxes, steppedLabel, onStep }: Props) {
             onFocus={onFocus}
             keyboardType="decimal-pad"
             selectTextOnFocus
-            allowFontScaling={false}
+            maxFontSizeMultiplier={boxes.length > 1 ? MAX_PAIR_SCALE : MAX_TEXT_SCALE}
             style={[
               textStyles.entry,
               styles.input,
               {
+                height,
                 color: colors.text,
                 borderColor: isActive ? colors.primary : colors.border,
               },
@@ -82,9 +85,10 @@ export function Stepper({ boxes, steppedLabel, onStep }: Props) {
 /** Stands in a stepper's place, on a sheet whose value is a choice. */
 export function Readout({ value, caption }: { value?: string; caption: string }) {
   const { colors } = useTheme();
+  const height = VALUE_HEIGHT * useTextScale();
   return (
     <View aria-hidden>
-      <View style={[styles.readout, { borderColor: colors.primary }]}>
+      <View style={[styles.readout, { height, borderColor: colors.primary }]}>
         <Text variant="heading" align="center" numberOfLines={1}>
           {value}
         </Text>
@@ -98,14 +102,16 @@ export function Readout({ value, caption }: { value?: string; caption: string })
 
 const VALUE_HEIGHT = 54;
 
+/** Any larger, and two values of three digits do not fit side by side on a small phone. */
+const MAX_PAIR_SCALE = 1.1;
+
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   button: { width: size.stepper, height: size.stepper, borderRadius: radius.card },
   box: { flex: 1, marginHorizontal: 2 },
-  readout: { height: VALUE_HEIGHT, justifyContent: 'center', borderBottomWidth: 2 },
+  readout: { justifyContent: 'center', borderBottomWidth: 2 },
   input: {
     width: '100%',
-    height: VALUE_HEIGHT,
     padding: 0,
     borderBottomWidth: 2,
     textAlign: 'center',

@@ -27,7 +27,7 @@ export const closingWords = {
     savesLate: 'An entry that you had begun can still be saved.',
     savingRestores: 'Saving brings the case back.',
     leftOpen: (warnings: string) => `Still open: ${warnings}`,
-    lateWarning: (warnings: string) => `Warning from a late entry: ${warnings}`,
+    lateWarning: (warnings: string) => `Entries came after closing. Still open: ${warnings}`,
     open: 'Open case',
     seeWarning: 'See warning',
     dismiss: 'Dismiss',

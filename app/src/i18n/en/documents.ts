@@ -31,6 +31,6 @@ export const documentsWords = {
     injection: 'Oxytocin injection',
     afterBirth: (duration: string) => `${duration} after the birth`,
     secondInjection: 'Oxytocin repeated',
-    overleaf: 'More entries are in the annex',
+    overleaf: 'See also the annex',
   },
 };

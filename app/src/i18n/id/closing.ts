@@ -28,7 +28,7 @@ export const closingWords: typeof english = {
     savesLate: 'Isian yang sudah dimulai masih bisa disimpan.',
     savingRestores: 'Menyimpan akan memulihkan kasus ini.',
     leftOpen: (warnings: string) => `Belum teratasi: ${warnings}`,
-    lateWarning: (warnings: string) => `Peringatan dari entri susulan: ${warnings}`,
+    lateWarning: (warnings: string) => `Ada entri susulan. Belum ditangani: ${warnings}`,
     open: 'Buka kasus',
     seeWarning: 'Lihat peringatan',
     dismiss: 'Mengerti',

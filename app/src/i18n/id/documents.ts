@@ -33,6 +33,6 @@ export const documentsWords: typeof english = {
     injection: 'Suntikan oksitosin',
     afterBirth: (duration: string) => `${duration} setelah lahir`,
     secondInjection: 'Pemberian oksitosin ulang',
-    overleaf: 'Entri lainnya ada di lampiran',
+    overleaf: 'Lihat juga lampiran',
   },
 };

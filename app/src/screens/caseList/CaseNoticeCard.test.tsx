@@ -82,7 +82,7 @@ describe('a warning from a late entry', () => {
   beforeEach(() => listAfter(closedBy(SARI.id, HERS), [late(fhr('09:00', 80))]));
 
   it('shows on the list', async () => {
-    expect(await screen.findByText(/^Warning from a late entry/)).toBeVisible();
+    expect(await screen.findByText(/^Entries came after closing/)).toBeVisible();
   });
 
   it('leaves the list once it is acknowledged', async () => {

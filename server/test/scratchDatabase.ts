@@ -22,7 +22,6 @@ export async function runAdminSql(statement: string): Promise<pg.QueryResult> {
   return client.query(statement).finally(() => client.end());
 }
 
-
 export function urlOfDatabase(name: string): string {
   const url = new URL(SERVER_URL);
   url.pathname = name;

@@ -66,7 +66,12 @@ export function drawOverview(plot: Plot, span: Span, size: Size, locale: Locale)
     return (size.height / scale - least) / (oneStepTaller - least);
   });
   const gridStep = MIN_GRID_STEP + Math.min(...spareSteps);
-  return { axis: { ...span, hourWidth }, scale, columns: draw(plot, hourWidth, gridStep), columnWidth };
+  return {
+    axis: { ...span, hourWidth },
+    scale,
+    columns: draw(plot, hourWidth, gridStep),
+    columnWidth,
+  };
 }
 
 /** The place under a tap. Undefined below the last panel. */

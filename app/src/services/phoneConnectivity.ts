@@ -11,8 +11,7 @@ export function createPhoneConnectivity(apiUrl: string): Connectivity {
     useNativeReachability: false,
     reachabilityUrl: `${apiUrl}/health`,
     // A server that answers with a failure is not "Offline".
-    reachabilityTest: async ({ status }) =>
-      status === 200 || isServerFailure(status),
+    reachabilityTest: async ({ status }) => status === 200 || isServerFailure(status),
     reachabilityLongTimeout: PROBE_WHILE_ONLINE_MS,
     reachabilityShortTimeout: PROBE_WHILE_OFFLINE_MS,
   });

@@ -23,9 +23,12 @@ const PAIRS = [
 ];
 
 describe.each(Object.entries({ lightColors, darkColors }))('%s', (_, colors) => {
-  it.each(PAIRS)('$foreground on $background has a contrast of 4.5', ({ foreground, background }) => {
-    expect(contrast(colors[foreground], colors[background])).toBeGreaterThanOrEqual(4.5);
-  });
+  it.each(PAIRS)(
+    '$foreground on $background has a contrast of 4.5',
+    ({ foreground, background }) => {
+      expect(contrast(colors[foreground], colors[background])).toBeGreaterThanOrEqual(4.5);
+    },
+  );
 
   it("a field's outline has a contrast of 3", () => {
     expect(contrast(colors.borderStrong, colors.surface)).toBeGreaterThanOrEqual(3);

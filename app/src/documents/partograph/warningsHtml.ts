@@ -15,5 +15,7 @@ export function warningsHtml({ labour, assessment, locale, nameOf, now }: Docume
       describeResponses(warning, labour, nameOf, now, locale).join('; '),
     ]);
   const { acknowledgedTitle, title, response } = words.warnings;
-  return rows.length > 0 ? tableHtml(acknowledgedTitle, [words.entry.time, title, response], rows) : '';
+  return rows.length > 0
+    ? tableHtml(acknowledgedTitle, [words.entry.time, title, response], rows)
+    : '';
 }

@@ -3,8 +3,9 @@ import { useErrorLog } from '@hooks/useErrorLog';
 import { useIsForeground } from '@hooks/useIsForeground';
 import { useIsCovered } from '@hooks/useLock';
 import { useIsSheetOpen } from '@hooks/useOverlays';
+import { usePreference } from '@hooks/usePreference';
 import { useServices } from '@hooks/useServices';
-import { useRingingSetUp } from '@screens/ringing/useRingingSetUp';
+import { RingingSetUp } from '@screens/ringing/RingingSetUp';
 import { caseIdOfRoute, type Navigation } from './showCase';
 
 /** What reminders need done as she moves between screens. It draws nothing. */
@@ -20,8 +21,8 @@ export function RingingTasks({ navigation }: { navigation: Navigation }) {
   );
   const screenName = route?.name ?? 'Tabs';
   const caseId = caseIdOfRoute(route);
-
-  useRingingSetUp(isInView && !isSheetOpen && ['Tabs', 'Partograph'].includes(screenName));
+  const hasSetUpRinging = usePreference('hasSetUpRinging');
+  const canInterrupt = isInView && !isSheetOpen && ['Tabs', 'Partograph'].includes(screenName);
 
   // Opening her case, or a sheet or screen in it, answers what is ringing for her.
   useEffect(() => {
@@ -30,5 +31,5 @@ export function RingingTasks({ navigation }: { navigation: Navigation }) {
     }
   }, [isInView, caseId, screenName, isSheetOpen, reminders, errorLog]);
 
-  return null;
+  return hasSetUpRinging ? null : <RingingSetUp canInterrupt={canInterrupt} />;
 }

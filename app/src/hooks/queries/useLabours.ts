@@ -33,10 +33,8 @@ function combineLabours(results: UseQueryResult<LocalLabour | null>[]) {
 export function useOpenLabours(): QueryState<LocalLabour[]> {
   const { db } = useSession();
   const ids = useQuery({ queryKey: queryKeys.openCaseIds, queryFn: () => openCaseIds(db) });
-  const { labours, failed } = useQueries({
-    queries: (ids.data ?? []).map((id) => labourQuery(db, id)),
-    combine: combineLabours,
-  });
+  const queries = useMemo(() => (ids.data ?? []).map((id) => labourQuery(db, id)), [db, ids.data]);
+  const { labours, failed } = useQueries({ queries, combine: combineLabours });
 
   // While a newly arrived case is being read, the others stay on screen.
   const [shown, setShown] = useState<LocalLabour[]>();

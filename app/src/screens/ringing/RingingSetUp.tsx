@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useActiveLabours } from '@hooks/queries/useLabours';
 import { useMissingPermissions } from '@hooks/queries/useReminderPermissions';
 import { useOverlays } from '@hooks/useOverlays';
-import { useChangePreferences, usePreference } from '@hooks/usePreference';
+import { useChangePreferences } from '@hooks/usePreference';
 import { useServices } from '@hooks/useServices';
 import type { SettingsPage } from '@services/reminderScheduler';
 import { RingingSetUpSheet } from './RingingSetUpSheet';
@@ -12,13 +12,13 @@ import { RingingSetUpSheet } from './RingingSetUpSheet';
  * Asks to notify at the phone's first case, whether it was created here or synced. If the phone
  * needs more than that, it leads her through the rest once she can be interrupted.
  */
-export function useRingingSetUp(canInterrupt: boolean): void {
+export function RingingSetUp({ canInterrupt }: { canInterrupt: boolean }) {
   const { reminders } = useServices();
   const { openSheet } = useOverlays();
   const { data: labours = [] } = useActiveLabours();
   const { refetch: readMissingPermissions } = useMissingPermissions();
   const changePreferences = useChangePreferences();
-  const isDue = !usePreference('hasSetUpRinging') && labours.length > 0;
+  const hasCase = labours.length > 0;
 
   const { mutate: ask, data: steps } = useMutation({
     async mutationFn(): Promise<SettingsPage[]> {
@@ -28,10 +28,10 @@ export function useRingingSetUp(canInterrupt: boolean): void {
     },
   });
   useEffect(() => {
-    if (isDue) {
+    if (hasCase) {
       ask();
     }
-  }, [isDue, ask]);
+  }, [hasCase, ask]);
 
   const leadThrough = useEffectEvent((stepsLeft: SettingsPage[]) => {
     changePreferences({ hasSetUpRinging: true });
@@ -40,8 +40,10 @@ export function useRingingSetUp(canInterrupt: boolean): void {
     }
   });
   useEffect(() => {
-    if (isDue && steps && canInterrupt) {
+    if (hasCase && steps && canInterrupt) {
       leadThrough(steps);
     }
-  }, [isDue, steps, canInterrupt]);
+  }, [hasCase, steps, canInterrupt]);
+
+  return null;
 }

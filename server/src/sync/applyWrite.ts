@@ -10,7 +10,7 @@ import {
 } from '@lahira/domain';
 import type { FieldEdit } from '../db/tables';
 import { denialReasonOf } from './denialReasonOf';
-import { answersConflict, arrivesLate, atClosingOf, keepAdditions } from './lateWrites';
+import { answersConflict, arrivesLate, atClosingOf, keepAdditions, markedLate } from './lateWrites';
 import { mergeFields, rememberEdit } from './mergeFields';
 import type { PushRecords } from './PushRecords';
 import { updateCase } from './updateCase';
@@ -83,10 +83,11 @@ function storeChanges(
   const author = { id: writer.author.id, facilityId: writer.facilityId };
   const built = { ...buildRecord(checkedWrite, author, stored?.record), version: edit.version };
   const isLateEntry = entity !== 'case' && arrivesLate(write, caseId, records);
-  const record = isLateEntry ? { ...built, late: true } : built;
+  const atClosing = atClosingOf(write, caseId, records);
+  const record = isLateEntry ? markedLate(entity, built, atClosing?.fields) : built;
   records.put(entity, record, {
     ...rememberEdit(write, changes, edit, stored?.merge),
-    atClosing: atClosingOf(write, caseId, records),
+    atClosing,
   });
   updateCase(write, record, caseId, records);
   return true;

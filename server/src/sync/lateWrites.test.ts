@@ -78,6 +78,15 @@ describe('from a phone that did not know of the closing', () => {
     expect((await stored('deliveryNotes', notes)).suture).toBe('with_anaesthetic');
   });
 
+  it('the record tells what her late edits replaced', async () => {
+    await dewi.push(edit(notes, { suture: 'none' }), edit(notes, { companions: ['friend'] }));
+
+    expect((await stored('deliveryNotes', notes)).beforeLateEdits).toEqual({
+      suture: null,
+      companions: ['husband'],
+    });
+  });
+
   it('a new tick is kept, and one that stood stays', async () => {
     await dewi.push(edit(notes, { companions: ['friend'] }));
 

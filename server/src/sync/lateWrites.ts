@@ -3,10 +3,12 @@ import {
   editableFieldsOf,
   ENTITIES,
   isAllowedAfterClosing,
+  pickFields,
   ticksIn,
   withoutFields,
   type Entity,
   type Fields,
+  type SyncedRecord,
   type Write,
 } from '@lahira/domain';
 import type { CallingMember } from '../auth/callers';
@@ -39,6 +41,13 @@ export function atClosingOf(
 export function arrivesLate(write: Write, caseId: string, records: PushRecords): boolean {
   const atClosing = atClosingOf(write, caseId, records);
   return atClosing !== undefined && !isAllowedAfterClosing(write.entity, !atClosing.fields);
+}
+
+/** Marks a record as late, with what a phone needs to tell how it `stood` at closing. */
+export function markedLate(entity: Entity, record: SyncedRecord, stood?: Fields) {
+  const names = Object.keys(editableFieldsOf(entity, record));
+  const beforeLateEdits = stood ? changedFields(record, pickFields(stood, names)) : undefined;
+  return { ...record, late: true, beforeLateEdits };
 }
 
 /** The server asked her to choose, so a closing since then does not stand in the way. */

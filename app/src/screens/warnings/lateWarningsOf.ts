@@ -1,19 +1,40 @@
-import { assessLabour, recordsOf, type Labour, type Warning } from '@lahira/domain';
+import {
+  applyChanges,
+  assessLabour,
+  compact,
+  findingKey,
+  recordsOf,
+  toStoredFinding,
+  type EntryMetadata,
+  type Finding,
+  type Labour,
+  type Warning,
+} from '@lahira/domain';
 
 const isLate = (record: object) => 'late' in record && record.late === true;
-const isInTime = (record: object) => !isLate(record);
+
+/** Undefined for a record that came late as a whole. */
+function asAtClosing<Entry extends EntryMetadata>(record: Entry): Entry | undefined {
+  if (!record.late) {
+    return record;
+  }
+  return record.beforeLateEdits ? applyChanges(record, record.beforeLateEdits) : undefined;
+}
 
 function withoutLateEntries(labour: Labour): Labour {
   const { observations, medications, births, deliveryNotes } = labour;
   return {
     ...labour,
     case: { ...labour.case, closedWarnings: undefined },
-    observations: observations.filter(isInTime),
-    medications: medications.filter(isInTime),
-    births: births.filter(isInTime),
-    deliveryNotes: deliveryNotes?.late ? undefined : deliveryNotes,
+    observations: compact(observations.map(asAtClosing)),
+    medications: compact(medications.map(asAtClosing)),
+    births: compact(births.map(asAtClosing)),
+    deliveryNotes: deliveryNotes ? asAtClosing(deliveryNotes) : undefined,
   };
 }
+
+/** Without its time, which a late time for the birth or the placenta can move. */
+const keyOf = (finding: Finding) => findingKey(toStoredFinding({ ...finding, at: 0 }));
 
 /** A closed case's open warnings that whoever closed it could not have seen in full. */
 export function lateWarningsOf(labour: Labour, now: number): Warning[] {
@@ -26,7 +47,7 @@ export function lateWarningsOf(labour: Labour, now: number): Warning[] {
       (earlier) =>
         earlier.ruleCode === ruleCode &&
         earlier.urgent === urgent &&
-        findings.every(({ id }) => earlier.findings.some((finding) => finding.id === id)),
+        findings.every((finding) => earlier.findings.map(keyOf).includes(keyOf(finding))),
     );
   return assessLabour(labour, now).warnings.filter(
     (warning) => warning.state === 'open' && !stoodAtClosing(warning),

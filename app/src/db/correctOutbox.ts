@@ -1,22 +1,10 @@
-import { caseIdOf, isAhead, type Case, type SyncedRecord, type Write } from '@lahira/domain';
-import { correctionOf, type ClockState } from '@clock/clockState';
+import { caseIdOf, type Case, type SyncedRecord, type Write } from '@lahira/domain';
+import type { ClockState } from '@clock/clockState';
 import { moveWrites } from '@clock/moveWrites';
+import { correctStamp, markOf, type Stamp } from '@clock/stamp';
 import type { Database, Statement } from '@services/database';
 import { indexCase } from './caseIndex';
 import { storeMovedTime } from './movedTimes';
-
-/** The state of the clock that a write's times agree with. */
-interface ClockMark {
-  period: number;
-  correction: number;
-  /** The last time that the server had given. The write was made after it. */
-  notBefore: number;
-}
-
-function markOf(clock: ClockState): ClockMark {
-  const { period, measuredAt = 0 } = clock;
-  return { period, correction: correctionOf(clock, period), notBefore: measuredAt };
-}
 
 async function readPending(db: Database, lastMark: string, clock: ClockState, now: number) {
   const rows = await db.select<{ position: number; write: string; copy: string; mark: string }>(
@@ -27,15 +15,9 @@ async function readPending(db: Database, lastMark: string, clock: ClockState, no
   return rows.map(({ position, ...row }) => {
     const write: Omit<Write, 'writeId'> = JSON.parse(row.write);
     const copy: SyncedRecord = JSON.parse(row.copy);
-    const mark: ClockMark = JSON.parse(row.mark);
-    const correction = correctionOf(clock, mark.period);
-    const shift = correction - mark.correction;
-    const editedAt = Date.parse(write.editedAt) + shift;
-    // If she cannot have made it then, she made it before the clock went wrong.
-    const isPossible = !isAhead(mark.notBefore, editedAt) && !isAhead(editedAt, now);
-    return isPossible
-      ? { position, write, copy, shift, mark: { ...mark, correction } }
-      : { position, write, copy, shift: 0, mark };
+    const made: Stamp = { at: Date.parse(write.editedAt), mark: JSON.parse(row.mark) };
+    const { at, mark } = correctStamp(made, clock, now);
+    return { position, write, copy, shift: at - made.at, mark };
   });
 }
 

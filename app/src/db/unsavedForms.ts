@@ -1,3 +1,4 @@
+import type { ClockMark, Stamp } from '@clock/stamp';
 import type { Database, Statement } from '@services/database';
 
 /** One field that she has changed in a form. */
@@ -7,10 +8,14 @@ export interface FormEdit {
   /** What the record held when she changed it. */
   from: unknown;
   to: unknown;
+  /** For a time that the clock gave. */
+  stamp?: Stamp;
 }
 
 export interface FormStart {
   begunAt: number;
+  /** The clock that gave `begunAt`. */
+  mark: ClockMark;
   /** As in a `Draft`. */
   begunAtVersion?: number;
 }

@@ -4,7 +4,6 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { useLocale } from '@hooks/useLocale';
 import { formSchemaOf, toFormValues } from './formValues';
-import { useTimesFollowClock } from './useTimesFollowClock';
 
 /** A form with one field for each of the schema's, checked by that schema. */
 export function useRecordForm<Schema extends z.ZodObject>(
@@ -12,12 +11,10 @@ export function useRecordForm<Schema extends z.ZodObject>(
   startingFrom?: object,
 ): UseFormReturn<Fields, unknown, z.output<Schema>> {
   const { format } = useLocale();
-  const form = useForm({
+  return useForm({
     // Focusing a text box would scroll past an earlier error in a field of another kind.
     shouldFocusError: false,
     resolver: zodResolver(formSchemaOf(schema, startingFrom)),
     defaultValues: toFormValues(schema, startingFrom, format),
   });
-  useTimesFollowClock(form);
-  return form;
 }

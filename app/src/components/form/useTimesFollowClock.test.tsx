@@ -1,6 +1,9 @@
 import { HOUR } from '@lahira/domain';
+import { birth, fhr, iso } from '@lahira/domain/test/labours';
 import { screen } from '@testing-library/react-native';
-import { atBedside, renderApp, tap } from '../../../test/renderApp';
+import { corrected } from '@clock/clockState';
+import { AS_MEMBER } from '../../../test/oldSqlite';
+import { atBedside, renderApp, tap, type } from '../../../test/renderApp';
 
 let clockError;
 
@@ -31,4 +34,83 @@ it('leaves a stored admission time in an open form', async () => {
   await correctTimeFromTenToOne();
 
   expect(await screen.findByText(/08:00/)).toBeVisible();
+});
+
+describe('a half-filled form', () => {
+  /** Ends the app, and starts it with the clock as it became while the form was not open. */
+  async function restartWithClock({ services, restart }, change) {
+    const stored = JSON.parse(await services.settings.get('clock'));
+    await services.settings.set('clock', JSON.stringify(change(stored)));
+    await restart();
+    await screen.findByText(/^What you had typed is back/);
+  }
+
+  const correctedToOne = (clock) => corrected(clock, 3 * HOUR);
+
+  async function beginAdmission() {
+    const app = await renderApp({ prepare });
+    await tap('New case');
+    await type({ 'Patient name': 'Rina' });
+    return app;
+  }
+
+  async function beginReferral() {
+    const app = await atBedside([fhr('09:55', 90)], { ...AS_MEMBER, prepare });
+    await tap('Refer');
+    await type({ Destination: 'RSUD Kota' });
+    return app;
+  }
+
+  it('comes back with its time corrected', async () => {
+    await restartWithClock(await beginAdmission(), correctedToOne);
+
+    expect(screen.getByText(/13:00/)).toBeVisible();
+  });
+
+  it('is corrected only once', async () => {
+    const app = await beginAdmission();
+    await restartWithClock(app, correctedToOne);
+
+    await restartWithClock(app, (clock) => clock);
+
+    expect(screen.getByText(/13:00/)).toBeVisible();
+  });
+
+  it('keeps a time from before the clock went wrong', async () => {
+    await restartWithClock(await beginAdmission(), (clock) => ({ ...clock, period: 1 }));
+
+    await correctTimeFromTenToOne();
+
+    expect(await screen.findByText(/10:00/)).toBeVisible();
+  });
+
+  it('dates a referral by a correction made while it was not open', async () => {
+    const app = await beginReferral();
+    await restartWithClock(app, correctedToOne);
+
+    await tap('Save');
+
+    expect((await app.stored()).referral.decidedAt).toBe(iso('13:00'));
+  });
+
+  it('dates a referral by a correction made after it came back', async () => {
+    const app = await beginReferral();
+    await restartWithClock(app, (clock) => ({ ...clock, bootedAt: clock.bootedAt + 10_000 }));
+    await correctTimeFromTenToOne();
+
+    await tap('Save');
+
+    expect((await app.stored()).referral.decidedAt).toBe(iso('13:00'));
+  });
+
+  it("dates a baby's referral by the correction", async () => {
+    const app = await atBedside([birth('09:50', { apgar5: 4 })], { ...AS_MEMBER, prepare });
+    await tap('Refer');
+    await type({ 'Accepted by': 'dr. Andi' });
+    await restartWithClock(app, correctedToOne);
+
+    await tap('Save');
+
+    expect((await app.stored()).births[0].referredAt).toBe(iso('13:00'));
+  });
 });

@@ -13,6 +13,7 @@ import { useOverlays } from '@hooks/useOverlays';
 import { labelOfField } from '@text/describeField';
 import { joinParts } from '@utils/joinParts';
 import { changedPaths, rebaseEdits } from './formEdits';
+import { useTimesFollowClock } from './useTimesFollowClock';
 
 export interface UnsavedFormOptions {
   /** By default, whether the form is dirty. */
@@ -37,14 +38,16 @@ export function useUnsavedForm<Values extends FieldValues, Checked>(
   const { words } = useLocale();
   const { showError } = useOverlays();
   const copy = useUnsavedEdits(id, route);
+  const times = useTimesFollowClock(form);
   const [isLoaded, setIsLoaded] = useState(false);
   const [notice, setNotice] = useState<string>();
   const isForgotten = useRef(false);
 
   const restore = useEffectEvent(async () => {
     const { restored, overtaken } = rebaseEdits(await copy.take(), stored);
-    for (const { path, to } of restored) {
-      form.setValue(path as Path<Values>, to as PathValue<Values, Path<Values>>, {
+    for (const { path, to, stamp } of restored) {
+      const value = stamp ? times.follow(path, String(to), stamp) : to;
+      form.setValue(path as Path<Values>, value as PathValue<Values, Path<Values>>, {
         shouldDirty: true,
       });
     }
@@ -61,7 +64,9 @@ export function useUnsavedForm<Values extends FieldValues, Checked>(
     return changedPaths(suggested, values).map((path) => {
       // She has not seen what a colleague saved after she began on the field.
       const earlier = copy.latest().find((edit) => edit.path === path);
-      return { path, from: earlier ? earlier.from : get(stored, path), to: get(values, path) };
+      const from: unknown = earlier ? earlier.from : get(stored, path);
+      const to: unknown = get(values, path);
+      return { path, from, to, stamp: times.stampOf(path, to) };
     });
   }
 

@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { isSameValue, type Fields, type Labour } from '@lahira/domain';
 import { useEffect, useRef } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTimesFollowClock } from '@components/form/useTimesFollowClock';
 import { useLocale } from '@hooks/useLocale';
 import { useServices } from '@hooks/useServices';
 import { closingSchema, closingValues, type Closing, type ClosingValues } from './closing';
@@ -17,7 +16,6 @@ export function useClosingForm(labour: Labour) {
       zodResolver(closingSchema(labour, now, values.outcome))(values, ...rest),
     defaultValues: stored,
   });
-  useTimesFollowClock(form);
   const followed = useRef(stored);
 
   useEffect(() => {

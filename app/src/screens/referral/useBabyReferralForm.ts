@@ -5,7 +5,7 @@ import { useLiveRecordForm } from '@components/form/useLiveRecordForm';
 import type { LocalLabour } from '@db/localLabour';
 import type { DocumentData } from '@documents/documentData';
 import { useColleagues } from '@hooks/queries/useColleagues';
-import { useFormStart } from '@hooks/queries/useFormStart';
+import { useBegunAt } from '@hooks/queries/useFormStart';
 import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useServices } from '@hooks/useServices';
@@ -18,20 +18,20 @@ export function useBabyReferralForm(labour: LocalLabour, birth: Birth) {
   const { now } = useServices();
   const { me } = useColleagues();
   const { warnings } = useAssessment(labour);
-  const { begunAt } = useFormStart(labour.case.id);
+  const begunAt = useBegunAt(labour);
   const saveLetter = useSaveLetter(labour);
 
-  const [suggestion, setSuggestion] = useState((): Partial<BirthFields> | undefined => ({
-    referredAt: toIso(begunAt),
+  const [atOpening, setAtOpening] = useState((): Partial<BirthFields> | undefined => ({
     referredBy: me.id,
     referralCause: warnings
       .filter((warning) => isUnresolved(warning) && isAboutNewborn(warning, birth.fetus))
       .map((warning) => titleOfWarning(warning, words))
       .join('; '),
   }));
-  if (suggestion && birth.referredAt !== undefined) {
-    setSuggestion(undefined);
+  if (atOpening && birth.referredAt !== undefined) {
+    setAtOpening(undefined);
   }
+  const suggestion = atOpening ? { ...atOpening, referredAt: toIso(begunAt) } : undefined;
   const { form, unsaved, editsIn, restartFrom } = useLiveRecordForm(
     babyReferralSchema(birth, now),
     {

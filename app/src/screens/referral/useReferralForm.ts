@@ -14,7 +14,7 @@ import { useLiveRecordForm } from '@components/form/useLiveRecordForm';
 import type { LocalLabour } from '@db/localLabour';
 import type { DocumentData } from '@documents/documentData';
 import { useColleagues } from '@hooks/queries/useColleagues';
-import { useFormStart } from '@hooks/queries/useFormStart';
+import { useBegunAt } from '@hooks/queries/useFormStart';
 import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useServices } from '@hooks/useServices';
@@ -46,7 +46,7 @@ export function useReferralForm(labour: LocalLabour, isSummary: boolean) {
   const { now } = useServices();
   const { me } = useColleagues();
   const { warnings } = useAssessment(labour);
-  const { begunAt } = useFormStart(labour.case.id);
+  const begunAt = useBegunAt(labour);
   const saveLetter = useSaveLetter(labour);
 
   /** A referral starts from her unresolved warnings, so that in a hurry she need type nothing. */
@@ -61,11 +61,12 @@ export function useReferralForm(labour: LocalLabour, isSummary: boolean) {
     };
   }
 
-  const [suggestion, setSuggestion] = useState(() => (isSummary ? undefined : suggest(begunAt)));
+  const [atOpening, setAtOpening] = useState(() => (isSummary ? undefined : suggest(begunAt)));
   // Once it is decided, here or by a colleague, calling it off must not bring the suggestion back.
-  if (suggestion && isReferred(labour)) {
-    setSuggestion(undefined);
+  if (atOpening && isReferred(labour)) {
+    setAtOpening(undefined);
   }
+  const suggestion = atOpening ? { ...atOpening, suggestedDecidedAt: toIso(begunAt) } : undefined;
   const shown = withSuggestions({ ...labour.referral, ...suggestion });
   const { form, unsaved, editsIn, restartFrom } = useLiveRecordForm(
     referralFormSchema({ now, admittedAt: labour.case.admittedAt, shown }),

@@ -32,10 +32,10 @@ export function worstFindingOfVersion1(
   // The message does not say which reading had those values, so look for it.
   for (const reading of readingsOf(labour.observations)) {
     const candidate = upgradeFinding({ ...values, type, id: reading.id, at: reading.at });
-    const withoutLag = { ...candidate, lagMinutes: undefined } as StoredFinding;
     if (
+      candidate &&
       reading.at >= triggeredAt &&
-      findingKey(withoutLag) === findingKey(toStoredFinding(reading))
+      findingKey(candidate) === findingKey(toStoredFinding(reading))
     ) {
       return candidate;
     }

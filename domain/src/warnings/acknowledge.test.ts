@@ -1,11 +1,14 @@
 import {
   acknowledgement,
   at,
+  birth,
+  bloodLoss,
   bp,
   changed,
   deleted,
   dilation,
   fhr,
+  iso,
   labourWith,
   warningOf,
   warningStatus,
@@ -94,4 +97,40 @@ it('covers the earlier readings again when she acknowledges the warning as urgen
   const seenAsUrgent = acknowledgement('11:05', 'bp_high', labourWith(...entries));
 
   expect(warningStatus('bp_high', labourWith(...entries, seenAsUrgent))).toBe('acknowledged');
+});
+
+it('stays on a warning that a changed reading has opened again', () => {
+  const retimed = changed(mild, { takenAt: iso('09:50') });
+
+  expect(warningOf('bp_high', labourWith(retimed, seen)).acknowledgement).toEqual(seen.record);
+});
+
+describe('a dilation whose lag has changed since she saw it', () => {
+  const start = dilation('09:00', 4);
+  const slow = dilation('13:00', 5);
+  const seenSlow = acknowledgement('13:05', 'alert_line', labourWith(start, slow));
+  const startedAt = (clock) => labourWith(changed(start, { takenAt: iso(clock) }), slow, seenSlow);
+
+  it('stays acknowledged', () => {
+    expect(warningStatus('alert_line', startedAt('09:30'))).toBe('acknowledged');
+  });
+
+  it('opens again if it has turned urgent', () => {
+    expect(warningStatus('alert_line', startedAt('08:00'))).toBe('urgent');
+  });
+});
+
+describe('a total of blood that has changed since she saw it', () => {
+  const earlier = bloodLoss('10:10', 200);
+  const others = [birth('10:00'), bloodLoss('10:20', 600)];
+  const seenTotal = acknowledgement('10:25', 'haemorrhage', labourWith(earlier, ...others));
+  const statusWith = (loss) => warningStatus('haemorrhage', labourWith(loss, ...others, seenTotal));
+
+  it('stays acknowledged if it fell', () => {
+    expect(statusWith(deleted(earlier))).toBe('acknowledged');
+  });
+
+  it('opens again if it rose', () => {
+    expect(statusWith(changed(earlier, { valueNum: 400 }))).toBe('urgent');
+  });
 });

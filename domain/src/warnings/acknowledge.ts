@@ -17,6 +17,16 @@ export function wasUrgent({ ruleCode, seen, urgent }: Acknowledged): boolean {
   return urgent || (ruleCode === 'rupture_prolonged' && seen.some(isPastUrgentLimit));
 }
 
+/** A total of blood falls when an earlier loss is corrected, or was counted twice. */
+function hasOnlyFallen(finding: StoredFinding, known: StoredFinding): boolean {
+  return (
+    finding.type === 'blood_total' &&
+    known.type === 'blood_total' &&
+    finding.sourceId === known.sourceId &&
+    finding.ml < known.ml
+  );
+}
+
 /** An acknowledgement given before a warning turned urgent does not count once it has. */
 function notYetAcknowledged(
   { ruleCode, seen, urgent }: Acknowledged,
@@ -25,8 +35,12 @@ function notYetAcknowledged(
   const counted = earlier.filter(
     (given) => given.ruleCode === ruleCode && (wasUrgent(given) || !urgent),
   );
-  const keys = new Set(counted.flatMap((given) => given.seen).map(findingKey));
-  return seen.filter((finding) => !keys.has(findingKey(finding)));
+  const known = counted.flatMap((given) => given.seen);
+  const keys = new Set(known.map(findingKey));
+  return seen.filter(
+    (finding) =>
+      !keys.has(findingKey(finding)) && !known.some((other) => hasOnlyFallen(finding, other)),
+  );
 }
 
 /** Lists only what is new, so that a long episode's acknowledgements do not repeat each other. */
@@ -52,15 +66,15 @@ export function byAcknowledgedAt(a: Acknowledgement, b: Acknowledgement): number
   return compareText(a.acknowledgedAt, b.acknowledgedAt) || compareText(a.id, b.id);
 }
 
-/** Every one given for this episode, the oldest first. */
+/** Every one given for this episode, the oldest first, also if its entries were corrected since. */
 export function acknowledgementsOf(episode: Episode, all: Acknowledgement[]): Acknowledgement[] {
   const ofRule = all.filter(({ ruleCode }) => ruleCode === episode.ruleCode);
   if (ofRule.length === 0) {
     return [];
   }
-  const keys = new Set(allFindingsOf(episode).seen.map(findingKey));
+  const sourceIds = new Set(episode.findings.map(({ id }) => id));
   return ofRule
-    .filter(({ seen }) => seen.some((finding) => keys.has(findingKey(finding))))
+    .filter(({ seen }) => seen.some(({ sourceId }) => sourceIds.has(sourceId)))
     .sort(byAcknowledgedAt);
 }
 

@@ -64,7 +64,9 @@ export function fromStoredFinding(stored: StoredFinding): Finding {
 export function findingKey(finding: StoredFinding): string {
   // A wait is known by its start. The time at which it opened a warning moves with the limit.
   const fields = finding.type === 'waiting' ? { ...finding, at: undefined } : finding;
-  return JSON.stringify(fields, Object.keys(fields).sort());
+  // A lag is not part of the reading: it moves with the start of the lines, and with a clock.
+  const names = Object.keys(fields).filter((name) => name !== 'lagMinutes');
+  return JSON.stringify(fields, names.sort());
 }
 
 export function toStoredEpisode(episode: Episode): StoredEpisode {

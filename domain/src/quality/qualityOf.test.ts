@@ -81,6 +81,13 @@ describe('the wait for an acknowledgement', () => {
     ).toBe(1);
   });
 
+  it('is not ended by an earlier one for a slip that only looked urgent', () => {
+    const [slip, given] = acknowledged('09:01', 'fhr_abnormal', [fhr('09:00', 90)]);
+    const entries = [changed(slip, { valueNum: 105 }), given, fhr('09:30', 90)];
+
+    expect(figure('acknowledgement', entries)).toMatchObject({ done: 0, outOf: 1 });
+  });
+
   it('runs from the urgent limit of a wait', () => {
     const pushing = [caseAdmitted('08:00', { para: 1 }), dilation('08:00', 10)];
 

@@ -6,7 +6,7 @@ import { measuredOf } from '../labour/readings';
 import { referralDecisionOf } from '../labour/referralDecision';
 import { responsibleAt } from '../labour/responsibility';
 import { isMemberId } from '../records/birth';
-import { MINUTE, minuteOf } from '../time';
+import { isAhead, MINUTE, minuteOf } from '../time';
 import { acknowledgementsOf, wasUrgent } from '../warnings/acknowledge';
 import { urgentSince } from '../warnings/rules/dangerSigns';
 import { timeLimitsOf } from '../warnings/rules/timeLimits';
@@ -64,7 +64,10 @@ function shownAt(warning: UrgentWarning, labour: Labour, acknowledgedAt: number)
 }
 
 export function acknowledgementOf(warning: UrgentWarning, labour: Labour): Occasion {
-  const given = acknowledgementsOf(warning, labour.acknowledgements).find(wasUrgent);
+  // A wrong clock or a slip can make a warning look urgent long before it is.
+  const given = acknowledgementsOf(warning, labour.acknowledgements)
+    .filter(({ acknowledgedAt }) => !isAhead(warning.urgentSince, minuteOf(acknowledgedAt)))
+    .find(wasUrgent);
   if (!given) {
     return { midwifeId: responsibleAt(labour, warning.urgentSince), wasDone: false };
   }

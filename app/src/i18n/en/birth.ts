@@ -64,6 +64,7 @@ export const birthWords = {
     reviewTitle: 'Close this case?',
     reviewMessage:
       'A closed case stops ringing, and takes only notes and a referral. It can be reopened to correct a mistake.',
+    openWarnings: 'Open warnings',
     missing: 'Not recorded',
     checksMissing: (missing: number, wanted: number) =>
       `${missing} of the ${wanted} checks after the birth`,

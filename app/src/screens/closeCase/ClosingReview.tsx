@@ -51,7 +51,7 @@ export function ClosingReview({ labour, closing }: LabourProps & { closing: Clos
         <Notice
           variant="danger"
           icon="warning"
-          message={`${words.referral.openWarnings}: ${openWarnings.join(', ')}`}
+          message={`${words.closeCase.openWarnings}: ${openWarnings.join(', ')}`}
         />
       )}
       <DetailRow label={words.closeCase.outcome} value={words.codes[mode]} />

@@ -37,6 +37,7 @@ export * from './labour/possibleDuplicates';
 export * from './labour/progress';
 export * from './labour/readings';
 export * from './labour/responsibility';
+export * from './labour/resuscitation';
 export * from './labour/referralDecision';
 export * from './labour/routineReading';
 export {

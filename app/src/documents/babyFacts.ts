@@ -1,6 +1,7 @@
 import {
   BABY_CARE_FIELDS,
   careTimeOf,
+  resuscitationOf,
   twinNumberOf,
   wasTickedInNotes,
   type Birth,
@@ -33,7 +34,10 @@ export function babyFacts(birth: Birth, { labour, locale }: DocumentData): Fact[
     );
   });
   const events = [
-    babyFact(words.fields.resuscitation, describeFieldValue(birth.resuscitation, locale)),
+    babyFact(
+      words.fields.resuscitation,
+      describeFieldValue(resuscitationOf(birth, labour), locale),
+    ),
     babyFact(
       words.codes.referred,
       describeTimeAndCause(birth.referredAt, birth.referralCause, locale),

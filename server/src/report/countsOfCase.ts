@@ -9,6 +9,7 @@ import {
   measuredOf,
   outcomeOfCare,
   referralDecisionOf,
+  resuscitationOf,
   wasTickedInNotes,
   type Assessment,
   type BabyCareField,
@@ -51,9 +52,10 @@ function hadPreEclampsia(labour: Labour, assessment: Assessment): boolean {
   );
 }
 
-function hadAsphyxia({ apgar1, apgar5, resuscitation = [] }: Birth): boolean {
+function hadAsphyxia(baby: Birth, labour: Labour): boolean {
+  const { apgar1, apgar5 } = baby;
   const hasLowScore = compact([apgar1, apgar5]).some((score) => score < LIMITS.apgar.below);
-  return hasLowScore || resuscitation.includes('ventilated');
+  return hasLowScore || resuscitationOf(baby, labour).includes('ventilated');
 }
 
 function countsOfBaby(baby: Birth, labour: Labour): CountTimes {
@@ -74,7 +76,7 @@ function countsOfBaby(baby: Birth, labour: Labour): CountTimes {
     imd: timeIf(had('imdAt'), birthAt),
     vitaminK: timeIf(had('vitaminKAt'), birthAt),
     hepatitisB: timeIf(had('hepatitisBAt'), birthAt),
-    asphyxia: timeIf(hadAsphyxia(baby), birthAt),
+    asphyxia: timeIf(hadAsphyxia(baby, labour), birthAt),
     newbornReferrals: baby.referredAt,
     newbornDeaths: baby.diedAt,
   };

@@ -124,6 +124,13 @@ it.each([
   ['hepatitisB', [birth({ hepatitisBAt: timeAt('13:10') })]],
   ['asphyxia', [birth({ apgar1: 6, apgar5: 9 })]],
   ['asphyxia', [birth({ resuscitation: ['ventilated'] })]],
+  [
+    'asphyxia',
+    [
+      birth(),
+      create('note', { caseId, text: 'VTP', action: 'ventilation', notedAt: timeAt('12:01') }),
+    ],
+  ],
   ['haemorrhages', [birth(), observe(caseId, { type: 'blood_loss', valueNum: 600 })]],
   ['preEclampsia', [closing({ icdCode: 'O14.1', icdTitle: 'Severe pre-eclampsia' })]],
   ['preEclampsia', [highBp, observe(caseId, { type: 'urine', code: '2' })]],

@@ -2,9 +2,11 @@ import {
   babyTemp,
   birth,
   caseAdmitted,
+  changed,
   drug,
   iso,
   liquor,
+  note,
   ofTwin,
   referral,
 } from '@lahira/domain/test/labours';
@@ -66,5 +68,26 @@ describe.each(LETTER_FORMS)("a twin's own referral as %s", (_form, write) => {
 
   it("does not take the mother's destination", () => {
     expect(letter).not.toContain('RSUD Kota');
+  });
+});
+
+describe.each(LETTER_FORMS)("the actions in a baby's referral as %s", (_form, write) => {
+  const done = (clock, action) => changed(note(clock, action), { action });
+  const born = birth('09:00');
+  const resuscitated = documentDataOf(
+    done('08:30', 'iv_line'),
+    born,
+    done('09:01', 'ventilation'),
+    done('09:06', 'oxygen'),
+    done('09:10', 'catheter'),
+  );
+  const letter = write(resuscitated, babyLetter(born.record, resuscitated));
+
+  it.each([/Ventilated/, /09:01.*Ventilation/, /09:06.*Oxygen/])('include %s', (expected) => {
+    expect(letter).toMatch(expected);
+  });
+
+  it('leave out those that can only have been for the mother', () => {
+    expect(letter).not.toMatch(/IV line|Catheter/);
   });
 });

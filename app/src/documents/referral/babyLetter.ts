@@ -1,4 +1,11 @@
-import { entriesOf, minuteOf, newbornOf, outcomeOfCare, type Birth } from '@lahira/domain';
+import {
+  entriesOf,
+  minuteOf,
+  newbornOf,
+  outcomeOfCare,
+  type Birth,
+  type CareAction,
+} from '@lahira/domain';
 import { describeMotherDeath, nameOfTwin } from '@text/describeBirth';
 import {
   describeAddress,
@@ -15,7 +22,8 @@ import { describeMembranes } from '../describeMembranes';
 import type { DocumentData } from '../documentData';
 import { fact, type Fact } from '../html/blocks';
 import { deliveryFacts } from './birthFacts';
-import { filled, referrerOf, section, type Letter } from './letter';
+import { entryFact } from './drugFacts';
+import { filled, referrerOf, section, timedSection, type Letter } from './letter';
 import { describeBloodGroup } from './patientFacts';
 import { describeLatest } from './readingFacts';
 import { warningFact } from './warningFact';
@@ -28,6 +36,13 @@ const REFERRAL_FIELDS = [
   'escort',
 ] as const;
 const FINDING_TYPES = ['baby_temp', 'baby_breathing', 'baby_check'] as const;
+const MOTHERS_ACTIONS: CareAction[] = [
+  'left_side',
+  'catheter',
+  'massage',
+  'bimanual_compression',
+  'manual_removal',
+];
 
 function identityFacts(birth: Birth, { labour, locale: { words } }: DocumentData): Fact[] {
   const { gestationWeeks } = labour.case;
@@ -74,6 +89,17 @@ function motherFacts(birth: Birth, documentData: DocumentData): Fact[] {
   ];
 }
 
+/** A note names nobody, so these are all that may be about the baby. */
+function noteFacts(birth: Birth, documentData: DocumentData): Fact[] {
+  return entriesOf(documentData.labour)
+    .filter(({ at }) => at >= minuteOf(birth.birthAt))
+    .filter(
+      ({ entity, record }) =>
+        entity === 'note' && MOTHERS_ACTIONS.every((action) => action !== record.action),
+    )
+    .map((note) => entryFact(note, documentData));
+}
+
 /** One newborn's own referral, after the baby's half of WHO's referral record. */
 export function babyLetter(birth: Birth, documentData: DocumentData): Letter {
   const { labour, locale, now } = documentData;
@@ -102,6 +128,7 @@ export function babyLetter(birth: Birth, documentData: DocumentData): Letter {
         fact(referral.incomplete, describeUnknownRecords(labour, now, locale)),
       ]),
       section(letter.treatment, [answer('babyTreatment')]),
+      timedSection(letter.notesSinceBirth, noteFacts(birth, documentData)),
       section(baby.mother, motherFacts(birth, documentData)),
     ]),
     signsAs: fields.referredBy,

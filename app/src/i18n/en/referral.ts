@@ -7,6 +7,7 @@ export const referralWords = {
     dripRunning: 'Drip running',
     dripChanges: 'Oxytocin drip',
     notes: 'Actions and notes',
+    notesSinceBirth: 'Actions and notes since the birth, for mother or baby',
     delivery: 'Course of the birth',
     latest: (finding: string) => `latest ${finding}`,
     worst: (finding: string) => `worst ${finding}`,

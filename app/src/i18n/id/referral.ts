@@ -9,6 +9,7 @@ export const referralWords: typeof english = {
     dripRunning: 'Drip terpasang',
     dripChanges: 'Drip oksitosin',
     notes: 'Tindakan dan catatan',
+    notesSinceBirth: 'Tindakan dan catatan sejak lahir, untuk ibu atau bayi',
     delivery: 'Riwayat persalinan',
     latest: (finding: string) => `terakhir ${finding}`,
     worst: (finding: string) => `terburuk ${finding}`,

@@ -1,6 +1,7 @@
 import {
   BABY_CARE_FIELDS,
   latestReading,
+  resuscitationOf,
   twinNumberOf,
   type Birth,
   type ObservationType,
@@ -42,7 +43,7 @@ export function BabyCard({ labour, birth, onTapEntries }: LabourViewProps & { bi
   const isActive = !labour.outcome;
   // Nothing falls due for a referred baby, but it is still cared for until it leaves, and on the way.
   const mayRecord = isActive && birth.liveBirth && birth.diedAt === undefined;
-  const resuscitation = describeFieldValue(birth.resuscitation, locale);
+  const resuscitation = describeFieldValue(resuscitationOf(birth, labour), locale);
   const details = keepPartsTogether(describeBaby(birth, locale));
   const mayBeStrayTap =
     mayRecord && details === '' && assessment.milestones.placentaOutBy === undefined;

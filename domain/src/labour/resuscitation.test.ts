@@ -1,0 +1,26 @@
+import { birth, changed, deleted, labourWith, note, sign } from '../../test/labours';
+import { resuscitationOf } from './resuscitation';
+
+const born = birth('09:00', { resuscitation: ['dried'] });
+const ventilation = (clock) => changed(note(clock, 'Ventilation'), { action: 'ventilation' });
+const stepsOf = (baby, ...others) => resuscitationOf(baby.record, labourWith(baby, ...others));
+
+it.each(['09:00', '09:30'])('adds ventilation that was recorded as an action at %s', (clock) => {
+  expect(stepsOf(born, ventilation(clock))).toEqual(['dried', 'ventilated']);
+});
+
+it('lists it once if it was also ticked', () => {
+  const ticked = birth('09:00', { resuscitation: ['ventilated'] });
+
+  expect(stepsOf(ticked, ventilation('09:01'))).toEqual(['ventilated']);
+});
+
+it.each([
+  ['before the birth', [ventilation('08:59')]],
+  ['long after the birth', [ventilation('09:31')]],
+  ['that was struck out', [deleted(ventilation('09:01'))]],
+  ['that may have been for the mother', [sign('09:01', 'unconscious'), ventilation('09:02')]],
+  ['that may have been for a twin', [birth('09:05', { fetus: 2 }), ventilation('09:06')]],
+])('leaves out an action %s', (_, entries) => {
+  expect(stepsOf(born, ...entries)).toEqual(['dried']);
+});

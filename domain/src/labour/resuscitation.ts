@@ -1,0 +1,31 @@
+import type { Birth } from '../records/birth';
+import { MINUTE, minuteOf } from '../time';
+import { babiesOf, withoutDeleted, type Labour } from './labour';
+
+/** With her hands full, she may record the action this long after the birth. */
+const RECORDED_WITHIN = 30 * MINUTE;
+
+const SIGNS_FOR_VENTILATING_MOTHER = ['fit', 'unconscious', 'breathless'];
+
+/** An action names nobody. This is the baby, if nobody else could have been ventilated then. */
+function babyVentilatedAt(at: number, labour: Labour): Birth | undefined {
+  const mayBeMother = withoutDeleted(labour.observations).some(
+    ({ type, code = '', takenAt }) =>
+      type === 'sign' && SIGNS_FOR_VENTILATING_MOTHER.includes(code) && minuteOf(takenAt) <= at,
+  );
+  const justBorn = babiesOf(labour).filter(({ birthAt }) => {
+    const age = at - minuteOf(birthAt);
+    return age >= 0 && age <= RECORDED_WITHIN;
+  });
+  return !mayBeMother && justBorn.length === 1 ? justBorn[0] : undefined;
+}
+
+/** The steps ticked for this baby, and ventilation that was recorded as an action. */
+export function resuscitationOf(birth: Birth, labour: Labour): NonNullable<Birth['resuscitation']> {
+  const ticked = birth.resuscitation ?? [];
+  const hasAction = withoutDeleted(labour.notes).some(
+    ({ action, notedAt }) =>
+      action === 'ventilation' && babyVentilatedAt(minuteOf(notedAt), labour)?.id === birth.id,
+  );
+  return hasAction && !ticked.includes('ventilated') ? [...ticked, 'ventilated'] : ticked;
+}

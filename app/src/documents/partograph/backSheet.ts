@@ -41,6 +41,8 @@ function knownFacts(documentData: DocumentData): Record<DeliverySection, Fact[]>
   } = assessment;
   const { referral } = labour;
   const outcome = outcomeOfCare(labour);
+  // The claim and the report also date a delivery by its first baby.
+  const [firstBorn] = babiesOf(labour);
   const between = (from?: number, to?: number) =>
     from === undefined || to === undefined || to < from ? '' : format.duration(to - from);
   const yesOrNo = (label: string, answer?: boolean) => ticked(label, [true, false], answer, locale);
@@ -67,7 +69,7 @@ function knownFacts(documentData: DocumentData): Record<DeliverySection, Fact[]>
 
   return {
     general: [
-      { label: form.date, value: lastBirthAt === undefined ? '' : format.date(lastBirthAt) },
+      { label: form.date, value: firstBorn ? format.date(firstBorn.birthAt) : '' },
       { label: form.attendant, value: describeAttendants(documentData) },
       {
         label: words.entities.referral,

@@ -1,6 +1,8 @@
 import type { Birth, Case } from '@lahira/domain';
 import { FormSheet } from '@components/form/FormSheet';
 import { useRecordForm } from '@components/form/useRecordForm';
+import { useStoredTimes } from '@components/form/useStoredTimes';
+import { useLabour } from '@hooks/queries/useLabours';
 import { useSave } from '@hooks/queries/useSave';
 import { useLocale } from '@hooks/useLocale';
 import { useServices } from '@hooks/useServices';
@@ -18,7 +20,9 @@ interface Props {
 export function BabyEndingSheet({ caseRecord, birth, close }: Props) {
   const { words } = useLocale();
   const { save } = useSave(caseRecord.id);
-  const form = useRecordForm(babyEndingSchema(birth, useServices().now), birth);
+  const stored = useLabour(caseRecord.id).data?.births.find(({ id }) => id === birth.id) ?? birth;
+  const form = useRecordForm(babyEndingSchema(stored, useServices().now), birth);
+  useStoredTimes(form, stored);
 
   return (
     <FormSheet

@@ -1,9 +1,10 @@
-import { twinNumberOf } from '@lahira/domain';
+import { twinNumberOf, type Labour } from '@lahira/domain';
 import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useState } from 'react';
 import { FormScreen } from '@components/form/FormScreen';
 import { PersonFields } from '@components/form/PersonFields';
 import { useRecordForm } from '@components/form/useRecordForm';
+import { useStoredTimes } from '@components/form/useStoredTimes';
 import { Card } from '@components/ui/Card';
 import type { LabourProps } from '@components/WithLabour';
 import { useSave } from '@hooks/queries/useSave';
@@ -28,10 +29,9 @@ export function BirthScreen({ labour }: LabourProps) {
   const presumedAttendant = usePresumedAttendant(labour);
   const confirmWeight = useConfirmWeight(labour);
   const [asOpened] = useState(labour);
-  const form = useRecordForm(
-    birthSchema(labour, fetus, now),
-    asOpened.births.find((birth) => birth.fetus === fetus),
-  );
+  const birthIn = ({ births }: Labour) => births.find((birth) => birth.fetus === fetus);
+  const form = useRecordForm(birthSchema(labour, fetus, now), birthIn(asOpened));
+  useStoredTimes(form, birthIn(labour));
 
   return (
     <FormScreen

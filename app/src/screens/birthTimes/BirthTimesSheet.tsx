@@ -6,6 +6,7 @@ import { FormSheet } from '@components/form/FormSheet';
 import { PersonFields } from '@components/form/PersonFields';
 import { TimeField } from '@components/form/TimeField';
 import { useRecordForm } from '@components/form/useRecordForm';
+import { useStoredTimes } from '@components/form/useStoredTimes';
 import type { LabourProps } from '@components/WithLabour';
 import { useSave } from '@hooks/queries/useSave';
 import { useOpenedAt } from '@hooks/useClock';
@@ -38,13 +39,14 @@ export function BirthTimesSheet({ labour, known, close }: Props) {
   const { save } = useSave(labour.case.id);
   // Only what she changes from this copy is sent, so a colleague's entry meanwhile survives.
   const [asOpened] = useState(labour);
+  const { fetus, isLastBaby } = subjectOfSheet(asOpened);
   const openedAt = toIso(useOpenedAt());
-  const form = useRecordForm(birthTimesSchema(asOpened, now), {
+  const form = useRecordForm(birthTimesSchema(labour, now, fetus), {
     ...recordedTimes(asOpened),
     ...known,
   });
+  useStoredTimes(form, recordedTimes(labour, fetus));
   const times = useWatch({ control: form.control }) as BirthTimes;
-  const { fetus, isLastBaby } = subjectOfSheet(asOpened);
   const twin = nameOfTwin(asOpened.case, fetus, words);
 
   return (

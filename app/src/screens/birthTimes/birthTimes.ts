@@ -33,18 +33,18 @@ const fieldsSchema = z.object({
 
 export type BirthTimes = z.output<typeof fieldsSchema>;
 
-/** The sheet is about the next baby to be recorded or, once all are, the last. */
-export function subjectOfSheet(labour: Labour) {
+/** The sheet opens on the next baby to be recorded or, once all are, the last. It stays on that one. */
+export function subjectOfSheet(labour: Labour, openedOn?: number) {
   const count = fetusNumbers(labour.case).length;
-  const [fetus = count] = unbornFetuses(labour);
+  const fetus = openedOn ?? unbornFetuses(labour)[0] ?? count;
   const recorded = babiesOf(labour).find((birth) => birth.fetus === fetus);
   return { fetus, recorded, isLastBaby: fetus === count };
 }
 
-export function recordedTimes(labour: Labour): Partial<BirthTimes> {
+export function recordedTimes(labour: Labour, openedOn?: number): Partial<BirthTimes> {
   return {
     ...labour.deliveryNotes,
-    ...subjectOfSheet(labour).recorded,
+    ...subjectOfSheet(labour, openedOn).recorded,
     admittedAt: labour.case.admittedAt,
     injectionAt: injectionsOf(labour)[0]?.givenAt,
   };
@@ -57,8 +57,8 @@ export function isPlacentaInDoubt(
   return !times.placentaAt && isBornBeforeArrival(times, times);
 }
 
-export function birthTimesSchema(labour: Labour, now: () => number) {
-  const { fetus, recorded, isLastBaby } = subjectOfSheet(labour);
+export function birthTimesSchema(labour: Labour, now: () => number, openedOn?: number) {
+  const { fetus, recorded, isLastBaby } = subjectOfSheet(labour, openedOn);
   const measuredTimes = withoutDeleted(labour.observations).map(({ takenAt }) => takenAt);
   const careTimes = compact(LATER_TIMES.map((name) => recorded?.[name]));
   const isAfterAny = (time: string, others: string[]) =>
@@ -66,7 +66,7 @@ export function birthTimesSchema(labour: Labour, now: () => number) {
 
   return fieldsSchema.overwrite(withoutStrayName).superRefine((times, context) => {
     const { admittedAt, birthAt, injectionAt, placentaAt } = times;
-    const changed = changedFields(recordedTimes(labour), times);
+    const changed = changedFields(recordedTimes(labour, openedOn), times);
     function refuse(field: keyof BirthTimes, message?: ValidationCode): void {
       if (message) {
         context.addIssue({ code: 'custom', message, path: [field] });

@@ -6,6 +6,7 @@ import { FormScreen } from '@components/form/FormScreen';
 import { NumberField, TextField } from '@components/form/TextField';
 import { TimeField } from '@components/form/TimeField';
 import { useRecordForm } from '@components/form/useRecordForm';
+import { useStoredTimes } from '@components/form/useStoredTimes';
 import { Card } from '@components/ui/Card';
 import { useLocale } from '@hooks/useLocale';
 import { useServices } from '@hooks/useServices';
@@ -19,6 +20,8 @@ interface Props {
   startingFrom: Partial<CaseFields>;
   /** The case that she is editing, if it is not a new one. */
   recorded?: CaseFields;
+  /** That case as it stands now. */
+  current?: CaseFields;
   firstEntryAt?: number;
   fewestFetuses?: number;
   onSave(fields: Omit<CaseFields, 'deleted'>): Promise<unknown>;
@@ -28,6 +31,7 @@ interface Props {
 export function CaseForm({
   startingFrom,
   recorded,
+  current,
   firstEntryAt,
   fewestFetuses,
   ...screen
@@ -37,6 +41,7 @@ export function CaseForm({
     caseFormSchema({ recorded, now: useServices().now, firstEntryAt, fewestFetuses }),
     startingFrom,
   );
+  useStoredTimes(form, current);
   const confirm = useConfirmAdmission(startingFrom);
   const membranes = useWatch({ control: form.control, name: 'membranes' });
   const thenFocus = (next: string) =>

@@ -10,7 +10,7 @@ export function EditCaseScreen({ labour }: LabourProps) {
   const { save } = useSave(labour.case.id);
   // Only what she changes from this copy is sent, so a colleague's edit meanwhile survives.
   const [before] = useState(labour.case);
-  const firstEntry = entriesOf(labour).find(({ at }) => at >= minuteOf(before.admittedAt));
+  const firstEntry = entriesOf(labour).find(({ at }) => at >= minuteOf(labour.case.admittedAt));
 
   return (
     <CaseForm
@@ -18,6 +18,7 @@ export function EditCaseScreen({ labour }: LabourProps) {
       submitLabel={words.common.save}
       startingFrom={before}
       recorded={before}
+      current={labour.case}
       fewestFetuses={fetusesOnRecord(labour)}
       firstEntryAt={firstEntry?.at}
       onSave={(fields) => save({ entity: 'case', before, fields })}

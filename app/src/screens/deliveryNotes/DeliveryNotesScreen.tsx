@@ -3,6 +3,7 @@ import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useState } from 'react';
 import { FormScreen } from '@components/form/FormScreen';
 import { useRecordForm } from '@components/form/useRecordForm';
+import { useStoredTimes } from '@components/form/useStoredTimes';
 import { DetailRow } from '@components/ui/DetailRow';
 import { FoldingSection } from '@components/ui/FoldingSection';
 import { Header } from '@components/ui/Header';
@@ -31,6 +32,7 @@ function NotesForm({ labour }: LabourProps) {
     ...before,
     ...recordedAnswers(labour, assessment),
   });
+  useStoredTimes(form, labour.deliveryNotes);
 
   return (
     <FormScreen

@@ -1,3 +1,4 @@
+import { entriesOf, isReadingOrDrug } from '@lahira/domain';
 import { useState } from 'react';
 import { useSession } from '@context/SessionContext';
 import type { LocalLabour } from '@db/localLabour';
@@ -15,13 +16,22 @@ interface Props {
   close(): void;
 }
 
+/** The entry's time may have been corrected since she opened it. */
+function storedTimeOf(entry: EditableEntry, labour: LocalLabour): number {
+  const entries = entriesOf(labour).filter(isReadingOrDrug);
+  const stored = entries.find(({ record }) => record.id === entry.record.id) ?? entry;
+  return Date.parse(
+    stored.entity === 'observation' ? stored.record.takenAt : stored.record.givenAt,
+  );
+}
+
 export function EditSheet({ labour, entry, close }: Props) {
   const { words, format } = useLocale();
   const { sync } = useSession();
   const { offerUndo } = useSave(labour.case.id);
   const record = useRecordEntry(labour, entry);
-  const takenAt = entry.entity === 'observation' ? entry.record.takenAt : entry.record.givenAt;
-  const [time, setTime] = useState<number | undefined>(Date.parse(takenAt));
+  const [chosen, setChosen] = useState<{ time?: number }>();
+  const time = chosen ? chosen.time : storedTimeOf(entry, labour);
 
   async function save(step: Step, values: InputValues): Promise<void> {
     const recorded = await record(step, values, time);
@@ -39,7 +49,7 @@ export function EditSheet({ labour, entry, close }: Props) {
       correcting={inputValuesOf(entry, format)}
       progress={words.common.edit}
       time={time}
-      onChooseTime={setTime}
+      onChooseTime={(picked) => setChosen({ time: picked })}
       onSave={save}
       onClose={close}
     />

@@ -1,6 +1,6 @@
-import { birth, bloodLoss, bp, iso, sign } from '@lahira/domain/test/labours';
+import { birth, bloodLoss, bp, caseAdmitted, iso, sign } from '@lahira/domain/test/labours';
 import { screen } from '@testing-library/react-native';
-import { atBedside, tap } from '../../../test/renderApp';
+import { atBedside, choose, tap } from '../../../test/renderApp';
 
 it('records a danger sign in one tap more', async () => {
   const app = await atBedside();
@@ -26,6 +26,20 @@ it('records an action as its code, in one tap', async () => {
   await tap('Emergency', 'Help called');
 
   expect((await app.stored()).notes).toMatchObject([{ action: 'help_called', deleted: false }]);
+});
+
+it("records from the second twin's tile for that twin", async () => {
+  const app = await atBedside([
+    caseAdmitted('08:00', { fetusCount: 2 }),
+    birth('09:40'),
+    birth('09:55', { fetus: 2 }),
+  ]);
+
+  await tap('Emergency', /\(Baby 2\)/);
+  await choose('Baby’s condition', 'Not breathing');
+  await tap(/^Save/);
+
+  expect((await app.stored()).observations).toMatchObject([{ code: 'not_breathing', fetus: 2 }]);
 });
 
 it('strikes an action out on Undo', async () => {

@@ -13,6 +13,7 @@ import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
 import { layout } from '@theme/layout';
 import { space } from '@theme/metrics';
+import { stepFor } from '../entry/steps';
 import { useOpenEntry } from '../entry/useOpenEntry';
 import { useShowEntries } from '../partograph/useShowEntries';
 import { useReopen } from '../reopen/useReopen';
@@ -52,7 +53,11 @@ export function EmergencyScreen({ labour }: LabourProps) {
           <SignTiles labour={labour} />
           <TileGrid title={words.emergency.vitals}>
             {vitalsOf(labour, assessment, locale).map((vital) => (
-              <VitalTile key={vital.name} vital={vital} onPress={() => add(vital.type)} />
+              <VitalTile
+                key={vital.name}
+                vital={vital}
+                onPress={() => add(stepFor(vital.type, vital.fetus, labour))}
+              />
             ))}
           </TileGrid>
           <ActionTiles labour={labour} log={log} />

@@ -12,6 +12,7 @@ import { describeValue, nameOfType } from '@text/describeReading';
 
 export interface Vital {
   type: ObservationType;
+  fetus: number;
   name: string;
   latest?: { text: string; at: number; isAbnormal: boolean };
   dueAt?: number;
@@ -47,6 +48,7 @@ export function vitalsOf(labour: Labour, assessment: Assessment, locale: Locale)
   return typesShown(assessment).flatMap((type) =>
     subjectsOf(type, labour).map((fetus) => ({
       type,
+      fetus,
       name:
         type === 'blood_loss'
           ? words.emergency.bloodTotal

@@ -55,6 +55,13 @@ function kindsOf(flow: Exclude<EntryFlow, Step>, assessment: Assessment, now: nu
   return flow === 'round' ? roundTypes(assessment, now) : [flow];
 }
 
+/** The sheet for the next reading of this type, from the mother or from this baby. */
+export function stepFor(type: ObservationType, fetus: number, labour: Labour): Step {
+  return OBSERVATIONS[type].subject === 'mother'
+    ? { kind: type }
+    : { kind: type, fetus: twinNumberOf(labour.case, fetus) };
+}
+
 export function stepsOf(
   flow: EntryFlow,
   labour: Labour,
@@ -72,7 +79,7 @@ export function stepsOf(
     // With nobody to measure, as for a heart rate after the birth, it is a late entry about any baby.
     const isLateEntry = present.length === 0 && flow === kind;
     const fetuses = isLateEntry ? fetusNumbers(labour.case) : present;
-    return fetuses.map((fetus) => ({ kind, fetus: twinNumberOf(labour.case, fetus) }));
+    return fetuses.map((fetus) => stepFor(kind, fetus, labour));
   });
 }
 

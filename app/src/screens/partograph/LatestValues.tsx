@@ -25,6 +25,7 @@ import { describeAge } from '@text/describeTime';
 import { space } from '@theme/metrics';
 import { fonts } from '@theme/typography';
 import { joinParts } from '@utils/joinParts';
+import { stepFor } from '../entry/steps';
 import { useOpenEntry } from '../entry/useOpenEntry';
 
 /** About as many as fit a small phone. */
@@ -59,7 +60,7 @@ const LatestValue = memoButton(({ name, value, age, isAbnormal, onPress }: Value
   );
 });
 
-/** A tap on a value adds the next reading of its type. */
+/** A tap on a value adds the next reading of its type, for the same twin. */
 export function LatestValues({ labour }: LabourProps) {
   const locale = useLocale();
   const assessment = useAssessment(labour);
@@ -88,7 +89,7 @@ export function LatestValues({ labour }: LabourProps) {
             value={describeValue(reading, locale)}
             age={now - reading.at}
             isAbnormal={isAbnormal(reading)}
-            onPress={() => add(reading.type)}
+            onPress={() => add(stepFor(reading.type, reading.fetus, labour))}
           />
         ))}
       </ScrollView>

@@ -89,3 +89,37 @@ it('brings a deleted case back for an admission edit', async () => {
 
   expect(await stored('cases', newCase)).toMatchObject({ bed: '4', deleted: false });
 });
+
+describe('two midwives who refer her before they sync', () => {
+  const FIRST = { suggestedDecidedAt: toIso(Date.now() - 600_000), suggestedReason: 'Fit' };
+  const SECOND = { suggestedDecidedAt: toIso(Date.now() - 60_000), suggestedReason: 'Fever' };
+  const refer = (decision) =>
+    create(
+      'referral',
+      { caseId, ...decision },
+      { base: {}, editedAt: decision.suggestedDecidedAt },
+    );
+
+  it('leave the first decision when it arrives first', async () => {
+    await sari.push(refer(FIRST));
+    await dewi.push(refer(SECOND));
+
+    expect(await stored('referrals', newCase)).toMatchObject(FIRST);
+  });
+
+  it('leave the first decision when it arrives last', async () => {
+    await dewi.push(refer(SECOND));
+    await sari.push(refer(FIRST));
+
+    expect(await stored('referrals', newCase)).toMatchObject(FIRST);
+  });
+
+  it('can still move a decision that they have seen', async () => {
+    const referral = refer(FIRST);
+    await sari.push(referral);
+
+    await dewi.push(edit(referral, SECOND, { base: FIRST }));
+
+    expect(await stored('referrals', newCase)).toMatchObject(SECOND);
+  });
+});

@@ -13,6 +13,8 @@ import type { FieldEdit, MergeState } from '../db/tables';
 import { disputedFields } from './disputedFields';
 import type { StoredRecord } from './PushRecords';
 
+const SUGGESTED_DECISION = ['suggestedDecidedAt', 'suggestedReferredBy', 'suggestedReason'];
+
 export interface Merged {
   /** What takes effect. */
   changes: Fields;
@@ -50,6 +52,19 @@ function isOutdated(edit: FieldEdit, last: FieldEdit | undefined, baseVersion: n
   return edit.at < last.at;
 }
 
+/**
+ * Two midwives who have not synced can each refer her. This says whether the write's decision is
+ * the later one, and is undefined for any other write.
+ */
+function isSecondDecision({ base }: Write, changes: Fields, current: Fields): boolean | undefined {
+  const hers = changes.suggestedDecidedAt;
+  const standing = current.suggestedDecidedAt;
+  if (typeof hers !== 'string' || typeof standing !== 'string' || base?.suggestedDecidedAt) {
+    return undefined;
+  }
+  return Date.parse(hers) > Date.parse(standing);
+}
+
 /** Her phone sends the write again after a restore, and a colleague's has put the record back. */
 function repeatsCreation(
   write: Write,
@@ -74,12 +89,17 @@ export function mergeFields(write: Write, edit: FieldEdit, stored: StoredRecord<
   const changes = changesOf({ ...write, base: write.base ?? seen }, current);
 
   if (ENTITIES[entity].merge === 'newest_field_wins') {
-    // Ticks are merged one by one, so neither list replaces the other.
-    const outdated = Object.keys(changes).filter(
-      (name) =>
+    const isSecond = isSecondDecision(write, changes, current);
+    const outdated = Object.keys(changes).filter((name) => {
+      if (isSecond !== undefined && SUGGESTED_DECISION.includes(name)) {
+        return isSecond;
+      }
+      // Ticks are merged one by one, so neither list replaces the other.
+      return (
         !Array.isArray(changes[name] ?? current[name]) &&
-        isOutdated(edit, stored.merge.fieldEdits?.[name], baseVersion),
-    );
+        isOutdated(edit, stored.merge.fieldEdits?.[name], baseVersion)
+      );
+    });
     return { changes: withoutFields(changes, outdated), heldFields: [] };
   }
   const heldFields = disputedFields(entity, changes, seen, current);

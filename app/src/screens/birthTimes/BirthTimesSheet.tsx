@@ -1,6 +1,7 @@
-import { BIRTH_PLACES, toIso } from '@lahira/domain';
+import { BIRTH_PLACES } from '@lahira/domain';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { birthTimeForKeys } from '@clock/birthTimeForKeys';
 import { ChoiceField } from '@components/form/ChoiceField';
 import { FormSheet } from '@components/form/FormSheet';
 import { PersonFields } from '@components/form/PersonFields';
@@ -40,13 +41,14 @@ export function BirthTimesSheet({ labour, known, close }: Props) {
   // Only what she changes from this copy is sent, so a colleague's entry meanwhile survives.
   const [asOpened] = useState(labour);
   const { fetus, isLastBaby } = subjectOfSheet(asOpened);
-  const openedAt = toIso(useOpenedAt());
+  const openedAt = useOpenedAt();
   const form = useRecordForm(birthTimesSchema(labour, now, fetus), {
     ...recordedTimes(asOpened),
     ...known,
   });
   useStoredTimes(form, recordedTimes(labour, fetus));
   const times = useWatch({ control: form.control }) as BirthTimes;
+  const bornAt = times.birthAt ? birthTimeForKeys(times.birthAt, labour) : undefined;
   const twin = nameOfTwin(asOpened.case, fetus, words);
 
   return (
@@ -70,14 +72,14 @@ export function BirthTimesSheet({ labour, known, close }: Props) {
             canClear
             name="injectionAt"
             label={words.birth.injection}
-            from={times.birthAt}
+            from={bornAt}
             minutes={[0, 1, 2, 3, 5]}
           />
           <QuickTimeField
             canClear
             name="placentaAt"
             label={fields.placentaAt}
-            from={times.birthAt}
+            from={bornAt}
             minutes={[3, 5, 8, 10, 15]}
           />
           {times.birthAt !== '' && isPlacentaInDoubt(times) && (

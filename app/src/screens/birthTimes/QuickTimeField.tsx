@@ -1,4 +1,4 @@
-import { MINUTE, minuteOf, toIso } from '@lahira/domain';
+import { MINUTE, minuteOf, startOfMinute, toIso } from '@lahira/domain';
 import { useController } from 'react-hook-form';
 import { TimeField } from '@components/form/TimeField';
 import { KeyPad } from '@components/ui/KeyPad';
@@ -9,8 +9,8 @@ interface Props {
   name: string;
   label: string;
   canClear?: boolean;
-  /** The time that the keys count from. While it is empty there are none. */
-  from: string;
+  /** The time that the keys count from. Without it there are none. */
+  from?: number;
   minutes: number[];
 }
 
@@ -19,11 +19,11 @@ export function QuickTimeField({ from, minutes, ...box }: Props) {
   const { format } = useLocale();
   const now = useNow();
   const { field } = useController({ name: box.name });
-  const times = from ? minutes.map((offset) => minuteOf(from) + offset * MINUTE) : [];
+  const times = from === undefined ? [] : minutes.map((offset) => from + offset * MINUTE);
   const keys = times.map((time) => ({
     label: format.clock(time),
-    isChosen: field.value !== '' && minuteOf(field.value) === time,
-    isDisabled: time > now,
+    isChosen: field.value !== '' && minuteOf(field.value) === startOfMinute(time),
+    isDisabled: startOfMinute(time) > now,
     onPress: () => field.onChange(toIso(time)),
   }));
 

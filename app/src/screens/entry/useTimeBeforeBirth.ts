@@ -6,6 +6,7 @@ import {
   startOfMinute,
   type Labour,
 } from '@lahira/domain';
+import { birthTimeForKeys } from '@clock/birthTimeForKeys';
 import type { LocalLabour } from '@db/localLabour';
 import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
@@ -42,6 +43,11 @@ export function isDatedBy(birthAt: number, chosenTime?: number): boolean {
   return chosenTime !== undefined && startOfMinute(chosenTime) <= birthAt;
 }
 
+function timeOfKey(minutesBack: number, birthAt: number, labour: Labour): number {
+  const birth = babiesOf(labour).find((baby) => minuteOf(baby.birthAt) === birthAt);
+  return (birth ? birthTimeForKeys(birth.birthAt, labour) : birthAt) - minutesBack * MINUTE;
+}
+
 /**
  * The time for an entry. For a reading of the labour that is entered after the birth, it asks when
  * she took it. Undefined means do not save.
@@ -75,7 +81,7 @@ export function useTimeBeforeBirth(labour: LocalLabour) {
     if (!answer) {
       return undefined;
     }
-    const time = 'time' in answer ? answer.time : birthAt - answer.minutesBack * MINUTE;
+    const time = 'time' in answer ? answer.time : timeOfKey(answer.minutesBack, birthAt, labour);
     if (startOfMinute(time) > birthAt) {
       showToast(words.entryTime.afterBirth);
       return undefined;

@@ -1,0 +1,58 @@
+import { HOUR, minuteOf } from '@lahira/domain';
+import { at, birth } from '@lahira/domain/test/labours';
+import { screen } from '@testing-library/react-native';
+import { atBedside, choose, tap } from '../../test/renderApp';
+
+let clockError;
+
+function prepare(services) {
+  clockError = 0;
+  services.now = () => services.uptime() + clockError;
+}
+
+const justAfterTen = (...entries) => atBedside(entries, { prepare, clock: '10:00:20' });
+
+async function moveEntriesFromTenToOne() {
+  clockError = 3 * HOUR;
+  await screen.findByText('What time is it now?');
+  await tap(/13:00/, 'Move all');
+}
+
+it('moves a birth and a placenta that were set with keys, when the clock is corrected', async () => {
+  const app = await justAfterTen();
+  await tap('More', /^Birth, injection and placenta/);
+  await choose('Time of birth', '09:40');
+  await choose('Placenta delivered', '09:50');
+  await tap('Save');
+
+  await moveEntriesFromTenToOne();
+
+  const { births, deliveryNotes } = await app.stored();
+  expect([births[0].birthAt, deliveryNotes.placentaAt].map(minuteOf)).toEqual([
+    at('12:40'),
+    at('12:50'),
+  ]);
+});
+
+it('moves a reading from before the birth together with that birth', async () => {
+  const app = await justAfterTen();
+  await tap('Baby born', 'Taken before the birth: Dilation');
+  await choose('Dilation', '10');
+  await tap('Save Dilation 10 cm');
+  await choose('Time', '09:40');
+
+  await moveEntriesFromTenToOne();
+
+  expect(minuteOf((await app.stored()).observations[0].takenAt)).toBe(at('12:40'));
+});
+
+it('leaves a time that was counted from a birth which the server already has', async () => {
+  const app = await justAfterTen(birth('09:30:20'));
+  await tap('Vitamin K1: Done now', 'More', /^Birth, injection and placenta/);
+  await choose('Placenta delivered', '09:40');
+  await tap('Save');
+
+  await moveEntriesFromTenToOne();
+
+  expect(minuteOf((await app.stored()).deliveryNotes.placentaAt)).toBe(at('09:40'));
+});

@@ -1,8 +1,8 @@
 import { Readable } from 'node:stream';
 import { gzipSync } from 'node:zlib';
-import { series } from '@lahira/domain';
+import { series, toIso } from '@lahira/domain';
 import { apiForTests } from '../../test/apiForTests';
-import { newCoordinator } from '../../test/callers';
+import { newColleague, newCoordinator } from '../../test/callers';
 import { admit, create, edit, observe } from '../../test/writes';
 import { readAudit } from './readAudit';
 
@@ -36,6 +36,21 @@ it('holds a denied write, with the reason', async () => {
     reason: 'invalid',
     fields: { valueNum: 999 },
   });
+});
+
+it("does not tell a value that lost to a colleague's newer one as applied", async () => {
+  const sari = await newCoordinator(api);
+  const dewi = await newColleague(api, sari);
+  const earlier = { base: {}, editedAt: toIso(Date.now() - 600_000) };
+  await sari.push(newCase, edit(newCase, { bed: '2' }));
+
+  await dewi.push(edit(newCase, { bed: '5', mrn: '77' }, earlier));
+
+  const { body: audit } = await sari.call(`GET /cases/${newCase.id}/audit`);
+  expect(audit.slice(-2).map(({ status, fields }) => [status, fields])).toEqual([
+    ['ok', { mrn: '77' }],
+    ['denied', { bed: '5' }],
+  ]);
 });
 
 it('lists every write of a case with more than one batch of them', async () => {

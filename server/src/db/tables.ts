@@ -32,6 +32,11 @@ export interface MergeState {
   putBackVersion?: number;
 }
 
+export type LoggedResult = WriteResult & {
+  /** The fields in which a colleague's edit stood. Only the audit is told of them. */
+  overtakenFields?: string[];
+};
+
 export interface Tables {
   accounts: { id: Generated<string>; email: string };
   signInCodes: { email: string; codeHash: string; expiresAt: Date };
@@ -95,7 +100,7 @@ export interface Tables {
     receivedAt: Date;
     write: string;
     before: Fields | null;
-    result: WriteResult;
+    result: LoggedResult;
     late: boolean;
     sentBy: string | null;
     putBackBy: string | null;

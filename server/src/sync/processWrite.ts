@@ -1,8 +1,12 @@
 import {
   caseIdOf,
+  changesOf,
   editableFieldsOf,
+  ENTITIES,
   idSchema,
+  isSameValue,
   type DenialReason,
+  type Fields,
   type Write,
 } from '@lahira/domain';
 import type { Insertable } from 'kysely';
@@ -29,6 +33,23 @@ function targetOf(
   }
   const before = records.findEdited(write) ? editableFieldsOf(write.entity, stored) : null;
   return { caseId: caseIdOf(stored), before };
+}
+
+/** Of a form that merges unasked, the changes that have left the record as it was `before`. */
+function overtakenFieldsOf(
+  write: Write,
+  before: Fields | null | undefined,
+  records: PushRecords,
+): string[] | undefined {
+  const stored = records.findEdited(write);
+  if (!before || !stored || ENTITIES[write.entity].merge !== 'newest_field_wins') {
+    return undefined;
+  }
+  const after = editableFieldsOf(write.entity, stored.record);
+  const names = Object.keys(changesOf(write, before)).filter((name) =>
+    isSameValue(before[name], after[name]),
+  );
+  return names.length > 0 ? names : undefined;
 }
 
 /** Applies or denies one write, and returns its entry for the write log. */
@@ -73,5 +94,6 @@ export function processWrite(
   const versionBefore = records.find(write.entity, write.id)?.record.version;
   const result = applyWrite(write, editedAt, caseId, records, writer);
   const hasChanged = records.find(write.entity, write.id)?.record.version !== versionBefore;
-  return { ...entry, result, late: isLate && hasChanged };
+  const overtakenFields = overtakenFieldsOf(write, before, records);
+  return { ...entry, result: { ...result, overtakenFields }, late: isLate && hasChanged };
 }

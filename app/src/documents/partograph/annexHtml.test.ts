@@ -1,5 +1,5 @@
 import { afterBirthChecksOf, entriesOf, injectionsOf } from '@lahira/domain';
-import { bp, dilation, fhr } from '@lahira/domain/test/labours';
+import { birth, bp, caseAdmitted, changed, dilation, fhr } from '@lahira/domain/test/labours';
 import fc from 'fast-check';
 import Mustache from 'mustache';
 import { describeRecord } from '@text/describeRecord';
@@ -33,6 +33,14 @@ it('lists normal heart rates whose dots run together', () => {
 
 it('does not call the readings of a woman who was never examined latent', () => {
   expect(annexWith(fhr('09:00', 140))).toMatch(/In labour.*FHR 140/s);
+});
+
+it("does not list the second twin's heart rate as after the birth", () => {
+  const twins = caseAdmitted('08:00', { fetusCount: 2 });
+
+  expect(annexWith(twins, birth('09:00'), changed(fhr('09:10', 96), { fetus: 2 }))).toMatch(
+    /In labour.*96/s,
+  );
 });
 
 it('calls the readings before 4 cm latent once she was examined', () => {

@@ -1,6 +1,7 @@
 import { afterBirthChecksOf, entriesOf, groupBy, injectionsOf, type Entry } from '@lahira/domain';
 import Mustache from 'mustache';
 import { isFreeText } from '@chart/panels/drugs';
+import { BEFORE_BIRTH_TYPES } from '@observations/observationViews';
 import { flagged } from '@text/describeReading';
 import { describeRecord } from '@text/describeRecord';
 import { joinParts } from '@utils/joinParts';
@@ -41,11 +42,13 @@ function annexedEntries(sheets: FrontSheet[], { labour, assessment }: DocumentDa
   return entries.filter((entry) => !onBackSheet.has(entry.record.id) && needsWords(entry));
 }
 
-function phaseAt(at: number, { assessment, locale }: DocumentData): string {
+function phaseOf({ at, entity, record }: Entry, { assessment, locale }: DocumentData): string {
   const { latentAt, activeAt, firstBirthAt } = assessment.milestones;
   const { latent, inLabour, afterBirth } = locale.words.printedForm;
+  // Such as the second twin's heart rate, once the first is born.
+  const isOfLabour = entity === 'observation' && BEFORE_BIRTH_TYPES.includes(record.type);
   if (firstBirthAt !== undefined && at >= firstBirthAt) {
-    return afterBirth;
+    return isOfLabour ? inLabour : afterBirth;
   }
   return latentAt !== undefined && (activeAt === undefined || at < activeAt) ? latent : inLabour;
 }
@@ -55,7 +58,8 @@ export function entriesHtml(entries: Entry[], documentData: DocumentData): strin
   const { format } = locale;
   const describe = (entry: Entry) =>
     flagged(describeRecord(entry, locale), assessment.abnormalIds.has(entry.record.id));
-  const titleOf = ({ at }: Entry) => joinParts([phaseAt(at, documentData), format.date(at)]);
+  const titleOf = (entry: Entry) =>
+    joinParts([phaseOf(entry, documentData), format.date(entry.at)]);
 
   const groups = [...groupBy(entries, titleOf)].map(([title, inGroup]) => ({
     title,

@@ -81,7 +81,10 @@ function warningEvents({ labour, assessment, locale }: DocumentData): TimedEvent
 }
 
 function decisionEvents({ labour, locale }: DocumentData): TimedEvent[] {
-  return recordsOf(labour).flatMap((entityRecord) => {
+  const asEntered = recordsOf(labour).sort(
+    (a, b) => Date.parse(a.record.createdAt) - Date.parse(b.record.createdAt),
+  );
+  return asEntered.flatMap((entityRecord) => {
     const { entity, record } = entityRecord;
     switch (entity) {
       case 'acknowledgement':

@@ -7,6 +7,7 @@ import {
   iso,
   pulse,
   referral,
+  reopening,
 } from '@lahira/domain/test/labours';
 import { PAPER_SIZES } from '@services/paperSizes';
 import { documentDataOf } from '../../../test/documentDataOf';
@@ -26,6 +27,12 @@ it('tells a death in the order in which things happened', () => {
   expect(accountOf(died, sent, bloodLoss('09:20', 900), birth('09:00'))).toMatch(
     /09:00.*Baby born.*09:20.*900 mL.*WARNING.*09:30.*Decided.*10:15.*RSUD.*10:40.*Atony.*12:00.*Case closed/s,
   );
+});
+
+it('tells a reopening before the closing that followed it in the same minute', () => {
+  const closedAgain = changed(closing('12:00:50'), { closingNumber: 2 });
+
+  expect(accountOf(closedAgain, reopening('12:00:10'))).toMatch(/Case reopened.*Case closed/s);
 });
 
 it('says when an entry was made long after its time', () => {

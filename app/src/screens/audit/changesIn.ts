@@ -24,8 +24,15 @@ export function changesIn(
   { labour, locale, nameOf }: DocumentData,
 ): Corrections['changes'] {
   const { words } = locale;
+  // The record holds only the latest closing.
+  const earlierClosings = lines
+    .filter((line) => line.entity === 'outcome' && !isRefused(line))
+    .slice(0, -1);
   return lines
-    .filter((line) => isRefused(line) || isCorrection(line) || line.late)
+    .filter(
+      (line) =>
+        isRefused(line) || isCorrection(line) || line.late || earlierClosings.includes(line),
+    )
     .map((line) => {
       const { action, title, details } = describeWrite(line, locale, {
         caseRecord: labour.case,

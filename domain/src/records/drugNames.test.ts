@@ -9,6 +9,8 @@ it.each(['MgSO4', 'mgso4 40% 4 g', 'Mg SO4', 'MgSO₄', 'MgS04', ' MAGNESIUM  SU
 
 it.each([
   ['Inj. Oksitosin10 IU', 'oxytocin'],
+  ['oksi 10 iu', 'oxytocin'],
+  ['oksigen', 'oxygen'],
   ['rl 500ml', 'ringer_lactate'],
   ["Ringer's lactate", 'ringer_lactate'],
   ['D5%', 'dextrose'],

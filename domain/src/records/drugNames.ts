@@ -11,6 +11,10 @@ const TYPED_NAMES = {
     'oxitocin',
     'oksitocin',
     'syntocinon',
+    'oksi',
+    'oxy',
+    'oxi',
+    'synto',
   ],
   methylergometrine: [
     'methylergometrine',

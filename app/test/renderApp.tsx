@@ -67,7 +67,7 @@ export async function renderApp({
     /** Ends the app and starts it again. These entries arrive from a colleague in between. */
     async restart(arriving = []) {
       screen.unmount();
-      await pullInto(db, arriving);
+      await pullInto(db, arriving, { serverTime: new Date(time.now).toISOString() });
       render(<App app={createAppContext(services)} />);
       await flush();
     },

@@ -1,7 +1,7 @@
 import { caseIdOf, type PullReply } from '@lahira/domain';
 import type { Database } from '@services/database';
 import { indexCase } from './caseIndex';
-import { noteEndedCases, noteLateEntries } from './caseNotices';
+import { noteEndedCases, noteLateEntries, noteUnseenEntries } from './caseNotices';
 import { casesToIndex } from './casesToIndex';
 import { compareMembersWithKept, compareWithKept } from './compareWithKept';
 import { storeFacility } from './facility';
@@ -37,6 +37,7 @@ export async function storePage(db: Database, pulled: PullReply): Promise<string
       records.map(({ record }) => record),
       page.serverTime,
     ),
+    ...(await noteUnseenEntries(db, records, page.serverTime)),
     ...(await casesToIndex(db, page, records)).map(indexCase),
     ...(page.members ?? []).map(storeMember),
     ...(page.facility ? [storeFacility(page.facility)] : []),

@@ -28,6 +28,8 @@ export const closingWords = {
     savingRestores: 'Saving brings the case back.',
     leftOpen: (warnings: string) => `Still open: ${warnings}`,
     lateWarning: (warnings: string) => `Entries came after closing. Still open: ${warnings}`,
+    unseenEntries: (warnings: string) =>
+      `Closed before a colleague's entries reached this phone. Still open: ${warnings}`,
     open: 'Open case',
     seeWarning: 'See warning',
     dismiss: 'Dismiss',

@@ -29,6 +29,8 @@ export const closingWords: typeof english = {
     savingRestores: 'Menyimpan akan memulihkan kasus ini.',
     leftOpen: (warnings: string) => `Belum teratasi: ${warnings}`,
     lateWarning: (warnings: string) => `Ada entri susulan. Belum ditangani: ${warnings}`,
+    unseenEntries: (warnings: string) =>
+      `Ditutup sebelum entri rekan sampai di ponsel ini. Belum teratasi: ${warnings}`,
     open: 'Buka kasus',
     seeWarning: 'Lihat peringatan',
     dismiss: 'Mengerti',

@@ -11,7 +11,7 @@ import {
 } from '@lahira/domain/test/labours';
 import { screen, waitFor } from '@testing-library/react-native';
 import { SARI } from '../../../test/oldSqlite';
-import { flush, renderApp, tap } from '../../../test/renderApp';
+import { atBedside, flush, renderApp, tap } from '../../../test/renderApp';
 
 const HERS = caseAdmitted('08:00', { createdBy: SARI.id });
 const ANOTHERS = caseAdmitted('08:00', { createdBy: 'dewi' });
@@ -87,6 +87,29 @@ describe('a warning from a late entry', () => {
 
   it('leaves the list once it is acknowledged', async () => {
     await tap('See warning', 'Acknowledge', 'Acknowledge', 'Back');
+
+    expect(screen.queryByTestId('case-notice')).toBeNull();
+  });
+});
+
+describe("a case that she closed before a colleague's entry came", () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await atBedside([birth('09:45', { mode: 'spontaneous_vaginal' })]);
+    await tap('Close case', 'Review', 'Close case');
+  });
+
+  it('shows on her list with its warning', async () => {
+    await app.restart([byDewi(bloodLoss('09:50', 700))]);
+
+    expect(await screen.findByText(/^Closed before a colleague's .* haemorrhage/i)).toBeVisible();
+  });
+
+  it('does not if nothing is wrong', async () => {
+    await app.restart([byDewi(bloodLoss('09:50', 20))]);
+    await screen.findByText(/^No active labours/);
+    await flush();
 
     expect(screen.queryByTestId('case-notice')).toBeNull();
   });

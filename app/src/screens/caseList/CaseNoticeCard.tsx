@@ -1,4 +1,4 @@
-import { DAY, isUnresolved, lastWriterOf, recordsOf, type Labour } from '@lahira/domain';
+import { DAY, isAhead, isUnresolved, lastWriterOf, recordsOf, type Labour } from '@lahira/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
@@ -26,6 +26,8 @@ interface Props {
   onRemove(): Promise<void>;
 }
 
+const MESSAGES = { ended: 'leftOpen', late: 'lateWarning', unseen: 'unseenEntries' } as const;
+
 function hasWorkedOn(labour: Labour, userId: string): boolean {
   return labour.case.createdBy === userId || recordsOf(labour).map(lastWriterOf).includes(userId);
 }
@@ -49,8 +51,16 @@ function LoadedCard({
 
   const concernsHer =
     ending !== undefined && (unresolved.length > 0 || hasWorkedOn(labour, user.id));
+  // If she has closed it again since the notice came, she had those entries before her.
+  const hasClosedUnaware =
+    labour.outcome?.recordedBy === user.id &&
+    !isAhead(Date.parse(labour.outcome.createdAt), Date.parse(arrivedAt));
   // A case has one card at a time, and a late warning comes first.
-  const isShown = late.length > 0 ? kind === 'late' : kind === 'ended' && concernsHer;
+  const isShown = {
+    late: late.length > 0,
+    ended: late.length === 0 && concernsHer,
+    unseen: late.length === 0 && hasClosedUnaware && unresolved.length > 0,
+  }[kind];
 
   // One with nothing to say is kept for a day, since the rest of its case may be yet to arrive.
   const isSpent = !isShown && now - Date.parse(arrivedAt) > DAY;
@@ -81,10 +91,7 @@ function LoadedCard({
         </Text>
       </View>
       {worst && (
-        <Notice
-          {...warningAppearance(worst)}
-          message={kind === 'late' ? endedCase.lateWarning(titles) : endedCase.leftOpen(titles)}
-        />
+        <Notice {...warningAppearance(worst)} message={endedCase[MESSAGES[kind]](titles)} />
       )}
       {kind === 'late' ? (
         <Button

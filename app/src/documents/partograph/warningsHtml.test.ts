@@ -26,6 +26,16 @@ it('prints a warning with who acknowledged it and her actions', () => {
   );
 });
 
+it('prints a value from after the opening with its own time', () => {
+  const bleeding = [birth('09:50'), bloodLoss('10:00', 600)];
+  const seen = acknowledgement('10:02', 'haemorrhage', labourWith(...bleeding));
+  const worse = documentDataOf(...bleeding, seen, bloodLoss('10:30', 300));
+
+  expect(partographHtml(worse, 'A4')).toContain(
+    'Haemorrhage: 600 mL in all; 900 mL in all · 10:30',
+  );
+});
+
 it('does not head the acknowledged warnings as if they were all of them', () => {
   const bleeding = [birth('09:50'), bloodLoss('10:00', 600)];
   const seen = acknowledgement('10:02', 'haemorrhage', labourWith(...bleeding));

@@ -29,7 +29,7 @@ function LiveWarnings({ labour }: LabourProps) {
   const now = useNow();
   const [top, ...others] = useAssessment(labour).warnings.filter(isUnresolved);
   const caseId = labour.case.id;
-  const refer = useRefer(caseId);
+  const refer = useRefer(labour, top);
   if (!top) {
     return null;
   }
@@ -67,13 +67,8 @@ function LiveWarnings({ labour }: LabourProps) {
           </Text>
         </View>
       </Touchable>
-      {top.urgent && (
-        <Button
-          size="sm"
-          variant="inverse"
-          label={words.warnings.refer}
-          onPress={() => refer(top)}
-        />
+      {top.urgent && refer && (
+        <Button size="sm" variant="inverse" label={words.warnings.refer} onPress={refer} />
       )}
     </View>
   );

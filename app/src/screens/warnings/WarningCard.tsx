@@ -32,7 +32,7 @@ export function WarningCard({ labour, warning, isHistory, onAcknowledge }: Props
     format,
     words: { warnings: words },
   } = locale;
-  const refer = useRefer(labour.case.id);
+  const refer = useRefer(labour, warning);
   const { nameOf } = useColleagues();
   const { due } = useAssessment(labour);
   const now = useNow();
@@ -78,13 +78,15 @@ export function WarningCard({ labour, warning, isHistory, onAcknowledge }: Props
       </View>
       {isLive && (
         <View style={layout.wrap}>
-          <Button
-            grow
-            variant={urgent ? 'inverse' : 'neutral'}
-            icon="refer"
-            label={words.refer}
-            onPress={() => refer(warning)}
-          />
+          {refer && (
+            <Button
+              grow
+              variant={urgent ? 'inverse' : 'neutral'}
+              icon="refer"
+              label={words.refer}
+              onPress={refer}
+            />
+          )}
           {state === 'open' && (
             <Button grow variant="soft" label={words.acknowledge} onPress={onAcknowledge} />
           )}

@@ -6,6 +6,7 @@ import {
   caseAdmitted,
   closing,
   dilation,
+  iso,
   labourWith,
   placenta,
   pulse,
@@ -143,4 +144,24 @@ it('does not offer to record again an action that she tapped on the emergency pa
 
   expect(screen.getByText('Already recorded: Help called 10:00')).toBeVisible();
   expect(screen.queryByRole('checkbox', { name: 'Help called' })).toBeNull();
+});
+
+describe('the warning of a baby who has died', () => {
+  const died = birth('09:40', { apgar5: 1, diedAt: iso('09:55') });
+
+  it('offers no referral', async () => {
+    await atBedside([died]);
+    await screen.findByText(/^Low Apgar/);
+
+    expect(screen.queryByRole('button', { name: 'Refer' })).toBeNull();
+  });
+
+  it('refers the living twin whom it is also about', async () => {
+    const living = birth('09:45', { fetus: 2, apgar5: 5 });
+    await atBedside([caseAdmitted('08:00', { fetusCount: 2 }), died, living]);
+
+    await tap('Refer');
+
+    expect(await screen.findByText(/^Baby 2 · Siti Aminah/)).toBeVisible();
+  });
 });

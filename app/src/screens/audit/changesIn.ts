@@ -18,20 +18,26 @@ function isCorrection({ fields, before }: AuditLine): boolean {
   return known.length === 0 || known.some((name) => name in fields);
 }
 
+/** The record holds only the latest closing. Closing an already closed case sets no field. */
+function closingsTakenBack(lines: AuditLine[]): AuditLine[] {
+  const accepted = lines.filter((line) => !isRefused(line));
+  const lastReopening = accepted.map(({ entity }) => entity).lastIndexOf('reopening');
+  return accepted.filter(
+    ({ entity, fields }, index) =>
+      entity === 'outcome' && index < lastReopening && Object.keys(fields).length > 0,
+  );
+}
+
 /** The writes that a reader of the record as it stands would not know of. */
 export function changesIn(
   lines: AuditLine[],
   { labour, locale, nameOf }: DocumentData,
 ): Corrections['changes'] {
   const { words } = locale;
-  // The record holds only the latest closing.
-  const earlierClosings = lines
-    .filter((line) => line.entity === 'outcome' && !isRefused(line))
-    .slice(0, -1);
+  const takenBack = closingsTakenBack(lines);
   return lines
     .filter(
-      (line) =>
-        isRefused(line) || isCorrection(line) || line.late || earlierClosings.includes(line),
+      (line) => isRefused(line) || isCorrection(line) || line.late || takenBack.includes(line),
     )
     .map((line) => {
       const { action, title, details } = describeWrite(line, locale, {

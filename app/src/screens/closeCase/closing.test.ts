@@ -6,11 +6,15 @@ import {
   bloodLoss,
   bp,
   caseAdmitted,
+  changed,
+  closing as closedAt,
   drug,
   iso,
   labourWith,
   placenta,
   pulse,
+  referral,
+  reopening,
   urgentArrival,
   uterus,
 } from '@lahira/domain/test/labours';
@@ -253,4 +257,24 @@ it('names the recorded attendant whom closing would replace', () => {
   const closing = submit(labour, 'caesarean', [{ attendedBy: 'nobody' }]).data;
 
   expect(replacedAtClosing(labour, closing, ENGLISH, () => 'Dewi')).toEqual(['Attended by (Dewi)']);
+});
+
+describe('closing again', () => {
+  const wentHome = changed(closedAt('09:00', 'not_in_labour'), { motherCondition: 'well' });
+  const suggestedAfter = (...entries) =>
+    closingValues(labourWith(wentHome, ...entries), ENGLISH.format).outcome;
+
+  it('starts from the first closing if it is only being corrected', () => {
+    expect(suggestedAfter(reopening('09:30'))).toMatchObject({
+      mode: 'not_in_labour',
+      motherCondition: 'well',
+    });
+  });
+
+  it('starts from what has happened since if her care went on', () => {
+    expect(suggestedAfter(reopening('09:30', true), referral('11:00'))).toMatchObject({
+      mode: 'referred_out',
+      motherCondition: '',
+    });
+  });
 });

@@ -3,6 +3,7 @@ import {
   fetusNumbers,
   isBirthMode,
   isReferred,
+  outcomeOfCare,
   unbornFetuses,
   type Fields,
   type Labour,
@@ -90,8 +91,14 @@ export function closingValues(labour: Labour, format: Format): ClosingValues {
   const births = babiesOf(labour);
   const recordedMode = births.find(({ mode }) => mode)?.mode;
   const mode = births.length === 0 && isReferred(labour) ? 'referred_out' : recordedMode;
+  // If her care went on after a closing, how it ended then says nothing of how it ends now.
+  const outcome = outcomeOfCare(labour) ?? {
+    ...labour.reopenedOutcome,
+    mode,
+    motherCondition: undefined,
+  };
   return {
-    outcome: toFormValues(closingOutcomeFields, labour.reopenedOutcome ?? { mode }, format),
+    outcome: toFormValues(closingOutcomeFields, outcome, format),
     admission: toFormValues(closingAdmissionFields, labour.case, format),
     babies: fetusNumbers(labour.case).map((fetus) =>
       toFormValues(

@@ -18,6 +18,7 @@ export const homeWords = {
     app: 'App and account',
   },
   auditSections: {
+    unchanged: 'Saved again, with no change',
     lines: (count: number): string => (count === 1 ? '1 entry' : `${count} entries`),
     changed: (count: number) => `${count} changed`,
   },

@@ -20,6 +20,7 @@ export const homeWords: typeof english = {
     app: 'Aplikasi dan akun',
   },
   auditSections: {
+    unchanged: 'Disimpan lagi, tanpa perubahan',
     lines: (count: number) => `${count} entri`,
     changed: (count: number) => `${count} perubahan`,
   },

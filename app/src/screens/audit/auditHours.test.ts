@@ -21,7 +21,10 @@ it('groups the lines by hour, the newest first', () => {
 });
 
 it('names the changes, refusals and writers of a folded hour', () => {
-  const lines = [line('08:10'), line('08:20', { before: {}, state: 'denied', userId: 'Dewi' })];
+  const lines = [
+    line('08:10'),
+    line('08:20', { fields: { valueNum: 150 }, before: {}, state: 'denied', userId: 'Dewi' }),
+  ];
   const locale = createLocale('en', 'Asia/Jakarta');
 
   expect(summariseHour(lines, String, locale)).toBe(

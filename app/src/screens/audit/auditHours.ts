@@ -1,7 +1,7 @@
 import { groupBy, HOUR } from '@lahira/domain';
 import type { Locale } from '@i18n/locale';
 import { joinParts } from '@utils/joinParts';
-import type { AuditLine } from './auditLines';
+import { changesNothing, type AuditLine } from './auditLines';
 
 interface AuditHour {
   start: number;
@@ -22,7 +22,7 @@ export function summariseHour(
   nameOf: (userId: string) => string,
   { words }: Locale,
 ): string {
-  const changes = lines.filter(({ before }) => before !== undefined).length;
+  const changes = lines.filter((line) => line.before !== undefined && !changesNothing(line)).length;
   const states = lines
     .filter(({ state }) => state !== 'synced')
     .map(({ state }) => words.syncStates[state]);

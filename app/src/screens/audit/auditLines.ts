@@ -19,6 +19,11 @@ export interface AuditLine extends Pick<
   late?: boolean;
 }
 
+/** Such as a closing or a birth that a colleague had just recorded in the same words. */
+export function changesNothing({ fields }: Pick<AuditLine, 'fields'>): boolean {
+  return Object.keys(fields).length === 0;
+}
+
 function stateOf({ status }: AuditEntry): SyncState {
   if (status === 'ok') {
     return 'synced';

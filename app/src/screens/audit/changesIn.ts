@@ -2,7 +2,7 @@ import type { DocumentData } from '@documents/documentData';
 import type { Corrections } from '@documents/timedAccount/timedAccountHtml';
 import { describeCode } from '@text/describeCode';
 import { joinParts } from '@utils/joinParts';
-import type { AuditLine } from './auditLines';
+import { changesNothing, type AuditLine } from './auditLines';
 import { describeWrite } from './describeWrite';
 
 function isRefused({ state }: AuditLine): boolean {
@@ -18,13 +18,12 @@ function isCorrection({ fields, before }: AuditLine): boolean {
   return known.length === 0 || known.some((name) => name in fields);
 }
 
-/** The record holds only the latest closing. Closing an already closed case sets no field. */
+/** The record holds only the latest closing. */
 function closingsTakenBack(lines: AuditLine[]): AuditLine[] {
   const accepted = lines.filter((line) => !isRefused(line));
   const lastReopening = accepted.map(({ entity }) => entity).lastIndexOf('reopening');
   return accepted.filter(
-    ({ entity, fields }, index) =>
-      entity === 'outcome' && index < lastReopening && Object.keys(fields).length > 0,
+    (line, index) => line.entity === 'outcome' && index < lastReopening && !changesNothing(line),
   );
 }
 

@@ -118,3 +118,9 @@ it('does not call an acknowledged absent pulse slow', () => {
     'Acknowledged: No pulse felt',
   );
 });
+
+it('does not call a write that changed nothing an edit', () => {
+  const repeated = { entity: 'outcome', fields: {}, before: { mode: 'referred_out' } };
+
+  expect(describeWrite(repeated, ENGLISH, {}).action).toBe('Saved again, with no change');
+});

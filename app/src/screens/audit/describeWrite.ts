@@ -19,7 +19,7 @@ import { describeEntryTime } from '@text/describeEntryTime';
 import { labelWithStage } from '@text/describeField';
 import { describeFieldWithNames } from '@text/describePerson';
 import { describeRecord } from '@text/describeRecord';
-import type { AuditLine } from './auditLines';
+import { changesNothing, type AuditLine } from './auditLines';
 
 type Written = Pick<AuditLine, 'entity' | 'fields' | 'before'>;
 
@@ -38,12 +38,15 @@ function toRecord(entity: Entity, fields?: Fields): EntityRecord | undefined {
   return record ? ({ entity, record } as EntityRecord) : undefined;
 }
 
-function actionOf({ fields, before }: Written, { audit }: Words): string {
+function actionOf({ fields, before }: Written, { audit, auditSections }: Words): string {
   if (fields.deleted === true) {
     return audit.deleted;
   }
   if (!before) {
     return audit.added;
+  }
+  if (changesNothing({ fields })) {
+    return auditSections.unchanged;
   }
   return fields.deleted === false && before.deleted ? audit.restored : audit.edited;
 }

@@ -14,6 +14,7 @@ import { useActiveLabours, useLabour } from '@hooks/queries/useLabours';
 import { useAction } from '@hooks/useAction';
 import { useAssessment } from '@hooks/useAssessment';
 import { useColleagueEnding } from '@hooks/useColleagueEnding';
+import { useGuardedAction } from '@hooks/useGuardedAction';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
 import { titleOfWarning } from '@text/describeWarning';
@@ -46,6 +47,7 @@ function LoadedCard({
   const ending = useColleagueEnding(labour);
   const { data: listed = [] } = useActiveLabours();
   const remove = useAction(onRemove);
+  const dismiss = useGuardedAction(onRemove);
   const unresolved = useAssessment(labour).warnings.filter(isUnresolved);
   const late = lateWarningsOf(labour, now);
 
@@ -108,7 +110,7 @@ function LoadedCard({
             label={endedCase.open}
             onPress={() => navigate('Partograph', { caseId })}
           />
-          <Button grow size="sm" variant="soft" label={endedCase.dismiss} onPress={remove.run} />
+          <Button grow size="sm" variant="soft" label={endedCase.dismiss} onPress={dismiss.run} />
         </View>
       )}
     </Card>

@@ -10,6 +10,7 @@ import { useColleagues } from '@hooks/queries/useColleagues';
 import { useDecideOnFormerMemberEntries } from '@hooks/queries/useFormerMemberEntries';
 import { useLabour } from '@hooks/queries/useLabours';
 import { useAction } from '@hooks/useAction';
+import { useGuardedAction } from '@hooks/useGuardedAction';
 import { useLocale } from '@hooks/useLocale';
 import { useOverlays } from '@hooks/useOverlays';
 import { describeCase } from '@text/describeCase';
@@ -59,7 +60,7 @@ export function FormerMemberCard({
   const title = caseFields ? describeCase(caseFields, allWords) : words.unknownCase;
   const shown = showsAll ? entries : entries.slice(0, SHOWN_AT_FIRST);
 
-  const take = useAction(async () => {
+  const take = useGuardedAction(async () => {
     const { refused } = await decide('take', entries);
     showToast(refused > 0 ? words.partlyTaken(refused) : words.taken);
   });

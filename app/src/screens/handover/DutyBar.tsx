@@ -5,7 +5,7 @@ import { Notice } from '@components/ui/Notice';
 import type { LocalLabour } from '@db/localLabour';
 import { useColleagues } from '@hooks/queries/useColleagues';
 import { useDuty } from '@hooks/queries/useDuty';
-import { useAction } from '@hooks/useAction';
+import { useGuardedAction } from '@hooks/useGuardedAction';
 import { useLocale } from '@hooks/useLocale';
 import { layout } from '@theme/layout';
 import { space } from '@theme/metrics';
@@ -27,8 +27,8 @@ export function DutyBar({ labours, filter, onFilter }: Props) {
   const { colleagues } = useColleagues();
   const { mine } = useWard(labours);
   const duty = useDuty(labours);
-  const goOff = useAction(duty.goOff);
-  const goOn = useAction(duty.goOn);
+  const goOff = useGuardedAction(duty.goOff);
+  const goOn = useGuardedAction(duty.goOn);
 
   if (colleagues.length === 0 && duty.isOnDuty) {
     return null;

@@ -3,7 +3,7 @@ import { Notice } from '@components/ui/Notice';
 import type { LabourProps } from '@components/WithLabour';
 import { useColleagues } from '@hooks/queries/useColleagues';
 import { useSaveHandovers } from '@hooks/queries/useSaveHandovers';
-import { useAction } from '@hooks/useAction';
+import { useGuardedAction } from '@hooks/useGuardedAction';
 import { useLocale } from '@hooks/useLocale';
 
 /** What has become of the last offer, unless it was accepted. Its author can withdraw it. */
@@ -11,7 +11,9 @@ export function OfferNotice({ labour }: LabourProps) {
   const { handover: words } = useLocale().words;
   const { me, nameOf } = useColleagues();
   const saveHandovers = useSaveHandovers();
-  const withdraw = useAction(() => saveHandovers([{ caseId: labour.case.id, step: 'withdrawn' }]));
+  const withdraw = useGuardedAction(() =>
+    saveHandovers([{ caseId: labour.case.id, step: 'withdrawn' }]),
+  );
   const { midwifeId, offer, declinedBy } = responsibilityOf(labour);
   const isMine = midwifeId === me.id;
 

@@ -6,6 +6,7 @@ import { Card } from '@components/ui/Card';
 import { Notice } from '@components/ui/Notice';
 import { useColleagues } from '@hooks/queries/useColleagues';
 import { useMemberChanges } from '@hooks/queries/useMembers';
+import { useGuardedAction } from '@hooks/useGuardedAction';
 import { useLocale } from '@hooks/useLocale';
 import { layout } from '@theme/layout';
 
@@ -13,6 +14,7 @@ function JoinNotice({ member: { id, name, removed } }: { member: Member }) {
   const { members: words } = useLocale().words;
   const { navigate } = useNavigation();
   const { dismissJoinNotice, isPending } = useMemberChanges();
+  const dismiss = useGuardedAction(() => dismissJoinNotice(id));
 
   return (
     <Card>
@@ -36,7 +38,7 @@ function JoinNotice({ member: { id, name, removed } }: { member: Member }) {
           variant="neutral"
           label={words.dismissNotice}
           loading={isPending}
-          onPress={() => dismissJoinNotice(id)}
+          onPress={dismiss.run}
         />
       </View>
     </Card>

@@ -9,6 +9,7 @@ import type { QueuedWrite } from '@db/readOutbox';
 import { useColleagues } from '@hooks/queries/useColleagues';
 import { useOutboxActions } from '@hooks/queries/useOutboxActions';
 import { useAction } from '@hooks/useAction';
+import { useGuardedAction } from '@hooks/useGuardedAction';
 import { useLocale } from '@hooks/useLocale';
 import { describeCase } from '@text/describeCase';
 import { describeCode } from '@text/describeCode';
@@ -27,7 +28,7 @@ export function DeniedWriteCard({ labour, denied }: LabourProps & { denied: Queu
   const { title, details } = describeDenied(denied, labour.case, locale, nameOf);
   const needsReopening = reason === 'case_closed' && labour.outcome !== undefined;
 
-  const sendAgain = useAction(() => outbox.sendAgain(denied, labour));
+  const sendAgain = useGuardedAction(() => outbox.sendAgain(denied, labour));
   const dismiss = useAction(async () => {
     const question = {
       title: words.sync.dismiss,

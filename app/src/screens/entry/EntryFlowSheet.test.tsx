@@ -140,7 +140,7 @@ describe('the time of an entry', () => {
   });
 
   it('corrects an admission that a fast phone dated tomorrow', async () => {
-    const app = await atBedside([caseAdmitted('08:00+1')]);
+    const app = await atBedside([caseAdmitted('08:00+1', { createdAt: iso('08:00') })]);
     await tap('Add', 'Add FHR');
     await saveHeartRate();
 

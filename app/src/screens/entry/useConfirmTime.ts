@@ -1,4 +1,11 @@
-import { babiesOf, checkEntryTime, toIso, type EntryTimeVerdict } from '@lahira/domain';
+import {
+  babiesOf,
+  checkEntryTime,
+  startOfMinute,
+  toIso,
+  type EntryTimeVerdict,
+} from '@lahira/domain';
+import { isFromClock } from '@clock/moveWrites';
 import { useDialogs } from '@components/ui/useDialogs';
 import type { LocalLabour } from '@db/localLabour';
 import type { Draft } from '@db/saveDrafts';
@@ -22,11 +29,19 @@ export function verdictOnTime(time: number, labour: LocalLabour, now: number): E
 /** Checks an entry's time, and asks her what to do if it is wrong. Undefined means do not save. */
 export function useConfirmTime(labour: LocalLabour) {
   const { words, format } = useLocale();
-  const { now } = useServices();
+  const { clock, now } = useServices();
   const { showToast } = useOverlays();
   const dialogs = useDialogs();
   const admittedAt = Date.parse(labour.case.admittedAt);
+  const isAdmissionSent = labour.case.version > 0;
   const subtitle = describeCase(labour.case, words);
+
+  /** The case cannot have been entered in the future. The next sync will move this time on. */
+  function isFromSlowClock(time: number): boolean {
+    const isUnchecked = clock.state.getState().trust !== 'measured';
+    const isBehind = isAdmissionSent && now() < Date.parse(labour.case.createdAt);
+    return isUnchecked && isBehind && isFromClock(toIso(time), toIso(now()));
+  }
 
   async function offerToMoveAdmission(time: number): Promise<ConfirmedTime | undefined> {
     const agrees = await dialogs.confirm({
@@ -41,7 +56,8 @@ export function useConfirmTime(labour: LocalLabour) {
     const move: Draft = {
       entity: 'case',
       before: labour.case,
-      fields: { admittedAt: toIso(time) },
+      // As a whole minute, a correction of the clock cannot move it past her earlier entries.
+      fields: { admittedAt: toIso(isAdmissionSent ? startOfMinute(time) : time) },
     };
     return agrees ? { time, drafts: [move] } : undefined;
   }
@@ -51,7 +67,7 @@ export function useConfirmTime(labour: LocalLabour) {
       case 'fine':
         return { time, drafts: [] };
       case 'before_admission':
-        return offerToMoveAdmission(time);
+        return isFromSlowClock(time) ? { time, drafts: [] } : offerToMoveAdmission(time);
       case 'ahead':
         showToast(words.validation.time_ahead);
         return undefined;

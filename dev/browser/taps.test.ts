@@ -21,7 +21,7 @@ const keyOf = ({ sheet }, group, name) =>
 const recorded =
   ({ sari }) =>
   async () =>
-    (await sari.pull()).observations
+    ((await sari.pull()).observations ?? [])
       .filter(({ takenAt }) => takenAt === '2027-01-07T03:00:00.000Z')
       .map(({ type, valueNum, valueNum2, code, code2 }) =>
         [type, valueNum, valueNum2, code, code2].filter(Boolean).join(' '),

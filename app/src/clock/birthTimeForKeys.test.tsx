@@ -1,22 +1,9 @@
-import { HOUR, minuteOf } from '@lahira/domain';
+import { minuteOf } from '@lahira/domain';
 import { at, birth } from '@lahira/domain/test/labours';
-import { screen } from '@testing-library/react-native';
 import { atBedside, choose, tap } from '../../test/renderApp';
-
-let clockError;
-
-function prepare(services) {
-  clockError = 0;
-  services.now = () => services.uptime() + clockError;
-}
+import { moveEntriesFromTenToOne, prepare } from '../../test/settableClock';
 
 const justAfterTen = (...entries) => atBedside(entries, { prepare, clock: '10:00:20' });
-
-async function moveEntriesFromTenToOne() {
-  clockError = 3 * HOUR;
-  await screen.findByText('What time is it now?');
-  await tap(/13:00/, 'Move all');
-}
 
 it('moves a birth and a placenta that were set with keys, when the clock is corrected', async () => {
   const app = await justAfterTen();

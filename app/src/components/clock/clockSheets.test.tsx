@@ -1,11 +1,9 @@
-import { HOUR } from '@lahira/domain';
 import { iso } from '@lahira/domain/test/labours';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { atBedside, choose, flush, tap } from '../../../test/renderApp';
+import { prepare, setClockThreeHoursOn, TIME_QUESTION } from '../../../test/settableClock';
 
-const QUESTION = 'What time is it now?';
 let app;
-let clockError;
 
 async function recordHeartRate() {
   await tap('Add', 'Add FHR');
@@ -13,20 +11,10 @@ async function recordHeartRate() {
   await tap(/^Save FHR/);
 }
 
-async function setClockThreeHoursOn() {
-  clockError = 3 * HOUR;
-  await screen.findByText(QUESTION);
-}
-
 const storedTimes = async () => (await app.stored()).observations.map(({ takenAt }) => takenAt);
 
 beforeEach(async () => {
-  clockError = 0;
-  app = await atBedside([], {
-    prepare(services) {
-      services.now = () => services.uptime() + clockError;
-    },
-  });
+  app = await atBedside([], { prepare });
 });
 
 describe('when the clock is set at 10:00 with no signal', () => {
@@ -53,7 +41,7 @@ describe('when the clock is set at 10:00 with no signal', () => {
   it('lets her answer again from the banner', async () => {
     await tap(/Lahira's estimate/, /clock is 3 .* fast/);
 
-    expect(screen.getByText(QUESTION)).toBeVisible();
+    expect(screen.getByText(TIME_QUESTION)).toBeVisible();
   });
 });
 

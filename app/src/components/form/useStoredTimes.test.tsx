@@ -1,20 +1,7 @@
-import { HOUR } from '@lahira/domain';
 import { caseAdmitted, iso } from '@lahira/domain/test/labours';
 import { screen } from '@testing-library/react-native';
 import { atBedside, renderApp, tap, type } from '../../../test/renderApp';
-
-let clockError;
-
-function prepare(services) {
-  clockError = 0;
-  services.now = () => services.uptime() + clockError;
-}
-
-async function moveEntriesFromTenToOne() {
-  clockError = 3 * HOUR;
-  await screen.findByText('What time is it now?');
-  await tap(/13:00/, 'Move all');
-}
+import { moveEntriesFromTenToOne, prepare } from '../../../test/settableClock';
 
 const field = (name) => screen.findByRole('button', { name });
 

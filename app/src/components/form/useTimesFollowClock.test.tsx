@@ -4,19 +4,7 @@ import { screen } from '@testing-library/react-native';
 import { corrected } from '@clock/clockState';
 import { AS_MEMBER } from '../../../test/oldSqlite';
 import { atBedside, renderApp, tap, type } from '../../../test/renderApp';
-
-let clockError;
-
-function prepare(services) {
-  clockError = 0;
-  services.now = () => services.uptime() + clockError;
-}
-
-async function correctTimeFromTenToOne() {
-  clockError = 3 * HOUR;
-  await screen.findByText('What time is it now?');
-  await tap(/13:00/);
-}
+import { correctTimeFromTenToOne, prepare } from '../../../test/settableClock';
 
 it('moves the admission time that an open form filled in', async () => {
   await renderApp({ prepare });

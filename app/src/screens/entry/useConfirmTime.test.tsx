@@ -1,18 +1,9 @@
-import { HOUR } from '@lahira/domain';
 import { iso } from '@lahira/domain/test/labours';
-import { screen } from '@testing-library/react-native';
 import { atBedside, choose, tap } from '../../../test/renderApp';
-
-let clockError;
-
-function prepare(services) {
-  clockError = 0;
-  services.now = () => services.uptime() + clockError;
-}
+import { prepare, setClockThreeHoursOn } from '../../../test/settableClock';
 
 async function moveEntriesOnThreeHours() {
-  clockError = 3 * HOUR;
-  await screen.findByText('What time is it now?');
+  await setClockThreeHoursOn();
   await tap(/^The phone's clock/, 'Move all');
 }
 

@@ -71,7 +71,7 @@ export * from './records/fields';
 export * from './records/identity';
 export * from './records/handover';
 export * from './records/medication';
-export type { EntryMetadata } from './records/metadata';
+export { isOnServer, type EntryMetadata } from './records/metadata';
 export * from './records/note';
 export * from './records/observation';
 export * from './records/outcome';

@@ -7,6 +7,7 @@ import {
   ENTITIES,
   handoversInOrder,
   isAllowedAfterClosing,
+  isOnServer,
   keepingUnknownValues,
   outcomeOfCare,
   toIso,
@@ -101,7 +102,7 @@ function prepare(
 
 /** Undo is given the record as it was saved, before the server numbered it. */
 function isNew(before?: SyncedRecord): boolean {
-  return !before || before.version === 0;
+  return !before || !isOnServer(before);
 }
 
 function maySaveOnClosedCase({ entity, before, begunAtVersion }: Draft): boolean {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-/** What the server adds to every record. A record that it has not seen yet has version 0. */
+/** What the server adds to every record. */
 export const recordMetadataSchema = z.object({
   id: z.string(),
   version: z.number(),
@@ -22,3 +22,8 @@ export const entryMetadataSchema = recordMetadataSchema.extend({
 });
 
 export type EntryMetadata = z.output<typeof entryMetadataSchema>;
+
+/** A record has version 0 until the server's copy of it has come back. */
+export function isOnServer({ version }: { version: number }): boolean {
+  return version > 0;
+}

@@ -1,6 +1,7 @@
 import {
   babiesOf,
   checkEntryTime,
+  isOnServer,
   startOfMinute,
   toIso,
   type EntryTimeVerdict,
@@ -33,10 +34,10 @@ export function useConfirmTime(labour: LocalLabour) {
   const { showToast } = useOverlays();
   const dialogs = useDialogs();
   const admittedAt = Date.parse(labour.case.admittedAt);
-  const isAdmissionSent = labour.case.version > 0;
+  const isAdmissionSent = isOnServer(labour.case);
   const subtitle = describeCase(labour.case, words);
 
-  /** The case cannot have been entered in the future. The next sync will move this time on. */
+  /** A clock that reads earlier than the case's creation is slow. A sync corrects its entries. */
   function isFromSlowClock(time: number): boolean {
     const isUnchecked = clock.state.getState().trust !== 'measured';
     const isBehind = isAdmissionSent && now() < Date.parse(labour.case.createdAt);
@@ -56,7 +57,7 @@ export function useConfirmTime(labour: LocalLabour) {
     const move: Draft = {
       entity: 'case',
       before: labour.case,
-      // As a whole minute, a correction of the clock cannot move it past her earlier entries.
+      // A clock correction leaves a whole minute alone, so it stays before the entries already sent.
       fields: { admittedAt: toIso(isAdmissionSent ? startOfMinute(time) : time) },
     };
     return agrees ? { time, drafts: [move] } : undefined;

@@ -6,9 +6,9 @@ import { useAction } from '@hooks/useAction';
 import { useLocale } from '@hooks/useLocale';
 import { useOverlays } from '@hooks/useOverlays';
 import { useServices } from '@hooks/useServices';
-import { useConfirmDoubts } from '../entry/useConfirmDoubts';
-import { useConfirmTime } from '../entry/useConfirmTime';
-import { useDuplicates } from '../entry/useDuplicates';
+import { useConfirmDoubts } from '../entry/questions/useConfirmDoubts';
+import { useConfirmTime } from '../entry/questions/useConfirmTime';
+import { useDuplicates } from '../entry/questions/useDuplicates';
 import type { ConfirmOrder } from './useConfirmOrder';
 
 /** One tap records that something has just happened, when her hands are needed elsewhere. */

@@ -8,7 +8,7 @@ import { useLocale } from '@hooks/useLocale';
 import { useOverlays } from '@hooks/useOverlays';
 import { describeRecord } from '@text/describeRecord';
 import { space } from '@theme/metrics';
-import { useDuplicates } from './useDuplicates';
+import { useDuplicates } from './questions/useDuplicates';
 
 /** Stays until someone says whether two midwives' entries were one event or two. */
 export function DuplicateNotice({ labour }: LabourProps) {

@@ -6,7 +6,7 @@ import { useSave } from '@hooks/queries/useSave';
 import { useLocale } from '@hooks/useLocale';
 import type { InputValues } from '@observations/inputs';
 import { inputValuesOf } from './entryDraft';
-import { EntrySheet } from './EntrySheet';
+import { EntrySheet } from './sheet/EntrySheet';
 import { stepOfEntry, type EditableEntry, type Step } from './steps';
 import { useRecordEntry } from './useRecordEntry';
 

@@ -1,6 +1,6 @@
 import { useOpenCaseSheet } from '@components/useOpenCaseSheet';
 import { EditSheet } from './EditSheet';
-import { EntryFlowSheet } from './EntryFlowSheet';
+import { EntryFlowSheet } from './flow/EntryFlowSheet';
 import { EntryKindsSheet } from './EntryKindsSheet';
 import type { EditableEntry, EntryFlow } from './steps';
 

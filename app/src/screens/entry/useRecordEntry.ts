@@ -5,9 +5,9 @@ import type { InputValues } from '@observations/inputs';
 import { describeRecord } from '@text/describeRecord';
 import { draftOf } from './entryDraft';
 import type { EditableEntry, Step } from './steps';
-import { useConfirmDoubts } from './useConfirmDoubts';
-import { useConfirmTime } from './useConfirmTime';
-import { useTimeBeforeBirth } from './useTimeBeforeBirth';
+import { useConfirmDoubts } from './questions/useConfirmDoubts';
+import { useConfirmTime } from './questions/useConfirmTime';
+import { useTimeBeforeBirth } from './questions/useTimeBeforeBirth';
 
 export interface Recorded extends Saved {
   time: number;

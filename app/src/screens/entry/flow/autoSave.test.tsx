@@ -1,6 +1,6 @@
 import { at, birth, dilation, everythingAt, iso } from '@lahira/domain/test/labours';
 import { screen, waitFor } from '@testing-library/react-native';
-import { atBedside, choose, tap, type } from '../../../test/renderApp';
+import { atBedside, choose, tap, type } from '../../../../test/renderApp';
 
 async function keyHeartRate(tens, digit) {
   await choose('Fetal heart rate', tens);

@@ -9,13 +9,13 @@ import { useLocale } from '@hooks/useLocale';
 import { useOverlays } from '@hooks/useOverlays';
 import { useServices } from '@hooks/useServices';
 import type { InputValues } from '@observations/inputs';
-import { isObservationKind } from './inputs';
+import { isObservationKind } from '../inputs';
 import { columnSteps, isPaperTime, nextColumn } from './paperColumns';
-import { stepsOf, withLaterSteps, type EntryFlow, type Step } from './steps';
-import { useDuplicates } from './useDuplicates';
+import { stepsOf, withLaterSteps, type EntryFlow, type Step } from '../steps';
+import { useDuplicates } from '../questions/useDuplicates';
 import { useFlowTime } from './useFlowTime';
 import { useIsRoutine } from './useIsRoutine';
-import { useRecordEntry, type Recorded } from './useRecordEntry';
+import { useRecordEntry, type Recorded } from '../useRecordEntry';
 
 interface Place {
   /** The sheets of this round, or of this column of her paper notes. */

@@ -6,7 +6,7 @@ import { useServices } from '@hooks/useServices';
 import { describeCase } from '@text/describeCase';
 import { describeRecord } from '@text/describeRecord';
 import { describeDoubt } from './describeDoubt';
-import { checkDraft } from './entryDraft';
+import { checkDraft } from '../entryDraft';
 
 /** Asks about a reading or a drug that looks like a slip. False means do not save it. */
 export function useConfirmDoubts(labour: Labour, replacedId?: string) {

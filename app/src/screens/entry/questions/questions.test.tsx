@@ -12,7 +12,7 @@ import {
   warningStatus,
 } from '@lahira/domain/test/labours';
 import { screen } from '@testing-library/react-native';
-import { atBedside, choose, tap } from '../../../test/renderApp';
+import { atBedside, choose, tap } from '../../../../test/renderApp';
 
 async function saveHeartRate(tens = '140') {
   await choose('Fetal heart rate', tens);

@@ -1,6 +1,6 @@
 import { contraction, dilation, fhr, iso, oxytocin } from '@lahira/domain/test/labours';
 import { screen } from '@testing-library/react-native';
-import { atBedside, choose, DATABASE_NAME, tap, type } from '../../../test/renderApp';
+import { atBedside, choose, DATABASE_NAME, tap, type } from '../../../../test/renderApp';
 
 describe('a new reading', () => {
   let app;

@@ -1,6 +1,6 @@
 import { iso } from '@lahira/domain/test/labours';
-import { atBedside, choose, tap } from '../../../test/renderApp';
-import { prepare, setClockThreeHoursOn } from '../../../test/settableClock';
+import { atBedside, choose, tap } from '../../../../test/renderApp';
+import { prepare, setClockThreeHoursOn } from '../../../../test/settableClock';
 
 async function moveEntriesOnThreeHours() {
   await setClockThreeHoursOn();

@@ -8,8 +8,8 @@ import {
   type Labour,
 } from '@lahira/domain';
 import { viewOf } from '@observations/observationViews';
-import { isObservationKind } from './inputs';
-import { NEARLY_DUE, stepsOf, type Step } from './steps';
+import { isObservationKind } from '../inputs';
+import { NEARLY_DUE, stepsOf, type Step } from '../steps';
 
 const PAPER_COLUMN = 30 * MINUTE;
 

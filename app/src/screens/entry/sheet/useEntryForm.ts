@@ -6,10 +6,10 @@ import { useLocale } from '@hooks/useLocale';
 import type { InputValues } from '@observations/inputs';
 import { describeValidationError } from '@text/describeValidationError';
 import { joinParts } from '@utils/joinParts';
-import { dripAfterBirthInputs, dripAsDrug } from './drugs/dripAfterBirth';
-import { bagValuesOf, checkDraft, draftOf, type Refusal } from './entryDraft';
-import { inputsOf } from './inputs';
-import type { Step } from './steps';
+import { dripAfterBirthInputs, dripAsDrug } from '../drugs/dripAfterBirth';
+import { bagValuesOf, checkDraft, draftOf, type Refusal } from '../entryDraft';
+import { inputsOf } from '../inputs';
+import type { Step } from '../steps';
 
 /** What Save would store, or the message that says why it cannot. */
 type Result =

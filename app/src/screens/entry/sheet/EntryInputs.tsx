@@ -11,7 +11,7 @@ import type {
   TextInput,
 } from '@observations/inputs';
 import { describeOffScale } from '@text/describeReading';
-import { isObservationKind, type EntryKind } from './inputs';
+import { isObservationKind, type EntryKind } from '../inputs';
 import { NumberInputs } from './NumberInputs';
 
 interface Props {

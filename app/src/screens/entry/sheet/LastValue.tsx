@@ -15,8 +15,8 @@ import type { Locale } from '@i18n/locale';
 import { describeValue } from '@text/describeReading';
 import { describeRecord } from '@text/describeRecord';
 import { describeAge } from '@text/describeTime';
-import { isObservationKind, type EntryKind } from './inputs';
-import type { Step } from './steps';
+import { isObservationKind, type EntryKind } from '../inputs';
+import type { Step } from '../steps';
 
 /** Oxytocin is a drip or a dose, and a dose is a drug too. */
 function isOfKind({ entity, record }: Entry, kind: EntryKind): boolean {

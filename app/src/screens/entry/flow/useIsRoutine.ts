@@ -4,10 +4,10 @@ import { useColleagues } from '@hooks/queries/useColleagues';
 import { useAssessment } from '@hooks/useAssessment';
 import { useServices } from '@hooks/useServices';
 import type { InputValues } from '@observations/inputs';
-import { checkDraft, draftOf } from './entryDraft';
-import type { Step } from './steps';
-import { verdictOnTime } from './useConfirmTime';
-import { endedByBirthAt, isBeforeOwnBirth, isDatedBy } from './useTimeBeforeBirth';
+import { checkDraft, draftOf } from '../entryDraft';
+import type { Step } from '../steps';
+import { verdictOnTime } from '../questions/useConfirmTime';
+import { endedByBirthAt, isBeforeOwnBirth, isDatedBy } from '../questions/useTimeBeforeBirth';
 
 /** Whether these values make a normal reading, with nothing to ask about it or its time. */
 export function useIsRoutine(labour: LocalLabour) {

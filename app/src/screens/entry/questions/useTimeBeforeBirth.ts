@@ -13,9 +13,9 @@ import { useLocale } from '@hooks/useLocale';
 import { useOverlays } from '@hooks/useOverlays';
 import { useServices } from '@hooks/useServices';
 import { BEFORE_BIRTH_TYPES } from '@observations/observationViews';
-import { isObservationKind } from './inputs';
-import type { Step } from './steps';
-import { usePickTime } from './usePickTime';
+import { isObservationKind } from '../inputs';
+import type { Step } from '../steps';
+import { usePickTime } from '../sheet/usePickTime';
 
 /** The birth after which this reading cannot have been taken, if it has happened. */
 export function endedByBirthAt(

@@ -1,6 +1,6 @@
 import { caseAdmitted, everythingAt, iso, temp } from '@lahira/domain/test/labours';
 import { screen } from '@testing-library/react-native';
-import { atBedside, choose, tap } from '../../../test/renderApp';
+import { atBedside, choose, tap } from '../../../../test/renderApp';
 
 async function saveHeartRate(tens = '140') {
   await choose('Fetal heart rate', tens);

@@ -2,9 +2,9 @@ import { Notice } from '@components/ui/Notice';
 import type { LocalLabour } from '@db/localLabour';
 import { useKeepScreenOn } from '@hooks/useKeepScreenOn';
 import { useLocale } from '@hooks/useLocale';
-import { EntrySheet } from './EntrySheet';
+import { EntrySheet } from '../sheet/EntrySheet';
 import { LastSave } from './LastSave';
-import type { EntryFlow } from './steps';
+import type { EntryFlow } from '../steps';
 import { useEntryFlow } from './useEntryFlow';
 
 interface Props {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useOverlays } from '@hooks/useOverlays';
 import type { EntryInput, InputGesture, InputValues } from '@observations/inputs';
-import type { Step } from './steps';
+import type { Step } from '../steps';
 
 interface Options {
   step: Step;

@@ -7,7 +7,7 @@ import { useAction } from '@hooks/useAction';
 import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { titleOfWarning } from '@text/describeWarning';
-import type { Recorded } from './useRecordEntry';
+import type { Recorded } from '../useRecordEntry';
 
 interface Props {
   labour: LocalLabour;

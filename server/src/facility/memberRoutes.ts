@@ -9,6 +9,7 @@ import { z } from 'zod';
 import { requireCoordinator } from '../auth/callers';
 import { guardRoutes } from '../auth/guardRoutes';
 import type { Routes } from '../context';
+import { logAccess } from './accessLog';
 import { removeMember } from './endMembership';
 import { storeDetails } from './facilityDetails';
 import { liveJoinCode, replaceJoinCode } from './joinCodes';
@@ -49,6 +50,7 @@ export const memberRoutes: Routes = async (server, context) => {
     async (request, reply) => {
       const { facilityId } = callerOf(request);
       await changeRole(db, facilityId, request.params.id, request.body.role);
+      await logAccess(context, request.log, request.params.id);
       return reply.status(204).send();
     },
   );
@@ -76,6 +78,7 @@ export const memberRoutes: Routes = async (server, context) => {
   server.delete('/facility/members/:id', { schema: oneMember }, async (request, reply) => {
     const { facilityId } = callerOf(request);
     await removeMember(db, facilityId, request.params.id, new Date(now()));
+    await logAccess(context, request.log, request.params.id);
     return reply.status(204).send();
   });
 };

@@ -54,6 +54,16 @@ export async function requireCoordinatorLeft(db: Database, facilityId: string): 
   }
 }
 
+/** Whether the facility would still have a coordinator with this member changed so. */
+export async function keepsACoordinator(
+  db: Database,
+  facilityId: string,
+  changed: { id: string; role: Role; removed: boolean },
+): Promise<boolean> {
+  const isCoordinator = changed.role === 'coordinator' && !changed.removed;
+  return isCoordinator || (await coordinatorIds(db, facilityId)).some((id) => id !== changed.id);
+}
+
 export function changeRole(
   db: Database,
   facilityId: string,

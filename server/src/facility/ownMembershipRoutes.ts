@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { requireMember } from '../auth/callers';
 import { guardRoutes } from '../auth/guardRoutes';
 import type { Routes } from '../context';
+import { logAccess } from './accessLog';
 import { leaveFacility } from './endMembership';
 import { changeProfile } from './members';
 
@@ -24,6 +25,7 @@ export const ownMembershipRoutes: Routes = async (server, context) => {
   server.post('/facility/leave', { schema: { response } }, async (request, reply) => {
     const { id, facilityId } = callerOf(request);
     await leaveFacility(db, facilityId, id, new Date(now()));
+    await logAccess(context, request.log, id);
     return reply.status(204).send();
   });
 };

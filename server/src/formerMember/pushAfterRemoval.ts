@@ -1,8 +1,10 @@
 import type { PushReply, pushRequestSchema } from '@lahira/domain';
+import type { FastifyBaseLogger } from 'fastify';
 import type { z } from 'zod';
 import type { CallingMember } from '../auth/callers';
 import { mayStillPush, memberRemovedError } from '../auth/removal';
 import type { Context } from '../context';
+import { logAccess } from '../facility/accessLog';
 import { undoLeavingIfAlone } from '../facility/undoLeaving';
 import { push } from '../sync/push';
 
@@ -12,10 +14,12 @@ export async function pushAfterRemoval(
   member: CallingMember,
   removedAt: Date,
   request: z.output<typeof pushRequestSchema>,
+  log: FastifyBaseLogger,
 ): Promise<PushReply> {
   const { authorId = member.id, writes } = request;
   if (writes.length > 0 && authorId === member.id && mayStillPush(removedAt, context.now())) {
     if (member.hasLeft && (await undoLeavingIfAlone(context.db, member))) {
+      await logAccess(context, log, member.id);
       return push(context, { ...member, removedAt: null }, request);
     }
     await push(context, member, request);

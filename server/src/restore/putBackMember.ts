@@ -3,7 +3,7 @@ import type { Selectable, Updateable } from 'kysely';
 import { z } from 'zod';
 import type { Database, Tables } from '../db/tables';
 import { endMembership } from '../facility/endMembership';
-import { changeMember, coordinatorIds } from '../facility/members';
+import { changeMember, keepsACoordinator } from '../facility/members';
 import { addLostMember } from './addLostMember';
 import { mayPutBack, type Offer } from './offer';
 
@@ -29,15 +29,6 @@ function lostChanges(
     ...(hasNewRole ? { role, roleChangedAt: heldAt } : {}),
     ...(hasNewProfile ? { name, regNumber, profileChangedAt: heldAt } : {}),
   };
-}
-
-async function keepsACoordinator(
-  db: Database,
-  facilityId: string,
-  copy: MemberCopy,
-): Promise<boolean> {
-  const isCoordinator = copy.role === 'coordinator' && !copy.removed;
-  return isCoordinator || (await coordinatorIds(db, facilityId)).some((id) => id !== copy.id);
 }
 
 /** Any phone brings back a lost member's name. Only a coordinator's repeats a removal or a role. */

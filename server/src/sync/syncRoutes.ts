@@ -25,7 +25,7 @@ export const syncRoutes: Routes = async (server, context) => {
     async (request) => {
       const member = callerOf(request);
       if (member.removedAt) {
-        return pushAfterRemoval(context, member, member.removedAt, request.body);
+        return pushAfterRemoval(context, member, member.removedAt, request.body, request.log);
       }
       const reply = await push(context, member, request.body);
       await updateLastSyncAt(context, member);

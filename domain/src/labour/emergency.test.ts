@@ -1,4 +1,14 @@
-import { at, birth, bloodLoss, bp, labourWith, pulse, sign } from '../../test/labours';
+import {
+  at,
+  birth,
+  bloodLoss,
+  bp,
+  caseAdmitted,
+  dilation,
+  labourWith,
+  pulse,
+  sign,
+} from '../../test/labours';
 import { assessLabour } from './assessLabour';
 import { emergencyStartOf } from './emergency';
 
@@ -21,6 +31,10 @@ it('begins when a warning became urgent, not when it opened', () => {
   expect(startOf(bp('11:00', 140, 90), bp('12:00', 160, 110), bp('12:15', 180, 120))).toBe(
     at('12:00'),
   );
+});
+
+it('begins a prolonged second stage at its urgent limit', () => {
+  expect(startOf(caseAdmitted('08:00', { para: 1 }), dilation('10:30', 10))).toBe(at('12:30'));
 });
 
 it('begins a haemorrhage when the loss reached its limit', () => {

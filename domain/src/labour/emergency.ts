@@ -7,7 +7,7 @@ import { measuredOf } from './readings';
 const LONGEST_CALM = 2 * HOUR;
 
 function urgentTimesOf({ findings, first, urgentSince = first.at }: Warning): number[] {
-  return findings.map(({ at }) => at).filter((at) => at >= urgentSince);
+  return [urgentSince, ...findings.map(({ at }) => at).filter((at) => at > urgentSince)];
 }
 
 /** When her latest emergency began: with a danger sign, or a warning that is still urgent. */

@@ -9,7 +9,6 @@ import { isMemberId } from '../records/birth';
 import { isAhead, MINUTE, minuteOf } from '../time';
 import { acknowledgementsOf, wasUrgent } from '../warnings/acknowledge';
 import { urgentSince } from '../warnings/rules/dangerSigns';
-import { timeLimitsOf } from '../warnings/rules/timeLimits';
 import { newbornOf, type Warning } from '../warnings/warning';
 import { applyRules } from '../warnings/warningsOf';
 import type { Occasion } from './figures';
@@ -24,7 +23,7 @@ function minutesWaited(from: number, to: number, labour: Labour): number {
   return Math.max(0, to - start) / MINUTE;
 }
 
-/** Each with the time at which it turned urgent, the earliest first. The action line is always one. */
+/** Each with the time at which it turned urgent, the earliest first. */
 export function urgentWarningsOf(
   labour: Labour,
   assessment: Assessment,
@@ -32,13 +31,8 @@ export function urgentWarningsOf(
 ): UrgentWarning[] {
   // A closed case stores its warnings without that time, so the rules are asked again.
   const episodes = applyRules(labour, assessment, now);
-  const limits = timeLimitsOf(assessment.milestones, labour);
 
   function turnedUrgentAt({ ruleCode, first }: Warning): number | undefined {
-    const limit = limits.find(({ code }) => code === ruleCode);
-    if (first.type === 'waiting' && limit?.urgentAfter !== undefined) {
-      return first.since + limit.urgentAfter;
-    }
     if (ruleCode === 'danger_sign') {
       const signs = measuredOf(assessment.readings, 'sign');
       return earliest(signs.map((sign) => urgentSince(sign, episodes)));

@@ -37,7 +37,8 @@ export function timeLimitEpisodes(milestones: Milestones, labour: Labour, now: n
         since,
       };
       const urgent = urgentAfter !== undefined && waited >= urgentAfter;
-      episodes.push(...episodesFrom(code, [finding], { urgent, resolvedAt }));
+      const urgentSince = urgent ? since + urgentAfter : undefined;
+      episodes.push(...episodesFrom(code, [finding], { urgent, urgentSince, resolvedAt }));
     }
   }
   return episodes;

@@ -34,7 +34,7 @@ export interface Episode {
   latest: Finding;
   worst: Finding;
   urgent: boolean;
-  /** For an episode of readings, the time of the first urgent one. */
+  /** When it turned urgent. Only episodes of readings and of time limits have it. */
   urgentSince?: number;
   resolvedAt?: number;
 }
@@ -49,7 +49,7 @@ export interface Warning extends Episode {
 export function episodesFrom(
   ruleCode: RuleCode,
   unsorted: Finding[],
-  { urgent, worst, resolvedAt }: Pick<Episode, 'urgent' | 'resolvedAt'> & { worst?: Finding },
+  { worst, ...state }: Pick<Episode, 'urgent' | 'urgentSince' | 'resolvedAt'> & { worst?: Finding },
 ): Episode[] {
   const findings = [...unsorted].sort((a, b) => a.at - b.at);
   const [first] = findings;
@@ -57,7 +57,7 @@ export function episodesFrom(
     return [];
   }
   const latest = findings.at(-1) ?? first;
-  return [{ ruleCode, findings, first, latest, worst: worst ?? latest, urgent, resolvedAt }];
+  return [{ ruleCode, findings, first, latest, worst: worst ?? latest, ...state }];
 }
 
 export function unresolvedEpisode(ruleCode: RuleCode, episodes: Episode[]): Episode | undefined {

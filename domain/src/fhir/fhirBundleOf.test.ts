@@ -9,6 +9,7 @@ import {
   bloodLoss,
   bp,
   breathing,
+  CASE_ID,
   caseAdmitted,
   changed,
   closing,
@@ -208,6 +209,30 @@ it('ends a drip at its stop', () => {
   expect(resourcesIn(bundle, 'MedicationAdministration')).toMatchObject([
     { status: 'completed', effectivePeriod: { start: iso('09:00'), end: iso('09:40') } },
   ]);
+});
+
+describe('a newborn drug that was typed as a drug', () => {
+  const subjectIn = (bundle) => resourcesIn(bundle, 'MedicationAdministration')[0].subject;
+
+  it("is the baby's, as on the baby's card", () => {
+    const born = birth('10:00');
+
+    expect(subjectIn(bundleOf(born, drug('11:00', 'Vit K')))).toEqual({
+      reference: `urn:uuid:${born.record.id}`,
+    });
+  });
+
+  it('names no patient where either twin may have had it', () => {
+    const twins = [caseAdmitted('08:00', { fetusCount: 2 }), birth('10:00')];
+
+    expect(subjectIn(bundleOf(...twins, drug('11:00', 'HB0')))).toEqual({ display: 'Baby' });
+  });
+
+  it("is the mother's before the birth", () => {
+    expect(subjectIn(bundleOf(drug('09:00', 'Vit K'), birth('10:00')))).toEqual({
+      reference: `urn:uuid:${CASE_ID}`,
+    });
+  });
 });
 
 it('gives a coded diagnosis under ICD-10', () => {

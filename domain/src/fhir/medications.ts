@@ -1,7 +1,9 @@
 import { babiesOf, withoutDeleted, type Labour } from '../labour/labour';
+import { mayBeForBaby } from '../labour/newbornDrugs';
 import type { Timeline } from '../labour/timeline';
 import type { Birth } from '../records/birth';
-import { isInfusion } from '../records/medication';
+import { twinNumberOf } from '../records/case';
+import { isInfusion, type Medication } from '../records/medication';
 import { toIso } from '../time';
 import { derivedId, encounterIdOf, quantity, referenceTo, type Resource } from './resources';
 
@@ -16,15 +18,28 @@ function administration(id: string, patientId: string, drugName: string): Resour
   };
 }
 
-function doses({ case: caseRecord, medications }: Labour): Resource[] {
-  return withoutDeleted(medications)
+/** A drug's entry names no patient. A newborn's drug is the baby's, and any other the mother's. */
+function administrationOf(medication: Medication, labour: Labour): Resource {
+  const { id, name } = medication;
+  const baby = babiesOf(labour).find((birth) => mayBeForBaby(medication, birth));
+  if (!baby) {
+    return administration(id, labour.case.id, name);
+  }
+  if (twinNumberOf(labour.case, baby.fetus) !== undefined) {
+    return { ...administration(id, labour.case.id, name), subject: { display: 'Baby' } };
+  }
+  return administration(id, baby.id, name);
+}
+
+function doses(labour: Labour): Resource[] {
+  return withoutDeleted(labour.medications)
     .filter((medication) => !isInfusion(medication))
-    .map(({ id, name, dose, givenAt, recordedBy }) => ({
-      ...administration(id, caseRecord.id, name),
-      effectiveDateTime: givenAt,
-      performer: [{ actor: referenceTo(recordedBy) }],
+    .map((medication) => ({
+      ...administrationOf(medication, labour),
+      effectiveDateTime: medication.givenAt,
+      performer: [{ actor: referenceTo(medication.recordedBy) }],
       // FHIR's `dosage` must hold a number, and a dose here is text.
-      note: dose ? [{ text: dose }] : undefined,
+      note: medication.dose ? [{ text: medication.dose }] : undefined,
     }));
 }
 

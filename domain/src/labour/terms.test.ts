@@ -12,7 +12,7 @@ import {
   placenta,
   warningStatus,
 } from '../../test/labours';
-import { injectionsOf } from './labour';
+import { injectionsOf } from './injections';
 import { unbornFetuses } from './milestones';
 
 describe('a placenta that is described but has no time', () => {

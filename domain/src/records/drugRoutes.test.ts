@@ -1,5 +1,5 @@
 import { birth, byDewi, drug, injection, labourWith } from '../../test/labours';
-import { injectionsOf } from '../labour/labour';
+import { injectionsOf } from '../labour/injections';
 import { possibleDuplicatesIn } from '../labour/possibleDuplicates';
 import { routeIn, withRoute } from './drugRoutes';
 

@@ -1,0 +1,27 @@
+import { earliest } from '../earliest';
+import type { Birth } from '../records/birth';
+import { drugNamed } from '../records/drugNames';
+import { isDripDose } from '../records/drugRoutes';
+import { isOxytocinInjection, type Medication } from '../records/medication';
+import { MINUTE, minuteOf } from '../time';
+import { babiesOf, withoutDeleted, type Labour } from './labour';
+
+/** The birth may be stamped this long after the injection that followed it. */
+const LATE_BIRTH_STAMP = 15 * MINUTE;
+
+/** The oxytocin given for the third stage, also where it was typed as a drug. The earliest first. */
+export function injectionsOf(
+  labour: Labour,
+  babies: Pick<Birth, 'birthAt'>[] = babiesOf(labour),
+): Medication[] {
+  const birthAt = earliest(babies.map((baby) => minuteOf(baby.birthAt)));
+  const isTypedAsDrug = ({ kind, name, givenAt }: Medication) =>
+    kind === 'other' &&
+    drugNamed(name) === 'oxytocin' &&
+    birthAt !== undefined &&
+    minuteOf(givenAt) >= birthAt - LATE_BIRTH_STAMP;
+  return withoutDeleted(labour.medications)
+    .filter((medication) => isOxytocinInjection(medication) || isTypedAsDrug(medication))
+    .filter(({ dose }) => !isDripDose(dose))
+    .sort((a, b) => Date.parse(a.givenAt) - Date.parse(b.givenAt));
+}

@@ -9,7 +9,7 @@ import {
   type ReportTag,
 } from '@lahira/domain';
 import type { CaseSummary } from './caseSummary';
-import { reasonKeyOf, villageKeyOf } from './groupKeys';
+import { groupByVillage, reasonKeyOf } from './groupKeys';
 import { countedIn } from './readMonth';
 
 function countEach<Tag extends ReportTag>(
@@ -26,11 +26,10 @@ function countEach<Tag extends ReportTag>(
 
 /** In alphabetical order, with the women of no recorded village last. */
 function villagesOf(cases: CaseSummary[]): Report['villages'] {
-  const counted = cases.filter(({ events }) => events.length > 0);
-  return [...groupBy(counted, villageKeyOf)]
-    .map(([key, ofVillage]) => ({
+  return groupByVillage(cases)
+    .map(({ key, name, cases: ofVillage }) => ({
       key,
-      name: key === '' ? undefined : ofVillage[0].details.village,
+      name,
       counts: countEach(REPORT_COUNTS, ofVillage),
     }))
     .sort((a, b) => trueFirst(a.key !== '', b.key !== '') || compareText(a.key, b.key));

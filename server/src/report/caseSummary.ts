@@ -15,7 +15,7 @@ import { countsOfCase, type CountedEvent } from './countsOfCase';
 /** All that the report needs of a case. It is stored whenever the case changes. */
 export interface CaseSummary {
   caseId: string;
-  details: Pick<CaseFields, 'patientName' | 'mrn' | 'village' | 'admittedAt'> & {
+  details: Pick<CaseFields, 'patientName' | 'mrn' | 'village' | 'district' | 'admittedAt'> & {
     referralReason?: ReferralReason;
   };
   events: CountedEvent[];
@@ -47,11 +47,11 @@ function referralReasonOf(labour: Labour, { warnings }: Assessment): ReferralRea
 }
 
 export function summariseCase(labour: Labour, assessment: Assessment): CaseSummary {
-  const { id, patientName, mrn, village, admittedAt } = labour.case;
+  const { id, patientName, mrn, village, district, admittedAt } = labour.case;
   const referralReason = referralReasonOf(labour, assessment);
   return {
     caseId: id,
-    details: { patientName, mrn, village, admittedAt, referralReason },
+    details: { patientName, mrn, village, district, admittedAt, referralReason },
     events: countsOfCase(labour, assessment),
     quality: qualityOf(labour),
   };

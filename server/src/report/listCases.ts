@@ -10,7 +10,7 @@ import {
 } from '@lahira/domain';
 import type { z } from 'zod';
 import type { CaseSummary } from './caseSummary';
-import { reasonKeyOf, villageKeyOf } from './groupKeys';
+import { groupByVillage, reasonKeyOf } from './groupKeys';
 import { countedIn } from './readMonth';
 
 const PAGE_SIZE = 50;
@@ -45,14 +45,19 @@ function casesOfFigure(
     );
 }
 
+function casesOfVillage(key: string, cases: CaseSummary[]): CaseSummary[] {
+  return groupByVillage(cases).find((village) => village.key === key)?.cases ?? [];
+}
+
 /** One page of the cases behind a number of the report. */
 export function listCases(
   cases: CaseSummary[],
   { tag, village, reason, midwifeId, offset }: z.output<typeof reportCasesQuerySchema>,
 ): ReportCases {
-  const chosen = cases
-    .filter((summary) => village === undefined || villageKeyOf(summary) === village)
-    .filter((summary) => reason === undefined || reasonKeyOf(summary) === reason);
+  const ofVillage = village === undefined ? cases : casesOfVillage(village, cases);
+  const chosen = ofVillage.filter(
+    (summary) => reason === undefined || reasonKeyOf(summary) === reason,
+  );
   const listed = isQualityFigure(tag)
     ? casesOfFigure(tag, chosen, midwifeId)
     : casesOfCount(tag, chosen);

@@ -165,6 +165,34 @@ describe('by village', () => {
   });
 });
 
+describe('two villages of one name', () => {
+  const inDistrict = (district) => admitted({ village: 'Sukamaju', district });
+
+  it('are counted apart by their districts', async () => {
+    const { villages } = await reportAfter(['Cibeber', 'Cibeber', 'Pacet'].map(inDistrict));
+
+    expect(villages).toMatchObject([
+      { name: 'Sukamaju (Cibeber)', counts: { cases: 2 } },
+      { name: 'Sukamaju (Pacet)', counts: { cases: 1 } },
+      { key: '' },
+    ]);
+  });
+
+  it('are one village while only one district is named, however it was typed', async () => {
+    const { villages } = await reportAfter(['Kec. Cibeber', 'cibeber', undefined].map(inDistrict));
+
+    expect(villages[0]).toMatchObject({ name: 'Sukamaju', counts: { cases: 3 } });
+  });
+
+  it('each open their own cases', async () => {
+    const inPacet = inDistrict('Pacet');
+    const { report, cases } = await facilityWith(api, [inDistrict('Cibeber'), inPacet]);
+    const { key } = (await report()).villages[1];
+
+    expect((await cases(`tag=cases&village=${key}`)).cases).toMatchObject([{ id: inPacet.id }]);
+  });
+});
+
 it.each([
   [{ referralReason: 'Letak lintang' }, { text: 'Letak lintang' }],
   [{ suggestedReason: 'Pembukaan 5 cm pukul 08.00' }, { ruleCode: 'action_line' }],

@@ -53,6 +53,17 @@ it("does not tell a value that lost to a colleague's newer one as applied", asyn
   ]);
 });
 
+it("keeps the log's own notes out of the result of a push, and of its repeat", async () => {
+  const sari = await newCoordinator(api);
+  const dewi = await newColleague(api, sari);
+  const overtaken = edit(newCase, { bed: '5' }, { editedAt: toIso(Date.now() - 600_000) });
+  await sari.push(newCase, edit(newCase, { bed: '2' }));
+
+  const results = [...(await dewi.push(overtaken)), ...(await dewi.push(overtaken))];
+
+  expect(results).toEqual(Array(2).fill({ writeId: overtaken.writeId, status: 'ok', version: 2 }));
+});
+
 it('lists every write of a case with more than one batch of them', async () => {
   const readings = series(450).map(() => observe(newCase.id));
 

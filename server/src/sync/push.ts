@@ -2,7 +2,7 @@ import type { PushReply, pushRequestSchema, WriteResult } from '@lahira/domain';
 import type { z } from 'zod';
 import type { CallingMember } from '../auth/callers';
 import type { Context } from '../context';
-import type { Database } from '../db/tables';
+import type { Database, LoggedResult } from '../db/tables';
 import { keepForCoordinator } from '../formerMember/formerMemberWrites';
 import { deriveChangedCases } from '../warnings/deriveCase';
 import { lockFacility } from './commits';
@@ -16,6 +16,10 @@ import { storePush } from './storePush';
 import { toPage } from './toPage';
 import { identifyWriter, type Writer } from './writer';
 
+function toWriteResult({ overtakenFields, ...result }: LoggedResult): WriteResult {
+  return result;
+}
+
 async function processWrites(
   transaction: Database,
   writer: Writer,
@@ -24,7 +28,7 @@ async function processWrites(
 ) {
   const records = await readTouchedCases(transaction, writer.facilityId, incoming);
   const resultsByWriteId = await readEarlierResults(transaction, writer.facilityId, incoming);
-  const results: WriteResult[] = [];
+  const results: LoggedResult[] = [];
   const log: LogEntry[] = [];
 
   for (const write of incoming) {
@@ -41,7 +45,7 @@ async function processWrites(
   }
 
   deriveChangedCases(records, now);
-  return { results, log, records };
+  return { results: results.map(toWriteResult), log, records };
 }
 
 /** One transaction: after an error nothing is stored, and the phone sends it all again. */

@@ -1,7 +1,7 @@
-import { idSchema, type WriteResult } from '@lahira/domain';
+import { idSchema } from '@lahira/domain';
 import { anyOf } from '../db/anyOf';
 import { recordsOf } from '../db/recordRows';
-import type { Database } from '../db/tables';
+import type { Database, LoggedResult } from '../db/tables';
 import { namedCaseId, type IncomingWrite } from './incomingWrite';
 import { PushRecords } from './PushRecords';
 
@@ -33,7 +33,7 @@ export async function readEarlierResults(
   transaction: Database,
   facilityId: string,
   incoming: IncomingWrite[],
-): Promise<Map<string, WriteResult>> {
+): Promise<Map<string, LoggedResult>> {
   const writeIds = incoming
     .map(({ writeId }) => writeId)
     .filter((writeId) => idSchema.safeParse(writeId).success);

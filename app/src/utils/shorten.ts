@@ -1,6 +1,10 @@
 /** It cuts between words where it can, since half of a dose would read as another dose. */
 export function shorten(text: string, maxLetters: number): string {
   const letters = [...text.replace(/\s+/g, ' ')];
-  const start = letters.slice(0, maxLetters + 1).join('');
-  return letters.length > maxLetters ? `${start.replace(/ \S*$/, '')}…` : start;
+  if (letters.length <= maxLetters) {
+    return letters.join('');
+  }
+  const lastSpace = letters.lastIndexOf(' ', maxLetters);
+  const end = lastSpace > 0 ? lastSpace : maxLetters;
+  return `${letters.slice(0, end).join('')}…`;
 }

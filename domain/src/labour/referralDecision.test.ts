@@ -31,6 +31,13 @@ it('dates an untimed decision no later than her leaving', () => {
   expect(decisionOf(untimed('10:00', { leftAt: iso('09:30') })).decidedAt).toBe(iso('09:30'));
 });
 
+it('keeps the suggested time of the decision when she leaves in that minute', () => {
+  const suggestedDecidedAt = iso('10:00:20');
+  const labour = labourWith(untimed('10:00', { suggestedDecidedAt, leftAt: iso('10:00') }));
+
+  expect(labour.referral.decidedAt).toBe(suggestedDecidedAt);
+});
+
 it('takes a closing as referred for the decision, though a colleague adds the destination later', () => {
   const added = byDewi(untimed('12:00', { destination: 'RSUD' }));
 

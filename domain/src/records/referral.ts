@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { minuteOf } from '../time';
 import { BIRTH_MODES } from './birth';
 import { idSchema, instantSchema, manyOf, numberIn, oneOf, text } from './fields';
 import type { EntryMetadata } from './metadata';
@@ -66,7 +67,9 @@ export function withSuggestions<Stored extends Partial<ReferralFields>>(referral
   const { suggestedReason, suggestedDecidedAt, leftAt } = referral;
   // A colleague who was offline can open the form after the woman has left.
   const isTooLate =
-    suggestedDecidedAt !== undefined && leftAt !== undefined && suggestedDecidedAt > leftAt;
+    suggestedDecidedAt !== undefined &&
+    leftAt !== undefined &&
+    minuteOf(suggestedDecidedAt) > minuteOf(leftAt);
   return {
     ...referral,
     referralReason: referral.referralReason ?? suggestedReason,

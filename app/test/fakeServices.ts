@@ -38,6 +38,10 @@ function memoryDatabases(newSqlite: () => SqlJs): Databases & { files: Map<strin
       return sqlJsDatabase(sqlite);
     },
     list: async () => [...files.keys()],
+    async rename(name, newName) {
+      files.set(newName, files.get(name)!);
+      files.delete(name);
+    },
     async remove(name) {
       files.get(name)?.close();
       files.delete(name);

@@ -4,22 +4,21 @@ import { at } from '@lahira/domain/test/labours';
 import { createScratchDatabase } from '@lahira/server/test/scratchDatabase';
 import { startApi } from '@lahira/server/test/startApi';
 import pg from 'pg';
-import { startPhone } from '../sync/phone';
-import stored from './fixtures/v1/phone.json';
+import { version1Phone } from './version1Phone';
 
 export const TWINS = '949ecaca-6c2e-4583-a308-14d0160ddaa7';
 export const OPEN_CASE = 'fbbde17b-0dc4-450e-8ad1-782544b67320';
 export const CLOSED_WITH_BIRTH = '99ba457d-d788-497b-ad6c-2bc43cffdf97';
 export const CLOSED_OFFLINE = 'f43c66b4-46f7-4cf7-b1ae-7c731f4f5d27';
 
-const readFixture = (name) => readFile(path.join(__dirname, 'fixtures/v1', name));
+const SERVER_DUMP = path.join(__dirname, 'fixtures/v1/server.sql');
 
 /** Today's server on the version 1 dump, and the records that the dump held before migrating. */
 export async function startUpgradedApi(sqlBeforeMigrating = '') {
   const database = await createScratchDatabase();
   const client = new pg.Client(database.url);
   await client.connect();
-  await client.query(String(await readFixture('server.sql')) + sqlBeforeMigrating);
+  await client.query((await readFile(SERVER_DUMP, 'utf8')) + sqlBeforeMigrating);
   const { rows } = await client.query('select entity, record from public.records');
   await client.end();
 
@@ -30,14 +29,10 @@ export async function startUpgradedApi(sqlBeforeMigrating = '') {
 
 /** Today's app on Dewi's version 1 phone, and the records that it held before migrating. */
 export async function startUpgradedPhone(api, { isSignedOut = false } = {}) {
-  const phone = await startPhone(api);
-  const { databases, settings, keystore } = phone.services;
-  phone.installDatabase(stored.databaseName, await readFixture('phone.db'));
-  Object.entries(stored.settings).forEach(([key, value]) => settings.values.set(key, value));
-  if (!isSignedOut) {
-    Object.entries(stored.keystore).forEach(([key, value]) => keystore.values.set(key, value));
+  const { phone, db } = await version1Phone(api);
+  if (isSignedOut) {
+    await phone.services.keystore.clear();
   }
-  const db = await databases.open(stored.databaseName);
   const rows = await db.select('SELECT entity, record FROM records');
 
   await phone.restart();

@@ -14,6 +14,8 @@ export interface Databases {
   open(name: string): Promise<Database>;
   /** The names of the files in the databases' folder. */
   list(): Promise<string[]>;
+  /** Closes an open database and gives its file a name that is not in use. */
+  rename(name: string, newName: string): Promise<void>;
   /** Closes an open database and deletes its file. */
   remove(name: string): Promise<void>;
 }

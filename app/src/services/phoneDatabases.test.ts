@@ -8,6 +8,13 @@ NativeModules.RNFSManager = {
   removeListeners: jest.fn(),
   exists: async (path) => path === '/Library/LocalDatabase',
   readDir: async () => [...files.keys()].map((name) => ({ name })),
+  async moveFile(fromPath, toPath) {
+    const [from, to] = [fromPath, toPath].map((path) =>
+      path.replace('/Library/LocalDatabase/', ''),
+    );
+    files.set(to, files.get(from));
+    files.delete(from);
+  },
 };
 const { phoneDatabases } = require('./phoneDatabases');
 
@@ -157,6 +164,24 @@ it('gives the same records when it is opened again', async () => {
   const again = await phoneDatabases.open('test.db');
 
   expect(await again.select('SELECT id FROM readings')).toEqual([{ id: 'a' }]);
+});
+
+describe('renaming a database', () => {
+  beforeEach(async () => {
+    await database.batch([[ADD, ['a', 1]]]);
+    await phoneDatabases.rename('test.db', 'renamed.db');
+  });
+  afterEach(() => phoneDatabases.remove('renamed.db'));
+
+  it('closes it', () => {
+    expect(connected.has('test.db')).toBe(false);
+  });
+
+  it('keeps its records under the new name', async () => {
+    const renamed = await phoneDatabases.open('renamed.db');
+
+    expect(await renamed.select('SELECT id FROM readings')).toEqual([{ id: 'a' }]);
+  });
 });
 
 describe('removing a database', () => {

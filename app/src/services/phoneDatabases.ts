@@ -11,7 +11,7 @@ import type { Databases, SqlValue, Statement } from './database';
 /** On iOS this is the one folder that the driver keeps out of backups. */
 const location = 'default';
 
-/** Where the driver keeps that location's files. It has no call that lists them. */
+/** Where the driver keeps that location's files. It has no call that lists or renames them. */
 const FOLDER =
   Platform.OS === 'ios'
     ? `${RNFS.LibraryDirectoryPath}/LocalDatabase`
@@ -48,12 +48,22 @@ export const phoneDatabases: Databases = {
     return files.map(({ name }) => name);
   },
 
+  rename: (name, newName) =>
+    enqueue(async () => {
+      openNames.delete(name);
+      const connection = await connect(name);
+      // The write-ahead log stays behind. Closing empties it too, but would not report a full disk.
+      await query(connection, 'PRAGMA wal_checkpoint(TRUNCATE)', []);
+      await close(connection);
+      await RNFS.moveFile(`${FOLDER}/${name}`, `${FOLDER}/${newName}`);
+    }),
+
   remove: (name) =>
     enqueue(async () => {
       openNames.delete(name);
       const connection = await connect(name);
       // Deleting alone would leave records behind in the write-ahead log on iOS.
-      await promisify<void>((done, fail) => connection.close(done, fail));
+      await close(connection);
       await promisify<void>((done, fail) => SQLite.deleteDatabase({ name, location }, done, fail));
     }),
 };
@@ -78,6 +88,10 @@ async function runInTransaction(connection: Connection, statements: Statement[])
 
 function connect(name: string): Promise<Connection> {
   return promisify((done, fail) => SQLite.openDatabase({ name, location }, done, fail));
+}
+
+function close(connection: Connection): Promise<void> {
+  return promisify((done, fail) => connection.close(done, fail));
 }
 
 async function query<Row>(connection: Connection, sql: string, params: SqlValue[]): Promise<Row[]> {

@@ -1,7 +1,7 @@
 import { copyTable } from '@db/copyTable';
 import { databaseIdOf } from '@db/identity';
 import { migrate } from '@db/migrate';
-import type { Database } from '@services/database';
+import type { Database, Databases } from '@services/database';
 import type { DeviceServices } from '@services/deviceServices';
 import type { KeyValueStore } from '@services/keyValueStore';
 import { createCursorStore } from '@sync/cursorStore';
@@ -12,6 +12,35 @@ export function version1DatabaseNameOf(userId: string): string {
   return `lahira-${userId}.db`;
 }
 
+async function upgrade(old: Database, userId: string): Promise<void> {
+  await migrate(old);
+  await old.batch([['UPDATE outbox SET authorId = ?', [userId]]]);
+}
+
+/** Version 1 dropped the lists that it did not know. */
+function askForFullPull(db: Database): Promise<void> {
+  return db.batch([['UPDATE identity SET needsFullPull = 1', []]]);
+}
+
+/**
+ * Makes her database her facility's, if the phone has none for it yet. That leaves nothing to
+ * carry over, which is slow and needs room for a second copy.
+ */
+export async function adoptVersion1(
+  databases: Databases,
+  userId: string,
+  facilityDatabaseName: string,
+): Promise<void> {
+  const name = version1DatabaseNameOf(userId);
+  const stored = await databases.list();
+  if (stored.includes(name) && !stored.includes(facilityDatabaseName)) {
+    const old = await databases.open(name);
+    await upgrade(old, userId);
+    await askForFullPull(old);
+    await databases.rename(name, facilityDatabaseName);
+  }
+}
+
 async function copyDatabase(from: Database, to: Database, settings: KeyValueStore): Promise<void> {
   const oldCursor = createCursorStore(settings, await databaseIdOf(from));
   const newCursor = createCursorStore(settings, await databaseIdOf(to));
@@ -19,8 +48,7 @@ async function copyDatabase(from: Database, to: Database, settings: KeyValueStor
   for (const table of CARRIED_TABLES) {
     await copyTable(table, from, to);
   }
-  // Version 1 dropped the lists that it did not know.
-  await to.batch([['UPDATE identity SET needsFullPull = 1', []]]);
+  await askForFullPull(to);
   if (!hasOwnCursor) {
     await newCursor.save(await oldCursor.read());
   }
@@ -40,8 +68,7 @@ export async function carryOverVersion1(
   const old = await databases.open(name);
   // Opening a missing database creates an empty one.
   if ((await old.select("SELECT name FROM sqlite_master WHERE name = 'outbox'")).length > 0) {
-    await migrate(old);
-    await old.batch([['UPDATE outbox SET authorId = ?', [userId]]]);
+    await upgrade(old, userId);
     await copyDatabase(old, db, settings);
   }
   await databases.remove(name);

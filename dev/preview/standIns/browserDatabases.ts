@@ -7,9 +7,10 @@ import type { Databases } from '@services/database';
 /** SQLite that survives a reload: its file goes into IndexedDB after every batch. */
 export function browserDatabases(keyPrefix: string): Databases {
   const loading = initSqlJs({ locateFile: () => wasmUrl });
+  const folder = `${keyPrefix}/`;
   return {
     async open(name) {
-      const file = `${keyPrefix}/${name}`;
+      const file = folder + name;
       const sqlite = new (await loading).Database(await get(file));
       const { select, batch } = sqlJsDatabase(sqlite);
       return {
@@ -18,10 +19,13 @@ export function browserDatabases(keyPrefix: string): Databases {
       };
     },
     async list() {
-      const folder = `${keyPrefix}/`;
       const files = (await keys<string>()).filter((file) => file.startsWith(folder));
       return files.map((file) => file.slice(folder.length));
     },
-    remove: (name) => del(`${keyPrefix}/${name}`),
+    async rename(name, newName) {
+      await set(folder + newName, await get(folder + name));
+      await del(folder + name);
+    },
+    remove: (name) => del(folder + name),
   };
 }

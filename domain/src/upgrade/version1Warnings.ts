@@ -75,6 +75,9 @@ export function closedWarningsOfVersion1(
   rows: StoredWarning[],
   closedAt: string,
 ): StoredEpisode[] {
+  if (rows.length === 0) {
+    return [];
+  }
   // Version 1 did not judge the score at one minute, so none of its acknowledgements covers that.
   const births = labour.births.map((birth) => ({ ...birth, apgar1: undefined }));
   const today = episodesByTodaysRules({ ...labour, births }, Date.parse(closedAt));

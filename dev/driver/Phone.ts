@@ -99,6 +99,14 @@ export class Phone {
     return buffer(await download.createReadStream());
   }
 
+  /** The app restarts, on Case List. */
+  async setTextScale(textScale: number): Promise<void> {
+    const restarted = this.page.waitForEvent('load');
+    await this.page.evaluate((scale) => window.phone?.setTextScale(scale), textScale);
+    await restarted;
+    await this.page.waitForFunction(() => window.phone !== undefined);
+  }
+
   setOffline = (isOffline: boolean) =>
     this.page.evaluate((offline) => window.phone?.setOffline(offline), isOffline);
   stopClockAt = (time: number) =>

@@ -43,6 +43,14 @@ function Phone({ name }: { name: string }) {
             <option value={-2 * HOUR}>2 hours slow</option>
             <option value={3 * HOUR}>3 hours fast</option>
           </select>{' '}
+          <select
+            aria-label={`Text size of phone ${name}`}
+            defaultValue={phone.textScale()}
+            onChange={({ target }) => phone.setTextScale(Number(target.value))}>
+            <option value={1}>Text 100%</option>
+            <option value={1.2}>Text 120%</option>
+            <option value={1.4}>Text 140%</option>
+          </select>{' '}
           <button onClick={phone.reboot}>Reboot</button>
         </p>
       )}

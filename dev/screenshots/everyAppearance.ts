@@ -7,20 +7,8 @@ const APPEARANCES = [
   { language: 'id', theme: 'dark' },
   { language: 'en', theme: 'light' },
   { language: 'en', theme: 'dark' },
-  { language: 'id', theme: 'light', textScale: 1.3 },
+  { language: 'id', theme: 'light', textScale: 1.4 },
 ];
-
-/** A browser has no setting for large text, so the preview's font sizes are raised instead. */
-function enlargeText(scale) {
-  for (const { style } of [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules])) {
-    for (const property of ['fontSize', 'lineHeight']) {
-      // A stepper's 42 px value is left alone, since only a phone's font scale makes its box taller.
-      if (style?.[property].endsWith('px') && style[property] !== '42px') {
-        style[property] = `calc(${style[property]} * ${scale})`;
-      }
-    }
-  }
-}
 
 /** Plays a scene in each language and theme. `shoot` saves what a phone shows. */
 export function inEveryAppearance(scene, play) {
@@ -35,14 +23,17 @@ export function inEveryAppearance(scene, play) {
       }
       await play({
         clinic,
-        open: (member) => clinic.phoneOf(member, preferences),
+        async open(member) {
+          const phone = await clinic.phoneOf(member, preferences);
+          if (textScale) {
+            await phone.setTextScale(textScale);
+          }
+          return phone;
+        },
         keep: (name, file) => writeFile(fileFor(name), file),
         async shoot({ page }, name) {
           await page.waitForTimeout(400);
           await expect(page.getByRole('progressbar')).toHaveCount(0);
-          if (textScale) {
-            await page.evaluate(enlargeText, textScale);
-          }
           await page.screenshot({ path: fileFor(`${name}.png`) });
         },
       });

@@ -12,6 +12,7 @@ import { browserDocuments } from './browserDocuments';
 import { browserKeystore } from './browserKeystore';
 import { browserStore } from './browserStore';
 import { browserUncaughtErrors } from './browserUncaughtErrors';
+import { enlargeText } from './enlargeText';
 import { escapeKey } from './escapeKey';
 
 /** What the desk page and the browser tests can do to a phone. */
@@ -22,6 +23,9 @@ interface PhoneControls {
   /** Sets the phone's own clock this far ahead of the true time. */
   setClockError(error: number): void;
   reboot(): void;
+  textScale(): number;
+  /** Changes the phone's text size, which restarts the app. */
+  setTextScale(scale: number): void;
   /** From the next start, the sign-ins cannot be read. */
   damageKey(): Promise<void>;
   reminders: FakeReminders;
@@ -49,6 +53,11 @@ export function createStandIns(name: string, backend: BackendState) {
       localStorage.setItem(`${keyPrefix}/bootedAt`, String(clock.now()));
       location.reload();
     },
+    textScale: () => Number(localStorage.getItem(`${keyPrefix}/textScale`) ?? 1),
+    setTextScale(scale) {
+      localStorage.setItem(`${keyPrefix}/textScale`, String(scale));
+      location.reload();
+    },
     damageKey: keystore.damage,
     reminders: new FakeReminders(),
     isOffline: () => document.cookie.includes(`offline-${name}=true`),
@@ -62,6 +71,7 @@ export function createStandIns(name: string, backend: BackendState) {
   const bootedAt = Number(localStorage.getItem(`${keyPrefix}/bootedAt`));
   const followBrowser = () => connectivity.set(navigator.onLine && !controls.isOffline());
 
+  enlargeText(controls.textScale());
   followBrowser();
   addEventListener('online', followBrowser);
   addEventListener('offline', followBrowser);

@@ -37,16 +37,15 @@ export interface ChartModel extends Plot {
   locale: Locale;
 }
 
-/** No mark depends on the time of day, so the passing minutes redraw nothing. */
-const AFTER_EVERY_ENTRY = Number.MAX_SAFE_INTEGER;
-
+/** Judged as of the last entry, so that the passing minutes redraw nothing. */
 export function plotOf(labour: Labour): LabourPlot {
+  const entries = entriesOf(labour);
+  const lastEntryAt = entries.at(-1)?.at ?? Date.parse(labour.case.admittedAt);
   const { readings, infusions, abnormalIds, progress, milestones } = assessLabour(
     labour,
-    AFTER_EVERY_ENTRY,
+    lastEntryAt,
   );
   const { admittedAt, latentAt, activeAt, firstBirthAt, closedAt } = milestones;
-  const entries = entriesOf(labour);
   const isAddendum = ({ entity, at }: Entry) =>
     entity === 'note' && closedAt !== undefined && at > closedAt;
   return {

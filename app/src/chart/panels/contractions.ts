@@ -1,4 +1,4 @@
-import { isMeasured, series } from '@lahira/domain';
+import { isMeasured, series, type Reading } from '@lahira/domain';
 import { cellsOf, foldsOf } from '../cells';
 import type { ChartModel } from '../chartModel';
 import { grid, marginLabel, scaleNumber } from '../grid';
@@ -11,9 +11,6 @@ const SQUARE_HEIGHT = 13;
 
 /** Room above the squares for the number of a count that does not fit. */
 const TOP = 12;
-
-/** Stands for "too many to count". It exceeds any count, so that it wins a shared cell. */
-const TOO_MANY_TO_COUNT = 99;
 
 /** Contractions too many to count have no duration, so their squares stay empty. */
 type Shading = 'dotted' | 'hatched' | 'solid' | 'empty';
@@ -34,7 +31,7 @@ export function shadingOf(seconds = 0): Shading {
   return seconds <= HATCHED_SECONDS.to ? 'hatched' : 'solid';
 }
 
-const topOf = (count: number) => TOP + (ROWS - Math.min(count, ROWS)) * SQUARE_HEIGHT;
+const topOf = (squares: number) => TOP + (ROWS - squares) * SQUARE_HEIGHT;
 
 export function shade(squares: Square[], color: ChartColor): Shape[] {
   const drawn = (draw: typeof box, ...shadings: Shading[]) =>
@@ -82,45 +79,57 @@ function legend({ locale: { words } }: ChartModel): Shape[] {
   ];
 }
 
+interface Bar {
+  squares: number;
+  shading: Shading;
+  /** Written above the bar, where its squares do not give the count. */
+  text?: string;
+  /** The count furthest from the typical one wins a shared cell. */
+  priority: number;
+}
+
+function barOf(reading: Reading): Bar {
+  if (!isMeasured(reading, 'contraction')) {
+    return { squares: ROWS, shading: 'empty', text: '>6', priority: Infinity };
+  }
+  const { count, seconds } = reading;
+  return {
+    squares: Math.min(count, ROWS),
+    shading: shadingOf(seconds),
+    text: count === 0 || count > ROWS ? String(count) : undefined,
+    priority: Math.abs(count - TYPICAL_COUNT),
+  };
+}
+
 export function contractionsPanel(model: ChartModel): Panel {
   const { axis, readings, abnormalIds } = model;
   const contractions = readings
     .filter(({ type }) => type === 'contraction')
-    .map((reading) => {
-      const { id, at } = reading;
-      const counted = isMeasured(reading, 'contraction') ? reading : undefined;
-      const count = counted?.count ?? TOO_MANY_TO_COUNT;
-      const shading = counted ? shadingOf(counted.seconds) : 'empty';
-      return {
-        id,
-        at,
-        count,
-        shading,
-        isAbnormal: abnormalIds.has(id),
-        priority: Math.abs(count - TYPICAL_COUNT),
-      };
-    });
+    .map((reading) => ({
+      ...barOf(reading),
+      id: reading.id,
+      at: reading.at,
+      isAbnormal: abnormalIds.has(reading.id),
+    }));
   const cells = cellsOf(axis, contractions);
   const squaresOf = (isAbnormal: boolean) =>
     cells
       .filter(({ shown }) => shown.isAbnormal === isAbnormal)
-      .flatMap(({ x, width, shown: { count, shading } }) =>
-        series(Math.min(count, ROWS), 1).map((row) => ({
+      .flatMap(({ x, width, shown: { squares, shading } }) =>
+        series(squares, 1).map((row) => ({
           corner: { x, y: topOf(row) },
           width,
           height: SQUARE_HEIGHT,
           shading,
         })),
       );
-  const numbers = cells
-    .filter(({ shown }) => shown.count === 0 || shown.count > ROWS)
-    .map(({ x, width, shown: { count, isAbnormal } }) =>
-      label(
-        count === TOO_MANY_TO_COUNT ? '>6' : String(count),
-        { x: x + width / 2, y: topOf(count) - 6 },
-        { color: isAbnormal ? 'danger' : 'text' },
-      ),
-    );
+  const numbers: Shape[] = [];
+  for (const { x, width, shown } of cells) {
+    if (shown.text) {
+      const above = { x: x + width / 2, y: topOf(shown.squares) - 6 };
+      numbers.push(label(shown.text, above, { color: shown.isAbnormal ? 'danger' : 'text' }));
+    }
+  }
 
   return {
     name: 'contractions',
@@ -135,7 +144,7 @@ export function contractionsPanel(model: ChartModel): Panel {
     ],
     targets: cells.map(({ x, width, shown, ids }) => ({
       x: x + width / 2,
-      y: topOf(shown.count),
+      y: topOf(shown.squares),
       bottom: topOf(0),
       ids,
     })),

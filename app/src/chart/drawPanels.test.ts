@@ -158,6 +158,15 @@ describe("a line's name", () => {
     expect(y + textWidth('Waspada') * Math.sin((rotation * Math.PI) / 180)).toBeGreaterThan(size);
   });
 
+  it.each([
+    ['fast', 'below', 10],
+    ['slow', 'above', 6],
+  ])("keeps clear of a %s labour's line, %s the alert line", (_, side, cm) => {
+    const panel = panelOf('cervix', [dilation('09:00', 4), dilation('13:00', cm)]);
+
+    expect(nameIn(panel, 'Alert').y > panel.targets[0].y ? 'below' : 'above').toBe(side);
+  });
+
   it('ends before the end of the axis', () => {
     const { x } = nameIn(panelOf('cervix', [dilation('03:45+1', 4)]), 'Action');
 

@@ -1,4 +1,4 @@
-import { HOUR, type CervixPoint, type Line } from '@lahira/domain';
+import { HOUR, measuredOf, type CervixPoint, type Line } from '@lahira/domain';
 import { endOf, widthOf } from './axis';
 import type { ChartModel } from './chartModel';
 import { clipLine } from './clip';
@@ -24,7 +24,7 @@ export function guideLine(kind: GuideKind, ends: Point[]): Shape[] {
 
 /** The alert and action lines, each with its name along it and wholly inside the panel. */
 export function guideLines(
-  { axis, lines, locale, viewStart = axis.start }: ChartModel,
+  { axis, lines, readings, locale, viewStart = axis.start }: ChartModel,
   locate: Locate,
 ): Shape[] {
   const inView = { start: viewStart, hours: (endOf(axis) - viewStart) / HOUR };
@@ -54,5 +54,12 @@ export function guideLines(
   if (!lines) {
     return [];
   }
-  return [...draw(lines.alert, 'alert', 'above'), ...draw(lines.action, 'action', 'below')];
+  // A fast labour is drawn above the alert line, where it would cross the name.
+  const { from } = lines.alert;
+  const next = measuredOf(readings, 'dilation').find(({ at }) => at > from.at);
+  const isFast = next !== undefined && next.cm - from.cm > (next.at - from.at) / HOUR;
+  return [
+    ...draw(lines.alert, 'alert', isFast ? 'below' : 'above'),
+    ...draw(lines.action, 'action', 'below'),
+  ];
 }

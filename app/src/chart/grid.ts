@@ -6,6 +6,9 @@ import { label, path, type Shape, type TextShape } from './shapes';
 export const HALF_HOUR = HOUR / 2;
 export const ROW_HEIGHT = 15;
 
+/** With its lines any closer, a graph's numbers would overlap. */
+export const MIN_GRID_STEP = 5;
+
 /** Above and below a graph, so that a mark on its edge is drawn whole. */
 const GRAPH_MARGIN = 6;
 

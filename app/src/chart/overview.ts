@@ -3,6 +3,7 @@ import type { Locale } from '@i18n/locale';
 import { AXIS_MARGIN, endOf, timeAt, type Axis, type Span } from './axis';
 import type { Plot } from './chartModel';
 import { drawPanels, heightOf, LABEL_WIDTH, stackPanels, type PlacedPanel } from './drawPanels';
+import { MIN_GRID_STEP } from './grid';
 import type { Point } from './shapes';
 
 export interface Size {
@@ -24,9 +25,8 @@ interface Overview {
   columnWidth: number;
 }
 
-/** Below these, texts would overlap, so the whole drawing is scaled down instead. */
+/** Below this, texts would overlap, so the whole drawing is scaled down instead. */
 const MIN_HOUR_WIDTH = 22;
-const MIN_GRID_STEP = 5;
 
 const MAX_SCALE = 1.5;
 const MARGINS = LABEL_WIDTH + 2 * AXIS_MARGIN;

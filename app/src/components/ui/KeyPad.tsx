@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '@hooks/useTextScale';
 import { useTheme } from '@hooks/useTheme';
 import { VARIANTS, type Variant } from '@theme/colors';
 import { radius, size } from '@theme/metrics';
@@ -53,7 +54,8 @@ const KeyButton = memoButton(
 );
 
 export function KeyPad({ label, showsLabel, keys, columns, variant = 'neutral' }: Props) {
-  const textVariant = keys.some((key) => key.label.length > 4) ? 'label' : 'value';
+  const longestValue = useIsLargeText() ? 3 : 4;
+  const textVariant = keys.some((key) => key.label.length > longestValue) ? 'label' : 'value';
   return (
     <View role="radiogroup" aria-label={label} style={styles.pad}>
       {showsLabel && (

@@ -1,7 +1,7 @@
 import type { Ref } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useLocale } from '@hooks/useLocale';
-import { useTextScale } from '@hooks/useTextScale';
+import { useIsLargeText, useTextScale } from '@hooks/useTextScale';
 import { useTheme } from '@hooks/useTheme';
 import { radius, size, space } from '@theme/metrics';
 import { MAX_TEXT_SCALE, textStyles } from '@theme/typography';
@@ -31,16 +31,33 @@ export function Stepper({ boxes, steppedLabel, onStep }: Props) {
   const { colors } = useTheme();
   const { words } = useLocale();
   const height = VALUE_HEIGHT * useTextScale();
-  const buttonStyle = [styles.button, { backgroundColor: colors.primaryLight }];
+  // Two large values of three digits leave room for only one column of buttons.
+  const isStacked = useIsLargeText();
+  const buttonStyle = [
+    styles.button,
+    { height: isStacked ? size.touch : size.stepper, backgroundColor: colors.primaryLight },
+  ];
+  const less = (
+    <IconButton
+      icon="subtract"
+      color="primary"
+      label={words.common.less(steppedLabel)}
+      onPress={() => onStep(-1)}
+      style={buttonStyle}
+    />
+  );
+  const more = (
+    <IconButton
+      icon="add"
+      color="primary"
+      label={words.common.more(steppedLabel)}
+      onPress={() => onStep(1)}
+      style={buttonStyle}
+    />
+  );
   return (
-    <View style={styles.stepper}>
-      <IconButton
-        icon="subtract"
-        color="primary"
-        label={words.common.less(steppedLabel)}
-        onPress={() => onStep(-1)}
-        style={buttonStyle}
-      />
+    <View style={[styles.stepper, isStacked && styles.topAligned]}>
+      {!isStacked && less}
       {boxes.map(({ label, caption, value, isActive, ref, onChange, onFocus }) => (
         <View key={label} style={styles.box}>
           <TextInput
@@ -51,7 +68,7 @@ export function Stepper({ boxes, steppedLabel, onStep }: Props) {
             onFocus={onFocus}
             keyboardType="decimal-pad"
             selectTextOnFocus
-            maxFontSizeMultiplier={boxes.length > 1 ? MAX_PAIR_SCALE : MAX_TEXT_SCALE}
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
             style={[
               textStyles.entry,
               styles.input,
@@ -71,13 +88,14 @@ export function Stepper({ boxes, steppedLabel, onStep }: Props) {
           </Text>
         </View>
       ))}
-      <IconButton
-        icon="add"
-        color="primary"
-        label={words.common.more(steppedLabel)}
-        onPress={() => onStep(1)}
-        style={buttonStyle}
-      />
+      {isStacked ? (
+        <View style={styles.stack}>
+          {more}
+          {less}
+        </View>
+      ) : (
+        more
+      )}
     </View>
   );
 }
@@ -86,8 +104,9 @@ export function Stepper({ boxes, steppedLabel, onStep }: Props) {
 export function Readout({ value, caption }: { value?: string; caption: string }) {
   const { colors } = useTheme();
   const height = VALUE_HEIGHT * useTextScale();
+  const isLargeText = useIsLargeText();
   return (
-    <View aria-hidden>
+    <View aria-hidden style={isLargeText && styles.asTallAsStack}>
       <View style={[styles.readout, { height, borderColor: colors.primary }]}>
         <Text variant="heading" align="center" numberOfLines={1}>
           {value}
@@ -102,12 +121,14 @@ export function Readout({ value, caption }: { value?: string; caption: string })
 
 const VALUE_HEIGHT = 54;
 
-/** Any larger, and two values of three digits do not fit side by side on a small phone. */
-const MAX_PAIR_SCALE = 1.1;
+const STACK_HEIGHT = 2 * size.touch + 2;
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  button: { width: size.stepper, height: size.stepper, borderRadius: radius.card },
+  topAligned: { alignItems: 'flex-start' },
+  stack: { height: STACK_HEIGHT, justifyContent: 'space-between' },
+  asTallAsStack: { minHeight: STACK_HEIGHT },
+  button: { width: size.stepper, borderRadius: radius.card },
   box: { flex: 1, marginHorizontal: 2 },
   readout: { justifyContent: 'center', borderBottomWidth: 2 },
   input: {

@@ -1,15 +1,13 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '@components/ui/Icon';
 import { Text } from '@components/ui/Text';
 import { Tile } from '@components/ui/Tile';
 import type { LabourProps } from '@components/WithLabour';
 import type { Draft } from '@db/saveDrafts';
+import { useIsLargeText } from '@hooks/useTextScale';
 import { VARIANTS, type Variant } from '@theme/colors';
 import { space } from '@theme/metrics';
 import { useRecordNow } from '../birth/useRecordNow';
-
-/** With larger text than this, the longest word no longer fits a third of a small phone. */
-const LARGE_TEXT = 1.15;
 
 interface Props extends LabourProps {
   label: string;
@@ -22,10 +20,10 @@ interface Props extends LabourProps {
 /** Records a sign or an action at this moment, with Undo. */
 export function RecordNowTile({ labour, label, variant, isDone, draftAt }: Props) {
   const record = useRecordNow(labour, label, draftAt);
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const { foreground } = VARIANTS[variant];
   return (
-    <Tile label={label} variant={variant} isWide={fontScale > LARGE_TEXT} onPress={record}>
+    <Tile label={label} variant={variant} isWide={isLargeText} onPress={record}>
       <Text variant="label" color={foreground} align="center">
         {label}
       </Text>

@@ -44,7 +44,7 @@ export function PartographLayout({ labour, notices, toolbar, children }: Props) 
 const styles = StyleSheet.create({
   notices: { paddingHorizontal: space.sm },
   noticesInHeader: {
-    flex: 1.7,
+    flex: 2,
     maxHeight: 2.5 * size.touch,
     paddingTop: space.xs,
     marginRight: space.sm,

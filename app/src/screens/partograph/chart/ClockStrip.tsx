@@ -5,6 +5,7 @@ import { LABEL_WIDTH } from '@chart/drawPanels';
 import { clockTimes } from '@chart/panels/time';
 import { staticShapes } from '@chart/shapes';
 import { useLocale } from '@hooks/useLocale';
+import { useTextScale } from '@hooks/useTextScale';
 import { ChartTiles } from './ChartTiles';
 
 const HEIGHT = 16;
@@ -18,6 +19,7 @@ interface Props {
 /** The clock times, which stay in view however far down she scrolls. */
 export function ClockStrip({ axis, offset, firstTile }: Props) {
   const locale = useLocale();
+  const scale = useTextScale();
   const panels = useMemo(
     () => [
       {
@@ -32,12 +34,12 @@ export function ClockStrip({ axis, offset, firstTile }: Props) {
   const translateX = useMemo(() => Animated.multiply(offset, -1), [offset]);
   const width = widthOf(axis);
   return (
-    <View aria-hidden style={styles.window}>
-      <Animated.View style={{ width, transform: [{ translateX }] }}>
+    <View aria-hidden style={[styles.window, { marginLeft: LABEL_WIDTH * scale }]}>
+      <Animated.View style={{ width: width * scale, transform: [{ translateX }] }}>
         <ChartTiles panels={panels} width={width} firstInView={firstTile} />
       </Animated.View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ window: { marginLeft: LABEL_WIDTH, overflow: 'hidden' } });
+const styles = StyleSheet.create({ window: { overflow: 'hidden' } });

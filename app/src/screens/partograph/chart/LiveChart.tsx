@@ -9,6 +9,7 @@ import { PanelLabels } from '@components/chart/PanelLabels';
 import { Badge } from '@components/ui/Badge';
 import { useIsForeground } from '@hooks/useIsForeground';
 import { useLocale } from '@hooks/useLocale';
+import { useTextScale } from '@hooks/useTextScale';
 import { useTheme } from '@hooks/useTheme';
 import { layout } from '@theme/layout';
 import { size } from '@theme/metrics';
@@ -31,7 +32,9 @@ export function LiveChart({ labour, width, place, onTapEntries }: Props) {
   const { partograph: words, offChart } = useLocale().words;
   const { colors } = useTheme();
   const [zoom, setZoom] = useState(1);
-  const viewWidth = width - LABEL_WIDTH;
+  // Lengths are in the drawing's units. On screen, each is this many dp.
+  const scale = useTextScale();
+  const viewWidth = width / scale - LABEL_WIDTH;
   const { axis, panels, nowX, focusAt, lastEntryAt, entriesOutside } = useChart(
     labour,
     zoom,
@@ -44,7 +47,9 @@ export function LiveChart({ labour, width, place, onTapEntries }: Props) {
     openAt,
   );
   const { drawnPanels, scrollViewProps } = usePanelScroll(panels, place?.panel);
-  const gestures = useChartGestures(zoom, setZoom, (point) => onTapEntries(idsNear(panels, point)));
+  const gestures = useChartGestures(zoom, setZoom, ({ x, y }) =>
+    onTapEntries(idsNear(panels, { x: x / scale, y: y / scale })),
+  );
 
   // A new reading, a turn of the phone or a return to the app brings the present back into view.
   const isForeground = useIsForeground();
@@ -71,8 +76,8 @@ export function LiveChart({ labour, width, place, onTapEntries }: Props) {
             accessible
             role="img"
             aria-label={words.title}
-            style={[styles.panels, { height: heightOf(panels) }]}>
-            <PanelLabels panels={drawnPanels} />
+            style={[styles.panels, { height: heightOf(panels) * scale }]}>
+            <PanelLabels panels={drawnPanels} scale={scale} />
             <GestureDetector gesture={gestures.scrollAcross}>
               <Animated.ScrollView
                 horizontal
@@ -90,7 +95,10 @@ export function LiveChart({ labour, width, place, onTapEntries }: Props) {
                     />
                     {nowX !== undefined && (
                       <View
-                        style={[styles.nowLine, { left: nowX, backgroundColor: colors.primary }]}
+                        style={[
+                          styles.nowLine,
+                          { left: nowX * scale, backgroundColor: colors.primary },
+                        ]}
                       />
                     )}
                   </View>
@@ -99,7 +107,7 @@ export function LiveChart({ labour, width, place, onTapEntries }: Props) {
             </GestureDetector>
           </View>
           {lastEntryAt === undefined && (
-            <View style={styles.emptyLabel}>
+            <View style={[styles.emptyLabel, { left: LABEL_WIDTH * scale }]}>
               <Badge label={words.noObservations} />
             </View>
           )}
@@ -126,7 +134,6 @@ const styles = StyleSheet.create({
   emptyLabel: {
     position: 'absolute',
     top: 44,
-    left: LABEL_WIDTH,
     right: 0,
     alignItems: 'center',
     pointerEvents: 'none',

@@ -2,13 +2,14 @@ import { useMemo } from 'react';
 import { covers, timeAt, xOf } from '@chart/axis';
 import { plotOf } from '@chart/chartModel';
 import { drawPanels, stackPanels } from '@chart/drawPanels';
-import { HALF_HOUR } from '@chart/grid';
+import { HALF_HOUR, MIN_GRID_STEP } from '@chart/grid';
 import { countEntriesOutside, focusOf, screenSpan } from '@chart/span';
 import { withSyncMarks } from '@chart/withSyncMarks';
 import { syncStatesOf, type LocalLabour } from '@db/localLabour';
 import { useIsSideways } from '@hooks/useIsSideways';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
+import { useTextScale } from '@hooks/useTextScale';
 import { focusXOf } from './useTimeScroll';
 
 const HOUR_WIDTH = 44;
@@ -20,14 +21,16 @@ const SIDEWAYS_GRID_STEP = 5.5;
 export function useChart(labour: LocalLabour, zoom: number, viewWidth: number) {
   const locale = useLocale();
   const now = useNow();
-  const gridStep = useIsSideways() ? SIDEWAYS_GRID_STEP : GRID_STEP;
+  const usualGridStep = useIsSideways() ? SIDEWAYS_GRID_STEP : GRID_STEP;
   const plot = useMemo(() => plotOf(labour), [labour]);
 
+  // Large text enlarges the whole drawing. A finer grid keeps the graphs at their size on screen.
+  const scale = useTextScale();
+  const gridStep = Math.max(MIN_GRID_STEP, usualGridStep / scale);
+  const hourWidth = (HOUR_WIDTH * zoom) / scale;
+
   const { start, hours } = screenSpan(plot, now);
-  const axis = useMemo(
-    () => ({ start, hours, hourWidth: HOUR_WIDTH * zoom }),
-    [start, hours, zoom],
-  );
+  const axis = useMemo(() => ({ start, hours, hourWidth }), [start, hours, hourWidth]);
 
   const focusAt = focusOf(axis, plot, now);
   const leftEdgeAt = timeAt(axis, xOf(axis, focusAt) - focusXOf(viewWidth));

@@ -1,6 +1,7 @@
 import { useMemo, useRef, useState } from 'react';
 import { Animated, type NativeScrollEvent, type ScrollView } from 'react-native';
 import { timeAt, xOf, type Axis } from '@chart/axis';
+import { useTextScale } from '@hooks/useTextScale';
 
 /** Android draws each Svg into one bitmap, and a very wide one crashes. */
 export const TILE_WIDTH = 1100;
@@ -20,9 +21,10 @@ export function focusToCentre(axis: Axis, viewWidth: number, time: number): numb
 
 /** Sideways scrolling that keeps its place in time when the chart is zoomed. */
 export function useTimeScroll(axis: Axis, viewWidth: number, openAt: number) {
+  const scale = useTextScale();
   const scrollView = useRef<ScrollView>(null);
   const [offset] = useState(() => new Animated.Value(0));
-  const offsetOf = (time: number) => Math.max(0, xOf(axis, time) - focusXOf(viewWidth));
+  const offsetOf = (time: number) => Math.max(0, xOf(axis, time) - focusXOf(viewWidth)) * scale;
   const [firstTile, setFirstTile] = useState(() => Math.floor(offsetOf(openAt) / TILE_WIDTH));
   const focus = useRef({ time: openAt, axis });
 
@@ -33,12 +35,12 @@ export function useTimeScroll(axis: Axis, viewWidth: number, openAt: number) {
         listener({ nativeEvent: { contentOffset } }) {
           // Until the new width is laid out, an offset still belongs to the old axis.
           if (focus.current.axis === axis) {
-            focus.current.time = timeAt(axis, contentOffset.x + focusXOf(viewWidth));
+            focus.current.time = timeAt(axis, contentOffset.x / scale + focusXOf(viewWidth));
           }
           setFirstTile(Math.max(0, Math.floor(contentOffset.x / TILE_WIDTH)));
         },
       }),
-    [offset, axis, viewWidth],
+    [offset, axis, viewWidth, scale],
   );
 
   function scrollTo(time = focus.current.time): void {

@@ -30,6 +30,7 @@ export * from './labour/entryTime';
 export * from './labour/injections';
 export * from './labour/labour';
 export * from './labour/labourAsOf';
+export * from './labour/lapses';
 export { courseAt } from './labour/magnesium';
 export * from './labour/milestones';
 export { careTimeOf } from './labour/newbornDrugs';

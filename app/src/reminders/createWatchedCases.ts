@@ -1,4 +1,12 @@
-import { assessLabour, compact, startOfMinute, type Labour, type Warning } from '@lahira/domain';
+import {
+  assessLabour,
+  compact,
+  dueAfterLapseOf,
+  lapseTimesOf,
+  startOfMinute,
+  type Labour,
+  type Warning,
+} from '@lahira/domain';
 import { openCaseIds } from '@db/caseIndex';
 import { readLabour } from '@db/readLabour';
 import type { Database } from '@services/database';
@@ -8,6 +16,8 @@ import { quietUntilOf } from './quietUntilOf';
 export interface WatchedLabour extends WatchedCase {
   labour: Labour;
   warnings: Warning[];
+  /** When the clock alone next changes what is due: a deadline passes, or a watch lapses. */
+  staleAt: number;
 }
 
 interface WatchedCases {
@@ -15,16 +25,6 @@ interface WatchedCases {
   read(): Promise<WatchedLabour[]>;
   markChanged(caseIds: string[]): void;
   markAllChanged(): void;
-}
-
-interface AssessedCase {
-  watched: WatchedLabour;
-  assessedAt: number;
-}
-
-/** A deadline that passes opens a warning, which can bring other checks forward. */
-function hasPassedDeadline({ watched, assessedAt }: AssessedCase, now: number): boolean {
-  return watched.deadlines.some(({ at }) => at > assessedAt && at <= now);
 }
 
 async function readWatchedCase(
@@ -36,35 +36,38 @@ async function readWatchedCase(
   if (!labour || labour.outcome || labour.case.deleted) {
     return undefined;
   }
-  const { due, deadlines, warnings } = assessLabour(labour, now, labour.withServerCopies);
+  const assessment = assessLabour(labour, now, labour.withServerCopies);
+  const { due, deadlines, warnings } = assessment;
   const acknowledged = warnings.filter(({ state }) => state === 'acknowledged');
   const unanswered = deadlines.filter(
     ({ at, ruleCode }) =>
       at > now || !acknowledged.some((warning) => warning.ruleCode === ruleCode),
   );
+  const comingDeadlines = deadlines.map(({ at }) => at).filter((at) => at > now);
   return {
     caseId,
     labour,
     warnings,
     due,
+    dueAfterLapse: dueAfterLapseOf(labour, assessment, now),
     deadlines: unanswered,
     quietUntil: quietUntilOf(labour, now),
+    staleAt: Math.min(...comingDeadlines, ...lapseTimesOf(assessment, now)),
   };
 }
 
 /** Make one call at a time. */
 export function createWatchedCases(db: Database, now: () => number): WatchedCases {
-  const byCaseId = new Map<string, AssessedCase>();
+  const byCaseId = new Map<string, WatchedLabour>();
 
   async function readOne(caseId: string): Promise<WatchedLabour | undefined> {
     const known = byCaseId.get(caseId);
-    if (known && !hasPassedDeadline(known, now())) {
-      return known.watched;
+    if (known && now() < known.staleAt) {
+      return known;
     }
-    const assessedAt = startOfMinute(now());
-    const watched = await readWatchedCase(db, caseId, assessedAt);
+    const watched = await readWatchedCase(db, caseId, startOfMinute(now()));
     if (watched) {
-      byCaseId.set(caseId, { watched, assessedAt });
+      byCaseId.set(caseId, watched);
     }
     return watched;
   }

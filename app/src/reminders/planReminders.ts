@@ -1,4 +1,4 @@
-import { MINUTE, REMINDER_DELAY, trueFirst, type Assessment } from '@lahira/domain';
+import { MINUTE, REMINDER_DELAY, trueFirst, type Assessment, type Due } from '@lahira/domain';
 import type { PlannedReminder, Reminder } from '@db/reminderPlan';
 import type { ColleagueWarning } from './colleagueWarningsOf';
 import { fitPendingLimit } from './fitPendingLimit';
@@ -6,6 +6,8 @@ import { isUrgent } from './ringOptionsOf';
 
 export interface WatchedCase extends Pick<Assessment, 'due' | 'deadlines'> {
   caseId: string;
+  /** Their alarms are set now, since nothing may plan again before they fall due. */
+  dueAfterLapse?: Due[];
   /** No overdue reminder rings before this. A warning still does. */
   quietUntil?: number;
   colleagueWarnings?: ColleagueWarning[];
@@ -17,7 +19,27 @@ export const TEST_REMINDER = 'test';
 /** Reminders this close ring once, since a round's readings are saved a minute or two apart. */
 const GROUPING_WINDOW = 3 * MINUTE;
 
-function remindersOf({ caseId, due, deadlines, colleagueWarnings = [] }: WatchedCase): Reminder[] {
+function overdueReminder(caseId: string, { type, fetus, at }: Due): Reminder {
+  return {
+    caseId,
+    type: fetus > 1 ? `${type}_${fetus}` : type,
+    kind: 'overdue',
+    wantedAt: at + REMINDER_DELAY,
+  };
+}
+
+/** The phone holds one alarm of each type for a case, so the one after it needs its own type. */
+function setInAdvance(reminder: Reminder): Reminder {
+  return { ...reminder, type: `${reminder.type}_next` };
+}
+
+function remindersOf({
+  caseId,
+  due,
+  dueAfterLapse = [],
+  deadlines,
+  colleagueWarnings = [],
+}: WatchedCase): Reminder[] {
   return [
     ...colleagueWarnings.map(({ ruleCode, since }): Reminder => ({
       caseId,
@@ -31,12 +53,8 @@ function remindersOf({ caseId, due, deadlines, colleagueWarnings = [] }: Watched
       kind: urgent ? 'urgent' : 'warning',
       wantedAt: at,
     })),
-    ...due.map(({ type, fetus, at }): Reminder => ({
-      caseId,
-      type: fetus > 1 ? `${type}_${fetus}` : type,
-      kind: 'overdue',
-      wantedAt: at + REMINDER_DELAY,
-    })),
+    ...due.map((check) => overdueReminder(caseId, check)),
+    ...dueAfterLapse.map((check) => setInAdvance(overdueReminder(caseId, check))),
   ].sort((a, b) => a.wantedAt - b.wantedAt);
 }
 
@@ -67,7 +85,9 @@ function planCase(
     (a, b) => ringTimeOf(a) - ringTimeOf(b) || trueFirst(isUrgent(a), isUrgent(b)),
   );
   return inRingOrder.map((reminder) => {
-    const alreadyRung = rung.find((old) => isSameReminder(old, reminder));
+    const alreadyRung = rung.find(
+      (old) => isSameReminder(old, reminder) || isSameReminder(old, setInAdvance(reminder)),
+    );
     if (alreadyRung) {
       return alreadyRung;
     }

@@ -1,7 +1,18 @@
 import { MINUTE, series } from '@lahira/domain';
-import { at, CASE_ID, caseAdmitted, changed, everythingAt } from '@lahira/domain/test/labours';
+import {
+  at,
+  birth,
+  bp,
+  CASE_ID,
+  caseAdmitted,
+  changed,
+  everythingAt,
+  placenta,
+  sign,
+} from '@lahira/domain/test/labours';
 import { createStore } from 'zustand/vanilla';
 import { withTrueTime } from '@clock/withTrueTime';
+import { markOffDuty, markOnDuty } from '@db/offDuty';
 import { createErrorLog } from '@errors/createErrorLog';
 import { ringOfId } from '@services/phoneRings';
 import { fakeServices } from '../../test/fakeServices';
@@ -162,5 +173,67 @@ describe.each([
     await reminders.planAfterSave(CASE_ID);
 
     expect(heartRateRingsAt()).toBe(at('11:01') + quietMinutes * MINUTE);
+  });
+});
+
+describe('a missed check that stops being due', () => {
+  const waitUntil = (clock) => jest.advanceTimersByTimeAsync(at(clock) - Date.now());
+  const firstRingTimes = () =>
+    [...phone.pending.keys()]
+      .map(ringOfId)
+      .filter(({ index }) => index === 0)
+      .map(({ firstAt }) => firstAt);
+
+  it('is followed by a reminder for the first postnatal check, set in advance', async () => {
+    await pullInto(db, [birth('10:10'), placenta('10:20')]);
+
+    await started();
+
+    expect(firstRingTimes()).toContain(at('13:15'));
+  });
+
+  it('is followed by a reminder for the routine blood pressure, after a danger sign', async () => {
+    await pullInto(db, [bp('10:10', 120, 80), sign('10:10', 'breathless')]);
+
+    await started();
+
+    expect(firstRingTimes()).toContain(at('14:15'));
+  });
+
+  it('leaves one reminder for the next check when she plans again before it', async () => {
+    await pullInto(db, [birth('10:10'), placenta('10:20')]);
+    const reminders = await started();
+
+    await waitUntil('13:00');
+    await reminders.plan();
+
+    expect(firstRingTimes()).toEqual([at('13:15')]);
+  });
+
+  it('does not let the next check ring again after a restart', async () => {
+    await pullInto(db, [birth('10:10'), placenta('10:20')]);
+    await started();
+    await waitUntil('13:20');
+    const ringNow = jest.spyOn(phone.notifee, 'displayNotification');
+
+    await started();
+
+    expect(ringNow).not.toHaveBeenCalled();
+  });
+
+  it('does not ring when she comes on duty afterwards', async () => {
+    await pullInto(db, [
+      changed(caseAdmitted('08:00'), { createdBy: 'dewi' }),
+      birth('10:10'),
+      placenta('10:20'),
+    ]);
+    await db.batch([markOffDuty(SARI.id)]);
+    const reminders = await started();
+
+    await waitUntil('13:00');
+    await db.batch([markOnDuty(SARI.id)]);
+    await reminders.plan();
+
+    expect(phone.rung).toEqual([]);
   });
 });

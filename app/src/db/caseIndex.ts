@@ -29,6 +29,10 @@ export function indexCase({
   ];
 }
 
+export async function isIndexed(db: Database, caseId: string): Promise<boolean> {
+  return (await db.select('SELECT id FROM caseIndex WHERE id = ?', [caseId])).length > 0;
+}
+
 /** The indexed cases that are active on the server, or have writes in the outbox. */
 export const OPEN_CASE_IDS = `SELECT id FROM caseIndex WHERE status = 'active'
   UNION SELECT caseId FROM outbox WHERE caseId IN (SELECT id FROM caseIndex)`;

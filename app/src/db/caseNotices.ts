@@ -71,7 +71,8 @@ export async function noteUnseenEntries(
 /** Those about entries first, then the newest. */
 export function readCaseNotices(db: Database): Promise<CaseNotice[]> {
   return db.select<CaseNotice>(
-    'SELECT caseId, kind, arrivedAt FROM caseNotices ORDER BY kind DESC, arrivedAt DESC',
+    `SELECT caseId, kind, arrivedAt FROM caseNotices
+     ORDER BY CASE kind WHEN 'unseen' THEN 1 WHEN 'late' THEN 2 ELSE 3 END, arrivedAt DESC`,
   );
 }
 

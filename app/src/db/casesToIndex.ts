@@ -1,10 +1,7 @@
 import { caseIdOf, groupBy, type Case, type PullReply } from '@lahira/domain';
 import type { Database } from '@services/database';
+import { isIndexed } from './caseIndex';
 import type { ArrivedRecord } from './records';
-
-export async function isIndexed(db: Database, caseId: string): Promise<boolean> {
-  return (await db.select('SELECT id FROM caseIndex WHERE id = ?', [caseId])).length > 0;
-}
 
 /** How many of the case's records the phone has once these are stored. No rule reads a note. */
 async function countWith(db: Database, caseId: string, arrived: ArrivedRecord[]): Promise<number> {

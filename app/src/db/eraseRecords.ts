@@ -12,6 +12,7 @@ const KEPT_TABLES = [
   'caseIndex',
 ];
 
+/** A case stays listed if it has stored records, or the write that creates it is still queued. */
 const UNLIST_MISSING_CASES = `DELETE FROM caseIndex
   WHERE NOT EXISTS (SELECT 1 FROM records WHERE caseId = caseIndex.id)
     AND id NOT IN (SELECT id FROM outbox WHERE entity = 'case' AND instr(write, '"baseVersion":0') > 0)`;

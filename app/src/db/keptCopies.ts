@@ -60,9 +60,10 @@ export async function nextCopies(
   cases: 'open' | 'all',
   maxBytes: number,
 ): Promise<KeptCopy[]> {
+  const onlyOpen = `AND caseId IN (${OPEN_CASE_IDS} UNION SELECT '${NO_CASE}')`;
   const candidates = await readWhere(
     db,
-    `refusedUserId IS NOT ? ${cases === 'open' ? `AND caseId IN (${OPEN_CASE_IDS} UNION SELECT '${NO_CASE}')` : ''}
+    `refusedUserId IS NOT ? ${cases === 'open' ? onlyOpen : ''}
      ORDER BY caseId,
        CASE entity WHEN 'case' THEN 1 WHEN 'reopening' THEN 2 WHEN 'outcome' THEN 3 WHEN 'note' THEN 5 ELSE 4 END,
        id, heldAt

@@ -1,6 +1,7 @@
 import { compact, type Write } from '@lahira/domain';
 import type { Database } from '@services/database';
 import { utf8Length } from '@utils/utf8Length';
+import { writeOf } from './readOutbox';
 
 export interface Push {
   /** Undefined if there is nothing to send. */
@@ -37,7 +38,7 @@ export async function nextPush(db: Database, maxBytes: number, authorId?: string
   );
   const push: Push = { authorId: rows[0]?.authorId, writes: [], bytes: 0 };
   for (const row of rows) {
-    const write: Write = { writeId: row.writeId, ...JSON.parse(row.write) };
+    const write = writeOf(row);
     const bytes = utf8Length(JSON.stringify(write));
     const isFull = push.writes.length > 0 && push.bytes + bytes > maxBytes;
     if (isFull || row.authorId !== push.authorId) {

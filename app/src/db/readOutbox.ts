@@ -24,7 +24,7 @@ interface OutboxRow {
   heldFields: string | null;
 }
 
-function writeOf({ write, writeId }: Pick<OutboxRow, 'write' | 'writeId'>): Write {
+export function writeOf({ write, writeId }: Pick<OutboxRow, 'write' | 'writeId'>): Write {
   return { writeId, ...JSON.parse(write) };
 }
 

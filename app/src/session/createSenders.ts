@@ -18,7 +18,7 @@ export interface Senders {
   lapsed: StoreApi<{ clients: ApiClient[] }>;
   set(signedIn: SignIn[], signedOut: SignIn[]): Promise<void>;
   all(): Sender[];
-  /** Those who may pull, with lapsed sessions last. One who signed out may only if all have. */
+  /** Those who are signed in, or else those who signed out. Lapsed sessions come last. */
   pullers(): Sender[];
   firstClient(): ApiClient;
   clientOf(signIn: SignIn): ApiClient;

@@ -29,7 +29,7 @@ interface Listeners {
   onForgotten(signIn: SignIn): void;
 }
 
-function at(facility: Facility, signIns: SignIn[]): SignIn[] {
+function signInsAt(facility: Facility, signIns: SignIn[]): SignIn[] {
   return signIns.filter((signIn) => signIn.facility.id === facility.id);
 }
 
@@ -50,8 +50,8 @@ export function createWorkplaces(
   }
 
   async function open(facility: Facility, signedIn: SignIn[]): Promise<Workplace> {
-    const here = at(facility, signedIn);
-    const signedOut = at(facility, withoutSessions(await readSignedOut(keystore), signedIn));
+    const here = signInsAt(facility, signedIn);
+    const signedOut = signInsAt(facility, withoutSessions(await readSignedOut(keystore), signedIn));
     const isInUse = here.length > 0;
     const current = byFacilityId.get(facility.id);
     if (current?.isInUse === isInUse) {
@@ -85,17 +85,17 @@ export function createWorkplaces(
       workplace.db,
       signedIn.map(({ user }) => user.id),
     );
-    const staying = await eraseLeftovers(workplace, at(facility, signedOut), isMember);
+    const staying = await eraseLeftovers(workplace, signInsAt(facility, signedOut), isMember);
 
     if (workplace.isInUse || staying.length > 0) {
-      await workplace.senders.set(at(facility, signedIn), staying);
+      await workplace.senders.set(signInsAt(facility, signedIn), staying);
     } else {
       await close(facility);
       await workplace.cursorStore.clear();
       await databases.remove(databaseNameOf(facility.id));
     }
     // Last, so that an interrupted wipe is finished at the next start.
-    const forgotten = withoutSessions(at(facility, signedOut), staying);
+    const forgotten = withoutSessions(signInsAt(facility, signedOut), staying);
     await storeSignedOut(keystore, withoutSessions(signedOut, forgotten));
     forgotten.forEach(onForgotten);
   }

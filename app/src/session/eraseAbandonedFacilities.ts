@@ -35,7 +35,7 @@ async function eraseFacility(
   }
 }
 
-/** Where every sign-in went with a damaged key, it leaves only what the server may lack. */
+/** A damaged keystore leaves databases that no sign-in owns. Only what the server may lack stays. */
 export async function eraseAbandonedFacilities(
   services: AppServices,
   errorLog: ErrorLog,

@@ -1,6 +1,6 @@
 import type { ApiClient } from '@api/client';
-import { fetchCaseRecords } from '@api/services/reportApi';
-import { isIndexed } from '@db/casesToIndex';
+import { fetchCaseRecords } from '@api/services/recordsApi';
+import { isIndexed } from '@db/caseIndex';
 import { storeRecords } from '@db/records';
 import type { Database } from '@services/database';
 

@@ -1,10 +1,9 @@
-import { OTHER_ATTENDANTS } from './person';
 import { v5 as uuidFromName } from 'uuid';
 import { z } from 'zod';
 import { minuteOf } from '../time';
 import { deletedFlag, idSchema, instantSchema, manyOf, numberIn, oneOf, text } from './fields';
 import type { EntryMetadata } from './metadata';
-import { personSchema } from './person';
+import { OTHER_ATTENDANTS, personSchema } from './person';
 import { transferFields } from './transfer';
 
 export const BIRTH_MODES = ['spontaneous_vaginal', 'assisted_vaginal', 'caesarean'] as const;

@@ -1,8 +1,8 @@
-import { identityFields } from './identity';
 import { z } from 'zod';
 import { series } from '../numbers';
 import { LIMITS } from '../warnings/limits';
 import { deletedFlag, instantSchema, manyOf, numberIn, oneOf, requiredText, text } from './fields';
+import { identityFields } from './identity';
 import { recordMetadataSchema } from './metadata';
 import { storedEpisodeSchema } from './storedFinding';
 

@@ -24,10 +24,10 @@ export const handoverFieldsSchema = z
     /** The last step that its author's phone held. */
     follows: idSchema.optional(),
   })
-  .refine(({ step, offeredTo }) => step !== 'offered' || offeredTo !== undefined, {
-    path: ['offeredTo'],
-    ...validationError('required'),
-  });
+  .refine(
+    ({ step, offeredTo }) => step !== 'offered' || offeredTo !== undefined,
+    validationError('required', 'offeredTo'),
+  );
 
 export type HandoverFields = z.output<typeof handoverFieldsSchema>;
 export type Handover = HandoverFields & EntryMetadata;

@@ -4,6 +4,7 @@ import { requireCoordinator } from '../auth/callers';
 import { guardRoutes } from '../auth/guardRoutes';
 import type { Context, Routes } from '../context';
 import { recordsOf } from '../db/recordRows';
+import { readFacility } from '../facility/facilityDetails';
 import { ApiError } from '../http/ApiError';
 
 const bundleSchema = z
@@ -20,11 +21,7 @@ async function readBundle({ db, now }: Context, facilityId: string, caseId: stri
     throw new ApiError('not_found');
   }
 
-  const facility = await db
-    .selectFrom('facilities')
-    .select(['id', 'name', 'timeZone'])
-    .where('id', '=', facilityId)
-    .executeTakeFirstOrThrow();
+  const { facility } = await readFacility(db, facilityId);
   const members = await db
     .selectFrom('users')
     .select(['id', 'name'])

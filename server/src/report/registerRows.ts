@@ -97,7 +97,7 @@ export function registerRowsOf(labour: Labour, events: CountedEvent[]): Register
 
   function rowsOf(birth?: Birth): RegisterRow[] {
     const own = birth ? events.filter(({ fetus }) => fetus === birth.fetus) : [];
-    const holdsMother = birth?.fetus === firstBirth?.fetus;
+    const holdsMother = birth ? birth.fetus === firstBirth?.fetus : firstBirth === undefined;
     const shown = holdsMother ? [...own, ...hers] : own;
     const [dating] = ROW_EVENTS.flatMap((wanted) => shown.filter(({ tag }) => tag === wanted));
     if (!dating) {

@@ -52,17 +52,18 @@ function isOutdated(edit: FieldEdit, last: FieldEdit | undefined, baseVersion: n
   return edit.at < last.at;
 }
 
-/**
- * Two midwives who have not synced can each refer her. This says whether the write's decision is
- * the later one, and is undefined for any other write.
- */
-function isSecondDecision({ base }: Write, changes: Fields, current: Fields): boolean | undefined {
-  const hers = changes.suggestedDecidedAt;
-  const standing = current.suggestedDecidedAt;
-  if (typeof hers !== 'string' || typeof standing !== 'string' || base?.suggestedDecidedAt) {
+/** Two midwives who have not synced can each refer her. Undefined for any other write. */
+function earlierDecisionOf(
+  { base }: Write,
+  changes: Fields,
+  current: Fields,
+): 'stored' | 'incoming' | undefined {
+  const incoming = changes.suggestedDecidedAt;
+  const stored = current.suggestedDecidedAt;
+  if (typeof incoming !== 'string' || typeof stored !== 'string' || base?.suggestedDecidedAt) {
     return undefined;
   }
-  return Date.parse(hers) > Date.parse(standing);
+  return Date.parse(stored) < Date.parse(incoming) ? 'stored' : 'incoming';
 }
 
 /** Her phone sends the write again after a restore, and a colleague's has put the record back. */
@@ -89,10 +90,10 @@ export function mergeFields(write: Write, edit: FieldEdit, stored: StoredRecord<
   const changes = changesOf({ ...write, base: write.base ?? seen }, current);
 
   if (ENTITIES[entity].merge === 'newest_field_wins') {
-    const isSecond = isSecondDecision(write, changes, current);
+    const earlierDecision = earlierDecisionOf(write, changes, current);
     const outdated = Object.keys(changes).filter((name) => {
-      if (isSecond !== undefined && SUGGESTED_DECISION.includes(name)) {
-        return isSecond;
+      if (earlierDecision && SUGGESTED_DECISION.includes(name)) {
+        return earlierDecision === 'stored';
       }
       // Ticks are merged one by one, so neither list replaces the other.
       return (

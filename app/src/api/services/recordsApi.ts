@@ -1,11 +1,13 @@
 import {
   auditReplySchema,
   BYTES_PER_CALL,
+  caseRecordsSchema,
   pullReplySchema,
   pushReplySchema,
   toIso,
   waitReplySchema,
   type AuditEntry,
+  type CaseRecords,
   type Profile,
   type PullReply,
   type PushReply,
@@ -50,6 +52,10 @@ export function waitForChange(
 ): Promise<WaitReply> {
   const timeout = params.seconds * 1000 + TIME_OUT;
   return parseReply(waitReplySchema, client.get('/sync/wait', { params, timeout, signal }));
+}
+
+export function fetchCaseRecords(client: ApiClient, caseId: string): Promise<CaseRecords> {
+  return parseReply(caseRecordsSchema, client.get(`/cases/${caseId}/records`));
 }
 
 /** Page by page, so that no call times out on a weak signal. */

@@ -1,11 +1,9 @@
 import {
-  caseRecordsSchema,
   compareText,
   isSameValue,
   registerPageSchema,
   reportCasesSchema,
   reportSchema,
-  type CaseRecords,
   type ReferralRow,
   type RegisterPage,
   type RegisterRow,
@@ -36,10 +34,6 @@ export function fetchReportCases(
 ): Promise<ReportCases> {
   const params = { ...selection, offset };
   return parseReply(reportCasesSchema, client.get('/facility/report/cases', { params }));
-}
-
-export function fetchCaseRecords(client: ApiClient, caseId: string): Promise<CaseRecords> {
-  return parseReply(caseRecordsSchema, client.get(`/cases/${caseId}/records`));
 }
 
 async function fetchRegisterPages(

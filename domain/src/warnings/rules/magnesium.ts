@@ -1,6 +1,7 @@
 import { courseAt } from '../../labour/magnesium';
 import { measuredOf } from '../../labour/readings';
 import type { Timeline } from '../../labour/timeline';
+import { sum } from '../../numbers';
 import { collectEpisodes, type RuleResult } from '../collectEpisodes';
 import { LIMITS } from '../limits';
 import { always, type ReadingRule } from '../readingRule';
@@ -33,9 +34,8 @@ export function lowUrineEpisodes({ readings, magnesiumCourses }: Timeline, now: 
   for (const reading of volumes) {
     const { id, at } = reading;
     const countedFrom = at - urine.within;
-    const total = volumes
-      .filter((volume) => volume.at > countedFrom && volume.at <= at)
-      .reduce((sum, { ml = 0 }) => sum + ml, 0);
+    const counted = volumes.filter((volume) => volume.at > countedFrom && volume.at <= at);
+    const total = sum(counted.map(({ ml = 0 }) => ml));
     const course = courseAt(at, magnesiumCourses);
     const wasOnMagnesiumThroughout = course !== undefined && course.from <= countedFrom;
     const abnormal = total < urine.mlBelow;

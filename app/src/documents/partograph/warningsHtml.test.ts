@@ -1,5 +1,6 @@
 import {
   acknowledgement,
+  at,
   babyBreathing,
   babyCheck,
   babyTemp,
@@ -56,4 +57,12 @@ it.each([
   expect(partographHtml(documentDataOf(dilation('08:00', 8), birth('09:50'), entry), 'A4')).toMatch(
     text,
   );
+});
+
+it('dates an acknowledgement from after midnight, also when it is printed that day', () => {
+  const bleeding = [birth('22:35'), bloodLoss('23:15', 600)];
+  const seen = acknowledgement('03:15+1', 'haemorrhage', labourWith(...bleeding));
+  const nextMorning = { ...documentDataOf(...bleeding, seen), now: at('08:00+1') };
+
+  expect(partographHtml(nextMorning, 'A4')).toMatch(/Acknowledged by Sari at 08\S+2027, 03:15/);
 });

@@ -26,7 +26,7 @@ function describeFromOpening(warning: Warning, { labour, locale }: DocumentData)
 
 /** Each acknowledged warning, with who answered it and how. Empty if there is none. */
 export function warningsHtml(documentData: DocumentData): string {
-  const { labour, assessment, locale, nameOf, now } = documentData;
+  const { labour, assessment, locale, nameOf } = documentData;
   const { words, format } = locale;
   const rows = assessment.warnings
     .filter(({ acknowledgement }) => acknowledgement !== undefined)
@@ -34,7 +34,7 @@ export function warningsHtml(documentData: DocumentData): string {
     .map((warning) => [
       format.dateTime(warning.first.at),
       describeFromOpening(warning, documentData),
-      describeResponses(warning, labour, nameOf, now, locale).join('; '),
+      describeResponses(warning, labour, nameOf, warning.first.at, locale).join('; '),
     ]);
   const { acknowledgedTitle, title, response } = words.warnings;
   return rows.length > 0

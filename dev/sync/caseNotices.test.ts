@@ -1,4 +1,5 @@
 import { readCaseNotices } from '@db/caseNotices';
+import { lateWarningsOf } from '@screens/warnings/lateWarningsOf';
 import { syncInTurn, twoPhones } from './twoPhones';
 
 const clinic = twoPhones();
@@ -28,4 +29,41 @@ it('does not note her own unsent reading', async () => {
   await clinic.sari.observe(clinic.caseId, 90);
 
   expect(await noticesAfterSariCloses()).not.toContain('unseen');
+});
+
+describe('a case that is closed again after a late heart rate of 90', () => {
+  async function reopenAndClose(careGoesOn) {
+    const { sari, dewi, caseId } = clinic;
+    await sari.closeCase(caseId);
+    await dewi.observe(caseId, 90);
+    await syncInTurn(sari, dewi, sari);
+    await sari.save(caseId, { entity: 'reopening', fields: { reason: 'Too early', careGoesOn } });
+    await syncInTurn(sari, dewi);
+    await sari.closeCase(caseId);
+    await sari.sync();
+  }
+  const lateCodes = async () =>
+    lateWarningsOf(await clinic.sari.labour(clinic.caseId), Date.now()).map(
+      ({ ruleCode }) => ruleCode,
+    );
+
+  it('has no late warning if her care went on in between', async () => {
+    await reopenAndClose(true);
+
+    expect(await lateCodes()).toEqual([]);
+  });
+
+  it('keeps the late warning if the record was only corrected', async () => {
+    await reopenAndClose(false);
+
+    expect(await lateCodes()).toEqual(['fhr_abnormal']);
+  });
+
+  it('has a late warning for a reading that comes after the second closing', async () => {
+    await reopenAndClose(true);
+    await clinic.dewi.observe(clinic.caseId, 80);
+    await syncInTurn(clinic.dewi, clinic.sari);
+
+    expect(await lateCodes()).toEqual(['fhr_abnormal']);
+  });
 });

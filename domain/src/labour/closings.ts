@@ -1,6 +1,7 @@
 import type { User } from '../contract/facility';
 import type { Fields } from '../records/changes';
 import type { Entity } from '../records/entities';
+import type { EntryMetadata } from '../records/metadata';
 import type { Outcome } from '../records/outcome';
 import type { Reopening } from '../records/reopening';
 import { HOUR } from '../time';
@@ -34,6 +35,15 @@ export function outcomeOfCare(labour: Labour): Outcome | undefined {
 export function careEndOf(labour: Labour): string | undefined {
   const outcome = outcomeOfCare(labour);
   return outcome?.careEndedAt ?? outcome?.createdAt;
+}
+
+/** It came after a closing, and her care has not gone on since. */
+export function cameAfterCareEnded(record: EntryMetadata, { reopenings }: Labour): boolean {
+  const { late = false, lateAfterClosing = 1 } = record;
+  const hasCareGoneOn = reopenings.some(
+    (reopening) => reopening.careGoesOn && closingNumberOf(reopening) >= lateAfterClosing,
+  );
+  return late && !hasCareGoneOn;
 }
 
 export function mayReopen(user: Pick<User, 'role'>, labour: Labour, now: number): boolean {

@@ -17,6 +17,8 @@ export const entryMetadataSchema = recordMetadataSchema.extend({
   recordedBy: z.string(),
   /** It reached the server after the case was closed. */
   late: z.boolean().optional(),
+  /** For a late record: the number of the closing that it came after, unless that was the first. */
+  lateAfterClosing: z.number().optional(),
   /** For a late record that stood at closing: the values that it had then, where they differ. */
   beforeLateEdits: z.record(z.string(), z.unknown()).optional(),
 });

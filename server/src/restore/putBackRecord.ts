@@ -53,7 +53,13 @@ function mergedRecord(
   const { record } = copy;
   const creation = pickFields(record, ['createdAt', 'createdBy', 'recordedBy']);
   if (!wasEdited) {
-    const lastEdit = pickFields(record, ['updatedAt', 'updatedBy', 'late', 'beforeLateEdits']);
+    const lastEdit = pickFields(record, [
+      'updatedAt',
+      'updatedBy',
+      'late',
+      'lateAfterClosing',
+      'beforeLateEdits',
+    ]);
     const version = Math.max(record.version, stored.version + 1);
     return applyChanges(stored, { ...changes, ...creation, ...lastEdit, version });
   }

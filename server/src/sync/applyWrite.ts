@@ -84,7 +84,7 @@ function storeChanges(
   const built = { ...buildRecord(checkedWrite, author, stored?.record), version: edit.version };
   const isLateEntry = entity !== 'case' && arrivesLate(write, caseId, records);
   const atClosing = atClosingOf(write, caseId, records);
-  const record = isLateEntry ? markedLate(entity, built, atClosing?.fields) : built;
+  const record = isLateEntry ? markedLate(built, write, caseId, records) : built;
   records.put(entity, record, {
     ...rememberEdit(write, changes, edit, stored?.merge),
     atClosing,

@@ -43,11 +43,18 @@ export function arrivesLate(write: Write, caseId: string, records: PushRecords):
   return atClosing !== undefined && !isAllowedAfterClosing(write.entity, !atClosing.fields);
 }
 
-/** Marks a record as late, with what a phone needs to tell how it `stood` at closing. */
-export function markedLate(entity: Entity, record: SyncedRecord, stood?: Fields) {
-  const names = Object.keys(editableFieldsOf(entity, record));
+/** Marks a record as late, with what a phone needs to tell how it stood, and at which closing. */
+export function markedLate(
+  record: SyncedRecord,
+  write: Write,
+  caseId: string,
+  records: PushRecords,
+) {
+  const stood = atClosingOf(write, caseId, records)?.fields;
+  const names = Object.keys(editableFieldsOf(write.entity, record));
   const beforeLateEdits = stood ? changedFields(record, pickFields(stood, names)) : undefined;
-  return { ...record, late: true, beforeLateEdits };
+  const lateAfterClosing = records.find('outcome', caseId)?.record.closingNumber;
+  return { ...record, late: true, lateAfterClosing, beforeLateEdits };
 }
 
 /** The server asked her to choose, so a closing since then does not stand in the way. */

@@ -1,4 +1,4 @@
-import { possibleDuplicatesIn } from '@lahira/domain';
+import { cameAfterCareEnded, possibleDuplicatesIn } from '@lahira/domain';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '@components/ui/Notice';
@@ -19,7 +19,8 @@ export function DuplicateNotice({ labour }: LabourProps) {
   const pairs = useMemo(() => possibleDuplicatesIn(labour), [labour]);
   // Whoever closed the case had every pair in front of her, except one with a late entry.
   const pair = pairs.find(
-    ({ kept, extra }) => !labour.outcome || kept.record.late || extra.record.late,
+    ({ kept, extra }) =>
+      !labour.outcome || [kept, extra].some(({ record }) => cameAfterCareEnded(record, labour)),
   );
   if (!pair) {
     return null;

@@ -1,6 +1,7 @@
 import {
   applyChanges,
   assessLabour,
+  cameAfterCareEnded,
   compact,
   findingKey,
   recordsOf,
@@ -13,15 +14,15 @@ import {
 
 const isLate = (record: object) => 'late' in record && record.late === true;
 
-/** Undefined for a record that came late as a whole. */
-function asAtClosing<Entry extends EntryMetadata>(record: Entry): Entry | undefined {
-  if (!record.late) {
-    return record;
-  }
-  return record.beforeLateEdits ? applyChanges(record, record.beforeLateEdits) : undefined;
-}
-
 function withoutLateEntries(labour: Labour): Labour {
+  /** Undefined for a record that came late as a whole. */
+  function asAtClosing<Entry extends EntryMetadata>(record: Entry): Entry | undefined {
+    if (!cameAfterCareEnded(record, labour)) {
+      return record;
+    }
+    return record.beforeLateEdits ? applyChanges(record, record.beforeLateEdits) : undefined;
+  }
+
   const { observations, medications, births, deliveryNotes } = labour;
   return {
     ...labour,

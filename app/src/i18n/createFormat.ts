@@ -1,4 +1,4 @@
-import { DAY, HOUR, localClock, localDay, MINUTE, type TimeZone } from '@lahira/domain';
+import { DAY, HOUR, localClock, localDay, MINUTE, ZONES, type TimeZone } from '@lahira/domain';
 
 interface Conventions {
   tag: string;
@@ -41,6 +41,7 @@ export function createFormat(
     number,
     millilitres: (volume: number) => `${number(volume)} mL`,
     dateTime,
+    dateTimeWithZone: (time: Time) => `${dateTime(time)} ${ZONES[zone].label}`,
     /** The clock alone on the same day as `now`, and with the date on any other. */
     moment: (time: Time, now: number) => (date(time) === date(now) ? clock(time) : dateTime(time)),
     month: (

@@ -3,7 +3,6 @@ import {
   isBornBeforeArrival,
   localDay,
   outcomeOfCare,
-  ZONES,
   type Birth,
   type Labour,
 } from '@lahira/domain';
@@ -45,7 +44,7 @@ export function birthLetterFacts(birth: Birth, documentData: DocumentData): Fact
 
   const baby = [
     fact(birthLetter.day, birthLetter.weekdays[weekday]),
-    fact(fields.birthAt, `${format.dateTime(birth.birthAt)} ${ZONES[timeZone].label}`),
+    fact(fields.birthAt, format.dateTimeWithZone(birth.birthAt)),
     fact(
       fields.babySex,
       birth.babySex === 'unknown' ? '' : describeFieldValue(birth.babySex, locale),

@@ -1,6 +1,6 @@
 import Mustache from 'mustache';
 import { joinParts } from '@utils/joinParts';
-import type { DocumentData, Signatory } from '../documentData';
+import type { DocumentData } from '../documentData';
 
 export interface Fact {
   label: string;
@@ -60,15 +60,4 @@ export function factsHtml({ title, facts }: FactSection): string {
 
 export function tableHtml(title: string, heads: string[], rows: string[][]): string {
   return Mustache.render(TABLE, { title, heads, rows });
-}
-
-export function signatureHtml(role: string, { name, regNumber }: Signatory): string {
-  return Mustache.render(
-    '<div class="signature whole">{{role}}<b>{{name}}</b>{{regNumber}}</div>',
-    {
-      role,
-      name,
-      regNumber,
-    },
-  );
 }

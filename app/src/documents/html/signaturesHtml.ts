@@ -1,5 +1,12 @@
+import Mustache from 'mustache';
+import type { Signatory } from '../documentData';
 import type { Signer } from '../signersOf';
-import { signatureHtml } from './blocks';
+
+const SIGNATURE = '<div class="signature whole">{{role}}<b>{{name}}</b>{{regNumber}}</div>';
+
+export function signatureHtml(role: string, { name, regNumber }: Signatory): string {
+  return Mustache.render(SIGNATURE, { role, name, regNumber });
+}
 
 /** Signatures side by side, to the right of any markup in `before`. */
 export function signaturesHtml(signers: Signer[], before = ''): string {

@@ -24,9 +24,7 @@ const LETTERS_A_COLUMN = 24;
 /** What neither side shows legibly and in full. An abnormal reading always gets its exact value. */
 function annexedEntries(sheets: FrontSheet[], { labour, assessment }: DocumentData): Entry[] {
   const entries = entriesOf(labour);
-  const onChart = new Set(
-    sheets.flatMap(({ panels }) => panels).flatMap((panel) => legibleIds(panel, entries)),
-  );
+  const onChart = legibleIds(sheets, entries);
   const checked = afterBirthChecksOf(assessment).flatMap(({ readings }) => Object.values(readings));
   const onBackSheet = new Set(
     [

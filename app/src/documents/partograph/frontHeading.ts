@@ -1,4 +1,3 @@
-import { ZONES } from '@lahira/domain';
 import Mustache from 'mustache';
 import { endOf, type Axis } from '@chart/axis';
 import { describeAddress, describePregnancy, describeRisks } from '@text/describeCase';
@@ -36,7 +35,7 @@ function dripFacts(from: number, { assessment, locale }: DocumentData): Fact[] {
 
 /** The lines above the chart of a sheet whose entries begin at `from`. */
 export function headingOf(axis: Axis, from: number, documentData: DocumentData): Fact[][] {
-  const { words, format, timeZone } = documentData.locale;
+  const { words, format } = documentData.locale;
   const { fields } = words;
   const caseRecord = documentData.labour.case;
   const [address, risks] = longTexts(documentData);
@@ -48,7 +47,7 @@ export function headingOf(axis: Axis, from: number, documentData: DocumentData):
       fact(fields.mrn, caseRecord.mrn),
     ],
     [
-      fact(fields.admittedAt, `${format.dateTime(caseRecord.admittedAt)} ${ZONES[timeZone].label}`),
+      fact(fields.admittedAt, format.dateTimeWithZone(caseRecord.admittedAt)),
       fact(fields.membranes, describeMembranes(documentData)),
       fact(fields.painsSince, caseRecord.painsSince ? format.dateTime(caseRecord.painsSince) : ''),
     ],

@@ -59,8 +59,7 @@ export function withoutSmudges(panel: PlacedPanel): PlacedPanel {
   };
 }
 
-/** The entries that have a mark or a cell to themselves. */
-export function legibleIds(panel: PlacedPanel, entries: Entry[]): string[] {
+function legibleIdsOn(panel: PlacedPanel, entries: Entry[]): string[] {
   const kinds = new Map(
     entries.map(({ entity, record }) => [
       record.id,
@@ -80,4 +79,10 @@ export function legibleIds(panel: PlacedPanel, entries: Entry[]): string[] {
     marks.filter((mark) => crowd.some(({ box }) => overlap(mark.box, box))).map(({ id }) => id),
   );
   return marks.map(({ id }) => id).filter((id) => !hidden.has(id));
+}
+
+/** The entries that have a mark or a cell to themselves. */
+export function legibleIds(sheets: { panels: PlacedPanel[] }[], entries: Entry[]): Set<string> {
+  const panels = sheets.flatMap((sheet) => sheet.panels);
+  return new Set(panels.flatMap((panel) => legibleIdsOn(panel, entries)));
 }

@@ -5,6 +5,7 @@ import {
   outcomeOfCare,
   REFERRAL_CHECKLIST,
   referralDecisionOf,
+  type Warning,
 } from '@lahira/domain';
 import { describeDeaths } from '@text/describeBirth';
 import { describeDiagnosis } from '@text/describeCase';
@@ -58,10 +59,9 @@ export function motherLetter(documentData: DocumentData): Letter {
   const result = RESULT_FIELDS.map((name) =>
     fact(fields[name], describeField('referral', name, labour.referral?.[name], locale)),
   );
-  const warningFacts = (unresolved: boolean) =>
-    assessment.warnings
-      .filter((warning) => isUnresolved(warning) === unresolved)
-      .map((warning) => warningFact(warning, documentData));
+  const unresolved = assessment.warnings.filter(isUnresolved);
+  const resolved = assessment.warnings.filter((warning) => !isUnresolved(warning));
+  const toFact = (warning: Warning) => warningFact(warning, documentData);
 
   return {
     title: decision ? referral.title : letter.summaryTitle,
@@ -72,7 +72,7 @@ export function motherLetter(documentData: DocumentData): Letter {
     sections: filled([
       section(referral.patient, patientFacts(documentData)),
       section(referral.openWarnings, [
-        ...warningFacts(true),
+        ...unresolved.map(toFact),
         fact(referral.incomplete, describeUnknownRecords(labour, now, locale)),
       ]),
       timedSection(letter.drugs, drugFacts(documentData)),
@@ -82,7 +82,7 @@ export function motherLetter(documentData: DocumentData): Letter {
         letter.notes,
         notes.map((note) => entryFact(note, documentData)),
       ),
-      section(referral.resolvedWarnings, warningFacts(false)),
+      section(referral.resolvedWarnings, resolved.map(toFact)),
       section(letter.result, result),
     ]),
     signsAs: decision ? fields.referredBy : codes.midwife,

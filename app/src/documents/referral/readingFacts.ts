@@ -10,6 +10,7 @@ import {
 } from '@lahira/domain';
 import { describeValueAndTime, nameOfType } from '@text/describeReading';
 import { joinParts } from '@utils/joinParts';
+import { bloodLossFact } from '../bloodLossFact';
 import type { DocumentData } from '../documentData';
 import { fact, type Fact } from '../html/blocks';
 
@@ -72,19 +73,14 @@ export function describeLatest(
 }
 
 export function readingFacts(documentData: DocumentData): Fact[] {
-  const { labour, assessment, locale } = documentData;
-  const { words, format } = locale;
-  const { bloodLossMl } = assessment;
+  const { labour, locale } = documentData;
   const latest = OBSERVATION_TYPES.filter((type) => type !== 'blood_loss').flatMap((type) =>
     fetusNumbers(labour.case).map((fetus) =>
       fact(
-        nameOfType(type, words, twinNumberOf(labour.case, fetus)),
+        nameOfType(type, locale.words, twinNumberOf(labour.case, fetus)),
         describeLatest(type, fetus, documentData),
       ),
     ),
   );
-  return [
-    fact(words.birth.totalLoss, bloodLossMl === undefined ? '' : format.millilitres(bloodLossMl)),
-    ...latest,
-  ];
+  return [bloodLossFact(documentData), ...latest];
 }

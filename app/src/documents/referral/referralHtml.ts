@@ -1,11 +1,12 @@
-import { entriesOf, ZONES } from '@lahira/domain';
+import { entriesOf } from '@lahira/domain';
 import type { PaperSize } from '@services/documents';
 import { describeRunningDrip } from '@text/describeDrug';
 import { joinParts } from '@utils/joinParts';
 import type { DocumentData } from '../documentData';
-import { factsHtml, letterheadHtml, signatureHtml, titleHtml } from '../html/blocks';
+import { factsHtml, letterheadHtml, titleHtml } from '../html/blocks';
 import { chartSvg } from '../html/chartSvg';
 import { htmlDocument } from '../html/htmlDocument';
+import { signatureHtml } from '../html/signaturesHtml';
 import { entriesHtml } from '../partograph/annexHtml';
 import { legibleIds, withoutSmudges } from '../partograph/legibility';
 import type { LetterSection } from './letter';
@@ -21,9 +22,7 @@ function chartPages(documentData: DocumentData): string[] {
     panels: sheet.panels.map(withoutSmudges),
   }));
   const entries = entriesOf(labour);
-  const legible = new Set(
-    sheets.flatMap(({ panels }) => panels).flatMap((panel) => legibleIds(panel, entries)),
-  );
+  const legible = legibleIds(sheets, entries);
   const unshown = entries.filter(
     ({ entity, record }) => entity === 'observation' && !legible.has(record.id),
   );
@@ -55,7 +54,7 @@ export function referralHtml(
   const { title, referral, sections, signsAs, signatory } = letter;
   const body = [
     letterheadHtml(facility),
-    titleHtml(title, `${locale.format.dateTime(now)} ${ZONES[locale.timeZone].label}`),
+    titleHtml(title, locale.format.dateTimeWithZone(now)),
     ...[referral, ...sections].map(sectionHtml),
     signatureHtml(signsAs, signatory),
   ];

@@ -1,4 +1,4 @@
-import { groupBy, MINUTE, minuteOf, outcomeOfCare, ZONES } from '@lahira/domain';
+import { groupBy, MINUTE, minuteOf, outcomeOfCare } from '@lahira/domain';
 import type { PaperSize } from '@services/documents';
 import { describeDeaths } from '@text/describeBirth';
 import {
@@ -79,7 +79,7 @@ export function timedAccountHtml(
   paper: PaperSize,
 ): string {
   const { facility, nameOf, locale, now } = documentData;
-  const { words, format, timeZone } = locale;
+  const { words, format } = locale;
   const { timedAccount } = words;
   const heads = [words.entry.time, timedAccount.event, words.entry.recordedBy];
   const changeRows = changes.map(({ editedAt, text, userId }) => [
@@ -91,10 +91,7 @@ export function timedAccountHtml(
     letterheadHtml(facility),
     titleHtml(
       timedAccount.title,
-      joinParts([
-        `${format.dateTime(now)} ${ZONES[timeZone].label}`,
-        isPhoneCopy && timedAccount.phoneCopy,
-      ]),
+      joinParts([format.dateTimeWithZone(now), isPhoneCopy && timedAccount.phoneCopy]),
     ),
     factsHtml({ title: '', facts: summaryFacts(documentData) }),
     tableHtml(timedAccount.events, heads, eventRows(documentData)),

@@ -15,23 +15,27 @@ const TITLE_STYLE = {
   backgroundColor: lightColors.primaryLight,
 } as const;
 
+function timeCell(time: string, shows: keyof typeof TIME_FORMATS, zone: TimeZone): Cell {
+  // A workbook has no time zones, and the library writes a date as it stands in UTC.
+  const local = minuteOf(time) + ZONES[zone].offset;
+  const sinceMidnight = local % DAY;
+  const format = TIME_FORMATS[shows];
+  switch (shows) {
+    case 'date':
+      return { value: new Date(local - sinceMidnight), format };
+    case 'clock':
+      return { value: sinceMidnight / DAY, format };
+    case 'dateTime':
+      return { value: new Date(local), format };
+  }
+}
+
 function toCell<Row>({ cellOf, shows }: Column<Row>, row: Row, zone: TimeZone): Cell {
   const value = cellOf(row);
   if (typeof value !== 'string') {
     return value;
   }
-  if (!shows) {
-    return { value, type: String, format: TEXT_FORMAT };
-  }
-  // A workbook has no time zones, and the library writes a date as it stands in UTC.
-  const local = minuteOf(value) + ZONES[zone].offset;
-  const sinceMidnight = local % DAY;
-  const values = {
-    date: new Date(local - sinceMidnight),
-    clock: sinceMidnight / DAY,
-    dateTime: new Date(local),
-  };
-  return { value: values[shows], format: TIME_FORMATS[shows] } as Cell;
+  return shows ? timeCell(value, shows, zone) : { value, type: String, format: TEXT_FORMAT };
 }
 
 /** In letters. A title wraps, so only its longest word needs to fit. */

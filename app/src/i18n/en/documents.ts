@@ -20,7 +20,6 @@ export const documentsWords = {
     title: 'PARTOGRAPH',
     backTitle: 'DELIVERY NOTES',
     sheet: (number: number, count: number) => `Sheet ${number} of ${count}`,
-    facility: 'Facility',
     date: 'Date',
     attendant: 'Attendant',
     lastMeal: 'Last meal: time, what, how much',

@@ -1,4 +1,6 @@
-const women = (count: number) => (count === 1 ? '1 woman' : `${count} women`);
+import { homeWords } from './home';
+
+const { women } = homeWords.home;
 
 export const handoverWords = {
   handover: {

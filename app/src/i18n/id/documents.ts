@@ -22,7 +22,6 @@ export const documentsWords: typeof english = {
     title: 'PARTOGRAF',
     backTitle: 'CATATAN PERSALINAN',
     sheet: (number: number, count: number) => `Lembar ${number} dari ${count}`,
-    facility: 'Fasilitas',
     date: 'Tanggal',
     attendant: 'Penolong',
     lastMeal: 'Makan terakhir: pukul, jenis, porsi',

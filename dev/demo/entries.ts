@@ -10,10 +10,7 @@ import {
   type Write,
 } from '@lahira/domain';
 import { create } from '@lahira/server/test/writes';
-import { inventLabour } from './inventLabour';
-
-/** One case's writes, with its admission first. */
-export type CaseWrites = [Write, ...Write[]];
+import { inventLabour, type CaseWrites } from './inventLabour';
 
 /** An invented labour whose last round, at 8 cm, is at this time. */
 export function inventLabourUntil(lastRoundAt: number, hours: number, details: Fields): CaseWrites {

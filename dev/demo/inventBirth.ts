@@ -1,5 +1,6 @@
 import { birthId, MINUTE, series, toIso, type Fields } from '@lahira/domain';
-import { entriesOf, inventLabourUntil, type CaseWrites } from './entries';
+import { entriesOf, inventLabourUntil } from './entries';
+import type { CaseWrites } from './inventLabour';
 
 // All in minutes from the birth.
 const FIRST_STAGE_ROUNDS = [-100, -70, -40];
@@ -31,12 +32,7 @@ interface BirthPlan {
 }
 
 /** An invented labour from her admission, through a normal birth, to the checks after it. */
-export function inventBirth({
-  birthAt,
-
-  details,
-  babies,
-}: BirthPlan): CaseWrites {
+export function inventBirth({ birthAt, details, babies }: BirthPlan): CaseWrites {
   const [caseAdmitted, ...rounds] = inventLabourUntil(birthAt - FROM_8_CM_TO_BIRTH, LABOUR_HOURS, {
     ...details,
     fetusCount: babies.length,

@@ -1,7 +1,10 @@
 import { HOUR, MINUTE, series, toIso, type Fields, type Write } from '@lahira/domain';
 import { admit, create } from '@lahira/server/test/writes';
 
-export interface Plan {
+/** One case's writes, with its admission first. */
+export type CaseWrites = [Write, ...Write[]];
+
+interface Plan {
   admittedAt: number;
   hours: number;
   details?: Fields;
@@ -10,7 +13,7 @@ export interface Plan {
 }
 
 /** An invented labour with every half-hourly reading, which reaches 8 cm in its last hour. */
-export function inventLabour({ admittedAt, hours, details, random }: Plan): [Write, ...Write[]] {
+export function inventLabour({ admittedAt, hours, details, random }: Plan): CaseWrites {
   const caseAdmitted = admit({ admittedAt: toIso(admittedAt), ...details });
   const about = (middle: number, spread: number) =>
     middle + Math.round((random() * 2 - 1) * spread);

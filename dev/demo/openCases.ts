@@ -1,6 +1,7 @@
 import { HOUR, MINUTE, toIso, type Fields, type Write } from '@lahira/domain';
-import { acknowledgeAll, entriesOf, inventLabourUntil, upTo, type CaseWrites } from './entries';
+import { acknowledgeAll, entriesOf, inventLabourUntil, upTo } from './entries';
 import { inventBirth } from './inventBirth';
+import type { CaseWrites } from './inventLabour';
 import { inventWoman } from './inventWoman';
 
 /** Her next round is due in five minutes. */

@@ -1,4 +1,4 @@
-import { MINUTE, type MembershipReply } from '@lahira/domain';
+import { MINUTE, startOfMinute, type MembershipReply } from '@lahira/domain';
 import {
   NEW_FACILITY,
   newMember,
@@ -39,7 +39,7 @@ async function addOwnPractice(api: ApiWithInbox, email: string): Promise<ApiMemb
 
 /** A health centre with two members, and the coordinator's own practice with the published labours. */
 export async function seedDemo(api: ApiWithInbox, logins: typeof DEMO_LOGINS, time: number) {
-  const now = Math.floor(time / MINUTE) * MINUTE;
+  const now = startOfMinute(time);
   const coordinator = await newMember(
     api,
     'POST /facility',

@@ -1,8 +1,8 @@
-import { checkBundledRoots, checkReadTimeout } from './checkAndroidNetwork';
 // Checks all that can be checked of the phone builds without Android's or Apple's SDK.
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { checkBundledRoots, checkReadTimeout } from './checkAndroidNetwork';
 import { checkAutolinking } from './checkAutolinking';
 import { checkCodegen } from './checkCodegen';
 import { checkIosVersion } from './checkIosVersion';

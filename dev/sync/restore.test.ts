@@ -4,9 +4,10 @@ import { fetchAudit } from '@api/services/recordsApi';
 import { openCaseIds } from '@db/caseIndex';
 import { readHistory } from '@db/readHistory';
 import { resolveConflict } from '@db/resolveConflict';
-import { backUp, labourOnServer, mark, wardForTests } from './backUp';
+import { backUp, labourOnServer, mark } from './backUp';
 import { longNote } from './longNote';
 import { ratesOn, syncInTurn } from './twoPhones';
+import { wardForTests } from './wardForTests';
 
 const api = apiForTests();
 

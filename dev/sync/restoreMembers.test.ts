@@ -8,9 +8,10 @@ import {
   removeMember,
 } from '@api/services/facilityApi';
 import { fetchAudit } from '@api/services/recordsApi';
-import { backUp, labourOnServer, mark, wardForTests } from './backUp';
+import { backUp, labourOnServer, mark } from './backUp';
 import { startPhone } from './phone';
 import { ratesOn, syncInTurn } from './twoPhones';
+import { wardForTests } from './wardForTests';
 
 const api = apiForTests();
 

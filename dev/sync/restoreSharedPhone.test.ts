@@ -1,7 +1,8 @@
 import { apiForTests } from '@lahira/server/test/apiForTests';
 import { fetchAudit } from '@api/services/recordsApi';
-import { backUp, labourOnServer, mark, wardForTests } from './backUp';
+import { backUp, labourOnServer, mark } from './backUp';
 import { remove } from './leaving';
+import { wardForTests } from './wardForTests';
 
 const api = apiForTests();
 const ward = wardForTests(api, beforeEach, afterEach);

@@ -21,7 +21,11 @@ export function useAction<Args extends unknown[]>(
     }
     hasStarted.current = true;
     setIsRunning(true);
-    await action(...args).catch(showError);
+    try {
+      await action(...args);
+    } catch (error) {
+      showError(error);
+    }
     hasStarted.current = false;
     setIsRunning(false);
   }

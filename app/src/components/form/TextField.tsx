@@ -1,5 +1,6 @@
 import { useController } from 'react-hook-form';
 import { Input, type InputProps } from '../ui/Input';
+import { fieldNameOf } from './formPaths';
 
 /** Like every field in this folder, it belongs to the `FormProvider` around it. */
 export function TextField({ name, ...box }: InputProps & { name: string }) {
@@ -22,6 +23,6 @@ const KEYBOARDS: Partial<Record<string, InputProps['keyboardType']>> = {
 };
 
 export function NumberField(props: InputProps & { name: string }) {
-  const field = props.name.replace(/.*\./, '');
-  return <TextField grow keyboardType={KEYBOARDS[field] ?? 'number-pad'} {...props} />;
+  const keyboardType = KEYBOARDS[fieldNameOf(props.name)] ?? 'number-pad';
+  return <TextField grow keyboardType={keyboardType} {...props} />;
 }

@@ -1,8 +1,9 @@
-import { changedFields, withoutFields, type Fields } from '@lahira/domain';
+import { changedFields, type Fields } from '@lahira/domain';
 import { useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import { useLocale } from '@hooks/useLocale';
+import { followRecord } from './followRecord';
 import { toFormValues } from './formValues';
 import { useRecordForm } from './useRecordForm';
 
@@ -15,6 +16,7 @@ export function useLiveRecordForm<Schema extends z.ZodObject>(
 ) {
   const { format } = useLocale();
   const form = useRecordForm(schema, record);
+  // The record, except that a field that she has changed keeps the value that she changed it from.
   const seen = useRef<Fields>({ ...record });
   const typed = useWatch({ control: form.control });
 
@@ -27,11 +29,9 @@ export function useLiveRecordForm<Schema extends z.ZodObject>(
   }
 
   useEffect(() => {
-    const values = form.getValues();
-    const differing = changedFields(values, toFormValues(schema, record, format));
-    const news = withoutFields(differing, editedIn(values));
+    const before = toFormValues(schema, seen.current, format);
     seen.current = { ...record, ...onlyEdited(seen.current) };
-    Object.entries(news).forEach(([name, value]) => form.setValue(name, value));
+    followRecord(form, before, toFormValues(schema, record, format));
   });
 
   return {

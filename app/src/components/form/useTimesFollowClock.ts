@@ -1,16 +1,11 @@
 import { instantSchema, toIso } from '@lahira/domain';
 import { useRef } from 'react';
-import {
-  get,
-  type FieldValues,
-  type Path,
-  type PathValue,
-  type UseFormReturn,
-} from 'react-hook-form';
+import { get, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { isFromClock } from '@clock/moveWrites';
 import { correctStamp, stampNow, type Stamp } from '@clock/stamp';
 import { useOnTimeCorrected } from '@hooks/useClock';
 import { useServices } from '@hooks/useServices';
+import { setValueAt } from './formPaths';
 
 /** A starting value this close to the form's opening was filled in as "now". */
 const OPENING_TAKES = 2_000;
@@ -63,8 +58,7 @@ export function useTimesFollowClock<Values extends FieldValues, Checked>(
     for (const { path, time } of timesIn(form.getValues())) {
       const stamp = stampOf(path, time);
       if (stamp) {
-        const trueTime = follow(path, time, stamp);
-        form.setValue(path as Path<Values>, trueTime as PathValue<Values, Path<Values>>);
+        setValueAt(form, path, follow(path, time, stamp));
       }
     }
     opening.current = corrected(opening.current);

@@ -1,11 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import {
-  get,
-  type FieldValues,
-  type Path,
-  type PathValue,
-  type UseFormReturn,
-} from 'react-hook-form';
+import { get, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { FormEdit, FormRoute } from '@db/unsavedForms';
 import { useUnsavedEdits } from '@hooks/queries/useUnsavedEdits';
 import { useLocale } from '@hooks/useLocale';
@@ -13,6 +7,7 @@ import { useOverlays } from '@hooks/useOverlays';
 import { labelOfField } from '@text/describeField';
 import { joinParts } from '@utils/joinParts';
 import { changedPaths, rebaseEdits } from './formEdits';
+import { fieldNameOf, setValueAt } from './formPaths';
 import { useTimesFollowClock } from './useTimesFollowClock';
 
 export interface UnsavedFormOptions {
@@ -47,11 +42,9 @@ export function useUnsavedForm<Values extends FieldValues, Checked>(
     const { restored, overtaken } = rebaseEdits(await copy.take(), stored);
     for (const { path, to, stamp } of restored) {
       const value = stamp ? times.follow(path, String(to), stamp) : to;
-      form.setValue(path as Path<Values>, value as PathValue<Values, Path<Values>>, {
-        shouldDirty: true,
-      });
+      setValueAt(form, path, value, { shouldDirty: true });
     }
-    const labels = overtaken.map(({ path }) => labelOfField(path.replace(/.*\./, ''), words));
+    const labels = overtaken.map(({ path }) => labelOfField(fieldNameOf(path), words));
     const sentences = [
       restored.length > 0 && words.unsavedForm.restored,
       labels.length > 0 && words.unsavedForm.changedMeanwhile(labels.join(', ')),

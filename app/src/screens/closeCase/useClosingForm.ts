@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { isSameValue, type Fields, type Labour } from '@lahira/domain';
+import { isSameValue, type Labour } from '@lahira/domain';
 import { useEffect, useRef } from 'react';
 import { useForm } from 'react-hook-form';
+import { followRecord } from '@components/form/followRecord';
 import { useLocale } from '@hooks/useLocale';
 import { useServices } from '@hooks/useServices';
 import { closingSchema, closingValues, type Closing, type ClosingValues } from './closing';
@@ -19,23 +20,7 @@ export function useClosingForm(labour: Labour) {
   const followed = useRef(stored);
 
   useEffect(() => {
-    function follow(
-      path: 'outcome' | 'admission' | `babies.${number}`,
-      before: Fields,
-      after: Fields,
-    ): void {
-      for (const [name, value] of Object.entries(after)) {
-        const isUntouched = isSameValue(form.getValues(`${path}.${name}`), before[name]);
-        if (isUntouched && !isSameValue(value, before[name])) {
-          form.setValue(`${path}.${name}`, value);
-        }
-      }
-    }
-
-    const { outcome, admission, babies } = followed.current;
-    follow('outcome', outcome, stored.outcome);
-    follow('admission', admission, stored.admission);
-    stored.babies.forEach((baby, index) => follow(`babies.${index}`, babies[index] ?? {}, baby));
+    followRecord(form, followed.current, stored);
     followed.current = stored;
   });
 

@@ -10,9 +10,9 @@ import {
   takesAttendantName,
   timelineOf,
   type Labour,
-  type ValidationCode,
 } from '@lahira/domain';
 import type { z } from 'zod';
+import { refuseField } from '@components/form/refuseField';
 import { checkBirthOrder, checkTimeAfterBirth } from './birthOrder';
 
 export const babyFieldsSchema = birthFieldsSchema.omit({
@@ -44,14 +44,11 @@ function checkLaterEvents(
   context: z.RefinementCtx,
 ): void {
   for (const name of LATER_TIMES) {
-    const message = checkTimeAfterBirth(baby[name], baby.birthAt, now);
-    if (message) {
-      context.addIssue({ code: 'custom', message, path: [name] });
-    }
+    refuseField(context, [name], checkTimeAfterBirth(baby[name], baby.birthAt, now));
   }
   for (const { time, cause } of BABY_ENDINGS) {
     if (baby[time] && !baby[cause]) {
-      context.addIssue({ code: 'custom', message: 'required', path: [cause] });
+      refuseField(context, [cause], 'required');
     }
   }
 }
@@ -84,10 +81,8 @@ export function babyReferralSchema({ birthAt }: Baby, now: () => number) {
     .superRefine((referral, context) => {
       checkLaterEvents({ ...referral, birthAt }, now(), context);
       // No other form shows the last feed, so only this one can refuse it.
-      const message = checkTimeAfterBirth(referral.lastFeedAt, birthAt, now());
-      if (message) {
-        context.addIssue({ code: 'custom', message, path: ['lastFeedAt'] });
-      }
+      const feedError = checkTimeAfterBirth(referral.lastFeedAt, birthAt, now());
+      refuseField(context, ['lastFeedAt'], feedError);
     });
 }
 
@@ -96,22 +91,19 @@ export function babySchema(labour: Labour, now: () => number) {
   const arrivedDelivered = babiesOf(labour).some((baby) => isBornBeforeArrival(baby, labour.case));
 
   return babyFieldsSchema.overwrite(withoutStrayName).superRefine((baby, context) => {
-    const refuse = (field: string, message: ValidationCode) =>
-      context.addIssue({ code: 'custom', message, path: [field] });
-
     if (isAhead(Date.parse(baby.birthAt), now())) {
-      refuse('birthAt', 'time_ahead');
+      refuseField(context, ['birthAt'], 'time_ahead');
     }
     if (!arrivedDelivered && isBornBeforeArrival(baby, labour.case)) {
-      refuse('birthAt', 'time_before_admission');
+      refuseField(context, ['birthAt'], 'time_before_admission');
     }
     checkLaterEvents(baby, now(), context);
     if (!baby.liveBirth) {
       for (const name of APGAR_FIELDS.filter((score) => baby[score])) {
-        refuse(name, 'stillborn_with_apgar');
+        refuseField(context, [name], 'stillborn_with_apgar');
       }
       for (const name of LATER_TIMES.filter((time) => baby[time])) {
-        refuse(name, 'only_for_live_birth');
+        refuseField(context, [name], 'only_for_live_birth');
       }
     }
   });
@@ -133,15 +125,15 @@ function passesOwnReading(labour: Labour, fetus: number, birthAt: string): boole
 /** One baby, checked against its readings, the other births and the placenta as they are recorded. */
 export function birthSchema(labour: Labour, fetus: number, now: () => number) {
   return babySchema(labour, now).superRefine(({ birthAt }, context) => {
-    const message = checkBirthOrder(
+    const orderError = checkBirthOrder(
       { fetus, birthAt },
       babiesOf(labour),
       labour.deliveryNotes?.placentaAt,
     );
-    if (message) {
-      context.addIssue({ code: 'custom', message, path: ['birthAt'] });
+    if (orderError) {
+      refuseField(context, ['birthAt'], orderError);
     } else if (passesOwnReading(labour, fetus, birthAt)) {
-      context.addIssue({ code: 'custom', message: 'birth_after_baby_check', path: ['birthAt'] });
+      refuseField(context, ['birthAt'], 'birth_after_baby_check');
     }
   });
 }

@@ -17,6 +17,7 @@ import {
   type ValidationCode,
 } from '@lahira/domain';
 import { z } from 'zod';
+import { refuseField } from '@components/form/refuseField';
 import type { Draft } from '@db/saveDrafts';
 import { LATER_TIMES, withoutStrayName } from '../birth/babySchema';
 import { birthDraft } from '../birth/birthDraft';
@@ -67,11 +68,8 @@ export function birthTimesSchema(labour: Labour, now: () => number, openedOn?: n
   return fieldsSchema.overwrite(withoutStrayName).superRefine((times, context) => {
     const { admittedAt, birthAt, injectionAt, placentaAt } = times;
     const changed = changedFields(recordedTimes(labour, openedOn), times);
-    function refuse(field: keyof BirthTimes, message?: ValidationCode): void {
-      if (message) {
-        context.addIssue({ code: 'custom', message, path: [field] });
-      }
-    }
+    const refuse = (field: keyof BirthTimes, error?: ValidationCode) =>
+      refuseField(context, [field], error);
 
     for (const name of ['admittedAt', 'birthAt'] as const) {
       if (isAhead(minuteOf(times[name]), now())) {

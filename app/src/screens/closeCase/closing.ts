@@ -10,6 +10,7 @@ import {
 } from '@lahira/domain';
 import { z } from 'zod';
 import { formSchemaOf, toFormValues } from '@components/form/formValues';
+import { refuseField } from '@components/form/refuseField';
 import type { Draft } from '@db/saveDrafts';
 import type { Format } from '@i18n/createFormat';
 import { babyFieldsSchema, babySchema, type Baby } from '../birth/babySchema';
@@ -63,10 +64,8 @@ export function closingSchema(labour: Labour, now: () => number, chosenOutcome: 
     .superRefine((babies, context) => {
       const births = bornBabies(babies);
       for (const birth of births) {
-        const message = checkBirthOrder(birth, births, labour.deliveryNotes?.placentaAt);
-        if (message) {
-          context.addIssue({ code: 'custom', message, path: [birth.fetus - 1, 'birthAt'] });
-        }
+        const error = checkBirthOrder(birth, births, labour.deliveryNotes?.placentaAt);
+        refuseField(context, [birth.fetus - 1, 'birthAt'], error);
       }
     });
   const babyCount = fetusNumbers(labour.case).length;

@@ -1,5 +1,6 @@
 import { isAhead, minuteOf, referralFieldsSchema, type ValidationCode } from '@lahira/domain';
 import type { z } from 'zod';
+import { refuseField } from '@components/form/refuseField';
 
 const answersSchema = referralFieldsSchema.omit({
   caseId: true,
@@ -32,9 +33,8 @@ export function referralFormSchema({ now, admittedAt, shown }: Bounds) {
   return answersSchema.superRefine((answers, context) => {
     for (const field of ['decidedAt', 'leftAt'] as const) {
       const time = answers[field];
-      const message = time && time !== shown[field] ? errorOf(time, answers) : undefined;
-      if (message) {
-        context.addIssue({ code: 'custom', message, path: [field] });
+      if (time && time !== shown[field]) {
+        refuseField(context, [field], errorOf(time, answers));
       }
     }
   });

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'zustand';
 import type { ClockState } from '@clock/clockState';
+import { everySecond } from '@utils/everySecond';
 import { useServices } from './useServices';
 
 export function useClock<Name extends keyof ClockState>(name: Name): ClockState[Name] {
@@ -10,10 +11,7 @@ export function useClock<Name extends keyof ClockState>(name: Name): ClockState[
 /** React Native has no event for a change of the phone's clock. */
 export function useWatchClock(): void {
   const { clock } = useServices();
-  useEffect(() => {
-    const timer = setInterval(clock.watch, 1000);
-    return () => clearInterval(timer);
-  }, [clock]);
+  useEffect(() => everySecond(clock.watch), [clock]);
 }
 
 /** Calls back with the amount by which the times that a wrong clock gave must move. */

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { errorCodeOf } from '@errors/AppError';
 import type { QueryState } from '@hooks/queries/QueryState';
 import { useLocale } from '@hooks/useLocale';
+import { iconOfFailure } from '../iconOfFailure';
 import { Button } from './Button';
 import { EmptyMessage } from './EmptyMessage';
 import { Skeleton } from './Skeleton';
@@ -18,7 +19,7 @@ export function QueryView<Data>({ query: { data, error, refetch }, children }: P
     const code = errorCodeOf(error);
     return (
       <EmptyMessage
-        icon={code === 'unreachable' ? 'offline' : 'notice'}
+        icon={iconOfFailure(code)}
         title={words.common.loadFailed}
         message={words.errors[code]}>
         <Button label={words.common.retry} onPress={refetch} />

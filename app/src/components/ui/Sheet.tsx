@@ -1,9 +1,9 @@
-import { useEffect, useEffectEvent, type PropsWithChildren, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackButton } from '@hooks/useBackButton';
 import { useIsSideways } from '@hooks/useIsSideways';
 import { useLocale } from '@hooks/useLocale';
-import { useServices } from '@hooks/useServices';
 import { useTheme } from '@hooks/useTheme';
 import { layout } from '@theme/layout';
 import { radius, size, space } from '@theme/metrics';
@@ -28,13 +28,11 @@ interface Props extends PropsWithChildren {
 export function Sheet({ title, subtitle, lead, footer, isTall, onClose, children }: Props) {
   const { colors } = useTheme();
   const { words } = useLocale();
-  const { backButton } = useServices();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const isSplit = useIsSideways() && lead !== undefined;
   const footerView = footer ? <View style={styles.body}>{footer}</View> : null;
 
-  const onBack = useEffectEvent(onClose);
-  useEffect(() => backButton.intercept(() => onBack()), [backButton]);
+  useBackButton(onClose);
 
   return (
     <KeyboardAvoidingView

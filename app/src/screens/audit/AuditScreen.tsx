@@ -1,5 +1,6 @@
 import { HOUR } from '@lahira/domain';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { iconOfFailure } from '@components/iconOfFailure';
 import { SyncMark } from '@components/SyncMark';
 import { Badge } from '@components/ui/Badge';
 import { FoldingSection } from '@components/ui/FoldingSection';
@@ -108,7 +109,7 @@ export function AuditScreen({ labour }: LabourProps) {
               error && (
                 <Notice
                   variant="inverse"
-                  icon={failure === 'unreachable' ? 'offline' : 'notice'}
+                  icon={iconOfFailure(failure)}
                   message={`${words.errors[failure]} ${words.audit.phoneCopy}`}
                   action={retry}
                 />

@@ -9,11 +9,10 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { Card } from '@components/ui/Card';
 import { ListRow } from '@components/ui/ListRow';
-import { WithLabour } from '@components/WithLabour';
+import { useOpenCaseSheet } from '@components/useOpenCaseSheet';
 import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
-import { useOverlays } from '@hooks/useOverlays';
 import { typesIn } from '@observations/observationViews';
 import { describeBabyDeath, describeBabyReferral } from '@text/describeBirth';
 import { describeFieldValue } from '@text/describeField';
@@ -33,7 +32,7 @@ export function BabyCard({ labour, birth, onTapEntries }: LabourViewProps & { bi
   const locale = useLocale();
   const { words, format } = locale;
   const { navigate } = useNavigation();
-  const { openSheet } = useOverlays();
+  const openCaseSheet = useOpenCaseSheet();
   const assessment = useAssessment(labour);
   const now = useNow();
   const caseId = labour.case.id;
@@ -56,11 +55,7 @@ export function BabyCard({ labour, birth, onTapEntries }: LabourViewProps & { bi
   );
 
   const openEnding = () =>
-    openSheet((close) => (
-      <WithLabour caseId={caseId}>
-        {(current) => <BabyEndingSheet caseRecord={current.case} birth={birth} close={close} />}
-      </WithLabour>
-    ));
+    openCaseSheet(caseId, (props) => <BabyEndingSheet {...props} birth={birth} />);
 
   function describeLatest(type: ObservationType): string {
     const reading = latestReading(assessment, type, fetus);

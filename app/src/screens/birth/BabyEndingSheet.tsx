@@ -1,8 +1,8 @@
-import type { Birth, Case } from '@lahira/domain';
+import type { Birth } from '@lahira/domain';
 import { FormSheet } from '@components/form/FormSheet';
 import { useRecordForm } from '@components/form/useRecordForm';
 import { useStoredTimes } from '@components/form/useStoredTimes';
-import { useLabour } from '@hooks/queries/useLabours';
+import type { LabourProps } from '@components/WithLabour';
 import { useSave } from '@hooks/queries/useSave';
 import { useLocale } from '@hooks/useLocale';
 import { useServices } from '@hooks/useServices';
@@ -11,16 +11,16 @@ import { describeCase } from '@text/describeCase';
 import { BabyEndingFields } from './BabyEndingFields';
 import { babyEndingSchema } from './babySchema';
 
-interface Props {
-  caseRecord: Case;
+interface Props extends LabourProps {
+  /** As it was when she opened the sheet. */
   birth: Birth;
   close(): void;
 }
 
-export function BabyEndingSheet({ caseRecord, birth, close }: Props) {
+export function BabyEndingSheet({ labour, birth, close }: Props) {
   const { words } = useLocale();
-  const { save } = useSave(caseRecord.id);
-  const stored = useLabour(caseRecord.id).data?.births.find(({ id }) => id === birth.id) ?? birth;
+  const { save } = useSave(labour.case.id);
+  const stored = labour.births.find(({ id }) => id === birth.id) ?? birth;
   const form = useRecordForm(babyEndingSchema(stored, useServices().now), birth);
   useStoredTimes(form, stored);
 
@@ -28,8 +28,8 @@ export function BabyEndingSheet({ caseRecord, birth, close }: Props) {
     <FormSheet
       form={form}
       id={`BabyEnding/${birth.id}`}
-      title={nameOfBaby(caseRecord, birth.fetus, words)}
-      subtitle={describeCase(caseRecord, words)}
+      title={nameOfBaby(labour.case, birth.fetus, words)}
+      subtitle={describeCase(labour.case, words)}
       onSave={(fields) => save({ entity: 'birth', before: birth, fields })}
       close={close}>
       <BabyEndingFields />

@@ -1,9 +1,9 @@
 import { useState, useSyncExternalStore } from 'react';
 import { useLocale } from '@hooks/useLocale';
 import { useLock } from '@hooks/useLock';
-import { everySecond } from '@hooks/useNow';
 import { useServices } from '@hooks/useServices';
 import { waitLeft } from '@session/pin';
+import { everySecond } from '@utils/everySecond';
 import { PinPad } from './PinPad';
 
 interface Props {

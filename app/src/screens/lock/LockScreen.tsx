@@ -1,12 +1,12 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 import { TopHeader } from '@components/ui/Header';
 import { IconButton } from '@components/ui/IconButton';
 import { useAction } from '@hooks/useAction';
 import { useAuth } from '@hooks/useAuth';
+import { useBackButton } from '@hooks/useBackButton';
 import { useLocale } from '@hooks/useLocale';
 import { useLock } from '@hooks/useLock';
-import { useServices } from '@hooks/useServices';
 import { peopleIn } from '@session/roster';
 import type { LockPrompt } from '@store/createLockStore';
 import { AddWorkplaceSteps } from '../signIn/AddWorkplaceSteps';
@@ -18,7 +18,6 @@ import { PinScreen } from './PinScreen';
 /** Wherever someone must show who she is. It names midwives and facilities, and no patient. */
 export function LockScreen({ prompt }: { prompt: LockPrompt }) {
   const { words } = useLocale();
-  const { backButton } = useServices();
   const auth = useAuth();
   const { ask, prompt: asked } = useLock();
   const mayClose = asked !== undefined && asked.asks !== 'new_pin';
@@ -30,8 +29,7 @@ export function LockScreen({ prompt }: { prompt: LockPrompt }) {
     }
   });
   // Always intercepted, or it would close a form beneath the lock.
-  const onBack = useEffectEvent(close.run);
-  useEffect(() => backButton.intercept(() => onBack()), [backButton]);
+  useBackButton(close.run);
   useEffect(() => Keyboard.dismiss(), []);
 
   const closeButton = mayClose ? (

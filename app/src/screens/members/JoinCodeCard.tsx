@@ -11,8 +11,10 @@ import { useShare } from '@hooks/useShare';
 import { layout } from '@theme/layout';
 
 export function JoinCodeCard({ joinCode, expiresAt }: { joinCode: string; expiresAt: string }) {
-  const { members: words } = useLocale().words;
-  const { format } = useLocale();
+  const {
+    words: { members: words },
+    format,
+  } = useLocale();
   const fetchJoinCode = useFetchJoinCode();
   const facility = useFacility();
   const { replaceJoinCode } = useMemberChanges();
@@ -48,7 +50,7 @@ export function JoinCodeCard({ joinCode, expiresAt }: { joinCode: string; expire
         {joinCode}
       </Text>
       <Text variant="small" color="textSecondary">
-        {words.joinHint} {words.worksUntil(format.dateTime(Date.parse(expiresAt)))}
+        {words.joinHint} {words.worksUntil(format.dateTime(expiresAt))}
       </Text>
       <View style={layout.wrap}>
         <Button grow variant="neutral" icon="sync" label={words.newCode} onPress={replace} />

@@ -3,9 +3,9 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useDialogs } from '@components/ui/useDialogs';
 import { useAction } from '@hooks/useAction';
 import { useLocale } from '@hooks/useLocale';
-import { everySecond } from '@hooks/useNow';
 import { usePractice } from '@hooks/usePractice';
 import { useServices } from '@hooks/useServices';
+import { everySecond } from '@utils/everySecond';
 
 const LONGEST_PAUSE = 5 * MINUTE;
 

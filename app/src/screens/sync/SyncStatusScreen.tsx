@@ -1,3 +1,4 @@
+import { iconOfFailure } from '@components/iconOfFailure';
 import { Button } from '@components/ui/Button';
 import { Card } from '@components/ui/Card';
 import { EmptyMessage } from '@components/ui/EmptyMessage';
@@ -94,11 +95,7 @@ export function SyncStatusScreen() {
         />
       }>
       {failure && (
-        <Notice
-          variant="inverse"
-          icon={failure === 'unreachable' ? 'offline' : 'notice'}
-          message={words.errors[failure]}
-        />
+        <Notice variant="inverse" icon={iconOfFailure(failure)} message={words.errors[failure]} />
       )}
       <QueryView query={useOpenLabours()}>
         {(labours) => <UnsyncedWrites labours={labours} />}

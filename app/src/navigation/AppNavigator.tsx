@@ -1,8 +1,8 @@
 import { useClockPrompts } from '@components/clock/useClockSheets';
 import { ErrorBoundary } from '@components/ErrorBoundary';
 import { ErrorScreen } from '@components/ErrorScreen';
-import { QueryView } from '@components/ui/QueryView';
 import { Screen } from '@components/ui/Screen';
+import { Skeleton } from '@components/ui/Skeleton';
 import { QueryScope } from '@context/QueryScope';
 import { SessionContext } from '@context/SessionContext';
 import { errorCodeOf } from '@errors/AppError';
@@ -101,7 +101,7 @@ export function AppNavigator() {
   if (!startUp.data) {
     return (
       <Screen>
-        <QueryView query={startUp}>{() => null}</QueryView>
+        <Skeleton />
       </Screen>
     );
   }

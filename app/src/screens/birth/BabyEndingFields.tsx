@@ -18,7 +18,11 @@ export function BabyEndingFields({ path = '' }: { path?: string }) {
   const times: string[] = useWatch({ name: BABY_ENDINGS.map(({ time }) => path + time) });
   const ticked = BABY_ENDINGS.filter((_, index) => times[index]);
 
-  function toggle(ending: (typeof BABY_ENDINGS)[number]): void {
+  function toggle(pressed: string): void {
+    const ending = BABY_ENDINGS.find(({ code }) => code === pressed);
+    if (!ending) {
+      return;
+    }
     const time = ticked.includes(ending) ? '' : toIso(now());
     setValue(path + ending.time, time, { shouldDirty: true });
     setValue(path + ending.cause, '', { shouldDirty: true });
@@ -35,7 +39,7 @@ export function BabyEndingFields({ path = '' }: { path?: string }) {
         options={BABY_ENDINGS.map(({ code }) => code)}
         labelOf={(code) => codes[code]}
         chosen={ticked.map(({ code }) => code)}
-        onPress={(pressed) => BABY_ENDINGS.filter(({ code }) => code === pressed).forEach(toggle)}
+        onPress={toggle}
       />
       {ticked.map(({ time, cause }) => (
         <Fragment key={time}>

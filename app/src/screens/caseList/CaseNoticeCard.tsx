@@ -57,12 +57,16 @@ function LoadedCard({
   const hasClosedUnaware =
     labour.outcome?.recordedBy === user.id &&
     !isAhead(Date.parse(labour.outcome.createdAt), Date.parse(arrivedAt));
-  // A case has one card at a time, and a late warning comes first.
-  const isShown = {
-    late: late.length > 0,
-    ended: late.length === 0 && concernsHer,
-    unseen: late.length === 0 && hasClosedUnaware && unresolved.length > 0,
-  }[kind];
+
+  let isShown: boolean;
+  if (late.length > 0) {
+    // A case has one card at a time, and a late warning comes first.
+    isShown = kind === 'late';
+  } else if (kind === 'ended') {
+    isShown = concernsHer;
+  } else {
+    isShown = kind === 'unseen' && hasClosedUnaware && unresolved.length > 0;
+  }
 
   // One with nothing to say is kept for a day, since the rest of its case may be yet to arrive.
   const isSpent = !isShown && now - Date.parse(arrivedAt) > DAY;

@@ -34,12 +34,12 @@ export function distinctTitles(cases: Case[], locale: Locale): (woman: Case) => 
   const hints = new Map<string, string | undefined>();
   const titleOf = (woman: Case) => describeWho(woman, locale, hints.get(woman.id));
 
-  for (const women of groupBy(byArrival, ({ patientName = '' }) =>
-    initialsOf(patientName),
-  ).values()) {
+  const byInitials = groupBy(byArrival, ({ patientName = '' }) => initialsOf(patientName));
+  for (const women of byInitials.values()) {
     women.forEach((woman) => hints.set(woman.id, rarestWord(woman, women)));
   }
-  for (const women of groupBy(byArrival, (woman) => titleOf(woman).toLowerCase()).values()) {
+  const byTitle = groupBy(byArrival, (woman) => titleOf(woman).toLowerCase());
+  for (const women of byTitle.values()) {
     if (women.length > 1) {
       women.forEach(({ id }, index) =>
         hints.set(id, joinParts([hints.get(id), String(index + 1)], ' ')),

@@ -19,23 +19,25 @@ import { unknownAdmissionFields } from '../caseForm/admissionGaps';
 import { bornBabies, type Closing } from './closing';
 
 /** The other sections hold only problems, so they may rightly be blank. */
+const EXPECTED_SECTIONS: DeliverySection[] = ['general', 'stage2', 'stage3'];
+
 function blankDeliveryNotes({ deliveryNotes }: Labour, words: Words): string | undefined {
-  const expected: DeliverySection[] = ['general', 'stage2', 'stage3'];
-  // The placenta's time comes from a tap outside the notes.
-  const isAnswered = (name: DeliveryField) => {
+  function isAnswered(name: DeliveryField): boolean {
+    // The placenta's time comes from a tap outside the notes.
+    if (name === 'placentaAt') {
+      return false;
+    }
     const answer = deliveryNotes?.[name];
-    return Array.isArray(answer)
-      ? answer.length > 0
-      : name !== 'placentaAt' && answer !== undefined;
-  };
+    return Array.isArray(answer) ? answer.length > 0 : answer !== undefined;
+  }
   const blank = DELIVERY_SECTIONS.filter(
-    ({ section, fields }) => expected.includes(section) && !fields.some(isAnswered),
+    ({ section, fields }) => EXPECTED_SECTIONS.includes(section) && !fields.some(isAnswered),
   ).map(({ section }) => words.deliveryNotes[section]);
   if (blank.length === 0) {
     return undefined;
   }
   const title = words.entities.deliveryNotes;
-  return blank.length === expected.length ? title : `${title} (${blank.join(', ')})`;
+  return blank.length === EXPECTED_SECTIONS.length ? title : `${title} (${blank.join(', ')})`;
 }
 
 function missingCare(labour: Labour, babies: (Baby & { fetus: number })[]): BabyCareField[] {

@@ -30,19 +30,13 @@ export function UsualCourseCard({ usual }: { usual: DeliveryAnswers }) {
     }
   }
 
+  const answerTo = (name: DeliveryField) => (blank.includes(name) ? usual[name] : values[name]);
   const line = (name: DeliveryField) => (
     <View key={name} accessible style={layout.row}>
       <Text variant="small" style={layout.fill}>
         {labelOfField(name, locale.words)}
       </Text>
-      <Text variant="label">
-        {describeField(
-          'deliveryNotes',
-          name,
-          blank.includes(name) ? usual[name] : values[name],
-          locale,
-        )}
-      </Text>
+      <Text variant="label">{describeField('deliveryNotes', name, answerTo(name), locale)}</Text>
     </View>
   );
 

@@ -1,4 +1,4 @@
-import type { ReportSelection } from '@lahira/domain';
+import type { Figure, ReportSelection } from '@lahira/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { FoldingSection } from '@components/ui/FoldingSection';
@@ -54,13 +54,18 @@ export function ByMidwife({ report, onOpen }: ReportPartProps) {
     .sort((a, b) => a.name.localeCompare(b.name));
   const { title, basis, outOf } = words.quality;
 
+  function describeChecks(checks: Figure): string {
+    const share = `${describeShare(checks)} ${outOf(format.number(checks.outOf))}`;
+    return `${words.qualityFigures.checksOnTime.title}: ${share}`;
+  }
+
   return (
     <Breakdown title={words.report.byMidwife}>
       {midwives.map(({ id, name, quality }) => (
         <ListRow
           key={id}
           title={name}
-          detail={`${words.qualityFigures.checksOnTime.title}: ${describeShare(quality.checksOnTime)} ${outOf(format.number(quality.checksOnTime.outOf))}`}
+          detail={describeChecks(quality.checksOnTime)}
           onPress={() =>
             showPart(name, { midwifeId: id }, (open) => (
               <QualityCard title={title} basis={basis} figures={quality} onOpen={open} />

@@ -29,6 +29,7 @@ function toOffer({ name, dose }: RecordedDose): OfferedDose {
 /** What the facility has recorded for this drug, under any of its names. The most used comes first. */
 export function dosesOffered(name: string, recorded: RecordedDose[]): OfferedDose[] {
   const drug = drugOrName(name);
+  // Grouped first, so that each name is recognised once however many doses it has.
   const ofDrug = [...groupBy(recorded, (other) => other.name)]
     .filter(([otherName]) => drugOrName(otherName) === drug)
     .flatMap(([, doses]) => doses)

@@ -138,6 +138,17 @@ export function useEntryFlow(labour: LocalLabour, flow: EntryFlow, close: () => 
   const needsNoSave = (step: Step, values: InputValues) =>
     !place.isRedo && !flowTime.isPaused() && isRoutine(step, values, time);
 
-  const actions = { chooseTime, needsNoSave, save, skip, undo, finish };
-  return { place, sheetNumber, isRoundOrExam, time, lastSave, ...actions };
+  return {
+    place,
+    sheetNumber,
+    isRoundOrExam,
+    time,
+    lastSave,
+    chooseTime,
+    needsNoSave,
+    save,
+    skip,
+    undo,
+    finish,
+  };
 }

@@ -25,8 +25,9 @@ export function NumberInputs({ inputs, values, onChange }: Props) {
   const lastBox = useRef<TextInput>(null);
   const lastIndex = inputs.length - 1;
   const active = inputs[focus.index];
-  const inHand = inputs[focus.awaitsDigit ?? focus.index];
-  if (!active || !inHand) {
+  // The number that the stepper and the last digit change.
+  const adjusted = inputs[focus.awaitsDigit ?? focus.index];
+  if (!active || !adjusted) {
     return null;
   }
 
@@ -98,12 +99,12 @@ export function NumberInputs({ inputs, values, onChange }: Props) {
     <>
       <Stepper
         boxes={boxes}
-        steppedLabel={inHand.label}
+        steppedLabel={adjusted.label}
         onStep={(direction) =>
-          enter(inHand, stepped(valueOf(inHand), inHand, direction), 'typed or stepped')
+          enter(adjusted, stepped(valueOf(adjusted), adjusted, direction), 'typed or stepped')
         }
       />
-      {inHand.lastDigit === undefined ? (
+      {adjusted.lastDigit === undefined ? (
         inputs.map(valueKeys)
       ) : (
         <>
@@ -111,7 +112,7 @@ export function NumberInputs({ inputs, values, onChange }: Props) {
             {valueKeys(active)}
             {focus.index > 0 && <DoubleTapShield />}
           </View>
-          {lastDigitKeys(inHand, inHand.lastDigit)}
+          {lastDigitKeys(adjusted, adjusted.lastDigit)}
         </>
       )}
     </>

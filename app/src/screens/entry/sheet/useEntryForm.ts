@@ -40,13 +40,21 @@ export function useEntryForm(
   const start = bag && isNewDrip && isInLabour ? bagValuesOf(bag, format) : correcting;
   const values = { ...start, ...changes };
 
-  function refuse({ field, error }: Refusal): Result {
-    const named =
-      error === 'systolic_not_above_diastolic'
-        ? undefined
-        : inputs.find(({ name }) => name === field);
-    const label = field === 'doseUnitsPerL' ? 'U/L' : named?.label;
-    return { message: joinParts([label, describeValidationError(error, locale)], ': ') };
+  function labelOfRefused({ field, error }: Refusal): string | undefined {
+    // She enters the units in the bag, but the limit is for a litre.
+    if (field === 'doseUnitsPerL') {
+      return 'U/L';
+    }
+    // This message names both of its fields.
+    if (error === 'systolic_not_above_diastolic') {
+      return undefined;
+    }
+    return inputs.find(({ name }) => name === field)?.label;
+  }
+
+  function refuse(refusal: Refusal): Result {
+    const reason = describeValidationError(refusal.error, locale);
+    return { message: joinParts([labelOfRefused(refusal), reason], ': ') };
   }
 
   function checkAs(storedStep: Step, storedValues: InputValues): Result {

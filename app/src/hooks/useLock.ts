@@ -23,7 +23,7 @@ export function useLockPrompt(): LockPrompt | undefined {
 }
 
 /** Also true while she is away, so that no patient shows before the app has locked on her return. */
-export function useIsCovered(): boolean {
+export function useIsBehindLock(): boolean {
   const { awaySince } = useLock();
   return useLockPrompt() !== undefined || awaySince !== undefined;
 }

@@ -15,7 +15,7 @@ export function useIsSheetOpen(): boolean {
 }
 
 /** Nothing on the screen itself can be tapped. */
-export function useIsScreenCovered(): boolean {
+export function useIsBehindOverlay(): boolean {
   return useStore(
     useAppContext().overlays,
     ({ sheets, areTapsBlocked }) => sheets.length > 0 || areTapsBlocked,

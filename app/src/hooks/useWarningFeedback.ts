@@ -7,7 +7,7 @@ import { joinParts } from '@utils/joinParts';
 import { assessmentOf } from './useAssessment';
 import { useIsForeground } from './useIsForeground';
 import { useLocale } from './useLocale';
-import { useIsCovered } from './useLock';
+import { useIsBehindLock } from './useLock';
 import { useNow } from './useNow';
 import { useServices } from './useServices';
 
@@ -43,7 +43,7 @@ export function useWarningFeedback(labours?: LocalLabour[]): void {
   const { words } = locale;
   const now = useNow();
   const isForeground = useIsForeground();
-  const isLocked = useIsCovered();
+  const isLocked = useIsBehindLock();
   const known = useRef<OpenWarning[]>(undefined);
 
   const describe = ({ labour, warning }: OpenWarning) =>

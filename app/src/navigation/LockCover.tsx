@@ -2,7 +2,7 @@ import { useState, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OverlayHost } from '@components/ui/OverlayHost';
 import { AppContext, useAppContext } from '@context/AppContext';
-import { useIsCovered, useLockPrompt } from '@hooks/useLock';
+import { useIsBehindLock, useLockPrompt } from '@hooks/useLock';
 import { useLockWhenAway } from '@hooks/useLockWhenAway';
 import { useTheme } from '@hooks/useTheme';
 import { LockScreen } from '@screens/lock/LockScreen';
@@ -14,7 +14,7 @@ export function LockCover({ children }: PropsWithChildren) {
   const app = useAppContext();
   const { colors } = useTheme();
   const prompt = useLockPrompt();
-  const isCovered = useIsCovered();
+  const isBehindLock = useIsBehindLock();
   // The lock has sheets and toasts of its own, since the app's can name a patient.
   const [lockApp] = useState(() => ({ ...app, overlays: createOverlayStore(app.errorLog) }));
   useLockWhenAway();
@@ -22,12 +22,12 @@ export function LockCover({ children }: PropsWithChildren) {
   return (
     <View style={layout.fill}>
       <View
-        aria-hidden={isCovered}
+        aria-hidden={isBehindLock}
         collapsable={false}
-        style={[layout.fill, isCovered && styles.covered]}>
+        style={[layout.fill, isBehindLock && styles.covered]}>
         {children}
       </View>
-      {isCovered && (
+      {isBehindLock && (
         <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}>
           <AppContext value={lockApp}>
             <OverlayHost>{prompt && <LockScreen prompt={prompt} />}</OverlayHost>

@@ -1,7 +1,7 @@
 import { useEffect, useSyncExternalStore } from 'react';
 import { useErrorLog } from '@hooks/useErrorLog';
 import { useIsForeground } from '@hooks/useIsForeground';
-import { useIsCovered } from '@hooks/useLock';
+import { useIsBehindLock } from '@hooks/useLock';
 import { useIsSheetOpen } from '@hooks/useOverlays';
 import { usePreference } from '@hooks/usePreference';
 import { useServices } from '@hooks/useServices';
@@ -13,8 +13,8 @@ export function RingingTasks({ navigation }: { navigation: Navigation }) {
   const { reminders } = useServices();
   const errorLog = useErrorLog();
   const isSheetOpen = useIsSheetOpen();
-  const isCovered = useIsCovered();
-  const isInView = useIsForeground() && !isCovered;
+  const isBehindLock = useIsBehindLock();
+  const isInView = useIsForeground() && !isBehindLock;
   const route = useSyncExternalStore(
     (onChange) => navigation.addListener('state', onChange),
     () => navigation.getState()?.routes.at(-1),

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useAppContext } from '@context/AppContext';
 import { readLabourOutline } from '@db/readLabour';
 import { useLocale } from '@hooks/useLocale';
-import { useIsCovered } from '@hooks/useLock';
+import { useIsBehindLock } from '@hooks/useLock';
 import { useIsSheetOpen, useOverlays } from '@hooks/useOverlays';
 import { useServices } from '@hooks/useServices';
 import { TEST_REMINDER } from '@reminders/planReminders';
@@ -55,9 +55,9 @@ export function useOpenTappedCase(navigation: Navigation, tapped?: TappedCase): 
   const { auth } = useAppContext();
   const { people } = useLocale().words;
   const { showToast, showError } = useOverlays();
-  const isCovered = useIsCovered();
+  const isBehindLock = useIsBehindLock();
   // It waits for an open sheet too, which would otherwise cover another case's chart.
-  const caseToOpen = useIsSheetOpen() || isCovered ? undefined : tapped?.caseId;
+  const caseToOpen = useIsSheetOpen() || isBehindLock ? undefined : tapped?.caseId;
 
   const open = useEffectEvent(async (caseId: string) => {
     tapped?.setCaseId(undefined);

@@ -25,7 +25,7 @@ import { useOpenEntry } from '../entry/useOpenEntry';
 import { describeFindings, describeStay } from './card/cardTexts';
 import { ProgressDrawing } from './card/ProgressDrawing';
 import { WarningBand } from './card/WarningBand';
-import { useOpenCaseId } from './useOpenCaseId';
+import { useSelectedCaseId } from './useSelectedCaseId';
 
 interface Props extends LabourProps {
   /** Who she is, unlike any other card's. */
@@ -49,7 +49,7 @@ export const CaseCard = memo(({ labour, title }: Props) => {
   const { me, nameOf } = useColleagues();
   const { midwifeId } = responsibilityOf(labour);
   const caseRecord = labour.case;
-  const isOpen = useOpenCaseId() === caseRecord.id;
+  const isSelected = useSelectedCaseId() === caseRecord.id;
   const { add } = useOpenEntry(caseRecord.id);
   const [nextDue] = assessment.due;
   const risks = describeRisks(caseRecord, words);
@@ -60,7 +60,7 @@ export const CaseCard = memo(({ labour, title }: Props) => {
       testID="case-card"
       style={[
         styles.card,
-        isOpen && { borderColor: colors.primary, backgroundColor: colors.primaryLight },
+        isSelected && { borderColor: colors.primary, backgroundColor: colors.primaryLight },
       ]}>
       <Touchable onPress={() => navigate('Partograph', { caseId: caseRecord.id })}>
         <View style={styles.summary}>

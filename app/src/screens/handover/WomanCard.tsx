@@ -9,7 +9,7 @@ import { useLocale } from '@hooks/useLocale';
 import { describeBed, describeCase, describePregnancy, nameOfPatient } from '@text/describeCase';
 import { layout } from '@theme/layout';
 import { joinParts } from '@utils/joinParts';
-import { Summary } from './Summary';
+import { WomanSummary } from './WomanSummary';
 
 interface Props extends LabourProps, PropsWithChildren {
   isTicked: boolean;
@@ -37,7 +37,7 @@ export function WomanCard({ labour, isTicked, onToggle, children }: Props) {
         <TickBox isTicked={isTicked} />
       </Touchable>
       {children}
-      <Summary labour={labour} />
+      <WomanSummary labour={labour} />
     </Card>
   );
 }

@@ -11,8 +11,8 @@ import { useOverlays } from '@hooks/useOverlays';
 import { describeCase } from '@text/describeCase';
 import { HandoverNote } from './HandoverNote';
 import { OfferNotice } from './OfferNotice';
-import { Summary } from './Summary';
 import { useMidwifeName } from './useMidwifeName';
+import { WomanSummary } from './WomanSummary';
 
 function ResponsibilitySheet({ labour, close }: LabourProps & { close(): void }) {
   const { words } = useLocale();
@@ -41,7 +41,7 @@ function ResponsibilitySheet({ labour, close }: LabourProps & { close(): void })
       {handoverNotesOf(labour).map((handover) => (
         <HandoverNote key={handover.id} handover={handover} />
       ))}
-      <Summary labour={labour} />
+      <WomanSummary labour={labour} />
     </Sheet>
   );
 }

@@ -13,7 +13,7 @@ import { joinParts } from '@utils/joinParts';
 import { keepPartsTogether } from '@utils/keepTogether';
 import { QualityCard } from './QualityCard';
 import { ReportCounts } from './ReportCounts';
-import type { OpenCases, ReportPartProps } from './useOpenCases';
+import type { OpenCases, ReportPartProps } from './useOpenReportCases';
 
 function Breakdown({ title, children }: { title: string; children: ReactNode[] }) {
   if (children.length === 0) {

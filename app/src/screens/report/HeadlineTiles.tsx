@@ -8,7 +8,7 @@ import { useLocale } from '@hooks/useLocale';
 import { describeShare } from '@text/describeReport';
 import type { IconName } from '@theme/icons';
 import { layout } from '@theme/layout';
-import type { ReportPartProps } from './useOpenCases';
+import type { ReportPartProps } from './useOpenReportCases';
 
 interface Headline {
   tag: string;

@@ -8,7 +8,7 @@ import { layout } from '@theme/layout';
 import { space } from '@theme/metrics';
 import { ReportCard } from './ReportCard';
 import { ShareBar } from './ShareBar';
-import type { ReportPartProps } from './useOpenCases';
+import type { ReportPartProps } from './useOpenReportCases';
 
 export function OutcomeChart({ report, onOpen }: ReportPartProps) {
   const { words, format } = useLocale();

@@ -9,7 +9,7 @@ import { layout } from '@theme/layout';
 import { space } from '@theme/metrics';
 import { ReportCard } from './ReportCard';
 import { ShareBar } from './ShareBar';
-import type { OpenCases } from './useOpenCases';
+import type { OpenCases } from './useOpenReportCases';
 
 interface RowProps {
   name: QualityFigure;

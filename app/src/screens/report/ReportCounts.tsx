@@ -4,7 +4,7 @@ import { Text } from '@components/ui/Text';
 import { useLocale } from '@hooks/useLocale';
 import { describeCounts } from '@text/describeReport';
 import { ReportCard } from './ReportCard';
-import type { OpenCases } from './useOpenCases';
+import type { OpenCases } from './useOpenReportCases';
 
 export function ReportCounts({ counts, onOpen }: { counts: Counts; onOpen: OpenCases }) {
   const { words, format } = useLocale();

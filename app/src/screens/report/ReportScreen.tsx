@@ -18,7 +18,7 @@ import { QualityCard } from './QualityCard';
 import { ReportCounts } from './ReportCounts';
 import { TrendChart } from './TrendChart';
 import { useExportMonth } from './useExportMonth';
-import { useOpenCases } from './useOpenCases';
+import { useOpenReportCases } from './useOpenReportCases';
 
 export function ReportScreen() {
   const { timeZone, format, words } = useLocale();
@@ -27,7 +27,7 @@ export function ReportScreen() {
   const [month, setMonth] = useState(thisMonth);
   const query = useReport(month);
   const exporting = useExportMonth(month, query.afterRefresh);
-  const openCases = useOpenCases(month);
+  const openCases = useOpenReportCases(month);
 
   return (
     <Screen

@@ -14,7 +14,7 @@ export interface ReportPartProps {
 }
 
 /** Opens the cases behind a number of the month's report. */
-export function useOpenCases(month: string): OpenCases {
+export function useOpenReportCases(month: string): OpenCases {
   const { navigate } = useNavigation();
   return (title, selection, scope) =>
     navigate('ReportCases', { selection: { ...selection, month }, title, scope });

@@ -7,7 +7,7 @@ import { useNow } from '@hooks/useNow';
 import { layout } from '@theme/layout';
 import { handoverSummary } from './handoverSummary';
 
-export function Summary({ labour }: LabourProps) {
+export function WomanSummary({ labour }: LabourProps) {
   const assessment = useAssessment(labour);
   const lines = handoverSummary({ labour, assessment, locale: useLocale(), now: useNow() });
   const warningColor = assessment.warnings.some(({ state }) => state === 'open')

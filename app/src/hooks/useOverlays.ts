@@ -1,12 +1,9 @@
 import { useStore } from 'zustand';
 import { useAppContext } from '@context/AppContext';
-import type { Overlays } from '@store/createOverlayStore';
+import type { OverlayActions } from '@store/createOverlayStore';
 
 /** Only the actions, so that a toast does not render every caller again. */
-export function useOverlays(): Omit<
-  Overlays,
-  'sheets' | 'toast' | 'tapBlockCount' | 'areTapsBlocked' | 'copiedCaseId'
-> {
+export function useOverlays(): OverlayActions {
   return useAppContext().overlays.getInitialState();
 }
 

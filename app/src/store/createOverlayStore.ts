@@ -6,7 +6,7 @@ import type { ErrorLog, ErrorSource } from '@errors/createErrorLog';
 type Toast = { message: string; onUndo?(): void } | { failure: AppErrorCode };
 
 /** What is drawn over the screens. */
-export interface Overlays {
+export interface Overlays extends OverlayActions {
   sheets: { id: number; content: ReactNode }[];
   toast?: Toast;
   /** How often taps have been blocked. Each new block restarts the timer that ends it. */
@@ -15,6 +15,9 @@ export interface Overlays {
   areTapsBlocked: boolean;
   /** The case whose paper notes she is copying in a sheet. */
   copiedCaseId?: string;
+}
+
+export interface OverlayActions {
   setCopiedCase(caseId?: string): void;
   openSheet(render: (close: () => void) => ReactNode): void;
   closeAllSheets(): void;

@@ -59,9 +59,8 @@ export function createRosterKeeper(parts: Parts) {
       otherWorkplaces: otherWorkplacesOf(roster),
       formerSignIn: undefined,
     });
-    for (const { facility } of signIns.filter(
-      (each) => each.facility.id !== credentials?.facility?.id,
-    )) {
+    const elsewhere = signIns.filter(({ facility }) => facility.id !== credentials?.facility?.id);
+    for (const { facility } of elsewhere) {
       await workplaces
         .open(facility, signIns)
         .catch((error: unknown) => errorLog.record('start-up', error));

@@ -1,7 +1,7 @@
 import { clamp, DAY, minuteOf, ZONES, type TimeZone } from '@lahira/domain';
 import type { Cell, FileContent, Sheet } from 'write-excel-file/universal-single-thread';
 import { lightColors } from '@theme/colors';
-import type { Column } from '../register/column';
+import type { Column, TimePart } from '../register/column';
 
 const TIME_FORMATS = { date: 'yyyy-mm-dd', clock: 'hh:mm', dateTime: 'yyyy-mm-dd hh:mm' };
 
@@ -15,7 +15,7 @@ const TITLE_STYLE = {
   backgroundColor: lightColors.primaryLight,
 } as const;
 
-function timeCell(time: string, shows: keyof typeof TIME_FORMATS, zone: TimeZone): Cell {
+function timeCell(time: string, shows: TimePart, zone: TimeZone): Cell {
   // A workbook has no time zones, and the library writes a date as it stands in UTC.
   const local = minuteOf(time) + ZONES[zone].offset;
   const sinceMidnight = local % DAY;
@@ -32,7 +32,8 @@ function timeCell(time: string, shows: keyof typeof TIME_FORMATS, zone: TimeZone
 
 function toCell<Row>({ cellOf, shows }: Column<Row>, row: Row, zone: TimeZone): Cell {
   const value = cellOf(row);
-  if (typeof value !== 'string') {
+  // With a format, the library would write out an empty cell too.
+  if (typeof value !== 'string' || value === '') {
     return value;
   }
   return shows ? timeCell(value, shows, zone) : { value, type: String, format: TEXT_FORMAT };

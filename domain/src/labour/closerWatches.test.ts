@@ -10,6 +10,7 @@ import {
   fhr,
   iso,
   labourWith,
+  ofTwin,
   placenta,
   pulse,
   reflex,
@@ -48,6 +49,14 @@ describe('blood pressure', () => {
   ])('after a pulse of %s is due at %s', (bpm, next) => {
     expect(dueAt('10:00', 'bp', bp('09:00', 120, 80), pulse('10:00', bpm))).toBe(next);
   });
+});
+
+it("makes no twin's heart rate due before the other's was found abnormal", () => {
+  const twins = caseAdmitted('08:00', { fetusCount: 2 });
+
+  expect(dueAt('10:00', 'fhr', twins, fhr('09:35', 140), ofTwin(2, fhr('10:00', 168)))).toBe(
+    '10:05',
+  );
 });
 
 describe('after a danger sign', () => {

@@ -61,7 +61,10 @@ export function closerWatches(timeline: Timeline, episodes: Episode[], now: numb
   const slowProgress = isInFirstStage(timeline, now) ? unresolved('alert_line') : [];
 
   return [
-    ...everOpened('fhr_abnormal').map(() => CLOSER_INTERVALS.abnormalFhr),
+    ...everOpened('fhr_abnormal').map(({ first }): Watch => ({
+      ...CLOSER_INTERVALS.abnormalFhr,
+      from: first.at,
+    })),
     ...slowProgress.map(() => CLOSER_INTERVALS.pastAlertLine),
     ...unresolved('bp_high').map(({ latest }) =>
       isSevereBp(latest) ? CLOSER_INTERVALS.severeBp : CLOSER_INTERVALS.highBp,

@@ -1,4 +1,5 @@
 import { isBornBeforeArrival } from '../records/birth';
+import { pickFields } from '../records/changes';
 import type { DeliveryNotesFields } from '../records/deliveryNotes';
 import type { DeliveryField } from '../records/deliverySections';
 import { drugOf } from '../records/drugNames';
@@ -11,6 +12,19 @@ import { babiesOf, withoutDeleted, type Labour } from './labour';
 import { measuredOf } from './readings';
 
 export type DeliveryAnswers = Pick<DeliveryNotesFields, DeliveryField>;
+
+/** The answers of a normal birth here. */
+export const USUAL_ANSWERS: DeliveryAnswers = {
+  place: 'facility',
+  episiotomy: false,
+  fetalDistress: false,
+  shoulderDystocia: false,
+  cordTraction: true,
+  fundalMassage: true,
+  placentaComplete: true,
+  tearDegree: '0',
+  atony: false,
+};
 
 /** Leaves out the questions that the delivery notes already answer. */
 function unansweredOf(answers: DeliveryAnswers, { deliveryNotes }: Labour): DeliveryAnswers {
@@ -65,7 +79,7 @@ export function recordedAnswers(labour: Labour, assessment: Assessment): Deliver
   return unansweredOf(answers, labour);
 }
 
-/** The answers of a normal birth here, except any that the record puts in doubt. */
+/** The usual answers, except any that the record puts in doubt. */
 export function usualAnswers(labour: Labour, assessment: Assessment): DeliveryAnswers {
   const { warnings, milestones } = assessment;
   const isNormalBirth = babiesOf(labour).every(
@@ -82,21 +96,19 @@ export function usualAnswers(labour: Labour, assessment: Assessment): DeliveryAn
     return {};
   }
 
-  const answers: DeliveryAnswers = { place: 'facility', episiotomy: false, tearDegree: '0' };
+  const questions: DeliveryField[] = ['place', 'episiotomy', 'tearDegree'];
   if (!hasWarned('fhr_abnormal', 'liquor_abnormal')) {
-    answers.fetalDistress = false;
+    questions.push('fetalDistress');
   }
   if (!hadShoulderDystocia(assessment)) {
-    answers.shoulderDystocia = false;
+    questions.push('shoulderDystocia');
   }
   const isPlacentaOut = milestones.placentaAt !== undefined;
   if (isPlacentaOut && !hasWarned('placenta_retained') && !wasDone('manual_removal', labour)) {
-    answers.cordTraction = true;
-    answers.fundalMassage = true;
-    answers.placentaComplete = true;
+    questions.push('cordTraction', 'fundalMassage', 'placentaComplete');
   }
   if (isPlacentaOut && !hasWarned('uterus_soft') && atonyCareOf(labour, assessment).length === 0) {
-    answers.atony = false;
+    questions.push('atony');
   }
-  return unansweredOf(answers, labour);
+  return unansweredOf(pickFields(USUAL_ANSWERS, questions), labour);
 }

@@ -1,4 +1,4 @@
-import { toIso } from '@lahira/domain';
+import { MINUTE, toIso, USUAL_ANSWERS } from '@lahira/domain';
 import { apiForTests } from '../../test/apiForTests';
 import { newColleague, newCoordinator, signIn } from '../../test/callers';
 import { admit, create, edit, observe } from '../../test/writes';
@@ -121,5 +121,80 @@ describe('two midwives who refer her before they sync', () => {
     await dewi.push(edit(referral, SECOND, { base: FIRST }));
 
     expect(await stored('referrals', newCase)).toMatchObject(SECOND);
+  });
+});
+
+describe('delivery notes from two midwives who have not synced', () => {
+  const minutesAgo = (minutes) => toIso(Date.now() - minutes * MINUTE);
+  const EARLIER = minutesAgo(10);
+  const LATER = minutesAgo(5);
+  const answer = (editedAt, fields) =>
+    create('deliveryNotes', { caseId, ...fields }, { base: {}, editedAt });
+  const tapPlacenta = (time) => answer(time, { placentaAt: time });
+  const tapPlacentaAndUndo = (time) => [
+    tapPlacenta(time),
+    edit(
+      tapPlacenta(time),
+      { placentaAt: null },
+      { baseVersion: 0, base: { placentaAt: time }, editedAt: time },
+    ),
+  ];
+  const notes = () => stored('deliveryNotes', newCase);
+
+  it('keep the earlier time of the placenta', async () => {
+    await dewi.push(tapPlacenta(EARLIER));
+    await sari.push(tapPlacenta(LATER));
+
+    expect((await notes()).placentaAt).toBe(EARLIER);
+  });
+
+  it("keep a colleague's placenta when she undoes her own", async () => {
+    await dewi.push(tapPlacenta(EARLIER));
+    await sari.push(...tapPlacentaAndUndo(LATER));
+
+    expect((await notes()).placentaAt).toBe(EARLIER);
+  });
+
+  it("take a colleague's placenta that arrives after she undid her own", async () => {
+    await sari.push(...tapPlacentaAndUndo(LATER));
+    await dewi.push(tapPlacenta(EARLIER));
+
+    expect((await notes()).placentaAt).toBe(EARLIER);
+  });
+
+  it('lose a placenta that only she recorded when she undoes it', async () => {
+    await sari.push(...tapPlacentaAndUndo(LATER));
+
+    expect((await notes()).placentaAt).toBeUndefined();
+  });
+
+  it("keep a colleague's findings against the answers of a normal birth", async () => {
+    const findings = { tearDegree: '3', placentaComplete: false };
+    await dewi.push(answer(EARLIER, findings));
+    await sari.push(answer(LATER, USUAL_ANSWERS));
+
+    expect(await notes()).toMatchObject({ ...USUAL_ANSWERS, ...findings });
+  });
+
+  it('take findings that arrive after the answers of a normal birth', async () => {
+    await sari.push(answer(LATER, USUAL_ANSWERS));
+    await dewi.push(answer(EARLIER, { tearDegree: '3' }));
+
+    expect((await notes()).tearDegree).toBe('3');
+  });
+
+  it('keep the newer of two findings', async () => {
+    await sari.push(answer(LATER, { tearDegree: '2' }));
+    await dewi.push(answer(EARLIER, { tearDegree: '1' }));
+
+    expect((await notes()).tearDegree).toBe('2');
+  });
+
+  it('let her correct a finding that she has seen', async () => {
+    const finding = answer(EARLIER, { tearDegree: '3' });
+    await dewi.push(finding);
+    await sari.push(edit(finding, { tearDegree: '0' }, { base: { tearDegree: '3' } }));
+
+    expect((await notes()).tearDegree).toBe('0');
   });
 });

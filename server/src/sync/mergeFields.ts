@@ -12,6 +12,7 @@ import {
 import type { FieldEdit, MergeState } from '../db/tables';
 import { disputedFields } from './disputedFields';
 import type { StoredRecord } from './PushRecords';
+import { givesWay, prevails } from './rivalAnswers';
 
 const SUGGESTED_DECISION = ['suggestedDecidedAt', 'suggestedReferredBy', 'suggestedReason'];
 
@@ -96,10 +97,15 @@ export function mergeFields(write: Write, edit: FieldEdit, stored: StoredRecord<
         return earlierDecision === 'stored';
       }
       // Ticks are merged one by one, so neither list replaces the other.
-      return (
-        !Array.isArray(changes[name] ?? current[name]) &&
-        isOutdated(edit, stored.merge.fieldEdits?.[name], baseVersion)
-      );
+      if (Array.isArray(changes[name] ?? current[name])) {
+        return false;
+      }
+      const isOlder = isOutdated(edit, stored.merge.fieldEdits?.[name], baseVersion);
+      if (entity !== 'deliveryNotes') {
+        return isOlder;
+      }
+      const answers = { name, seen: seen[name], hers: changes[name], standing: current[name] };
+      return isOlder ? !prevails(answers) : givesWay(answers);
     });
     return { changes: withoutFields(changes, outdated), heldFields: [] };
   }

@@ -25,6 +25,7 @@ const motherSchema = caseFieldsSchema
     para: true,
     abortus: true,
     gestationWeeks: true,
+    admittedAt: true,
   })
   .extend({
     caseId: z.string(),

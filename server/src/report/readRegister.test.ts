@@ -117,3 +117,12 @@ it('gives each birth once across its pages', async () => {
     cases.map(({ id }) => id),
   );
 });
+
+it('gives her admission, which dates the claim for a birth before she came', async () => {
+  const { register } = await registerAfter(
+    [birth({ birthAt: timeAt('23:40', '01-31') })],
+    '2026-01',
+  );
+
+  expect(Date.parse(register[0].mother.admittedAt)).toBe(Date.parse(timeAt('00:30')));
+});

@@ -43,7 +43,7 @@ function diagnosisIn(record?: Outcome | Referral) {
 
 function motherOf(labour: Labour): RegisterMother {
   const { id, patientName, mrn, nik, jknNumber, payer, age, gravida, para, abortus } = labour.case;
-  const { gestationWeeks, address, village, district, regency } = labour.case;
+  const { gestationWeeks, admittedAt, address, village, district, regency } = labour.case;
   const outcome = outcomeOfCare(labour);
   const final = diagnosisIn(outcome);
   const { icdCode, icdTitle } = final.icdTitle ? final : diagnosisIn(labour.referral);
@@ -60,6 +60,7 @@ function motherOf(labour: Labour): RegisterMother {
     para,
     abortus,
     gestationWeeks,
+    admittedAt,
     address,
     village,
     district,

@@ -40,3 +40,9 @@ it('prints a final diagnosis in her own words', () => {
     'P2A0 partus spontan',
   );
 });
+
+it('dates the service by her admission if she gave birth before she came', () => {
+  const data = documentDataOf(caseAdmitted('00:40+1'), birth('23:40'));
+
+  expect(claimHtml(data, PAPER_SIZES.A4)).toMatch(/Date of service\D+08\S+2027/);
+});

@@ -11,6 +11,7 @@ import { htmlDocument } from '../html/htmlDocument';
 import { signaturesHtml } from '../html/signaturesHtml';
 import { partographPages } from '../partograph/partographHtml';
 import { signersOf } from '../signersOf';
+import { serviceDateOf } from './serviceDateOf';
 
 /** What a BPJS recapitulation asks about each birth. */
 function claimFacts(documentData: DocumentData): Fact[] {
@@ -28,7 +29,7 @@ function claimFacts(documentData: DocumentData): Fact[] {
     fact(fields.address, describeAddress(mother)),
     fact(fields.contactPhone, labour.referral?.contactPhone),
     fact(words.referral.pregnancy, describePregnancy(mother, words)),
-    fact(papers.serviceDate, format.date(firstBorn?.birthAt ?? mother.admittedAt)),
+    fact(papers.serviceDate, format.date(serviceDateOf(mother.admittedAt, firstBorn?.birthAt))),
     fact(words.closeCase.outcome, describeFieldValue(outcome?.mode ?? firstBorn?.mode, locale)),
     fact(papers.finalDiagnosis, describeDiagnosis(outcome)),
     fact(words.form.attendant, firstBorn ? describeAttendants(documentData) : '–'),

@@ -1,4 +1,6 @@
-import { isClaimed } from './claimColumns';
+import { iso } from '@lahira/domain/test/labours';
+import { ENGLISH } from '../../../test/documentDataOf';
+import { claimColumns, isClaimed } from './claimColumns';
 
 const jknNumber = '0001234567890';
 
@@ -13,4 +15,13 @@ it.each([
 
 it('makes no second claim for a second twin', () => {
   expect(isClaimed({ mother: { payer: 'jkn' }, countedIn: ['births'] })).toBe(false);
+});
+
+it.each([
+  ['a birth here by the birth', '19:00', '00:08+1', '00:08+1'],
+  ['a birth before she came by her admission', '00:40+1', '23:40', '00:40+1'],
+])('dates the service for %s', (_, admitted, born, served) => {
+  const column = claimColumns({ locale: ENGLISH }).find(({ title }) => title === 'Date of service');
+
+  expect(column.cellOf({ at: iso(born), mother: { admittedAt: iso(admitted) } })).toBe(iso(served));
 });

@@ -1,6 +1,7 @@
 import type { RegisterRow } from '@lahira/domain';
 import { describeDiagnosis } from '@text/describeCase';
 import { describeFieldValue } from '@text/describeField';
+import { serviceDateOf } from '../claim/serviceDateOf';
 import type { Column, ColumnContext } from './column';
 import { motherColumns } from './motherColumns';
 
@@ -19,7 +20,11 @@ export function claimColumns({ locale }: ColumnContext): Column<RegisterRow>[] {
     jknNumber,
     address,
     { title: fields.contactPhone, cellOf: ({ mother }) => mother.contactPhone },
-    { ...date, title: papers.serviceDate },
+    {
+      ...date,
+      title: papers.serviceDate,
+      cellOf: ({ mother, at }) => serviceDateOf(mother.admittedAt, at),
+    },
     gravida,
     para,
     abortus,

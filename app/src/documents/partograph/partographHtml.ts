@@ -1,5 +1,6 @@
 import { babiesOf } from '@lahira/domain';
 import type { PaperSize } from '@services/documents';
+import { describePossibleDuplicates } from '@text/describePossibleDuplicates';
 import { describeUnknownRecords } from '@text/describeUnknownRecords';
 import { joinParts } from '@utils/joinParts';
 import type { DocumentData } from '../documentData';
@@ -37,7 +38,10 @@ export function partographPages(documentData: DocumentData): string[] {
       titleHtml(form.title, subtitle) + headingHtml(heading) + chartSvg(panels, axis) + foot;
     return `<div class="form">${front}</div>`;
   });
-  const back = titleHtml(form.backTitle, '') + backSheetHtml(documentData) + annex;
+  const back =
+    titleHtml(form.backTitle, describePossibleDuplicates(labour, now, locale)) +
+    backSheetHtml(documentData) +
+    annex;
   return [...fronts, `<div class="form back">${back}</div>`];
 }
 

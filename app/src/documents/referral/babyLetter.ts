@@ -14,6 +14,7 @@ import {
   nameOfPatient,
 } from '@text/describeCase';
 import { describeField } from '@text/describeField';
+import { describePossibleDuplicates } from '@text/describePossibleDuplicates';
 import { describeRecord } from '@text/describeRecord';
 import { describeUnknownRecords } from '@text/describeUnknownRecords';
 import { joinParts } from '@utils/joinParts';
@@ -85,6 +86,7 @@ function motherFacts(birth: Birth, documentData: DocumentData): Fact[] {
     fact(words.types.liquor, describeLatest('liquor', 1, documentData)),
     ...warnings.map((warning) => warningFact(warning, documentData)),
     fact(words.letter.drugsBeforeBirth, drugs.join('; ')),
+    fact(words.duplicate.check, describePossibleDuplicates(labour, now, locale)),
     ...deliveryFacts(['general', 'stage1', 'stage2'], documentData),
   ];
 }

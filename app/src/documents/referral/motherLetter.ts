@@ -10,6 +10,7 @@ import {
 import { describeDeaths } from '@text/describeBirth';
 import { describeDiagnosis } from '@text/describeCase';
 import { describeField } from '@text/describeField';
+import { describePossibleDuplicates } from '@text/describePossibleDuplicates';
 import { describeUnknownRecords } from '@text/describeUnknownRecords';
 import type { DocumentData } from '../documentData';
 import { fact, type Fact } from '../html/blocks';
@@ -52,7 +53,7 @@ function referralFacts(documentData: DocumentData): Fact[] {
 /** Her referral or, where nobody has decided on one, a summary that its writer signs. */
 export function motherLetter(documentData: DocumentData): Letter {
   const { labour, assessment, locale, now } = documentData;
-  const { referral, letter, entities, fields, codes } = locale.words;
+  const { referral, letter, entities, fields, codes, duplicate } = locale.words;
   const decision = referralDecisionOf(labour);
   const deaths = describeDeaths(labour, locale).map((death) => fact(letter.death, death));
   const notes = entriesOf(labour).filter(({ entity }) => entity === 'note');
@@ -73,6 +74,7 @@ export function motherLetter(documentData: DocumentData): Letter {
       section(referral.patient, patientFacts(documentData)),
       section(referral.openWarnings, [
         ...unresolved.map(toFact),
+        fact(duplicate.check, describePossibleDuplicates(labour, now, locale)),
         fact(referral.incomplete, describeUnknownRecords(labour, now, locale)),
       ]),
       timedSection(letter.drugs, drugFacts(documentData)),

@@ -8,6 +8,7 @@ import {
   describeRisks,
 } from '@text/describeCase';
 import { describeFieldValue } from '@text/describeField';
+import { describePossibleDuplicates } from '@text/describePossibleDuplicates';
 import { describeUnknownRecords } from '@text/describeUnknownRecords';
 import { joinParts } from '@utils/joinParts';
 import { describeAttendants } from '../describeAttendants';
@@ -44,6 +45,7 @@ function summaryFacts(documentData: DocumentData): Fact[] {
       ),
     ),
     fact(words.papers.finalDiagnosis, describeDiagnosis(outcome)),
+    fact(words.duplicate.check, describePossibleDuplicates(labour, now, locale)),
     fact(words.referral.incomplete, describeUnknownRecords(labour, now, locale)),
   ].filter(({ value }) => value);
 }

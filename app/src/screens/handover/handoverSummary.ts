@@ -16,6 +16,7 @@ import type { DocumentData } from '@documents/documentData';
 import type { Fact } from '@documents/html/blocks';
 import { describeCase, describePregnancy, describeRisks } from '@text/describeCase';
 import { describeReading, flagged, nameOfType } from '@text/describeReading';
+import { describePossibleDuplicates } from '@text/describePossibleDuplicates';
 import { describeRecord } from '@text/describeRecord';
 import { describeWait } from '@text/describeTime';
 import { describeUnknownRecords } from '@text/describeUnknownRecords';
@@ -102,6 +103,7 @@ export function handoverSummary(source: Source): SummaryLine[] {
     { label: words.fields.riskFactors, value: describeRisks(labour.case, words) },
     { label: summary.latest, value: describeLatest(source) },
     { label: summary.running, value: describeDrugsRunning(source) },
+    { label: words.duplicate.check, value: describePossibleDuplicates(labour, now, locale) },
     { label: summary.due, value: describeDueTimes(source) },
     { label: words.referral.incomplete, value: describeUnknownRecords(labour, now, locale) },
   ].filter(({ value }) => value !== '');

@@ -12,7 +12,7 @@ import { useColleagues } from '@hooks/queries/useColleagues';
 import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
-import { useTextScale } from '@hooks/useTextScale';
+import { useIsLargeText, useTextScale } from '@hooks/useTextScale';
 import { useTheme } from '@hooks/useTheme';
 import { describeParity, describeRisks } from '@text/describeCase';
 import { describeDue } from '@text/describeDue';
@@ -35,7 +35,7 @@ interface Props extends LabourProps {
 const { caption, label } = textStyles;
 /** Room for her findings, and for what is due on two lines. */
 const FINDINGS_HEIGHT = label.lineHeight + 2 * caption.lineHeight;
-const ROUND_WIDTH = 72;
+const ROUND_LABEL_WIDTH = 48;
 
 /** Every card has the same lines, so a new warning never pushes the cards below it down. */
 export const CaseCard = memo(({ labour, title }: Props) => {
@@ -46,6 +46,7 @@ export const CaseCard = memo(({ labour, title }: Props) => {
   const now = useNow();
   const { colors } = useTheme();
   const textScale = useTextScale();
+  const isLargeText = useIsLargeText();
   const { me, nameOf } = useColleagues();
   const { midwifeId } = responsibilityOf(labour);
   const caseRecord = labour.case;
@@ -54,6 +55,7 @@ export const CaseCard = memo(({ labour, title }: Props) => {
   const [nextDue] = assessment.due;
   const risks = describeRisks(caseRecord, words);
   const bandHeight = caption.lineHeight * textScale + space.sm;
+  const roundWidth = ROUND_LABEL_WIDTH * textScale + space.lg;
 
   return (
     <Card
@@ -64,8 +66,8 @@ export const CaseCard = memo(({ labour, title }: Props) => {
       ]}>
       <Touchable onPress={() => navigate('Partograph', { caseId: caseRecord.id })}>
         <View style={styles.summary}>
-          <View style={layout.row}>
-            <Text variant="heading" numberOfLines={1} ellipsizeMode="middle" style={layout.fill}>
+          <View style={isLargeText ? styles.stageUnderTitle : layout.row}>
+            <Text variant="heading" numberOfLines={1} ellipsizeMode="middle" style={!isLargeText && layout.fill}>
               {title}
             </Text>
             {isBeingCorrected(labour) ? (
@@ -86,7 +88,7 @@ export const CaseCard = memo(({ labour, title }: Props) => {
               {`${words.fields.riskFactors}: ${risks}`}
             </Text>
           )}
-          <View style={[layout.row, styles.findings, { minHeight: FINDINGS_HEIGHT * textScale }]}>
+          <View style={[layout.row, styles.findings, { minHeight: FINDINGS_HEIGHT * textScale, marginRight: roundWidth + space.xs }]}>
             <ProgressDrawing assessment={assessment} />
             <View style={layout.fill}>
               <Text variant="label">{describeFindings(labour, assessment, locale)}</Text>
@@ -110,7 +112,7 @@ export const CaseCard = memo(({ labour, title }: Props) => {
           label={words.entry.round}
           aria-label={words.caseList.roundFor(title)}
           onPress={() => add('round')}
-          style={[styles.round, { bottom: bandHeight + space.sm }]}
+          style={[styles.round, { width: roundWidth, bottom: bandHeight + space.sm }]}
         />
       )}
     </Card>
@@ -120,6 +122,7 @@ export const CaseCard = memo(({ labour, title }: Props) => {
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden' },
   summary: { paddingHorizontal: space.md, paddingTop: space.sm, paddingBottom: 6 },
-  findings: { marginTop: space.xs, marginRight: ROUND_WIDTH + space.xs },
-  round: { position: 'absolute', right: space.md, width: ROUND_WIDTH, paddingHorizontal: 0 },
+  stageUnderTitle: { alignItems: 'flex-start' },
+  findings: { marginTop: space.xs },
+  round: { position: 'absolute', right: space.md, paddingHorizontal: 0 },
 });

@@ -71,6 +71,14 @@ describe('in the second stage', () => {
     expect(dueOf('fhr', fullyDilated, fhr('10:00', 140))).toBe(at('10:05'));
   });
 
+  it('wants a heart rate that was on time at once, and not before the stage began', () => {
+    expect(dueOf('fhr', fullyDilated, fhr('09:35', 140))).toBe(at('10:00'));
+  });
+
+  it('leaves a heart rate overdue from the first stage', () => {
+    expect(dueOf('fhr', fullyDilated, fhr('09:10', 140))).toBe(at('09:40'));
+  });
+
   it('wants contractions every 15 minutes', () => {
     expect(dueOf('contraction', fullyDilated, contraction('10:00', 5, 50))).toBe(at('10:15'));
   });

@@ -1,3 +1,4 @@
+import { earliest } from '../earliest';
 import type { ObservationType } from '../observations/observationTypes';
 import { HOUR, isAhead, MINUTE } from '../time';
 import { AFTER_BIRTH_TYPES, EVERY_CHECK_TYPES } from './afterBirthChecks';
@@ -42,6 +43,16 @@ export const POSTNATAL_TYPES: ObservationType[] = [
 ];
 
 export const POSTNATAL_HOURS = [3, 4, 8, 12, 16, 20, 24];
+
+/** The closer checks fall due when the stage begins, at the soonest. What was overdue by then stays so. */
+function secondStageWatches(beganAt: number): Watch[] {
+  const fromFirstStage = FIRST_STAGE_INTERVALS.filter(({ types }) => !types.includes('dilation'));
+  const closer = SECOND_STAGE_INTERVALS.map((interval) => ({
+    ...interval,
+    from: beganAt - interval.every,
+  }));
+  return [...fromFirstStage, ...closer];
+}
 
 function twoHourWatches(birthAt: number, fourthStage?: { from: number; until: number }): Watch[] {
   const { every, slowsAfter, thenEvery, othersEvery } = AFTER_BIRTH_INTERVALS;
@@ -99,9 +110,13 @@ export function routineWatches(
   afterBleeding: BleedingWatch[],
   now: number,
 ): Watch[] {
-  const { lastBirthAt } = timeline.milestones;
+  const { fullyDilatedAt, firstBirthAt, lastBirthAt } = timeline.milestones;
   if (lastBirthAt === undefined) {
-    return isInFirstStage(timeline, now) ? FIRST_STAGE_INTERVALS : SECOND_STAGE_INTERVALS;
+    const secondStageAt = earliest([fullyDilatedAt, firstBirthAt]);
+    if (secondStageAt === undefined || isInFirstStage(timeline, now)) {
+      return FIRST_STAGE_INTERVALS;
+    }
+    return secondStageWatches(secondStageAt);
   }
   const fourthStage = fourthStageOf(timeline.milestones);
   const postnatal = fourthStage

@@ -1,4 +1,13 @@
-import { birth, bloodLoss, bp, caseAdmitted, iso, sign } from '@lahira/domain/test/labours';
+import {
+  babyCheck,
+  birth,
+  bloodLoss,
+  bp,
+  byDewi,
+  caseAdmitted,
+  iso,
+  sign,
+} from '@lahira/domain/test/labours';
 import { screen } from '@testing-library/react-native';
 import { atBedside, choose, tap } from '../../../test/renderApp';
 
@@ -72,4 +81,32 @@ it('shows the blood total', async () => {
   await tap('Emergency');
 
   expect(screen.getByLabelText(/^Blood in all · 09:55, 600 mL/)).toBeVisible();
+});
+
+it('asks whether a loss that two midwives recorded was one', async () => {
+  await atBedside([birth('09:40'), bloodLoss('09:55', 300), byDewi(bloodLoss('09:56', 300))]);
+
+  await tap('Emergency');
+
+  expect(screen.getByText(/may be recorded twice/)).toBeVisible();
+});
+
+describe('Refer', () => {
+  const babyInDanger = [birth('09:50'), babyCheck('09:52', 'not_breathing')];
+
+  it('is for the baby when only the baby is in danger', async () => {
+    await atBedside(babyInDanger);
+
+    await tap('Emergency', 'Refer');
+
+    expect(screen.getByRole('heading', { name: 'Newborn referral' })).toBeVisible();
+  });
+
+  it('is for the mother when she is in danger too', async () => {
+    await atBedside([...babyInDanger, bloodLoss('09:55', 700)]);
+
+    await tap('Emergency', 'Refer');
+
+    expect(screen.getByRole('heading', { name: 'Referral summary' })).toBeVisible();
+  });
 });

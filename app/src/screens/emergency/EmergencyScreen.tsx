@@ -1,5 +1,4 @@
 import { emergencyStartOf, entriesOf, MINUTE } from '@lahira/domain';
-import { useNavigation } from '@react-navigation/native';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { SyncBanner } from '@components/SyncBanner';
 import { BarButton } from '@components/ui/BarButton';
@@ -13,6 +12,7 @@ import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
 import { layout } from '@theme/layout';
 import { space } from '@theme/metrics';
+import { DuplicateNotice } from '../entry/DuplicateNotice';
 import { stepFor } from '../entry/steps';
 import { useOpenEntry } from '../entry/useOpenEntry';
 import { useShowEntries } from '../partograph/useShowEntries';
@@ -20,6 +20,7 @@ import { useReopen } from '../reopen/useReopen';
 import { ActionTiles } from './ActionTiles';
 import { EmergencyHeader } from './EmergencyHeader';
 import { LogRow } from './LogRow';
+import { ReferButton } from './ReferButton';
 import { SignTiles } from './SignTiles';
 import { vitalsOf } from './vitalsOf';
 import { VitalTile } from './VitalTile';
@@ -31,7 +32,6 @@ const LEAD_UP = 30 * MINUTE;
 export function EmergencyScreen({ labour }: LabourProps) {
   const locale = useLocale();
   const { words } = locale;
-  const { navigate } = useNavigation();
   const assessment = useAssessment(labour);
   const now = useNow();
   const caseId = labour.case.id;
@@ -70,18 +70,16 @@ export function EmergencyScreen({ labour }: LabourProps) {
   );
   const banner = (
     <>
+      <View style={styles.notice}>
+        <DuplicateNotice labour={labour} />
+      </View>
       <WarningStrip labour={labour} />
       <SyncBanner />
     </>
   );
   const footer = (
     <>
-      <BarButton
-        variant="inverse"
-        icon="refer"
-        label={words.warnings.refer}
-        onPress={() => navigate('Referral', { caseId })}
-      />
+      <ReferButton labour={labour} />
       {isActive && (
         <>
           <BarButton icon="add" label={words.quickAdd.add} onPress={choose} />
@@ -130,4 +128,5 @@ export function EmergencyScreen({ labour }: LabourProps) {
 
 const styles = StyleSheet.create({
   page: { paddingHorizontal: space.gutter, paddingBottom: space.gutter },
+  notice: { paddingHorizontal: space.gutter },
 });

@@ -1,9 +1,8 @@
-import { earliest } from '../earliest';
 import type { ObservationType } from '../observations/observationTypes';
 import { HOUR, isAhead, MINUTE } from '../time';
 import { AFTER_BIRTH_TYPES, EVERY_CHECK_TYPES } from './afterBirthChecks';
 import type { BleedingWatch } from './closerWatches';
-import { fourthStageOf } from './milestones';
+import { fourthStageOf, secondStageSince } from './milestones';
 import type { Timeline } from './timeline';
 import { LATE_ALLOWANCE, type Interval, type Watch } from './watch';
 
@@ -110,9 +109,9 @@ export function routineWatches(
   afterBleeding: BleedingWatch[],
   now: number,
 ): Watch[] {
-  const { fullyDilatedAt, firstBirthAt, lastBirthAt } = timeline.milestones;
+  const { lastBirthAt } = timeline.milestones;
   if (lastBirthAt === undefined) {
-    const secondStageAt = earliest([fullyDilatedAt, firstBirthAt]);
+    const secondStageAt = secondStageSince(timeline.milestones);
     if (secondStageAt === undefined || isInFirstStage(timeline, now)) {
       return FIRST_STAGE_INTERVALS;
     }

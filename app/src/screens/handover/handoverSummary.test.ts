@@ -1,4 +1,4 @@
-import { birth, bloodLoss, byDewi } from '@lahira/domain/test/labours';
+import { birth, bloodLoss, byDewi, iso } from '@lahira/domain/test/labours';
 import { documentDataOf } from '../../../test/documentDataOf';
 import { handoverText } from './handoverSummary';
 
@@ -8,4 +8,16 @@ it('tells the next midwife that a blood loss may be counted twice', () => {
   expect(handoverText(documentDataOf(birth('10:00'), ...losses))).toContain(
     'Check: Blood loss 300 mL (10:20) may be recorded twice',
   );
+});
+
+it('tells her when the baby was born', () => {
+  expect(handoverText(documentDataOf(birth('10:00')))).toContain('Baby: 10:00: Baby born');
+});
+
+it.each([
+  ['was stillborn', { liveBirth: false }, 'Stillborn'],
+  ['was referred', { referredAt: iso('10:30') }, 'Baby referred 07/01/2027, 10:30'],
+  ['has died', { diedAt: iso('10:30') }, 'Baby died 07/01/2027, 10:30'],
+])('tells her that the baby %s', (_, fields, text) => {
+  expect(handoverText(documentDataOf(birth('10:00', fields)))).toContain(text);
 });

@@ -1,4 +1,5 @@
 import {
+  babiesOf,
   compact,
   courseAt,
   drugOf,
@@ -14,6 +15,7 @@ import {
 } from '@lahira/domain';
 import type { DocumentData } from '@documents/documentData';
 import type { Fact } from '@documents/html/blocks';
+import { describeBabyDeath, describeBabyReferral } from '@text/describeBirth';
 import { describeCase, describePregnancy, describeRisks } from '@text/describeCase';
 import { describeReading, flagged, nameOfType } from '@text/describeReading';
 import { describePossibleDuplicates } from '@text/describePossibleDuplicates';
@@ -53,6 +55,19 @@ function describeLatest({ labour, assessment, locale, now }: Source): string {
     lines.push(`${words.birth.totalLoss}: ${format.millilitres(bloodLossMl)}`);
   }
   return lines.length > 0 ? lines.join('\n') : words.caseList.noObservations;
+}
+
+/** Each baby's birth, and any referral or death since. */
+function describeBabies({ labour, locale, now }: Source): string {
+  const lines = babiesOf(labour).flatMap((baby) => {
+    const birth = describeRecord({ entity: 'birth', record: baby }, locale, labour.case);
+    return [
+      `${locale.format.moment(Date.parse(baby.birthAt), now)}: ${birth}`,
+      describeBabyReferral(baby, labour.case, locale),
+      describeBabyDeath(baby, labour.case, locale),
+    ];
+  });
+  return joinParts(lines, '\n');
 }
 
 function describeWarnings({ labour, assessment, locale }: Source): string {
@@ -100,6 +115,7 @@ export function handoverSummary(source: Source): SummaryLine[] {
   return [
     { label: summary.progress, value: describeTrend(labour, assessment, now, locale) },
     { label: summary.warnings, value: describeWarnings(source), isWarning: true },
+    { label: words.baby.single, value: describeBabies(source) },
     { label: words.fields.riskFactors, value: describeRisks(labour.case, words) },
     { label: summary.latest, value: describeLatest(source) },
     { label: summary.running, value: describeDrugsRunning(source) },

@@ -15,7 +15,7 @@ import {
 } from '@text/describeBirth';
 import { flagged } from '@text/describeReading';
 import { describeRecord } from '@text/describeRecord';
-import { describeFinding, titleOfFinding } from '@text/describeWarning';
+import { describeFinding, namesEachFinding, titleOfFinding } from '@text/describeWarning';
 import { joinParts } from '@utils/joinParts';
 import type { DocumentData } from '../documentData';
 
@@ -64,11 +64,15 @@ function formEvents({ labour, locale }: DocumentData): TimedEvent[] {
 /** A warning opens with its first finding, which may not be its worst. */
 function warningEvents({ labour, assessment, locale }: DocumentData): TimedEvent[] {
   const { words } = locale;
-  return assessment.warnings.flatMap(({ ruleCode, first, worst, resolvedAt }) => {
+  return assessment.warnings.flatMap((warning) => {
+    const { ruleCode, findings, first, worst, resolvedAt } = warning;
+    const opening = namesEachFinding(warning)
+      ? findings.filter(({ at }) => at === first.at)
+      : [first];
     const text = words.timedAccount.warning(
       joinParts([
         titleOfFinding(ruleCode, first, words),
-        describeFinding(first, labour.case, locale),
+        ...opening.map((finding) => describeFinding(finding, labour.case, locale)),
       ]),
     );
     const events = [{ at: first.at, text }];

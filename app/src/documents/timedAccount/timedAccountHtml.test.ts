@@ -1,6 +1,7 @@
 import {
   birth,
   bloodLoss,
+  caseAdmitted,
   changed,
   closing,
   fhr,
@@ -49,4 +50,10 @@ it('does not call an absent pulse slow', () => {
   const absent = changed(pulse('09:00', 80), { valueNum: undefined, code: 'absent' });
 
   expect(accountOf(absent)).toContain('WARNING: No pulse felt');
+});
+
+it('names every risk that she was admitted with', () => {
+  const admitted = caseAdmitted('08:00', { riskFactors: ['hypertension'], fetusCount: 2 });
+
+  expect(accountOf(admitted).match(/WARNING[^<]*/)[0]).toMatch(/hypertension.*Multiple pregnancy/);
 });

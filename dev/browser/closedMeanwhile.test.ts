@@ -65,3 +65,16 @@ test('the emergency page takes entries again only once she reopens what a collea
 
   await expect(dewi.button(/^Pulse/)).toBeVisible();
 });
+
+test('a notice comes into view on a list that is scrolled down', async ({ clinic }) => {
+  const caseId = await clinic.admit(birth('09:00', { mode: 'spontaneous_vaginal' }));
+  for (let others = 0; others < 5; others += 1) {
+    await clinic.admit();
+  }
+  const dewi = await clinic.phoneOf(await clinic.newMidwife());
+  await dewi.part('case-card').nth(5).scrollIntoViewIfNeeded();
+
+  await clinic.sari.push(close(caseId));
+
+  await expect(dewi.text(/Closed by Sari/)).toBeInViewport();
+});

@@ -1,5 +1,6 @@
 import { hasLeft } from '@lahira/domain';
 import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { PausedWhileHidden } from '@components/PausedWhileHidden';
 import { SyncBanner } from '@components/SyncBanner';
@@ -11,7 +12,7 @@ import { SectionHeading } from '@components/ui/SectionHeading';
 import { useCaseNotices } from '@hooks/queries/useCaseNotices';
 import { useActiveLabours } from '@hooks/queries/useLabours';
 import { useLocale } from '@hooks/useLocale';
-import { useOverlays } from '@hooks/useOverlays';
+import { useIsSheetOpen, useOverlays } from '@hooks/useOverlays';
 import { layout } from '@theme/layout';
 import { space } from '@theme/metrics';
 import { FormerMemberNotices } from '../formerMember/FormerMemberNotices';
@@ -20,7 +21,7 @@ import { HandoverNotices } from '../handover/HandoverNotices';
 import { JoinNotices } from '../members/JoinNotices';
 import { NotRingingStrip } from '../ringing/NotRingingStrip';
 import { CaseCard } from './CaseCard';
-import { CaseNoticeCard } from './CaseNoticeCard';
+import { CaseNotices } from './CaseNotices';
 import { distinctTitles } from './describeWho';
 import { HomeHeader } from './HomeHeader';
 import { LeftCard } from './LeftCard';
@@ -30,8 +31,10 @@ import { useListedLabours } from './useListedLabours';
 export function CaseListScreen() {
   const locale = useLocale();
   const { caseList: words, caseSections, arrival } = locale.words;
-  const { navigate } = useNavigation();
-  const { openSheet } = useOverlays();
+  const { navigate, isFocused } = useNavigation();
+  const { openSheet, guardAgainstDoubleTap } = useOverlays();
+  const isSheetOpen = useIsSheetOpen();
+  const list = useRef<FlatList>(null);
   const query = useActiveLabours();
   const { notices, remove } = useCaseNotices();
   const labours = query.data ?? [];
@@ -41,6 +44,14 @@ export function CaseListScreen() {
     labours.map((labour) => labour.case),
     locale,
   );
+
+  /** The cards move, so a tap that was on its way to one must not land on another. */
+  function showNotices(): void {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+    if (isFocused() && !isSheetOpen) {
+      guardAgainstDoubleTap();
+    }
+  }
 
   /** The labours need no heading while they come first. */
   function headingAt(index: number) {
@@ -100,6 +111,7 @@ export function CaseListScreen() {
         <QueryView query={query}>
           {() => (
             <FlatList
+              ref={list}
               data={rows}
               keyExtractor={({ labour }) => labour.case.id}
               renderItem={({ item: { labour }, index }) => (
@@ -114,18 +126,9 @@ export function CaseListScreen() {
               )}
               ListHeaderComponent={
                 notices.length > 0 ? (
-                  <>
-                    {notices.map((notice) => (
-                      <CaseNoticeCard
-                        key={notice.kind + notice.caseId}
-                        notice={notice}
-                        onRemove={() => remove(notice)}
-                      />
-                    ))}
-                  </>
+                  <CaseNotices notices={notices} onRemove={remove} onGrow={showNotices} />
                 ) : null
               }
-              ListHeaderComponentStyle={styles.notices}
               ListEmptyComponent={
                 <EmptyMessage
                   icon="labours"
@@ -147,5 +150,4 @@ export function CaseListScreen() {
 
 const styles = StyleSheet.create({
   list: { paddingTop: space.xs, gap: space.sm },
-  notices: { gap: space.md },
 });

@@ -1,0 +1,37 @@
+import { useRef } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import type { CaseNotice } from '@db/caseNotices';
+import { space } from '@theme/metrics';
+import { CaseNoticeCard } from './CaseNoticeCard';
+
+interface Props {
+  notices: CaseNotice[];
+  onRemove(notice: CaseNotice): Promise<void>;
+  /** Goes by their height, since a notice with nothing to tell draws no card. */
+  onGrow(): void;
+}
+
+export function CaseNotices({ notices, onRemove, onGrow }: Props) {
+  const height = useRef(0);
+
+  function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.height > height.current) {
+      onGrow();
+    }
+    height.current = layout.height;
+  }
+
+  return (
+    <View onLayout={onLayout} style={styles.notices}>
+      {notices.map((notice) => (
+        <CaseNoticeCard
+          key={notice.kind + notice.caseId}
+          notice={notice}
+          onRemove={() => onRemove(notice)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ notices: { gap: space.md } });

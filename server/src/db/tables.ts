@@ -10,12 +10,23 @@ import type {
 import type { Generated, JSONColumnType, Kysely } from 'kysely';
 import type { CaseSummary } from '../report/caseSummary';
 
+/** A colleague's edit of a field that a session also changed, without having pulled it. */
+export interface UnseenEdit {
+  /** The session that did not see it. */
+  sessionId: string;
+  version: number;
+  /** The value that she started from. */
+  began?: unknown;
+  theirs?: unknown;
+}
+
 /** Who last set a field of a record that is merged field by field, and when. */
 export interface FieldEdit {
   at: number;
   version: number;
   /** Left out for a list of ticks that also holds a colleague's, which no one phone has seen. */
   sessionId?: string;
+  unseen?: UnseenEdit;
 }
 
 /** Kept beside a record to merge concurrent writes. It is never sent to phones. */

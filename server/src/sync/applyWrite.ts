@@ -13,6 +13,7 @@ import { denialReasonOf } from './denialReasonOf';
 import { answersConflict, arrivesLate, atClosingOf, keepAdditions, markedLate } from './lateWrites';
 import { mergeFields, rememberEdit } from './mergeFields';
 import type { PushRecords } from './PushRecords';
+import { rememberUnseen, unseenEditsOf } from './takenBack';
 import { updateCase } from './updateCase';
 import type { Writer } from './writer';
 
@@ -112,9 +113,13 @@ export function applyWrite(
   const edit = { at: editedAt, version, sessionId: writer.sessionId };
   const applying = { write, edit, caseId, records, writer };
   const { changes, disputed, refused } = sortFields(applying);
+  const unseenEdits = unseenEditsOf(write, writer.sessionId, records.findEdited(write));
   const stored = storeChanges(applying, changes) ? records.find(entity, id) : undefined;
   if (!stored) {
     return { writeId, status: 'denied', reason: 'invalid' };
+  }
+  if (Object.keys(unseenEdits).length > 0) {
+    records.put(entity, stored.record, rememberUnseen(unseenEdits, stored.merge));
   }
   if (refused.length > 0) {
     return { writeId, status: 'denied', reason: 'case_closed', heldFields: refused };

@@ -1,4 +1,5 @@
 import {
+  changedFields,
   changesOf,
   createsEntry,
   editableFieldsOf,
@@ -10,9 +11,11 @@ import {
   type Write,
 } from '@lahira/domain';
 import type { FieldEdit, MergeState } from '../db/tables';
+import { CALLED_OFF_FIELDS, keepReferralWhole } from './calledOffReferral';
 import { disputedFields } from './disputedFields';
 import type { StoredRecord } from './PushRecords';
 import { givesWay, prevails } from './rivalAnswers';
+import { restoredFields } from './takenBack';
 
 const SUGGESTED_DECISION = ['suggestedDecidedAt', 'suggestedReferredBy', 'suggestedReason'];
 
@@ -91,6 +94,8 @@ export function mergeFields(write: Write, edit: FieldEdit, stored: StoredRecord<
   const changes = changesOf({ ...write, base: write.base ?? seen }, current);
 
   if (ENTITIES[entity].merge === 'newest_field_wins') {
+    const isOlderIn = (name: string) =>
+      isOutdated(edit, stored.merge.fieldEdits?.[name], baseVersion);
     const earlierDecision = earlierDecisionOf(write, changes, current);
     const outdated = Object.keys(changes).filter((name) => {
       if (earlierDecision && SUGGESTED_DECISION.includes(name)) {
@@ -100,14 +105,21 @@ export function mergeFields(write: Write, edit: FieldEdit, stored: StoredRecord<
       if (Array.isArray(changes[name] ?? current[name])) {
         return false;
       }
-      const isOlder = isOutdated(edit, stored.merge.fieldEdits?.[name], baseVersion);
-      if (entity !== 'deliveryNotes') {
-        return isOlder;
-      }
       const answers = { name, seen: seen[name], hers: changes[name], standing: current[name] };
-      return isOlder ? !prevails(answers) : givesWay(answers);
+      if (isOlderIn(name)) {
+        return !prevails(answers);
+      }
+      return entity === 'deliveryNotes' && givesWay(answers);
     });
-    return { changes: withoutFields(changes, outdated), heldFields: [] };
+    const merged = changedFields(current, {
+      ...withoutFields(changes, outdated),
+      ...restoredFields(write, edit.sessionId, stored.merge),
+    });
+    if (entity === 'referral') {
+      const isOlder = CALLED_OFF_FIELDS.some(isOlderIn);
+      return { changes: keepReferralWhole(write, merged, current, isOlder), heldFields: [] };
+    }
+    return { changes: merged, heldFields: [] };
   }
   const heldFields = disputedFields(entity, changes, seen, current);
   return { changes: withoutFields(changes, heldFields), heldFields };

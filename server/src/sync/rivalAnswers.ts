@@ -1,6 +1,6 @@
 import { isSameValue, USUAL_ANSWERS, type Fields } from '@lahira/domain';
 
-/** One question of the delivery notes, which she and a colleague may both have answered. */
+/** One question of a form, which she and a colleague may both have answered. */
 interface RivalAnswers {
   name: string;
   /** The answer that she started from. */
@@ -28,5 +28,8 @@ export function givesWay({ name, seen, hers, standing }: RivalAnswers): boolean 
 
 /** Her first answer wins even if it is the older edit, where it replaces no finding. */
 export function prevails({ name, seen, standing }: RivalAnswers): boolean {
+  if (name === 'membranes') {
+    return seen === 'intact' && standing === 'intact';
+  }
   return seen === undefined && (standing === undefined || standing === USUAL[name]);
 }

@@ -15,7 +15,7 @@ import { describeCase } from '@text/describeCase';
 import { describeCode } from '@text/describeCode';
 import { layout } from '@theme/layout';
 import { useReopen } from '../reopen/useReopen';
-import { describeDenied } from './describeCopy';
+import { describeCopy, describeDenied } from './describeCopy';
 
 export function DeniedWriteCard({ labour, denied }: LabourProps & { denied: QueuedWrite }) {
   const { write, reason } = denied;
@@ -27,6 +27,9 @@ export function DeniedWriteCard({ labour, denied }: LabourProps & { denied: Queu
   const reopen = useReopen(labour);
   const { title, details } = describeDenied(denied, labour.case, locale, nameOf);
   const needsReopening = reason === 'case_closed' && labour.outcome !== undefined;
+  // Sending her closing again replaces this one, which may be a colleague's that she never saw.
+  const replaced =
+    write.entity === 'outcome' ? (labour.outcome ?? labour.reopenedOutcome) : undefined;
 
   const sendAgain = useGuardedAction(() => outbox.sendAgain(denied, labour));
   const dismiss = useAction(async () => {
@@ -61,6 +64,14 @@ export function DeniedWriteCard({ labour, denied }: LabourProps & { denied: Queu
           {format.dateTime(write.editedAt)}
         </Text>
       </View>
+      {replaced && (
+        <View>
+          <Text variant="small" color="textSecondary">
+            {words.decide.inRecord}
+          </Text>
+          <Text variant="label">{describeCopy('outcome', replaced, labour.case, locale)}</Text>
+        </View>
+      )}
       {needsReopening && reopen && (
         <Button size="sm" variant="soft" label={words.reopen.title} onPress={reopen} />
       )}

@@ -160,3 +160,32 @@ describe('a birth that one of them deletes', () => {
     expect(await birthOn(sari)).toMatchObject({ weightGrams: 2200, deleted: false });
   });
 });
+
+describe("when she takes back her own entry without having seen a colleague's", () => {
+  beforeEach(() => bothRecord({}, {}));
+
+  async function dewiTakesBack(name, saris, dewis) {
+    await recordBirth(sari, caseId, { [name]: saris });
+    await recordBirth(dewi, caseId, { [name]: dewis });
+    await recordBirth(dewi, caseId, { [name]: undefined });
+    await syncInTurn(sari, dewi, sari);
+  }
+
+  it("shows her the colleague's vitamin K", async () => {
+    await dewiTakesBack('vitaminKAt', EARLIER, LATER);
+
+    expect((await birthOn(dewi)).vitaminKAt).toBe(EARLIER);
+  });
+
+  it('leaves her nothing to decide', async () => {
+    await dewiTakesBack('vitaminKAt', EARLIER, LATER);
+
+    expect(await dewi.unsent()).toBe(0);
+  });
+
+  it('keeps the ventilation that both had ticked', async () => {
+    await dewiTakesBack('resuscitation', ['ventilated'], ['ventilated']);
+
+    expect((await birthOn(sari)).resuscitation).toEqual(['ventilated']);
+  });
+});

@@ -92,6 +92,7 @@ export function mergeFields(write: Write, edit: FieldEdit, stored: StoredRecord<
   const seen = seenFields(write, edit, stored);
   const current = editableFieldsOf(entity, stored.record);
   const changes = changesOf({ ...write, base: write.base ?? seen }, current);
+  const restored = restoredFields(write, edit.sessionId, stored.merge);
 
   if (ENTITIES[entity].merge === 'newest_field_wins') {
     const isOlderIn = (name: string) =>
@@ -111,18 +112,16 @@ export function mergeFields(write: Write, edit: FieldEdit, stored: StoredRecord<
       }
       return entity === 'deliveryNotes' && givesWay(answers);
     });
-    const merged = changedFields(current, {
-      ...withoutFields(changes, outdated),
-      ...restoredFields(write, edit.sessionId, stored.merge),
-    });
+    const merged = changedFields(current, { ...withoutFields(changes, outdated), ...restored });
     if (entity === 'referral') {
       const isOlder = CALLED_OFF_FIELDS.some(isOlderIn);
       return { changes: keepReferralWhole(write, merged, current, isOlder), heldFields: [] };
     }
     return { changes: merged, heldFields: [] };
   }
-  const heldFields = disputedFields(entity, changes, seen, current);
-  return { changes: withoutFields(changes, heldFields), heldFields };
+  const remaining = changedFields(current, { ...changes, ...restored });
+  const heldFields = disputedFields(entity, remaining, seen, current);
+  return { changes: withoutFields(remaining, heldFields), heldFields };
 }
 
 /** What to remember for the next merge, now that the write has made `changes`. */

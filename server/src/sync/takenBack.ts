@@ -1,7 +1,6 @@
 import {
   applyChanges,
   changesOf,
-  ENTITIES,
   isSameValue,
   type Entity,
   type Fields,
@@ -25,8 +24,8 @@ export function unseenEditsOf(
   sessionId: string,
   stored?: StoredRecord<Entity>,
 ): UnseenEdits {
-  const { entity, fields, base, baseVersion } = write;
-  if (!stored || !base || ENTITIES[entity].merge !== 'newest_field_wins') {
+  const { fields, base, baseVersion } = write;
+  if (!stored || !base) {
     return {};
   }
   const current: Fields = { ...stored.record };
@@ -59,6 +58,10 @@ export function restoredFields(
   sessionId: string | undefined,
   merge: MergeState,
 ): Fields {
+  // A change between live birth and stillbirth clears fields too, and takes nothing back.
+  if ('liveBirth' in write.fields) {
+    return {};
+  }
   const restored: Fields = {};
   for (const [name, hers] of Object.entries(write.fields)) {
     const unseen = stillUnseen(name, write, sessionId, merge);

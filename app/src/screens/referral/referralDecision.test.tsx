@@ -1,5 +1,14 @@
 import { isReferred, referralDecisionOf } from '@lahira/domain';
-import { birth, bp, caseAdmitted, closing, iso, referral } from '@lahira/domain/test/labours';
+import {
+  birth,
+  bp,
+  byDewi,
+  caseAdmitted,
+  changed,
+  closing,
+  iso,
+  referral,
+} from '@lahira/domain/test/labours';
 import { screen } from '@testing-library/react-native';
 import { AS_MEMBER } from '../../../test/oldSqlite';
 import { atBedside, choose, renderApp, tap, type } from '../../../test/renderApp';
@@ -51,6 +60,35 @@ it('keeps her allergies when the referral is called off', async () => {
   await tap('More', 'Referral summary', 'Call off the referral', 'Yes');
 
   expect((await app.stored()).referral.allergies).toBe('Penicillin');
+});
+
+it('does not refer her again by saving what was typed before a colleague called it off', async () => {
+  const app = await atBedside([referral('09:55')], AS_MEMBER);
+  await tap('More', 'Referral summary');
+  await type({ Escort: 'Bidan Rina', Allergies: 'Penicillin' });
+  await app.restart([referral('09:55', { decidedAt: undefined, version: 2 })]);
+
+  await tap('Save');
+
+  const stored = await app.stored();
+  expect(stored.referral.allergies).toBe('Penicillin');
+  expect(isReferred(stored)).toBe(false);
+});
+
+it("keeps the closing as the decision when a destination is added to a colleague's earlier summary", async () => {
+  const summary = byDewi(referral('08:30', { decidedAt: undefined, haemoglobin: 11 }));
+  const closed = changed(closing('09:50', 'referred_out'), { recordedBy: AS_MEMBER.user.id });
+  const app = await onClosedCase(summary, closed);
+
+  await type({ Destination: 'RSUD' });
+  await tap('Save');
+
+  const stored = await app.stored();
+  expect(stored.referral.destination).toBe('RSUD');
+  expect(referralDecisionOf(stored)).toEqual({
+    decidedAt: iso('09:50'),
+    referredBy: AS_MEMBER.user.id,
+  });
 });
 
 it('takes how it ended after the case is closed', async () => {

@@ -3,6 +3,7 @@ import {
   isReferred,
   isUnresolved,
   newbornOf,
+  referralDecisionOf,
   SUMMARY_FIELDS,
   toIso,
   withoutFields,
@@ -41,6 +42,25 @@ function fieldsToStore(edits: Changes, suggestion?: Changes): Changes {
   return fields;
 }
 
+function onlySummary(edits: Changes): Changes {
+  return Object.fromEntries(
+    Object.entries(edits).filter(([name]) => SUMMARY_FIELDS.includes(name)),
+  );
+}
+
+/**
+ * A closing as referred is the decision. Where a summary or a called-off referral began the record
+ * before it, the record must say so, or it would date the decision from its own beginning.
+ */
+function suggestionFromClosing(labour: LocalLabour): Changes | undefined {
+  const { referral } = labour;
+  const decision = referralDecisionOf(labour);
+  if (!referral || !decision || referral.decidedAt || referral.createdAt >= decision.decidedAt) {
+    return undefined;
+  }
+  return { suggestedDecidedAt: decision.decidedAt, suggestedReferredBy: decision.referredBy };
+}
+
 export function useReferralForm(labour: LocalLabour, isSummary: boolean) {
   const { words } = useLocale();
   const { now } = useServices();
@@ -66,7 +86,9 @@ export function useReferralForm(labour: LocalLabour, isSummary: boolean) {
   if (atOpening && isReferred(labour)) {
     setAtOpening(undefined);
   }
-  const suggestion = atOpening ? { ...atOpening, suggestedDecidedAt: toIso(begunAt) } : undefined;
+  const suggestion = atOpening
+    ? { ...atOpening, suggestedDecidedAt: toIso(begunAt) }
+    : suggestionFromClosing(labour);
   const shown = withSuggestions({ ...labour.referral, ...suggestion });
   const { form, unsaved, editsIn, restartFrom } = useLiveRecordForm(
     referralFormSchema({ now, admittedAt: labour.case.admittedAt, shown }),
@@ -83,6 +105,10 @@ export function useReferralForm(labour: LocalLabour, isSummary: boolean) {
 
   function saveAnswers(answers: Answers, suggested?: Changes): Promise<DocumentData> {
     const { edits, editedFrom } = editsIn(answers);
+    if (!suggested && !isReferred(labour)) {
+      // She may have typed into a referral that a colleague has called off since.
+      return saveFields(onlySummary(edits), editedFrom);
+    }
     return saveFields(fieldsToStore(edits, suggested), editedFrom);
   }
 

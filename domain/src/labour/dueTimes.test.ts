@@ -79,6 +79,19 @@ describe('in the second stage', () => {
     expect(dueOf('fhr', fullyDilated, fhr('09:10', 140))).toBe(at('09:40'));
   });
 
+  it("wants an unexpected twin's heart rate from the first birth, not from the admission", () => {
+    const twins = caseAdmitted('08:00', { fetusCount: 2 });
+
+    expect(dueOf('fhr', twins, fullyDilated, birth('10:20'))).toBe(at('10:20'));
+  });
+
+  it("leaves a known twin's heart rate overdue at the first birth", () => {
+    const twins = caseAdmitted('08:00', { fetusCount: 2 });
+    const heard = ofTwin(2, fhr('10:00', 140));
+
+    expect(dueOf('fhr', twins, fullyDilated, heard, birth('10:20'))).toBe(at('10:05'));
+  });
+
   it('wants contractions every 15 minutes', () => {
     expect(dueOf('contraction', fullyDilated, contraction('10:00', 5, 50))).toBe(at('10:15'));
   });

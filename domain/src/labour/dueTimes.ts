@@ -37,21 +37,35 @@ export function watchesOf(timeline: Timeline, warnings: Warning[], now: number):
   ].filter((watch) => !hasLapsed(watch, now));
 }
 
+/**
+ * A check is owed from her admission, also after a birth at home. A twin who was never heard
+ * before the first birth is taken to have been found by it.
+ */
+export function owedSince({ type, fetus }: Omit<Due, 'at'>, timeline: Timeline): number {
+  const { admittedAt, firstBirthAt } = timeline.milestones;
+  if (type !== 'fhr' || fetus === 1 || firstBirthAt === undefined) {
+    return admittedAt;
+  }
+  const wasHeard = timeline.readings.some(
+    (reading) => reading.type === type && reading.fetus === fetus && reading.at < firstBirthAt,
+  );
+  return wasHeard ? admittedAt : Math.max(admittedAt, firstBirthAt);
+}
+
 /** When a check that was last taken at `takenAt` is next due. Of several watches, the soonest wins. */
 export function dueTimeOf(
   { type, fetus }: Omit<Due, 'at'>,
   takenAt: number | undefined,
   watches: Watch[],
-  admittedAt: number,
+  since: number,
 ): number | undefined {
   const at = earliest(
     watches
       .filter((watch) => watch.types.includes(type))
       .filter((watch) => watch.fetus === undefined || watch.fetus === fetus)
-      .map((watch) => nextCheckOf(watch, takenAt, admittedAt)),
+      .map((watch) => nextCheckOf(watch, takenAt, since)),
   );
-  // After a birth at home, nothing was due before she arrived.
-  return at === undefined ? undefined : Math.max(at, admittedAt);
+  return at === undefined ? undefined : Math.max(at, since);
 }
 
 /**
@@ -71,8 +85,9 @@ export function dueTimesOf(
 
   function dueOf(type: ObservationType, fetus: number): Due | undefined {
     const last = taken.filter((reading) => reading.type === type && reading.fetus === fetus).at(-1);
-    const at = dueTimeOf({ type, fetus }, last?.at, watches, timeline.milestones.admittedAt);
-    return at === undefined ? undefined : { type, fetus, at };
+    const check = { type, fetus };
+    const at = dueTimeOf(check, last?.at, watches, owedSince(check, timeline));
+    return at === undefined ? undefined : { ...check, at };
   }
 
   const due = OBSERVATION_TYPES.flatMap((type) =>

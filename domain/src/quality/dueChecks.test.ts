@@ -94,6 +94,20 @@ it('watches each twin', () => {
   ]);
 });
 
+it('counts no missed heart rate for a twin before the first birth revealed her', () => {
+  const labour = labourWith(
+    caseAdmitted('08:00', { fetusCount: 2 }),
+    birth('11:00'),
+    ofTwin(2, fhr('11:03', 140)),
+    birth('11:06', { fetus: 2 }),
+    closing('11:10'),
+  );
+
+  expect(checksIn(labour).filter(({ fetus }) => fetus === 2)).toEqual([
+    { type: 'fhr', fetus: 2, at: at('11:00'), isOnTime: true },
+  ]);
+});
+
 it('asks for nothing once she has left', () => {
   const left = referral('08:10', { leftAt: new Date(at('08:30')).toISOString() });
 

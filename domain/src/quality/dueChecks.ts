@@ -1,5 +1,11 @@
 import type { Assessment } from '../labour/assessLabour';
-import { dueTimeOf, REMINDER_DELAY, satisfiesDueTime, type Due } from '../labour/dueTimes';
+import {
+  dueTimeOf,
+  owedSince,
+  REMINDER_DELAY,
+  satisfiesDueTime,
+  type Due,
+} from '../labour/dueTimes';
 import type { Labour } from '../labour/labour';
 import { subjectsOf } from '../labour/subjects';
 import type { Watch } from '../labour/watch';
@@ -21,7 +27,7 @@ function followCheck(
   check: Omit<Due, 'at'>,
   readingTimes: number[],
   periods: WatchPeriod[],
-  admittedAt: number,
+  since: number,
 ): DueCheck[] {
   const checks: DueCheck[] = [];
   let watches: Watch[] = [];
@@ -29,11 +35,11 @@ function followCheck(
   let dueAt: number | undefined;
   let wasMissed = false;
   /** A reading before this only repeats the check that was last counted. */
-  let countsFrom = admittedAt;
+  let countsFrom = since;
 
   function restartFrom(time: number): void {
     lastAt = time;
-    dueAt = dueTimeOf(check, time, watches, admittedAt);
+    dueAt = dueTimeOf(check, time, watches, since);
   }
 
   function missChecksUntil(time: number): void {
@@ -60,7 +66,7 @@ function followCheck(
 
   function startPeriod({ from, labour, ...period }: WatchPeriod): void {
     watches = subjectsOf(check.type, labour).includes(check.fetus) ? period.watches : [];
-    const wanted = dueTimeOf(check, lastAt, watches, admittedAt);
+    const wanted = dueTimeOf(check, lastAt, watches, since);
     // A closer watch can want a check at a time that has passed. It is owed only from now,
     // unless it was already due.
     const owedFrom = dueAt !== undefined && dueAt < from ? dueAt : from;
@@ -90,7 +96,8 @@ export function dueChecksOf(labour: Labour, assessment: Assessment, now: number)
       const times = readings
         .filter((reading) => reading.type === type && reading.fetus === fetus)
         .map(({ at }) => at);
-      return followCheck({ type, fetus }, times, periods, assessment.milestones.admittedAt);
+      const check = { type, fetus };
+      return followCheck(check, times, periods, owedSince(check, assessment));
     }),
   );
 }

@@ -1,3 +1,4 @@
+import { applyChanges, caseFieldsSchema, risksOf, type Fields } from '@lahira/domain';
 import type { DocumentData } from '@documents/documentData';
 import type { Corrections } from '@documents/timedAccount/timedAccountHtml';
 import { describeCode } from '@text/describeCode';
@@ -18,6 +19,19 @@ function isCorrection({ fields, before }: AuditLine): boolean {
   return known.length === 0 || known.some((name) => name in fields);
 }
 
+function countRisks(admission: Fields): number {
+  const { data } = caseFieldsSchema.safeParse(admission);
+  return data ? risksOf(data).length : 0;
+}
+
+/** A risk's warning is dated at the admission, so only this write says when it became known. */
+function addsRisk({ entity, fields, before }: AuditLine): boolean {
+  if (entity !== 'case' || !before) {
+    return false;
+  }
+  return countRisks(applyChanges(before, fields)) > countRisks(before);
+}
+
 /** The record holds only the latest closing. */
 function closingsTakenBack(lines: AuditLine[]): AuditLine[] {
   const accepted = lines.filter((line) => !isRefused(line));
@@ -36,7 +50,12 @@ export function changesIn(
   const takenBack = closingsTakenBack(lines);
   return lines
     .filter(
-      (line) => isRefused(line) || isCorrection(line) || line.late || takenBack.includes(line),
+      (line) =>
+        isRefused(line) ||
+        isCorrection(line) ||
+        addsRisk(line) ||
+        line.late ||
+        takenBack.includes(line),
     )
     .map((line) => {
       const { action, title, details } = describeWrite(line, locale, {

@@ -6,6 +6,7 @@ import {
   byDewi,
   caseAdmitted,
   iso,
+  placenta,
   sign,
 } from '@lahira/domain/test/labours';
 import { screen } from '@testing-library/react-native';
@@ -89,6 +90,14 @@ it('asks whether a loss that two midwives recorded was one', async () => {
   await tap('Emergency');
 
   expect(screen.getByText(/may be recorded twice/)).toBeVisible();
+});
+
+it('lists the placenta in the timed log', async () => {
+  await atBedside([birth('09:40'), placenta('09:50'), bloodLoss('09:55', 600)]);
+
+  await tap('Emergency');
+
+  expect(screen.getByText('09:50')).toBeVisible();
 });
 
 describe('Refer', () => {

@@ -15,6 +15,7 @@ import { space } from '@theme/metrics';
 import { DuplicateNotice } from '../entry/DuplicateNotice';
 import { stepFor } from '../entry/steps';
 import { useOpenEntry } from '../entry/useOpenEntry';
+import { eventRowOf, withMilestones } from '../partograph/table/eventRows';
 import { useShowEntries } from '../partograph/useShowEntries';
 import { useReopen } from '../reopen/useReopen';
 import { ActionTiles } from './ActionTiles';
@@ -42,9 +43,12 @@ export function EmergencyScreen({ labour }: LabourProps) {
   useKeepScreenOn();
   const showEntries = useShowEntries(caseId);
   const startedAt = emergencyStartOf(assessment, now);
-  const log = entriesOf(labour)
-    .filter(({ at }) => at >= (startedAt ?? now) - LEAD_UP)
-    .reverse();
+  const isRecent = ({ at }: { at: number }) => at >= (startedAt ?? now) - LEAD_UP;
+  const log = entriesOf(labour).filter(isRecent);
+  const entryRows = log.map((entry) =>
+    eventRowOf(entry, assessment.abnormalIds.has(entry.record.id), labour, locale),
+  );
+  const rows = withMilestones(entryRows, labour, words).filter(isRecent).reverse();
 
   const tiles = (
     <View style={layout.stack}>
@@ -104,8 +108,7 @@ export function EmergencyScreen({ labour }: LabourProps) {
       banner={banner}
       footer={footer}>
       <FlatList
-        data={log}
-        keyExtractor={({ record }) => record.id}
+        data={rows}
         contentContainerStyle={[layout.column, styles.page]}
         ListHeaderComponent={tiles}
         ListEmptyComponent={
@@ -113,14 +116,7 @@ export function EmergencyScreen({ labour }: LabourProps) {
             {words.emergency.emptyLog}
           </Text>
         }
-        renderItem={({ item: entry }) => (
-          <LogRow
-            entry={entry}
-            caseRecord={labour.case}
-            isAbnormal={assessment.abnormalIds.has(entry.record.id)}
-            onPress={() => showEntries([entry.record.id])}
-          />
-        )}
+        renderItem={({ item }) => <LogRow row={item} onTapEntries={showEntries} />}
       />
     </Screen>
   );

@@ -1,35 +1,42 @@
-import type { Case, Entry } from '@lahira/domain';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@components/ui/Text';
 import { Touchable } from '@components/ui/Touchable';
 import { useColleagues } from '@hooks/queries/useColleagues';
 import { useLocale } from '@hooks/useLocale';
 import { flagged } from '@text/describeReading';
-import { describeRecord } from '@text/describeRecord';
 import { layout } from '@theme/layout';
 import { space } from '@theme/metrics';
+import type { EventRow } from '../partograph/table/eventRows';
 
 interface Props {
-  entry: Entry;
-  caseRecord: Case;
-  isAbnormal: boolean;
-  onPress(): void;
+  row: EventRow;
+  onTapEntries(ids: string[]): void;
 }
 
-export function LogRow({ entry, caseRecord, isAbnormal, onPress }: Props) {
-  const locale = useLocale();
+export function LogRow({ row: { at, text, isAbnormal = false, entry }, onTapEntries }: Props) {
+  const { format } = useLocale();
   const { nameOf } = useColleagues();
-  return (
-    <Touchable testID="log-row" onPress={onPress} style={[layout.row, styles.row]}>
-      <Text variant="value">{locale.format.clock(entry.at)}</Text>
+  const content = (
+    <View style={[layout.row, styles.row]}>
+      <Text variant="value">{format.clock(at)}</Text>
       <View style={layout.fill}>
         <Text variant="label" color={isAbnormal ? 'danger' : 'text'}>
-          {flagged(describeRecord(entry, locale, caseRecord), isAbnormal)}
+          {flagged(text, isAbnormal)}
         </Text>
-        <Text variant="caption" color="textSecondary">
-          {nameOf(entry.record.recordedBy)}
-        </Text>
+        {entry && (
+          <Text variant="caption" color="textSecondary">
+            {nameOf(entry.record.recordedBy)}
+          </Text>
+        )}
       </View>
+    </View>
+  );
+  if (!entry) {
+    return content;
+  }
+  return (
+    <Touchable testID="log-row" onPress={() => onTapEntries([entry.record.id])}>
+      {content}
     </Touchable>
   );
 }

@@ -8,9 +8,10 @@ import { useLocale } from '@hooks/useLocale';
 import { useTheme } from '@hooks/useTheme';
 import { flagged } from '@text/describeReading';
 import { joinParts } from '@utils/joinParts';
+import type { EventRow } from './eventRows';
 import type { Column } from './tableColumns';
 import { tableStyles, type TableLayout } from './TableLayout';
-import type { EventRow, RoundRow, Row } from './tableRows';
+import type { RoundRow, Row } from './tableRows';
 
 interface Props<Shown extends Row> extends TableLayout {
   row: Shown;

@@ -1,8 +1,6 @@
 import {
-  compact,
   entriesOf,
   MINUTE,
-  minuteOf,
   readingValueOf,
   twinNumberOf,
   type Assessment,
@@ -12,7 +10,7 @@ import {
 } from '@lahira/domain';
 import type { Locale } from '@i18n/locale';
 import { describeValue, nameOfType } from '@text/describeReading';
-import { describeRecord } from '@text/describeRecord';
+import { eventRowOf, withMilestones, type EventRow } from './eventRows';
 
 export interface Cell {
   entry: Entry;
@@ -29,23 +27,10 @@ export interface RoundRow {
   cells: Cell[];
 }
 
-export interface EventRow {
-  key: string;
-  at: number;
-  text: string;
-  isAbnormal?: boolean;
-  /** Undefined for a time that is a field of another record, such as the placenta's. */
-  entry?: Entry;
-}
-
 export type Row = RoundRow | EventRow;
 
 /** A round's readings are saved one by one, and counting contractions takes this long. */
 const LONGEST_ROUND = 10 * MINUTE;
-
-function milestone(text: string, time?: string): EventRow | undefined {
-  return time === undefined ? undefined : { key: text, at: minuteOf(time), text };
-}
 
 function belongsTo(round: RoundRow, { at, cells }: RoundRow): boolean {
   const isRepeat = cells.some(({ column }) => round.cells.some((cell) => cell.column === column));
@@ -76,7 +61,7 @@ export function tableRows(labour: Labour, { abnormalIds }: Assessment, locale: L
     } = entry;
     const isAbnormal = abnormalIds.has(key);
     if (entry.entity !== 'observation' || entry.record.type === 'sign') {
-      return { key, at, entry, isAbnormal, text: describeRecord(entry, locale, labour.case) };
+      return eventRowOf(entry, isAbnormal, labour, locale);
     }
     const { type, fetus = 1 } = entry.record;
     const column = nameOfType(type, words, twinNumberOf(labour.case, fetus));
@@ -84,16 +69,5 @@ export function tableRows(labour: Labour, { abnormalIds }: Assessment, locale: L
     return { key, at, cells: [{ entry, type, column, text, isAbnormal }] };
   }
 
-  const rows = compact([
-    milestone(words.grid.admitted, labour.case.admittedAt),
-    milestone(
-      words.grid.ruptured,
-      labour.case.membranes === 'ruptured' ? labour.case.ruptureAt : undefined,
-    ),
-    ...entriesOf(labour).map(rowOf),
-    milestone(words.fields.placentaAt, labour.deliveryNotes?.placentaAt),
-    milestone(words.grid.referralDecided, labour.referral?.decidedAt),
-    milestone(words.grid.referralLeft, labour.referral?.leftAt),
-  ]);
-  return joinRounds(rows.sort((a, b) => a.at - b.at)).reverse();
+  return joinRounds(withMilestones(entriesOf(labour).map(rowOf), labour, words)).reverse();
 }

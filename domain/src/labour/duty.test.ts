@@ -65,3 +65,20 @@ describe('a woman who left at 09:15', () => {
     expect(rings(woman, { on: ['dewi'] })).toBe(true);
   });
 });
+
+describe('the escort of a referral that was called off', () => {
+  const steps = [
+    handover('09:05', 'dewi', 'escort_started'),
+    handover('09:10', 'sari', 'escort_called_off'),
+  ];
+
+  it('is not rung for a second referral', () => {
+    const second = referral('11:00', { leftAt: iso('11:15') });
+
+    expect(rings(womanWith(second, ...steps), { on: ['dewi'] })).toBe(false);
+  });
+
+  it('is rung if the woman left under that referral after all', () => {
+    expect(rings(womanWith(LEFT, ...steps), { on: ['dewi'] })).toBe(true);
+  });
+});

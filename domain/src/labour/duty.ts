@@ -1,8 +1,10 @@
 import type { Member } from '../contract/facility';
+import type { Handover } from '../records/handover';
 import { minuteOf } from '../time';
 import { outcomeOfCare } from './closings';
 import { entriesOf, isReadingOrDrug } from './entries';
 import type { Labour } from './labour';
+import { referralDecisionOf } from './referralDecision';
 import { answerableFor, handoversInOrder } from './responsibility';
 
 /** Who looks after a woman just now. */
@@ -18,6 +20,24 @@ export function hasLeft(labour: Labour): boolean {
   return labour.referral?.leftAt !== undefined && !outcomeOfCare(labour);
 }
 
+/** The escorts' steps since a referral was last called off. */
+function escortStepsOf(labour: Labour): Handover[] {
+  const decidedAt = referralDecisionOf(labour)?.decidedAt;
+  // A colleague's departure can keep a referral that was called off offline.
+  const wasKeptAfter = ({ createdAt }: Handover) =>
+    decidedAt !== undefined && minuteOf(decidedAt) < minuteOf(createdAt);
+
+  let steps: Handover[] = [];
+  for (const handover of handoversInOrder(labour)) {
+    if (handover.step === 'escort_started' || handover.step === 'escort_ended') {
+      steps.push(handover);
+    } else if (handover.step === 'escort_called_off' && !wasKeptAfter(handover)) {
+      steps = [];
+    }
+  }
+  return steps;
+}
+
 /** Who goes with her: whoever said so, or recorded on the way, and has not said otherwise since. */
 export function escortsOf(labour: Labour): string[] {
   const leftAt = labour.referral?.leftAt;
@@ -25,9 +45,7 @@ export function escortsOf(labour: Labour): string[] {
     .filter(isReadingOrDrug)
     .filter(({ at }) => leftAt !== undefined && at > minuteOf(leftAt))
     .map(({ record }) => record);
-  const steps = handoversInOrder(labour).filter(
-    ({ step }) => step === 'escort_started' || step === 'escort_ended',
-  );
+  const steps = escortStepsOf(labour);
 
   function isWithHer(userId: string): boolean {
     const last = steps.filter(({ recordedBy }) => recordedBy === userId).at(-1);

@@ -1,4 +1,4 @@
-import { isReferred, referralDecisionOf } from '@lahira/domain';
+import { escortsOf, isReferred, referralDecisionOf } from '@lahira/domain';
 import {
   birth,
   bp,
@@ -6,6 +6,7 @@ import {
   caseAdmitted,
   changed,
   closing,
+  handover,
   iso,
   referral,
 } from '@lahira/domain/test/labours';
@@ -99,4 +100,15 @@ it('takes how it ended after the case is closed', async () => {
   await tap('Save');
 
   expect((await app.stored()).referral.resultBirthMode).toBe('caesarean');
+});
+
+it('releases a colleague who was to go with her when the referral is called off', async () => {
+  const app = await atBedside(
+    [referral('09:50'), handover('09:55', 'dewi', 'escort_started')],
+    AS_MEMBER,
+  );
+
+  await tap('More', 'Referral summary', 'Call off the referral', 'Yes');
+
+  expect(escortsOf(await app.stored())).toEqual([]);
 });

@@ -1,5 +1,6 @@
 import {
   editableFieldsOf,
+  escortsOf,
   isReferred,
   isUnresolved,
   newbornOf,
@@ -13,6 +14,7 @@ import {
 import { useState } from 'react';
 import { useLiveRecordForm } from '@components/form/useLiveRecordForm';
 import type { LocalLabour } from '@db/localLabour';
+import type { Draft } from '@db/saveDrafts';
 import type { DocumentData } from '@documents/documentData';
 import { useColleagues } from '@hooks/queries/useColleagues';
 import { useBegunAt } from '@hooks/queries/useFormStart';
@@ -96,9 +98,13 @@ export function useReferralForm(labour: LocalLabour, isSummary: boolean) {
     labour.referral,
   );
 
-  async function saveFields(fields: Changes, editedFrom?: Changes): Promise<DocumentData> {
+  async function saveFields(
+    fields: Changes,
+    editedFrom?: Changes,
+    others: Draft[] = [],
+  ): Promise<DocumentData> {
     const before = labour.referral ? { ...labour.referral, ...editedFrom } : undefined;
-    const saved = await saveLetter({ entity: 'referral', before, fields });
+    const saved = await saveLetter({ entity: 'referral', before, fields }, ...others);
     restartFrom(saved.labour.referral ?? {});
     return saved;
   }
@@ -112,12 +118,18 @@ export function useReferralForm(labour: LocalLabour, isSummary: boolean) {
     return saveFields(fieldsToStore(edits, suggested), editedFrom);
   }
 
+  function callOff(): Promise<DocumentData> {
+    const cleared = withoutFields(editableFieldsOf('referral', {}), SUMMARY_FIELDS);
+    const releaseEscorts: Draft = { entity: 'handover', fields: { step: 'escort_called_off' } };
+    return saveFields(cleared, {}, escortsOf(labour).length > 0 ? [releaseEscorts] : []);
+  }
+
   return {
     form,
     unsaved,
     isReferring: suggestion !== undefined || isReferred(labour),
     store: (answers: Answers) => saveAnswers(answers, suggestion),
     refer: (answers: Answers) => saveAnswers(answers, suggest(now())),
-    callOff: () => saveFields(withoutFields(editableFieldsOf('referral', {}), SUMMARY_FIELDS)),
+    callOff,
   };
 }

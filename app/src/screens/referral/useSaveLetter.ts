@@ -8,15 +8,17 @@ import { useDocumentData } from '@hooks/useDocumentData';
 import { useServices } from '@hooks/useServices';
 
 /** Saves any change, and gives the case as it then stands, a colleague's latest entries included. */
-export function useSaveLetter(shown: LocalLabour): (draft: Draft) => Promise<DocumentData> {
+export function useSaveLetter(
+  shown: LocalLabour,
+): (draft: Draft, ...others: Draft[]) => Promise<DocumentData> {
   const documentData = useDocumentData(shown);
   const readLabour = useReadLabour(shown.case.id);
   const { save } = useSave(shown.case.id);
   const services = useServices();
 
-  return async (draft) => {
+  return async (draft, ...others) => {
     if (Object.keys(draft.fields).length > 0) {
-      await save(draft);
+      await save(draft, ...others);
     }
     const labour = (await readLabour()) ?? shown;
     const now = services.now();

@@ -3,6 +3,7 @@ import {
   assembleLabour,
   caseIdOf,
   changesOf,
+  copiesBroughtBack,
   ENTITIES,
   revivesCase,
   storedWarningsIn,
@@ -76,6 +77,14 @@ function applyWrites(server: Rows, writes: QueuedWrite[]): Labour | undefined {
         record: applyChanges(caseRow.record, caseChangesOf(queued.write)),
       });
     }
+  }
+  const labour = assembleLabour([...rows.values()]);
+  const broughtBack = labour ? copiesBroughtBack(labour) : [];
+  if (broughtBack.length === 0) {
+    return labour;
+  }
+  for (const copy of broughtBack) {
+    rows.set(keyOf(copy.entity, copy.record.id), copy);
   }
   return assembleLabour([...rows.values()]);
 }

@@ -5,14 +5,18 @@ import {
   compact,
   editableFieldsOf,
   ENTITIES,
+  equalCopyOf,
   handoversInOrder,
   isAllowedAfterClosing,
   isOnServer,
+  isReadingOrDrug,
   keepingUnknownValues,
   outcomeOfCare,
+  toEntry,
   toIso,
   type Case,
   type Entity,
+  type EntityRecord,
   type Fields,
   type Labour,
   type NewFields,
@@ -64,16 +68,25 @@ function linkingFieldsOf(entity: Entity, labour: Labour): Fields {
   return closingFieldsOf(entity, labour);
 }
 
-function prepare(
-  { entity, before, ...draft }: Draft,
-  { caseId, author, now }: Save,
-  labour: Labour | undefined,
-) {
+/** Deleting one of two equal copies counts on the other staying, as "It was one" does. */
+function copyLeftBy({ entity, before, fields }: Draft, labour: Labour): Fields {
+  if (!before || !('deleted' in fields) || !fields.deleted) {
+    return {};
+  }
+  const entry = toEntry({ entity, record: before } as EntityRecord);
+  return entry && isReadingOrDrug(entry)
+    ? { duplicateOf: equalCopyOf(entry, labour)?.record.id }
+    : {};
+}
+
+function prepare(draft: Draft, { caseId, author, now }: Save, labour: Labour | undefined) {
+  const { entity, before } = draft;
   const { schema, onePerCase } = ENTITIES[entity];
   const id = before?.id ?? draft.id ?? (onePerCase ? caseId : uuid());
   const editedAt = toIso(now);
   const checked = keepingUnknownValues(schema, before).parse({
     ...before,
+    ...(labour ? copyLeftBy(draft, labour) : {}),
     ...draft.fields,
     ...(labour ? linkingFieldsOf(entity, labour) : {}),
     caseId,

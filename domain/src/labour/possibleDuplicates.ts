@@ -1,6 +1,8 @@
 import { compareText, trueFirst } from '../compare';
+import { applyChanges } from '../records/changes';
 import { drugNamed } from '../records/drugNames';
 import { isDripDose } from '../records/drugRoutes';
+import type { EntityRecord } from '../records/entities';
 import { isInfusion } from '../records/medication';
 import { MINUTE } from '../time';
 import { entriesOf, isReadingOrDrug, type ReadingOrDrug } from './entries';
@@ -50,8 +52,9 @@ function mayBeOne(a: ReadingOrDrug, b: ReadingOrDrug): boolean {
 
 const mlOf = ({ entity, record }: ReadingOrDrug) =>
   entity === 'observation' ? (record.valueNum ?? 0) : 0;
-const hasDose = ({ entity, record }: ReadingOrDrug) =>
-  entity === 'medication' && Boolean(record.dose);
+const doseOf = ({ entity, record }: ReadingOrDrug) =>
+  entity === 'medication' ? record.dose : undefined;
+const hasDose = (entry: ReadingOrDrug) => Boolean(doseOf(entry));
 
 /** Every phone keeps the same one, so that two midwives who both answer do not delete both. */
 function toPair(a: ReadingOrDrug, b: ReadingOrDrug): PossibleDuplicate {
@@ -81,4 +84,37 @@ export function possibleDuplicatesIn(labour: Labour): PossibleDuplicate[] {
 
 export function possibleDuplicatesOf(entry: ReadingOrDrug, labour: Labour): PossibleDuplicate[] {
   return pairsWith(entry, amountsIn(labour));
+}
+
+/** A possible duplicate with the same amount. */
+export function equalCopyOf(entry: ReadingOrDrug, labour: Labour): ReadingOrDrug | undefined {
+  return amountsIn(labour).find(
+    (other) =>
+      mayBeOne(entry, other) && mlOf(other) === mlOf(entry) && doseOf(other) === doseOf(entry),
+  );
+}
+
+type Copy = EntityRecord<'observation' | 'medication'>;
+
+/**
+ * Each entry that was deleted in favour of a copy that is now deleted too, made to count again.
+ * Otherwise two midwives could each remove one copy, and a dose that was given would be lost.
+ */
+export function copiesBroughtBack({ observations, medications }: Labour): Copy[] {
+  const deleted = [
+    ...observations.map((record): Copy => ({ entity: 'observation', record })),
+    ...medications.map((record): Copy => ({ entity: 'medication', record })),
+  ].filter(({ record }) => record.deleted);
+  const deletedIds = new Set(deleted.map(({ record }) => record.id));
+
+  const broughtBack: Copy[] = [];
+  // Of two that name each other only one comes back, and it is the same one everywhere.
+  for (const { entity, record } of deleted.sort((a, b) => compareText(a.record.id, b.record.id))) {
+    if (record.duplicateOf !== undefined && deletedIds.has(record.duplicateOf)) {
+      const standing = applyChanges(record, { deleted: false, duplicateOf: null });
+      broughtBack.push({ entity, record: standing } as Copy);
+      deletedIds.delete(record.id);
+    }
+  }
+  return broughtBack;
 }

@@ -12,4 +12,6 @@ export const entryFields = {
     .optional(),
   /** The entries that look like this one, and that a midwife has said are not the same event. */
   separateFrom: z.array(idSchema).max(100).optional(),
+  /** On a deleted entry: the other copy of the same event, which was meant to stay. */
+  duplicateOf: idSchema.optional(),
 };

@@ -8,6 +8,7 @@ import { restores } from './migrations/006-restores';
 import { formerMemberEntries } from './migrations/007-formerMemberEntries';
 import { severalMemberships } from './migrations/008-severalMemberships';
 import { caseSummaries } from './migrations/009-caseSummaries';
+import { duplicateOf } from './migrations/010-duplicateOf';
 import type { Database } from './tables';
 
 /** A released migration never changes. Add the next one here. */
@@ -21,6 +22,7 @@ const MIGRATIONS = {
   '007-formerMemberEntries': formerMemberEntries,
   '008-severalMemberships': severalMemberships,
   '009-caseSummaries': caseSummaries,
+  '010-duplicateOf': duplicateOf,
 };
 
 /** Safe to run from several processes at once: Kysely holds a lock while it migrates. */

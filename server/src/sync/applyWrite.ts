@@ -2,6 +2,7 @@ import {
   applyChanges,
   buildRecord,
   closingFieldsOf,
+  copiesBroughtBack,
   ENTITIES,
   toIso,
   type Fields,
@@ -91,6 +92,11 @@ function storeChanges(
     atClosing,
   });
   updateCase(write, record, caseId, records);
+  if (changes.deleted || changes.duplicateOf) {
+    for (const copy of copiesBroughtBack(records.labourOf(caseId))) {
+      records.put(copy.entity, { ...copy.record, version: copy.record.version + 1 });
+    }
+  }
   return true;
 }
 

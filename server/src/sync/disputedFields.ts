@@ -47,6 +47,10 @@ export function disputedFields(
   const hasUnseenChanges = !isSameValue(givenFields(entity, seen), givenFields(entity, stored));
   switch (ENTITIES[entity].merge) {
     case 'user_chooses':
+      // Both deleted it, and she only adds which copy was to stay.
+      if (stored.deleted && isSameValue(everything, ['duplicateOf'])) {
+        return [];
+      }
       return hasUnseenChanges ? everything : [];
     case 'user_chooses_field':
       if (applyChanges(stored, changes).deleted) {

@@ -132,6 +132,7 @@ export const recordWords = {
     entryNumber: 'Order of entry',
     phoneId: 'Entered on phone',
     separateFrom: 'Confirmed as separate from a similar entry',
+    duplicateOf: 'Recorded twice. It counts again if the other entry is deleted',
     suggestedReason: 'Suggested reason',
     suggestedDecidedAt: 'Suggested time of decision',
     dropsPerMin: 'Drops a minute',

@@ -134,6 +134,7 @@ export const recordWords: typeof english = {
     entryNumber: 'Urutan pencatatan',
     phoneId: 'Dicatat di ponsel',
     separateFrom: 'Dipastikan berbeda dari entri yang mirip',
+    duplicateOf: 'Tercatat dua kali. Dihitung lagi jika entri yang lain dihapus',
     suggestedReason: 'Usulan alasan merujuk',
     suggestedDecidedAt: 'Usulan waktu keputusan rujuk',
     dropsPerMin: 'Tetes per menit',

@@ -151,6 +151,7 @@ export function describeWrite(
       ...(entity === 'birth' ? describeBirthDetails(write, locale, context) : []),
       offeredTo ? `${words.handover.colleague}: ${context.nameOf(offeredTo)}` : undefined,
       write.fields.separateFrom ? words.fields.separateFrom : undefined,
+      write.fields.duplicateOf ? words.fields.duplicateOf : undefined,
     ]),
   };
 }

@@ -155,6 +155,16 @@ it('counts once an injection that she and a colleague both record', async () => 
   expect(withoutDeleted((await app.stored()).medications)).toHaveLength(1);
 });
 
+it('stores with her answer which copy was to stay', async () => {
+  const kept = byDewi(injection('09:58'));
+  const app = await atBedside([birth('09:57'), kept]);
+
+  await tap('Oxytocin 10 U IM: + 10 U IM', 'It was one');
+
+  const { medications } = await app.stored();
+  expect(medications.find(({ deleted }) => deleted).duplicateOf).toBe(kept.record.id);
+});
+
 describe("a blood loss that a sync shows beside a colleague's", () => {
   beforeEach(async () => {
     await atBedside([birth('09:30'), bloodLoss('09:50', 200), byDewi(bloodLoss('09:52', 200))]);

@@ -56,7 +56,7 @@ export function useDuplicates(labour: LocalLabour) {
     const saved = await save({
       entity,
       before,
-      fields: wasOne ? { deleted: true } : { separateFrom },
+      fields: wasOne ? { deleted: true, duplicateOf: kept.record.id } : { separateFrom },
     } as Draft);
     if (wasOne) {
       offerUndo(words.duplicate.countedOnce(description), saved);

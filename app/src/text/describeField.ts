@@ -3,6 +3,7 @@ import {
   ENTITIES,
   fieldTypeOf,
   instantSchema,
+  type DeliverySection,
   type Entity,
   type NewFields,
 } from '@lahira/domain';
@@ -13,20 +14,26 @@ import { describeCode } from './describeCode';
 type FieldName = { [E in Entity]: keyof NewFields<E> }[Entity];
 
 /** Each stage's problem, management and result share one label. */
-type StageField = `${string}${'Problem' | 'Management' | 'Result'}`;
+type StageField = `${DeliverySection}${'Problem' | 'Management' | 'Result'}`;
 export const STAGE_FIELD = /(Problem|Management|Result)$/;
+
+/** Undefined for any other field, even one with the same ending, such as a referral's `motherResult`. */
+function stageOfField(name: string): DeliverySection | undefined {
+  return DELIVERY_SECTIONS.find(({ section }) => name.replace(STAGE_FIELD, '') === section)
+    ?.section;
+}
 
 export function labelOfField(name: string, words: Words): string {
   const labels: Record<Exclude<FieldName, StageField>, string> = words.fields;
-  const shared = STAGE_FIELD.exec(name)?.[0].toLowerCase();
+  const shared = stageOfField(name) ? STAGE_FIELD.exec(name)?.[0].toLowerCase() : undefined;
   return describeCode(labels, shared ?? name, words);
 }
 
 /** For a field that is shown without its section's heading. */
 export function labelWithStage(name: string, words: Words): string {
   const label = labelOfField(name, words);
-  const stage = DELIVERY_SECTIONS.find(({ section }) => name.replace(STAGE_FIELD, '') === section);
-  return stage ? `${words.deliveryNotes[stage.section]} · ${label}` : label;
+  const stage = stageOfField(name);
+  return stage ? `${words.deliveryNotes[stage]} · ${label}` : label;
 }
 
 /** A code, a number, a yes or no, or a list of them. */

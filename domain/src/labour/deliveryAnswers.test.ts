@@ -74,6 +74,12 @@ describe('the usual course', () => {
     expect(answersOf(usualAnswers, entries)).not.toHaveProperty('tearDegree');
   });
 
+  it('is offered for a birth here that came before her case was opened', () => {
+    const entries = [birth('07:55'), placenta('08:05', { place: 'facility' })];
+
+    expect(answersOf(usualAnswers, entries)).toHaveProperty('tearDegree');
+  });
+
   it.each([
     ['before the birth', []],
     ['for a birth before her arrival', [birth('07:00')]],

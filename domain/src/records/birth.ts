@@ -77,6 +77,15 @@ export function isBornBeforeArrival(
   return minuteOf(birthAt) < minuteOf(admittedAt);
 }
 
+/** After a quick birth here her case may be opened later, so the times alone do not tell. */
+export function isBornElsewhere(
+  birth: Pick<BirthFields, 'birthAt'>,
+  caseRecord: { admittedAt: string },
+  place: string | undefined,
+): boolean {
+  return place !== 'facility' && isBornBeforeArrival(birth, caseRecord);
+}
+
 /** Where nobody was named, it is whoever recorded the birth, unless she cannot have been there. */
 export function attendedByOf(birth: Birth, caseRecord: { admittedAt: string }): string | undefined {
   if (birth.attendedBy !== undefined) {

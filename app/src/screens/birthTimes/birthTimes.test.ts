@@ -48,6 +48,10 @@ it('asks whether the placenta is out after a birth elsewhere, if it has no time'
   expect(errorsOf(ARRIVED, { birthAt: iso('07:00') })).toEqual(['placentaBeforeArrival required']);
 });
 
+it('does not ask whether the placenta came before her arrival after a birth here', () => {
+  expect(errorsOf(ARRIVED, { birthAt: iso('08:50'), place: 'facility' })).toBeUndefined();
+});
+
 it('records no injection when none has a time', () => {
   expect(draftOf('medication', ARRIVED, { birthAt: iso('09:10') })).toBeUndefined();
 });

@@ -9,7 +9,7 @@ import {
   injectionsOf,
   instantSchema,
   isAhead,
-  isBornBeforeArrival,
+  isBornElsewhere,
   minuteOf,
   unbornFetuses,
   withoutDeleted,
@@ -53,9 +53,9 @@ export function recordedTimes(labour: Labour, openedOn?: number): Partial<BirthT
 
 /** After a birth elsewhere, a placenta with no time may be long out, or retained. */
 export function isPlacentaInDoubt(
-  times: Pick<BirthTimes, 'admittedAt' | 'birthAt' | 'placentaAt'>,
+  times: Pick<BirthTimes, 'admittedAt' | 'birthAt' | 'placentaAt' | 'place'>,
 ): boolean {
-  return !times.placentaAt && isBornBeforeArrival(times, times);
+  return !times.placentaAt && isBornElsewhere(times, times, times.place);
 }
 
 export function birthTimesSchema(labour: Labour, now: () => number, openedOn?: number) {

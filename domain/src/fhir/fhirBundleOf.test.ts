@@ -257,3 +257,24 @@ it("ends a baby's encounter at the baby's death, while the mother's goes on", ()
     { status: 'finished', period: { end: iso('10:40') } },
   ]);
 });
+
+it("ends the mother's encounter at her death, and her baby's at the closing", () => {
+  const died = changed(closing('14:00'), { motherCondition: 'died', diedAt: iso('11:00') });
+
+  expect(resourcesIn(bundleOf(birth('10:00'), died), 'Encounter')).toMatchObject([
+    { period: { end: iso('11:00') } },
+    { period: { end: iso('14:00') } },
+  ]);
+});
+
+it("ends a stillborn baby's encounter at the birth", () => {
+  const [, stay] = resourcesIn(bundleOf(birth('10:00', { liveBirth: false })), 'Encounter');
+
+  expect(stay).toMatchObject({ status: 'finished', period: { end: iso('10:00') } });
+});
+
+it("starts a baby's encounter at a birth here, though the case was opened later", () => {
+  const bundle = bundleOf(birth('07:50'), placenta('08:05', { place: 'facility' }));
+
+  expect(resourcesIn(bundle, 'Encounter')[1].period.start).toBe(iso('07:50'));
+});

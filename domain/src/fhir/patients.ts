@@ -1,7 +1,7 @@
 import type { Facility } from '../contract/facility';
 import { careEndOf, outcomeOfCare } from '../labour/closings';
 import { babiesOf, type Labour } from '../labour/labour';
-import { isBornBeforeArrival, type Birth } from '../records/birth';
+import { isBornElsewhere, type Birth } from '../records/birth';
 import { twinNumberOf, type Case } from '../records/case';
 import { hasMotherDied } from '../records/outcome';
 import { localDay } from '../timeZones';
@@ -73,25 +73,23 @@ function encounter(
   };
 }
 
+/** A death ends the stay, unless it was on the way: a stay cannot end before it began. */
+function stayOf(labour: Labour, start: string, diedAt: string | undefined) {
+  const diedHere = diedAt !== undefined && Date.parse(diedAt) >= Date.parse(start);
+  return { start, end: diedHere ? diedAt : careEndOf(labour) };
+}
+
 /** The mother and each baby, each with an Encounter. */
 export function patientsOf(labour: Labour, facility: Place): Resource[] {
   const { id: motherId, admittedAt } = labour.case;
-  const careEnd = careEndOf(labour);
-  const resources = [
-    mother(labour),
-    encounter(motherId, { start: admittedAt, end: careEnd }, facility),
-  ];
+  const mothersStay = stayOf(labour, admittedAt, outcomeOfCare(labour)?.diedAt);
+  const resources = [mother(labour), encounter(motherId, mothersStay, facility)];
   for (const birth of babiesOf(labour)) {
-    const arrivedAt = isBornBeforeArrival(birth, labour.case) ? admittedAt : birth.birthAt;
-    // A stay cannot end before it began, as it would for a baby who died on the way.
-    const diedHere =
-      birth.diedAt !== undefined && Date.parse(birth.diedAt) >= Date.parse(arrivedAt);
+    const wasBroughtIn = isBornElsewhere(birth, labour.case, labour.deliveryNotes?.place);
+    const arrivedAt = wasBroughtIn ? admittedAt : birth.birthAt;
+    const diedAt = birth.liveBirth ? birth.diedAt : birth.birthAt;
     resources.push(baby(birth, labour, facility), {
-      ...encounter(
-        birth.id,
-        { start: arrivedAt, end: diedHere ? birth.diedAt : careEnd },
-        facility,
-      ),
+      ...encounter(birth.id, stayOf(labour, arrivedAt, diedAt), facility),
       partOf: referenceTo(encounterIdOf(motherId)),
     });
   }

@@ -1,7 +1,7 @@
 import { earliest } from '../earliest';
 import { fetusNumbers } from '../records/case';
 import { HOUR, minuteOf } from '../time';
-import { careEndOf } from './closings';
+import { careEndOf, outcomeOfCare } from './closings';
 import { withoutDeleted, type Labour } from './labour';
 import { ACTIVE_PHASE_CM, FULL_DILATION_CM } from './progress';
 import { measuredOf, type Measured, type Reading } from './readings';
@@ -25,6 +25,8 @@ export interface Milestones {
   placentaOutBy?: number;
   /** When her care ended. It stays set while the record is reopened only to be corrected. */
   closedAt?: number;
+  /** The mother's death, which may be long before anyone closes her case. */
+  diedAt?: number;
 }
 
 const optionalMinute = (iso?: string) => (iso === undefined ? undefined : minuteOf(iso));
@@ -84,6 +86,7 @@ export function milestonesOf(labour: Labour, readings: Reading[]): Milestones {
     placentaAt: optionalMinute(labour.deliveryNotes?.placentaAt),
     placentaOutBy: latestPlacentaTime(labour),
     closedAt: optionalMinute(careEndOf(labour)),
+    diedAt: optionalMinute(outcomeOfCare(labour)?.diedAt),
   };
 }
 
@@ -123,8 +126,9 @@ export function fourthStageOf({
   return { from, until: from + 2 * HOUR };
 }
 
-/** A closed case stays in the stage in which her care ended. */
+/** A closed case stays in the stage in which she died, or her care ended. */
 export function isPostnatal(milestones: Milestones, now: number): boolean {
   const fourthStage = fourthStageOf(milestones);
-  return fourthStage !== undefined && (milestones.closedAt ?? now) >= fourthStage.until;
+  const clock = milestones.diedAt ?? milestones.closedAt ?? now;
+  return fourthStage !== undefined && clock >= fourthStage.until;
 }

@@ -7,12 +7,14 @@ import {
   bloodLoss,
   bp,
   caseAdmitted,
+  changed,
   closing,
   contraction,
   descent,
   dilation,
   fhr,
   injection,
+  iso,
   labourWith,
   liquor,
   placenta,
@@ -41,6 +43,12 @@ it.each([
 
 it('leaves a closed case in the stage in which it ended', () => {
   expect(assessed(labourWith(...delivered, closing('11:00'))).stage).toBe('fourth');
+});
+
+it('leaves her in the stage in which she died, however late the case is closed', () => {
+  const died = changed(closing('14:00'), { motherCondition: 'died', diedAt: iso('11:00') });
+
+  expect(assessed(labourWith(...delivered, died)).stage).toBe('fourth');
 });
 
 it.each([

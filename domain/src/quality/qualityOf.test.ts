@@ -13,6 +13,7 @@ import {
   injection,
   iso,
   labourWith,
+  placenta,
   referral,
   reopening,
   sign,
@@ -179,6 +180,22 @@ describe('oxytocin within a minute', () => {
 
   it('is not asked after a birth before her arrival', () => {
     expect(figure('oxytocinInTime', [birth('07:00')]).outOf).toBe(0);
+  });
+
+  it('counts a birth here that came before there was time to admit her', () => {
+    const entries = [
+      birth('07:55', { attendedBy: 'sari' }),
+      injection('07:56'),
+      placenta('08:05', { place: 'facility' }),
+    ];
+
+    expect(figure('oxytocinInTime', entries)).toEqual({ done: 1, outOf: 1 });
+  });
+
+  it('is not asked after a birth that followed her departure', () => {
+    const entries = [referral('09:00', { leftAt: iso('09:15') }), birth('12:00')];
+
+    expect(figure('oxytocinInTime', entries).outOf).toBe(0);
   });
 });
 

@@ -61,6 +61,16 @@ export function escortsOf(labour: Labour): string[] {
   );
 }
 
+/** When a referred woman was last with a member. Undefined while she is on the ward or escorted. */
+export function partedAtOf(labour: Labour): number | undefined {
+  const leftAt = labour.referral?.leftAt;
+  if (leftAt === undefined || escortsOf(labour).length > 0) {
+    return undefined;
+  }
+  const stepTimes = escortStepsOf(labour).map(({ createdAt }) => createdAt);
+  return Math.max(...[leftAt, ...stepTimes].map(minuteOf));
+}
+
 export function careOf(labour: Labour, members: Member[]): Care {
   if (outcomeOfCare(labour) || labour.case.deleted) {
     return { carerIds: [], isOnWard: false };

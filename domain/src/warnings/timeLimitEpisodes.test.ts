@@ -3,11 +3,15 @@ import {
   at,
   birth,
   caseAdmitted,
+  changed,
   closing,
   dilation,
+  handover,
+  iso,
   labourWith,
   liquor,
   placenta,
+  referral,
   warningStatus,
 } from '../../test/labours';
 
@@ -68,6 +72,37 @@ it('stops the clock at closing', () => {
   expect(warningStatus('placenta_retained', labourWith(birth('09:00'), closing('09:20')))).toBe(
     'none',
   );
+});
+
+it('stops the clock at her death', () => {
+  const died = changed(closing('12:00'), { motherCondition: 'died', diedAt: iso('09:20') });
+
+  expect(warningStatus('placenta_retained', labourWith(birth('09:00'), died))).toBe('none');
+});
+
+describe('after she leaves on a referral at 10:30, in the second stage since 10:00', () => {
+  const left = [dilation('10:00', 10), referral('10:10', { leftAt: iso('10:30') })];
+  const goesWithHer = handover('10:30', 'dewi', 'escort_started');
+  const statusAt14 = (ruleCode, ...entries) =>
+    warningStatus(ruleCode, labourWith(...left, ...entries), '14:00');
+
+  it('the clock stops', () => {
+    expect(statusAt14('second_stage_prolonged')).toBe('none');
+  });
+
+  it('the clock goes on while a midwife is with her', () => {
+    expect(statusAt14('second_stage_prolonged', goesWithHer)).toBe('urgent');
+  });
+
+  it('the clock stops when that midwife is no longer with her', () => {
+    const leavesHer = handover('11:30', 'dewi', 'escort_ended', { follows: goesWithHer.record.id });
+
+    expect(statusAt14('second_stage_prolonged', goesWithHer, leavesHer)).toBe('open');
+  });
+
+  it('a birth on the way still starts the wait for the placenta', () => {
+    expect(statusAt14('placenta_retained', birth('10:45'))).toBe('urgent');
+  });
 });
 
 it('does not call a placenta retained in a case closed with only its birth', () => {

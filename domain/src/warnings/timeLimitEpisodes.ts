@@ -1,8 +1,10 @@
 import { compact } from '../compact';
 import { earliest } from '../earliest';
+import { outcomeOfCare } from '../labour/closings';
+import { partedAtOf } from '../labour/duty';
 import type { Labour } from '../labour/labour';
 import type { Milestones } from '../labour/milestones';
-import { isAhead } from '../time';
+import { isAhead, minuteOf } from '../time';
 import type { RuleCode } from './ruleCodes';
 import { timeLimitsOf, type TimeLimit } from './rules/timeLimits';
 import { episodesFrom, type Episode, type Finding } from './warning';
@@ -19,14 +21,29 @@ function endOf({ until }: TimeLimit, now: number): number | undefined {
   return earliest(compact(until).filter((time) => !isAhead(time, now)));
 }
 
+/** Until when the record can tell that a wait went on. A case is often closed hours after that. */
+function knownUntil(since: number, { closedAt }: Milestones, labour: Labour, now: number): number {
+  const ends = [closedAt ?? now];
+  const diedAt = outcomeOfCare(labour)?.diedAt;
+  if (diedAt !== undefined) {
+    ends.push(minuteOf(diedAt));
+  }
+  const partedAt = partedAtOf(labour);
+  // A wait that began later was recorded by someone who is with her after all.
+  if (partedAt !== undefined && since <= partedAt) {
+    ends.push(partedAt);
+  }
+  return Math.min(...ends);
+}
+
 export function timeLimitEpisodes(milestones: Milestones, labour: Labour, now: number): Episode[] {
-  const clock = milestones.closedAt ?? now;
   const episodes: Episode[] = [];
   for (const limit of timeLimitsOf(milestones, labour)) {
     const { code, since, opensAfter, urgentAfter } = limit;
     if (since === undefined) {
       continue;
     }
+    const clock = knownUntil(since, milestones, labour, now);
     const resolvedAt = endOf(limit, now);
     const waited = Math.min(clock, resolvedAt ?? clock) - since;
     if (waited >= opensAfter) {

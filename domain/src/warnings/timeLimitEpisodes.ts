@@ -1,10 +1,9 @@
 import { compact } from '../compact';
 import { earliest } from '../earliest';
-import { outcomeOfCare } from '../labour/closings';
 import { partedAtOf } from '../labour/duty';
 import type { Labour } from '../labour/labour';
 import type { Milestones } from '../labour/milestones';
-import { isAhead, minuteOf } from '../time';
+import { isAhead } from '../time';
 import type { RuleCode } from './ruleCodes';
 import { timeLimitsOf, type TimeLimit } from './rules/timeLimits';
 import { episodesFrom, type Episode, type Finding } from './warning';
@@ -22,12 +21,8 @@ function endOf({ until }: TimeLimit, now: number): number | undefined {
 }
 
 /** Until when the record can tell that a wait went on. A case is often closed hours after that. */
-function knownUntil(since: number, { closedAt }: Milestones, labour: Labour, now: number): number {
-  const ends = [closedAt ?? now];
-  const diedAt = outcomeOfCare(labour)?.diedAt;
-  if (diedAt !== undefined) {
-    ends.push(minuteOf(diedAt));
-  }
+function knownUntil(since: number, milestones: Milestones, labour: Labour, now: number): number {
+  const ends = compact([milestones.closedAt ?? now, milestones.diedAt]);
   const partedAt = partedAtOf(labour);
   // A wait that began later was recorded by someone who is with her after all.
   if (partedAt !== undefined && since <= partedAt) {

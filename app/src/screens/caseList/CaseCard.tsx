@@ -67,7 +67,11 @@ export const CaseCard = memo(({ labour, title }: Props) => {
       <Touchable onPress={() => navigate('Partograph', { caseId: caseRecord.id })}>
         <View style={styles.summary}>
           <View style={isLargeText ? styles.stageUnderTitle : layout.row}>
-            <Text variant="heading" numberOfLines={1} ellipsizeMode="middle" style={!isLargeText && layout.fill}>
+            <Text
+              variant="heading"
+              numberOfLines={1}
+              ellipsizeMode="middle"
+              style={!isLargeText && layout.fill}>
               {title}
             </Text>
             {isBeingCorrected(labour) ? (
@@ -88,7 +92,12 @@ export const CaseCard = memo(({ labour, title }: Props) => {
               {`${words.fields.riskFactors}: ${risks}`}
             </Text>
           )}
-          <View style={[layout.row, styles.findings, { minHeight: FINDINGS_HEIGHT * textScale, marginRight: roundWidth + space.xs }]}>
+          <View
+            style={[
+              layout.row,
+              styles.findings,
+              { minHeight: FINDINGS_HEIGHT * textScale, marginRight: roundWidth + space.xs },
+            ]}>
             <ProgressDrawing assessment={assessment} />
             <View style={layout.fill}>
               <Text variant="label">{describeFindings(labour, assessment, locale)}</Text>

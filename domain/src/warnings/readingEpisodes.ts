@@ -5,6 +5,7 @@ import type { Labour } from '../labour/labour';
 import { courseAt } from '../labour/magnesium';
 import { isOnOxytocin } from '../labour/oxytocin';
 import { isOffScale, type Reading } from '../labour/readings';
+import { babiesHere } from '../labour/subjects';
 import type { Timeline } from '../labour/timeline';
 import type { OffScale } from '../observations/defineObservation';
 import type { ObservationType } from '../observations/observationTypes';
@@ -75,6 +76,18 @@ function resolvedByBirth(episode: Episode, { milestones }: Timeline, now: number
   return { ...episode, resolvedAt: earliest([episode.resolvedAt, birthAt]) };
 }
 
+/** Twins share the warning. It names one who is here and unwell before one who recovered, left or died. */
+function namingBabyInCare(episode: Episode, labour: Labour, { readings }: Timeline): Episode {
+  const here = babiesHere(labour).map(({ fetus }) => fetus);
+  const lastOfEach = [
+    ...groupBy(readings, ({ type, fetus }) => `${type} of ${fetus}`).values(),
+  ].map((ofOneKind) => ofOneKind.at(-1));
+  const standing = episode.findings.filter(({ id }) =>
+    lastOfEach.some((last) => last?.id === id && here.includes(last.fetus)),
+  );
+  return { ...episode, worst: standing.at(-1) ?? episode.worst };
+}
+
 /** The episodes of every rule that looks at one reading at a time. */
 export function readingEpisodes(labour: Labour, timeline: Timeline, now: number): Episode[] {
   const byType = groupBy(timeline.readings, ({ type }) => type);
@@ -85,6 +98,9 @@ export function readingEpisodes(labour: Labour, timeline: Timeline, now: number)
 
   return RULES_BY_CODE.flatMap(([code, rules]) => {
     const episodes = collectEpisodes(code, rules.flatMap(resultsOf), now);
+    if (code === 'baby_danger') {
+      return episodes.map((episode) => namingBabyInCare(episode, labour, timeline));
+    }
     return rules.some(({ resolvesAtBirth }) => resolvesAtBirth)
       ? episodes.map((episode) => resolvedByBirth(episode, timeline, now))
       : episodes;

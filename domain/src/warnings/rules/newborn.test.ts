@@ -1,9 +1,11 @@
 import {
+  assessed,
   babyBreathing,
   babyCheck,
   babyTemp,
   birth,
   caseAdmitted,
+  iso,
   labourWith,
   ofTwin,
   openRuleCodes,
@@ -88,5 +90,25 @@ describe('danger in a baby', () => {
     expect(status(babyCheck('10:00', 'blue'), ofTwin(2, babyCheck('10:15', 'well')))).toBe(
       'urgent',
     );
+  });
+});
+
+describe('the warning that twins share', () => {
+  const findings = [babyTemp('10:20', 35.8), ofTwin(2, babyCheck('10:30', 'not_breathing'))];
+  const namedBaby = (...entries) =>
+    assessed(
+      labourWith(caseAdmitted('08:00', { fetusCount: 2 }), birth('10:00'), ...findings, ...entries),
+    ).warnings.find(({ ruleCode }) => ruleCode === 'baby_danger').worst.fetus;
+
+  it('names the latest finding while both are unwell', () => {
+    expect(namedBaby(birth('10:10', { fetus: 2 }))).toBe(2);
+  });
+
+  it('names the living twin once the other has died', () => {
+    expect(namedBaby(birth('10:10', { fetus: 2, diedAt: iso('10:40') }))).toBe(1);
+  });
+
+  it('names the twin who is still unwell once the other has recovered', () => {
+    expect(namedBaby(birth('10:10', { fetus: 2 }), ofTwin(2, babyCheck('10:35', 'well')))).toBe(1);
   });
 });

@@ -278,3 +278,13 @@ it("starts a baby's encounter at a birth here, though the case was opened later"
 
   expect(resourcesIn(bundle, 'Encounter')[1].period.start).toBe(iso('07:50'));
 });
+
+it('ends each encounter when that patient left for the hospital', () => {
+  const baby = birth('10:00', { referredAt: iso('10:30') });
+  const left = referral('11:00', { leftAt: iso('11:20') });
+
+  expect(resourcesIn(bundleOf(baby, left), 'Encounter')).toMatchObject([
+    { period: { end: iso('11:20') } },
+    { period: { end: iso('10:30') } },
+  ]);
+});

@@ -1,3 +1,4 @@
+import { compact } from '../compact';
 import type { Facility } from '../contract/facility';
 import { careEndOf, outcomeOfCare } from '../labour/closings';
 import { babiesOf, type Labour } from '../labour/labour';
@@ -73,23 +74,28 @@ function encounter(
   };
 }
 
-/** A death ends the stay, unless it was on the way: a stay cannot end before it began. */
-function stayOf(labour: Labour, start: string, diedAt: string | undefined) {
-  const diedHere = diedAt !== undefined && Date.parse(diedAt) >= Date.parse(start);
-  return { start, end: diedHere ? diedAt : careEndOf(labour) };
+/** A departure or a death ends the stay, except a death on the way here. */
+function stayOf(labour: Labour, start: string, endings: (string | undefined)[]) {
+  const [firstEnding] = compact(endings)
+    .filter((time) => Date.parse(time) >= Date.parse(start))
+    .sort((a, b) => Date.parse(a) - Date.parse(b));
+  return { start, end: firstEnding ?? careEndOf(labour) };
 }
 
 /** The mother and each baby, each with an Encounter. */
 export function patientsOf(labour: Labour, facility: Place): Resource[] {
   const { id: motherId, admittedAt } = labour.case;
-  const mothersStay = stayOf(labour, admittedAt, outcomeOfCare(labour)?.diedAt);
+  const mothersStay = stayOf(labour, admittedAt, [
+    labour.referral?.leftAt,
+    outcomeOfCare(labour)?.diedAt,
+  ]);
   const resources = [mother(labour), encounter(motherId, mothersStay, facility)];
   for (const birth of babiesOf(labour)) {
     const wasBroughtIn = isBornElsewhere(birth, labour.case, labour.deliveryNotes?.place);
     const arrivedAt = wasBroughtIn ? admittedAt : birth.birthAt;
     const diedAt = birth.liveBirth ? birth.diedAt : birth.birthAt;
     resources.push(baby(birth, labour, facility), {
-      ...encounter(birth.id, stayOf(labour, arrivedAt, diedAt), facility),
+      ...encounter(birth.id, stayOf(labour, arrivedAt, [birth.referredAt, diedAt]), facility),
       partOf: referenceTo(encounterIdOf(motherId)),
     });
   }

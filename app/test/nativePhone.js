@@ -33,7 +33,9 @@ export function nativePhone(os = 'android') {
   const headlessTasks = new Map();
   jest
     .spyOn(AppRegistry, 'registerHeadlessTask')
-    .mockImplementation((name, provideTask) => headlessTasks.set(name, provideTask()));
+    .mockImplementation((name, provideTask) =>
+      headlessTasks.set(name, (event) => provideTask()(event)),
+    );
 
   /** On Android with no screen, it resolves when the system may end the app. */
   async function send(name, event) {

@@ -1,4 +1,4 @@
-import { MINUTE } from '@lahira/domain';
+import { HOUR, MINUTE } from '@lahira/domain';
 import { syncInTurn, twoPhones } from './twoPhones';
 
 const clinic = twoPhones();
@@ -43,4 +43,15 @@ it('sets no alarm at a start with reminders switched off', async () => {
   await dewi.restart();
   await dewi.ringingCaseIds();
   expect(schedule).not.toHaveBeenCalled();
+});
+
+it("waits a minute for the rest of a colleague's offline hours", async () => {
+  const { api, sari, dewi, caseId } = clinic;
+  await dewi.ringingCaseIds();
+  await sari.observe(caseId);
+  api.clock.ahead += 2 * HOUR;
+
+  await syncInTurn(sari, dewi);
+
+  expect((await nextRingOn(dewi)) - dewi.services.now()).toBeGreaterThan(MINUTE / 2);
 });

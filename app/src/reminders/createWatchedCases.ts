@@ -10,6 +10,7 @@ import {
 import { openCaseIds } from '@db/caseIndex';
 import { readLabour } from '@db/readLabour';
 import type { Database } from '@services/database';
+import { createBacklogWait } from './createBacklogWait';
 import type { WatchedCase } from './planReminders';
 import { quietUntilOf } from './quietUntilOf';
 
@@ -59,6 +60,7 @@ async function readWatchedCase(
 /** Make one call at a time. */
 export function createWatchedCases(db: Database, now: () => number): WatchedCases {
   const byCaseId = new Map<string, WatchedLabour>();
+  const backlogWaitOf = createBacklogWait(now);
 
   async function readOne(caseId: string): Promise<WatchedLabour | undefined> {
     const known = byCaseId.get(caseId);
@@ -67,6 +69,7 @@ export function createWatchedCases(db: Database, now: () => number): WatchedCase
     }
     const watched = await readWatchedCase(db, caseId, startOfMinute(now()));
     if (watched) {
+      watched.quietUntil = Math.max(watched.quietUntil ?? 0, backlogWaitOf(watched.labour) ?? 0);
       byCaseId.set(caseId, watched);
     }
     return watched;

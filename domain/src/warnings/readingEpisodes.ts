@@ -76,16 +76,17 @@ function resolvedByBirth(episode: Episode, { milestones }: Timeline, now: number
   return { ...episode, resolvedAt: earliest([episode.resolvedAt, birthAt]) };
 }
 
-/** Twins share the warning. It names one who is here and unwell before one who recovered, left or died. */
+/** Twins share the warning. It names one who is here and unwell, or else one who left or died unwell. */
 function namingBabyInCare(episode: Episode, labour: Labour, { readings }: Timeline): Episode {
   const here = babiesHere(labour).map(({ fetus }) => fetus);
   const lastOfEach = [
     ...groupBy(readings, ({ type, fetus }) => `${type} of ${fetus}`).values(),
   ].map((ofOneKind) => ofOneKind.at(-1));
-  const standing = episode.findings.filter(({ id }) =>
-    lastOfEach.some((last) => last?.id === id && here.includes(last.fetus)),
+  const standing = episode.findings.filter(({ id }) => lastOfEach.some((last) => last?.id === id));
+  const standingHere = standing.filter(
+    (finding) => 'fetus' in finding && here.includes(finding.fetus),
   );
-  return { ...episode, worst: standing.at(-1) ?? episode.worst };
+  return { ...episode, worst: standingHere.at(-1) ?? standing.at(-1) ?? episode.worst };
 }
 
 /** The episodes of every rule that looks at one reading at a time. */

@@ -108,6 +108,12 @@ describe('the warning that twins share', () => {
     expect(namedBaby(birth('10:10', { fetus: 2, diedAt: iso('10:40') }))).toBe(1);
   });
 
+  it('names the twin who left unwell once the one who stayed has recovered', () => {
+    const referred = birth('10:10', { fetus: 2, referredAt: iso('10:35') });
+
+    expect(namedBaby(referred, babyTemp('10:40', 35), babyTemp('10:55', 36.8))).toBe(2);
+  });
+
   it('names the twin who is still unwell once the other has recovered', () => {
     expect(namedBaby(birth('10:10', { fetus: 2 }), ofTwin(2, babyCheck('10:35', 'well')))).toBe(1);
   });

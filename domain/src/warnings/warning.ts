@@ -1,5 +1,6 @@
 import type { ActiveDilation } from '../labour/progress';
 import type { Reading } from '../labour/readings';
+import type { SignCode } from '../observations/observationTypes';
 import type { Acknowledgement } from '../records/acknowledgement';
 import type { WarningState } from '../records/storedWarning';
 import type { RuleCode } from './ruleCodes';
@@ -73,6 +74,32 @@ export function isUnresolved({ state }: Pick<Warning, 'state'>): boolean {
 /** Only a dilation in the active phase has a lag. */
 export function lagOfFinding(finding: Finding): number | undefined {
   return 'lag' in finding ? finding.lag : undefined;
+}
+
+const LABOUR_RULES: RuleCode[] = [
+  'fhr_abnormal',
+  'alert_line',
+  'action_line',
+  'moulding_severe',
+  'contractions_excessive',
+  'contractions_frequent',
+  'contractions_long',
+];
+const LABOUR_SIGNS: SignCode[] = [
+  'cord_prolapse',
+  'obstruction',
+  'shoulder_dystocia',
+  'foul_liquor',
+];
+
+/** An urgent warning that stays listed after the birth, though the birth has ended its urgency. */
+export function isUrgentOnlyInLabour({ ruleCode, findings }: Episode): boolean {
+  if (ruleCode !== 'danger_sign') {
+    return LABOUR_RULES.includes(ruleCode);
+  }
+  return findings.every(
+    (finding) => 'code' in finding && LABOUR_SIGNS.some((code) => code === finding.code),
+  );
 }
 
 const NEWBORN_RULES: RuleCode[] = ['baby_danger', 'apgar_low', 'baby_small'];

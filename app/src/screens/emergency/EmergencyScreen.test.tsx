@@ -5,7 +5,9 @@ import {
   bp,
   byDewi,
   caseAdmitted,
+  fhr,
   iso,
+  ofTwin,
   placenta,
   sign,
 } from '@lahira/domain/test/labours';
@@ -109,6 +111,47 @@ describe('Refer', () => {
     await tap('Emergency', 'Refer');
 
     expect(screen.getByRole('heading', { name: 'Newborn referral' })).toBeVisible();
+  });
+
+  it.each([
+    ['fetal distress', fhr('09:45', 92)],
+    ['shoulder dystocia', sign('09:48', 'shoulder_dystocia')],
+  ])('is for the baby who was born after %s', async (_name, inLabour) => {
+    await atBedside([inLabour, ...babyInDanger]);
+
+    await tap('Emergency', 'Refer');
+
+    expect(screen.getByRole('heading', { name: 'Newborn referral' })).toBeVisible();
+  });
+
+  it('is for the living twin when the graver warning is about the one who died', async () => {
+    await atBedside([
+      caseAdmitted('08:00', { fetusCount: 2 }),
+      birth('09:30', { apgar5: 5 }),
+      birth('09:40', { fetus: 2, diedAt: iso('09:55') }),
+      ofTwin(2, babyCheck('09:41', 'not_breathing')),
+    ]);
+
+    await tap('Emergency', 'Refer');
+
+    expect(screen.getByText('Baby 1 · Siti Aminah')).toBeVisible();
+  });
+
+  it('is for the mother while her second twin is in distress', async () => {
+    const twins = caseAdmitted('08:00', { fetusCount: 2 });
+    await atBedside([twins, ...babyInDanger, ofTwin(2, fhr('09:55', 92))]);
+
+    await tap('Emergency', 'Refer');
+
+    expect(screen.getByRole('heading', { name: 'Referral summary' })).toBeVisible();
+  });
+
+  it('is for the mother who had a fit before the birth', async () => {
+    await atBedside([sign('09:30', 'fit'), sign('09:48', 'shoulder_dystocia'), ...babyInDanger]);
+
+    await tap('Emergency', 'Refer');
+
+    expect(screen.getByRole('heading', { name: 'Referral summary' })).toBeVisible();
   });
 
   it('is for the mother when she is in danger too', async () => {

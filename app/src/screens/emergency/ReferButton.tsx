@@ -1,4 +1,10 @@
-import { isUnresolved, newbornOf } from '@lahira/domain';
+import {
+  babiesHere,
+  isAfterBirth,
+  isUnresolved,
+  isUrgentOnlyInLabour,
+  newbornOf,
+} from '@lahira/domain';
 import { useNavigation } from '@react-navigation/native';
 import { BarButton } from '@components/ui/BarButton';
 import type { LabourProps } from '@components/WithLabour';
@@ -6,15 +12,19 @@ import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useRefer } from '@hooks/useRefer';
 
-/** Refers the mother, unless a living baby is the only one with an urgent warning. */
+/** Refers the mother, unless a living baby is the only one who is still in danger. */
 export function ReferButton({ labour }: LabourProps) {
   const { words } = useLocale();
   const { navigate } = useNavigation();
-  const urgent = useAssessment(labour).warnings.filter(
-    (warning) => isUnresolved(warning) && warning.urgent,
-  );
+  const { stage, warnings } = useAssessment(labour);
+  const urgent = warnings
+    .filter((warning) => isUnresolved(warning) && warning.urgent)
+    .filter((warning) => !(isAfterBirth(stage) && isUrgentOnlyInLabour(warning)));
   const mothers = urgent.find((warning) => newbornOf(warning) === undefined);
-  const refer = useRefer(labour, mothers ?? urgent[0]);
+  const ofBabyHere = urgent.find((warning) =>
+    babiesHere(labour).some(({ fetus }) => fetus === newbornOf(warning)),
+  );
+  const refer = useRefer(labour, mothers ?? ofBabyHere ?? urgent[0]);
   const referMother = () => navigate('Referral', { caseId: labour.case.id });
   return (
     <BarButton

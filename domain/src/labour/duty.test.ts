@@ -78,6 +78,27 @@ describe('the escort of a referral that was called off', () => {
     expect(rings(womanWith(second, ...steps), { on: ['dewi'] })).toBe(false);
   });
 
+  it('is not rung if she offered later, before she had heard of it', () => {
+    const second = referral('11:00', { leftAt: iso('11:15') });
+    const unaware = handover('09:20', 'rina', 'escort_started');
+
+    expect(rings(womanWith(second, ...steps, unaware), { on: ['rina'] })).toBe(false);
+  });
+
+  it('is rung if she offered again once she had heard of it', () => {
+    const second = referral('11:00', { leftAt: iso('11:15') });
+    const again = handover('10:58', 'dewi', 'escort_started', { follows: steps[1].record.id });
+
+    expect(rings(womanWith(second, ...steps, again), { on: ['dewi'] })).toBe(true);
+  });
+
+  it('is rung if she offered after the second decision, even without having heard', () => {
+    const second = referral('11:00', { leftAt: iso('11:15') });
+    const unaware = handover('11:10', 'rina', 'escort_started');
+
+    expect(rings(womanWith(second, ...steps, unaware), { on: ['rina'] })).toBe(true);
+  });
+
   it('is rung if the woman left under that referral after all', () => {
     expect(rings(womanWith(LEFT, ...steps), { on: ['dewi'] })).toBe(true);
   });

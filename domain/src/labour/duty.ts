@@ -20,6 +20,10 @@ export function hasLeft(labour: Labour): boolean {
   return labour.referral?.leftAt !== undefined && !outcomeOfCare(labour);
 }
 
+function isEscortStep({ step }: Handover): boolean {
+  return step === 'escort_started' || step === 'escort_ended';
+}
+
 /** The escorts' steps since a referral was last called off. */
 function escortStepsOf(labour: Labour): Handover[] {
   const decidedAt = referralDecisionOf(labour)?.decidedAt;
@@ -27,15 +31,20 @@ function escortStepsOf(labour: Labour): Handover[] {
   const wasKeptAfter = ({ createdAt }: Handover) =>
     decidedAt !== undefined && minuteOf(decidedAt) < minuteOf(createdAt);
 
-  let steps: Handover[] = [];
-  for (const handover of handoversInOrder(labour)) {
-    if (handover.step === 'escort_started' || handover.step === 'escort_ended') {
-      steps.push(handover);
-    } else if (handover.step === 'escort_called_off' && !wasKeptAfter(handover)) {
-      steps = [];
-    }
+  const handovers = handoversInOrder(labour);
+  const callOff = handovers
+    .filter((handover) => handover.step === 'escort_called_off' && !wasKeptAfter(handover))
+    .at(-1);
+  if (!callOff) {
+    return handovers.filter(isEscortStep);
   }
-  return steps;
+
+  const since = handovers.slice(handovers.indexOf(callOff));
+  // With no signal she may offer to go on a referral that is already called off.
+  const hadHeard = ({ follows }: Handover) => since.some(({ id }) => id === follows);
+  const isAfterNewDecision = ({ createdAt }: Handover) =>
+    decidedAt !== undefined && minuteOf(createdAt) >= minuteOf(decidedAt);
+  return since.filter(isEscortStep).filter((step) => hadHeard(step) || isAfterNewDecision(step));
 }
 
 /** Who goes with her: whoever said so, or recorded on the way, and has not said otherwise since. */

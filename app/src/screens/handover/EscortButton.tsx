@@ -3,7 +3,7 @@ import type { LabourProps } from '@components/WithLabour';
 import { useLocale } from '@hooks/useLocale';
 import { useEscort } from './useEscort';
 
-export function EscortButton({ labour }: LabourProps) {
+export function EscortButton({ labour, onPress }: LabourProps & { onPress?: () => void }) {
   const { escort: words } = useLocale().words;
   const { isEscort, toggle } = useEscort(labour);
   return (
@@ -12,7 +12,7 @@ export function EscortButton({ labour }: LabourProps) {
       size="sm"
       variant="neutral"
       label={isEscort ? words.end : words.start}
-      onPress={toggle}
+      onPress={onPress ?? toggle}
     />
   );
 }

@@ -11,6 +11,7 @@ import { useAction } from '@hooks/useAction';
 import { useLocale } from '@hooks/useLocale';
 import { useSubmit } from '@hooks/useSubmit';
 import { describeCase } from '@text/describeCase';
+import { useEscort } from '../handover/useEscort';
 import { DestinationField } from './DestinationField';
 import { DiagnosisField } from './DiagnosisField';
 import { LetterScreen } from './LetterScreen';
@@ -28,6 +29,10 @@ export function ReferralScreen({
   const dialogs = useDialogs();
   const { form, unsaved, isReferring, store, refer, callOff } = useReferralForm(labour, isSummary);
   const referHer = useSubmit(form, refer);
+  const escort = useEscort(labour);
+  // The escort of a referral that was never saved would be left over for the next one.
+  const referAndEscort = useSubmit(form, (answers) => store(answers).then(() => escort.toggle()));
+  const onEscort = isReferred(labour) ? escort.toggle : referAndEscort.run;
   const askToCallOff = useAction(async () => {
     const question = { title: referral.callOff, message: referral.callOffMessage };
     if (await dialogs.confirm({ ...question, yes: common.yes, no: common.no })) {
@@ -58,7 +63,7 @@ export function ReferralScreen({
         </Card>
       )}
       <DetailsCard />
-      {isReferring && <JourneyCard labour={labour} />}
+      {isReferring && <JourneyCard labour={labour} onEscort={onEscort} />}
       {isReferred(labour) && <ResultSection />}
       <ReferralPreview labour={labour} letterOf={motherLetter} />
       {isClosedAsReferred(labour) && <Notice message={referralForm.closedAsReferred} />}

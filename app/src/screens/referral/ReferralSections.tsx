@@ -36,13 +36,13 @@ export function DetailsCard() {
   );
 }
 
-export function JourneyCard({ labour }: LabourProps) {
+export function JourneyCard({ labour, onEscort }: LabourProps & { onEscort: () => void }) {
   const { fields, referralForm } = useLocale().words;
   return (
     <Card title={referralForm.journey}>
       <TimeField name="decidedAt" label={fields.decidedAt} />
       <TimeField canClear name="leftAt" label={fields.leftAt} />
-      {!outcomeOfCare(labour) && <EscortButton labour={labour} />}
+      {!outcomeOfCare(labour) && <EscortButton labour={labour} onPress={onEscort} />}
       <TextField name="escort" label={fields.escort} autoCapitalize="words" />
       <CheckboxField name="checklist" label={fields.checklist} options={REFERRAL_CHECKLIST} />
       <PersonFields name="referredBy" />

@@ -112,3 +112,22 @@ it('releases a colleague who was to go with her when the referral is called off'
 
   expect(escortsOf(await app.stored())).toEqual([]);
 });
+
+it('releases an escort whose offer reaches the phone only after the calling off', async () => {
+  const app = await atBedside([referral('09:50')], AS_MEMBER);
+  const unseen = handover('09:55', 'dewi', 'escort_started').record;
+
+  await tap('More', 'Referral summary', 'Call off the referral', 'Yes');
+
+  const labour = await app.stored();
+  expect(escortsOf({ ...labour, handovers: [...labour.handovers, unseen] })).toEqual([]);
+});
+
+it('refers her when the midwife says that she goes with her', async () => {
+  const app = await atBedside([bp('09:50', 170, 112)], AS_MEMBER);
+
+  await tap('Refer', 'I go with her');
+
+  await screen.findByRole('button', { name: 'No longer with her' });
+  expect(isReferred(await app.stored())).toBe(true);
+});

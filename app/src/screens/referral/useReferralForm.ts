@@ -1,6 +1,5 @@
 import {
   editableFieldsOf,
-  escortsOf,
   isReferred,
   isUnresolved,
   newbornOf,
@@ -120,8 +119,9 @@ export function useReferralForm(labour: LocalLabour, isSummary: boolean) {
 
   function callOff(): Promise<DocumentData> {
     const cleared = withoutFields(editableFieldsOf('referral', {}), SUMMARY_FIELDS);
+    // There may be an escort whom this phone has not heard of yet.
     const releaseEscorts: Draft = { entity: 'handover', fields: { step: 'escort_called_off' } };
-    return saveFields(cleared, {}, escortsOf(labour).length > 0 ? [releaseEscorts] : []);
+    return saveFields(cleared, {}, [releaseEscorts]);
   }
 
   return {

@@ -3,7 +3,10 @@ import {
   babyCheck,
   birth,
   caseAdmitted,
+  fhr,
+  iso,
   labourWith,
+  liquor,
   ofTwin,
   warningOf,
 } from '../../test/labours';
@@ -23,4 +26,17 @@ it("follows a sick twin's warning with that twin's own check", () => {
   );
 
   expect(next).toMatchObject({ type: 'baby_check', fetus: 2 });
+});
+
+it.each([
+  ['baby_danger', [birth('09:00', { diedAt: iso('09:10') }), babyCheck('09:05', 'blue')]],
+  ['apgar_low', [birth('09:00', { apgar5: 3, diedAt: iso('09:10') })]],
+  ['fhr_abnormal', [fhr('08:30', 90), birth('09:00')]],
+  ['liquor_abnormal', [liquor('08:30', 'M'), birth('09:00')]],
+])("names none of the mother's checks for %s when its own is not due", (ruleCode, entries) => {
+  const labour = labourWith(...entries);
+
+  const next = nextCheckFor(warningOf(ruleCode, labour, '09:15'), assessed(labour, '09:15').due);
+
+  expect(next).toBeUndefined();
 });

@@ -19,6 +19,7 @@ const FOLLOW_UPS: Partial<Record<RuleCode, ObservationType[]>> = {
   head_high: ['dilation'],
   latent_prolonged: ['dilation'],
   liquor_abnormal: ['fhr'],
+  moulding_severe: ['fhr'],
   second_stage_prolonged: ['fhr'],
   rupture_prolonged: ['temp'],
 };
@@ -27,7 +28,7 @@ function isOfBaby({ type }: Extract<Finding, { fetus: number }>): boolean {
   return type === 'apgar' || type === 'baby_weight' || OBSERVATIONS[type].subject !== 'mother';
 }
 
-/** The soonest check that bears on the warning, or else her next check of any kind. */
+/** The soonest check that bears on the warning, or else, for the mother's, her next of any kind. */
 export function nextCheckFor({ ruleCode, findings }: Warning, due: Due[]): Due | undefined {
   const types = FOLLOW_UPS[ruleCode] ?? findings.map(({ type }) => type);
   // With twins, a check of the well one does not follow up the other's warning.
@@ -38,5 +39,7 @@ export function nextCheckFor({ ruleCode, findings }: Warning, due: Due[]): Due |
     ({ type, fetus }) =>
       OBSERVATIONS[type].subject === 'mother' || babies.length === 0 || babies.includes(fetus),
   );
-  return relevant.find(({ type }) => types.includes(type)) ?? relevant[0];
+  const followUp = relevant.find(({ type }) => types.includes(type));
+  const isAboutBaby = types.every((type) => type === 'fhr' || type === 'baby_check');
+  return isAboutBaby ? followUp : (followUp ?? relevant[0]);
 }

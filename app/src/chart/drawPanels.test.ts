@@ -17,7 +17,7 @@ import { widthOf, xOf } from './axis';
 import { plotOf } from './chartModel';
 import { drawPanels } from './drawPanels';
 import { idsNear } from './idsNear';
-import { textWidth } from './shapes';
+import { ANCHOR_SHIFT, textWidth } from './shapes';
 
 const axis = { start: at('08:00'), hours: 24, hourWidth: 60 };
 
@@ -93,6 +93,27 @@ it('joins each twin by a line of its own', () => {
 
 it('marks a birth with its time', () => {
   expect(textsIn(panelOf('cervix', [birth('13:20')]))).toEqual(['Born 13:20']);
+});
+
+it.each([
+  ['right', '13:20', '13:35'],
+  ['left', '07:30+1', '07:45+1'],
+])("draws no twin's birth line through a label on its %s", (_, first, second) => {
+  const { shapes } = panelOf('cervix', [birth(first), birth(second, { fetus: 2 })]);
+  const { d } = shapes.find(({ stroke, width }) => stroke === 'primary' && width === 2);
+  const strokes = [...d.matchAll(/M([\d.]+) ([\d.]+)L[\d.]+ ([\d.]+)/g)].map((found) =>
+    found.slice(1).map(Number),
+  );
+
+  const isCrossed = ({ text, x, y, anchor }) => {
+    const left = x - textWidth(text) * ANCHOR_SHIFT[anchor];
+    return strokes.some(
+      ([lineX, top, bottom]) =>
+        left < lineX && lineX < left + textWidth(text) && top < y && y < bottom,
+    );
+  };
+
+  expect(shapes.filter(({ kind }) => kind === 'text').map(isCrossed)).toEqual([false, false]);
 });
 
 it('never cuts a dose in half', () => {

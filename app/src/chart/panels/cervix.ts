@@ -5,6 +5,7 @@ import { graph, marginLabel, type Graph } from '../grid';
 import { guideLines, type Locate } from '../guideLines';
 import { box, circle, cross, line } from '../marks';
 import {
+  ANCHOR_SHIFT,
   combine,
   label,
   path,
@@ -15,7 +16,10 @@ import {
   type Panel,
   type Point,
   type Shape,
+  type TextShape,
 } from '../shapes';
+
+const ROWS = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9];
 
 const crosses = (points: Point[]) => path(points.map(cross), { stroke: 'text', width: 2 });
 const rings = (points: Point[]) =>
@@ -55,35 +59,43 @@ function latentShading({ axis, latentPhase, locale }: ChartModel, { yOf }: Graph
   ];
 }
 
+/** Each birth's label has a row of the grid to itself, which starts at this many centimetres. */
+const labelRowOf = (fetus: number) => 4 - fetus;
+
+function spans({ text, x, anchor }: TextShape, uprightX: number): boolean {
+  const left = x - textWidth(text) * ANCHOR_SHIFT[anchor];
+  return uprightX >= left && uprightX <= left + textWidth(text);
+}
+
 function births(
   { axis, entries, hasTwins, locale: { words, format } }: ChartModel,
   { yOf }: Graph,
 ): Drawing {
   const marks = entries
     .filter((entry) => entry.entity === 'birth')
-    .map(({ at, record }) => ({
-      at,
-      fetus: record.fetus,
-      x: xOf(axis, at),
-      y: yOf(4.5 - record.fetus),
-      ids: [record.id],
-    }));
-  const uprights = marks.map(({ x }) =>
-    line([
-      { x, y: yOf(10) },
-      { x, y: yOf(0) },
-    ]),
-  );
-  return {
-    shapes: [
-      ...path(uprights, { stroke: 'primary', width: 2 }),
-      ...marks.map(({ at, fetus, x, y }) => {
-        const text = `${hasTwins ? words.birth.twinBorn(fetus) : words.chart.born} ${format.clock(at)}`;
-        return x + 4 + textWidth(text) <= widthOf(axis)
+    .map(({ at, record: { id, fetus } }) => {
+      const row = labelRowOf(fetus);
+      const x = xOf(axis, at);
+      const y = yOf(row + 0.5);
+      const text = `${hasTwins ? words.birth.twinBorn(fetus) : words.chart.born} ${format.clock(at)}`;
+      const name =
+        x + 4 + textWidth(text) <= widthOf(axis)
           ? label(text, { x: x + 4, y }, { anchor: 'start', color: 'primary' })
           : label(text, { x: x - 4, y }, { anchor: 'end', color: 'primary' });
-      }),
-    ],
+      return { x, y, row, name, ids: [id] };
+    });
+  // An upright leaves a gap for a twin's label.
+  const uprights = marks.flatMap(({ x }) =>
+    ROWS.filter((row) => !marks.some((mark) => mark.row === row && spans(mark.name, x))).map(
+      (row) =>
+        line([
+          { x, y: yOf(row + 1) },
+          { x, y: yOf(row) },
+        ]),
+    ),
+  );
+  return {
+    shapes: [...path(uprights, { stroke: 'primary', width: 2 }), ...marks.map(({ name }) => name)],
     targets: marks,
   };
 }

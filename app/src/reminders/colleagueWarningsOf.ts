@@ -2,6 +2,8 @@ import { lastWriterOf, recordsOf, type Labour, type RuleCode, type Warning } fro
 
 export interface ColleagueWarning {
   ruleCode: RuleCode;
+  /** Twins share a warning, and it rings for each of them. It is 1 for the mother's. */
+  fetus: number;
   /** A warning rings once for each value of this. */
   since: number;
 }
@@ -10,6 +12,11 @@ export interface ColleagueWarning {
 function openSince({ urgentSince, first, acknowledgement }: Warning): number {
   const start = urgentSince ?? first.at;
   return acknowledgement ? Math.max(start, Date.parse(acknowledgement.acknowledgedAt)) : start;
+}
+
+function fetusOf({ latestUrgent, latest }: Warning): number {
+  const finding = latestUrgent ?? latest;
+  return 'fetus' in finding ? finding.fetus : 1;
 }
 
 /** The urgent warnings that nobody has acknowledged, and that none of these members recorded. */
@@ -30,5 +37,9 @@ export function colleagueWarningsOf(
   return warnings
     .filter(({ urgent, state }) => urgent && state === 'open')
     .filter(isFromColleague)
-    .map((warning) => ({ ruleCode: warning.ruleCode, since: openSince(warning) }));
+    .map((warning) => ({
+      ruleCode: warning.ruleCode,
+      fetus: fetusOf(warning),
+      since: openSince(warning),
+    }));
 }

@@ -19,10 +19,14 @@ export const TEST_REMINDER = 'test';
 /** Reminders this close ring once, since a round's readings are saved a minute or two apart. */
 const GROUPING_WINDOW = 3 * MINUTE;
 
+function typeFor(type: string, fetus: number): string {
+  return fetus > 1 ? `${type}_${fetus}` : type;
+}
+
 function overdueReminder(caseId: string, { type, fetus, at }: Due): Reminder {
   return {
     caseId,
-    type: fetus > 1 ? `${type}_${fetus}` : type,
+    type: typeFor(type, fetus),
     kind: 'overdue',
     wantedAt: at + REMINDER_DELAY,
   };
@@ -41,9 +45,9 @@ function remindersOf({
   colleagueWarnings = [],
 }: WatchedCase): Reminder[] {
   return [
-    ...colleagueWarnings.map(({ ruleCode, since }): Reminder => ({
+    ...colleagueWarnings.map(({ ruleCode, fetus, since }): Reminder => ({
       caseId,
-      type: `${ruleCode}_colleague`,
+      type: typeFor(`${ruleCode}_colleague`, fetus),
       kind: 'colleague',
       wantedAt: since,
     })),

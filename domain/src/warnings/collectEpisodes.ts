@@ -38,6 +38,7 @@ function toEpisode(ruleCode: RuleCode, results: AbnormalResults, resolvedAt?: nu
   const findings = results.map(findingOf);
   const first = findingOf(results[0]);
   const worst = results.reduce(worseOf);
+  const urgentReadings = results.filter(({ urgent }) => urgent).map(({ reading }) => reading);
   return {
     ruleCode,
     findings,
@@ -45,7 +46,8 @@ function toEpisode(ruleCode: RuleCode, results: AbnormalResults, resolvedAt?: nu
     latest: findings.at(-1) ?? first,
     worst: findingOf(worst),
     urgent: worst.urgent,
-    urgentSince: results.find(({ urgent }) => urgent)?.reading.at,
+    urgentSince: urgentReadings[0]?.at,
+    latestUrgent: urgentReadings.at(-1),
     resolvedAt,
   };
 }

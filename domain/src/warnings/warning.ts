@@ -37,6 +37,8 @@ export interface Episode {
   urgent: boolean;
   /** When it turned urgent. Only episodes of readings and of time limits have it. */
   urgentSince?: number;
+  /** Only episodes of readings have it. */
+  latestUrgent?: Finding;
   resolvedAt?: number;
 }
 

@@ -1,0 +1,57 @@
+import {
+  assessed,
+  at,
+  babyCheck,
+  babyTemp,
+  birth,
+  CASE_ID,
+  caseAdmitted,
+  labourWith,
+  ofTwin,
+} from '@lahira/domain/test/labours';
+import { colleagueWarningsOf } from './colleagueWarningsOf';
+import { planReminders } from './planReminders';
+import { rememberRung } from './rememberRung';
+
+const twins = [
+  caseAdmitted('08:00', { fetusCount: 2 }),
+  birth('09:00'),
+  birth('09:10', { fetus: 2 }),
+];
+
+/** Whether each of a colleague's entries rings, when they arrive one after another. */
+function ringsFor(...entries) {
+  let rung = [];
+  return entries.map((_, index) => {
+    const clock = `10:0${index}`;
+    const labour = labourWith(...twins, ...entries.slice(0, index + 1));
+    const colleagueWarnings = colleagueWarningsOf(labour, assessed(labour, clock).warnings, ['me']);
+    const cases = [{ caseId: CASE_ID, due: [], deadlines: [], colleagueWarnings }];
+    const plan = planReminders(cases, rung, at(clock), at(clock));
+    rung = [...plan, ...rememberRung(rung, plan, cases)];
+    return plan.some(({ ringsAt }) => ringsAt === at(clock));
+  });
+}
+
+describe("twins' shared warning that nobody has acknowledged", () => {
+  const firstIsBlue = babyCheck('09:20', 'blue');
+  const secondIsBlue = ofTwin(2, babyCheck('09:30', 'blue'));
+
+  it("rings again for the other twin's danger sign", () => {
+    expect(ringsFor(firstIsBlue, secondIsBlue)).toEqual([true, true]);
+  });
+
+  it('rings only once for each twin', () => {
+    expect(ringsFor(firstIsBlue, secondIsBlue, babyCheck('09:40', 'blue'))).toEqual([
+      true,
+      true,
+      false,
+    ]);
+  });
+
+  it("waits until the other twin's finding is urgent", () => {
+    const secondIsCool = ofTwin(2, babyTemp('09:25', 36.2));
+
+    expect(ringsFor(firstIsBlue, secondIsCool, secondIsBlue)).toEqual([true, false, true]);
+  });
+});

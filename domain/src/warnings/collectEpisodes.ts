@@ -25,7 +25,7 @@ function oldestFirst(results: RuleResult[]): RuleResult[] {
 }
 
 /** An urgent result is worse than any other. Of two equal ones, the later is worse. */
-function worseOf(earlier: RuleResult, later: RuleResult): RuleResult {
+export function worseOf(earlier: RuleResult, later: RuleResult): RuleResult {
   if (earlier.urgent !== later.urgent) {
     return earlier.urgent ? earlier : later;
   }

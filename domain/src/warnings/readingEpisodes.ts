@@ -10,7 +10,7 @@ import type { Timeline } from '../labour/timeline';
 import type { OffScale } from '../observations/defineObservation';
 import type { ObservationType } from '../observations/observationTypes';
 import { isAhead } from '../time';
-import { collectEpisodes, type RuleResult } from './collectEpisodes';
+import { collectEpisodes, worseOf, type RuleResult } from './collectEpisodes';
 import type { Circumstances, ReadingRule } from './readingRule';
 import { mayBeFirstBirth } from './rules/admission';
 import { BABY_RULES } from './rules/baby';
@@ -76,17 +76,32 @@ function resolvedByBirth(episode: Episode, { milestones }: Timeline, now: number
   return { ...episode, resolvedAt: earliest([episode.resolvedAt, birthAt]) };
 }
 
-/** Twins share the warning. It names one who is here and unwell, or else one who left or died unwell. */
-function namingBabyInCare(episode: Episode, labour: Labour, { readings }: Timeline): Episode {
+function worstReadingOf(results: RuleResult[]): Reading | undefined {
+  return results.length > 0 ? results.reduce(worseOf).reading : undefined;
+}
+
+/**
+ * Twins share the warning. It gives the worst finding of one who is here and unwell, or else of one
+ * who left or died unwell. Of two such, it takes the one who is worse now.
+ */
+function namingBabyInCare(
+  episode: Episode,
+  results: RuleResult[],
+  labour: Labour,
+  { readings }: Timeline,
+): Episode {
   const here = babiesHere(labour).map(({ fetus }) => fetus);
   const lastOfEach = [
     ...groupBy(readings, ({ type, fetus }) => `${type} of ${fetus}`).values(),
   ].map((ofOneKind) => ofOneKind.at(-1));
-  const standing = episode.findings.filter(({ id }) => lastOfEach.some((last) => last?.id === id));
-  const standingHere = standing.filter(
-    (finding) => 'fetus' in finding && here.includes(finding.fetus),
+  const found = episode.findings.flatMap(({ id }) =>
+    results.filter(({ reading }) => reading.id === id),
   );
-  return { ...episode, worst: standingHere.at(-1) ?? standing.at(-1) ?? episode.worst };
+  const standing = found.filter(({ reading }) => lastOfEach.includes(reading));
+  const standingHere = standing.filter(({ reading }) => here.includes(reading.fetus));
+  const baby = (worstReadingOf(standingHere) ?? worstReadingOf(standing))?.fetus;
+  const worst = worstReadingOf(found.filter(({ reading }) => reading.fetus === baby));
+  return { ...episode, worst: worst ?? episode.worst };
 }
 
 /** The episodes of every rule that looks at one reading at a time. */
@@ -98,9 +113,10 @@ export function readingEpisodes(labour: Labour, timeline: Timeline, now: number)
     );
 
   return RULES_BY_CODE.flatMap(([code, rules]) => {
-    const episodes = collectEpisodes(code, rules.flatMap(resultsOf), now);
+    const results = rules.flatMap(resultsOf);
+    const episodes = collectEpisodes(code, results, now);
     if (code === 'baby_danger') {
-      return episodes.map((episode) => namingBabyInCare(episode, labour, timeline));
+      return episodes.map((episode) => namingBabyInCare(episode, results, labour, timeline));
     }
     return rules.some(({ resolvesAtBirth }) => resolvesAtBirth)
       ? episodes.map((episode) => resolvedByBirth(episode, timeline, now))

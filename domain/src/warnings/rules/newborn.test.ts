@@ -104,6 +104,10 @@ describe('the warning that twins share', () => {
     expect(namedBaby(birth('10:10', { fetus: 2 }))).toBe(2);
   });
 
+  it('names the twin who is not breathing when the other is later found a little cool', () => {
+    expect(namedBaby(birth('10:10', { fetus: 2 }), babyTemp('10:35', 36.2))).toBe(2);
+  });
+
   it('names the living twin once the other has died', () => {
     expect(namedBaby(birth('10:10', { fetus: 2, diedAt: iso('10:40') }))).toBe(1);
   });
@@ -117,4 +121,16 @@ describe('the warning that twins share', () => {
   it('names the twin who is still unwell once the other has recovered', () => {
     expect(namedBaby(birth('10:10', { fetus: 2 }), ofTwin(2, babyCheck('10:35', 'well')))).toBe(1);
   });
+});
+
+it("keeps a baby's urgent finding as the worst after a milder one", () => {
+  const labour = labourWith(
+    birth('10:00'),
+    babyCheck('10:01', 'not_breathing'),
+    babyTemp('10:10', 36.2),
+  );
+
+  const { worst } = assessed(labour).warnings.find(({ ruleCode }) => ruleCode === 'baby_danger');
+
+  expect(worst).toMatchObject({ code: 'not_breathing' });
 });

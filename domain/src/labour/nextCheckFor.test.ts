@@ -40,3 +40,21 @@ it.each([
 
   expect(next).toBeUndefined();
 });
+
+it('names no check of a twin who has recovered once the other has left unwell', () => {
+  const labour = labourWith(
+    caseAdmitted('08:00', { fetusCount: 2 }),
+    birth('09:00'),
+    birth('09:05', { fetus: 2, referredAt: iso('09:12') }),
+    ofTwin(2, babyCheck('09:06', 'blue')),
+    babyCheck('09:07', 'blue'),
+    babyCheck('09:10', 'well'),
+  );
+
+  const next = nextCheckFor(
+    warningOf('baby_danger', labour, '09:15'),
+    assessed(labour, '09:15').due,
+  );
+
+  expect(next).toBeUndefined();
+});

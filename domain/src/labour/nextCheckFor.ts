@@ -29,10 +29,11 @@ function isOfBaby({ type }: Extract<Finding, { fetus: number }>): boolean {
 }
 
 /** The soonest check that bears on the warning, or else, for the mother's, her next of any kind. */
-export function nextCheckFor({ ruleCode, findings }: Warning, due: Due[]): Due | undefined {
+export function nextCheckFor({ ruleCode, findings, worst }: Warning, due: Due[]): Due | undefined {
   const types = FOLLOW_UPS[ruleCode] ?? findings.map(({ type }) => type);
   // With twins, a check of the well one does not follow up the other's warning.
-  const babies = findings.flatMap((finding) =>
+  const current = ruleCode === 'baby_danger' ? [worst] : findings;
+  const babies = current.flatMap((finding) =>
     'fetus' in finding && isOfBaby(finding) ? [finding.fetus] : [],
   );
   const relevant = due.filter(

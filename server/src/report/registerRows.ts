@@ -77,7 +77,8 @@ function motherOf(labour: Labour): RegisterMother {
 }
 
 function babyOf(birth: Birth, labour: Labour): RegisterRow['baby'] {
-  const closedAs = outcomeOfCare(labour)?.mode;
+  // Twins can be born in different ways, so the outcome gives the mode of a single baby only.
+  const closedAs = babiesOf(labour).length === 1 ? outcomeOfCare(labour)?.mode : undefined;
   return registerBabySchema.parse({
     ...birth,
     mode: birth.mode ?? (isBirthMode(closedAs) ? closedAs : undefined),

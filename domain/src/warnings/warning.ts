@@ -121,3 +121,18 @@ export function isAboutNewborn(warning: Episode, fetus: number): boolean {
     warning.findings.some((finding) => !('fetus' in finding) || finding.fetus === fetus)
   );
 }
+
+const ENDED_BY_BIRTH: RuleCode[] = [...LABOUR_RULES, 'liquor_abnormal', 'contractions_weak'];
+
+/** A baby's warning is no reason to refer her. Nor, after the last birth, is how the labour went. */
+export function isReasonToReferMother(
+  warning: Episode,
+  decidedAt: number,
+  lastBirthAt: number | undefined,
+): boolean {
+  const hasGivenBirth = lastBirthAt !== undefined && lastBirthAt <= decidedAt;
+  if (hasGivenBirth && ENDED_BY_BIRTH.includes(warning.ruleCode)) {
+    return false;
+  }
+  return newbornOf(warning) === undefined;
+}

@@ -1,6 +1,6 @@
 import {
+  isReasonToReferMother,
   minuteOf,
-  newbornOf,
   qualityOf,
   referralDecisionOf,
   RULE_CODES,
@@ -25,7 +25,10 @@ export interface CaseSummary {
 /** The report shows the start of a reason. The register has all of it. */
 const SHOWN_LETTERS = 80;
 
-function referralReasonOf(labour: Labour, { warnings }: Assessment): ReferralReason | undefined {
+function referralReasonOf(
+  labour: Labour,
+  { warnings, milestones }: Assessment,
+): ReferralReason | undefined {
   const decision = referralDecisionOf(labour);
   if (!decision) {
     return undefined;
@@ -39,7 +42,8 @@ function referralReasonOf(labour: Labour, { warnings }: Assessment): ReferralRea
   }
   const decidedAt = minuteOf(decision.decidedAt);
   const standing = warnings
-    .filter((warning) => newbornOf(warning) === undefined && warning.first.at <= decidedAt)
+    .filter((warning) => isReasonToReferMother(warning, decidedAt, milestones.lastBirthAt))
+    .filter(({ first }) => first.at <= decidedAt)
     .filter(({ resolvedAt }) => resolvedAt === undefined || resolvedAt >= decidedAt);
   return {
     ruleCode: RULE_CODES.find((code) => standing.some(({ ruleCode }) => ruleCode === code)),

@@ -1,8 +1,8 @@
 import {
   editableFieldsOf,
+  isReasonToReferMother,
   isReferred,
   isUnresolved,
-  newbornOf,
   referralDecisionOf,
   SUMMARY_FIELDS,
   toIso,
@@ -66,14 +66,15 @@ export function useReferralForm(labour: LocalLabour, isSummary: boolean) {
   const { words } = useLocale();
   const { now } = useServices();
   const { me } = useColleagues();
-  const { warnings } = useAssessment(labour);
+  const { warnings, milestones } = useAssessment(labour);
   const begunAt = useBegunAt(labour);
   const saveLetter = useSaveLetter(labour);
 
   /** A referral starts from her unresolved warnings, so that in a hurry she need type nothing. */
   function suggest(decidedAt: number): Changes {
     const titles = warnings
-      .filter((warning) => isUnresolved(warning) && newbornOf(warning) === undefined)
+      .filter(isUnresolved)
+      .filter((warning) => isReasonToReferMother(warning, decidedAt, milestones.lastBirthAt))
       .map((warning) => titleOfWarning(warning, words));
     return {
       suggestedReason: titles.join('; ') || undefined,

@@ -1,4 +1,4 @@
-import { birthId, MINUTE, series, toIso, type Fields } from '@lahira/domain';
+import { birthId, MINUTE, series, toIso, USUAL_ANSWERS, type Fields } from '@lahira/domain';
 import { entriesOf, inventLabourUntil } from './entries';
 import type { CaseWrites } from './inventLabour';
 
@@ -12,18 +12,7 @@ const CHECKS_AFTER_BIRTH = [15, 30, 45, 60, 75, 100, 130, 180, 240];
 const LABOUR_HOURS = 4;
 const FROM_8_CM_TO_BIRTH = 130 * MINUTE;
 
-const USUAL_NOTES = {
-  place: 'facility',
-  episiotomy: false,
-  companions: ['husband'],
-  fetalDistress: false,
-  shoulderDystocia: false,
-  cordTraction: true,
-  fundalMassage: true,
-  placentaComplete: true,
-  tearDegree: '0',
-  atony: false,
-};
+const USUAL_NOTES = { ...USUAL_ANSWERS, companions: ['husband'] };
 
 interface BirthPlan {
   birthAt: number;

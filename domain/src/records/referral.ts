@@ -59,6 +59,11 @@ export const referralFieldsSchema = z.object({
   resultNote: text('paragraph').optional(),
 });
 
+/** What calling off a referral clears. */
+export const CALLED_OFF_FIELDS = Object.keys(referralFieldsSchema.shape).filter(
+  (name) => name !== 'caseId' && !SUMMARY_FIELDS.includes(name),
+);
+
 export type ReferralFields = z.output<typeof referralFieldsSchema>;
 export type Referral = ReferralFields & EntryMetadata;
 

@@ -21,9 +21,13 @@ function endOf({ until }: TimeLimit, now: number): number | undefined {
 }
 
 /** Until when the record can tell that a wait went on. A case is often closed hours after that. */
-function knownUntil(since: number, milestones: Milestones, labour: Labour, now: number): number {
+function knownUntil(
+  since: number,
+  milestones: Milestones,
+  partedAt: number | undefined,
+  now: number,
+): number {
   const ends = compact([milestones.closedAt ?? now, milestones.diedAt]);
-  const partedAt = partedAtOf(labour);
   // A wait that began later was recorded by someone who is with her after all.
   if (partedAt !== undefined && since <= partedAt) {
     ends.push(partedAt);
@@ -32,13 +36,14 @@ function knownUntil(since: number, milestones: Milestones, labour: Labour, now: 
 }
 
 export function timeLimitEpisodes(milestones: Milestones, labour: Labour, now: number): Episode[] {
+  const partedAt = partedAtOf(labour);
   const episodes: Episode[] = [];
   for (const limit of timeLimitsOf(milestones, labour)) {
     const { code, since, opensAfter, urgentAfter } = limit;
     if (since === undefined) {
       continue;
     }
-    const clock = knownUntil(since, milestones, labour, now);
+    const clock = knownUntil(since, milestones, partedAt, now);
     const resolvedAt = endOf(limit, now);
     const waited = Math.min(clock, resolvedAt ?? clock) - since;
     if (waited >= opensAfter) {

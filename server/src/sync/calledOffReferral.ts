@@ -1,18 +1,12 @@
 import {
   applyChanges,
+  CALLED_OFF_FIELDS,
   changedFields,
-  editableFieldsOf,
   pickFields,
-  SUMMARY_FIELDS,
   withoutFields,
   type Fields,
   type Write,
 } from '@lahira/domain';
-
-/** What calling off a referral clears. */
-export const CALLED_OFF_FIELDS = Object.keys(
-  withoutFields(editableFieldsOf('referral', {}), ['caseId', ...SUMMARY_FIELDS]),
-);
 
 function isCalledOff(referral: Fields): boolean {
   return CALLED_OFF_FIELDS.every((name) => referral[name] === undefined);

@@ -1,4 +1,5 @@
 import {
+  CALLED_OFF_FIELDS,
   changedFields,
   changesOf,
   createsEntry,
@@ -11,7 +12,7 @@ import {
   type Write,
 } from '@lahira/domain';
 import type { FieldEdit, MergeState } from '../db/tables';
-import { CALLED_OFF_FIELDS, keepReferralWhole } from './calledOffReferral';
+import { keepReferralWhole } from './calledOffReferral';
 import { disputedFields } from './disputedFields';
 import type { StoredRecord } from './PushRecords';
 import { givesWay, prevails } from './rivalAnswers';

@@ -1,4 +1,4 @@
-import { measuredOf } from '@lahira/domain';
+import { measuredOf, series } from '@lahira/domain';
 import { AXIS_MARGIN, endOf, widthOf, xOf } from '../axis';
 import type { ChartModel } from '../chartModel';
 import { graph, marginLabel, type Graph } from '../grid';
@@ -19,7 +19,7 @@ import {
   type TextShape,
 } from '../shapes';
 
-const ROWS = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9];
+const ROWS = series(10);
 
 const crosses = (points: Point[]) => path(points.map(cross), { stroke: 'text', width: 2 });
 const rings = (points: Point[]) =>

@@ -1,12 +1,11 @@
 import {
-  editableFieldsOf,
+  CALLED_OFF_FIELDS,
   isReasonToReferMother,
   isReferred,
   isUnresolved,
   referralDecisionOf,
   SUMMARY_FIELDS,
   toIso,
-  withoutFields,
   withSuggestions,
   type ReferralFields,
 } from '@lahira/domain';
@@ -119,7 +118,7 @@ export function useReferralForm(labour: LocalLabour, isSummary: boolean) {
   }
 
   function callOff(): Promise<DocumentData> {
-    const cleared = withoutFields(editableFieldsOf('referral', {}), SUMMARY_FIELDS);
+    const cleared = Object.fromEntries(CALLED_OFF_FIELDS.map((name) => [name, undefined]));
     // There may be an escort whom this phone has not heard of yet.
     const releaseEscorts: Draft = { entity: 'handover', fields: { step: 'escort_called_off' } };
     return saveFields(cleared, {}, [releaseEscorts]);

@@ -69,7 +69,7 @@ describe('a woman who left at 09:15', () => {
 describe('the escort of a referral that was called off', () => {
   const steps = [
     handover('09:05', 'dewi', 'escort_started'),
-    handover('09:10', 'sari', 'escort_called_off'),
+    handover('09:10', 'sari', 'referral_called_off'),
   ];
 
   it('is not rung for a second referral', () => {

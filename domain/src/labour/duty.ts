@@ -33,7 +33,7 @@ function escortStepsOf(labour: Labour): Handover[] {
 
   const handovers = handoversInOrder(labour);
   const callOff = handovers
-    .filter((handover) => handover.step === 'escort_called_off' && !wasKeptAfter(handover))
+    .filter((handover) => handover.step === 'referral_called_off' && !wasKeptAfter(handover))
     .at(-1);
   if (!callOff) {
     return handovers.filter(isEscortStep);

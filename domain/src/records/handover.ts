@@ -11,7 +11,7 @@ const HANDOVER_STEPS = [
   'taken_over',
   'escort_started',
   'escort_ended',
-  'escort_called_off',
+  'referral_called_off',
 ] as const;
 
 /** One step by its author in who looks after the woman. `responsibilityOf` adds the steps up. */

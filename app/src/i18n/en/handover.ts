@@ -44,7 +44,7 @@ export const handoverWords = {
     taken_over: 'Taken over',
     escort_started: 'Goes with her',
     escort_ended: 'No longer with her',
-    escort_called_off: 'Referral called off',
+    referral_called_off: 'Referral called off',
   },
   duty: {
     show: 'Show',

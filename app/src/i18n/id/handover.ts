@@ -42,7 +42,7 @@ export const handoverWords: typeof english = {
     taken_over: 'Diambil alih',
     escort_started: 'Mendampingi rujukan',
     escort_ended: 'Selesai mendampingi',
-    escort_called_off: 'Rujukan dibatalkan',
+    referral_called_off: 'Rujukan dibatalkan',
   },
   duty: {
     show: 'Tampilkan',

@@ -119,9 +119,9 @@ export function useReferralForm(labour: LocalLabour, isSummary: boolean) {
 
   function callOff(): Promise<DocumentData> {
     const cleared = Object.fromEntries(CALLED_OFF_FIELDS.map((name) => [name, undefined]));
-    // There may be an escort whom this phone has not heard of yet.
-    const releaseEscorts: Draft = { entity: 'handover', fields: { step: 'escort_called_off' } };
-    return saveFields(cleared, {}, [releaseEscorts]);
+    // The step releases every escort, also one whom this phone has not heard of yet.
+    const callOffStep: Draft = { entity: 'handover', fields: { step: 'referral_called_off' } };
+    return saveFields(cleared, {}, [callOffStep]);
   }
 
   return {

@@ -33,7 +33,7 @@ export * from './labour/labourAsOf';
 export * from './labour/lapses';
 export { courseAt } from './labour/magnesium';
 export * from './labour/milestones';
-export { careTimeOf } from './labour/newbornDrugs';
+export * from './labour/newbornDrugs';
 export * from './labour/nextCheckFor';
 export * from './labour/oxytocin';
 export * from './labour/possibleDuplicates';

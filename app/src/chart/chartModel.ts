@@ -2,6 +2,7 @@ import {
   assessLabour,
   entriesOf,
   fetusNumbers,
+  isNewbornDrug,
   type Assessment,
   type Entry,
   type Labour,
@@ -13,6 +14,7 @@ import type { Axis } from './axis';
 /** What a chart shows. */
 export interface Plot extends Pick<Assessment, 'readings' | 'infusions' | 'abnormalIds'> {
   entries: Entry[];
+  newbornDrugIds: Set<string>;
   hasTwins: boolean;
   lines?: Progress['lines'];
   /** Undefined where no latent phase was seen. It has no end while it lasts. */
@@ -48,11 +50,13 @@ export function plotOf(labour: Labour): LabourPlot {
   const { admittedAt, latentAt, activeAt, firstBirthAt, closedAt } = milestones;
   const isAddendum = ({ entity, at }: Entry) =>
     entity === 'note' && closedAt !== undefined && at > closedAt;
+  const newbornDrugs = entries.filter((entry) => isNewbornDrug(entry, labour));
   return {
     readings,
     infusions,
     abnormalIds,
     entries,
+    newbornDrugIds: new Set(newbornDrugs.map(({ record }) => record.id)),
     hasTwins: fetusNumbers(labour.case).length > 1,
     lines: progress?.lines,
     latentPhase: latentAt === undefined ? undefined : { endedAt: activeAt ?? firstBirthAt },

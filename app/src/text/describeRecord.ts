@@ -1,10 +1,12 @@
 import {
   compact,
+  isNewbornDrug,
   readingValueOf,
   twinNumberOf,
   type BirthFields,
   type CaseFields,
   type EntityRecord,
+  type Labour,
 } from '@lahira/domain';
 import type { Locale, Words } from '@i18n/locale';
 import { joinParts } from '@utils/joinParts';
@@ -89,4 +91,15 @@ export function describeRecord(
     default:
       return words.entities[entity];
   }
+}
+
+/** Unmarked, a newborn's drug among the mother's entries would read as hers. */
+export function markedForBaby(text: string, isForBaby: boolean, words: Words): string {
+  return joinParts([isForBaby && words.baby.single, text]);
+}
+
+/** One line of a list that holds both the mother's entries and her babies'. */
+export function describeEntry(entry: EntityRecord, labour: Labour, locale: Locale): string {
+  const text = describeRecord(entry, locale, labour.case);
+  return markedForBaby(text, isNewbornDrug(entry, labour), locale.words);
 }

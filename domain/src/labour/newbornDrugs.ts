@@ -1,9 +1,10 @@
 import type { BabyCareField, Birth } from '../records/birth';
 import { twinNumberOf } from '../records/case';
 import { BABY_DRUGS, drugOf, type Drug } from '../records/drugNames';
+import type { EntityRecord } from '../records/entities';
 import type { Medication } from '../records/medication';
 import { minuteOf } from '../time';
-import { withoutDeleted, type Labour } from './labour';
+import { babiesOf, withoutDeleted, type Labour } from './labour';
 
 const DRUG_OF_CARE: Partial<Record<BabyCareField, Drug>> = {
   vitaminKAt: 'vitamin_k1',
@@ -11,16 +12,31 @@ const DRUG_OF_CARE: Partial<Record<BabyCareField, Drug>> = {
   hepatitisBAt: 'hb0',
 };
 
-/** Whether it is one of a newborn's drugs, and was given once this baby was born. */
-export function mayBeForBaby(medication: Medication, { birthAt }: Pick<Birth, 'birthAt'>): boolean {
-  const isBabyDrug = BABY_DRUGS.some((drug) => drug === drugOf(medication));
-  return isBabyDrug && minuteOf(medication.givenAt) >= minuteOf(birthAt);
+type Life = Pick<Birth, 'liveBirth' | 'birthAt' | 'diedAt'>;
+
+function wasAliveAt(time: number, { liveBirth, birthAt, diedAt }: Life): boolean {
+  const hadDied = diedAt !== undefined && minuteOf(diedAt) < time;
+  return liveBirth && minuteOf(birthAt) <= time && !hadDied;
+}
+
+/** Whether it is one of a newborn's drugs, and was given while this baby was born and alive. */
+export function mayBeForBaby(medication: Medication, baby: Life): boolean {
+  if (!wasAliveAt(minuteOf(medication.givenAt), baby)) {
+    return false;
+  }
+  const drug = drugOf(medication);
+  return drug !== undefined && BABY_DRUGS.includes(drug);
+}
+
+/** A drug's entry names no patient. These are a baby's, and every other one is the mother's. */
+export function isNewbornDrug({ entity, record }: EntityRecord, labour: Labour): boolean {
+  return entity === 'medication' && babiesOf(labour).some((baby) => mayBeForBaby(record, baby));
 }
 
 /** When the baby had this care. A drug's entry names no baby, so it counts only for a single one. */
 export function careTimeOf(
   care: BabyCareField,
-  birth: Pick<Birth, BabyCareField | 'fetus' | 'birthAt'>,
+  birth: Life & Pick<Birth, BabyCareField | 'fetus'>,
   labour: Labour,
 ): string | undefined {
   const drug = DRUG_OF_CARE[care];

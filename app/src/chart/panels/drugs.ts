@@ -1,8 +1,7 @@
 import { isInfusion, readingValueOf, type Entry } from '@lahira/domain';
-import type { Locale } from '@i18n/locale';
 import { describeNote } from '@text/describeNote';
 import { describeValue } from '@text/describeReading';
-import { describeRecord } from '@text/describeRecord';
+import { describeRecord, markedForBaby } from '@text/describeRecord';
 import { shorten } from '@utils/shorten';
 import { cellsOf } from '../cells';
 import type { ChartModel } from '../chartModel';
@@ -24,7 +23,10 @@ export function isFreeText({ entity, record }: Entry): boolean {
 }
 
 /** In a shared cell a danger sign is shown before a drug, and a drug before a note. */
-function contentOf(entry: Entry, locale: Locale): { text: string; priority: number } {
+function contentOf(
+  entry: Entry,
+  { newbornDrugIds, locale }: ChartModel,
+): { text: string; priority: number } {
   switch (entry.entity) {
     case 'observation':
       return {
@@ -33,16 +35,20 @@ function contentOf(entry: Entry, locale: Locale): { text: string; priority: numb
       };
     case 'note':
       return { text: describeNote(entry.record, locale.words), priority: 0 };
-    default:
-      return { text: describeRecord(entry, locale), priority: 1 };
+    default: {
+      const isForBaby = newbornDrugIds.has(entry.record.id);
+      const text = markedForBaby(describeRecord(entry, locale), isForBaby, locale.words);
+      return { text, priority: 1 };
+    }
   }
 }
 
-export function drugsPanel({ axis, entries, locale }: ChartModel): Panel {
+export function drugsPanel(model: ChartModel): Panel {
+  const { axis, entries, locale } = model;
   const given = entries.filter(isFreeText).map((entry) => ({
     id: entry.record.id,
     at: entry.at,
-    ...contentOf(entry, locale),
+    ...contentOf(entry, model),
   }));
   const cells = cellsOf(axis, given);
 

@@ -3,7 +3,7 @@ import Mustache from 'mustache';
 import { isFreeText } from '@chart/panels/drugs';
 import { BEFORE_BIRTH_TYPES } from '@observations/observationViews';
 import { flagged } from '@text/describeReading';
-import { describeRecord } from '@text/describeRecord';
+import { describeEntry } from '@text/describeRecord';
 import { joinParts } from '@utils/joinParts';
 import type { DocumentData } from '../documentData';
 import { factsHtml } from '../html/blocks';
@@ -52,10 +52,10 @@ function phaseOf({ at, entity, record }: Entry, { assessment, locale }: Document
 }
 
 export function entriesHtml(entries: Entry[], documentData: DocumentData): string {
-  const { assessment, locale } = documentData;
+  const { labour, assessment, locale } = documentData;
   const { format } = locale;
   const describe = (entry: Entry) =>
-    flagged(describeRecord(entry, locale), assessment.abnormalIds.has(entry.record.id));
+    flagged(describeEntry(entry, labour, locale), assessment.abnormalIds.has(entry.record.id));
   const titleOf = (entry: Entry) =>
     joinParts([phaseOf(entry, documentData), format.date(entry.at)]);
 

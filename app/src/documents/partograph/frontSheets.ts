@@ -70,6 +70,7 @@ export function frontSheetsOf(documentData: DocumentData): FrontSheet[] {
       infusions: plot.infusions.filter(({ at }) => isCharted(at)),
       entries: plot.entries.filter(({ at }) => isCharted(at)),
       abnormalIds: plot.abnormalIds,
+      newbornDrugIds: plot.newbornDrugIds,
       hasTwins: plot.hasTwins,
       lines: hoursBefore === 0 ? lines : undefined,
       axis,

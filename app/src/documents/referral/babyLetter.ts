@@ -1,10 +1,14 @@
 import {
   entriesOf,
+  isNewbornDrug,
+  mayBeForBaby,
   minuteOf,
   newbornOf,
   outcomeOfCare,
   type Birth,
   type CareAction,
+  type Entry,
+  type Labour,
 } from '@lahira/domain';
 import { describeMotherDeath, nameOfTwin } from '@text/describeBirth';
 import {
@@ -15,7 +19,6 @@ import {
 } from '@text/describeCase';
 import { describeField } from '@text/describeField';
 import { describePossibleDuplicates } from '@text/describePossibleDuplicates';
-import { describeRecord } from '@text/describeRecord';
 import { describeUnknownRecords } from '@text/describeUnknownRecords';
 import { joinParts } from '@utils/joinParts';
 import { babyFacts } from '../babyFacts';
@@ -23,7 +26,7 @@ import { describeMembranes } from '../describeMembranes';
 import type { DocumentData } from '../documentData';
 import { fact, type Fact } from '../html/blocks';
 import { deliveryFacts } from './birthFacts';
-import { entryFact } from './drugFacts';
+import { describeDrugs, entryFact, newbornDrugsFact } from './drugFacts';
 import { filled, referrerOf, section, timedSection, type Letter } from './letter';
 import { describeBloodGroup } from './patientFacts';
 import { describeLatest } from './readingFacts';
@@ -57,10 +60,16 @@ function identityFacts(birth: Birth, { labour, locale: { words } }: DocumentData
   ];
 }
 
+function mothersDrugsBefore(time: number, labour: Labour): Entry[] {
+  return entriesOf(labour)
+    .filter(({ entity, at }) => entity === 'medication' && at < time)
+    .filter((drug) => !isNewbornDrug(drug, labour));
+}
+
 /** What of the pregnancy and the labour bears on the baby. */
 function motherFacts(birth: Birth, documentData: DocumentData): Fact[] {
   const { labour, assessment, locale, now } = documentData;
-  const { words, format } = locale;
+  const { words } = locale;
   const { fields } = words;
   const bornAt = minuteOf(birth.birthAt);
   const warnings = assessment.warnings.filter(
@@ -69,9 +78,7 @@ function motherFacts(birth: Birth, documentData: DocumentData): Fact[] {
       warning.ruleCode !== 'admission_risk' &&
       warning.first.at <= bornAt,
   );
-  const drugs = entriesOf(labour)
-    .filter(({ entity, at }) => entity === 'medication' && at < bornAt)
-    .map((entry) => joinParts([describeRecord(entry, locale), format.moment(entry.at, now)]));
+  const drugs = mothersDrugsBefore(bornAt, labour);
   return [
     fact(fields.patientName, nameOfPatient(labour.case, words)),
     fact(words.letter.death, describeMotherDeath(outcomeOfCare(labour), locale)),
@@ -85,7 +92,7 @@ function motherFacts(birth: Birth, documentData: DocumentData): Fact[] {
     fact(fields.membranes, describeMembranes(documentData)),
     fact(words.types.liquor, describeLatest('liquor', 1, documentData)),
     ...warnings.map((warning) => warningFact(warning, documentData)),
-    fact(words.letter.drugsBeforeBirth, drugs.join('; ')),
+    fact(words.letter.drugsBeforeBirth, describeDrugs(drugs, documentData)),
     fact(words.duplicate.check, describePossibleDuplicates(labour, now, locale)),
     ...deliveryFacts(['general', 'stage1', 'stage2'], documentData),
   ];
@@ -113,6 +120,9 @@ export function babyLetter(birth: Birth, documentData: DocumentData): Letter {
   const findings = FINDING_TYPES.map((type) =>
     fact(shortTypes[type], describeLatest(type, birth.fetus, documentData)),
   );
+  const drugs = entriesOf(labour).filter(
+    ({ entity, record }) => entity === 'medication' && mayBeForBaby(record, birth),
+  );
 
   return {
     title: twin ? `${letter.babyTitle} (${twin})` : letter.babyTitle,
@@ -129,7 +139,7 @@ export function babyLetter(birth: Birth, documentData: DocumentData): Letter {
         ...deliveryFacts(['newborn'], documentData),
         fact(referral.incomplete, describeUnknownRecords(labour, now, locale)),
       ]),
-      section(letter.treatment, [answer('babyTreatment')]),
+      section(letter.treatment, [answer('babyTreatment'), newbornDrugsFact(drugs, documentData)]),
       timedSection(letter.notesSinceBirth, noteFacts(birth, documentData)),
       section(baby.mother, motherFacts(birth, documentData)),
     ]),

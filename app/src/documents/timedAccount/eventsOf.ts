@@ -14,7 +14,7 @@ import {
   nameOfBaby,
 } from '@text/describeBirth';
 import { flagged } from '@text/describeReading';
-import { describeRecord } from '@text/describeRecord';
+import { describeEntry, describeRecord } from '@text/describeRecord';
 import { describeFinding, namesEachFinding, titleOfFinding } from '@text/describeWarning';
 import { joinParts } from '@utils/joinParts';
 import type { DocumentData } from '../documentData';
@@ -112,7 +112,7 @@ export function eventsOf(documentData: DocumentData): TimedEvent[] {
   const entries = entriesOf(labour).map((entry) => ({
     at: entry.at,
     text: flagged(
-      describeRecord(entry, locale, labour.case),
+      describeEntry(entry, labour, locale),
       assessment.abnormalIds.has(entry.record.id),
     ),
     record: entry.record,

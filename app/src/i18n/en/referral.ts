@@ -17,6 +17,8 @@ export const referralWords = {
     name: 'Name',
     findings: 'Findings',
     treatment: 'Treatment',
+    drugsForBaby: 'Drugs for the baby',
+    drugsForEitherTwin: 'Drugs for a baby, not recorded which',
     drugsBeforeBirth: 'Her drugs before the birth',
   },
   referralForm: {

@@ -19,6 +19,8 @@ export const referralWords: typeof english = {
     name: 'Nama',
     findings: 'Hasil pemeriksaan',
     treatment: 'Terapi dan asuhan',
+    drugsForBaby: 'Obat untuk bayi',
+    drugsForEitherTwin: 'Obat untuk bayi, tidak tercatat bayi yang mana',
     drugsBeforeBirth: 'Obat ibu sebelum bayi lahir',
   },
   referralForm: {

@@ -6,7 +6,7 @@ import type { LabourProps } from '@components/WithLabour';
 import { useAction } from '@hooks/useAction';
 import { useLocale } from '@hooks/useLocale';
 import { useOverlays } from '@hooks/useOverlays';
-import { describeRecord } from '@text/describeRecord';
+import { describeEntry } from '@text/describeRecord';
 import { space } from '@theme/metrics';
 import { useDuplicates } from './questions/useDuplicates';
 
@@ -28,7 +28,7 @@ export function DuplicateNotice({ labour }: LabourProps) {
   return (
     <View style={styles.notice}>
       <Notice
-        message={duplicate.notice(describeRecord(pair.kept, locale))}
+        message={duplicate.notice(describeEntry(pair.kept, labour, locale))}
         action={{
           label: duplicate.check,
           onPress: () => (labour.outcome ? showToast(duplicate.closed) : ask.run(pair)),

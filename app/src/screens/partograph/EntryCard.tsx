@@ -13,7 +13,7 @@ import { useSave } from '@hooks/queries/useSave';
 import { useAction } from '@hooks/useAction';
 import { useLocale } from '@hooks/useLocale';
 import { describeLateEntry } from '@text/describeLateEntry';
-import { describeRecord } from '@text/describeRecord';
+import { describeEntry } from '@text/describeRecord';
 import { layout } from '@theme/layout';
 import { useDeleteEntry } from '../entry/useDeleteEntry';
 import { useOpenEntry } from '../entry/useOpenEntry';
@@ -34,7 +34,7 @@ export function EntryCard({ labour, entry, close }: Props) {
   const deleteEntry = useDeleteEntry(labour);
 
   const { id, recordedBy, updatedBy, late } = entry.record;
-  const description = describeRecord(entry, locale, labour.case);
+  const description = describeEntry(entry, labour, locale);
   const syncState = syncStatesOf(labour).get(id);
   const needsDecision = syncState === 'conflict' || syncState === 'denied';
   const mayChange =

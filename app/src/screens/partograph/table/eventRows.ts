@@ -1,6 +1,6 @@
 import { compact, minuteOf, type Entry, type Labour } from '@lahira/domain';
 import type { Locale, Words } from '@i18n/locale';
-import { describeRecord } from '@text/describeRecord';
+import { describeEntry } from '@text/describeRecord';
 
 export interface EventRow {
   key: string;
@@ -17,7 +17,7 @@ export function eventRowOf(
   labour: Labour,
   locale: Locale,
 ): EventRow {
-  const text = describeRecord(entry, locale, labour.case);
+  const text = describeEntry(entry, labour, locale);
   return { key: entry.record.id, at: entry.at, text, isAbnormal, entry };
 }
 

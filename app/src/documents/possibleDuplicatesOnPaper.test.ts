@@ -1,4 +1,12 @@
-import { birth, bloodLoss, byDewi, changed, drug, iso } from '@lahira/domain/test/labours';
+import {
+  birth,
+  bloodLoss,
+  byDewi,
+  changed,
+  drug,
+  injection,
+  iso,
+} from '@lahira/domain/test/labours';
 import { PAPER_SIZES } from '@services/paperSizes';
 import { documentDataOf } from '../../test/documentDataOf';
 import { partographHtml } from './partograph/partographHtml';
@@ -32,4 +40,28 @@ it('leaves the doubt out once someone has said that they were two', () => {
   const separate = changed(herDose, { separateFrom: [dose.record.id] });
 
   expect(referralText(documentDataOf(dose, separate))).not.toContain('recorded twice');
+});
+
+describe("the baby's referral", () => {
+  function written(...entries) {
+    const data = documentDataOf(born, ...entries);
+    return referralText(data, babyLetter(born.record, data));
+  }
+
+  it.each([
+    ['injection after the birth', injection('10:01'), injection('10:02')],
+    ['blood loss', bloodLoss('10:20', 300), bloodLoss('10:21', 300)],
+    ['dose that it lists only once', drug('09:58', 'MgSO4'), drug('10:02', 'MgSO4')],
+  ])("has no doubt about the mother's %s", (_, saris, dewis) => {
+    expect(written(saris, byDewi(dewis))).not.toContain('recorded twice');
+  });
+
+  it("says under Treatment that the baby's own drug may be recorded twice", () => {
+    const data = documentDataOf(born, drug('10:10', 'HB0'), byDewi(drug('10:11', 'HB0')));
+    const { facts } = babyLetter(born.record, data).sections.find(
+      ({ title }) => title === 'Treatment',
+    );
+
+    expect(facts.at(-1).value).toBe('Baby · HB0 (10:10) may be recorded twice');
+  });
 });

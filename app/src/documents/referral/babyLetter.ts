@@ -93,7 +93,7 @@ function motherFacts(birth: Birth, documentData: DocumentData): Fact[] {
     fact(words.types.liquor, describeLatest('liquor', 1, documentData)),
     ...warnings.map((warning) => warningFact(warning, documentData)),
     fact(words.letter.drugsBeforeBirth, describeDrugs(drugs, documentData)),
-    fact(words.duplicate.check, describePossibleDuplicates(labour, now, locale)),
+    fact(words.duplicate.check, describePossibleDuplicates(labour, now, locale, drugs)),
     ...deliveryFacts(['general', 'stage1', 'stage2'], documentData),
   ];
 }
@@ -112,7 +112,7 @@ function noteFacts(birth: Birth, documentData: DocumentData): Fact[] {
 /** One newborn's own referral, after the baby's half of WHO's referral record. */
 export function babyLetter(birth: Birth, documentData: DocumentData): Letter {
   const { labour, locale, now } = documentData;
-  const { letter, referral, fields, entities, baby, common, shortTypes } = locale.words;
+  const { letter, referral, fields, entities, baby, common, shortTypes, duplicate } = locale.words;
   const twin = nameOfTwin(labour.case, birth.fetus, locale.words);
   const answer = (name: (typeof REFERRAL_FIELDS)[number] | 'lastFeedAt' | 'babyTreatment') =>
     fact(fields[name], describeField('birth', name, birth[name], locale));
@@ -139,7 +139,11 @@ export function babyLetter(birth: Birth, documentData: DocumentData): Letter {
         ...deliveryFacts(['newborn'], documentData),
         fact(referral.incomplete, describeUnknownRecords(labour, now, locale)),
       ]),
-      section(letter.treatment, [answer('babyTreatment'), newbornDrugsFact(drugs, documentData)]),
+      section(letter.treatment, [
+        answer('babyTreatment'),
+        newbornDrugsFact(drugs, documentData),
+        fact(duplicate.check, describePossibleDuplicates(labour, now, locale, drugs)),
+      ]),
       timedSection(letter.notesSinceBirth, noteFacts(birth, documentData)),
       section(baby.mother, motherFacts(birth, documentData)),
     ]),

@@ -3,9 +3,10 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import { replayAccessLog } from '@lahira/server/src/restore/replayAccessLog';
+import { gzipSync } from 'node:zlib';
+import { repeatLostAccess } from '@lahira/server/src/restore/repeatLostAccess';
 import { apiForTests } from '@lahira/server/test/apiForTests';
-import { newColleague, newCoordinator } from '@lahira/server/test/callers';
+import { NEW_FACILITY, newColleague, newCoordinator, signIn } from '@lahira/server/test/callers';
 import { admit } from '@lahira/server/test/writes';
 import { backUp } from './backUp';
 
@@ -32,7 +33,22 @@ async function loseToARestore(change) {
   await restore();
 }
 
-const replay = async () => replayAccessLog(api.db, [await saveLog()]);
+const repeatFrom = (logFiles, removed?) =>
+  repeatLostAccess(api.db, { logFiles, removed }, api.clock.now());
+const replay = async () => repeatFrom([await saveLog()]);
+
+function runCommand(...args) {
+  return promisify(execFile)(
+    'npm',
+    ['--no-update-notifier', '--prefix', serverFolder, 'run', 'mark-restore', '--', ...args],
+    { cwd: folder, env: { PATH: process.env.PATH, DATABASE_URL: api.database.url } },
+  );
+}
+
+async function addWorkplace({ email }, request, enrolment) {
+  const caller = await signIn(api, email, { addsMembership: true });
+  return Object.assign(caller, (await caller.call(request, enrolment)).body);
+}
 
 beforeEach(async () => {
   logLines = [];
@@ -46,14 +62,7 @@ it("shuts a removed member out as soon as the operator's command has read the lo
   await loseToARestore(() => remove(sari, dewi));
   await saveLog();
 
-  await promisify(execFile)(
-    'npm',
-    ['--no-update-notifier', '--prefix', serverFolder, 'run', 'mark-restore', '--', 'api.log'],
-    {
-      cwd: folder,
-      env: { PATH: process.env.PATH, DATABASE_URL: api.database.url },
-    },
-  );
+  await runCommand('api.log');
 
   expect(await refusalOf(dewi)).toBe('member_removed');
 });
@@ -77,14 +86,134 @@ it("shuts out the backup's only coordinator, whom her successor removed", async 
   expect(await refusalOf(sari)).toBe('member_removed');
 });
 
-it('keeps a coordinator whose successor is not in the backup, and says so', async () => {
-  await loseToARestore(async () => {
-    const ani = await newColleague(api, sari, 'Ani');
-    await appoint(sari, ani, 'coordinator');
-    await remove(ani, sari);
+describe('when the backup lacks the successor of its only coordinator', () => {
+  let ani;
+
+  function loseSuccession() {
+    return loseToARestore(async () => {
+      const { body: facility } = await sari.call('POST /facility/join-code');
+      ani = await newColleague(api, { facility }, 'Ani');
+      await appoint(sari, ani, 'coordinator');
+      await remove(ani, sari);
+    });
+  }
+
+  async function joinWithPrintedCode(member) {
+    const { stdout } = await runCommand(await saveLog());
+    const [, joinCode] = new RegExp(`${sari.facility.id}.* joins with (\\w+)`).exec(stdout);
+    return addWorkplace(member, 'POST /facility/join', { name: member.user.name, joinCode });
+  }
+
+  it('shuts out the former coordinator', async () => {
+    await loseSuccession();
+
+    await replay();
+
+    expect(await refusalOf(sari)).toBe('member_removed');
   });
 
-  expect(await replay()).toMatchObject({ repeated: [], skipped: [{ userId: sari.user.id }] });
+  it('prints a join code that makes the successor a coordinator again', async () => {
+    await loseSuccession();
+
+    expect((await joinWithPrintedCode(ani)).user.role).toBe('coordinator');
+  });
+
+  it('lets a midwife of the facility use that code instead', async () => {
+    await loseSuccession();
+
+    expect((await joinWithPrintedCode(dewi)).user).toMatchObject({
+      id: dewi.user.id,
+      role: 'coordinator',
+    });
+  });
+
+  it('does not let a coordinator who had left come back by a push', async () => {
+    await appoint(sari, dewi, 'coordinator');
+    await dewi.call('POST /facility/leave');
+    await loseSuccession();
+    await replay();
+
+    await dewi.push(admit());
+
+    expect(await refusalOf(dewi)).toBe('member_removed');
+  });
+});
+
+describe('without the whole log', () => {
+  it('the command refuses to mark the restore', async () => {
+    await loseToARestore(() => remove(sari, dewi));
+    const marks = () => api.db.selectFrom('restores').selectAll().execute();
+    const before = await marks();
+
+    await expect(runCommand()).rejects.toThrow('would have access again');
+
+    expect(await marks()).toEqual(before);
+  });
+
+  it('the command shuts out a member whom the operator names', async () => {
+    await loseToARestore(() => remove(sari, dewi));
+
+    await runCommand('--removed', dewi.email.toUpperCase());
+
+    expect(await refusalOf(dewi)).toBe('member_removed');
+  });
+
+  it('refuses a log that begins after the backup', async () => {
+    await loseToARestore(async () => {
+      await remove(sari, dewi);
+      logLines = [];
+      await sari.pull();
+    });
+
+    await expect(replay()).rejects.toThrow('would have access again');
+  });
+
+  it('refuses a log that ends before the backup', async () => {
+    const oldLog = await saveLog();
+    const rina = await newColleague(api, sari, 'Rina');
+    await loseToARestore(() => remove(sari, rina));
+
+    await expect(repeatFrom([oldLog])).rejects.toThrow('would have access again');
+  });
+
+  it('refuses a compressed log beside a readable one', async () => {
+    const compressed = path.join(folder, 'api.log.gz');
+    await writeFile(compressed, gzipSync(logLines.join('')));
+
+    await expect(repeatFrom([await saveLog(), compressed])).rejects.toThrow(
+      'api.log.gz holds no line',
+    );
+  });
+
+  it('refuses a misspelt address', async () => {
+    await expect(repeatFrom([], ['dewl@clinic.test'])).rejects.toThrow(
+      'no member dewl@clinic.test',
+    );
+  });
+
+  describe('a member of two facilities', () => {
+    let atHerPractice;
+
+    beforeEach(async () => {
+      const facility = { ...NEW_FACILITY.facility, name: 'PMB Dewi' };
+      atHerPractice = await addWorkplace(dewi, 'POST /facility', { name: 'Dewi', facility });
+    });
+
+    it('cannot be named by her address', async () => {
+      await expect(repeatFrom([], [dewi.email])).rejects.toThrow(
+        `${dewi.user.id} at Puskesmas Melati`,
+      );
+    });
+
+    it('loses only the membership whose id is named', async () => {
+      await repeatFrom([], [dewi.user.id]);
+
+      expect([await refusalOf(dewi), await refusalOf(atHerPractice)]).toEqual([
+        'member_removed',
+        undefined,
+      ]);
+    });
+  });
 });
 
 it('takes the latest role from logs that are given in any order', async () => {
@@ -92,7 +221,7 @@ it('takes the latest role from logs that are given in any order', async () => {
   const earlier = await saveLog(logLines.splice(0), 'earlier.log');
   await loseToARestore(() => appoint(sari, dewi, 'midwife'));
 
-  await replayAccessLog(api.db, [await saveLog(), earlier]);
+  await repeatFrom([await saveLog(), earlier]);
 
   expect(await refusalOf(dewi, 'GET /facility/members')).toBe('coordinator_only');
 });
@@ -111,7 +240,7 @@ it('keeps a role that is newer than the log', async () => {
   const oldLog = await saveLog();
   await appoint(sari, dewi, 'midwife');
 
-  expect((await replayAccessLog(api.db, [oldLog])).repeated).toEqual([]);
+  expect(await repeatFrom([oldLog])).toEqual([]);
 });
 
 it('does not repeat a leaving that was undone', async () => {
@@ -119,5 +248,5 @@ it('does not repeat a leaving that was undone', async () => {
   await alone.call('POST /facility/leave');
   await alone.push(admit());
 
-  expect(await replay()).toEqual({ repeated: [], skipped: [] });
+  expect(await replay()).toEqual([]);
 });

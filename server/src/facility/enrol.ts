@@ -15,7 +15,7 @@ import type { Limiter } from '../http/createLimiter';
 import { allocateSeq } from '../sync/commits';
 import { findMemberships } from './findMemberships';
 import { facilityIdByJoinCode, newJoinCode } from './joinCodes';
-import { coordinatorIds } from './members';
+import { changeMember, coordinatorIds } from './members';
 
 type NewUser = Omit<User, 'id' | 'createdAt'> & { role: Role; createdAt: Date };
 
@@ -107,9 +107,17 @@ export async function joinFacility(
   };
   await limitJoins(facilityId, () =>
     context.db.transaction().execute(async (transaction) => {
-      await bindSession(transaction, sessionId, await addUser(transaction, user));
+      const userId = await addUser(transaction, user);
+      await bindSession(transaction, sessionId, userId);
       // Checked again under the facility's lock: its last coordinator may have left meanwhile.
       await facilityIdByJoinCode(transaction, joinCode, context.now());
+      // A restore can leave a facility with no coordinator. Only the operator then has its code.
+      if ((await coordinatorIds(transaction, facilityId)).length === 0) {
+        await changeMember(transaction, facilityId, userId, {
+          role: 'coordinator',
+          roleChangedAt: user.createdAt,
+        });
+      }
     }),
   );
 }

@@ -1,7 +1,6 @@
 import type { CallingMember } from '../auth/callers';
 import type { Database } from '../db/tables';
 import { allocateSeq } from '../sync/commits';
-import { coordinatorIds } from './members';
 
 /**
  * She left a facility that seemed empty, while a phone of hers still held a case. Nobody is there
@@ -10,10 +9,17 @@ import { coordinatorIds } from './members';
 export function undoLeavingIfAlone(
   db: Database,
   { id, facilityId }: CallingMember,
+  leftAt: Date,
 ): Promise<boolean> {
   return db.transaction().execute(async (transaction) => {
     const seq = await allocateSeq(transaction, facilityId);
-    if ((await coordinatorIds(transaction, facilityId)).length > 0) {
+    const stayedAfterHer = await transaction
+      .selectFrom('users')
+      .select('id')
+      .where('facilityId', '=', facilityId)
+      .where((where) => where('removedAt', 'is', null).or('removedAt', '>', leftAt))
+      .executeTakeFirst();
+    if (stayedAfterHer) {
       return false;
     }
     const { numUpdatedRows } = await transaction

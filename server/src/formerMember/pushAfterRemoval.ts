@@ -18,7 +18,7 @@ export async function pushAfterRemoval(
 ): Promise<PushReply> {
   const { authorId = member.id, writes } = request;
   if (writes.length > 0 && authorId === member.id && mayStillPush(removedAt, context.now())) {
-    if (member.hasLeft && (await undoLeavingIfAlone(context.db, member))) {
+    if (member.hasLeft && (await undoLeavingIfAlone(context.db, member, removedAt))) {
       await logAccess(context, log, member.id);
       return push(context, { ...member, removedAt: null }, request);
     }

@@ -1,31 +1,39 @@
 import path from 'node:path';
+import { parseArgs } from 'node:util';
 import { connectDatabase } from '../db/connectDatabase';
 import { migrate } from '../db/migrate';
 import { readDatabaseUrl } from '../settings';
-import { replayAccessLog } from './replayAccessLog';
-import { markRestore } from './restoreMark';
+import { repeatLostAccess, type SinceBackup } from './repeatLostAccess';
+import { facilitiesWithoutCoordinator, markRestore } from './restoreMark';
 
-async function run(): Promise<void> {
+function readArguments(): SinceBackup {
+  const { positionals, values } = parseArgs({
+    allowPositionals: true,
+    options: { removed: { type: 'string', multiple: true }, 'nobody-removed': { type: 'boolean' } },
+  });
   // npm runs this in server/, and names the operator's own folder in INIT_CWD.
   const { INIT_CWD = '.' } = process.env;
-  const logFiles = process.argv.slice(2).map((file) => path.resolve(INIT_CWD, file));
+  return {
+    logFiles: positionals.map((file) => path.resolve(INIT_CWD, file)),
+    removed: values.removed ?? (values['nobody-removed'] ? [] : undefined),
+  };
+}
+
+async function run(): Promise<void> {
+  const sinceBackup = readArguments();
   const db = connectDatabase(readDatabaseUrl(process.env), (error) =>
     console.error(`A database connection dropped: ${error.message}`),
   );
   await migrate(db);
-  const { repeated, skipped } = await replayAccessLog(db, logFiles);
+  const repeated = await repeatLostAccess(db, sinceBackup, Date.now());
   const facilityCount = await markRestore(db, Date.now());
-  await db.destroy();
 
   console.log(`The restore is marked. Join codes replaced: ${facilityCount}.`);
-  if (logFiles.length === 0) {
-    console.warn('No log was given, so members who were removed since the backup have access.');
-  } else {
-    console.log(`Removals and role changes repeated: ${repeated.length}.`);
+  console.log(`Removals and role changes repeated: ${repeated.length}.`);
+  for (const { id, name, joinCode } of await facilitiesWithoutCoordinator(db)) {
+    console.log(`${name} (${id}) has no coordinator. Whoever joins with ${joinCode} becomes one.`);
   }
-  for (const { userId, facilityId } of skipped) {
-    console.warn(`User ${userId} stays coordinator of facility ${facilityId}, which has no other.`);
-  }
+  await db.destroy();
 }
 
 run().catch((error: NodeJS.ErrnoException) => {

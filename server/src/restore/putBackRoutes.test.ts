@@ -36,10 +36,14 @@ beforeEach(async () => {
 it("takes a copy only once the operator's command has run", async () => {
   const before = await offer(sari, 'observation', lostReading());
 
-  await promisify(execFile)('npm', ['run', '--silent', '--no-update-notifier', 'mark-restore'], {
-    cwd: path.join(__dirname, '../..'),
-    env: { PATH: process.env.PATH, DATABASE_URL: api.database.url },
-  });
+  await promisify(execFile)(
+    'npm',
+    ['run', '--silent', '--no-update-notifier', 'mark-restore', '--', '--nobody-removed'],
+    {
+      cwd: path.join(__dirname, '../..'),
+      env: { PATH: process.env.PATH, DATABASE_URL: api.database.url },
+    },
+  );
 
   expect([before, await offer(sari, 'observation', lostReading())]).toEqual(['waiting', 'done']);
 });

@@ -16,6 +16,22 @@ export async function markRestore(db: Database, now: number): Promise<number> {
   return facilities.length;
 }
 
+export function facilitiesWithoutCoordinator(db: Database) {
+  return db
+    .selectFrom('facilities')
+    .select(['id', 'name', 'joinCode'])
+    .where(
+      'id',
+      'not in',
+      db
+        .selectFrom('users')
+        .select('facilityId')
+        .where('role', '=', 'coordinator')
+        .where('removedAt', 'is', null),
+    )
+    .execute();
+}
+
 export async function lastRestoreMark(db: Database): Promise<number | undefined> {
   const last = await db
     .selectFrom('restores')

@@ -95,6 +95,7 @@ export * from './upgrade/version1Case';
 export { worstFindingOfVersion1 } from './upgrade/version1Warnings';
 export * from './upgrade/version1Writes';
 export * from './warnings/acknowledge';
+export * from './warnings/afterBirth';
 export * from './warnings/closedWarnings';
 export * from './warnings/limits';
 export * from './warnings/ruleCodes';

@@ -1,9 +1,9 @@
-import { babiesOf, isAboutNewborn, newbornOf, type Labour, type Warning } from '@lahira/domain';
+import { babiesOf, newbornOf, splitByBaby, type Labour, type Warning } from '@lahira/domain';
 import { useNavigation } from '@react-navigation/native';
 
 /**
- * Opens the referral of whoever the warning is about: the mother, or one baby. Undefined if every
- * baby that it is about has died.
+ * Opens the referral of whoever the warning is about: the mother, or the baby who needs it most.
+ * Undefined if every baby that it is about has died.
  */
 export function useRefer(labour: Labour, warning?: Warning): (() => void) | undefined {
   const { navigate } = useNavigation();
@@ -11,9 +11,11 @@ export function useRefer(labour: Labour, warning?: Warning): (() => void) | unde
   if (!warning || newbornOf(warning) === undefined) {
     return () => navigate('Referral', { caseId });
   }
-  const living = babiesOf(labour).filter(
-    ({ fetus, liveBirth, diedAt }) => liveBirth && !diedAt && isAboutNewborn(warning, fetus),
+  const living = babiesOf(labour).filter(({ liveBirth, diedAt }) => liveBirth && !diedAt);
+  const ofLiving = splitByBaby(warning).filter((own) =>
+    living.some(({ fetus }) => fetus === newbornOf(own)),
   );
-  const baby = living.find(({ fetus }) => fetus === newbornOf(warning)) ?? living[0];
-  return baby ? () => navigate('BabyReferral', { caseId, fetus: baby.fetus }) : undefined;
+  const mostPressing = ofLiving.find(({ urgent }) => urgent) ?? ofLiving[0];
+  const fetus = mostPressing ? newbornOf(mostPressing) : undefined;
+  return fetus === undefined ? undefined : () => navigate('BabyReferral', { caseId, fetus });
 }

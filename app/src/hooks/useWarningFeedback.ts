@@ -1,4 +1,4 @@
-import type { Warning } from '@lahira/domain';
+import { splitByBaby, type Warning } from '@lahira/domain';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import type { LocalLabour } from '@db/localLabour';
 import { describeCase } from '@text/describeCase';
@@ -19,7 +19,8 @@ interface OpenWarning {
 function openWarningsIn(labours: LocalLabour[], now: number): OpenWarning[] {
   return labours.flatMap((labour) =>
     assessmentOf(labour, now)
-      .warnings.filter(({ state }) => state === 'open')
+      .warnings.flatMap(splitByBaby)
+      .filter(({ state }) => state === 'open')
       .map((warning) => ({ labour, warning })),
   );
 }

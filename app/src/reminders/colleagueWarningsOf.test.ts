@@ -6,6 +6,7 @@ import {
   birth,
   CASE_ID,
   caseAdmitted,
+  fhr,
   labourWith,
   ofTwin,
 } from '@lahira/domain/test/labours';
@@ -54,4 +55,8 @@ describe("twins' shared warning that nobody has acknowledged", () => {
 
     expect(ringsFor(firstIsBlue, secondIsCool, secondIsBlue)).toEqual([true, false, true]);
   });
+});
+
+it('does not ring for a heart rate once every baby is born', () => {
+  expect(ringsFor(fhr('08:50', 80))).toEqual([false]);
 });

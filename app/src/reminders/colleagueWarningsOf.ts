@@ -1,4 +1,13 @@
-import { lastWriterOf, recordsOf, type Labour, type RuleCode, type Warning } from '@lahira/domain';
+import {
+  babyOf,
+  isStillUrgent,
+  lastWriterOf,
+  recordsOf,
+  splitByBaby,
+  type Labour,
+  type RuleCode,
+  type Warning,
+} from '@lahira/domain';
 
 export interface ColleagueWarning {
   ruleCode: RuleCode;
@@ -12,11 +21,6 @@ export interface ColleagueWarning {
 function openSince({ urgentSince, first, acknowledgement }: Warning): number {
   const start = urgentSince ?? first.at;
   return acknowledgement ? Math.max(start, Date.parse(acknowledgement.acknowledgedAt)) : start;
-}
-
-function fetusOf({ latestUrgent, latest }: Warning): number {
-  const finding = latestUrgent ?? latest;
-  return 'fetus' in finding ? finding.fetus : 1;
 }
 
 /** The urgent warnings that nobody has acknowledged, and that none of these members recorded. */
@@ -35,11 +39,12 @@ export function colleagueWarningsOf(
       .every((source) => !userIds.includes(lastWriterOf(source)));
   }
   return warnings
-    .filter(({ urgent, state }) => urgent && state === 'open')
+    .flatMap(splitByBaby)
+    .filter((warning) => warning.state === 'open' && isStillUrgent(warning, labour))
     .filter(isFromColleague)
     .map((warning) => ({
       ruleCode: warning.ruleCode,
-      fetus: fetusOf(warning),
+      fetus: babyOf(warning) ?? 1,
       since: openSince(warning),
     }));
 }

@@ -2,6 +2,7 @@ import {
   isSevereBp,
   lagOfFinding,
   LIMITS,
+  splitByBaby,
   twinNumberOf,
   type Case,
   type Finding,
@@ -56,7 +57,8 @@ export function titleOfWarning(warning: Warning, words: Words): string {
     const names = [worst, ...findings].map((finding) => nameOfFinding(finding, words));
     return joinParts([...new Set(names)], ', ');
   }
-  return titleOfFinding(ruleCode, worst, words);
+  const titles = splitByBaby(warning).map((own) => titleOfFinding(ruleCode, own.worst, words));
+  return joinParts([...new Set(titles)], ', ');
 }
 
 export function describeFinding(finding: Finding, caseRecord: Case, locale: Locale): string {
@@ -80,7 +82,7 @@ export function describeFinding(finding: Finding, caseRecord: Case, locale: Loca
     case 'baby_weight':
       return ofBaby(finding.fetus, `${format.number(finding.grams)} g`);
     case 'gestation':
-      return `${finding.weeks} ${words.units.weeks}`;
+      return ofBaby(finding.fetus, `${finding.weeks} ${words.units.weeks}`);
     case 'tear':
       return readings.degree(finding.degree);
     case 'incomplete_placenta':
@@ -108,18 +110,23 @@ export function summaryOfWarning(
     const amounts = new Set([...heavyBleeding, worst].map(describe));
     return joinParts([...amounts, words.readings.since(format.moment(first.at, now))]);
   }
-  return joinParts([
-    namesEachFinding(warning) ? words.rules[ruleCode] : describe(worst),
-    worst.type !== 'waiting' && format.moment(worst.at, now),
-  ]);
+  const summaries = splitByBaby(warning).map((own) =>
+    joinParts([
+      namesEachFinding(own) ? words.rules[ruleCode] : describe(own.worst),
+      own.worst.type !== 'waiting' && format.moment(own.worst.at, now),
+    ]),
+  );
+  return summaries.join('; ');
 }
 
-/** The rule with its worst finding: `Abnormal FHR: FHR 96`. */
+/** The rule with its worst finding, or with each twin's: `Abnormal FHR: FHR 96`. */
 export function describeWarning(warning: Warning, caseRecord: Case, locale: Locale): string {
   const title = titleOfWarning(warning, locale.words);
-  return namesEachFinding(warning)
-    ? `${locale.words.rules[warning.ruleCode]}: ${title}`
-    : `${title}: ${describeFinding(warning.worst, caseRecord, locale)}`;
+  if (namesEachFinding(warning)) {
+    return `${locale.words.rules[warning.ruleCode]}: ${title}`;
+  }
+  const worst = splitByBaby(warning).map((own) => describeFinding(own.worst, caseRecord, locale));
+  return `${title}: ${worst.join('; ')}`;
 }
 
 /** The limit that was crossed, and for an urgent warning also the one that made it so. */

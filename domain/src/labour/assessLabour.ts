@@ -1,8 +1,9 @@
 import { groupBy } from '../groupBy';
 import type { ObservationType } from '../observations/observationTypes';
+import { byPriority } from '../warnings/byPriority';
 import { deadlinesOf, type Deadline } from '../warnings/timeLimitEpisodes';
 import { isUnresolved, type Warning } from '../warnings/warning';
-import { byPriority, warningsOf } from '../warnings/warningsOf';
+import { warningsOf } from '../warnings/warningsOf';
 import { dueTimesOf, type Due } from './dueTimes';
 import { inEntryOrder } from './entryOrder';
 import type { Labour, UnknownRecord } from './labour';

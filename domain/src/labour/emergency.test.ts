@@ -5,6 +5,7 @@ import {
   bp,
   caseAdmitted,
   dilation,
+  fhr,
   labourWith,
   pulse,
   sign,
@@ -12,8 +13,10 @@ import {
 import { assessLabour } from './assessLabour';
 import { emergencyStartOf } from './emergency';
 
-const startOf = (...entries) =>
-  emergencyStartOf(assessLabour(labourWith(...entries), at('13:00')), at('13:00'));
+function startOf(...entries) {
+  const labour = labourWith(...entries);
+  return emergencyStartOf(labour, assessLabour(labour, at('13:00')), at('13:00'));
+}
 
 it('finds no emergency in a warning that is not urgent', () => {
   expect(startOf(bp('12:00', 140, 90))).toBeUndefined();
@@ -39,4 +42,8 @@ it('begins a prolonged second stage at its urgent limit', () => {
 
 it('begins a haemorrhage when the loss reached its limit', () => {
   expect(startOf(birth('12:40'), pulse('12:45', 104), bloodLoss('12:55', 500))).toBe(at('12:55'));
+});
+
+it('does not begin a haemorrhage with the heart rate before the birth', () => {
+  expect(startOf(fhr('12:20', 90), birth('12:40'), bloodLoss('12:55', 500))).toBe(at('12:55'));
 });

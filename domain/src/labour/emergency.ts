@@ -1,6 +1,8 @@
 import { HOUR, isAhead } from '../time';
-import { isUnresolved, type Warning } from '../warnings/warning';
+import { isStillUrgent } from '../warnings/afterBirth';
+import { isUnresolved, splitByBaby, type Warning } from '../warnings/warning';
 import type { Assessment } from './assessLabour';
+import type { Labour } from './labour';
 import { measuredOf } from './readings';
 
 /** Danger that comes after a longer calm than this is a new emergency. */
@@ -12,11 +14,14 @@ function urgentTimesOf({ findings, first, urgentSince = first.at }: Warning): nu
 
 /** When her latest emergency began: with a danger sign, or a warning that is still urgent. */
 export function emergencyStartOf(
+  labour: Labour,
   { readings, warnings }: Assessment,
   now: number,
 ): number | undefined {
   const signTimes = measuredOf(readings, 'sign').map(({ at }) => at);
-  const urgent = warnings.filter((warning) => warning.urgent && isUnresolved(warning));
+  const urgent = warnings
+    .flatMap(splitByBaby)
+    .filter((warning) => isUnresolved(warning) && isStillUrgent(warning, labour));
   const latestFirst = [...signTimes, ...urgent.flatMap(urgentTimesOf)]
     .filter((at) => !isAhead(at, now))
     .sort((a, b) => b - a);

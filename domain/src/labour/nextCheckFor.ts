@@ -1,6 +1,6 @@
-import { OBSERVATIONS, type ObservationType } from '../observations/observationTypes';
+import type { ObservationType } from '../observations/observationTypes';
 import type { RuleCode } from '../warnings/ruleCodes';
-import type { Finding, Warning } from '../warnings/warning';
+import { babyOf, type Warning } from '../warnings/warning';
 import { BLEEDING_TYPES, DANGER_SIGN_TYPES } from './closerWatches';
 import type { Due } from './dueTimes';
 
@@ -24,22 +24,11 @@ const FOLLOW_UPS: Partial<Record<RuleCode, ObservationType[]>> = {
   rupture_prolonged: ['temp'],
 };
 
-function isOfBaby({ type }: Extract<Finding, { fetus: number }>): boolean {
-  return type === 'apgar' || type === 'baby_weight' || OBSERVATIONS[type].subject !== 'mother';
-}
-
 /** The soonest check that bears on the warning, or else, for the mother's, her next of any kind. */
-export function nextCheckFor({ ruleCode, findings, worst }: Warning, due: Due[]): Due | undefined {
-  const types = FOLLOW_UPS[ruleCode] ?? findings.map(({ type }) => type);
-  // With twins, a check of the well one does not follow up the other's warning.
-  const current = ruleCode === 'baby_danger' ? [worst] : findings;
-  const babies = current.flatMap((finding) =>
-    'fetus' in finding && isOfBaby(finding) ? [finding.fetus] : [],
-  );
-  const relevant = due.filter(
-    ({ type, fetus }) =>
-      OBSERVATIONS[type].subject === 'mother' || babies.length === 0 || babies.includes(fetus),
-  );
+export function nextCheckFor(warning: Warning, due: Due[]): Due | undefined {
+  const types = FOLLOW_UPS[warning.ruleCode] ?? warning.findings.map(({ type }) => type);
+  const baby = babyOf(warning);
+  const relevant = baby === undefined ? due : due.filter(({ fetus }) => fetus === baby);
   const followUp = relevant.find(({ type }) => types.includes(type));
   const isAboutBaby = types.every((type) => type === 'fhr' || type === 'baby_check');
   return isAboutBaby ? followUp : (followUp ?? relevant[0]);

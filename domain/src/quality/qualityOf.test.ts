@@ -2,6 +2,7 @@ import {
   acknowledgement,
   at,
   birth,
+  bp,
   byDewi,
   caseAdmitted,
   changed,
@@ -132,6 +133,12 @@ describe('the waits for a referral', () => {
     const entries = [fhr('09:00', 90), fhr('09:05', 140), ...pastActionLine, referred];
 
     expect(figure('referralDecision', entries).medianMinutes).toBe(20);
+  });
+
+  it('do not run from the heart rate if she is referred after the birth', () => {
+    const entries = [fhr('13:00', 90), birth('14:00'), bp('14:10', 80, 50), referred];
+
+    expect(figure('referralDecision', entries).medianMinutes).toBe(10);
   });
 
   it('show a woman who passed the action line and was not referred', () => {

@@ -2,14 +2,16 @@ import { earliest } from '../earliest';
 import type { Assessment } from '../labour/assessLabour';
 import { recordsOf } from '../labour/entries';
 import type { Labour } from '../labour/labour';
+import { labourAsOf } from '../labour/labourAsOf';
 import { measuredOf } from '../labour/readings';
 import { referralDecisionOf } from '../labour/referralDecision';
 import { responsibleAt } from '../labour/responsibility';
 import { isMemberId } from '../records/birth';
 import { isAhead, MINUTE, minuteOf } from '../time';
 import { acknowledgementsOf, wasUrgent } from '../warnings/acknowledge';
+import { isStillUrgent } from '../warnings/afterBirth';
 import { urgentSince } from '../warnings/rules/dangerSigns';
-import { newbornOf, type Warning } from '../warnings/warning';
+import { newbornOf, splitByBaby, type Warning } from '../warnings/warning';
 import { applyRules } from '../warnings/warningsOf';
 import type { Occasion } from './figures';
 
@@ -43,6 +45,7 @@ export function urgentWarningsOf(
   }
 
   return assessment.warnings
+    .flatMap(splitByBaby)
     .filter(({ urgent }) => urgent)
     .map((warning) => ({ ...warning, urgentSince: turnedUrgentAt(warning) ?? warning.first.at }))
     .sort((a, b) => a.urgentSince - b.urgentSince);
@@ -71,8 +74,15 @@ export function acknowledgementOf(warning: UrgentWarning, labour: Labour): Occas
 }
 
 /** The oldest warning that still stood at the decision, or else the last one before it. */
-function warningBehind(decidedAt: number, warnings: UrgentWarning[]): UrgentWarning | undefined {
-  const before = warnings.filter((warning) => warning.urgentSince <= decidedAt);
+function warningBehind(
+  decidedAt: number,
+  warnings: UrgentWarning[],
+  labour: Labour,
+): UrgentWarning | undefined {
+  const atDecision = labourAsOf(labour, decidedAt);
+  const before = warnings.filter(
+    (warning) => warning.urgentSince <= decidedAt && isStillUrgent(warning, atDecision),
+  );
   const standing = before.find(
     ({ resolvedAt }) => resolvedAt === undefined || resolvedAt >= decidedAt,
   );
@@ -86,7 +96,7 @@ export function referralWaitsOf(
 ): { decision: Occasion; departure?: Occasion } | undefined {
   const hers = urgent.filter((warning) => newbornOf(warning) === undefined);
   const decision = referralDecisionOf(labour);
-  const warning = decision ? warningBehind(minuteOf(decision.decidedAt), hers) : hers[0];
+  const warning = decision ? warningBehind(minuteOf(decision.decidedAt), hers, labour) : hers[0];
   if (!warning) {
     return undefined;
   }

@@ -30,7 +30,11 @@ export const storedFindingSchema = z.discriminatedUnion('type', [
     fetus: numberIn('fetus'),
     grams: numberIn('weightGrams'),
   }),
-  sourceSchema.extend({ type: z.literal('gestation'), weeks: numberIn('gestationWeeks') }),
+  sourceSchema.extend({
+    type: z.literal('gestation'),
+    fetus: numberIn('fetus'),
+    weeks: numberIn('gestationWeeks'),
+  }),
   // Any code, so that a risk factor from a newer release can be acknowledged.
   sourceSchema.extend({ type: z.literal('risk'), code: text('short') }),
   sourceSchema.extend({ type: z.literal('tear'), degree: z.int() }),

@@ -1,4 +1,5 @@
 import { compact } from '../compact';
+import { compareText } from '../compare';
 import { withoutDeleted, type Labour } from '../labour/labour';
 import { readingsOf } from '../labour/readings';
 import type { StoredEpisode, StoredFinding } from '../records/storedFinding';
@@ -66,6 +67,36 @@ function episodeFromRow(
   };
 }
 
+function isStartOf(row: StoredWarning, { ruleCode, first }: StoredEpisode): boolean {
+  return (
+    ruleCode === row.ruleCode && first.sourceId === row.sourceId && first.at === row.triggeredAt
+  );
+}
+
+const byTime = (a: StoredFinding, b: StoredFinding) => compareText(a.at, b.at);
+
+function stoodAt(time: string, { first, resolvedAt }: StoredEpisode): boolean {
+  return first.at <= time && (resolvedAt === undefined || time <= resolvedAt);
+}
+
+/** Version 1 had one warning for twins, from the first abnormal finding until both were normal. */
+function withOtherTwins(
+  start: StoredEpisode,
+  others: StoredEpisode[],
+  worst = start.worst,
+): StoredEpisode {
+  let whole = start;
+  for (const other of others) {
+    if (other.ruleCode === start.ruleCode && stoodAt(other.first.at, whole)) {
+      const findings = [...whole.findings, ...other.findings].sort(byTime);
+      const endedSooner = other.resolvedAt !== undefined && stoodAt(other.resolvedAt, whole);
+      const resolvedAt = endedSooner ? whole.resolvedAt : other.resolvedAt;
+      whole = { ...whole, findings, latest: findings.at(-1) ?? worst, worst, resolvedAt };
+    }
+  }
+  return whole;
+}
+
 /**
  * Version 1 stored a row for each warning, without its findings. The rows decide which warnings a
  * closed case has, and whether each is urgent or resolved. Today's rules only supply the findings.
@@ -81,18 +112,18 @@ export function closedWarningsOfVersion1(
   // Version 1 did not judge the score at one minute, so none of its acknowledgements covers that.
   const births = labour.births.map((birth) => ({ ...birth, apgar1: undefined }));
   const today = episodesByTodaysRules({ ...labour, births }, Date.parse(closedAt));
-  const episodes = withoutDeleted(rows).map((row) => {
-    const same = today.find(
-      ({ ruleCode, first }) =>
-        ruleCode === row.ruleCode &&
-        first.sourceId === row.sourceId &&
-        first.at === row.triggeredAt,
-    );
+  const kept = withoutDeleted(rows);
+  const withoutRow = today
+    .filter((episode) => !kept.some((row) => isStartOf(row, episode)))
+    .sort((a, b) => byTime(a.first, b.first));
+  const episodes = kept.map((row) => {
+    const same = today.find((episode) => isStartOf(row, episode));
     if (!same) {
       return episodeFromRow(row, labour, closedAt);
     }
-    const resolvedAt = row.state === 'resolved' ? (same.resolvedAt ?? closedAt) : undefined;
-    return { ...same, urgent: row.urgent, resolvedAt };
+    const whole = withOtherTwins(same, withoutRow, worstFindingOfVersion1(row, labour));
+    const resolvedAt = row.state === 'resolved' ? (whole.resolvedAt ?? closedAt) : undefined;
+    return { ...whole, urgent: row.urgent, resolvedAt };
   });
   return compact(episodes);
 }

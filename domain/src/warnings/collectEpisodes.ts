@@ -1,5 +1,6 @@
 import { inEntryOrder } from '../labour/entryOrder';
 import type { Reading } from '../labour/readings';
+import type { ObservationType } from '../observations/observationTypes';
 import { isAhead } from '../time';
 import type { RuleCode } from './ruleCodes';
 import type { Episode, Finding } from './warning';
@@ -25,7 +26,7 @@ function oldestFirst(results: RuleResult[]): RuleResult[] {
 }
 
 /** An urgent result is worse than any other. Of two equal ones, the later is worse. */
-export function worseOf(earlier: RuleResult, later: RuleResult): RuleResult {
+function worseOf(earlier: RuleResult, later: RuleResult): RuleResult {
   if (earlier.urgent !== later.urgent) {
     return earlier.urgent ? earlier : later;
   }
@@ -38,7 +39,6 @@ function toEpisode(ruleCode: RuleCode, results: AbnormalResults, resolvedAt?: nu
   const findings = results.map(findingOf);
   const first = findingOf(results[0]);
   const worst = results.reduce(worseOf);
-  const urgentReadings = results.filter(({ urgent }) => urgent).map(({ reading }) => reading);
   return {
     ruleCode,
     findings,
@@ -46,8 +46,7 @@ function toEpisode(ruleCode: RuleCode, results: AbnormalResults, resolvedAt?: nu
     latest: findings.at(-1) ?? first,
     worst: findingOf(worst),
     urgent: worst.urgent,
-    urgentSince: urgentReadings[0]?.at,
-    latestUrgent: urgentReadings.at(-1),
+    urgentSince: results.find(({ urgent }) => urgent)?.reading.at,
     resolvedAt,
   };
 }
@@ -59,18 +58,17 @@ export function collectEpisodes(ruleCode: RuleCode, results: RuleResult[], now: 
   }
 
   const episodes: Episode[] = [];
-  // One twin's normal reading must not resolve the other's, nor a reflex a slow breathing rate.
-  const stillAbnormal = new Set<string>();
+  // A normal reflex must not resolve a slow breathing rate.
+  const stillAbnormal = new Set<ObservationType>();
   let open: AbnormalResults | undefined;
 
   for (const result of oldestFirst(results)) {
-    const { at, type, fetus } = result.reading;
-    const measured = `${type} of ${fetus}`;
+    const { at, type } = result.reading;
     if (result.abnormal) {
-      stillAbnormal.add(measured);
+      stillAbnormal.add(type);
       open = open ? [...open, result] : [result];
     } else if (open && !isAhead(at, now)) {
-      stillAbnormal.delete(measured);
+      stillAbnormal.delete(type);
       if (stillAbnormal.size === 0) {
         episodes.push(toEpisode(ruleCode, open, at));
         open = undefined;

@@ -5,12 +5,11 @@ import type { Labour } from '../labour/labour';
 import { courseAt } from '../labour/magnesium';
 import { isOnOxytocin } from '../labour/oxytocin';
 import { isOffScale, type Reading } from '../labour/readings';
-import { babiesHere } from '../labour/subjects';
 import type { Timeline } from '../labour/timeline';
 import type { OffScale } from '../observations/defineObservation';
 import type { ObservationType } from '../observations/observationTypes';
 import { isAhead } from '../time';
-import { collectEpisodes, worseOf, type RuleResult } from './collectEpisodes';
+import { collectEpisodes, type RuleResult } from './collectEpisodes';
 import type { Circumstances, ReadingRule } from './readingRule';
 import { mayBeFirstBirth } from './rules/admission';
 import { BABY_RULES } from './rules/baby';
@@ -76,35 +75,7 @@ function resolvedByBirth(episode: Episode, { milestones }: Timeline, now: number
   return { ...episode, resolvedAt: earliest([episode.resolvedAt, birthAt]) };
 }
 
-function worstReadingOf(results: RuleResult[]): Reading | undefined {
-  return results.length > 0 ? results.reduce(worseOf).reading : undefined;
-}
-
-/**
- * Twins share the warning. It gives the worst finding of one who is here and unwell, or else of one
- * who left or died unwell. Of two such, it takes the one who is worse now.
- */
-function namingBabyInCare(
-  episode: Episode,
-  results: RuleResult[],
-  labour: Labour,
-  { readings }: Timeline,
-): Episode {
-  const here = babiesHere(labour).map(({ fetus }) => fetus);
-  const lastOfEach = [
-    ...groupBy(readings, ({ type, fetus }) => `${type} of ${fetus}`).values(),
-  ].map((ofOneKind) => ofOneKind.at(-1));
-  const found = episode.findings.flatMap(({ id }) =>
-    results.filter(({ reading }) => reading.id === id),
-  );
-  const standing = found.filter(({ reading }) => lastOfEach.includes(reading));
-  const standingHere = standing.filter(({ reading }) => here.includes(reading.fetus));
-  const baby = (worstReadingOf(standingHere) ?? worstReadingOf(standing))?.fetus;
-  const worst = worstReadingOf(found.filter(({ reading }) => reading.fetus === baby));
-  return { ...episode, worst: worst ?? episode.worst };
-}
-
-/** The episodes of every rule that looks at one reading at a time. */
+/** The episodes of every rule that looks at one reading at a time. Each twin is judged alone. */
 export function readingEpisodes(labour: Labour, timeline: Timeline, now: number): Episode[] {
   const byType = groupBy(timeline.readings, ({ type }) => type);
   const resultsOf = (rule: Rule) =>
@@ -113,11 +84,8 @@ export function readingEpisodes(labour: Labour, timeline: Timeline, now: number)
     );
 
   return RULES_BY_CODE.flatMap(([code, rules]) => {
-    const results = rules.flatMap(resultsOf);
-    const episodes = collectEpisodes(code, results, now);
-    if (code === 'baby_danger') {
-      return episodes.map((episode) => namingBabyInCare(episode, results, labour, timeline));
-    }
+    const byBaby = groupBy(rules.flatMap(resultsOf), ({ reading }) => reading.fetus);
+    const episodes = [...byBaby.values()].flatMap((results) => collectEpisodes(code, results, now));
     return rules.some(({ resolvesAtBirth }) => resolvesAtBirth)
       ? episodes.map((episode) => resolvedByBirth(episode, timeline, now))
       : episodes;

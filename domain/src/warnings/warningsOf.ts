@@ -1,11 +1,9 @@
-import { trueFirst } from '../compare';
 import type { Labour } from '../labour/labour';
 import type { Timeline } from '../labour/timeline';
 import { storedEpisodeSchema } from '../records/storedFinding';
-import { WARNING_STATES } from '../records/storedWarning';
 import { toWarning } from './acknowledge';
+import { byPriority } from './byPriority';
 import { readingEpisodes } from './readingEpisodes';
-import { RULE_CODES } from './ruleCodes';
 import { admissionEpisodes } from './rules/admission';
 import { apgarEpisodes } from './rules/apgar';
 import { dangerSignEpisodes } from './rules/dangerSigns';
@@ -14,20 +12,10 @@ import { haemorrhageEpisodes } from './rules/haemorrhage';
 import { lineEpisodes } from './rules/lines';
 import { lowUrineEpisodes } from './rules/magnesium';
 import { smallBabyEpisodes } from './rules/smallBaby';
+import { shareBetweenTwins } from './shareBetweenTwins';
 import { fromStoredEpisode } from './storedEpisodes';
 import { timeLimitEpisodes } from './timeLimitEpisodes';
-import { isUnresolved, type Episode, type Warning } from './warning';
-
-/** An urgent warning stays above a mild one even once she has acknowledged it. */
-export function byPriority(a: Warning, b: Warning): number {
-  return (
-    trueFirst(isUnresolved(a), isUnresolved(b)) ||
-    trueFirst(a.urgent, b.urgent) ||
-    WARNING_STATES.indexOf(a.state) - WARNING_STATES.indexOf(b.state) ||
-    RULE_CODES.indexOf(a.ruleCode) - RULE_CODES.indexOf(b.ruleCode) ||
-    b.first.at - a.first.at
-  );
-}
+import type { Episode, Warning } from './warning';
 
 /** What today's rules find in a labour. */
 export function applyRules(labour: Labour, timeline: Timeline, now: number): Episode[] {
@@ -59,7 +47,8 @@ function episodesOf(labour: Labour, timeline: Timeline, now: number): Episode[] 
 }
 
 export function warningsOf(labour: Labour, timeline: Timeline, now: number): Warning[] {
-  return episodesOf(labour, timeline, now)
-    .map((episode) => toWarning(episode, labour.acknowledgements))
-    .sort(byPriority);
+  const warnings = episodesOf(labour, timeline, now).map((episode) =>
+    toWarning(episode, labour.acknowledgements),
+  );
+  return shareBetweenTwins(warnings, labour).sort(byPriority);
 }

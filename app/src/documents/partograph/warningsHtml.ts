@@ -1,4 +1,4 @@
-import type { Warning } from '@lahira/domain';
+import { splitByBaby, type Warning } from '@lahira/domain';
 import { describeResponses } from '@text/describeResponses';
 import { describeFinding, describeWarning, namesEachFinding } from '@text/describeWarning';
 import { joinParts } from '@utils/joinParts';
@@ -29,6 +29,7 @@ export function warningsHtml(documentData: DocumentData): string {
   const { labour, assessment, locale, nameOf } = documentData;
   const { words, format } = locale;
   const rows = assessment.warnings
+    .flatMap(splitByBaby)
     .filter(({ acknowledgement }) => acknowledgement !== undefined)
     .sort((a, b) => a.first.at - b.first.at)
     .map((warning) => [

@@ -1,4 +1,4 @@
-import type { Finding, Warning } from '@lahira/domain';
+import { splitByBaby, type Finding, type Warning } from '@lahira/domain';
 import {
   describeFinding,
   namesEachFinding,
@@ -27,10 +27,11 @@ function describeCourse(warning: Warning, { labour, locale, now }: DocumentData)
 export function warningFact(warning: Warning, documentData: DocumentData): Fact {
   const { words, format } = documentData.locale;
   const { urgent, resolvedAt, acknowledgement } = warning;
+  const courses = splitByBaby(warning).map((own) => describeCourse(own, documentData));
   return fact(
     titleOfWarning(warning, words),
     joinParts([
-      describeCourse(warning, documentData),
+      courses.join('; '),
       resolvedAt === undefined && urgent && words.warnings.urgent,
       resolvedAt !== undefined &&
         `${words.warnings.resolved} ${format.moment(resolvedAt, documentData.now)}`,

@@ -42,7 +42,7 @@ export function EmergencyScreen({ labour }: LabourProps) {
   const isActive = !labour.outcome;
   useKeepScreenOn();
   const showEntries = useShowEntries(caseId);
-  const startedAt = emergencyStartOf(assessment, now);
+  const startedAt = emergencyStartOf(labour, assessment, now);
   const isRecent = ({ at }: { at: number }) => at >= (startedAt ?? now) - LEAD_UP;
   const log = entriesOf(labour).filter(isRecent);
   const entryRows = log.map((entry) =>

@@ -1,10 +1,4 @@
-import {
-  babiesHere,
-  isAfterBirth,
-  isUnresolved,
-  isUrgentOnlyInLabour,
-  newbornOf,
-} from '@lahira/domain';
+import { babiesHere, isStillUrgent, isUnresolved, newbornOf, splitByBaby } from '@lahira/domain';
 import { useNavigation } from '@react-navigation/native';
 import { BarButton } from '@components/ui/BarButton';
 import type { LabourProps } from '@components/WithLabour';
@@ -16,10 +10,10 @@ import { useRefer } from '@hooks/useRefer';
 export function ReferButton({ labour }: LabourProps) {
   const { words } = useLocale();
   const { navigate } = useNavigation();
-  const { stage, warnings } = useAssessment(labour);
+  const { warnings } = useAssessment(labour);
   const urgent = warnings
-    .filter((warning) => isUnresolved(warning) && warning.urgent)
-    .filter((warning) => !(isAfterBirth(stage) && isUrgentOnlyInLabour(warning)));
+    .flatMap(splitByBaby)
+    .filter((warning) => isUnresolved(warning) && isStillUrgent(warning, labour));
   const mothers = urgent.find((warning) => newbornOf(warning) === undefined);
   const ofBabyHere = urgent.find((warning) =>
     babiesHere(labour).some(({ fetus }) => fetus === newbornOf(warning)),

@@ -1,4 +1,11 @@
-import { isAboutNewborn, isUnresolved, toIso, type Birth, type BirthFields } from '@lahira/domain';
+import {
+  isUnresolved,
+  newbornOf,
+  splitByBaby,
+  toIso,
+  type Birth,
+  type BirthFields,
+} from '@lahira/domain';
 import { useState } from 'react';
 import type { z } from 'zod';
 import { useLiveRecordForm } from '@components/form/useLiveRecordForm';
@@ -24,7 +31,8 @@ export function useBabyReferralForm(labour: LocalLabour, birth: Birth) {
   const [atOpening, setAtOpening] = useState((): Partial<BirthFields> | undefined => ({
     referredBy: me.id,
     referralCause: warnings
-      .filter((warning) => isUnresolved(warning) && isAboutNewborn(warning, birth.fetus))
+      .flatMap(splitByBaby)
+      .filter((warning) => isUnresolved(warning) && newbornOf(warning) === birth.fetus)
       .map((warning) => titleOfWarning(warning, words))
       .join('; '),
   }));

@@ -1,4 +1,11 @@
-import { isUnresolved, nextCheckFor, twinNumberOf, type Warning } from '@lahira/domain';
+import {
+  isUnresolved,
+  newbornOf,
+  nextCheckFor,
+  splitByBaby,
+  twinNumberOf,
+  type Warning,
+} from '@lahira/domain';
 import { View } from 'react-native';
 import { Badge } from '@components/ui/Badge';
 import { Button } from '@components/ui/Button';
@@ -11,6 +18,7 @@ import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
 import { useRefer } from '@hooks/useRefer';
+import { nameOfTwin } from '@text/describeBirth';
 import { nameOfType } from '@text/describeReading';
 import { describeResponses } from '@text/describeResponses';
 import { describeWait } from '@text/describeTime';
@@ -19,8 +27,48 @@ import { layout } from '@theme/layout';
 import { joinParts } from '@utils/joinParts';
 import { FindingLines } from './FindingLines';
 
-interface Props extends LabourProps {
+interface WarningProps extends LabourProps {
   warning: Warning;
+}
+
+function NextCheck({ labour, warning }: WarningProps) {
+  const locale = useLocale();
+  const { words, format } = locale;
+  const now = useNow();
+  const next = nextCheckFor(warning, useAssessment(labour).due);
+  if (!next) {
+    return null;
+  }
+  const name = nameOfType(next.type, words, twinNumberOf(labour.case, next.fetus));
+  return (
+    <Text variant="small">
+      {`${words.warnings.nextCheck}: `}
+      <Text variant="label">{joinParts([name, format.clock(next.at)])}</Text>
+      {` (${describeWait(next.at - now, locale)})`}
+    </Text>
+  );
+}
+
+function ReferButton({ labour, warning }: WarningProps) {
+  const { words } = useLocale();
+  const refer = useRefer(labour, warning);
+  if (!refer) {
+    return null;
+  }
+  const fetus = newbornOf(warning);
+  const twin = fetus === undefined ? undefined : nameOfTwin(labour.case, fetus, words);
+  return (
+    <Button
+      grow
+      variant={warning.urgent ? 'inverse' : 'neutral'}
+      icon="refer"
+      label={joinParts([words.warnings.refer, twin], ' ')}
+      onPress={refer}
+    />
+  );
+}
+
+interface Props extends WarningProps {
   /** Her care has ended, so it calls for nothing. */
   isHistory: boolean;
   onAcknowledge(): void;
@@ -32,15 +80,14 @@ export function WarningCard({ labour, warning, isHistory, onAcknowledge }: Props
     format,
     words: { warnings: words },
   } = locale;
-  const refer = useRefer(labour, warning);
   const { nameOf } = useColleagues();
-  const { due } = useAssessment(labour);
   const now = useNow();
   const { state, urgent, resolvedAt } = warning;
 
   const isLive = isUnresolved(warning) && !isHistory;
   const stoodAtClosing = isUnresolved(warning) && isHistory;
-  const next = isLive ? nextCheckFor(warning, due) : undefined;
+  // Each newborn has a referral, but unborn twins go with their mother.
+  const referable = newbornOf(warning) === undefined ? [warning] : splitByBaby(warning);
   const responses = describeResponses(warning, labour, nameOf, now, locale);
 
   return (
@@ -63,14 +110,12 @@ export function WarningCard({ labour, warning, isHistory, onAcknowledge }: Props
         <Text variant="strong" role="heading">
           {titleOfWarning(warning, locale.words)}
         </Text>
-        <FindingLines warning={warning} caseRecord={labour.case} />
-        {next && (
-          <Text variant="small">
-            {`${words.nextCheck}: `}
-            <Text variant="label">{`${nameOfType(next.type, locale.words, twinNumberOf(labour.case, next.fetus))} · ${format.clock(next.at)}`}</Text>
-            {` (${describeWait(next.at - now, locale)})`}
-          </Text>
-        )}
+        {splitByBaby(warning).map((own) => (
+          <View key={own.first.id} style={layout.stack}>
+            <FindingLines warning={own} caseRecord={labour.case} />
+            {isLive && <NextCheck labour={labour} warning={own} />}
+          </View>
+        ))}
         <Text variant="small" color="textSecondary">
           {describeLimit(warning, locale)}
         </Text>
@@ -78,15 +123,9 @@ export function WarningCard({ labour, warning, isHistory, onAcknowledge }: Props
       </View>
       {isLive && (
         <View style={layout.wrap}>
-          {refer && (
-            <Button
-              grow
-              variant={urgent ? 'inverse' : 'neutral'}
-              icon="refer"
-              label={words.refer}
-              onPress={refer}
-            />
-          )}
+          {referable.map((own) => (
+            <ReferButton key={own.first.id} labour={labour} warning={own} />
+          ))}
           {state === 'open' && (
             <Button grow variant="soft" label={words.acknowledge} onPress={onAcknowledge} />
           )}

@@ -165,3 +165,25 @@ describe('the warning of a baby who has died', () => {
     expect(await screen.findByText(/^Baby 2 · Siti Aminah/)).toBeVisible();
   });
 });
+
+describe('the warning that twins share', () => {
+  const twins = [
+    caseAdmitted('08:00', { fetusCount: 2 }),
+    birth('09:40', { apgar5: 3 }),
+    birth('09:45', { fetus: 2, apgar5: 5 }),
+  ];
+
+  it("gives each one's finding above the chart", async () => {
+    await atBedside(twins);
+
+    expect(await screen.findByText(/Baby 2 · 09:45; .*Baby 1 · 09:40/)).toBeVisible();
+  });
+
+  it('refers the twin whom she picks', async () => {
+    await atBedside(twins);
+
+    await tap(/^Low Apgar/, 'Refer Baby 1');
+
+    expect(await screen.findByText(/^Baby 1 · Siti Aminah/)).toBeVisible();
+  });
+});

@@ -1,35 +1,31 @@
 import { babiesOf, type Labour } from '../../labour/labour';
+import type { Birth } from '../../records/birth';
 import { MINUTE, minuteOf } from '../../time';
 import { LIMITS } from '../limits';
 import { episodesFrom, type Episode, type Finding } from '../warning';
 
-type LowScore = Extract<Finding, { type: 'apgar' }>;
+function episodesOfBaby({ id, fetus, birthAt, apgar1, apgar5 }: Birth): Episode[] {
+  const source = { type: 'apgar', id, at: minuteOf(birthAt), fetus } as const;
+  const lowScores: Finding[] = [];
+  if (apgar1 !== undefined && apgar1 < LIMITS.apgar.below) {
+    lowScores.push({ ...source, score: apgar1, minute: 1 });
+  }
+  if (apgar5 !== undefined && apgar5 < LIMITS.apgar.below) {
+    lowScores.push({ ...source, score: apgar5 });
+  }
+  const hasRecovered = apgar5 !== undefined && apgar5 >= LIMITS.apgar.below;
+  return episodesFrom('apgar_low', lowScores, {
+    urgent: true,
+    resolvedAt: hasRecovered ? source.at + 5 * MINUTE : undefined,
+  });
+}
 
 /**
- * A live baby with a low score at one or five minutes. A good score at five minutes resolves a low
- * one at one minute. A low score at five minutes never resolves.
+ * Each live baby with a low score at one or five minutes. A good score at five minutes resolves a
+ * low one at one minute. A low score at five minutes never resolves.
  */
 export function apgarEpisodes(labour: Labour): Episode[] {
-  const superseded: LowScore[] = [];
-  const standing: LowScore[] = [];
-  for (const { id, fetus, birthAt, apgar1, apgar5 } of babiesOf(labour).filter(
-    ({ liveBirth }) => liveBirth,
-  )) {
-    const source = { type: 'apgar', id, at: minuteOf(birthAt), fetus } as const;
-    if (apgar1 !== undefined && apgar1 < LIMITS.apgar.below) {
-      const list = apgar5 === undefined ? standing : superseded;
-      list.push({ ...source, score: apgar1, minute: 1 });
-    }
-    if (apgar5 !== undefined && apgar5 < LIMITS.apgar.below) {
-      standing.push({ ...source, score: apgar5 });
-    }
-  }
-
-  const [lowest] = [...standing].sort((a, b) => a.score - b.score);
-  const [lastBorn] = [...superseded].sort((a, b) => b.at - a.at);
-  return episodesFrom('apgar_low', [...superseded, ...standing], {
-    urgent: true,
-    worst: lowest,
-    resolvedAt: lastBorn && !lowest ? lastBorn.at + 5 * MINUTE : undefined,
-  });
+  return babiesOf(labour)
+    .filter(({ liveBirth }) => liveBirth)
+    .flatMap(episodesOfBaby);
 }

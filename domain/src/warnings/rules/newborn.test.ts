@@ -1,4 +1,5 @@
 import {
+  acknowledgement,
   assessed,
   babyBreathing,
   babyCheck,
@@ -11,6 +12,7 @@ import {
   openRuleCodes,
   warningStatus,
 } from '../../../test/labours';
+import { newbornOf, splitByBaby } from '../warning';
 
 describe('a small baby', () => {
   it.each([
@@ -93,34 +95,73 @@ describe('danger in a baby', () => {
   });
 });
 
-describe('the warning that twins share', () => {
-  const findings = [babyTemp('10:20', 35.8), ofTwin(2, babyCheck('10:30', 'not_breathing'))];
-  const namedBaby = (...entries) =>
-    assessed(
-      labourWith(caseAdmitted('08:00', { fetusCount: 2 }), birth('10:00'), ...findings, ...entries),
-    ).warnings.find(({ ruleCode }) => ruleCode === 'baby_danger').worst.fetus;
+describe('twins who are both unwell', () => {
+  const unwell = [babyTemp('10:20', 35.8), ofTwin(2, babyCheck('10:30', 'not_breathing'))];
+  const twins = (second = {}) => [
+    caseAdmitted('08:00', { fetusCount: 2 }),
+    birth('10:00'),
+    birth('10:10', { fetus: 2, ...second }),
+    ...unwell,
+  ];
+  const warningsWith = (...entries) =>
+    assessed(labourWith(...entries)).warnings.filter(({ ruleCode }) => ruleCode === 'baby_danger');
 
-  it('names the latest finding while both are unwell', () => {
-    expect(namedBaby(birth('10:10', { fetus: 2 }))).toBe(2);
+  it('share one warning, in which each keeps her own finding and urgency', () => {
+    expect(warningsWith(...twins())).toMatchObject([
+      {
+        urgent: true,
+        sharedBy: [
+          { urgent: true, worst: { fetus: 2, code: 'not_breathing' } },
+          { urgent: false, worst: { fetus: 1, celsius: 35.8 } },
+        ],
+      },
+    ]);
   });
 
-  it('names the twin who is not breathing when the other is later found a little cool', () => {
-    expect(namedBaby(birth('10:10', { fetus: 2 }), babyTemp('10:35', 36.2))).toBe(2);
+  it('are given with the living twin first', () => {
+    const [warning] = warningsWith(...twins({ diedAt: iso('10:40') }));
+
+    expect(splitByBaby(warning).map(newbornOf)).toEqual([1, 2]);
   });
 
-  it('names the living twin once the other has died', () => {
-    expect(namedBaby(birth('10:10', { fetus: 2, diedAt: iso('10:40') }))).toBe(1);
+  it('resolve one at a time', () => {
+    expect(warningsWith(...twins(), ofTwin(2, babyCheck('10:35', 'well')))).toMatchObject([
+      { state: 'open', urgent: false, findings: [{ fetus: 1 }] },
+      { state: 'resolved', urgent: true, findings: [{ fetus: 2 }] },
+    ]);
   });
 
-  it('names the twin who left unwell once the one who stayed has recovered', () => {
-    const referred = birth('10:10', { fetus: 2, referredAt: iso('10:35') });
+  describe('once she has acknowledged their warning', () => {
+    const entries = twins();
+    const given = acknowledgement('10:32', 'baby_danger', labourWith(...entries));
 
-    expect(namedBaby(referred, babyTemp('10:40', 35), babyTemp('10:55', 36.8))).toBe(2);
-  });
+    it('need no new acknowledgement when one recovers', () => {
+      const [warning] = warningsWith(...entries, given, babyTemp('10:40', 36.8));
 
-  it('names the twin who is still unwell once the other has recovered', () => {
-    expect(namedBaby(birth('10:10', { fetus: 2 }), ofTwin(2, babyCheck('10:35', 'well')))).toBe(1);
+      expect(warning.state).toBe('acknowledged');
+    });
+
+    it('open it again only for the twin with a new finding', () => {
+      expect(warningsWith(...entries, given, babyTemp('10:40', 35.6))).toMatchObject([
+        { state: 'open', sharedBy: [{ state: 'acknowledged' }, { state: 'open' }] },
+      ]);
+    });
   });
+});
+
+it("resolves one twin's low Apgar while the other's stands", () => {
+  const labour = labourWith(
+    caseAdmitted('08:00', { fetusCount: 2 }),
+    birth('10:00', { apgar1: 4, apgar5: 8 }),
+    birth('10:10', { fetus: 2, apgar5: 5 }),
+  );
+
+  const warnings = assessed(labour).warnings.filter(({ ruleCode }) => ruleCode === 'apgar_low');
+
+  expect(warnings).toMatchObject([
+    { state: 'open', worst: { fetus: 2 } },
+    { state: 'resolved', worst: { fetus: 1 } },
+  ]);
 });
 
 it("keeps a baby's urgent finding as the worst after a milder one", () => {

@@ -1,4 +1,5 @@
 import { babiesOf, type Labour } from '../../labour/labour';
+import type { Birth } from '../../records/birth';
 import { minuteOf } from '../../time';
 import { LIMITS } from '../limits';
 import { episodesFrom, type Episode, type Finding } from '../warning';
@@ -13,23 +14,24 @@ function isUrgent(size: Size): boolean {
     : size.grams < birthWeight.urgentBelow;
 }
 
-/** A live baby who is light or early. It never resolves. */
-export function smallBabyEpisodes(labour: Labour): Episode[] {
-  const babies = babiesOf(labour).filter(({ liveBirth }) => liveBirth);
-  const [firstBorn] = babies;
-  const weeks = labour.case.gestationWeeks;
-
+function episodesOfBaby({ id, fetus, birthAt, weightGrams }: Birth, weeks?: number): Episode[] {
+  const source = { id, at: minuteOf(birthAt), fetus };
   const sizes: Size[] = [];
-  if (firstBorn && weeks !== undefined && weeks < gestation.below) {
-    sizes.push({ type: 'gestation', id: firstBorn.id, at: minuteOf(firstBorn.birthAt), weeks });
+  if (weeks !== undefined && weeks < gestation.below) {
+    sizes.push({ ...source, type: 'gestation', weeks });
   }
-  for (const { id, fetus, birthAt, weightGrams: grams } of babies) {
-    if (grams !== undefined && grams < birthWeight.below) {
-      sizes.push({ type: 'baby_weight', id, at: minuteOf(birthAt), fetus, grams });
-    }
+  if (weightGrams !== undefined && weightGrams < birthWeight.below) {
+    sizes.push({ ...source, type: 'baby_weight', grams: weightGrams });
   }
   return episodesFrom('baby_small', sizes, {
     urgent: sizes.some(isUrgent),
     worst: sizes.find(isUrgent),
   });
+}
+
+/** Each live baby who is light or early. It never resolves. */
+export function smallBabyEpisodes(labour: Labour): Episode[] {
+  return babiesOf(labour)
+    .filter(({ liveBirth }) => liveBirth)
+    .flatMap((birth) => episodesOfBaby(birth, labour.case.gestationWeeks));
 }

@@ -1,3 +1,4 @@
+import { splitByBaby } from '@lahira/domain';
 import { useEffect } from 'react';
 import { Notice } from '@components/ui/Notice';
 import { warningAppearance } from '@components/warningAppearance';
@@ -20,10 +21,12 @@ export function LastSave({ labour, saved, onUndo }: Props) {
   const { words } = useLocale();
   const { sync } = useSession();
   const undo = { label: words.common.undo, onPress: useAction(onUndo).run };
-  const warning = useAssessment(labour).warnings.find(
-    ({ state, findings }) =>
-      state === 'open' && findings.some(({ id }) => id === saved.first.record.id),
-  );
+  const warning = useAssessment(labour)
+    .warnings.flatMap(splitByBaby)
+    .find(
+      ({ state, findings }) =>
+        state === 'open' && findings.some(({ id }) => id === saved.first.record.id),
+    );
   const hasWarned = warning !== undefined;
 
   // Her colleagues should not have to wait for the end of the flow to hear of it.

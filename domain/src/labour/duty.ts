@@ -70,6 +70,27 @@ export function escortsOf(labour: Labour): string[] {
   );
 }
 
+/** Who said that she goes with her, and is still with her or was for some of the way. */
+export function declaredEscortsOf(labour: Labour): string[] {
+  const leftAt = labour.referral?.leftAt;
+  const steps = escortStepsOf(labour);
+
+  function wasKept(start: Handover): boolean {
+    const end = steps
+      .slice(steps.indexOf(start))
+      .find(({ step, recordedBy }) => step === 'escort_ended' && recordedBy === start.recordedBy);
+    if (!end) {
+      return true;
+    }
+    const endedAt = minuteOf(end.createdAt);
+    return (
+      leftAt !== undefined && endedAt > minuteOf(leftAt) && endedAt > minuteOf(start.createdAt)
+    );
+  }
+  const starts = steps.filter(({ step }) => step === 'escort_started').filter(wasKept);
+  return [...new Set(starts.map(({ recordedBy }) => recordedBy))];
+}
+
 /** When a referred woman was last with a member. Undefined while she is on the ward or escorted. */
 export function partedAtOf(labour: Labour): number | undefined {
   const leftAt = labour.referral?.leftAt;

@@ -4,6 +4,7 @@ import {
   changed,
   closing,
   drug,
+  handover,
   iso,
   note,
   oxytocin,
@@ -121,5 +122,43 @@ describe('the signature', () => {
 
   it('is left blank for nobody', () => {
     expect(signatoryOf({ referredBy: 'nobody' })).toEqual({ name: '' });
+  });
+});
+
+describe('the escort', () => {
+  const goes = handover('09:35', 'dewi', 'escort_started');
+
+  function escortIn(details, ...entries) {
+    const data = documentDataOf(referral('09:30', details), ...entries);
+    const { facts } = motherLetter({ ...data, nameOf: (id) => `Bidan ${id}` }).referral;
+    return facts.find(({ label }) => label === 'Escort')?.value;
+  }
+
+  it('is everyone who said that she goes with her', () => {
+    expect(escortIn({}, goes, handover('09:36', 'ayu', 'escort_started'))).toBe(
+      'Bidan dewi, Bidan ayu',
+    );
+  });
+
+  it('is what a midwife typed, whoever said that she goes', () => {
+    expect(escortIn({ escort: 'Her husband' }, goes)).toBe('Her husband');
+  });
+
+  it('is still named once she has left her at the hospital', () => {
+    const parted = handover('10:30', 'dewi', 'escort_ended');
+
+    expect(escortIn({ leftAt: iso('09:45') }, goes, parted)).toBe('Bidan dewi');
+  });
+
+  it.each([
+    ['before the departure', { leftAt: iso('09:45') }, '09:40'],
+    ['with no departure recorded', {}, '09:40'],
+    ['at once, as after a slip', { leftAt: iso('09:32') }, '09:35:20'],
+  ])('is not someone who took it back %s', (_, details, clock) => {
+    expect(escortIn(details, goes, handover(clock, 'dewi', 'escort_ended'))).toBeUndefined();
+  });
+
+  it('is not someone who only recorded after the departure', () => {
+    expect(escortIn({ leftAt: iso('09:45') }, bp('09:50', 120, 80))).toBeUndefined();
   });
 });

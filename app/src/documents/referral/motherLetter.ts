@@ -9,6 +9,7 @@ import {
 } from '@lahira/domain';
 import { describeDeaths } from '@text/describeBirth';
 import { describeDiagnosis } from '@text/describeCase';
+import { describeEscorts } from '@text/describeEscorts';
 import { describeField } from '@text/describeField';
 import { describePossibleDuplicates } from '@text/describePossibleDuplicates';
 import { describeUnknownRecords } from '@text/describeUnknownRecords';
@@ -24,7 +25,7 @@ import { warningFact } from './warningFact';
 const RESULT_FIELDS = ['motherResult', 'resultBirthMode', 'babyResult', 'resultNote'] as const;
 
 function referralFacts(documentData: DocumentData): Fact[] {
-  const { labour, locale } = documentData;
+  const { labour, locale, nameOf } = documentData;
   const { fields, codes } = locale.words;
   const { referral } = labour;
   const diagnosis = fact(
@@ -45,7 +46,7 @@ function referralFacts(documentData: DocumentData): Fact[] {
     diagnosis,
     fact(fields.decidedAt, describeField('referral', 'decidedAt', referral?.decidedAt, locale)),
     fact(fields.leftAt, describeField('referral', 'leftAt', referral?.leftAt, locale)),
-    fact(fields.escort, referral?.escort),
+    fact(fields.escort, referral?.escort ?? describeEscorts(labour, nameOf)),
     { label: fields.checklist, value: '', ticks },
   ];
 }

@@ -15,7 +15,9 @@ import { TimeField } from '@components/form/TimeField';
 import { Card } from '@components/ui/Card';
 import { FoldingSection } from '@components/ui/FoldingSection';
 import type { LabourProps } from '@components/WithLabour';
+import { useColleagues } from '@hooks/queries/useColleagues';
 import { useLocale } from '@hooks/useLocale';
+import { describeEscorts } from '@text/describeEscorts';
 import { EscortButton } from '../handover/EscortButton';
 
 export function DetailsCard() {
@@ -38,12 +40,18 @@ export function DetailsCard() {
 
 export function JourneyCard({ labour, onEscort }: LabourProps & { onEscort: () => void }) {
   const { fields, referralForm } = useLocale().words;
+  const { nameOf } = useColleagues();
   return (
     <Card title={referralForm.journey}>
       <TimeField name="decidedAt" label={fields.decidedAt} />
       <TimeField canClear name="leftAt" label={fields.leftAt} />
       {!outcomeOfCare(labour) && <EscortButton labour={labour} onPress={onEscort} />}
-      <TextField name="escort" label={fields.escort} autoCapitalize="words" />
+      <TextField
+        name="escort"
+        label={fields.escort}
+        placeholder={describeEscorts(labour, nameOf)}
+        autoCapitalize="words"
+      />
       <CheckboxField name="checklist" label={fields.checklist} options={REFERRAL_CHECKLIST} />
       <PersonFields name="referredBy" />
     </Card>

@@ -131,3 +131,11 @@ it('refers her when the midwife says that she goes with her', async () => {
   await screen.findByRole('button', { name: 'No longer with her' });
   expect(isReferred(await app.stored())).toBe(true);
 });
+
+it('shows her name as the escort once she has said that she goes', async () => {
+  await atBedside([bp('09:50', 170, 112)], AS_MEMBER);
+
+  await tap('Refer', 'I go with her');
+
+  expect(await screen.findByPlaceholderText('Sari')).toHaveAccessibleName('Escort');
+});

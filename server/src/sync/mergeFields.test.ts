@@ -162,6 +162,16 @@ describe('delivery notes from two midwives who have not synced', () => {
     expect((await notes()).placentaAt).toBe(EARLIER);
   });
 
+  it("keep a colleague's correction of the answer that she takes back", async () => {
+    const hers = answer(EARLIER, { tearDegree: '1' });
+    const base = { tearDegree: '1' };
+    await sari.push(hers);
+    await dewi.push(edit(hers, { tearDegree: '3' }, { base, editedAt: LATER }));
+    await sari.push(edit(hers, { tearDegree: null }, { base }));
+
+    expect((await notes()).tearDegree).toBe('3');
+  });
+
   it('lose a placenta that only she recorded when she undoes it', async () => {
     await sari.push(...tapPlacentaAndUndo(LATER));
 

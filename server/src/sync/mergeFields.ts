@@ -14,9 +14,9 @@ import {
 import type { FieldEdit, MergeState } from '../db/tables';
 import { keepReferralWhole } from './calledOffReferral';
 import { disputedFields } from './disputedFields';
+import { newerAnswerGivesWay, olderAnswerPrevails } from './firstAnswers';
 import type { StoredRecord } from './PushRecords';
-import { givesWay, prevails } from './rivalAnswers';
-import { restoredFields } from './takenBack';
+import { clearsReplacedAnswer, restoredFields } from './takenBack';
 
 const SUGGESTED_DECISION = ['suggestedDecidedAt', 'suggestedReferredBy', 'suggestedReason'];
 
@@ -109,9 +109,12 @@ export function mergeFields(write: Write, edit: FieldEdit, stored: StoredRecord<
       }
       const answers = { name, seen: seen[name], hers: changes[name], standing: current[name] };
       if (isOlderIn(name)) {
-        return !prevails(answers);
+        return !olderAnswerPrevails(answers);
       }
-      return entity === 'deliveryNotes' && givesWay(answers);
+      return (
+        entity === 'deliveryNotes' &&
+        (newerAnswerGivesWay(answers) || clearsReplacedAnswer(answers))
+      );
     });
     const merged = changedFields(current, { ...withoutFields(changes, outdated), ...restored });
     if (entity === 'referral') {

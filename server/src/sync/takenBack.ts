@@ -7,6 +7,7 @@ import {
   type Write,
 } from '@lahira/domain';
 import type { MergeState, UnseenEdit } from '../db/tables';
+import type { Answers } from './firstAnswers';
 import type { StoredRecord } from './PushRecords';
 
 type UnseenEdits = Record<string, UnseenEdit>;
@@ -77,4 +78,9 @@ export function restoredFields(
     }
   }
   return restored;
+}
+
+/** A colleague has replaced the answer that she takes back, so only theirs is left to clear. */
+export function clearsReplacedAnswer({ seen, hers, standing }: Answers): boolean {
+  return hers === null && !isSameValue(seen, standing);
 }

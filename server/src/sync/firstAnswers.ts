@@ -1,7 +1,7 @@
-import { isSameValue, USUAL_ANSWERS, type Fields } from '@lahira/domain';
+import { USUAL_ANSWERS, type Fields } from '@lahira/domain';
 
 /** One question of a form, which she and a colleague may both have answered. */
-interface RivalAnswers {
+export interface Answers {
   name: string;
   /** The answer that she started from. */
   seen: unknown;
@@ -12,13 +12,10 @@ interface RivalAnswers {
 
 const USUAL: Fields = USUAL_ANSWERS;
 
-/** Her answer loses even if it is the newer edit. One tap must not erase what she has not seen. */
-export function givesWay({ name, seen, hers, standing }: RivalAnswers): boolean {
-  if (standing === undefined || isSameValue(seen, standing)) {
+/** Both gave a first answer in the delivery notes. One tap must not erase what she has not seen. */
+export function newerAnswerGivesWay({ name, seen, hers, standing }: Answers): boolean {
+  if (seen !== undefined || standing === undefined) {
     return false;
-  }
-  if (seen !== undefined) {
-    return hers === null;
   }
   if (name === 'placentaAt') {
     return Date.parse(String(hers)) > Date.parse(String(standing));
@@ -27,7 +24,7 @@ export function givesWay({ name, seen, hers, standing }: RivalAnswers): boolean 
 }
 
 /** Her first answer wins even if it is the older edit, where it replaces no finding. */
-export function prevails({ name, seen, standing }: RivalAnswers): boolean {
+export function olderAnswerPrevails({ name, seen, standing }: Answers): boolean {
   if (name === 'membranes') {
     return seen === 'intact' && standing === 'intact';
   }

@@ -2,7 +2,7 @@ import { compact } from '../compact';
 import type { Facility } from '../contract/facility';
 import { careEndOf, outcomeOfCare } from '../labour/closings';
 import { babiesOf, type Labour } from '../labour/labour';
-import { isBornElsewhere, type Birth } from '../records/birth';
+import { whereBorn, type Birth } from '../records/birth';
 import { twinNumberOf, type Case } from '../records/case';
 import { hasMotherDied } from '../records/outcome';
 import { localDay } from '../timeZones';
@@ -91,7 +91,7 @@ export function patientsOf(labour: Labour, facility: Place): Resource[] {
   ]);
   const resources = [mother(labour), encounter(motherId, mothersStay, facility)];
   for (const birth of babiesOf(labour)) {
-    const wasBroughtIn = isBornElsewhere(birth, labour.case, labour.deliveryNotes?.place);
+    const wasBroughtIn = whereBorn(birth, labour) === 'before_arrival';
     const arrivedAt = wasBroughtIn ? admittedAt : birth.birthAt;
     const diedAt = birth.liveBirth ? birth.diedAt : birth.birthAt;
     resources.push(baby(birth, labour, facility), {

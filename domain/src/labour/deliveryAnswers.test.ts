@@ -7,9 +7,11 @@ import {
   drug,
   fhr,
   injection,
+  iso,
   labourWith,
   note,
   placenta,
+  referral,
   sign,
   uterus,
 } from '../../test/labours';
@@ -83,6 +85,7 @@ describe('the usual course', () => {
   it.each([
     ['before the birth', []],
     ['for a birth before her arrival', [birth('07:00')]],
+    ['for a birth after she left', [referral('08:30', { leftAt: iso('08:45') }), birth('09:00')]],
     ['for a caesarean', [birth('09:00', { mode: 'caesarean' })]],
     ['for a stillbirth', [birth('09:00', { liveBirth: false })]],
     ['after a haemorrhage', [...DELIVERED, bloodLoss('09:20', 600)]],

@@ -1,4 +1,4 @@
-import { isBornElsewhere } from '../records/birth';
+import { whereBorn } from '../records/birth';
 import { pickFields } from '../records/changes';
 import type { DeliveryNotesFields } from '../records/deliveryNotes';
 import type { DeliveryField } from '../records/deliverySections';
@@ -84,9 +84,7 @@ export function usualAnswers(labour: Labour, assessment: Assessment): DeliveryAn
   const { warnings, milestones } = assessment;
   const isNormalBirth = babiesOf(labour).every(
     ({ liveBirth, mode = 'spontaneous_vaginal', birthAt }) =>
-      liveBirth &&
-      mode === 'spontaneous_vaginal' &&
-      !isBornElsewhere({ birthAt }, labour.case, labour.deliveryNotes?.place),
+      liveBirth && mode === 'spontaneous_vaginal' && whereBorn({ birthAt }, labour) === 'here',
   );
   if (milestones.lastBirthAt === undefined || !isNormalBirth) {
     return {};

@@ -6,7 +6,7 @@ import { entriesOf, isReadingOrDrug } from '../labour/entries';
 import { injectionsOf } from '../labour/injections';
 import { babiesOf, type Labour } from '../labour/labour';
 import { responsibleAt } from '../labour/responsibility';
-import { attendedByOf, isBornBeforeArrival, isMemberId, type Birth } from '../records/birth';
+import { attendedByOf, isMemberId, whereBorn } from '../records/birth';
 import { MINUTE, minuteOf } from '../time';
 import { dueChecksOf } from './dueChecks';
 import type { CaseQuality, Occasion, Tally } from './figures';
@@ -24,22 +24,12 @@ function bedsideEntriesOf(labour: Labour): Occasion[] {
     }));
 }
 
-/** A woman who gives birth as she arrives is admitted afterwards, so the noted place counts too. */
-function wasBornHere(birth: Birth, labour: Labour): boolean {
-  if (labour.deliveryNotes?.place === 'facility') {
-    return true;
-  }
-  const leftAt = labour.referral?.leftAt;
-  const hadLeft = leftAt !== undefined && minuteOf(leftAt) < minuteOf(birth.birthAt);
-  return !hadLeft && !isBornBeforeArrival(birth, labour.case);
-}
-
 /** It follows the last baby. Undefined unless a member attended that birth here. */
 function oxytocinOf(labour: Labour, { milestones }: Assessment): Occasion | undefined {
   const birth = babiesOf(labour).find(
     ({ birthAt }) => minuteOf(birthAt) === milestones.lastBirthAt,
   );
-  if (!birth || !wasBornHere(birth, labour)) {
+  if (!birth || whereBorn(birth, labour) !== 'here') {
     return undefined;
   }
   const attendant = attendedByOf(birth, labour.case);

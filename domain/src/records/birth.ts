@@ -77,13 +77,27 @@ export function isBornBeforeArrival(
   return minuteOf(birthAt) < minuteOf(admittedAt);
 }
 
-/** After a quick birth here her case may be opened later, so the times alone do not tell. */
-export function isBornElsewhere(
+/** The parts of a labour that tell where she was at a birth. */
+interface Stay {
+  case: { admittedAt: string };
+  deliveryNotes?: { place?: string };
+  referral?: { leftAt?: string };
+}
+
+export function whereBorn(
   birth: Pick<BirthFields, 'birthAt'>,
-  caseRecord: { admittedAt: string },
-  place: string | undefined,
-): boolean {
-  return place !== 'facility' && isBornBeforeArrival(birth, caseRecord);
+  stay: Stay,
+): 'here' | 'before_arrival' | 'after_leaving' {
+  // After a quick birth here her case may be opened later, so the times alone do not tell.
+  if (stay.deliveryNotes?.place === 'facility') {
+    return 'here';
+  }
+  if (isBornBeforeArrival(birth, stay.case)) {
+    return 'before_arrival';
+  }
+  const leftAt = stay.referral?.leftAt;
+  const hadLeft = leftAt !== undefined && minuteOf(leftAt) < minuteOf(birth.birthAt);
+  return hadLeft ? 'after_leaving' : 'here';
 }
 
 /** Where nobody was named, it is whoever recorded the birth, unless she cannot have been there. */

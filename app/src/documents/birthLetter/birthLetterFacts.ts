@@ -1,8 +1,8 @@
 import {
   babiesOf,
-  isBornBeforeArrival,
   localDay,
   outcomeOfCare,
+  whereBorn,
   type Birth,
   type Labour,
 } from '@lahira/domain';
@@ -19,9 +19,9 @@ export function liveBirthsOf(labour: Labour): Birth[] {
 /** Where the notes do not say, it is the facility, unless the birth may have been before or after her stay. */
 function placeOf(birth: Birth, { labour, facility, locale }: DocumentData) {
   const { place: noted, placeAddress } = labour.deliveryNotes ?? {};
-  const leftAt = labour.referral?.leftAt;
-  const hadLeft = leftAt ? leftAt < birth.birthAt : outcomeOfCare(labour)?.mode === 'referred_out';
-  const wasHere = !hadLeft && !isBornBeforeArrival(birth, labour.case);
+  const leftAtUnknownTime =
+    outcomeOfCare(labour)?.mode === 'referred_out' && !labour.referral?.leftAt;
+  const wasHere = whereBorn(birth, labour) === 'here' && !leftAtUnknownTime;
   const place = noted ?? (wasHere ? 'facility' : undefined);
   if (place === 'facility') {
     return { name: facility.name, address: placeAddress ?? facility.address };

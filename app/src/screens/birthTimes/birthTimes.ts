@@ -9,9 +9,9 @@ import {
   injectionsOf,
   instantSchema,
   isAhead,
-  isBornElsewhere,
   minuteOf,
   unbornFetuses,
+  whereBorn,
   withoutDeleted,
   type Labour,
   type ValidationCode,
@@ -52,10 +52,14 @@ export function recordedTimes(labour: Labour, openedOn?: number): Partial<BirthT
 }
 
 /** After a birth elsewhere, a placenta with no time may be long out, or retained. */
-export function isPlacentaInDoubt(
-  times: Pick<BirthTimes, 'admittedAt' | 'birthAt' | 'placentaAt' | 'place'>,
-): boolean {
-  return !times.placentaAt && isBornElsewhere(times, times, times.place);
+export function isPlacentaInDoubt({
+  admittedAt,
+  birthAt,
+  placentaAt,
+  place,
+}: Pick<BirthTimes, 'admittedAt' | 'birthAt' | 'placentaAt' | 'place'>): boolean {
+  const stay = { case: { admittedAt }, deliveryNotes: { place } };
+  return !placentaAt && whereBorn({ birthAt }, stay) === 'before_arrival';
 }
 
 export function birthTimesSchema(labour: Labour, now: () => number, openedOn?: number) {

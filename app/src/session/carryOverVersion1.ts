@@ -23,8 +23,8 @@ function askForFullPull(db: Database): Promise<void> {
 }
 
 /**
- * Makes her database her facility's, if the phone has none for it yet. That leaves nothing to
- * carry over, which is slow and needs room for a second copy.
+ * Renames the database of version 1's one signed-in member to her facility's, if the phone has none
+ * for it yet. Carrying it over would be slow, and need room for a second copy.
  */
 export async function adoptVersion1(
   databases: Databases,

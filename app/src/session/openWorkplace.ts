@@ -19,7 +19,6 @@ import { createSyncLoop, type SyncLoop } from '@sync/createSyncLoop';
 import { createWatcher, NO_WATCHER } from '@sync/createWatcher';
 import { createCursorStore, type CursorStore } from '@sync/cursorStore';
 import { pushWithoutPulling } from '@sync/pushNext';
-import { adoptVersion1 } from './carryOverVersion1';
 import { createSenders, type MembershipEnd, type Senders } from './createSenders';
 import type { SignIn } from './credentials';
 import { followClock } from './followClock';
@@ -61,11 +60,7 @@ export async function openWorkplace(
   { facilityAtSignIn, signedIn, signedOut, reminderSettings, onMembershipEnd }: WorkplaceOptions,
 ): Promise<Workplace> {
   const { databases, settings, clock, now } = services;
-  const name = databaseNameOf(facilityAtSignIn.id);
-  for (const { user } of signedIn) {
-    await adoptVersion1(databases, user.id, name);
-  }
-  const db = await databases.open(name);
+  const db = await databases.open(databaseNameOf(facilityAtSignIn.id));
   await migrate(db);
 
   const requests = new AbortController();

@@ -2,12 +2,13 @@ import type { StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { AppServices } from '@clock/withTrueTime';
 import type { ErrorLog } from '@errors/createErrorLog';
+import { adoptVersion1 } from '@session/carryOverVersion1';
 import { createVersion1Leftovers } from '@session/createVersion1Leftovers';
 import type { Workplaces } from '@session/createWorkplaces';
 import { isSignIn, withoutSessions, type Credentials } from '@session/credentials';
 import { findFormerSignIn } from '@session/formerSignIn';
 import { openSession } from '@session/openSession';
-import type { Workplace } from '@session/openWorkplace';
+import { databaseNameOf, type Workplace } from '@session/openWorkplace';
 import { afterSignOut, sessionsIn, storeRoster, type Roster } from '@session/roster';
 import { withSyncedDetails } from '@session/withSyncedDetails';
 import type { RosterState } from './authState';
@@ -28,7 +29,7 @@ interface Parts {
 /** Keeps the keystore, the workplaces and the screens in step with the roster. Make one call at a time. */
 export function createRosterKeeper(parts: Parts) {
   const { services, errorLog, workplaces, lock, preferences, revoke, get, set } = parts;
-  const { keystore, files } = services;
+  const { keystore, files, databases } = services;
   const version1Leftovers = createVersion1Leftovers(services);
   const logFailedWipe = (error: unknown) => errorLog.record('wipe', error);
 
@@ -96,6 +97,10 @@ export function createRosterKeeper(parts: Parts) {
   }
 
   async function start(stored: Roster): Promise<void> {
+    const { credentials } = stored;
+    if (isSignIn(credentials)) {
+      await adoptVersion1(databases, credentials.user.id, databaseNameOf(credentials.facility.id));
+    }
     await open(stored);
     await version1Leftovers.eraseRecords().catch(logFailedWipe);
   }

@@ -9,6 +9,7 @@ import {
   contraction,
   dilation,
   fhr,
+  iso,
   labourWith,
   ofTwin,
   placenta,
@@ -61,6 +62,12 @@ describe('in the first stage', () => {
       { type: 'fhr', fetus: 2, at: at('08:00') },
       { type: 'fhr', fetus: 1, at: at('10:30') },
     ]);
+  });
+
+  it("wants a twin's heart rate from when she was found", () => {
+    const found = caseAdmitted('08:00', { fetusCount: 2, twinsFoundAt: iso('11:50') });
+
+    expect(dueOf('fhr', found, fhr('11:45', 140))).toBe(at('11:50'));
   });
 });
 

@@ -37,19 +37,22 @@ export function watchesOf(timeline: Timeline, warnings: Warning[], now: number):
   ].filter((watch) => !hasLapsed(watch, now));
 }
 
-/**
- * A check is owed from her admission, also after a birth at home. A twin who was never heard
- * before the first birth is taken to have been found by it.
- */
-export function owedSince({ type, fetus }: Omit<Due, 'at'>, timeline: Timeline): number {
-  const { admittedAt, firstBirthAt } = timeline.milestones;
-  if (type !== 'fhr' || fetus === 1 || firstBirthAt === undefined) {
-    return admittedAt;
+/** Undefined for a twin who was expected from the admission. */
+function foundAtOf(fetus: number, { readings, milestones }: Timeline): number | undefined {
+  const { twinsFoundAt, firstBirthAt } = milestones;
+  const heardAt = readings.find((reading) => reading.type === 'fhr' && reading.fetus === fetus)?.at;
+  if (twinsFoundAt !== undefined) {
+    return earliest([twinsFoundAt, heardAt, firstBirthAt]);
   }
-  const wasHeard = timeline.readings.some(
-    (reading) => reading.type === type && reading.fetus === fetus && reading.at < firstBirthAt,
-  );
-  return wasHeard ? admittedAt : Math.max(admittedAt, firstBirthAt);
+  // A twin who was never heard before the first birth is taken to have been found by it.
+  return earliest([heardAt, firstBirthAt]) === firstBirthAt ? firstBirthAt : undefined;
+}
+
+/** A check is owed from her admission, also after a birth at home, or from when a twin was found. */
+export function owedSince({ type, fetus }: Omit<Due, 'at'>, timeline: Timeline): number {
+  const { admittedAt } = timeline.milestones;
+  const foundAt = type === 'fhr' && fetus > 1 ? foundAtOf(fetus, timeline) : undefined;
+  return Math.max(admittedAt, foundAt ?? admittedAt);
 }
 
 /** When a check that was last taken at `takenAt` is next due. Of several watches, the soonest wins. */

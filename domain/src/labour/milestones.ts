@@ -12,6 +12,7 @@ export type Stage =
 /** When each event of the labour happened, in epoch milliseconds. */
 export interface Milestones {
   admittedAt: number;
+  twinsFoundAt?: number;
   rupturedAt?: number;
   /** The first examination, if it found less than 4 cm. */
   latentAt?: number;
@@ -77,6 +78,7 @@ export function milestonesOf(labour: Labour, readings: Reading[]): Milestones {
 
   return {
     admittedAt: minuteOf(labour.case.admittedAt),
+    twinsFoundAt: optionalMinute(labour.case.twinsFoundAt),
     rupturedAt: earliest([rupturedBy(labour.case) ?? firstFluid?.at, birthTimes[0]]),
     latentAt: firstDilation && firstDilation.cm < ACTIVE_PHASE_CM ? firstDilation.at : undefined,
     activeAt: dilations.find(({ cm }) => cm >= ACTIVE_PHASE_CM)?.at,

@@ -40,6 +40,8 @@ export const caseFieldsSchema = z.object({
   address: text('line').optional(),
   ...identityFields,
   fetusCount: numberIn('fetus').optional(),
+  /** When an edit of the admission made it more than one baby. */
+  twinsFoundAt: instantSchema.optional(),
   riskFactors: manyOf(RISK_FACTORS).optional(),
   riskNotes: text('paragraph').default(''),
   deleted: deletedFlag,

@@ -39,6 +39,7 @@ export const recordWords = {
     childNumber: 'Child number',
     letterNumber: 'Letter number',
     fetusCount: 'Number of fetuses',
+    twinsFoundAt: 'Twins found',
     riskFactors: 'Risk factors',
     riskNotes: 'Risk notes',
     birthAt: 'Time of birth',

@@ -41,6 +41,7 @@ export const recordWords: typeof english = {
     childNumber: 'Anak ke',
     letterNumber: 'Nomor surat',
     fetusCount: 'Jumlah janin',
+    twinsFoundAt: 'Kembar diketahui',
     riskFactors: 'Faktor risiko',
     riskNotes: 'Keterangan risiko',
     birthAt: 'Waktu lahir',

@@ -1,4 +1,4 @@
-import { fhr } from '@lahira/domain/test/labours';
+import { fhr, iso } from '@lahira/domain/test/labours';
 import { screen } from '@testing-library/react-native';
 import { SARI } from '../../../test/oldSqlite';
 import { atBedside, choose, renderApp, tap, type } from '../../../test/renderApp';
@@ -79,6 +79,16 @@ it('sends only the fields that an edit changed', async () => {
   expect((await app.stored()).queuedWrites.map(({ write }) => write.fields)).toEqual([
     { age: 27, bed: null },
   ]);
+});
+
+it('notes when an edit found twins', async () => {
+  const app = await atBedside();
+  await tap('More', 'Edit admission');
+
+  await choose('Number of fetuses', '2');
+  await tap('Save');
+
+  expect((await app.stored()).case.twinsFoundAt).toBe(iso('10:00'));
 });
 
 it('deletes an empty case', async () => {

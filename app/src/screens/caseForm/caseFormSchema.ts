@@ -7,7 +7,7 @@ import {
 } from '@lahira/domain';
 import { requiring } from '@components/form/formValues';
 
-const formFieldsSchema = caseFieldsSchema.omit({ deleted: true });
+const formFieldsSchema = caseFieldsSchema.omit({ deleted: true, twinsFoundAt: true });
 
 /** What an ordinary admission must have, and an urgent arrival may not know yet. */
 export const ADMISSION_FIELDS = [

@@ -58,6 +58,7 @@ export type { OffScale } from './observations/defineObservation';
 export * from './observations/observationTypes';
 export * from './quality/figures';
 export * from './quality/qualityOf';
+export { urgentWarningsOf } from './quality/responses';
 export * from './records/acknowledgement';
 export * from './records/birth';
 export * from './records/buildRecord';

@@ -6,6 +6,9 @@ import {
   minuteOf,
   outcomeOfCare,
   recordsOf,
+  splitByBaby,
+  urgentWarningsOf,
+  type Warning,
 } from '@lahira/domain';
 import {
   describeBabyDeath,
@@ -61,27 +64,46 @@ function formEvents({ labour, locale }: DocumentData): TimedEvent[] {
   ];
 }
 
-/** A warning opens with its first finding, which may not be its worst. */
-function warningEvents({ labour, assessment, locale }: DocumentData): TimedEvent[] {
-  const { words } = locale;
-  return assessment.warnings.flatMap((warning) => {
-    const { ruleCode, findings, first, worst, resolvedAt } = warning;
-    const opening = namesEachFinding(warning)
-      ? findings.filter(({ at }) => at === first.at)
-      : [first];
-    const text = words.timedAccount.warning(
-      joinParts([
-        titleOfFinding(ruleCode, first, words),
-        ...opening.map((finding) => describeFinding(finding, labour.case, locale)),
-      ]),
-    );
-    const events = [{ at: first.at, text }];
-    if (resolvedAt !== undefined) {
-      const title = titleOfFinding(ruleCode, worst, words);
-      events.push({ at: resolvedAt, text: `${words.warnings.resolved}: ${title}` });
-    }
-    return events;
-  });
+/** The warning as it stood then, which may not be its worst. */
+function describeWarningAt(
+  time: number,
+  warning: Warning,
+  { labour, locale }: DocumentData,
+): string {
+  const known = warning.findings.filter(({ at }) => at <= time);
+  const latest = known.at(-1) ?? warning.first;
+  const shown = namesEachFinding(warning) ? known : known.filter(({ at }) => at === latest.at);
+  return joinParts([
+    titleOfFinding(warning.ruleCode, latest, locale.words),
+    ...shown.map((finding) => describeFinding(finding, labour.case, locale)),
+  ]);
+}
+
+/** When it opened, turned urgent and was resolved. */
+function courseOf(warning: Warning, documentData: DocumentData): TimedEvent[] {
+  const { words } = documentData.locale;
+  const { timedAccount } = words;
+  const { ruleCode, first, worst, urgentSince, resolvedAt } = warning;
+  const describeAt = (time: number) => describeWarningAt(time, warning, documentData);
+
+  const opened = urgentSince === first.at ? timedAccount.urgentWarning : timedAccount.warning;
+  const events = [{ at: first.at, text: opened(describeAt(first.at)) }];
+  if (urgentSince !== undefined && urgentSince > first.at) {
+    events.push({ at: urgentSince, text: timedAccount.turnedUrgent(describeAt(urgentSince)) });
+  }
+  if (resolvedAt !== undefined) {
+    const title = titleOfFinding(ruleCode, worst, words);
+    events.push({ at: resolvedAt, text: `${words.warnings.resolved}: ${title}` });
+  }
+  return events;
+}
+
+function warningEvents(documentData: DocumentData): TimedEvent[] {
+  const { labour, assessment, now } = documentData;
+  const mild = assessment.warnings.flatMap(splitByBaby).filter(({ urgent }) => !urgent);
+  return [...urgentWarningsOf(labour, assessment, now), ...mild].flatMap((warning) =>
+    courseOf(warning, documentData),
+  );
 }
 
 function decisionEvents({ labour, locale }: DocumentData): TimedEvent[] {

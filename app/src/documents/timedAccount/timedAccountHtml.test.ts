@@ -1,6 +1,9 @@
+import { DAY, toIso } from '@lahira/domain';
 import {
+  at,
   birth,
   bloodLoss,
+  bp,
   caseAdmitted,
   changed,
   closing,
@@ -9,9 +12,11 @@ import {
   pulse,
   referral,
   reopening,
+  sign,
 } from '@lahira/domain/test/labours';
 import { PAPER_SIZES } from '@services/paperSizes';
 import { documentDataOf } from '../../../test/documentDataOf';
+import { eventsOf } from './eventsOf';
 import { timedAccountHtml } from './timedAccountHtml';
 
 const accountOf = (...entries) =>
@@ -56,4 +61,42 @@ it('names every risk that she was admitted with', () => {
   const admitted = caseAdmitted('08:00', { riskFactors: ['hypertension'], fetusCount: 2 });
 
   expect(accountOf(admitted).match(/WARNING[^<]*/)[0]).toMatch(/hypertension.*Multiple pregnancy/);
+});
+
+describe('the moment at which a warning turns urgent', () => {
+  const urgentEventsOf = (...entries) =>
+    eventsOf(documentDataOf(...entries)).filter(({ text }) => text.includes('URGENT'));
+  const rising = [bp('09:00', 145, 92), bp('09:30', 165, 112), bp('09:45', 180, 120)];
+
+  it.each([
+    ['an open case', rising],
+    ['a closed case', [...rising, closing('11:00', 'referred_out')]],
+  ])('is told in %s, with the reading that made it so', (_, entries) => {
+    expect(urgentEventsOf(...entries)).toEqual([
+      { at: at('09:30'), text: expect.stringMatching(/^WARNING NOW URGENT: .*165\/112$/) },
+    ]);
+  });
+
+  it('is told when only the clock made it so', () => {
+    const ruptureAt = toIso(at('19:00') - DAY);
+    const ruptured = caseAdmitted('08:00', { membranes: 'ruptured', ruptureAt });
+
+    expect(urgentEventsOf(ruptured)).toMatchObject([{ at: at('19:01') }]);
+  });
+
+  it('is told when a blood pressure made an earlier sign urgent', () => {
+    expect(urgentEventsOf(sign('09:00', 'headache'), bp('09:20', 145, 92))).toEqual([
+      { at: at('09:20'), text: expect.stringMatching(/^WARNING NOW URGENT: .*headache/i) },
+    ]);
+  });
+
+  it('is its opening, if it was urgent at once', () => {
+    expect(urgentEventsOf(bp('09:00', 170, 115))).toEqual([
+      { at: at('09:00'), text: expect.stringMatching(/^URGENT WARNING: /) },
+    ]);
+  });
+
+  it('is not told of a warning that stayed mild', () => {
+    expect(urgentEventsOf(bp('09:00', 145, 92))).toEqual([]);
+  });
 });

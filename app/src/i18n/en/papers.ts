@@ -67,6 +67,8 @@ export const papersWords = {
     event: 'Event',
     entered: (time: string) => `entered ${time}`,
     warning: (text: string) => `WARNING: ${text}`,
+    urgentWarning: (text: string) => `URGENT WARNING: ${text}`,
+    turnedUrgent: (text: string) => `WARNING NOW URGENT: ${text}`,
     changes: 'Corrections, and entries not in the record',
     noChanges: 'None is known.',
     phoneCopy: "Made from the phone's copy. Earlier values of edited entries are on the server.",

@@ -70,6 +70,8 @@ export const papersWords: typeof english = {
     event: 'Kejadian',
     entered: (time: string) => `dicatat ${time}`,
     warning: (text: string) => `PERINGATAN: ${text}`,
+    urgentWarning: (text: string) => `PERINGATAN DARURAT: ${text}`,
+    turnedUrgent: (text: string) => `PERINGATAN MENJADI DARURAT: ${text}`,
     changes: 'Koreksi, dan entri yang tidak masuk rekam medis',
     noChanges: 'Tidak ada yang diketahui.',
     phoneCopy: 'Dibuat dari salinan di ponsel. Nilai sebelum koreksi tersimpan di server.',

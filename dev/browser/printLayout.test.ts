@@ -89,7 +89,7 @@ test.describe('a table that runs over several pages', () => {
     changed(note('08:00', `Number ${number}.`), { notedAt: toIso(at('08:00') + number * MINUTE) }),
   );
   const html = timedAccountHtml(
-    { changes: [], isPhoneCopy: false },
+    { changes: [], writes: [], isPhoneCopy: false },
     documentDataOf(caseAdmitted('08:00', { patientName: 'Maria' }), ...notes),
     PAPER_SIZES.A4,
   );

@@ -8,7 +8,7 @@ import { referralHtml } from './referral/referralHtml';
 import { referralText } from './referral/referralText';
 import { timedAccountHtml } from './timedAccount/timedAccountHtml';
 
-const NO_CORRECTIONS = { changes: [], isPhoneCopy: false };
+const NO_CORRECTIONS = { changes: [], writes: [], isPhoneCopy: false };
 const born = birth('09:00');
 const vitaminK = drug('09:30', 'Vit K', '1 mg IM');
 

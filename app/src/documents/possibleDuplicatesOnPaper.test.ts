@@ -14,7 +14,7 @@ import { babyLetter } from './referral/babyLetter';
 import { referralText } from './referral/referralText';
 import { timedAccountHtml } from './timedAccount/timedAccountHtml';
 
-const NO_CORRECTIONS = { changes: [], isPhoneCopy: false };
+const NO_CORRECTIONS = { changes: [], writes: [], isPhoneCopy: false };
 const born = birth('10:00', { referredAt: iso('10:30') });
 const dose = drug('09:00', 'MgSO4', '4 g IV');
 const herDose = byDewi(drug('09:02', 'MgSO4', '4 g IV'));

@@ -2,12 +2,15 @@ import {
   babiesOf,
   BABY_CARE_FIELDS,
   entriesOf,
-  isReferred,
   minuteOf,
   outcomeOfCare,
   recordsOf,
   splitByBaby,
   urgentWarningsOf,
+  type AuditEntry,
+  type Birth,
+  type Entity,
+  type RecordOf,
   type Warning,
 } from '@lahira/domain';
 import {
@@ -22,10 +25,12 @@ import { describeFinding, namesEachFinding, titleOfFinding } from '@text/describ
 import { joinParts } from '@utils/joinParts';
 import type { DocumentData } from '../documentData';
 
+export type KnownWrite = Pick<AuditEntry, 'entity' | 'id' | 'fields' | 'userId' | 'editedAt'>;
+
 export interface TimedEvent {
   at: number;
   text: string;
-  /** Left out for a field of a form, which anybody may have filled in at any time. */
+  /** Left out for a warning, and for a form's field whose write is not known. */
   record?: { recordedBy: string; createdAt: string };
 }
 
@@ -38,29 +43,57 @@ function eventAt(
   return time === undefined ? [] : [{ at: minuteOf(time), text, record }];
 }
 
-function formEvents({ labour, locale }: DocumentData): TimedEvent[] {
+/** Several midwives fill in one form, so only the write that set a time tells who recorded it. */
+function fieldEventsOf<E extends Entity>(
+  entity: E,
+  record: RecordOf[E] | undefined,
+  writes: KnownWrite[],
+) {
+  const ownWrites = writes.filter((write) => write.entity === entity && write.id === record?.id);
+
+  return (name: keyof RecordOf[E] & string, text: string): TimedEvent[] => {
+    const time = record?.[name];
+    if (typeof time !== 'string') {
+      return [];
+    }
+    const names = name === 'decidedAt' ? [name, 'suggestedDecidedAt'] : [name];
+    const write = ownWrites.find(({ fields }) => names.some((each) => fields[each] === time));
+    return eventAt(time, text, write && { recordedBy: write.userId, createdAt: write.editedAt });
+  };
+}
+
+function babyEvents(
+  baby: Birth,
+  { labour, locale }: DocumentData,
+  writes: KnownWrite[],
+): TimedEvent[] {
   const { words } = locale;
-  const { fields, entities } = words;
-  const { referral, deliveryNotes } = labour;
-  const outcome = outcomeOfCare(labour);
+  const ofBaby = fieldEventsOf('birth', baby, writes);
+  const name = nameOfBaby(labour.case, baby.fetus, words);
   return [
-    ...eventAt(deliveryNotes?.placentaAt, fields.placentaAt),
-    ...eventAt(
-      isReferred(labour) ? referral?.decidedAt : undefined,
+    ...BABY_CARE_FIELDS.flatMap((care) => ofBaby(care, joinParts([name, words.fields[care]]))),
+    ...ofBaby('referredAt', describeBabyReferral(baby, labour.case, locale)),
+    ...ofBaby('diedAt', describeBabyDeath(baby, labour.case, locale)),
+  ];
+}
+
+function formEvents(documentData: DocumentData, writes: KnownWrite[]): TimedEvent[] {
+  const { labour, locale } = documentData;
+  const { fields, entities } = locale.words;
+  const { referral } = labour;
+  const outcome = outcomeOfCare(labour);
+  const ofNotes = fieldEventsOf('deliveryNotes', labour.deliveryNotes, writes);
+  const ofReferral = fieldEventsOf('referral', referral, writes);
+  const ofOutcome = fieldEventsOf('outcome', outcome, writes);
+  return [
+    ...ofNotes('placentaAt', fields.placentaAt),
+    ...ofReferral(
+      'decidedAt',
       joinParts([entities.referral, fields.decidedAt, referral?.referralReason]),
     ),
-    ...eventAt(
-      referral?.leftAt,
-      joinParts([entities.referral, fields.leftAt, referral?.destination]),
-    ),
-    ...babiesOf(labour).flatMap((baby) => [
-      ...BABY_CARE_FIELDS.flatMap((care) =>
-        eventAt(baby[care], joinParts([nameOfBaby(labour.case, baby.fetus, words), fields[care]])),
-      ),
-      ...eventAt(baby.referredAt, describeBabyReferral(baby, labour.case, locale)),
-      ...eventAt(baby.diedAt, describeBabyDeath(baby, labour.case, locale)),
-    ]),
-    ...eventAt(outcome?.diedAt, describeMotherDeath(outcome, locale)),
+    ...ofReferral('leftAt', joinParts([entities.referral, fields.leftAt, referral?.destination])),
+    ...babiesOf(labour).flatMap((baby) => babyEvents(baby, documentData, writes)),
+    ...ofOutcome('diedAt', describeMotherDeath(outcome, locale)),
   ];
 }
 
@@ -126,10 +159,11 @@ function decisionEvents({ labour, locale }: DocumentData): TimedEvent[] {
 }
 
 /** All that the record dates, in the order in which it happened. */
-export function eventsOf(documentData: DocumentData): TimedEvent[] {
+export function eventsOf(documentData: DocumentData, writes: KnownWrite[]): TimedEvent[] {
   const { labour, assessment, locale } = documentData;
+  const ofCase = fieldEventsOf('case', labour.case, writes);
   const admission = (['painsSince', 'ruptureAt', 'admittedAt'] as const).flatMap((name) =>
-    eventAt(labour.case[name], locale.words.fields[name]),
+    ofCase(name, locale.words.fields[name]),
   );
   const entries = entriesOf(labour).map((entry) => ({
     at: entry.at,
@@ -143,7 +177,7 @@ export function eventsOf(documentData: DocumentData): TimedEvent[] {
     ...admission,
     ...entries,
     ...warningEvents(documentData),
-    ...formEvents(documentData),
+    ...formEvents(documentData, writes),
     ...decisionEvents(documentData),
   ].sort((a, b) => a.at - b.at);
 }

@@ -20,7 +20,11 @@ import { eventsOf } from './eventsOf';
 import { timedAccountHtml } from './timedAccountHtml';
 
 const accountOf = (...entries) =>
-  timedAccountHtml({ changes: [], isPhoneCopy: false }, documentDataOf(...entries), PAPER_SIZES.A4);
+  timedAccountHtml(
+    { changes: [], writes: [], isPhoneCopy: false },
+    documentDataOf(...entries),
+    PAPER_SIZES.A4,
+  );
 
 it('tells a death in the order in which things happened', () => {
   const died = changed(closing('12:00'), {
@@ -65,7 +69,7 @@ it('names every risk that she was admitted with', () => {
 
 describe('the moment at which a warning turns urgent', () => {
   const urgentEventsOf = (...entries) =>
-    eventsOf(documentDataOf(...entries)).filter(({ text }) => text.includes('URGENT'));
+    eventsOf(documentDataOf(...entries), []).filter(({ text }) => text.includes('URGENT'));
   const rising = [bp('09:00', 145, 92), bp('09:30', 165, 112), bp('09:45', 180, 120)];
 
   it.each([

@@ -15,11 +15,12 @@ import { describeAttendants } from '../describeAttendants';
 import type { DocumentData } from '../documentData';
 import { fact, factsHtml, letterheadHtml, tableHtml, titleHtml, type Fact } from '../html/blocks';
 import { htmlDocument } from '../html/htmlDocument';
-import { eventsOf, type TimedEvent } from './eventsOf';
+import { eventsOf, type KnownWrite, type TimedEvent } from './eventsOf';
 
 /** What the audit adds to the record as it stands. */
-export interface Corrections {
+export interface FromAudit {
   changes: { editedAt: string; userId: string; text: string }[];
+  writes: KnownWrite[];
   /** The server's log could not be had. */
   isPhoneCopy: boolean;
 }
@@ -51,7 +52,7 @@ function summaryFacts(documentData: DocumentData): Fact[] {
 }
 
 /** One row for what one person recorded of one minute. */
-function eventRows(documentData: DocumentData): string[][] {
+function eventRows(documentData: DocumentData, writes: KnownWrite[]): string[][] {
   const {
     nameOf,
     locale: { words, format },
@@ -66,7 +67,7 @@ function eventRows(documentData: DocumentData): string[][] {
       isLate && words.timedAccount.entered(format.moment(record.createdAt, at)),
     ]);
   }
-  const rows = groupBy(eventsOf(documentData), (event) => `${event.at} ${sourceOf(event)}`);
+  const rows = groupBy(eventsOf(documentData, writes), (event) => `${event.at} ${sourceOf(event)}`);
   return [...rows.values()].map((events) => [
     format.dateTime(events[0].at),
     events.map(({ text }) => text).join('; '),
@@ -76,7 +77,7 @@ function eventRows(documentData: DocumentData): string[][] {
 
 /** The case minute by minute, for the review of a death or a near miss. */
 export function timedAccountHtml(
-  { changes, isPhoneCopy }: Corrections,
+  { changes, writes, isPhoneCopy }: FromAudit,
   documentData: DocumentData,
   paper: PaperSize,
 ): string {
@@ -96,7 +97,7 @@ export function timedAccountHtml(
       joinParts([format.dateTimeWithZone(now), isPhoneCopy && timedAccount.phoneCopy]),
     ),
     factsHtml({ title: '', facts: summaryFacts(documentData) }),
-    tableHtml(timedAccount.events, heads, eventRows(documentData)),
+    tableHtml(timedAccount.events, heads, eventRows(documentData, writes)),
     tableHtml(
       timedAccount.changes,
       heads,

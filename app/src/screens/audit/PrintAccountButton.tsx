@@ -6,6 +6,7 @@ import { useLocale } from '@hooks/useLocale';
 import { useShareDocument } from '@hooks/useShareDocument';
 import type { AuditLine } from './auditLines';
 import { changesIn } from './changesIn';
+import { knownWritesIn } from './knownWritesIn';
 
 interface Props extends LabourProps {
   lines: AuditLine[];
@@ -18,7 +19,11 @@ export function PrintAccountButton({ labour, lines, isPhoneCopy }: Props) {
   const print = useAction(() =>
     shareDocument(timedAccount.title, (documentData, paper) =>
       timedAccountHtml(
-        { changes: changesIn(lines, documentData), isPhoneCopy },
+        {
+          changes: changesIn(lines, documentData),
+          writes: knownWritesIn(lines, labour),
+          isPhoneCopy,
+        },
         documentData,
         paper,
       ),

@@ -12,7 +12,7 @@ import type { LocalLabour, SyncState } from '@db/localLabour';
 /** One write, from the server's log or from the phone. */
 export interface AuditLine extends Pick<
   AuditEntry,
-  'entity' | 'fields' | 'before' | 'userId' | 'editedAt' | 'reason' | 'sentBy' | 'putBackBy'
+  'entity' | 'id' | 'fields' | 'before' | 'userId' | 'editedAt' | 'reason' | 'sentBy' | 'putBackBy'
 > {
   key: string;
   state: SyncState;
@@ -22,6 +22,11 @@ export interface AuditLine extends Pick<
 /** Such as a closing or a birth that a colleague had just recorded in the same words. */
 export function changesNothing({ fields }: Pick<AuditLine, 'fields'>): boolean {
   return Object.keys(fields).length === 0;
+}
+
+/** The phone's copy, or one put back after a restore: it holds the whole record, not what changed. */
+export function isUnknownEdit({ before }: Pick<AuditLine, 'before'>): boolean {
+  return before !== undefined && Object.keys(before).length === 0;
 }
 
 function stateOf({ status }: AuditEntry): SyncState {
@@ -48,9 +53,10 @@ export function unsentLines({ queuedWrites }: LocalLabour, states: SyncState[]):
   return states.flatMap((state) =>
     queuedWrites
       .filter((own) => own.state === state)
-      .map(({ write: { writeId, entity, editedAt }, copy, authorId, reason }) => ({
+      .map(({ write: { writeId, entity, id, editedAt }, copy, authorId, reason }) => ({
         key: writeId,
         entity,
+        id,
         ...currentFields(entity, copy),
         userId: authorId,
         editedAt,
@@ -71,6 +77,7 @@ export function offlineLines(labour: LocalLabour): AuditLine[] {
     .map(({ entity, record }): AuditLine => ({
       key: entity + record.id,
       entity,
+      id: record.id,
       ...currentFields(entity, record),
       userId: lastWriterOf({ entity, record } as EntityRecord),
       editedAt: record.updatedAt,

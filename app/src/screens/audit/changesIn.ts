@@ -1,22 +1,22 @@
 import { applyChanges, caseFieldsSchema, risksOf, type Fields } from '@lahira/domain';
 import type { DocumentData } from '@documents/documentData';
-import type { Corrections } from '@documents/timedAccount/timedAccountHtml';
+import type { FromAudit } from '@documents/timedAccount/timedAccountHtml';
 import { describeCode } from '@text/describeCode';
 import { joinParts } from '@utils/joinParts';
-import { changesNothing, type AuditLine } from './auditLines';
+import { changesNothing, isUnknownEdit, type AuditLine } from './auditLines';
 import { describeWrite } from './describeWrite';
 
 function isRefused({ state }: AuditLine): boolean {
   return state === 'denied' || state === 'conflict';
 }
 
-/** Filling in a blank corrects nothing. An empty `before` is the phone's, which cannot tell. */
-function isCorrection({ fields, before }: AuditLine): boolean {
+/** Filling in a blank corrects nothing. */
+function isCorrection(line: AuditLine): boolean {
+  const { fields, before } = line;
   if (!before) {
     return fields.deleted === true;
   }
-  const known = Object.keys(before);
-  return known.length === 0 || known.some((name) => name in fields);
+  return isUnknownEdit(line) || Object.keys(before).some((name) => name in fields);
 }
 
 function countRisks(admission: Fields): number {
@@ -45,7 +45,7 @@ function closingsTakenBack(lines: AuditLine[]): AuditLine[] {
 export function changesIn(
   lines: AuditLine[],
   { labour, locale, nameOf }: DocumentData,
-): Corrections['changes'] {
+): FromAudit['changes'] {
   const { words } = locale;
   const takenBack = closingsTakenBack(lines);
   return lines

@@ -143,13 +143,13 @@ describe("a removed member's unsent reading", () => {
     expect(storedOn(dewi)).toEqual([]);
   });
 
-  it('is only erased once 30 days have passed', async () => {
+  it('is sent and erased if her phone was off for two months', async () => {
     await remove(sari, user.id);
-    await passDays(30);
+    await passDays(60);
 
     await dewi.sync();
 
-    expect(await waiting()).toEqual([]);
+    expect(await waiting()).toHaveLength(1);
     expect(storedOn(dewi)).toEqual([]);
   });
 

@@ -88,7 +88,7 @@ async function send(
   return { isFromFormerMember: !reply, changes };
 }
 
-/** Sends the rest of her writes ahead of the queue, since the server takes them for only 30 days. */
+/** Sends the rest of her writes ahead of the queue, so that she can be taken off the phone. */
 async function pushAsFormerMember(parts: PushParts, sender: Sender): Promise<void> {
   const push = await nextPush(parts.db, bytesForWrites(parts), sender.userId);
   if (push.writes.length > 0) {

@@ -4,7 +4,6 @@ import type { Context } from '../context';
 import { findMemberships, type Membership } from '../facility/findMemberships';
 import { ApiError } from '../http/ApiError';
 import { signAccessToken } from './accessTokens';
-import { mayStillPush, memberRemovedError } from './removal';
 
 export const IDLE_LIMIT = 90 * DAY;
 
@@ -62,18 +61,15 @@ export async function refreshSession(context: Context, refreshToken: string): Pr
   const session = await db
     .selectFrom('sessions')
     .leftJoin('users', 'users.id', 'sessions.userId')
-    .select(['sessions.id', 'lastUsedAt', 'role', 'removedAt', 'hasLeft'])
+    .select(['sessions.id', 'lastUsedAt', 'role', 'removedAt'])
     .where('refreshHash', '=', hashToken(refreshToken))
     .executeTakeFirstOrThrow(() => new ApiError('unauthorized'));
 
-  if (session.removedAt) {
-    // Her token can only send her last writes, so a lapsed session gets one too.
-    if (!mayStillPush(session.removedAt, now())) {
-      throw memberRemovedError(session.hasLeft);
+  // A former member's token can only send her last writes, so her lapsed session gets one too.
+  if (!session.removedAt) {
+    if (now() - session.lastUsedAt.getTime() >= IDLE_LIMIT) {
+      throw new ApiError('unauthorized');
     }
-  } else if (now() - session.lastUsedAt.getTime() >= IDLE_LIMIT) {
-    throw new ApiError('unauthorized');
-  } else {
     await db
       .updateTable('sessions')
       .set({ lastUsedAt: new Date(now()) })

@@ -2,7 +2,7 @@ import type { PushReply, pushRequestSchema } from '@lahira/domain';
 import type { FastifyBaseLogger } from 'fastify';
 import type { z } from 'zod';
 import type { CallingMember } from '../auth/callers';
-import { mayStillPush, memberRemovedError } from '../auth/removal';
+import { memberRemovedError } from '../auth/removal';
 import type { Context } from '../context';
 import { logAccess } from '../facility/accessLog';
 import { undoLeavingIfAlone } from '../facility/undoLeaving';
@@ -17,7 +17,7 @@ export async function pushAfterRemoval(
   log: FastifyBaseLogger,
 ): Promise<PushReply> {
   const { authorId = member.id, writes } = request;
-  if (writes.length > 0 && authorId === member.id && mayStillPush(removedAt, context.now())) {
+  if (writes.length > 0 && authorId === member.id) {
     if (member.hasLeft && (await undoLeavingIfAlone(context.db, member, removedAt))) {
       await logAccess(context, log, member.id);
       return push(context, { ...member, removedAt: null }, request);

@@ -11,7 +11,7 @@ const COORDINATOR: ErrorCode[] = [...MEMBER, 'coordinator_only'];
 const ERRORS_BY_ROUTE: Record<string, ErrorCode[]> = {
   'POST /auth/code': [...BODY, 'locked', 'too_many_codes', 'mail_failed', 'mail_slow'],
   'POST /auth/verify': [...BODY, 'wrong_code', 'locked'],
-  'POST /auth/refresh': [...BODY, 'unauthorized', 'member_removed'],
+  'POST /auth/refresh': [...BODY, 'unauthorized'],
   'POST /auth/sign-out': BODY,
   'GET /facility': MEMBER,
   'POST /facility': [...BODY, ...SESSION, 'already_member', 'facility_exists'],

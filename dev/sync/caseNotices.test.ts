@@ -1,5 +1,5 @@
+import { DAY, HOUR, lateWarningsOf } from '@lahira/domain';
 import { readCaseNotices } from '@db/caseNotices';
-import { lateWarningsOf } from '@screens/warnings/lateWarningsOf';
 import { syncInTurn, twoPhones } from './twoPhones';
 
 const clinic = twoPhones();
@@ -29,6 +29,32 @@ it('does not note her own unsent reading', async () => {
   await clinic.sari.observe(clinic.caseId, 90);
 
   expect(await noticesAfterSariCloses()).not.toContain('unseen');
+});
+
+describe('an urgent reading that arrives after the closing', () => {
+  beforeEach(async () => {
+    const { sari, dewi, caseId } = clinic;
+    await sari.closeCase(caseId);
+    await dewi.observe(caseId, 90);
+    await syncInTurn(sari, dewi);
+  });
+
+  it('rings for a colleague', async () => {
+    await clinic.sari.sync();
+
+    expect(await clinic.sari.ringingCaseIds()).toEqual([clinic.caseId]);
+  });
+
+  it('does not ring for whoever took it', async () => {
+    expect(await clinic.dewi.ringingCaseIds()).toEqual([]);
+  });
+
+  it('does not ring once it is over a day old', async () => {
+    clinic.api.clock.ahead += DAY + HOUR;
+    await clinic.sari.sync();
+
+    expect(await clinic.sari.ringingCaseIds()).toEqual([]);
+  });
 });
 
 describe('a case that is closed again after a late heart rate of 90', () => {

@@ -98,6 +98,7 @@ export * from './upgrade/version1Writes';
 export * from './warnings/acknowledge';
 export * from './warnings/afterBirth';
 export * from './warnings/closedWarnings';
+export * from './warnings/lateWarningsOf';
 export * from './warnings/limits';
 export * from './warnings/ruleCodes';
 export { isSevereBp } from './warnings/rules/mother';

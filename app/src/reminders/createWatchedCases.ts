@@ -1,13 +1,18 @@
 import {
   assessLabour,
   compact,
+  DAY,
   dueAfterLapseOf,
+  HOUR,
   lapseTimesOf,
+  laterRoundsOf,
+  lateWarningsOf,
   startOfMinute,
   type Labour,
   type Warning,
 } from '@lahira/domain';
 import { openCaseIds } from '@db/caseIndex';
+import { readCaseNotices } from '@db/caseNotices';
 import { readLabour } from '@db/readLabour';
 import type { Database } from '@services/database';
 import { createBacklogWait } from './createBacklogWait';
@@ -22,10 +27,26 @@ export interface WatchedLabour extends WatchedCase {
 }
 
 interface WatchedCases {
-  /** What is due in each active case. Only new and changed cases are read from the database. */
+  /** What may ring in each case. Only new and changed cases are read from the database. */
   read(): Promise<WatchedLabour[]>;
   markChanged(caseIds: string[]): void;
   markAllChanged(): void;
+}
+
+/** An entry may arrive days late, when there is nothing left to hurry for. */
+const LATE_WARNING_RINGS_FOR = DAY;
+
+/** The open cases, and the closed ones that have since taken an entry. */
+async function readWatchedIds(db: Database): Promise<string[]> {
+  const late = (await readCaseNotices(db)).filter(({ kind }) => kind === 'late');
+  return [...new Set([...(await openCaseIds(db)), ...late.map(({ caseId }) => caseId)])];
+}
+
+function watchClosedCase(labour: Labour, now: number): WatchedLabour {
+  const warnings = lateWarningsOf(labour, now).filter(
+    ({ latest }) => now - latest.at <= LATE_WARNING_RINGS_FOR,
+  );
+  return { caseId: labour.case.id, labour, warnings, due: [], deadlines: [], staleAt: now + HOUR };
 }
 
 async function readWatchedCase(
@@ -34,8 +55,11 @@ async function readWatchedCase(
   now: number,
 ): Promise<WatchedLabour | undefined> {
   const labour = await readLabour(db, caseId);
-  if (!labour || labour.outcome || labour.case.deleted) {
+  if (!labour || labour.case.deleted) {
     return undefined;
+  }
+  if (labour.outcome) {
+    return watchClosedCase(labour, now);
   }
   const assessment = assessLabour(labour, now, labour.withServerCopies);
   const { due, deadlines, warnings } = assessment;
@@ -51,6 +75,7 @@ async function readWatchedCase(
     warnings,
     due,
     dueAfterLapse: dueAfterLapseOf(labour, assessment, now),
+    laterRounds: laterRoundsOf(assessment, now),
     deadlines: unanswered,
     quietUntil: quietUntilOf(labour, now),
     staleAt: Math.min(...comingDeadlines, ...lapseTimesOf(assessment, now)),
@@ -76,7 +101,7 @@ export function createWatchedCases(db: Database, now: () => number): WatchedCase
   }
 
   return {
-    read: async () => compact(await Promise.all((await openCaseIds(db)).map(readOne))),
+    read: async () => compact(await Promise.all((await readWatchedIds(db)).map(readOne))),
     markChanged: (caseIds) => caseIds.forEach((caseId) => byCaseId.delete(caseId)),
     markAllChanged: () => byCaseId.clear(),
   };

@@ -6,8 +6,9 @@ import { isUrgent } from './ringOptionsOf';
 
 export interface WatchedCase extends Pick<Assessment, 'due' | 'deadlines'> {
   caseId: string;
-  /** Their alarms are set now, since nothing may plan again before they fall due. */
+  // The alarms of these two are set now, since nothing may plan again before they fall due.
   dueAfterLapse?: Due[];
+  laterRounds?: number[];
   /** No overdue reminder rings before this. A warning still does. */
   quietUntil?: number;
   colleagueWarnings?: ColleagueWarning[];
@@ -41,6 +42,7 @@ function remindersOf({
   caseId,
   due,
   dueAfterLapse = [],
+  laterRounds = [],
   deadlines,
   colleagueWarnings = [],
 }: WatchedCase): Reminder[] {
@@ -59,6 +61,12 @@ function remindersOf({
     })),
     ...due.map((check) => overdueReminder(caseId, check)),
     ...dueAfterLapse.map((check) => setInAdvance(overdueReminder(caseId, check))),
+    ...laterRounds.map((at): Reminder => ({
+      caseId,
+      type: `round_${at}`,
+      kind: 'overdue',
+      wantedAt: at + REMINDER_DELAY,
+    })),
   ].sort((a, b) => a.wantedAt - b.wantedAt);
 }
 

@@ -24,3 +24,14 @@ export function dueAfterLapseOf(labour: Labour, assessment: Assessment, now: num
     ),
   );
 }
+
+/** The set times that come after a due check. Each needs a reminder, in case that one is missed. */
+export function laterRoundsOf(assessment: Assessment, now: number): number[] {
+  const times = watchesOf(assessment, assessment.warnings, now)
+    .filter((watch) => 'times' in watch)
+    .flatMap((watch) => {
+      const due = assessment.due.filter(({ type }) => watch.types.includes(type));
+      return watch.times.filter((time) => due.some(({ at }) => at < time));
+    });
+  return [...new Set(times)];
+}

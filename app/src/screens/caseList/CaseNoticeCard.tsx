@@ -1,4 +1,12 @@
-import { DAY, isAhead, isUnresolved, lastWriterOf, recordsOf, type Labour } from '@lahira/domain';
+import {
+  DAY,
+  isAhead,
+  isUnresolved,
+  lastWriterOf,
+  lateWarningsOf,
+  recordsOf,
+  type Labour,
+} from '@lahira/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
@@ -19,7 +27,6 @@ import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
 import { titleOfWarning } from '@text/describeWarning';
 import { layout } from '@theme/layout';
-import { lateWarningsOf } from '../warnings/lateWarningsOf';
 import { distinctTitles } from './describeWho';
 
 interface Props {

@@ -1,4 +1,4 @@
-import { isUnresolved } from '@lahira/domain';
+import { isUnresolved, lateWarningsOf } from '@lahira/domain';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@components/ui/Badge';
@@ -19,7 +19,6 @@ import { VARIANTS } from '@theme/colors';
 import { layout } from '@theme/layout';
 import { radius, space } from '@theme/metrics';
 import { joinParts } from '@utils/joinParts';
-import { lateWarningsOf } from '../warnings/lateWarningsOf';
 
 function LiveWarnings({ labour }: LabourProps) {
   const locale = useLocale();

@@ -1,4 +1,4 @@
-import type { Warning } from '@lahira/domain';
+import { lateWarningsOf, type Warning } from '@lahira/domain';
 import { Button } from '@components/ui/Button';
 import { EmptyMessage } from '@components/ui/EmptyMessage';
 import { Header } from '@components/ui/Header';
@@ -11,7 +11,6 @@ import { useNow } from '@hooks/useNow';
 import { useOverlays } from '@hooks/useOverlays';
 import { describeCase } from '@text/describeCase';
 import { AcknowledgeSheet } from './AcknowledgeSheet';
-import { lateWarningsOf } from './lateWarningsOf';
 import { WarningCard } from './WarningCard';
 
 const keyOf = ({ ruleCode, first }: Warning) => ruleCode + first.id;

@@ -1,16 +1,12 @@
-import {
-  applyChanges,
-  assessLabour,
-  cameAfterCareEnded,
-  compact,
-  findingKey,
-  recordsOf,
-  toStoredFinding,
-  type EntryMetadata,
-  type Finding,
-  type Labour,
-  type Warning,
-} from '@lahira/domain';
+import { compact } from '../compact';
+import { assessLabour } from '../labour/assessLabour';
+import { cameAfterCareEnded } from '../labour/closings';
+import { recordsOf } from '../labour/entries';
+import type { Labour } from '../labour/labour';
+import { applyChanges } from '../records/changes';
+import type { EntryMetadata } from '../records/metadata';
+import { findingKey, toStoredFinding } from './storedEpisodes';
+import type { Finding, Warning } from './warning';
 
 const isLate = (record: object) => 'late' in record && record.late === true;
 

@@ -1,4 +1,4 @@
-import { at, birth, changed, closing, labourWith, placenta } from '@lahira/domain/test/labours';
+import { at, birth, changed, closing, labourWith, placenta } from '../../test/labours';
 import { lateWarningsOf } from './lateWarningsOf';
 
 const editedLate = (entry, beforeLateEdits) => changed(entry, { late: true, beforeLateEdits });

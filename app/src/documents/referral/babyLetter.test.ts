@@ -4,6 +4,7 @@ import {
   caseAdmitted,
   changed,
   drug,
+  fhr,
   iso,
   liquor,
   note,
@@ -90,4 +91,18 @@ describe.each(LETTER_FORMS)("the actions in a baby's referral as %s", (_form, wr
   it('leave out those that can only have been for the mother', () => {
     expect(letter).not.toMatch(/IV line|Catheter/);
   });
+});
+
+it("gives a twin her own heart rate in labour, and not the other's", () => {
+  const data = documentDataOf(
+    caseAdmitted('08:00', { fetusCount: 2 }),
+    fhr('08:50', 85),
+    ofTwin(2, fhr('08:50', 105)),
+    birth('09:00'),
+    secondTwin,
+  );
+
+  const letter = JSON.stringify(babyLetter(secondTwin.record, data));
+
+  expect(letter.match(/\(Baby \d\) \d+/g)).toEqual(['(Baby 2) 105']);
 });

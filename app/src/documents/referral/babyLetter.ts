@@ -1,14 +1,17 @@
 import {
+  babyOf,
   entriesOf,
   isNewbornDrug,
   mayBeForBaby,
   minuteOf,
   newbornOf,
   outcomeOfCare,
+  splitByBaby,
   type Birth,
   type CareAction,
   type Entry,
   type Labour,
+  type Warning,
 } from '@lahira/domain';
 import { describeMotherDeath, nameOfTwin } from '@text/describeBirth';
 import {
@@ -66,18 +69,24 @@ function mothersDrugsBefore(time: number, labour: Labour): Entry[] {
     .filter((drug) => !isNewbornDrug(drug, labour));
 }
 
+/** A warning from the labour, unless it is about the other twin's heart rate. */
+function bearsOnBaby(warning: Warning, { fetus, birthAt }: Birth): boolean {
+  if (warning.ruleCode === 'admission_risk' || newbornOf(warning) !== undefined) {
+    return false;
+  }
+  const isAboutOtherTwin = (babyOf(warning) ?? fetus) !== fetus;
+  return !isAboutOtherTwin && warning.first.at <= minuteOf(birthAt);
+}
+
 /** What of the pregnancy and the labour bears on the baby. */
 function motherFacts(birth: Birth, documentData: DocumentData): Fact[] {
   const { labour, assessment, locale, now } = documentData;
   const { words } = locale;
   const { fields } = words;
   const bornAt = minuteOf(birth.birthAt);
-  const warnings = assessment.warnings.filter(
-    (warning) =>
-      newbornOf(warning) === undefined &&
-      warning.ruleCode !== 'admission_risk' &&
-      warning.first.at <= bornAt,
-  );
+  const warnings = assessment.warnings
+    .flatMap(splitByBaby)
+    .filter((warning) => bearsOnBaby(warning, birth));
   const drugs = mothersDrugsBefore(bornAt, labour);
   return [
     fact(fields.patientName, nameOfPatient(labour.case, words)),

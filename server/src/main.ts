@@ -4,6 +4,7 @@ import { buildServer } from './buildServer';
 import { connectDatabase } from './db/connectDatabase';
 import { migrate } from './db/migrate';
 import { prune } from './db/prune';
+import { hasUnmarkedRestore } from './restore/restoreMark';
 import { readSettings } from './settings';
 
 async function start(): Promise<void> {
@@ -24,6 +25,11 @@ async function start(): Promise<void> {
   server.addHook('onClose', () => db.destroy());
 
   await migrate(db);
+  if (await hasUnmarkedRestore(db)) {
+    throw new Error(
+      'mark-restore has not succeeded, so former members may have access. Run it again',
+    );
+  }
   // After a restart every waiting phone connects at once, which overflows the default backlog.
   await server.listen({ host: settings.HOST, port: settings.PORT, backlog: 4096 });
   const pruneNow = () =>

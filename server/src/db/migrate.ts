@@ -9,6 +9,7 @@ import { formerMemberEntries } from './migrations/007-formerMemberEntries';
 import { severalMemberships } from './migrations/008-severalMemberships';
 import { caseSummaries } from './migrations/009-caseSummaries';
 import { duplicateOf } from './migrations/010-duplicateOf';
+import { unmarkedRestores } from './migrations/011-unmarkedRestores';
 import type { Database } from './tables';
 
 /** A released migration never changes. Add the next one here. */
@@ -23,6 +24,7 @@ const MIGRATIONS = {
   '008-severalMemberships': severalMemberships,
   '009-caseSummaries': caseSummaries,
   '010-duplicateOf': duplicateOf,
+  '011-unmarkedRestores': unmarkedRestores,
 };
 
 /** Safe to run from several processes at once: Kysely holds a lock while it migrates. */

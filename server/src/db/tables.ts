@@ -125,7 +125,8 @@ export interface Tables {
     lastAt: Date;
     events: JSONColumnType<CaseSummary['events']>;
   };
-  restores: { markedAt: Date };
+  /** `markedAt` is null from when the operator's command starts until it has succeeded. */
+  restores: { markedAt: Date | null };
 }
 
 export type Database = Kysely<Tables>;

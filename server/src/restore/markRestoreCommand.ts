@@ -4,7 +4,7 @@ import { connectDatabase } from '../db/connectDatabase';
 import { migrate } from '../db/migrate';
 import { readDatabaseUrl } from '../settings';
 import { repeatLostAccess, type SinceBackup } from './repeatLostAccess';
-import { facilitiesWithoutCoordinator, markRestore } from './restoreMark';
+import { beginRestore, facilitiesWithoutCoordinator, markRestore } from './restoreMark';
 
 function readArguments(): SinceBackup {
   const { positionals, values } = parseArgs({
@@ -25,6 +25,8 @@ async function run(): Promise<void> {
     console.error(`A database connection dropped: ${error.message}`),
   );
   await migrate(db);
+  await beginRestore(db);
+  console.log('The API will not start until this command has succeeded.');
   const repeated = await repeatLostAccess(db, sinceBackup, Date.now());
   const facilityCount = await markRestore(db, Date.now());
 

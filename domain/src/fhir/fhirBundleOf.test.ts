@@ -288,3 +288,11 @@ it('ends each encounter when that patient left for the hospital', () => {
     { period: { end: iso('10:30') } },
   ]);
 });
+
+it('gives no stay at the facility to a baby who was born after her mother had left', () => {
+  const bundle = bundleOf(referral('09:30', { leftAt: iso('09:40') }), birth('10:00'));
+
+  const [, babys] = resourcesIn(bundle, 'Encounter');
+
+  expect([babys.class.code, babys.serviceProvider]).toEqual(['UNK', undefined]);
+});

@@ -11,6 +11,7 @@ import { encounterIdOf, listOf, referenceTo, type Resource } from './resources';
 const NIK = 'https://fhir.kemkes.go.id/id/nik';
 const MOTHERS_NIK = 'https://fhir.kemkes.go.id/id/nik-ibu';
 const INPATIENT = { system: 'http://terminology.hl7.org/CodeSystem/v3-ActCode', code: 'IMP' };
+const UNKNOWN = { system: 'http://terminology.hl7.org/CodeSystem/v3-NullFlavor', code: 'UNK' };
 const GENDERS = { F: 'female', M: 'male', unknown: 'unknown' };
 
 type Place = Pick<Facility, 'id' | 'timeZone'>;
@@ -82,6 +83,17 @@ function stayOf(labour: Labour, start: string, endings: (string | undefined)[]) 
   return { start, end: firstEnding ?? careEndOf(labour) };
 }
 
+function babysEncounter(birth: Birth, labour: Labour, facility: Place): Resource {
+  const place = whereBorn(birth, labour);
+  const start = place === 'before_arrival' ? labour.case.admittedAt : birth.birthAt;
+  const diedAt = birth.liveBirth ? birth.diedAt : birth.birthAt;
+  const stay = encounter(birth.id, stayOf(labour, start, [birth.referredAt, diedAt]), facility);
+  if (place === 'after_leaving') {
+    return { ...stay, class: UNKNOWN, serviceProvider: undefined };
+  }
+  return { ...stay, partOf: referenceTo(encounterIdOf(labour.case.id)) };
+}
+
 /** The mother and each baby, each with an Encounter. */
 export function patientsOf(labour: Labour, facility: Place): Resource[] {
   const { id: motherId, admittedAt } = labour.case;
@@ -91,13 +103,7 @@ export function patientsOf(labour: Labour, facility: Place): Resource[] {
   ]);
   const resources = [mother(labour), encounter(motherId, mothersStay, facility)];
   for (const birth of babiesOf(labour)) {
-    const wasBroughtIn = whereBorn(birth, labour) === 'before_arrival';
-    const arrivedAt = wasBroughtIn ? admittedAt : birth.birthAt;
-    const diedAt = birth.liveBirth ? birth.diedAt : birth.birthAt;
-    resources.push(baby(birth, labour, facility), {
-      ...encounter(birth.id, stayOf(labour, arrivedAt, [birth.referredAt, diedAt]), facility),
-      partOf: referenceTo(encounterIdOf(motherId)),
-    });
+    resources.push(baby(birth, labour, facility), babysEncounter(birth, labour, facility));
   }
   return resources;
 }

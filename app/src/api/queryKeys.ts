@@ -14,6 +14,7 @@ export const queryKeys = {
 
   recentDestinations: ['recentDestinations'] as const,
   offDutyIds: ['lists', 'offDutyIds'] as const,
+  offereeIds: (facilityId: string) => ['offereeIds', facilityId] as const,
   recordedDoses: ['recordedDoses'] as const,
   members: ['members'] as const,
   formerMemberEntries: ['formerMemberEntries'] as const,

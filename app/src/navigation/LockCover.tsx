@@ -2,6 +2,7 @@ import { useState, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OverlayHost } from '@components/ui/OverlayHost';
 import { AppContext, useAppContext } from '@context/AppContext';
+import { QueryScope } from '@context/QueryScope';
 import { useIsBehindLock, useLockPrompt } from '@hooks/useLock';
 import { useLockWhenAway } from '@hooks/useLockWhenAway';
 import { useTheme } from '@hooks/useTheme';
@@ -30,7 +31,9 @@ export function LockCover({ children }: PropsWithChildren) {
       {isBehindLock && (
         <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}>
           <AppContext value={lockApp}>
-            <OverlayHost>{prompt && <LockScreen prompt={prompt} />}</OverlayHost>
+            <QueryScope>
+              <OverlayHost>{prompt && <LockScreen prompt={prompt} />}</OverlayHost>
+            </QueryScope>
           </AppContext>
         </View>
       )}

@@ -5,7 +5,7 @@ import { outcomeOfCare } from './closings';
 import { entriesOf, isReadingOrDrug } from './entries';
 import type { Labour } from './labour';
 import { referralDecisionOf } from './referralDecision';
-import { answerableFor, handoversInOrder } from './responsibility';
+import { answerableFor, handoversInOrder, responsibilityOf } from './responsibility';
 
 /** Who looks after a woman just now. */
 export interface Care {
@@ -101,8 +101,20 @@ export function partedAtOf(labour: Labour): number | undefined {
   return Math.max(...[leftAt, ...stepTimes].map(minuteOf));
 }
 
+function hasCareEnded(labour: Labour): boolean {
+  return outcomeOfCare(labour) !== undefined || labour.case.deleted;
+}
+
+/** The user id of the colleague whose answer a handover waits for, while the woman is on the ward. */
+export function offereeOf(labour: Labour): string | undefined {
+  if (hasCareEnded(labour) || hasLeft(labour)) {
+    return undefined;
+  }
+  return responsibilityOf(labour).offer?.offeredTo;
+}
+
 export function careOf(labour: Labour, members: Member[]): Care {
-  if (outcomeOfCare(labour) || labour.case.deleted) {
+  if (hasCareEnded(labour)) {
     return { carerIds: [], isOnWard: false };
   }
   if (hasLeft(labour)) {

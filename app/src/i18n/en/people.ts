@@ -35,6 +35,7 @@ export const peopleWords = {
       `${name} is no longer a member of ${facility}, and was signed out there.`,
     colleaguesReminder: (name: string, facility: string) =>
       `That reminder is for ${facility}. ${name} can open it.`,
+    handoverWaitsFor: (name: string) => `A handover waits for ${name}`,
     recordsStay:
       'The records and reminders stay on this phone for your colleagues. Your unsent entries go at the next signal, in your name.',
     alsoSignsOutOf: (facility: string) =>

@@ -37,6 +37,7 @@ export const peopleWords: typeof english = {
       `${name} bukan anggota ${facility} lagi, sehingga akunnya di sana dikeluarkan dari ponsel ini.`,
     colleaguesReminder: (name: string, facility: string) =>
       `Pengingat itu untuk ${facility}. ${name} dapat membukanya.`,
+    handoverWaitsFor: (name: string) => `Ada serah terima untuk ${name}`,
     recordsStay:
       'Data dan pengingat tetap ada di ponsel ini untuk rekan Anda. Entri Anda yang belum terkirim dikirim atas nama Anda begitu ada sinyal.',
     alsoSignsOutOf: (facility: string) =>

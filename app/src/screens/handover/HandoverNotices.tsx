@@ -1,12 +1,14 @@
-import { compact, responsibilityOf } from '@lahira/domain';
+import { compact, offereeOf, responsibilityOf } from '@lahira/domain';
 import { useNavigation } from '@react-navigation/native';
 import { Strip } from '@components/ui/Strip';
 import { syncStatesOf, type LocalLabour } from '@db/localLabour';
 import { useColleagues } from '@hooks/queries/useColleagues';
+import { useAuth } from '@hooks/useAuth';
 import { useLocale } from '@hooks/useLocale';
 import { describeWho } from '../caseList/describeWho';
 import { useOpenResponsibility } from './useOpenResponsibility';
 import { useWard } from './useWard';
+import { WaitingOffers, WaitingOffersAt } from './WaitingOffers';
 
 function hasUnsentOffer(labour: LocalLabour): boolean {
   const { offer } = responsibilityOf(labour);
@@ -18,7 +20,8 @@ export function HandoverNotices({ labours }: { labours: LocalLabour[] }) {
   const locale = useLocale();
   const words = locale.words.handover;
   const { navigate } = useNavigation();
-  const { nameOf } = useColleagues();
+  const { me, nameOf } = useColleagues();
+  const { otherWorkplaces } = useAuth();
   const openResponsibility = useOpenResponsibility();
   const { mine, offeredToMe, withoutMidwife } = useWard(labours);
 
@@ -26,6 +29,7 @@ export function HandoverNotices({ labours }: { labours: LocalLabour[] }) {
   const offeredBy = offeredToMe.map((labour) => responsibilityOf(labour).midwifeId);
   const declinedBy = compact(mine.map((labour) => responsibilityOf(labour).declinedBy));
   const waiting = mine.filter((labour) => responsibilityOf(labour).offer);
+  const otherOffereeIds = compact(labours.map(offereeOf)).filter((userId) => userId !== me.id);
   const [firstWithoutMidwife] = withoutMidwife;
 
   return (
@@ -51,6 +55,8 @@ export function HandoverNotices({ labours }: { labours: LocalLabour[] }) {
           onPress={() => navigate('HandOver')}
         />
       )}
+      <WaitingOffers offereeIds={otherOffereeIds} />
+      <WaitingOffersAt workplaces={otherWorkplaces} />
       {offeredToMe.length > 0 && (
         <Strip
           icon="handover"

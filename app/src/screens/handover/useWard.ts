@@ -1,4 +1,10 @@
-import { careOf, compareText, hasLostHerMidwife, responsibilityOf } from '@lahira/domain';
+import {
+  careOf,
+  compareText,
+  hasLostHerMidwife,
+  offereeOf,
+  responsibilityOf,
+} from '@lahira/domain';
 import type { LocalLabour } from '@db/localLabour';
 import { useColleagues } from '@hooks/queries/useColleagues';
 
@@ -11,7 +17,7 @@ export function useWard(labours: LocalLabour[]) {
 
   return {
     mine: onWard.filter((labour) => responsibilityOf(labour).midwifeId === me.id),
-    offeredToMe: onWard.filter((labour) => responsibilityOf(labour).offer?.offeredTo === me.id),
+    offeredToMe: onWard.filter((labour) => offereeOf(labour) === me.id),
     withoutMidwife: onWard.filter((labour) => hasLostHerMidwife(labour, members)),
   };
 }

@@ -1,3 +1,4 @@
+import { compact } from '@lahira/domain';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EndedSignInNotice } from '@components/EndedSignInNotice';
@@ -13,6 +14,7 @@ import { useOverlays } from '@hooks/useOverlays';
 import type { Credentials } from '@session/credentials';
 import { isShared } from '@session/roster';
 import { space } from '@theme/metrics';
+import { WaitingOffersAt } from '../handover/WaitingOffers';
 import { ColleagueRows } from '../switcher/ColleagueRows';
 
 interface Props extends PropsWithChildren {
@@ -41,16 +43,21 @@ function OtherPeopleSheet({ email, close }: { email: string; close(): void }) {
 export function PinScreen({ person, closeButton, children }: Props) {
   const { people: words } = useLocale().words;
   const { openSheet } = useOverlays();
-  const hasColleagues = isShared(useAuth());
+  const auth = useAuth();
+  const hasColleagues = isShared(auth);
   const showOthers = () =>
     openSheet((close) => <OtherPeopleSheet email={person.email} close={close} />);
 
   return (
     <Screen
       header={
-        <TopHeader title={person.user?.name ?? person.email} subtitle={person.facility?.name}>
-          {closeButton}
-        </TopHeader>
+        <>
+          <TopHeader title={person.user?.name ?? person.email} subtitle={person.facility?.name}>
+            {closeButton}
+          </TopHeader>
+          {/* Up here, its coming does not move the keys. */}
+          <WaitingOffersAt workplaces={compact([auth.session, ...auth.otherWorkplaces])} />
+        </>
       }>
       {hasColleagues && (
         <Button

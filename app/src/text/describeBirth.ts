@@ -19,6 +19,8 @@ type BabyEnding = Pick<
   'fetus' | 'referredAt' | 'referralCause' | 'diedAt' | 'deathCause'
 >;
 
+export const BABY_ENDING_FIELDS = ['referredAt', 'diedAt'] as const;
+
 /** `Baby 2`. Undefined for a single baby. */
 export function nameOfTwin(
   caseRecord: CaseFields,
@@ -61,6 +63,19 @@ export function describeTimeAndCause(
   { format }: Locale,
 ): string {
   return joinParts([time && format.dateTime(time), cause]);
+}
+
+/** `Baby 2 referred · Asphyxia`, for a row that gives the time by itself. */
+export function describeBabyEnding(
+  field: (typeof BABY_ENDING_FIELDS)[number],
+  baby: BabyEnding,
+  caseRecord: CaseFields,
+  words: Words,
+): string {
+  const name = nameOfBaby(caseRecord, baby.fetus, words);
+  return field === 'referredAt'
+    ? joinParts([words.baby.referred(name), baby.referralCause])
+    : joinParts([words.baby.died(name), baby.deathCause]);
 }
 
 /** `Baby 2 referred 07/01/2027, 09:40 · Asphyxia`, or empty. */

@@ -5,7 +5,7 @@ import { useColleagues } from '@hooks/queries/useColleagues';
 import { useLocale } from '@hooks/useLocale';
 import { flagged } from '@text/describeReading';
 import { layout } from '@theme/layout';
-import { space } from '@theme/metrics';
+import { size, space } from '@theme/metrics';
 import type { EventRow } from '../partograph/table/eventRows';
 
 interface Props {
@@ -41,4 +41,4 @@ export function LogRow({ row: { at, text, isAbnormal = false, entry }, onTapEntr
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: space.xs } });
+const styles = StyleSheet.create({ row: { minHeight: size.touch, paddingVertical: space.xs } });

@@ -1,6 +1,15 @@
-import { compact, minuteOf, type Entry, type Labour } from '@lahira/domain';
+import {
+  babiesOf,
+  compact,
+  minuteOf,
+  outcomeOfCare,
+  type Entry,
+  type Labour,
+} from '@lahira/domain';
 import type { Locale, Words } from '@i18n/locale';
+import { BABY_ENDING_FIELDS, describeBabyEnding } from '@text/describeBirth';
 import { describeEntry } from '@text/describeRecord';
+import { joinParts } from '@utils/joinParts';
 
 export interface EventRow {
   key: string;
@@ -32,6 +41,7 @@ export function withMilestones<Row extends { at: number }>(
   words: Words,
 ): (Row | EventRow)[] {
   const { admittedAt, membranes, ruptureAt } = labour.case;
+  const { diedAt, deathCause } = outcomeOfCare(labour) ?? {};
   return compact([
     milestone(words.grid.admitted, admittedAt),
     milestone(words.grid.ruptured, membranes === 'ruptured' ? ruptureAt : undefined),
@@ -39,5 +49,11 @@ export function withMilestones<Row extends { at: number }>(
     milestone(words.fields.placentaAt, labour.deliveryNotes?.placentaAt),
     milestone(words.grid.referralDecided, labour.referral?.decidedAt),
     milestone(words.grid.referralLeft, labour.referral?.leftAt),
+    ...babiesOf(labour).flatMap((baby) =>
+      BABY_ENDING_FIELDS.map((field) =>
+        milestone(describeBabyEnding(field, baby, labour.case, words), baby[field]),
+      ),
+    ),
+    milestone(joinParts([words.baby.died(words.baby.mother), deathCause]), diedAt),
   ]).sort((a, b) => a.at - b.at);
 }

@@ -16,8 +16,8 @@ it('tells her when the baby was born', () => {
 
 it.each([
   ['was stillborn', { liveBirth: false }, 'Stillborn'],
-  ['was referred', { referredAt: iso('10:30') }, 'Baby referred 07/01/2027, 10:30'],
-  ['has died', { diedAt: iso('10:30') }, 'Baby died 07/01/2027, 10:30'],
+  ['was referred', { referredAt: iso('10:30') }, '10:30: Baby referred'],
+  ['has died', { diedAt: iso('10:30') }, '10:30: Baby died'],
 ])('tells her that the baby %s', (_, fields, text) => {
   expect(handoverText(documentDataOf(birth('10:00', fields)))).toContain(text);
 });

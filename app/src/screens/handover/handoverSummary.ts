@@ -15,7 +15,7 @@ import {
 } from '@lahira/domain';
 import type { DocumentData } from '@documents/documentData';
 import type { Fact } from '@documents/html/blocks';
-import { describeBabyDeath, describeBabyReferral } from '@text/describeBirth';
+import { BABY_ENDING_FIELDS, describeBabyEnding } from '@text/describeBirth';
 import { describeCase, describePregnancy, describeRisks } from '@text/describeCase';
 import { describeReading, flagged, nameOfType } from '@text/describeReading';
 import { describePossibleDuplicates } from '@text/describePossibleDuplicates';
@@ -59,14 +59,14 @@ function describeLatest({ labour, assessment, locale, now }: Source): string {
 
 /** Each baby's birth, and any referral or death since. */
 function describeBabies({ labour, locale, now }: Source): string {
-  const lines = babiesOf(labour).flatMap((baby) => {
-    const birth = describeRecord({ entity: 'birth', record: baby }, locale, labour.case);
-    return [
-      `${locale.format.moment(Date.parse(baby.birthAt), now)}: ${birth}`,
-      describeBabyReferral(baby, labour.case, locale),
-      describeBabyDeath(baby, labour.case, locale),
-    ];
-  });
+  const line = (time: string | undefined, text: string) =>
+    time && `${locale.format.moment(time, now)}: ${text}`;
+  const lines = babiesOf(labour).flatMap((baby) => [
+    line(baby.birthAt, describeRecord({ entity: 'birth', record: baby }, locale, labour.case)),
+    ...BABY_ENDING_FIELDS.map((field) =>
+      line(baby[field], describeBabyEnding(field, baby, labour.case, locale.words)),
+    ),
+  ]);
   return joinParts(lines, '\n');
 }
 

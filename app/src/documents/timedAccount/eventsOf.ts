@@ -13,12 +13,7 @@ import {
   type RecordOf,
   type Warning,
 } from '@lahira/domain';
-import {
-  describeBabyDeath,
-  describeBabyReferral,
-  describeMotherDeath,
-  nameOfBaby,
-} from '@text/describeBirth';
+import { BABY_ENDING_FIELDS, describeBabyEnding, nameOfBaby } from '@text/describeBirth';
 import { flagged } from '@text/describeReading';
 import { describeEntry, describeRecord } from '@text/describeRecord';
 import { describeFinding, namesEachFinding, titleOfFinding } from '@text/describeWarning';
@@ -72,14 +67,19 @@ function babyEvents(
   const name = nameOfBaby(labour.case, baby.fetus, words);
   return [
     ...BABY_CARE_FIELDS.flatMap((care) => ofBaby(care, joinParts([name, words.fields[care]]))),
-    ...ofBaby('referredAt', describeBabyReferral(baby, labour.case, locale)),
-    ...ofBaby('diedAt', describeBabyDeath(baby, labour.case, locale)),
+    ...BABY_ENDING_FIELDS.flatMap((field) =>
+      ofBaby(field, describeBabyEnding(field, baby, labour.case, words)),
+    ),
   ];
 }
 
 function formEvents(documentData: DocumentData, writes: KnownWrite[]): TimedEvent[] {
   const { labour, locale } = documentData;
-  const { fields, entities } = locale.words;
+  const {
+    fields,
+    grid,
+    baby: { died, mother },
+  } = locale.words;
   const { referral } = labour;
   const outcome = outcomeOfCare(labour);
   const ofNotes = fieldEventsOf('deliveryNotes', labour.deliveryNotes, writes);
@@ -87,13 +87,10 @@ function formEvents(documentData: DocumentData, writes: KnownWrite[]): TimedEven
   const ofOutcome = fieldEventsOf('outcome', outcome, writes);
   return [
     ...ofNotes('placentaAt', fields.placentaAt),
-    ...ofReferral(
-      'decidedAt',
-      joinParts([entities.referral, fields.decidedAt, referral?.referralReason]),
-    ),
-    ...ofReferral('leftAt', joinParts([entities.referral, fields.leftAt, referral?.destination])),
+    ...ofReferral('decidedAt', joinParts([grid.referralDecided, referral?.referralReason])),
+    ...ofReferral('leftAt', joinParts([grid.referralLeft, referral?.destination])),
     ...babiesOf(labour).flatMap((baby) => babyEvents(baby, documentData, writes)),
-    ...ofOutcome('diedAt', describeMotherDeath(outcome, locale)),
+    ...ofOutcome('diedAt', joinParts([died(mother), outcome?.deathCause])),
   ];
 }
 
@@ -162,9 +159,12 @@ function decisionEvents({ labour, locale }: DocumentData): TimedEvent[] {
 export function eventsOf(documentData: DocumentData, writes: KnownWrite[]): TimedEvent[] {
   const { labour, assessment, locale } = documentData;
   const ofCase = fieldEventsOf('case', labour.case, writes);
-  const admission = (['painsSince', 'ruptureAt', 'admittedAt'] as const).flatMap((name) =>
-    ofCase(name, locale.words.fields[name]),
-  );
+  const { fields, grid } = locale.words;
+  const admission = [
+    ...ofCase('painsSince', fields.painsSince),
+    ...ofCase('ruptureAt', grid.ruptured),
+    ...ofCase('admittedAt', grid.admitted),
+  ];
   const entries = entriesOf(labour).map((entry) => ({
     at: entry.at,
     text: flagged(

@@ -35,8 +35,14 @@ it('tells a death in the order in which things happened', () => {
   const sent = referral('09:30', { leftAt: iso('10:15'), destination: 'RSUD' });
 
   expect(accountOf(died, sent, bloodLoss('09:20', 900), birth('09:00'))).toMatch(
-    /09:00.*Baby born.*09:20.*900 mL.*WARNING.*09:30.*Decided.*10:15.*RSUD.*10:40.*Atony.*12:00.*Case closed/s,
+    /09:00.*Baby born.*09:20.*900 mL.*WARNING.*09:30.*decided.*10:15.*RSUD.*10:40.*Atony.*12:00.*Case closed/s,
   );
+});
+
+it('tells a departure as an event, and not by the label of its field', () => {
+  const sent = referral('09:30', { leftAt: iso('10:15'), destination: 'RSUD' });
+
+  expect(accountOf(sent)).toContain('Left on referral · RSUD');
 });
 
 it('tells a reopening before the closing that followed it in the same minute', () => {

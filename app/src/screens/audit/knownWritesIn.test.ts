@@ -39,7 +39,7 @@ describe("with the server's log", () => {
   ];
 
   it('names who recorded the decision to refer', () => {
-    expect(recorderOf('Decided', [sent], { log })).toBe('sari');
+    expect(recorderOf('Referral decided', [sent], { log })).toBe('sari');
   });
 
   it('names who recorded the departure, whoever else wrote on the referral', () => {

@@ -12,13 +12,23 @@ export interface Answers {
 
 const USUAL: Fields = USUAL_ANSWERS;
 
+export function isLaterTime({ hers, standing }: Answers): boolean {
+  return Date.parse(String(hers)) > Date.parse(String(standing));
+}
+
+/** Each added the twin without having seen the other do so. */
+export function haveBothFoundTwins({ name, seen, standing }: Answers): boolean {
+  return name === 'twinsFoundAt' && seen === undefined && standing !== undefined;
+}
+
 /** Both gave a first answer in the delivery notes. One tap must not erase what she has not seen. */
-export function newerAnswerGivesWay({ name, seen, hers, standing }: Answers): boolean {
+export function newerAnswerGivesWay(answers: Answers): boolean {
+  const { name, seen, hers, standing } = answers;
   if (seen !== undefined || standing === undefined) {
     return false;
   }
   if (name === 'placentaAt') {
-    return Date.parse(String(hers)) > Date.parse(String(standing));
+    return isLaterTime(answers);
   }
   return hers === USUAL[name];
 }

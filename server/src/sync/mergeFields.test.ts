@@ -124,10 +124,26 @@ describe('two midwives who refer her before they sync', () => {
   });
 });
 
+const minutesAgo = (minutes) => toIso(Date.now() - minutes * MINUTE);
+const EARLIER = minutesAgo(10);
+const LATER = minutesAgo(5);
+
+describe('twins whom two midwives find before they sync', () => {
+  const findTwins = (time) =>
+    edit(newCase, { fetusCount: 2, twinsFoundAt: time }, { base: {}, editedAt: time });
+
+  it.each([
+    ['first', EARLIER, LATER],
+    ['last', LATER, EARLIER],
+  ])('keep the earlier time, if it arrives %s', async (_, dewis, saris) => {
+    await dewi.push(findTwins(dewis));
+    await sari.push(findTwins(saris));
+
+    expect((await stored('cases', newCase)).twinsFoundAt).toBe(EARLIER);
+  });
+});
+
 describe('delivery notes from two midwives who have not synced', () => {
-  const minutesAgo = (minutes) => toIso(Date.now() - minutes * MINUTE);
-  const EARLIER = minutesAgo(10);
-  const LATER = minutesAgo(5);
   const answer = (editedAt, fields) =>
     create('deliveryNotes', { caseId, ...fields }, { base: {}, editedAt });
   const tapPlacenta = (time) => answer(time, { placentaAt: time });

@@ -14,7 +14,12 @@ import {
 import type { FieldEdit, MergeState } from '../db/tables';
 import { keepReferralWhole } from './calledOffReferral';
 import { disputedFields } from './disputedFields';
-import { newerAnswerGivesWay, olderAnswerPrevails } from './firstAnswers';
+import {
+  haveBothFoundTwins,
+  isLaterTime,
+  newerAnswerGivesWay,
+  olderAnswerPrevails,
+} from './firstAnswers';
 import type { StoredRecord } from './PushRecords';
 import { clearsReplacedAnswer, restoredFields } from './takenBack';
 
@@ -108,6 +113,9 @@ export function mergeFields(write: Write, edit: FieldEdit, stored: StoredRecord<
         return false;
       }
       const answers = { name, seen: seen[name], hers: changes[name], standing: current[name] };
+      if (haveBothFoundTwins(answers)) {
+        return isLaterTime(answers);
+      }
       if (isOlderIn(name)) {
         return !olderAnswerPrevails(answers);
       }

@@ -1,5 +1,16 @@
-import { at, birth, changed, closing, labourWith, placenta } from '../../test/labours';
+import {
+  at,
+  babyTemp,
+  birth,
+  caseAdmitted,
+  changed,
+  closing,
+  labourWith,
+  ofTwin,
+  placenta,
+} from '../../test/labours';
 import { lateWarningsOf } from './lateWarningsOf';
+import { babyOf, splitByBaby } from './warning';
 
 const editedLate = (entry, beforeLateEdits) => changed(entry, { late: true, beforeLateEdits });
 
@@ -34,4 +45,26 @@ it('has a second low score that was added late', () => {
 
 it('has the warning of a birth that came late as a whole', () => {
   expect(lateCodes(birth('09:50', { apgar5: 4, late: true }))).toEqual(['apgar_low']);
+});
+
+describe('with twins, of whom the second was urgently cold at closing', () => {
+  const twins = [
+    caseAdmitted('08:00', { fetusCount: 2 }),
+    birth('09:00'),
+    birth('09:10', { fetus: 2 }),
+    ofTwin(2, babyTemp('09:30', 35)),
+  ];
+  const late = (entry) => changed(entry, { late: true });
+  const lateBabies = (...entries) =>
+    lateWarningsOf(labourWith(...twins, ...entries, closing('10:00')), at('11:00'))
+      .flatMap(splitByBaby)
+      .map(babyOf);
+
+  it('has only the twin whose finding came late', () => {
+    expect(lateBabies(late(babyTemp('10:05', 36)))).toEqual([1]);
+  });
+
+  it("leaves out the first twin's warning when the second's recovery came late", () => {
+    expect(lateBabies(babyTemp('09:30', 36), late(ofTwin(2, babyTemp('10:05', 37))))).toEqual([]);
+  });
 });

@@ -5,8 +5,10 @@ import { recordsOf } from '../labour/entries';
 import type { Labour } from '../labour/labour';
 import { applyChanges } from '../records/changes';
 import type { EntryMetadata } from '../records/metadata';
+import { byPriority } from './byPriority';
+import { shareBetweenTwins } from './shareBetweenTwins';
 import { findingKey, toStoredFinding } from './storedEpisodes';
-import type { Finding, Warning } from './warning';
+import { splitByBaby, type Finding, type Warning } from './warning';
 
 const isLate = (record: object) => 'late' in record && record.late === true;
 
@@ -38,7 +40,7 @@ export function lateWarningsOf(labour: Labour, now: number): Warning[] {
   if (!labour.outcome || !recordsOf(labour).some(({ record }) => isLate(record))) {
     return [];
   }
-  const atClosing = assessLabour(withoutLateEntries(labour), now).warnings;
+  const atClosing = assessLabour(withoutLateEntries(labour), now).warnings.flatMap(splitByBaby);
   const stoodAtClosing = ({ ruleCode, urgent, findings }: Warning) =>
     atClosing.some(
       (earlier) =>
@@ -46,7 +48,8 @@ export function lateWarningsOf(labour: Labour, now: number): Warning[] {
         earlier.urgent === urgent &&
         findings.every((finding) => earlier.findings.map(keyOf).includes(keyOf(finding))),
     );
-  return assessLabour(labour, now).warnings.filter(
-    (warning) => warning.state === 'open' && !stoodAtClosing(warning),
-  );
+  const late = assessLabour(labour, now)
+    .warnings.flatMap(splitByBaby)
+    .filter((warning) => warning.state === 'open' && !stoodAtClosing(warning));
+  return shareBetweenTwins(late, labour).sort(byPriority);
 }

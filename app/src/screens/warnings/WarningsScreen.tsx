@@ -1,4 +1,4 @@
-import { lateWarningsOf, type Warning } from '@lahira/domain';
+import { lateWarningsOf, splitByBaby, type Warning } from '@lahira/domain';
 import { Button } from '@components/ui/Button';
 import { EmptyMessage } from '@components/ui/EmptyMessage';
 import { Header } from '@components/ui/Header';
@@ -19,11 +19,12 @@ export function WarningsScreen({ labour }: LabourProps) {
   const { words } = useLocale();
   const { openSheet } = useOverlays();
   const { warnings, milestones } = useAssessment(labour);
-  const late = lateWarningsOf(labour, useNow());
+  const lateKeys = lateWarningsOf(labour, useNow()).flatMap(splitByBaby).map(keyOf);
 
   // One that came in after the closing is news to everybody, and so is not history yet.
   const isHistory = (warning: Warning) =>
-    milestones.closedAt !== undefined && !late.some((other) => keyOf(other) === keyOf(warning));
+    milestones.closedAt !== undefined &&
+    !splitByBaby(warning).some((own) => lateKeys.includes(keyOf(own)));
   const open = warnings.filter((warning) => warning.state === 'open' && !isHistory(warning));
   const acknowledge = (seen: Warning[]) =>
     openSheet((close) => <AcknowledgeSheet labour={labour} warnings={seen} close={close} />);

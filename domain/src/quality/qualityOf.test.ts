@@ -83,6 +83,22 @@ describe('the wait for an acknowledgement', () => {
     ).toBe(1);
   });
 
+  it('runs from the correction that made a reading urgent', () => {
+    const corrected = changed(fhr('09:00', 90), { updatedAt: iso('09:20') });
+
+    expect(
+      figure('acknowledgement', acknowledged('09:21', 'fhr_abnormal', [corrected])).medianMinutes,
+    ).toBe(1);
+  });
+
+  it("is not shortened by a later answer on the baby's card", () => {
+    const baby = birth('09:00', { apgar1: 4, vitaminKAt: iso('09:20'), updatedAt: iso('09:20') });
+
+    expect(
+      figure('acknowledgement', acknowledged('09:21', 'apgar_low', [baby])).medianMinutes,
+    ).toBe(21);
+  });
+
   it('is not ended by an earlier one for a slip that only looked urgent', () => {
     const [slip, given] = acknowledged('09:01', 'fhr_abnormal', [fhr('09:00', 90)]);
     const entries = [changed(slip, { valueNum: 105 }), given, fhr('09:30', 90)];

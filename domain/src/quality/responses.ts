@@ -7,6 +7,7 @@ import { measuredOf } from '../labour/readings';
 import { referralDecisionOf } from '../labour/referralDecision';
 import { responsibleAt } from '../labour/responsibility';
 import { isMemberId } from '../records/birth';
+import type { EntityRecord } from '../records/entities';
 import { isAhead, MINUTE, minuteOf } from '../time';
 import { acknowledgementsOf, wasUrgent } from '../warnings/acknowledge';
 import { isStillUrgent } from '../warnings/afterBirth';
@@ -51,12 +52,19 @@ export function urgentWarningsOf(
     .sort((a, b) => a.urgentSince - b.urgentSince);
 }
 
+/** A form's last edit may be any other answer, so only a reading's counts. */
+function saveTimesOf({ entity, record }: EntityRecord): number[] {
+  const times =
+    entity === 'observation' ? [record.createdAt, record.updatedAt] : [record.createdAt];
+  return times.map(minuteOf);
+}
+
 /** A warning cannot be acknowledged before its entry is saved, which may be long after the event. */
 function shownAt(warning: UrgentWarning, labour: Labour, acknowledgedAt: number): number {
   const finding = warning.findings.find(({ at }) => at >= warning.urgentSince);
   const saves = recordsOf(labour)
     .filter(({ record }) => finding?.type !== 'waiting' && record.id === finding?.id)
-    .flatMap(({ record }) => [minuteOf(record.createdAt), minuteOf(record.updatedAt)]);
+    .flatMap(saveTimesOf);
   return Math.max(warning.urgentSince, ...saves.filter((savedAt) => savedAt <= acknowledgedAt));
 }
 

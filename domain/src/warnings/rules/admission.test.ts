@@ -1,10 +1,13 @@
 import {
   acknowledgement,
+  at,
   birth,
   caseAdmitted,
   descent,
   dilation,
+  iso,
   labourWith,
+  warningOf,
   warningStatus,
 } from '../../../test/labours';
 
@@ -38,6 +41,19 @@ it('opens again when another risk factor is ticked', () => {
 
   expect(status(known, seen)).toBe('acknowledged');
   expect(status({ riskFactors: ['jaundice', 'infection'] }, seen)).toBe('open');
+});
+
+describe('twins who were found after the admission', () => {
+  const found = caseAdmitted('08:00', { fetusCount: 2, twinsFoundAt: iso('10:10') });
+  const openedAt = (...entries) => warningOf('admission_risk', labourWith(...entries))?.first.at;
+
+  it('are a risk from when they were found', () => {
+    expect(openedAt(found)).toBe(at('10:10'));
+  });
+
+  it('are a risk from the first birth, if the admission was edited after it', () => {
+    expect(openedAt(found, birth('09:50'))).toBe(at('09:50'));
+  });
 });
 
 describe('a high head', () => {

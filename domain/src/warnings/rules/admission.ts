@@ -11,15 +11,21 @@ export function mayBeFirstBirth({ case: { para } }: Labour): boolean {
   return para === undefined || para === 0;
 }
 
+function twinsKnownAt({ admittedAt, twinsFoundAt, firstBirthAt }: Milestones): number {
+  if (twinsFoundAt === undefined) {
+    return admittedAt;
+  }
+  // An unexpected twin may be added long after both were born.
+  return Math.max(admittedAt, Math.min(twinsFoundAt, firstBirthAt ?? twinsFoundAt));
+}
+
 /** Any risk factor, until the last baby is born. */
-export function admissionEpisodes(
-  labour: Labour,
-  { admittedAt, lastBirthAt }: Milestones,
-  now: number,
-): Episode[] {
-  const risks = risksOf(labour.case).map(
-    (code) => ({ type: 'risk', id: labour.case.id, at: admittedAt, code }) as const,
-  );
+export function admissionEpisodes(labour: Labour, milestones: Milestones, now: number): Episode[] {
+  const { admittedAt, lastBirthAt } = milestones;
+  const risks = risksOf(labour.case).map((code) => {
+    const at = code === 'multiple_pregnancy' ? twinsKnownAt(milestones) : admittedAt;
+    return { type: 'risk', id: labour.case.id, at, code } as const;
+  });
   const urgentRisk = risks.find(({ code }) => URGENT_RISKS.includes(code));
   const isBorn = lastBirthAt !== undefined && !isAhead(lastBirthAt, now);
   return episodesFrom('admission_risk', risks, {

@@ -70,7 +70,7 @@ export function describeRecord(
       ]);
     case 'acknowledgement':
       return joinParts([
-        `${words.entities.acknowledgement}: ${titleOfAcknowledged(record, words)}`,
+        `${words.entities.acknowledgement}: ${titleOfAcknowledged(record, words, caseRecord)}`,
         record.note,
       ]);
     case 'reopening':

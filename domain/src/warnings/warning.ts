@@ -85,9 +85,13 @@ export function lagOfFinding(finding: Finding): number | undefined {
 const NEWBORN_RULES: RuleCode[] = ['baby_danger', 'apgar_low', 'baby_small'];
 
 /** The baby whom it is about, born or not. Undefined for the mother's warnings. */
-export function babyOf({ ruleCode, worst }: Episode): number | undefined {
+export function babyOfFinding(ruleCode: RuleCode, finding: Finding): number | undefined {
   const isAboutBaby = ruleCode === 'fhr_abnormal' || NEWBORN_RULES.includes(ruleCode);
-  return isAboutBaby && 'fetus' in worst ? worst.fetus : undefined;
+  return isAboutBaby && 'fetus' in finding ? finding.fetus : undefined;
+}
+
+export function babyOf({ ruleCode, worst }: Episode): number | undefined {
+  return babyOfFinding(ruleCode, worst);
 }
 
 /** The born baby whom it is about. */

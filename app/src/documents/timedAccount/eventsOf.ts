@@ -17,6 +17,7 @@ import { BABY_ENDING_FIELDS, describeBabyEnding, nameOfBaby } from '@text/descri
 import { flagged } from '@text/describeReading';
 import { describeEntry, describeRecord } from '@text/describeRecord';
 import { describeFinding, namesEachFinding, titleOfFinding } from '@text/describeWarning';
+import { namesOfTwins } from '@text/namesOfTwins';
 import { joinParts } from '@utils/joinParts';
 import type { DocumentData } from '../documentData';
 
@@ -113,16 +114,23 @@ function describeWarningAt(
 function courseOf(warning: Warning, documentData: DocumentData): TimedEvent[] {
   const { words } = documentData.locale;
   const { timedAccount } = words;
-  const { ruleCode, first, worst, urgentSince, resolvedAt } = warning;
+  const { ruleCode, first, latest, worst, urgentSince, resolvedAt } = warning;
   const describeAt = (time: number) => describeWarningAt(time, warning, documentData);
 
   const opened = urgentSince === first.at ? timedAccount.urgentWarning : timedAccount.warning;
   const events = [{ at: first.at, text: opened(describeAt(first.at)) }];
+  // Twins who were found later have no entry of their own to tell it.
+  if (ruleCode === 'admission_risk' && latest.at > first.at) {
+    events.push({ at: latest.at, text: timedAccount.warning(describeAt(latest.at)) });
+  }
   if (urgentSince !== undefined && urgentSince > first.at) {
     events.push({ at: urgentSince, text: timedAccount.turnedUrgent(describeAt(urgentSince)) });
   }
   if (resolvedAt !== undefined) {
-    const title = titleOfFinding(ruleCode, worst, words);
+    const title = joinParts([
+      titleOfFinding(ruleCode, worst, words),
+      namesOfTwins(ruleCode, [worst], documentData.labour.case, words),
+    ]);
     events.push({ at: resolvedAt, text: `${words.warnings.resolved}: ${title}` });
   }
   return events;
@@ -144,7 +152,11 @@ function decisionEvents({ labour, locale }: DocumentData): TimedEvent[] {
     const { entity, record } = entityRecord;
     switch (entity) {
       case 'acknowledgement':
-        return eventAt(record.acknowledgedAt, describeRecord(entityRecord, locale), record);
+        return eventAt(
+          record.acknowledgedAt,
+          describeRecord(entityRecord, locale, labour.case),
+          record,
+        );
       case 'handover':
       case 'outcome':
       case 'reopening':

@@ -1,5 +1,6 @@
 import { DAY, toIso } from '@lahira/domain';
 import {
+  acknowledgement,
   at,
   birth,
   bloodLoss,
@@ -9,6 +10,8 @@ import {
   closing,
   fhr,
   iso,
+  labourWith,
+  ofTwin,
   pulse,
   referral,
   reopening,
@@ -108,5 +111,44 @@ describe('the moment at which a warning turns urgent', () => {
 
   it('is not told of a warning that stayed mild', () => {
     expect(urgentEventsOf(bp('09:00', 145, 92))).toEqual([]);
+  });
+});
+
+describe('with twins', () => {
+  const twins = caseAdmitted('08:00', { fetusCount: 2 });
+  const slowSecondTwin = [twins, ofTwin(2, fhr('09:00', 92))];
+  const textsAt = (clock, ...entries) =>
+    eventsOf(documentDataOf(...entries), [])
+      .filter((event) => event.at === at(clock))
+      .map(({ text }) => text);
+
+  it('says whose warning was resolved', () => {
+    expect(textsAt('09:15', ...slowSecondTwin, ofTwin(2, fhr('09:15', 130)))).toContain(
+      'Resolved: Abnormal FHR · Baby 2',
+    );
+  });
+
+  it('says whose warning was acknowledged', () => {
+    const seen = acknowledgement('09:05', 'fhr_abnormal', labourWith(...slowSecondTwin));
+
+    expect(textsAt('09:05', ...slowSecondTwin, seen)).toEqual([
+      'Acknowledged: Abnormal FHR · Baby 2',
+    ]);
+  });
+
+  it("names no baby for an acknowledgement of the mother's warning", () => {
+    const fastPulse = [twins, pulse('09:00', 130)];
+    const seen = acknowledgement('09:05', 'pulse_high', labourWith(...fastPulse));
+
+    expect(textsAt('09:05', ...fastPulse, seen)).toEqual(['Acknowledged: Fast pulse']);
+  });
+
+  it('adds them to her risks only when they were found', () => {
+    const found = changed(twins, { gestationWeeks: 35, twinsFoundAt: iso('10:10') });
+    const events = eventsOf(documentDataOf(found), []);
+
+    expect(events.filter(({ text }) => text.includes('Multiple pregnancy'))).toMatchObject([
+      { at: at('10:10') },
+    ]);
   });
 });

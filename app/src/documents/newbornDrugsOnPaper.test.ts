@@ -23,11 +23,14 @@ function letterOf(baby, ...entries) {
   return referralText(data, babyLetter(baby.record, data));
 }
 
-it.each(['Vit K', 'HB0', 'Salep mata'])("leaves %s out of the mother's drugs", (name) => {
-  expect(herDrugs(born, drug('09:20', 'Misoprostol'), drug('09:30', name))).toEqual([
-    'Misoprostol',
-  ]);
-});
+it.each(['Vit K', 'HB0', 'Salep mata', 'Gentamisin salep mata', 'Vit K + HB0'])(
+  "leaves %s out of the mother's drugs",
+  (name) => {
+    expect(herDrugs(born, drug('09:20', 'Misoprostol'), drug('09:30', name))).toEqual([
+      'Misoprostol',
+    ]);
+  },
+);
 
 it.each([
   ['before the birth', birth('10:00')],
@@ -35,6 +38,10 @@ it.each([
   ["after the baby's death", birth('09:00', { diedAt: iso('09:10') })],
 ])('counts vitamin K as hers %s', (_, baby) => {
   expect(herDrugs(baby, vitaminK)).toEqual(['Vit K 1 mg IM']);
+});
+
+it('counts vitamin K as hers when it is typed with a drug of hers', () => {
+  expect(herDrugs(born, drug('09:30', 'Vit K + Kalnex'))).toEqual(['Vit K + Kalnex']);
 });
 
 it("tells in the mother's letter what the baby was given", () => {

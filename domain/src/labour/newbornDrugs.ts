@@ -1,6 +1,6 @@
 import type { BabyCareField, Birth } from '../records/birth';
 import { twinNumberOf } from '../records/case';
-import { BABY_DRUGS, drugOf, type Drug } from '../records/drugNames';
+import { drugOf, namesBabyDrug, type Drug } from '../records/drugNames';
 import type { EntityRecord } from '../records/entities';
 import type { Medication } from '../records/medication';
 import { minuteOf } from '../time';
@@ -21,11 +21,7 @@ function wasAliveAt(time: number, { liveBirth, birthAt, diedAt }: Life): boolean
 
 /** Whether it is one of a newborn's drugs, and was given while this baby was born and alive. */
 export function mayBeForBaby(medication: Medication, baby: Life): boolean {
-  if (!wasAliveAt(minuteOf(medication.givenAt), baby)) {
-    return false;
-  }
-  const drug = drugOf(medication);
-  return drug !== undefined && BABY_DRUGS.includes(drug);
+  return wasAliveAt(minuteOf(medication.givenAt), baby) && namesBabyDrug(medication.name);
 }
 
 /** A drug's entry names no patient. These are a baby's, and every other one is the mother's. */

@@ -93,6 +93,15 @@ export function drugNamed(typed: string): Drug | undefined {
   return drugs.find((drug) => !FLUIDS.includes(drug)) ?? drugs[0];
 }
 
+/** Not if the text also names a drug for the mother. An eye ointment may name its antibiotic. */
+export function namesBabyDrug(typed: string): boolean {
+  const drugs = drugsIn(typed);
+  if (drugs.includes('eye_ointment')) {
+    return true;
+  }
+  return drugs.length > 0 && drugs.every((drug) => BABY_DRUGS.includes(drug));
+}
+
 /** Undefined for a drug that is not on the list. */
 export function drugOf({ kind, name }: Pick<MedicationFields, 'kind' | 'name'>): Drug | undefined {
   return kind === 'oxytocin' ? 'oxytocin' : drugNamed(name);

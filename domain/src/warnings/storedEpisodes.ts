@@ -63,7 +63,9 @@ export function fromStoredFinding(stored: StoredFinding): Finding {
 /** Equal for two findings with the same stored fields. PostgreSQL reorders keys, so they are sorted. */
 export function findingKey(finding: StoredFinding): string {
   // A wait is known by its start. The time at which it opened a warning moves with the limit.
-  const fields = finding.type === 'waiting' ? { ...finding, at: undefined } : finding;
+  // A risk is known by its code. Its time moves with the admission, or with who found twins first.
+  const isKnownWithoutTime = finding.type === 'waiting' || finding.type === 'risk';
+  const fields = isKnownWithoutTime ? { ...finding, at: undefined } : finding;
   // A lag is not part of the reading: it moves with the start of the lines, and with a clock.
   const names = Object.keys(fields).filter((name) => name !== 'lagMinutes');
   return JSON.stringify(fields, names.sort());

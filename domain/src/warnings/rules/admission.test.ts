@@ -54,6 +54,12 @@ describe('twins who were found after the admission', () => {
   it('are a risk from the first birth, if the admission was edited after it', () => {
     expect(openedAt(found, birth('09:50'))).toBe(at('09:50'));
   });
+
+  it('stay acknowledged when a colleague turns out to have found them sooner', () => {
+    const seen = acknowledgement('10:15', 'admission_risk', labourWith(found));
+
+    expect(status({ fetusCount: 2, twinsFoundAt: iso('09:40') }, seen)).toBe('acknowledged');
+  });
 });
 
 describe('a high head', () => {

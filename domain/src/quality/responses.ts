@@ -1,9 +1,7 @@
-import { earliest } from '../earliest';
 import type { Assessment } from '../labour/assessLabour';
 import { recordsOf } from '../labour/entries';
 import type { Labour } from '../labour/labour';
 import { labourAsOf } from '../labour/labourAsOf';
-import { measuredOf } from '../labour/readings';
 import { referralDecisionOf } from '../labour/referralDecision';
 import { responsibleAt } from '../labour/responsibility';
 import { isMemberId } from '../records/birth';
@@ -11,9 +9,8 @@ import type { EntityRecord } from '../records/entities';
 import { isAhead, MINUTE, minuteOf } from '../time';
 import { acknowledgementsOf, wasUrgent } from '../warnings/acknowledge';
 import { isStillUrgent } from '../warnings/afterBirth';
-import { urgentSince } from '../warnings/rules/dangerSigns';
-import { newbornOf, splitByBaby, type Warning } from '../warnings/warning';
-import { applyRules } from '../warnings/warningsOf';
+import { newbornOf, type Warning } from '../warnings/warning';
+import { withUrgentTimes } from '../warnings/withUrgentTimes';
 import type { Occasion } from './figures';
 
 interface UrgentWarning extends Warning {
@@ -32,23 +29,8 @@ export function urgentWarningsOf(
   assessment: Assessment,
   now: number,
 ): UrgentWarning[] {
-  // A closed case stores its warnings without that time, so the rules are asked again.
-  const episodes = applyRules(labour, assessment, now);
-
-  function turnedUrgentAt({ ruleCode, first }: Warning): number | undefined {
-    if (ruleCode === 'danger_sign') {
-      const signs = measuredOf(assessment.readings, 'sign');
-      return earliest(signs.map((sign) => urgentSince(sign, episodes)));
-    }
-    return episodes.find(
-      (episode) => episode.ruleCode === ruleCode && episode.first.id === first.id,
-    )?.urgentSince;
-  }
-
-  return assessment.warnings
-    .flatMap(splitByBaby)
-    .filter(({ urgent }) => urgent)
-    .map((warning) => ({ ...warning, urgentSince: turnedUrgentAt(warning) ?? warning.first.at }))
+  return withUrgentTimes(labour, assessment, now)
+    .filter((warning): warning is UrgentWarning => warning.urgentSince !== undefined)
     .sort((a, b) => a.urgentSince - b.urgentSince);
 }
 

@@ -5,8 +5,7 @@ import {
   minuteOf,
   outcomeOfCare,
   recordsOf,
-  splitByBaby,
-  urgentWarningsOf,
+  withUrgentTimes,
   type AuditEntry,
   type Birth,
   type Entity,
@@ -138,8 +137,7 @@ function courseOf(warning: Warning, documentData: DocumentData): TimedEvent[] {
 
 function warningEvents(documentData: DocumentData): TimedEvent[] {
   const { labour, assessment, now } = documentData;
-  const mild = assessment.warnings.flatMap(splitByBaby).filter(({ urgent }) => !urgent);
-  return [...urgentWarningsOf(labour, assessment, now), ...mild].flatMap((warning) =>
+  return withUrgentTimes(labour, assessment, now).flatMap((warning) =>
     courseOf(warning, documentData),
   );
 }

@@ -152,3 +152,11 @@ describe('with twins', () => {
     ]);
   });
 });
+
+it('tells that a headache was urgent, though her blood pressure came down later', () => {
+  const entries = [bp('09:00', 150, 95), sign('09:10', 'headache'), bp('09:40', 120, 80)];
+
+  const urgent = eventsOf(documentDataOf(...entries), []).filter(({ text }) => /URGENT/.test(text));
+
+  expect(urgent).toMatchObject([{ at: at('09:10'), text: expect.stringMatching(/headache/i) }]);
+});

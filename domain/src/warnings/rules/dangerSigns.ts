@@ -1,3 +1,4 @@
+import { earliest } from '../../earliest';
 import { measuredOf, type Measured } from '../../labour/readings';
 import type { Timeline } from '../../labour/timeline';
 import { SIGN_CODES, type SignCode } from '../../observations/observationTypes';
@@ -14,16 +15,28 @@ const URGENT_SIGNS: SignCode[] = [
 ];
 const URGENT_WITH_HIGH_BP: SignCode[] = ['headache', 'blurred_vision', 'epigastric_pain'];
 
-/** Undefined for a sign that is not urgent now. */
-export function urgentSince(
-  { code, at }: Measured<'sign'>,
-  episodes: Episode[],
-): number | undefined {
+function urgentAt({ code, at }: Measured<'sign'>, highBp: Episode | undefined): number | undefined {
   if (URGENT_SIGNS.includes(code)) {
     return at;
   }
-  const highBp = unresolvedEpisode('bp_high', episodes);
   return highBp && URGENT_WITH_HIGH_BP.includes(code) ? Math.max(at, highBp.first.at) : undefined;
+}
+
+/** Undefined for a sign that is not urgent now. */
+export function urgentSince(sign: Measured<'sign'>, episodes: Episode[]): number | undefined {
+  return urgentAt(sign, unresolvedEpisode('bp_high', episodes));
+}
+
+/** When any sign was first urgent, also if her blood pressure has come down since. */
+export function signsFirstUrgentAt(
+  { readings }: Timeline,
+  episodes: Episode[],
+): number | undefined {
+  const highBpFrom = (time: number) =>
+    episodes.find(
+      ({ ruleCode, resolvedAt = Infinity }) => ruleCode === 'bp_high' && resolvedAt > time,
+    );
+  return earliest(measuredOf(readings, 'sign').map((sign) => urgentAt(sign, highBpFrom(sign.at))));
 }
 
 /** It never resolves. Heavy bleeding is left to the haemorrhage rule. */

@@ -14,6 +14,21 @@ it.each([
   expect(pairsIn(first, second)).toHaveLength(count);
 });
 
+it.each([
+  [0, '4 g IV', '6 g drip'],
+  [0, '4 gr i.v.', '10 gr IM'],
+  [0, '40% 4 g IV', '40% 6 g dalam RL 28 tpm'],
+  [1, '4 g IV', '2 g IV'],
+  [1, '6 g IV', '6 g drip'],
+  [1, '0,5 g IV', '500 mg drip'],
+  [1, '4 g', '6 g drip'],
+  [1, '15 mL IV', '6 g drip'],
+])("finds %i possible duplicate in a dose of %s and a colleague's of %s", (count, hers, dewis) => {
+  const doses = [drug('10:00', 'MgSO4', hers), byDewi(drug('10:05', 'MgSO4', dewis))];
+
+  expect(pairsIn(...doses)).toHaveLength(count);
+});
+
 it('keeps the larger of two estimates of a blood loss', () => {
   const [{ kept }] = pairsIn(bloodLoss('10:00', 250), byDewi(bloodLoss('10:02', 300)));
 

@@ -1,9 +1,10 @@
 import { compareText, trueFirst } from '../compare';
 import { applyChanges } from '../records/changes';
 import { drugNamed } from '../records/drugNames';
-import { isDripDose } from '../records/drugRoutes';
+import { isDripDose, routeIn } from '../records/drugRoutes';
 import type { EntityRecord } from '../records/entities';
 import { isInfusion } from '../records/medication';
+import { milligramsIn } from '../records/milligramsIn';
 import { MINUTE } from '../time';
 import { entriesOf, isReadingOrDrug, type ReadingOrDrug } from './entries';
 import type { Labour } from './labour';
@@ -25,12 +26,23 @@ export function amountOf({ entity, record }: ReadingOrDrug): string | undefined 
   return isInfusion(record) ? undefined : (drugNamed(record.name) ?? record.name.toLowerCase());
 }
 
-const isDrip = ({ entity, record }: ReadingOrDrug) =>
-  entity === 'medication' && isDripDose(record.dose);
+const doseOf = ({ entity, record }: ReadingOrDrug) =>
+  entity === 'medication' ? record.dose : undefined;
+const isDrip = (entry: ReadingOrDrug) => isDripDose(doseOf(entry));
 
 /** A bag and an injection of oxytocin are two doses. */
 function isBagAndInjection(a: ReadingOrDrug, b: ReadingOrDrug): boolean {
   return amountOf(a) === 'oxytocin' && isDrip(a) !== isDrip(b);
+}
+
+const routeOf = (entry: ReadingOrDrug) => (isDrip(entry) ? 'drip' : routeIn(doseOf(entry) ?? ''));
+const weightOf = (entry: ReadingOrDrug) => milligramsIn(doseOf(entry) ?? '');
+const areKnownToDiffer = <Value>(a?: Value, b?: Value) =>
+  a !== undefined && b !== undefined && a !== b;
+
+/** As in magnesium's 4 g IV and its 6 g drip. One difference alone may be a slip. */
+function differInWeightAndRoute(a: ReadingOrDrug, b: ReadingOrDrug): boolean {
+  return areKnownToDiffer(weightOf(a), weightOf(b)) && areKnownToDiffer(routeOf(a), routeOf(b));
 }
 
 /** By two midwives, or under one sign-in on two phones. */
@@ -45,6 +57,7 @@ function mayBeOne(a: ReadingOrDrug, b: ReadingOrDrug): boolean {
     Math.abs(a.at - b.at) <= LONGEST_GAP &&
     amountOf(a) === amountOf(b) &&
     !isBagAndInjection(a, b) &&
+    !differInWeightAndRoute(a, b) &&
     !a.record.separateFrom?.includes(b.record.id) &&
     !b.record.separateFrom?.includes(a.record.id)
   );
@@ -52,8 +65,6 @@ function mayBeOne(a: ReadingOrDrug, b: ReadingOrDrug): boolean {
 
 const mlOf = ({ entity, record }: ReadingOrDrug) =>
   entity === 'observation' ? (record.valueNum ?? 0) : 0;
-const doseOf = ({ entity, record }: ReadingOrDrug) =>
-  entity === 'medication' ? record.dose : undefined;
 const hasDose = (entry: ReadingOrDrug) => Boolean(doseOf(entry));
 
 /** Every phone keeps the same one, so that two midwives who both answer do not delete both. */

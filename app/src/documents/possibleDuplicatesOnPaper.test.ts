@@ -36,6 +36,13 @@ it('says that a blood loss may be recorded twice', () => {
   expect(referralText(data)).toContain('Blood loss 300 mL (10:20) may be recorded twice');
 });
 
+it('names a dose once, however many entries may repeat it', () => {
+  const herSecond = byDewi(drug('09:04', 'MgSO4', '4 g IV'));
+  const letter = referralText(documentDataOf(dose, herDose, herSecond));
+
+  expect(letter.match(/may be recorded twice/g)).toHaveLength(1);
+});
+
 it('leaves the doubt out once someone has said that they were two', () => {
   const separate = changed(herDose, { separateFrom: [dose.record.id] });
 

@@ -14,9 +14,8 @@ export function describePossibleDuplicates(
 ): string {
   const { words, format } = locale;
   const isListed = (entry: Entry) => listed.some(({ record }) => record.id === entry.record.id);
-  return possibleDuplicatesIn(labour)
+  const doubted = possibleDuplicatesIn(labour)
     .filter(({ kept, extra }) => isListed(kept) && isListed(extra))
-    .map(({ kept }) => `${describeEntry(kept, labour, locale)} (${format.moment(kept.at, now)})`)
-    .map(words.duplicate.notice)
-    .join('; ');
+    .map(({ kept }) => `${describeEntry(kept, labour, locale)} (${format.moment(kept.at, now)})`);
+  return [...new Set(doubted)].map(words.duplicate.notice).join('; ');
 }

@@ -1,9 +1,9 @@
 import {
   DRUGS,
-  isDripRunning,
   isInfusion,
+  runningDripOf,
+  type DripChange,
   type Drug,
-  type Infusion,
   type MedicationFields,
 } from '@lahira/domain';
 import { english } from '@i18n/en';
@@ -22,42 +22,43 @@ function describeDrugName(name: string, words: Words): string {
   return drug ? words.drugs[drug] : name;
 }
 
-/** `10 U/L, 12 drops/min`, or `stopped`. */
-export function describeDripRate(
-  { unitsPerL, dropsPerMin }: Pick<Infusion, 'unitsPerL' | 'dropsPerMin'>,
+/** A drug's dose. For the drip in labour, `10 U/L, 12 drops/min` or `stopped`. */
+export function describeAmountGiven(
+  medication: MedicationFields,
   { words, format }: Locale,
 ): string {
-  if (dropsPerMin === 0) {
+  const { dose = '', doseUnitsPerL, dropsPerMin } = medication;
+  if (!isInfusion(medication)) {
+    return dose;
+  }
+  if (!dropsPerMin) {
     return words.readings.stopped;
   }
   return joinParts(
     [
-      unitsPerL !== undefined && `${format.number(unitsPerL)} U/L`,
+      doseUnitsPerL !== undefined && `${format.number(doseUnitsPerL)} U/L`,
       `${dropsPerMin} ${words.units.drops}`,
     ],
     ', ',
   );
 }
 
-/** The drip as the last of these entries left it, or empty if it was not running. */
-export function describeRunningDrip(infusions: Infusion[], locale: Locale): string {
+export function describeMedication(medication: MedicationFields, locale: Locale): string {
+  const { kind, name } = medication;
+  const { words } = locale;
+  const drug = kind === 'oxytocin' ? words.types.oxytocin : describeDrugName(name, words);
+  return joinParts([drug, describeAmountGiven(medication, locale)], ' ');
+}
+
+/** The drip as the last of these changes left it, or empty if it was not running. */
+export function describeRunningDrip(dripChanges: DripChange[], locale: Locale): string {
   const { words, format } = locale;
-  const last = infusions.at(-1);
-  if (!last || !isDripRunning(infusions)) {
+  const drip = runningDripOf(dripChanges);
+  if (!drip) {
     return '';
   }
   return joinParts([
-    `${words.types.oxytocin} ${describeDripRate(last, locale)}`,
-    words.readings.since(format.dateTime(last.at)),
+    describeMedication(drip.medication, locale),
+    words.readings.since(format.dateTime(drip.at)),
   ]);
-}
-
-export function describeMedication(medication: MedicationFields, locale: Locale): string {
-  const { kind, name, dose, doseUnitsPerL: unitsPerL, dropsPerMin = 0 } = medication;
-  const { words } = locale;
-  const drug = kind === 'oxytocin' ? words.types.oxytocin : describeDrugName(name, words);
-  const amount = isInfusion(medication)
-    ? describeDripRate({ unitsPerL, dropsPerMin }, locale)
-    : dose;
-  return joinParts([drug, amount], ' ');
 }

@@ -29,6 +29,7 @@ import {
   pulse,
   referral,
   reflex,
+  reopening,
   sign,
   temp,
   urine,
@@ -232,6 +233,26 @@ describe('a newborn drug that was typed as a drug', () => {
     expect(subjectIn(bundleOf(drug('09:00', 'Vit K'), birth('10:00')))).toEqual({
       reference: `urn:uuid:${CASE_ID}`,
     });
+  });
+});
+
+describe("the labour's drip", () => {
+  const rateIn = (bundle) =>
+    resourcesIn(bundle, 'MedicationAdministration').find(({ dosage }) => dosage);
+
+  it('ends when a new bag is hung after the birth', () => {
+    const newBag = drug('10:20', 'Oxytocin', '20 U/500 mL drip');
+
+    expect(rateIn(bundleOf(oxytocin('09:00', 8), birth('10:00'), newBag))).toMatchObject({
+      status: 'completed',
+      effectivePeriod: { end: iso('10:20') },
+    });
+  });
+
+  it('is not in progress again while her closed case is being corrected', () => {
+    const bundle = bundleOf(oxytocin('09:00', 8), closing('12:00'), reopening('13:00'));
+
+    expect(rateIn(bundle).status).toBe('unknown');
   });
 });
 

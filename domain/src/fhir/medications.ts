@@ -1,3 +1,4 @@
+import { outcomeOfCare } from '../labour/closings';
 import { babiesOf, withoutDeleted, type Labour } from '../labour/labour';
 import { mayBeForBaby } from '../labour/newbornDrugs';
 import type { Timeline } from '../labour/timeline';
@@ -44,14 +45,15 @@ function doses(labour: Labour): Resource[] {
 }
 
 /** One for each rate of the oxytocin drip, until the next change. */
-function dripRates({ case: caseRecord, outcome }: Labour, { infusions }: Timeline): Resource[] {
-  const statusWithNoStop = outcome ? 'unknown' : 'in-progress';
+function dripRates(labour: Labour, { dripChanges }: Timeline): Resource[] {
+  const statusWithNoStop = outcomeOfCare(labour) ? 'unknown' : 'in-progress';
   const rates: Resource[] = [];
-  infusions.forEach(({ id, at, dropsPerMin, unitsPerL }, index) => {
-    const next = infusions[index + 1];
-    if (dropsPerMin > 0) {
+  dripChanges.forEach(({ id, at, medication }, index) => {
+    const { dropsPerMin, doseUnitsPerL: unitsPerL } = medication;
+    const next = dripChanges[index + 1];
+    if (isInfusion(medication) && dropsPerMin) {
       rates.push({
-        ...administration(id, caseRecord.id, 'Oxytocin'),
+        ...administration(id, labour.case.id, 'Oxytocin'),
         status: next ? 'completed' : statusWithNoStop,
         effectivePeriod: { start: toIso(at), end: next ? toIso(next.at) : undefined },
         dosage: {

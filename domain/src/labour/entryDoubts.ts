@@ -3,7 +3,7 @@ import { isSameValue } from '../records/changes';
 import { startOfMinute } from '../time';
 import { entriesOf, isReadingOrDrug, type ReadingOrDrug } from './entries';
 import type { Labour } from './labour';
-import { isDripRunning } from './oxytocin';
+import { runningDripOf } from './oxytocin';
 import { amountOf } from './possibleDuplicates';
 import { measuredOf } from './readings';
 import { timelineOf, type Timeline } from './timeline';
@@ -69,11 +69,9 @@ function liquorDoubt(
     : undefined;
 }
 
-function stopDoubt(time: number, { infusions }: Timeline): EntryDoubt | undefined {
-  const last = infusions.at(-1);
-  return last && last.at > time && isDripRunning(infusions)
-    ? { code: 'drip_runs_later', at: last.at }
-    : undefined;
+function stopDoubt(time: number, { dripChanges }: Timeline): EntryDoubt | undefined {
+  const running = runningDripOf(dripChanges);
+  return running && running.at > time ? { code: 'drip_runs_later', at: running.at } : undefined;
 }
 
 function sequenceDoubt(

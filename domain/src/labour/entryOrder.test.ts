@@ -12,7 +12,7 @@ import {
   warningStatus,
 } from '../../test/labours';
 import { latestReading } from './assessLabour';
-import { isDripRunning } from './oxytocin';
+import { runningDripOf } from './oxytocin';
 
 const sari = (bpm) => fhr('10:00', bpm);
 const dewi = (bpm) => byDewi(fhr('10:00', bpm));
@@ -41,9 +41,9 @@ describe('within one minute', () => {
   });
 
   it("a stop dated at the drip's own start stops it", () => {
-    const { infusions } = assessed(entered(oxytocin('10:00', 8), oxytocin('10:00', 0)));
+    const { dripChanges } = assessed(entered(oxytocin('10:00', 8), oxytocin('10:00', 0)));
 
-    expect(isDripRunning(infusions)).toBe(false);
+    expect(runningDripOf(dripChanges)).toBeUndefined();
   });
 });
 

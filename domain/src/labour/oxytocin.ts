@@ -1,53 +1,81 @@
-import { compareText } from '../compare';
+import { compareText, trueFirst } from '../compare';
+import { drugOf } from '../records/drugNames';
+import { isDripDose } from '../records/drugRoutes';
 import { isInfusion, type Medication } from '../records/medication';
 import { MINUTE, minuteOf } from '../time';
 import { byEntryNumber, isKnownToFollow, type Entered } from './entryOrder';
 import { withoutDeleted } from './labour';
 
-export interface Infusion extends Entered {
+export interface Infusion extends Pick<Entered, 'id' | 'at'> {
   /** 0 is a stop. */
   dropsPerMin: number;
   unitsPerL?: number;
   bagMl?: number;
 }
 
+/** A start, a new rate, a new bag or a stop of her oxytocin drip. It holds until the next one. */
+export interface DripChange extends Entered {
+  medication: Medication;
+  isStop: boolean;
+}
+
 /** Contractions are counted over this long. */
 const COUNTING_TIME = 10 * MINUTE;
 
+/** A bag that is hung after the birth is stored as a drug with its dose, and so is a typed one. */
+function isOxytocinDrip(medication: Medication): boolean {
+  return (
+    isInfusion(medication) || (isDripDose(medication.dose) && drugOf(medication) === 'oxytocin')
+  );
+}
+
 /** The oldest first, and within a minute as entered. Failing that, the faster drip is the later. */
-export function infusionsOf(medications: Medication[]): Infusion[] {
+export function dripChangesOf(medications: Medication[]): DripChange[] {
   return withoutDeleted(medications)
-    .filter(isInfusion)
-    .map(({ id, givenAt, recordedBy, entryNumber, dropsPerMin = 0, doseUnitsPerL, bagMl }) => ({
-      id,
-      at: minuteOf(givenAt),
-      recordedBy,
-      entryNumber,
-      dropsPerMin,
-      unitsPerL: doseUnitsPerL,
-      bagMl,
+    .filter(isOxytocinDrip)
+    .map((medication) => ({
+      id: medication.id,
+      at: minuteOf(medication.givenAt),
+      recordedBy: medication.recordedBy,
+      entryNumber: medication.entryNumber,
+      medication,
+      isStop: isInfusion(medication) && !medication.dropsPerMin,
     }))
     .sort(
       (a, b) =>
         a.at - b.at ||
         byEntryNumber(a, b) ||
-        a.dropsPerMin - b.dropsPerMin ||
+        trueFirst(a.isStop, b.isStop) ||
+        (a.medication.dropsPerMin ?? 0) - (b.medication.dropsPerMin ?? 0) ||
         compareText(a.id, b.id),
     );
 }
 
-/** Whether the last of these entries left the drip running. */
-export function isDripRunning(infusions: Infusion[]): boolean {
-  const latest = infusions.at(-1);
-  return latest !== undefined && latest.dropsPerMin > 0;
+/** The changes that have figures for the chart's oxytocin rows. */
+export function infusionsOf(dripChanges: DripChange[]): Infusion[] {
+  return dripChanges
+    .filter(({ medication }) => isInfusion(medication))
+    .map(({ id, at, medication: { dropsPerMin = 0, doseUnitsPerL, bagMl } }) => ({
+      id,
+      at,
+      dropsPerMin,
+      unitsPerL: doseUnitsPerL,
+      bagMl,
+    }));
+}
+
+/** The last of these changes, unless that stopped the drip. */
+export function runningDripOf(dripChanges: DripChange[]): DripChange | undefined {
+  const latest = dripChanges.at(-1);
+  return latest?.isStop ? undefined : latest;
 }
 
 /** Whether the drip ran at any moment of the ten minutes that end with this count. */
-export function isOnOxytocin(count: Entered, infusions: Infusion[]): boolean {
+export function isOnOxytocin(count: Entered, dripChanges: DripChange[]): boolean {
   const countedFrom = count.at - COUNTING_TIME;
-  const soFar = infusions.filter((infusion) => !isKnownToFollow(infusion, count));
+  const soFar = dripChanges.filter((change) => !isKnownToFollow(change, count));
   return (
-    isDripRunning(soFar.filter(({ at }) => at < countedFrom)) ||
-    soFar.some(({ at, dropsPerMin }) => at >= countedFrom && dropsPerMin > 0)
+    runningDripOf(soFar.filter(({ at }) => at < countedFrom)) !== undefined ||
+    soFar.some(({ at, isStop }) => at >= countedFrom && !isStop)
   );
 }

@@ -2,7 +2,7 @@ import { sum } from '../numbers';
 import type { Labour } from './labour';
 import { magnesiumCoursesOf, type MagnesiumCourse } from './magnesium';
 import { milestonesOf, stageOf, type Milestones, type Stage } from './milestones';
-import { infusionsOf, type Infusion } from './oxytocin';
+import { dripChangesOf, infusionsOf, type DripChange, type Infusion } from './oxytocin';
 import { progressOf, type Progress } from './progress';
 import { measuredOf, readingsOf, type Reading } from './readings';
 
@@ -10,6 +10,7 @@ import { measuredOf, readingsOf, type Reading } from './readings';
 export interface Timeline {
   /** Those not deleted, the oldest first. */
   readings: Reading[];
+  dripChanges: DripChange[];
   infusions: Infusion[];
   magnesiumCourses: MagnesiumCourse[];
   progress?: Progress;
@@ -24,9 +25,11 @@ export function timelineOf(labour: Labour): Timeline {
   const readings = readingsOf(labour.observations);
   const milestones = milestonesOf(labour, readings);
   const losses = measuredOf(readings, 'blood_loss');
+  const dripChanges = dripChangesOf(labour.medications);
   return {
     readings,
-    infusions: infusionsOf(labour.medications),
+    dripChanges,
+    infusions: infusionsOf(dripChanges),
     magnesiumCourses: magnesiumCoursesOf(labour.medications),
     progress: progressOf(measuredOf(readings, 'dilation')),
     milestones,

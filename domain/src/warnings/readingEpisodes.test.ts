@@ -3,6 +3,7 @@ import {
   contraction,
   deleted,
   dilation,
+  drug,
   fhr,
   injection,
   labourWith,
@@ -162,6 +163,12 @@ describe('contractions with oxytocin running', () => {
     ['an injection', [injection('09:00')]],
   ])('does not count %s', (_, entries) => {
     expect(openRuleCodes(labourWith(...entries, six))).toEqual(['contractions_frequent']);
+  });
+
+  it('counts a drip that was typed as a drug', () => {
+    const labour = labourWith(drug('09:00', 'Oksitosin', '5 IU 20 tpm'), six);
+
+    expect(openRuleCodes(labour)).toEqual(['contractions_excessive']);
   });
 
   it('stays excessive after the drip is stopped while there are still six', () => {

@@ -29,10 +29,10 @@ const OFF_SCALE_SEVERITY: Record<OffScale, number> = { above: 1000, below: 2000,
 function circumstancesOf(
   reading: Reading,
   labour: Labour,
-  { infusions, magnesiumCourses, progress }: Timeline,
+  { dripChanges, magnesiumCourses, progress }: Timeline,
 ): Circumstances {
   return {
-    onOxytocin: isOnOxytocin(reading, infusions),
+    onOxytocin: isOnOxytocin(reading, dripChanges),
     onMagnesium: courseAt(reading.at, magnesiumCourses) !== undefined,
     mayBeFirstBirth: mayBeFirstBirth(labour),
     activePhaseBegun: progress !== undefined && progress.start.at <= reading.at,

@@ -28,7 +28,7 @@ export function shortenedInHeading(documentData: DocumentData): Fact[] {
 
 /** A drip that was set before the sheet's first entry has no cell on it. */
 function dripFacts(from: number, { assessment, locale }: DocumentData): Fact[] {
-  const earlier = assessment.infusions.filter(({ at }) => at < from);
+  const earlier = assessment.dripChanges.filter(({ at }) => at < from);
   const drip = describeRunningDrip(earlier, locale);
   return drip ? [fact(locale.words.letter.dripRunning, drip)] : [];
 }

@@ -7,7 +7,7 @@ import {
   outcomeOfCare,
   type Entry,
 } from '@lahira/domain';
-import { describeDripRate, describeRunningDrip } from '@text/describeDrug';
+import { describeAmountGiven, describeRunningDrip } from '@text/describeDrug';
 import { describeRecord } from '@text/describeRecord';
 import { joinParts } from '@utils/joinParts';
 import type { DocumentData } from '../documentData';
@@ -34,19 +34,20 @@ export function newbornDrugsFact(drugs: Entry[], documentData: DocumentData): Fa
 /** All her drugs. The drip's rates share one line, so that they push no drug off the first page. */
 export function drugFacts(documentData: DocumentData): Fact[] {
   const { labour, assessment, locale, now } = documentData;
-  const { infusions } = assessment;
+  const { dripChanges, infusions } = assessment;
   const { letter } = locale.words;
   const mayStillRun = !outcomeOfCare(labour) || isClosedAsReferred(labour);
-  const rates = infusions.map(
-    (infusion) =>
-      `${locale.format.moment(infusion.at, now)}: ${describeDripRate(infusion, locale)}`,
+  const changes = dripChanges.map(
+    ({ at, medication }) =>
+      `${locale.format.moment(at, now)}: ${describeAmountGiven(medication, locale)}`,
   );
   return [
-    fact(letter.dripRunning, mayStillRun ? describeRunningDrip(infusions, locale) : ''),
+    fact(letter.dripRunning, mayStillRun ? describeRunningDrip(dripChanges, locale) : ''),
     ...entriesOf(labour)
       .filter(({ entity, record }) => entity === 'medication' && !isInfusion(record))
       .filter((entry) => !isNewbornDrug(entry, labour))
       .map((entry) => entryFact(entry, documentData)),
-    fact(letter.dripChanges, rates.join('; ')),
+    // With no rate or stop, this line would only repeat the bags above.
+    fact(letter.dripChanges, infusions.length > 0 ? changes.join('; ') : ''),
   ];
 }

@@ -41,6 +41,24 @@ describe.each(LETTER_FORMS)('the referral as %s', (_form, write) => {
     expect(letter).not.toContain('Drip running');
   });
 
+  describe('with a new bag after the birth', () => {
+    const bags = [
+      oxytocin('09:00', 12, 10),
+      birth('09:20'),
+      drug('09:40', 'Oxytocin', '20 U/500 mL drip'),
+    ];
+
+    it('names that bag as the running drip', () => {
+      expect(written(...bags)).toContain('Drip running: Oxytocin 20 U/500 mL drip');
+    });
+
+    it("lists that bag between the labour's rate and the stop", () => {
+      expect(written(...bags, oxytocin('09:50', 0))).toMatch(
+        /09:00: 10 U\/L, 12 .*; 09:40: 20 U\/500 mL drip; 09:50: stopped/,
+      );
+    });
+  });
+
   it.each([
     [{}, 'Placenta delivered: 07/01/2027, 09:40'],
     [{ placentaComplete: false }, 'Placenta complete: No'],

@@ -32,7 +32,7 @@ function chartPages(documentData: DocumentData): string[] {
       : '';
 
   return sheets.map(({ axis, panels, dates }, index) => {
-    const earlier = assessment.infusions.filter(({ at }) => at < axis.start);
+    const earlier = assessment.dripChanges.filter(({ at }) => at < axis.start);
     const drip = describeRunningDrip(earlier, locale);
     const subtitle = joinParts([dates, drip && `${letter.dripRunning}: ${drip}`]);
     const isLast = index === sheets.length - 1;

@@ -1,4 +1,5 @@
 import {
+  birth,
   caseAdmitted,
   drug,
   everythingAt,
@@ -113,6 +114,16 @@ it('does not call a stopped drip running', async () => {
   expect(await sharedText(oxytocin('09:00', 8), oxytocin('09:30', 0))).not.toContain(
     'Drugs running',
   );
+});
+
+it("names the drip of a haemorrhage as running, in place of the labour's", async () => {
+  const text = await sharedText(
+    oxytocin('09:00', 8),
+    birth('09:20'),
+    drug('09:40', 'Oksitosin', '20 U/500 mL drip, guyur'),
+  );
+
+  expect(text).toContain('Drugs running: 09:40: Oxytocin 20 U/500 mL drip, guyur');
 });
 
 it("keeps the note on the woman's first screen after she accepts", async () => {

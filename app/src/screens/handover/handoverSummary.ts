@@ -6,10 +6,10 @@ import {
   entriesOf,
   fetusNumbers,
   groupBy,
-  isDripRunning,
   isUnresolved,
   latestReading,
   OBSERVATION_TYPES,
+  runningDripOf,
   twinNumberOf,
   type Entry,
 } from '@lahira/domain';
@@ -81,11 +81,12 @@ function describeWarnings({ labour, assessment, locale }: Source): string {
 
 /** The oxytocin drip, and the last dose of magnesium while that still acts. */
 function describeDrugsRunning({ labour, assessment, locale, now }: Source): string {
-  const { infusions, magnesiumCourses } = assessment;
+  const { dripChanges, magnesiumCourses } = assessment;
   const drugs = entriesOf(labour).filter((entry) => entry.entity === 'medication');
   const running: (Entry | undefined)[] = [];
-  if (isDripRunning(infusions)) {
-    running.push(drugs.find(({ record }) => record.id === infusions.at(-1)?.id));
+  const drip = runningDripOf(dripChanges);
+  if (drip) {
+    running.push(drugs.find(({ record }) => record.id === drip.id));
   }
   if (courseAt(now, magnesiumCourses)) {
     running.push(drugs.filter(({ record }) => drugOf(record) === 'magnesium_sulfate').at(-1));

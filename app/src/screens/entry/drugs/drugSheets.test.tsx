@@ -72,6 +72,14 @@ it('can stop the drip of the labour after the birth', async () => {
   expect(screen.getByText('Saved Oxytocin stopped')).toBeVisible();
 });
 
+it('can stop a drip that was hung after the birth', async () => {
+  await atBedside([birth('09:30'), drug('09:40', 'Oxytocin', '20 U/500 mL drip, wide open')]);
+
+  await tap('Add', 'Add Oxytocin', 'Stop oxytocin');
+
+  expect(screen.getByText('Saved Oxytocin stopped')).toBeVisible();
+});
+
 it("puts the baby's vitamin K1 on the birth record, and not among the drugs", async () => {
   const app = await atBedside([birth('09:30')]);
 

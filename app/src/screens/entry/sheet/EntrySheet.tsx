@@ -1,4 +1,4 @@
-import { isDripRunning } from '@lahira/domain';
+import { runningDripOf } from '@lahira/domain';
 import { useState, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { Button } from '@components/ui/Button';
@@ -56,7 +56,7 @@ export function EntrySheet({
 }: Props) {
   const locale = useLocale();
   const { words } = locale;
-  const { infusions } = useAssessment(labour);
+  const { dripChanges } = useAssessment(labour);
   const dialogs = useDialogs();
   const save = useAction(onSave);
   const [step, setStep] = useState(firstStep);
@@ -78,7 +78,8 @@ export function EntrySheet({
     result.entry && step.kind !== 'note'
       ? words.entry.save(describeRecord(result.entry, locale))
       : words.common.save;
-  const canStop = step.kind === 'oxytocin' && !correcting && isDripRunning(infusions);
+  const canStop =
+    step.kind === 'oxytocin' && !correcting && runningDripOf(dripChanges) !== undefined;
   const canOpenDrip = form.isInLabour && !correcting;
 
   const footer = (

@@ -153,6 +153,18 @@ it('syncs at once on reconnecting', async () => {
   expect(seconds).toEqual([0]);
 });
 
+it('syncs at once on reconnecting, though a sync ended after the signal was lost', async () => {
+  const underWay = loop.syncNow();
+  loop.setOnline(false);
+  await underWay;
+  await jest.advanceTimersByTimeAsync(2000);
+
+  loop.setOnline(true);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(seconds).toEqual([0, 2]);
+});
+
 it('makes one sync of several calls that come together', async () => {
   await Promise.all([loop.syncNow(), loop.syncNow(), loop.syncNow()]);
 

@@ -45,6 +45,8 @@ export function createSyncLoop(
   let failuresInARow = 0;
   let isRepeating = false;
   let isStopped = false;
+  // Not `status.isOnline`, which a sync sets even if it ends just after the signal was lost.
+  let wasConnected = true;
 
   async function run(): Promise<void> {
     isSyncQueued = false;
@@ -105,7 +107,8 @@ export function createSyncLoop(
     status,
     syncNow,
     setOnline(isOnline) {
-      const hasReconnected = isOnline && !status.getState().isOnline;
+      const hasReconnected = isOnline && !wasConnected;
+      wasConnected = isOnline;
       status.setState({ isOnline });
       if (hasReconnected) {
         // A request that began on the old network would never be answered.

@@ -1,49 +1,37 @@
-import { hasLeft } from '@lahira/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import type { FlatList } from 'react-native';
 import { PausedWhileHidden } from '@components/PausedWhileHidden';
 import { SyncBanner } from '@components/SyncBanner';
 import { Button } from '@components/ui/Button';
-import { EmptyMessage } from '@components/ui/EmptyMessage';
 import { QueryView } from '@components/ui/QueryView';
 import { Screen } from '@components/ui/Screen';
-import { SectionHeading } from '@components/ui/SectionHeading';
+import type { LocalLabour } from '@db/localLabour';
+import type { QueryState } from '@hooks/queries/QueryState';
 import { useCaseNotices } from '@hooks/queries/useCaseNotices';
 import { useActiveLabours } from '@hooks/queries/useLabours';
 import { useLocale } from '@hooks/useLocale';
 import { useIsSheetOpen, useOverlays } from '@hooks/useOverlays';
-import { layout } from '@theme/layout';
-import { space } from '@theme/metrics';
 import { FormerMemberNotices } from '../formerMember/FormerMemberNotices';
 import { DutyBar } from '../handover/DutyBar';
 import { HandoverNotices } from '../handover/HandoverNotices';
-import { JoinNotices } from '../members/JoinNotices';
 import { NotRingingStrip } from '../ringing/NotRingingStrip';
-import { CaseCard } from './CaseCard';
+import { CaseCards } from './CaseCards';
 import { CaseNotices } from './CaseNotices';
-import { distinctTitles } from './describeWho';
 import { HomeHeader } from './HomeHeader';
-import { LeftCard } from './LeftCard';
 import { UrgentArrivalSheet } from './UrgentArrivalSheet';
 import { useListedLabours } from './useListedLabours';
 
-export function CaseListScreen() {
-  const locale = useLocale();
-  const { caseList: words, caseSections, arrival } = locale.words;
+function CaseList({ query }: { query: QueryState<LocalLabour[]> }) {
+  const { caseList: words, arrival } = useLocale().words;
   const { navigate, isFocused } = useNavigation();
   const { openSheet, guardAgainstDoubleTap } = useOverlays();
   const isSheetOpen = useIsSheetOpen();
   const list = useRef<FlatList>(null);
-  const query = useActiveLabours();
   const { notices, remove } = useCaseNotices();
   const labours = query.data ?? [];
   const { rows, wardAssessments, filter, setFilter, isOutOfOrder, sortAgain } =
     useListedLabours(labours);
-  const titleOf = distinctTitles(
-    labours.map((labour) => labour.case),
-    locale,
-  );
 
   /** The cards move, so a tap that was on its way to one must not land on another. */
   function showNotices(): void {
@@ -51,15 +39,6 @@ export function CaseListScreen() {
     if (isFocused() && !isSheetOpen) {
       guardAgainstDoubleTap();
     }
-  }
-
-  /** The labours need no heading while they come first. */
-  function headingAt(index: number) {
-    const section = rows[index]?.section;
-    if (section === undefined || section === (rows[index - 1]?.section ?? 'labour')) {
-      return null;
-    }
-    return <SectionHeading title={caseSections[section]} />;
   }
 
   return (
@@ -110,36 +89,15 @@ export function CaseListScreen() {
         {query.data && <DutyBar labours={labours} filter={filter} onFilter={setFilter} />}
         <QueryView query={query}>
           {() => (
-            <FlatList
+            <CaseCards
               ref={list}
-              data={rows}
-              keyExtractor={({ labour }) => labour.case.id}
-              renderItem={({ item: { labour }, index }) => (
-                <View style={layout.stack}>
-                  {headingAt(index)}
-                  {hasLeft(labour) ? (
-                    <LeftCard labour={labour} title={titleOf(labour.case)} />
-                  ) : (
-                    <CaseCard labour={labour} title={titleOf(labour.case)} />
-                  )}
-                </View>
-              )}
-              ListHeaderComponent={
+              labours={labours}
+              rows={rows}
+              header={
                 notices.length > 0 ? (
                   <CaseNotices notices={notices} onRemove={remove} onGrow={showNotices} />
                 ) : null
               }
-              ListEmptyComponent={
-                <EmptyMessage
-                  icon="labours"
-                  message={labours.length > 0 ? locale.words.duty.noneMine : words.empty}
-                />
-              }
-              // Below the labours, so that a notice never pushes an urgent one off the screen.
-              ListFooterComponent={JoinNotices}
-              initialNumToRender={5}
-              windowSize={5}
-              contentContainerStyle={[layout.column, layout.page, styles.list]}
             />
           )}
         </QueryView>
@@ -148,6 +106,7 @@ export function CaseListScreen() {
   );
 }
 
-const styles = StyleSheet.create({
-  list: { paddingTop: space.xs, gap: space.sm },
-});
+/** Holds a query for each woman, and so stays out of the renders that every sheet and screen cause. */
+export function CaseListScreen() {
+  return <CaseList query={useActiveLabours()} />;
+}

@@ -1,24 +1,41 @@
 import { answerableFor, escortsOf, responsibilityOf, type Labour } from '@lahira/domain';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { LocalLabour } from '@db/localLabour';
 import { useColleagues } from '@hooks/queries/useColleagues';
 import { assessmentOf } from '@hooks/useAssessment';
 import { useNow } from '@hooks/useNow';
 import type { CaseFilter } from '../handover/DutyBar';
 import { inSections } from './caseOrder';
-import { sectionOf } from './caseSections';
+import { sectionOf, type CaseSection } from './caseSections';
 import { useStableOrder } from './useStableOrder';
+
+export interface ListedLabour {
+  labour: LocalLabour;
+  section: CaseSection;
+}
+
+function assessWard(labours: LocalLabour[], now: number, userId: string) {
+  const assessed = labours.map((labour) => {
+    const assessment = assessmentOf(labour, now);
+    return { caseId: labour.case.id, assessment, section: sectionOf(labour, assessment, userId) };
+  });
+  const onWard = assessed.filter(({ section }) => section !== 'left');
+  return {
+    sorted: inSections(assessed),
+    wardAssessments: onWard.map(({ assessment }) => assessment),
+  };
+}
 
 /** Which of the active labours Case List shows, in which part and in what order. */
 export function useListedLabours(labours: LocalLabour[]) {
   const now = useNow();
   const { me, members } = useColleagues();
   const [filter, setFilter] = useState<CaseFilter>('everyone');
-  const assessed = labours.map((labour) => {
-    const assessment = assessmentOf(labour, now);
-    return { caseId: labour.case.id, assessment, section: sectionOf(labour, assessment, me.id) };
-  });
-  const { order, isOutOfOrder, sortAgain } = useStableOrder(inSections(assessed));
+  const { sorted, wardAssessments } = useMemo(
+    () => assessWard(labours, now, me.id),
+    [labours, now, me.id],
+  );
+  const { order, isOutOfOrder, sortAgain } = useStableOrder(sorted);
 
   function isMine(labour: Labour): boolean {
     const { offer } = responsibilityOf(labour);
@@ -27,17 +44,11 @@ export function useListedLabours(labours: LocalLabour[]) {
     );
   }
   const shown = filter === 'mine' ? labours.filter(isMine) : labours;
+  const shownById = new Map(shown.map((labour) => [labour.case.id, labour]));
+  const rows = order.flatMap(({ caseId, section }): ListedLabour[] => {
+    const labour = shownById.get(caseId);
+    return labour ? [{ labour, section }] : [];
+  });
 
-  return {
-    rows: order.flatMap(({ caseId, section }) =>
-      shown.filter((labour) => labour.case.id === caseId).map((labour) => ({ labour, section })),
-    ),
-    wardAssessments: assessed
-      .filter(({ section }) => section !== 'left')
-      .map(({ assessment }) => assessment),
-    filter,
-    setFilter,
-    isOutOfOrder,
-    sortAgain,
-  };
+  return { rows, wardAssessments, filter, setFilter, isOutOfOrder, sortAgain };
 }

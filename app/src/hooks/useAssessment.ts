@@ -1,17 +1,9 @@
-import { assessLabour, type Assessment } from '@lahira/domain';
+import type { Assessment } from '@lahira/domain';
+import { assessmentOf } from '@db/assessmentOf';
 import type { LocalLabour } from '@db/localLabour';
 import { useNow } from './useNow';
 
-const lastAssessed = new WeakMap<LocalLabour, { now: number; assessment: Assessment }>();
-
-/** Cached, because the list, the chart's screen and a sheet all need the same one. */
-export function assessmentOf(labour: LocalLabour, now: number): Assessment {
-  const last = lastAssessed.get(labour);
-  const assessment =
-    last?.now === now ? last.assessment : assessLabour(labour, now, labour.withServerCopies);
-  lastAssessed.set(labour, { now, assessment });
-  return assessment;
-}
+export { assessmentOf };
 
 export function useAssessment(labour: LocalLabour): Assessment {
   return assessmentOf(labour, useNow());

@@ -1,5 +1,4 @@
 import {
-  assessLabour,
   compact,
   DAY,
   dueAfterLapseOf,
@@ -11,9 +10,11 @@ import {
   type Labour,
   type Warning,
 } from '@lahira/domain';
+import { assessmentOf } from '@db/assessmentOf';
 import { openCaseIds } from '@db/caseIndex';
 import { readCaseNotices } from '@db/caseNotices';
-import { readLabour } from '@db/readLabour';
+import type { LocalLabour } from '@db/localLabour';
+import type { SharedDatabase } from '@db/shareLabourReads';
 import type { Database } from '@services/database';
 import { createBacklogWait } from './createBacklogWait';
 import type { WatchedCase } from './planReminders';
@@ -49,19 +50,14 @@ function watchClosedCase(labour: Labour, now: number): WatchedLabour {
   return { caseId: labour.case.id, labour, warnings, due: [], deadlines: [], staleAt: now + HOUR };
 }
 
-async function readWatchedCase(
-  db: Database,
-  caseId: string,
-  now: number,
-): Promise<WatchedLabour | undefined> {
-  const labour = await readLabour(db, caseId);
+function watchCase(labour: LocalLabour | undefined, now: number): WatchedLabour | undefined {
   if (!labour || labour.case.deleted) {
     return undefined;
   }
   if (labour.outcome) {
     return watchClosedCase(labour, now);
   }
-  const assessment = assessLabour(labour, now, labour.withServerCopies);
+  const assessment = assessmentOf(labour, now);
   const { due, deadlines, warnings } = assessment;
   const acknowledged = warnings.filter(({ state }) => state === 'acknowledged');
   const unanswered = deadlines.filter(
@@ -70,7 +66,7 @@ async function readWatchedCase(
   );
   const comingDeadlines = deadlines.map(({ at }) => at).filter((at) => at > now);
   return {
-    caseId,
+    caseId: labour.case.id,
     labour,
     warnings,
     due,
@@ -83,7 +79,10 @@ async function readWatchedCase(
 }
 
 /** Make one call at a time. */
-export function createWatchedCases(db: Database, now: () => number): WatchedCases {
+export function createWatchedCases(
+  { db, labourOf }: SharedDatabase,
+  now: () => number,
+): WatchedCases {
   const byCaseId = new Map<string, WatchedLabour>();
   const backlogWaitOf = createBacklogWait(now);
 
@@ -92,7 +91,7 @@ export function createWatchedCases(db: Database, now: () => number): WatchedCase
     if (known && now() < known.staleAt) {
       return known;
     }
-    const watched = await readWatchedCase(db, caseId, startOfMinute(now()));
+    const watched = watchCase(await labourOf(caseId), startOfMinute(now()));
     if (watched) {
       watched.quietUntil = Math.max(watched.quietUntil ?? 0, backlogWaitOf(watched.labour) ?? 0);
       byCaseId.set(caseId, watched);

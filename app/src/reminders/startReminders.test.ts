@@ -13,6 +13,7 @@ import {
 import { createStore } from 'zustand/vanilla';
 import { withTrueTime } from '@clock/withTrueTime';
 import { markOffDuty, markOnDuty } from '@db/offDuty';
+import { shareLabourReads } from '@db/shareLabourReads';
 import { createErrorLog } from '@errors/createErrorLog';
 import { ringOfId } from '@services/phoneRings';
 import { fakeServices } from '../../test/fakeServices';
@@ -24,6 +25,7 @@ import { startReminders } from './startReminders';
 const hang = () => new Promise(() => {});
 const onFailure = jest.fn();
 let db;
+let labourOf;
 let phone;
 
 /** At 11:00 her heart rate is overdue, and her temperature and blood pressure are still to come. */
@@ -36,7 +38,7 @@ function start(openSheet?) {
     onFailure,
     ...openSheet,
   }));
-  return startReminders(services, db, SARI.facilityId, settings, () => [SARI.id]);
+  return startReminders(services, { db, labourOf }, SARI.facilityId, settings, () => [SARI.id]);
 }
 
 async function started(openSheet?) {
@@ -51,7 +53,7 @@ const failOnce = (method) =>
   jest.spyOn(phone.notifee, method).mockRejectedValueOnce(new Error('failed'));
 
 beforeEach(async () => {
-  db = await emptyDatabase();
+  ({ db, labourOf } = shareLabourReads(await emptyDatabase()));
   await pullInto(db, [caseAdmitted('08:00'), ...everythingAt('10:00')]);
   phone = nativePhone();
   onFailure.mockClear();

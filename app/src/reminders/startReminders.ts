@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AppServices } from '@clock/withTrueTime';
 import { openCaseIds } from '@db/caseIndex';
+import type { SharedDatabase } from '@db/shareLabourReads';
 import { wordsOf, type Language } from '@i18n/locale';
-import type { Database } from '@services/database';
 import type { ReminderPermission } from '@services/reminderScheduler';
 import { createQueue } from '@utils/createQueue';
 import { withTimeout } from '@utils/withTimeout';
@@ -37,13 +37,13 @@ function textsIn(language: Language): ReminderTexts {
 /** Plans one facility's reminders now, and whenever the settings or the phone's clock change. */
 export function startReminders(
   services: AppServices,
-  db: Database,
+  { db, labourOf }: SharedDatabase,
   facilityId: string,
   settings: StoreApi<ReminderSettings>,
   signedInIds: () => string[],
 ): Reminders {
   const manager = createReminderManager(services, db);
-  const watchedCases = createWatchedCases(db, services.now);
+  const watchedCases = createWatchedCases({ db, labourOf }, services.now);
   const enqueue = createQueue();
   const status = createStore(() => ({ hasFailed: false }));
   const { onFailure } = settings.getState();

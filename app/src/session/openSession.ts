@@ -8,7 +8,7 @@ import type { Workplace } from './openWorkplace';
 /** A workplace, or Practice, as the member in front uses it. */
 export interface Session extends Pick<
   Workplace,
-  'facility' | 'db' | 'sync' | 'reminders' | 'syncedChanges'
+  'facility' | 'db' | 'labourOf' | 'sync' | 'reminders' | 'syncedChanges'
 > {
   senders: Pick<Senders, 'lapsed'>;
   user: User;

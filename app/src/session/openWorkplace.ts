@@ -10,10 +10,10 @@ import { migrate } from '@db/migrate';
 import { hasWritesToSend } from '@db/nextPush';
 import { mayHoldOnlyCopy, stopDoubtingServer } from '@db/onlyCopy';
 import { saveDrafts, type Draft } from '@db/saveDrafts';
+import { shareLabourReads, type SharedDatabase } from '@db/shareLabourReads';
 import type { ErrorLog } from '@errors/createErrorLog';
 import type { ReminderSettings } from '@reminders/reminderSettings';
 import { startReminders, type Reminders } from '@reminders/startReminders';
-import type { Database } from '@services/database';
 import { createByteBudget } from '@sync/createByteBudget';
 import { createSyncLoop, type SyncLoop } from '@sync/createSyncLoop';
 import { createWatcher, NO_WATCHER } from '@sync/createWatcher';
@@ -25,12 +25,11 @@ import { followClock } from './followClock';
 import { confirmRemovals, syncUnderAnySession } from './syncUnderAnySession';
 
 /** One facility's part of the phone. It stays open while its members come and go. */
-export interface Workplace {
+export interface Workplace extends SharedDatabase {
   /** Someone is signed in to it. Otherwise it only sends what was left. */
   isInUse: boolean;
   /** As the last sync brought it. Screens read it with `useFacility`. */
   facility: StoreApi<Facility>;
-  db: Database;
   cursorStore: CursorStore;
   sync: SyncLoop;
   reminders: Reminders;
@@ -60,7 +59,8 @@ export async function openWorkplace(
   { facilityAtSignIn, signedIn, signedOut, reminderSettings, onMembershipEnd }: WorkplaceOptions,
 ): Promise<Workplace> {
   const { databases, settings, clock, now } = services;
-  const db = await databases.open(databaseNameOf(facilityAtSignIn.id));
+  const opened = await databases.open(databaseNameOf(facilityAtSignIn.id));
+  const { db, labourOf } = shareLabourReads(opened);
   await migrate(db);
 
   const requests = new AbortController();
@@ -105,8 +105,12 @@ export async function openWorkplace(
     now,
   });
   const sync = createSyncLoop(syncWithServer, isInUse ? watcher : NO_WATCHER, logFailure, syncedAt);
-  const reminders = startReminders(services, db, facilityAtSignIn.id, reminderSettings, () =>
-    senders.pullers().map(({ userId }) => userId),
+  const reminders = startReminders(
+    services,
+    { db, labourOf },
+    facilityAtSignIn.id,
+    reminderSettings,
+    () => senders.pullers().map(({ userId }) => userId),
   );
   syncedChanges.subscribe(({ caseIds }) => reminders.plan(caseIds));
 
@@ -114,6 +118,7 @@ export async function openWorkplace(
     isInUse,
     facility,
     db,
+    labourOf,
     cursorStore,
     sync,
     reminders,

@@ -4,20 +4,19 @@ import { queryKeys } from '@api/queryKeys';
 import { useSession } from '@context/SessionContext';
 import { openCaseIds } from '@db/caseIndex';
 import type { LocalLabour } from '@db/localLabour';
-import { readLabour } from '@db/readLabour';
-import type { Database } from '@services/database';
+import type { LabourReader } from '@db/shareLabourReads';
 import type { QueryState } from './QueryState';
 
-function labourQuery(db: Database, caseId: string) {
+function labourQuery(labourOf: LabourReader, caseId: string) {
   return queryOptions({
     queryKey: queryKeys.labour(caseId),
-    queryFn: async () => (await readLabour(db, caseId)) ?? null,
+    queryFn: async () => (await labourOf(caseId)) ?? null,
   });
 }
 
 /** Null where the phone does not have the case. */
 export function useLabour(caseId: string) {
-  return useQuery(labourQuery(useSession().db, caseId));
+  return useQuery(labourQuery(useSession().labourOf, caseId));
 }
 
 function combineLabours(results: UseQueryResult<LocalLabour | null>[]) {
@@ -31,9 +30,12 @@ function combineLabours(results: UseQueryResult<LocalLabour | null>[]) {
 
 /** Active labours and those with unsynced writes. Each is its own query, so a save reads one. */
 export function useOpenLabours(): QueryState<LocalLabour[]> {
-  const { db } = useSession();
+  const { db, labourOf } = useSession();
   const ids = useQuery({ queryKey: queryKeys.openCaseIds, queryFn: () => openCaseIds(db) });
-  const queries = useMemo(() => (ids.data ?? []).map((id) => labourQuery(db, id)), [db, ids.data]);
+  const queries = useMemo(
+    () => (ids.data ?? []).map((id) => labourQuery(labourOf, id)),
+    [labourOf, ids.data],
+  );
   const { labours, failed } = useQueries({ queries, combine: combineLabours });
 
   // While a newly arrived case is being read, the others stay on screen.

@@ -7,6 +7,7 @@ import { databaseIdOf } from '@db/identity';
 import { storeMember } from '@db/members';
 import { acceptWithoutSending } from '@db/outbox';
 import { saveDrafts } from '@db/saveDrafts';
+import { shareLabourReads } from '@db/shareLabourReads';
 import type { ErrorLog } from '@errors/createErrorLog';
 import type { Reminders } from '@reminders/startReminders';
 import type { KeyValueStore } from '@services/keyValueStore';
@@ -41,7 +42,7 @@ export async function openPractice(
   wardName: string,
 ): Promise<PracticeWard> {
   const stored = await openStoredPractice(services, signIn.user.id);
-  const { db } = stored;
+  const { db, labourOf } = shareLabourReads(stored.db);
   let { clockLead } = stored;
   const clock = createClock(
     {
@@ -71,6 +72,7 @@ export async function openPractice(
     clock,
     session: {
       db,
+      labourOf,
       user,
       email: signIn.email,
       facility: createStore(() => facility),

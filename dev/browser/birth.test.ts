@@ -190,5 +190,5 @@ test('300 mL with pulse 110 warns of haemorrhage before the check is over', asyn
   await checkAfterBirth(phone, { bpm: '110', millilitres: '300' });
   await phone.tap('Save Blood loss 300 mL');
 
-  await expect(phone.sheet.getByRole('alert')).toHaveText('Haemorrhage: Blood loss 300 mL');
+  await expect(phone.sheet.getByRole('alert')).toHaveText(['Haemorrhage: Blood loss 300 mL']);
 });

@@ -17,7 +17,11 @@ export function viteConfig(backend?: PreviewBackend): InlineConfig {
     plugins: backend ? [react(), controlRoutes(backend)] : [react()],
     define: { __DEV__: backend !== undefined, global: 'globalThis' },
     resolve: { extensions, tsconfigPaths: true, alias: { 'react-native': 'react-native-web' } },
-    optimizeDeps: { rolldownOptions: { moduleTypes, resolve: { extensions } } },
+    optimizeDeps: {
+      // Vite does not scan a worker's imports, and would reload the page on meeting them.
+      include: ['idb-keyval', 'sql.js'],
+      rolldownOptions: { moduleTypes, resolve: { extensions } },
+    },
     build: {
       outDir: '../dist',
       emptyOutDir: true,

@@ -1,31 +1,43 @@
-import { sqlJsDatabase } from '@lahira/app/test/sqlJsDatabase';
-import { del, get, keys, set } from 'idb-keyval';
-import initSqlJs from 'sql.js';
-import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import type { Databases } from '@services/database';
+import { createQueue } from '@utils/createQueue';
+import type { Answer, Call } from './databaseWorker';
 
-/** SQLite that survives a reload: its file goes into IndexedDB after every batch. */
+/**
+ * SQLite that works off the screens' thread, one call at a time, as a phone's does. It survives a
+ * reload, since a batch ends only once its file is in IndexedDB.
+ */
 export function browserDatabases(keyPrefix: string): Databases {
-  const loading = initSqlJs({ locateFile: () => wasmUrl });
+  const worker = new Worker(new URL('./databaseWorker.ts', import.meta.url), { type: 'module' });
+  const enqueue = createQueue();
   const folder = `${keyPrefix}/`;
+
+  function send<Result>(call: Call): Promise<Result> {
+    return new Promise((resolve, reject) => {
+      worker.onmessage = ({ data }: MessageEvent<Answer<Result>>) =>
+        'error' in data ? reject(data.error) : resolve(data.result);
+      worker.onerror = () => reject(new Error('The database worker failed.'));
+      worker.postMessage(call);
+    });
+  }
+  const ask = <Result>(call: Call) => enqueue(() => send<Result>(call));
+
   return {
     async open(name) {
       const file = folder + name;
-      const sqlite = new (await loading).Database(await get(file));
-      const { select, batch } = sqlJsDatabase(sqlite);
+      await ask({ name: 'open', file });
       return {
-        select,
-        batch: (statements) => batch(statements).then(() => set(file, sqlite.export())),
+        select: (sql, params) => ask({ name: 'select', file, sql, params }),
+        batch: (statements) => ask({ name: 'batch', file, statements }),
       };
     },
     async list() {
-      const files = (await keys<string>()).filter((file) => file.startsWith(folder));
-      return files.map((file) => file.slice(folder.length));
+      const files = await ask<string[]>({ name: 'list' });
+      return files
+        .filter((file) => file.startsWith(folder))
+        .map((file) => file.slice(folder.length));
     },
-    async rename(name, newName) {
-      await set(folder + newName, await get(folder + name));
-      await del(folder + name);
-    },
-    remove: (name) => del(folder + name),
+    rename: (name, newName) =>
+      ask({ name: 'rename', file: folder + name, newFile: folder + newName }),
+    remove: (name) => ask({ name: 'remove', file: folder + name }),
   };
 }

@@ -6,14 +6,17 @@ export const queryKeys = {
   lists: ['lists'] as const,
   openCaseIds: ['lists', 'openCaseIds'] as const,
   history: (filter: object) => ['lists', 'history', filter] as const,
-  caseNotices: ['lists', 'caseNotices'] as const,
   undecided: ['lists', 'undecided'] as const,
   movedEntries: ['lists', 'movedEntries'] as const,
-  unknownRecords: ['lists', 'unknownRecords'] as const,
-  colleagues: ['lists', 'colleagues'] as const,
+  offDutyIds: ['lists', 'offDutyIds'] as const,
+
+  /** What only a sync changes. */
+  synced: ['synced'] as const,
+  caseNotices: ['synced', 'caseNotices'] as const,
+  unknownRecords: ['synced', 'unknownRecords'] as const,
+  colleagues: ['synced', 'colleagues'] as const,
 
   recentDestinations: ['recentDestinations'] as const,
-  offDutyIds: ['lists', 'offDutyIds'] as const,
   offereeIds: (facilityId: string) => ['offereeIds', facilityId] as const,
   recordedDoses: ['recordedDoses'] as const,
   members: ['members'] as const,

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useSession } from '@context/SessionContext';
-import { refreshCases } from './queries/refreshCases';
+import { refreshAfterSync } from './queries/refreshCases';
 import { useKeepSyncing } from './useKeepSyncing';
 import { useLocale } from './useLocale';
 import { useOverlays } from './useOverlays';
@@ -14,7 +14,7 @@ export function useAutoSync(): void {
   const queryClient = useQueryClient();
 
   useEffect(
-    () => syncedChanges.subscribe(({ caseIds }) => refreshCases(queryClient, caseIds)),
+    () => syncedChanges.subscribe(({ caseIds }) => refreshAfterSync(queryClient, caseIds)),
     [syncedChanges, queryClient],
   );
   useKeepSyncing(sync);

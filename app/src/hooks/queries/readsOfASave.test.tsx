@@ -28,3 +28,7 @@ beforeEach(async () => {
 it('reads the labour once before a save, and once after it for both the screens and the reminders', () => {
   expect(selectsWith('FROM records WHERE caseId')).toHaveLength(2);
 });
+
+it('does not look again for unknown records, which only a sync brings', () => {
+  expect(selectsWith('WHERE hasUnknownData')).toEqual([]);
+});

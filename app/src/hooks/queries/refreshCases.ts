@@ -16,3 +16,10 @@ export async function refreshCases(queryClient: QueryClient, caseIds: string[]):
   const keys = [queryKeys.lists, ...caseIds.map(queryKeys.labour)];
   await Promise.all(keys.map((queryKey) => refreshQueries(queryClient, queryKey)));
 }
+
+export async function refreshAfterSync(queryClient: QueryClient, caseIds: string[]): Promise<void> {
+  await Promise.all([
+    refreshQueries(queryClient, queryKeys.synced),
+    refreshCases(queryClient, caseIds),
+  ]);
+}

@@ -33,6 +33,7 @@ export const handoverWords = {
       latest: 'Latest',
       warnings: 'Warnings',
       running: 'Drugs running',
+      lastMagnesium: 'Last magnesium',
       due: 'Due',
     },
   },

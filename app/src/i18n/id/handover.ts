@@ -31,6 +31,7 @@ export const handoverWords: typeof english = {
       latest: 'Terakhir',
       warnings: 'Peringatan',
       running: 'Obat berjalan',
+      lastMagnesium: 'MgSO4 terakhir',
       due: 'Jadwal periksa',
     },
   },

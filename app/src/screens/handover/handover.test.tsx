@@ -104,7 +104,8 @@ it('shares a summary written from the record', async () => {
     expect.stringMatching(/^Progress: Active phase/),
     expect.stringMatching(/^Warnings: .*FHR 100/),
     expect.stringMatching(/^Latest: 09:50: FHR 100 \(!\); 09:45: .*5 cm/),
-    expect.stringMatching(/^Drugs running: 09:00: Oxytocin.* 8 drops.*; 09:10: MgSO4 4 g$/),
+    expect.stringMatching(/^Drugs running: 09:00: Oxytocin.* 8 drops[^;]*$/),
+    'Last magnesium: 09:10: MgSO4 4 g',
     expect.stringMatching(/^Due: .*13:45: .*Dilation/),
     'Note: Wants to walk',
   ]);

@@ -1,4 +1,4 @@
-import { birth, bloodLoss, byDewi, iso } from '@lahira/domain/test/labours';
+import { birth, bloodLoss, byDewi, drug, iso } from '@lahira/domain/test/labours';
 import { documentDataOf } from '../../../test/documentDataOf';
 import { handoverText } from './handoverSummary';
 
@@ -8,6 +8,13 @@ it('tells the next midwife that a blood loss may be counted twice', () => {
   expect(handoverText(documentDataOf(birth('10:00'), ...losses))).toContain(
     'Check: Blood loss 300 mL (10:20) may be recorded twice',
   );
+});
+
+it('does not call magnesium running, since its stop is not recorded', () => {
+  const text = handoverText(documentDataOf(drug('09:00', 'MgSO4', '6 g drip')));
+
+  expect(text).toContain('Last magnesium: 09:00: MgSO4 6 g drip');
+  expect(text).not.toContain('running');
 });
 
 it('tells her when the baby was born', () => {

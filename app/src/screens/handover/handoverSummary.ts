@@ -79,21 +79,23 @@ function describeWarnings({ labour, assessment, locale }: Source): string {
     .join('\n');
 }
 
-/** The oxytocin drip, and the last dose of magnesium while that still acts. */
-function describeDrugsRunning({ labour, assessment, locale, now }: Source): string {
-  const { dripChanges, magnesiumCourses } = assessment;
-  const drugs = entriesOf(labour).filter((entry) => entry.entity === 'medication');
-  const running: (Entry | undefined)[] = [];
-  const drip = runningDripOf(dripChanges);
-  if (drip) {
-    running.push(drugs.find(({ record }) => record.id === drip.id));
-  }
-  if (courseAt(now, magnesiumCourses)) {
-    running.push(drugs.filter(({ record }) => drugOf(record) === 'magnesium_sulfate').at(-1));
-  }
-  return compact(running)
-    .map((entry) => `${locale.format.moment(entry.at, now)}: ${describeRecord(entry, locale)}`)
-    .join('\n');
+function describeDose(entry: Entry | undefined, { locale, now }: Source): string {
+  return entry ? `${locale.format.moment(entry.at, now)}: ${describeRecord(entry, locale)}` : '';
+}
+
+function describeRunningDrip(source: Source): string {
+  const drip = runningDripOf(source.assessment.dripChanges);
+  const entry = entriesOf(source.labour).find(({ record }) => record.id === drip?.id);
+  return describeDose(entry, source);
+}
+
+/** While it still acts. The record cannot say whether a drip of it still runs. */
+function describeLastMagnesium(source: Source): string {
+  const { labour, assessment, now } = source;
+  const doses = entriesOf(labour).filter(
+    ({ entity, record }) => entity === 'medication' && drugOf(record) === 'magnesium_sulfate',
+  );
+  return courseAt(now, assessment.magnesiumCourses) ? describeDose(doses.at(-1), source) : '';
 }
 
 /** By the clock, so that it is still right when a message is read later. */
@@ -119,7 +121,8 @@ export function handoverSummary(source: Source): SummaryLine[] {
     { label: words.baby.single, value: describeBabies(source) },
     { label: words.fields.riskFactors, value: describeRisks(labour.case, words) },
     { label: summary.latest, value: describeLatest(source) },
-    { label: summary.running, value: describeDrugsRunning(source) },
+    { label: summary.running, value: describeRunningDrip(source) },
+    { label: summary.lastMagnesium, value: describeLastMagnesium(source) },
     { label: words.duplicate.check, value: describePossibleDuplicates(labour, now, locale) },
     { label: summary.due, value: describeDueTimes(source) },
     { label: words.referral.incomplete, value: describeUnknownRecords(labour, now, locale) },

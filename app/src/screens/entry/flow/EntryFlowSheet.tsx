@@ -16,7 +16,7 @@ interface Props {
 /** New entries, one type at a time. Each is stored at once and brings the next. */
 export function EntryFlowSheet({ labour, flow, close }: Props) {
   const { words } = useLocale();
-  const { place, sheetNumber, isRoundOrExam, time, lastSave, ...actions } = useEntryFlow(
+  const { place, sheetNumber, isRoundOrExam, time, lastSave, restored, ...actions } = useEntryFlow(
     labour,
     flow,
     close,
@@ -35,11 +35,14 @@ export function EntryFlowSheet({ labour, flow, close }: Props) {
       step={step}
       progress={hasSeveralSteps ? `${index + 1}/${steps.length}` : undefined}
       time={time}
+      restored={restored}
       needsNoSave={isRoundOrExam ? actions.needsNoSave : undefined}
+      onChange={actions.keepTyped}
       onChooseTime={actions.chooseTime}
       onSave={actions.save}
       onSkip={isRoundOrExam || hasSeveralSteps || lastSave ? actions.skip : undefined}
       onClose={() => actions.finish()}>
+      {restored && <Notice message={words.unsavedForm.restored} />}
       {lastSave && <LastSave labour={labour} saved={lastSave} onUndo={actions.undo} />}
       {!lastSave && isRoundOrExam && (
         <Notice

@@ -29,11 +29,14 @@ interface Props extends PropsWithChildren {
   step: Step;
   /** The values of the entry that she is correcting. */
   correcting?: InputValues;
+  /** What she had typed and not saved when the app was ended. */
+  restored?: InputValues;
   progress?: string;
   /** Undefined means now. */
   time?: number;
   /** Given in a round or an examination, where such a value is stored at its last key. */
   needsNoSave?(step: Step, values: InputValues): boolean;
+  onChange?(values: InputValues): void;
   onChooseTime(time?: number): void;
   /** The step is the one that she ended on, which for oxytocin may not be the one given. */
   onSave(step: Step, values: InputValues): Promise<void>;
@@ -45,9 +48,11 @@ export function EntrySheet({
   labour,
   step: firstStep,
   correcting,
+  restored,
   progress,
   time,
   needsNoSave,
+  onChange,
   onChooseTime,
   onSave,
   onSkip,
@@ -61,7 +66,7 @@ export function EntrySheet({
   const save = useAction(onSave);
   const [step, setStep] = useState(firstStep);
   const [showsError, setShowsError] = useState(false);
-  const form = useEntryForm(labour, step, time, correcting);
+  const form = useEntryForm(labour, step, time, correcting, restored);
   const { values, result, change } = form;
   const skip = useAction(async () => onSkip?.(step));
   const isRoundOrExam = needsNoSave !== undefined;
@@ -69,8 +74,10 @@ export function EntrySheet({
 
   function enter(changes: InputValues, gesture: InputGesture): void {
     if (!save.isRunning) {
+      const entered = { ...values, ...changes };
       change(changes);
-      autoSave.afterChange({ ...values, ...changes }, gesture);
+      onChange?.(entered);
+      autoSave.afterChange(entered, gesture);
     }
   }
 

@@ -21,11 +21,13 @@ export function useEntryForm(
   step: Step,
   time?: number,
   correcting?: InputValues,
+  restored?: InputValues,
 ) {
   const locale = useLocale();
   const { words, format } = locale;
   const { infusions, milestones } = useAssessment(labour);
-  const [changes, setChanges] = useState<InputValues>({});
+  const [entered, setEntered] = useState<InputValues>({});
+  const changes = { ...restored, ...entered };
 
   const isByThen = (at: number) => time === undefined || at <= time;
   const isInLabour = milestones.lastBirthAt === undefined || !isByThen(milestones.lastBirthAt);
@@ -77,6 +79,6 @@ export function useEntryForm(
     isDripAfterBirth,
     result: check(),
     hasChanges: Object.values(changes).some(Boolean),
-    change: (more: InputValues) => setChanges((before) => ({ ...before, ...more })),
+    change: (more: InputValues) => setEntered((before) => ({ ...before, ...more })),
   };
 }

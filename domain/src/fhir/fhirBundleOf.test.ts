@@ -240,6 +240,14 @@ describe("the labour's drip", () => {
   const rateIn = (bundle) =>
     resourcesIn(bundle, 'MedicationAdministration').find(({ dosage }) => dosage);
 
+  it('names who set each rate', () => {
+    const rate = oxytocin('09:00', 8);
+
+    expect(rateIn(bundleOf(rate)).performer).toEqual([
+      { actor: { reference: `urn:uuid:${rate.record.recordedBy}` } },
+    ]);
+  });
+
   it('ends when a new bag is hung after the birth', () => {
     const newBag = drug('10:20', 'Oxytocin', '20 U/500 mL drip');
 

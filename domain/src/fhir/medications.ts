@@ -56,6 +56,7 @@ function dripRates(labour: Labour, { dripChanges }: Timeline): Resource[] {
         ...administration(id, labour.case.id, 'Oxytocin'),
         status: next ? 'completed' : statusWithNoStop,
         effectivePeriod: { start: toIso(at), end: next ? toIso(next.at) : undefined },
+        performer: [{ actor: referenceTo(medication.recordedBy) }],
         dosage: {
           text: unitsPerL === undefined ? undefined : `${unitsPerL} U/L`,
           rateQuantity: quantity(dropsPerMin, '{drop}/min'),

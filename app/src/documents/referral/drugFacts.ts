@@ -1,9 +1,9 @@
 import {
   entriesOf,
   fetusNumbers,
-  isClosedAsReferred,
   isInfusion,
   isNewbornDrug,
+  isReferred,
   outcomeOfCare,
   type Entry,
 } from '@lahira/domain';
@@ -36,7 +36,7 @@ export function drugFacts(documentData: DocumentData): Fact[] {
   const { labour, assessment, locale, now } = documentData;
   const { dripChanges, infusions } = assessment;
   const { letter } = locale.words;
-  const mayStillRun = !outcomeOfCare(labour) || isClosedAsReferred(labour);
+  const mayStillRun = !outcomeOfCare(labour) || isReferred(labour);
   const changes = dripChanges.map(
     ({ at, medication }) =>
       `${locale.format.moment(at, now)}: ${describeAmountGiven(medication, locale)}`,

@@ -52,6 +52,16 @@ describe.each(LETTER_FORMS)('the referral as %s', (_form, write) => {
       expect(written(...bags)).toContain('Drip running: Oxytocin 20 U/500 mL drip');
     });
 
+    it('still names it once a referred woman is closed by her mode of birth', () => {
+      const referred = referral('09:45', { destination: 'RSUD Kota' });
+
+      expect(written(...bags, referred, closing('09:55'))).toContain('Drip running');
+    });
+
+    it('does not call it running once she is closed with no referral', () => {
+      expect(written(...bags, closing('09:55'))).not.toContain('Drip running');
+    });
+
     it("lists that bag between the labour's rate and the stop", () => {
       expect(written(...bags, oxytocin('09:50', 0))).toMatch(
         /09:00: 10 U\/L, 12 .*; 09:40: 20 U\/500 mL drip; 09:50: stopped/,

@@ -1,5 +1,13 @@
 import { afterBirthChecksOf, entriesOf, injectionsOf } from '@lahira/domain';
-import { birth, bp, caseAdmitted, changed, dilation, fhr } from '@lahira/domain/test/labours';
+import {
+  birth,
+  bp,
+  caseAdmitted,
+  changed,
+  dilation,
+  fhr,
+  pulse,
+} from '@lahira/domain/test/labours';
 import fc from 'fast-check';
 import Mustache from 'mustache';
 import { describeRecord } from '@text/describeRecord';
@@ -45,6 +53,16 @@ it("does not list the second twin's heart rate as after the birth", () => {
 
 it('calls the readings before 4 cm latent once she was examined', () => {
   expect(annexWith(fhr('09:00', 140), dilation('09:10', 2))).toMatch(/Latent phase.*FHR 140/s);
+});
+
+it("gives an abnormal reading its own time where its check's row has an earlier one", () => {
+  expect(annexWith(birth('09:00'), bp('09:15', 110, 70), pulse('09:22', 124))).toContain(
+    '<b>09:22</b> Pulse 124',
+  );
+});
+
+it("does not repeat an abnormal reading that has its check's time", () => {
+  expect(annexWith(birth('09:00'), pulse('09:15', 124))).not.toContain('Pulse 124');
 });
 
 it('gives each entry of any labour a mark of its own, a row on the back or a place in the annex', () => {

@@ -21,11 +21,16 @@ const GROUPS = `{{#groups}}<h3>{{title}}</h3><div class="entries">
 const COLUMNS = 6;
 const LETTERS_A_COLUMN = 24;
 
-/** What neither side shows legibly and in full. An abnormal reading always gets its exact value. */
+/** What neither side shows legibly and in full. An abnormal reading gets its exact value and time. */
 function annexedEntries(sheets: FrontSheet[], { labour, assessment }: DocumentData): Entry[] {
   const entries = entriesOf(labour);
   const onChart = legibleIds(sheets, entries);
-  const checked = afterBirthChecksOf(assessment).flatMap(({ readings }) => Object.values(readings));
+  // A check's row has one time, that of its first reading.
+  const checked = afterBirthChecksOf(assessment).flatMap((check) =>
+    Object.values(check.readings).filter(
+      ({ id, at }) => at === check.at || !assessment.abnormalIds.has(id),
+    ),
+  );
   const onBackSheet = new Set(
     [
       ...labour.births,

@@ -3,7 +3,7 @@ import { pickFields } from '../records/changes';
 import type { DeliveryNotesFields } from '../records/deliveryNotes';
 import type { DeliveryField } from '../records/deliverySections';
 import { drugOf } from '../records/drugNames';
-import { isDripDose } from '../records/drugRoutes';
+import { isDrugByDrip } from '../records/medication';
 import type { CareAction } from '../records/note';
 import { minuteOf } from '../time';
 import type { RuleCode } from '../warnings/ruleCodes';
@@ -50,7 +50,7 @@ function atonyCareOf(labour: Labour, { milestones: { lastBirthAt } }: Assessment
   if (drugs.some((drug) => drugOf(drug) === 'methylergometrine')) {
     care.push('methylergometrine');
   }
-  if (drugs.some((drug) => drugOf(drug) === 'oxytocin' && isDripDose(drug.dose))) {
+  if (drugs.some((drug) => drugOf(drug) === 'oxytocin' && isDrugByDrip(drug))) {
     care.push('oxytocin_drip');
   }
   return care;

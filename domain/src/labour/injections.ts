@@ -1,8 +1,7 @@
 import { earliest } from '../earliest';
 import type { Birth } from '../records/birth';
 import { drugNamed } from '../records/drugNames';
-import { isDripDose } from '../records/drugRoutes';
-import { isOxytocinInjection, type Medication } from '../records/medication';
+import { isDrugByDrip, isOxytocinInjection, type Medication } from '../records/medication';
 import { MINUTE, minuteOf } from '../time';
 import { babiesOf, withoutDeleted, type Labour } from './labour';
 
@@ -22,6 +21,6 @@ export function injectionsOf(
     minuteOf(givenAt) >= birthAt - LATE_BIRTH_STAMP;
   return withoutDeleted(labour.medications)
     .filter((medication) => isOxytocinInjection(medication) || isTypedAsDrug(medication))
-    .filter(({ dose }) => !isDripDose(dose))
+    .filter((medication) => !isDrugByDrip(medication))
     .sort((a, b) => Date.parse(a.givenAt) - Date.parse(b.givenAt));
 }

@@ -1,7 +1,6 @@
 import { compareText, trueFirst } from '../compare';
 import { drugOf } from '../records/drugNames';
-import { isDripDose } from '../records/drugRoutes';
-import { isInfusion, type Medication } from '../records/medication';
+import { isDrugByDrip, isInfusion, type Medication } from '../records/medication';
 import { MINUTE, minuteOf } from '../time';
 import { byEntryNumber, isKnownToFollow, type Entered } from './entryOrder';
 import { withoutDeleted } from './labour';
@@ -24,9 +23,7 @@ const COUNTING_TIME = 10 * MINUTE;
 
 /** A bag that is hung after the birth is stored as a drug with its dose, and so is a typed one. */
 function isOxytocinDrip(medication: Medication): boolean {
-  return (
-    isInfusion(medication) || (isDripDose(medication.dose) && drugOf(medication) === 'oxytocin')
-  );
+  return isInfusion(medication) || (isDrugByDrip(medication) && drugOf(medication) === 'oxytocin');
 }
 
 /** The oldest first, and within a minute as entered. Failing that, the faster drip is the later. */

@@ -1,9 +1,9 @@
 import { compareText, trueFirst } from '../compare';
 import { applyChanges } from '../records/changes';
 import { drugNamed } from '../records/drugNames';
-import { isDripDose, routeIn } from '../records/drugRoutes';
+import { routeIn } from '../records/drugRoutes';
 import type { EntityRecord } from '../records/entities';
-import { isInfusion } from '../records/medication';
+import { isDrugByDrip, isInfusion } from '../records/medication';
 import { milligramsIn } from '../records/milligramsIn';
 import { MINUTE } from '../time';
 import { entriesOf, isReadingOrDrug, type ReadingOrDrug } from './entries';
@@ -28,7 +28,8 @@ export function amountOf({ entity, record }: ReadingOrDrug): string | undefined 
 
 const doseOf = ({ entity, record }: ReadingOrDrug) =>
   entity === 'medication' ? record.dose : undefined;
-const isDrip = (entry: ReadingOrDrug) => isDripDose(doseOf(entry));
+const isDrip = ({ entity, record }: ReadingOrDrug) =>
+  entity === 'medication' && isDrugByDrip(record);
 
 /** A bag and an injection of oxytocin are two doses. */
 function isBagAndInjection(a: ReadingOrDrug, b: ReadingOrDrug): boolean {

@@ -21,19 +21,20 @@ it.each([
   expect(withRoute(dose, 'IM')).toBe(result);
 });
 
-describe.each(['20 U/500 mL drip', '20 IU dalam RL 28 tpm'])(
-  'oxytocin %s after the birth',
-  (dose) => {
-    const drip = drug('10:05', 'Oksitosin', dose);
+describe.each([
+  ['Oksitosin', '20 U/500 mL drip'],
+  ['Oksitosin', '20 IU dalam RL 28 tpm'],
+  ['Drip oksitosin', '20 IU'],
+])('%s %s after the birth', (name, dose) => {
+  const drip = drug('10:05', name, dose);
 
-    it('does not count as the injection', () => {
-      expect(injectionsOf(labourWith(birth('10:00'), drip))).toEqual([]);
-    });
+  it('does not count as the injection', () => {
+    expect(injectionsOf(labourWith(birth('10:00'), drip))).toEqual([]);
+  });
 
-    it("is not taken for a colleague's injection recorded twice", () => {
-      const labour = labourWith(birth('10:00'), byDewi(injection('10:01')), drip);
+  it("is not taken for a colleague's injection recorded twice", () => {
+    const labour = labourWith(birth('10:00'), byDewi(injection('10:01')), drip);
 
-      expect(possibleDuplicatesIn(labour)).toEqual([]);
-    });
-  },
-);
+    expect(possibleDuplicatesIn(labour)).toEqual([]);
+  });
+});

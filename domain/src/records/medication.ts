@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isDripDose } from './drugRoutes';
 import { entryFields } from './entryFields';
 import {
   deletedFlag,
@@ -37,6 +38,11 @@ export type Medication = MedicationFields & EntryMetadata;
 
 export function isInfusion({ kind, dose }: MedicationFields): boolean {
   return kind === 'oxytocin' && !dose;
+}
+
+/** She may have said so in the dose, or in the name, as in `Drip oksitosin`. */
+export function isDrugByDrip({ name, dose }: MedicationFields): boolean {
+  return isDripDose(dose) || isDripDose(name);
 }
 
 export function isOxytocinInjection({ kind, dose }: MedicationFields): boolean {

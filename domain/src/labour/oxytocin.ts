@@ -21,9 +21,17 @@ export interface DripChange extends Entered {
 /** Contractions are counted over this long. */
 const COUNTING_TIME = 10 * MINUTE;
 
+/** Such words may record a stop or only plan one, so their entry changes nothing. */
+const TYPED_STOP = /stop|henti|\baff\b/i;
+
 /** A bag that is hung after the birth is stored as a drug with its dose, and so is a typed one. */
 function isOxytocinDrip(medication: Medication): boolean {
-  return isInfusion(medication) || (isDrugByDrip(medication) && drugOf(medication) === 'oxytocin');
+  if (isInfusion(medication)) {
+    return true;
+  }
+  const { name, dose = '' } = medication;
+  const mentionsStop = TYPED_STOP.test(name) || TYPED_STOP.test(dose);
+  return isDrugByDrip(medication) && !mentionsStop && drugOf(medication) === 'oxytocin';
 }
 
 /** The oldest first, and within a minute as entered. Failing that, the faster drip is the later. */

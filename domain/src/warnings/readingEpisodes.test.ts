@@ -161,6 +161,7 @@ describe('contractions with oxytocin running', () => {
     ['a drip begun later', [oxytocin('10:01', 8)]],
     ['a deleted drip', [deleted(running)]],
     ['an injection', [injection('09:00')]],
+    ['a stop that was typed as a drug', [drug('09:00', 'Stop drip oksitosin')]],
   ])('does not count %s', (_, entries) => {
     expect(openRuleCodes(labourWith(...entries, six))).toEqual(['contractions_frequent']);
   });

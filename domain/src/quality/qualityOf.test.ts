@@ -157,6 +157,18 @@ describe('the waits for a referral', () => {
     expect(figure('referralDecision', entries).medianMinutes).toBe(10);
   });
 
+  it('do not run from a cord prolapse if she is referred for a fit after the birth', () => {
+    const entries = [
+      sign('10:50', 'cord_prolapse'),
+      birth('11:00'),
+      placenta('11:08'),
+      sign('14:10', 'fit'),
+      referred,
+    ];
+
+    expect(figure('referralDecision', entries).medianMinutes).toBe(10);
+  });
+
   it('show a woman who passed the action line and was not referred', () => {
     expect(figure('referralDecision', pastActionLine)).toEqual({ done: 0, outOf: 1 });
   });

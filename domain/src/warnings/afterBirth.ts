@@ -2,7 +2,7 @@ import type { Labour } from '../labour/labour';
 import { unbornFetuses } from '../labour/milestones';
 import type { SignCode } from '../observations/observationTypes';
 import type { RuleCode } from './ruleCodes';
-import { newbornOf, type Episode } from './warning';
+import { newbornOf, type Episode, type Finding } from './warning';
 
 const LABOUR_RULES: RuleCode[] = [
   'fhr_abnormal',
@@ -13,20 +13,14 @@ const LABOUR_RULES: RuleCode[] = [
   'contractions_frequent',
   'contractions_long',
 ];
-const LABOUR_SIGNS: SignCode[] = [
-  'cord_prolapse',
-  'obstruction',
-  'shoulder_dystocia',
-  'foul_liquor',
-];
+const SIGNS_ENDED_BY_BIRTH: SignCode[] = ['cord_prolapse', 'obstruction', 'shoulder_dystocia'];
+
+export function isSignEndedByBirth(finding: Finding): boolean {
+  return finding.type === 'sign' && SIGNS_ENDED_BY_BIRTH.includes(finding.code);
+}
 
 function isUrgentOnlyInLabour({ ruleCode, findings }: Episode): boolean {
-  if (ruleCode !== 'danger_sign') {
-    return LABOUR_RULES.includes(ruleCode);
-  }
-  return findings.every(
-    (finding) => 'code' in finding && LABOUR_SIGNS.some((code) => code === finding.code),
-  );
+  return LABOUR_RULES.includes(ruleCode) || findings.every(isSignEndedByBirth);
 }
 
 /** A warning about the labour stays listed after the last birth, but no longer calls for haste. */
@@ -35,7 +29,11 @@ export function isStillUrgent(warning: Episode, labour: Labour): boolean {
   return warning.urgent && !(hasGivenBirth && isUrgentOnlyInLabour(warning));
 }
 
-const ENDED_BY_BIRTH: RuleCode[] = [...LABOUR_RULES, 'liquor_abnormal', 'contractions_weak'];
+const RULES_ENDED_BY_BIRTH: RuleCode[] = [...LABOUR_RULES, 'liquor_abnormal', 'contractions_weak'];
+
+function isEndedByBirth({ ruleCode, findings }: Episode): boolean {
+  return RULES_ENDED_BY_BIRTH.includes(ruleCode) || findings.every(isSignEndedByBirth);
+}
 
 /** A baby's warning is no reason to refer her. Nor, after the last birth, is how the labour went. */
 export function isReasonToReferMother(
@@ -44,7 +42,7 @@ export function isReasonToReferMother(
   lastBirthAt: number | undefined,
 ): boolean {
   const hasGivenBirth = lastBirthAt !== undefined && lastBirthAt <= decidedAt;
-  if (hasGivenBirth && ENDED_BY_BIRTH.includes(warning.ruleCode)) {
+  if (hasGivenBirth && isEndedByBirth(warning)) {
     return false;
   }
   return newbornOf(warning) === undefined;

@@ -9,9 +9,9 @@ export function withUrgentTimes(labour: Labour, assessment: Assessment, now: num
   // A closed case stores its warnings without that time, so the rules are asked again.
   const episodes = applyRules(labour, assessment, now);
 
-  function turnedUrgentAt({ ruleCode, first, urgent }: Warning): number | undefined {
+  function turnedUrgentAt({ ruleCode, findings, first, urgent }: Warning): number | undefined {
     if (ruleCode === 'danger_sign') {
-      return signsFirstUrgentAt(assessment, episodes);
+      return signsFirstUrgentAt(findings, episodes);
     }
     if (!urgent) {
       return undefined;

@@ -1,5 +1,7 @@
 import {
   acknowledgement,
+  assessed,
+  at,
   birth,
   bp,
   breathing,
@@ -45,6 +47,39 @@ it('opens again with a second fit', () => {
 
   expect(status(fit, seen)).toBe('acknowledged');
   expect(status(fit, seen, sign('10:30', 'fit'))).toBe('urgent');
+});
+
+describe('a cord prolapse and another sign', () => {
+  const cord = sign('09:50', 'cord_prolapse');
+  const signWarnings = (...entries) =>
+    assessed(labourWith(...entries)).warnings.filter(({ ruleCode }) => ruleCode === 'danger_sign');
+
+  it('are one warning until the birth', () => {
+    expect(signWarnings(cord, sign('09:55', 'headache'))).toMatchObject([
+      { findings: [{ code: 'cord_prolapse' }, { code: 'headache' }], urgent: true },
+    ]);
+  });
+
+  it.each(['09:00', '13:00'])(
+    'are judged apart after the birth, with a headache at %s',
+    (clock) => {
+      expect(signWarnings(cord, birth('10:00'), sign(clock, 'headache'))).toMatchObject([
+        { findings: [{ code: 'headache' }], state: 'open', urgent: false },
+        { findings: [{ code: 'cord_prolapse' }], resolvedAt: at('10:00') },
+      ]);
+    },
+  );
+
+  it('need no second acknowledgement after the birth', () => {
+    const signs = [cord, sign('09:52', 'fit')];
+    const seen = acknowledgement('09:53', 'danger_sign', labourWith(...signs));
+
+    expect(status(...signs, seen, birth('10:00'))).toBe('acknowledged');
+  });
+});
+
+it('leaves a shoulder dystocia for her to acknowledge after the birth', () => {
+  expect(status(sign('09:58', 'shoulder_dystocia'), birth('10:00'))).toBe('urgent');
 });
 
 it('takes heavy bleeding as a haemorrhage only', () => {

@@ -2,7 +2,8 @@ import { earliest } from '../../earliest';
 import { measuredOf, type Measured } from '../../labour/readings';
 import type { Timeline } from '../../labour/timeline';
 import { SIGN_CODES, type SignCode } from '../../observations/observationTypes';
-import { episodesFrom, unresolvedEpisode, type Episode } from '../warning';
+import { isSignEndedByBirth } from '../afterBirth';
+import { episodesFrom, unresolvedEpisode, type Episode, type Finding } from '../warning';
 
 const URGENT_SIGNS: SignCode[] = [
   'fit',
@@ -27,26 +28,47 @@ export function urgentSince(sign: Measured<'sign'>, episodes: Episode[]): number
   return urgentAt(sign, unresolvedEpisode('bp_high', episodes));
 }
 
-/** When any sign was first urgent, also if her blood pressure has come down since. */
-export function signsFirstUrgentAt(
-  { readings }: Timeline,
-  episodes: Episode[],
-): number | undefined {
+/** When any of these signs was first urgent, also if her blood pressure has come down since. */
+export function signsFirstUrgentAt(findings: Finding[], episodes: Episode[]): number | undefined {
   const highBpFrom = (time: number) =>
     episodes.find(
       ({ ruleCode, resolvedAt = Infinity }) => ruleCode === 'bp_high' && resolvedAt > time,
     );
-  return earliest(measuredOf(readings, 'sign').map((sign) => urgentAt(sign, highBpFrom(sign.at))));
+  const signs = findings.filter((finding) => finding.type === 'sign');
+  return earliest(signs.map((sign) => urgentAt(sign, highBpFrom(sign.at))));
 }
 
-/** It never resolves. Heavy bleeding is left to the haemorrhage rule. */
-export function dangerSignEpisodes({ readings }: Timeline, ofReadings: Episode[]): Episode[] {
-  const signs = measuredOf(readings, 'sign').filter(({ code }) => code !== 'heavy_bleeding');
+function episodesOfSigns(
+  signs: Measured<'sign'>[],
+  ofReadings: Episode[],
+  resolvedAt?: number,
+): Episode[] {
   const [gravest] = [...signs].sort(
     (a, b) => SIGN_CODES.indexOf(a.code) - SIGN_CODES.indexOf(b.code) || b.at - a.at,
   );
   return episodesFrom('danger_sign', signs, {
     urgent: signs.some((sign) => urgentSince(sign, ofReadings) !== undefined),
     worst: gravest,
+    resolvedAt,
   });
+}
+
+/**
+ * Her signs are one warning, which does not resolve. Those that the birth has ended are set apart
+ * from any others, so as not to lend them their urgency and time. Heavy bleeding is left to the
+ * haemorrhage rule.
+ */
+export function dangerSignEpisodes(
+  { readings, milestones: { lastBirthAt } }: Timeline,
+  ofReadings: Episode[],
+): Episode[] {
+  const signs = measuredOf(readings, 'sign').filter(({ code }) => code !== 'heavy_bleeding');
+  const lasting = signs.filter((sign) => !isSignEndedByBirth(sign));
+  if (lastBirthAt === undefined || lasting.length === 0) {
+    return episodesOfSigns(signs, ofReadings);
+  }
+  const ended = signs.filter(isSignEndedByBirth);
+  // With her hands full, she may have recorded one after the birth.
+  const endedAt = Math.max(lastBirthAt, ...ended.map(({ at }) => at));
+  return [...episodesOfSigns(ended, ofReadings, endedAt), ...episodesOfSigns(lasting, ofReadings)];
 }

@@ -1,4 +1,4 @@
-import { birth, changed, deleted, labourWith, note, sign } from '../../test/labours';
+import { babyCheck, birth, changed, deleted, labourWith, note, sign } from '../../test/labours';
 import { resuscitationOf } from './resuscitation';
 
 const born = birth('09:00', { resuscitation: ['dried'] });
@@ -23,4 +23,22 @@ it.each([
   ['that may have been for a twin', [birth('09:05', { fetus: 2 }), ventilation('09:06')]],
 ])('leaves out an action %s', (_, entries) => {
   expect(stepsOf(born, ...entries)).toEqual(['dried']);
+});
+
+describe('a twin born 40 minutes after the first', () => {
+  const second = birth('09:40', { fetus: 2 });
+
+  it('takes the action while the first is well', () => {
+    const entries = [birth('09:00'), babyCheck('09:30', 'well'), ventilation('09:45')];
+
+    expect(stepsOf(second, ...entries)).toEqual(['ventilated']);
+  });
+
+  it.each([
+    ['had stopped breathing', [birth('09:00'), babyCheck('09:44', 'not_breathing')]],
+    ['is recorded as blue just after it', [birth('09:00'), babyCheck('09:48', 'blue')]],
+    ['had a low Apgar score at five minutes', [birth('09:00', { apgar5: 4 })]],
+  ])('does not take the action if the first %s', (_, entries) => {
+    expect(stepsOf(second, ...entries, ventilation('09:45'))).toEqual([]);
+  });
 });

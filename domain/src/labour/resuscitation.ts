@@ -1,11 +1,22 @@
 import type { Birth } from '../records/birth';
 import { MINUTE, minuteOf } from '../time';
+import { LIMITS } from '../warnings/limits';
 import { babiesOf, withoutDeleted, type Labour } from './labour';
 
 /** With her hands full, she may record the action this long after the birth. */
 const RECORDED_WITHIN = 30 * MINUTE;
 
 const SIGNS_FOR_VENTILATING_MOTHER = ['fit', 'unconscious', 'breathless'];
+const SIGNS_FOR_VENTILATING_BABY = ['not_breathing', 'hard_breathing', 'blue', 'floppy', 'fit'];
+
+function mayHaveNeededVentilation(baby: Birth, at: number, { observations }: Labour): boolean {
+  const hasLowScore = baby.apgar5 !== undefined && baby.apgar5 < LIMITS.apgar.below;
+  const hasSign = withoutDeleted(observations)
+    .filter(({ type, fetus = 1 }) => type === 'baby_check' && fetus === baby.fetus)
+    .filter(({ takenAt }) => minuteOf(takenAt) <= at + RECORDED_WITHIN)
+    .some(({ code = '' }) => SIGNS_FOR_VENTILATING_BABY.includes(code));
+  return hasLowScore || hasSign;
+}
 
 /** An action names nobody. This is the baby, if nobody else could have been ventilated then. */
 function babyVentilatedAt(at: number, labour: Labour): Birth | undefined {
@@ -17,7 +28,10 @@ function babyVentilatedAt(at: number, labour: Labour): Birth | undefined {
     const age = at - minuteOf(birthAt);
     return age >= 0 && age <= RECORDED_WITHIN;
   });
-  return !mayBeMother && justBorn.length === 1 ? justBorn[0] : undefined;
+  const mayBeOlderTwin = babiesOf(labour)
+    .filter(({ birthAt, liveBirth }) => liveBirth && at - minuteOf(birthAt) > RECORDED_WITHIN)
+    .some((baby) => mayHaveNeededVentilation(baby, at, labour));
+  return !mayBeMother && !mayBeOlderTwin && justBorn.length === 1 ? justBorn[0] : undefined;
 }
 
 /** The steps ticked for this baby, and ventilation that was recorded as an action. */

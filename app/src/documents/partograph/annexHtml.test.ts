@@ -7,6 +7,7 @@ import {
   dilation,
   fhr,
   pulse,
+  sign,
 } from '@lahira/domain/test/labours';
 import fc from 'fast-check';
 import Mustache from 'mustache';
@@ -48,6 +49,23 @@ it("does not list the second twin's heart rate as after the birth", () => {
 
   expect(annexWith(twins, birth('09:00'), changed(fhr('09:10', 96), { fetus: 2 }))).toMatch(
     /In labour.*96/s,
+  );
+});
+
+it('lists all that happened between twins as in labour, in order', () => {
+  const twins = [caseAdmitted('08:00', { fetusCount: 2 }), birth('09:00')];
+  const between = [
+    sign('09:08', 'cord_prolapse'),
+    changed(fhr('09:10', 84), { fetus: 2 }),
+    pulse('09:12', 130),
+  ];
+
+  expect(annexWith(...twins, ...between)).toMatch(/In labour.*Cord prolapse.*84.*Pulse 130/s);
+});
+
+it('lists a shoulder dystocia in the minute of the birth as in labour', () => {
+  expect(annexWith(sign('09:00', 'shoulder_dystocia'), birth('09:00'))).toMatch(
+    /In labour.*Shoulder dystocia/s,
   );
 });
 

@@ -1,4 +1,12 @@
-import { afterBirthChecksOf, entriesOf, groupBy, injectionsOf, type Entry } from '@lahira/domain';
+import {
+  afterBirthChecksOf,
+  entriesOf,
+  groupBy,
+  injectionsOf,
+  isSignEndedByBirth,
+  type Assessment,
+  type Entry,
+} from '@lahira/domain';
 import Mustache from 'mustache';
 import { isFreeText } from '@chart/panels/drugs';
 import { BEFORE_BIRTH_TYPES } from '@observations/observationViews';
@@ -45,13 +53,21 @@ function annexedEntries(sheets: FrontSheet[], { labour, assessment }: DocumentDa
   return entries.filter((entry) => !onBackSheet.has(entry.record.id) && needsWords(entry));
 }
 
-function phaseOf({ at, entity, record }: Entry, { assessment, locale }: DocumentData): string {
-  const { latentAt, activeAt, firstBirthAt } = assessment.milestones;
+/** These belong to the labour also when they have the minute of the birth. */
+function isOfLabour({ entity, record }: Entry, { readings }: Assessment): boolean {
+  if (entity !== 'observation') {
+    return false;
+  }
+  const isSignOfLabour = readings.filter(isSignEndedByBirth).some(({ id }) => id === record.id);
+  return isSignOfLabour || BEFORE_BIRTH_TYPES.includes(record.type);
+}
+
+function phaseOf(entry: Entry, { assessment, locale }: DocumentData): string {
+  const { at } = entry;
+  const { latentAt, activeAt, lastBirthAt } = assessment.milestones;
   const { latent, inLabour, afterBirth } = locale.words.printedForm;
-  // Such as the second twin's heart rate, once the first is born.
-  const isOfLabour = entity === 'observation' && BEFORE_BIRTH_TYPES.includes(record.type);
-  if (firstBirthAt !== undefined && at >= firstBirthAt) {
-    return isOfLabour ? inLabour : afterBirth;
+  if (lastBirthAt !== undefined && at >= lastBirthAt) {
+    return isOfLabour(entry, assessment) ? inLabour : afterBirth;
   }
   return latentAt !== undefined && (activeAt === undefined || at < activeAt) ? latent : inLabour;
 }

@@ -8,6 +8,9 @@ import {
   type Fields,
 } from '@lahira/domain';
 
+const DEATH_DETAILS = ['diedAt', 'deathCause'];
+const DIAGNOSIS = ['icdCode', 'icdTitle', 'diagnosisText'];
+
 /** The changes that would replace a value in `theirs` which is not in `seen`. */
 export function clashingFields(
   entity: Entity,
@@ -24,6 +27,12 @@ export function clashingFields(
     !isSameValue(theirValues[name], herValues[name]);
 
   const names = Object.keys(changes).filter(clashes);
+  if (entity === 'outcome') {
+    // Or a living mother would get a time of death, and a closing two diagnoses.
+    const death = names.includes('motherCondition') ? DEATH_DETAILS : [];
+    const diagnosis = DIAGNOSIS.some(clashes) ? DIAGNOSIS : [];
+    return Object.keys(changes).filter((name) => [...names, ...death, ...diagnosis].includes(name));
+  }
   // These go together, or the merge would make a stillbirth with an Apgar score.
   const signsOfLife = ['liveBirth', ...SIGNS_OF_LIFE];
   if (

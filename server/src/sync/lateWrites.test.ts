@@ -100,6 +100,35 @@ describe('from a phone that did not know of the closing', () => {
   });
 });
 
+describe('a second closing', () => {
+  const death = { motherCondition: 'died', diedAt: toIso(Date.now()) };
+
+  it('adds no time or cause of death to a mother who was closed as alive', async () => {
+    await sari.push(close(caseId, { motherCondition: 'unwell' }));
+    const first = await stored('outcomes', newCase);
+
+    await dewi.push(close(caseId, { ...death, deathCause: 'Ruptur uteri' }));
+
+    expect(await stored('outcomes', newCase)).toEqual(first);
+  });
+
+  it('adds the cause to a death that has none', async () => {
+    await sari.push(close(caseId, death));
+
+    await dewi.push(close(caseId, { ...death, deathCause: 'Ruptur uteri' }));
+
+    expect((await stored('outcomes', newCase)).deathCause).toBe('Ruptur uteri');
+  });
+
+  it("is refused a code beside a diagnosis in a colleague's own words", async () => {
+    await sari.push(close(caseId, { diagnosisText: 'Partus normal' }));
+
+    const results = await dewi.push(close(caseId, { icdCode: 'O15.1', icdTitle: 'Eklampsia' }));
+
+    expect(results).toMatchObject([{ reason: 'case_closed', heldFields: ['icdCode', 'icdTitle'] }]);
+  });
+});
+
 describe('reopening', () => {
   const hoursAgo = (hours) => ({ editedAt: toIso(Date.now() - hours * HOUR) });
   const reopen = (fields?, envelope?) =>

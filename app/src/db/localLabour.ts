@@ -3,6 +3,7 @@ import {
   assembleLabour,
   caseIdOf,
   changesOf,
+  closingNumberOf,
   copiesBroughtBack,
   ENTITIES,
   revivesCase,
@@ -12,6 +13,7 @@ import {
   type Conflict,
   type Fields,
   type Labour,
+  type Outcome,
   type StoredWarning,
   type SyncedRecord,
   type Write,
@@ -41,6 +43,11 @@ function applyWrite(row: CaseRow | undefined, queued: QueuedWrite): CaseRow {
   const { write, copy, state } = queued;
   const { entity } = write;
   const { merge } = ENTITIES[entity];
+  if (row && merge === 'first_wins') {
+    const followsReopening =
+      closingNumberOf(copy as Outcome) > closingNumberOf(row.record as Outcome);
+    return followsReopening ? { entity, record: copy } : row;
+  }
   if (!row || (merge !== 'newest_field_wins' && merge !== 'user_chooses_field')) {
     return { entity, record: copy };
   }

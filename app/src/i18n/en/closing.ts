@@ -24,7 +24,8 @@ export const closingWords = {
   endedCase: {
     closed: (name: string, time: string) => `Closed by ${name}, ${time}.`,
     deleted: (name: string, time: string) => `Deleted by ${name}, ${time}.`,
-    savesLate: 'An entry that you had begun can still be saved.',
+    savesLate: 'A new entry that you had begun can still be saved. A change needs reopening.',
+    outcomeStands: 'The case was already closed. That outcome stands.',
     savingRestores: 'Saving brings the case back.',
     leftOpen: (warnings: string) => `Still open: ${warnings}`,
     lateWarning: (warnings: string) => `Entries came after closing. Still open: ${warnings}`,

@@ -25,7 +25,9 @@ export const closingWords: typeof english = {
   endedCase: {
     closed: (name: string, time: string) => `Ditutup oleh ${name}, ${time}.`,
     deleted: (name: string, time: string) => `Dihapus oleh ${name}, ${time}.`,
-    savesLate: 'Isian yang sudah dimulai masih bisa disimpan.',
+    savesLate:
+      'Isian baru yang sudah dimulai masih bisa disimpan. Untuk mengubah, buka kembali kasus.',
+    outcomeStands: 'Kasus sudah ditutup lebih dulu. Hasil akhir itu tetap berlaku.',
     savingRestores: 'Menyimpan akan memulihkan kasus ini.',
     leftOpen: (warnings: string) => `Belum teratasi: ${warnings}`,
     lateWarning: (warnings: string) => `Ada entri susulan. Belum ditangani: ${warnings}`,

@@ -9,7 +9,7 @@ import {
   urgentArrival,
 } from '@lahira/domain/test/labours';
 import { screen } from '@testing-library/react-native';
-import { atBedside, renderApp, tap, type } from '../../../test/renderApp';
+import { atBedside, choose, renderApp, tap, type } from '../../../test/renderApp';
 
 const born = birth('09:00', { mode: 'spontaneous_vaginal', apgar5: 9 });
 
@@ -105,4 +105,39 @@ it('points out a warning that nobody has acknowledged', async () => {
   await tap('Close case', 'Review');
 
   expect(await screen.findByText('Open warnings: Haemorrhage')).toBeVisible();
+});
+
+describe('a closing that she finishes after a colleague has closed the case', () => {
+  const later = ({ entity, record }, fields) => ({
+    entity,
+    record: { ...record, ...fields, version: record.version + 1000 },
+  });
+  let app;
+
+  beforeEach(async () => {
+    app = await atBedside([born]);
+    await tap('Close case');
+    await type({ Weight: '3100' });
+    await app.restart([
+      later(caseAdmitted('08:00'), { status: 'closed' }),
+      later(closing('09:55', 'referred_out'), { recordedBy: 'dewi' }),
+    ]);
+    await screen.findByDisplayValue('3100');
+    await choose("Mother's condition", 'Well');
+    await tap('Review', 'Close case');
+  });
+
+  it("leaves the colleague's closing on the screen", async () => {
+    expect(await screen.findByText('Closed 07/01/2027, 09:55 · Referred out')).toBeVisible();
+  });
+
+  it('says that the first outcome stands', async () => {
+    expect(
+      await screen.findByText('The case was already closed. That outcome stands.'),
+    ).toBeVisible();
+  });
+
+  it('keeps what she added', async () => {
+    expect((await app.stored()).births).toMatchObject([{ weightGrams: 3100 }]);
+  });
 });

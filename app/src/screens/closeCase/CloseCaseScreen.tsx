@@ -52,7 +52,7 @@ export function CloseCaseScreen({ labour }: LabourProps) {
 
   async function close(closing: Closing): Promise<void> {
     await save(...closingDrafts(labour, closing));
-    showToast(words.closeCase.closed);
+    showToast(labour.outcome ? words.endedCase.outcomeStands : words.closeCase.closed);
   }
 
   return (

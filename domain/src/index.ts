@@ -100,6 +100,7 @@ export * from './warnings/closedWarnings';
 export * from './warnings/lateWarningsOf';
 export * from './warnings/limits';
 export * from './warnings/ruleCodes';
+export { latestCauseOf } from './warnings/rules/dangerSigns';
 export { isSevereBp } from './warnings/rules/mother';
 export { fromStoredFinding, toStoredFinding } from './warnings/storedEpisodes';
 export * from './warnings/warning';

@@ -4,11 +4,14 @@ import {
   babyCheck,
   babyTemp,
   birth,
+  bp,
+  byDewi,
   CASE_ID,
   caseAdmitted,
   fhr,
   labourWith,
   ofTwin,
+  sign,
 } from '@lahira/domain/test/labours';
 import { colleagueWarningsOf } from './colleagueWarningsOf';
 import { planReminders } from './planReminders';
@@ -59,4 +62,15 @@ describe("twins' shared warning that nobody has acknowledged", () => {
 
 it('does not ring for a heart rate once every baby is born', () => {
   expect(ringsFor(fhr('08:50', 80))).toEqual([false]);
+});
+
+it.each([
+  ['sari', ['danger_sign']],
+  ['dewi', []],
+])("when Dewi's reading makes urgent a sign that Sari recorded, %s is rung for %j", (id, codes) => {
+  const labour = labourWith(sign('09:00', 'headache'), byDewi(bp('09:30', 150, 100)));
+
+  const ringing = colleagueWarningsOf(labour, assessed(labour, '09:31').warnings, [id]);
+
+  expect(ringing.map(({ ruleCode }) => ruleCode)).toEqual(codes);
 });

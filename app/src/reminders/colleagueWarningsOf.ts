@@ -2,6 +2,7 @@ import {
   babyOf,
   isStillUrgent,
   lastWriterOf,
+  latestCauseOf,
   recordsOf,
   splitByBaby,
   type Labour,
@@ -29,13 +30,14 @@ export function colleagueWarningsOf(
   warnings: Warning[],
   userIds: string[],
 ): ColleagueWarning[] {
-  function isFromColleague({ latest }: Warning): boolean {
+  function isFromColleague(warning: Warning): boolean {
+    const cause = latestCauseOf(warning, warnings);
     // The clock opens this kind, and it rings as a deadline.
-    if (latest.type === 'waiting') {
+    if (cause.type === 'waiting') {
       return false;
     }
     return recordsOf(labour)
-      .filter(({ record }) => record.id === latest.id)
+      .filter(({ record }) => record.id === cause.id)
       .every((source) => !userIds.includes(lastWriterOf(source)));
   }
   return warnings

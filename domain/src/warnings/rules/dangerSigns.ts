@@ -38,6 +38,18 @@ export function signsFirstUrgentAt(findings: Finding[], episodes: Episode[]): nu
   return earliest(signs.map((sign) => urgentAt(sign, highBpFrom(sign.at))));
 }
 
+/** The warning's latest finding, or the blood pressure that has since made her signs urgent. */
+export function latestCauseOf(
+  { ruleCode, findings, latest }: Episode,
+  episodes: Episode[],
+): Finding {
+  const highBp = unresolvedEpisode('bp_high', episodes);
+  if (ruleCode !== 'danger_sign' || !highBp || highBp.first.at <= latest.at) {
+    return latest;
+  }
+  return signsFirstUrgentAt(findings, [highBp]) === highBp.first.at ? highBp.first : latest;
+}
+
 function episodesOfSigns(
   signs: Measured<'sign'>[],
   ofReadings: Episode[],

@@ -30,17 +30,17 @@ async function start(): Promise<void> {
       'mark-restore has not succeeded, so former members may have access. Run it again',
     );
   }
+
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    // Not `once`: a signal to the whole process group comes a second time through npm.
+    process.on(signal, () => server.close());
+  }
   // After a restart every waiting phone connects at once, which overflows the default backlog.
   await server.listen({ host: settings.HOST, port: settings.PORT, backlog: 4096 });
   const pruneNow = () =>
     prune(db, Date.now()).catch((error) => server.log.error({ err: error }, 'Pruning failed'));
   pruneNow();
   setInterval(pruneNow, DAY).unref();
-
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    // Not `once`: a signal to the whole process group comes a second time through npm.
-    process.on(signal, () => server.close());
-  }
 }
 
 start().catch((error: NodeJS.ErrnoException) => {

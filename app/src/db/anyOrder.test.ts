@@ -67,6 +67,13 @@ async function liveThrough(db, lives, picks) {
   return [...entered];
 }
 
+/** Without the drip's records themselves, since saving adds fields to them. */
+function judge(labour) {
+  const assessment = assessLabour(labour, NOW);
+  const dripChanges = assessment.dripChanges.map((entry) => ({ ...entry, medication: undefined }));
+  return { ...assessment, dripChanges };
+}
+
 it('judges any order of editing and deleting as it judges the final records, in the order entered', async () => {
   const db = await emptyDatabase();
   await pullInto(db, [caseAdmitted('08:00')]);
@@ -91,9 +98,7 @@ it('judges any order of editing and deleting as it judges the final records, in 
           ),
         }))
         .filter(({ record }) => !record.deleted);
-      expect(assessLabour(await readLabour(db, CASE_ID), NOW)).toEqual(
-        assessLabour(labourWith(...finalRecords), NOW),
-      );
+      expect(judge(await readLabour(db, CASE_ID))).toEqual(judge(labourWith(...finalRecords)));
     },
   );
   await fc.assert(property, { seed: 2027, numRuns: 60 });

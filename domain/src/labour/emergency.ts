@@ -12,22 +12,29 @@ function urgentTimesOf({ findings, first, urgentSince = first.at }: Warning): nu
   return [urgentSince, ...findings.map(({ at }) => at).filter((at) => at > urgentSince)];
 }
 
-/** When her latest emergency began: with a danger sign, or a warning that is still urgent. */
-export function emergencyStartOf(
-  labour: Labour,
-  { readings, warnings }: Assessment,
-  now: number,
-): number | undefined {
+/** The times of danger signs, and of the findings of warnings that are still urgent. The latest first. */
+function dangerTimesOf(labour: Labour, { readings, warnings }: Assessment, now: number): number[] {
   const signTimes = measuredOf(readings, 'sign').map(({ at }) => at);
   const urgent = warnings
     .flatMap(splitByBaby)
     .filter((warning) => isUnresolved(warning) && isStillUrgent(warning, labour));
-  const latestFirst = [...signTimes, ...urgent.flatMap(urgentTimesOf)]
+  return [...signTimes, ...urgent.flatMap(urgentTimesOf)]
     .filter((at) => !isAhead(at, now))
     .sort((a, b) => b - a);
+}
 
+export function isInEmergency(labour: Labour, assessment: Assessment, now: number): boolean {
+  return dangerTimesOf(labour, assessment, now).some((at) => now - at <= LONGEST_CALM);
+}
+
+/** When her latest emergency began. */
+export function emergencyStartOf(
+  labour: Labour,
+  assessment: Assessment,
+  now: number,
+): number | undefined {
   let start: number | undefined;
-  for (const at of latestFirst) {
+  for (const at of dangerTimesOf(labour, assessment, now)) {
     if (start !== undefined && start - at > LONGEST_CALM) {
       break;
     }

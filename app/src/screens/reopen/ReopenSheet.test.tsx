@@ -1,12 +1,24 @@
-import { birth, caseAdmitted, changed, closing, reopening } from '@lahira/domain/test/labours';
+import {
+  birth,
+  bloodLoss,
+  caseAdmitted,
+  changed,
+  closing,
+  reopening,
+} from '@lahira/domain/test/labours';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ENGLISH } from '../../../test/documentDataOf';
 import { SARI } from '../../../test/oldSqlite';
 import { atBedside, flush, renderApp, tap, type } from '../../../test/renderApp';
 
-async function inMenuOfClosedCase(clock) {
+async function inMenuOfClosedCase(clock, ...entries) {
   const app = await renderApp({
-    entries: [caseAdmitted('08:00', { status: 'closed' }), birth('09:00'), closing('09:20')],
+    entries: [
+      caseAdmitted('08:00', { status: 'closed' }),
+      birth('09:00'),
+      ...entries,
+      closing('09:20'),
+    ],
     user: { ...SARI, role: 'midwife' },
     clock,
   });
@@ -27,6 +39,22 @@ it('reopens a closed case with her reason', async () => {
     reopenings: [{ reason: 'Wrong weight', careGoesOn: false }],
   });
 });
+
+it.each([
+  ['10:00', true],
+  ['12:00', false],
+])(
+  'at %s, after a haemorrhage at 09:10, suggests that care goes on: %s',
+  async (clock, careGoesOn) => {
+    const app = await inMenuOfClosedCase(clock, bloodLoss('09:10', 600));
+
+    await tap('Reopen to correct');
+    await type({ Reason: 'Too early' });
+    await tap('Reopen');
+
+    expect((await app.stored()).reopenings).toMatchObject([{ careGoesOn }]);
+  },
+);
 
 it('tells a midwife that it takes a coordinator after 48 hours', async () => {
   await inMenuOfClosedCase('09:21+2');

@@ -1,4 +1,10 @@
-import { isBeingCorrected, reopeningFieldsSchema, type Labour } from '@lahira/domain';
+import {
+  hasMotherDied,
+  isBeingCorrected,
+  isClosedAsReferred,
+  isInEmergency,
+  reopeningFieldsSchema,
+} from '@lahira/domain';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { ChoiceField } from '@components/form/ChoiceField';
 import { TextField } from '@components/form/TextField';
@@ -7,20 +13,27 @@ import { Button } from '@components/ui/Button';
 import { Sheet } from '@components/ui/Sheet';
 import { Text } from '@components/ui/Text';
 import { useDialogs } from '@components/ui/useDialogs';
+import type { LocalLabour } from '@db/localLabour';
 import { useSave } from '@hooks/queries/useSave';
+import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
+import { useNow } from '@hooks/useNow';
 import { useSubmit } from '@hooks/useSubmit';
 import { describeCase } from '@text/describeCase';
 
 const schema = reopeningFieldsSchema.pick({ reason: true, careGoesOn: true });
 
-export function ReopenSheet({ labour, close }: { labour: Labour; close(): void }) {
+export function ReopenSheet({ labour, close }: { labour: LocalLabour; close(): void }) {
   const { words } = useLocale();
   const { reopen } = words;
   const { save } = useSave(labour.case.id);
   const dialogs = useDialogs();
+  const assessment = useAssessment(labour);
+  const now = useNow();
   const isResuming = isBeingCorrected(labour);
-  const form = useRecordForm(schema, { careGoesOn: isResuming });
+  const mayBeHere = !hasMotherDied(labour.outcome) && !isClosedAsReferred(labour);
+  const needsCare = mayBeHere && isInEmergency(labour, assessment, now);
+  const form = useRecordForm(schema, { careGoesOn: isResuming || needsCare });
   const { isDirty } = form.formState;
   const careGoesOn = useWatch({ control: form.control, name: 'careGoesOn' });
 

@@ -10,6 +10,7 @@ import { severalMemberships } from './migrations/008-severalMemberships';
 import { caseSummaries } from './migrations/009-caseSummaries';
 import { duplicateOf } from './migrations/010-duplicateOf';
 import { unmarkedRestores } from './migrations/011-unmarkedRestores';
+import { twinsFoundAt } from './migrations/012-twinsFoundAt';
 import type { Database } from './tables';
 
 /** A released migration never changes. Add the next one here. */
@@ -25,6 +26,7 @@ const MIGRATIONS = {
   '009-caseSummaries': caseSummaries,
   '010-duplicateOf': duplicateOf,
   '011-unmarkedRestores': unmarkedRestores,
+  '012-twinsFoundAt': twinsFoundAt,
 };
 
 /** Safe to run from several processes at once: Kysely holds a lock while it migrates. */

@@ -189,3 +189,96 @@ describe("when she takes back her own entry without having seen a colleague's", 
     expect((await birthOn(sari)).resuscitation).toEqual(['ventilated']);
   });
 });
+
+describe('a birth that both recorded, when one takes back her own', () => {
+  const stamp = (phone) => recordBirth(phone, caseId, { birthAt: EARLIER });
+  const undo = (phone, birth) => phone.change('birth', birth, { deleted: true });
+  let saris;
+  let dewis;
+
+  beforeEach(async () => {
+    dewis = await stamp(dewi);
+    saris = await stamp(sari);
+  });
+
+  it('asks her first if she had not synced', async () => {
+    await undo(dewi, dewis);
+    await syncInTurn(sari, dewi);
+
+    expect(await herChoices()).toEqual([{ deleted: true }]);
+  });
+
+  it('asks her first if hers had reached the server before the other', async () => {
+    await syncInTurn(dewi, sari);
+    await undo(dewi, dewis);
+    await dewi.sync();
+
+    expect(await herChoices()).toEqual([{ deleted: true }]);
+  });
+
+  it("stays as the colleague's", async () => {
+    await undo(dewi, dewis);
+    await syncInTurn(sari, dewi, sari);
+
+    expect(await birthOn(sari)).toMatchObject({ recordedBy: saris.recordedBy, deleted: false });
+  });
+
+  it('goes once both have taken it back', async () => {
+    await syncInTurn(sari, dewi);
+    await undo(dewi, dewis);
+    await undo(sari, saris);
+    await syncInTurn(dewi, sari);
+
+    expect((await birthOn(sari)).deleted).toBe(true);
+  });
+});
+
+describe('a birth that Dewi recorded at the bedside, and Sari later in Close case', () => {
+  let dewis;
+
+  beforeEach(async () => {
+    dewis = await recordBirth(dewi, caseId, { birthAt: EARLIER });
+  });
+
+  async function sariRecordsAndSyncsFirst(birthAt) {
+    const saris = await recordBirth(sari, caseId, { birthAt, recordedAtClosing: true });
+    await syncInTurn(sari, dewi, sari);
+    return saris;
+  }
+
+  it("is Dewi's when their times agree", async () => {
+    await sariRecordsAndSyncsFirst(EARLIER);
+
+    expect((await birthOn(sari)).recordedBy).toBe(dewis.recordedBy);
+  });
+
+  it('no longer counts as first recorded at closing', async () => {
+    await sariRecordsAndSyncsFirst(EARLIER);
+
+    expect((await birthOn(sari)).recordedAtClosing).toBeUndefined();
+  });
+
+  it("is Dewi's although the closing arrived before hers", async () => {
+    await recordBirth(sari, caseId, { birthAt: EARLIER, recordedAtClosing: true });
+    await sari.closeCase(caseId);
+    await syncInTurn(sari, dewi, sari);
+
+    expect((await birthOn(sari)).recordedBy).toBe(dewis.recordedBy);
+  });
+
+  it("is Dewi's once she keeps her time", async () => {
+    await sariRecordsAndSyncsFirst(LATER);
+
+    await dewiKeeps('mine');
+
+    expect((await birthOn(sari)).recordedBy).toBe(dewis.recordedBy);
+  });
+
+  it("stays Sari's if Dewi gives up her time, which may have been a slip", async () => {
+    const saris = await sariRecordsAndSyncsFirst(LATER);
+
+    await dewiKeeps('theirs');
+
+    expect((await birthOn(sari)).recordedBy).toBe(saris.recordedBy);
+  });
+});

@@ -1,4 +1,5 @@
 import type {
+  Birth,
   Entity,
   Facility,
   Fields,
@@ -29,6 +30,12 @@ export interface FieldEdit {
   unseen?: UnseenEdit;
 }
 
+/** One midwife's own record of a birth that a colleague recorded too. */
+export type BirthRecording = Pick<
+  Birth,
+  'recordedBy' | 'createdAt' | 'birthAt' | 'recordedAtClosing'
+>;
+
 /** Kept beside a record to merge concurrent writes. It is never sent to phones. */
 export interface MergeState {
   lastSessionId?: string;
@@ -39,6 +46,8 @@ export interface MergeState {
   atClosing?: { closedVersion: number; fields?: Fields };
   /** The members who were answered with a conflict, and have not sent a choice. */
   choosers?: string[];
+  /** On a birth that more than one midwife recorded. */
+  recordings?: BirthRecording[];
   /** The highest version that a phone has put back after a restore. */
   putBackVersion?: number;
 }

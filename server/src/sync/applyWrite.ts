@@ -9,7 +9,8 @@ import {
   type Write,
   type WriteResult,
 } from '@lahira/domain';
-import type { FieldEdit } from '../db/tables';
+import type { BirthRecording, FieldEdit } from '../db/tables';
+import { creditFirstRecorder, deletesColleaguesBirth, recordingsAfter } from './birthRecordings';
 import { denialReasonOf } from './denialReasonOf';
 import { answersConflict, arrivesLate, atClosingOf, keepAdditions, markedLate } from './lateWrites';
 import { mergeFields, rememberEdit } from './mergeFields';
@@ -34,7 +35,10 @@ interface SortedFields {
   refused: string[];
 }
 
-function sortFields({ write, edit, caseId, records, writer }: Applying): SortedFields {
+function sortFields(
+  { write, edit, caseId, records, writer }: Applying,
+  recordings: BirthRecording[],
+): SortedFields {
   const { entity, fields } = write;
   const stored = records.findEdited(write);
   if (!stored) {
@@ -52,6 +56,9 @@ function sortFields({ write, edit, caseId, records, writer }: Applying): SortedF
       disputed: [],
       refused: [...new Set([...disputed, ...kept.heldFields])],
     };
+  }
+  if (deletesColleaguesBirth(write, recordings)) {
+    return { changes: {}, disputed: ['deleted'], refused: [] };
   }
   if (
     entity === 'case' &&
@@ -118,10 +125,15 @@ export function applyWrite(
   const version = Math.max(records.find(entity, id)?.record.version ?? 0, baseVersion) + 1;
   const edit = { at: editedAt, version, sessionId: writer.sessionId };
   const applying = { write, edit, caseId, records, writer };
-  const { changes, disputed, refused } = sortFields(applying);
+  const recordings = recordingsAfter(write, edit, writer.author.id, records);
+  const { changes, disputed, refused } = sortFields(applying, recordings);
   const unseenEdits = unseenEditsOf(write, writer.sessionId, records.findEdited(write));
-  const stored = storeChanges(applying, changes) ? records.find(entity, id) : undefined;
-  if (!stored) {
+  const isValid = storeChanges(applying, changes);
+  if (isValid) {
+    creditFirstRecorder(write, edit, recordings, records);
+  }
+  const stored = records.find(entity, id);
+  if (!isValid || !stored) {
     return { writeId, status: 'denied', reason: 'invalid' };
   }
   if (Object.keys(unseenEdits).length > 0) {

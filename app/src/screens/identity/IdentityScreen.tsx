@@ -12,7 +12,7 @@ import { useSave } from '@hooks/queries/useSave';
 import { useLocale } from '@hooks/useLocale';
 import { nameOfBaby } from '@text/describeBirth';
 import { describeCase } from '@text/describeCase';
-import { identityDrafts, identitySchema, identityValues } from './identityForm';
+import { babyKey, identityDrafts, identitySchema, identityValues } from './identityForm';
 
 export function IdentityScreen({ labour }: LabourProps) {
   const { words, format } = useLocale();
@@ -53,20 +53,20 @@ export function IdentityScreen({ labour }: LabourProps) {
         <NumberField name="family.fatherNik" label={fields.fatherNik} grow={false} />
         <TextField name="family.fatherOccupation" label={fields.fatherOccupation} />
       </Card>
-      {liveBirthsOf(asOpened).map(({ fetus }, index) => (
+      {liveBirthsOf(asOpened).map(({ fetus }) => (
         <Card key={fetus} title={nameOfBaby(labour.case, fetus, words)}>
           <TextField
-            name={`babies.${index}.babyName`}
+            name={`babies.${babyKey(fetus)}.babyName`}
             label={fields.babyName}
             autoCapitalize="words"
           />
           <NumberField
-            name={`babies.${index}.childNumber`}
+            name={`babies.${babyKey(fetus)}.childNumber`}
             label={fields.childNumber}
             grow={false}
           />
           <TextField
-            name={`babies.${index}.letterNumber`}
+            name={`babies.${babyKey(fetus)}.letterNumber`}
             label={fields.letterNumber}
             autoCapitalize="characters"
           />

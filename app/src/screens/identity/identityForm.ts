@@ -20,11 +20,16 @@ const babySchema = birthFieldsSchema.pick({
   letterNumber: true,
 });
 
+/** By number and not by place, since a colleague can change who is listed while the form waits. */
+export function babyKey(fetus: number): string {
+  return `baby${fetus}`;
+}
+
 export function identitySchema(labour: Labour) {
   return z.object({
     family: formSchemaOf(familySchema, labour.case),
     contact: formSchemaOf(contactSchema),
-    babies: z.array(formSchemaOf(babySchema)),
+    babies: z.record(z.string(), formSchemaOf(babySchema)),
   });
 }
 
@@ -34,15 +39,20 @@ export function identityValues(labour: Labour, format: Format) {
   return {
     family: toFormValues(familySchema, labour.case, format),
     contact: toFormValues(contactSchema, labour.referral, format),
-    babies: liveBirthsOf(labour).map((birth) => toFormValues(babySchema, birth, format)),
+    babies: Object.fromEntries(
+      liveBirthsOf(labour).map((birth) => [
+        babyKey(birth.fetus),
+        toFormValues(babySchema, birth, format),
+      ]),
+    ),
   };
 }
 
 export function identityDrafts(labour: Labour, { family, contact, babies }: Identity): Draft[] {
   const drafts: Draft[] = [
     { entity: 'case', before: labour.case, fields: family },
-    ...liveBirthsOf(labour).map(({ fetus }, index) =>
-      birthDraft(labour, fetus, { ...babies[index] }),
+    ...liveBirthsOf(labour).map(({ fetus }) =>
+      birthDraft(labour, fetus, { ...babies[babyKey(fetus)] }),
     ),
   ];
   if (contact.contactPhone !== labour.referral?.contactPhone) {

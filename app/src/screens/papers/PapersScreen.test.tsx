@@ -1,6 +1,6 @@
-import { birth } from '@lahira/domain/test/labours';
-import { screen } from '@testing-library/react-native';
-import { atBedside, tap, type } from '../../../test/renderApp';
+import { birth, caseAdmitted } from '@lahira/domain/test/labours';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { atBedside, flush, tap, type } from '../../../test/renderApp';
 
 const born = birth('09:00', { mode: 'spontaneous_vaginal' });
 
@@ -37,4 +37,22 @@ it('keeps an identity that is added from Close case, and points out the rest in 
   expect(
     screen.getByText(/the claim: Payer, .*occupation, Child number.*only by reopening/),
   ).toBeVisible();
+});
+
+it("gives a twin her own name back after a restart, though the other's card has gone", async () => {
+  const twins = [caseAdmitted('08:00', { fetusCount: 2 }), born, birth('09:10', { fetus: 2 })];
+  const stillborn = { ...born, record: { ...born.record, liveBirth: false, version: 1000 } };
+  const app = await atBedside(twins);
+  await tap('More', /^Papers/, /^Identity/);
+  const [first, second] = screen.getAllByLabelText("Baby's name");
+  await fireEvent.changeText(first, 'Nala');
+  await fireEvent.changeText(second, 'Nakula');
+  await flush();
+
+  await app.restart([stillborn]);
+  await screen.findByText(/What you had typed is back/);
+  await tap('Save');
+
+  const { births } = await app.stored();
+  expect(births.find(({ fetus }) => fetus === 2).babyName).toBe('Nakula');
 });

@@ -48,6 +48,13 @@ export function babiesOf({ births }: Labour): Birth[] {
   return withoutDeleted(births).sort((a, b) => a.fetus - b.fetus);
 }
 
+/** How the mother gave birth. Where twins differ, a caesarean comes first, then an assisted birth. */
+export function deliveryModeOf(labour: Labour): Birth['mode'] {
+  const modes = babiesOf(labour).map(({ mode }) => mode);
+  const gravestFirst = ['caesarean', 'assisted_vaginal', 'spontaneous_vaginal'] as const;
+  return gravestFirst.find((mode) => modes.includes(mode));
+}
+
 /** The highest baby's number among the births and readings, and at least 1. */
 export function fetusesOnRecord({
   births,

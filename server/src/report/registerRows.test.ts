@@ -21,3 +21,14 @@ it('gives a twin no mode of birth that nobody recorded', () => {
     'assisted_vaginal',
   ]);
 });
+
+it.each([
+  ['her second twin', [birth('09:20', { fetus: 2, mode: 'caesarean' })]],
+  ['the outcome', [birth('09:20', { fetus: 2 }), closing('12:00', 'caesarean')]],
+])("takes the mother's caesarean from %s", (_, entries) => {
+  const labour = labourWith(birth('09:00', { mode: 'spontaneous_vaginal' }), ...entries);
+
+  const [row] = registerRowsOf(labour, countsOfCase(labour, assessed(labour)));
+
+  expect(row.mother.deliveryMode).toBe('caesarean');
+});

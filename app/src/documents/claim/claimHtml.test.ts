@@ -46,3 +46,13 @@ it('dates the service by her admission if she gave birth before she came', () =>
 
   expect(claimHtml(data, PAPER_SIZES.A4)).toMatch(/Date of service\D+08\S+2027/);
 });
+
+it("gives the second twin's caesarean as the outcome of a case that is still open", () => {
+  const data = documentDataOf(
+    caseAdmitted('08:00', { fetusCount: 2 }),
+    birth('09:00', { mode: 'spontaneous_vaginal' }),
+    birth('09:40', { fetus: 2, mode: 'caesarean' }),
+  );
+
+  expect(claimHtml(data, PAPER_SIZES.A4)).toMatch(/Outcome(<[^>]+>|\s)+Caesarean/);
+});

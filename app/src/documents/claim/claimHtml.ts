@@ -1,4 +1,4 @@
-import { babiesOf, needsJknNumber, outcomeOfCare } from '@lahira/domain';
+import { babiesOf, deliveryModeOf, needsJknNumber, outcomeOfCare } from '@lahira/domain';
 import type { PaperSize } from '@services/documents';
 import { describeAddress, describeDiagnosis, describePregnancy } from '@text/describeCase';
 import { describeFieldValue } from '@text/describeField';
@@ -20,6 +20,7 @@ function claimFacts(documentData: DocumentData): Fact[] {
   const { fields, papers } = words;
   const mother = labour.case;
   const outcome = outcomeOfCare(labour);
+  const mode = outcome?.mode ?? deliveryModeOf(labour);
   const [firstBorn] = babiesOf(labour);
   return [
     fact(words.birthLetter.motherName, mother.patientName),
@@ -30,7 +31,7 @@ function claimFacts(documentData: DocumentData): Fact[] {
     fact(fields.contactPhone, labour.referral?.contactPhone),
     fact(words.referral.pregnancy, describePregnancy(mother, words)),
     fact(papers.serviceDate, format.date(serviceDateOf(mother.admittedAt, firstBorn?.birthAt))),
-    fact(words.closeCase.outcome, describeFieldValue(outcome?.mode ?? firstBorn?.mode, locale)),
+    fact(words.closeCase.outcome, describeFieldValue(mode, locale)),
     fact(papers.finalDiagnosis, describeDiagnosis(outcome)),
     fact(words.form.attendant, firstBorn ? describeAttendants(documentData) : '–'),
   ];

@@ -25,3 +25,10 @@ it.each([
 
   expect(column.cellOf({ at: iso(born), mother: { admittedAt: iso(admitted) } })).toBe(iso(served));
 });
+
+it("claims the mother's mode of birth, which may not be her first twin's", () => {
+  const column = claimColumns({ locale: ENGLISH }).find(({ title }) => title === 'Mode of birth');
+  const row = { mother: { deliveryMode: 'caesarean' }, baby: { mode: 'spontaneous_vaginal' } };
+
+  expect(column.cellOf(row)).toBe(ENGLISH.words.codes.caesarean);
+});

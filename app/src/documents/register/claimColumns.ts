@@ -28,7 +28,7 @@ export function claimColumns({ locale }: ColumnContext): Column<RegisterRow>[] {
     gravida,
     para,
     abortus,
-    { title: fields.mode, cellOf: ({ baby }) => describeFieldValue(baby?.mode, locale) },
+    { title: fields.mode, cellOf: ({ mother }) => describeFieldValue(mother.deliveryMode, locale) },
     { title: fields.place, cellOf: ({ baby }) => describeFieldValue(baby?.place, locale) },
     { title: fields.icdTitle, cellOf: ({ mother }) => describeDiagnosis(mother) },
   ];

@@ -64,6 +64,20 @@ it("keeps a baby's own mode when the outcome is changed", () => {
   expect(storedModes(labour, 'caesarean')).toEqual(['assisted_vaginal']);
 });
 
+it.each([
+  ['spontaneous_vaginal', 'caesarean', 'caesarean'],
+  ['spontaneous_vaginal', 'assisted_vaginal', 'assisted_vaginal'],
+  ['assisted_vaginal', 'spontaneous_vaginal', 'assisted_vaginal'],
+])('for twins born by %s and %s suggests the outcome %s', (first, second, suggested) => {
+  const labour = labourWith(
+    TWINS,
+    birth('09:00', { mode: first }),
+    birth('09:40', { fetus: 2, mode: second }),
+  );
+
+  expect(closingValues(labour, ENGLISH.format).outcome.mode).toBe(suggested);
+});
+
 it("does not give a twin the other's mode", () => {
   const labour = labourWith(
     TWINS,

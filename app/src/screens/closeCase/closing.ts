@@ -1,5 +1,6 @@
 import {
   babiesOf,
+  deliveryModeOf,
   fetusNumbers,
   isBirthMode,
   isReferred,
@@ -88,8 +89,7 @@ export type Closing = z.output<ReturnType<typeof closingSchema>>;
 /** The form, filled from what is already recorded. */
 export function closingValues(labour: Labour, format: Format): ClosingValues {
   const births = babiesOf(labour);
-  const recordedMode = births.find(({ mode }) => mode)?.mode;
-  const mode = births.length === 0 && isReferred(labour) ? 'referred_out' : recordedMode;
+  const mode = births.length === 0 && isReferred(labour) ? 'referred_out' : deliveryModeOf(labour);
   // If her care went on after a closing, how it ended then says nothing of how it ends now.
   const outcome = outcomeOfCare(labour) ?? {
     ...labour.reopenedOutcome,

@@ -15,7 +15,9 @@ import { describeAttendants } from '../describeAttendants';
 import type { DocumentData } from '../documentData';
 import { fact, factsHtml, letterheadHtml, tableHtml, titleHtml, type Fact } from '../html/blocks';
 import { htmlDocument } from '../html/htmlDocument';
-import { eventsOf, type KnownWrite, type TimedEvent } from './eventsOf';
+import { eventsOf } from './eventsOf';
+import type { KnownWrite } from './formEvents';
+import type { TimedEvent } from './timedEvent';
 
 /** What the audit adds to the record as it stands. */
 export interface FromAudit {

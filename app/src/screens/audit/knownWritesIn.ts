@@ -1,5 +1,5 @@
 import type { LocalLabour } from '@db/localLabour';
-import type { KnownWrite } from '@documents/timedAccount/eventsOf';
+import type { KnownWrite } from '@documents/timedAccount/formEvents';
 import { isUnknownEdit, type AuditLine } from './auditLines';
 
 /** The writes of which it is known who set which fields, with the phone's own unsent ones last. */

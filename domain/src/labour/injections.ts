@@ -14,13 +14,12 @@ export function injectionsOf(
   babies: Pick<Birth, 'birthAt'>[] = babiesOf(labour),
 ): Medication[] {
   const birthAt = earliest(babies.map((baby) => minuteOf(baby.birthAt)));
-  const isTypedAsDrug = ({ kind, name, givenAt }: Medication) =>
-    kind === 'other' &&
-    drugNamed(name) === 'oxytocin' &&
-    birthAt !== undefined &&
-    minuteOf(givenAt) >= birthAt - LATE_BIRTH_STAMP;
+  const isTypedAsDrug = ({ kind, name }: Medication) =>
+    kind === 'other' && drugNamed(name) === 'oxytocin' && birthAt !== undefined;
+  const isBeforeBirth = ({ givenAt }: Medication) =>
+    birthAt !== undefined && minuteOf(givenAt) < birthAt - LATE_BIRTH_STAMP;
   return withoutDeleted(labour.medications)
     .filter((medication) => isOxytocinInjection(medication) || isTypedAsDrug(medication))
-    .filter((medication) => !isDrugByDrip(medication))
+    .filter((medication) => !isDrugByDrip(medication) && !isBeforeBirth(medication))
     .sort((a, b) => Date.parse(a.givenAt) - Date.parse(b.givenAt));
 }

@@ -6,6 +6,7 @@ import {
   caseAdmitted,
   drug,
   fhr,
+  injection,
   labourWith,
   liquor,
   ofTwin,
@@ -58,4 +59,11 @@ it.each([
   ['oksitosin', '08:30', 0],
 ])('counts the drug %s at %s, with a birth at 10:00, as %i injection', (name, clock, count) => {
   expect(injectionsOf(labourWith(birth('10:00'), drug(clock, name)))).toHaveLength(count);
+});
+
+it.each([
+  ['09:45', 1],
+  ['09:44', 0],
+])('counts Given at %s, with a birth at 10:00, as %i injection', (clock, count) => {
+  expect(injectionsOf(labourWith(injection(clock), birth('10:00')))).toHaveLength(count);
 });

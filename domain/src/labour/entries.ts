@@ -1,7 +1,7 @@
 import { compact } from '../compact';
-import { trueFirst } from '../compare';
-import { OBSERVATION_TYPES } from '../observations/observationTypes';
+import { OBSERVATION_TYPES, OBSERVATIONS } from '../observations/observationTypes';
 import type { Entity, EntityRecord, RecordOf } from '../records/entities';
+import { isOxytocinInjection } from '../records/medication';
 import { minuteOf } from '../time';
 import { byEntryNumber } from './entryOrder';
 import type { Labour } from './labour';
@@ -56,17 +56,34 @@ function placeInRound({ entity, record }: ReadingOrDrug): number {
     : OBSERVATION_TYPES.length;
 }
 
-/** As they were entered, or else in the order of a round. Births and notes come last. */
-function withinAMinute(a: Entry, b: Entry): number {
+function followsABirth({ entity, record }: ReadingOrDrug): boolean {
+  return entity === 'observation'
+    ? OBSERVATIONS[record.type].subject === 'baby'
+    : isOxytocinInjection(record);
+}
+
+const PLACE_IN_MINUTE = { readingOrDrug: 0, birth: 1, afterBirth: 2, note: 3 };
+
+function placeInMinute(entry: Entry, birthMinutes: number[]): number {
+  if (!isReadingOrDrug(entry)) {
+    return PLACE_IN_MINUTE[entry.entity];
+  }
+  const isAfterBirth = birthMinutes.includes(entry.at) && followsABirth(entry);
+  return isAfterBirth ? PLACE_IN_MINUTE.afterBirth : PLACE_IN_MINUTE.readingOrDrug;
+}
+
+/** Readings and drugs as they were entered, or else in the order of a round. */
+function asEntered(a: Entry, b: Entry): number {
   if (isReadingOrDrug(a) && isReadingOrDrug(b)) {
     return byEntryNumber(a.record, b.record) || placeInRound(a) - placeInRound(b);
   }
-  return trueFirst(isReadingOrDrug(a), isReadingOrDrug(b));
+  return 0;
 }
 
 /** The entries that are not deleted, the oldest first. */
 export function entriesOf(labour: Labour): Entry[] {
-  return compact(recordsOf(labour).map(toEntry))
-    .filter(({ record }) => !record.deleted)
-    .sort((a, b) => a.at - b.at || withinAMinute(a, b));
+  const entries = compact(recordsOf(labour).map(toEntry)).filter(({ record }) => !record.deleted);
+  const birthMinutes = entries.filter(({ entity }) => entity === 'birth').map(({ at }) => at);
+  const placeOf = (entry: Entry) => placeInMinute(entry, birthMinutes);
+  return entries.sort((a, b) => a.at - b.at || placeOf(a) - placeOf(b) || asEntered(a, b));
 }

@@ -1,4 +1,4 @@
-import { differencesIn, toIso } from '@lahira/domain';
+import { differencesIn, MINUTE, toIso } from '@lahira/domain';
 import { resolveConflict } from '@db/resolveConflict';
 import { minutesAgo, recordBirth } from './births';
 import { syncInTurn, twoPhones } from './twoPhones';
@@ -158,6 +158,42 @@ describe('a birth that one of them deletes', () => {
     await dewiKeeps('mine');
 
     expect(await birthOn(sari)).toMatchObject({ weightGrams: 2200, deleted: false });
+  });
+});
+
+describe('a weight that she adds offline to a birth that a colleague takes back', () => {
+  beforeEach(async () => {
+    await recordBirth(sari, caseId, { birthAt: EARLIER });
+    await syncInTurn(sari, dewi);
+    await sari.change('birth', await birthOn(sari), { deleted: true });
+    await recordBirth(dewi, caseId, { weightGrams: 3200 });
+  });
+
+  async function sariRecordsAgain(birthAt) {
+    await recordBirth(sari, caseId, { birthAt });
+    await syncInTurn(sari, dewi, sari);
+  }
+
+  const afterTheWeighing = () => toIso(Date.now() + 2 * MINUTE);
+
+  it('does not go to a baby who is born afterwards', async () => {
+    await sariRecordsAgain(afterTheWeighing());
+
+    expect((await birthOn(sari)).weightGrams).toBeUndefined();
+  });
+
+  it('goes to that baby if she keeps it', async () => {
+    await sariRecordsAgain(afterTheWeighing());
+
+    await dewiKeeps('mine');
+
+    expect((await birthOn(sari)).weightGrams).toBe(3200);
+  });
+
+  it('goes to a baby who had been born by then', async () => {
+    await sariRecordsAgain(LATER);
+
+    expect((await birthOn(sari)).weightGrams).toBe(3200);
   });
 });
 

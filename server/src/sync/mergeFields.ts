@@ -6,6 +6,7 @@ import {
   editableFieldsOf,
   ENTITIES,
   isSameValue,
+  minuteOf,
   withoutFields,
   type Entity,
   type Fields,
@@ -54,12 +55,14 @@ function seenFields(
   return seen;
 }
 
+/** Another phone made it, after the version that she started from. */
+function isConcurrent(edit: FieldEdit, last: FieldEdit, baseVersion: number): boolean {
+  return last.version > baseVersion && last.sessionId !== edit.sessionId;
+}
+
 /** A phone's clock can be wrong, so times are compared only between concurrent edits. */
 function isOutdated(edit: FieldEdit, last: FieldEdit | undefined, baseVersion: number): boolean {
-  if (!last || last.version <= baseVersion || last.sessionId === edit.sessionId) {
-    return false;
-  }
-  return edit.at < last.at;
+  return last !== undefined && isConcurrent(edit, last, baseVersion) && edit.at < last.at;
 }
 
 /** Two midwives who have not synced can each refer her. Undefined for any other write. */
@@ -87,6 +90,18 @@ function repeatsCreation(
     createsEntry(write) &&
     edit.at === Date.parse(record.createdAt)
   );
+}
+
+/** A colleague took back the birth that she added to, and this baby was born only after she wrote. */
+function predatesBirth(write: Write, edit: FieldEdit, current: Fields, merge: MergeState): boolean {
+  const { birthAt } = current;
+  if (typeof birthAt !== 'string' || write.baseVersion === 0 || createsEntry(write)) {
+    return false;
+  }
+  // Only the write that creates a record sets its `caseId`.
+  const creation = merge.fieldEdits?.caseId;
+  const isRecordedAgain = creation !== undefined && isConcurrent(edit, creation, write.baseVersion);
+  return isRecordedAgain && edit.at < minuteOf(birthAt);
 }
 
 /** Merges the write with whatever was written to the record since she saw it. */
@@ -132,7 +147,9 @@ export function mergeFields(write: Write, edit: FieldEdit, stored: StoredRecord<
     return { changes: merged, heldFields: [] };
   }
   const remaining = changedFields(current, { ...changes, ...restored });
-  const heldFields = disputedFields(entity, remaining, seen, current);
+  const heldFields = predatesBirth(write, edit, current, stored.merge)
+    ? Object.keys(remaining)
+    : disputedFields(entity, remaining, seen, current);
   return { changes: withoutFields(remaining, heldFields), heldFields };
 }
 

@@ -1,4 +1,4 @@
-import { caseAdmitted, iso } from '@lahira/domain/test/labours';
+import { birth, caseAdmitted, iso } from '@lahira/domain/test/labours';
 import { documentDataOf } from '../../../test/documentDataOf';
 import { changesIn } from './changesIn';
 
@@ -38,4 +38,42 @@ describe('a blank of the admission that is filled in later', () => {
   it('is not listed otherwise', () => {
     expect(changesBy({ village: 'Sukamaju' })).toEqual([]);
   });
+});
+
+describe('an edit of a field that holds its default', () => {
+  const baby = { ...birth('09:00').record, babySex: 'unknown', liveBirth: true, deleted: false };
+  const admission = { ...caseAdmitted('08:00').record, riskNotes: '' };
+  const changesBy = (entity, before, fields) =>
+    changesIn([{ ...line(entity, '11:00', fields), before }], documentDataOf());
+
+  it("is no correction when it first gives the baby's sex", () => {
+    expect(changesBy('birth', baby, { babySex: 'F' })).toEqual([]);
+  });
+
+  it('is listed when it first gives risk notes', () => {
+    expect(changesBy('case', admission, { riskNotes: 'Asthma' })).toHaveLength(1);
+  });
+
+  it('is listed when it makes a live birth a stillbirth', () => {
+    expect(changesBy('birth', baby, { liveBirth: false })).toHaveLength(1);
+  });
+
+  it('is listed when it deletes the entry', () => {
+    expect(changesBy('birth', baby, { deleted: true })).toHaveLength(1);
+  });
+});
+
+it('lists a change of a sex that had been given', () => {
+  const before = birth('09:00', { babySex: 'M' }).record;
+  const edit = { ...line('birth', '11:00', { babySex: 'F' }), before };
+
+  expect(changesIn([edit], documentDataOf())).toMatchObject([
+    { text: expect.stringMatching(/Boy.*→.*Girl/) },
+  ]);
+});
+
+it('lists a change to a kind of entry that only a newer release knows', () => {
+  const edit = { ...line('scan', '11:00', { depth: 2 }), before: { depth: 1 } };
+
+  expect(changesIn([edit], documentDataOf())).toHaveLength(1);
 });

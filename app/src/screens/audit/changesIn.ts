@@ -1,4 +1,11 @@
-import { applyChanges, caseFieldsSchema, risksOf, type Fields } from '@lahira/domain';
+import {
+  applyChanges,
+  caseFieldsSchema,
+  givenFields,
+  isEntity,
+  risksOf,
+  type Fields,
+} from '@lahira/domain';
 import type { DocumentData } from '@documents/documentData';
 import type { FromAudit } from '@documents/timedAccount/timedAccountHtml';
 import { describeCode } from '@text/describeCode';
@@ -6,17 +13,22 @@ import { joinParts } from '@utils/joinParts';
 import { changesNothing, isUnknownEdit, type AuditLine } from './auditLines';
 import { describeWrite } from './describeWrite';
 
+/** Their defaults read as answers: the entry stands, the baby lived, she has no other risk. */
+const ANSWERED_BY_DEFAULT = ['deleted', 'liveBirth', 'riskNotes'];
+
 function isRefused({ state }: AuditLine): boolean {
   return state === 'denied' || state === 'conflict';
 }
 
-/** Filling in a blank corrects nothing. */
+/** Filling in a blank, such as a sex that was unknown, corrects nothing. */
 function isCorrection(line: AuditLine): boolean {
-  const { fields, before } = line;
+  const { entity, fields, before } = line;
   if (!before) {
     return fields.deleted === true;
   }
-  return isUnknownEdit(line) || Object.keys(before).some((name) => name in fields);
+  const given = isEntity(entity) ? givenFields(entity, before) : before;
+  const answered = [...Object.keys(given), ...ANSWERED_BY_DEFAULT];
+  return isUnknownEdit(line) || answered.some((name) => name in fields);
 }
 
 function countRisks(admission: Fields): number {

@@ -7,6 +7,7 @@ export const correctionsWords = {
     stillInCare: 'Yes, care goes on',
     nothingRings: 'Nothing will fall due or ring.',
     remindersResume: 'Due times and reminders start again.',
+    ringsForEscort: 'She has left on a referral. She rings only for a midwife who is with her.',
     confirm: 'Reopen',
     beingCorrected: 'Reopened to correct',
     resumeCare: 'Resume care',

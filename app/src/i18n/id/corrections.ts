@@ -9,6 +9,8 @@ export const correctionsWords: typeof english = {
     stillInCare: 'Ya, asuhan berlanjut',
     nothingRings: 'Tidak ada jadwal periksa atau pengingat.',
     remindersResume: 'Jadwal periksa dan pengingat berjalan lagi.',
+    ringsForEscort:
+      'Ibu sudah berangkat dirujuk. Pengingatnya hanya berbunyi untuk bidan yang mendampingi.',
     confirm: 'Buka kembali',
     beingCorrected: 'Dibuka untuk koreksi',
     resumeCare: 'Lanjutkan asuhan',

@@ -4,6 +4,8 @@ import {
   caseAdmitted,
   changed,
   closing,
+  iso,
+  referral,
   reopening,
 } from '@lahira/domain/test/labours';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -55,6 +57,20 @@ it.each([
     expect((await app.stored()).reopenings).toMatchObject([{ careGoesOn }]);
   },
 );
+
+it.each([
+  ['Due times and reminders start again.', {}],
+  [
+    'She has left on a referral. She rings only for a midwife who is with her.',
+    { leftAt: iso('09:15') },
+  ],
+])('says what follows if care goes on: %s', async (text, journey) => {
+  await inMenuOfClosedCase('10:00', bloodLoss('09:10', 600), referral('09:10', journey));
+
+  await tap('Reopen to correct');
+
+  expect(screen.getByText(text)).toBeVisible();
+});
 
 it('tells a midwife that it takes a coordinator after 48 hours', async () => {
   await inMenuOfClosedCase('09:21+2');

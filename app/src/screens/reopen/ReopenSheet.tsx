@@ -36,6 +36,7 @@ export function ReopenSheet({ labour, close }: { labour: LocalLabour; close(): v
   const form = useRecordForm(schema, { careGoesOn: isResuming || needsCare });
   const { isDirty } = form.formState;
   const careGoesOn = useWatch({ control: form.control, name: 'careGoesOn' });
+  const whatRings = labour.referral?.leftAt ? reopen.ringsForEscort : reopen.remindersResume;
 
   const submit = useSubmit(form, async (fields) => {
     await save({ entity: 'reopening', fields });
@@ -65,7 +66,7 @@ export function ReopenSheet({ labour, close }: { labour: LocalLabour; close(): v
         )}
       </FormProvider>
       <Text variant="small" color="textSecondary">
-        {careGoesOn ? reopen.remindersResume : reopen.nothingRings}
+        {careGoesOn ? whatRings : reopen.nothingRings}
       </Text>
     </Sheet>
   );

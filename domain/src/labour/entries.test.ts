@@ -1,10 +1,12 @@
 import {
   babyCheck,
   birth,
+  byDewi,
   dilation,
   injection,
   inTurn,
   labourWith,
+  note,
   pulse,
 } from '../../test/labours';
 import { entriesOf } from './entries';
@@ -29,4 +31,26 @@ it('lists an injection as it was entered in any other minute', () => {
   const entered = inTurn(injection('10:01'), pulse('10:01', 80));
 
   expect(orderOf(birth('10:00'), ...entered)).toEqual(['birth', 'medication', 'observation']);
+});
+
+describe('within a minute, whichever record a phone received first', () => {
+  const recordsIn = (...entries) => entriesOf(labourWith(...entries)).map(({ record }) => record);
+
+  it('lists actions as she tapped them', () => {
+    const [second, first] = [note('10:00:40', 'IV line'), note('10:00:10', 'Help called')];
+
+    expect(recordsIn(second, first)).toEqual([first.record, second.record]);
+  });
+
+  it('lists the first twin first', () => {
+    const [second, first] = [birth('10:00', { fetus: 2 }), birth('10:00')];
+
+    expect(recordsIn(second, first)).toEqual([first.record, second.record]);
+  });
+
+  it("lists two midwives' readings in one order", () => {
+    const [saris, dewis] = [pulse('10:00', 80), byDewi(pulse('10:00', 84))];
+
+    expect(recordsIn(saris, dewis)).toEqual(recordsIn(dewis, saris));
+  });
 });

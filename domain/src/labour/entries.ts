@@ -1,4 +1,5 @@
 import { compact } from '../compact';
+import { compareText } from '../compare';
 import { OBSERVATION_TYPES, OBSERVATIONS } from '../observations/observationTypes';
 import type { Entity, EntityRecord, RecordOf } from '../records/entities';
 import { isOxytocinInjection } from '../records/medication';
@@ -72,18 +73,27 @@ function placeInMinute(entry: Entry, birthMinutes: number[]): number {
   return isAfterBirth ? PLACE_IN_MINUTE.afterBirth : PLACE_IN_MINUTE.readingOrDrug;
 }
 
-/** Readings and drugs as they were entered, or else in the order of a round. */
+/** As they were entered. Readings with no number go in the order of a round, and twins by number. */
 function asEntered(a: Entry, b: Entry): number {
   if (isReadingOrDrug(a) && isReadingOrDrug(b)) {
     return byEntryNumber(a.record, b.record) || placeInRound(a) - placeInRound(b);
   }
-  return 0;
+  if (a.entity === 'birth' && b.entity === 'birth') {
+    return a.record.fetus - b.record.fetus;
+  }
+  return compareText(a.record.createdAt, b.record.createdAt);
 }
 
-/** The entries that are not deleted, the oldest first. */
+/** The entries that are not deleted, the oldest first, and in the same order on every phone. */
 export function entriesOf(labour: Labour): Entry[] {
   const entries = compact(recordsOf(labour).map(toEntry)).filter(({ record }) => !record.deleted);
   const birthMinutes = entries.filter(({ entity }) => entity === 'birth').map(({ at }) => at);
   const placeOf = (entry: Entry) => placeInMinute(entry, birthMinutes);
-  return entries.sort((a, b) => a.at - b.at || placeOf(a) - placeOf(b) || asEntered(a, b));
+  return entries.sort(
+    (a, b) =>
+      a.at - b.at ||
+      placeOf(a) - placeOf(b) ||
+      asEntered(a, b) ||
+      compareText(a.record.id, b.record.id),
+  );
 }

@@ -1,5 +1,6 @@
-import { ENTITIES, ENTITY_NAMES } from '@lahira/domain';
+import { ENTITIES, ENTITY_NAMES, toIso } from '@lahira/domain';
 import { signIn } from '@lahira/server/test/callers';
+import { create, edit } from '@lahira/server/test/writes';
 import { byKey, OPEN_CASE, startUpgradedApi, TWINS, unchangedParts } from './version1';
 
 let api;
@@ -53,4 +54,16 @@ it("keeps the month's report", async () => {
     lowBirthWeight: 2,
     haemorrhages: 1,
   });
+});
+
+it("keeps a drug's patient through an edit by a phone that knows no such field", async () => {
+  const known = { caseId: OPEN_CASE, kind: 'other', name: 'Vit K', givenAt: toIso(Date.now()) };
+  const given = create('medication', { ...known, patient: 0 });
+  await sari.push(given);
+
+  await sari.push(edit(given, { dose: '10 mg IM' }));
+
+  expect((await sari.pullAll()).medications).toContainEqual(
+    expect.objectContaining({ id: given.id, dose: '10 mg IM', patient: 0 }),
+  );
 });

@@ -78,6 +78,7 @@ export { isOnServer } from './records/metadata';
 export * from './records/note';
 export * from './records/observation';
 export * from './records/outcome';
+export * from './records/patient';
 export * from './records/parseFieldNumber';
 export * from './records/parseNumber';
 export { OTHER_ATTENDANTS } from './records/person';

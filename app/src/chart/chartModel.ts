@@ -1,7 +1,7 @@
 import {
   assessLabour,
   entriesOf,
-  fetusNumbers,
+  hasTwins,
   isNewbornDrug,
   type Assessment,
   type Entry,
@@ -57,7 +57,7 @@ export function plotOf(labour: Labour): LabourPlot {
     abnormalIds,
     entries,
     newbornDrugIds: new Set(newbornDrugs.map(({ record }) => record.id)),
-    hasTwins: fetusNumbers(labour.case).length > 1,
+    hasTwins: hasTwins(labour.case),
     lines: progress?.lines,
     latentPhase: latentAt === undefined ? undefined : { endedAt: activeAt ?? firstBirthAt },
     admittedAt,

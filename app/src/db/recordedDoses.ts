@@ -1,10 +1,11 @@
 import type { Medication } from '@lahira/domain';
 import type { Database } from '@services/database';
 
-/** A drug's name and dose as someone recorded them, and how often. */
+/** A drug's name, dose and patient as someone recorded them, and how often. */
 export interface RecordedDose {
   name: string;
   dose: string;
+  patient?: number;
   count: number;
 }
 
@@ -12,8 +13,10 @@ const UNSENT_DRUGS = "outbox WHERE entity = 'medication' AND state IN ('pending'
 
 /** What the `doseKey` column holds for a record. The phone's SQLite cannot index JSON. */
 export function doseKeyOf(entity: string, record: object): string | null {
-  const { name, dose, deleted }: Partial<Medication> = record;
-  return entity === 'medication' && dose && !deleted ? JSON.stringify({ name, dose }) : null;
+  const { name, dose, patient, deleted }: Partial<Medication> = record;
+  return entity === 'medication' && dose && !deleted
+    ? JSON.stringify({ name, dose, patient })
+    : null;
 }
 
 /** Every dose of the facility that this phone holds, her unsent ones included. */

@@ -1,4 +1,4 @@
-import { birth, byDewi, caseAdmitted, drug, iso } from '@lahira/domain/test/labours';
+import { birth, byDewi, caseAdmitted, changed, drug, iso } from '@lahira/domain/test/labours';
 import { PAPER_SIZES } from '@services/paperSizes';
 import { documentDataOf } from '../../test/documentDataOf';
 import { claimHtml } from './claim/claimHtml';
@@ -83,5 +83,50 @@ describe("a twin's letter", () => {
 
   it('leaves it out if it was given before this twin was born', () => {
     expect(letterOf(birth('09:40', { fetus: 2 }), twins, born, vitaminK)).not.toContain('Vit K');
+  });
+});
+
+describe('vitamin K that was for the mother', () => {
+  const hers = changed(drug('09:30', 'Vit K', '10 mg IM'), { patient: 0 });
+
+  it('is among her drugs', () => {
+    expect(herDrugs(born, hers)).toEqual(['Mother · Vit K 10 mg IM']);
+  });
+
+  it("is not in the baby's letter", () => {
+    expect(letterOf(born, hers)).not.toContain('Vit K');
+  });
+});
+
+describe('an antibiotic for the second twin', () => {
+  const twins = caseAdmitted('08:00', { fetusCount: 2 });
+  const second = birth('09:10', { fetus: 2 });
+  const gentamicin = changed(drug('09:30', 'Gentamicin', '12 mg IM'), { patient: 2 });
+  const entries = [twins, born, second, gentamicin];
+
+  it("is not among the mother's drugs", () => {
+    expect(herDrugs(...entries)).toEqual([]);
+  });
+
+  it("is in that twin's letter", () => {
+    expect(letterOf(second, twins, born, gentamicin)).toContain(
+      'Drugs for baby 2: Gentamicin 12 mg IM · 09:30',
+    );
+  });
+
+  it("is not in the other twin's letter", () => {
+    expect(letterOf(born, twins, second, gentamicin)).not.toContain('Gentamicin');
+  });
+
+  it.each([
+    ["mother's letter", (data) => referralText(data), 'Drugs for baby 2: Gentamicin'],
+    ["mother's chart", (data) => referralHtml(data, PAPER_SIZES.A4), '>Baby 2 ·'],
+    [
+      'timed account',
+      (data) => timedAccountHtml(NO_CORRECTIONS, data, PAPER_SIZES.A4),
+      'Baby 2 · Gentamicin 12 mg IM',
+    ],
+  ])('names that twin in the %s', (_, write, expected) => {
+    expect(write(documentDataOf(...entries))).toContain(expected);
   });
 });

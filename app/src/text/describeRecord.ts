@@ -1,6 +1,9 @@
 import {
   compact,
+  hasTwins,
   isNewbornDrug,
+  MOTHER,
+  namesBabyDrug,
   readingValueOf,
   twinNumberOf,
   type BirthFields,
@@ -16,6 +19,7 @@ import { describeCode } from './describeCode';
 import { describeMedication } from './describeDrug';
 import { describeNote } from './describeNote';
 import { describeReading } from './describeReading';
+import { nameOfRecipient } from './nameOfRecipient';
 import { titleOfAcknowledged } from './titleOfAcknowledged';
 
 export function nameOfBirth(twin: number | undefined, { birth }: Words): string {
@@ -49,6 +53,21 @@ function twinNumberOfBirth({ fetus }: BirthFields, caseRecord?: CaseFields): num
   return fetus > 1 ? fetus : undefined;
 }
 
+/** Whom the entry names. The mother's drugs need no mark, unless they could be read as a baby's. */
+function patientMarkOf(
+  { entity, record }: EntityRecord<'medication' | 'note'>,
+  words: Words,
+  caseRecord?: CaseFields,
+): string | undefined {
+  const { patient } = record;
+  const isPlainlyHers =
+    entity === 'medication' && patient === MOTHER && !namesBabyDrug(record.name);
+  if (patient === undefined || isPlainlyHers) {
+    return undefined;
+  }
+  return nameOfRecipient(patient, hasTwins(caseRecord ?? {}), words);
+}
+
 /** Any record in one line. */
 export function describeRecord(
   { entity, record }: EntityRecord,
@@ -60,9 +79,15 @@ export function describeRecord(
     case 'observation':
       return describeReading(readingValueOf(record.type, record), locale, record.fetus);
     case 'medication':
-      return describeMedication(record, locale);
+      return joinParts([
+        patientMarkOf({ entity, record }, words, caseRecord),
+        describeMedication(record, locale),
+      ]);
     case 'note':
-      return `${record.action ? words.fields.action : words.entities.note}: ${describeNote(record, words)}`;
+      return joinParts([
+        patientMarkOf({ entity, record }, words, caseRecord),
+        `${record.action ? words.fields.action : words.entities.note}: ${describeNote(record, words)}`,
+      ]);
     case 'birth':
       return joinParts([
         nameOfBirth(twinNumberOfBirth(record, caseRecord), words),
@@ -101,5 +126,6 @@ export function markedForBaby(text: string, isForBaby: boolean, words: Words): s
 /** One line of a list that holds both the mother's entries and her babies'. */
 export function describeEntry(entry: EntityRecord, labour: Labour, locale: Locale): string {
   const text = describeRecord(entry, locale, labour.case);
-  return markedForBaby(text, isNewbornDrug(entry, labour), locale.words);
+  const namesNobody = entry.entity === 'medication' && entry.record.patient === undefined;
+  return markedForBaby(text, namesNobody && isNewbornDrug(entry, labour), locale.words);
 }

@@ -1,7 +1,7 @@
 import { acknowledgementsOf, actionsWith, type Labour, type Warning } from '@lahira/domain';
 import type { Locale } from '@i18n/locale';
 import { joinParts } from '@utils/joinParts';
-import { describeNote } from './describeNote';
+import { describeAction } from './describeAction';
 
 /** Each acknowledgement of the warning: who gave it, when, and what she did. */
 export function describeResponses(
@@ -14,7 +14,7 @@ export function describeResponses(
   return acknowledgementsOf(warning, labour.acknowledgements).map((acknowledgement) => {
     const { recordedBy, acknowledgedAt, note } = acknowledgement;
     const actions = actionsWith(acknowledgement, labour).map((action) =>
-      describeNote(action, words),
+      describeAction(action, labour.case, words),
     );
     const who = words.warnings.acknowledgedBy(
       nameOf(recordedBy),

@@ -9,3 +9,8 @@ export function keepUnitsTogether(text: string): string {
 export function keepPartsTogether(text: string): string {
   return text.replace(/([^·]) /g, `$1${NO_BREAK_SPACE}`);
 }
+
+/** No line ends inside brackets, as in `Oxygen (Baby 2)`. */
+export function keepBracketsTogether(text: string): string {
+  return text.replace(/\(.*?\)/g, (bracketed) => bracketed.replace(/ /g, NO_BREAK_SPACE));
+}

@@ -1,9 +1,8 @@
 import { outcomeOfCare } from '../labour/closings';
 import { babiesOf, withoutDeleted, type Labour } from '../labour/labour';
-import { mayBeForBaby } from '../labour/newbornDrugs';
+import { isForBaby, isNewbornDrug } from '../labour/newbornDrugs';
 import type { Timeline } from '../labour/timeline';
 import type { Birth } from '../records/birth';
-import { twinNumberOf } from '../records/case';
 import { isInfusion, type Medication } from '../records/medication';
 import { toIso } from '../time';
 import { derivedId, encounterIdOf, quantity, referenceTo, type Resource } from './resources';
@@ -19,14 +18,13 @@ function administration(id: string, patientId: string, drugName: string): Resour
   };
 }
 
-/** A drug's entry names no patient. A newborn's drug is the baby's, and any other the mother's. */
 function administrationOf(medication: Medication, labour: Labour): Resource {
   const { id, name } = medication;
-  const baby = babiesOf(labour).find((birth) => mayBeForBaby(medication, birth));
-  if (!baby) {
+  if (!isNewbornDrug({ entity: 'medication', record: medication }, labour)) {
     return administration(id, labour.case.id, name);
   }
-  if (twinNumberOf(labour.case, baby.fetus) !== undefined) {
+  const baby = babiesOf(labour).find((birth) => isForBaby(medication, birth, labour));
+  if (!baby) {
     return { ...administration(id, labour.case.id, name), subject: { display: 'Baby' } };
   }
   return administration(id, baby.id, name);

@@ -9,6 +9,7 @@ import { minuteOf } from '../time';
 import type { RuleCode } from '../warnings/ruleCodes';
 import type { Assessment } from './assessLabour';
 import { babiesOf, withoutDeleted, type Labour } from './labour';
+import { mothersDrugsOf } from './newbornDrugs';
 import { measuredOf } from './readings';
 
 export type DeliveryAnswers = Pick<DeliveryNotesFields, DeliveryField>;
@@ -40,7 +41,7 @@ function wasDone(action: CareAction, { notes }: Labour): boolean {
 }
 
 function atonyCareOf(labour: Labour, { milestones: { lastBirthAt } }: Assessment) {
-  const drugs = withoutDeleted(labour.medications).filter(
+  const drugs = withoutDeleted(mothersDrugsOf(labour)).filter(
     ({ givenAt }) => lastBirthAt !== undefined && minuteOf(givenAt) >= lastBirthAt,
   );
   const care: DeliveryAnswers['atonyCare'] = [];

@@ -1,8 +1,10 @@
 import {
   at,
   caseAdmitted,
+  changed,
   deleted,
   dilation,
+  drug,
   fhr,
   iso,
   labourWith,
@@ -48,4 +50,10 @@ it('does not compare a correction with its old self', () => {
   const old = dilation('10:00', 8);
 
   expect(doubtsOf(dilation('10:00', 6), [old], old.record.id)).toEqual([]);
+});
+
+it('has no doubt about the same drug for each twin in one minute', () => {
+  const vitaminK = (patient) => changed(drug('11:00', 'Vit K'), { patient });
+
+  expect(doubtsOf(vitaminK(2), [vitaminK(1)])).toEqual([]);
 });

@@ -1,5 +1,6 @@
 import { compact } from '../compact';
 import { isSameValue } from '../records/changes';
+import { MOTHER } from '../records/patient';
 import { startOfMinute } from '../time';
 import { entriesOf, isReadingOrDrug, type ReadingOrDrug } from './entries';
 import type { Labour } from './labour';
@@ -25,6 +26,7 @@ function valuesOf({ entity, record }: ReadingOrDrug): unknown[] {
         record.dose?.toLowerCase(),
         record.doseUnitsPerL,
         record.dropsPerMin,
+        record.patient ?? MOTHER,
       ];
 }
 

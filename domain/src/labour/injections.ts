@@ -4,6 +4,7 @@ import { drugNamed } from '../records/drugNames';
 import { isDrugByDrip, isOxytocinInjection, type Medication } from '../records/medication';
 import { MINUTE, minuteOf } from '../time';
 import { babiesOf, withoutDeleted, type Labour } from './labour';
+import { mothersDrugsOf } from './newbornDrugs';
 
 /** The birth may be stamped this long after the injection that followed it. */
 const LATE_BIRTH_STAMP = 15 * MINUTE;
@@ -18,7 +19,7 @@ export function injectionsOf(
     kind === 'other' && drugNamed(name) === 'oxytocin' && birthAt !== undefined;
   const isBeforeBirth = ({ givenAt }: Medication) =>
     birthAt !== undefined && minuteOf(givenAt) < birthAt - LATE_BIRTH_STAMP;
-  return withoutDeleted(labour.medications)
+  return withoutDeleted(mothersDrugsOf(labour))
     .filter((medication) => isOxytocinInjection(medication) || isTypedAsDrug(medication))
     .filter((medication) => !isDrugByDrip(medication) && !isBeforeBirth(medication))
     .sort((a, b) => Date.parse(a.givenAt) - Date.parse(b.givenAt));

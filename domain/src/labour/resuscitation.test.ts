@@ -42,3 +42,24 @@ describe('a twin born 40 minutes after the first', () => {
     expect(stepsOf(second, ...entries, ventilation('09:45'))).toEqual([]);
   });
 });
+
+describe('an action that names its patient', () => {
+  const second = birth('09:05', { fetus: 2 });
+  const ventilationOf = (patient) => changed(ventilation('09:06'), { patient });
+
+  it('counts for that twin', () => {
+    expect(stepsOf(second, born, ventilationOf(2))).toEqual(['ventilated']);
+  });
+
+  it('does not count for the other twin', () => {
+    expect(stepsOf(second, born, ventilationOf(1))).toEqual([]);
+  });
+
+  it("does not count for the baby if it was the mother's", () => {
+    expect(stepsOf(born, ventilationOf(0))).toEqual(['dried']);
+  });
+
+  it('is no resuscitation at birth when it comes long after it', () => {
+    expect(stepsOf(born, changed(ventilation('12:00'), { patient: 1 }))).toEqual(['dried']);
+  });
+});

@@ -2,6 +2,7 @@ import { sum } from '../numbers';
 import type { Labour } from './labour';
 import { magnesiumCoursesOf, type MagnesiumCourse } from './magnesium';
 import { milestonesOf, stageOf, type Milestones, type Stage } from './milestones';
+import { mothersDrugsOf } from './newbornDrugs';
 import { dripChangesOf, infusionsOf, type DripChange, type Infusion } from './oxytocin';
 import { progressOf, type Progress } from './progress';
 import { measuredOf, readingsOf, type Reading } from './readings';
@@ -25,12 +26,13 @@ export function timelineOf(labour: Labour): Timeline {
   const readings = readingsOf(labour.observations);
   const milestones = milestonesOf(labour, readings);
   const losses = measuredOf(readings, 'blood_loss');
-  const dripChanges = dripChangesOf(labour.medications);
+  const drugs = mothersDrugsOf(labour);
+  const dripChanges = dripChangesOf(drugs);
   return {
     readings,
     dripChanges,
     infusions: infusionsOf(dripChanges),
-    magnesiumCourses: magnesiumCoursesOf(labour.medications),
+    magnesiumCourses: magnesiumCoursesOf(drugs),
     progress: progressOf(measuredOf(readings, 'dilation')),
     milestones,
     stage: stageOf(milestones),

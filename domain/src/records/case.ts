@@ -81,6 +81,10 @@ export function fetusNumbers({ fetusCount = 1 }: Pick<CaseFields, 'fetusCount'>)
   return series(fetusCount, 1);
 }
 
+export function hasTwins({ fetusCount = 1 }: Pick<CaseFields, 'fetusCount'>): boolean {
+  return fetusCount > 1;
+}
+
 /** The baby's number in a multiple pregnancy. Undefined for a single baby. */
 export function twinNumberOf(
   { fetusCount = 1 }: Pick<CaseFields, 'fetusCount'>,

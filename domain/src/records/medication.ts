@@ -11,6 +11,7 @@ import {
   text,
 } from './fields';
 import type { EntryMetadata } from './metadata';
+import { patientSchema } from './patient';
 import { validationError } from './validationCodes';
 
 /** Oxytocin is an infusion, with drops a minute, or an injection, with a dose. */
@@ -25,6 +26,7 @@ export const medicationFieldsSchema = z
     dropsPerMin: numberIn('oxytocinDrops').optional(),
     dose: text('line').optional(),
     givenAt: instantSchema,
+    patient: patientSchema.optional(),
     ...entryFields,
     deleted: deletedFlag,
   })

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { deletedFlag, idSchema, instantSchema, oneOf, requiredText } from './fields';
 import type { EntryMetadata } from './metadata';
+import { patientSchema } from './patient';
 
 /** What she can record having done in one tap. Lahira suggests none of them. */
 export const CARE_ACTIONS = [
@@ -24,6 +25,7 @@ export const noteFieldsSchema = z.object({
   /** With an `action`, its name as she saw it, for a release that does not know the code. */
   text: requiredText('paragraph'),
   action: oneOf(CARE_ACTIONS).optional(),
+  patient: patientSchema.optional(),
   notedAt: instantSchema,
   deleted: deletedFlag,
 });

@@ -11,6 +11,7 @@ import { caseSummaries } from './migrations/009-caseSummaries';
 import { duplicateOf } from './migrations/010-duplicateOf';
 import { unmarkedRestores } from './migrations/011-unmarkedRestores';
 import { twinsFoundAt } from './migrations/012-twinsFoundAt';
+import { drugPatient } from './migrations/013-drugPatient';
 import type { Database } from './tables';
 
 /** A released migration never changes. Add the next one here. */
@@ -27,6 +28,7 @@ const MIGRATIONS = {
   '010-duplicateOf': duplicateOf,
   '011-unmarkedRestores': unmarkedRestores,
   '012-twinsFoundAt': twinsFoundAt,
+  '013-drugPatient': drugPatient,
 };
 
 /** Safe to run from several processes at once: Kysely holds a lock while it migrates. */

@@ -1,7 +1,10 @@
-import { isInfusion, readingValueOf, type Entry } from '@lahira/domain';
+import { isInfusion, MOTHER, readingValueOf, type Entry } from '@lahira/domain';
+import { describeMedication } from '@text/describeDrug';
 import { describeNote } from '@text/describeNote';
 import { describeValue } from '@text/describeReading';
-import { describeRecord, markedForBaby } from '@text/describeRecord';
+import { markedForBaby } from '@text/describeRecord';
+import { nameOfRecipient } from '@text/nameOfRecipient';
+import { joinParts } from '@utils/joinParts';
 import { shorten } from '@utils/shorten';
 import { cellsOf } from '../cells';
 import type { ChartModel } from '../chartModel';
@@ -14,32 +17,42 @@ const MAX_LETTERS = 13;
 /** Leaves room for the count of a cell's other entries. */
 const MAX_LETTERS_WHEN_SHARED = 10;
 
+type FreeText = Exclude<Entry, { entity: 'birth' }>;
+
 /** A note, a drug or a danger sign. The chart has room for only the start of its text. */
-export function isFreeText({ entity, record }: Entry): boolean {
+export function isFreeText(entry: Entry): entry is FreeText {
+  const { entity, record } = entry;
   if (entity === 'observation') {
     return record.type === 'sign';
   }
   return entity === 'note' || (entity === 'medication' && !isInfusion(record));
 }
 
+/** The chart is the mother's, so only a baby's entry says whose it is. */
+function marked(
+  text: string,
+  { id, patient }: { id: string; patient?: number },
+  { newbornDrugIds, hasTwins, locale: { words } }: ChartModel,
+): string {
+  if (patient === undefined || patient === MOTHER) {
+    return markedForBaby(text, newbornDrugIds.has(id), words);
+  }
+  return joinParts([nameOfRecipient(patient, hasTwins, words), text]);
+}
+
 /** In a shared cell a danger sign is shown before a drug, and a drug before a note. */
 function contentOf(
-  entry: Entry,
-  { newbornDrugIds, locale }: ChartModel,
+  { entity, record }: FreeText,
+  model: ChartModel,
 ): { text: string; priority: number } {
-  switch (entry.entity) {
+  const { locale } = model;
+  switch (entity) {
     case 'observation':
-      return {
-        text: describeValue(readingValueOf(entry.record.type, entry.record), locale),
-        priority: 2,
-      };
+      return { text: describeValue(readingValueOf(record.type, record), locale), priority: 2 };
+    case 'medication':
+      return { text: marked(describeMedication(record, locale), record, model), priority: 1 };
     case 'note':
-      return { text: describeNote(entry.record, locale.words), priority: 0 };
-    default: {
-      const isForBaby = newbornDrugIds.has(entry.record.id);
-      const text = markedForBaby(describeRecord(entry, locale), isForBaby, locale.words);
-      return { text, priority: 1 };
-    }
+      return { text: marked(describeNote(record, locale.words), record, model), priority: 0 };
   }
 }
 

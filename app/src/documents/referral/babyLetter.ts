@@ -9,8 +9,8 @@ import {
   splitByBaby,
   type Birth,
   type CareAction,
-  type Entry,
   type Labour,
+  type Note,
   type Warning,
 } from '@lahira/domain';
 import { describeMotherDeath, nameOfTwin } from '@text/describeBirth';
@@ -29,7 +29,7 @@ import { describeMembranes } from '../describeMembranes';
 import type { DocumentData } from '../documentData';
 import { fact, type Fact } from '../html/blocks';
 import { deliveryFacts } from './birthFacts';
-import { describeDrugs, entryFact, newbornDrugsFact } from './drugFacts';
+import { describeDrugs, drugEntriesOf, entryFact, newbornDrugFacts } from './drugFacts';
 import { filled, referrerOf, section, timedSection, type Letter } from './letter';
 import { describeBloodGroup } from './patientFacts';
 import { describeLatest } from './readingFacts';
@@ -63,9 +63,9 @@ function identityFacts(birth: Birth, { labour, locale: { words } }: DocumentData
   ];
 }
 
-function mothersDrugsBefore(time: number, labour: Labour): Entry[] {
-  return entriesOf(labour)
-    .filter(({ entity, at }) => entity === 'medication' && at < time)
+function mothersDrugsBefore(time: number, labour: Labour) {
+  return drugEntriesOf(labour)
+    .filter(({ at }) => at < time)
     .filter((drug) => !isNewbornDrug(drug, labour));
 }
 
@@ -107,14 +107,16 @@ function motherFacts(birth: Birth, documentData: DocumentData): Fact[] {
   ];
 }
 
-/** A note names nobody, so these are all that may be about the baby. */
+function mayBeAboutBaby({ patient, action, notedAt }: Note, { fetus, birthAt }: Birth): boolean {
+  if (patient !== undefined) {
+    return patient === fetus;
+  }
+  return minuteOf(notedAt) >= minuteOf(birthAt) && MOTHERS_ACTIONS.every((hers) => hers !== action);
+}
+
 function noteFacts(birth: Birth, documentData: DocumentData): Fact[] {
   return entriesOf(documentData.labour)
-    .filter(({ at }) => at >= minuteOf(birth.birthAt))
-    .filter(
-      ({ entity, record }) =>
-        entity === 'note' && MOTHERS_ACTIONS.every((action) => action !== record.action),
-    )
+    .filter(({ entity, record }) => entity === 'note' && mayBeAboutBaby(record, birth))
     .map((note) => entryFact(note, documentData));
 }
 
@@ -129,9 +131,7 @@ export function babyLetter(birth: Birth, documentData: DocumentData): Letter {
   const findings = FINDING_TYPES.map((type) =>
     fact(shortTypes[type], describeLatest(type, birth.fetus, documentData)),
   );
-  const drugs = entriesOf(labour).filter(
-    ({ entity, record }) => entity === 'medication' && mayBeForBaby(record, birth),
-  );
+  const drugs = drugEntriesOf(labour).filter(({ record }) => mayBeForBaby(record, birth));
 
   return {
     title: twin ? `${letter.babyTitle} (${twin})` : letter.babyTitle,
@@ -150,7 +150,7 @@ export function babyLetter(birth: Birth, documentData: DocumentData): Letter {
       ]),
       section(letter.treatment, [
         answer('babyTreatment'),
-        newbornDrugsFact(drugs, documentData),
+        ...newbornDrugFacts(drugs, documentData),
         fact(duplicate.check, describePossibleDuplicates(labour, now, locale, drugs)),
       ]),
       timedSection(letter.notesSinceBirth, noteFacts(birth, documentData)),

@@ -1,7 +1,6 @@
 import {
   babiesOf,
   DELIVERY_SECTIONS,
-  entriesOf,
   isNewbornDrug,
   unaskedAnswersIn,
   type DeliveryField,
@@ -12,7 +11,7 @@ import { babyFacts } from '../babyFacts';
 import { describeAttendants } from '../describeAttendants';
 import type { DocumentData } from '../documentData';
 import { fact, type Fact } from '../html/blocks';
-import { newbornDrugsFact } from './drugFacts';
+import { drugEntriesOf, newbornDrugFacts } from './drugFacts';
 
 /** The back sheet asks these, and they change nothing that a hospital does. */
 const LEFT_OUT: DeliveryField[] = ['placeAddress', 'companions', 'cordTraction', 'fundalMassage'];
@@ -37,11 +36,11 @@ export function deliveryFacts(
 /** The mother's side of the birth, and then each baby. */
 export function birthFacts(documentData: DocumentData): Fact[] {
   const { labour, locale } = documentData;
-  const newbornDrugs = entriesOf(labour).filter((entry) => isNewbornDrug(entry, labour));
+  const newbornDrugs = drugEntriesOf(labour).filter((entry) => isNewbornDrug(entry, labour));
   return [
     ...deliveryFacts(['stage1', 'stage2', 'stage3', 'stage4'], documentData),
     ...babiesOf(labour).flatMap((birth) => babyFacts(birth, documentData)),
-    newbornDrugsFact(newbornDrugs, documentData),
+    ...newbornDrugFacts(newbornDrugs, documentData),
     ...deliveryFacts(['general', 'newborn'], documentData),
     fact(locale.words.form.attendant, describeAttendants(documentData)),
   ];

@@ -1,34 +1,55 @@
 import {
   entriesOf,
-  fetusNumbers,
+  groupBy,
+  hasTwins,
   isInfusion,
   isNewbornDrug,
   isReferred,
   outcomeOfCare,
   type Entry,
+  type Labour,
 } from '@lahira/domain';
-import { describeAmountGiven, describeRunningDrip } from '@text/describeDrug';
+import { describeAmountGiven, describeMedication, describeRunningDrip } from '@text/describeDrug';
 import { describeRecord } from '@text/describeRecord';
 import { joinParts } from '@utils/joinParts';
 import type { DocumentData } from '../documentData';
 import { fact, type Fact } from '../html/blocks';
 
-export function entryFact(entry: Entry, { locale, now }: DocumentData): Fact {
-  return fact(locale.format.moment(entry.at, now), describeRecord(entry, locale));
+type DrugEntry = Extract<Entry, { entity: 'medication' }>;
+
+export function entryFact(entry: Entry, { labour, locale, now }: DocumentData): Fact {
+  return fact(locale.format.moment(entry.at, now), describeRecord(entry, locale, labour.case));
 }
 
-/** These drugs on one line, each with its time. */
-export function describeDrugs(drugs: Entry[], { locale, now }: DocumentData): string {
+/** The oldest first. */
+export function drugEntriesOf(labour: Labour): DrugEntry[] {
+  return entriesOf(labour).filter((entry) => entry.entity === 'medication');
+}
+
+/** One patient's drugs on one line, each with its time. */
+export function describeDrugs(drugs: DrugEntry[], { locale, now }: DocumentData): string {
   return drugs
-    .map((drug) => joinParts([describeRecord(drug, locale), locale.format.moment(drug.at, now)]))
+    .map(({ record, at }) =>
+      joinParts([describeMedication(record, locale), locale.format.moment(at, now)]),
+    )
     .join('; ');
 }
 
-/** A drug's entry names no baby, so with twins the label says that. */
-export function newbornDrugsFact(drugs: Entry[], documentData: DocumentData): Fact {
-  const { drugsForBaby, drugsForEitherTwin } = documentData.locale.words.letter;
-  const hasTwins = fetusNumbers(documentData.labour.case).length > 1;
-  return fact(hasTwins ? drugsForEitherTwin : drugsForBaby, describeDrugs(drugs, documentData));
+function labelOfNewbornDrugs(
+  patient: number | undefined,
+  { labour, locale }: DocumentData,
+): string {
+  const { drugsForBaby, drugsForTwin, drugsForEitherTwin } = locale.words.letter;
+  if (!hasTwins(labour.case)) {
+    return drugsForBaby;
+  }
+  return patient === undefined ? drugsForEitherTwin : drugsForTwin(patient);
+}
+
+/** A line for each baby's drugs, and one for those that name neither twin. */
+export function newbornDrugFacts(drugs: DrugEntry[], documentData: DocumentData): Fact[] {
+  const byLabel = groupBy(drugs, ({ record }) => labelOfNewbornDrugs(record.patient, documentData));
+  return [...byLabel].map(([label, own]) => fact(label, describeDrugs(own, documentData)));
 }
 
 /** All her drugs. The drip's rates share one line, so that they push no drug off the first page. */
@@ -43,8 +64,8 @@ export function drugFacts(documentData: DocumentData): Fact[] {
   );
   return [
     fact(letter.dripRunning, mayStillRun ? describeRunningDrip(dripChanges, locale) : ''),
-    ...entriesOf(labour)
-      .filter(({ entity, record }) => entity === 'medication' && !isInfusion(record))
+    ...drugEntriesOf(labour)
+      .filter(({ record }) => !isInfusion(record))
       .filter((entry) => !isNewbornDrug(entry, labour))
       .map((entry) => entryFact(entry, documentData)),
     // With no rate or stop, this line would only repeat the bags above.

@@ -138,6 +138,7 @@ export const recordWords = {
     suggestedDecidedAt: 'Suggested time of decision',
     dropsPerMin: 'Drops a minute',
     dose: 'Dose',
+    patient: 'For',
     givenAt: 'Given at',
     recordedAtClosing: 'First recorded at closing',
     ruleCode: 'Warning',

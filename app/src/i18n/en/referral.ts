@@ -18,6 +18,7 @@ export const referralWords = {
     findings: 'Findings',
     treatment: 'Treatment',
     drugsForBaby: 'Drugs for the baby',
+    drugsForTwin: (fetus: number) => `Drugs for baby ${fetus}`,
     drugsForEitherTwin: 'Drugs for a baby, not recorded which',
     drugsBeforeBirth: 'Her drugs before the birth',
   },

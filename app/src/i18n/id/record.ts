@@ -140,6 +140,7 @@ export const recordWords: typeof english = {
     suggestedDecidedAt: 'Usulan waktu keputusan rujuk',
     dropsPerMin: 'Tetes per menit',
     dose: 'Dosis',
+    patient: 'Untuk',
     givenAt: 'Waktu diberikan',
     recordedAtClosing: 'Baru dicatat saat kasus ditutup',
     ruleCode: 'Peringatan',

@@ -20,6 +20,7 @@ export const referralWords: typeof english = {
     findings: 'Hasil pemeriksaan',
     treatment: 'Terapi dan asuhan',
     drugsForBaby: 'Obat untuk bayi',
+    drugsForTwin: (fetus: number) => `Obat untuk bayi ${fetus}`,
     drugsForEitherTwin: 'Obat untuk bayi, tidak tercatat bayi yang mana',
     drugsBeforeBirth: 'Obat ibu sebelum bayi lahir',
   },

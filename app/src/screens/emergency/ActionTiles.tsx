@@ -1,7 +1,8 @@
-import { CARE_ACTIONS, type Entry } from '@lahira/domain';
+import type { Entry } from '@lahira/domain';
 import { TileGrid } from '@components/ui/Tile';
 import type { LabourProps } from '@components/WithLabour';
 import { useLocale } from '@hooks/useLocale';
+import { actionChoicesOf, recordsChoice } from './actionChoices';
 import { actionDraft } from './actionDraft';
 import { RecordNowTile } from './RecordNowTile';
 
@@ -10,18 +11,18 @@ export function ActionTiles({ labour, log }: LabourProps & { log: Entry[] }) {
   const { words } = useLocale();
   return (
     <TileGrid title={words.emergency.actions}>
-      {CARE_ACTIONS.map((action) => {
+      {actionChoicesOf(labour, words).map((choice) => {
         const isDone = log.some(
-          ({ entity, record }) => entity === 'note' && record.action === action,
+          ({ entity, record }) => entity === 'note' && recordsChoice(record, choice, labour),
         );
         return (
           <RecordNowTile
-            key={action}
+            key={choice.label}
             labour={labour}
-            label={words.careActions[action]}
+            label={choice.label}
             variant={isDone ? 'soft' : 'neutral'}
             isDone={isDone}
-            draftAt={(time) => actionDraft(action, time, words)}
+            draftAt={(time) => actionDraft(choice, time)}
           />
         );
       })}

@@ -7,6 +7,7 @@ import type { Draft } from '@db/saveDrafts';
 import { useIsLargeText } from '@hooks/useTextScale';
 import { VARIANTS, type Variant } from '@theme/colors';
 import { space } from '@theme/metrics';
+import { keepBracketsTogether } from '@utils/keepTogether';
 import { useRecordNow } from '../birth/useRecordNow';
 
 interface Props extends LabourProps {
@@ -25,7 +26,7 @@ export function RecordNowTile({ labour, label, variant, isDone, draftAt }: Props
   return (
     <Tile label={label} variant={variant} isWide={isLargeText} onPress={record}>
       <Text variant="label" color={foreground} align="center">
-        {label}
+        {keepBracketsTogether(label)}
       </Text>
       {isDone && (
         <View style={styles.tick}>

@@ -52,7 +52,12 @@ export function draftOf(
       };
     }
     case 'drug': {
-      const given = { name: text('name'), dose: doseOf(values), givenAt: at };
+      const given = {
+        name: text('name'),
+        dose: doseOf(values),
+        patient: number('patient'),
+        givenAt: at,
+      };
       const isStillOxytocin =
         before?.kind === 'oxytocin' && given.name === before.name && given.dose;
       return {
@@ -115,10 +120,11 @@ export function bagValuesOf(
 export function inputValuesOf({ entity, record }: EditableEntry, format: Format): InputValues {
   const show = (value?: number) => (value === undefined ? '' : format.plainNumber(value));
   if (entity === 'medication') {
-    const { name, dose, doseUnitsPerL, bagMl, dropsPerMin } = record;
+    const { name, dose, patient, doseUnitsPerL, bagMl, dropsPerMin } = record;
     return {
       name,
       dose,
+      patient: patient?.toString(),
       ...bagValuesOf({ unitsPerL: doseUnitsPerL, bagMl }, format),
       dropsPerMin: show(dropsPerMin),
     };

@@ -37,6 +37,10 @@ export function useRecordEntry(labour: LocalLabour, editing?: EditableEntry) {
       return undefined;
     }
     const saved = await store(draft, ...confirmed.drafts);
-    return { ...saved, time: confirmed.time, description: describeRecord(saved.first, locale) };
+    return {
+      ...saved,
+      time: confirmed.time,
+      description: describeRecord(saved.first, locale, labour.case),
+    };
   };
 }

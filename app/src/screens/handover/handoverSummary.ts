@@ -9,6 +9,7 @@ import {
   isUnresolved,
   latestReading,
   OBSERVATION_TYPES,
+  namesBaby,
   runningDripOf,
   twinNumberOf,
   type Entry,
@@ -93,7 +94,8 @@ function describeRunningDrip(source: Source): string {
 function describeLastMagnesium(source: Source): string {
   const { labour, assessment, now } = source;
   const doses = entriesOf(labour).filter(
-    ({ entity, record }) => entity === 'medication' && drugOf(record) === 'magnesium_sulfate',
+    ({ entity, record }) =>
+      entity === 'medication' && !namesBaby(record) && drugOf(record) === 'magnesium_sulfate',
   );
   return courseAt(now, assessment.magnesiumCourses) ? describeDose(doses.at(-1), source) : '';
 }

@@ -1,15 +1,15 @@
 import {
   acknowledgedFindings,
   acknowledgementFieldsSchema,
-  CARE_ACTIONS,
   HOUR,
-  manyOf,
   toIso,
   withoutDeleted,
   type Labour,
   type Warning,
 } from '@lahira/domain';
+import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
+import { z } from 'zod';
 import { CheckboxField } from '@components/form/ChoiceField';
 import { TextField } from '@components/form/TextField';
 import { useRecordForm } from '@components/form/useRecordForm';
@@ -23,14 +23,15 @@ import { useSave } from '@hooks/queries/useSave';
 import { useLocale } from '@hooks/useLocale';
 import { useServices } from '@hooks/useServices';
 import { useSubmit } from '@hooks/useSubmit';
+import { describeAction } from '@text/describeAction';
 import { describeCase } from '@text/describeCase';
-import { describeNote } from '@text/describeNote';
 import { describeWarning } from '@text/describeWarning';
+import { actionChoicesOf, recordsChoice } from '../emergency/actionChoices';
 import { actionDraft } from '../emergency/actionDraft';
 
 const responseSchema = acknowledgementFieldsSchema
   .pick({ note: true })
-  .extend({ actions: manyOf(CARE_ACTIONS).optional() });
+  .extend({ actions: z.array(z.string()).optional() });
 
 const JUST_DONE_WITHIN = HOUR;
 
@@ -49,11 +50,15 @@ export function AcknowledgeSheet({ labour, warnings, close }: Props) {
   const dialogs = useDialogs();
   const form = useRecordForm(responseSchema);
   const { isDirty } = form.formState;
+  // A birth that a colleague records meanwhile must not take away what she has ticked.
+  const [choices] = useState(() => actionChoicesOf(labour, words));
   // Ticking one of these would put it in the record a second time.
   const justDone = withoutDeleted(labour.notes).filter(
     ({ action, notedAt }) => action !== undefined && now() - Date.parse(notedAt) < JUST_DONE_WITHIN,
   );
-  const toOffer = CARE_ACTIONS.filter((action) => justDone.every((done) => done.action !== action));
+  const toOffer = choices.filter(
+    (choice) => !justDone.some((done) => recordsChoice(done, choice, labour)),
+  );
 
   const submit = useSubmit(form, async ({ note, actions = [] }) => {
     // Their shared time is what ties the actions to the acknowledgements.
@@ -66,7 +71,9 @@ export function AcknowledgeSheet({ labour, warnings, close }: Props) {
         acknowledgedAt: time,
       },
     }));
-    const notes = actions.map((action) => actionDraft(action, time, words));
+    const notes = choices
+      .filter(({ label }) => actions.includes(label))
+      .map((choice) => actionDraft(choice, time));
     await save(...acknowledgements, ...notes);
     close();
   });
@@ -89,7 +96,10 @@ export function AcknowledgeSheet({ labour, warnings, close }: Props) {
           icon="ticked"
           message={words.warnings.alreadyRecorded(
             justDone
-              .map((done) => `${describeNote(done, words)} ${locale.format.clock(done.notedAt)}`)
+              .map(
+                (done) =>
+                  `${describeAction(done, labour.case, words)} ${locale.format.clock(done.notedAt)}`,
+              )
               .join(', '),
           )}
         />
@@ -98,8 +108,8 @@ export function AcknowledgeSheet({ labour, warnings, close }: Props) {
         <CheckboxField
           name="actions"
           label={words.warnings.actions}
-          options={toOffer}
-          labelOf={(action) => words.careActions[action]}
+          options={toOffer.map(({ label }) => label)}
+          labelOf={String}
         />
         <TextField multiline isOptional name="note" label={words.warnings.note} />
       </FormProvider>

@@ -187,3 +187,13 @@ describe('the warning that twins share', () => {
     expect(await screen.findByText(/^Baby 1 · Siti Aminah/)).toBeVisible();
   });
 });
+
+it('records whom an action that she ticks was for', async () => {
+  const app = await atBedside([birth('09:50'), bp('09:55', 150, 95)]);
+  await tap(/^High blood pressure/, 'Acknowledge');
+
+  await fireEvent.press(screen.getByRole('checkbox', { name: 'Oxygen (Mother)' }));
+  await tap('Acknowledge');
+
+  expect((await app.stored()).notes).toMatchObject([{ action: 'oxygen', patient: 0 }]);
+});

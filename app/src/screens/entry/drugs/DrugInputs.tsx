@@ -1,10 +1,11 @@
-import { BABY_DRUGS, drugNamed, DRUGS } from '@lahira/domain';
+import { BABY_DRUGS, drugNamed, DRUGS, MOTHER } from '@lahira/domain';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@components/ui/Button';
 import { IconButton } from '@components/ui/IconButton';
 import { Input } from '@components/ui/Input';
 import { Notice } from '@components/ui/Notice';
+import type { LabourProps } from '@components/WithLabour';
 import { useRecordedDoses } from '@hooks/queries/useRecordedDoses';
 import { useLocale } from '@hooks/useLocale';
 import { useOverlays } from '@hooks/useOverlays';
@@ -12,18 +13,28 @@ import type { InputValues } from '@observations/inputs';
 import { space } from '@theme/metrics';
 import { DoseInputs } from './DoseInputs';
 import { dosesOffered } from './dosesOffered';
+import type { PatientChoice } from './patientChoiceOf';
+import { PatientKeys } from './PatientKeys';
 
 const MOTHER_DRUGS = DRUGS.filter((drug) => !BABY_DRUGS.includes(drug));
 
-interface Props extends PropsWithChildren {
+interface Props extends LabourProps, PropsWithChildren {
   values: InputValues;
   onChange(changes: InputValues): void;
+  patientChoice?: PatientChoice;
   /** Given in labour, when an oxytocin drip has a sheet of its own. */
   onOpenDrip?(): void;
 }
 
 /** The list of names, with `children` above it, and once she has picked or typed one, its dose. */
-export function DrugInputs({ values, onChange, onOpenDrip, children }: Props) {
+export function DrugInputs({
+  labour,
+  values,
+  onChange,
+  patientChoice,
+  onOpenDrip,
+  children,
+}: Props) {
   const { common, drugs, drugSheet, entry } = useLocale().words;
   const recorded = useRecordedDoses();
   const { name = '' } = values;
@@ -56,6 +67,7 @@ export function DrugInputs({ values, onChange, onOpenDrip, children }: Props) {
   );
   const dose = (
     <>
+      {patientChoice && <PatientKeys labour={labour} choice={patientChoice} onChange={onChange} />}
       {drug === 'oxytocin' && onOpenDrip && (
         <Notice
           variant="soft"
@@ -65,7 +77,11 @@ export function DrugInputs({ values, onChange, onOpenDrip, children }: Props) {
       )}
       {recorded.isError && <Notice message={drugSheet.dosesFailed} />}
       <DoseInputs
-        offered={dosesOffered(name, recorded.data ?? [])}
+        offered={dosesOffered(
+          name,
+          recorded.data ?? [],
+          patientChoice ? patientChoice.chosen : MOTHER,
+        )}
         plainName={drug ? drugs[drug] : name}
         values={values}
         onChange={onChange}

@@ -1,14 +1,14 @@
-import { at, CASE_ID, caseAdmitted, deleted, drug } from '@lahira/domain/test/labours';
+import { at, CASE_ID, caseAdmitted, changed, deleted, drug } from '@lahira/domain/test/labours';
 import { readRecordedDoses } from '@db/recordedDoses';
 import { saveDrafts } from '@db/saveDrafts';
 import { emptyDatabase, pullInto, SARI } from '../../../../test/oldSqlite';
 import { dosesOffered } from './dosesOffered';
 
-async function offered(name, pulled, drafts = []) {
+async function offered(name, pulled, drafts = [], patient?) {
   const db = await emptyDatabase();
   await pullInto(db, [caseAdmitted('08:00'), ...pulled]);
   await saveDrafts(db, { caseId: CASE_ID, author: SARI, now: at('10:00'), drafts });
-  return dosesOffered(name, await readRecordedDoses(db)).map(({ label }) => label);
+  return dosesOffered(name, await readRecordedDoses(db), patient).map(({ label }) => label);
 }
 
 const MAGNESIUM = 'Magnesium sulfate (MgSO4)';
@@ -47,4 +47,20 @@ it('offers her unsent correction in place of the slip', async () => {
   const correction = { entity: 'medication', before: slip.record, fields: { dose: '4 g IV' } };
 
   expect(await offered(MAGNESIUM, [slip], [correction])).toEqual(['4 g IV']);
+});
+
+it.each([
+  ['the mother', 0, '80 mg IM'],
+  ['a baby', 2, '12 mg IM'],
+])("keeps mothers' and babies' doses apart for %s", async (_, patient, dose) => {
+  const doses = [
+    given('Gentamicin', '80 mg IM'),
+    changed(given('Gentamicin', '12 mg IM'), { patient: 1 }),
+  ];
+
+  expect(await offered('Gentamicin', doses, [], patient)).toEqual([dose]);
+});
+
+it('does not offer the mother a dose of vitamin K that named nobody', async () => {
+  expect(await offered('Vit K', [given('Vit K', '1 mg IM')], [], 0)).toEqual([]);
 });

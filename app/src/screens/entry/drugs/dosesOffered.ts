@@ -1,4 +1,4 @@
-import { drugNamed, groupBy } from '@lahira/domain';
+import { drugNamed, groupBy, MOTHER, namesBabyDrug } from '@lahira/domain';
 import type { RecordedDose } from '@db/recordedDoses';
 import { listedDrugOf } from '@text/describeDrug';
 
@@ -11,6 +11,10 @@ const mostOftenFirst = (a: { count: number }, b: { count: number }) => b.count -
 /** As in "MgSO4 40%" or "RL + oksitosin", whose dose means something else without that name. */
 function hasStrengthOrMixture(name: string): boolean {
   return !listedDrugOf(name) && /\b\d|\+|\b(dalam|dlm|in)\b/i.test(name);
+}
+
+function isBabysDose({ name, patient }: Pick<RecordedDose, 'name' | 'patient'>): boolean {
+  return patient === undefined ? namesBabyDrug(name) : patient !== MOTHER;
 }
 
 export interface OfferedDose {
@@ -26,13 +30,21 @@ function toOffer({ name, dose }: RecordedDose): OfferedDose {
     : { label: dose, dose };
 }
 
-/** What the facility has recorded for this drug, under any of its names. The most used comes first. */
-export function dosesOffered(name: string, recorded: RecordedDose[]): OfferedDose[] {
+/**
+ * What the facility has recorded for this drug, under any of its names. The most used comes first.
+ * A baby is never offered a mother's dose, nor a mother a baby's.
+ */
+export function dosesOffered(
+  name: string,
+  recorded: RecordedDose[],
+  patient?: number,
+): OfferedDose[] {
   const drug = drugOrName(name);
+  const isForBaby = isBabysDose({ name, patient });
   // Grouped first, so that each name is recognised once however many doses it has.
-  const ofDrug = [...groupBy(recorded, (other) => other.name)]
-    .filter(([otherName]) => drugOrName(otherName) === drug)
-    .flatMap(([, doses]) => doses)
+  const ofDrug = [...groupBy(recorded, (other) => `${other.patient} ${other.name}`).values()]
+    .filter(([other]) => drugOrName(other.name) === drug && isBabysDose(other) === isForBaby)
+    .flat()
     .sort(mostOftenFirst);
 
   return [...groupBy(ofDrug, (dose) => spelling(toOffer(dose).label)).values()]

@@ -1,4 +1,4 @@
-import { birth, drug, iso, oxytocin } from '@lahira/domain/test/labours';
+import { birth, caseAdmitted, drug, iso, oxytocin } from '@lahira/domain/test/labours';
 import { screen } from '@testing-library/react-native';
 import { atBedside, choose, tap, type } from '../../../../test/renderApp';
 
@@ -88,5 +88,67 @@ it("puts the baby's vitamin K1 on the birth record, and not among the drugs", as
   expect(await app.stored()).toMatchObject({
     births: [{ vitaminKAt: iso('10:00') }],
     medications: [],
+  });
+});
+
+describe('whom a drug is for', () => {
+  const TWINS = [
+    caseAdmitted('08:00', { fetusCount: 2 }),
+    birth('09:20'),
+    birth('09:30', { fetus: 2 }),
+  ];
+
+  async function typeDrug(name, entries) {
+    const app = await atBedside(entries);
+    await tap('Add', 'Add Drug');
+    await type({ 'Drug or fluid': name });
+    return app;
+  }
+
+  it.each([
+    ['in labour', []],
+    ['after a stillbirth', [birth('09:30', { liveBirth: false })]],
+  ])('is not asked %s', async (_, entries) => {
+    await typeDrug('Vit K', entries);
+
+    expect(screen.queryByRole('radio', { name: 'Mother' })).toBeNull();
+  });
+
+  it.each([
+    ['Misoprostol', 0],
+    ['Vit K', 1],
+  ])('takes no tap for %s', async (name, patient) => {
+    const app = await typeDrug(name, [birth('09:30')]);
+
+    await tap(/^Save/);
+
+    expect((await app.stored()).medications).toMatchObject([{ patient }]);
+  });
+
+  it('can be the mother for vitamin K', async () => {
+    const app = await typeDrug('Vit K', [birth('09:30')]);
+
+    await choose('For', 'Mother');
+    await tap(/^Save/);
+
+    expect((await app.stored()).medications).toMatchObject([{ patient: 0 }]);
+  });
+
+  it('is not guessed between twins', async () => {
+    const app = await typeDrug('Vit K', TWINS);
+
+    await tap(/^Save/);
+
+    expect((await app.stored()).medications[0].patient).toBeUndefined();
+  });
+
+  it('can be given for an entry that named nobody', async () => {
+    const app = await atBedside([...TWINS, drug('09:50', 'Vit K')]);
+    await tap('Emergency', /Vit K/, 'Edit');
+
+    await choose('For', 'Baby 2');
+    await tap(/^Save/);
+
+    expect((await app.stored()).medications).toMatchObject([{ patient: 2 }]);
   });
 });

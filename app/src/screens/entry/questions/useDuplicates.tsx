@@ -27,7 +27,7 @@ export function useDuplicates(labour: LocalLabour) {
 
   /** True if it was one. Left unanswered, both entries count and the question stays. */
   async function askIfOne({ kept, extra }: PossibleDuplicate): Promise<boolean> {
-    const description = describeRecord(kept, locale);
+    const description = describeRecord(kept, locale, labour.case);
     const wasOne = await dialogs.ask({
       title: words.duplicate.title,
       subtitle: describeCase(labour.case, words),
@@ -36,7 +36,7 @@ export function useDuplicates(labour: LocalLabour) {
           {[kept, extra].map((entry) => (
             <ListRow
               key={entry.record.id}
-              title={describeRecord(entry, locale)}
+              title={describeRecord(entry, locale, labour.case)}
               detail={nameOf(entry.record.recordedBy)}
               trailing={<Text variant="value">{format.clock(entry.at)}</Text>}
             />

@@ -83,7 +83,7 @@ export function EntrySheet({
 
   const saveLabel =
     result.entry && step.kind !== 'note'
-      ? words.entry.save(describeRecord(result.entry, locale))
+      ? words.entry.save(describeRecord(result.entry, locale, labour.case))
       : words.common.save;
   const canStop =
     step.kind === 'oxytocin' && !correcting && runningDripOf(dripChanges) !== undefined;
@@ -146,8 +146,10 @@ export function EntrySheet({
       onClose={() => dialogs.confirmDiscard(form.hasChanges, onClose)}>
       {step.kind === 'drug' ? (
         <DrugInputs
+          labour={labour}
           values={values}
           onChange={change}
+          patientChoice={form.patientChoice}
           onOpenDrip={canOpenDrip ? () => setStep({ kind: 'oxytocin' }) : undefined}>
           {!correcting && <BabyDrugs labour={labour} />}
         </DrugInputs>

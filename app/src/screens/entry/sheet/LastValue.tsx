@@ -13,7 +13,7 @@ import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
 import type { Locale } from '@i18n/locale';
 import { describeValue } from '@text/describeReading';
-import { describeRecord } from '@text/describeRecord';
+import { describeEntry } from '@text/describeRecord';
 import { describeAge } from '@text/describeTime';
 import { isObservationKind, type EntryKind } from '../inputs';
 import type { Step } from '../steps';
@@ -39,7 +39,7 @@ function lastOf(
     const last = entriesOf(labour)
       .filter((entry) => isOfKind(entry, kind))
       .at(-1);
-    return last ? { at: last.at, text: describeRecord(last, locale) } : undefined;
+    return last ? { at: last.at, text: describeEntry(last, labour, locale) } : undefined;
   }
   const reading = latestReading(assessment, kind, fetus);
   return reading ? { at: reading.at, text: describeValue(reading, locale) } : undefined;

@@ -7,6 +7,7 @@ import type { InputValues } from '@observations/inputs';
 import { describeValidationError } from '@text/describeValidationError';
 import { joinParts } from '@utils/joinParts';
 import { dripAfterBirthInputs, dripAsDrug } from '../drugs/dripAfterBirth';
+import { patientChoiceOf } from '../drugs/patientChoiceOf';
 import { bagValuesOf, checkDraft, draftOf, type Refusal } from '../entryDraft';
 import { inputsOf } from '../inputs';
 import type { Step } from '../steps';
@@ -41,6 +42,7 @@ export function useEntryForm(
     .at(-1);
   const start = bag && isNewDrip && isInLabour ? bagValuesOf(bag, format) : correcting;
   const values = { ...start, ...changes };
+  const patientChoice = step.kind === 'drug' ? patientChoiceOf(values, labour, time) : undefined;
 
   function labelOfRefused({ field, error }: Refusal): string | undefined {
     // She enters the units in the bag, but the limit is for a litre.
@@ -65,6 +67,10 @@ export function useEntryForm(
   }
 
   function check(): Result {
+    // Correcting an entry that names nobody adds only a patient whom she picks.
+    if (patientChoice && !correcting) {
+      return checkAs(step, { ...values, patient: patientChoice.chosen?.toString() });
+    }
     if (!isDripAfterBirth) {
       return checkAs(step, values);
     }
@@ -75,6 +81,7 @@ export function useEntryForm(
   return {
     inputs,
     values,
+    patientChoice,
     isInLabour,
     isDripAfterBirth,
     result: check(),

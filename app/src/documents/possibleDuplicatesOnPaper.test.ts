@@ -6,6 +6,7 @@ import {
   drug,
   injection,
   iso,
+  sign,
 } from '@lahira/domain/test/labours';
 import { PAPER_SIZES } from '@services/paperSizes';
 import { documentDataOf } from '../../test/documentDataOf';
@@ -34,6 +35,12 @@ it('says that a blood loss may be recorded twice', () => {
   const data = documentDataOf(born, bloodLoss('10:20', 300), byDewi(bloodLoss('10:21', 250)));
 
   expect(referralText(data)).toContain('Blood loss 300 mL (10:20) may be recorded twice');
+});
+
+it('says that a fit may be recorded twice', () => {
+  const data = documentDataOf(sign('09:20', 'fit'), byDewi(sign('09:21', 'fit')));
+
+  expect(referralText(data)).toContain('Fit (09:20) may be recorded twice');
 });
 
 it('names a dose once, however many entries may repeat it', () => {

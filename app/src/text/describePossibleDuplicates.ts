@@ -3,8 +3,8 @@ import type { Locale } from '@i18n/locale';
 import { describeEntry } from './describeRecord';
 
 /**
- * Names each dose or blood loss that counts twice among the `listed` entries, until someone says
- * if it was one. Or is empty.
+ * Names each dose, blood loss or fit that counts twice among the `listed` entries, until someone
+ * says if it was one. Or is empty.
  */
 export function describePossibleDuplicates(
   labour: Labour,

@@ -1,4 +1,14 @@
-import { bloodLoss, byDewi, drug, injection, labourWith } from '../../test/labours';
+import {
+  babyCheck,
+  bloodLoss,
+  byDewi,
+  changed,
+  drug,
+  injection,
+  labourWith,
+  ofTwin,
+  sign,
+} from '../../test/labours';
 import { possibleDuplicatesIn } from './possibleDuplicates';
 
 const pairsIn = (...entries) => possibleDuplicatesIn(labourWith(...entries));
@@ -10,6 +20,17 @@ it.each([
   [0, 'two different drugs', injection('10:00'), byDewi(drug('10:01', 'RL'))],
   [0, "one midwife's two losses", bloodLoss('10:00', 100), bloodLoss('10:01', 100)],
   [0, 'two losses of nothing', bloodLoss('10:00', 0), byDewi(bloodLoss('10:01', 0))],
+  [1, "two midwives' fits", sign('10:00', 'fit'), byDewi(sign('10:02', 'fit'))],
+  [0, "one midwife's two fits", sign('10:00', 'fit'), sign('10:05', 'fit')],
+  [0, 'a sign that nobody counts', sign('10:00', 'headache'), byDewi(sign('10:02', 'headache'))],
+  [1, "a baby's fit", babyCheck('10:00', 'fit'), byDewi(babyCheck('10:02', 'fit'))],
+  [0, "a mother's and a baby's fit", sign('10:00', 'fit'), byDewi(babyCheck('10:02', 'fit'))],
+  [
+    0,
+    "each twin's fit",
+    ofTwin(1, babyCheck('10:00', 'fit')),
+    ofTwin(2, byDewi(babyCheck('10:02', 'fit'))),
+  ],
 ])('finds %i possible duplicate in %s', (count, _, first, second) => {
   expect(pairsIn(first, second)).toHaveLength(count);
 });
@@ -39,4 +60,18 @@ it('keeps the same entry whichever a phone received first', () => {
   const [a, b] = [injection('10:00'), byDewi(injection('10:00'))];
 
   expect(pairsIn(a, b)).toEqual(pairsIn(b, a));
+});
+
+describe('a drug that names its patient', () => {
+  const vitaminK = (clock, patient) => changed(drug(clock, 'Vit K'), { patient });
+
+  it("is no duplicate of the other twin's", () => {
+    expect(pairsIn(vitaminK('10:00', 1), byDewi(vitaminK('10:01', 2)))).toEqual([]);
+  });
+
+  it('is kept before a copy that names nobody', () => {
+    const [{ kept }] = pairsIn(drug('10:00', 'Vit K'), byDewi(vitaminK('10:01', 2)));
+
+    expect(kept.record.patient).toBe(2);
+  });
 });

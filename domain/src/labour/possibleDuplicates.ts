@@ -5,6 +5,7 @@ import { routeIn } from '../records/drugRoutes';
 import type { EntityRecord } from '../records/entities';
 import { isDrugByDrip, isInfusion } from '../records/medication';
 import { milligramsIn } from '../records/milligramsIn';
+import { namesBaby } from '../records/patient';
 import { MINUTE } from '../time';
 import { entriesOf, isReadingOrDrug, type ReadingOrDrug } from './entries';
 import type { Labour } from './labour';
@@ -20,6 +21,10 @@ const LONGEST_GAP = 10 * MINUTE;
 
 /** What the entry is an amount of. Undefined for an entry that does not add up. */
 export function amountOf({ entity, record }: ReadingOrDrug): string | undefined {
+  // Of a mother's or a baby's danger signs, only fits are counted. The others are there or not.
+  if (entity === 'observation' && record.code === 'fit') {
+    return `${record.type} fit`;
+  }
   if (entity === 'observation') {
     return record.type === 'blood_loss' && record.valueNum !== 0 ? record.type : undefined;
   }
@@ -41,6 +46,9 @@ const weightOf = (entry: ReadingOrDrug) => milligramsIn(doseOf(entry) ?? '');
 const areKnownToDiffer = <Value>(a?: Value, b?: Value) =>
   a !== undefined && b !== undefined && a !== b;
 
+const patientOf = ({ entity, record }: ReadingOrDrug) =>
+  entity === 'medication' ? record.patient : record.fetus;
+
 /** As in magnesium's 4 g IV and its 6 g drip. One difference alone may be a slip. */
 function differInWeightAndRoute(a: ReadingOrDrug, b: ReadingOrDrug): boolean {
   return areKnownToDiffer(weightOf(a), weightOf(b)) && areKnownToDiffer(routeOf(a), routeOf(b));
@@ -57,6 +65,7 @@ function mayBeOne(a: ReadingOrDrug, b: ReadingOrDrug): boolean {
     areFromTwoSources(a, b) &&
     Math.abs(a.at - b.at) <= LONGEST_GAP &&
     amountOf(a) === amountOf(b) &&
+    !areKnownToDiffer(patientOf(a), patientOf(b)) &&
     !isBagAndInjection(a, b) &&
     !differInWeightAndRoute(a, b) &&
     !a.record.separateFrom?.includes(b.record.id) &&
@@ -67,12 +76,15 @@ function mayBeOne(a: ReadingOrDrug, b: ReadingOrDrug): boolean {
 const mlOf = ({ entity, record }: ReadingOrDrug) =>
   entity === 'observation' ? (record.valueNum ?? 0) : 0;
 const hasDose = (entry: ReadingOrDrug) => Boolean(doseOf(entry));
+const isNamedForBaby = ({ entity, record }: ReadingOrDrug) =>
+  entity === 'medication' && namesBaby(record);
 
 /** Every phone keeps the same one, so that two midwives who both answer do not delete both. */
 function toPair(a: ReadingOrDrug, b: ReadingOrDrug): PossibleDuplicate {
   const order =
     mlOf(b) - mlOf(a) ||
     trueFirst(hasDose(a), hasDose(b)) ||
+    trueFirst(isNamedForBaby(a), isNamedForBaby(b)) ||
     a.at - b.at ||
     compareText(a.record.id, b.record.id);
   return order < 0 ? { kept: a, extra: b } : { kept: b, extra: a };
@@ -88,7 +100,7 @@ function pairsWith(entry: ReadingOrDrug, others: ReadingOrDrug[]): PossibleDupli
   return others.filter((other) => mayBeOne(entry, other)).map((other) => toPair(entry, other));
 }
 
-/** The doses and blood losses that two midwives recorded within minutes, the oldest first. */
+/** The doses, blood losses and fits that two midwives recorded within minutes, the oldest first. */
 export function possibleDuplicatesIn(labour: Labour): PossibleDuplicate[] {
   const amounts = amountsIn(labour);
   return amounts.flatMap((entry, index) => pairsWith(entry, amounts.slice(index + 1)));

@@ -47,7 +47,7 @@ it("records from the second twin's tile for that twin", async () => {
     birth('09:55', { fetus: 2 }),
   ]);
 
-  await tap('Emergency', /\(Baby 2\)/);
+  await tap('Emergency', /\(Baby 2\),/);
   await choose('Baby’s condition', 'Not breathing');
   await tap(/^Save/);
 
@@ -161,4 +161,25 @@ describe('Refer', () => {
 
     expect(screen.getByRole('heading', { name: 'Referral summary' })).toBeVisible();
   });
+});
+
+it('records which twin was ventilated, in one tap', async () => {
+  const app = await atBedside([
+    caseAdmitted('08:00', { fetusCount: 2 }),
+    birth('09:50'),
+    birth('09:55', { fetus: 2 }),
+  ]);
+
+  await tap('Emergency', 'Ventilation (Baby 2)');
+
+  expect((await app.stored()).notes).toMatchObject([{ action: 'ventilation', patient: 2 }]);
+});
+
+it('counts a fit that two midwives recorded once, when she says that it was one', async () => {
+  const app = await atBedside([sign('09:55', 'fit'), byDewi(sign('09:56', 'fit'))]);
+
+  await tap('Emergency', 'Check', 'It was one');
+
+  const { observations } = await app.stored();
+  expect(observations.filter(({ deleted }) => !deleted)).toMatchObject([{ takenAt: iso('09:55') }]);
 });

@@ -1,4 +1,13 @@
-import { careOf, ringingFor, type Care } from '@lahira/domain';
+import {
+  babyCarersOf,
+  careOf,
+  isOnDuty,
+  newbornOf,
+  OBSERVATIONS,
+  ringingFor,
+  type Care,
+  type Due,
+} from '@lahira/domain';
 import { readMembers } from '@db/members';
 import { readOffDutyIds } from '@db/offDuty';
 import type { Database } from '@services/database';
@@ -14,7 +23,23 @@ export function silentCase(caseId: string): WatchedCase {
   return { caseId, due: [], deadlines: [] };
 }
 
-/** Silences each case that rings for none of these members. */
+/** What is left of a case's reminders without the mother's. */
+function babysShareOf(woman: WatchedLabour, userIds: string[]): WatchedCase {
+  const { caseId, labour, due, dueAfterLapse, laterRounds, quietUntil } = woman;
+  const isBabys = ({ type }: Due) => OBSERVATIONS[type].subject === 'baby';
+  const warnings = woman.warnings.filter((warning) => newbornOf(warning) !== undefined);
+  return {
+    caseId,
+    due: due.filter(isBabys),
+    dueAfterLapse: dueAfterLapse?.filter(isBabys),
+    laterRounds: due.some(isBabys) ? laterRounds : [],
+    deadlines: [],
+    quietUntil,
+    colleagueWarnings: colleagueWarningsOf(labour, warnings, userIds),
+  };
+}
+
+/** Silences each case that rings for none of these members, but for a baby left in their care. */
 export async function chooseRinging(
   db: Database,
   userIds: string[],
@@ -26,6 +51,14 @@ export async function chooseRinging(
     ...(woman.labour.outcome ? EVERYONE_ON_DUTY : careOf(woman.labour, members)),
     colleagueWarnings: colleagueWarningsOf(woman.labour, woman.warnings, userIds),
   }));
-  const ringing = ringingFor(userIds, await readOffDutyIds(db), women);
-  return women.map((woman) => (ringing.includes(woman) ? woman : silentCase(woman.caseId)));
+  const offDutyIds = await readOffDutyIds(db);
+  const ringing = ringingFor(userIds, offDutyIds, women);
+  const onDutyIds = userIds.filter((userId) => isOnDuty(userId, offDutyIds, women));
+  return women.map((woman) => {
+    if (ringing.includes(woman)) {
+      return woman;
+    }
+    const caresForBaby = babyCarersOf(woman.labour).some((userId) => onDutyIds.includes(userId));
+    return caresForBaby ? babysShareOf(woman, userIds) : silentCase(woman.caseId);
+  });
 }

@@ -1,6 +1,7 @@
 import { compact } from '../compact';
 import type { Facility } from '../contract/facility';
 import { careEndOf, outcomeOfCare } from '../labour/closings';
+import { mayBeBornOnTheWay } from '../labour/duty';
 import { babiesOf, type Labour } from '../labour/labour';
 import { whereBorn, type Birth } from '../records/birth';
 import { twinNumberOf, type Case } from '../records/case';
@@ -88,7 +89,7 @@ function babysEncounter(birth: Birth, labour: Labour, facility: Place): Resource
   const start = place === 'before_arrival' ? labour.case.admittedAt : birth.birthAt;
   const diedAt = birth.liveBirth ? birth.diedAt : birth.birthAt;
   const stay = encounter(birth.id, stayOf(labour, start, [birth.referredAt, diedAt]), facility);
-  if (place === 'after_leaving') {
+  if (place === 'after_leaving' || mayBeBornOnTheWay(birth, labour)) {
     return { ...stay, class: UNKNOWN, serviceProvider: undefined };
   }
   return { ...stay, partOf: referenceTo(encounterIdOf(labour.case.id)) };

@@ -1,6 +1,10 @@
 import {
+  babyCheck,
+  birth,
   byDewi,
+  changed,
   closing,
+  drug,
   fhr,
   handover,
   iso,
@@ -54,6 +58,20 @@ describe('a woman who left at 09:15', () => {
 
   it('rings for a midwife who records on the way', () => {
     expect(rings(womanWith(LEFT, byDewi(fhr('09:30', 140))), { on: ['dewi'] })).toBe(true);
+  });
+
+  it.each([
+    ['checks', babyCheck('09:30', 'well')],
+    ['gives vitamin K to', drug('09:30', 'Vit K')],
+    ['gives an antibiotic to', changed(drug('09:30', 'Gentamicin'), { patient: 1 })],
+  ])('does not ring for a midwife who %s the baby who stayed behind', (_, entry) => {
+    expect(rings(womanWith(birth('08:30'), LEFT, byDewi(entry)), { on: ['dewi'] })).toBe(false);
+  });
+
+  it('rings for a midwife who checks a baby born on the way', () => {
+    const woman = womanWith(LEFT, birth('09:20'), byDewi(babyCheck('09:30', 'well')));
+
+    expect(rings(woman, { on: ['dewi'] })).toBe(true);
   });
 
   it('stops ringing once that midwife is no longer with her', () => {

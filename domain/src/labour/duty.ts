@@ -1,9 +1,12 @@
 import type { Member } from '../contract/facility';
+import { OBSERVATIONS } from '../observations/observationTypes';
+import { whereBorn, type Birth } from '../records/birth';
 import type { Handover } from '../records/handover';
 import { minuteOf } from '../time';
 import { outcomeOfCare } from './closings';
-import { entriesOf, isReadingOrDrug } from './entries';
-import type { Labour } from './labour';
+import { entriesOf, isReadingOrDrug, type ReadingOrDrug } from './entries';
+import { babiesOf, type Labour } from './labour';
+import { mayBeForBaby } from './newbornDrugs';
 import { referralDecisionOf } from './referralDecision';
 import { answerableFor, handoversInOrder, responsibilityOf } from './responsibility';
 
@@ -47,12 +50,44 @@ function escortStepsOf(labour: Labour): Handover[] {
   return since.filter(isEscortStep).filter((step) => hadHeard(step) || isAfterNewDecision(step));
 }
 
+function entriesSinceLeaving(labour: Labour): ReadingOrDrug[] {
+  const leftAt = labour.referral?.leftAt;
+  if (leftAt === undefined) {
+    return [];
+  }
+  return entriesOf(labour)
+    .filter(isReadingOrDrug)
+    .filter(({ at }) => at > minuteOf(leftAt));
+}
+
+function isAbout(baby: Birth, { entity, record }: ReadingOrDrug): boolean {
+  if (entity === 'medication') {
+    return mayBeForBaby(record, baby);
+  }
+  return OBSERVATIONS[record.type].subject === 'baby' && (record.fetus ?? 1) === baby.fetus;
+}
+
+/** A baby who was born before she left may have stayed behind. */
+function isAboutBabyBornEarlier(entry: ReadingOrDrug, labour: Labour): boolean {
+  return babiesOf(labour)
+    .filter((baby) => whereBorn(baby, labour) !== 'after_leaving')
+    .some((baby) => isAbout(baby, entry));
+}
+
+/** Who has looked after a baby who may have stayed behind. That baby's reminders ring for them. */
+export function babyCarersOf(labour: Labour): string[] {
+  if (!hasLeft(labour)) {
+    return [];
+  }
+  return entriesSinceLeaving(labour)
+    .filter((entry) => isAboutBabyBornEarlier(entry, labour))
+    .map(({ record }) => record.recordedBy);
+}
+
 /** Who goes with her: whoever said so, or recorded on the way, and has not said otherwise since. */
 export function escortsOf(labour: Labour): string[] {
-  const leftAt = labour.referral?.leftAt;
-  const onTheWay = entriesOf(labour)
-    .filter(isReadingOrDrug)
-    .filter(({ at }) => leftAt !== undefined && at > minuteOf(leftAt))
+  const onTheWay = entriesSinceLeaving(labour)
+    .filter((entry) => !isAboutBabyBornEarlier(entry, labour))
     .map(({ record }) => record);
   const steps = escortStepsOf(labour);
 
@@ -89,6 +124,21 @@ export function declaredEscortsOf(labour: Labour): string[] {
   }
   const starts = steps.filter(({ step }) => step === 'escort_started').filter(wasKept);
   return [...new Set(starts.map(({ recordedBy }) => recordedBy))];
+}
+
+/** Saying that she goes is no departure, since she may say it while they wait for transport. */
+export function isDepartureMissing(labour: Labour): boolean {
+  return !labour.referral?.leftAt && !hasCareEnded(labour) && escortsOf(labour).length > 0;
+}
+
+/** A midwife had said that she goes with her, and nobody gave the departure or the place of birth. */
+export function mayBeBornOnTheWay({ birthAt }: Birth, labour: Labour): boolean {
+  if (labour.referral?.leftAt || labour.deliveryNotes?.place === 'facility') {
+    return false;
+  }
+  return escortStepsOf(labour).some(
+    ({ step, createdAt }) => step === 'escort_started' && minuteOf(createdAt) < minuteOf(birthAt),
+  );
 }
 
 /** When a referred woman was last with a member. Undefined while she is on the ward or escorted. */

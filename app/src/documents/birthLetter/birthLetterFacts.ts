@@ -1,6 +1,7 @@
 import {
   babiesOf,
   localDay,
+  mayBeBornOnTheWay,
   outcomeOfCare,
   whereBorn,
   type Birth,
@@ -21,7 +22,8 @@ function placeOf(birth: Birth, { labour, facility, locale }: DocumentData) {
   const { place: noted, placeAddress } = labour.deliveryNotes ?? {};
   const leftAtUnknownTime =
     outcomeOfCare(labour)?.mode === 'referred_out' && !labour.referral?.leftAt;
-  const wasHere = whereBorn(birth, labour) === 'here' && !leftAtUnknownTime;
+  const wasHere =
+    whereBorn(birth, labour) === 'here' && !leftAtUnknownTime && !mayBeBornOnTheWay(birth, labour);
   const place = noted ?? (wasHere ? 'facility' : undefined);
   if (place === 'facility') {
     return { name: facility.name, address: placeAddress ?? facility.address };

@@ -1,4 +1,12 @@
-import { birth, caseAdmitted, closing, iso, placenta, referral } from '@lahira/domain/test/labours';
+import {
+  birth,
+  caseAdmitted,
+  closing,
+  handover,
+  iso,
+  placenta,
+  referral,
+} from '@lahira/domain/test/labours';
 import { documentDataOf } from '../../../test/documentDataOf';
 import { birthLetterFacts } from './birthLetterFacts';
 import { birthLetterPage, missingFromBirthLetter } from './birthLetterHtml';
@@ -31,6 +39,16 @@ it.each([
   ['at home', [birth('06:00'), placenta('06:10', { place: 'home' })], 'Her home'],
   ['before her arrival', [birth('06:00')], ''],
   ['after she was referred', [birth('11:00'), closing('12:00', 'referred_out')], ''],
+  [
+    'after a midwife set out with her at an unknown time',
+    [referral('09:00', {}), handover('09:05', 'dewi', 'escort_started'), birth('09:40')],
+    '',
+  ],
+  [
+    'before a midwife said that she goes with her',
+    [birth('08:50'), referral('09:00', {}), handover('09:05', 'dewi', 'escort_started')],
+    'Puskesmas Melati',
+  ],
 ])('gives the place of a birth %s', (_, entries, place) => {
   expect(valueOf('Place of birth', ...entries)).toBe(place);
 });

@@ -58,6 +58,8 @@ export const handoverWords: typeof english = {
     left: (time) => `Berangkat ${time}`,
     withHer: (names) => `Didampingi ${names}`,
     silent: 'Tanpa pengingat',
+    noDeparture: 'Belum tercatat berangkat. Pengingat masih berbunyi di ruangan.',
+    leavingNow: 'Berangkat sekarang',
     start: 'Saya dampingi',
     end: 'Selesai mendampingi',
   },

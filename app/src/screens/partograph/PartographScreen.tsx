@@ -15,6 +15,7 @@ import { useOverlays } from '@hooks/useOverlays';
 import { space } from '@theme/metrics';
 import { AfterBirthView } from '../birth/AfterBirthView';
 import { DuplicateNotice } from '../entry/DuplicateNotice';
+import { DepartureNotice } from '../handover/DepartureNotice';
 import { LatestHandoverNote } from '../handover/LatestHandoverNote';
 import { LeftNotice } from '../handover/LeftNotice';
 import { LiveChart } from './chart/LiveChart';
@@ -102,6 +103,7 @@ export function PartographScreen({ labour }: LabourProps) {
     <>
       <WarningBar labour={labour} />
       <RecordNotices labour={labour} />
+      <DepartureNotice labour={labour} />
       <LeftNotice labour={labour} />
       {!isCrowded && <LatestHandoverNote labour={labour} />}
       <UnknownDataNotice labour={labour} />

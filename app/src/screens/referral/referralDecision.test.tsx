@@ -139,3 +139,21 @@ it('shows her name as the escort once she has said that she goes', async () => {
 
   expect(await screen.findByPlaceholderText('Sari')).toHaveAccessibleName('Escort');
 });
+
+describe('a woman with an escort and no time of departure', () => {
+  const ESCORTED = [referral('09:50'), handover('09:55', 'dewi', 'escort_started')];
+
+  it('is said to ring on the ward still', async () => {
+    await atBedside(ESCORTED);
+
+    expect(screen.getByText('No departure recorded. She still rings on the ward.')).toBeVisible();
+  });
+
+  it('gets one with a tap', async () => {
+    const app = await atBedside(ESCORTED);
+
+    await tap('Leaving now');
+
+    expect((await app.stored()).referral.leftAt).toBe(iso('10:00'));
+  });
+});

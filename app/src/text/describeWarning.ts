@@ -1,4 +1,5 @@
 import {
+  groupBy,
   isSevereBp,
   lagOfFinding,
   LIMITS,
@@ -18,6 +19,17 @@ import { describeReading } from './describeReading';
 /** These warnings are about several different things at once, and name each. */
 export function namesEachFinding({ ruleCode }: Warning): boolean {
   return ruleCode === 'admission_risk' || ruleCode === 'danger_sign';
+}
+
+function kindOf(finding: Finding): string {
+  return 'code' in finding ? `${finding.type} ${finding.code}` : finding.type;
+}
+
+/** The worst finding, then the latest of each other kind: fast breathing must not hide a fit. */
+export function mainFindingsOf({ worst, findings }: Warning): Finding[] {
+  const latestOfKind = new Map(findings.map((finding) => [kindOf(finding), finding]));
+  latestOfKind.delete(kindOf(worst));
+  return [worst, ...latestOfKind.values()];
 }
 
 function nameOfFinding(finding: Finding, words: Words): string | undefined {
@@ -52,21 +64,18 @@ export function titleOfFinding(ruleCode: RuleCode, finding: Finding, words: Word
 }
 
 export function titleOfWarning(warning: Warning, words: Words): string {
-  const { ruleCode, worst, findings } = warning;
+  const { ruleCode } = warning;
   if (namesEachFinding(warning)) {
-    const names = [worst, ...findings].map((finding) => nameOfFinding(finding, words));
-    return joinParts([...new Set(names)], ', ');
+    const names = mainFindingsOf(warning).map((finding) => nameOfFinding(finding, words));
+    return joinParts(names, ', ');
   }
   const titles = splitByBaby(warning).map((own) => titleOfFinding(ruleCode, own.worst, words));
   return joinParts([...new Set(titles)], ', ');
 }
 
-export function describeFinding(finding: Finding, caseRecord: Case, locale: Locale): string {
+function valueOfFinding(finding: Finding, caseRecord: Case, now: number, locale: Locale): string {
   const { words, format } = locale;
   const { readings } = words;
-  const ofBaby = (fetus: number, value: string) =>
-    joinParts([value, nameOfTwin(caseRecord, fetus, words)]);
-
   switch (finding.type) {
     case 'blood_total':
       return readings.inAll(format.millilitres(finding.ml));
@@ -76,13 +85,13 @@ export function describeFinding(finding: Finding, caseRecord: Case, locale: Loca
         format.duration(LIMITS.urine.within),
       );
     case 'waiting':
-      return readings.since(format.moment(finding.since, finding.at));
+      return readings.since(format.moment(finding.since, now));
     case 'apgar':
-      return ofBaby(finding.fetus, readings.apgarAt(finding.score, finding.minute ?? 5));
+      return readings.apgarAt(finding.score, finding.minute ?? 5);
     case 'baby_weight':
-      return ofBaby(finding.fetus, `${format.number(finding.grams)} g`);
+      return `${format.number(finding.grams)} g`;
     case 'gestation':
-      return ofBaby(finding.fetus, `${finding.weeks} ${words.units.weeks}`);
+      return `${finding.weeks} ${words.units.weeks}`;
     case 'tear':
       return readings.degree(finding.degree);
     case 'incomplete_placenta':
@@ -95,6 +104,44 @@ export function describeFinding(finding: Finding, caseRecord: Case, locale: Loca
   }
 }
 
+/** Unlike a reading, its value does not name the twin. */
+function isFromBabyCard(finding: Finding) {
+  return finding.type === 'apgar' || finding.type === 'baby_weight' || finding.type === 'gestation';
+}
+
+/** What was found of one patient: `31 weeks · 1,400 g · Baby 2`. */
+export function describeFindings(
+  findings: Finding[],
+  caseRecord: Case,
+  now: number,
+  locale: Locale,
+): string {
+  const values = findings.map((finding) => valueOfFinding(finding, caseRecord, now, locale));
+  const fromCard = findings.find(isFromBabyCard);
+  const twin = fromCard && nameOfTwin(caseRecord, fromCard.fetus, locale.words);
+  return joinParts([...new Set(values), twin]);
+}
+
+export function describeFinding(finding: Finding, caseRecord: Case, locale: Locale): string {
+  return describeFindings([finding], caseRecord, finding.at, locale);
+}
+
+/** `Reflex Absent · 10:05; Breathing 14/min · 10:20`. A wait has only the time of its start. */
+export function describeWithTimes(
+  findings: Finding[],
+  caseRecord: Case,
+  now: number,
+  locale: Locale,
+): string {
+  const parts = [...groupBy(findings, ({ at }) => at)].map(([at, found]) =>
+    joinParts([
+      describeFindings(found, caseRecord, now, locale),
+      found.some(({ type }) => type !== 'waiting') && locale.format.moment(at, now),
+    ]),
+  );
+  return parts.join('; ');
+}
+
 /** What goes under the title: `FHR 96 · 10:05`, or `650 mL in all · since 10:00`. */
 export function summaryOfWarning(
   warning: Warning,
@@ -104,29 +151,34 @@ export function summaryOfWarning(
 ): string {
   const { words, format } = locale;
   const { ruleCode, first, worst, findings } = warning;
-  const describe = (finding: Finding) => describeFinding(finding, caseRecord, locale);
   if (ruleCode === 'haemorrhage') {
     const heavyBleeding = findings.filter(({ type }) => type === 'sign');
-    const amounts = new Set([...heavyBleeding, worst].map(describe));
-    return joinParts([...amounts, words.readings.since(format.moment(first.at, now))]);
+    return joinParts([
+      describeFindings([...heavyBleeding, worst], caseRecord, now, locale),
+      words.readings.since(format.moment(first.at, now)),
+    ]);
   }
-  const summaries = splitByBaby(warning).map((own) =>
-    joinParts([
-      namesEachFinding(own) ? words.rules[ruleCode] : describe(own.worst),
-      own.worst.type !== 'waiting' && format.moment(own.worst.at, now),
-    ]),
-  );
-  return summaries.join('; ');
+  if (namesEachFinding(warning)) {
+    // A time for each name in the title, unless they all have the same.
+    const times = mainFindingsOf(warning).map(({ at }) => format.moment(at, now));
+    const haveOneTime = new Set(times).size === 1;
+    return joinParts([words.rules[ruleCode], haveOneTime ? times[0] : times.join(', ')]);
+  }
+  return splitByBaby(warning)
+    .map((own) => describeWithTimes(mainFindingsOf(own), caseRecord, now, locale))
+    .join('; ');
 }
 
-/** The rule with its worst finding, or with each twin's: `Abnormal FHR: FHR 96`. */
+/** The rule with its main findings, or with each twin's: `Abnormal FHR: FHR 96`. */
 export function describeWarning(warning: Warning, caseRecord: Case, locale: Locale): string {
   const title = titleOfWarning(warning, locale.words);
   if (namesEachFinding(warning)) {
     return `${locale.words.rules[warning.ruleCode]}: ${title}`;
   }
-  const worst = splitByBaby(warning).map((own) => describeFinding(own.worst, caseRecord, locale));
-  return `${title}: ${worst.join('; ')}`;
+  const found = splitByBaby(warning).map((own) =>
+    describeFindings(mainFindingsOf(own), caseRecord, own.first.at, locale),
+  );
+  return `${title}: ${found.join('; ')}`;
 }
 
 /** The limit that was crossed, and for an urgent warning also the one that made it so. */

@@ -78,13 +78,18 @@ export function acknowledgementsOf(episode: Episode, all: Acknowledgement[]): Ac
     .sort(byAcknowledgedAt);
 }
 
+/** False if it opened again after its last acknowledgement, also when it has resolved since. */
+export function isFullyAcknowledged(episode: Episode, all: Acknowledgement[]): boolean {
+  return notYetAcknowledged(allFindingsOf(episode), acknowledgementsOf(episode, all)).length === 0;
+}
+
 export function toWarning(episode: Episode, all: Acknowledgement[]): Warning {
   const given = acknowledgementsOf(episode, all);
   const acknowledgement = given.at(-1);
   if (episode.resolvedAt !== undefined) {
     return { ...episode, state: 'resolved', acknowledgement };
   }
-  if (acknowledgement && notYetAcknowledged(allFindingsOf(episode), given).length === 0) {
+  if (acknowledgement && isFullyAcknowledged(episode, given)) {
     return { ...episode, state: 'acknowledged', acknowledgement };
   }
   return { ...episode, state: 'open', acknowledgement };

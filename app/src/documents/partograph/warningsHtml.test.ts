@@ -9,6 +9,7 @@ import {
   breathing,
   changed,
   dilation,
+  fhr,
   labourWith,
   note,
   reflex,
@@ -35,6 +36,25 @@ it('prints a value from after the opening with its own time', () => {
   expect(partographHtml(worse, 'A4')).toContain(
     'Haemorrhage: 600 mL in all; 900 mL in all · 10:30',
   );
+});
+
+describe('a heart rate that was acknowledged', () => {
+  const slow = fhr('09:00', 105);
+  const seen = acknowledgement('09:02', 'fhr_abnormal', labourWith(slow));
+  const printedWith = (...later) => partographHtml(documentDataOf(slow, seen, ...later), 'A4');
+
+  it.each([
+    ['is still open', [fhr('09:15', 90)]],
+    ['has resolved since', [fhr('09:15', 90), fhr('09:30', 140)]],
+  ])('says that nobody acknowledged a later finding that %s', (_, later) => {
+    expect(printedWith(...later)).toContain(
+      'Acknowledged by Sari at 09:02; It opened again, and was not acknowledged again',
+    );
+  });
+
+  it('is not said to have opened again if it only resolved', () => {
+    expect(printedWith(fhr('09:30', 140))).not.toContain('opened again');
+  });
 });
 
 it('does not head the acknowledged warnings as if they were all of them', () => {

@@ -1,6 +1,11 @@
-import { splitByBaby, type Warning } from '@lahira/domain';
+import { isFullyAcknowledged, splitByBaby, type Warning } from '@lahira/domain';
 import { describeResponses } from '@text/describeResponses';
-import { describeFinding, describeWarning, namesEachFinding } from '@text/describeWarning';
+import {
+  describeWarning,
+  describeWithTimes,
+  mainFindingsOf,
+  namesEachFinding,
+} from '@text/describeWarning';
 import { joinParts } from '@utils/joinParts';
 import type { DocumentData } from '../documentData';
 import { tableHtml } from '../html/blocks';
@@ -13,20 +18,30 @@ function describeFromOpening(warning: Warning, { labour, locale }: DocumentData)
     worst: worst.at > first.at ? first : worst,
     findings: findings.filter(({ at }) => at <= first.at),
   };
-  const later = (namesEachFinding(warning) ? findings : [worst])
-    .filter(({ at }) => at > first.at)
-    .map((finding) =>
-      joinParts([
-        describeFinding(finding, labour.case, locale),
-        locale.format.moment(finding.at, first.at),
-      ]),
-    );
-  return [describeWarning(opening, labour.case, locale), ...later].join('; ');
+  const told = namesEachFinding(warning) ? findings : mainFindingsOf(warning);
+  const later = told.filter(({ at }) => at > first.at).sort((a, b) => a.at - b.at);
+  return joinParts(
+    [
+      describeWarning(opening, labour.case, locale),
+      describeWithTimes(later, labour.case, first.at, locale),
+    ],
+    '; ',
+  );
+}
+
+function describeAnswer(warning: Warning, { labour, locale, nameOf }: DocumentData): string {
+  return joinParts(
+    [
+      ...describeResponses(warning, labour, nameOf, warning.first.at, locale),
+      !isFullyAcknowledged(warning, labour.acknowledgements) && locale.words.warnings.openedAgain,
+    ],
+    '; ',
+  );
 }
 
 /** Each acknowledged warning, with who answered it and how. Empty if there is none. */
 export function warningsHtml(documentData: DocumentData): string {
-  const { labour, assessment, locale, nameOf } = documentData;
+  const { assessment, locale } = documentData;
   const { words, format } = locale;
   const rows = assessment.warnings
     .flatMap(splitByBaby)
@@ -35,7 +50,7 @@ export function warningsHtml(documentData: DocumentData): string {
     .map((warning) => [
       format.dateTime(warning.first.at),
       describeFromOpening(warning, documentData),
-      describeResponses(warning, labour, nameOf, warning.first.at, locale).join('; '),
+      describeAnswer(warning, documentData),
     ]);
   const { acknowledgedTitle, title, response } = words.warnings;
   return rows.length > 0

@@ -1,6 +1,8 @@
-import { splitByBaby, type Finding, type Warning } from '@lahira/domain';
+import { splitByBaby, type Warning } from '@lahira/domain';
+import { describeResponseNotes } from '@text/describeResponseNotes';
 import {
-  describeFinding,
+  describeWithTimes,
+  mainFindingsOf,
   namesEachFinding,
   summaryOfWarning,
   titleOfWarning,
@@ -9,33 +11,33 @@ import { joinParts } from '@utils/joinParts';
 import type { DocumentData } from '../documentData';
 import { fact, type Fact } from '../html/blocks';
 
-/** Where the worst finding is not the latest, both are given and named. */
-function describeCourse(warning: Warning, { labour, locale, now }: DocumentData): string {
-  const { latest, worst, ruleCode } = warning;
-  if (latest.id === worst.id || ruleCode === 'haemorrhage' || namesEachFinding(warning)) {
-    return summaryOfWarning(warning, labour.case, now, locale);
+type Source = Pick<DocumentData, 'labour' | 'locale' | 'now'>;
+
+/** Where the worst finding hides the latest, both are given and named. */
+function describeCourse(warning: Warning, { labour, locale, now }: Source): string {
+  const { latest, ruleCode } = warning;
+  const summary = summaryOfWarning(warning, labour.case, now, locale);
+  const hasLatest = mainFindingsOf(warning).some(({ id }) => id === latest.id);
+  if (hasLatest || ruleCode === 'haemorrhage' || namesEachFinding(warning)) {
+    return summary;
   }
-  const describe = (finding: Finding) =>
-    joinParts([
-      describeFinding(finding, labour.case, locale),
-      locale.format.moment(finding.at, now),
-    ]);
   const { letter } = locale.words;
-  return `${letter.worst(describe(worst))}; ${letter.latest(describe(latest))}`;
+  const last = describeWithTimes([latest], labour.case, now, locale);
+  return `${letter.worst(summary)}; ${letter.latest(last)}`;
 }
 
-export function warningFact(warning: Warning, documentData: DocumentData): Fact {
-  const { words, format } = documentData.locale;
-  const { urgent, resolvedAt, acknowledgement } = warning;
-  const courses = splitByBaby(warning).map((own) => describeCourse(own, documentData));
+export function warningFact(warning: Warning, source: Source): Fact {
+  const { labour, locale, now } = source;
+  const { words, format } = locale;
+  const { urgent, resolvedAt } = warning;
+  const courses = splitByBaby(warning).map((own) => describeCourse(own, source));
   return fact(
     titleOfWarning(warning, words),
     joinParts([
       courses.join('; '),
       resolvedAt === undefined && urgent && words.warnings.urgent,
-      resolvedAt !== undefined &&
-        `${words.warnings.resolved} ${format.moment(resolvedAt, documentData.now)}`,
-      acknowledgement?.note,
+      resolvedAt !== undefined && `${words.warnings.resolved} ${format.moment(resolvedAt, now)}`,
+      describeResponseNotes(warning, labour, now, locale),
     ]),
   );
 }

@@ -25,6 +25,7 @@ export const warningWords = {
     response: 'Response',
     acknowledgedTitle: 'Acknowledged warnings',
     acknowledgedBy: (name: string, time: string) => `Acknowledged by ${name} at ${time}`,
+    openedAgain: 'It opened again, and was not acknowledged again',
     refer: 'Refer',
   },
 };

@@ -26,6 +26,7 @@ export const warningWords: typeof english = {
     response: 'Tindak lanjut',
     acknowledgedTitle: 'Peringatan yang ditindaklanjuti',
     acknowledgedBy: (name: string, time: string) => `Ditindaklanjuti oleh ${name} pada ${time}`,
+    openedAgain: 'Muncul lagi, tanpa tindak lanjut baru',
     refer: 'Rujuk',
   },
 };

@@ -3,14 +3,19 @@ import { View } from 'react-native';
 import { Text } from '@components/ui/Text';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
-import { describeFinding, namesEachFinding, summaryOfWarning } from '@text/describeWarning';
+import {
+  describeFindings,
+  mainFindingsOf,
+  namesEachFinding,
+  summaryOfWarning,
+} from '@text/describeWarning';
 
 interface Line {
   finding: Finding;
   label?: 'first' | 'worst' | 'latest';
 }
 
-/** A run of readings is told by its first, worst and latest. Other findings are all listed. */
+/** A run of readings is told by its first, its main ones and its latest. Other findings are all listed. */
 function linesOf(warning: Warning): Line[] {
   const { ruleCode, findings, first, worst, latest } = warning;
   if (ruleCode === 'haemorrhage') {
@@ -28,8 +33,9 @@ function linesOf(warning: Warning): Line[] {
   ) {
     return findings.map((finding) => ({ finding }));
   }
-  const between: Line[] =
-    worst.id === first.id || worst.id === latest.id ? [] : [{ finding: worst, label: 'worst' }];
+  const between = mainFindingsOf(warning)
+    .filter(({ id }) => id !== first.id && id !== latest.id)
+    .map((finding): Line => ({ finding, label: finding === worst ? 'worst' : undefined }));
   return [{ finding: first, label: 'first' }, ...between, { finding: latest, label: 'latest' }];
 }
 
@@ -45,7 +51,7 @@ export function FindingLines({ warning, caseRecord }: { warning: Warning; caseRe
       {linesOf(warning).map(({ finding, label }, index) => (
         <Text key={index} variant="small">
           {label !== undefined && `${locale.words.warnings[label]}: `}
-          <Text variant="label">{describeFinding(finding, caseRecord, locale)}</Text>
+          <Text variant="label">{describeFindings([finding], caseRecord, now, locale)}</Text>
           {finding.type !== 'waiting' && ` · ${locale.format.moment(finding.at, now)}`}
         </Text>
       ))}

@@ -14,6 +14,7 @@ export type SimpleValidationCode =
   | 'birth_after_baby_check'
   | 'birth_not_recorded'
   | 'birth_is_recorded'
+  | 'died_but_went_home'
   | 'only_for_live_birth'
   | 'births_out_of_order'
   | 'stillborn_with_apgar'

@@ -99,6 +99,7 @@ export const commonWords = {
     birth_after_placenta: 'That is after the placenta was delivered',
     birth_after_baby_check: 'The baby has a check from before that time. Correct it first',
     birth_is_recorded: 'A birth is recorded. Choose another outcome, or delete the birth first',
+    died_but_went_home: 'The outcome says that she went home. For a death, choose Died undelivered',
     only_for_live_birth: 'This is only for a baby who was born alive',
     birth_not_recorded: 'Record the birth first',
     births_out_of_order: 'Babies are numbered in order of birth. Check the times',

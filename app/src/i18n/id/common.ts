@@ -103,6 +103,8 @@ export const commonWords: typeof english = {
     birth_after_baby_check: 'Ada pemeriksaan bayi sebelum waktu itu. Koreksi dulu',
     birth_is_recorded:
       'Kelahiran sudah tercatat. Pilih hasil akhir lain, atau hapus dulu kelahirannya',
+    died_but_went_home:
+      'Hasil akhir menyebut ibu pulang. Jika ibu meninggal, pilih Meninggal sebelum melahirkan',
     only_for_live_birth: 'Hanya untuk bayi yang lahir hidup',
     birth_not_recorded: 'Catat kelahiran bayi dahulu',
     births_out_of_order: 'Nomor bayi mengikuti urutan lahir. Periksa waktunya',

@@ -196,6 +196,14 @@ describe('an ending without a birth', () => {
     ]);
   });
 
+  it('says why a woman who died cannot have gone home', () => {
+    const died = { outcome: { ...DEATH.outcome, motherCondition: 'died' } };
+
+    expect(errorsOf(submit(labourWith(), 'not_in_labour', [], died))).toEqual([
+      'outcome.motherCondition died_but_went_home',
+    ]);
+  });
+
   it('takes a death between the births of twins', () => {
     expect(submit(labourWith(TWINS, birth('09:00')), 'died_undelivered', [], DEATH).success).toBe(
       true,

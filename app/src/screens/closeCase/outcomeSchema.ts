@@ -36,7 +36,7 @@ export function outcomeSchema(labour: Labour, now: () => number) {
     )
     .refine(
       (outcome) => outcome.mode !== 'not_in_labour' || !hasMotherDied(outcome),
-      validationError('invalid', 'motherCondition'),
+      validationError('died_but_went_home', 'motherCondition'),
     )
     .refine(
       (outcome) => !hasMotherDied(outcome) || outcome.diedAt,

@@ -1,4 +1,13 @@
-import { birth, bloodLoss, byDewi, drug, iso } from '@lahira/domain/test/labours';
+import {
+  birth,
+  bloodLoss,
+  bp,
+  byDewi,
+  drug,
+  iso,
+  referral,
+  sign,
+} from '@lahira/domain/test/labours';
 import { documentDataOf } from '../../../test/documentDataOf';
 import { handoverText } from './handoverSummary';
 
@@ -27,4 +36,30 @@ it.each([
   ['has died', { diedAt: iso('10:30') }, '10:30: Baby died'],
 ])('tells her that the baby %s', (_, fields, text) => {
   expect(handoverText(documentDataOf(birth('10:00', fields)))).toContain(text);
+});
+
+it('tells her where the woman is to be referred, and why', () => {
+  const decided = referral('09:30', { destination: 'RSUD Kota', referralReason: 'Eclampsia' });
+
+  expect(handoverText(documentDataOf(decided))).toContain(
+    'Referral: 09:30: Referral decided · RSUD Kota · Eclampsia',
+  );
+});
+
+it('tells her that the woman has left', () => {
+  expect(handoverText(documentDataOf(referral('09:30', { leftAt: iso('09:50') })))).toContain(
+    '09:50: Left on referral',
+  );
+});
+
+it('tells her when a fit was, although another sign has followed it', () => {
+  expect(handoverText(documentDataOf(sign('09:00', 'fit'), sign('11:00', 'headache')))).toContain(
+    'Fit, Severe headache: Danger sign · 09:00, 11:00',
+  );
+});
+
+it('does not pass her worst blood pressure off as the present one', () => {
+  expect(handoverText(documentDataOf(bp('09:00', 170, 115), bp('11:00', 145, 95)))).toContain(
+    'worst BP 170/115 · 09:00; latest BP 145/95 · 11:00',
+  );
 });

@@ -10,12 +10,14 @@ import {
   latestReading,
   OBSERVATION_TYPES,
   namesBaby,
+  referralDecisionOf,
   runningDripOf,
   twinNumberOf,
   type Entry,
 } from '@lahira/domain';
 import type { DocumentData } from '@documents/documentData';
 import type { Fact } from '@documents/html/blocks';
+import { warningFact } from '@documents/referral/warningFact';
 import { BABY_ENDING_FIELDS, describeBabyEnding } from '@text/describeBirth';
 import { describeCase, describePregnancy, describeRisks } from '@text/describeCase';
 import { describeReading, flagged, nameOfType } from '@text/describeReading';
@@ -23,7 +25,6 @@ import { describePossibleDuplicates } from '@text/describePossibleDuplicates';
 import { describeRecord } from '@text/describeRecord';
 import { describeWait } from '@text/describeTime';
 import { describeUnknownRecords } from '@text/describeUnknownRecords';
-import { describeWarning } from '@text/describeWarning';
 import { joinParts } from '@utils/joinParts';
 import { describeTrend } from '../partograph/describeTrend';
 
@@ -71,13 +72,26 @@ function describeBabies({ labour, locale, now }: Source): string {
   return joinParts(lines, '\n');
 }
 
-function describeWarnings({ labour, assessment, locale }: Source): string {
-  return assessment.warnings
+function describeWarnings(source: Source): string {
+  return source.assessment.warnings
     .filter(isUnresolved)
-    .map((warning) =>
-      joinParts([describeWarning(warning, labour.case, locale), warning.acknowledgement?.note]),
-    )
+    .map((warning) => warningFact(warning, source))
+    .map(({ label, value }) => `${label}: ${value}`)
     .join('\n');
+}
+
+function describeReferral({ labour, locale: { words, format }, now }: Source): string {
+  const decision = referralDecisionOf(labour);
+  if (!decision) {
+    return '';
+  }
+  const { destination, referralReason, leftAt } = labour.referral ?? {};
+  const decided = joinParts([words.grid.referralDecided, destination, referralReason]);
+  const lines = [
+    `${format.moment(decision.decidedAt, now)}: ${decided}`,
+    leftAt && `${format.moment(leftAt, now)}: ${words.grid.referralLeft}`,
+  ];
+  return joinParts(lines, '\n');
 }
 
 function describeDose(entry: Entry | undefined, { locale, now }: Source): string {
@@ -120,6 +134,7 @@ export function handoverSummary(source: Source): SummaryLine[] {
   return [
     { label: summary.progress, value: describeTrend(labour, assessment, now, locale) },
     { label: summary.warnings, value: describeWarnings(source), isWarning: true },
+    { label: words.entities.referral, value: describeReferral(source) },
     { label: words.baby.single, value: describeBabies(source) },
     { label: words.fields.riskFactors, value: describeRisks(labour.case, words) },
     { label: summary.latest, value: describeLatest(source) },

@@ -1,5 +1,15 @@
+import { measuredOf, type Assessment, type Labour } from '@lahira/domain';
 import { describeCode } from '@text/describeCode';
 import type { DocumentData } from './documentData';
+
+function lastIntactAt(labour: Labour, { readings, milestones }: Assessment): number | undefined {
+  const { admittedAt, rupturedAt = Infinity } = milestones;
+  const examined = measuredOf(readings, 'liquor')
+    .filter(({ code }) => code === 'I')
+    .map(({ at }) => at);
+  const times = labour.case.membranes === 'intact' ? [admittedAt, ...examined] : examined;
+  return times.filter((at) => at < rupturedAt).at(-1);
+}
 
 export function describeMembranes({
   labour,
@@ -15,7 +25,10 @@ export function describeMembranes({
   }
   // A birth, or fluid where nobody saw them intact, shows only that they had ruptured by then.
   if (ruptureAt === undefined && (membranes !== 'intact' || rupturedAt === firstBirthAt)) {
-    return words.arrival.rupturedAtUnknownTime;
+    const intactAt = lastIntactAt(labour, assessment);
+    return intactAt === undefined
+      ? words.arrival.rupturedAtUnknownTime
+      : words.arrival.rupturedAfter(format.dateTime(intactAt));
   }
   return `${words.fields.ruptureAt} ${format.dateTime(rupturedAt)}`;
 }

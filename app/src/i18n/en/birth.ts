@@ -34,6 +34,7 @@ export const birthWords = {
     postnatal: 'Postnatal',
   },
   arrival: {
+    rupturedAfter: (time: string) => `Ruptured after ${time}`,
     rupturedAtUnknownTime: 'Ruptured, time not known',
     arrivedAt: (time: string) => `Arrived ${time}`,
     title: 'Urgent arrival',

@@ -36,6 +36,7 @@ export const birthWords: typeof english = {
     postnatal: 'Nifas',
   },
   arrival: {
+    rupturedAfter: (time: string) => `Pecah setelah ${time}`,
     rupturedAtUnknownTime: 'Pecah, waktu tidak diketahui',
     arrivedAt: (time: string) => `Tiba ${time}`,
     title: 'Datang darurat',

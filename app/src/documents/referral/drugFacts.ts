@@ -1,6 +1,7 @@
 import {
   entriesOf,
   groupBy,
+  hasMotherDied,
   hasTwins,
   isInfusion,
   isNewbornDrug,
@@ -57,7 +58,8 @@ export function drugFacts(documentData: DocumentData): Fact[] {
   const { labour, assessment, locale, now } = documentData;
   const { dripChanges, infusions } = assessment;
   const { letter } = locale.words;
-  const mayStillRun = !outcomeOfCare(labour) || isReferred(labour);
+  const outcome = outcomeOfCare(labour);
+  const mayStillRun = !outcome || (isReferred(labour) && !hasMotherDied(outcome));
   const changes = dripChanges.map(
     ({ at, medication }) =>
       `${locale.format.moment(at, now)}: ${describeAmountGiven(medication, locale)}`,

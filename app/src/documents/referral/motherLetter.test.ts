@@ -41,6 +41,12 @@ describe.each(LETTER_FORMS)('the referral as %s', (_form, write) => {
     expect(letter).not.toContain('Drip running');
   });
 
+  it('calls no drip running once a referred woman has died', () => {
+    const entries = [oxytocin('09:00', 12, 10), referral('09:30', {})];
+
+    expect(written(...entries, closing('10:00', 'died_undelivered'))).not.toContain('Drip running');
+  });
+
   describe('with a new bag after the birth', () => {
     const bags = [
       oxytocin('09:00', 12, 10),

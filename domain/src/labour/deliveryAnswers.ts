@@ -1,4 +1,4 @@
-import { whereBorn } from '../records/birth';
+import { whereBorn, type Birth } from '../records/birth';
 import { pickFields } from '../records/changes';
 import type { DeliveryNotesFields } from '../records/deliveryNotes';
 import type { DeliveryField } from '../records/deliverySections';
@@ -26,6 +26,20 @@ export const USUAL_ANSWERS: DeliveryAnswers = {
   tearDegree: '0',
   atony: false,
 };
+
+/** The notes hold one place. If she arrived or left between twins, it is not the place of both. */
+export function notedPlaceOf(birth: Birth, labour: Labour): DeliveryAnswers['place'] {
+  const place = labour.deliveryNotes?.place;
+  const byTimes = (baby: Birth) => whereBorn(baby, { ...labour, deliveryNotes: undefined });
+  const where = byTimes(birth);
+  if (babiesOf(labour).every((baby) => byTimes(baby) === where)) {
+    return place;
+  }
+  if (place === 'facility') {
+    return where === 'after_leaving' ? undefined : place;
+  }
+  return where === 'here' ? undefined : place;
+}
 
 /** Leaves out the questions that the delivery notes already answer. */
 function unansweredOf(answers: DeliveryAnswers, { deliveryNotes }: Labour): DeliveryAnswers {
@@ -65,7 +79,7 @@ function hadShoulderDystocia({ readings }: Assessment): boolean {
 export function recordedAnswers(labour: Labour, assessment: Assessment): DeliveryAnswers {
   const answers: DeliveryAnswers = {};
   const atonyCare = atonyCareOf(labour, assessment);
-  if (atonyCare.length > 0) {
+  if (atonyCare.length > 0 && labour.deliveryNotes?.atony !== false) {
     answers.atonyCare = atonyCare;
   }
   if (hadShoulderDystocia(assessment)) {

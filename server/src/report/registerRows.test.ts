@@ -1,4 +1,11 @@
-import { assessed, birth, closing, labourWith } from '@lahira/domain/test/labours';
+import {
+  assessed,
+  birth,
+  caseAdmitted,
+  closing,
+  labourWith,
+  placenta,
+} from '@lahira/domain/test/labours';
 import { countsOfCase } from './countsOfCase';
 import { registerRowsOf } from './registerRows';
 
@@ -31,4 +38,17 @@ it.each([
   const [row] = registerRowsOf(labour, countsOfCase(labour, assessed(labour)));
 
   expect(row.mother.deliveryMode).toBe('caesarean');
+});
+
+it("does not give a twin who was born after her arrival the first one's home birth", () => {
+  const labour = labourWith(
+    caseAdmitted('08:00', { fetusCount: 2 }),
+    birth('07:00'),
+    birth('08:20', { fetus: 2 }),
+    placenta('08:30', { place: 'home' }),
+  );
+
+  const rows = registerRowsOf(labour, countsOfCase(labour, assessed(labour)));
+
+  expect(rows.map(({ baby }) => baby.place)).toEqual(['home', undefined]);
 });

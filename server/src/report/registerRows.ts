@@ -4,6 +4,7 @@ import {
   compareText,
   deliveryModeOf,
   isBirthMode,
+  notedPlaceOf,
   outcomeOfCare,
   referralDecisionOf,
   registerBabySchema,
@@ -84,7 +85,7 @@ function babyOf(birth: Birth, labour: Labour): RegisterRow['baby'] {
   return registerBabySchema.parse({
     ...birth,
     mode: birth.mode ?? (isBirthMode(closedAs) ? closedAs : undefined),
-    place: labour.deliveryNotes?.place,
+    place: notedPlaceOf(birth, labour),
     attendedBy: attendedByOf(birth, labour.case),
   });
 }

@@ -2,6 +2,7 @@ import {
   babiesOf,
   localDay,
   mayBeBornOnTheWay,
+  notedPlaceOf,
   outcomeOfCare,
   whereBorn,
   type Birth,
@@ -19,11 +20,13 @@ export function liveBirthsOf(labour: Labour): Birth[] {
 
 /** Where the notes do not say, it is the facility, unless the birth may have been before or after her stay. */
 function placeOf(birth: Birth, { labour, facility, locale }: DocumentData) {
-  const { place: noted, placeAddress } = labour.deliveryNotes ?? {};
+  const noted = notedPlaceOf(birth, labour);
+  const notesOtherTwin = noted !== labour.deliveryNotes?.place;
+  const placeAddress = notesOtherTwin ? undefined : labour.deliveryNotes?.placeAddress;
+  const where = whereBorn(birth, { ...labour, deliveryNotes: { place: noted } });
   const leftAtUnknownTime =
     outcomeOfCare(labour)?.mode === 'referred_out' && !labour.referral?.leftAt;
-  const wasHere =
-    whereBorn(birth, labour) === 'here' && !leftAtUnknownTime && !mayBeBornOnTheWay(birth, labour);
+  const wasHere = where === 'here' && !leftAtUnknownTime && !mayBeBornOnTheWay(birth, labour);
   const place = noted ?? (wasHere ? 'facility' : undefined);
   if (place === 'facility') {
     return { name: facility.name, address: placeAddress ?? facility.address };

@@ -53,6 +53,37 @@ it.each([
   expect(valueOf('Place of birth', ...entries)).toBe(place);
 });
 
+it.each([
+  [
+    'she arrived between them',
+    [birth('07:00'), placenta('09:40', { place: 'home' })],
+    ['Her home', 'Puskesmas Melati'],
+  ],
+  [
+    'she left between them',
+    [
+      birth('09:00'),
+      referral('09:10', { leftAt: iso('09:15') }),
+      placenta('09:40', { place: 'facility' }),
+    ],
+    ['Puskesmas Melati', ''],
+  ],
+  [
+    'her case was opened between them',
+    [birth('07:55'), placenta('09:40', { place: 'facility' })],
+    ['Puskesmas Melati', 'Puskesmas Melati'],
+  ],
+])('gives each twin a place of birth when %s', (_, entries, places) => {
+  const twins = caseAdmitted('08:00', { fetusCount: 2 });
+  const data = documentDataOf(twins, ...entries, birth('09:30', { fetus: 2 }));
+
+  const facts = data.labour.births.flatMap((baby) => birthLetterFacts(baby, data)[0].facts);
+
+  expect(facts.filter(({ label }) => label === 'Place of birth').map(({ value }) => value)).toEqual(
+    places,
+  );
+});
+
 it('prints one blank for each thing that it says is missing', () => {
   const born = birth('09:00', { letterNumber: '12/SKL/2027' });
 

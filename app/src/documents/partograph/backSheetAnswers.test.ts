@@ -9,3 +9,15 @@ it('ticks a recorded methylergometrine although the delivery notes were never sa
     atonyCareWith(placenta('09:10', { atonyCare: ['methylergometrine'] })),
   );
 });
+
+it('ticks no care for an atony that she says there was not', () => {
+  const data = documentDataOf(
+    birth('09:00'),
+    placenta('09:10', { atony: false }),
+    drug('09:20', 'Methergin'),
+  );
+
+  const [{ ticks }] = answerTo('atonyCare', data);
+
+  expect(ticks.filter(({ isTicked }) => isTicked)).toEqual([]);
+});

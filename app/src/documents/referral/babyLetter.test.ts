@@ -9,11 +9,13 @@ import {
   liquor,
   note,
   ofTwin,
+  placenta,
   referral,
 } from '@lahira/domain/test/labours';
 import { documentDataOf } from '../../../test/documentDataOf';
 import { LETTER_FORMS } from '../../../test/letterForms';
 import { babyLetter } from './babyLetter';
+import { referralText } from './referralText';
 
 const secondTwin = birth('09:10', {
   fetus: 2,
@@ -105,4 +107,22 @@ it("gives a twin her own heart rate in labour, and not the other's", () => {
   const letter = JSON.stringify(babyLetter(secondTwin.record, data));
 
   expect(letter.match(/\(Baby \d\) \d+/g)).toEqual(['(Baby 2) 105']);
+});
+
+describe("a second twin's letter, after the first was born at home", () => {
+  const data = documentDataOf(
+    caseAdmitted('08:00', { fetusCount: 2 }),
+    birth('07:00'),
+    secondTwin,
+    placenta('09:20', { place: 'home', birthDefect: 'Cleft lip' }),
+  );
+  const letter = referralText(data, babyLetter(secondTwin.record, data));
+
+  it('does not take a defect in the delivery notes for her own', () => {
+    expect(letter).toContain('Birth defect, not recorded for which baby: Cleft lip');
+  });
+
+  it('does not say that she was born at home', () => {
+    expect(letter).not.toContain('Her home');
+  });
 });

@@ -1,10 +1,12 @@
 import {
   babyOf,
   entriesOf,
+  hasTwins,
   isNewbornDrug,
   mayBeForBaby,
   minuteOf,
   newbornOf,
+  notedPlaceOf,
   outcomeOfCare,
   splitByBaby,
   type Birth,
@@ -20,7 +22,7 @@ import {
   describeRisks,
   nameOfPatient,
 } from '@text/describeCase';
-import { describeField } from '@text/describeField';
+import { describeField, describeFieldValue } from '@text/describeField';
 import { describePossibleDuplicates } from '@text/describePossibleDuplicates';
 import { describeUnknownRecords } from '@text/describeUnknownRecords';
 import { joinParts } from '@utils/joinParts';
@@ -103,8 +105,19 @@ function motherFacts(birth: Birth, documentData: DocumentData): Fact[] {
     ...warnings.map((warning) => warningFact(warning, documentData)),
     fact(words.letter.drugsBeforeBirth, describeDrugs(drugs, documentData)),
     fact(words.duplicate.check, describePossibleDuplicates(labour, now, locale, drugs)),
-    ...deliveryFacts(['general', 'stage1', 'stage2'], documentData),
+    fact(fields.place, describeFieldValue(notedPlaceOf(birth, labour), locale)),
+    ...deliveryFacts(['stage1', 'stage2'], documentData),
   ];
+}
+
+/** The delivery notes ask these once, however many babies there are. */
+function newbornAnswers(documentData: DocumentData): Fact[] {
+  const { labour, locale } = documentData;
+  const answers = deliveryFacts(['newborn'], documentData);
+  if (!hasTwins(labour.case)) {
+    return answers;
+  }
+  return answers.map(({ label, value }) => fact(locale.words.letter.ofEitherTwin(label), value));
 }
 
 function mayBeAboutBaby({ patient, action, notedAt }: Note, { fetus, birthAt }: Birth): boolean {
@@ -145,7 +158,7 @@ export function babyLetter(birth: Birth, documentData: DocumentData): Letter {
       ),
       section(letter.findings, [
         ...[...findings, answer('lastFeedAt')].map(orNotRecorded),
-        ...deliveryFacts(['newborn'], documentData),
+        ...newbornAnswers(documentData),
         fact(referral.incomplete, describeUnknownRecords(labour, now, locale)),
       ]),
       section(letter.treatment, [

@@ -19,6 +19,7 @@ export const referralWords = {
     treatment: 'Treatment',
     drugsForBaby: 'Drugs for the baby',
     drugsForTwin: (fetus: number) => `Drugs for baby ${fetus}`,
+    ofEitherTwin: (label: string) => `${label}, not recorded for which baby`,
     drugsForEitherTwin: 'Drugs for a baby, not recorded which',
     drugsBeforeBirth: 'Her drugs before the birth',
   },

@@ -21,6 +21,7 @@ export const referralWords: typeof english = {
     treatment: 'Terapi dan asuhan',
     drugsForBaby: 'Obat untuk bayi',
     drugsForTwin: (fetus: number) => `Obat untuk bayi ${fetus}`,
+    ofEitherTwin: (label: string) => `${label}, tidak tercatat bayi yang mana`,
     drugsForEitherTwin: 'Obat untuk bayi, tidak tercatat bayi yang mana',
     drugsBeforeBirth: 'Obat ibu sebelum bayi lahir',
   },

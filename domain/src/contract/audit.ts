@@ -24,7 +24,7 @@ export const auditEntrySchema = z.object({
   receivedAt: z.string(),
   /** What the write set, as it was sent. In a denied write it may be malformed. */
   fields: fieldsSchema,
-  /** The record's own fields before the write. A new record has none. */
+  /** The record's own fields before the write: as she saw them, if it was held back. A new record has none. */
   before: fieldsSchema.optional(),
 });
 export type AuditEntry = z.output<typeof auditEntrySchema>;

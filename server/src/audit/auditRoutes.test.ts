@@ -53,6 +53,61 @@ it("does not tell a value that lost to a colleague's newer one as applied", asyn
   ]);
 });
 
+describe("a change by someone who had not seen a colleague's", () => {
+  async function lastEntryAfter(colleaguesWrite, herWrite) {
+    const sari = await newCoordinator(api);
+    const dewi = await newColleague(api, sari);
+    await sari.push(newCase, reading, colleaguesWrite);
+    await dewi.push(herWrite);
+    return (await sari.call(`GET /cases/${newCase.id}/audit`)).body.at(-1);
+  }
+
+  it.each([
+    ['deletion', { deleted: true }],
+    ['edit', { valueNum: 150 }],
+  ])('starts from the value that she saw, if it is a refused %s', async (_, fields) => {
+    const corrected = edit(reading, { valueNum: 100 });
+    const hers = edit(reading, fields, { base: reading.fields });
+
+    expect(await lastEntryAfter(corrected, hers)).toMatchObject({
+      status: 'conflict',
+      before: { valueNum: 140 },
+      fields,
+    });
+  });
+
+  it("starts from the server's value if it came from version 1, which sends no base", async () => {
+    const corrected = edit(reading, { valueNum: 100 });
+    const hers = edit(reading, { deleted: true });
+
+    expect(await lastEntryAfter(corrected, hers)).toMatchObject({
+      status: 'conflict',
+      before: { valueNum: 100 },
+    });
+  });
+
+  it('starts from the value that it replaced, if it was accepted', async () => {
+    const moved = edit(newCase, { bed: '2' }, { editedAt: newCase.editedAt });
+    const hers = edit(newCase, { bed: '5' }, { base: newCase.fields });
+
+    expect(await lastEntryAfter(moved, hers)).toMatchObject({ status: 'ok', before: { bed: '2' } });
+  });
+
+  it('holds only her own ticks if it was refused', async () => {
+    const ticked = edit(newCase, { riskFactors: ['hypertension'] });
+    const hers = edit(
+      newCase,
+      { riskFactors: ['not_head_down'], age: 999 },
+      { base: newCase.fields },
+    );
+
+    expect(await lastEntryAfter(ticked, hers)).toMatchObject({
+      status: 'denied',
+      fields: { riskFactors: ['not_head_down'] },
+    });
+  });
+});
+
 it("keeps the log's own notes out of the result of a push, and of its repeat", async () => {
   const sari = await newCoordinator(api);
   const dewi = await newColleague(api, sari);

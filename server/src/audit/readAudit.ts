@@ -43,7 +43,6 @@ function toAuditEntries(row: LogRow): AuditEntry[] {
     userName: row.userName,
     sentBy: row.sentBy ?? undefined,
     putBackBy: row.putBackBy ?? undefined,
-    before: row.before ?? undefined,
     late: row.late && part.status === 'ok',
     editedAt: row.editedAt.toISOString(),
     receivedAt: row.receivedAt.toISOString(),

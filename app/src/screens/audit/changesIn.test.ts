@@ -19,6 +19,15 @@ it('lists no closing when a colleague only repeated it', () => {
   expect(changesIn([closed('10:00'), repeated], documentDataOf())).toEqual([]);
 });
 
+it('lists changes by their time, also one that reached the server after a later one', () => {
+  const deletedAt = (clock) => line('observation', clock, { deleted: true });
+
+  expect(changesIn([deletedAt('11:00'), deletedAt('10:00')], documentDataOf())).toMatchObject([
+    { editedAt: iso('10:00') },
+    { editedAt: iso('11:00') },
+  ]);
+});
+
 describe('a blank of the admission that is filled in later', () => {
   const changesBy = (fields) =>
     changesIn(

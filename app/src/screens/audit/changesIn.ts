@@ -53,7 +53,7 @@ function closingsTakenBack(lines: AuditLine[]): AuditLine[] {
   );
 }
 
-/** The writes that a reader of the record as it stands would not know of. */
+/** The writes that a reader of the record as it stands would not know of, by their time. */
 export function changesIn(
   lines: AuditLine[],
   { labour, locale, nameOf }: DocumentData,
@@ -69,6 +69,7 @@ export function changesIn(
         line.late ||
         takenBack.includes(line),
     )
+    .sort((a, b) => Date.parse(a.editedAt) - Date.parse(b.editedAt))
     .map((line) => {
       const { action, title, details } = describeWrite(line, locale, {
         caseRecord: labour.case,

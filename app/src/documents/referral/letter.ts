@@ -15,6 +15,8 @@ export interface Letter {
   referral: FactSection;
   /** What the receiving doctor needs first comes first. */
   sections: LetterSection[];
+  /** Its sections hold every drug, note and danger sign on the chart. */
+  listsAllFreeText?: boolean;
   signsAs: string;
   signatory: Signatory;
 }

@@ -88,6 +88,7 @@ export function motherLetter(documentData: DocumentData): Letter {
       section(referral.resolvedWarnings, resolved.map(toFact)),
       section(letter.result, result),
     ]),
+    listsAllFreeText: true,
     signsAs: decision ? fields.referredBy : codes.midwife,
     signatory: decision ? referrerOf(decision, documentData) : documentData.midwife,
   };

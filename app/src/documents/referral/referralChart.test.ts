@@ -1,9 +1,20 @@
 import { HOUR, series, toIso } from '@lahira/domain';
-import { at, bp, changed, fhr, oxytocin } from '@lahira/domain/test/labours';
+import {
+  at,
+  birth,
+  bp,
+  changed,
+  drug,
+  fhr,
+  note,
+  oxytocin,
+  sign,
+} from '@lahira/domain/test/labours';
 import { widthOf } from '@chart/axis';
 import { LABEL_WIDTH } from '@chart/drawPanels';
 import { PAPER_SIZES, usableArea } from '@services/paperSizes';
 import { documentDataOf } from '../../../test/documentDataOf';
+import { babyLetter } from './babyLetter';
 import { referralChart } from './referralChart';
 import { referralHtml } from './referralHtml';
 
@@ -42,4 +53,27 @@ it('lists under the chart the readings that would print on top of each other', (
   const crowded = documentDataOf(bp('09:00', 190, 120), bp('09:05', 192, 122));
 
   expect(referralHtml(crowded, PAPER_SIZES.A4).split('</svg>').at(-1)).toMatch(/BP 190.*BP 192/s);
+});
+
+describe('words that the chart cuts short', () => {
+  const baby = birth('09:30');
+  const documentData = documentDataOf(
+    note('09:20', 'Cord twice round the neck'),
+    baby,
+    drug('09:40', 'Tranexamic acid', '1 g IV'),
+    sign('09:45', 'epigastric_pain'),
+  );
+  const underChart = (letter?) =>
+    referralHtml(documentData, PAPER_SIZES.A4, letter).split('</svg>').at(-1);
+
+  it.each(['Cord twice round the neck', 'Tranexamic acid 1 g IV', 'Epigastric pain'])(
+    'are given under it in a baby’s letter, as with "%s"',
+    (words) => {
+      expect(underChart(babyLetter(baby.record, documentData))).toContain(words);
+    },
+  );
+
+  it("are not repeated under it in the mother's letter, which lists them all", () => {
+    expect(underChart()).not.toMatch(/Cord|Tranexamic|Epigastric/);
+  });
 });

@@ -1,4 +1,5 @@
-import { entriesOf } from '@lahira/domain';
+import { entriesOf, type Entry } from '@lahira/domain';
+import { isFreeText } from '@chart/panels/drugs';
 import type { PaperSize } from '@services/documents';
 import { describeRunningDrip } from '@text/describeDrug';
 import { joinParts } from '@utils/joinParts';
@@ -9,12 +10,12 @@ import { htmlDocument } from '../html/htmlDocument';
 import { signatureHtml } from '../html/signaturesHtml';
 import { entriesHtml } from '../partograph/annexHtml';
 import { legibleIds, withoutSmudges } from '../partograph/legibility';
-import type { LetterSection } from './letter';
+import type { Letter, LetterSection } from './letter';
 import { motherLetter } from './motherLetter';
 import { referralChart } from './referralChart';
 
-/** A page for each sheet. Under the last go the readings that no sheet shows legibly. */
-function chartPages(documentData: DocumentData): string[] {
+/** A page for each sheet. Under the last go the entries that neither chart nor letter shows in full. */
+function chartPages(documentData: DocumentData, { listsAllFreeText }: Letter): string[] {
   const { labour, assessment, locale, now } = documentData;
   const { form, letter, printedForm } = locale.words;
   const sheets = referralChart(labour, locale, now).map((sheet) => ({
@@ -23,9 +24,10 @@ function chartPages(documentData: DocumentData): string[] {
   }));
   const entries = entriesOf(labour);
   const legible = legibleIds(sheets, entries);
-  const unshown = entries.filter(
-    ({ entity, record }) => entity === 'observation' && !legible.has(record.id),
-  );
+  const isHidden = ({ entity, record }: Entry) =>
+    entity === 'observation' && !legible.has(record.id);
+  const lacksWords = (entry: Entry) => isFreeText(entry) && !listsAllFreeText;
+  const unshown = entries.filter((entry) => isHidden(entry) || lacksWords(entry));
   const annex =
     unshown.length > 0
       ? factsHtml({ title: printedForm.annex, facts: [] }) + entriesHtml(unshown, documentData)
@@ -58,6 +60,6 @@ export function referralHtml(
     ...[referral, ...sections].map(sectionHtml),
     signatureHtml(signsAs, signatory),
   ];
-  const pages = [`<div class="letter">${body.join('')}</div>`, ...chartPages(documentData)];
+  const pages = [`<div class="letter">${body.join('')}</div>`, ...chartPages(documentData, letter)];
   return htmlDocument(title, pages, documentData, paper);
 }

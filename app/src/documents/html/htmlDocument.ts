@@ -54,7 +54,7 @@ const DOCUMENT = `<!doctype html>
   .form { font-size: 8pt; line-height: 1.2; }
   .form h1 { margin: 0; font-size: 12pt; }
   .form h2 { margin: 3pt 0 1pt; font-size: 8pt; }
-  .form h3 { margin: 1pt 0 0; font-size: 7.5pt; font-style: italic; }
+  h3 { margin: 1pt 0 0; font-size: 7.5pt; font-style: italic; }
   .form p { margin: 0; }
   .form .ruled th, .form .ruled td { height: 11pt; padding: 0.3pt 3pt; }
   .form .signature b { margin-top: 20pt; }

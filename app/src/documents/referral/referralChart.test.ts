@@ -73,6 +73,12 @@ describe('words that the chart cuts short', () => {
     },
   );
 
+  it("are said to be the mother's drugs in a baby's letter", () => {
+    expect(underChart(babyLetter(baby.record, documentData))).toMatch(
+      /unless marked Baby.*Tranexamic/s,
+    );
+  });
+
   it("are not repeated under it in the mother's letter, which lists them all", () => {
     expect(underChart()).not.toMatch(/Cord|Tranexamic|Epigastric/);
   });

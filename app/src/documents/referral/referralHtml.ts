@@ -4,7 +4,7 @@ import type { PaperSize } from '@services/documents';
 import { describeRunningDrip } from '@text/describeDrug';
 import { joinParts } from '@utils/joinParts';
 import type { DocumentData } from '../documentData';
-import { factsHtml, letterheadHtml, titleHtml } from '../html/blocks';
+import { fact, factsHtml, letterheadHtml, titleHtml } from '../html/blocks';
 import { chartSvg } from '../html/chartSvg';
 import { htmlDocument } from '../html/htmlDocument';
 import { signatureHtml } from '../html/signaturesHtml';
@@ -14,31 +14,40 @@ import type { Letter, LetterSection } from './letter';
 import { motherLetter } from './motherLetter';
 import { referralChart } from './referralChart';
 
-/** A page for each sheet. Under the last go the entries that neither chart nor letter shows in full. */
-function chartPages(documentData: DocumentData, { listsAllFreeText }: Letter): string[] {
+/** The entries that neither the chart nor the letter shows in full. Empty if there is none. */
+function chartAnnexHtml(onChart: Set<string>, letter: Letter, documentData: DocumentData): string {
+  const { chart, form, printedForm } = documentData.locale.words;
+  const isHidden = ({ entity, record }: Entry) =>
+    entity === 'observation' && !onChart.has(record.id);
+  const lacksWords = (entry: Entry) => isFreeText(entry) && !letter.listsAllFreeText;
+  const entries = entriesOf(documentData.labour).filter(
+    (entry) => isHidden(entry) || lacksWords(entry),
+  );
+  if (entries.length === 0) {
+    return '';
+  }
+  // In a baby's letter, the mother's dose must not be taken for the baby's.
+  const hasDrugs = entries.some(({ entity }) => entity === 'medication');
+  const facts = hasDrugs ? [fact(chart.drugs, form.mothersUnlessMarked)] : [];
+  return factsHtml({ title: printedForm.annex, facts }) + entriesHtml(entries, documentData);
+}
+
+/** A page for each sheet, with the annex under the last. */
+function chartPages(documentData: DocumentData, letter: Letter): string[] {
   const { labour, assessment, locale, now } = documentData;
-  const { form, letter, printedForm } = locale.words;
+  const { words } = locale;
   const sheets = referralChart(labour, locale, now).map((sheet) => ({
     ...sheet,
     panels: sheet.panels.map(withoutSmudges),
   }));
-  const entries = entriesOf(labour);
-  const legible = legibleIds(sheets, entries);
-  const isHidden = ({ entity, record }: Entry) =>
-    entity === 'observation' && !legible.has(record.id);
-  const lacksWords = (entry: Entry) => isFreeText(entry) && !listsAllFreeText;
-  const unshown = entries.filter((entry) => isHidden(entry) || lacksWords(entry));
-  const annex =
-    unshown.length > 0
-      ? factsHtml({ title: printedForm.annex, facts: [] }) + entriesHtml(unshown, documentData)
-      : '';
+  const annex = chartAnnexHtml(legibleIds(sheets, entriesOf(labour)), letter, documentData);
 
   return sheets.map(({ axis, panels, dates }, index) => {
     const earlier = assessment.dripChanges.filter(({ at }) => at < axis.start);
     const drip = describeRunningDrip(earlier, locale);
-    const subtitle = joinParts([dates, drip && `${letter.dripRunning}: ${drip}`]);
+    const subtitle = joinParts([dates, drip && `${words.letter.dripRunning}: ${drip}`]);
     const isLast = index === sheets.length - 1;
-    return titleHtml(form.title, subtitle) + chartSvg(panels, axis) + (isLast ? annex : '');
+    return titleHtml(words.form.title, subtitle) + chartSvg(panels, axis) + (isLast ? annex : '');
   });
 }
 

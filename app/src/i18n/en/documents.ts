@@ -31,5 +31,6 @@ export const documentsWords = {
     afterBirth: (duration: string) => `${duration} after the birth`,
     secondInjection: 'Oxytocin repeated',
     overleaf: 'See also the annex',
+    mothersUnlessMarked: "The mother's, unless marked Baby",
   },
 };

@@ -33,5 +33,6 @@ export const documentsWords: typeof english = {
     afterBirth: (duration: string) => `${duration} setelah lahir`,
     secondInjection: 'Pemberian oksitosin ulang',
     overleaf: 'Lihat juga lampiran',
+    mothersUnlessMarked: 'Untuk ibu, kecuali yang bertanda Bayi',
   },
 };

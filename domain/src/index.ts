@@ -68,6 +68,7 @@ export * from './records/deliveryNotes';
 export * from './records/deliverySections';
 export * from './records/drugNames';
 export * from './records/drugRoutes';
+export { earlierAnswersSchema, keepEarlierAnswers } from './records/earlierAnswers';
 export * from './records/entities';
 export * from './records/fieldTypes';
 export * from './records/fields';

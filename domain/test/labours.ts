@@ -2,6 +2,7 @@ import {
   acknowledgedFindings,
   assembleLabour,
   assessLabour,
+  buildRecord,
   DAY,
   ENTITIES,
   toIso,
@@ -106,6 +107,11 @@ export const changed = ({ entity, record }, fields) => ({
   entity,
   record: { ...record, ...fields },
 });
+/** The entry after a save that changed these fields. */
+export function edited(clock, { entity, record }, changes) {
+  const write = { entity, id: record.id, fields: { ...record, ...changes }, editedAt: iso(clock) };
+  return { entity, record: buildRecord(write, { id: 'sari', facilityId: 'melati' }, record) };
+}
 export const deleted = (given) => changed(given, { deleted: true });
 export const byDewi = (given) => changed(given, { recordedBy: 'dewi' });
 /** Numbers the entries as a phone does. Without this, their order within a minute is unknown. */

@@ -88,6 +88,7 @@ export function moveWrites<Queued extends WriteToMove>(
 ): { writes: Queued[]; moves: MovedTime[] } {
   const movesById = new Map<string, MovedTime[]>();
   const editTimes = new Map<string, string>();
+  const trueEditTime = (time: string) => editTimes.get(time) ?? time;
   const writes = queue.map((queued) => {
     const { write, copy, shift } = queued;
     const editedAt = shifted(write.editedAt, shift);
@@ -103,8 +104,12 @@ export function moveWrites<Queued extends WriteToMove>(
       },
       copy: {
         ...moveFields({ ...copy }, write.id, movesById),
-        createdAt: editTimes.get(copy.createdAt) ?? copy.createdAt,
-        updatedAt: editTimes.get(copy.updatedAt) ?? copy.updatedAt,
+        createdAt: trueEditTime(copy.createdAt),
+        updatedAt: trueEditTime(copy.updatedAt),
+        earlierAnswers: copy.earlierAnswers?.map(({ until, answers }) => ({
+          until: trueEditTime(until),
+          answers,
+        })),
       },
     };
   });

@@ -6,6 +6,7 @@ import {
   closingNumberOf,
   copiesBroughtBack,
   ENTITIES,
+  keepEarlierAnswers,
   revivesCase,
   storedWarningsIn,
   withoutDeleted,
@@ -59,7 +60,8 @@ function applyWrite(row: CaseRow | undefined, queued: QueuedWrite): CaseRow {
   }
   // A write queued by version 1 has no base.
   const changes = changesOf({ base: { ...row.record }, ...write }, row.record);
-  return { ...row, record: applyChanges(row.record, changes) };
+  const edited = applyChanges(row.record, changes);
+  return { ...row, record: keepEarlierAnswers(row.record, edited, write.editedAt) };
 }
 
 /** What the server will do to the case itself, which she must see meanwhile. */

@@ -8,6 +8,7 @@ import {
   closing,
   contraction,
   dilation,
+  edited,
   fhr,
   iso,
   labourWith,
@@ -68,6 +69,27 @@ describe('in the first stage', () => {
     const found = caseAdmitted('08:00', { fetusCount: 2, twinsFoundAt: iso('11:50') });
 
     expect(dueOf('fhr', found, fhr('11:45', 140))).toBe(at('11:50'));
+  });
+});
+
+describe('a third fetus who was added to twins', () => {
+  const twins = caseAdmitted('08:00', { fetusCount: 2, twinsFoundAt: iso('09:00') });
+  const triplets = edited('11:00', twins, { fetusCount: 3 });
+  const heartRateDueOf = (fetus, ...entries) =>
+    assessed(labourWith(triplets, ...entries), '11:00').due.find(
+      (due) => due.type === 'fhr' && due.fetus === fetus,
+    ).at;
+
+  it('is owed a heart rate from that edit', () => {
+    expect(heartRateDueOf(3)).toBe(at('11:00'));
+  });
+
+  it("leaves the second twin's time alone", () => {
+    expect(heartRateDueOf(2)).toBe(at('09:00'));
+  });
+
+  it('is owed one from the second birth, if that came before the edit', () => {
+    expect(heartRateDueOf(3, birth('10:30'), birth('10:55', { fetus: 2 }))).toBe(at('10:55'));
   });
 });
 

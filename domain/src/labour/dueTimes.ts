@@ -37,22 +37,21 @@ export function watchesOf(timeline: Timeline, warnings: Warning[], now: number):
   ].filter((watch) => !hasLapsed(watch, now));
 }
 
-/** Undefined for a twin who was expected from the admission. */
-function foundAtOf(fetus: number, { readings, milestones }: Timeline): number | undefined {
-  const { twinsFoundAt, firstBirthAt } = milestones;
-  const heardAt = readings.find((reading) => reading.type === 'fhr' && reading.fetus === fetus)?.at;
-  if (twinsFoundAt !== undefined) {
-    return earliest([twinsFoundAt, heardAt, firstBirthAt]);
-  }
-  // A twin who was never heard before the first birth is taken to have been found by it.
-  return earliest([heardAt, firstBirthAt]) === firstBirthAt ? firstBirthAt : undefined;
-}
-
 /** A check is owed from her admission, also after a birth at home, or from when a twin was found. */
 export function owedSince({ type, fetus }: Omit<Due, 'at'>, timeline: Timeline): number {
-  const { admittedAt } = timeline.milestones;
-  const foundAt = type === 'fhr' && fetus > 1 ? foundAtOf(fetus, timeline) : undefined;
-  return Math.max(admittedAt, foundAt ?? admittedAt);
+  const { admittedAt, fetusFoundAt, firstBirthAt = admittedAt } = timeline.milestones;
+  if (type !== 'fhr' || fetus === 1) {
+    return admittedAt;
+  }
+  const foundAt = fetusFoundAt[fetus];
+  if (foundAt !== undefined) {
+    return foundAt;
+  }
+  // A twin who was never heard before the first birth is taken to have been unexpected.
+  const wasHeard = timeline.readings.some(
+    (reading) => reading.type === 'fhr' && reading.fetus === fetus && reading.at < firstBirthAt,
+  );
+  return wasHeard ? admittedAt : Math.max(admittedAt, firstBirthAt);
 }
 
 /** When a check that was last taken at `takenAt` is next due. Of several watches, the soonest wins. */

@@ -2,6 +2,7 @@ import { earliest } from '../earliest';
 import { fetusNumbers } from '../records/case';
 import { HOUR, minuteOf } from '../time';
 import { careEndOf, outcomeOfCare } from './closings';
+import { fetusFoundTimesOf, type FetusFoundTimes } from './fetusFoundTimes';
 import { withoutDeleted, type Labour } from './labour';
 import { ACTIVE_PHASE_CM, FULL_DILATION_CM } from './progress';
 import { measuredOf, type Measured, type Reading } from './readings';
@@ -12,7 +13,7 @@ export type Stage =
 /** When each event of the labour happened, in epoch milliseconds. */
 export interface Milestones {
   admittedAt: number;
-  twinsFoundAt?: number;
+  fetusFoundAt: FetusFoundTimes;
   rupturedAt?: number;
   /** The first examination, if it found less than 4 cm. */
   latentAt?: number;
@@ -78,7 +79,7 @@ export function milestonesOf(labour: Labour, readings: Reading[]): Milestones {
 
   return {
     admittedAt: minuteOf(labour.case.admittedAt),
-    twinsFoundAt: optionalMinute(labour.case.twinsFoundAt),
+    fetusFoundAt: fetusFoundTimesOf(labour.case, readings, birthTimes),
     rupturedAt: earliest([rupturedBy(labour.case) ?? firstFluid?.at, birthTimes[0]]),
     latentAt: firstDilation && firstDilation.cm < ACTIVE_PHASE_CM ? firstDilation.at : undefined,
     activeAt: dilations.find(({ cm }) => cm >= ACTIVE_PHASE_CM)?.at,

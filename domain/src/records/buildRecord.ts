@@ -1,6 +1,7 @@
 import type { User } from '../contract/facility';
 import type { Write } from '../contract/sync';
 import type { Fields } from './changes';
+import { keepEarlierAnswers } from './earlierAnswers';
 import { ENTITIES, type Entity, type EntityRecord, type SyncedRecord } from './entities';
 
 type Author = Pick<User, 'id' | 'facilityId'>;
@@ -21,7 +22,8 @@ export function buildRecord(
 ): SyncedRecord {
   if (before) {
     const edited = { updatedAt: editedAt, updatedBy: author.id };
-    return { ...fields, ...metadataOf(entity, before), ...edited } as SyncedRecord;
+    const record = { ...fields, ...metadataOf(entity, before), ...edited } as SyncedRecord;
+    return keepEarlierAnswers(before, record, editedAt);
   }
   const created = { id, version: 0, createdAt: editedAt, updatedAt: editedAt };
   const owner =

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { earlierAnswersSchema } from './earlierAnswers';
 
 /** What the server adds to every record. */
 export const recordMetadataSchema = z.object({
@@ -9,6 +10,7 @@ export const recordMetadataSchema = z.object({
   updatedAt: z.string(),
   /** Who last changed it. A record that was never changed has none. */
   updatedBy: z.string().optional(),
+  earlierAnswers: earlierAnswersSchema.optional(),
 });
 
 /** The same for every record that belongs to a case. */

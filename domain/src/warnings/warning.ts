@@ -34,7 +34,7 @@ export interface Episode {
   latest: Finding;
   worst: Finding;
   urgent: boolean;
-  /** When it turned urgent. Only episodes of readings and of time limits have it. */
+  /** When it first turned urgent. One that can only be urgent from its start may have none. */
   urgentSince?: number;
   resolvedAt?: number;
 }

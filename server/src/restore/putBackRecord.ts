@@ -2,6 +2,7 @@ import {
   applyChanges,
   caseIdOf,
   closingNumberOf,
+  compareText,
   editableFieldsOf,
   lastWriterOf,
   pickFields,
@@ -43,6 +44,21 @@ function canTake(copy: RecordCopy, target: PutBackTarget): boolean {
   return mayPutBack(target, copy.heldAt) && hasCase && hasAuthors;
 }
 
+/** Those of the lost edits, and of any that were made since the restore. */
+function earlierAnswersOf(
+  copy: SyncedRecord,
+  stored: SyncedRecord,
+): SyncedRecord['earlierAnswers'] {
+  const kept = stored.earlierAnswers ?? [];
+  const lost = (copy.earlierAnswers ?? []).filter(
+    ({ until }) => !kept.some((edit) => edit.until === until),
+  );
+  if (lost.length === 0) {
+    return stored.earlierAnswers;
+  }
+  return [...kept, ...lost].sort((a, b) => compareText(a.until, b.until));
+}
+
 /** The record keeps its earliest creator and its latest writer. */
 function mergedRecord(
   copy: RecordCopy,
@@ -52,6 +68,7 @@ function mergedRecord(
 ): SyncedRecord {
   const { record } = copy;
   const creation = pickFields(record, ['createdAt', 'createdBy', 'recordedBy']);
+  const earlierAnswers = earlierAnswersOf(record, stored);
   if (!wasEdited) {
     const lastEdit = pickFields(record, [
       'updatedAt',
@@ -61,7 +78,7 @@ function mergedRecord(
       'beforeLateEdits',
     ]);
     const version = Math.max(record.version, stored.version + 1);
-    return applyChanges(stored, { ...changes, ...creation, ...lastEdit, version });
+    return applyChanges(stored, { ...changes, ...creation, ...lastEdit, earlierAnswers, version });
   }
   return applyChanges(stored, {
     ...changes,
@@ -69,6 +86,7 @@ function mergedRecord(
     ...(record.updatedAt > stored.updatedAt
       ? { updatedAt: record.updatedAt, updatedBy: lastWriterOf(copy) }
       : {}),
+    earlierAnswers,
     version: Math.max(record.version, stored.version) + 1,
   });
 }

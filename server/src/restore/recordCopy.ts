@@ -1,5 +1,6 @@
 import {
   caseIdOf,
+  earlierAnswersSchema,
   ENTITIES,
   idSchema,
   instantSchema,
@@ -18,6 +19,7 @@ const metadataSchema = z.object({
   createdAt: instantSchema,
   updatedAt: instantSchema,
   updatedBy: idSchema.optional(),
+  earlierAnswers: earlierAnswersSchema.optional(),
 });
 const caseMetadataSchema = metadataSchema.extend({ createdBy: idSchema });
 const entryMetadataSchema = metadataSchema.extend({

@@ -8,6 +8,7 @@ import {
   caseAdmitted,
   changed,
   closing,
+  edited,
   fhr,
   iso,
   labourWith,
@@ -151,6 +152,21 @@ describe('with twins', () => {
       { at: at('10:10') },
     ]);
   });
+});
+
+it('tells each risk once, at the time when it was ticked', () => {
+  const admitted = caseAdmitted('08:00', { riskFactors: ['jaundice'] });
+  const infected = edited('09:00', admitted, { riskFactors: ['infection', 'jaundice'] });
+  const bleeding = edited('10:00', infected, {
+    riskFactors: ['bleeding', 'infection', 'jaundice'],
+  });
+
+  const later = eventsOf(documentDataOf(bleeding), []).filter((event) => event.at > at('08:00'));
+
+  expect(later).toMatchObject([
+    { at: at('09:00'), text: expect.stringMatching(/infection/i) },
+    { at: at('10:00'), text: expect.stringMatching(/urgent.*bleeding/i) },
+  ]);
 });
 
 it('tells that a headache was urgent, though her blood pressure came down later', () => {

@@ -24,14 +24,16 @@ function describeWarningAt(
 function courseOf(warning: Warning, documentData: DocumentData): TimedEvent[] {
   const { words } = documentData.locale;
   const { timedAccount } = words;
-  const { ruleCode, first, latest, worst, urgentSince, resolvedAt } = warning;
+  const { ruleCode, findings, first, worst, urgentSince, resolvedAt } = warning;
   const describeAt = (time: number) => describeWarningAt(time, warning, documentData);
 
   const opened = urgentSince === first.at ? timedAccount.urgentWarning : timedAccount.warning;
   const events = [{ at: first.at, text: opened(describeAt(first.at)) }];
-  // Twins who were found later have no entry of their own to tell it.
-  if (ruleCode === 'admission_risk' && latest.at > first.at) {
-    events.push({ at: latest.at, text: timedAccount.warning(describeAt(latest.at)) });
+  // A risk that was found later has no entry of its own to tell it.
+  if (ruleCode === 'admission_risk') {
+    const foundTimes = new Set(findings.map(({ at }) => at));
+    const untold = [...foundTimes].filter((at) => at !== first.at && at !== urgentSince);
+    events.push(...untold.map((at) => ({ at, text: timedAccount.warning(describeAt(at)) })));
   }
   if (urgentSince !== undefined && urgentSince > first.at) {
     events.push({ at: urgentSince, text: timedAccount.turnedUrgent(describeAt(urgentSince)) });

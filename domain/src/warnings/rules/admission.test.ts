@@ -5,8 +5,11 @@ import {
   caseAdmitted,
   descent,
   dilation,
+  edited,
+  fhr,
   iso,
   labourWith,
+  ofTwin,
   warningOf,
   warningStatus,
 } from '../../../test/labours';
@@ -55,10 +58,49 @@ describe('twins who were found after the admission', () => {
     expect(openedAt(found, birth('09:50'))).toBe(at('09:50'));
   });
 
+  it('are a risk from a second heart rate that was timed before the edit', () => {
+    expect(openedAt(found, ofTwin(2, fhr('10:00', 140)))).toBe(at('10:00'));
+  });
+
   it('stay acknowledged when a colleague turns out to have found them sooner', () => {
     const seen = acknowledgement('10:15', 'admission_risk', labourWith(found));
 
     expect(status({ fetusCount: 2, twinsFoundAt: iso('09:40') }, seen)).toBe('acknowledged');
+  });
+});
+
+describe('a risk that was added to the admission later', () => {
+  const jaundiced = edited('09:00', caseAdmitted('08:00'), { riskFactors: ['jaundice'] });
+  const bleeding = edited('11:00', jaundiced, { riskFactors: ['bleeding', 'jaundice'] });
+  const riskOf = (...entries) => warningOf('admission_risk', labourWith(...entries));
+
+  it('is dated by the edit that ticked it', () => {
+    expect(riskOf(bleeding).findings).toMatchObject([
+      { code: 'jaundice', at: at('09:00') },
+      { code: 'bleeding', at: at('11:00') },
+    ]);
+  });
+
+  it('makes the warning urgent only from then', () => {
+    expect(riskOf(bleeding).urgentSince).toBe(at('11:00'));
+  });
+
+  it('is not dated by a tick that she took back', () => {
+    const unticked = edited('09:01', jaundiced, { riskFactors: undefined });
+
+    expect(riskOf(edited('12:00', unticked, { riskFactors: ['jaundice'] })).first.at).toBe(
+      at('12:00'),
+    );
+  });
+
+  it('is dated by the birth, if it was ticked after it', () => {
+    expect(riskOf(jaundiced, birth('08:30')).first.at).toBe(at('08:30'));
+  });
+
+  it('is preterm from the edit that first made it so', () => {
+    const early = edited('09:00', caseAdmitted('08:00'), { gestationWeeks: 36 });
+
+    expect(riskOf(edited('10:00', early, { gestationWeeks: 35 })).first.at).toBe(at('09:00'));
   });
 });
 

@@ -1,0 +1,66 @@
+import { z } from 'zod';
+import { MINUTE, minuteOf } from '../time';
+import { applyChanges, changedFields, pickFields } from './changes';
+import { instantSchema } from './fields';
+
+/** The answers of a form that can open a warning, and that she may give long after its first save. */
+const DATED_ANSWERS = [
+  'riskFactors',
+  'fetusCount',
+  'gestationWeeks',
+  'para',
+  'membranes',
+  'ruptureAt',
+  'apgar1',
+  'apgar5',
+  'weightGrams',
+  'placentaComplete',
+  'tearDegree',
+];
+
+/** What each edit replaced, in the order of the edits. Null stands for no answer. */
+export const earlierAnswersSchema = z.array(
+  z.object({ until: instantSchema, answers: z.record(z.string(), z.unknown()) }),
+);
+
+interface Form {
+  id: string;
+  earlierAnswers?: z.output<typeof earlierAnswersSchema>;
+}
+
+/** The edited record, with a note of the answers that the edit replaced. */
+export function keepEarlierAnswers<Edited extends Form>(
+  before: Form,
+  edited: Edited,
+  editedAt: string,
+): Edited {
+  const answers = changedFields(edited, pickFields(before, DATED_ANSWERS));
+  if (Object.keys(answers).length === 0) {
+    return edited;
+  }
+  const { earlierAnswers = [] } = before;
+  return { ...edited, earlierAnswers: [...earlierAnswers, { until: editedAt, answers }] };
+}
+
+/** The minutes at which an answer was given or changed after the first save, the earliest first. */
+export function answerTimesOf({ earlierAnswers = [] }: Form): number[] {
+  return earlierAnswers.map(({ until }) => minuteOf(until)).sort((a, b) => a - b);
+}
+
+/** The record with the answers that it had at the end of that minute. */
+export function asAnsweredBy<Answered extends Form>(record: Answered, time: number): Answered {
+  const { earlierAnswers = [] } = record;
+  return earlierAnswers
+    .filter(({ until }) => minuteOf(until) > time)
+    .reduceRight((later, { answers }) => applyChanges(later, answers), record);
+}
+
+/** The minute of the edit since which this holds. Undefined if it has since the first save. */
+export function answeredSince<Answered extends Form>(
+  record: Answered,
+  holds: (record: Answered) => boolean,
+): number | undefined {
+  return answerTimesOf(record)
+    .filter((time) => !holds(asAnsweredBy(record, time - MINUTE)))
+    .at(-1);
+}

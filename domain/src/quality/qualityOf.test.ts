@@ -2,12 +2,14 @@ import {
   acknowledgement,
   at,
   birth,
+  bloodLoss,
   bp,
   byDewi,
   caseAdmitted,
   changed,
   closing,
   dilation,
+  edited,
   everythingAt,
   fhr,
   handover,
@@ -15,6 +17,7 @@ import {
   iso,
   labourWith,
   placenta,
+  pulse,
   referral,
   reopening,
   sign,
@@ -31,6 +34,9 @@ const acknowledged = (clock, ruleCode, entries) => [
   ...entries,
   acknowledgement(clock, ruleCode, labourWith(...entries)),
 ];
+
+const enteredAt = (clock, entry) =>
+  changed(entry, { createdAt: iso(clock), updatedAt: iso(clock) });
 
 it('gives no figures while her care goes on', () => {
   expect(qualityOf(labourWith(fhr('08:00', 140)))).toEqual({});
@@ -76,7 +82,7 @@ describe('the wait for an acknowledgement', () => {
   });
 
   it('runs from the saving of an entry that was copied later', () => {
-    const copied = changed(fhr('09:00', 90), { createdAt: iso('15:00'), updatedAt: iso('15:00') });
+    const copied = enteredAt('15:00', fhr('09:00', 90));
 
     expect(
       figure('acknowledgement', acknowledged('15:01', 'fhr_abnormal', [copied])).medianMinutes,
@@ -97,6 +103,57 @@ describe('the wait for an acknowledgement', () => {
     expect(
       figure('acknowledgement', acknowledged('09:21', 'apgar_low', [baby])).medianMinutes,
     ).toBe(21);
+  });
+
+  const waitUntil = (clock, ruleCode, entries) =>
+    figure('acknowledgement', acknowledged(clock, ruleCode, entries)).medianMinutes;
+
+  it.each([
+    ['apgar_low', birth('09:00'), { apgar5: 4 }],
+    ['baby_small', birth('09:00'), { weightGrams: 1400 }],
+    ['placenta_incomplete', placenta('09:10'), { placentaComplete: false }],
+    ['tear_severe', placenta('09:10', { tearDegree: '2' }), { tearDegree: '3' }],
+    ['admission_risk', caseAdmitted('08:00'), { riskFactors: ['bleeding'] }],
+    [
+      'rupture_prolonged',
+      caseAdmitted('08:00'),
+      { membranes: 'ruptured', ruptureAt: iso('06:00+-1') },
+    ],
+  ])('runs from the later answer that opened %s', (ruleCode, form, answer) => {
+    expect(waitUntil('09:42', ruleCode, [edited('09:40', form, answer)])).toBe(2);
+  });
+
+  it('runs from a gestation that was filled in after the birth', () => {
+    const early = edited('09:40', caseAdmitted('08:00'), { gestationWeeks: 30 });
+
+    expect(waitUntil('09:42', 'baby_small', [early, birth('09:00')])).toBe(2);
+  });
+
+  it('still runs from an answer that she has changed since', () => {
+    const incomplete = edited('09:40', placenta('09:10'), { placentaComplete: false });
+    const [, given] = acknowledged('09:42', 'placenta_incomplete', [incomplete]);
+    const removed = edited('10:00', incomplete, { placentaComplete: true });
+
+    expect(figure('acknowledgement', [removed, given]).medianMinutes).toBe(2);
+  });
+
+  it.each([
+    ['danger_sign', bp('09:00', 150, 95), [sign('09:10', 'headache')]],
+    [
+      'haemorrhage',
+      pulse('09:20', 115),
+      [birth('09:00'), placenta('09:05'), bloodLoss('09:10', 350)],
+    ],
+    ['placenta_retained', birth('09:00'), []],
+    ['second_stage_prolonged', dilation('08:00', 10), []],
+  ])('runs from the back-timed entry that made %s urgent', (ruleCode, backTimed, others) => {
+    expect(waitUntil('12:02', ruleCode, [enteredAt('12:00', backTimed), ...others])).toBe(2);
+  });
+
+  it('is not shortened by a back-timed entry that the warning did not need', () => {
+    const entries = [fhr('09:00', 90), enteredAt('09:20', pulse('08:50', 80))];
+
+    expect(waitUntil('09:21', 'fhr_abnormal', entries)).toBe(21);
   });
 
   it('is not ended by an earlier one for a slip that only looked urgent', () => {
@@ -143,6 +200,31 @@ describe('the waits for a referral', () => {
     ['referralDeparture', 50],
   ])('%s runs from the action line', (name, minutes) => {
     expect(figure(name, [...pastActionLine, referred]).medianMinutes).toBe(minutes);
+  });
+
+  it('run from the time of a reading that was copied later, since she knew it then', () => {
+    const copied = enteredAt('14:19', fhr('13:50', 90));
+
+    expect(figure('referralDecision', [copied, referred]).medianMinutes).toBe(30);
+  });
+
+  describe('after a tear, which has no time of its own', () => {
+    const tornAt = (clock) => [
+      birth('13:30'),
+      edited(clock, placenta('13:40'), { tearDegree: '4' }),
+      referred,
+    ];
+
+    it.each([
+      ['referralDecision', 5],
+      ['referralDeparture', 35],
+    ])('%s runs from her answer', (name, minutes) => {
+      expect(figure(name, tornAt('14:15')).medianMinutes).toBe(minutes);
+    });
+
+    it('are left out if she answered only after the decision', () => {
+      expect(figure('referralDecision', tornAt('15:30')).outOf).toBe(0);
+    });
   });
 
   it('do not run from a warning that had long resolved', () => {

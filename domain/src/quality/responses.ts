@@ -1,21 +1,22 @@
 import type { Assessment } from '../labour/assessLabour';
-import { recordsOf } from '../labour/entries';
 import type { Labour } from '../labour/labour';
 import { labourAsOf } from '../labour/labourAsOf';
 import { referralDecisionOf } from '../labour/referralDecision';
 import { responsibleAt } from '../labour/responsibility';
 import { isMemberId } from '../records/birth';
-import type { EntityRecord } from '../records/entities';
 import { isAhead, MINUTE, minuteOf } from '../time';
 import { acknowledgementsOf, wasUrgent } from '../warnings/acknowledge';
 import { isStillUrgent } from '../warnings/afterBirth';
-import { newbornOf, type Warning } from '../warnings/warning';
+import type { RuleCode } from '../warnings/ruleCodes';
+import { newbornOf } from '../warnings/warning';
 import { withUrgentTimes } from '../warnings/withUrgentTimes';
 import type { Occasion } from './figures';
+import { shownAt, type UrgentWarning } from './shownAt';
 
-interface UrgentWarning extends Warning {
-  urgentSince: number;
-}
+/** They come from an answer in a form, which does not say when she found it out. */
+const UNTIMED_RULES: RuleCode[] = ['placenta_incomplete', 'tear_severe', 'rupture_prolonged'];
+
+const byUrgentSince = (a: UrgentWarning, b: UrgentWarning) => a.urgentSince - b.urgentSince;
 
 /** Nobody here could act before she came, so a wait starts at her admission at the earliest. */
 function minutesWaited(from: number, to: number, labour: Labour): number {
@@ -31,23 +32,7 @@ export function urgentWarningsOf(
 ): UrgentWarning[] {
   return withUrgentTimes(labour, assessment, now)
     .filter((warning): warning is UrgentWarning => warning.urgentSince !== undefined)
-    .sort((a, b) => a.urgentSince - b.urgentSince);
-}
-
-/** A form's last edit may be any other answer, so only a reading's counts. */
-function saveTimesOf({ entity, record }: EntityRecord): number[] {
-  const times =
-    entity === 'observation' ? [record.createdAt, record.updatedAt] : [record.createdAt];
-  return times.map(minuteOf);
-}
-
-/** A warning cannot be acknowledged before its entry is saved, which may be long after the event. */
-function shownAt(warning: UrgentWarning, labour: Labour, acknowledgedAt: number): number {
-  const finding = warning.findings.find(({ at }) => at >= warning.urgentSince);
-  const saves = recordsOf(labour)
-    .filter(({ record }) => finding?.type !== 'waiting' && record.id === finding?.id)
-    .flatMap(saveTimesOf);
-  return Math.max(warning.urgentSince, ...saves.filter((savedAt) => savedAt <= acknowledgedAt));
+    .sort(byUrgentSince);
 }
 
 export function acknowledgementOf(warning: UrgentWarning, labour: Labour): Occasion {
@@ -63,6 +48,13 @@ export function acknowledgementOf(warning: UrgentWarning, labour: Labour): Occas
   return { midwifeId: given.recordedBy, wasDone: true, minutes };
 }
 
+/** She knew a reading when she took it, however late she saved it. An untimed answer counts from its save. */
+function fromWhenKnown(warning: UrgentWarning, labour: Labour, decidedAt: number): UrgentWarning {
+  return UNTIMED_RULES.includes(warning.ruleCode)
+    ? { ...warning, urgentSince: shownAt(warning, labour, decidedAt) }
+    : warning;
+}
+
 /** The oldest warning that still stood at the decision, or else the last one before it. */
 function warningBehind(
   decidedAt: number,
@@ -70,9 +62,10 @@ function warningBehind(
   labour: Labour,
 ): UrgentWarning | undefined {
   const atDecision = labourAsOf(labour, decidedAt);
-  const before = warnings.filter(
-    (warning) => warning.urgentSince <= decidedAt && isStillUrgent(warning, atDecision),
-  );
+  const before = warnings
+    .map((warning) => fromWhenKnown(warning, labour, decidedAt))
+    .filter((warning) => warning.urgentSince <= decidedAt && isStillUrgent(warning, atDecision))
+    .sort(byUrgentSince);
   const standing = before.find(
     ({ resolvedAt }) => resolvedAt === undefined || resolvedAt >= decidedAt,
   );

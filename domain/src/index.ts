@@ -102,7 +102,6 @@ export * from './warnings/closedWarnings';
 export * from './warnings/lateWarningsOf';
 export * from './warnings/limits';
 export * from './warnings/ruleCodes';
-export { latestCauseOf } from './warnings/rules/dangerSigns';
 export { isSevereBp } from './warnings/rules/mother';
 export { fromStoredFinding, toStoredFinding } from './warnings/storedEpisodes';
 export * from './warnings/warning';

@@ -2,7 +2,6 @@ import {
   babyOf,
   isStillUrgent,
   lastWriterOf,
-  latestCauseOf,
   recordsOf,
   splitByBaby,
   type Labour,
@@ -31,7 +30,7 @@ export function colleagueWarningsOf(
   userIds: string[],
 ): ColleagueWarning[] {
   function isFromColleague(warning: Warning): boolean {
-    const cause = latestCauseOf(warning, warnings);
+    const cause = warning.laterCause ?? warning.latest;
     // The clock opens this kind, and it rings as a deadline.
     if (cause.type === 'waiting') {
       return false;

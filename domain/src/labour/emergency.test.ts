@@ -36,6 +36,10 @@ it('begins when a warning became urgent, not when it opened', () => {
   );
 });
 
+it('begins with the blood pressure that made an earlier headache urgent', () => {
+  expect(startOf(sign('09:00', 'headache'), bp('12:00', 150, 95))).toBe(at('12:00'));
+});
+
 it('begins a prolonged second stage at its urgent limit', () => {
   expect(startOf(caseAdmitted('08:00', { para: 1 }), dilation('10:30', 10))).toBe(at('12:30'));
 });

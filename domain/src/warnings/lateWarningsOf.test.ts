@@ -2,13 +2,16 @@ import {
   at,
   babyTemp,
   birth,
+  bp,
   caseAdmitted,
   changed,
   closing,
   labourWith,
   ofTwin,
   placenta,
+  sign,
 } from '../../test/labours';
+import { episodesByTodaysRules } from './closedWarnings';
 import { lateWarningsOf } from './lateWarningsOf';
 import { babyOf, splitByBaby } from './warning';
 
@@ -35,6 +38,17 @@ it('has a low weight that was added late', () => {
   const weighed = birth('09:50', { apgar5: 4, weightGrams: 2000 });
 
   expect(lateCodes(editedLate(weighed, { weightGrams: null }))).toEqual(['baby_small']);
+});
+
+it('names the late blood pressure that made a headache urgent', () => {
+  const lateBp = changed(bp('09:30', 150, 100), { late: true });
+  const entries = [sign('09:00', 'headache'), lateBp, closing('10:00')];
+  const closedWarnings = episodesByTodaysRules(labourWith(...entries), at('11:00'));
+  const labour = labourWith(caseAdmitted('08:00', { closedWarnings }), ...entries);
+
+  const [headache] = lateWarningsOf(labour, at('11:00'));
+
+  expect(headache.laterCause?.id).toBe(lateBp.record.id);
 });
 
 it('has a second low score that was added late', () => {

@@ -9,6 +9,7 @@ import { byPriority } from './byPriority';
 import { shareBetweenTwins } from './shareBetweenTwins';
 import { findingKey, toStoredFinding } from './storedEpisodes';
 import { splitByBaby, type Finding, type Warning } from './warning';
+import { withUrgentTimes } from './withUrgentTimes';
 
 const isLate = (record: object) => 'late' in record && record.late === true;
 
@@ -48,8 +49,8 @@ export function lateWarningsOf(labour: Labour, now: number): Warning[] {
         earlier.urgent === urgent &&
         findings.every((finding) => earlier.findings.map(keyOf).includes(keyOf(finding))),
     );
-  const late = assessLabour(labour, now)
-    .warnings.flatMap(splitByBaby)
-    .filter((warning) => warning.state === 'open' && !stoodAtClosing(warning));
+  const late = withUrgentTimes(labour, assessLabour(labour, now), now).filter(
+    (warning) => warning.state === 'open' && !stoodAtClosing(warning),
+  );
   return shareBetweenTwins(late, labour).sort(byPriority);
 }

@@ -36,6 +36,8 @@ export interface Episode {
   urgent: boolean;
   /** When it first turned urgent. One that can only be urgent from its start may have none. */
   urgentSince?: number;
+  /** Another rule's finding that came after its latest one, and made it urgent. */
+  laterCause?: Finding;
   resolvedAt?: number;
 }
 
@@ -56,7 +58,10 @@ export function splitByBaby(warning: Warning): Warning[] {
 export function episodesFrom(
   ruleCode: RuleCode,
   unsorted: Finding[],
-  { worst, ...state }: Pick<Episode, 'urgent' | 'urgentSince' | 'resolvedAt'> & { worst?: Finding },
+  {
+    worst,
+    ...state
+  }: Pick<Episode, 'urgent' | 'urgentSince' | 'laterCause' | 'resolvedAt'> & { worst?: Finding },
 ): Episode[] {
   const findings = [...unsorted].sort((a, b) => a.at - b.at);
   const [first] = findings;

@@ -1,28 +1,20 @@
 import type { Assessment } from '../labour/assessLabour';
 import type { Labour } from '../labour/labour';
-import { signsFirstUrgentAt } from './rules/dangerSigns';
 import { splitByBaby, type Warning } from './warning';
 import { applyRules } from './warningsOf';
 
-/** For looking back: each twin's warnings apart, with `urgentSince` on all that were ever urgent. */
+/** For looking back: each twin's warnings apart, with when and by what each one turned urgent. */
 export function withUrgentTimes(labour: Labour, assessment: Assessment, now: number): Warning[] {
-  // A closed case stores its warnings without that time, so the rules are asked again.
+  // A closed case stores its warnings without either, so the rules are asked again.
   const episodes = applyRules(labour, assessment, now);
 
-  function turnedUrgentAt({ ruleCode, findings, first, urgent }: Warning): number | undefined {
-    if (ruleCode === 'danger_sign') {
-      return signsFirstUrgentAt(findings, episodes);
-    }
-    if (!urgent) {
-      return undefined;
-    }
+  return assessment.warnings.flatMap(splitByBaby).map((warning) => {
+    const { ruleCode, first, urgent } = warning;
     const same = episodes.find(
-      (episode) => episode.ruleCode === ruleCode && episode.first.id === first.id,
+      (episode) =>
+        episode.ruleCode === ruleCode && episode.first.id === first.id && episode.urgent === urgent,
     );
-    return same?.urgentSince ?? first.at;
-  }
-
-  return assessment.warnings
-    .flatMap(splitByBaby)
-    .map((warning) => ({ ...warning, urgentSince: turnedUrgentAt(warning) }));
+    const urgentSince = same?.urgentSince ?? (urgent ? first.at : undefined);
+    return { ...warning, urgentSince, laterCause: same?.laterCause };
+  });
 }

@@ -29,25 +29,21 @@ export function urgentSince(sign: Measured<'sign'>, episodes: Episode[]): number
 }
 
 /** When any of these signs was first urgent, also if her blood pressure has come down since. */
-export function signsFirstUrgentAt(findings: Finding[], episodes: Episode[]): number | undefined {
+function firstUrgentAt(signs: Measured<'sign'>[], episodes: Episode[]): number | undefined {
   const highBpFrom = (time: number) =>
     episodes.find(
       ({ ruleCode, resolvedAt = Infinity }) => ruleCode === 'bp_high' && resolvedAt > time,
     );
-  const signs = findings.filter((finding) => finding.type === 'sign');
   return earliest(signs.map((sign) => urgentAt(sign, highBpFrom(sign.at))));
 }
 
-/** The warning's latest finding, or the blood pressure that has since made her signs urgent. */
-export function latestCauseOf(
-  { ruleCode, findings, latest }: Episode,
-  episodes: Episode[],
-): Finding {
+/** The blood pressure that came after all of these signs, and made them urgent. */
+function laterCauseOf(signs: Measured<'sign'>[], episodes: Episode[]): Finding | undefined {
   const highBp = unresolvedEpisode('bp_high', episodes);
-  if (ruleCode !== 'danger_sign' || !highBp || highBp.first.at <= latest.at) {
-    return latest;
+  if (!highBp || signs.some(({ at }) => at >= highBp.first.at)) {
+    return undefined;
   }
-  return signsFirstUrgentAt(findings, [highBp]) === highBp.first.at ? highBp.first : latest;
+  return firstUrgentAt(signs, [highBp]) === highBp.first.at ? highBp.first : undefined;
 }
 
 function episodesOfSigns(
@@ -60,6 +56,8 @@ function episodesOfSigns(
   );
   return episodesFrom('danger_sign', signs, {
     urgent: signs.some((sign) => urgentSince(sign, ofReadings) !== undefined),
+    urgentSince: firstUrgentAt(signs, ofReadings),
+    laterCause: laterCauseOf(signs, ofReadings),
     worst: gravest,
     resolvedAt,
   });

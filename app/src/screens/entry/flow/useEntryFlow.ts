@@ -15,7 +15,7 @@ import { stepsOf, withLaterSteps, type EntryFlow, type Step } from '../steps';
 import { useDuplicates } from '../questions/useDuplicates';
 import { useFlowTime } from './useFlowTime';
 import { useIsRoutine } from './useIsRoutine';
-import { useUnsavedNote } from './useUnsavedNote';
+import { useUnsavedEntry } from './useUnsavedEntry';
 import { useRecordEntry, type Recorded } from '../useRecordEntry';
 
 interface Place {
@@ -40,7 +40,7 @@ export function useEntryFlow(labour: LocalLabour, flow: EntryFlow, close: () => 
   const duplicates = useDuplicates(labour);
   const isRoutine = useIsRoutine(labour);
   const { time, ...flowTime } = useFlowTime(labour.case);
-  const unsavedNote = useUnsavedNote(labour.case.id, flow);
+  const unsavedEntry = useUnsavedEntry(labour.case.id, flow);
 
   const [liveSteps] = useState(() => stepsOf(flow, labour, assessment, now()));
   const [place, setPlace] = useState<Place>({ steps: liveSteps, index: 0, skipped: [] });
@@ -57,7 +57,7 @@ export function useEntryFlow(labour: LocalLabour, flow: EntryFlow, close: () => 
 
   /** The whole flow goes to the server in one request, as the sheet closes. */
   function finish(last: Recorded | undefined = lastSave): void {
-    unsavedNote.forget();
+    unsavedEntry.forget();
     close();
     if (last) {
       offerUndo(words.entry.saved(last.description), last);
@@ -81,7 +81,7 @@ export function useEntryFlow(labour: LocalLabour, flow: EntryFlow, close: () => 
   }
 
   async function moveOn(skipped: Due[], last: Recorded | undefined = lastSave): Promise<void> {
-    unsavedNote.forget();
+    unsavedEntry.forget();
     if (place.index + 1 < place.steps.length) {
       goTo({ steps: place.steps, index: place.index + 1, skipped });
       return;
@@ -148,8 +148,8 @@ export function useEntryFlow(labour: LocalLabour, flow: EntryFlow, close: () => 
     isRoundOrExam,
     time,
     lastSave,
-    restored: unsavedNote.restored,
-    keepTyped: unsavedNote.keep,
+    restored: unsavedEntry.restored,
+    keepTyped: unsavedEntry.keep,
     chooseTime,
     needsNoSave,
     save,

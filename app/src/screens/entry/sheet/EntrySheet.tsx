@@ -67,17 +67,20 @@ export function EntrySheet({
   const [step, setStep] = useState(firstStep);
   const [showsError, setShowsError] = useState(false);
   const form = useEntryForm(labour, step, time, correcting, restored);
-  const { values, result, change } = form;
+  const { values, result } = form;
   const skip = useAction(async () => onSkip?.(step));
   const isRoundOrExam = needsNoSave !== undefined;
   const autoSave = useAutoSave({ step, inputs: form.inputs, needsNoSave, save: save.run });
 
+  function change(changes: InputValues): void {
+    form.change(changes);
+    onChange?.({ ...values, ...changes });
+  }
+
   function enter(changes: InputValues, gesture: InputGesture): void {
     if (!save.isRunning) {
-      const entered = { ...values, ...changes };
       change(changes);
-      onChange?.(entered);
-      autoSave.afterChange(entered, gesture);
+      autoSave.afterChange({ ...values, ...changes }, gesture);
     }
   }
 

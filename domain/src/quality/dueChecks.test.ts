@@ -47,6 +47,13 @@ it.each([
   expect(checksOf('fhr', ...heartRates(clocks), closing('09:15'))).toEqual(checks);
 });
 
+it.each([
+  ['08:54', ['08:00 made', '08:30 missed']],
+  ['08:55', ['08:00 made', '08:30 missed', '09:00 made']],
+])('takes a late reading for the next check only from 5 minutes before it: %s', (clock, checks) => {
+  expect(checksOf('fhr', ...heartRates(['08:00', clock]), closing('09:15'))).toEqual(checks);
+});
+
 it('counts many readings before one due time as one check', () => {
   const often = heartRates(['08:00', '08:05', '08:10', '08:15', '08:20', '08:30']);
 

@@ -58,7 +58,7 @@ export const handoverWords: typeof english = {
     left: (time) => `Berangkat ${time}`,
     withHer: (names) => `Didampingi ${names}`,
     silent: 'Tanpa pengingat',
-    noDeparture: 'Belum tercatat berangkat. Pengingat masih berbunyi di ruangan.',
+    noDeparture: 'Waktu berangkat belum dicatat.',
     leavingNow: 'Berangkat sekarang',
     start: 'Saya dampingi',
     end: 'Selesai mendampingi',

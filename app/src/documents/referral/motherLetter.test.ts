@@ -1,11 +1,14 @@
 import {
+  acknowledgement,
   birth,
   bp,
+  caseAdmitted,
   changed,
   closing,
   drug,
   handover,
   iso,
+  labourWith,
   note,
   oxytocin,
   placenta,
@@ -45,6 +48,22 @@ describe.each(LETTER_FORMS)('the referral as %s', (_form, write) => {
     const entries = [oxytocin('09:00', 12, 10), referral('09:30', {})];
 
     expect(written(...entries, closing('10:00', 'died_undelivered'))).not.toContain('Drip running');
+  });
+
+  describe('after the birth, for a woman who came with pre-eclampsia', () => {
+    const admitted = caseAdmitted('08:00', { riskFactors: ['hypertension'] });
+
+    it('does not call it resolved', () => {
+      expect(written(admitted, birth('09:00'), placenta('09:10'))).not.toMatch(/resolved/i);
+    });
+
+    it('keeps what she wrote about it', () => {
+      const seen = acknowledgement('08:05', 'admission_risk', labourWith(admitted));
+
+      expect(written(admitted, changed(seen, { note: 'On methyldopa' }), birth('09:00'))).toContain(
+        'Risk factors: Pre-eclampsia or hypertension · On methyldopa (08:05)',
+      );
+    });
   });
 
   describe('with a new bag after the birth', () => {

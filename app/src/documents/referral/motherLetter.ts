@@ -20,9 +20,8 @@ import { drugFacts, entryFact } from './drugFacts';
 import { filled, referrerOf, section, timedSection, type Letter } from './letter';
 import { patientFacts } from './patientFacts';
 import { readingFacts } from './readingFacts';
+import { resultFacts } from './resultFacts';
 import { warningFact } from './warningFact';
-
-const RESULT_FIELDS = ['motherResult', 'resultBirthMode', 'babyResult', 'resultNote'] as const;
 
 function referralFacts(documentData: DocumentData): Fact[] {
   const { labour, locale, nameOf } = documentData;
@@ -58,11 +57,11 @@ export function motherLetter(documentData: DocumentData): Letter {
   const decision = referralDecisionOf(labour);
   const deaths = describeDeaths(labour, locale).map((death) => fact(letter.death, death));
   const notes = entriesOf(labour).filter(({ entity }) => entity === 'note');
-  const result = RESULT_FIELDS.map((name) =>
-    fact(fields[name], describeField('referral', name, labour.referral?.[name], locale)),
-  );
   const unresolved = assessment.warnings.filter(isUnresolved);
-  const resolved = assessment.warnings.filter((warning) => !isUnresolved(warning));
+  // The birth ends the warning of a risk factor, but not her pre-eclampsia or her anaemia.
+  const resolved = assessment.warnings.filter(
+    (warning) => !isUnresolved(warning) && warning.ruleCode !== 'admission_risk',
+  );
   const toFact = (warning: Warning) => warningFact(warning, documentData);
 
   return {
@@ -86,7 +85,7 @@ export function motherLetter(documentData: DocumentData): Letter {
         notes.map((note) => entryFact(note, documentData)),
       ),
       section(referral.resolvedWarnings, resolved.map(toFact)),
-      section(letter.result, result),
+      section(letter.result, resultFacts(documentData)),
     ]),
     listsAllFreeText: true,
     signsAs: decision ? fields.referredBy : codes.midwife,

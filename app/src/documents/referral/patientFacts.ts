@@ -6,6 +6,7 @@ import {
   nameOfPatient,
 } from '@text/describeCase';
 import { describeFieldValue } from '@text/describeField';
+import { describeResponseNotes } from '@text/describeResponseNotes';
 import { joinParts } from '@utils/joinParts';
 import { describeMembranes } from '../describeMembranes';
 import type { DocumentData } from '../documentData';
@@ -17,6 +18,17 @@ export function describeBloodGroup({ labour: { referral }, locale }: DocumentDat
     parts.map((code) => describeFieldValue(code, locale)),
     ' ',
   );
+}
+
+/** After the birth their warning is not listed, so what she wrote about them goes here. */
+function describeRisksAndNotes({ labour, assessment, locale, now }: DocumentData): string {
+  const ended = assessment.warnings.find(
+    ({ ruleCode, state }) => ruleCode === 'admission_risk' && state === 'resolved',
+  );
+  return joinParts([
+    describeRisks(labour.case, locale.words),
+    ended && describeResponseNotes(ended, labour, now, locale),
+  ]);
 }
 
 export function patientFacts(documentData: DocumentData): Fact[] {
@@ -32,7 +44,7 @@ export function patientFacts(documentData: DocumentData): Fact[] {
   return [
     fact(fields.patientName, nameOfPatient(caseRecord, words)),
     fact(words.referral.pregnancy, describePregnancy(caseRecord, words)),
-    fact(fields.riskFactors, describeRisks(caseRecord, words)),
+    fact(fields.riskFactors, describeRisksAndNotes(documentData)),
     // Left out, these would read as if there were nothing to tell.
     fact(fields.allergies, allergies ?? notRecorded),
     fact(fields.bloodGroup, describeBloodGroup(documentData) || notRecorded),

@@ -11,13 +11,13 @@ import { describeFieldValue } from '@text/describeField';
 import { describePossibleDuplicates } from '@text/describePossibleDuplicates';
 import { describeUnknownRecords } from '@text/describeUnknownRecords';
 import { joinParts } from '@utils/joinParts';
-import { describeAttendants } from '../describeAttendants';
 import type { DocumentData } from '../documentData';
 import { fact, factsHtml, letterheadHtml, tableHtml, titleHtml, type Fact } from '../html/blocks';
 import { htmlDocument } from '../html/htmlDocument';
 import { eventsOf } from './eventsOf';
 import type { KnownWrite } from './formEvents';
 import type { TimedEvent } from './timedEvent';
+import { untimedSections } from './untimedSections';
 
 /** What the audit adds to the record as it stands. */
 export interface FromAudit {
@@ -39,7 +39,6 @@ function summaryFacts(documentData: DocumentData): Fact[] {
     fact(words.referral.pregnancy, describePregnancy(labour.case, words)),
     fact(words.fields.address, describeAddress(labour.case)),
     fact(words.fields.riskFactors, describeRisks(labour.case, words)),
-    fact(words.form.attendant, describeAttendants(documentData)),
     fact(
       words.closeCase.outcome,
       joinParts(
@@ -47,6 +46,7 @@ function summaryFacts(documentData: DocumentData): Fact[] {
         '\n',
       ),
     ),
+    fact(words.fields.icdTitle, describeDiagnosis(labour.referral)),
     fact(words.papers.finalDiagnosis, describeDiagnosis(outcome)),
     fact(words.duplicate.check, describePossibleDuplicates(labour, now, locale)),
     fact(words.referral.incomplete, describeUnknownRecords(labour, now, locale)),
@@ -99,6 +99,7 @@ export function timedAccountHtml(
       joinParts([format.dateTimeWithZone(now), isPhoneCopy && timedAccount.phoneCopy]),
     ),
     factsHtml({ title: '', facts: summaryFacts(documentData) }),
+    ...untimedSections(documentData).map(factsHtml),
     tableHtml(timedAccount.events, heads, eventRows(documentData, writes)),
     tableHtml(
       timedAccount.changes,

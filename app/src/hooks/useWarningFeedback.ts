@@ -52,7 +52,7 @@ export function useWarningFeedback(labours?: LocalLabour[]): void {
       [
         warning.urgent && words.warnings.urgent,
         describeCase(labour.case, words),
-        describeWarning(warning, labour.case, locale),
+        describeWarning(warning, labour.case, now, locale),
       ],
       '. ',
     );

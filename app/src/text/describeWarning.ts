@@ -122,10 +122,6 @@ export function describeFindings(
   return joinParts([...new Set(values), twin]);
 }
 
-export function describeFinding(finding: Finding, caseRecord: Case, locale: Locale): string {
-  return describeFindings([finding], caseRecord, finding.at, locale);
-}
-
 /** `Reflex Absent · 10:05; Breathing 14/min · 10:20`. A wait has only the time of its start. */
 export function describeWithTimes(
   findings: Finding[],
@@ -170,13 +166,18 @@ export function summaryOfWarning(
 }
 
 /** The rule with its main findings, or with each twin's: `Abnormal FHR: FHR 96`. */
-export function describeWarning(warning: Warning, caseRecord: Case, locale: Locale): string {
+export function describeWarning(
+  warning: Warning,
+  caseRecord: Case,
+  now: number,
+  locale: Locale,
+): string {
   const title = titleOfWarning(warning, locale.words);
   if (namesEachFinding(warning)) {
     return `${locale.words.rules[warning.ruleCode]}: ${title}`;
   }
   const found = splitByBaby(warning).map((own) =>
-    describeFindings(mainFindingsOf(own), caseRecord, own.first.at, locale),
+    describeFindings(mainFindingsOf(own), caseRecord, now, locale),
   );
   return `${title}: ${found.join('; ')}`;
 }

@@ -17,6 +17,7 @@ import {
 } from '@lahira/domain/test/labours';
 import { documentDataOf } from '../../../test/documentDataOf';
 import { partographHtml } from './partographHtml';
+import { warningsHtml } from './warningsHtml';
 
 it('prints a warning with who acknowledged it and her actions', () => {
   const bleeding = [birth('09:50'), bloodLoss('10:00', 600)];
@@ -55,6 +56,13 @@ describe('a heart rate that was acknowledged', () => {
   it('is not said to have opened again if it only resolved', () => {
     expect(printedWith(fhr('09:30', 140))).not.toContain('opened again');
   });
+});
+
+it('dates a warning no earlier than her admission', () => {
+  const bornAtHome = birth('05:00');
+  const seen = acknowledgement('08:02', 'placenta_retained', labourWith(bornAtHome));
+
+  expect(warningsHtml(documentDataOf(bornAtHome, seen))).toMatch(/2027, 08:00.*since 05:00/s);
 });
 
 it('does not head the acknowledged warnings as if they were all of them', () => {

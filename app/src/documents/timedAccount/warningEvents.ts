@@ -1,8 +1,14 @@
 import { withUrgentTimes, type Warning } from '@lahira/domain';
-import { describeFinding, namesEachFinding, titleOfFinding } from '@text/describeWarning';
+import {
+  describeFindings,
+  namesEachFinding,
+  titleOfFinding,
+  titleOfWarning,
+} from '@text/describeWarning';
 import { namesOfTwins } from '@text/namesOfTwins';
 import { joinParts } from '@utils/joinParts';
 import type { DocumentData } from '../documentData';
+import { openingTimeOf } from '../openingTimeOf';
 import type { TimedEvent } from './timedEvent';
 
 /** The warning as it stood then, which may not be its worst. */
@@ -16,7 +22,7 @@ function describeWarningAt(
   const shown = namesEachFinding(warning) ? known : known.filter(({ at }) => at === latest.at);
   return joinParts([
     titleOfFinding(warning.ruleCode, latest, locale.words),
-    ...shown.map((finding) => describeFinding(finding, labour.case, locale)),
+    describeFindings(shown, labour.case, time, locale),
   ]);
 }
 
@@ -24,26 +30,32 @@ function describeWarningAt(
 function courseOf(warning: Warning, documentData: DocumentData): TimedEvent[] {
   const { words } = documentData.locale;
   const { timedAccount } = words;
-  const { ruleCode, findings, first, worst, urgentSince, resolvedAt } = warning;
+  const { ruleCode, findings, worst, urgentSince, resolvedAt } = warning;
   const describeAt = (time: number) => describeWarningAt(time, warning, documentData);
 
-  const opened = urgentSince === first.at ? timedAccount.urgentWarning : timedAccount.warning;
-  const events = [{ at: first.at, text: opened(describeAt(first.at)) }];
+  const openedAt = openingTimeOf(warning, documentData.assessment);
+  const opensUrgent = urgentSince !== undefined && urgentSince <= openedAt;
+  const opened = opensUrgent ? timedAccount.urgentWarning : timedAccount.warning;
+  const events = [{ at: openedAt, text: opened(describeAt(openedAt)) }];
   // A risk that was found later has no entry of its own to tell it.
   if (ruleCode === 'admission_risk') {
     const foundTimes = new Set(findings.map(({ at }) => at));
-    const untold = [...foundTimes].filter((at) => at !== first.at && at !== urgentSince);
+    const untold = [...foundTimes].filter((at) => at !== openedAt && at !== urgentSince);
     events.push(...untold.map((at) => ({ at, text: timedAccount.warning(describeAt(at)) })));
   }
-  if (urgentSince !== undefined && urgentSince > first.at) {
+  if (urgentSince !== undefined && urgentSince > openedAt) {
     events.push({ at: urgentSince, text: timedAccount.turnedUrgent(describeAt(urgentSince)) });
   }
   if (resolvedAt !== undefined) {
     const title = joinParts([
       titleOfFinding(ruleCode, worst, words),
+      ruleCode === 'danger_sign' && titleOfWarning(warning, words),
       namesOfTwins(ruleCode, [worst], documentData.labour.case, words),
     ]);
-    events.push({ at: resolvedAt, text: `${words.warnings.resolved}: ${title}` });
+    events.push({
+      at: Math.max(resolvedAt, openedAt),
+      text: `${words.warnings.resolved}: ${title}`,
+    });
   }
   return events;
 }

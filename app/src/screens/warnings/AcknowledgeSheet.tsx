@@ -87,7 +87,7 @@ export function AcknowledgeSheet({ labour, warnings, close }: Props) {
       <Notice
         {...warningAppearance({ state: 'open', urgent: warnings.some(({ urgent }) => urgent) })}
         message={warnings
-          .map((warning) => describeWarning(warning, labour.case, locale))
+          .map((warning) => describeWarning(warning, labour.case, now(), locale))
           .join('\n')}
       />
       {justDone.length > 0 && (

@@ -1,0 +1,36 @@
+import { assessed, at, birth, caseAdmitted, iso, sign } from '@lahira/domain/test/labours';
+import { documentDataOf } from '../../../test/documentDataOf';
+import { warningEvents } from './warningEvents';
+
+const eventsWith = (...entries) => warningEvents(documentDataOf(...entries));
+
+it('names a twin once in a warning', () => {
+  const twins = caseAdmitted('08:00', { fetusCount: 2 });
+
+  expect(eventsWith(twins, birth('09:00', { apgar1: 2, apgar5: 5 }))).toContainEqual({
+    at: at('09:00'),
+    text: 'URGENT WARNING: Low Apgar score · Apgar 2 at 1 min · Apgar 5 at 5 min · Baby 1',
+  });
+});
+
+it('says which sign the birth ended, since her fit did not end with it', () => {
+  expect(
+    eventsWith(sign('09:00', 'fit'), sign('09:10', 'cord_prolapse'), birth('09:30')),
+  ).toContainEqual({
+    at: at('09:30'),
+    text: 'Resolved: Danger sign · Cord prolapse',
+  });
+});
+
+it('claims no warning from before she was admitted', () => {
+  const longRuptured = caseAdmitted('08:00+1', { membranes: 'ruptured', ruptureAt: iso('02:00') });
+  const data = documentDataOf(longRuptured);
+  const nextDay = { ...data, assessment: assessed(data.labour, '09:00+1'), now: at('09:00+1') };
+
+  expect(warningEvents(nextDay)).toEqual([
+    {
+      at: at('08:00+1'),
+      text: 'URGENT WARNING: Prolonged rupture of membranes · since 07/01/2027, 02:00',
+    },
+  ]);
+});

@@ -10,6 +10,7 @@ import {
   liquor,
   placenta,
 } from '../../test/labours';
+import { secondStageSince } from './milestones';
 
 const twins = caseAdmitted('08:00', { fetusCount: 2 });
 
@@ -27,6 +28,19 @@ it.each([
   ['fourth', 'after the placenta', [birth('10:00'), placenta('10:10')]],
 ])('is in the %s stage %s', (stage, _, entries) => {
   expect(assessed(labourWith(...entries), '10:30').stage).toBe(stage);
+});
+
+describe('an examination between twins', () => {
+  const secondStageOf = (...entries) =>
+    secondStageSince(assessed(labourWith(twins, birth('10:00'), ...entries)).milestones);
+
+  it('does not start the second stage again', () => {
+    expect(secondStageOf(dilation('11:30', 10))).toBe(at('10:00'));
+  });
+
+  it('does not make the 10 cm before the first birth a mistake', () => {
+    expect(secondStageOf(dilation('09:00', 10), dilation('10:30', 8))).toBe(at('09:00'));
+  });
 });
 
 it('dates the rupture from the first liquor other than intact', () => {

@@ -33,10 +33,17 @@ export interface Milestones {
 
 const optionalMinute = (iso?: string) => (iso === undefined ? undefined : minuteOf(iso));
 
-/** A later finding under 10 cm shows that an earlier 10 cm was mistaken. */
-function fullyDilatedSince(dilations: Measured<'dilation'>[]): number | undefined {
+/**
+ * A later finding under 10 cm shows that an earlier 10 cm was mistaken. An examination between
+ * twins says nothing about when the second stage began.
+ */
+function fullyDilatedSince(
+  dilations: Measured<'dilation'>[],
+  firstBirthAt = Infinity,
+): number | undefined {
+  const beforeBirth = dilations.filter(({ at }) => at <= firstBirthAt);
   let since: number | undefined;
-  for (const { at, cm } of dilations) {
+  for (const { at, cm } of beforeBirth) {
     if (cm < FULL_DILATION_CM) {
       since = undefined;
     } else if (since === undefined) {
@@ -83,7 +90,7 @@ export function milestonesOf(labour: Labour, readings: Reading[]): Milestones {
     rupturedAt: earliest([rupturedBy(labour.case) ?? firstFluid?.at, birthTimes[0]]),
     latentAt: firstDilation && firstDilation.cm < ACTIVE_PHASE_CM ? firstDilation.at : undefined,
     activeAt: dilations.find(({ cm }) => cm >= ACTIVE_PHASE_CM)?.at,
-    fullyDilatedAt: fullyDilatedSince(dilations),
+    fullyDilatedAt: fullyDilatedSince(dilations, birthTimes[0]),
     firstBirthAt: birthTimes[0],
     lastBirthAt: unbornFetuses(labour).length === 0 ? birthTimes.at(-1) : undefined,
     placentaAt: optionalMinute(labour.deliveryNotes?.placentaAt),

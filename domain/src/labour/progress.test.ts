@@ -1,4 +1,13 @@
-import { assessed, at, deleted, dilation, labourWith, warningStatus } from '../../test/labours';
+import {
+  assessed,
+  at,
+  deleted,
+  birth,
+  caseAdmitted,
+  dilation,
+  labourWith,
+  warningStatus,
+} from '../../test/labours';
 
 it('starts the lines at the first examination of 4 cm or more, four hours apart', () => {
   const { lines } = assessed(labourWith(dilation('08:00', 3.5), dilation('10:00', 4))).progress;
@@ -45,6 +54,17 @@ it('draws no lines for a first examination of 10 cm', () => {
 
 it('does not judge a repeated 10 cm', () => {
   const labour = labourWith(dilation('10:00', 8), dilation('12:00', 10), dilation('13:00', 10));
+
+  expect(warningStatus('alert_line', labour)).toBe('none');
+});
+
+it('does not judge a 10 cm between twins', () => {
+  const labour = labourWith(
+    caseAdmitted('08:00', { fetusCount: 2 }),
+    dilation('10:00', 8),
+    birth('11:50'),
+    dilation('12:20', 10),
+  );
 
   expect(warningStatus('alert_line', labour)).toBe('none');
 });

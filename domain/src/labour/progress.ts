@@ -67,18 +67,28 @@ function paceOf(examinations: CervixPoint[]): number | undefined {
   return ((last.cm - previous.cm) * HOUR) / (last.at - previous.at);
 }
 
+/** A first twin's birth has shown full dilation, just as an examination would. */
+function repeatsFullDilation(
+  { at, cm }: Dilation,
+  previous: Dilation | undefined,
+  firstBirthAt: number,
+): boolean {
+  if (!previous || cm < FULL_DILATION_CM) {
+    return false;
+  }
+  return previous.cm === FULL_DILATION_CM || at > firstBirthAt;
+}
+
 /** The active phase, or undefined while it has not begun. Dilations come oldest first. */
-export function progressOf(dilations: Dilation[]): Progress | undefined {
+export function progressOf(dilations: Dilation[], firstBirthAt = Infinity): Progress | undefined {
   const first = dilations.find(({ cm }) => cm >= ACTIVE_PHASE_CM);
   if (!first) {
     return undefined;
   }
   const start = { at: first.at, cm: first.cm };
   const active = dilations.slice(dilations.indexOf(first));
-  const repeatsFullDilation = ({ cm }: Dilation, index: number) =>
-    cm === FULL_DILATION_CM && active[index - 1]?.cm === FULL_DILATION_CM;
   const examinations = active
-    .filter((dilation, index) => !repeatsFullDilation(dilation, index))
+    .filter((dilation, index) => !repeatsFullDilation(dilation, active[index - 1], firstBirthAt))
     .map((dilation) => ({ ...dilation, lag: lagOf(dilation, start) }));
 
   return {

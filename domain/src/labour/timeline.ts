@@ -33,7 +33,7 @@ export function timelineOf(labour: Labour): Timeline {
     dripChanges,
     infusions: infusionsOf(dripChanges),
     magnesiumCourses: magnesiumCoursesOf(drugs),
-    progress: progressOf(measuredOf(readings, 'dilation')),
+    progress: progressOf(measuredOf(readings, 'dilation'), milestones.firstBirthAt),
     milestones,
     stage: stageOf(milestones),
     bloodLossMl: losses.length > 0 ? sum(losses.map(({ ml }) => ml)) : undefined,

@@ -6,12 +6,12 @@ import {
   wasTickedInNotes,
   type Birth,
 } from '@lahira/domain';
-import { describeTimeAndCause } from '@text/describeBirth';
+import { describeTimeAndCause, nameOfBaby } from '@text/describeBirth';
 import { describeFieldValue } from '@text/describeField';
 import { describeBaby, nameOfBirth } from '@text/describeRecord';
 import { joinParts } from '@utils/joinParts';
 import type { DocumentData } from './documentData';
-import type { Fact } from './html/blocks';
+import { fact, type Fact } from './html/blocks';
 
 /** All that is recorded of one baby. Care that was not recorded has an empty value. */
 export function babyFacts(birth: Birth, { labour, locale }: DocumentData): Fact[] {
@@ -33,16 +33,17 @@ export function babyFacts(birth: Birth, { labour, locale }: DocumentData): Fact[
       time ? format.moment(time, Date.parse(birth.birthAt)) : untimed,
     );
   });
+  const baby = nameOfBaby(labour.case, birth.fetus, words);
   const events = [
     babyFact(
       words.fields.resuscitation,
       describeFieldValue(resuscitationOf(birth, labour), locale),
     ),
-    babyFact(
-      words.codes.referred,
+    fact(
+      words.baby.referred(baby),
       describeTimeAndCause(birth.referredAt, birth.referralCause, locale),
     ),
-    babyFact(words.codes.died, describeTimeAndCause(birth.diedAt, birth.deathCause, locale)),
+    fact(words.baby.died(baby), describeTimeAndCause(birth.diedAt, birth.deathCause, locale)),
   ];
   return [born, ...(birth.liveBirth ? care : []), ...events.filter(({ value }) => value)];
 }

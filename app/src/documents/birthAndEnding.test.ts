@@ -51,7 +51,7 @@ describe.each([
     const second = birth('09:10', { fetus: 2, diedAt: iso('09:40'), deathCause: 'Asphyxia' });
 
     expect(written(TWINS, birth('09:00'), second)).toMatch(
-      /Died \(Baby 2\):? 07\/01\/2027, 09:40 · Asphyxia/,
+      /Baby 2 died:? 07\/01\/2027, 09:40 · Asphyxia/,
     );
   });
 

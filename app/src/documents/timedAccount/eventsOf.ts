@@ -1,4 +1,4 @@
-import { entriesOf, recordsOf } from '@lahira/domain';
+import { compareText, entriesOf, recordsOf } from '@lahira/domain';
 import { flagged } from '@text/describeReading';
 import { describeEntry, describeRecord } from '@text/describeRecord';
 import type { DocumentData } from '../documentData';
@@ -7,8 +7,11 @@ import { eventAt, type TimedEvent } from './timedEvent';
 import { warningEvents } from './warningEvents';
 
 function decisionEvents({ labour, locale }: DocumentData): TimedEvent[] {
+  // The records of one save share a time, and each phone holds them in its own order.
   const asEntered = recordsOf(labour).sort(
-    (a, b) => Date.parse(a.record.createdAt) - Date.parse(b.record.createdAt),
+    (a, b) =>
+      Date.parse(a.record.createdAt) - Date.parse(b.record.createdAt) ||
+      compareText(a.record.id, b.record.id),
   );
   return asEntered.flatMap((entityRecord) => {
     const { entity, record } = entityRecord;

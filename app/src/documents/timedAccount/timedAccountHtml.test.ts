@@ -55,6 +55,22 @@ it('tells a reopening before the closing that followed it in the same minute', (
   expect(accountOf(closedAgain, reopening('12:00:10'))).toMatch(/Case reopened.*Case closed/s);
 });
 
+it('tells the acknowledgements of one save in the same order on every phone', () => {
+  const readings = [fhr('09:00', 90), pulse('09:00', 130)];
+  const [first, second] = ['fhr_abnormal', 'pulse_high'].map((ruleCode) =>
+    acknowledgement('09:05', ruleCode, labourWith(...readings)),
+  );
+
+  expect(accountOf(...readings, second, first)).toBe(accountOf(...readings, first, second));
+});
+
+it('tells a warning before its acknowledgement in the same minute', () => {
+  const slow = fhr('09:00', 90);
+  const answer = acknowledgement('09:00:30', 'fhr_abnormal', labourWith(slow));
+
+  expect(accountOf(slow, answer)).toMatch(/FHR 90.*URGENT WARNING.*Acknowledged/s);
+});
+
 it('says when an entry was made long after its time', () => {
   expect(accountOf(changed(fhr('09:00', 140), { createdAt: iso('11:30') }))).toContain(
     'Sari · entered 11:30',

@@ -1,4 +1,4 @@
-import { groupBy, MINUTE, minuteOf, outcomeOfCare } from '@lahira/domain';
+import { MINUTE, minuteOf, outcomeOfCare } from '@lahira/domain';
 import type { PaperSize } from '@services/documents';
 import { describeDeaths } from '@text/describeBirth';
 import {
@@ -53,7 +53,7 @@ function summaryFacts(documentData: DocumentData): Fact[] {
   ].filter(({ value }) => value);
 }
 
-/** One row for what one person recorded of one minute. */
+/** One row for what one person recorded of one minute, unless another event came between. */
 function eventRows(documentData: DocumentData, writes: KnownWrite[]): string[][] {
   const {
     nameOf,
@@ -69,12 +69,17 @@ function eventRows(documentData: DocumentData, writes: KnownWrite[]): string[][]
       isLate && words.timedAccount.entered(format.moment(record.createdAt, at)),
     ]);
   }
-  const rows = groupBy(eventsOf(documentData, writes), (event) => `${event.at} ${sourceOf(event)}`);
-  return [...rows.values()].map((events) => [
-    format.dateTime(events[0].at),
-    events.map(({ text }) => text).join('; '),
-    sourceOf(events[0]),
-  ]);
+  const rows: { at: number; texts: string[]; source: string }[] = [];
+  for (const event of eventsOf(documentData, writes)) {
+    const source = sourceOf(event);
+    const last = rows.at(-1);
+    if (last?.at === event.at && last.source === source) {
+      last.texts.push(event.text);
+    } else {
+      rows.push({ at: event.at, texts: [event.text], source });
+    }
+  }
+  return rows.map(({ at, texts, source }) => [format.dateTime(at), texts.join('; '), source]);
 }
 
 /** The case minute by minute, for the review of a death or a near miss. */

@@ -52,6 +52,7 @@ export {
 } from './labour/routineWatches';
 export * from './labour/subjects';
 export * from './labour/timeline';
+export * from './labour/whereBabyWasBorn';
 export type { Interval } from './labour/watch';
 export * from './numbers';
 export type { OffScale } from './observations/defineObservation';

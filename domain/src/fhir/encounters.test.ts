@@ -1,5 +1,5 @@
 import { bundleOf, resourcesIn } from '../../test/fhirBundles';
-import { birth, changed, closing, iso, placenta, referral } from '../../test/labours';
+import { birth, caseAdmitted, changed, closing, iso, placenta, referral } from '../../test/labours';
 
 it("ends a baby's encounter at the baby's death, while the mother's goes on", () => {
   const bundle = bundleOf(birth('10:00', { diedAt: iso('10:40'), deathCause: 'Asfiksia' }));
@@ -47,4 +47,32 @@ it('gives no stay at the facility to a baby who was born after her mother had le
   const [, babys] = resourcesIn(bundle, 'Encounter');
 
   expect([babys.class.code, babys.serviceProvider]).toEqual(['UNK', undefined]);
+});
+
+it.each([
+  ['a stillborn baby', birth('07:00', { liveBirth: false })],
+  ['a baby who died on the way', birth('07:00', { diedAt: iso('07:40') })],
+  [
+    'a mother who died on the way',
+    changed(closing('14:00', 'died_undelivered'), { diedAt: iso('07:40') }),
+  ],
+])('ends the encounter at the arrival of %s', (_, entry) => {
+  expect(resourcesIn(bundleOf(entry), 'Encounter').at(-1)).toMatchObject({
+    status: 'finished',
+    period: { start: iso('08:00'), end: iso('08:00') },
+  });
+});
+
+it('gives no stay to a twin who was born after leaving, though the first was born here', () => {
+  const bundle = bundleOf(
+    caseAdmitted('08:00', { fetusCount: 2 }),
+    birth('09:00'),
+    referral('09:30', { leftAt: iso('09:40') }),
+    birth('10:00', { fetus: 2 }),
+    placenta('10:10', { place: 'facility' }),
+  );
+
+  const [, first, second] = resourcesIn(bundle, 'Encounter');
+
+  expect([first.class.code, second.class.code]).toEqual(['IMP', 'UNK']);
 });

@@ -3,7 +3,8 @@ import type { Facility } from '../contract/facility';
 import { careEndOf, outcomeOfCare } from '../labour/closings';
 import { mayBeBornOnTheWay } from '../labour/duty';
 import { babiesOf, type Labour } from '../labour/labour';
-import { whereBorn, type Birth } from '../records/birth';
+import { whereBabyWasBorn } from '../labour/whereBabyWasBorn';
+import type { Birth } from '../records/birth';
 import { twinNumberOf, type Case } from '../records/case';
 import { hasMotherDied } from '../records/outcome';
 import { localDay } from '../timeZones';
@@ -29,7 +30,7 @@ function addressOf({ address, village, district, regency }: Case): object | unde
 function mother(labour: Labour): Resource {
   const { id, patientName, nik, mrn, jknNumber } = labour.case;
   const outcome = outcomeOfCare(labour);
-  const hasDied = hasMotherDied(outcome);
+  const hasDied = hasMotherDied(outcome) || labour.referral?.motherResult === 'died';
   return {
     resourceType: 'Patient',
     id,
@@ -47,6 +48,11 @@ function mother(labour: Labour): Resource {
 }
 
 function baby(birth: Birth, labour: Labour, { timeZone }: Place): Resource {
+  const twin = twinNumberOf(labour.case, birth.fetus);
+  // How a referral ended does not say which twin died.
+  const diedAfterReferral = twin === undefined && labour.referral?.babyResult === 'died';
+  const diedAt = birth.liveBirth ? birth.diedAt : undefined;
+  const hasUntimedDeath = !diedAt && (!birth.liveBirth || diedAfterReferral);
   return {
     resourceType: 'Patient',
     id: birth.id,
@@ -54,9 +60,9 @@ function baby(birth: Birth, labour: Labour, { timeZone }: Place): Resource {
     name: birth.babyName ? [{ text: birth.babyName }] : undefined,
     gender: GENDERS[birth.babySex],
     birthDate: localDay(Date.parse(birth.birthAt), timeZone),
-    multipleBirthInteger: twinNumberOf(labour.case, birth.fetus),
-    deceasedDateTime: birth.liveBirth ? birth.diedAt : undefined,
-    deceasedBoolean: birth.liveBirth ? undefined : true,
+    multipleBirthInteger: twin,
+    deceasedDateTime: diedAt,
+    deceasedBoolean: hasUntimedDeath ? true : undefined,
   };
 }
 
@@ -76,16 +82,16 @@ function encounter(
   };
 }
 
-/** A departure or a death ends the stay, except a death on the way here. */
+/** A departure or a death ends the stay. After a death on the way here, it ends as it starts. */
 function stayOf(labour: Labour, start: string, endings: (string | undefined)[]) {
-  const [firstEnding] = compact(endings)
-    .filter((time) => Date.parse(time) >= Date.parse(start))
-    .sort((a, b) => Date.parse(a) - Date.parse(b));
-  return { start, end: firstEnding ?? careEndOf(labour) };
+  const [firstEnding] = compact(endings).sort((a, b) => Date.parse(a) - Date.parse(b));
+  const end = firstEnding ?? careEndOf(labour);
+  const endsBeforeStart = end !== undefined && Date.parse(end) < Date.parse(start);
+  return { start, end: endsBeforeStart ? start : end };
 }
 
 function babysEncounter(birth: Birth, labour: Labour, facility: Place): Resource {
-  const place = whereBorn(birth, labour);
+  const place = whereBabyWasBorn(birth, labour);
   const start = place === 'before_arrival' ? labour.case.admittedAt : birth.birthAt;
   const diedAt = birth.liveBirth ? birth.diedAt : birth.birthAt;
   const stay = encounter(birth.id, stayOf(labour, start, [birth.referredAt, diedAt]), facility);

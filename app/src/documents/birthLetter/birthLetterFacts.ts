@@ -4,7 +4,7 @@ import {
   mayBeBornOnTheWay,
   notedPlaceOf,
   outcomeOfCare,
-  whereBorn,
+  whereBabyWasBorn,
   type Birth,
   type Labour,
 } from '@lahira/domain';
@@ -23,7 +23,7 @@ function placeOf(birth: Birth, { labour, facility, locale }: DocumentData) {
   const noted = notedPlaceOf(birth, labour);
   const notesOtherTwin = noted !== labour.deliveryNotes?.place;
   const placeAddress = notesOtherTwin ? undefined : labour.deliveryNotes?.placeAddress;
-  const where = whereBorn(birth, { ...labour, deliveryNotes: { place: noted } });
+  const where = whereBabyWasBorn(birth, labour);
   const leftAtUnknownTime =
     outcomeOfCare(labour)?.mode === 'referred_out' && !labour.referral?.leftAt;
   const wasHere = where === 'here' && !leftAtUnknownTime && !mayBeBornOnTheWay(birth, labour);

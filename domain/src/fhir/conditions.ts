@@ -39,6 +39,7 @@ export function conditionsOf(labour: Labour): Resource[] {
       text: outcome?.icdTitle ?? outcome?.diagnosisText,
       icdCode: outcome?.icdCode,
     },
+    { patientId, category: 'Reason for referral', text: referral?.referralReason },
     { patientId, category: 'Cause of death', text: outcome?.deathCause },
     ...babiesOf(labour).flatMap(({ id, referralCause, deathCause }) => [
       { patientId: id, category: 'Reason for referral', text: referralCause },

@@ -69,3 +69,12 @@ describe("the labour's drip", () => {
     expect(rateIn(bundle).status).toBe('unknown');
   });
 });
+
+it('completes a bag that was hung after the birth only at the next bag or a stop', () => {
+  const bags = ['10:20', '12:00'].map((clock) => drug(clock, 'Oxytocin', '20 U/500 mL drip'));
+
+  expect(resourcesIn(bundleOf(birth('10:00'), ...bags), 'MedicationAdministration')).toMatchObject([
+    { status: 'completed' },
+    { status: 'in-progress' },
+  ]);
+});

@@ -1,6 +1,7 @@
 import { outcomeOfCare } from '../labour/closings';
 import { babiesOf, withoutDeleted, type Labour } from '../labour/labour';
 import { isForBaby, isNewbornDrug } from '../labour/newbornDrugs';
+import { runningDripOf } from '../labour/oxytocin';
 import type { Timeline } from '../labour/timeline';
 import type { Birth } from '../records/birth';
 import { isInfusion, type Medication } from '../records/medication';
@@ -30,11 +31,17 @@ function administrationOf(medication: Medication, labour: Labour): Resource {
   return administration(id, baby.id, name);
 }
 
-function doses(labour: Labour): Resource[] {
+function statusWithNoStop(labour: Labour): string {
+  return outcomeOfCare(labour) ? 'unknown' : 'in-progress';
+}
+
+function doses(labour: Labour, { dripChanges }: Timeline): Resource[] {
+  const runningDrip = runningDripOf(dripChanges);
   return withoutDeleted(labour.medications)
     .filter((medication) => !isInfusion(medication))
     .map((medication) => ({
       ...administrationOf(medication, labour),
+      status: medication.id === runningDrip?.id ? statusWithNoStop(labour) : 'completed',
       effectiveDateTime: medication.givenAt,
       performer: [{ actor: referenceTo(medication.recordedBy) }],
       // FHIR's `dosage` must hold a number, and a dose here is text.
@@ -44,7 +51,6 @@ function doses(labour: Labour): Resource[] {
 
 /** One for each rate of the oxytocin drip, until the next change. */
 function dripRates(labour: Labour, { dripChanges }: Timeline): Resource[] {
-  const statusWithNoStop = outcomeOfCare(labour) ? 'unknown' : 'in-progress';
   const rates: Resource[] = [];
   dripChanges.forEach(({ id, at, medication }, index) => {
     const { dropsPerMin, doseUnitsPerL: unitsPerL } = medication;
@@ -52,7 +58,7 @@ function dripRates(labour: Labour, { dripChanges }: Timeline): Resource[] {
     if (isInfusion(medication) && dropsPerMin) {
       rates.push({
         ...administration(id, labour.case.id, 'Oxytocin'),
-        status: next ? 'completed' : statusWithNoStop,
+        status: next ? 'completed' : statusWithNoStop(labour),
         effectivePeriod: { start: toIso(at), end: next ? toIso(next.at) : undefined },
         performer: [{ actor: referenceTo(medication.recordedBy) }],
         dosage: {
@@ -81,7 +87,7 @@ function newbornDrugs(birth: Birth): Resource[] {
 
 export function medicationsOf(labour: Labour, timeline: Timeline): Resource[] {
   return [
-    ...doses(labour),
+    ...doses(labour, timeline),
     ...dripRates(labour, timeline),
     ...babiesOf(labour).flatMap(newbornDrugs),
   ];

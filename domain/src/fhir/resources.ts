@@ -5,6 +5,7 @@ import { compact } from '../compact';
 export interface Resource {
   resourceType: string;
   id: string;
+  note?: { text: string }[];
   [element: string]: unknown;
 }
 

@@ -32,6 +32,7 @@ export interface CountedEvent {
 type CountTimes = Partial<Record<ReportCount, string>>;
 
 const PRE_ECLAMPSIA_CODES = /^O1[145]/;
+const HAEMORRHAGE_CODES = /^O72/;
 
 const timeIf = (applies: boolean, time?: string) => (applies ? time : undefined);
 
@@ -39,17 +40,25 @@ function hasWarned(code: RuleCode, { warnings }: Assessment): boolean {
   return warnings.some(({ ruleCode }) => ruleCode === code);
 }
 
+function wasDiagnosed(codes: RegExp, labour: Labour): boolean {
+  const diagnosed = compact([outcomeOfCare(labour)?.icdCode, labour.referral?.icdCode]);
+  return diagnosed.some((code) => codes.test(code));
+}
+
 /** By her diagnosis, or by high blood pressure with protein, a fit or magnesium. */
 function hadPreEclampsia(labour: Labour, assessment: Assessment): boolean {
-  const codes = compact([outcomeOfCare(labour)?.icdCode, labour.referral?.icdCode]);
   const hasFurtherSign =
     hasWarned('urine_protein', assessment) ||
     measuredOf(assessment.readings, 'sign').some(({ code }) => code === 'fit') ||
     assessment.magnesiumCourses.length > 0;
   return (
-    codes.some((code) => PRE_ECLAMPSIA_CODES.test(code)) ||
+    wasDiagnosed(PRE_ECLAMPSIA_CODES, labour) ||
     (hasWarned('bp_high', assessment) && hasFurtherSign)
   );
+}
+
+function hadHaemorrhage(labour: Labour, assessment: Assessment): boolean {
+  return wasDiagnosed(HAEMORRHAGE_CODES, labour) || hasWarned('haemorrhage', assessment);
 }
 
 function hadAsphyxia(baby: Birth, labour: Labour): boolean {
@@ -99,7 +108,7 @@ function countsOfMother(labour: Labour, assessment: Assessment): CountTimes {
     actionLine: timeIf(hasWarned('action_line', assessment), admittedAt),
     deliveries: birthAt,
     preEclampsia: timeIf(hadPreEclampsia(labour, assessment), endedAt),
-    haemorrhages: timeIf(hasWarned('haemorrhage', assessment), endedAt),
+    haemorrhages: timeIf(hadHaemorrhage(labour, assessment), endedAt),
     referrals: referredAt,
     referredBeforeBirth: timeIf(isReferredFirst, referredAt),
     maternalDeaths: diedAt,

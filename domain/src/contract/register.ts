@@ -71,9 +71,15 @@ const rowSchema = z.object({
   /** The counts of this month's report to which the row adds one. */
   countedIn: z.array(openCode(REPORT_COUNTS)),
   mother: motherSchema,
+
+  // The course of the mother's referral. The row of a baby's referral has none.
+  leftAt: optionalText,
+  motherResult: openCode(MOTHER_CONDITIONS).optional(),
+  resultBirthMode: openCode(BIRTH_MODES).optional(),
+  babyResult: openCode(BABY_RESULTS).optional(),
 });
 
-/** A birth, a referral before the birth, or a death that no other row of its month shows. */
+/** A birth, a referral before the birth, or a death or complication that no other row shows. */
 const registerRowSchema = rowSchema.extend({
   baby: registerBabySchema.optional(),
   bloodLossMl: z.number().optional(),
@@ -89,9 +95,6 @@ const referralRowSchema = rowSchema.extend({
   destination: optionalText,
   referredBy: optionalText,
   referrerName: optionalText,
-  leftAt: optionalText,
-  motherResult: openCode(MOTHER_CONDITIONS).optional(),
-  babyResult: openCode(BABY_RESULTS).optional(),
 });
 export type ReferralRow = z.output<typeof referralRowSchema>;
 

@@ -1,13 +1,17 @@
 import {
   assessed,
   birth,
+  bp,
   caseAdmitted,
   closing,
+  iso,
   labourWith,
   placenta,
+  referral,
+  urine,
 } from '@lahira/domain/test/labours';
 import { countsOfCase } from './countsOfCase';
-import { registerRowsOf } from './registerRows';
+import { referralRowsOf, registerRowsOf } from './registerRows';
 
 function modesWhenClosedAsAssisted(...births) {
   const labour = labourWith(...births, closing('12:00', 'assisted_vaginal'));
@@ -51,4 +55,26 @@ it("does not give a twin who was born after her arrival the first one's home bir
   const rows = registerRowsOf(labour, countsOfCase(labour, assessed(labour)));
 
   expect(rows.map(({ baby }) => baby.place)).toEqual(['home', undefined]);
+});
+
+it('gives a row to pre-eclampsia with no birth or referral, so that its column adds up', () => {
+  const labour = labourWith(
+    bp('08:10', 150, 95),
+    urine('08:15', '2'),
+    closing('12:00', 'not_in_labour'),
+  );
+
+  expect(registerRowsOf(labour, countsOfCase(labour, assessed(labour)))).toMatchObject([
+    { at: iso('08:00'), countedIn: ['preEclampsia'] },
+  ]);
+});
+
+it.each([
+  ['the register', registerRowsOf],
+  ['the referrals', referralRowsOf],
+])('says in %s how her referral ended', (_, rowsOf) => {
+  const result = { motherResult: 'died', resultBirthMode: 'caesarean', babyResult: 'stillborn' };
+  const labour = labourWith(referral('09:00', result));
+
+  expect(rowsOf(labour, countsOfCase(labour, assessed(labour)))).toMatchObject([result]);
 });

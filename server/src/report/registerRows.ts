@@ -26,6 +26,8 @@ const ROW_EVENTS: ReportTag[] = [
   'referredBeforeBirth',
   'maternalDeaths',
   'newbornDeaths',
+  'preEclampsia',
+  'haemorrhages',
 ];
 
 /** The mother's counts that the register shows. */
@@ -79,6 +81,11 @@ function motherOf(labour: Labour): RegisterMother {
   };
 }
 
+function courseOfReferral({ referral }: Labour) {
+  const { leftAt, motherResult, resultBirthMode, babyResult } = referral ?? {};
+  return { leftAt, motherResult, resultBirthMode, babyResult };
+}
+
 function babyOf(birth: Birth, labour: Labour): RegisterRow['baby'] {
   // Twins can be born in different ways, so the outcome gives the mode of a single baby only.
   const closedAs = babiesOf(labour).length === 1 ? outcomeOfCare(labour)?.mode : undefined;
@@ -113,6 +120,7 @@ export function registerRowsOf(labour: Labour, events: CountedEvent[]): Register
         at: dating.at,
         countedIn: shown.map(({ tag }) => tag),
         mother: motherOf(labour),
+        ...courseOfReferral(labour),
         baby: birth ? babyOf(birth, labour) : undefined,
         bloodLossMl: holdsMother ? timelineOf(labour).bloodLossMl : undefined,
       },
@@ -123,7 +131,7 @@ export function registerRowsOf(labour: Labour, events: CountedEvent[]): Register
 }
 
 function referralOfMother(labour: Labour) {
-  const { referralReason, destination, leftAt, motherResult, babyResult } = labour.referral ?? {};
+  const { referralReason, destination } = labour.referral ?? {};
   const { referredBy, referrerName } = referralDecisionOf(labour) ?? {};
   return {
     reason: referralReason,
@@ -131,9 +139,7 @@ function referralOfMother(labour: Labour) {
     destination,
     referredBy,
     referrerName,
-    leftAt,
-    motherResult,
-    babyResult,
+    ...courseOfReferral(labour),
   };
 }
 

@@ -22,6 +22,7 @@ function claimFacts(documentData: DocumentData): Fact[] {
   const outcome = outcomeOfCare(labour);
   const mode = outcome?.mode ?? deliveryModeOf(labour);
   const [firstBorn] = babiesOf(labour);
+  const servedAt = serviceDateOf(mother.admittedAt, firstBorn?.birthAt, labour.referral?.leftAt);
   return [
     fact(words.birthLetter.motherName, mother.patientName),
     fact(fields.nik, mother.nik),
@@ -30,7 +31,7 @@ function claimFacts(documentData: DocumentData): Fact[] {
     fact(fields.address, describeAddress(mother)),
     fact(fields.contactPhone, labour.referral?.contactPhone),
     fact(words.referral.pregnancy, describePregnancy(mother, words)),
-    fact(papers.serviceDate, format.date(serviceDateOf(mother.admittedAt, firstBorn?.birthAt))),
+    fact(papers.serviceDate, format.date(servedAt)),
     fact(words.closeCase.outcome, describeFieldValue(mode, locale)),
     fact(papers.finalDiagnosis, describeDiagnosis(outcome)),
     fact(words.form.attendant, firstBorn ? describeAttendants(documentData) : '–'),

@@ -1,5 +1,8 @@
-/** A claim is dated by the birth, unless she came only after it or has not given birth. */
-export function serviceDateOf(admittedAt: string, birthAt?: string): string {
-  const isBornSince = birthAt !== undefined && Date.parse(birthAt) > Date.parse(admittedAt);
-  return isBornSince ? birthAt : admittedAt;
+/** A claim is dated by the birth, but never before she came or after she left. */
+export function serviceDateOf(admittedAt: string, birthAt?: string, leftAt?: string): string {
+  if (birthAt === undefined || Date.parse(birthAt) < Date.parse(admittedAt)) {
+    return admittedAt;
+  }
+  const hadLeft = leftAt !== undefined && Date.parse(leftAt) < Date.parse(birthAt);
+  return hadLeft ? leftAt : birthAt;
 }

@@ -39,3 +39,9 @@ it.each([
 ])('writes %j so that no program takes it for a number or a date', (mother, cell) => {
   expect(rowOf(mother)).toContain(`,${cell},`);
 });
+
+it('shows a death in the hospital beside her condition at closing', () => {
+  const row = { at: '2027-01-04T17:30:00Z', countedIn: [], mother: { condition: 'unwell' } };
+
+  expect(csvOf([{ ...row, motherResult: 'died' }], ENGLISH)).toMatch(/,Unwell,.*,Died/);
+});

@@ -32,3 +32,22 @@ it("claims the mother's mode of birth, which may not be her first twin's", () =>
 
   expect(column.cellOf(row)).toBe(ENGLISH.words.codes.caesarean);
 });
+
+describe('a birth in the hospital, on the day after she left', () => {
+  const row = {
+    at: iso('03:00+1'),
+    leftAt: iso('22:30'),
+    mother: { admittedAt: iso('19:00') },
+    baby: { attendedBy: 'other_person', attendantName: 'dr. Budi' },
+  };
+
+  it.each([
+    ['Date of service', iso('22:30')],
+    ['Attended by', 'dr. Budi'],
+    ['Born after she left', 'Yes'],
+  ])('has %s: %s', (wanted, cell) => {
+    const column = claimColumns({ locale: ENGLISH }).find(({ title }) => title === wanted);
+
+    expect(column.cellOf(row)).toBe(cell);
+  });
+});

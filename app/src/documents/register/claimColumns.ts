@@ -1,9 +1,10 @@
-import type { RegisterRow } from '@lahira/domain';
+import { whereBorn, type RegisterRow } from '@lahira/domain';
 import { describeDiagnosis } from '@text/describeCase';
 import { describeFieldValue } from '@text/describeField';
 import { serviceDateOf } from '../claim/serviceDateOf';
 import type { Column, ColumnContext } from './column';
 import { motherColumns } from './motherColumns';
+import { attendantColumn } from './registerColumns';
 
 /** One row for each woman who gave birth under JKN. With no payer recorded, her JKN number decides. */
 export function isClaimed({ countedIn, mother: { payer, jknNumber } }: RegisterRow): boolean {
@@ -11,8 +12,14 @@ export function isClaimed({ countedIn, mother: { payer, jknNumber } }: RegisterR
   return isUnderJkn && countedIn.includes('deliveries');
 }
 
-export function claimColumns({ locale }: ColumnContext): Column<RegisterRow>[] {
-  const { fields, papers } = locale.words;
+function isBornAfterLeaving({ at, mother, leftAt, baby }: RegisterRow): boolean {
+  const stay = { case: mother, referral: { leftAt }, deliveryNotes: { place: baby?.place } };
+  return whereBorn({ birthAt: at }, stay) === 'after_leaving';
+}
+
+export function claimColumns(context: ColumnContext): Column<RegisterRow>[] {
+  const { locale } = context;
+  const { fields, papers, workbook } = locale.words;
   const { name, nik, jknNumber, address, date, gravida, para, abortus } = motherColumns(locale);
   return [
     name,
@@ -23,13 +30,18 @@ export function claimColumns({ locale }: ColumnContext): Column<RegisterRow>[] {
     {
       ...date,
       title: papers.serviceDate,
-      cellOf: ({ mother, at }) => serviceDateOf(mother.admittedAt, at),
+      cellOf: ({ mother, at, leftAt }) => serviceDateOf(mother.admittedAt, at, leftAt),
     },
     gravida,
     para,
     abortus,
     { title: fields.mode, cellOf: ({ mother }) => describeFieldValue(mother.deliveryMode, locale) },
     { title: fields.place, cellOf: ({ baby }) => describeFieldValue(baby?.place, locale) },
+    {
+      title: workbook.bornAfterLeaving,
+      cellOf: (row) => (isBornAfterLeaving(row) ? describeFieldValue(true, locale) : undefined),
+    },
+    attendantColumn(context),
     { title: fields.icdTitle, cellOf: ({ mother }) => describeDiagnosis(mother) },
   ];
 }

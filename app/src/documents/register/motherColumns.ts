@@ -4,7 +4,7 @@ import { describeAddress, nameOfPatient } from '@text/describeCase';
 import { describeFieldValue } from '@text/describeField';
 import type { Column } from './column';
 
-type Row = Pick<RegisterRow, 'at' | 'mother' | 'countedIn'>;
+type Row = Omit<RegisterRow, 'baby' | 'bloodLossMl'>;
 
 /** The columns that the register, the referrals and the claims share. */
 export function motherColumns(locale: Locale) {
@@ -36,6 +36,14 @@ export function motherColumns(locale: Locale) {
       cellOf: ({ mother }) => mother.gestationWeeks,
     },
   } satisfies Record<string, Column<Row>>;
+}
+
+/** How her referral ended. */
+export function resultColumns(locale: Locale): Column<Row>[] {
+  return (['motherResult', 'resultBirthMode', 'babyResult'] as const).map((name) => ({
+    title: locale.words.fields[name],
+    cellOf: (row) => describeFieldValue(row[name], locale),
+  }));
 }
 
 /** A column of ones, whose sum is the count of the same name. */

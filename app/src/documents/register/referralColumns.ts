@@ -1,9 +1,8 @@
 import type { ReferralRow } from '@lahira/domain';
 import { describeAttendant } from '@text/describeBirth';
 import { describeDiagnosis } from '@text/describeCase';
-import { describeFieldValue } from '@text/describeField';
 import type { Column, ColumnContext } from './column';
-import { countColumn, motherColumns } from './motherColumns';
+import { countColumn, motherColumns, resultColumns } from './motherColumns';
 
 export function referralColumns({ locale, nameOf }: ColumnContext): Column<ReferralRow>[] {
   const { words } = locale;
@@ -23,8 +22,7 @@ export function referralColumns({ locale, nameOf }: ColumnContext): Column<Refer
         describeAttendant({ attendedBy: referredBy, attendantName: referrerName }, nameOf, words),
     },
     { title: fields.leftAt, shows: 'dateTime', cellOf: ({ leftAt }) => leftAt },
-    { title: fields.motherResult, cellOf: (row) => describeFieldValue(row.motherResult, locale) },
-    { title: fields.babyResult, cellOf: (row) => describeFieldValue(row.babyResult, locale) },
+    ...resultColumns(locale),
     countColumn('referrals', locale),
     countColumn('referredBeforeBirth', locale),
     countColumn('newbornReferrals', locale),

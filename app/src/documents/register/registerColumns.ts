@@ -3,7 +3,7 @@ import { describeAttendant } from '@text/describeBirth';
 import { describeDiagnosis } from '@text/describeCase';
 import { describeFieldValue } from '@text/describeField';
 import type { Column, ColumnContext } from './column';
-import { countColumn, motherColumns } from './motherColumns';
+import { countColumn, motherColumns, resultColumns } from './motherColumns';
 
 const COUNTS: ReportCount[] = [
   'deliveries',
@@ -29,9 +29,19 @@ const EVENTS = [
   'referredBeforeBirth',
   'maternalDeaths',
   'newbornDeaths',
+  'preEclampsia',
+  'haemorrhages',
 ] as const;
 
-export function registerColumns({ locale, nameOf }: ColumnContext): Column<RegisterRow>[] {
+export function attendantColumn({ locale: { words }, nameOf }: ColumnContext): Column<RegisterRow> {
+  return {
+    title: words.fields.attendedBy,
+    cellOf: ({ baby }) => describeAttendant(baby ?? {}, nameOf, words),
+  };
+}
+
+export function registerColumns(context: ColumnContext): Column<RegisterRow>[] {
+  const { locale } = context;
   const { words } = locale;
   const { fields, workbook } = words;
   const { date, clock, ...identity } = motherColumns(locale);
@@ -51,10 +61,7 @@ export function registerColumns({ locale, nameOf }: ColumnContext): Column<Regis
     { title: fields.fetus, cellOf: ({ baby }) => baby?.fetus },
     { title: fields.mode, cellOf: ({ baby }) => inWords(baby?.mode) },
     { title: fields.place, cellOf: ({ baby }) => inWords(baby?.place) },
-    {
-      title: fields.attendedBy,
-      cellOf: ({ baby }) => describeAttendant(baby ?? {}, nameOf, words),
-    },
+    attendantColumn(context),
     { title: fields.babySex, cellOf: ({ baby }) => inWords(baby?.babySex) },
     { title: `${fields.weightGrams} (g)`, cellOf: ({ baby }) => baby?.weightGrams },
     { title: `${fields.lengthCm} (cm)`, cellOf: ({ baby }) => baby?.lengthCm },
@@ -90,5 +97,6 @@ export function registerColumns({ locale, nameOf }: ColumnContext): Column<Regis
       cellOf: ({ baby }) => baby?.diedAt,
     },
     { title: `${fields.deathCause} (${theBaby})`, cellOf: ({ baby }) => baby?.deathCause },
+    ...resultColumns(locale),
   ];
 }

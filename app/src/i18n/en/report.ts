@@ -54,7 +54,7 @@ export const reportWords = {
     vitaminK: 'Vitamin K1',
     hepatitisB: 'HB0 vaccine',
     preEclampsia: 'Pre-eclampsia or eclampsia',
-    haemorrhages: 'Haemorrhages',
+    haemorrhages: 'Postpartum haemorrhages',
     asphyxia: 'Asphyxia',
     referrals: 'Mothers referred',
     referredBeforeBirth: 'Referred before the birth',
@@ -70,6 +70,7 @@ export const reportWords = {
     time: 'Time',
     patient: 'Patient',
     timeOf: (event: string) => `${event} (time)`,
+    bornAfterLeaving: 'Born after she left',
     event: 'Event',
     events: {
       liveBirths: 'Live birth',
@@ -77,6 +78,8 @@ export const reportWords = {
       referredBeforeBirth: 'Referred before the birth',
       maternalDeaths: 'Mother died',
       newbornDeaths: 'Baby died',
+      preEclampsia: 'Pre-eclampsia or eclampsia',
+      haemorrhages: 'Postpartum haemorrhage',
     },
   },
   quality: {

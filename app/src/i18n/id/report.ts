@@ -75,6 +75,7 @@ export const reportWords: typeof english = {
     time: 'Jam',
     patient: 'Pasien',
     timeOf: (event: string) => `${event} (waktu)`,
+    bornAfterLeaving: 'Lahir setelah ibu berangkat',
     event: 'Kejadian',
     events: {
       liveBirths: 'Lahir hidup',
@@ -82,6 +83,8 @@ export const reportWords: typeof english = {
       referredBeforeBirth: 'Dirujuk sebelum bersalin',
       maternalDeaths: 'Ibu meninggal',
       newbornDeaths: 'Bayi meninggal',
+      preEclampsia: 'Preeklamsia atau eklamsia',
+      haemorrhages: 'Perdarahan pascasalin',
     },
   },
   quality: {

@@ -25,6 +25,7 @@ import { describeWait } from '@text/describeTime';
 import { describeLimit, titleOfWarning } from '@text/describeWarning';
 import { layout } from '@theme/layout';
 import { joinParts } from '@utils/joinParts';
+import { useEscort } from '../handover/useEscort';
 import { FindingLines } from './FindingLines';
 
 interface WarningProps extends LabourProps {
@@ -36,7 +37,10 @@ function NextCheck({ labour, warning }: WarningProps) {
   const { words, format } = locale;
   const now = useNow();
   const next = nextCheckFor(warning, useAssessment(labour).due);
-  if (!next) {
+  const { hasLeftWithoutMe } = useEscort(labour);
+  // Her baby may have stayed behind.
+  const isPatientAway = hasLeftWithoutMe && newbornOf(warning) === undefined;
+  if (!next || isPatientAway) {
     return null;
   }
   const name = nameOfType(next.type, words, twinNumberOf(labour.case, next.fetus));
@@ -68,6 +72,29 @@ function ReferButton({ labour, warning }: WarningProps) {
   );
 }
 
+function StateBadge({ warning, isHistory }: { warning: Warning; isHistory: boolean }) {
+  const { words, format } = useLocale();
+  const now = useNow();
+  const { ruleCode, state, urgent, resolvedAt } = warning;
+  if (isUnresolved(warning) && isHistory) {
+    return <Badge icon="time" label={words.warnings.unresolvedAtClosing} />;
+  }
+  // The birth ends this warning, but not her pre-eclampsia or her anaemia.
+  if (ruleCode === 'admission_risk' && state === 'resolved') {
+    return <Badge icon="warning" label={words.fields.riskFactors} />;
+  }
+  return (
+    <Badge
+      {...warningAppearance(warning)}
+      label={joinParts([
+        words.warnings[state],
+        resolvedAt !== undefined && format.moment(resolvedAt, now),
+        isUnresolved(warning) && urgent && words.warnings.urgent,
+      ])}
+    />
+  );
+}
+
 interface Props extends WarningProps {
   /** Her care has ended, so it calls for nothing. */
   isHistory: boolean;
@@ -76,16 +103,11 @@ interface Props extends WarningProps {
 
 export function WarningCard({ labour, warning, isHistory, onAcknowledge }: Props) {
   const locale = useLocale();
-  const {
-    format,
-    words: { warnings: words },
-  } = locale;
+  const words = locale.words.warnings;
   const { nameOf } = useColleagues();
   const now = useNow();
-  const { state, urgent, resolvedAt } = warning;
 
   const isLive = isUnresolved(warning) && !isHistory;
-  const stoodAtClosing = isUnresolved(warning) && isHistory;
   // Each newborn has a referral, but unborn twins go with their mother.
   const referable = newbornOf(warning) === undefined ? [warning] : splitByBaby(warning);
   const responses = describeResponses(warning, labour, nameOf, now, locale);
@@ -94,18 +116,7 @@ export function WarningCard({ labour, warning, isHistory, onAcknowledge }: Props
     <Card testID={`warning-${warning.ruleCode}`}>
       <View style={layout.stack}>
         <View style={layout.row}>
-          {stoodAtClosing ? (
-            <Badge icon="time" label={words.unresolvedAtClosing} />
-          ) : (
-            <Badge
-              {...warningAppearance(warning)}
-              label={joinParts([
-                words[state],
-                resolvedAt !== undefined && format.moment(resolvedAt, now),
-                isLive && urgent && words.urgent,
-              ])}
-            />
-          )}
+          <StateBadge warning={warning} isHistory={isHistory} />
         </View>
         <Text variant="strong" role="heading">
           {titleOfWarning(warning, locale.words)}
@@ -126,7 +137,7 @@ export function WarningCard({ labour, warning, isHistory, onAcknowledge }: Props
           {referable.map((own) => (
             <ReferButton key={own.first.id} labour={labour} warning={own} />
           ))}
-          {state === 'open' && (
+          {warning.state === 'open' && (
             <Button grow variant="soft" label={words.acknowledge} onPress={onAcknowledge} />
           )}
         </View>

@@ -10,6 +10,7 @@ import {
   labourWith,
   placenta,
   pulse,
+  referral,
   temp,
   uterus,
 } from '@lahira/domain/test/labours';
@@ -69,6 +70,43 @@ it('says when the next check is due and which limit was crossed, and offers Refe
   expect(screen.getByTestId('warning-bp_high')).toHaveTextContent(
     /Next check: BP · 11:00.*Limit: systolic 140 or diastolic 90, or more.*Refer/,
   );
+});
+
+it('does not call her pre-eclampsia resolved by the birth', async () => {
+  await atBedside([
+    caseAdmitted('08:00', { riskFactors: ['hypertension'] }),
+    birth('09:40'),
+    temp('09:50', 38.4),
+  ]);
+
+  await tap(/^Fever/);
+
+  expect(screen.getByTestId('warning-admission_risk')).toHaveTextContent(
+    /^Risk factorsPre-eclampsia/,
+  );
+});
+
+describe('once she has left on a referral without this midwife', () => {
+  beforeEach(async () => {
+    await renderApp({
+      entries: [
+        caseAdmitted('08:00'),
+        birth('09:00', { weightGrams: 2200 }),
+        placenta('09:05'),
+        bp('09:10', 170, 115),
+        referral('09:15', { leftAt: iso('09:20') }),
+      ],
+    });
+    await tap(/^SA/, /^Severe hypertension/);
+  });
+
+  it('gives no next check of the mother', () => {
+    expect(screen.getByTestId('warning-bp_high')).not.toHaveTextContent(/Next check/);
+  });
+
+  it('gives the next check of a baby who may have stayed', () => {
+    expect(screen.getByTestId('warning-baby_small')).toHaveTextContent(/Next check: Baby check/);
+  });
 });
 
 describe('in a haemorrhage', () => {

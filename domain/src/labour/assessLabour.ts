@@ -1,6 +1,6 @@
 import { groupBy } from '../groupBy';
 import type { ObservationType } from '../observations/observationTypes';
-import { byPriority } from '../warnings/byPriority';
+import { mostPressingFirst } from '../warnings/byPriority';
 import { deadlinesOf, type Deadline } from '../warnings/timeLimitEpisodes';
 import { isUnresolved, type Warning } from '../warnings/warning';
 import { warningsOf } from '../warnings/warningsOf';
@@ -23,8 +23,8 @@ export interface Assessment extends Timeline {
 }
 
 /** Keeps one unresolved warning for each rule: the more pressing of the two copies'. */
-function mergeWarnings(own: Warning[], other: Warning[]): Warning[] {
-  const unresolved = [...own, ...other].filter(isUnresolved).sort(byPriority);
+function mergeWarnings(own: Warning[], other: Warning[], labour: Labour): Warning[] {
+  const unresolved = mostPressingFirst([...own, ...other].filter(isUnresolved), labour);
   const byRule = groupBy(unresolved, ({ ruleCode }) => ruleCode);
   const resolved = own.filter((warning) => !isUnresolved(warning));
   return [...[...byRule.values()].map(([mostPressing]) => mostPressing), ...resolved];
@@ -38,7 +38,7 @@ export function assessLabour(labour: Labour, now: number, withServerCopies?: Lab
   const timeline = timelineOf(labour);
   const own = warningsOf(labour, timeline, now);
   const warnings = withServerCopies
-    ? mergeWarnings(own, warningsOf(withServerCopies, timelineOf(withServerCopies), now))
+    ? mergeWarnings(own, warningsOf(withServerCopies, timelineOf(withServerCopies), now), labour)
     : own;
   const isClosed = timeline.milestones.closedAt !== undefined;
   return {

@@ -1,8 +1,9 @@
 import type { Labour } from '../labour/labour';
 import { unbornFetuses } from '../labour/milestones';
+import { babiesHere } from '../labour/subjects';
 import type { SignCode } from '../observations/observationTypes';
 import type { RuleCode } from './ruleCodes';
-import { newbornOf, type Episode, type Finding } from './warning';
+import { newbornOf, splitByBaby, type Episode, type Finding, type Warning } from './warning';
 
 const LABOUR_RULES: RuleCode[] = [
   'fhr_abnormal',
@@ -33,6 +34,15 @@ const RULES_ENDED_BY_BIRTH: RuleCode[] = [...LABOUR_RULES, 'liquor_abnormal', 'c
 
 function isEndedByBirth({ ruleCode, findings }: Episode): boolean {
   return RULES_ENDED_BY_BIRTH.includes(ruleCode) || findings.every(isSignEndedByBirth);
+}
+
+/** It is about a labour that has ended, or only about babies who have died or been referred. */
+export function isOvertaken(warning: Warning, labour: Labour): boolean {
+  if (newbornOf(warning) === undefined) {
+    return isEndedByBirth(warning) && unbornFetuses(labour).length === 0;
+  }
+  const babies = splitByBaby(warning).map(newbornOf);
+  return !babiesHere(labour).some(({ fetus }) => babies.includes(fetus));
 }
 
 /** A baby's warning is no reason to refer her. Nor, after the last birth, is how the labour went. */

@@ -5,7 +5,7 @@ import { recordsOf } from '../labour/entries';
 import type { Labour } from '../labour/labour';
 import { applyChanges } from '../records/changes';
 import type { EntryMetadata } from '../records/metadata';
-import { byPriority } from './byPriority';
+import { mostPressingFirst } from './byPriority';
 import { shareBetweenTwins } from './shareBetweenTwins';
 import { findingKey, toStoredFinding } from './storedEpisodes';
 import { splitByBaby, type Finding, type Warning } from './warning';
@@ -52,5 +52,5 @@ export function lateWarningsOf(labour: Labour, now: number): Warning[] {
   const late = withUrgentTimes(labour, assessLabour(labour, now), now).filter(
     (warning) => warning.state === 'open' && !stoodAtClosing(warning),
   );
-  return shareBetweenTwins(late, labour).sort(byPriority);
+  return mostPressingFirst(shareBetweenTwins(late, labour), labour);
 }

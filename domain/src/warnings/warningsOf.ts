@@ -2,7 +2,7 @@ import type { Labour } from '../labour/labour';
 import type { Timeline } from '../labour/timeline';
 import { storedEpisodeSchema } from '../records/storedFinding';
 import { toWarning } from './acknowledge';
-import { byPriority } from './byPriority';
+import { mostPressingFirst } from './byPriority';
 import { readingEpisodes } from './readingEpisodes';
 import { admissionEpisodes } from './rules/admission';
 import { apgarEpisodes } from './rules/apgar';
@@ -50,5 +50,5 @@ export function warningsOf(labour: Labour, timeline: Timeline, now: number): War
   const warnings = episodesOf(labour, timeline, now).map((episode) =>
     toWarning(episode, labour.acknowledgements),
   );
-  return shareBetweenTwins(warnings, labour).sort(byPriority);
+  return mostPressingFirst(shareBetweenTwins(warnings, labour), labour);
 }

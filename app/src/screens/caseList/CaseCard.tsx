@@ -112,7 +112,7 @@ export const CaseCard = memo(({ labour, title }: Props) => {
             </View>
           </View>
         </View>
-        <WarningBand assessment={assessment} />
+        {!isBeingCorrected(labour) && <WarningBand assessment={assessment} />}
       </Touchable>
       {!isBeingCorrected(labour) && (
         <Button

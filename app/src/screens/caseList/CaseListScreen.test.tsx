@@ -4,10 +4,13 @@ import {
   CASE_ID,
   caseAdmitted,
   changed,
+  closing,
   dilation,
   everythingAt,
   fhr,
   labourWith,
+  reopening,
+  sign,
   temp,
 } from '@lahira/domain/test/labours';
 import { screen } from '@testing-library/react-native';
@@ -45,6 +48,41 @@ it('puts urgent warnings first, then other warnings, then whoever is due soonest
   await screen.findAllByTestId('case-card');
 
   expect(bedsInOrder()).toEqual(['4', '3', '2', '1']);
+});
+
+it('puts a warning in labour above an urgent heart rate from before a birth', async () => {
+  const entries = [
+    ...inBed('1', fhr('09:30', 90), birth('09:40')),
+    ...inBed('2', fhr('09:50', 105)),
+  ];
+
+  await renderApp({ entries });
+  await screen.findAllByTestId('case-card');
+
+  expect(bedsInOrder()).toEqual(['2', '1']);
+});
+
+describe('a case with a fit that was reopened only to correct it', () => {
+  beforeEach(async () => {
+    const entries = [
+      ...inBed('0', sign('02:00', 'fit'), closing('03:00', 'referred_out'), reopening('09:55')),
+      ...inBed('2', ...everythingAt('09:50')),
+    ];
+    await renderApp({ entries });
+    await screen.findByText('Reopened to correct');
+  });
+
+  it('stays below a woman in labour', () => {
+    expect(bedsInOrder()).toEqual(['2', '0']);
+  });
+
+  it('shows no warning on its card', () => {
+    expect(screen.queryByText('Fit')).toBeNull();
+  });
+
+  it("adds nothing to the ward's warnings", () => {
+    expect(screen.getByTestId('ward-summary')).toHaveTextContent(/0 warnings/);
+  });
 });
 
 describe('when a warning opens while she is looking at the list', () => {

@@ -22,7 +22,8 @@ interface Props {
 function WardSummary({ assessments }: Props) {
   const { home } = useLocale().words;
   const now = useNow();
-  const unresolved = assessments.flatMap(({ warnings }) => warnings.filter(isUnresolved));
+  const inCare = assessments.filter(({ milestones }) => milestones.closedAt === undefined);
+  const unresolved = inCare.flatMap(({ warnings }) => warnings.filter(isUnresolved));
   const overdue = assessments.filter(({ due }) => due.some(({ at }) => at < now));
 
   let warningVariant: Variant = 'neutral';

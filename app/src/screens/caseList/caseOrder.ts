@@ -1,4 +1,10 @@
-import { trueFirst, type Assessment } from '@lahira/domain';
+import {
+  isBeingCorrected,
+  isOvertaken,
+  trueFirst,
+  type Assessment,
+  type Labour,
+} from '@lahira/domain';
 import { CASE_SECTIONS, type CaseSection } from './caseSections';
 
 export interface ListedCase {
@@ -7,6 +13,7 @@ export interface ListedCase {
 }
 
 interface AssessedCase extends ListedCase {
+  labour: Labour;
   assessment: Pick<Assessment, 'warnings' | 'due'>;
 }
 
@@ -15,8 +22,12 @@ const SEVERITY = {
   notUrgent: { open: 2, acknowledged: 1, resolved: 0 },
 };
 
-function highestSeverity({ assessment }: AssessedCase): number {
-  const severities = assessment.warnings.map(({ state, urgent }) =>
+function highestSeverity({ labour, assessment }: AssessedCase): number {
+  if (isBeingCorrected(labour)) {
+    return 0;
+  }
+  const current = assessment.warnings.filter((warning) => !isOvertaken(warning, labour));
+  const severities = current.map(({ state, urgent }) =>
     urgent ? SEVERITY.urgent[state] : SEVERITY.notUrgent[state],
   );
   return Math.max(0, ...severities);

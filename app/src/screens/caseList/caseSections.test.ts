@@ -20,7 +20,7 @@ function listAt(clock, entriesByCase) {
     Object.entries(entriesByCase).map(([caseId, entries]) => {
       const labour = labourWith(...entries);
       const assessment = assessed(labour, clock);
-      return { caseId, assessment, section: sectionOf(labour, assessment, 'sari') };
+      return { caseId, labour, assessment, section: sectionOf(labour, assessment, 'sari') };
     }),
   );
 }

@@ -17,7 +17,8 @@ export interface ListedLabour {
 function assessWard(labours: LocalLabour[], now: number, userId: string) {
   const assessed = labours.map((labour) => {
     const assessment = assessmentOf(labour, now);
-    return { caseId: labour.case.id, assessment, section: sectionOf(labour, assessment, userId) };
+    const section = sectionOf(labour, assessment, userId);
+    return { caseId: labour.case.id, labour, assessment, section };
   });
   const onWard = assessed.filter(({ section }) => section !== 'left');
   return {

@@ -28,6 +28,7 @@ export * from './labour/entries';
 export * from './labour/entryDoubts';
 export * from './labour/entryTime';
 export * from './labour/injections';
+export * from './labour/knownAttendantOf';
 export * from './labour/labour';
 export * from './labour/labourAsOf';
 export * from './labour/lapses';

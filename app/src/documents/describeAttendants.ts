@@ -1,4 +1,4 @@
-import { attendedByOf, babiesOf } from '@lahira/domain';
+import { babiesOf, knownAttendantOf } from '@lahira/domain';
 import { describeAttendant, nameOfBaby } from '@text/describeBirth';
 import type { DocumentData } from './documentData';
 
@@ -7,7 +7,7 @@ export function describeAttendants({ labour, nameOf, locale: { words } }: Docume
   const attendants = babiesOf(labour).map((birth) => ({
     baby: nameOfBaby(labour.case, birth.fetus, words),
     name: describeAttendant(
-      { ...birth, attendedBy: attendedByOf(birth, labour.case) },
+      { ...birth, attendedBy: knownAttendantOf(birth, labour) },
       nameOf,
       words,
     ),

@@ -1,5 +1,13 @@
 import { babiesOf } from '@lahira/domain';
-import { birth, byDewi, caseAdmitted } from '@lahira/domain/test/labours';
+import {
+  birth,
+  byDewi,
+  caseAdmitted,
+  closing,
+  iso,
+  placenta,
+  referral,
+} from '@lahira/domain/test/labours';
 import { documentDataOf } from '../../test/documentDataOf';
 import { signersOf } from './signersOf';
 
@@ -39,4 +47,26 @@ it.each([
   ];
 
   expect(signersWith(...twins).map(({ name }) => name)).toEqual(names);
+});
+
+describe('a referred woman whose birth Dewi recorded', () => {
+  const left = referral('09:00', { leftAt: iso('09:30') });
+  const atClosing = [
+    byDewi(birth('11:00', { recordedAtClosing: true })),
+    closing('14:00', 'referred_out'),
+  ];
+
+  it.each([
+    ['after she left', [left, byDewi(birth('11:00'))]],
+    ['that was first recorded at her closing', atClosing],
+  ])('has no known attendant at a birth %s', (_, entries) => {
+    expect(signersWith(...entries)).toMatchObject([{ role: 'Midwife', name: 'Sari' }]);
+  });
+
+  it.each([
+    ['its time', [referral('09:00', { leftAt: iso('11:30') }), ...atClosing]],
+    ['the delivery notes', [placenta('11:10', { place: 'facility' }), ...atClosing]],
+  ])('has Dewi at a birth that was here by %s', (_, entries) => {
+    expect(signersWith(...entries)).toMatchObject([{ role: 'Attendant', name: 'Dewi' }]);
+  });
 });

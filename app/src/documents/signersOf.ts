@@ -1,4 +1,10 @@
-import { attendedByOf, compact, isMemberId, takesAttendantName, type Birth } from '@lahira/domain';
+import {
+  compact,
+  isMemberId,
+  knownAttendantOf,
+  takesAttendantName,
+  type Birth,
+} from '@lahira/domain';
 import type { DocumentData, Signatory } from './documentData';
 
 export type Signer = Signatory & { role: string };
@@ -7,7 +13,7 @@ function attendantOf(
   birth: Birth,
   { labour, findMember, locale: { words } }: DocumentData,
 ): Signer | undefined {
-  const attendedBy = attendedByOf(birth, labour.case);
+  const attendedBy = knownAttendantOf(birth, labour);
   if (takesAttendantName(attendedBy)) {
     const role =
       attendedBy === 'traditional_attendant'

@@ -1,9 +1,9 @@
 import {
-  attendedByOf,
   babiesOf,
   compareText,
   deliveryModeOf,
   isBirthMode,
+  knownAttendantOf,
   notedPlaceOf,
   outcomeOfCare,
   referralDecisionOf,
@@ -93,7 +93,7 @@ function babyOf(birth: Birth, labour: Labour): RegisterRow['baby'] {
     ...birth,
     mode: birth.mode ?? (isBirthMode(closedAs) ? closedAs : undefined),
     place: notedPlaceOf(birth, labour),
-    attendedBy: attendedByOf(birth, labour.case),
+    attendedBy: knownAttendantOf(birth, labour),
   });
 }
 

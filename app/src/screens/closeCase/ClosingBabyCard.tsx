@@ -14,11 +14,11 @@ import { endsUndelivered } from './outcomeSchema';
 
 export function ClosingBabyCard({ labour, fetus }: LabourProps & { fetus: number }) {
   const { words } = useLocale();
-  const presumedAttendant = usePresumedAttendant(labour);
   const index = fetus - 1;
   const path = `babies.${index}.`;
   const outcomeMode: string = useWatch({ name: 'outcome.mode' });
   const babyMode: string = useWatch({ name: `${path}mode` });
+  const presumedAttendant = usePresumedAttendant(labour, outcomeMode);
   const { errors } = useFormState<ClosingValues>();
 
   const isUnborn = unbornFetuses(labour).includes(fetus);

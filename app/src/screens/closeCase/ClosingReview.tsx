@@ -35,7 +35,7 @@ export function ClosingReview({ labour, closing }: LabourProps & { closing: Clos
   const replaced = replacedAtClosing(labour, closing, locale, nameOf);
   const babies = bornBabies(closing.babies);
   const gaps = identityGaps(labour.case, babies, words);
-  const presumedAttendant = usePresumedAttendant(labour);
+  const presumedAttendant = usePresumedAttendant(labour, mode);
   const attendantOf = ({
     fetus,
     attendedBy = presumedAttendant(fetus),

@@ -153,3 +153,26 @@ test('a lapsed session asks her to sign in again, and then sends what she record
 
   await expect.poll(storedRates(clinic)).toEqual([140, 150]);
 });
+
+test('an admission form that was open while a colleague heard a twin still saves', async ({
+  clinic,
+}) => {
+  const { sari, dewi } = await bothAtBedside(clinic);
+  await dewi.openFromMenu('Edit admission');
+  await sari.openFromMenu('Edit admission');
+  await sari.choose('Number of fetuses', '2');
+  await sari.tap('Save', 'Round', 'Skip');
+  await sari.enter(['Fetal heart rate', '90']);
+  await dewi.setOffline(false);
+  // The form hides the chart, so only the ring tells that the twin's heart rate has arrived.
+  await expect
+    .poll(() => dewi.reminders('rung'))
+    .toContainEqual(expect.objectContaining({ type: expect.stringMatching(/^fhr_abnormal/) }));
+
+  await dewi.type({ 'Record number': '00412' });
+  await dewi.tap('Save');
+
+  await expect
+    .poll(async () => (await clinic.sari.pull()).cases)
+    .toMatchObject([{ mrn: '00412', fetusCount: 2 }]);
+});

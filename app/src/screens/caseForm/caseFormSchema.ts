@@ -48,12 +48,15 @@ export function caseFormSchema({ recorded, now, firstEntryAt, fewestFetuses = 1 
   const required = ADMISSION_FIELDS.filter((name) => !recorded || recorded[name] !== undefined);
   const needsRuptureTime =
     !recorded || recorded.membranes === 'intact' || recorded.ruptureAt !== undefined;
+  // A number that she left alone is not saved, so it cannot undo a twin whom a colleague has added.
+  const countsEveryBaby = (fetusCount?: number) =>
+    fetusCount === recorded?.fetusCount || (fetusCount ?? 1) >= fewestFetuses;
   return requiring(formFieldsSchema, required)
     .overwrite((fields) =>
       fields.membranes === 'intact' ? { ...fields, ruptureAt: undefined } : fields,
     )
     .refine(
-      ({ fetusCount = 1 }) => fetusCount >= fewestFetuses,
+      ({ fetusCount }) => countsEveryBaby(fetusCount),
       validationError('fewer_fetuses_than_recorded', 'fetusCount'),
     )
     .refine(isPossibleParity, validationError('births_exceed_pregnancies', 'gravida'))

@@ -11,14 +11,15 @@ export interface Answers {
 }
 
 const USUAL: Fields = USUAL_ANSWERS;
+const EVENT_TIMES = ['twinsFoundAt', 'leftAt'];
 
 export function isLaterTime({ hers, standing }: Answers): boolean {
   return Date.parse(String(hers)) > Date.parse(String(standing));
 }
 
-/** Each added the twin without having seen the other do so. */
-export function haveBothFoundTwins({ name, seen, standing }: Answers): boolean {
-  return name === 'twinsFoundAt' && seen === undefined && standing !== undefined;
+/** Each added the twin, or recorded the departure, without having seen the other do so. */
+export function haveBothTimedOneEvent({ name, seen, standing }: Answers): boolean {
+  return EVENT_TIMES.includes(name) && seen === undefined && standing !== undefined;
 }
 
 /** Both gave a first answer in the delivery notes. One tap must not erase what she has not seen. */

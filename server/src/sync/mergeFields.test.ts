@@ -143,6 +143,43 @@ describe('twins whom two midwives find before they sync', () => {
   });
 });
 
+describe('a departure that two midwives record before they sync', () => {
+  const leave = (time) =>
+    create('referral', { caseId, leftAt: time }, { base: {}, editedAt: time });
+  const departure = async () => (await stored('referrals', newCase)).leftAt;
+
+  it.each([
+    ['first', EARLIER, LATER],
+    ['last', LATER, EARLIER],
+  ])('keeps the earlier time, if it arrives %s', async (_, dewis, saris) => {
+    await dewi.push(leave(dewis));
+    await sari.push(leave(saris));
+
+    expect(await departure()).toBe(EARLIER);
+  });
+
+  it("keeps a colleague's time when she undoes her own", async () => {
+    const undo = edit(
+      leave(LATER),
+      { leftAt: null },
+      { baseVersion: 0, base: { leftAt: LATER }, editedAt: LATER },
+    );
+    await dewi.push(leave(EARLIER));
+    await sari.push(leave(LATER), undo);
+
+    expect(await departure()).toBe(EARLIER);
+  });
+
+  it('takes a later time from a midwife who has seen the first', async () => {
+    await dewi.push(leave(EARLIER));
+    await sari.push(
+      edit(leave(EARLIER), { leftAt: LATER }, { base: { leftAt: EARLIER }, editedAt: LATER }),
+    );
+
+    expect(await departure()).toBe(LATER);
+  });
+});
+
 describe('delivery notes from two midwives who have not synced', () => {
   const answer = (editedAt, fields) =>
     create('deliveryNotes', { caseId, ...fields }, { base: {}, editedAt });

@@ -16,7 +16,7 @@ import type { FieldEdit, MergeState } from '../db/tables';
 import { keepReferralWhole } from './calledOffReferral';
 import { disputedFields } from './disputedFields';
 import {
-  haveBothFoundTwins,
+  haveBothTimedOneEvent,
   isLaterTime,
   newerAnswerGivesWay,
   olderAnswerPrevails,
@@ -128,7 +128,7 @@ export function mergeFields(write: Write, edit: FieldEdit, stored: StoredRecord<
         return false;
       }
       const answers = { name, seen: seen[name], hers: changes[name], standing: current[name] };
-      if (haveBothFoundTwins(answers)) {
+      if (haveBothTimedOneEvent(answers)) {
         return isLaterTime(answers);
       }
       if (isOlderIn(name)) {

@@ -1,12 +1,11 @@
 import {
   babyCarersOf,
   careOf,
+  isDueForBaby,
   isOnDuty,
   newbornOf,
-  OBSERVATIONS,
   ringingFor,
   type Care,
-  type Due,
 } from '@lahira/domain';
 import { readMembers } from '@db/members';
 import { readOffDutyIds } from '@db/offDuty';
@@ -26,13 +25,12 @@ export function silentCase(caseId: string): WatchedCase {
 /** What is left of a case's reminders without the mother's. */
 function babysShareOf(woman: WatchedLabour, userIds: string[]): WatchedCase {
   const { caseId, labour, due, dueAfterLapse, laterRounds, quietUntil } = woman;
-  const isBabys = ({ type }: Due) => OBSERVATIONS[type].subject === 'baby';
   const warnings = woman.warnings.filter((warning) => newbornOf(warning) !== undefined);
   return {
     caseId,
-    due: due.filter(isBabys),
-    dueAfterLapse: dueAfterLapse?.filter(isBabys),
-    laterRounds: due.some(isBabys) ? laterRounds : [],
+    due: due.filter(isDueForBaby),
+    dueAfterLapse: dueAfterLapse?.filter(isDueForBaby),
+    laterRounds: due.some(isDueForBaby) ? laterRounds : [],
     deadlines: [],
     quietUntil,
     colleagueWarnings: colleagueWarningsOf(labour, warnings, userIds),

@@ -1,6 +1,10 @@
 import { compact } from '../compact';
 import { earliest } from '../earliest';
-import { OBSERVATION_TYPES, type ObservationType } from '../observations/observationTypes';
+import {
+  OBSERVATION_TYPES,
+  OBSERVATIONS,
+  type ObservationType,
+} from '../observations/observationTypes';
 import { isAhead, MINUTE } from '../time';
 import type { Warning } from '../warnings/warning';
 import { closerWatches, watchesAfterBleeding } from './closerWatches';
@@ -96,4 +100,8 @@ export function dueTimesOf(
     subjectsOf(type, labour).map((fetus) => dueOf(type, fetus)),
   );
   return compact(due).sort((a, b) => a.at - b.at);
+}
+
+export function isDueForBaby({ type }: Due): boolean {
+  return OBSERVATIONS[type].subject === 'baby';
 }

@@ -60,6 +60,7 @@ export const handoverWords = {
     left: (time: string) => `Left ${time}`,
     withHer: (names: string) => `With her: ${names}`,
     silent: 'Does not ring for you',
+    babyOnly: 'Rings for the baby only',
     noDeparture: 'No departure recorded. She still rings on the ward.',
     leavingNow: 'Leaving now',
     start: 'I go with her',

@@ -58,6 +58,7 @@ export const handoverWords: typeof english = {
     left: (time) => `Berangkat ${time}`,
     withHer: (names) => `Didampingi ${names}`,
     silent: 'Tanpa pengingat',
+    babyOnly: 'Hanya pengingat bayi',
     noDeparture: 'Waktu berangkat belum dicatat.',
     leavingNow: 'Berangkat sekarang',
     start: 'Saya dampingi',

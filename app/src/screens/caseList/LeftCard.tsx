@@ -13,6 +13,7 @@ import { useNow } from '@hooks/useNow';
 import { layout } from '@theme/layout';
 import { joinParts } from '@utils/joinParts';
 import { EscortButton } from '../handover/EscortButton';
+import { useWhatRings } from '../handover/useWhatRings';
 import { CaseCard } from './CaseCard';
 
 /** A referred woman who has set off. Only a midwife who goes with her is shown what is due. */
@@ -24,6 +25,7 @@ export function LeftCard({ labour, title }: LabourProps & { title: string }) {
   const caseId = labour.case.id;
   const { leftAt, destination } = labour.referral ?? {};
   const escorts = escortsOf(labour);
+  const whatRings = useWhatRings(labour);
 
   const buttons = (
     <View style={layout.wrap}>
@@ -59,7 +61,7 @@ export function LeftCard({ labour, title }: LabourProps & { title: string }) {
           <Text variant="caption" color="textSecondary">
             {joinParts([
               escorts.length > 0 && words.escort.withHer(escorts.map(nameOf).join(', ')),
-              words.escort.silent,
+              whatRings,
             ])}
           </Text>
         </View>

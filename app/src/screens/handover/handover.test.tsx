@@ -1,6 +1,8 @@
 import {
+  babyCheck,
   birth,
   caseAdmitted,
+  changed,
   drug,
   everythingAt,
   fhr,
@@ -172,4 +174,31 @@ it('shows a woman who has left as left, with closing in place of what is late', 
   expect(await screen.findByTestId('left-card')).toHaveTextContent(
     /^SALeft 08:30 · RSUD KotaDoes not ring for youI go with herClose case$/,
   );
+});
+
+describe('a midwife who has checked the baby of a woman who left', () => {
+  beforeEach(() =>
+    onWard([
+      HERS,
+      birth('09:30'),
+      referral('09:40', { leftAt: iso('09:50') }),
+      changed(babyCheck('09:55', 'well'), { recordedBy: SARI.id }),
+    ]),
+  );
+
+  it("finds the baby's next check in the list", async () => {
+    expect(await screen.findByTestId('left-card')).toHaveTextContent(
+      /Rings for the baby only · Baby check in 10 min/,
+    );
+  });
+
+  it("is told on the woman's screen that the baby rings", async () => {
+    await tap(/^SA/);
+    expect(await screen.findByText(/^Referred and left · Rings for the baby only/)).toBeVisible();
+  });
+
+  it('is told that nothing rings once she is off duty', async () => {
+    await tap('Go off duty');
+    expect(await screen.findByText('Does not ring for you')).toBeVisible();
+  });
 });

@@ -1,0 +1,25 @@
+import { babyCarersOf, isDueForBaby } from '@lahira/domain';
+import type { LocalLabour } from '@db/localLabour';
+import { useColleagues } from '@hooks/queries/useColleagues';
+import { useDuty } from '@hooks/queries/useDuty';
+import { useActiveLabours } from '@hooks/queries/useLabours';
+import { useAssessment } from '@hooks/useAssessment';
+import { useLocale } from '@hooks/useLocale';
+import { useNow } from '@hooks/useNow';
+import { describeDue } from '@text/describeDue';
+import { joinParts } from '@utils/joinParts';
+
+/** Tells a midwife whom a referred woman has left behind what still rings for her. */
+export function useWhatRings(labour: LocalLabour): string {
+  const locale = useLocale();
+  const { escort } = locale.words;
+  const now = useNow();
+  const { me } = useColleagues();
+  const { isOnDuty } = useDuty(useActiveLabours().data ?? []);
+  const babysNext = useAssessment(labour).due.find(isDueForBaby);
+
+  if (babysNext && isOnDuty && babyCarersOf(labour).includes(me.id)) {
+    return joinParts([escort.babyOnly, describeDue(babysNext, labour.case, now, locale)]);
+  }
+  return escort.silent;
+}

@@ -1,5 +1,16 @@
 import { bundleOf, resourcesIn } from '../../test/fhirBundles';
-import { babyTemp, birth, bp, caseAdmitted, deleted, fhr, ofTwin, pulse } from '../../test/labours';
+import {
+  babyTemp,
+  birth,
+  bp,
+  caseAdmitted,
+  deleted,
+  edited,
+  fhr,
+  iso,
+  ofTwin,
+  pulse,
+} from '../../test/labours';
 
 function observationIn(bundle, name) {
   return resourcesIn(bundle, 'Observation').find(({ code }) => code.text === name);
@@ -28,4 +39,17 @@ it("makes a baby's temperature the baby's", () => {
   expect(observationIn(bundleOf(born, babyTemp('10:30', 36.9)), 'Temperature').subject).toEqual({
     reference: `urn:uuid:${born.record.id}`,
   });
+});
+
+it.each([
+  ['jaundice', '08:00'],
+  ['bleeding', '09:30'],
+  ['multiple pregnancy', '09:30'],
+])('dates the risk of %s at %s, when it became known', (risk, clock) => {
+  const admitted = caseAdmitted('08:00', { riskFactors: ['jaundice'] });
+  const bundle = bundleOf(
+    edited('09:30', admitted, { riskFactors: ['bleeding', 'jaundice'], fetusCount: 2 }),
+  );
+
+  expect(observationIn(bundle, `Risk factor: ${risk}`).effectiveDateTime).toBe(iso(clock));
 });

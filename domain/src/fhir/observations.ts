@@ -5,6 +5,7 @@ import { OBSERVATIONS } from '../observations/observationTypes';
 import type { Birth } from '../records/birth';
 import { risksOf, twinNumberOf, type Case } from '../records/case';
 import { toIso } from '../time';
+import { riskKnownSince } from '../warnings/rules/admission';
 import { factOfReading } from './readingFacts';
 import { derivedId, encounterIdOf, loinc, referenceTo, snomed, type Resource } from './resources';
 import { answered, coded, counted, inWords, measured, timed, type Fact } from './values';
@@ -42,10 +43,14 @@ function admissionFacts(caseRecord: Case): Fact[] {
     counted(loinc('11977-6', 'Para'), caseRecord.para),
     counted(loinc('69043-8', 'Abortus'), caseRecord.abortus),
     measured(loinc('18185-9', 'Gestation'), caseRecord.gestationWeeks, 'wk'),
-    ...risksOf(caseRecord).map((risk) =>
-      answered({ text: `Risk factor: ${inWords(risk).text}` }, true),
-    ),
   ];
+}
+
+function riskObservations(labour: Labour, { milestones }: Timeline): Resource[] {
+  return risksOf(labour.case).flatMap((risk) => {
+    const fact = answered({ text: `Risk factor: ${inWords(risk).text}` }, true);
+    return recordedFacts(labour.case.id, [fact], toIso(riskKnownSince(risk, labour, milestones)));
+  });
 }
 
 function labourFacts(labour: Labour, { milestones }: Timeline): Fact[] {
@@ -103,6 +108,7 @@ export function observationsOf(labour: Labour, timeline: Timeline): Resource[] {
   const { id, admittedAt } = labour.case;
   return [
     ...recordedFacts(id, admissionFacts(labour.case), admittedAt),
+    ...riskObservations(labour, timeline),
     ...recordedFacts(id, labourFacts(labour, timeline)),
     ...babiesOf(labour).flatMap((birth) =>
       recordedFacts(birth.id, birthFacts(birth), birth.birthAt),

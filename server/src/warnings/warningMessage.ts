@@ -11,7 +11,7 @@ const SENTENCES: Record<RuleCode, string> = {
   urine_low: 'There was little urine on magnesium',
   baby_small: 'The baby was small or early',
   head_high: 'The head was still high in the active phase',
-  admission_risk: 'There was a risk factor at admission',
+  admission_risk: 'There was a risk factor',
   uterus_soft: 'The uterus was not contracted',
   placenta_retained: 'The placenta was not out 30 minutes after the birth',
   apgar_low: 'The Apgar score was low',

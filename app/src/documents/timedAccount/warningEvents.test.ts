@@ -1,4 +1,13 @@
-import { assessed, at, birth, caseAdmitted, iso, sign } from '@lahira/domain/test/labours';
+import {
+  assessed,
+  at,
+  birth,
+  caseAdmitted,
+  edited,
+  iso,
+  placenta,
+  sign,
+} from '@lahira/domain/test/labours';
 import { documentDataOf } from '../../../test/documentDataOf';
 import { warningEvents } from './warningEvents';
 
@@ -32,5 +41,21 @@ it('claims no warning from before she was admitted', () => {
       at: at('08:00+1'),
       text: 'URGENT WARNING: Prolonged rupture of membranes · since 07/01/2027, 02:00',
     },
+  ]);
+});
+
+it('does not say that she was admitted with a risk that was added later', () => {
+  const bleeding = edited('09:30', caseAdmitted('08:00'), { riskFactors: ['bleeding'] });
+
+  expect(eventsWith(bleeding)).toEqual([
+    { at: at('09:30'), text: 'URGENT WARNING: Risk factor · Bleeding' },
+  ]);
+});
+
+it('does not say that the birth resolved her anaemia', () => {
+  const anaemic = caseAdmitted('08:00', { riskFactors: ['severe_anaemia'] });
+
+  expect(eventsWith(anaemic, birth('09:45'), placenta('09:55'))).toEqual([
+    { at: at('08:00'), text: 'WARNING: Risk factor · Severe anaemia' },
   ]);
 });

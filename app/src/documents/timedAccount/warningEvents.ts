@@ -46,7 +46,8 @@ function courseOf(warning: Warning, documentData: DocumentData): TimedEvent[] {
   if (urgentSince !== undefined && urgentSince > openedAt) {
     events.push({ at: urgentSince, text: timedAccount.turnedUrgent(describeAt(urgentSince)) });
   }
-  if (resolvedAt !== undefined) {
+  // The birth ends a risk's warning, but not her anaemia or pre-eclampsia.
+  if (resolvedAt !== undefined && ruleCode !== 'admission_risk') {
     const title = joinParts([
       titleOfFinding(ruleCode, worst, words),
       ruleCode === 'danger_sign' && titleOfWarning(warning, words),

@@ -158,7 +158,7 @@ export const clinicalWords = {
     closed: 'Closed',
   },
   rules: {
-    admission_risk: 'Risk at admission',
+    admission_risk: 'Risk factor',
     danger_sign: 'Danger sign',
     head_high: 'Head still high',
     breathing_abnormal: 'Abnormal breathing rate',

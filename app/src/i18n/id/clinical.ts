@@ -160,7 +160,7 @@ export const clinicalWords: typeof english = {
     closed: 'Ditutup',
   },
   rules: {
-    admission_risk: 'Risiko saat masuk',
+    admission_risk: 'Faktor risiko',
     danger_sign: 'Tanda bahaya',
     head_high: 'Kepala masih tinggi',
     breathing_abnormal: 'Frekuensi napas tidak normal',

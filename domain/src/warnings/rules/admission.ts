@@ -14,7 +14,7 @@ export function mayBeFirstBirth({ case: { para } }: Labour): boolean {
 }
 
 /** From the edit that added it. One that was added after the birth can have been a risk only until then. */
-function knownSince(risk: Risk, labour: Labour, milestones: Milestones): number {
+export function riskKnownSince(risk: Risk, labour: Labour, milestones: Milestones): number {
   const { admittedAt, fetusFoundAt, lastBirthAt = Infinity } = milestones;
   if (risk === 'multiple_pregnancy') {
     return fetusFoundAt[2] ?? admittedAt;
@@ -27,7 +27,7 @@ function knownSince(risk: Risk, labour: Labour, milestones: Milestones): number 
 export function admissionEpisodes(labour: Labour, milestones: Milestones, now: number): Episode[] {
   const { admittedAt, lastBirthAt } = milestones;
   const risks = risksOf(labour.case).map((code) => {
-    const at = knownSince(code, labour, milestones);
+    const at = riskKnownSince(code, labour, milestones);
     return { type: 'risk', id: labour.case.id, at, code } as const;
   });
   const urgentRisks = risks.filter(({ code }) => URGENT_RISKS.includes(code));

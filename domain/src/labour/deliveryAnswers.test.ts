@@ -6,6 +6,7 @@ import {
   deleted,
   drug,
   fhr,
+  handover,
   injection,
   iso,
   labourWith,
@@ -64,6 +65,12 @@ describe('the usual course', () => {
   ])('leaves %s to her when the record puts it in doubt', (name, entry) => {
     expect(answersOf(usualAnswers, DELIVERED)).toHaveProperty(name);
     expect(answersOf(usualAnswers, [...DELIVERED, entry])).not.toHaveProperty(name);
+  });
+
+  it('leaves the place to her if the birth may have been on the way', () => {
+    const escorted = [referral('08:30', {}), handover('08:35', 'sari', 'escort_started')];
+
+    expect(answersOf(usualAnswers, [...escorted, ...DELIVERED])).not.toHaveProperty('place');
   });
 
   it('says nothing of a placenta that is not out', () => {

@@ -8,6 +8,7 @@ import type { CareAction } from '../records/note';
 import { minuteOf } from '../time';
 import type { RuleCode } from '../warnings/ruleCodes';
 import type { Assessment } from './assessLabour';
+import { mayBeBornOnTheWay } from './duty';
 import { babiesOf, withoutDeleted, type Labour } from './labour';
 import { mothersDrugsOf } from './newbornDrugs';
 import { measuredOf } from './readings';
@@ -111,7 +112,11 @@ export function usualAnswers(labour: Labour, assessment: Assessment): DeliveryAn
     return {};
   }
 
-  const questions: DeliveryField[] = ['place', 'episiotomy', 'tearDegree'];
+  const questions: DeliveryField[] = [];
+  if (!babiesOf(labour).some((baby) => mayBeBornOnTheWay(baby, labour))) {
+    questions.push('place');
+  }
+  questions.push('episiotomy', 'tearDegree');
   if (!hasWarned('fhr_abnormal', 'liquor_abnormal')) {
     questions.push('fetalDistress');
   }

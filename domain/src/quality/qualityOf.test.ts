@@ -299,6 +299,12 @@ describe('oxytocin within a minute', () => {
     expect(figure('oxytocinInTime', [birth('07:00')]).outOf).toBe(0);
   });
 
+  it('is not asked after a birth that may have been on the way', () => {
+    const escorted = [referral('09:00', {}), handover('09:05', 'sari', 'escort_started')];
+
+    expect(figure('oxytocinInTime', [...escorted, birth('10:00')]).outOf).toBe(0);
+  });
+
   it('counts a birth here that came before there was time to admit her', () => {
     const entries = [
       birth('07:55', { attendedBy: 'sari' }),

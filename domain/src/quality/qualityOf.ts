@@ -2,6 +2,7 @@ import { compact } from '../compact';
 import { groupBy } from '../groupBy';
 import { assessLabour, type Assessment } from '../labour/assessLabour';
 import { careEndOf } from '../labour/closings';
+import { mayBeBornOnTheWay } from '../labour/duty';
 import { entriesOf, isReadingOrDrug } from '../labour/entries';
 import { injectionsOf } from '../labour/injections';
 import { babiesOf, type Labour } from '../labour/labour';
@@ -29,7 +30,7 @@ function oxytocinOf(labour: Labour, { milestones }: Assessment): Occasion | unde
   const birth = babiesOf(labour).find(
     ({ birthAt }) => minuteOf(birthAt) === milestones.lastBirthAt,
   );
-  if (!birth || whereBorn(birth, labour) !== 'here') {
+  if (!birth || whereBorn(birth, labour) !== 'here' || mayBeBornOnTheWay(birth, labour)) {
     return undefined;
   }
   const attendant = attendedByOf(birth, labour.case);

@@ -33,7 +33,7 @@ const motherSchema = caseFieldsSchema
     contactPhone: optionalText,
     icdCode: optionalText,
     icdTitle: optionalText,
-    /** As on her claim file. Each twin also has a mode of its own. */
+    /** For her claim. Each twin also has a mode of its own. */
     deliveryMode: openCode(BIRTH_MODES).optional(),
     condition: openCode(MOTHER_CONDITIONS).optional(),
     referredAt: optionalText,

@@ -78,3 +78,15 @@ it.each([
 
   expect(rowsOf(labour, countsOfCase(labour, assessed(labour)))).toMatchObject([result]);
 });
+
+it("does not claim the hospital's caesarean for a second twin", () => {
+  const labour = labourWith(
+    birth('09:00', { mode: 'spontaneous_vaginal' }),
+    referral('09:30', { leftAt: iso('09:40') }),
+    birth('11:00', { fetus: 2, mode: 'caesarean' }),
+  );
+
+  const [row] = registerRowsOf(labour, countsOfCase(labour, assessed(labour)));
+
+  expect(row.mother.deliveryMode).toBe('spontaneous_vaginal');
+});

@@ -9,6 +9,7 @@ import {
   referralDecisionOf,
   registerBabySchema,
   timelineOf,
+  whereBabyWasBorn,
   type Birth,
   type Labour,
   type Outcome,
@@ -45,6 +46,18 @@ function diagnosisIn(record?: Outcome | Referral) {
   return { icdCode: record?.icdCode, icdTitle: record?.icdTitle ?? record?.diagnosisText };
 }
 
+/** If she left between twins, the later birth was not the facility's. */
+function claimedModeOf(labour: Labour): RegisterMother['deliveryMode'] {
+  const babies = babiesOf(labour);
+  const beforeLeaving = babies.filter((baby) => whereBabyWasBorn(baby, labour) !== 'after_leaving');
+  const leftBetweenTwins = beforeLeaving.length > 0 && beforeLeaving.length < babies.length;
+  if (leftBetweenTwins) {
+    return deliveryModeOf({ ...labour, births: beforeLeaving });
+  }
+  const outcome = outcomeOfCare(labour);
+  return outcome && isBirthMode(outcome.mode) ? outcome.mode : deliveryModeOf(labour);
+}
+
 function motherOf(labour: Labour): RegisterMother {
   const { id, patientName, mrn, nik, jknNumber, payer, age, gravida, para, abortus } = labour.case;
   const { gestationWeeks, admittedAt, address, village, district, regency } = labour.case;
@@ -72,7 +85,7 @@ function motherOf(labour: Labour): RegisterMother {
     icdCode,
     icdTitle,
     contactPhone: labour.referral?.contactPhone,
-    deliveryMode: outcome && isBirthMode(outcome.mode) ? outcome.mode : deliveryModeOf(labour),
+    deliveryMode: claimedModeOf(labour),
     condition: outcome?.motherCondition,
     referredAt: decision?.decidedAt,
     referralReason: decision ? labour.referral?.referralReason : undefined,

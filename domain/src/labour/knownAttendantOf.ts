@@ -1,4 +1,4 @@
-import { attendedByOf, type Birth } from '../records/birth';
+import { isBornBeforeArrival, type Birth } from '../records/birth';
 import { notedPlaceOf } from './deliveryAnswers';
 import type { Labour } from './labour';
 import { isClosedAsReferred } from './referralDecision';
@@ -14,7 +14,12 @@ function mayBeBornAfterLeaving(birth: Birth, labour: Labour): boolean {
   );
 }
 
-/** Whoever records a birth after a departure may only have heard of it, so she must be named. */
+/** Where nobody was named, it is whoever recorded the birth, unless she may only have heard of it. */
 export function knownAttendantOf(birth: Birth, labour: Labour): string | undefined {
-  return mayBeBornAfterLeaving(birth, labour) ? birth.attendedBy : attendedByOf(birth, labour.case);
+  if (birth.attendedBy !== undefined) {
+    return birth.attendedBy;
+  }
+  const mayBeElsewhere =
+    isBornBeforeArrival(birth, labour.case) || mayBeBornAfterLeaving(birth, labour);
+  return mayBeElsewhere ? undefined : birth.recordedBy;
 }

@@ -5,9 +5,10 @@ import { careEndOf } from '../labour/closings';
 import { mayBeBornOnTheWay } from '../labour/duty';
 import { entriesOf, isReadingOrDrug } from '../labour/entries';
 import { injectionsOf } from '../labour/injections';
+import { knownAttendantOf } from '../labour/knownAttendantOf';
 import { babiesOf, type Labour } from '../labour/labour';
 import { responsibleAt } from '../labour/responsibility';
-import { attendedByOf, isMemberId, whereBorn } from '../records/birth';
+import { isMemberId, whereBorn } from '../records/birth';
 import { MINUTE, minuteOf } from '../time';
 import { dueChecksOf } from './dueChecks';
 import type { CaseQuality, Occasion, Tally } from './figures';
@@ -33,7 +34,7 @@ function oxytocinOf(labour: Labour, { milestones }: Assessment): Occasion | unde
   if (!birth || whereBorn(birth, labour) !== 'here' || mayBeBornOnTheWay(birth, labour)) {
     return undefined;
   }
-  const attendant = attendedByOf(birth, labour.case);
+  const attendant = knownAttendantOf(birth, labour);
   if (attendant === undefined || !isMemberId(attendant)) {
     return undefined;
   }

@@ -100,14 +100,6 @@ export function whereBorn(
   return hadLeft ? 'after_leaving' : 'here';
 }
 
-/** Where nobody was named, it is whoever recorded the birth, unless she cannot have been there. */
-export function attendedByOf(birth: Birth, caseRecord: { admittedAt: string }): string | undefined {
-  if (birth.attendedBy !== undefined) {
-    return birth.attendedBy;
-  }
-  return isBornBeforeArrival(birth, caseRecord) ? undefined : birth.recordedBy;
-}
-
 export function isMemberId(attendedBy: string): boolean {
   return !OTHER_ATTENDANTS.some((code) => code === attendedBy);
 }

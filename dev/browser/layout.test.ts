@@ -1,5 +1,9 @@
 import { series } from '@lahira/domain';
 import {
+  babyBreathing,
+  babyCheck,
+  babyTemp,
+  birth,
   bp,
   caseAdmitted,
   contraction,
@@ -7,6 +11,7 @@ import {
   everythingAt,
   fhr,
   handover,
+  ofTwin,
   pulse,
 } from '@lahira/domain/test/labours';
 import { lightColors } from '@theme/colors';
@@ -15,6 +20,9 @@ import { expect, test } from './fixtures';
 const SIDEWAYS = { width: 640, height: 360 };
 const WHOLE = { ratio: 0.99 };
 const LONG_NAME = 'Ny. Siti Nurhaliza Kartika Dewi Saraswati';
+
+const isCut = (part) =>
+  part.scrollHeight > part.clientHeight + 2 || part.scrollWidth > part.clientWidth;
 
 const slowLabourAtRisk = () => [
   caseAdmitted('01:00', { bed: '3', riskFactors: ['hypertension'] }),
@@ -62,6 +70,19 @@ test.describe('on a small phone with a warning and risk factors', () => {
 
     await expect(phone.part('round').nth(9).getByRole('button').first()).toBeInViewport(WHOLE);
   });
+});
+
+test("the warning bar shows a twin's fit behind other findings", async ({ clinic }) => {
+  const phone = await clinic.atBedside(
+    caseAdmitted('08:00', { fetusCount: 2 }),
+    birth('09:30'),
+    birth('09:40', { fetus: 2 }),
+    ofTwin(1, babyCheck('09:45', 'fit')),
+    ofTwin(1, babyTemp('09:50', 34)),
+    ofTwin(2, babyBreathing('09:55', 70)),
+  );
+
+  expect(await phone.text(/Fit · 09:45 · Urgent$/).evaluate(isCut)).toBe(false);
 });
 
 test.describe('the overview of a 30-hour labour', () => {
@@ -160,10 +181,7 @@ test.describe('on a tablet', () => {
   test('a long name is not cut', async () => {
     const name = phone.page.getByRole('heading', { name: LONG_NAME });
 
-    const isCut = await name.evaluate(
-      (part) => part.scrollHeight > part.clientHeight + 2 || part.scrollWidth > part.clientWidth,
-    );
-    expect(isCut).toBe(false);
+    expect(await name.evaluate(isCut)).toBe(false);
   });
 
   test('a card beside the chart opens that labour in its place', async () => {

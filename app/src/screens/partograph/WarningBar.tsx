@@ -12,6 +12,7 @@ import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
 import { useRefer } from '@hooks/useRefer';
+import { useIsLargeText } from '@hooks/useTextScale';
 import { useTheme } from '@hooks/useTheme';
 import { describeRisks } from '@text/describeCase';
 import { summaryOfWarning, titleOfWarning } from '@text/describeWarning';
@@ -29,6 +30,8 @@ function LiveWarnings({ labour }: LabourProps) {
   const [top, ...others] = useAssessment(labour).warnings.filter(isUnresolved);
   const caseId = labour.case.id;
   const refer = useRefer(labour, top);
+  // In large text a long list of findings would leave no room for her chart.
+  const captionLines = useIsLargeText() ? 2 : undefined;
   if (!top) {
     return null;
   }
@@ -57,7 +60,7 @@ function LiveWarnings({ labour }: LabourProps) {
               <Text variant="label" color={foreground}>{`+${others.length}`}</Text>
             )}
           </View>
-          <Text variant="caption" color={foreground} numberOfLines={2}>
+          <Text variant="caption" color={foreground} numberOfLines={captionLines}>
             {joinParts([
               summaryOfWarning(top, labour.case, now, locale),
               top.state === 'acknowledged' && words.warnings.acknowledged,

@@ -22,12 +22,12 @@ export interface FormStart {
 
 export interface FormRoute {
   name: string;
-  params?: { caseId?: string; fetus?: number; start?: FormStart };
+  params?: { caseId?: string; fetus?: number; start?: FormStart; unsavedEntry?: 'note' | 'drug' };
 }
 
 interface UnsavedForm {
   id: string;
-  /** A form in a sheet has none. */
+  /** Where it opens again. A `FormSheet` has none. */
   route?: FormRoute;
   edits: FormEdit[];
 }

@@ -16,6 +16,8 @@ export type CaseRoute =
 export type Routes = Record<CaseRoute, { caseId: string }> & {
   Tabs: undefined;
   NewCase: undefined;
+  /** With an unsaved entry, its sheet opens over the chart. */
+  Partograph: { unsavedEntry?: 'note' | 'drug' };
   /** With a section, she has come to correct an answer in it. */
   DeliveryNotes: { section?: DeliverySection };
   Birth: { caseId: string; fetus: number };

@@ -17,8 +17,13 @@ export function useReopenForms(): (navigation: Navigation) => void {
     if (caseId === undefined) {
       return [route];
     }
-    const labour = await readLabourOutline(db, caseId);
-    return labour ? [{ name: 'Partograph', params: { caseId } }, route] : [];
+    if (!(await readLabourOutline(db, caseId))) {
+      return [];
+    }
+    if (route.name === 'Partograph') {
+      return [route];
+    }
+    return [{ name: 'Partograph', params: { caseId } }, route];
   }
 
   async function reopen(navigation: Navigation): Promise<void> {

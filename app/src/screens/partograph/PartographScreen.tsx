@@ -15,6 +15,7 @@ import { useOverlays } from '@hooks/useOverlays';
 import { space } from '@theme/metrics';
 import { AfterBirthView } from '../birth/AfterBirthView';
 import { DuplicateNotice } from '../entry/DuplicateNotice';
+import { ReopenUnsavedEntry } from '../entry/flow/ReopenUnsavedEntry';
 import { DepartureNotice } from '../handover/DepartureNotice';
 import { LatestHandoverNote } from '../handover/LatestHandoverNote';
 import { LeftNotice } from '../handover/LeftNotice';
@@ -128,6 +129,7 @@ export function PartographScreen({ labour }: LabourProps) {
         )}
         <Content labour={labour} width={width} place={choice?.place} onTapEntries={showEntries} />
       </PartographLayout>
+      <ReopenUnsavedEntry />
     </PausedWhileHidden>
   );
 }

@@ -1,17 +1,22 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { useFormStart } from '@hooks/queries/useFormStart';
 import { useUnsavedEdits } from '@hooks/queries/useUnsavedEdits';
 import { useOverlays } from '@hooks/useOverlays';
 import type { InputValues } from '@observations/inputs';
 import type { EntryFlow } from '../steps';
 
 /**
- * Keeps what she enters for a new note or drug on the phone, and puts it back in her next one for
- * that woman. A reading is not kept, since it is a few taps and soon stale.
+ * Keeps what she enters for a new note or drug on the phone, so that its sheet comes back if the
+ * app is ended. A reading is not kept, since it is a few taps and soon stale.
  */
 export function useUnsavedEntry(caseId: string, flow: EntryFlow) {
   const { showError } = useOverlays();
   const keptKind = flow === 'note' || flow === 'drug' ? flow : undefined;
-  const copy = useUnsavedEdits(`${keptKind}/${caseId}`);
+  const start = useFormStart(caseId);
+  const copy = useUnsavedEdits(`${keptKind}/${caseId}`, {
+    name: 'Partograph',
+    params: { caseId, start, unsavedEntry: keptKind },
+  });
   const [restored, setRestored] = useState<InputValues>();
 
   function keep(values: InputValues): void {

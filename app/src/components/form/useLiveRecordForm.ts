@@ -20,8 +20,12 @@ export function useLiveRecordForm<Schema extends z.ZodObject>(
   const seen = useRef<Fields>({ ...record });
   const typed = useWatch({ control: form.control });
 
-  const editedIn = (values: Fields) =>
-    Object.keys(changedFields(toFormValues(schema, seen.current, format), values));
+  /** A change is no longer an edit once the record holds the same value. */
+  function editedIn(values: Fields): string[] {
+    const changed = changedFields(toFormValues(schema, seen.current, format), values);
+    const unlikeRecord = changedFields(toFormValues(schema, record, format), values);
+    return Object.keys(changed).filter((name) => name in unlikeRecord);
+  }
 
   function onlyEdited(values: Fields): Partial<z.output<Schema>> {
     const edited = editedIn(form.getValues()).map((name) => [name, values[name]]);

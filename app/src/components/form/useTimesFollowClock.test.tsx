@@ -24,6 +24,31 @@ it('leaves a stored admission time in an open form', async () => {
   expect(await screen.findByText(/08:00/)).toBeVisible();
 });
 
+describe('a saved referral that is still open when the time is corrected', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await atBedside([fhr('09:55', 90)], { ...AS_MEMBER, prepare });
+    await tap('Refer', 'Save');
+    await correctTimeFromTenToOne();
+  });
+
+  it('is not called unsaved', async () => {
+    await tap('Move all', 'Back');
+
+    expect(screen.queryByText('Leave without saving?')).toBeNull();
+  });
+
+  it('saves the old time, if she kept that', async () => {
+    await tap('Keep the old times');
+    await type({ Destination: 'RSUD Kota' });
+
+    await tap('Save');
+
+    expect((await app.stored()).referral.decidedAt).toBe(iso('10:00'));
+  });
+});
+
 describe('a half-filled form', () => {
   /** Ends the app, and starts it with the clock as it became while the form was not open. */
   async function restartWithClock({ services, restart }, change) {

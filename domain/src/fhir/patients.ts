@@ -1,9 +1,8 @@
 import { compact } from '../compact';
 import type { Facility } from '../contract/facility';
 import { careEndOf, outcomeOfCare } from '../labour/closings';
-import { mayBeBornOnTheWay } from '../labour/duty';
 import { babiesOf, type Labour } from '../labour/labour';
-import { whereBabyWasBorn } from '../labour/whereBabyWasBorn';
+import { whereBorn } from '../labour/placeOfBirth';
 import type { Birth } from '../records/birth';
 import { twinNumberOf, type Case } from '../records/case';
 import { hasMotherDied } from '../records/outcome';
@@ -91,11 +90,11 @@ function stayOf(labour: Labour, start: string, endings: (string | undefined)[]) 
 }
 
 function babysEncounter(birth: Birth, labour: Labour, facility: Place): Resource {
-  const place = whereBabyWasBorn(birth, labour);
+  const place = whereBorn(birth, labour);
   const start = place === 'before_arrival' ? labour.case.admittedAt : birth.birthAt;
   const diedAt = birth.liveBirth ? birth.diedAt : birth.birthAt;
   const stay = encounter(birth.id, stayOf(labour, start, [birth.referredAt, diedAt]), facility);
-  if (place === 'after_leaving' || mayBeBornOnTheWay(birth, labour)) {
+  if (place === 'after_leaving' || place === 'unknown') {
     return { ...stay, class: UNKNOWN, serviceProvider: undefined };
   }
   return { ...stay, partOf: referenceTo(encounterIdOf(labour.case.id)) };

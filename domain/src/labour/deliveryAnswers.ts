@@ -1,4 +1,3 @@
-import { whereBorn, type Birth } from '../records/birth';
 import { pickFields } from '../records/changes';
 import type { DeliveryNotesFields } from '../records/deliveryNotes';
 import type { DeliveryField } from '../records/deliverySections';
@@ -8,9 +7,9 @@ import type { CareAction } from '../records/note';
 import { minuteOf } from '../time';
 import type { RuleCode } from '../warnings/ruleCodes';
 import type { Assessment } from './assessLabour';
-import { mayBeBornOnTheWay } from './duty';
 import { babiesOf, withoutDeleted, type Labour } from './labour';
 import { mothersDrugsOf } from './newbornDrugs';
+import { whereBorn } from './placeOfBirth';
 import { measuredOf } from './readings';
 
 export type DeliveryAnswers = Pick<DeliveryNotesFields, DeliveryField>;
@@ -27,20 +26,6 @@ export const USUAL_ANSWERS: DeliveryAnswers = {
   tearDegree: '0',
   atony: false,
 };
-
-/** The notes hold one place. If she arrived or left between twins, it is not the place of both. */
-export function notedPlaceOf(birth: Birth, labour: Labour): DeliveryAnswers['place'] {
-  const place = labour.deliveryNotes?.place;
-  const byTimes = (baby: Birth) => whereBorn(baby, { ...labour, deliveryNotes: undefined });
-  const where = byTimes(birth);
-  if (babiesOf(labour).every((baby) => byTimes(baby) === where)) {
-    return place;
-  }
-  if (place === 'facility') {
-    return where === 'after_leaving' ? undefined : place;
-  }
-  return where === 'here' ? undefined : place;
-}
 
 /** Leaves out the questions that the delivery notes already answer. */
 function unansweredOf(answers: DeliveryAnswers, { deliveryNotes }: Labour): DeliveryAnswers {
@@ -99,10 +84,11 @@ export function recordedAnswers(labour: Labour, assessment: Assessment): Deliver
 export function usualAnswers(labour: Labour, assessment: Assessment): DeliveryAnswers {
   const { warnings, milestones } = assessment;
   const isNormalBirth = babiesOf(labour).every(
-    ({ liveBirth, mode = 'spontaneous_vaginal', birthAt }) =>
-      liveBirth && mode === 'spontaneous_vaginal' && whereBorn({ birthAt }, labour) === 'here',
+    ({ liveBirth, mode = 'spontaneous_vaginal' }) => liveBirth && mode === 'spontaneous_vaginal',
   );
-  if (milestones.lastBirthAt === undefined || !isNormalBirth) {
+  const places = babiesOf(labour).map((baby) => whereBorn(baby, labour));
+  const wasElsewhere = places.includes('before_arrival') || places.includes('after_leaving');
+  if (milestones.lastBirthAt === undefined || !isNormalBirth || wasElsewhere) {
     return {};
   }
   const hasWarned = (...codes: RuleCode[]) =>
@@ -113,7 +99,7 @@ export function usualAnswers(labour: Labour, assessment: Assessment): DeliveryAn
   }
 
   const questions: DeliveryField[] = [];
-  if (!babiesOf(labour).some((baby) => mayBeBornOnTheWay(baby, labour))) {
+  if (!places.includes('unknown')) {
     questions.push('place');
   }
   questions.push('episiotomy', 'tearDegree');

@@ -1,14 +1,8 @@
 import type { Member } from '../contract/facility';
-import { OBSERVATIONS } from '../observations/observationTypes';
-import { whereBorn, type Birth } from '../records/birth';
-import type { Handover } from '../records/handover';
-import { minuteOf } from '../time';
 import { outcomeOfCare } from './closings';
-import { entriesOf, isReadingOrDrug, type ReadingOrDrug } from './entries';
-import { babiesOf, type Labour } from './labour';
-import { mayBeForBaby } from './newbornDrugs';
-import { referralDecisionOf } from './referralDecision';
-import { answerableFor, handoversInOrder, responsibilityOf } from './responsibility';
+import { escortsOf, hasLeft } from './escorts';
+import type { Labour } from './labour';
+import { answerableFor, responsibilityOf } from './responsibility';
 
 /** Who looks after a woman just now. */
 export interface Care {
@@ -18,141 +12,13 @@ export interface Care {
   isOnWard: boolean;
 }
 
-/** She was referred and has set off, and her case has yet to be closed. */
-export function hasLeft(labour: Labour): boolean {
-  return labour.referral?.leftAt !== undefined && !outcomeOfCare(labour);
-}
-
-function isEscortStep({ step }: Handover): boolean {
-  return step === 'escort_started' || step === 'escort_ended';
-}
-
-/** The escorts' steps since a referral was last called off. */
-function escortStepsOf(labour: Labour): Handover[] {
-  const decidedAt = referralDecisionOf(labour)?.decidedAt;
-  // A colleague's departure can keep a referral that was called off offline.
-  const wasKeptAfter = ({ createdAt }: Handover) =>
-    decidedAt !== undefined && minuteOf(decidedAt) < minuteOf(createdAt);
-
-  const handovers = handoversInOrder(labour);
-  const callOff = handovers
-    .filter((handover) => handover.step === 'referral_called_off' && !wasKeptAfter(handover))
-    .at(-1);
-  if (!callOff) {
-    return handovers.filter(isEscortStep);
-  }
-
-  const since = handovers.slice(handovers.indexOf(callOff));
-  // With no signal she may offer to go on a referral that is already called off.
-  const hadHeard = ({ follows }: Handover) => since.some(({ id }) => id === follows);
-  const isAfterNewDecision = ({ createdAt }: Handover) =>
-    decidedAt !== undefined && minuteOf(createdAt) >= minuteOf(decidedAt);
-  return since.filter(isEscortStep).filter((step) => hadHeard(step) || isAfterNewDecision(step));
-}
-
-function entriesSinceLeaving(labour: Labour): ReadingOrDrug[] {
-  const leftAt = labour.referral?.leftAt;
-  if (leftAt === undefined) {
-    return [];
-  }
-  return entriesOf(labour)
-    .filter(isReadingOrDrug)
-    .filter(({ at }) => at > minuteOf(leftAt));
-}
-
-function isAbout(baby: Birth, { entity, record }: ReadingOrDrug): boolean {
-  if (entity === 'medication') {
-    return mayBeForBaby(record, baby);
-  }
-  return OBSERVATIONS[record.type].subject === 'baby' && (record.fetus ?? 1) === baby.fetus;
-}
-
-/** A baby who was born before she left may have stayed behind. */
-function isAboutBabyBornEarlier(entry: ReadingOrDrug, labour: Labour): boolean {
-  return babiesOf(labour)
-    .filter((baby) => whereBorn(baby, labour) !== 'after_leaving')
-    .some((baby) => isAbout(baby, entry));
-}
-
-/** Who has looked after a baby who may have stayed behind. That baby's reminders ring for them. */
-export function babyCarersOf(labour: Labour): string[] {
-  if (!hasLeft(labour)) {
-    return [];
-  }
-  return entriesSinceLeaving(labour)
-    .filter((entry) => isAboutBabyBornEarlier(entry, labour))
-    .map(({ record }) => record.recordedBy);
-}
-
-/** Who goes with her: whoever said so, or recorded on the way, and has not said otherwise since. */
-export function escortsOf(labour: Labour): string[] {
-  const onTheWay = entriesSinceLeaving(labour)
-    .filter((entry) => !isAboutBabyBornEarlier(entry, labour))
-    .map(({ record }) => record);
-  const steps = escortStepsOf(labour);
-
-  function isWithHer(userId: string): boolean {
-    const last = steps.filter(({ recordedBy }) => recordedBy === userId).at(-1);
-    if (last?.step !== 'escort_ended') {
-      return true;
-    }
-    return onTheWay.some(
-      ({ recordedBy, createdAt }) => recordedBy === userId && createdAt > last.createdAt,
-    );
-  }
-  return [...new Set([...steps, ...onTheWay].map(({ recordedBy }) => recordedBy))].filter(
-    isWithHer,
-  );
-}
-
-/** Who said that she goes with her, and is still with her or was for some of the way. */
-export function declaredEscortsOf(labour: Labour): string[] {
-  const leftAt = labour.referral?.leftAt;
-  const steps = escortStepsOf(labour);
-
-  function wasKept(start: Handover): boolean {
-    const end = steps
-      .slice(steps.indexOf(start))
-      .find(({ step, recordedBy }) => step === 'escort_ended' && recordedBy === start.recordedBy);
-    if (!end) {
-      return true;
-    }
-    const endedAt = minuteOf(end.createdAt);
-    return (
-      leftAt !== undefined && endedAt > minuteOf(leftAt) && endedAt > minuteOf(start.createdAt)
-    );
-  }
-  const starts = steps.filter(({ step }) => step === 'escort_started').filter(wasKept);
-  return [...new Set(starts.map(({ recordedBy }) => recordedBy))];
+function hasCareEnded(labour: Labour): boolean {
+  return outcomeOfCare(labour) !== undefined || labour.case.deleted;
 }
 
 /** Saying that she goes is no departure, since she may say it while they wait for transport. */
 export function isDepartureMissing(labour: Labour): boolean {
   return !labour.referral?.leftAt && !hasCareEnded(labour) && escortsOf(labour).length > 0;
-}
-
-/** A midwife had said that she goes with her, and nobody gave the departure or the place of birth. */
-export function mayBeBornOnTheWay({ birthAt }: Birth, labour: Labour): boolean {
-  if (labour.referral?.leftAt || labour.deliveryNotes?.place === 'facility') {
-    return false;
-  }
-  return escortStepsOf(labour).some(
-    ({ step, createdAt }) => step === 'escort_started' && minuteOf(createdAt) < minuteOf(birthAt),
-  );
-}
-
-/** When a referred woman was last with a member. Undefined while she is on the ward or escorted. */
-export function partedAtOf(labour: Labour): number | undefined {
-  const leftAt = labour.referral?.leftAt;
-  if (leftAt === undefined || escortsOf(labour).length > 0) {
-    return undefined;
-  }
-  const stepTimes = escortStepsOf(labour).map(({ createdAt }) => createdAt);
-  return Math.max(...[leftAt, ...stepTimes].map(minuteOf));
-}
-
-function hasCareEnded(labour: Labour): boolean {
-  return outcomeOfCare(labour) !== undefined || labour.case.deleted;
 }
 
 /** The user id of the colleague whose answer a handover waits for, while the woman is on the ward. */

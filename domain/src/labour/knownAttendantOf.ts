@@ -1,17 +1,13 @@
 import { isBornBeforeArrival, type Birth } from '../records/birth';
-import { notedPlaceOf } from './deliveryAnswers';
 import type { Labour } from './labour';
-import { isClosedAsReferred } from './referralDecision';
-import { whereBabyWasBorn } from './whereBabyWasBorn';
+import { whereBorn } from './placeOfBirth';
 
-function mayBeBornAfterLeaving(birth: Birth, labour: Labour): boolean {
-  if (labour.referral?.leftAt) {
-    return whereBabyWasBorn(birth, labour) === 'after_leaving';
+function mayBeHearsay(birth: Birth, labour: Labour): boolean {
+  const where = whereBorn(birth, labour);
+  if (where === 'unknown') {
+    return birth.recordedAtClosing === true;
   }
-  const { recordedAtClosing = false } = birth;
-  return (
-    recordedAtClosing && isClosedAsReferred(labour) && notedPlaceOf(birth, labour) !== 'facility'
-  );
+  return where === 'after_leaving' || isBornBeforeArrival(birth, labour.case);
 }
 
 /** Where nobody was named, it is whoever recorded the birth, unless she may only have heard of it. */
@@ -19,7 +15,5 @@ export function knownAttendantOf(birth: Birth, labour: Labour): string | undefin
   if (birth.attendedBy !== undefined) {
     return birth.attendedBy;
   }
-  const mayBeElsewhere =
-    isBornBeforeArrival(birth, labour.case) || mayBeBornAfterLeaving(birth, labour);
-  return mayBeElsewhere ? undefined : birth.recordedBy;
+  return mayBeHearsay(birth, labour) ? undefined : birth.recordedBy;
 }

@@ -2,13 +2,13 @@ import { compact } from '../compact';
 import { groupBy } from '../groupBy';
 import { assessLabour, type Assessment } from '../labour/assessLabour';
 import { careEndOf } from '../labour/closings';
-import { mayBeBornOnTheWay } from '../labour/duty';
 import { entriesOf, isReadingOrDrug } from '../labour/entries';
 import { injectionsOf } from '../labour/injections';
 import { knownAttendantOf } from '../labour/knownAttendantOf';
 import { babiesOf, type Labour } from '../labour/labour';
+import { whereBorn } from '../labour/placeOfBirth';
 import { responsibleAt } from '../labour/responsibility';
-import { isMemberId, whereBorn } from '../records/birth';
+import { isMemberId } from '../records/birth';
 import { MINUTE, minuteOf } from '../time';
 import { dueChecksOf } from './dueChecks';
 import type { CaseQuality, Occasion, Tally } from './figures';
@@ -31,7 +31,7 @@ function oxytocinOf(labour: Labour, { milestones }: Assessment): Occasion | unde
   const birth = babiesOf(labour).find(
     ({ birthAt }) => minuteOf(birthAt) === milestones.lastBirthAt,
   );
-  if (!birth || whereBorn(birth, labour) !== 'here' || mayBeBornOnTheWay(birth, labour)) {
+  if (!birth || whereBorn(birth, labour) !== 'here') {
     return undefined;
   }
   const attendant = knownAttendantOf(birth, labour);

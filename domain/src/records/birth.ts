@@ -77,27 +77,11 @@ export function isBornBeforeArrival(
   return minuteOf(birthAt) < minuteOf(admittedAt);
 }
 
-/** The parts of a labour that tell where she was at a birth. */
-interface Stay {
-  case: { admittedAt: string };
-  deliveryNotes?: { place?: string };
-  referral?: { leftAt?: string };
-}
-
-export function whereBorn(
-  birth: Pick<BirthFields, 'birthAt'>,
-  stay: Stay,
-): 'here' | 'before_arrival' | 'after_leaving' {
-  // After a quick birth here her case may be opened later, so the times alone do not tell.
-  if (stay.deliveryNotes?.place === 'facility') {
-    return 'here';
-  }
-  if (isBornBeforeArrival(birth, stay.case)) {
-    return 'before_arrival';
-  }
-  const leftAt = stay.referral?.leftAt;
-  const hadLeft = leftAt !== undefined && minuteOf(leftAt) < minuteOf(birth.birthAt);
-  return hadLeft ? 'after_leaving' : 'here';
+export function isBornAfterLeaving(
+  { birthAt }: Pick<BirthFields, 'birthAt'>,
+  { leftAt }: { leftAt?: string } = {},
+): boolean {
+  return leftAt !== undefined && minuteOf(leftAt) < minuteOf(birthAt);
 }
 
 export function isMemberId(attendedBy: string): boolean {

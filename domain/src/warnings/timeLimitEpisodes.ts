@@ -1,6 +1,6 @@
 import { compact } from '../compact';
 import { earliest } from '../earliest';
-import { partedAtOf } from '../labour/duty';
+import { partedAtOf } from '../labour/escorts';
 import type { Labour } from '../labour/labour';
 import type { Milestones } from '../labour/milestones';
 import { isAhead } from '../time';

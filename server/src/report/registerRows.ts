@@ -9,7 +9,7 @@ import {
   referralDecisionOf,
   registerBabySchema,
   timelineOf,
-  whereBabyWasBorn,
+  whereBorn,
   type Birth,
   type Labour,
   type Outcome,
@@ -49,7 +49,7 @@ function diagnosisIn(record?: Outcome | Referral) {
 /** If she left between twins, the later birth was not the facility's. */
 function claimedModeOf(labour: Labour): RegisterMother['deliveryMode'] {
   const babies = babiesOf(labour);
-  const beforeLeaving = babies.filter((baby) => whereBabyWasBorn(baby, labour) !== 'after_leaving');
+  const beforeLeaving = babies.filter((baby) => whereBorn(baby, labour) !== 'after_leaving');
   const leftBetweenTwins = beforeLeaving.length > 0 && beforeLeaving.length < babies.length;
   if (leftBetweenTwins) {
     return deliveryModeOf({ ...labour, births: beforeLeaving });

@@ -1,10 +1,8 @@
 import {
   babiesOf,
   localDay,
-  mayBeBornOnTheWay,
   notedPlaceOf,
-  outcomeOfCare,
-  whereBabyWasBorn,
+  whereBorn,
   type Birth,
   type Labour,
 } from '@lahira/domain';
@@ -23,10 +21,7 @@ function placeOf(birth: Birth, { labour, facility, locale }: DocumentData) {
   const noted = notedPlaceOf(birth, labour);
   const notesOtherTwin = noted !== labour.deliveryNotes?.place;
   const placeAddress = notesOtherTwin ? undefined : labour.deliveryNotes?.placeAddress;
-  const where = whereBabyWasBorn(birth, labour);
-  const leftAtUnknownTime =
-    outcomeOfCare(labour)?.mode === 'referred_out' && !labour.referral?.leftAt;
-  const wasHere = where === 'here' && !leftAtUnknownTime && !mayBeBornOnTheWay(birth, labour);
+  const wasHere = whereBorn(birth, labour) === 'here';
   const place = noted ?? (wasHere ? 'facility' : undefined);
   if (place === 'facility') {
     return { name: facility.name, address: placeAddress ?? facility.address };

@@ -1,4 +1,4 @@
-import { whereBorn, type RegisterRow } from '@lahira/domain';
+import { isBornAfterLeaving, type RegisterRow } from '@lahira/domain';
 import { describeDiagnosis } from '@text/describeCase';
 import { describeFieldValue } from '@text/describeField';
 import { serviceDateOf } from '../claim/serviceDateOf';
@@ -12,9 +12,8 @@ export function isClaimed({ countedIn, mother: { payer, jknNumber } }: RegisterR
   return isUnderJkn && countedIn.includes('deliveries');
 }
 
-function isBornAfterLeaving({ at, mother, leftAt, baby }: RegisterRow): boolean {
-  const stay = { case: mother, referral: { leftAt }, deliveryNotes: { place: baby?.place } };
-  return whereBorn({ birthAt: at }, stay) === 'after_leaving';
+function hadLeftAtBirth({ at, leftAt, baby }: RegisterRow): boolean {
+  return baby?.place !== 'facility' && isBornAfterLeaving({ birthAt: at }, { leftAt });
 }
 
 export function claimColumns(context: ColumnContext): Column<RegisterRow>[] {
@@ -39,7 +38,7 @@ export function claimColumns(context: ColumnContext): Column<RegisterRow>[] {
     { title: fields.place, cellOf: ({ baby }) => describeFieldValue(baby?.place, locale) },
     {
       title: workbook.bornAfterLeaving,
-      cellOf: (row) => (isBornAfterLeaving(row) ? describeFieldValue(true, locale) : undefined),
+      cellOf: (row) => (hadLeftAtBirth(row) ? describeFieldValue(true, locale) : undefined),
     },
     attendantColumn(context),
     { title: fields.icdTitle, cellOf: ({ mother }) => describeDiagnosis(mother) },

@@ -7,11 +7,11 @@ import {
   deliveryNotesFieldsSchema,
   fetusNumbers,
   injectionsOf,
+  isBornBeforeArrival,
   instantSchema,
   isAhead,
   minuteOf,
   unbornFetuses,
-  whereBorn,
   withoutDeleted,
   type Labour,
   type ValidationCode,
@@ -58,8 +58,7 @@ export function isPlacentaInDoubt({
   placentaAt,
   place,
 }: Pick<BirthTimes, 'admittedAt' | 'birthAt' | 'placentaAt' | 'place'>): boolean {
-  const stay = { case: { admittedAt }, deliveryNotes: { place } };
-  return !placentaAt && whereBorn({ birthAt }, stay) === 'before_arrival';
+  return !placentaAt && place !== 'facility' && isBornBeforeArrival({ birthAt }, { admittedAt });
 }
 
 export function birthTimesSchema(labour: Labour, now: () => number, openedOn?: number) {

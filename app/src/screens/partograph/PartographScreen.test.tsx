@@ -1,13 +1,11 @@
 import { series } from '@lahira/domain';
 import {
   birth,
-  changed,
   descent,
   everythingAt,
   fhr,
   liquor,
   moulding,
-  note,
   oxytocin,
   urine,
 } from '@lahira/domain/test/labours';
@@ -57,12 +55,15 @@ it('gives every control a role and a label', async () => {
 
 it('shows a way back from a crash, with her data intact', async () => {
   const reported = jest.spyOn(console, 'error').mockImplementation(() => {});
-  const unreadable = changed(note('09:00', 'a'), { text: null });
-  await atBedside([fhr('09:30', 144), unreadable]);
+  const broken = jest.spyOn(require('@chart/drawPanels'), 'drawPanels').mockImplementation(() => {
+    throw new Error('A fault in the chart');
+  });
+  await atBedside([fhr('09:30', 144)]);
 
   await tap('Back to the case list');
 
   expect(await screen.findByText('FHR 144')).toBeVisible();
+  broken.mockRestore();
   reported.mockRestore();
 });
 

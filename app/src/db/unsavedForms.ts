@@ -20,14 +20,21 @@ export interface FormStart {
   begunAtVersion?: number;
 }
 
+/** A half-filled sheet, which opens again over her partograph. */
+export interface UnsavedSheet {
+  id: string;
+  kind: 'note' | 'drug' | 'birthTimes' | 'babyEnding';
+  fetus?: number;
+}
+
 export interface FormRoute {
   name: string;
-  params?: { caseId?: string; fetus?: number; start?: FormStart; unsavedEntry?: 'note' | 'drug' };
+  params?: { caseId?: string; fetus?: number; start?: FormStart; sheet?: UnsavedSheet };
 }
 
 interface UnsavedForm {
   id: string;
-  /** Where it opens again. A `FormSheet` has none. */
+  /** Where it opens again. */
   route?: FormRoute;
   edits: FormEdit[];
 }

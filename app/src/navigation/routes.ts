@@ -1,4 +1,5 @@
 import type { DeliverySection, ReportSelection } from '@lahira/domain';
+import type { UnsavedSheet } from '@db/unsavedForms';
 
 export type CaseRoute =
   | 'Partograph'
@@ -16,8 +17,7 @@ export type CaseRoute =
 export type Routes = Record<CaseRoute, { caseId: string }> & {
   Tabs: undefined;
   NewCase: undefined;
-  /** With an unsaved entry, its sheet opens over the chart. */
-  Partograph: { unsavedEntry?: 'note' | 'drug' };
+  Partograph: { sheet?: UnsavedSheet };
   /** With a section, she has come to correct an answer in it. */
   DeliveryNotes: { section?: DeliverySection };
   Birth: { caseId: string; fetus: number };

@@ -1,6 +1,8 @@
 import type { PropsWithChildren } from 'react';
 import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { Notice } from '@components/ui/Notice';
+import type { UnsavedSheet } from '@db/unsavedForms';
+import { useSheetRoute } from '@hooks/queries/useSheetRoute';
 import { useLocale } from '@hooks/useLocale';
 import { useSubmit } from '@hooks/useSubmit';
 import { Button } from '../ui/Button';
@@ -10,8 +12,11 @@ import { useUnsavedForm } from './useUnsavedForm';
 
 interface Props<FormValues extends FieldValues, Checked> extends PropsWithChildren {
   form: UseFormReturn<FormValues, unknown, Checked>;
-  /** Names this form and its record. What she had typed is put back under this name. */
-  id: string;
+  caseId: string;
+  /** What she types is kept under this, and comes back if the app is ended. */
+  keptAs: UnsavedSheet;
+  /** The record as form values, if the form opens with more than it holds. */
+  stored?: object;
   title: string;
   subtitle: string;
   onSave(values: Checked): Promise<unknown>;
@@ -21,7 +26,9 @@ interface Props<FormValues extends FieldValues, Checked> extends PropsWithChildr
 /** A short form in a sheet, which closes once it is saved. */
 export function FormSheet<FormValues extends FieldValues, Checked>({
   form,
-  id,
+  caseId,
+  keptAs,
+  stored,
   title,
   subtitle,
   onSave,
@@ -31,7 +38,8 @@ export function FormSheet<FormValues extends FieldValues, Checked>({
   const { words } = useLocale();
   const dialogs = useDialogs();
   const { isDirty } = form.formState;
-  const { notice, forget } = useUnsavedForm(form, { id });
+  const route = useSheetRoute(caseId, keptAs);
+  const { notice, forget } = useUnsavedForm(form, { id: keptAs.id, route, stored });
   const submit = useSubmit(form, (values) => onSave(values).then(leave));
 
   function leave(): void {

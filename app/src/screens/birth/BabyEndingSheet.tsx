@@ -27,7 +27,8 @@ export function BabyEndingSheet({ labour, birth, close }: Props) {
   return (
     <FormSheet
       form={form}
-      id={`BabyEnding/${birth.id}`}
+      caseId={labour.case.id}
+      keptAs={{ id: `BabyEnding/${birth.id}`, kind: 'babyEnding', fetus: birth.fetus }}
       title={nameOfBaby(labour.case, birth.fetus, words)}
       subtitle={describeCase(labour.case, words)}
       onSave={(fields) => save({ entity: 'birth', before: birth, fields })}

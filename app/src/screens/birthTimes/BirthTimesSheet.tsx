@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { birthTimeForKeys } from '@clock/birthTimeForKeys';
 import { ChoiceField } from '@components/form/ChoiceField';
 import { FormSheet } from '@components/form/FormSheet';
+import { toFormValues } from '@components/form/formValues';
 import { PersonFields } from '@components/form/PersonFields';
 import { TimeField } from '@components/form/TimeField';
 import { useRecordForm } from '@components/form/useRecordForm';
@@ -34,7 +35,7 @@ interface Props extends LabourProps {
 
 /** For a birth that is entered afterwards. Its times may precede her arrival, which they do not move. */
 export function BirthTimesSheet({ labour, known, close }: Props) {
-  const { words } = useLocale();
+  const { words, format } = useLocale();
   const { fields } = words;
   const { now } = useServices();
   const { save } = useSave(labour.case.id);
@@ -42,10 +43,9 @@ export function BirthTimesSheet({ labour, known, close }: Props) {
   const [asOpened] = useState(labour);
   const { fetus, isLastBaby } = subjectOfSheet(asOpened);
   const openedAt = useOpenedAt();
-  const form = useRecordForm(birthTimesSchema(labour, now, fetus), {
-    ...recordedTimes(asOpened),
-    ...known,
-  });
+  const schema = birthTimesSchema(labour, now, fetus);
+  const recorded = recordedTimes(asOpened);
+  const form = useRecordForm(schema, { ...recorded, ...known });
   useStoredTimes(form, recordedTimes(labour, fetus));
   const times = useWatch({ control: form.control }) as BirthTimes;
   const bornAt = times.birthAt ? birthTimeForKeys(times.birthAt, labour) : undefined;
@@ -54,7 +54,9 @@ export function BirthTimesSheet({ labour, known, close }: Props) {
   return (
     <FormSheet
       form={form}
-      id={`BirthTimes/${labour.case.id}/${fetus}`}
+      caseId={labour.case.id}
+      keptAs={{ id: `BirthTimes/${labour.case.id}/${fetus}`, kind: 'birthTimes', fetus }}
+      stored={toFormValues(schema, recorded, format)}
       title={words.arrival.birthTimes}
       subtitle={describeCase(labour.case, words)}
       onSave={(checked) => save(...birthTimesDrafts(asOpened, checked))}

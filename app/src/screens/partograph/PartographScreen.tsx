@@ -15,7 +15,6 @@ import { useOverlays } from '@hooks/useOverlays';
 import { space } from '@theme/metrics';
 import { AfterBirthView } from '../birth/AfterBirthView';
 import { DuplicateNotice } from '../entry/DuplicateNotice';
-import { ReopenUnsavedEntry } from '../entry/flow/ReopenUnsavedEntry';
 import { DepartureNotice } from '../handover/DepartureNotice';
 import { LatestHandoverNote } from '../handover/LatestHandoverNote';
 import { LeftNotice } from '../handover/LeftNotice';
@@ -24,6 +23,7 @@ import { describeTrend } from './describeTrend';
 import { Overview } from './overview/Overview';
 import { PartographLayout } from './PartographLayout';
 import { RecordNotices } from './RecordNotices';
+import { ReopenUnsavedSheet } from './ReopenUnsavedSheet';
 import { EntryTable } from './table/EntryTable';
 import { Toolbar } from './Toolbar';
 import { useShowEntries } from './useShowEntries';
@@ -129,7 +129,7 @@ export function PartographScreen({ labour }: LabourProps) {
         )}
         <Content labour={labour} width={width} place={choice?.place} onTapEntries={showEntries} />
       </PartographLayout>
-      <ReopenUnsavedEntry />
+      <ReopenUnsavedSheet labour={labour} />
     </PausedWhileHidden>
   );
 }

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useFormStart } from '@hooks/queries/useFormStart';
+import { useSheetRoute } from '@hooks/queries/useSheetRoute';
 import { useUnsavedEdits } from '@hooks/queries/useUnsavedEdits';
 import { useOverlays } from '@hooks/useOverlays';
 import type { InputValues } from '@observations/inputs';
@@ -12,11 +12,9 @@ import type { EntryFlow } from '../steps';
 export function useUnsavedEntry(caseId: string, flow: EntryFlow) {
   const { showError } = useOverlays();
   const keptKind = flow === 'note' || flow === 'drug' ? flow : undefined;
-  const start = useFormStart(caseId);
-  const copy = useUnsavedEdits(`${keptKind}/${caseId}`, {
-    name: 'Partograph',
-    params: { caseId, start, unsavedEntry: keptKind },
-  });
+  const id = `${keptKind}/${caseId}`;
+  const route = useSheetRoute(caseId, keptKind ? { id, kind: keptKind } : undefined);
+  const copy = useUnsavedEdits(id, route);
   const [restored, setRestored] = useState<InputValues>();
 
   function keep(values: InputValues): void {

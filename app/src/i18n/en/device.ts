@@ -1,6 +1,8 @@
 export const deviceWords = {
   unsavedForm: {
     restored: 'What you had typed is back. It is not saved yet.',
+    birthChanged:
+      'Your half-filled form was not kept, because that birth has changed since. Check the baby’s card.',
     changedMeanwhile: (fields: string) => `Changed meanwhile, so shown as saved: ${fields}.`,
   },
   damagedKey: {

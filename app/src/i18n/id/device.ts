@@ -3,6 +3,8 @@ import type { deviceWords as english } from '../en/device';
 export const deviceWords: typeof english = {
   unsavedForm: {
     restored: 'Isian Anda tadi sudah dipulihkan, tetapi belum tersimpan.',
+    birthChanged:
+      'Isian Anda tadi tidak disimpan karena catatan kelahiran itu sudah berubah. Periksa kartu bayi.',
     changedMeanwhile: (fields) =>
       `Sudah diubah sejak itu, jadi tampil seperti yang tersimpan: ${fields}.`,
   },

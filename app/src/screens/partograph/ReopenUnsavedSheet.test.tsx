@@ -58,3 +58,11 @@ it('stops coming back for a first twin whom a colleague has recorded', async () 
 
   expect(screen.queryByRole('button', { name: 'Emergency' })).toBeNull();
 });
+
+it('tells her that the form for that twin was not kept', async () => {
+  const app = await beginBirthTimes([caseAdmitted('08:00', { fetusCount: 2 })]);
+
+  await app.restart([birth('09:50')]);
+
+  expect(await screen.findByText(/^Your half-filled form was not kept/)).toBeVisible();
+});

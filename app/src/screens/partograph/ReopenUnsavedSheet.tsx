@@ -12,6 +12,7 @@ import type { RenderSheet } from '@components/useOpenCaseSheet';
 import { WithLabour, type LabourProps } from '@components/WithLabour';
 import type { UnsavedSheet } from '@db/unsavedForms';
 import { useDeleteUnsavedForm } from '@hooks/queries/useDeleteUnsavedForm';
+import { useLocale } from '@hooks/useLocale';
 import { useIsSheetOpen, useOverlays } from '@hooks/useOverlays';
 import type { Routes } from '@navigation/routes';
 import { BabyEndingSheet } from '../birth/BabyEndingSheet';
@@ -37,7 +38,8 @@ export function ReopenUnsavedSheet({ labour }: LabourProps) {
   const deleteUnsavedForm = useDeleteUnsavedForm();
   const navigation = useNavigation<NavigationProp<Routes, 'Partograph'>>();
   const route = useRoute<RouteProp<Routes, 'Partograph'>>();
-  const { openSheet, showError } = useOverlays();
+  const { openSheet, showError, showToast } = useOverlays();
+  const { words } = useLocale();
   const isFocused = useIsFocused();
   const isSheetOpen = useIsSheetOpen();
   const waiting = isFocused && !isSheetOpen ? route.params.sheet : undefined;
@@ -46,6 +48,7 @@ export function ReopenUnsavedSheet({ labour }: LabourProps) {
     navigation.setParams({ sheet: undefined });
     const render = rendererOf(sheet, labour);
     if (!render) {
+      showToast(words.unsavedForm.birthChanged);
       deleteUnsavedForm(sheet.id).catch(showError);
       return;
     }

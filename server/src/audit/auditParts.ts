@@ -10,9 +10,19 @@ import type { LoggedResult } from '../db/tables';
 
 type AuditPart = Pick<AuditEntry, 'fields' | 'before' | 'status' | 'reason'>;
 
-/** The write as she made it. A new record has no copy that she saw, and version 1 sends none. */
-function onHerCopy({ fields, base = {} }: Write): Pick<AuditPart, 'fields' | 'before'> | undefined {
-  return Object.keys(base).length > 0 ? { fields, before: base } : undefined;
+type Change = Pick<AuditPart, 'fields' | 'before'>;
+
+/** What was held back never touched the server's copy, which may hold values that she did not see. */
+function asSheMadeIt({ entity, fields, base }: Write, names: string[], onServer: Change): Change {
+  // Version 1 does not say what she saw.
+  if (!base) {
+    return { fields: pickFields(onServer.fields, names), before: onServer.before };
+  }
+  if (Object.keys(base).length > 0) {
+    return { fields: pickFields(fields, names), before: base };
+  }
+  // To her the record was new, so nothing else says which twin it is.
+  return { fields: pickFields(fields, entity === 'birth' ? ['fetus', ...names] : names) };
 }
 
 /** What the write did to the record. One that was applied in part is told as two: applied, and held back. */
@@ -27,14 +37,9 @@ export function auditParts(write: Write, before: Fields | null, result: LoggedRe
 
   const undecided = status === 'ok' ? [] : (result.heldFields ?? Object.keys(fields));
   const heldFields = [...undecided, ...overtakenFields];
-  // What was held back never touched the server's copy, which may hold values that she did not see.
-  const attempt = onHerCopy(write) ?? onServer;
+  const heldChanges = heldFields.filter((name) => name in fields);
   const held: AuditPart = {
-    before: attempt.before,
-    fields: pickFields(
-      attempt.fields,
-      heldFields.filter((name) => name in fields),
-    ),
+    ...asSheMadeIt(write, heldChanges, onServer),
     status: status === 'ok' ? 'denied' : status,
     reason: result.status === 'denied' ? result.reason : undefined,
   };

@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
 import { gzipSync } from 'node:zlib';
-import { series, toIso } from '@lahira/domain';
+import { birthId, series, toIso } from '@lahira/domain';
 import { apiForTests } from '../../test/apiForTests';
 import { newColleague, newCoordinator } from '../../test/callers';
 import { admit, create, edit, observe } from '../../test/writes';
@@ -91,6 +91,34 @@ describe("a change by someone who had not seen a colleague's", () => {
     const hers = edit(newCase, { bed: '5' }, { base: newCase.fields });
 
     expect(await lastEntryAfter(moved, hers)).toMatchObject({ status: 'ok', before: { bed: '2' } });
+  });
+
+  describe('a record that both of them began', () => {
+    const begun = (entity, fields, id = newCase.id) =>
+      create(entity, { caseId: newCase.id, ...fields }, { id, base: {} });
+    const born = (fields) =>
+      begun('birth', { fetus: 1, birthAt: newCase.editedAt, ...fields }, birthId(newCase.id, 1));
+    const stillborn = born({ liveBirth: false, weightGrams: 1900 });
+
+    it.each([
+      ['birth', stillborn, born({ weightGrams: 2000 })],
+      [
+        'set of delivery notes',
+        begun('deliveryNotes', { tearDegree: '2' }),
+        begun('deliveryNotes', { tearDegree: '0' }),
+      ],
+    ])("does not tell her refused %s as an edit of the colleague's", async (_, theirs, hers) => {
+      const entry = await lastEntryAfter(theirs, hers);
+
+      expect(entry.status).not.toBe('ok');
+      expect(entry.before).toBeUndefined();
+    });
+
+    it('says which baby a refused value was for', async () => {
+      const { fields } = await lastEntryAfter(stillborn, born({ weightGrams: 2000 }));
+
+      expect(fields).toEqual({ fetus: 1, weightGrams: 2000 });
+    });
   });
 
   it('holds only her own ticks if it was refused', async () => {

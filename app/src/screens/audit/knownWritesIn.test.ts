@@ -57,6 +57,23 @@ describe("with the server's log", () => {
   });
 });
 
+describe('a death that was first held back', () => {
+  const baby = birth('09:00', { diedAt: iso('09:40') });
+  const sentAgain = logged(baby, 'dewi', '11:00', { diedAt: iso('09:40') });
+
+  it.each(['conflict', 'denied'])('was entered when she first saved it (%s)', (state) => {
+    const log = [logged(baby, 'dewi', '10:00', { diedAt: iso('09:40') }, state), sentAgain];
+
+    expect(recorderOf('Baby died', [baby], { log })).toBe('dewi · entered 10:00');
+  });
+
+  it('was entered anew if she then gave another time', () => {
+    const log = [logged(baby, 'dewi', '10:00', { diedAt: iso('09:30') }, 'conflict'), sentAgain];
+
+    expect(recorderOf('Baby died', [baby], { log })).toBe('dewi · entered 11:00');
+  });
+});
+
 describe("from the phone's copy", () => {
   it("says who recorded the mother's death, and when", () => {
     expect(recorderOf('Mother died', [byDewi(died)])).toBe('dewi · entered 12:00');

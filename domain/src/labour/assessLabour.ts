@@ -14,7 +14,7 @@ import { timelineOf, type Timeline } from './timeline';
 export interface Assessment extends Timeline {
   /** Resolved ones too, the most pressing first. A rule has at most one that is unresolved. */
   warnings: Warning[];
-  /** The ids of the records behind any warning's findings. */
+  /** The ids of the readings behind any warning's findings. */
   abnormalIds: Set<string>;
   /** The soonest first. A closed case has none, and no deadlines. */
   due: Due[];
@@ -41,12 +41,13 @@ export function assessLabour(labour: Labour, now: number, withServerCopies?: Lab
     ? mergeWarnings(own, warningsOf(withServerCopies, timelineOf(withServerCopies), now), labour)
     : own;
   const isClosed = timeline.milestones.closedAt !== undefined;
+  const findingIds = new Set(own.flatMap(({ findings }) => findings.map(({ id }) => id)));
   return {
     ...timeline,
     stage: isPostnatal(timeline.milestones, now) ? 'postnatal' : timeline.stage,
     warnings,
     unknownRecords: labour.unknownRecords,
-    abnormalIds: new Set(own.flatMap(({ findings }) => findings.map(({ id }) => id))),
+    abnormalIds: new Set(timeline.readings.map(({ id }) => id).filter((id) => findingIds.has(id))),
     due: isClosed ? [] : dueTimesOf(labour, timeline, warnings, now),
     deadlines: isClosed ? [] : deadlinesOf(timeline.milestones, labour, now),
   };

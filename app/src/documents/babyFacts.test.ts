@@ -10,3 +10,11 @@ it.each([
     `\n${label}: 07/01/2027, 09:40 · Asphyxia`,
   );
 });
+
+it("says in the mother's letter where her baby went", () => {
+  const sent = birth('09:00', { referredAt: iso('09:40'), destination: 'RSUD Kota' });
+
+  expect(referralText(documentDataOf(sent))).toContain(
+    'Baby referred: 07/01/2027, 09:40 · RSUD Kota',
+  );
+});

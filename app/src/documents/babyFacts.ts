@@ -6,7 +6,7 @@ import {
   wasTickedInNotes,
   type Birth,
 } from '@lahira/domain';
-import { describeTimeAndCause, nameOfBaby } from '@text/describeBirth';
+import { describeTimeAndCause, nameOfBaby, withTwin } from '@text/describeBirth';
 import { describeFieldValue } from '@text/describeField';
 import { describeBaby, nameOfBirth } from '@text/describeRecord';
 import { joinParts } from '@utils/joinParts';
@@ -18,7 +18,7 @@ export function babyFacts(birth: Birth, { labour, locale }: DocumentData): Fact[
   const { words, format } = locale;
   const twin = twinNumberOf(labour.case, birth.fetus);
   const babyFact = (label: string, value: string) => ({
-    label: twin === undefined ? label : `${label} (${words.readings.baby(twin)})`,
+    label: withTwin(label, labour.case, birth.fetus, words),
     value,
   });
   const born = {
@@ -41,7 +41,11 @@ export function babyFacts(birth: Birth, { labour, locale }: DocumentData): Fact[
     ),
     fact(
       words.baby.referred(baby),
-      describeTimeAndCause(birth.referredAt, birth.referralCause, locale),
+      joinParts([
+        birth.referredAt && format.dateTime(birth.referredAt),
+        birth.destination,
+        birth.referralCause,
+      ]),
     ),
     fact(words.baby.died(baby), describeTimeAndCause(birth.diedAt, birth.deathCause, locale)),
   ];

@@ -16,7 +16,7 @@ import { describeCode } from './describeCode';
 
 type BabyEnding = Pick<
   BirthFields,
-  'fetus' | 'referredAt' | 'referralCause' | 'diedAt' | 'deathCause'
+  'fetus' | 'referredAt' | 'destination' | 'referralCause' | 'diedAt' | 'deathCause'
 >;
 
 export const BABY_ENDING_FIELDS = ['referredAt', 'diedAt'] as const;
@@ -34,6 +34,17 @@ export function nameOfTwin(
 /** `Baby`, or for one of twins `Baby 2`. */
 export function nameOfBaby(caseRecord: CaseFields, fetus: number, words: Words): string {
   return nameOfTwin(caseRecord, fetus, words) ?? words.baby.single;
+}
+
+/** `Vitamin K1`, or for one of twins `Vitamin K1 (Baby 2)`. */
+export function withTwin(
+  label: string,
+  caseRecord: CaseFields,
+  fetus: number,
+  words: Words,
+): string {
+  const twin = nameOfTwin(caseRecord, fetus, words);
+  return twin ? `${label} (${twin})` : label;
 }
 
 export function describeAttendant(
@@ -74,7 +85,7 @@ export function describeBabyEnding(
 ): string {
   const name = nameOfBaby(caseRecord, baby.fetus, words);
   return field === 'referredAt'
-    ? joinParts([words.baby.referred(name), baby.referralCause])
+    ? joinParts([words.baby.referred(name), baby.destination, baby.referralCause])
     : joinParts([words.baby.died(name), baby.deathCause]);
 }
 

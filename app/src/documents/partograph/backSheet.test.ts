@@ -1,4 +1,4 @@
-import { birth, caseAdmitted } from '@lahira/domain/test/labours';
+import { birth, caseAdmitted, iso } from '@lahira/domain/test/labours';
 import { documentDataOf } from '../../../test/documentDataOf';
 import { backSheetHtml } from './backSheet';
 
@@ -12,4 +12,16 @@ it('dates the notes by the first twin when the second is born after midnight', (
   );
 
   expect(html).toMatch(/>Date<\/span><b>07\b/);
+});
+
+it('names the twin who was breastfed within an hour', () => {
+  const html = backSheetHtml(
+    documentDataOf(
+      caseAdmitted('08:00', { fetusCount: 2 }),
+      birth('09:00'),
+      birth('09:10', { fetus: 2, imdAt: iso('09:20') }),
+    ),
+  );
+
+  expect(html).toContain('Breastfed within an hour (Baby 2)');
 });

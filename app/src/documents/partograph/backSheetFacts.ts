@@ -10,7 +10,7 @@ import {
   type DeliverySection,
 } from '@lahira/domain';
 import type { Locale } from '@i18n/locale';
-import { describeTimeAndCause } from '@text/describeBirth';
+import { describeTimeAndCause, withTwin } from '@text/describeBirth';
 import { describeDiagnosis } from '@text/describeCase';
 import { describeFieldValue } from '@text/describeField';
 import { joinParts } from '@utils/joinParts';
@@ -85,7 +85,9 @@ function feedingFacts(birth: Birth, { labour, locale }: DocumentData): Fact[] {
     return [];
   }
   const isInTime = isWithin(HOUR, minuteOf(birth.birthAt), birth.imdAt);
-  return routineCareFacts(locale.words.fields.breastfedWithinHour, isInTime, locale);
+  const { words } = locale;
+  const label = withTwin(words.fields.breastfedWithinHour, labour.case, birth.fetus, words);
+  return routineCareFacts(label, isInTime, locale);
 }
 
 function newbornFacts(documentData: DocumentData): Fact[] {

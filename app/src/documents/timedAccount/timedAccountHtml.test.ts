@@ -192,3 +192,15 @@ it('tells that a headache was urgent, though her blood pressure came down later'
 
   expect(urgent).toMatchObject([{ at: at('09:10'), text: expect.stringMatching(/headache/i) }]);
 });
+
+it('does not mark the mode of birth as abnormal when the baby is small', () => {
+  const small = birth('09:00', { weightGrams: 2200, mode: 'spontaneous_vaginal' });
+
+  expect(accountOf(small)).not.toContain('(!)');
+});
+
+it('says where a baby was referred to', () => {
+  const sent = birth('09:00', { referredAt: iso('09:40'), destination: 'RSUD Kota' });
+
+  expect(accountOf(sent)).toContain('Baby referred · RSUD Kota');
+});

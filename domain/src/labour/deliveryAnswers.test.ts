@@ -29,8 +29,6 @@ function answersOf(answers, entries) {
 
 describe('what is already recorded', () => {
   it.each([
-    [{ atonyCare: ['methylergometrine'] }, drug('09:20', 'Inj. Methergin', '0,2 mg IM')],
-    [{ atonyCare: ['oxytocin_drip'] }, drug('09:20', 'RL + oksitosin', '20 U, 28 tpm')],
     [{ atonyCare: ['bimanual_compression'] }, action('09:20', 'bimanual_compression')],
     [{ placentaCare: ['manual_removal'] }, action('09:10', 'manual_removal')],
     [{ shoulderDystocia: true }, sign('08:58', 'shoulder_dystocia')],
@@ -38,16 +36,33 @@ describe('what is already recorded', () => {
     expect(answersOf(recordedAnswers, [...DELIVERED, entry])).toEqual(answers);
   });
 
+  describe.each([
+    ['methylergometrine', drug('09:20', 'Inj. Methergin', '0,2 mg IM')],
+    ['oxytocin_drip', drug('09:20', 'RL + oksitosin', '20 U, 28 tpm')],
+  ])('with %s after the birth', (care, dose) => {
+    it.each([
+      ['a soft uterus', uterus('09:15', 'soft')],
+      ['a haemorrhage', bloodLoss('09:15', 600)],
+      ['her answer that there was one', placenta('09:10', { atony: true })],
+    ])('gives care for an atony after %s', (_, entry) => {
+      expect(answersOf(recordedAnswers, [birth('09:00'), entry, dose]).atonyCare).toEqual([care]);
+    });
+
+    it('claims no atony when nothing points to one', () => {
+      expect(answersOf(recordedAnswers, [...DELIVERED, dose])).toEqual({});
+    });
+  });
+
   it('takes nothing from a deleted dose', () => {
-    expect(answersOf(recordedAnswers, [...DELIVERED, deleted(drug('09:20', 'Methergin'))])).toEqual(
-      {},
-    );
+    const entries = [...DELIVERED, uterus('09:15', 'soft'), deleted(drug('09:20', 'Methergin'))];
+
+    expect(answersOf(recordedAnswers, entries)).toEqual({});
   });
 
   it('does not put back a tick that she took away', () => {
     const entries = [
       birth('09:00'),
-      placenta('09:10', { atonyCare: [] }),
+      placenta('09:10', { atony: true, atonyCare: [] }),
       drug('09:20', 'Methergin'),
     ];
 

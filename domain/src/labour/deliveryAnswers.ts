@@ -57,6 +57,14 @@ function atonyCareOf(labour: Labour, { milestones: { lastBirthAt } }: Assessment
   return care;
 }
 
+/** A uterotonic alone does not, since it is also given to prevent one. */
+function pointsToAtony(labour: Labour, { warnings }: Assessment): boolean {
+  const hasSign = warnings.some(
+    ({ ruleCode }) => ruleCode === 'uterus_soft' || ruleCode === 'haemorrhage',
+  );
+  return labour.deliveryNotes?.atony ?? (hasSign || wasDone('bimanual_compression', labour));
+}
+
 function hadShoulderDystocia({ readings }: Assessment): boolean {
   return measuredOf(readings, 'sign').some(({ code }) => code === 'shoulder_dystocia');
 }
@@ -65,7 +73,7 @@ function hadShoulderDystocia({ readings }: Assessment): boolean {
 export function recordedAnswers(labour: Labour, assessment: Assessment): DeliveryAnswers {
   const answers: DeliveryAnswers = {};
   const atonyCare = atonyCareOf(labour, assessment);
-  if (atonyCare.length > 0 && labour.deliveryNotes?.atony !== false) {
+  if (atonyCare.length > 0 && pointsToAtony(labour, assessment)) {
     answers.atonyCare = atonyCare;
   }
   if (hadShoulderDystocia(assessment)) {

@@ -1,8 +1,9 @@
-import { birth, drug, placenta } from '@lahira/domain/test/labours';
+import { birth, drug, placenta, uterus } from '@lahira/domain/test/labours';
 import { documentDataOf } from '../../../test/documentDataOf';
 import { answerTo } from './backSheetAnswers';
 
-const atonyCareWith = (entry) => answerTo('atonyCare', documentDataOf(birth('09:00'), entry));
+const atonyCareWith = (entry) =>
+  answerTo('atonyCare', documentDataOf(birth('09:00'), uterus('09:05', 'soft'), entry));
 
 it('ticks a recorded methylergometrine although the delivery notes were never saved', () => {
   expect(atonyCareWith(drug('09:20', 'Methergin'))).toEqual(
@@ -13,6 +14,7 @@ it('ticks a recorded methylergometrine although the delivery notes were never sa
 it('ticks no care for an atony that she says there was not', () => {
   const data = documentDataOf(
     birth('09:00'),
+    uterus('09:05', 'soft'),
     placenta('09:10', { atony: false }),
     drug('09:20', 'Methergin'),
   );

@@ -64,7 +64,11 @@ describe('the usual course', () => {
 });
 
 it('takes methylergometrine from her drugs', async () => {
-  const app = await atBedside([birth('09:00'), placenta('09:10'), drug('09:20', 'Methergin')]);
+  const app = await atBedside([
+    birth('09:00'),
+    placenta('09:10', { atony: true }),
+    drug('09:20', 'Methergin'),
+  ]);
 
   await tap('Delivery notes', 'Save');
 

@@ -104,6 +104,7 @@ export * from './warnings/afterBirth';
 export * from './warnings/closedWarnings';
 export * from './warnings/lateWarningsOf';
 export * from './warnings/limits';
+export { severityOf } from './warnings/readingEpisodes';
 export * from './warnings/ruleCodes';
 export { isSevereBp } from './warnings/rules/mother';
 export { fromStoredFinding, toStoredFinding } from './warnings/storedEpisodes';

@@ -3,6 +3,7 @@ import {
   isSevereBp,
   lagOfFinding,
   LIMITS,
+  severityOf,
   splitByBaby,
   twinNumberOf,
   type Case,
@@ -25,11 +26,13 @@ function kindOf(finding: Finding): string {
   return 'code' in finding ? `${finding.type} ${finding.code}` : finding.type;
 }
 
-/** The worst finding, then the latest of each other kind: fast breathing must not hide a fit. */
-export function mainFindingsOf({ worst, findings }: Warning): Finding[] {
-  const latestOfKind = new Map(findings.map((finding) => [kindOf(finding), finding]));
-  latestOfKind.delete(kindOf(worst));
-  return [worst, ...latestOfKind.values()];
+/** The worst finding, then the worst of each other kind: fast breathing must not hide a fit. */
+export function mainFindingsOf({ ruleCode, worst, findings }: Warning): Finding[] {
+  const worseOf = (earlier: Finding, later: Finding) =>
+    severityOf(ruleCode, earlier) > severityOf(ruleCode, later) ? earlier : later;
+  const byKind = groupBy(findings, kindOf);
+  byKind.delete(kindOf(worst));
+  return [worst, ...[...byKind.values()].map((ofKind) => ofKind.reduce(worseOf))];
 }
 
 function nameOfFinding(finding: Finding, words: Words): string | undefined {

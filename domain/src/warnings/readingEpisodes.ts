@@ -11,12 +11,13 @@ import type { ObservationType } from '../observations/observationTypes';
 import { isAhead } from '../time';
 import { collectEpisodes, type RuleResult } from './collectEpisodes';
 import type { Circumstances, ReadingRule } from './readingRule';
+import type { RuleCode } from './ruleCodes';
 import { mayBeFirstBirth } from './rules/admission';
 import { BABY_RULES } from './rules/baby';
 import { CONTRACTION_RULES } from './rules/contractions';
 import { MAGNESIUM_RULES } from './rules/magnesium';
 import { MOTHER_RULES } from './rules/mother';
-import type { Episode } from './warning';
+import type { Episode, Finding } from './warning';
 
 type Rule = ReadingRule<ObservationType>;
 
@@ -25,6 +26,18 @@ const RULES_BY_CODE = [...groupBy(RULES, ({ code }) => code)];
 
 /** Worse than any number on the scale. */
 const OFF_SCALE_SEVERITY: Record<OffScale, number> = { above: 1000, below: 2000, absent: 3000 };
+
+/** Higher is worse. Zero for a finding that the rule does not rank. */
+export function severityOf(ruleCode: RuleCode, finding: Finding): number {
+  if (!('stored' in finding)) {
+    return 0;
+  }
+  if (isOffScale(finding)) {
+    return OFF_SCALE_SEVERITY[finding.offScale];
+  }
+  const rule = RULES.find(({ code, type }) => code === ruleCode && type === finding.type);
+  return rule?.severity?.(finding) ?? 0;
+}
 
 function circumstancesOf(
   reading: Reading,
@@ -54,8 +67,8 @@ function applyRule(
   if (rule.opensOnlyWhen && !rule.opensOnlyWhen(circumstances)) {
     return undefined;
   }
+  const severity = severityOf(rule.code, reading);
   if (isOffScale(reading)) {
-    const severity = OFF_SCALE_SEVERITY[reading.offScale];
     return rule.offScale?.includes(reading.offScale)
       ? { reading, abnormal: true, urgent: true, severity }
       : undefined;
@@ -64,7 +77,7 @@ function applyRule(
     reading,
     abnormal: true,
     urgent: rule.isUrgent?.(reading, circumstances) ?? false,
-    severity: rule.severity?.(reading) ?? 0,
+    severity,
   };
 }
 

@@ -3,6 +3,7 @@ import {
   at,
   babyBreathing,
   babyCheck,
+  babyTemp,
   birth,
   breathing,
   caseAdmitted,
@@ -14,6 +15,7 @@ import {
   pulse,
   reflex,
   sign,
+  temp,
   warningOf,
 } from '@lahira/domain/test/labours';
 import { ENGLISH } from '../../../test/documentDataOf';
@@ -63,6 +65,36 @@ it('keeps an earlier note, with its time, after a later acknowledgement', () => 
   const second = acknowledgement('10:05', 'pulse_high', labourWith(...entries));
 
   expect(lineOf('pulse_high', [...entries, second])).toBe(
-    'Fast pulse: Pulse 140 · 10:00 · Gave fluids (09:05)',
+    'Fast pulse: Pulse 140 · 10:00 (earlier Pulse 130 · 09:00) · Gave fluids (09:05)',
+  );
+});
+
+it.each([
+  ['34 °C', [babyTemp('10:20', 34), babyCheck('10:30', 'fit'), babyTemp('10:40', 36)]],
+  ['32 °C', [babyTemp('10:20', 32), babyTemp('10:40', 35)]],
+  ['10/min', [babyBreathing('10:20', 10), babyBreathing('10:40', 28)]],
+])("keeps a baby's %s after a milder reading", (worst, readings) => {
+  const entries = [birth('10:00'), babyCheck('10:10', 'blue'), ...readings];
+
+  expect(lineOf('baby_danger', entries)).toContain(`${worst} · 10:20`);
+});
+
+it('calls her slowest breathing on magnesium the worst', () => {
+  const entries = [drug('09:00', 'MgSO4', '4 g IV'), breathing('10:00', 8), breathing('10:20', 14)];
+
+  expect(lineOf('magnesium_toxicity', entries)).toContain('worst Breathing 8/min · 10:00');
+});
+
+it('says when a fever that has risen was first found', () => {
+  expect(lineOf('temp_high', [temp('09:00', 38.4), temp('15:00', 39.2)])).toContain(
+    '(earlier Temp 38.4 °C · 09:00)',
+  );
+});
+
+it('tells every fit, and not only the last', () => {
+  const fits = [sign('09:00', 'fit'), sign('10:00', 'fit'), sign('11:00', 'fit')];
+
+  expect(lineOf('danger_sign', fits)).toBe(
+    'Fit: Danger sign · 11:00 (earlier Fit · 09:00; Fit · 10:00) · Urgent',
   );
 });

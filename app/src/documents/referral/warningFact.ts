@@ -1,4 +1,4 @@
-import { splitByBaby, type Warning } from '@lahira/domain';
+import { splitByBaby, type Finding, type Warning } from '@lahira/domain';
 import { describeResponseNotes } from '@text/describeResponseNotes';
 import {
   describeWithTimes,
@@ -13,17 +13,23 @@ import { fact, type Fact } from '../html/blocks';
 
 type Source = Pick<DocumentData, 'labour' | 'locale' | 'now'>;
 
-/** Where the worst finding hides the latest, both are given and named. */
+/** Where the worst finding hides the latest, both are given and named. So is how it began. */
 function describeCourse(warning: Warning, { labour, locale, now }: Source): string {
-  const { latest, ruleCode } = warning;
+  const { findings, first, latest, ruleCode } = warning;
   const summary = summaryOfWarning(warning, labour.case, now, locale);
-  const hasLatest = mainFindingsOf(warning).some(({ id }) => id === latest.id);
-  if (hasLatest || ruleCode === 'haemorrhage' || namesEachFinding(warning)) {
+  if (ruleCode === 'haemorrhage') {
     return summary;
   }
   const { letter } = locale.words;
-  const last = describeWithTimes([latest], labour.case, now, locale);
-  return `${letter.worst(summary)}; ${letter.latest(last)}`;
+  const isHidden = ({ id }: Finding) => mainFindingsOf(warning).every((main) => main.id !== id);
+  const describe = (hidden: Finding[]) => describeWithTimes(hidden, labour.case, now, locale);
+
+  const earlier = (namesEachFinding(warning) ? findings : [first]).filter(isHidden);
+  const told = earlier.length > 0 ? `${summary} (${letter.earlier(describe(earlier))})` : summary;
+  if (namesEachFinding(warning) || !isHidden(latest)) {
+    return told;
+  }
+  return `${letter.worst(told)}; ${letter.latest(describe([latest]))}`;
 }
 
 export function warningFact(warning: Warning, source: Source): Fact {

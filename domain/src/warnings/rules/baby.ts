@@ -40,6 +40,8 @@ const unwellBaby: ReadingRule<'baby_check'> = {
   type: 'baby_check',
   isAbnormal: ({ code }) => code !== 'well',
   isUrgent: always,
+  // A sign such as a fit is worse than any number in the same warning.
+  severity: () => Infinity,
 };
 
 const abnormalBabyBreathing: ReadingRule<'baby_breathing'> = {
@@ -47,6 +49,8 @@ const abnormalBabyBreathing: ReadingRule<'baby_breathing'> = {
   type: 'baby_breathing',
   isAbnormal: ({ perMinute }) => perMinute < babyBreathing.below || perMinute > babyBreathing.above,
   isUrgent: always,
+  severity: ({ perMinute }) =>
+    Math.max(babyBreathing.below - perMinute, perMinute - babyBreathing.above),
 };
 
 const abnormalBabyTemperature: ReadingRule<'baby_temp'> = {
@@ -54,6 +58,7 @@ const abnormalBabyTemperature: ReadingRule<'baby_temp'> = {
   type: 'baby_temp',
   isAbnormal: ({ celsius }) => celsius < babyTemp.below || celsius > babyTemp.above,
   isUrgent: ({ celsius }) => celsius < babyTemp.urgentBelow || celsius > babyTemp.above,
+  severity: ({ celsius }) => Math.max(babyTemp.urgentBelow - celsius, celsius - babyTemp.above),
 };
 
 export const BABY_RULES = [

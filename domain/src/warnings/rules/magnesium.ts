@@ -15,6 +15,7 @@ const slowBreathing: ReadingRule<'breathing'> = {
   opensOnlyWhen: ({ onMagnesium }) => onMagnesium,
   isAbnormal: ({ perMinute }) => perMinute < magnesium.breathingBelow,
   isUrgent: always,
+  severity: ({ perMinute }) => magnesium.breathingBelow - perMinute,
 };
 
 const absentReflex: ReadingRule<'reflex'> = {

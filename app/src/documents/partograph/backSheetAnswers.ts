@@ -3,6 +3,7 @@ import type { Locale } from '@i18n/locale';
 import { describeField, describeFieldValue, labelOfField } from '@text/describeField';
 import type { DocumentData } from '../documentData';
 import type { Fact } from '../html/blocks';
+import { labelOfPlace } from '../labelOfPlace';
 
 const ROUTINE_CARE: DeliveryField[] = ['cordTraction', 'fundalMassage'];
 
@@ -30,7 +31,8 @@ export function answerTo(
   field: DeliveryField,
   { labour, assessment, locale }: DocumentData,
 ): Fact[] {
-  const label = labelOfField(field, locale.words);
+  const label =
+    field === 'place' ? labelOfPlace(labour, locale.words) : labelOfField(field, locale.words);
   const answer = labour.deliveryNotes?.[field] ?? recordedAnswers(labour, assessment)[field];
   const question = deliveryFieldType(field);
   const fact =

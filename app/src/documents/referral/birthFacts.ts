@@ -11,6 +11,7 @@ import { babyFacts } from '../babyFacts';
 import { describeAttendants } from '../describeAttendants';
 import type { DocumentData } from '../documentData';
 import { fact, type Fact } from '../html/blocks';
+import { labelOfPlace } from '../labelOfPlace';
 import { drugEntriesOf, newbornDrugFacts } from './drugFacts';
 
 /** The back sheet asks these, and they change nothing that a hospital does. */
@@ -27,7 +28,7 @@ export function deliveryFacts(
     .filter((name) => !LEFT_OUT.includes(name))
     .map((name) =>
       fact(
-        labelWithStage(name, locale.words),
+        name === 'place' ? labelOfPlace(labour, locale.words) : labelWithStage(name, locale.words),
         describeField('deliveryNotes', name, notes?.[name], locale),
       ),
     );

@@ -19,3 +19,9 @@ it.each([
 
   expect(medicationsOf(labour, timelineOf(labour))[0].subject).toEqual(subject);
 });
+
+it('does not call a drip of magnesium completed, since its stop is not recorded', () => {
+  const labour = labourWith(drug('09:00', 'MgSO4', '6 g drip'));
+
+  expect(medicationsOf(labour, timelineOf(labour))[0].status).toBe('unknown');
+});

@@ -4,7 +4,7 @@ import { isForBaby, isNewbornDrug } from '../labour/newbornDrugs';
 import { runningDripOf } from '../labour/oxytocin';
 import type { Timeline } from '../labour/timeline';
 import type { Birth } from '../records/birth';
-import { isInfusion, type Medication } from '../records/medication';
+import { isDrugByDrip, isInfusion, type Medication } from '../records/medication';
 import { toIso } from '../time';
 import { derivedId, encounterIdOf, quantity, referenceTo, type Resource } from './resources';
 
@@ -35,13 +35,21 @@ function statusWithNoStop(labour: Labour): string {
   return outcomeOfCare(labour) ? 'unknown' : 'in-progress';
 }
 
-function doses(labour: Labour, { dripChanges }: Timeline): Resource[] {
-  const runningDrip = runningDripOf(dripChanges);
+function statusOfDose(medication: Medication, labour: Labour, { dripChanges }: Timeline): string {
+  if (medication.id === runningDripOf(dripChanges)?.id) {
+    return statusWithNoStop(labour);
+  }
+  // Only the oxytocin drip has a recorded end.
+  const hasEnded = dripChanges.some(({ id }) => id === medication.id);
+  return isDrugByDrip(medication) && !hasEnded ? 'unknown' : 'completed';
+}
+
+function doses(labour: Labour, timeline: Timeline): Resource[] {
   return withoutDeleted(labour.medications)
     .filter((medication) => !isInfusion(medication))
     .map((medication) => ({
       ...administrationOf(medication, labour),
-      status: medication.id === runningDrip?.id ? statusWithNoStop(labour) : 'completed',
+      status: statusOfDose(medication, labour, timeline),
       effectiveDateTime: medication.givenAt,
       performer: [{ actor: referenceTo(medication.recordedBy) }],
       // FHIR's `dosage` must hold a number, and a dose here is text.

@@ -15,7 +15,7 @@ import {
   reflex,
   sign,
 } from '@lahira/domain/test/labours';
-import { documentDataOf } from '../../../test/documentDataOf';
+import { documentDataOf, INDONESIAN } from '../../../test/documentDataOf';
 import { partographHtml } from './partographHtml';
 import { warningsHtml } from './warningsHtml';
 
@@ -93,4 +93,11 @@ it('dates an acknowledgement from after midnight, also when it is printed that d
   const nextMorning = { ...documentDataOf(...bleeding, seen), now: at('08:00+1') };
 
   expect(partographHtml(nextMorning, 'A4')).toMatch(/Acknowledged by Sari at 08\S+2027, 03:15/);
+});
+
+it('says in Indonesian that she answered a warning, and not that she acted on it', () => {
+  const slow = fhr('09:00', 90);
+  const data = documentDataOf(slow, acknowledgement('09:05', 'fhr_abnormal', labourWith(slow)));
+
+  expect(warningsHtml({ ...data, locale: INDONESIAN })).toContain('Ditanggapi oleh Sari');
 });

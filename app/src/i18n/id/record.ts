@@ -11,7 +11,7 @@ export const recordWords: typeof english = {
     outcome: 'Kasus ditutup',
     reopening: 'Kasus dibuka kembali',
     handover: 'Serah terima',
-    acknowledgement: 'Tindak lanjut',
+    acknowledgement: 'Ditanggapi',
     note: 'Catatan',
   },
   fields: {
@@ -147,7 +147,7 @@ export const recordWords: typeof english = {
     seen: 'Temuan yang dilihat',
     urgent: 'Darurat',
     note: 'Catatan',
-    acknowledgedAt: 'Waktu tindak lanjut',
+    acknowledgedAt: 'Waktu ditanggapi',
     text: 'Isi catatan',
     action: 'Tindakan',
     notedAt: 'Waktu dicatat',

@@ -104,9 +104,8 @@ export const reportWords: typeof english = {
       outOf: (done: string, all: string) => `${done} dari ${all} jadwal dipenuhi dalam 5 mnt`,
     },
     acknowledgement: {
-      title: 'Peringatan darurat sampai ditindaklanjuti',
-      outOf: (done: string, all: string) =>
-        `${done} dari ${all} peringatan darurat ditindaklanjuti`,
+      title: 'Peringatan darurat sampai ditanggapi',
+      outOf: (done: string, all: string) => `${done} dari ${all} peringatan darurat ditanggapi`,
     },
     referralDecision: {
       title: 'Peringatan sampai keputusan rujuk',

@@ -1,6 +1,8 @@
 import { acknowledgedFindings, birthId, HOUR, MINUTE, toIso } from '@lahira/domain';
 import { iso } from '@lahira/domain/test/labours';
 import { canMoveBack, readMovedEntries } from '@db/movedTimes';
+import { resolveConflict } from '@db/resolveConflict';
+import { sendAgain } from '@db/sendAgain';
 import { confirmMovedTimes } from '@session/confirmMovedTimes';
 import { syncInTurn } from './twoPhones';
 import { clockOf, wardAtEight } from './wrongClock';
@@ -17,6 +19,11 @@ const observeAt = (takenAt) =>
   ward.sari.save(ward.caseId, {
     entity: 'observation',
     fields: { type: 'fhr', valueNum: 140, takenAt },
+  });
+const closeWithDeathAt = (diedAt, caseId = ward.caseId) =>
+  ward.sari.save(caseId, {
+    entity: 'outcome',
+    fields: { mode: 'died_undelivered', motherCondition: 'died', deathCause: 'Eklampsia', diedAt },
   });
 
 describe('after a reboot at 10:00 with no signal and a clock three hours fast, a sync', () => {
@@ -77,6 +84,12 @@ describe('after a reboot at 10:00 with no signal and a clock three hours fast, a
     expect(await timesSeenByDewi()).toEqual(['09:30']);
   });
 
+  it('moves a time that she picked, if it had not yet come', async () => {
+    await closeWithDeathAt(iso('12:50'));
+
+    expect(clockOf((await seenByDewi()).outcome.diedAt)).toBe('09:50');
+  });
+
   it('moves a reading once, though the reply is lost and the app restarts', async () => {
     const { sari, caseId } = ward;
     await sari.observe(caseId);
@@ -101,6 +114,16 @@ describe('after a reboot at 10:00 with no signal and a clock three hours fast, a
     ward.sari.services.clock.answer(Date.parse(iso('11:00')));
 
     expect(await timesSeenByDewi()).toEqual(['10:00']);
+  });
+
+  it('overrules a wrong answer that has moved a time that she picked', async () => {
+    await closeWithDeathAt(iso('12:50'));
+    ward.sari.link.signal = 'none';
+    ward.sari.services.clock.answer(Date.parse(iso('09:00:20')));
+    await ward.sari.sync();
+    ward.sari.link.signal = 'good';
+
+    expect(clockOf((await seenByDewi()).outcome.diedAt)).toBe('09:50');
   });
 
   it('keeps a warning acknowledged', async () => {
@@ -165,4 +188,84 @@ it('leaves an unsent reading from before the clock went wrong', async () => {
   await sari.observe(caseId);
 
   expect(await timesSeenByDewi()).toEqual(['12:00', '13:00']);
+});
+
+describe('after an admission at 12:00 by a clock three hours slow, a sync', () => {
+  let caseId;
+
+  beforeEach(async () => {
+    ward.setTime('12:00:20');
+    await ward.sari.reboot(-3 * HOUR);
+    caseId = (await ward.sari.admit()).id;
+    ward.setTime('13:00:20');
+  });
+
+  it('moves a time that she picked, if it would lie before the admission', async () => {
+    await closeWithDeathAt(iso('09:50'), caseId);
+
+    expect(clockOf((await seenByDewi(caseId)).outcome.diedAt)).toBe('12:50');
+  });
+
+  it('leaves a birth that she dated before the arrival', async () => {
+    const fields = { birthAt: iso('08:30') };
+    await ward.sari.save(caseId, { entity: 'birth', id: birthId(caseId, 1), fields });
+
+    expect(clockOf((await seenByDewi(caseId)).births[0].birthAt)).toBe('08:30');
+  });
+});
+
+describe('a true time stays when, by a clock half an hour fast,', () => {
+  const readingOn = async (phone) => (await phone.labour(ward.caseId)).observations[0];
+  const retime = async (phone, clock) =>
+    phone.change('observation', await readingOn(phone), { takenAt: iso(clock) });
+
+  async function rebootFast() {
+    ward.setTime('10:00:20');
+    await ward.sari.reboot(30 * MINUTE);
+  }
+
+  beforeEach(async () => {
+    ward.setTime('09:00:20');
+    await ward.sari.observe(ward.caseId);
+    await syncInTurn(ward.sari, ward.dewi);
+  });
+
+  it('she undoes a change to it', async () => {
+    await rebootFast();
+
+    await retime(ward.sari, '09:40');
+    await retime(ward.sari, '09:00:20');
+
+    expect(await timesSeenByDewi()).toEqual(['09:00']);
+  });
+
+  it('she keeps it in a conflict', async () => {
+    const { sari, dewi, caseId } = ward;
+    await retime(dewi, '08:55:20');
+    await retime(sari, '08:50:20');
+    await syncInTurn(dewi, sari);
+    await rebootFast();
+
+    const { conflicts } = await sari.labour(caseId);
+    await resolveConflict(sari.session().db, conflicts[0], 'mine', sari.services.now());
+
+    expect(await timesSeenByDewi()).toEqual(['08:50']);
+  });
+
+  it('she sends it again', async () => {
+    const { sari, dewi, caseId } = ward;
+    await dewi.closeCase(caseId);
+    await retime(sari, '08:50:20');
+    await syncInTurn(dewi, sari);
+    await rebootFast();
+
+    await sari.save(caseId, {
+      entity: 'reopening',
+      fields: { reason: 'Wrong time', careGoesOn: false },
+    });
+    const labour = await sari.labour(caseId);
+    await sendAgain(sari.session().db, labour.deniedWrites[0], labour, sari.services.now());
+
+    expect(await timesSeenByDewi()).toEqual(['08:50']);
+  });
 });

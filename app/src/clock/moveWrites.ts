@@ -3,8 +3,10 @@ import {
   ENTITIES,
   fieldTypeOf,
   FUTURE_ALLOWANCE,
+  isAhead,
   minuteOf,
   toIso,
+  type Case,
   type Entity,
   type Fields,
   type StoredFinding,
@@ -28,6 +30,14 @@ interface WriteToMove {
   copy: SyncedRecord;
   /** How far the clock was behind when she made it. */
   shift: number;
+  /** What earlier corrections moved in this record. */
+  movedBefore: MovedTime[];
+}
+
+/** An unsent admission's minute, before and after the correction. */
+interface Admission {
+  stamped: number;
+  moved: number;
 }
 
 const shifted = (time: string, shift: number) => toIso(Date.parse(time) + shift);
@@ -38,12 +48,43 @@ export function isFromClock(time: string, editedAt: string): boolean {
   return hasSeconds || Math.abs(Date.parse(editedAt) - Date.parse(time)) < FUTURE_ALLOWANCE;
 }
 
-function movesOf({ write, copy, shift }: WriteToMove): MovedTime[] {
+/** A picked time that is possible only by the wrong clock was read from it. */
+function fitsOnlyWrongClock(
+  time: string,
+  { write, shift }: WriteToMove,
+  admission?: Admission,
+): boolean {
+  const at = Date.parse(time);
+  const savedAt = Date.parse(write.editedAt);
+  if (isAhead(at, savedAt + shift)) {
+    return !isAhead(at, savedAt);
+  }
+  return admission !== undefined && at >= admission.stamped && at < admission.moved;
+}
+
+/** "Keep mine" and "Send again" queue an earlier edit anew, and stamp no time of their own. */
+function repeatsEarlierEdit({ write, copy }: WriteToMove): boolean {
+  return copy.updatedAt !== write.editedAt;
+}
+
+function movesOf(queued: WriteToMove, earlier: WriteToMove[], admission?: Admission): MovedTime[] {
+  const { write, copy, shift, movedBefore } = queued;
+  if (shift === 0 || repeatsEarlierEdit(queued)) {
+    return [];
+  }
   const { entity, id, fields, editedAt } = write;
+  const isPutBack = (field: string) =>
+    earlier.some(({ write: edit }) => edit.id === id && edit.base?.[field] === fields[field]);
   return Object.entries(ENTITIES[entity].schema.shape)
     .filter(([field, schema]) => fields[field] && fieldTypeOf(schema).kind === 'time')
+    .filter(([field]) => !isPutBack(field))
     .map(([field]) => ({ field, stampedAt: String(fields[field]) }))
-    .filter(({ stampedAt }) => shift !== 0 && isFromClock(stampedAt, editedAt))
+    .filter(
+      ({ field, stampedAt }) =>
+        isFromClock(stampedAt, editedAt) ||
+        fitsOnlyWrongClock(stampedAt, queued, admission) ||
+        movedBefore.some((move) => move.field === field && move.movedTo === stampedAt),
+    )
     .map((stamp) => ({
       caseId: caseIdOf(copy),
       entity,
@@ -89,11 +130,20 @@ export function moveWrites<Queued extends WriteToMove>(
   const movesById = new Map<string, MovedTime[]>();
   const editTimes = new Map<string, string>();
   const trueEditTime = (time: string) => editTimes.get(time) ?? time;
-  const writes = queue.map((queued) => {
+  const admissions = new Map<string, Admission>();
+  const writes = queue.map((queued, index) => {
     const { write, copy, shift } = queued;
     const editedAt = shifted(write.editedAt, shift);
     editTimes.set(write.editedAt, editedAt);
-    movesById.set(write.id, [...(movesById.get(write.id) ?? []), ...movesOf(queued)]);
+    const moves = movesOf(queued, queue.slice(0, index), admissions.get(caseIdOf(copy)));
+    movesById.set(write.id, [...(movesById.get(write.id) ?? []), ...moves]);
+    const movedCopy = moveFields({ ...copy }, write.id, movesById);
+    if (write.entity === 'case') {
+      admissions.set(write.id, {
+        stamped: minuteOf((copy as Case).admittedAt),
+        moved: minuteOf(String(movedCopy.admittedAt)),
+      });
+    }
     return {
       ...queued,
       write: {
@@ -103,7 +153,7 @@ export function moveWrites<Queued extends WriteToMove>(
         base: write.base ? moveFields(write.base, write.id, movesById) : undefined,
       },
       copy: {
-        ...moveFields({ ...copy }, write.id, movesById),
+        ...movedCopy,
         createdAt: trueEditTime(copy.createdAt),
         updatedAt: trueEditTime(copy.updatedAt),
         earlierAnswers: copy.earlierAnswers?.map(({ until, answers }) => ({

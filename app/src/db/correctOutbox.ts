@@ -1,6 +1,6 @@
 import { caseIdOf, type Case, type SyncedRecord, type Write } from '@lahira/domain';
 import type { ClockState } from '@clock/clockState';
-import { moveWrites } from '@clock/moveWrites';
+import { moveWrites, type MovedTime } from '@clock/moveWrites';
 import { correctStamp, markOf, type Stamp } from '@clock/stamp';
 import type { Database, Statement } from '@services/database';
 import { indexCase } from './caseIndex';
@@ -12,12 +12,14 @@ async function readPending(db: Database, lastMark: string, clock: ClockState, no
      WHERE state = 'pending' ORDER BY position`,
     [lastMark],
   );
+  const moved = await db.select<MovedTime>('SELECT * FROM movedTimes');
   return rows.map(({ position, ...row }) => {
     const write: Omit<Write, 'writeId'> = JSON.parse(row.write);
     const copy: SyncedRecord = JSON.parse(row.copy);
     const made: Stamp = { at: Date.parse(write.editedAt), mark: JSON.parse(row.mark) };
     const { at, mark } = correctStamp(made, clock, now);
-    return { position, write, copy, shift: at - made.at, mark };
+    const movedBefore = moved.filter(({ id }) => id === write.id);
+    return { position, write, copy, shift: at - made.at, mark, movedBefore };
   });
 }
 

@@ -31,6 +31,12 @@ describe.each(LETTER_FORMS)('the referral as %s', (_form, write) => {
     expect(written(drug('09:00', 'MgSO4', '4 g IV'), ...notes)).toContain('09:00: MgSO4 4 g IV');
   });
 
+  it('claims no third stage after a birth that was first recorded at closing', () => {
+    const inHospital = birth('14:00', { mode: 'caesarean', recordedAtClosing: true });
+
+    expect(written(inHospital, closing('15:00', 'referred_out'))).not.toMatch(/third stage/i);
+  });
+
   it('says that a drip is running, however many notes follow it', () => {
     expect(written(oxytocin('09:00', 12, 10), ...notes)).toMatch(
       /Drip running: Oxytocin 10 U\/L, 12 .* since 07.01.2027, 09:00/,

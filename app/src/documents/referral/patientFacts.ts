@@ -1,4 +1,4 @@
-import { hasMotherDied, outcomeOfCare } from '@lahira/domain';
+import { babiesOf, hasMotherDied, outcomeOfCare } from '@lahira/domain';
 import {
   describeAddress,
   describePregnancy,
@@ -31,8 +31,14 @@ function describeRisksAndNotes({ labour, assessment, locale, now }: DocumentData
   ]);
 }
 
+/** Empty where nobody was timing the placenta, so that it is not taken to be still in. */
+function describeStage({ labour, assessment: { stage }, locale }: DocumentData): string {
+  const isUntimed = babiesOf(labour).some(({ recordedAtClosing }) => recordedAtClosing);
+  return stage === 'third' && isUntimed ? '' : locale.words.stages[stage];
+}
+
 export function patientFacts(documentData: DocumentData): Fact[] {
-  const { labour, assessment, locale } = documentData;
+  const { labour, locale } = documentData;
   const { words, format } = locale;
   const { fields } = words;
   const { notRecorded } = words.common;
@@ -56,7 +62,7 @@ export function patientFacts(documentData: DocumentData): Fact[] {
     fact(fields.address, describeAddress(caseRecord)),
     fact(fields.admittedAt, format.dateTime(caseRecord.admittedAt)),
     fact(fields.painsSince, caseRecord.painsSince ? format.dateTime(caseRecord.painsSince) : ''),
-    fact(words.referral.stage, words.stages[assessment.stage]),
+    fact(words.referral.stage, describeStage(documentData)),
     fact(fields.membranes, describeMembranes(documentData)),
     fact(words.closeCase.outcome, describeFieldValue(outcome?.mode, locale)),
     fact(fields.motherCondition, describeFieldValue(condition, locale)),

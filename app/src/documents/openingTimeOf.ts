@@ -1,6 +1,11 @@
-import type { Assessment, Warning } from '@lahira/domain';
+import { minuteOf, type Warning } from '@lahira/domain';
+import type { DocumentData } from './documentData';
 
-/** A limit may have passed before her admission, but nobody was warned until then. */
-export function openingTimeOf({ first }: Warning, { milestones }: Assessment): number {
-  return Math.max(first.at, milestones.admittedAt);
+/** Nobody was warned before her admission, nor of an answer before the delivery notes were begun. */
+export function openingTimeOf({ first }: Warning, { labour, assessment }: DocumentData): number {
+  const isAnswer = first.type === 'tear' || first.type === 'incomplete_placenta';
+  if (isAnswer && labour.deliveryNotes) {
+    return Math.max(first.at, minuteOf(labour.deliveryNotes.createdAt));
+  }
+  return Math.max(first.at, assessment.milestones.admittedAt);
 }

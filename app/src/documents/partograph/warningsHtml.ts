@@ -57,7 +57,7 @@ export function warningsHtml(documentData: DocumentData): string {
     .filter(({ acknowledgement }) => acknowledgement !== undefined)
     .sort((a, b) => a.first.at - b.first.at)
     .map((warning) => {
-      const openedAt = openingTimeOf(warning, assessment);
+      const openedAt = openingTimeOf(warning, documentData);
       return [
         format.dateTime(openedAt),
         describeFromOpening(warning, openedAt, documentData),

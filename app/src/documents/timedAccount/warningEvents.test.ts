@@ -59,3 +59,9 @@ it('does not say that the birth resolved her anaemia', () => {
     { at: at('08:00'), text: 'WARNING: Risk factor · Severe anaemia' },
   ]);
 });
+
+it('claims no warning of a tear from before the delivery notes were begun', () => {
+  const events = eventsWith(birth('09:00'), placenta('09:20', { tearDegree: '3' }));
+
+  expect(events.map((event) => event.at)).toEqual([at('09:20')]);
+});

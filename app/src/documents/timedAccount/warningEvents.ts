@@ -33,7 +33,7 @@ function courseOf(warning: Warning, documentData: DocumentData): TimedEvent[] {
   const { ruleCode, findings, worst, urgentSince, resolvedAt } = warning;
   const describeAt = (time: number) => describeWarningAt(time, warning, documentData);
 
-  const openedAt = openingTimeOf(warning, documentData.assessment);
+  const openedAt = openingTimeOf(warning, documentData);
   const opensUrgent = urgentSince !== undefined && urgentSince <= openedAt;
   const opened = opensUrgent ? timedAccount.urgentWarning : timedAccount.warning;
   const events = [{ at: openedAt, text: opened(describeAt(openedAt)) }];

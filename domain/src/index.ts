@@ -106,6 +106,7 @@ export * from './warnings/lateWarningsOf';
 export * from './warnings/limits';
 export { severityOf } from './warnings/readingEpisodes';
 export * from './warnings/ruleCodes';
+export { abnormalAnswerSavedAt } from './warnings/rules/delivery';
 export { isSevereBp } from './warnings/rules/mother';
 export { fromStoredFinding, toStoredFinding } from './warnings/storedEpisodes';
 export * from './warnings/warning';

@@ -65,3 +65,9 @@ it('claims no warning of a tear from before the delivery notes were begun', () =
 
   expect(events.map((event) => event.at)).toEqual([at('09:20')]);
 });
+
+it('dates the warning of a tear by the edit that added it', () => {
+  const notes = edited('10:05', placenta('09:20'), { tearDegree: '3' });
+
+  expect(eventsWith(birth('09:00'), notes).map((event) => event.at)).toEqual([at('10:05')]);
+});

@@ -4,6 +4,7 @@ import {
   at,
   birth,
   bloodLoss,
+  edited,
   labourWith,
   placenta,
   pulse,
@@ -31,6 +32,15 @@ it('keeps an acknowledged warning as resolved when the answer changes', () => {
   const after = labourWith(born, placenta('10:00', { placentaComplete: true }), seen);
 
   expect(warningStatus('placenta_incomplete', after)).toBe('resolved');
+});
+
+it('dates that by the correction, and not by a later edit of the notes', () => {
+  const notes = placenta('10:00', { placentaComplete: false });
+  const seen = acknowledgement('10:05', 'placenta_incomplete', labourWith(born, notes));
+  const corrected = edited('10:20', notes, { placentaComplete: true });
+  const labour = labourWith(born, edited('12:00', corrected, { episiotomy: false }), seen);
+
+  expect(warningOf('placenta_incomplete', labour).resolvedAt).toBe(at('10:20'));
 });
 
 describe('an open haemorrhage', () => {

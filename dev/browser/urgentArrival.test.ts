@@ -1,4 +1,4 @@
-import { at, iso } from '@lahira/domain/test/labours';
+import { at, iso, urgentArrival } from '@lahira/domain/test/labours';
 import { expect, test } from './fixtures';
 
 const ADMISSION = { 'Patient name': 'Siti Aminah', Age: '26', Gravida: '2', Para: '1' };
@@ -72,4 +72,21 @@ test('a birth at home is entered and closed with no false time and no warning', 
       cases: [{ status: 'closed', age: 26, admittedAt: iso('10:00'), closedWarnings: [] }],
       births: [{ birthAt: iso('07:00'), attendedBy: 'traditional_attendant' }],
     });
+});
+
+test('Close case still shows an age that she typed once a colleague has filled in the admission', async ({
+  clinic,
+}) => {
+  const sari = await clinic.atBedside(urgentArrival('09:00'));
+  const dewi = await clinic.phoneOf(await clinic.newMidwife());
+  await sari.openFromMenu('Close case');
+  await sari.type({ Age: '30' });
+
+  await dewi.openCase();
+  await dewi.tap('Fill in');
+  await dewi.type(ADMISSION);
+  await dewi.tap('Save');
+
+  await expect(sari.box('Patient name')).toHaveValue('Siti Aminah');
+  await expect(sari.box('Age')).toHaveValue('30');
 });

@@ -281,6 +281,26 @@ it('names the recorded attendant whom closing would replace', () => {
   expect(replacedAtClosing(labour, closing, ENGLISH, () => 'Dewi')).toEqual(['Attended by (Dewi)']);
 });
 
+it('names the recorded age that closing would replace', () => {
+  const labour = labourWith(caseAdmitted('08:00', { age: 29 }));
+  const closing = submit(labour, 'not_in_labour', [], { admission: { age: '30' } }).data;
+
+  expect(replacedAtClosing(labour, closing, ENGLISH, () => 'Dewi')).toEqual(['Age (29)']);
+});
+
+describe('an admission that a colleague completed while Close case was open', () => {
+  const labour = labourWith(caseAdmitted('08:00', { gravida: 4, para: 3 }));
+  const errorsWith = (admission) => errorsOf(submit(labour, 'not_in_labour', [], { admission }));
+
+  it('cannot be emptied', () => {
+    expect(errorsWith({ age: '' })).toEqual(['admission.age required']);
+  });
+
+  it("refuses her gravida if it does not fit the colleague's para", () => {
+    expect(errorsWith({ gravida: '1' })).toEqual(['admission.gravida births_exceed_pregnancies']);
+  });
+});
+
 describe('closing again', () => {
   const wentHome = changed(closedAt('09:00', 'not_in_labour'), { motherCondition: 'well' });
   const suggestedAfter = (...entries) =>

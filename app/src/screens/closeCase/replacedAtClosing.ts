@@ -1,4 +1,4 @@
-import { babiesOf, changedFields, type Fields, type Labour } from '@lahira/domain';
+import { babiesOf, changedFields, type Entity, type Fields, type Labour } from '@lahira/domain';
 import type { Locale } from '@i18n/locale';
 import { nameOfTwin } from '@text/describeBirth';
 import { labelOfField } from '@text/describeField';
@@ -14,15 +14,21 @@ export function replacedAtClosing(
   nameOf: (userId: string) => string,
 ): string[] {
   const { words } = locale;
-  return bornBabies(closing.babies).flatMap((baby) => {
-    const recorded: Fields = { ...babiesOf(labour).find(({ fetus }) => fetus === baby.fetus) };
-    return Object.keys(changedFields(recorded, baby))
+
+  function describeReplaced(entity: Entity, recorded: Fields, answers: Fields): string[] {
+    return Object.keys(changedFields(recorded, answers))
       .filter((name) => recorded[name] !== undefined && recorded[name] !== 'unknown')
-      .map((name) =>
-        joinParts([
-          nameOfTwin(labour.case, baby.fetus, words),
-          `${labelOfField(name, words)} (${describeFieldWithNames('birth', name, recorded[name], locale, nameOf)})`,
-        ]),
-      );
+      .map((name) => {
+        const value = describeFieldWithNames(entity, name, recorded[name], locale, nameOf);
+        return `${labelOfField(name, words)} (${value})`;
+      });
+  }
+
+  const ofBabies = bornBabies(closing.babies).flatMap((baby) => {
+    const recorded = babiesOf(labour).find(({ fetus }) => fetus === baby.fetus);
+    return describeReplaced('birth', { ...recorded }, baby).map((replaced) =>
+      joinParts([nameOfTwin(labour.case, baby.fetus, words), replaced]),
+    );
   });
+  return [...describeReplaced('case', { ...labour.case }, closing.admission), ...ofBabies];
 }

@@ -84,6 +84,36 @@ describe('a woman who left at 09:15', () => {
   });
 });
 
+describe("Dewi's escort, once the case is closed and care goes on again at 10:30", () => {
+  const escorted = [LEFT, handover('09:10', 'dewi', 'escort_started')];
+  const herClosing = byDewi(closing('10:00', 'referred_out'));
+  const resumed = reopening('10:30', true);
+  const ringsForDewi = (...entries) => rings(womanWith(...escorted, ...entries), { on: ['dewi'] });
+
+  it('stays ended if she closed it and a colleague reopened it', () => {
+    expect(ringsForDewi(herClosing, resumed)).toBe(false);
+  });
+
+  it('goes on if a colleague closed it', () => {
+    expect(ringsForDewi(closing('10:00', 'referred_out'), resumed)).toBe(true);
+  });
+
+  it('goes on if she closed it before they set off', () => {
+    expect(ringsForDewi(byDewi(closing('09:12', 'referred_out')), resumed)).toBe(true);
+  });
+
+  it('goes on if she reopened it herself', () => {
+    expect(ringsForDewi(herClosing, byDewi(resumed))).toBe(true);
+  });
+
+  it.each([
+    ['says that she goes with her', handover('10:40', 'dewi', 'escort_started')],
+    ['records on the way', byDewi(fhr('10:40', 140))],
+  ])('starts again when she %s', (_, entry) => {
+    expect(ringsForDewi(herClosing, resumed, entry)).toBe(true);
+  });
+});
+
 describe('the escort of a referral that was called off', () => {
   const steps = [
     handover('09:05', 'dewi', 'escort_started'),

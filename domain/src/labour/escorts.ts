@@ -2,8 +2,9 @@ import { earliest } from '../earliest';
 import { OBSERVATIONS } from '../observations/observationTypes';
 import { isBornAfterLeaving, type Birth } from '../records/birth';
 import type { Handover } from '../records/handover';
+import type { Outcome } from '../records/outcome';
 import { minuteOf } from '../time';
-import { outcomeOfCare } from './closings';
+import { outcomeOfCare, reopeningsOf } from './closings';
 import { entriesOf, isReadingOrDrug, type ReadingOrDrug } from './entries';
 import { babiesOf, type Labour } from './labour';
 import { mayBeForBaby } from './newbornDrugs';
@@ -76,11 +77,15 @@ export function babyCarersOf(labour: Labour): string[] {
     .map(({ record }) => record.recordedBy);
 }
 
-/** Who goes with her: whoever said so, or recorded on the way, and has not said otherwise since. */
-export function escortsOf(labour: Labour): string[] {
-  const onTheWay = entriesSinceLeaving(labour)
+function recordsOnTheWay(labour: Labour): ReadingOrDrug['record'][] {
+  return entriesSinceLeaving(labour)
     .filter((entry) => !isAboutBabyBornEarlier(entry, labour))
     .map(({ record }) => record);
+}
+
+/** Whoever said that she goes with her, or recorded on the way, and has not said otherwise since. */
+function travellersOf(labour: Labour): string[] {
+  const onTheWay = recordsOnTheWay(labour);
   const steps = escortStepsOf(labour);
 
   function isWithHer(userId: string): boolean {
@@ -95,6 +100,30 @@ export function escortsOf(labour: Labour): string[] {
   return [...new Set([...steps, ...onTheWay].map(({ recordedBy }) => recordedBy))].filter(
     isWithHer,
   );
+}
+
+/** An escort's own closing after they set off. It ends her escort, also if a colleague reopens the case. */
+function partingClosingOf(labour: Labour): Outcome | undefined {
+  const { reopenedOutcome: closing, reopenings, referral } = labour;
+  if (!closing || !referral?.leftAt || minuteOf(closing.createdAt) <= minuteOf(referral.leftAt)) {
+    return undefined;
+  }
+  const signsOfCare = [
+    ...reopeningsOf(closing, reopenings).filter(({ careGoesOn }) => careGoesOn),
+    ...escortStepsOf(labour),
+    ...recordsOnTheWay(labour),
+  ];
+  const hasGoneOn = signsOfCare.some(
+    ({ recordedBy, createdAt }) =>
+      recordedBy === closing.recordedBy && createdAt > closing.createdAt,
+  );
+  return travellersOf(labour).includes(closing.recordedBy) && !hasGoneOn ? closing : undefined;
+}
+
+/** Who goes with her now. */
+export function escortsOf(labour: Labour): string[] {
+  const parted = partingClosingOf(labour)?.recordedBy;
+  return travellersOf(labour).filter((userId) => userId !== parted);
 }
 
 /** Who said that she goes with her, and is still with her or was for some of the way. */
@@ -131,5 +160,6 @@ export function partedAtOf(labour: Labour): number | undefined {
     return undefined;
   }
   const stepTimes = escortStepsOf(labour).map(({ createdAt }) => createdAt);
-  return Math.max(...[leftAt, ...stepTimes].map(minuteOf));
+  const closedOrLeftAt = partingClosingOf(labour)?.createdAt ?? leftAt;
+  return Math.max(...[closedOrLeftAt, ...stepTimes].map(minuteOf));
 }

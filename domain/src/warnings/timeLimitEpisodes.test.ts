@@ -2,6 +2,7 @@ import {
   assessed,
   at,
   birth,
+  byDewi,
   caseAdmitted,
   changed,
   closing,
@@ -12,6 +13,7 @@ import {
   liquor,
   placenta,
   referral,
+  reopening,
   warningStatus,
 } from '../../test/labours';
 
@@ -98,6 +100,12 @@ describe('after she leaves on a referral at 10:30, in the second stage since 10:
     const leavesHer = handover('11:30', 'dewi', 'escort_ended', { follows: goesWithHer.record.id });
 
     expect(statusAt14('second_stage_prolonged', goesWithHer, leavesHer)).toBe('open');
+  });
+
+  it("the clock stays stopped at that midwife's closing when a colleague reopens the case", () => {
+    const reopened = [byDewi(closing('11:30', 'referred_out')), reopening('12:30', true)];
+
+    expect(statusAt14('second_stage_prolonged', goesWithHer, ...reopened)).toBe('open');
   });
 
   it('a birth on the way still starts the wait for the placenta', () => {

@@ -1,5 +1,6 @@
 import {
   applyChanges,
+  babiesOf,
   buildRecord,
   closingFieldsOf,
   copiesBroughtBack,
@@ -47,7 +48,8 @@ function sortFields(
     return { changes: { ...fields, ...derived }, disputed: [], refused: [] };
   }
 
-  const { changes, heldFields: disputed } = mergeFields(write, edit, stored);
+  const babies = babiesOf(records.labourOf(caseId));
+  const { changes, heldFields: disputed } = mergeFields(write, edit, stored, babies);
   const stood = atClosingOf(write, caseId, records)?.fields;
   if (stood && arrivesLate(write, caseId, records) && !answersConflict(write, records, writer)) {
     const kept = keepAdditions(entity, changes, stood, stored.record);

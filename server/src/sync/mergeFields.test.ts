@@ -194,11 +194,31 @@ describe('delivery notes from two midwives who have not synced', () => {
   ];
   const notes = () => stored('deliveryNotes', newCase);
 
-  it('keep the earlier time of the placenta', async () => {
-    await dewi.push(tapPlacenta(EARLIER));
-    await sari.push(tapPlacenta(LATER));
+  it.each([
+    ['first', EARLIER, LATER],
+    ['last', LATER, EARLIER],
+  ])('keep the earlier time of the placenta when it arrives %s', async (_, first, last) => {
+    await dewi.push(tapPlacenta(first));
+    await sari.push(tapPlacenta(last));
 
     expect((await notes()).placentaAt).toBe(EARLIER);
+  });
+
+  it.each([
+    ['first', EARLIER, LATER],
+    ['last', LATER, EARLIER],
+  ])('pass over a placenta from before the birth when it arrives %s', async (_, first, last) => {
+    await dewi.push(create('birth', { caseId, birthAt: minutesAgo(7) }), tapPlacenta(first));
+    await sari.push(tapPlacenta(last));
+
+    expect((await notes()).placentaAt).toBe(LATER);
+  });
+
+  it("bring back a colleague's placenta when she undoes her earlier one", async () => {
+    await dewi.push(tapPlacenta(LATER));
+    await sari.push(...tapPlacentaAndUndo(EARLIER));
+
+    expect((await notes()).placentaAt).toBe(LATER);
   });
 
   it("keep a colleague's placenta when she undoes her own", async () => {

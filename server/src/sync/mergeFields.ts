@@ -8,6 +8,7 @@ import {
   isSameValue,
   minuteOf,
   withoutFields,
+  type Birth,
   type Entity,
   type Fields,
   type Write,
@@ -17,7 +18,7 @@ import { keepReferralWhole } from './calledOffReferral';
 import { disputedFields } from './disputedFields';
 import {
   haveBothTimedOneEvent,
-  isLaterTime,
+  herTimeGivesWay,
   newerAnswerGivesWay,
   olderAnswerPrevails,
 } from './firstAnswers';
@@ -105,7 +106,12 @@ function predatesBirth(write: Write, edit: FieldEdit, current: Fields, merge: Me
 }
 
 /** Merges the write with whatever was written to the record since she saw it. */
-export function mergeFields(write: Write, edit: FieldEdit, stored: StoredRecord<Entity>): Merged {
+export function mergeFields(
+  write: Write,
+  edit: FieldEdit,
+  stored: StoredRecord<Entity>,
+  babies: Birth[],
+): Merged {
   const { entity, baseVersion } = write;
   if (repeatsCreation(write, edit, stored)) {
     return { changes: {}, heldFields: [] };
@@ -129,7 +135,7 @@ export function mergeFields(write: Write, edit: FieldEdit, stored: StoredRecord<
       }
       const answers = { name, seen: seen[name], hers: changes[name], standing: current[name] };
       if (haveBothTimedOneEvent(answers)) {
-        return isLaterTime(answers);
+        return herTimeGivesWay(answers, babies);
       }
       if (isOlderIn(name)) {
         return !olderAnswerPrevails(answers);

@@ -1,5 +1,11 @@
 import { at, closing, handover, labourWith } from '../../test/labours';
-import { answerableFor, handoverNotesOf, responsibilityOf, responsibleAt } from './responsibility';
+import {
+  answerableFor,
+  handoverNotesOf,
+  overtakenHandoversOf,
+  responsibilityOf,
+  responsibleAt,
+} from './responsibility';
 
 const OFFER = handover('09:00', 'sari', 'offered', {
   offeredTo: 'dewi',
@@ -79,4 +85,18 @@ it('falls to the coordinators when her midwife is removed', () => {
     { id: 'rina', role: 'coordinator', removed: false },
   ];
   expect(answerableFor(labourWith(), members)).toEqual(['rina']);
+});
+
+describe('a step is overtaken', () => {
+  const overtaken = (...entries) => overtakenHandoversOf(labourWith(OFFER, ...entries));
+
+  it.each(['withdrawn', 'offered'])('if it is "%s" after the colleague accepted', (step) => {
+    const late = handover('09:05', 'sari', step);
+    expect(overtaken(handover('09:03', 'dewi', 'accepted'), late)).toEqual([late.record]);
+  });
+
+  it('if it declines an offer that was withdrawn', () => {
+    const late = handover('09:05', 'dewi', 'declined');
+    expect(overtaken(handover('09:03', 'sari', 'withdrawn'), late)).toEqual([late.record]);
+  });
 });

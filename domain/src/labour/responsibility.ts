@@ -28,16 +28,35 @@ export function handoversInOrder({ handovers }: Labour): Handover[] {
   return ordered;
 }
 
+/** By the time of the step, the woman or the offer was no longer its author's. */
+function comesTooLate(
+  { midwifeId, offer }: Responsibility,
+  { step, recordedBy }: Handover,
+): boolean {
+  switch (step) {
+    case 'offered':
+    case 'withdrawn':
+      return recordedBy !== midwifeId;
+    case 'declined':
+      return recordedBy !== offer?.offeredTo;
+    default:
+      return false;
+  }
+}
+
 function afterStep(before: Responsibility, handover: Handover): Responsibility {
-  const { midwifeId, offer } = before;
+  if (comesTooLate(before, handover)) {
+    return before;
+  }
+  const { midwifeId } = before;
   const author = handover.recordedBy;
   switch (handover.step) {
     case 'offered':
-      return author === midwifeId ? { midwifeId, offer: handover } : before;
+      return { midwifeId, offer: handover };
     case 'withdrawn':
-      return author === midwifeId ? { midwifeId } : before;
+      return { midwifeId };
     case 'declined':
-      return author === offer?.offeredTo ? { midwifeId, declinedBy: author } : before;
+      return { midwifeId, declinedBy: author };
     case 'accepted':
     case 'taken_over':
     case 'escort_started':
@@ -61,6 +80,14 @@ export function responsibilityOf(labour: Labour): Responsibility {
 export function responsibleAt(labour: Labour, time: number): string {
   const steps = handoversInOrder(labour).filter(({ createdAt }) => Date.parse(createdAt) <= time);
   return afterSteps(labour, steps).midwifeId;
+}
+
+/** The steps that changed nothing, because a colleague's step had come first. */
+export function overtakenHandoversOf(labour: Labour): Handover[] {
+  const steps = handoversInOrder(labour);
+  return steps.filter((step, index) =>
+    comesTooLate(afterSteps(labour, steps.slice(0, index)), step),
+  );
 }
 
 /** Her midwife is no longer a member. */

@@ -1,12 +1,26 @@
-import { compareText, entriesOf, recordsOf } from '@lahira/domain';
+import {
+  compareText,
+  entriesOf,
+  overtakenHandoversOf,
+  recordsOf,
+  type Handover,
+} from '@lahira/domain';
 import { flagged } from '@text/describeReading';
 import { describeEntry, describeRecord } from '@text/describeRecord';
+import { joinParts } from '@utils/joinParts';
 import type { DocumentData } from '../documentData';
 import { fieldEventsOf, formEvents, type KnownWrite } from './formEvents';
 import { eventAt, type TimedEvent } from './timedEvent';
 import { warningEvents } from './warningEvents';
 
-function decisionEvents({ labour, locale }: DocumentData): TimedEvent[] {
+function describeStep(record: Handover, { labour, locale }: DocumentData): string {
+  const text = describeRecord({ entity: 'handover', record }, locale);
+  const isOvertaken = overtakenHandoversOf(labour).some(({ id }) => id === record.id);
+  return isOvertaken ? joinParts([text, locale.words.handover.tooLate]) : text;
+}
+
+function decisionEvents(documentData: DocumentData): TimedEvent[] {
+  const { labour, locale } = documentData;
   // The records of one save share a time, and each phone holds them in its own order.
   const asEntered = recordsOf(labour).sort(
     (a, b) =>
@@ -23,6 +37,7 @@ function decisionEvents({ labour, locale }: DocumentData): TimedEvent[] {
           record,
         );
       case 'handover':
+        return eventAt(record.createdAt, describeStep(record, documentData), record);
       case 'outcome':
       case 'reopening':
         return eventAt(record.createdAt, describeRecord(entityRecord, locale), record);

@@ -10,6 +10,7 @@ import {
   closing,
   edited,
   fhr,
+  handover,
   iso,
   labourWith,
   ofTwin,
@@ -203,4 +204,14 @@ it('says where a baby was referred to', () => {
   const sent = birth('09:00', { referredAt: iso('09:40'), destination: 'RSUD Kota' });
 
   expect(accountOf(sent)).toContain('Baby referred · RSUD Kota');
+});
+
+it('says that a handover was withdrawn too late', () => {
+  const account = accountOf(
+    handover('09:00', 'sari', 'offered', { offeredTo: 'dewi' }),
+    handover('09:03', 'dewi', 'accepted'),
+    handover('09:05', 'sari', 'withdrawn'),
+  );
+
+  expect(account).toContain('Handover withdrawn · Came too late, and changed nothing');
 });

@@ -135,6 +135,12 @@ it("keeps the note on the woman's first screen after she accepts", async () => {
   expect(await screen.findByText('Wants to walk')).toBeVisible();
 });
 
+it('claims no handover above the note of an offer that was withdrawn', async () => {
+  await onWard([DEWIS, OFFER, handover('09:55', DEWI.id, 'withdrawn')]);
+  await tap(/^SA/);
+  expect(await screen.findByText('Note from Dewi, 09:50')).toBeVisible();
+});
+
 it('tells her that a colleague declined', async () => {
   await onWard([
     HERS,

@@ -16,7 +16,7 @@ import {
   sign,
   uterus,
 } from '../../test/labours';
-import { recordedAnswers, usualAnswers } from './deliveryAnswers';
+import { doubtfulAnswers, recordedAnswers, USUAL_ANSWERS, usualAnswers } from './deliveryAnswers';
 
 const DELIVERED = [birth('09:00'), injection('09:01'), placenta('09:10')];
 
@@ -113,5 +113,22 @@ describe('the usual course', () => {
     ['after a haemorrhage', [...DELIVERED, bloodLoss('09:20', 600)]],
   ])('is not offered %s', (_when, entries) => {
     expect(answersOf(usualAnswers, entries)).toEqual({});
+  });
+});
+
+describe('an answer of No', () => {
+  const ANSWERED = [birth('09:00'), placenta('09:10', USUAL_ANSWERS)];
+
+  it.each([
+    ['fetalDistress', fhr('08:50', 90)],
+    ['shoulderDystocia', sign('08:58', 'shoulder_dystocia')],
+    ['atony', uterus('09:45', 'soft')],
+    ['atony', action('09:45', 'bimanual_compression')],
+  ])('to %s is doubtful beside a sign of it', (question, entry) => {
+    expect(answersOf(doubtfulAnswers, [...ANSWERED, entry])).toEqual([question]);
+  });
+
+  it('is not doubtful after a normal birth', () => {
+    expect(answersOf(doubtfulAnswers, ANSWERED)).toEqual([]);
   });
 });

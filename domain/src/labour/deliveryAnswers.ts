@@ -14,6 +14,8 @@ import { measuredOf } from './readings';
 
 export type DeliveryAnswers = Pick<DeliveryNotesFields, DeliveryField>;
 
+type ProblemQuestion = 'fetalDistress' | 'shoulderDystocia' | 'atony';
+
 /** The answers of a normal birth here. */
 export const USUAL_ANSWERS: DeliveryAnswers = {
   place: 'facility',
@@ -40,6 +42,10 @@ function wasDone(action: CareAction, { notes }: Labour): boolean {
   return withoutDeleted(notes).some((note) => note.action === action);
 }
 
+function hasWarned({ warnings }: Assessment, ...codes: RuleCode[]): boolean {
+  return warnings.some(({ ruleCode }) => codes.includes(ruleCode));
+}
+
 function atonyCareOf(labour: Labour, { milestones: { lastBirthAt } }: Assessment) {
   const drugs = withoutDeleted(mothersDrugsOf(labour)).filter(
     ({ givenAt }) => lastBirthAt !== undefined && minuteOf(givenAt) >= lastBirthAt,
@@ -58,10 +64,8 @@ function atonyCareOf(labour: Labour, { milestones: { lastBirthAt } }: Assessment
 }
 
 /** A uterotonic alone does not, since it is also given to prevent one. */
-function pointsToAtony(labour: Labour, { warnings }: Assessment): boolean {
-  const hasSign = warnings.some(
-    ({ ruleCode }) => ruleCode === 'uterus_soft' || ruleCode === 'haemorrhage',
-  );
+function pointsToAtony(labour: Labour, assessment: Assessment): boolean {
+  const hasSign = hasWarned(assessment, 'uterus_soft', 'haemorrhage');
   return labour.deliveryNotes?.atony ?? (hasSign || wasDone('bimanual_compression', labour));
 }
 
@@ -88,9 +92,27 @@ export function recordedAnswers(labour: Labour, assessment: Assessment): Deliver
   return unansweredOf(answers, labour);
 }
 
+/** The questions that the notes answer with No, though a sign of that problem is recorded. */
+export function doubtfulAnswers(labour: Labour, assessment: Assessment): ProblemQuestion[] {
+  const notes = labour.deliveryNotes;
+  const hasAtonySign =
+    hasWarned(assessment, 'uterus_soft') || wasDone('bimanual_compression', labour);
+  const questions: ProblemQuestion[] = [];
+  if (notes?.fetalDistress === false && hasWarned(assessment, 'fhr_abnormal')) {
+    questions.push('fetalDistress');
+  }
+  if (notes?.shoulderDystocia === false && hadShoulderDystocia(assessment)) {
+    questions.push('shoulderDystocia');
+  }
+  if (notes?.atony === false && hasAtonySign) {
+    questions.push('atony');
+  }
+  return questions;
+}
+
 /** The usual answers, except any that the record puts in doubt. */
 export function usualAnswers(labour: Labour, assessment: Assessment): DeliveryAnswers {
-  const { warnings, milestones } = assessment;
+  const { milestones } = assessment;
   const isNormalBirth = babiesOf(labour).every(
     ({ liveBirth, mode = 'spontaneous_vaginal' }) => liveBirth && mode === 'spontaneous_vaginal',
   );
@@ -99,10 +121,8 @@ export function usualAnswers(labour: Labour, assessment: Assessment): DeliveryAn
   if (milestones.lastBirthAt === undefined || !isNormalBirth || wasElsewhere) {
     return {};
   }
-  const hasWarned = (...codes: RuleCode[]) =>
-    warnings.some(({ ruleCode }) => codes.includes(ruleCode));
   // A haemorrhage has a cause, which any of the usual answers might deny.
-  if (hasWarned('haemorrhage')) {
+  if (hasWarned(assessment, 'haemorrhage')) {
     return {};
   }
 
@@ -111,17 +131,25 @@ export function usualAnswers(labour: Labour, assessment: Assessment): DeliveryAn
     questions.push('place');
   }
   questions.push('episiotomy', 'tearDegree');
-  if (!hasWarned('fhr_abnormal', 'liquor_abnormal')) {
+  if (!hasWarned(assessment, 'fhr_abnormal', 'liquor_abnormal')) {
     questions.push('fetalDistress');
   }
   if (!hadShoulderDystocia(assessment)) {
     questions.push('shoulderDystocia');
   }
   const isPlacentaOut = milestones.placentaAt !== undefined;
-  if (isPlacentaOut && !hasWarned('placenta_retained') && !wasDone('manual_removal', labour)) {
+  if (
+    isPlacentaOut &&
+    !hasWarned(assessment, 'placenta_retained') &&
+    !wasDone('manual_removal', labour)
+  ) {
     questions.push('cordTraction', 'fundalMassage', 'placentaComplete');
   }
-  if (isPlacentaOut && !hasWarned('uterus_soft') && atonyCareOf(labour, assessment).length === 0) {
+  if (
+    isPlacentaOut &&
+    !hasWarned(assessment, 'uterus_soft') &&
+    atonyCareOf(labour, assessment).length === 0
+  ) {
     questions.push('atony');
   }
   return unansweredOf(pickFields(USUAL_ANSWERS, questions), labour);

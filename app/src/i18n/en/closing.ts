@@ -7,6 +7,7 @@ export const closingWords = {
   review: {
     replaces: 'This replaces what is recorded',
     modeDiffers: 'The outcome is not the mode of birth of any baby.',
+    doubtful: 'The delivery notes say No, but her record has signs of',
     changedMeanwhile: 'A colleague has just changed this record. Review it again.',
   },
   nextTwin: {

@@ -9,6 +9,7 @@ export const closingWords: typeof english = {
   review: {
     replaces: 'Ini mengganti yang sudah tercatat',
     modeDiffers: 'Hasil akhir tidak sama dengan cara lahir bayi.',
+    doubtful: 'Lembar belakang diisi Tidak, tetapi tercatat tanda',
     changedMeanwhile: 'Rekan Anda baru saja mengubah data ini. Tinjau lagi.',
   },
   nextTwin: {

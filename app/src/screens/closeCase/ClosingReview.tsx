@@ -1,4 +1,4 @@
-import { isBirthMode, twinNumberOf } from '@lahira/domain';
+import { doubtfulAnswers, isBirthMode, twinNumberOf } from '@lahira/domain';
 import { DetailRow } from '@components/ui/DetailRow';
 import { Notice } from '@components/ui/Notice';
 import { Text } from '@components/ui/Text';
@@ -31,6 +31,7 @@ export function ClosingReview({ labour, closing }: LabourProps & { closing: Clos
     .filter(({ state }) => state === 'open')
     .map((warning) => titleOfWarning(warning, words));
   const missing = missingAtClosing(labour, assessment, closing, words);
+  const doubtful = doubtfulAnswers(labour, assessment).map((name) => words.fields[name]);
   const { nameOf } = useColleagues();
   const replaced = replacedAtClosing(labour, closing, locale, nameOf);
   const babies = bornBabies(closing.babies);
@@ -89,6 +90,9 @@ export function ClosingReview({ labour, closing }: LabourProps & { closing: Clos
         value={describeDiagnosis(closing.outcome) || words.common.notRecorded}
       />
       {modeDiffers && <Notice message={words.review.modeDiffers} />}
+      {doubtful.length > 0 && (
+        <Notice message={`${words.review.doubtful}: ${doubtful.join(', ')}`} />
+      )}
       {replaced.length > 0 && (
         <Notice icon="edit" message={`${words.review.replaces}: ${replaced.join(', ')}`} />
       )}

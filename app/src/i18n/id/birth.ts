@@ -67,7 +67,7 @@ export const birthWords: typeof english = {
     reviewTitle: 'Tutup kasus ini?',
     reviewMessage:
       'Setelah ditutup, pengingat berhenti dan hanya catatan dan rujukan yang bisa ditambahkan. Kasus bisa dibuka kembali untuk koreksi.',
-    openWarnings: 'Peringatan yang belum ditangani',
+    openWarnings: 'Peringatan yang belum ditanggapi',
     missing: 'Belum tercatat',
     checksMissing: (missing: number, wanted: number) =>
       `${missing} dari ${wanted} pemantauan kala IV`,

@@ -31,7 +31,7 @@ export const closingWords: typeof english = {
     outcomeStands: 'Kasus sudah ditutup lebih dulu. Hasil akhir itu tetap berlaku.',
     savingRestores: 'Menyimpan akan memulihkan kasus ini.',
     leftOpen: (warnings: string) => `Belum teratasi: ${warnings}`,
-    lateWarning: (warnings: string) => `Ada entri susulan. Belum ditangani: ${warnings}`,
+    lateWarning: (warnings: string) => `Ada entri susulan. Belum ditanggapi: ${warnings}`,
     unseenEntries: (warnings: string) =>
       `Ditutup sebelum entri rekan sampai di ponsel ini. Belum teratasi: ${warnings}`,
     open: 'Buka kasus',

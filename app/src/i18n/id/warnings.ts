@@ -7,7 +7,7 @@ export const warningWords: typeof english = {
     title: 'Peringatan',
     empty: 'Tidak ada peringatan pada persalinan ini.',
     urgent: 'Darurat',
-    open: 'Belum ditangani',
+    open: 'Belum ditanggapi',
     acknowledged: 'Ditanggapi',
     resolved: 'Teratasi',
     unresolvedAtClosing: 'Belum teratasi saat ditutup',

@@ -1,4 +1,5 @@
-import { at, birth, CASE_ID, caseAdmitted, iso } from '@lahira/domain/test/labours';
+import { SIGNS_OF_LIFE } from '@lahira/domain';
+import { at, birth, CASE_ID, caseAdmitted, changed, iso } from '@lahira/domain/test/labours';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { storeResults } from '@db/outbox';
 import { unsyncedWrites } from '@db/readOutbox';
@@ -9,14 +10,14 @@ import { DATABASE_NAME, flush, renderApp, tap } from '../../../test/renderApp';
 
 const { words } = ENGLISH;
 const colleagues = birth('09:00', { weightGrams: 3100, lengthCm: 49 });
+const ANOTHER_TIME_AND_WEIGHT = { birthAt: iso('09:03'), weightGrams: 3200 };
 
-async function recordAnotherTimeAndWeight({ databases }) {
+async function recordDisputed(fields, heldFields, { databases }) {
   const db = await databases.open(DATABASE_NAME);
-  const fields = { birthAt: iso('09:03'), weightGrams: 3200 };
   const drafts = [{ entity: 'birth', id: colleagues.record.id, fields }];
   await saveDrafts(db, { caseId: CASE_ID, author: SARI, now: at('09:03'), drafts });
   const { writeId } = (await unsyncedWrites(db, CASE_ID))[0].write;
-  await storeResults(db, [{ writeId, status: 'conflict', heldFields: Object.keys(fields) }]);
+  await storeResults(db, [{ writeId, status: 'conflict', heldFields }]);
 }
 
 const keep = (field, name) =>
@@ -24,10 +25,14 @@ const keep = (field, name) =>
     fireEvent.press(within(screen.getByTestId(`field-${field}`)).getByRole('button', { name })),
   );
 
-async function atSyncStatus() {
+async function atSyncStatus(
+  theirs = colleagues,
+  mine = ANOTHER_TIME_AND_WEIGHT,
+  heldFields = Object.keys(mine),
+) {
   const app = await renderApp({
-    entries: [caseAdmitted('08:00'), colleagues],
-    prepare: recordAnotherTimeAndWeight,
+    entries: [caseAdmitted('08:00'), theirs],
+    prepare: (services) => recordDisputed(mine, heldFields, services),
   });
   await flush(() => fireEvent.press(screen.getByText(words.settings.title)));
   await tap(new RegExp(`^${words.sync.title}`));
@@ -49,4 +54,24 @@ it("lets her keep a colleague's time of birth and her own weight", async () => {
   expect((await app.stored()).births).toMatchObject([
     { birthAt: iso('09:00'), weightGrams: 3200, lengthCm: 49 },
   ]);
+});
+
+describe('a live birth against a stillbirth', () => {
+  const heldFields = ['liveBirth', ...SIGNS_OF_LIFE];
+
+  it("shows her newborn care that a colleague's stillbirth would take away", async () => {
+    const mine = { birthAt: iso('09:00'), eyeOintmentAt: iso('09:02') };
+
+    await atSyncStatus(changed(colleagues, { liveBirth: false }), mine, heldFields);
+
+    expect(screen.getByTestId('copy-mine')).toHaveTextContent(/Live birth.*Eye ointment: .*09:02/);
+  });
+
+  it("shows a colleague's Apgar score that her own stillbirth would take away", async () => {
+    const mine = { birthAt: iso('09:00'), liveBirth: false };
+
+    await atSyncStatus(changed(colleagues, { apgar1: 2 }), mine, heldFields);
+
+    expect(screen.getByTestId('copy-theirs')).toHaveTextContent(/Live birth.*Apgar at 1 min: 2/);
+  });
 });

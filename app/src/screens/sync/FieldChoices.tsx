@@ -7,6 +7,7 @@ import {
   withoutFields,
   type Choice,
   type Conflict,
+  type Fields,
 } from '@lahira/domain';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -16,7 +17,7 @@ import { useLocale } from '@hooks/useLocale';
 import { labelOfField } from '@text/describeField';
 import { layout } from '@theme/layout';
 import { ConflictSide } from './ConflictSide';
-import { describeFieldOf } from './describeCopy';
+import { describeFieldOf, labelledFieldOf } from './describeCopy';
 
 interface Props {
   conflict: Conflict;
@@ -48,6 +49,15 @@ export function FieldChoices({ conflict, onDecided }: Props) {
     }
   }
 
+  /** What only this side holds, and choosing the other would take away. */
+  function describeFollowers(side: Choice): string | undefined {
+    const values: Fields = { ...conflict[side] };
+    const lines = followers
+      .filter((name) => name in differences && values[name] !== undefined)
+      .map((name) => labelledFieldOf(conflict.entity, conflict[side], name, locale, nameOf));
+    return lines.length > 0 ? lines.join('\n') : undefined;
+  }
+
   return names.map((name) => (
     <View key={name} testID={`field-${name}`}>
       <Text variant="label">{labelOfField(name, locale.words)}</Text>
@@ -58,6 +68,7 @@ export function FieldChoices({ conflict, onDecided }: Props) {
             conflict={conflict}
             side={side}
             value={describeFieldOf(conflict.entity, conflict[side], name, locale, nameOf)}
+            detail={name === 'liveBirth' ? describeFollowers(side) : undefined}
             isChosen={chosen[name] === side}
             onChoose={() => choose(name, side)}
           />

@@ -55,6 +55,17 @@ export function describeFieldOf(
   return describeFieldWithNames(entity, name, fields[name], locale, nameOf) || decide.empty;
 }
 
+export function labelledFieldOf(
+  entity: Entity,
+  record: SyncedRecord,
+  name: string,
+  locale: Locale,
+  nameOf: (userId: string) => string,
+): string {
+  const value = describeFieldOf(entity, record, name, locale, nameOf);
+  return `${labelOfField(name, locale.words)}: ${value}`;
+}
+
 /** An entry is told whole. Of a form or a birth, the fields that were refused are listed. */
 export function describeDenied(
   { write, copy, heldFields }: QueuedWrite,
@@ -74,9 +85,6 @@ export function describeDenied(
   );
   return {
     title: nameOfRecord(entity, copy, caseRecord, locale.words),
-    details: names.map(
-      (name) =>
-        `${labelOfField(name, locale.words)}: ${describeFieldOf(entity, copy, name, locale, nameOf)}`,
-    ),
+    details: names.map((name) => labelledFieldOf(entity, copy, name, locale, nameOf)),
   };
 }

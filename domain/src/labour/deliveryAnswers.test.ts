@@ -53,6 +53,20 @@ describe('what is already recorded', () => {
     });
   });
 
+  it.each(['09:08', '09:25'])("takes a massage at %s as the third stage's", (clock) => {
+    const entries = [...DELIVERED, action(clock, 'massage')];
+
+    expect(answersOf(recordedAnswers, entries)).toEqual({ fundalMassage: true });
+  });
+
+  it.each([
+    ['16 minutes after the placenta', [placenta('09:10'), action('09:26', 'massage')]],
+    ['16 minutes before the placenta', [action('09:14', 'massage'), placenta('09:30')]],
+    ['with the placenta still in', [action('09:10', 'massage')]],
+  ])('claims no fundal massage from one %s', (_, entries) => {
+    expect(answersOf(recordedAnswers, [birth('09:00'), ...entries])).toEqual({});
+  });
+
   it('takes nothing from a deleted dose', () => {
     const entries = [...DELIVERED, uterus('09:15', 'soft'), deleted(drug('09:20', 'Methergin'))];
 

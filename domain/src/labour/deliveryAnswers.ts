@@ -4,7 +4,7 @@ import type { DeliveryField } from '../records/deliverySections';
 import { drugOf } from '../records/drugNames';
 import { isDrugByDrip } from '../records/medication';
 import type { CareAction } from '../records/note';
-import { minuteOf } from '../time';
+import { MINUTE, minuteOf } from '../time';
 import type { RuleCode } from '../warnings/ruleCodes';
 import type { Assessment } from './assessLabour';
 import { babiesOf, withoutDeleted, type Labour } from './labour';
@@ -15,6 +15,8 @@ import { measuredOf } from './readings';
 export type DeliveryAnswers = Pick<DeliveryNotesFields, DeliveryField>;
 
 type ProblemQuestion = 'fetalDistress' | 'shoulderDystocia' | 'atony';
+
+const FUNDAL_MASSAGE_WITHIN = 15 * MINUTE;
 
 /** The answers of a normal birth here. */
 export const USUAL_ANSWERS: DeliveryAnswers = {
@@ -40,6 +42,21 @@ function unansweredOf(answers: DeliveryAnswers, { deliveryNotes }: Labour): Deli
 
 function wasDone(action: CareAction, { notes }: Labour): boolean {
   return withoutDeleted(notes).some((note) => note.action === action);
+}
+
+/** The form asks about the massage that follows the placenta, and not about later care for bleeding. */
+function wasMassagedAtPlacenta(
+  { notes }: Labour,
+  { milestones: { placentaAt } }: Assessment,
+): boolean {
+  if (placentaAt === undefined) {
+    return false;
+  }
+  // She may tap the placenta after the massage that followed it.
+  return withoutDeleted(notes).some(
+    ({ action, notedAt }) =>
+      action === 'massage' && Math.abs(minuteOf(notedAt) - placentaAt) <= FUNDAL_MASSAGE_WITHIN,
+  );
 }
 
 function hasWarned({ warnings }: Assessment, ...codes: RuleCode[]): boolean {
@@ -83,7 +100,7 @@ export function recordedAnswers(labour: Labour, assessment: Assessment): Deliver
   if (hadShoulderDystocia(assessment)) {
     answers.shoulderDystocia = true;
   }
-  if (wasDone('massage', labour)) {
+  if (wasMassagedAtPlacenta(labour, assessment)) {
     answers.fundalMassage = true;
   }
   if (wasDone('manual_removal', labour)) {

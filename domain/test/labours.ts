@@ -112,6 +112,8 @@ export function edited(clock, { entity, record }, changes) {
   const write = { entity, id: record.id, fields: { ...record, ...changes }, editedAt: iso(clock) };
   return { entity, record: buildRecord(write, { id: 'sari', facilityId: 'melati' }, record) };
 }
+export const enteredAt = (clock, given) =>
+  changed(given, { createdAt: iso(clock), updatedAt: iso(clock) });
 export const deleted = (given) => changed(given, { deleted: true });
 export const byDewi = (given) => changed(given, { recordedBy: 'dewi' });
 /** Numbers the entries as a phone does. Without this, their order within a minute is unknown. */

@@ -1,6 +1,7 @@
 import { groupBy } from '../groupBy';
 import type { ObservationType } from '../observations/observationTypes';
 import { mostPressingFirst } from '../warnings/byPriority';
+import type { RuleCode } from '../warnings/ruleCodes';
 import { deadlinesOf, type Deadline } from '../warnings/timeLimitEpisodes';
 import { isUnresolved, type Warning } from '../warnings/warning';
 import { warningsOf } from '../warnings/warningsOf';
@@ -51,6 +52,11 @@ export function assessLabour(labour: Labour, now: number, withServerCopies?: Lab
     due: isClosed ? [] : dueTimesOf(labour, timeline, warnings, now),
     deadlines: isClosed ? [] : deadlinesOf(timeline.milestones, labour, now),
   };
+}
+
+/** Whether any of these rules has warned, also if it has resolved since. */
+export function hasWarned({ warnings }: Assessment, ...codes: RuleCode[]): boolean {
+  return warnings.some(({ ruleCode }) => codes.includes(ruleCode));
 }
 
 /**

@@ -5,8 +5,7 @@ import { drugOf } from '../records/drugNames';
 import { isDrugByDrip } from '../records/medication';
 import type { CareAction } from '../records/note';
 import { MINUTE, minuteOf } from '../time';
-import type { RuleCode } from '../warnings/ruleCodes';
-import type { Assessment } from './assessLabour';
+import { hasWarned, type Assessment } from './assessLabour';
 import { babiesOf, withoutDeleted, type Labour } from './labour';
 import { mothersDrugsOf } from './newbornDrugs';
 import { whereBorn } from './placeOfBirth';
@@ -57,10 +56,6 @@ function wasMassagedAtPlacenta(
     ({ action, notedAt }) =>
       action === 'massage' && Math.abs(minuteOf(notedAt) - placentaAt) <= FUNDAL_MASSAGE_WITHIN,
   );
-}
-
-function hasWarned({ warnings }: Assessment, ...codes: RuleCode[]): boolean {
-  return warnings.some(({ ruleCode }) => codes.includes(ruleCode));
 }
 
 function atonyCareOf(labour: Labour, { milestones: { lastBirthAt } }: Assessment) {

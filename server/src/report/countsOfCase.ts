@@ -5,6 +5,7 @@ import {
   compact,
   compareText,
   hasMotherDied,
+  hasWarned,
   LIMITS,
   measuredOf,
   outcomeOfCare,
@@ -17,7 +18,6 @@ import {
   type Labour,
   type ReportCount,
   type ReportTag,
-  type RuleCode,
 } from '@lahira/domain';
 
 /** One addition to one count. Its time decides the month. */
@@ -36,10 +36,6 @@ const HAEMORRHAGE_CODES = /^O72/;
 
 const timeIf = (applies: boolean, time?: string) => (applies ? time : undefined);
 
-function hasWarned(code: RuleCode, { warnings }: Assessment): boolean {
-  return warnings.some(({ ruleCode }) => ruleCode === code);
-}
-
 function wasDiagnosed(codes: RegExp, labour: Labour): boolean {
   const diagnosed = compact([outcomeOfCare(labour)?.icdCode, labour.referral?.icdCode]);
   return diagnosed.some((code) => codes.test(code));
@@ -48,17 +44,17 @@ function wasDiagnosed(codes: RegExp, labour: Labour): boolean {
 /** By her diagnosis, or by high blood pressure with protein, a fit or magnesium. */
 function hadPreEclampsia(labour: Labour, assessment: Assessment): boolean {
   const hasFurtherSign =
-    hasWarned('urine_protein', assessment) ||
+    hasWarned(assessment, 'urine_protein') ||
     measuredOf(assessment.readings, 'sign').some(({ code }) => code === 'fit') ||
     assessment.magnesiumCourses.length > 0;
   return (
     wasDiagnosed(PRE_ECLAMPSIA_CODES, labour) ||
-    (hasWarned('bp_high', assessment) && hasFurtherSign)
+    (hasWarned(assessment, 'bp_high') && hasFurtherSign)
   );
 }
 
 function hadHaemorrhage(labour: Labour, assessment: Assessment): boolean {
-  return wasDiagnosed(HAEMORRHAGE_CODES, labour) || hasWarned('haemorrhage', assessment);
+  return wasDiagnosed(HAEMORRHAGE_CODES, labour) || hasWarned(assessment, 'haemorrhage');
 }
 
 function hadAsphyxia(baby: Birth, labour: Labour): boolean {
@@ -104,8 +100,8 @@ function countsOfMother(labour: Labour, assessment: Assessment): CountTimes {
   const endedAt = birthAt ?? referredAt ?? diedAt ?? admittedAt;
   return {
     cases: admittedAt,
-    alertLine: timeIf(hasWarned('alert_line', assessment), admittedAt),
-    actionLine: timeIf(hasWarned('action_line', assessment), admittedAt),
+    alertLine: timeIf(hasWarned(assessment, 'alert_line'), admittedAt),
+    actionLine: timeIf(hasWarned(assessment, 'action_line'), admittedAt),
     deliveries: birthAt,
     preEclampsia: timeIf(hadPreEclampsia(labour, assessment), endedAt),
     haemorrhages: timeIf(hadHaemorrhage(labour, assessment), endedAt),

@@ -1,4 +1,11 @@
-import { entriesOf, fetusesOnRecord, minuteOf, toIso, type CaseFields } from '@lahira/domain';
+import {
+  entriesOf,
+  fetusesOnRecord,
+  minuteOf,
+  hasTwins,
+  toIso,
+  type CaseFields,
+} from '@lahira/domain';
 import { useState } from 'react';
 import type { LabourProps } from '@components/WithLabour';
 import { useSave } from '@hooks/queries/useSave';
@@ -15,7 +22,7 @@ export function EditCaseScreen({ labour }: LabourProps) {
   const firstEntry = entriesOf(labour).find(({ at }) => at >= minuteOf(labour.case.admittedAt));
 
   function saveEdit(fields: Partial<CaseFields>) {
-    const hasFoundTwins = (before.fetusCount ?? 1) === 1 && (fields.fetusCount ?? 1) > 1;
+    const hasFoundTwins = !hasTwins(before) && hasTwins(fields);
     const twinsFoundAt = hasFoundTwins ? toIso(now()) : before.twinsFoundAt;
     return save({ entity: 'case', before, fields: { ...fields, twinsFoundAt } });
   }

@@ -3,11 +3,13 @@ import {
   birth,
   byDewi,
   dilation,
+  drug,
   injection,
   inTurn,
   labourWith,
   note,
   pulse,
+  sign,
 } from '../../test/labours';
 import { entriesOf } from './entries';
 
@@ -52,5 +54,25 @@ describe('within a minute, whichever record a phone received first', () => {
     const [saris, dewis] = [pulse('10:00', 80), byDewi(pulse('10:00', 84))];
 
     expect(recordsIn(saris, dewis)).toEqual(recordsIn(dewis, saris));
+  });
+});
+
+describe('an action within a minute', () => {
+  it('stands between the entries that she made before and after it', () => {
+    const [fit, magnesium] = inTurn(sign('10:00:05', 'fit'), drug('10:00:50', 'MgSO4'));
+
+    expect(orderOf(fit, magnesium, note('10:00:10', 'Help called'))).toEqual([
+      'observation',
+      'note',
+      'medication',
+    ]);
+  });
+
+  it('stands before a birth that followed it', () => {
+    expect(orderOf(birth('10:00:50'), note('10:00:10', 'Help called'))).toEqual(['note', 'birth']);
+  });
+
+  it('stands last if she picked its time, which has no seconds', () => {
+    expect(orderOf(birth('10:00:50'), note('10:00', 'Ventilation'))).toEqual(['birth', 'note']);
   });
 });

@@ -3,23 +3,36 @@ import { compareText } from '../compare';
 import { OBSERVATION_TYPES, OBSERVATIONS } from '../observations/observationTypes';
 import type { Entity, EntityRecord, RecordOf } from '../records/entities';
 import { isOxytocinInjection } from '../records/medication';
-import { minuteOf } from '../time';
+import { startOfMinute } from '../time';
 import { byEntryNumber } from './entryOrder';
 import type { Labour } from './labour';
 
+type TimedRecord = EntityRecord<'observation' | 'medication' | 'note' | 'birth'>;
+
 /** Something that happened at a time, and so has a place on the chart. */
-export type Entry = EntityRecord<'observation' | 'medication' | 'note' | 'birth'> & { at: number };
+export type Entry = TimedRecord & { at: number };
+
+/** With its seconds, which `at` leaves out. */
+function exactTimeOf({ entity, record }: TimedRecord): number {
+  switch (entity) {
+    case 'observation':
+      return Date.parse(record.takenAt);
+    case 'medication':
+      return Date.parse(record.givenAt);
+    case 'note':
+      return Date.parse(record.notedAt);
+    case 'birth':
+      return Date.parse(record.birthAt);
+  }
+}
 
 export function toEntry(entityRecord: EntityRecord): Entry | undefined {
   switch (entityRecord.entity) {
     case 'observation':
-      return { ...entityRecord, at: minuteOf(entityRecord.record.takenAt) };
     case 'medication':
-      return { ...entityRecord, at: minuteOf(entityRecord.record.givenAt) };
     case 'note':
-      return { ...entityRecord, at: minuteOf(entityRecord.record.notedAt) };
     case 'birth':
-      return { ...entityRecord, at: minuteOf(entityRecord.record.birthAt) };
+      return { ...entityRecord, at: startOfMinute(exactTimeOf(entityRecord)) };
     default:
       return undefined;
   }
@@ -84,16 +97,39 @@ function asEntered(a: Entry, b: Entry): number {
   return compareText(a.record.createdAt, b.record.createdAt);
 }
 
+/**
+ * A note has no entry number, so its seconds move it ahead of her later entries of that minute.
+ * A time that she picked has no seconds, and leaves the note last.
+ */
+function withNotesInTurn(sorted: Entry[]): Entry[] {
+  const placed: Entry[] = [];
+  for (const entry of sorted) {
+    if (entry.entity !== 'note' || exactTimeOf(entry) === entry.at) {
+      placed.push(entry);
+      continue;
+    }
+    const next = placed.findIndex(
+      (other) =>
+        other.at === entry.at &&
+        other.record.recordedBy === entry.record.recordedBy &&
+        exactTimeOf(other) > exactTimeOf(entry),
+    );
+    placed.splice(next === -1 ? placed.length : next, 0, entry);
+  }
+  return placed;
+}
+
 /** The entries that are not deleted, the oldest first, and in the same order on every phone. */
 export function entriesOf(labour: Labour): Entry[] {
   const entries = compact(recordsOf(labour).map(toEntry)).filter(({ record }) => !record.deleted);
   const birthMinutes = entries.filter(({ entity }) => entity === 'birth').map(({ at }) => at);
   const placeOf = (entry: Entry) => placeInMinute(entry, birthMinutes);
-  return entries.sort(
+  const sorted = entries.sort(
     (a, b) =>
       a.at - b.at ||
       placeOf(a) - placeOf(b) ||
       asEntered(a, b) ||
       compareText(a.record.id, b.record.id),
   );
+  return withNotesInTurn(sorted);
 }

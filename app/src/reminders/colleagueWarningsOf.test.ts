@@ -4,10 +4,12 @@ import {
   babyCheck,
   babyTemp,
   birth,
+  bloodLoss,
   bp,
   byDewi,
   CASE_ID,
   caseAdmitted,
+  changed,
   fhr,
   labourWith,
   ofTwin,
@@ -73,4 +75,27 @@ it.each([
   const ringing = colleagueWarningsOf(labour, assessed(labour, '09:31').warnings, [id]);
 
   expect(ringing.map(({ ruleCode }) => ruleCode)).toEqual(codes);
+});
+
+describe("when Sari's entry is deleted as a copy of Dewi's", () => {
+  function ringingForSari(dewis, saris) {
+    const copy = changed(saris, { deleted: true, duplicateOf: dewis.record.id });
+    const labour = labourWith(birth('08:30'), dewis, copy);
+    const { warnings } = assessed(labour, '09:10');
+    return colleagueWarningsOf(labour, warnings, ['sari']).map(({ ruleCode }) => ruleCode);
+  }
+
+  it('does not ring her for the fit that she recorded too', () => {
+    expect(ringingForSari(byDewi(sign('09:00', 'fit')), sign('09:04', 'fit'))).toEqual([]);
+  });
+
+  it('does not ring her for the blood loss that she recorded too', () => {
+    expect(ringingForSari(byDewi(bloodLoss('09:00', 600)), bloodLoss('09:04', 600))).toEqual([]);
+  });
+
+  it('rings her for a larger blood loss than she recorded', () => {
+    expect(ringingForSari(byDewi(bloodLoss('09:00', 600)), bloodLoss('09:04', 200))).toEqual([
+      'haemorrhage',
+    ]);
+  });
 });

@@ -23,6 +23,14 @@ function openSince({ urgentSince, first, acknowledgement }: Warning): number {
   return acknowledgement ? Math.max(start, Date.parse(acknowledgement.acknowledgedAt)) : start;
 }
 
+/** Whether one of these members recorded the same, and her entry was deleted as a copy of it. */
+function wasAlsoRecordedBy(userIds: string[], keptId: string, { observations }: Labour): boolean {
+  const kept = observations.find(({ id }) => id === keptId);
+  return observations
+    .filter(({ duplicateOf, recordedBy }) => duplicateOf === keptId && userIds.includes(recordedBy))
+    .some((copy) => copy.code === kept?.code && copy.valueNum === kept?.valueNum);
+}
+
 /** The urgent warnings that nobody has acknowledged, and that none of these members recorded. */
 export function colleagueWarningsOf(
   labour: Labour,
@@ -33,6 +41,9 @@ export function colleagueWarningsOf(
     const cause = warning.laterCause ?? warning.latest;
     // The clock opens this kind, and it rings as a deadline.
     if (cause.type === 'waiting') {
+      return false;
+    }
+    if (wasAlsoRecordedBy(userIds, cause.id, labour)) {
       return false;
     }
     return recordsOf(labour)

@@ -1,9 +1,12 @@
 import {
   compareText,
   entriesOf,
+  minuteOf,
   overtakenHandoversOf,
   recordsOf,
+  type EntityRecord,
   type Handover,
+  type Labour,
 } from '@lahira/domain';
 import { flagged } from '@text/describeReading';
 import { describeEntry, describeRecord } from '@text/describeRecord';
@@ -19,10 +22,18 @@ function describeStep(record: Handover, { labour, locale }: DocumentData): strin
   return isOvertaken ? joinParts([text, locale.words.handover.tooLate]) : text;
 }
 
-function decisionEvents(documentData: DocumentData): TimedEvent[] {
+/** Entries follow a reopening, unless the case was closed earlier in that same minute. */
+function startsItsMinute({ entity, record }: EntityRecord, { reopenedOutcome }: Labour): boolean {
+  if (entity !== 'reopening') {
+    return false;
+  }
+  return !reopenedOutcome || minuteOf(reopenedOutcome.createdAt) !== minuteOf(record.createdAt);
+}
+
+function decisionEvents(records: EntityRecord[], documentData: DocumentData): TimedEvent[] {
   const { labour, locale } = documentData;
   // The records of one save share a time, and each phone holds them in its own order.
-  const asEntered = recordsOf(labour).sort(
+  const asEntered = [...records].sort(
     (a, b) =>
       Date.parse(a.record.createdAt) - Date.parse(b.record.createdAt) ||
       compareText(a.record.id, b.record.id),
@@ -65,11 +76,14 @@ export function eventsOf(documentData: DocumentData, writes: KnownWrite[]): Time
     ),
     record: entry.record,
   }));
+  const first = recordsOf(labour).filter((record) => startsItsMinute(record, labour));
+  const last = recordsOf(labour).filter((record) => !startsItsMinute(record, labour));
   return [
     ...admission,
+    ...decisionEvents(first, documentData),
     ...entries,
     ...warningEvents(documentData),
     ...formEvents(documentData, writes),
-    ...decisionEvents(documentData),
+    ...decisionEvents(last, documentData),
   ].sort((a, b) => a.at - b.at);
 }

@@ -105,6 +105,7 @@ export * from './warnings/closedWarnings';
 export * from './warnings/lateWarningsOf';
 export * from './warnings/limits';
 export { severityOf } from './warnings/readingEpisodes';
+export * from './warnings/recorderOf';
 export * from './warnings/ruleCodes';
 export { abnormalAnswerSavedAt } from './warnings/rules/delivery';
 export { isSevereBp } from './warnings/rules/mother';

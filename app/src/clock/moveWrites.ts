@@ -156,9 +156,9 @@ export function moveWrites<Queued extends WriteToMove>(
         ...movedCopy,
         createdAt: trueEditTime(copy.createdAt),
         updatedAt: trueEditTime(copy.updatedAt),
-        earlierAnswers: copy.earlierAnswers?.map(({ until, answers }) => ({
-          until: trueEditTime(until),
-          answers,
+        earlierAnswers: copy.earlierAnswers?.map((edit) => ({
+          ...edit,
+          until: trueEditTime(edit.until),
         })),
       },
     };

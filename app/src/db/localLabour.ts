@@ -7,11 +7,13 @@ import {
   copiesBroughtBack,
   ENTITIES,
   keepEarlierAnswers,
+  lastWriterOf,
   revivesCase,
   storedWarningsIn,
   withoutDeleted,
   type CaseRow,
   type Conflict,
+  type EntityRecord,
   type Fields,
   type Labour,
   type Outcome,
@@ -39,6 +41,12 @@ type Rows = Map<string, CaseRow>;
 
 const keyOf = (entity: string, id: string) => `${entity} ${id}`;
 
+/** The row after her edit of a form, which notes the answers that she replaced. */
+function editedRow(row: CaseRow, edited: CaseRow['record'], { write, copy }: QueuedWrite): CaseRow {
+  const editorId = lastWriterOf({ entity: write.entity, record: copy } as EntityRecord);
+  return { ...row, record: keepEarlierAnswers(row.record, edited, write.editedAt, editorId) };
+}
+
 /** The record as the server will have it after the write. */
 function applyWrite(row: CaseRow | undefined, queued: QueuedWrite): CaseRow {
   const { write, copy, state } = queued;
@@ -53,15 +61,14 @@ function applyWrite(row: CaseRow | undefined, queued: QueuedWrite): CaseRow {
     return { entity, record: copy };
   }
   if (state === 'conflict') {
-    return { ...row, record: withHerValues(row.record, queued) };
+    return editedRow(row, withHerValues(row.record, queued), queued);
   }
   if (entity === 'birth' && row.record.deleted) {
     return { entity, record: copy };
   }
   // A write queued by version 1 has no base.
   const changes = changesOf({ base: { ...row.record }, ...write }, row.record);
-  const edited = applyChanges(row.record, changes);
-  return { ...row, record: keepEarlierAnswers(row.record, edited, write.editedAt) };
+  return editedRow(row, applyChanges(row.record, changes), queued);
 }
 
 /** What the server will do to the case itself, which she must see meanwhile. */

@@ -1,8 +1,7 @@
 import {
   babyOf,
   isStillUrgent,
-  lastWriterOf,
-  recordsOf,
+  recorderOf,
   splitByBaby,
   type Labour,
   type RuleCode,
@@ -46,9 +45,8 @@ export function colleagueWarningsOf(
     if (wasAlsoRecordedBy(userIds, cause.id, labour)) {
       return false;
     }
-    return recordsOf(labour)
-      .filter(({ record }) => record.id === cause.id)
-      .every((source) => !userIds.includes(lastWriterOf(source)));
+    const recorderId = recorderOf(cause, labour);
+    return userIds.every((id) => id !== recorderId);
   }
   return warnings
     .flatMap(splitByBaby)

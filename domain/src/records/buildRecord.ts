@@ -23,7 +23,7 @@ export function buildRecord(
   if (before) {
     const edited = { updatedAt: editedAt, updatedBy: author.id };
     const record = { ...fields, ...metadataOf(entity, before), ...edited } as SyncedRecord;
-    return keepEarlierAnswers(before, record, editedAt);
+    return keepEarlierAnswers(before, record, editedAt, author.id);
   }
   const created = { id, version: 0, createdAt: editedAt, updatedAt: editedAt };
   const owner =

@@ -18,14 +18,21 @@ const DATED_ANSWERS = [
   'tearDegree',
 ];
 
+const editSchema = z.object({
+  until: instantSchema,
+  /** The member who made the edit. */
+  by: z.string().optional(),
+  answers: z.record(z.string(), z.unknown()),
+});
+
 /** What each edit replaced, in the order of the edits. Null stands for no answer. */
-export const earlierAnswersSchema = z.array(
-  z.object({ until: instantSchema, answers: z.record(z.string(), z.unknown()) }),
-);
+export const earlierAnswersSchema = z.array(editSchema);
+
+type Edit = z.output<typeof editSchema>;
 
 interface Form {
   id: string;
-  earlierAnswers?: z.output<typeof earlierAnswersSchema>;
+  earlierAnswers?: Edit[];
 }
 
 /** The edited record, with a note of the answers that the edit replaced. */
@@ -33,13 +40,15 @@ export function keepEarlierAnswers<Edited extends Form>(
   before: Form,
   edited: Edited,
   editedAt: string,
+  editorId: string,
 ): Edited {
   const answers = changedFields(edited, pickFields(before, DATED_ANSWERS));
   if (Object.keys(answers).length === 0) {
     return edited;
   }
   const { earlierAnswers = [] } = before;
-  return { ...edited, earlierAnswers: [...earlierAnswers, { until: editedAt, answers }] };
+  const edit = { until: editedAt, by: editorId, answers };
+  return { ...edited, earlierAnswers: [...earlierAnswers, edit] };
 }
 
 /** The minutes at which an answer was given or changed after the first save, the earliest first. */
@@ -63,4 +72,20 @@ export function answeredSince<Answered extends Form>(
   return answerTimesOf(record)
     .filter((time) => !holds(asAnsweredBy(record, time - MINUTE)))
     .at(-1);
+}
+
+/** The last edit before which this did not hold. Undefined if it has since the first save. */
+export function editThatMade<Answered extends Form>(
+  record: Answered,
+  holds: (record: Answered) => boolean,
+): Edit | undefined {
+  const { earlierAnswers = [] } = record;
+  let before = record;
+  for (const edit of [...earlierAnswers].reverse()) {
+    before = applyChanges(before, edit.answers);
+    if (!holds(before)) {
+      return edit;
+    }
+  }
+  return undefined;
 }

@@ -28,15 +28,21 @@ function combineLabours(results: UseQueryResult<LocalLabour | null>[]) {
   };
 }
 
-/** Active labours and those with unsynced writes. Each is its own query, so a save reads one. */
-export function useOpenLabours(): QueryState<LocalLabour[]> {
-  const { db, labourOf } = useSession();
-  const ids = useQuery({ queryKey: queryKeys.openCaseIds, queryFn: () => openCaseIds(db) });
+/** Each is its own query, so a save reads one. */
+export function useLabours(caseIds: string[] | undefined) {
+  const { labourOf } = useSession();
   const queries = useMemo(
-    () => (ids.data ?? []).map((id) => labourQuery(labourOf, id)),
-    [labourOf, ids.data],
+    () => (caseIds ?? []).map((id) => labourQuery(labourOf, id)),
+    [labourOf, caseIds],
   );
-  const { labours, failed } = useQueries({ queries, combine: combineLabours });
+  return useQueries({ queries, combine: combineLabours });
+}
+
+/** Active labours and those with unsynced writes. */
+export function useOpenLabours(): QueryState<LocalLabour[]> {
+  const { db } = useSession();
+  const ids = useQuery({ queryKey: queryKeys.openCaseIds, queryFn: () => openCaseIds(db) });
+  const { labours, failed } = useLabours(ids.data);
 
   // While a newly arrived case is being read, the others stay on screen.
   const [shown, setShown] = useState<LocalLabour[]>();

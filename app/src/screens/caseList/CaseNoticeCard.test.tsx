@@ -52,6 +52,22 @@ it("names a warning left open, also on a colleague's case", async () => {
   expect(await screen.findByText(/^Still open: /)).toBeVisible();
 });
 
+it('tells apart two closed cases with the same initials', async () => {
+  const wulan = changed(HERS, { patientName: 'Wulan Astuti' });
+  const id = '0195a0c0-0000-7000-8000-000000000002';
+  const wiwin = changed(HERS, { id, patientName: 'Wiwin Andriani' });
+  const [closedWiwin, outcome] = closedBy('dewi', wiwin);
+
+  await listAfter(
+    [wulan, wiwin],
+    [...closedBy('dewi', wulan), closedWiwin, changed(outcome, { id, caseId: id })],
+  );
+
+  expect(await screen.findAllByTestId('case-notice')).toHaveLength(2);
+  expect(screen.getByText('WA (Wulan)')).toBeVisible();
+  expect(screen.getByText('WA (Wiwin)')).toBeVisible();
+});
+
 it('goes when she dismisses it', async () => {
   await listAfter([HERS], closedBy('dewi', HERS));
   await tap('Dismiss');

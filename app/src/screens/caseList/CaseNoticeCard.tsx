@@ -18,7 +18,7 @@ import { warningAppearance } from '@components/warningAppearance';
 import type { LabourProps } from '@components/WithLabour';
 import { useSession } from '@context/SessionContext';
 import type { CaseNotice } from '@db/caseNotices';
-import { useActiveLabours, useLabour } from '@hooks/queries/useLabours';
+import { useLabour } from '@hooks/queries/useLabours';
 import { useAction } from '@hooks/useAction';
 import { useAssessment } from '@hooks/useAssessment';
 import { useColleagueEnding } from '@hooks/useColleagueEnding';
@@ -31,6 +31,8 @@ import { distinctTitles } from './describeWho';
 
 interface Props {
   notice: CaseNotice;
+  /** Every woman with a card or a notice, from whom her title must differ. */
+  listed: Labour[];
   onRemove(): Promise<void>;
 }
 
@@ -43,6 +45,7 @@ function hasWorkedOn(labour: Labour, userId: string): boolean {
 function LoadedCard({
   labour,
   notice: { caseId, kind, arrivedAt },
+  listed,
   onRemove,
 }: Props & LabourProps) {
   const locale = useLocale();
@@ -52,7 +55,6 @@ function LoadedCard({
   const { user } = useSession();
   const now = useNow();
   const ending = useColleagueEnding(labour);
-  const { data: listed = [] } = useActiveLabours();
   const remove = useAction(onRemove);
   const dismiss = useGuardedAction(onRemove);
   const unresolved = useAssessment(labour).warnings.filter(isUnresolved);

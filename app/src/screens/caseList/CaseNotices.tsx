@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import type { CaseNotice } from '@db/caseNotices';
+import { useActiveLabours, useLabours } from '@hooks/queries/useLabours';
 import { space } from '@theme/metrics';
 import { CaseNoticeCard } from './CaseNoticeCard';
 
@@ -13,6 +14,12 @@ interface Props {
 
 export function CaseNotices({ notices, onRemove, onGrow }: Props) {
   const height = useRef(0);
+  const { data: active = [] } = useActiveLabours();
+  const caseIds = new Set([
+    ...active.map((labour) => labour.case.id),
+    ...notices.map(({ caseId }) => caseId),
+  ]);
+  const { labours: listed = active } = useLabours([...caseIds]);
 
   function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     if (layout.height > height.current) {
@@ -27,6 +34,7 @@ export function CaseNotices({ notices, onRemove, onGrow }: Props) {
         <CaseNoticeCard
           key={notice.kind + notice.caseId}
           notice={notice}
+          listed={listed}
           onRemove={() => onRemove(notice)}
         />
       ))}

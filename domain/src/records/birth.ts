@@ -45,7 +45,7 @@ export const birthFieldsSchema = z.object({
   referralCause: text('line').optional(),
   ...transferFields,
   lastFeedAt: instantSchema.optional(),
-  /** What a referred baby was given beyond the routine care. A drug's entry names no baby. */
+  /** What a referred baby was given beyond the routine care, as free text. */
   babyTreatment: text('paragraph').optional(),
   /** For a baby who was born alive. */
   diedAt: instantSchema.optional(),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MINUTE, minuteOf } from '../time';
+import { minuteOf } from '../time';
 import { applyChanges, changedFields, pickFields } from './changes';
 import { instantSchema } from './fields';
 
@@ -64,16 +64,6 @@ export function asAnsweredBy<Answered extends Form>(record: Answered, time: numb
     .reduceRight((later, { answers }) => applyChanges(later, answers), record);
 }
 
-/** The minute of the edit since which this holds. Undefined if it has since the first save. */
-export function answeredSince<Answered extends Form>(
-  record: Answered,
-  holds: (record: Answered) => boolean,
-): number | undefined {
-  return answerTimesOf(record)
-    .filter((time) => !holds(asAnsweredBy(record, time - MINUTE)))
-    .at(-1);
-}
-
 /** The last edit before which this did not hold. Undefined if it has since the first save. */
 export function editThatMade<Answered extends Form>(
   record: Answered,
@@ -88,4 +78,13 @@ export function editThatMade<Answered extends Form>(
     }
   }
   return undefined;
+}
+
+/** The minute of that edit. */
+export function answeredSince<Answered extends Form>(
+  record: Answered,
+  holds: (record: Answered) => boolean,
+): number | undefined {
+  const edit = editThatMade(record, holds);
+  return edit && minuteOf(edit.until);
 }

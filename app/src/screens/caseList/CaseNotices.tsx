@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useMemo, useRef } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import type { CaseNotice } from '@db/caseNotices';
 import { useActiveLabours, useLabours } from '@hooks/queries/useLabours';
@@ -15,11 +15,9 @@ interface Props {
 export function CaseNotices({ notices, onRemove, onGrow }: Props) {
   const height = useRef(0);
   const { data: active = [] } = useActiveLabours();
-  const caseIds = new Set([
-    ...active.map((labour) => labour.case.id),
-    ...notices.map(({ caseId }) => caseId),
-  ]);
-  const { labours: listed = active } = useLabours([...caseIds]);
+  const noticeIds = useMemo(() => [...new Set(notices.map(({ caseId }) => caseId))], [notices]);
+  const { labours: noticed = [] } = useLabours(noticeIds);
+  const listed = [...noticed, ...active.filter((labour) => !noticeIds.includes(labour.case.id))];
 
   function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     if (layout.height > height.current) {

@@ -45,6 +45,11 @@ export function isOvertaken(warning: Warning, labour: Labour): boolean {
   return !babiesHere(labour).some(({ fetus }) => babies.includes(fetus));
 }
 
+/** The birth ends the warning of a risk factor, but not her pre-eclampsia or her anaemia. */
+export function isLastingRisk({ ruleCode, state }: Warning): boolean {
+  return ruleCode === 'admission_risk' && state === 'resolved';
+}
+
 /** A baby's warning is no reason to refer her. Nor, after the last birth, is how the labour went. */
 export function isReasonToReferMother(
   warning: Episode,

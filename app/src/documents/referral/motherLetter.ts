@@ -1,5 +1,6 @@
 import {
   entriesOf,
+  isLastingRisk,
   isReferred,
   isUnresolved,
   outcomeOfCare,
@@ -58,9 +59,8 @@ export function motherLetter(documentData: DocumentData): Letter {
   const deaths = describeDeaths(labour, locale).map((death) => fact(letter.death, death));
   const notes = entriesOf(labour).filter(({ entity }) => entity === 'note');
   const unresolved = assessment.warnings.filter(isUnresolved);
-  // The birth ends the warning of a risk factor, but not her pre-eclampsia or her anaemia.
   const resolved = assessment.warnings.filter(
-    (warning) => !isUnresolved(warning) && warning.ruleCode !== 'admission_risk',
+    (warning) => !isUnresolved(warning) && !isLastingRisk(warning),
   );
   const toFact = (warning: Warning) => warningFact(warning, documentData);
 

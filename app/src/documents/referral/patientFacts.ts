@@ -1,4 +1,4 @@
-import { babiesOf, hasMotherDied, outcomeOfCare } from '@lahira/domain';
+import { babiesOf, hasMotherDied, isLastingRisk, outcomeOfCare } from '@lahira/domain';
 import {
   describeAddress,
   describePregnancy,
@@ -22,9 +22,7 @@ export function describeBloodGroup({ labour: { referral }, locale }: DocumentDat
 
 /** After the birth their warning is not listed, so what she wrote about them goes here. */
 function describeRisksAndNotes({ labour, assessment, locale, now }: DocumentData): string {
-  const ended = assessment.warnings.find(
-    ({ ruleCode, state }) => ruleCode === 'admission_risk' && state === 'resolved',
-  );
+  const ended = assessment.warnings.find(isLastingRisk);
   return joinParts([
     describeRisks(labour.case, locale.words),
     ended && describeResponseNotes(ended, labour, now, locale),

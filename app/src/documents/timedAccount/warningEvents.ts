@@ -1,4 +1,4 @@
-import { withUrgentTimes, type Warning } from '@lahira/domain';
+import { isLastingRisk, withUrgentTimes, type Warning } from '@lahira/domain';
 import {
   describeFindings,
   namesEachFinding,
@@ -46,8 +46,7 @@ function courseOf(warning: Warning, documentData: DocumentData): TimedEvent[] {
   if (urgentSince !== undefined && urgentSince > openedAt) {
     events.push({ at: urgentSince, text: timedAccount.turnedUrgent(describeAt(urgentSince)) });
   }
-  // The birth ends a risk's warning, but not her anaemia or pre-eclampsia.
-  if (resolvedAt !== undefined && ruleCode !== 'admission_risk') {
+  if (resolvedAt !== undefined && !isLastingRisk(warning)) {
     const title = joinParts([
       titleOfFinding(ruleCode, worst, words),
       ruleCode === 'danger_sign' && titleOfWarning(warning, words),

@@ -1,4 +1,5 @@
 import {
+  isLastingRisk,
   isUnresolved,
   newbornOf,
   nextCheckFor,
@@ -75,12 +76,11 @@ function ReferButton({ labour, warning }: WarningProps) {
 function StateBadge({ warning, isHistory }: { warning: Warning; isHistory: boolean }) {
   const { words, format } = useLocale();
   const now = useNow();
-  const { ruleCode, state, urgent, resolvedAt } = warning;
+  const { state, urgent, resolvedAt } = warning;
   if (isUnresolved(warning) && isHistory) {
     return <Badge icon="time" label={words.warnings.unresolvedAtClosing} />;
   }
-  // The birth ends this warning, but not her pre-eclampsia or her anaemia.
-  if (ruleCode === 'admission_risk' && state === 'resolved') {
+  if (isLastingRisk(warning)) {
     return <Badge icon="warning" label={words.fields.riskFactors} />;
   }
   return (

@@ -103,3 +103,9 @@ export const newCoordinator = (api: ApiWithInbox) => newMember(api, 'POST /facil
 
 export const newColleague = (api: ApiWithInbox, { facility }: MembershipReply, name = 'Dewi') =>
   newMember(api, 'POST /facility/join', { name, joinCode: facility.joinCode });
+
+/** The server's copy of the record that this write made, from one of a pull's lists. */
+export async function storedCopy(member: ApiMember, list: string, { id }: Write) {
+  const records = (await member.pullAll())[list] as { id: string }[];
+  return records.find((record) => record.id === id);
+}

@@ -1,8 +1,9 @@
-import { ENTITIES, toIso, type Entity, type Fields, type Write } from '@lahira/domain';
+import { ENTITIES, MINUTE, toIso, type Entity, type Fields, type Write } from '@lahira/domain';
 import { CASE_FIELDS } from '@lahira/domain/test/caseFields';
 import { v7 as uuid } from 'uuid';
 
 const justNow = () => toIso(Date.now());
+export const minutesAgo = (minutes: number) => toIso(Date.now() - minutes * MINUTE);
 
 export function create(entity: Entity, fields: Fields, envelope?: Partial<Write>): Write {
   const id = entity !== 'case' && ENTITIES[entity].onePerCase ? String(fields.caseId) : uuid();

@@ -1,7 +1,7 @@
-import { MINUTE, toIso } from '@lahira/domain';
+import { toIso } from '@lahira/domain';
 import { apiForTests } from '../../test/apiForTests';
-import { newColleague, newCoordinator } from '../../test/callers';
-import { admit, close, create, edit, observe } from '../../test/writes';
+import { newColleague, newCoordinator, storedCopy } from '../../test/callers';
+import { admit, close, create, edit, minutesAgo, observe } from '../../test/writes';
 
 const api = apiForTests();
 let sari;
@@ -15,13 +15,11 @@ beforeAll(async () => {
 });
 
 beforeEach(async () => {
-  newCase = { ...admit(), ...minutesAgo(60) };
+  newCase = { ...admit(), editedAt: minutesAgo(60) };
   reading = observe(newCase.id);
   await sari.push(newCase);
 });
 
-const minutesAgo = (minutes) => ({ editedAt: toIso(Date.now() - minutes * MINUTE) });
-const stored = async (list, { id }) => (await sari.pull())[list].find((record) => record.id === id);
 const newNote = (envelope?) =>
   create('note', { caseId: newCase.id, text: 'Infus RL', notedAt: toIso(Date.now()) }, envelope);
 
@@ -52,20 +50,20 @@ describe('two writers of one case', () => {
     await sari.push(edit(newCase, { bed: '3' }));
     await dewi.push(edit(newCase, { age: 31 }));
 
-    expect(await stored('cases', newCase)).toMatchObject({ bed: '3', age: 31 });
+    expect(await storedCopy(sari, 'cases', newCase)).toMatchObject({ bed: '3', age: 31 });
   });
 
   it('keeps the newer edit of a field although it arrived first', async () => {
-    await sari.push(edit(newCase, { bed: 'newer' }, minutesAgo(5)));
-    await dewi.push(edit(newCase, { bed: 'older' }, minutesAgo(10)));
+    await sari.push(edit(newCase, { bed: 'newer' }, { editedAt: minutesAgo(5) }));
+    await dewi.push(edit(newCase, { bed: 'older' }, { editedAt: minutesAgo(10) }));
 
-    expect((await stored('cases', newCase)).bed).toBe('newer');
+    expect((await storedCopy(sari, 'cases', newCase)).bed).toBe('newer');
   });
 
   it('takes an edit of the current version, whatever its time', async () => {
     await dewi.push(edit(newCase, { age: 31 }, { editedAt: '1970-01-01T00:00:00Z' }));
 
-    expect((await stored('cases', newCase)).age).toBe(31);
+    expect((await storedCopy(sari, 'cases', newCase)).age).toBe(31);
   });
 });
 
@@ -88,7 +86,7 @@ describe('deleting a case', () => {
     await sari.push(edit(newCase, { deleted: true }));
     await dewi.push(reading);
 
-    expect(await stored('cases', newCase)).toMatchObject({ deleted: false, version: 3 });
+    expect(await storedCopy(sari, 'cases', newCase)).toMatchObject({ deleted: false, version: 3 });
   });
 });
 
@@ -115,7 +113,7 @@ describe('a closed case', () => {
   beforeEach(() => sari.push(reading, close(newCase.id)));
 
   it('is marked closed, with the time', async () => {
-    expect(await stored('cases', newCase)).toMatchObject({
+    expect(await storedCopy(sari, 'cases', newCase)).toMatchObject({
       status: 'closed',
       closedAt: expect.any(String),
       version: 2,
@@ -126,7 +124,7 @@ describe('a closed case', () => {
     const late = observe(newCase.id);
     await dewi.push(late);
 
-    expect((await stored('observations', late)).late).toBe(true);
+    expect((await storedCopy(sari, 'observations', late)).late).toBe(true);
   });
 
   it('refuses an edit from a phone that knew it was closed', async () => {
@@ -142,7 +140,7 @@ describe('a closed case', () => {
   it('keeps its first outcome', async () => {
     await dewi.push(close(newCase.id, { mode: 'caesarean' }));
 
-    expect((await stored('outcomes', newCase)).mode).toBe('spontaneous_vaginal');
+    expect((await storedCopy(sari, 'outcomes', newCase)).mode).toBe('spontaneous_vaginal');
   });
 
   it('takes a note', async () => {

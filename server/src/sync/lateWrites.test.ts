@@ -1,6 +1,6 @@
 import { HOUR, localMonth, toIso } from '@lahira/domain';
 import { apiForTests } from '../../test/apiForTests';
-import { newColleague, newCoordinator } from '../../test/callers';
+import { newColleague, newCoordinator, storedCopy } from '../../test/callers';
 import { admit, close, create, edit, observe } from '../../test/writes';
 
 const api = apiForTests();
@@ -19,9 +19,6 @@ beforeEach(async () => {
   caseId = newCase.id;
   await sari.push(newCase);
 });
-
-const stored = async (list, { id }) =>
-  (await sari.pullAll())[list].find((record) => record.id === id);
 
 describe('from a phone that did not know of the closing', () => {
   let reading;
@@ -54,13 +51,16 @@ describe('from a phone that did not know of the closing', () => {
     await dewi.push(late);
     await dewi.push(edit(late, { valueNum: 100 }));
 
-    expect((await stored('observations', late)).valueNum).toBe(100);
+    expect((await storedCopy(sari, 'observations', late)).valueNum).toBe(100);
   });
 
   it('a field that was empty is kept, and one that stood is not', async () => {
     await dewi.push(edit(notes, { tearDegree: '2', suture: 'none' }));
 
-    expect(await stored('deliveryNotes', notes)).toMatchObject({ tearDegree: '1', suture: 'none' });
+    expect(await storedCopy(sari, 'deliveryNotes', notes)).toMatchObject({
+      tearDegree: '1',
+      suture: 'none',
+    });
   });
 
   it('the audit tells the kept field from the refused one', async () => {
@@ -75,13 +75,13 @@ describe('from a phone that did not know of the closing', () => {
   it('her correction of a field that she filled late is kept', async () => {
     await dewi.push(edit(notes, { suture: 'none' }), edit(notes, { suture: 'with_anaesthetic' }));
 
-    expect((await stored('deliveryNotes', notes)).suture).toBe('with_anaesthetic');
+    expect((await storedCopy(sari, 'deliveryNotes', notes)).suture).toBe('with_anaesthetic');
   });
 
   it('the record tells what her late edits replaced', async () => {
     await dewi.push(edit(notes, { suture: 'none' }), edit(notes, { companions: ['friend'] }));
 
-    expect((await stored('deliveryNotes', notes)).beforeLateEdits).toEqual({
+    expect((await storedCopy(sari, 'deliveryNotes', notes)).beforeLateEdits).toEqual({
       suture: null,
       companions: ['husband'],
     });
@@ -90,13 +90,16 @@ describe('from a phone that did not know of the closing', () => {
   it('a new tick is kept, and one that stood stays', async () => {
     await dewi.push(edit(notes, { companions: ['friend'] }));
 
-    expect((await stored('deliveryNotes', notes)).companions).toEqual(['husband', 'friend']);
+    expect((await storedCopy(sari, 'deliveryNotes', notes)).companions).toEqual([
+      'husband',
+      'friend',
+    ]);
   });
 
   it("the same closing adds the mother's condition", async () => {
     await dewi.push(close(caseId, { motherCondition: 'unwell' }));
 
-    expect((await stored('outcomes', newCase)).motherCondition).toBe('unwell');
+    expect((await storedCopy(sari, 'outcomes', newCase)).motherCondition).toBe('unwell');
   });
 });
 
@@ -105,11 +108,11 @@ describe('a second closing', () => {
 
   it('adds no time or cause of death to a mother who was closed as alive', async () => {
     await sari.push(close(caseId, { motherCondition: 'unwell' }));
-    const first = await stored('outcomes', newCase);
+    const first = await storedCopy(sari, 'outcomes', newCase);
 
     await dewi.push(close(caseId, { ...death, deathCause: 'Ruptur uteri' }));
 
-    expect(await stored('outcomes', newCase)).toEqual(first);
+    expect(await storedCopy(sari, 'outcomes', newCase)).toEqual(first);
   });
 
   it('adds the cause to a death that has none', async () => {
@@ -117,7 +120,7 @@ describe('a second closing', () => {
 
     await dewi.push(close(caseId, { ...death, deathCause: 'Ruptur uteri' }));
 
-    expect((await stored('outcomes', newCase)).deathCause).toBe('Ruptur uteri');
+    expect((await storedCopy(sari, 'outcomes', newCase)).deathCause).toBe('Ruptur uteri');
   });
 
   it("is refused a code beside a diagnosis in a colleague's own words", async () => {
@@ -147,7 +150,7 @@ describe('reopening', () => {
   it('by a coordinator makes the case active at any time', async () => {
     await sari.push(reopen());
 
-    expect((await stored('cases', newCase)).status).toBe('active');
+    expect((await storedCopy(sari, 'cases', newCase)).status).toBe('active');
   });
 
   it('needs a reason', async () => {

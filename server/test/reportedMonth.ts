@@ -29,3 +29,7 @@ export async function facilityWith(api, writes) {
     cases: (query) => get(`/cases?month=2026-02&${query}`),
   };
 }
+
+export async function reportAfter(api, writes, month?) {
+  return (await facilityWith(api, writes)).report(month);
+}

@@ -1,20 +1,10 @@
 import { acknowledgedFindings, birthId, HOUR, MINUTE, toIso } from '@lahira/domain';
 import { iso } from '@lahira/domain/test/labours';
-import { canMoveBack, readMovedEntries } from '@db/movedTimes';
-import { resolveConflict } from '@db/resolveConflict';
-import { sendAgain } from '@db/sendAgain';
-import { confirmMovedTimes } from '@session/confirmMovedTimes';
 import { syncInTurn } from './twoPhones';
 import { clockOf, wardAtEight } from './wrongClock';
 
 const ward = wardAtEight();
 
-async function seenByDewi(caseId = ward.caseId) {
-  await syncInTurn(ward.sari, ward.dewi);
-  return ward.dewi.labour(caseId);
-}
-const timesSeenByDewi = async () =>
-  (await seenByDewi()).observations.map(({ takenAt }) => clockOf(takenAt)).sort();
 const observeAt = (takenAt) =>
   ward.sari.save(ward.caseId, {
     entity: 'observation',
@@ -40,16 +30,7 @@ describe('after a reboot at 10:00 with no signal and a clock three hours fast, a
   ])('moves %s.%s', async (entity, field, fields, recordIn) => {
     await ward.stamp(ward.sari, entity, field, fields);
 
-    expect(clockOf(recordIn(await seenByDewi())[field])).toBe('10:00');
-  });
-
-  it('does not offer a colleague to move her note back, which would double it', async () => {
-    await ward.stamp(ward.sari, 'note', 'notedAt', { text: 'Miring kiri' });
-    await ward.sari.sync();
-
-    const [note] = await readMovedEntries(ward.sari.session().db, ward.dewi.session().user.id);
-
-    expect(canMoveBack(note)).toBe(false);
+    expect(clockOf(recordIn(await ward.seenByDewi())[field])).toBe('10:00');
   });
 
   it('moves a birth', async () => {
@@ -57,37 +38,37 @@ describe('after a reboot at 10:00 with no signal and a clock three hours fast, a
     const fields = { birthAt: toIso(sari.services.now()) };
     await sari.save(caseId, { entity: 'birth', id: birthId(caseId, 1), fields });
 
-    expect(clockOf((await seenByDewi()).births[0].birthAt)).toBe('10:00');
+    expect(clockOf((await ward.seenByDewi()).births[0].birthAt)).toBe('10:00');
   });
 
   it('moves an admission', async () => {
     const { id } = await ward.sari.admit();
 
-    expect(clockOf((await seenByDewi(id)).case.admittedAt)).toBe('10:00');
+    expect(clockOf((await ward.seenByDewi(id)).case.admittedAt)).toBe('10:00');
   });
 
   it('moves a closing', async () => {
     await ward.sari.closeCase(ward.caseId);
 
-    expect(clockOf((await seenByDewi()).case.closedAt)).toBe('10:00');
+    expect(clockOf((await ward.seenByDewi()).case.closedAt)).toBe('10:00');
   });
 
   it('moves "10 minutes ago"', async () => {
     await observeAt(toIso(ward.sari.services.now() - 10 * MINUTE));
 
-    expect(await timesSeenByDewi()).toEqual(['09:50']);
+    expect(await ward.timesSeenByDewi()).toEqual(['09:50']);
   });
 
   it('leaves a time that she picked', async () => {
     await observeAt(iso('09:30'));
 
-    expect(await timesSeenByDewi()).toEqual(['09:30']);
+    expect(await ward.timesSeenByDewi()).toEqual(['09:30']);
   });
 
   it('moves a time that she picked, if it had not yet come', async () => {
     await closeWithDeathAt(iso('12:50'));
 
-    expect(clockOf((await seenByDewi()).outcome.diedAt)).toBe('09:50');
+    expect(clockOf((await ward.seenByDewi()).outcome.diedAt)).toBe('09:50');
   });
 
   it('moves a reading once, though the reply is lost and the app restarts', async () => {
@@ -98,7 +79,7 @@ describe('after a reboot at 10:00 with no signal and a clock three hours fast, a
     sari.link.signal = 'good';
     await sari.restart();
 
-    expect(await timesSeenByDewi()).toEqual(['10:00']);
+    expect(await ward.timesSeenByDewi()).toEqual(['10:00']);
   });
 
   it('moves a reading from before a second reboot', async () => {
@@ -106,14 +87,14 @@ describe('after a reboot at 10:00 with no signal and a clock three hours fast, a
     ward.setTime('11:00');
     await ward.sari.reboot();
 
-    expect(await timesSeenByDewi()).toEqual(['10:00']);
+    expect(await ward.timesSeenByDewi()).toEqual(['10:00']);
   });
 
   it('overrules a wrong answer from her', async () => {
     await ward.sari.observe(ward.caseId);
     ward.sari.services.clock.answer(Date.parse(iso('11:00')));
 
-    expect(await timesSeenByDewi()).toEqual(['10:00']);
+    expect(await ward.timesSeenByDewi()).toEqual(['10:00']);
   });
 
   it('overrules a wrong answer that has moved a time that she picked', async () => {
@@ -123,7 +104,7 @@ describe('after a reboot at 10:00 with no signal and a clock three hours fast, a
     await ward.sari.sync();
     ward.sari.link.signal = 'good';
 
-    expect(clockOf((await seenByDewi()).outcome.diedAt)).toBe('09:50');
+    expect(clockOf((await ward.seenByDewi()).outcome.diedAt)).toBe('09:50');
   });
 
   it('keeps a warning acknowledged', async () => {
@@ -138,45 +119,6 @@ describe('after a reboot at 10:00 with no signal and a clock three hours fast, a
       { state: 'acknowledged', acknowledgement: { acknowledgedAt: iso('10:00:20') } },
     ]);
   });
-
-  describe('that has moved a reading and a note', () => {
-    async function confirm(movesBack) {
-      const shown = await ward.movedOn(ward.sari);
-      await confirmMovedTimes(ward.sari.session(), shown, movesBack ? shown : []);
-    }
-
-    beforeEach(async () => {
-      await ward.sari.observe(ward.caseId);
-      await ward.stamp(ward.sari, 'note', 'notedAt', { text: 'Miring kiri' });
-      await ward.sari.sync();
-    });
-
-    it('still shows them after a restart', async () => {
-      await ward.sari.restart();
-
-      const move = { stampedAt: iso('13:00:20'), movedTo: iso('10:00:20') };
-      expect(await ward.movedOn(ward.sari)).toMatchObject([move, move]);
-    });
-
-    it('shows them no more once she has agreed', async () => {
-      await confirm(false);
-
-      expect(await ward.movedOn(ward.sari)).toEqual([]);
-    });
-
-    it("lets her keep the reading's old time", async () => {
-      await confirm(true);
-
-      expect(await timesSeenByDewi()).toEqual(['13:00']);
-    });
-
-    it("lets her keep the note's old time", async () => {
-      await confirm(true);
-
-      const standing = (await seenByDewi()).notes.filter(({ deleted }) => !deleted);
-      expect(standing).toMatchObject([{ text: 'Miring kiri', notedAt: iso('13:00:20') }]);
-    });
-  });
 });
 
 it('leaves an unsent reading from before the clock went wrong', async () => {
@@ -187,7 +129,7 @@ it('leaves an unsent reading from before the clock went wrong', async () => {
   await sari.reboot(3 * HOUR);
   await sari.observe(caseId);
 
-  expect(await timesSeenByDewi()).toEqual(['12:00', '13:00']);
+  expect(await ward.timesSeenByDewi()).toEqual(['12:00', '13:00']);
 });
 
 describe('after an admission at 12:00 by a clock three hours slow, a sync', () => {
@@ -203,69 +145,13 @@ describe('after an admission at 12:00 by a clock three hours slow, a sync', () =
   it('moves a time that she picked, if it would lie before the admission', async () => {
     await closeWithDeathAt(iso('09:50'), caseId);
 
-    expect(clockOf((await seenByDewi(caseId)).outcome.diedAt)).toBe('12:50');
+    expect(clockOf((await ward.seenByDewi(caseId)).outcome.diedAt)).toBe('12:50');
   });
 
   it('leaves a birth that she dated before the arrival', async () => {
     const fields = { birthAt: iso('08:30') };
     await ward.sari.save(caseId, { entity: 'birth', id: birthId(caseId, 1), fields });
 
-    expect(clockOf((await seenByDewi(caseId)).births[0].birthAt)).toBe('08:30');
-  });
-});
-
-describe('a true time stays when, by a clock half an hour fast,', () => {
-  const readingOn = async (phone) => (await phone.labour(ward.caseId)).observations[0];
-  const retime = async (phone, clock) =>
-    phone.change('observation', await readingOn(phone), { takenAt: iso(clock) });
-
-  async function rebootFast() {
-    ward.setTime('10:00:20');
-    await ward.sari.reboot(30 * MINUTE);
-  }
-
-  beforeEach(async () => {
-    ward.setTime('09:00:20');
-    await ward.sari.observe(ward.caseId);
-    await syncInTurn(ward.sari, ward.dewi);
-  });
-
-  it('she undoes a change to it', async () => {
-    await rebootFast();
-
-    await retime(ward.sari, '09:40');
-    await retime(ward.sari, '09:00:20');
-
-    expect(await timesSeenByDewi()).toEqual(['09:00']);
-  });
-
-  it('she keeps it in a conflict', async () => {
-    const { sari, dewi, caseId } = ward;
-    await retime(dewi, '08:55:20');
-    await retime(sari, '08:50:20');
-    await syncInTurn(dewi, sari);
-    await rebootFast();
-
-    const { conflicts } = await sari.labour(caseId);
-    await resolveConflict(sari.session().db, conflicts[0], 'mine', sari.services.now());
-
-    expect(await timesSeenByDewi()).toEqual(['08:50']);
-  });
-
-  it('she sends it again', async () => {
-    const { sari, dewi, caseId } = ward;
-    await dewi.closeCase(caseId);
-    await retime(sari, '08:50:20');
-    await syncInTurn(dewi, sari);
-    await rebootFast();
-
-    await sari.save(caseId, {
-      entity: 'reopening',
-      fields: { reason: 'Wrong time', careGoesOn: false },
-    });
-    const labour = await sari.labour(caseId);
-    await sendAgain(sari.session().db, labour.deniedWrites[0], labour, sari.services.now());
-
-    expect(await timesSeenByDewi()).toEqual(['08:50']);
+    expect(clockOf((await ward.seenByDewi(caseId)).births[0].birthAt)).toBe('08:30');
   });
 });

@@ -30,9 +30,17 @@ export function wardAtEight() {
       fields: { ...fields, [timeField]: toIso(phone.services.now()) },
     });
 
+  async function seenByDewi(caseId = clinic.caseId) {
+    await syncInTurn(clinic.sari, clinic.dewi);
+    return clinic.dewi.labour(caseId);
+  }
+
   return Object.assign(clinic, {
     setTime,
     stamp,
+    seenByDewi,
+    timesSeenByDewi: async () =>
+      (await seenByDewi()).observations.map(({ takenAt }) => clockOf(takenAt)).sort(),
     dilate: (phone, valueNum) =>
       stamp(phone, 'observation', 'takenAt', { type: 'dilation', valueNum }),
     setDrip: (phone, dropsPerMin) =>

@@ -191,3 +191,17 @@ test.describe('on a tablet', () => {
     await expect(phone.part('case-card').first()).toBeInViewport();
   });
 });
+
+test('a full ward mounts only the cards near the view', async ({ clinic }) => {
+  for (const bed of series(20, 1)) {
+    await clinic.admit(caseAdmitted('08:00', { bed: String(bed) }));
+  }
+  const phone = await clinic.phoneOf(clinic.sari);
+  const cards = phone.part('case-card');
+  await cards.nth(7).waitFor();
+
+  // The list mounts its cards in batches.
+  await phone.page.waitForTimeout(1000);
+
+  expect(await cards.count()).toBeLessThan(15);
+});

@@ -1,6 +1,7 @@
 import { hasLeft } from '@lahira/domain';
 import type { ReactElement, Ref } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type FlatList } from 'react-native';
+import { CardList } from '@components/ui/CardList';
 import { EmptyMessage } from '@components/ui/EmptyMessage';
 import { SectionHeading } from '@components/ui/SectionHeading';
 import type { LocalLabour } from '@db/localLabour';
@@ -39,7 +40,7 @@ export function CaseCards({ ref, labours, rows, header }: Props) {
   }
 
   return (
-    <FlatList
+    <CardList
       ref={ref}
       data={rows}
       keyExtractor={({ labour }) => labour.case.id}
@@ -64,11 +65,10 @@ export function CaseCards({ ref, labours, rows, header }: Props) {
       ListFooterComponent={JoinNotices}
       initialNumToRender={5}
       windowSize={5}
-      contentContainerStyle={[layout.column, layout.page, styles.list]}
+      gap={space.sm}
+      contentContainerStyle={styles.list}
     />
   );
 }
 
-const styles = StyleSheet.create({
-  list: { paddingTop: space.xs, gap: space.sm },
-});
+const styles = StyleSheet.create({ list: { paddingTop: space.xs } });

@@ -1,6 +1,7 @@
 import { DAY, localDay, startOfLocalDay, TEXT_LIMITS, toIso } from '@lahira/domain';
 import { useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
+import { CardList } from '@components/ui/CardList';
 import { EmptyMessage } from '@components/ui/EmptyMessage';
 import { TopHeader } from '@components/ui/Header';
 import { Input } from '@components/ui/Input';
@@ -72,7 +73,7 @@ export function HistoryScreen() {
           <FilterButton choices={choices} onChange={setChoices} />
         </TopHeader>
       }>
-      <FlatList
+      <CardList
         data={history.data}
         keyExtractor={(labour) => labour.case.id}
         renderItem={({ item }) => <HistoryCard labour={item} />}
@@ -82,7 +83,6 @@ export function HistoryScreen() {
         initialNumToRender={5}
         windowSize={7}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[layout.column, layout.page]}
       />
     </Screen>
   );

@@ -1,8 +1,9 @@
 import { isQualityFigure, type ReportCase } from '@lahira/domain';
 import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
-import { ActivityIndicator, FlatList } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { Button } from '@components/ui/Button';
 import { Card } from '@components/ui/Card';
+import { CardList } from '@components/ui/CardList';
 import { EmptyMessage } from '@components/ui/EmptyMessage';
 import { Header } from '@components/ui/Header';
 import { QueryView } from '@components/ui/QueryView';
@@ -77,12 +78,11 @@ export function ReportCasesScreen() {
       }>
       <QueryView query={query}>
         {(cases) => (
-          <FlatList
+          <CardList
             data={cases}
             renderItem={({ item }) => <CountedCase listed={item} tag={selection.tag} />}
             ListEmptyComponent={<EmptyMessage icon="report" message={words.report.noCases} />}
             onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
-            contentContainerStyle={[layout.column, layout.page]}
           />
         )}
       </QueryView>

@@ -8,12 +8,16 @@ export interface Reminder {
   kind: 'overdue' | 'warning' | 'urgent' | 'colleague';
   /** When it ought to ring. */
   wantedAt: number;
+  /** The colleagues' findings that it is about. It does not ring again while one of them stands. */
+  findingKeys?: string[];
 }
 
 export interface PlannedReminder extends Reminder {
   ringsAt: number;
   /** False where another of her reminders rings for both. */
   ringsItself: boolean;
+  /** It has rung and is no longer wanted. */
+  isOver?: boolean;
   /** How far the phone's clock was ahead when its alarm was set. */
   clockError?: number;
   /** It rings again until it is answered. */

@@ -214,3 +214,31 @@ describe('on a phone whose clock turns out to be wrong', () => {
     expect(ringsUntil('10:00')).toEqual(['fhr 10:00']);
   });
 });
+
+describe('a retained placenta that rang at 10:31', () => {
+  const placentaRings = (clock) => ringsUntil(clock).filter((ring) => ring.startsWith('placenta'));
+
+  beforeEach(async () => {
+    await planAt('10:00', [birth('10:00')]);
+    ringsUntil('10:31');
+  });
+
+  it.each(['09:55', '10:05'])('does not ring again when the birth is moved to %s', async (time) => {
+    await planAt('10:40', [birth(time)]);
+
+    expect(placentaRings('11:00')).toEqual([]);
+  });
+
+  it('rings again once it is reached after a later birth', async () => {
+    await planAt('10:40', [birth('10:20')]);
+
+    expect(placentaRings('11:00')).toEqual(['placenta_retained_urgent 10:51']);
+  });
+
+  it('rings again for a real birth, also a long past one, if the first was a slip', async () => {
+    await planAt('10:35', []);
+    await planAt('12:00', [birth('11:00')]);
+
+    expect(placentaRings('12:00')).toEqual(['placenta_retained_urgent 12:00']);
+  });
+});

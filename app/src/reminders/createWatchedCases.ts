@@ -3,10 +3,12 @@ import {
   DAY,
   dueAfterLapseOf,
   HOUR,
+  isUnresolved,
   lapseTimesOf,
   laterRoundsOf,
   lateWarningsOf,
   startOfMinute,
+  wasAnswered,
   type Labour,
   type Warning,
 } from '@lahira/domain';
@@ -59,7 +61,9 @@ function watchCase(labour: LocalLabour | undefined, now: number): WatchedLabour 
   }
   const assessment = assessmentOf(labour, now);
   const { due, deadlines, warnings } = assessment;
-  const acknowledged = warnings.filter(({ state }) => state === 'acknowledged');
+  const acknowledged = warnings
+    .filter(isUnresolved)
+    .filter((warning) => wasAnswered(warning.latest, warning, labour.acknowledgements));
   const unanswered = deadlines.filter(
     ({ at, ruleCode }) =>
       at > now || !acknowledged.some((warning) => warning.ruleCode === ruleCode),

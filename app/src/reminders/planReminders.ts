@@ -47,11 +47,12 @@ function remindersOf({
   colleagueWarnings = [],
 }: WatchedCase): Reminder[] {
   return [
-    ...colleagueWarnings.map(({ ruleCode, fetus, since }): Reminder => ({
+    ...colleagueWarnings.map(({ ruleCode, fetus, since, findingKeys }): Reminder => ({
       caseId,
       type: typeFor(`${ruleCode}_colleague`, fetus),
       kind: 'colleague',
       wantedAt: since,
+      findingKeys,
     })),
     ...deadlines.map(({ ruleCode, at, urgent }): Reminder => ({
       caseId,
@@ -75,7 +76,19 @@ export function isSameCaseAndType(a: Reminder, b: Reminder): boolean {
 }
 
 export function isSameReminder(a: Reminder, b: Reminder): boolean {
-  return isSameCaseAndType(a, b) && a.wantedAt === b.wantedAt;
+  if (!isSameCaseAndType(a, b)) {
+    return false;
+  }
+  if (a.findingKeys) {
+    return a.findingKeys.some((key) => b.findingKeys?.includes(key));
+  }
+  return a.wantedAt === b.wantedAt;
+}
+
+/** A corrected time, such as the birth's, has moved a passed deadline, and it is still passed. */
+function isMovedDeadline(old: PlannedReminder, reminder: Reminder, now: number): boolean {
+  const isDeadline = reminder.kind === 'warning' || reminder.kind === 'urgent';
+  return isDeadline && isSameCaseAndType(old, reminder) && !old.isOver && reminder.wantedAt <= now;
 }
 
 function planCase(
@@ -98,10 +111,13 @@ function planCase(
   );
   return inRingOrder.map((reminder) => {
     const alreadyRung = rung.find(
-      (old) => isSameReminder(old, reminder) || isSameReminder(old, setInAdvance(reminder)),
+      (old) =>
+        isSameReminder(old, reminder) ||
+        isSameReminder(old, setInAdvance(reminder)) ||
+        isMovedDeadline(old, reminder, now),
     );
     if (alreadyRung) {
-      return alreadyRung;
+      return { ...alreadyRung, findingKeys: reminder.findingKeys, isOver: undefined };
     }
     const ringsAt = ringTimeOf(reminder);
     // A warning never rings early, or the midwife would look before it had opened.
@@ -124,5 +140,6 @@ export function planReminders(
 ): PlannedReminder[] {
   const rung = previous.filter(({ ringsAt }) => ringsAt <= now);
   const plan = cases.flatMap((watched) => planCase(watched, rung, now, earliestRing));
-  return fitPendingLimit(plan, rung, now, workplaceCount);
+  const rungInPlan = plan.filter((wanted) => rung.some((old) => isSameReminder(old, wanted)));
+  return fitPendingLimit(plan, rungInPlan, now, workplaceCount);
 }

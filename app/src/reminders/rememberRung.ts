@@ -20,5 +20,5 @@ export function rememberRung(
     .sort((a, b) => a.wantedAt - b.wantedAt);
   return [...groupBy(unwanted, ({ caseId, type }) => `${caseId} ${type}`).values()]
     .flatMap((ofType) => ofType.slice(-REMEMBERED_OF_EACH_TYPE))
-    .map((old) => ({ ...old, ringsItself: false }));
+    .map((old) => ({ ...old, ringsItself: false, isOver: true }));
 }

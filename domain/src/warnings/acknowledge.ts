@@ -5,7 +5,7 @@ import type { Note } from '../records/note';
 import type { StoredFinding } from '../records/storedFinding';
 import { LIMITS } from './limits';
 import { findingKey, toStoredFinding } from './storedEpisodes';
-import type { Episode, Warning } from './warning';
+import type { Episode, Finding, Warning } from './warning';
 
 type Acknowledged = Pick<AcknowledgementFields, 'ruleCode' | 'seen' | 'urgent'>;
 
@@ -81,6 +81,26 @@ export function acknowledgementsOf(episode: Episode, all: Acknowledgement[]): Ac
 /** False if it opened again after its last acknowledgement, also when it has resolved since. */
 export function isFullyAcknowledged(episode: Episode, all: Acknowledgement[]): boolean {
   return notYetAcknowledged(allFindingsOf(episode), acknowledgementsOf(episode, all)).length === 0;
+}
+
+function withoutTimes(finding: StoredFinding): StoredFinding {
+  return finding.type === 'waiting' ? { ...finding, at: '', since: '' } : { ...finding, at: '' };
+}
+
+/**
+ * Whether someone has acknowledged this finding, also if its time alone has been corrected since.
+ * Such a correction opens the warning again, but is no reason to ring.
+ */
+export function wasAnswered(finding: Finding, episode: Episode, all: Acknowledgement[]): boolean {
+  const { ruleCode, urgent } = episode;
+  const isAmong = (stored: StoredFinding, given: Acknowledged[]) =>
+    notYetAcknowledged({ ruleCode, urgent, seen: [stored] }, given).length === 0;
+
+  const stored = toStoredFinding(finding);
+  const givenSince = all
+    .filter(({ acknowledgedAt }) => Date.parse(acknowledgedAt) >= finding.at)
+    .map((given) => ({ ...given, urgent: wasUrgent(given), seen: given.seen.map(withoutTimes) }));
+  return isAmong(stored, all) || isAmong(withoutTimes(stored), givenSince);
 }
 
 export function toWarning(episode: Episode, all: Acknowledgement[]): Warning {

@@ -39,6 +39,7 @@ function toEpisode(ruleCode: RuleCode, results: AbnormalResults, resolvedAt?: nu
   const findings = results.map(findingOf);
   const first = findingOf(results[0]);
   const worst = results.reduce(worseOf);
+  const urgentResults = results.filter(({ urgent }) => urgent);
   return {
     ruleCode,
     findings,
@@ -46,7 +47,8 @@ function toEpisode(ruleCode: RuleCode, results: AbnormalResults, resolvedAt?: nu
     latest: findings.at(-1) ?? first,
     worst: findingOf(worst),
     urgent: worst.urgent,
-    urgentSince: results.find(({ urgent }) => urgent)?.reading.at,
+    urgentSince: urgentResults[0]?.reading.at,
+    urgentFindings: urgentResults.map((result) => ({ finding: findingOf(result) })),
     resolvedAt,
   };
 }

@@ -48,7 +48,7 @@ it('names the late blood pressure that made a headache urgent', () => {
 
   const [headache] = lateWarningsOf(labour, at('11:00'));
 
-  expect(headache.laterCause?.id).toBe(lateBp.record.id);
+  expect(headache.urgentFindings[0].laterCause?.id).toBe(lateBp.record.id);
 });
 
 it('has a second low score that was added late', () => {

@@ -25,6 +25,12 @@ export type Finding =
   | (FindingSource & { type: 'incomplete_placenta' })
   | (FindingSource & { type: 'waiting'; since: number });
 
+export interface UrgentFinding {
+  finding: Finding;
+  /** Another rule's finding that came after it, and made it urgent. */
+  laterCause?: Finding;
+}
+
 /** Consecutive abnormal findings under one rule, about the mother or about one baby. */
 export interface Episode {
   ruleCode: RuleCode;
@@ -36,8 +42,8 @@ export interface Episode {
   urgent: boolean;
   /** When it first turned urgent. One that can only be urgent from its start may have none. */
   urgentSince?: number;
-  /** Another rule's finding that came after its latest one, and made it urgent. */
-  laterCause?: Finding;
+  /** The findings that make it urgent. Unset under a rule whose findings all do. */
+  urgentFindings?: UrgentFinding[];
   resolvedAt?: number;
 }
 
@@ -61,7 +67,9 @@ export function episodesFrom(
   {
     worst,
     ...state
-  }: Pick<Episode, 'urgent' | 'urgentSince' | 'laterCause' | 'resolvedAt'> & { worst?: Finding },
+  }: Pick<Episode, 'urgent' | 'urgentSince' | 'urgentFindings' | 'resolvedAt'> & {
+    worst?: Finding;
+  },
 ): Episode[] {
   const findings = [...unsorted].sort((a, b) => a.at - b.at);
   const [first] = findings;
@@ -70,6 +78,10 @@ export function episodesFrom(
   }
   const latest = findings.at(-1) ?? first;
   return [{ ruleCode, findings, first, latest, worst: worst ?? latest, ...state }];
+}
+
+export function urgentFindingsOf({ urgentFindings, findings }: Episode): UrgentFinding[] {
+  return urgentFindings ?? findings.map((finding) => ({ finding }));
 }
 
 export function unresolvedEpisode(ruleCode: RuleCode, episodes: Episode[]): Episode | undefined {

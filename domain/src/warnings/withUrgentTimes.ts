@@ -15,6 +15,6 @@ export function withUrgentTimes(labour: Labour, assessment: Assessment, now: num
         episode.ruleCode === ruleCode && episode.first.id === first.id && episode.urgent === urgent,
     );
     const urgentSince = same?.urgentSince ?? (urgent ? first.at : undefined);
-    return { ...warning, urgentSince, laterCause: same?.laterCause };
+    return { ...warning, urgentSince, urgentFindings: same?.urgentFindings };
   });
 }

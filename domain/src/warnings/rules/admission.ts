@@ -35,6 +35,7 @@ export function admissionEpisodes(labour: Labour, milestones: Milestones, now: n
   return episodesFrom('admission_risk', risks, {
     urgent: urgentRisks.length > 0,
     urgentSince: earliest(urgentRisks.map(({ at }) => at)),
+    urgentFindings: urgentRisks.map((finding) => ({ finding })),
     worst: urgentRisks[0] ?? risks[0],
     resolvedAt: isBorn ? Math.max(lastBirthAt, admittedAt) : undefined,
   });

@@ -3,7 +3,7 @@ import { measuredOf, type Measured } from '../../labour/readings';
 import type { Timeline } from '../../labour/timeline';
 import { SIGN_CODES, type SignCode } from '../../observations/observationTypes';
 import { isSignEndedByBirth } from '../afterBirth';
-import { episodesFrom, unresolvedEpisode, type Episode, type Finding } from '../warning';
+import { episodesFrom, unresolvedEpisode, type Episode, type UrgentFinding } from '../warning';
 
 const URGENT_SIGNS: SignCode[] = [
   'fit',
@@ -37,13 +37,16 @@ function firstUrgentAt(signs: Measured<'sign'>[], episodes: Episode[]): number |
   return earliest(signs.map((sign) => urgentAt(sign, highBpFrom(sign.at))));
 }
 
-/** The blood pressure that came after all of these signs, and made them urgent. */
-function laterCauseOf(signs: Measured<'sign'>[], episodes: Episode[]): Finding | undefined {
+/** Each sign that is urgent now, with the blood pressure if that came later and made it so. */
+function urgentSignsOf(signs: Measured<'sign'>[], episodes: Episode[]): UrgentFinding[] {
   const highBp = unresolvedEpisode('bp_high', episodes);
-  if (!highBp || signs.some(({ at }) => at >= highBp.first.at)) {
-    return undefined;
-  }
-  return firstUrgentAt(signs, [highBp]) === highBp.first.at ? highBp.first : undefined;
+  return signs.flatMap((sign) => {
+    const since = urgentAt(sign, highBp);
+    if (since === undefined) {
+      return [];
+    }
+    return [{ finding: sign, laterCause: since > sign.at ? highBp?.first : undefined }];
+  });
 }
 
 function episodesOfSigns(
@@ -54,10 +57,11 @@ function episodesOfSigns(
   const [gravest] = [...signs].sort(
     (a, b) => SIGN_CODES.indexOf(a.code) - SIGN_CODES.indexOf(b.code) || b.at - a.at,
   );
+  const urgentFindings = urgentSignsOf(signs, ofReadings);
   return episodesFrom('danger_sign', signs, {
-    urgent: signs.some((sign) => urgentSince(sign, ofReadings) !== undefined),
+    urgent: urgentFindings.length > 0,
     urgentSince: firstUrgentAt(signs, ofReadings),
-    laterCause: laterCauseOf(signs, ofReadings),
+    urgentFindings,
     worst: gravest,
     resolvedAt,
   });

@@ -94,6 +94,9 @@ export function haemorrhageEpisodes({ readings, milestones }: Timeline): Episode
     ...shockSigns,
   ].sort((a, b) => a.at - b.at);
   const latest = findings.at(-1) ?? first;
+  // A shock sign or a smaller loss from before it opened was not urgent by itself.
+  const urgentIds = readings.filter(({ at }) => at >= first.at).map(({ id }) => id);
+  const urgentFindings = findings.filter(({ id }) => urgentIds.includes(id));
   return [
     {
       ruleCode: 'haemorrhage',
@@ -102,6 +105,7 @@ export function haemorrhageEpisodes({ readings, milestones }: Timeline): Episode
       latest,
       worst: totals.at(-1) ?? first,
       urgent: true,
+      urgentFindings: urgentFindings.map((finding) => ({ finding })),
     },
   ];
 }

@@ -25,6 +25,7 @@ function episodesOfBaby({ id, fetus, birthAt, weightGrams }: Birth, weeks?: numb
   }
   return episodesFrom('baby_small', sizes, {
     urgent: sizes.some(isUrgent),
+    urgentFindings: sizes.filter(isUrgent).map((finding) => ({ finding })),
     worst: sizes.find(isUrgent),
   });
 }

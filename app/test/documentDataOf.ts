@@ -5,6 +5,9 @@ import { SARI } from './oldSqlite';
 export const ENGLISH = createLocale('en', 'Asia/Jakarta');
 export const INDONESIAN = createLocale('id', 'Asia/Jakarta');
 
+/** The log of a timed account in which nothing was changed. */
+export const NO_CORRECTIONS = { changes: [], writes: [], isPhoneCopy: false };
+
 export function documentDataOf(...entries) {
   const labour = labourWith(...entries);
   return {

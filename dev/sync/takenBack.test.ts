@@ -1,15 +1,8 @@
-import {
-  editableFieldsOf,
-  isReferred,
-  MINUTE,
-  SUMMARY_FIELDS,
-  toIso,
-  withoutFields,
-} from '@lahira/domain';
+import { editableFieldsOf, isReferred, SUMMARY_FIELDS, withoutFields } from '@lahira/domain';
 import { syncInTurn, twoPhones } from './twoPhones';
+import { minutesAgo } from '@lahira/server/test/writes';
 
 const clinic = twoPhones();
-const minutesAgo = (minutes) => toIso(Date.now() - minutes * MINUTE);
 const CALLED_OFF = withoutFields(editableFieldsOf('referral', {}), SUMMARY_FIELDS);
 
 async function fillIn(phone, entity, fields) {

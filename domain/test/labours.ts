@@ -83,6 +83,7 @@ export const drug = (clock, name, dose?) =>
 export const injection = (clock) =>
   changed(drug(clock, 'Oxytocin', '10 U IM'), { kind: 'oxytocin' });
 export const note = (clock, text) => entry('note', clock, { text, notedAt: iso(clock) });
+export const action = (clock, code) => changed(note(clock, code), { action: code });
 export const birth = (clock, details?) =>
   entry('birth', clock, {
     birthAt: iso(clock),
@@ -115,6 +116,11 @@ export function edited(clock, { entity, record }, changes) {
 export const enteredAt = (clock, given) =>
   changed(given, { createdAt: iso(clock), updatedAt: iso(clock) });
 export const deleted = (given) => changed(given, { deleted: true });
+/** As the server marks an entry that arrived after its case was closed. */
+export const late = (given) => changed(given, { late: true });
+/** The entry as a later pull brings it, in a version above any that the phone holds. */
+export const newerCopy = (given, fields?) =>
+  changed(given, { ...fields, version: given.record.version + 1000 });
 export const byDewi = (given) => changed(given, { recordedBy: 'dewi' });
 /** Numbers the entries as a phone does. Without this, their order within a minute is unknown. */
 export const inTurn = (...entries) =>

@@ -1,6 +1,6 @@
 import { birth, byDewi, caseAdmitted, changed, drug, iso } from '@lahira/domain/test/labours';
 import { PAPER_SIZES } from '@services/paperSizes';
-import { documentDataOf } from '../../test/documentDataOf';
+import { documentDataOf, NO_CORRECTIONS } from '../../test/documentDataOf';
 import { claimHtml } from './claim/claimHtml';
 import { babyLetter } from './referral/babyLetter';
 import { motherLetter } from './referral/motherLetter';
@@ -8,7 +8,6 @@ import { referralHtml } from './referral/referralHtml';
 import { referralText } from './referral/referralText';
 import { timedAccountHtml } from './timedAccount/timedAccountHtml';
 
-const NO_CORRECTIONS = { changes: [], writes: [], isPhoneCopy: false };
 const born = birth('09:00');
 const vitaminK = drug('09:30', 'Vit K', '1 mg IM');
 

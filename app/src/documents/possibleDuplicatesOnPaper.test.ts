@@ -9,13 +9,12 @@ import {
   sign,
 } from '@lahira/domain/test/labours';
 import { PAPER_SIZES } from '@services/paperSizes';
-import { documentDataOf } from '../../test/documentDataOf';
+import { documentDataOf, NO_CORRECTIONS } from '../../test/documentDataOf';
 import { partographHtml } from './partograph/partographHtml';
 import { babyLetter } from './referral/babyLetter';
 import { referralText } from './referral/referralText';
 import { timedAccountHtml } from './timedAccount/timedAccountHtml';
 
-const NO_CORRECTIONS = { changes: [], writes: [], isPhoneCopy: false };
 const born = birth('10:00', { referredAt: iso('10:30') });
 const dose = drug('09:00', 'MgSO4', '4 g IV');
 const herDose = byDewi(drug('09:02', 'MgSO4', '4 g IV'));

@@ -1,7 +1,6 @@
-import { at, caseAdmitted, changed, fhr, iso, labourWith } from '@lahira/domain/test/labours';
+import { at, caseAdmitted, enteredAt, fhr, labourWith } from '@lahira/domain/test/labours';
 import { quietUntilOf } from './quietUntilOf';
 
-const enteredAt = (clock, entry) => changed(entry, { createdAt: iso(clock) });
 const quietUntil = (...entries) => quietUntilOf(labourWith(...entries), at('12:02'));
 
 it('gives her five minutes to start copying after a back-dated admission', () => {

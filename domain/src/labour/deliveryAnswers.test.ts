@@ -1,8 +1,8 @@
 import {
+  action,
   assessed,
   birth,
   bloodLoss,
-  changed,
   deleted,
   drug,
   fhr,
@@ -10,7 +10,6 @@ import {
   injection,
   iso,
   labourWith,
-  note,
   placenta,
   referral,
   sign,
@@ -19,8 +18,6 @@ import {
 import { doubtfulAnswers, recordedAnswers, USUAL_ANSWERS, usualAnswers } from './deliveryAnswers';
 
 const DELIVERED = [birth('09:00'), injection('09:01'), placenta('09:10')];
-
-const action = (clock, code) => changed(note(clock, code), { action: code });
 
 function answersOf(answers, entries) {
   const labour = labourWith(...entries);

@@ -1,8 +1,8 @@
-import { babyCheck, birth, changed, deleted, labourWith, note, sign } from '../../test/labours';
+import { action, babyCheck, birth, changed, deleted, labourWith, sign } from '../../test/labours';
 import { resuscitationOf } from './resuscitation';
 
 const born = birth('09:00', { resuscitation: ['dried'] });
-const ventilation = (clock) => changed(note(clock, 'Ventilation'), { action: 'ventilation' });
+const ventilation = (clock) => action(clock, 'ventilation');
 const stepsOf = (baby, ...others) => resuscitationOf(baby.record, labourWith(baby, ...others));
 
 it.each(['09:00', '09:30'])('adds ventilation that was recorded as an action at %s', (clock) => {

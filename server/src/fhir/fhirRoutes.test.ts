@@ -1,6 +1,7 @@
 import { apiForTests } from '../../test/apiForTests';
 import { newColleague, newCoordinator } from '../../test/callers';
 import { admit, observe } from '../../test/writes';
+import { resourcesIn } from '@lahira/domain/test/fhirBundles';
 
 const api = apiForTests();
 const newCase = admit();
@@ -12,12 +13,7 @@ beforeEach(async () => {
   await sari.push(newCase, observe(newCase.id, { valueNum: 144 }));
 });
 
-async function resourcesOfType(type) {
-  const { body } = await sari.call(route);
-  return body.entry
-    .map(({ resource }) => resource)
-    .filter(({ resourceType }) => resourceType === type);
-}
+const resourcesOfType = async (type) => resourcesIn((await sari.call(route)).body, type);
 
 it('gives a coordinator the readings of the case', async () => {
   expect(await resourcesOfType('Observation')).toContainEqual(

@@ -1,17 +1,15 @@
 import { iso } from '@lahira/domain/test/labours';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { atBedside, choose, flush, tap } from '../../../test/renderApp';
+import { atBedside, flush, tap } from '../../../test/renderApp';
 import { prepare, setClockThreeHoursOn, TIME_QUESTION } from '../../../test/settableClock';
+import { saveHeartRate, timesOf } from '../../../test/readings';
 
 let app;
 
 async function recordHeartRate() {
   await tap('Add', 'Add FHR');
-  await choose('Fetal heart rate', '140');
-  await tap(/^Save FHR/);
+  await saveHeartRate();
 }
-
-const storedTimes = async () => (await app.stored()).observations.map(({ takenAt }) => takenAt);
 
 beforeEach(async () => {
   app = await atBedside([], { prepare });
@@ -27,7 +25,7 @@ describe('when the clock is set at 10:00 with no signal', () => {
 
     await recordHeartRate();
 
-    expect(await storedTimes()).toEqual([iso('11:20')]);
+    expect(await timesOf(app)).toEqual([iso('11:20')]);
   });
 
   it("goes by Lahira's estimate if she closes the question", async () => {
@@ -35,7 +33,7 @@ describe('when the clock is set at 10:00 with no signal', () => {
 
     await recordHeartRate();
 
-    expect(await storedTimes()).toEqual([iso('10:00')]);
+    expect(await timesOf(app)).toEqual([iso('10:00')]);
   });
 
   it('lets her answer again from the banner', async () => {
@@ -55,7 +53,7 @@ describe('when a reading turns out to have been stamped three hours early', () =
   it('moves it in one tap', async () => {
     await tap('Move all');
 
-    expect(await storedTimes()).toEqual([iso('13:00')]);
+    expect(await timesOf(app)).toEqual([iso('13:00')]);
   });
 
   it('keeps the old time if she unticks it', async () => {
@@ -64,6 +62,6 @@ describe('when a reading turns out to have been stamped three hours early', () =
 
     await tap('Keep the old times');
 
-    expect(await storedTimes()).toEqual([iso('10:00')]);
+    expect(await timesOf(app)).toEqual([iso('10:00')]);
   });
 });

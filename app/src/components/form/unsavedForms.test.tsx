@@ -1,5 +1,13 @@
 import { storeUnsavedForm } from '@db/unsavedForms';
-import { birth, CASE_ID, caseAdmitted, closing, fhr, iso } from '@lahira/domain/test/labours';
+import {
+  birth,
+  CASE_ID,
+  caseAdmitted,
+  closing,
+  fhr,
+  iso,
+  newerCopy,
+} from '@lahira/domain/test/labours';
 import { screen } from '@testing-library/react-native';
 import { unsyncedWrites } from '@db/readOutbox';
 import { readUnsavedScreens } from '@db/unsavedForms';
@@ -16,10 +24,6 @@ import {
 
 const RESTORED = 'What you had typed is back. It is not saved yet.';
 const born = birth('09:00', { mode: 'spontaneous_vaginal', apgar5: 9 });
-const changed = ({ entity, record }, fields) => ({
-  entity,
-  record: { ...record, ...fields, version: record.version + 1000 },
-});
 let app;
 
 describe('an admission that was half filled when the app was ended', () => {
@@ -97,7 +101,7 @@ describe('an edit of an admission that a colleague has changed meanwhile', () =>
     app = await atBedside();
     await tap('More', 'Edit admission');
     await type({ Bed: '4', Age: '31' });
-    await app.restart([changed(caseAdmitted('08:00'), { bed: '5', gestationWeeks: 38 })]);
+    await app.restart([newerCopy(caseAdmitted('08:00'), { bed: '5', gestationWeeks: 38 })]);
     await screen.findByDisplayValue('31');
   });
 
@@ -142,8 +146,8 @@ describe('delivery notes whose case a colleague closed before the restart', () =
     await tap('Delivery notes', 'Newborn');
     await type({ 'Birth defect': 'Labioskizis' });
     await app.restart([
-      changed(caseAdmitted('08:00'), {}),
-      changed(closing('10:00'), { recordedBy: 'dewi' }),
+      newerCopy(caseAdmitted('08:00')),
+      newerCopy(closing('10:00'), { recordedBy: 'dewi' }),
     ]);
     await screen.findByText(RESTORED);
   });
@@ -210,7 +214,7 @@ describe('a half-filled closing', () => {
   });
 
   it("is saved beside a colleague's later Apgar score", async () => {
-    await app.restart([changed(born, { apgar5: 8 })]);
+    await app.restart([newerCopy(born, { apgar5: 8 })]);
     await screen.findByText(RESTORED);
 
     await tap('Review', 'Close case');

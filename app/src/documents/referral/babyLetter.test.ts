@@ -1,13 +1,12 @@
 import {
+  action,
   babyTemp,
   birth,
   caseAdmitted,
-  changed,
   drug,
   fhr,
   iso,
   liquor,
-  note,
   ofTwin,
   placenta,
   referral,
@@ -75,14 +74,13 @@ describe.each(LETTER_FORMS)("a twin's own referral as %s", (_form, write) => {
 });
 
 describe.each(LETTER_FORMS)("the actions in a baby's referral as %s", (_form, write) => {
-  const done = (clock, action) => changed(note(clock, action), { action });
   const born = birth('09:00');
   const resuscitated = documentDataOf(
-    done('08:30', 'iv_line'),
+    action('08:30', 'iv_line'),
     born,
-    done('09:01', 'ventilation'),
-    done('09:06', 'oxygen'),
-    done('09:10', 'catheter'),
+    action('09:01', 'ventilation'),
+    action('09:06', 'oxygen'),
+    action('09:10', 'catheter'),
   );
   const letter = write(resuscitated, babyLetter(born.record, resuscitated));
 

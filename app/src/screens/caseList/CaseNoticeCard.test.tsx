@@ -3,11 +3,13 @@ import {
   at,
   birth,
   bloodLoss,
+  byDewi,
   caseAdmitted,
   changed,
   closing,
   fhr,
   iso,
+  late,
 } from '@lahira/domain/test/labours';
 import { screen, waitFor } from '@testing-library/react-native';
 import { SARI } from '../../../test/oldSqlite';
@@ -15,8 +17,6 @@ import { atBedside, flush, renderApp, tap } from '../../../test/renderApp';
 
 const HERS = caseAdmitted('08:00', { createdBy: SARI.id });
 const ANOTHERS = caseAdmitted('08:00', { createdBy: 'dewi' });
-const byDewi = (entry) => changed(entry, { recordedBy: 'dewi' });
-const late = (entry) => changed(entry, { late: true });
 const HAEMORRHAGE = [birth('09:00'), bloodLoss('09:10', 700)].map(byDewi);
 
 const closedBy = (recordedBy, admission) => [

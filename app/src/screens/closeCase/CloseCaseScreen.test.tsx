@@ -4,6 +4,7 @@ import {
   caseAdmitted,
   closing,
   fhr,
+  newerCopy,
   placenta,
   referral,
   urgentArrival,
@@ -108,10 +109,6 @@ it('points out a warning that nobody has acknowledged', async () => {
 });
 
 describe('a closing that she finishes after a colleague has closed the case', () => {
-  const later = ({ entity, record }, fields) => ({
-    entity,
-    record: { ...record, ...fields, version: record.version + 1000 },
-  });
   let app;
 
   beforeEach(async () => {
@@ -119,8 +116,8 @@ describe('a closing that she finishes after a colleague has closed the case', ()
     await tap('Close case');
     await type({ Weight: '3100' });
     await app.restart([
-      later(caseAdmitted('08:00'), { status: 'closed' }),
-      later(closing('09:55', 'referred_out'), { recordedBy: 'dewi' }),
+      newerCopy(caseAdmitted('08:00'), { status: 'closed' }),
+      newerCopy(closing('09:55', 'referred_out'), { recordedBy: 'dewi' }),
     ]);
     await screen.findByDisplayValue('3100');
     await choose("Mother's condition", 'Well');

@@ -1,4 +1,4 @@
-import { birth, caseAdmitted } from '@lahira/domain/test/labours';
+import { birth, caseAdmitted, newerCopy } from '@lahira/domain/test/labours';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { atBedside, flush, tap, type } from '../../../test/renderApp';
 
@@ -41,7 +41,7 @@ it('keeps an identity that is added from Close case, and points out the rest in 
 
 it("gives a twin her own name back after a restart, though the other's card has gone", async () => {
   const twins = [caseAdmitted('08:00', { fetusCount: 2 }), born, birth('09:10', { fetus: 2 })];
-  const stillborn = { ...born, record: { ...born.record, liveBirth: false, version: 1000 } };
+  const stillborn = newerCopy(born, { liveBirth: false });
   const app = await atBedside(twins);
   await tap('More', /^Papers/, /^Identity/);
   const [first, second] = screen.getAllByLabelText("Baby's name");

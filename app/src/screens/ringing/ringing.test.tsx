@@ -4,6 +4,7 @@ import { CASE_ID, caseAdmitted, changed } from '@lahira/domain/test/labours';
 import { render, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { flush, renderApp, tap, type } from '../../../test/renderApp';
+import { stayAwayUntil } from '../../../test/people';
 
 const OTHER_ID = '00000000-0000-4000-8000-0000000000aa';
 const SITI = caseAdmitted('08:00');
@@ -15,15 +16,6 @@ async function onPhone(settings, entries = [SITI]) {
   const prepare = (services) => Object.assign(services.reminders, settings);
   const app = await renderApp({ entries, prepare });
   return { ...app, reminders: app.services.reminders };
-}
-
-async function leaveAndReturn() {
-  for (const state of ['background', 'active']) {
-    AppState.currentState = state;
-    await flush(() =>
-      AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)),
-    );
-  }
 }
 
 beforeEach(() => AppState.addEventListener.mockClear());
@@ -44,14 +36,11 @@ describe('at her first case', () => {
   });
 
   it('goes on to the battery saver when she comes back with alarms allowed', async () => {
-    const { reminders } = await onPhone({
-      missing: ['exact_alarms'],
-      isBatterySaverInstalled: true,
-    });
+    const app = await onPhone({ missing: ['exact_alarms'], isBatterySaverInstalled: true });
     await screen.findByText('Step 1 of 2');
 
-    reminders.missing = [];
-    await leaveAndReturn();
+    app.reminders.missing = [];
+    await stayAwayUntil(app, '10:00');
 
     expect(await screen.findByText(/battery saver can stop/)).toBeVisible();
   });

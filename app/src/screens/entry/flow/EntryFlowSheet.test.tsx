@@ -1,13 +1,7 @@
 import { caseAdmitted, everythingAt, iso, temp } from '@lahira/domain/test/labours';
 import { screen } from '@testing-library/react-native';
 import { atBedside, choose, tap } from '../../../../test/renderApp';
-
-async function saveHeartRate(tens = '140') {
-  await choose('Fetal heart rate', tens);
-  await tap(/^Save FHR/);
-}
-
-const timesOf = async (app) => (await app.stored()).observations.map(({ takenAt }) => takenAt);
+import { saveHeartRate, timesOf } from '../../../../test/readings';
 
 describe('a round', () => {
   describe('after its first save', () => {

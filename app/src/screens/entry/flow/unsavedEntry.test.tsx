@@ -1,4 +1,4 @@
-import { CASE_ID, caseAdmitted, closing } from '@lahira/domain/test/labours';
+import { byDewi, CASE_ID, caseAdmitted, closing, newerCopy } from '@lahira/domain/test/labours';
 import { screen } from '@testing-library/react-native';
 import { unsyncedWrites } from '@db/readOutbox';
 import { atBedside, DATABASE_NAME, flush, tap, type } from '../../../../test/renderApp';
@@ -68,11 +68,9 @@ describe('a note that she had typed when the app was ended', () => {
 });
 
 describe('a drug that she had typed when the app was ended', () => {
-  const byDewi = ({ entity, record }) => ({
-    entity,
-    record: { ...record, version: record.version + 1000, recordedBy: 'dewi' },
-  });
-  const closedMeanwhile = [caseAdmitted('08:00'), closing('10:00')].map(byDewi);
+  const closedMeanwhile = [caseAdmitted('08:00'), closing('10:00')].map((entry) =>
+    newerCopy(byDewi(entry)),
+  );
 
   beforeEach(async () => {
     app = await atBedside();

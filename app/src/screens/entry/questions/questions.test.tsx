@@ -13,18 +13,12 @@ import {
 } from '@lahira/domain/test/labours';
 import { screen } from '@testing-library/react-native';
 import { atBedside, choose, tap } from '../../../../test/renderApp';
-
-async function saveHeartRate(tens = '140') {
-  await choose('Fetal heart rate', tens);
-  await tap(/^Save FHR/);
-}
+import { saveHeartRate, timesOf } from '../../../../test/readings';
 
 async function openAt(app, button, clock) {
   await tap('Add', button, 'Time: Now', 'Pick a time');
   await app.pick(clock);
 }
-
-const timesOf = async (app) => (await app.stored()).observations.map(({ takenAt }) => takenAt);
 
 it('judges a column copied from paper as it would have live', async () => {
   const app = await atBedside([oxytocin('09:00', 8)]);

@@ -1,4 +1,5 @@
 import { newEmail } from '@lahira/server/test/callers';
+import { everythingAt } from '@lahira/domain/test/labours';
 
 export async function signIn(phone, { inbox }, email = newEmail()) {
   const { signIn: words } = phone.words;
@@ -28,3 +29,19 @@ export async function admitThroughForm(phone) {
   await phone.choose('Membranes', 'Intact');
   await phone.tap('Start partograph');
 }
+
+/** Case List, half an hour after everything was last recorded. */
+export async function atCaseList(clinic) {
+  await clinic.admit(...everythingAt('09:30'));
+  return clinic.phoneOf(clinic.sari);
+}
+
+/** What reached the server for 10:00. */
+export const recorded =
+  ({ sari }) =>
+  async () =>
+    ((await sari.pull()).observations ?? [])
+      .filter(({ takenAt }) => takenAt === '2027-01-07T03:00:00.000Z')
+      .map(({ type, valueNum, valueNum2, code, code2 }) =>
+        [type, valueNum, valueNum2, code, code2].filter(Boolean).join(' '),
+      );

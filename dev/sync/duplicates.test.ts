@@ -1,5 +1,6 @@
 import { possibleDuplicatesIn, toIso, withoutDeleted } from '@lahira/domain';
 import { syncInTurn, twoPhones } from './twoPhones';
+import { startPhone } from './phone';
 
 const clinic = twoPhones();
 
@@ -135,4 +136,31 @@ it("does not bring back a mistyped loss that was deleted beside a colleague's", 
   await syncInTurn(dewi, sari, dewi);
 
   expect(await onBothPhones()).toEqual(settledOn());
+});
+
+it('stops asking on every phone once one midwife says that two blood losses were two', async () => {
+  const { sari, dewi, caseId } = clinic;
+  await recordLoss(sari, 200);
+  await recordLoss(dewi, 200);
+  await syncInTurn(sari, dewi);
+  const [{ kept, extra }] = possibleDuplicatesIn(await dewi.labour(caseId));
+
+  await dewi.change('observation', extra.record, { separateFrom: [kept.record.id] });
+  await syncInTurn(dewi, sari);
+
+  expect(possibleDuplicatesIn(await sari.labour(caseId))).toEqual([]);
+});
+
+it('asks about a blood loss that one sign-in recorded on two phones', async () => {
+  const { sari, caseId, api } = clinic;
+  const second = await startPhone(api);
+  await second.signIn(sari.auth().credentials.email);
+  await second.sync();
+  await recordLoss(sari, 200);
+  await recordLoss(second, 200);
+
+  await syncInTurn(second, sari);
+  second.discard();
+
+  expect(possibleDuplicatesIn(await sari.labour(caseId))).toHaveLength(1);
 });

@@ -111,3 +111,13 @@ describe('a case that one phone closes', () => {
     ]);
   });
 });
+
+it('keeps a typed referral reason when an offline colleague later saves the suggestion', async () => {
+  const { sari, dewi, caseId } = clinic;
+  await sari.save(caseId, { entity: 'referral', fields: { referralReason: 'PEB, nyeri kepala' } });
+  await dewi.save(caseId, { entity: 'referral', fields: { suggestedReason: 'Hipertensi' } });
+
+  await syncInTurn(sari, dewi, sari);
+
+  expect((await sari.labour(caseId)).referral.referralReason).toBe('PEB, nyeri kepala');
+});

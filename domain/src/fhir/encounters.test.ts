@@ -1,5 +1,14 @@
 import { bundleOf, resourcesIn } from '../../test/fhirBundles';
-import { birth, caseAdmitted, changed, closing, iso, placenta, referral } from '../../test/labours';
+import {
+  birth,
+  caseAdmitted,
+  changed,
+  closing,
+  handover,
+  iso,
+  placenta,
+  referral,
+} from '../../test/labours';
 
 it("ends a baby's encounter at the baby's death, while the mother's goes on", () => {
   const bundle = bundleOf(birth('10:00', { diedAt: iso('10:40'), deathCause: 'Asfiksia' }));
@@ -75,4 +84,12 @@ it('gives no stay to a twin who was born after leaving, though the first was bor
   const [, first, second] = resourcesIn(bundle, 'Encounter');
 
   expect([first.class.code, second.class.code]).toEqual(['IMP', 'UNK']);
+});
+
+it('does not place a birth in the facility if the mother may have left with her escort', () => {
+  const escort = handover('09:05', 'dewi', 'escort_started');
+  const bundle = bundleOf(referral('09:00', {}), escort, birth('09:40'));
+  const [, babys] = resourcesIn(bundle, 'Encounter');
+
+  expect(babys.serviceProvider).toBeUndefined();
 });

@@ -1,15 +1,5 @@
 import { bundleOf, resourcesIn } from '../../test/fhirBundles';
-import { birth, caseAdmitted, handover, labourWith, referral } from '../../test/labours';
-import { patientsOf } from './patients';
-
-it('does not place a birth in the facility if the mother may have left with her escort', () => {
-  const escort = handover('09:05', 'dewi', 'escort_started');
-  const labour = labourWith(referral('09:00', {}), escort, birth('09:40'));
-
-  const babysEncounter = patientsOf(labour, { id: 'melati', timeZone: 'Asia/Jakarta' }).at(-1);
-
-  expect(babysEncounter.serviceProvider).toBeUndefined();
-});
+import { birth, caseAdmitted, referral } from '../../test/labours';
 
 describe('a death that was heard of after a referral', () => {
   const deathsIn = (...entries) =>
@@ -27,4 +17,17 @@ describe('a death that was heard of after a referral', () => {
 
     expect(deathsIn(...twins, referral('10:00', { babyResult: 'died' }))).not.toContain(true);
   });
+});
+
+it("identifies a newborn by the mother's NIK", () => {
+  const nik = '3201014501990001';
+  const [, baby] = resourcesIn(bundleOf(caseAdmitted('08:00', { nik }), birth('10:00')), 'Patient');
+
+  expect(baby.identifier).toEqual([{ system: 'https://fhir.kemkes.go.id/id/nik-ibu', value: nik }]);
+});
+
+it("dates a birth just after midnight by the facility's day", () => {
+  const [, baby] = resourcesIn(bundleOf(birth('00:30+1')), 'Patient');
+
+  expect(baby.birthDate).toBe('2027-01-08');
 });

@@ -1,16 +1,20 @@
 import {
+  acknowledgement,
   assessed,
   at,
   birth,
   caseAdmitted,
   deleted,
   dilation,
+  fhr,
   iso,
   labourWith,
   liquor,
+  ofTwin,
   placenta,
+  warningStatus,
 } from '../../test/labours';
-import { secondStageSince } from './milestones';
+import { secondStageSince, unbornFetuses } from './milestones';
 
 const twins = caseAdmitted('08:00', { fetusCount: 2 });
 
@@ -56,4 +60,33 @@ it('prefers the time of rupture given at admission', () => {
   );
 
   expect(assessed(labour).milestones.rupturedAt).toBe(at('05:00'));
+});
+
+it('has the membranes ruptured from the birth at the latest', () => {
+  expect(assessed(labourWith(birth('10:00'))).milestones.rupturedAt).toBe(at('10:00'));
+});
+
+describe('a placenta that is described but has no time', () => {
+  const born = birth('10:00');
+  const described = placenta('10:50', { placentaAt: undefined, placentaComplete: false });
+
+  it('starts the fourth stage', () => {
+    expect(assessed(labourWith(born, described), '11:00').stage).toBe('fourth');
+  });
+
+  it('is not retained', () => {
+    expect(warningStatus('placenta_retained', labourWith(born, described))).toBe('none');
+  });
+
+  it('resolves a warning that she had acknowledged', () => {
+    const seen = acknowledgement('10:40', 'placenta_retained', labourWith(born));
+
+    expect(warningStatus('placenta_retained', labourWith(born, seen, described))).toBe('resolved');
+  });
+});
+
+it('still watches a twin with a heart rate after the count was lowered to one', () => {
+  const labour = labourWith(caseAdmitted('08:00', { fetusCount: 1 }), ofTwin(2, fhr('09:00', 90)));
+
+  expect(unbornFetuses(labour)).toEqual([1, 2]);
 });

@@ -4,6 +4,7 @@ import {
   deleted,
   fhr,
   labourWith,
+  liquor,
   ofTwin,
   openRuleCodes,
   pulse,
@@ -92,4 +93,10 @@ describe('a reading dated ahead of now', () => {
       warningStatus('fhr_abnormal', labourWith(fhr('09:30', 100), fhr(clock, 140)), '10:00'),
     ).toBe(status);
   });
+});
+
+it('does not let "intact" resolve meconium', () => {
+  expect(
+    warningStatus('liquor_abnormal', labourWith(liquor('09:00', 'M'), liquor('10:00', 'I'))),
+  ).toBe('open');
 });

@@ -183,3 +183,10 @@ it('counts a fit that two midwives recorded once, when she says that it was one'
   const { observations } = await app.stored();
   expect(observations.filter(({ deleted }) => !deleted)).toMatchObject([{ takenAt: iso('09:55') }]);
 });
+
+it('numbers the first twin in the emergency log', async () => {
+  await atBedside([caseAdmitted('08:00', { fetusCount: 2 }), birth('09:55')]);
+  await tap('Emergency');
+
+  expect(await screen.findByTestId('log-row')).toHaveTextContent(/Baby 1 born/);
+});

@@ -2,6 +2,7 @@ import { series } from '@lahira/domain';
 import {
   birth,
   descent,
+  dilation,
   everythingAt,
   fhr,
   liquor,
@@ -73,4 +74,15 @@ it('says of a birth that got a detail after closing that it was changed, not tha
   await tap('Table');
 
   expect(await screen.findByText(/Changed after closing/)).toBeVisible();
+});
+
+it.each([
+  ['Baby born', [dilation('09:30', 10)], 'Second stage for 30 min'],
+  ['Placenta: Delivered', [birth('09:50')], 'Third stage for 10 min'],
+])('takes "%s" back with Undo', async (stamp, entries, stage) => {
+  await atBedside(entries);
+
+  await tap(stamp, 'Undo');
+
+  expect(await screen.findByText(stage)).toBeVisible();
 });

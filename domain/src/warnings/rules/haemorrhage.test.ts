@@ -1,11 +1,14 @@
 import {
   acknowledgement,
+  assessed,
   at,
   birth,
   bloodLoss,
   bp,
   labourWith,
+  placenta,
   pulse,
+  sign,
   warningOf,
   warningStatus,
 } from '../../../test/labours';
@@ -58,4 +61,31 @@ it('opens again when she bleeds more after an acknowledgement', () => {
   const seen = acknowledgement('10:16', 'haemorrhage', labourWith(born, bled));
 
   expect(verdictWith(bled, seen, bloodLoss('10:30', 200))).toBe('urgent');
+});
+
+describe('an open haemorrhage', () => {
+  const bleeding = [birth('09:50'), placenta('10:00'), bloodLoss('10:05', 600)];
+  const seen = acknowledgement('10:06', 'haemorrhage', labourWith(...bleeding));
+
+  it.each([
+    ['99 mL', [bloodLoss('10:20', 99)], 'acknowledged'],
+    ['100 mL', [bloodLoss('10:20', 100)], 'urgent'],
+    ['50 mL twice', [bloodLoss('10:20', 50), bloodLoss('10:35', 50)], 'urgent'],
+    ['a shock sign', [pulse('10:20', 101)], 'urgent'],
+    ['heavy bleeding', [sign('10:20', 'heavy_bleeding')], 'urgent'],
+  ])('is judged again after %s', (_, later, status) => {
+    expect(warningStatus('haemorrhage', labourWith(...bleeding, seen, ...later))).toBe(status);
+  });
+
+  it('does not mark a later 10 mL as abnormal', () => {
+    const trickle = bloodLoss('10:20', 10);
+
+    expect(assessed(labourWith(...bleeding, trickle)).abnormalIds).not.toContain(trickle.record.id);
+  });
+
+  it('keeps the whole total and the time that it began', () => {
+    expect(warningOf('haemorrhage', labourWith(...bleeding, bloodLoss('10:20', 10)))).toMatchObject(
+      { first: { at: at('10:05') }, worst: { ml: 610 } },
+    );
+  });
 });

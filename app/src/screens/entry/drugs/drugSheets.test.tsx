@@ -152,3 +152,45 @@ describe('whom a drug is for', () => {
     expect((await app.stored()).medications).toMatchObject([{ patient: 2 }]);
   });
 });
+
+it('records another drug with its dose', async () => {
+  const app = await atBedside();
+  await tap('Add', 'Add Drug');
+
+  await type({ 'Drug or fluid': 'RL', Dose: '500 mL IV' });
+  await tap('Save RL 500 mL IV');
+
+  expect((await app.stored()).medications).toMatchObject([
+    { kind: 'other', name: 'RL', dose: '500 mL IV' },
+  ]);
+});
+
+it('turns units in a bag into units a litre', async () => {
+  const app = await atBedside();
+  await tap('Add', 'Add Oxytocin');
+
+  await choose('Units are in', '500 mL');
+  await choose('Units', '5');
+  await choose('Drops a minute', '8');
+  await tap('Save Oxytocin 10 U/L, 8 drops/min');
+
+  expect((await app.stored()).medications).toMatchObject([{ doseUnitsPerL: 10, dropsPerMin: 8 }]);
+});
+
+it("keeps the bag when she changes only the drip's rate", async () => {
+  const app = await atBedside();
+  await tap('Add', 'Add Oxytocin');
+  await choose('Units are in', '500 mL');
+  await choose('Units', '5');
+  await choose('Drops a minute', '8');
+  await tap(/^Save Oxytocin/, 'Add', 'Add Oxytocin');
+
+  await choose('Drops a minute', '12');
+  await tap(/^Save Oxytocin/);
+
+  expect((await app.stored()).medications.at(-1)).toMatchObject({
+    doseUnitsPerL: 10,
+    bagMl: 500,
+    dropsPerMin: 12,
+  });
+});

@@ -82,8 +82,9 @@ it('says that a reading was not saved when the disk is full', async () => {
   const saves = await Promise.allSettled(series(20).map(() => sari.observe(caseId)));
 
   const stored = (await ratesOn(sari, caseId)).length;
+  expect(stored).toBeLessThan(20);
   expect(saves.slice(stored).map(({ reason }) => reason.code)).toEqual(
-    Array(Math.max(1, 20 - stored)).fill('not_saved'),
+    Array(20 - stored).fill('not_saved'),
   );
 });
 

@@ -149,7 +149,8 @@ it('keeps 30 overdue cases and their repeats within the 64 notifications of iOS'
   await jest.advanceTimersByTimeAsync(1000);
   await reminders.plan();
 
-  expect([phone.rung.length, phone.pending.size <= 64]).toEqual([31, true]);
+  expect(phone.rung).toHaveLength(31);
+  expect(phone.pending.size).toBeLessThanOrEqual(64);
 });
 
 describe.each([

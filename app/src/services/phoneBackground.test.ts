@@ -55,7 +55,8 @@ describe.each([
     phone.startJob('job');
     await jest.advanceTimersByTimeAsync(0);
 
-    expect([task.mock.calls, phone.jobs.finish.mock.calls]).toEqual([[[]], [['job']]]);
+    expect(task.mock.calls).toEqual([[]]);
+    expect(phone.jobs.finish.mock.calls).toEqual([['job']]);
   });
 
   it('is finished when the system runs out of patience', async () => {

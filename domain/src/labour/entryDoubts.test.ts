@@ -21,18 +21,44 @@ const doubtsOf = (entry, others, replacedId?) =>
   );
 
 it.each([
-  ['lower_than_earlier', dilation('11:00', 5), dilation('10:00', 6)],
-  ['higher_than_later', dilation('09:00', 8), dilation('10:00', 6)],
-  ['intact_after_rupture', liquor('11:00', 'I'), liquor('10:00', 'C')],
   [
+    'a dilation below an earlier one',
+    'lower_than_earlier',
+    dilation('11:00', 5),
+    dilation('10:00', 6),
+  ],
+  [
+    'a back-dated dilation above a later one',
+    'higher_than_later',
+    dilation('09:00', 8),
+    dilation('10:00', 6),
+  ],
+  [
+    'intact membranes after clear liquor',
+    'intact_after_rupture',
+    liquor('11:00', 'I'),
+    liquor('10:00', 'C'),
+  ],
+  [
+    'intact membranes after a rupture given at admission',
     'intact_after_rupture',
     liquor('11:00', 'I'),
     caseAdmitted('08:00', { ruptureAt: iso('06:00') }),
   ],
-  ['liquor_before_intact', liquor('09:00', 'C'), liquor('10:00', 'I')],
-  ['already_recorded', fhr('10:00', 140), fhr('10:00:40', 140)],
-  ['drip_runs_later', oxytocin('09:00', 0), oxytocin('10:00', 8)],
-])('raises the doubt %s (%#)', (code, entry, other) => {
+  [
+    'liquor before intact membranes',
+    'liquor_before_intact',
+    liquor('09:00', 'C'),
+    liquor('10:00', 'I'),
+  ],
+  ['a heart rate copied twice', 'already_recorded', fhr('10:00', 140), fhr('10:00:40', 140)],
+  [
+    'a stop before the drip was started',
+    'drip_runs_later',
+    oxytocin('09:00', 0),
+    oxytocin('10:00', 8),
+  ],
+])('doubts %s as %s', (_, code, entry, other) => {
   expect(doubtsOf(entry, [other])).toEqual([code]);
 });
 

@@ -27,6 +27,8 @@ const acknowledged = (clock, ruleCode, entries) => [
 ];
 
 describe('the wait for an acknowledgement', () => {
+  const waitUntil = (clock, ruleCode, entries) =>
+    figure('acknowledgement', acknowledged(clock, ruleCode, entries)).medianMinutes;
   const worsening = acknowledged('09:34', 'fhr_abnormal', [
     ...acknowledged('09:01', 'fhr_abnormal', [fhr('09:00', 105)]),
     fhr('09:30', 90),
@@ -47,29 +49,20 @@ describe('the wait for an acknowledgement', () => {
   it('runs from the saving of an entry that was copied later', () => {
     const copied = enteredAt('15:00', fhr('09:00', 90));
 
-    expect(
-      figure('acknowledgement', acknowledged('15:01', 'fhr_abnormal', [copied])).medianMinutes,
-    ).toBe(1);
+    expect(waitUntil('15:01', 'fhr_abnormal', [copied])).toBe(1);
   });
 
   it('runs from the correction that made a reading urgent', () => {
     const corrected = changed(fhr('09:00', 90), { updatedAt: iso('09:20') });
 
-    expect(
-      figure('acknowledgement', acknowledged('09:21', 'fhr_abnormal', [corrected])).medianMinutes,
-    ).toBe(1);
+    expect(waitUntil('09:21', 'fhr_abnormal', [corrected])).toBe(1);
   });
 
   it("is not shortened by a later answer on the baby's card", () => {
     const baby = birth('09:00', { apgar1: 4, vitaminKAt: iso('09:20'), updatedAt: iso('09:20') });
 
-    expect(
-      figure('acknowledgement', acknowledged('09:21', 'apgar_low', [baby])).medianMinutes,
-    ).toBe(21);
+    expect(waitUntil('09:21', 'apgar_low', [baby])).toBe(21);
   });
-
-  const waitUntil = (clock, ruleCode, entries) =>
-    figure('acknowledgement', acknowledged(clock, ruleCode, entries)).medianMinutes;
 
   it.each([
     ['apgar_low', birth('09:00'), { apgar5: 4 }],
@@ -129,18 +122,13 @@ describe('the wait for an acknowledgement', () => {
   it('runs from the urgent limit of a wait', () => {
     const pushing = [caseAdmitted('08:00', { para: 1 }), dilation('08:00', 10)];
 
-    expect(
-      figure('acknowledgement', acknowledged('10:07', 'second_stage_prolonged', pushing))
-        .medianMinutes,
-    ).toBe(7);
+    expect(waitUntil('10:07', 'second_stage_prolonged', pushing)).toBe(7);
   });
 
   it('runs from the first urgent danger sign', () => {
     const signs = [sign('09:00', 'headache'), sign('10:00', 'fit')];
 
-    expect(
-      figure('acknowledgement', acknowledged('10:02', 'danger_sign', signs)).medianMinutes,
-    ).toBe(2);
+    expect(waitUntil('10:02', 'danger_sign', signs)).toBe(2);
   });
 
   it('has no minutes for a warning that nobody acknowledged', () => {

@@ -20,41 +20,45 @@ import {
 const firstBaby = caseAdmitted('08:00', { gravida: 1, para: 0 });
 
 describe.each([
-  ['latent_prolonged', [dilation('10:00', 2)], { '17:59': 'none', '18:00': 'open' }],
+  ['latent_prolonged', 'after 2 cm', [dilation('10:00', 2)], { '17:59': 'none', '18:00': 'open' }],
   [
     'rupture_prolonged',
+    'after clear liquor',
     [liquor('10:00', 'C')],
     { '22:00': 'none', '22:01': 'open', '10:00+1': 'open', '10:01+1': 'urgent' },
   ],
   [
     'rupture_prolonged',
+    'after an admission with ruptured membranes',
     [caseAdmitted('10:00', { membranes: 'ruptured' })],
     { '22:00': 'none', '22:01': 'open' },
   ],
   [
     'second_stage_prolonged',
+    'after 10 cm',
     [dilation('10:00', 10)],
     { '10:59': 'none', '11:00': 'open', '11:59': 'open', '12:00': 'urgent' },
   ],
   [
     'second_stage_prolonged',
+    'after 10 cm with her first baby',
     [firstBaby, dilation('10:00', 10)],
     { '11:59': 'none', '12:00': 'open', '12:59': 'open', '13:00': 'urgent' },
   ],
-  ['placenta_retained', [birth('10:00')], { '10:30': 'none', '10:31': 'urgent' }],
-])('%s, waiting since 10:00', (ruleCode, entries, statuses) => {
+  ['placenta_retained', 'after a birth', [birth('10:00')], { '10:30': 'none', '10:31': 'urgent' }],
+])('%s %s at 10:00', (ruleCode, _, entries, statuses) => {
   it.each(Object.entries(statuses))('at %s is %s', (clock, status) => {
     expect(warningStatus(ruleCode, labourWith(...entries), clock)).toBe(status);
   });
 });
 
 it.each([
-  ['latent_prolonged', [dilation('08:00', 2), dilation('17:00', 4)]],
-  ['latent_prolonged', [dilation('08:00', 2), birth('17:00')]],
-  ['rupture_prolonged', [liquor('08:00', 'C'), birth('09:00+1')]],
-  ['second_stage_prolonged', [dilation('08:00', 10), birth('09:30')]],
-  ['placenta_retained', [birth('09:00'), placenta('09:40')]],
-])('resolves %s when what it waits for happens', (ruleCode, entries) => {
+  ['latent_prolonged', '4 cm', [dilation('08:00', 2), dilation('17:00', 4)]],
+  ['latent_prolonged', 'the birth', [dilation('08:00', 2), birth('17:00')]],
+  ['rupture_prolonged', 'the birth', [liquor('08:00', 'C'), birth('09:00+1')]],
+  ['second_stage_prolonged', 'the birth', [dilation('08:00', 10), birth('09:30')]],
+  ['placenta_retained', 'the placenta', [birth('09:00'), placenta('09:40')]],
+])('resolves %s with %s', (ruleCode, _, entries) => {
   expect(warningStatus(ruleCode, labourWith(...entries), '12:00+1')).toBe('resolved');
 });
 

@@ -83,43 +83,45 @@ it("does not repeat an abnormal reading that has its check's time", () => {
   expect(annexWith(birth('09:00'), pulse('09:15', 124))).not.toContain('Pulse 124');
 });
 
+/** Readings whose mark on the chart is 5 points or more from any other of their type. */
+function idsWithOwnMark(sheets, labour) {
+  const typeOf = ({ ids }) => labour.observations.find(({ id }) => id === ids[0])?.type;
+  const panels = sheets.flatMap((sheet) => sheet.panels).filter(({ name }) => name !== 'drugs');
+  return panels.flatMap(({ targets }) => {
+    const idsNear = (mark) =>
+      targets
+        .filter((other) => typeOf(other) === typeOf(mark))
+        .filter((other) => Math.hypot(other.x - mark.x, other.y - mark.y) < 5)
+        .flatMap(({ ids }) => ids);
+    return targets.filter((mark) => idsNear(mark).length === 1).flatMap(({ ids }) => ids);
+  });
+}
+
+function idsOnTheBack({ labour, assessment }) {
+  const checked = afterBirthChecksOf(assessment).flatMap(({ readings }) => Object.values(readings));
+  return [...checked, ...labour.births, ...injectionsOf(labour)].map(({ id }) => id);
+}
+
+function unprintedEntries(data) {
+  const sheets = frontSheetsOf(data);
+  const shown = [...idsWithOwnMark(sheets, data.labour), ...idsOnTheBack(data)];
+  const annexLines = annexHtml(sheets, data).split('</p>');
+  const isInAnnex = (entry) =>
+    annexLines.some(
+      (line) =>
+        line.includes(`<b>${data.locale.format.clock(entry.at)}</b>`) &&
+        line.includes(Mustache.escape(describeRecord(entry, data.locale))),
+    );
+  return entriesOf(data.labour).filter(
+    (entry) => !shown.includes(entry.record.id) && !isInAnnex(entry),
+  );
+}
+
 it('gives each entry of any labour a mark of its own, a row on the back or a place in the annex', () => {
-  const isPrinted = (recorded) => {
-    const data = documentDataOf(...recorded);
-    const entries = entriesOf(data.labour);
-    const sheets = frontSheetsOf(data);
-    const lines = annexHtml(sheets, data).split('</p>');
-    const typeOf = new Map(data.labour.observations.map(({ id, type }) => [id, type]));
-    const alone = sheets
-      .flatMap(({ panels }) => panels.filter(({ name }) => name !== 'drugs'))
-      .flatMap(({ targets }) =>
-        targets.filter(({ x, y, ids }) => {
-          const alike = targets.filter((other) => typeOf.get(other.ids[0]) === typeOf.get(ids[0]));
-          return (
-            alike
-              .filter((other) => Math.hypot(other.x - x, other.y - y) < 5)
-              .flatMap((near) => near.ids).length === 1
-          );
-        }),
-      );
-    const checked = afterBirthChecksOf(data.assessment).flatMap(({ readings }) =>
-      Object.values(readings),
-    );
-    const shown = [
-      ...alone.flatMap(({ ids }) => ids),
-      ...[...checked, ...data.labour.births, ...injectionsOf(data.labour)].map(({ id }) => id),
-    ];
-    const isListed = (entry) =>
-      lines.some(
-        (line) =>
-          line.includes(`<b>${data.locale.format.clock(entry.at)}</b>`) &&
-          line.includes(Mustache.escape(describeRecord(entry, data.locale))),
-      );
-
-    expect(entries.filter((entry) => !shown.includes(entry.record.id) && !isListed(entry))).toEqual(
-      [],
-    );
-  };
-
-  fc.assert(fc.property(fc.oneof(anyLabours, normalLabours), isPrinted), { seed: 1, numRuns: 30 });
+  fc.assert(
+    fc.property(fc.oneof(anyLabours, normalLabours), (entries) => {
+      expect(unprintedEntries(documentDataOf(...entries))).toEqual([]);
+    }),
+    { seed: 1, numRuns: 30 },
+  );
 });

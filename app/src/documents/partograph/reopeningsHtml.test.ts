@@ -1,9 +1,10 @@
 import { closing, reopening } from '@lahira/domain/test/labours';
 import { documentDataOf } from '../../../test/documentDataOf';
 import { partographHtml } from './partographHtml';
+import { PAPER_SIZES } from '@services/paperSizes';
 
 it('prints when a case was reopened, by whom and why', () => {
-  expect(partographHtml(documentDataOf(closing('10:00'), reopening('11:00')), 'A4')).toMatch(
-    /Reopened after closing.*11:00.*Sari.*Wrong weight/s,
-  );
+  expect(
+    partographHtml(documentDataOf(closing('10:00'), reopening('11:00')), PAPER_SIZES.A4),
+  ).toMatch(/Reopened after closing.*11:00.*Sari.*Wrong weight/s);
 });

@@ -18,13 +18,14 @@ import {
 import { documentDataOf, INDONESIAN } from '../../../test/documentDataOf';
 import { partographHtml } from './partographHtml';
 import { warningsHtml } from './warningsHtml';
+import { PAPER_SIZES } from '@services/paperSizes';
 
 it('prints a warning with who acknowledged it and her actions', () => {
   const bleeding = [birth('09:50'), bloodLoss('10:00', 600)];
   const seen = acknowledgement('10:02', 'haemorrhage', labourWith(...bleeding));
   const action = changed(note('10:02', 'Help called'), { action: 'help_called' });
 
-  expect(partographHtml(documentDataOf(...bleeding, seen, action), 'A4')).toMatch(
+  expect(partographHtml(documentDataOf(...bleeding, seen, action), PAPER_SIZES.A4)).toMatch(
     /Haemorrhage: 600 mL in all.*Acknowledged by Sari at 10:02: Help called/s,
   );
 });
@@ -34,7 +35,7 @@ it('prints a value from after the opening with its own time', () => {
   const seen = acknowledgement('10:02', 'haemorrhage', labourWith(...bleeding));
   const worse = documentDataOf(...bleeding, seen, bloodLoss('10:30', 300));
 
-  expect(partographHtml(worse, 'A4')).toContain(
+  expect(partographHtml(worse, PAPER_SIZES.A4)).toContain(
     'Haemorrhage: 600 mL in all; 900 mL in all · 10:30',
   );
 });
@@ -42,7 +43,8 @@ it('prints a value from after the opening with its own time', () => {
 describe('a heart rate that was acknowledged', () => {
   const slow = fhr('09:00', 105);
   const seen = acknowledgement('09:02', 'fhr_abnormal', labourWith(slow));
-  const printedWith = (...later) => partographHtml(documentDataOf(slow, seen, ...later), 'A4');
+  const printedWith = (...later) =>
+    partographHtml(documentDataOf(slow, seen, ...later), PAPER_SIZES.A4);
 
   it.each([
     ['is still open', [fhr('09:15', 90)]],
@@ -69,7 +71,7 @@ it('does not head the acknowledged warnings as if they were all of them', () => 
   const bleeding = [birth('09:50'), bloodLoss('10:00', 600)];
   const seen = acknowledgement('10:02', 'haemorrhage', labourWith(...bleeding));
 
-  expect(partographHtml(documentDataOf(...bleeding, seen), 'A4')).toContain(
+  expect(partographHtml(documentDataOf(...bleeding, seen), PAPER_SIZES.A4)).toContain(
     'Acknowledged warnings',
   );
 });
@@ -82,9 +84,9 @@ it.each([
   [/71.{1,6}min \(!\)/, babyBreathing('10:00', 71)],
   [/35\.2 °C \(!\)/, babyTemp('10:00', 35.2)],
 ])('prints %s', (text, entry) => {
-  expect(partographHtml(documentDataOf(dilation('08:00', 8), birth('09:50'), entry), 'A4')).toMatch(
-    text,
-  );
+  expect(
+    partographHtml(documentDataOf(dilation('08:00', 8), birth('09:50'), entry), PAPER_SIZES.A4),
+  ).toMatch(text);
 });
 
 it('dates an acknowledgement from after midnight, also when it is printed that day', () => {
@@ -92,7 +94,9 @@ it('dates an acknowledgement from after midnight, also when it is printed that d
   const seen = acknowledgement('03:15+1', 'haemorrhage', labourWith(...bleeding));
   const nextMorning = { ...documentDataOf(...bleeding, seen), now: at('08:00+1') };
 
-  expect(partographHtml(nextMorning, 'A4')).toMatch(/Acknowledged by Sari at 08\S+2027, 03:15/);
+  expect(partographHtml(nextMorning, PAPER_SIZES.A4)).toMatch(
+    /Acknowledged by Sari at 08\S+2027, 03:15/,
+  );
 });
 
 it('says in Indonesian that she answered a warning, and not that she acted on it', () => {

@@ -28,12 +28,12 @@ it('opens her partograph, with stray spaces gone from her name', async () => {
 });
 
 it.each([
-  [{ Age: '260' }, 'Enter a number from 10 to 60'],
-  [{ Gestation: '39,5' }, 'Enter a whole number'],
-  [{ 'Patient name': ' ' }, 'This is needed'],
-  [{ Gravida: '1' }, 'Too few for P and A: count this pregnancy too'],
-  [{ 'Risk notes': 'a'.repeat(2001) }, 'At most 2,000 characters'],
-])('refuses an admission with a message that names the cause (%#)', async (changes, message) => {
+  ['an age of 260', { Age: '260' }, 'Enter a number from 10 to 60'],
+  ['a gestation of 39,5', { Gestation: '39,5' }, 'Enter a whole number'],
+  ['a blank name', { 'Patient name': ' ' }, 'This is needed'],
+  ['G1P1', { Gravida: '1' }, 'Too few for P and A: count this pregnancy too'],
+  ['risk notes that are too long', { 'Risk notes': 'a'.repeat(2001) }, 'At most 2,000 characters'],
+])('refuses %s with a message that names the cause', async (_, changes, message) => {
   await renderApp();
 
   await admit(changes);

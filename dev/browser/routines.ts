@@ -1,5 +1,5 @@
-import { newEmail } from '@lahira/server/test/callers';
 import { everythingAt } from '@lahira/domain/test/labours';
+import { newEmail } from '@lahira/server/test/callers';
 
 export async function signIn(phone, { inbox }, email = newEmail()) {
   const { signIn: words } = phone.words;

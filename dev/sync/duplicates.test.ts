@@ -1,6 +1,6 @@
 import { possibleDuplicatesIn, toIso, withoutDeleted } from '@lahira/domain';
-import { syncInTurn, twoPhones } from './twoPhones';
 import { startPhone } from './phone';
+import { syncInTurn, twoPhones } from './twoPhones';
 
 const clinic = twoPhones();
 

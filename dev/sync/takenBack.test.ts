@@ -1,6 +1,6 @@
 import { editableFieldsOf, isReferred, SUMMARY_FIELDS, withoutFields } from '@lahira/domain';
-import { syncInTurn, twoPhones } from './twoPhones';
 import { minutesAgo } from '@lahira/server/test/writes';
+import { syncInTurn, twoPhones } from './twoPhones';
 
 const clinic = twoPhones();
 const CALLED_OFF = withoutFields(editableFieldsOf('referral', {}), SUMMARY_FIELDS);

@@ -29,6 +29,7 @@ const acknowledged = (clock, ruleCode, entries) => [
 describe('the wait for an acknowledgement', () => {
   const waitUntil = (clock, ruleCode, entries) =>
     figure('acknowledgement', acknowledged(clock, ruleCode, entries)).medianMinutes;
+
   const worsening = acknowledged('09:34', 'fhr_abnormal', [
     ...acknowledged('09:01', 'fhr_abnormal', [fhr('09:00', 105)]),
     fhr('09:30', 90),

@@ -1,7 +1,7 @@
+import { resourcesIn } from '@lahira/domain/test/fhirBundles';
 import { apiForTests } from '../../test/apiForTests';
 import { newColleague, newCoordinator } from '../../test/callers';
 import { admit, observe } from '../../test/writes';
-import { resourcesIn } from '@lahira/domain/test/fhirBundles';
 
 const api = apiForTests();
 const newCase = admit();

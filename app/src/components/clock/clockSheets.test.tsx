@@ -1,8 +1,8 @@
 import { iso } from '@lahira/domain/test/labours';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { saveHeartRate, timesOf } from '../../../test/readings';
 import { atBedside, flush, tap } from '../../../test/renderApp';
 import { prepare, setClockThreeHoursOn, TIME_QUESTION } from '../../../test/settableClock';
-import { saveHeartRate, timesOf } from '../../../test/readings';
 
 let app;
 

@@ -1,7 +1,7 @@
 import { closing, reopening } from '@lahira/domain/test/labours';
+import { PAPER_SIZES } from '@services/paperSizes';
 import { documentDataOf } from '../../../test/documentDataOf';
 import { partographHtml } from './partographHtml';
-import { PAPER_SIZES } from '@services/paperSizes';
 
 it('prints when a case was reopened, by whom and why', () => {
   expect(

@@ -15,10 +15,10 @@ import {
   reflex,
   sign,
 } from '@lahira/domain/test/labours';
+import { PAPER_SIZES } from '@services/paperSizes';
 import { documentDataOf, INDONESIAN } from '../../../test/documentDataOf';
 import { partographHtml } from './partographHtml';
 import { warningsHtml } from './warningsHtml';
-import { PAPER_SIZES } from '@services/paperSizes';
 
 it('prints a warning with who acknowledged it and her actions', () => {
   const bleeding = [birth('09:50'), bloodLoss('10:00', 600)];

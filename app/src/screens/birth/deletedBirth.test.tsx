@@ -1,7 +1,7 @@
 import { timelineOf } from '@lahira/domain';
 import { birth, deleted, placenta } from '@lahira/domain/test/labours';
-import { atBedside, tap } from '../../../test/renderApp';
 import { screen } from '@testing-library/react-native';
+import { atBedside, tap } from '../../../test/renderApp';
 
 it('waits for the placenta again when Baby born follows a deleted birth', async () => {
   const app = await atBedside([

@@ -3,8 +3,8 @@ import { App } from '../../../App';
 import { CASE_ID, caseAdmitted, changed } from '@lahira/domain/test/labours';
 import { render, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { flush, renderApp, tap, type } from '../../../test/renderApp';
 import { stayAwayUntil } from '../../../test/people';
+import { flush, renderApp, tap, type } from '../../../test/renderApp';
 
 const OTHER_ID = '00000000-0000-4000-8000-0000000000aa';
 const SITI = caseAdmitted('08:00');

@@ -1,7 +1,7 @@
 import { caseAdmitted, everythingAt, iso, temp } from '@lahira/domain/test/labours';
 import { screen } from '@testing-library/react-native';
-import { atBedside, choose, tap } from '../../../../test/renderApp';
 import { saveHeartRate, timesOf } from '../../../../test/readings';
+import { atBedside, choose, tap } from '../../../../test/renderApp';
 
 describe('a round', () => {
   describe('after its first save', () => {

@@ -12,8 +12,8 @@ import {
   warningStatus,
 } from '@lahira/domain/test/labours';
 import { screen } from '@testing-library/react-native';
-import { atBedside, choose, tap } from '../../../../test/renderApp';
 import { saveHeartRate, timesOf } from '../../../../test/readings';
+import { atBedside, choose, tap } from '../../../../test/renderApp';
 
 async function openAt(app, button, clock) {
   await tap('Add', button, 'Time: Now', 'Pick a time');

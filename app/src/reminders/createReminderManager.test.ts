@@ -24,7 +24,7 @@ let db;
 let reminders;
 let manager;
 let appClock;
-let now = at('10:00');
+let now;
 
 function startApp() {
   reminders = new FakeReminders();
@@ -49,6 +49,7 @@ const described = (list) =>
 const ringsUntil = (clock) => described(reminders.ringUntil(at(clock)));
 
 beforeEach(async () => {
+  now = at('10:00');
   db = await emptyDatabase();
   startApp();
 });
@@ -173,7 +174,6 @@ it('sounds a retained placenta as urgent', async () => {
 
 describe('with 40 cases', () => {
   beforeEach(async () => {
-    now = at('10:00');
     const assessment = assessed(labourWith(...upToDate), '10:00');
     await manager.update(
       series(40).map((number) => ({ caseId: String(number), ...assessment })),

@@ -7,6 +7,7 @@ import {
   changed,
   closing,
   labourWith,
+  late,
   ofTwin,
   placenta,
   sign,
@@ -41,7 +42,7 @@ it('has a low weight that was added late', () => {
 });
 
 it('names the late blood pressure that made a headache urgent', () => {
-  const lateBp = changed(bp('09:30', 150, 100), { late: true });
+  const lateBp = late(bp('09:30', 150, 100));
   const entries = [sign('09:00', 'headache'), lateBp, closing('10:00')];
   const closedWarnings = episodesByTodaysRules(labourWith(...entries), at('11:00'));
   const labour = labourWith(caseAdmitted('08:00', { closedWarnings }), ...entries);
@@ -68,7 +69,6 @@ describe('with twins, of whom the second was urgently cold at closing', () => {
     birth('09:10', { fetus: 2 }),
     ofTwin(2, babyTemp('09:30', 35)),
   ];
-  const late = (entry) => changed(entry, { late: true });
   const lateBabies = (...entries) =>
     lateWarningsOf(labourWith(...twins, ...entries, closing('10:00')), at('11:00'))
       .flatMap(splitByBaby)

@@ -7,12 +7,14 @@ async function readWhere(
   caseId: string,
   condition: string,
 ): Promise<LocalLabour | undefined> {
-  // Her writes are read first. The other way round, a pull in between would hide one from both.
-  const queuedWrites = await unsyncedWrites(db, caseId);
-  const rows = await db.select<{ entity: string; record: string; hasUnknownData: number }>(
-    `SELECT entity, record, hasUnknownData FROM records WHERE caseId = ? ${condition}`,
-    [caseId],
-  );
+  // Her writes are asked for first. The other way round, a pull in between would hide one from both.
+  const [queuedWrites, rows] = await Promise.all([
+    unsyncedWrites(db, caseId),
+    db.select<{ entity: string; record: string; hasUnknownData: number }>(
+      `SELECT entity, record, hasUnknownData FROM records WHERE caseId = ? ${condition}`,
+      [caseId],
+    ),
+  ]);
   return toLocalLabour(
     rows.map((row) => ({
       entity: row.entity,

@@ -1,7 +1,10 @@
 export type SqlValue = string | number | null;
 export type Statement = [sql: string, params: SqlValue[]];
 
-/** There is no open-ended transaction: the phone's driver commits one at its first `await`. */
+/**
+ * Calls run in the order in which they are made. There is no open-ended transaction: the phone's
+ * driver commits one at its first `await`.
+ */
 export interface Database {
   /** Android binds a SELECT's parameters as text, so only text is taken. */
   select<Row>(sql: string, params?: string[]): Promise<Row[]>;

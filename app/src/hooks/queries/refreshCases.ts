@@ -7,14 +7,22 @@ export async function refreshQueries(queryClient: QueryClient, queryKey: QueryKe
   await queryClient.invalidateQueries({ queryKey });
 }
 
-/** Resolves once every screen that shows these cases has read them again. */
-export async function refreshCases(queryClient: QueryClient, caseIds: string[]): Promise<void> {
-  // The report and the audit come over the network, which a save never waits for.
-  refreshQueries(queryClient, queryKeys.reports);
-  caseIds.forEach((caseId) => queryClient.invalidateQueries({ queryKey: queryKeys.audit(caseId) }));
+/** Resolves once every screen that shows this case has read it again. */
+export function refreshLabour(queryClient: QueryClient, caseId: string): Promise<void> {
+  // The audit comes over the network, which a save never waits for.
+  queryClient.invalidateQueries({ queryKey: queryKeys.audit(caseId) });
+  return refreshQueries(queryClient, queryKeys.labour(caseId));
+}
 
-  const keys = [queryKeys.lists, ...caseIds.map(queryKeys.labour)];
-  await Promise.all(keys.map((queryKey) => refreshQueries(queryClient, queryKey)));
+/** What a change to any case can alter. Like the audit, the report is not waited for. */
+export function refreshLists(queryClient: QueryClient): Promise<void> {
+  refreshQueries(queryClient, queryKeys.reports);
+  return refreshQueries(queryClient, queryKeys.lists);
+}
+
+export async function refreshCases(queryClient: QueryClient, caseIds: string[]): Promise<void> {
+  const labours = caseIds.map((caseId) => refreshLabour(queryClient, caseId));
+  await Promise.all([...labours, refreshLists(queryClient)]);
 }
 
 export async function refreshAfterSync(queryClient: QueryClient, caseIds: string[]): Promise<void> {

@@ -9,7 +9,7 @@ import { useServices } from '@hooks/useServices';
 import { formIdOf } from '@utils/formIdOf';
 import { useLocale } from '../useLocale';
 import { useOverlays } from '../useOverlays';
-import { refreshCases } from './refreshCases';
+import { refreshLabour, refreshLists } from './refreshCases';
 import { useFormStart } from './useFormStart';
 
 export interface Saved {
@@ -18,7 +18,7 @@ export interface Saved {
   undo(): Promise<unknown>;
 }
 
-/** How a screen writes to a case. Each resolves once SQLite has it and the screens show it. */
+/** How a screen writes to a case. Each resolves once SQLite has it and the case's screens show it. */
 export function useSave(caseId: string) {
   const session = useSession();
   const { feedback } = useServices();
@@ -38,7 +38,9 @@ export function useSave(caseId: string) {
     );
     // Before the refresh, or it would cut short the buzz of a warning that this opens.
     feedback.buzz('saved');
-    await refreshCases(queryClient, [caseId]);
+    await refreshLabour(queryClient, caseId);
+    // Her next tap need not wait for these.
+    refreshLists(queryClient);
     const first = { entity: drafts[0]?.entity, record: records[0] } as EntityRecord;
     return { first, undo: () => save(...undoDrafts(drafts, records)) };
   }

@@ -1,3 +1,4 @@
+import type { ObservationType } from '@lahira/domain';
 import type { ClockMark, Stamp } from '@clock/stamp';
 import type { Database, Statement } from '@services/database';
 
@@ -23,7 +24,7 @@ export interface FormStart {
 /** A half-filled sheet, which opens again over her partograph. */
 export interface UnsavedSheet {
   id: string;
-  kind: 'note' | 'drug' | 'birthTimes' | 'babyEnding';
+  kind: ObservationType | 'oxytocin' | 'note' | 'drug' | 'birthTimes' | 'babyEnding';
   fetus?: number;
 }
 

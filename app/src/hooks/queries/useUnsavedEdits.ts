@@ -17,6 +17,7 @@ export function useUnsavedEdits(id: string, route?: FormRoute) {
   const errorLog = useErrorLog();
   const [enqueue] = useState(createQueue);
   const latest = useRef<FormEdit[]>([]);
+  const latestRoute = useRef(route);
   const written = useRef<FormEdit[]>([]);
 
   /** The keys that she presses during one write all go in the next. */
@@ -26,7 +27,7 @@ export function useUnsavedEdits(id: string, route?: FormRoute) {
       return;
     }
     if (edits.length > 0) {
-      await storeUnsavedForm(db, user.id, { id, route, edits });
+      await storeUnsavedForm(db, user.id, { id, route: latestRoute.current, edits });
     } else {
       await deleteUnsavedForm(db, user.id, id);
     }
@@ -49,6 +50,7 @@ export function useUnsavedEdits(id: string, route?: FormRoute) {
 
     replace(edits: FormEdit[]): void {
       latest.current = edits;
+      latestRoute.current = route;
       enqueue(writeLatest).catch(logFailure);
     },
   };

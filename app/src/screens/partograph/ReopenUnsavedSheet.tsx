@@ -21,7 +21,7 @@ import { BirthTimesSheet } from '../birthTimes/BirthTimesSheet';
 import { EntryFlowSheet } from '../entry/flow/EntryFlowSheet';
 
 /** Undefined if a colleague has since recorded that twin, or taken back that birth. */
-function rendererOf({ kind, fetus }: UnsavedSheet, labour: Labour): RenderSheet | undefined {
+function rendererOf({ id, kind, fetus }: UnsavedSheet, labour: Labour): RenderSheet | undefined {
   if (kind === 'birthTimes') {
     const isSameBaby = subjectOfSheet(labour).fetus === fetus;
     return isSameBaby ? (props) => <BirthTimesSheet {...props} /> : undefined;
@@ -30,7 +30,7 @@ function rendererOf({ kind, fetus }: UnsavedSheet, labour: Labour): RenderSheet 
     const birth = babiesOf(labour).find((baby) => baby.fetus === fetus);
     return birth ? (props) => <BabyEndingSheet {...props} birth={birth} /> : undefined;
   }
-  return (props) => <EntryFlowSheet {...props} flow={kind} />;
+  return (props) => <EntryFlowSheet {...props} flow={{ kind, fetus }} reopenedId={id} />;
 }
 
 /** Opens the sheet that she had half filled when the app was ended, once its chart is in front. */

@@ -10,16 +10,19 @@ import { useEntryFlow } from './useEntryFlow';
 interface Props {
   labour: LocalLabour;
   flow: EntryFlow;
+  /** The id of the unsaved entry for which the sheet opens again. */
+  reopenedId?: string;
   close(): void;
 }
 
 /** New entries, one type at a time. Each is stored at once and brings the next. */
-export function EntryFlowSheet({ labour, flow, close }: Props) {
+export function EntryFlowSheet({ labour, flow, reopenedId, close }: Props) {
   const { words } = useLocale();
   const { place, sheetNumber, isRoundOrExam, time, lastSave, restored, ...actions } = useEntryFlow(
     labour,
     flow,
     close,
+    reopenedId,
   );
   useKeepScreenOn(isRoundOrExam);
   const { steps, index } = place;

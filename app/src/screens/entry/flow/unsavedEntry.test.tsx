@@ -1,7 +1,14 @@
-import { byDewi, CASE_ID, caseAdmitted, closing, newerCopy } from '@lahira/domain/test/labours';
+import {
+  byDewi,
+  CASE_ID,
+  caseAdmitted,
+  closing,
+  iso,
+  newerCopy,
+} from '@lahira/domain/test/labours';
 import { screen } from '@testing-library/react-native';
 import { unsyncedWrites } from '@db/readOutbox';
-import { atBedside, DATABASE_NAME, flush, tap, type } from '../../../../test/renderApp';
+import { atBedside, choose, DATABASE_NAME, flush, tap, type } from '../../../../test/renderApp';
 
 const NOTE = 'Drip stopped, doctor told';
 const RESTORED = 'What you had typed is back. It is not saved yet.';
@@ -128,5 +135,85 @@ describe('a drug that she had typed when the app was ended', () => {
     const db = await app.services.databases.open(DATABASE_NAME);
     const [{ write }] = await unsyncedWrites(db, CASE_ID);
     expect(write.caseVersion).toBeLessThan((await app.stored()).case.version);
+  });
+});
+
+describe('a reading of a round when the app was ended', () => {
+  async function keyHeartRate(tens, digit) {
+    await choose('Fetal heart rate', tens);
+    await choose('Last digit', digit);
+  }
+
+  async function restartToList() {
+    await flush();
+    await app.restart();
+    await screen.findByRole('button', { name: 'New case' });
+    await flush();
+  }
+
+  beforeEach(async () => {
+    app = await atBedside();
+    await tap('Round');
+  });
+
+  it('comes back and waits for her Save', async () => {
+    await keyHeartRate('100', '4');
+
+    await restartToSheet();
+
+    expect(screen.getByRole('button', { name: 'Save FHR 104' })).toBeVisible();
+    expect((await app.stored()).observations).toEqual([]);
+  });
+
+  it('is saved with the time at which she entered it, also after a second restart', async () => {
+    await keyHeartRate('100', '4');
+    app.setClock('10:20');
+    await restartToSheet();
+    app.setClock('10:40');
+    await restartToSheet();
+
+    await tap('Save FHR 104');
+
+    expect((await app.stored()).observations).toMatchObject([{ takenAt: iso('10:00') }]);
+  });
+
+  it('keeps a time that she chose after the value', async () => {
+    await keyHeartRate('100', '4');
+    await tap(/^Time/);
+    await choose('Time', '10 min ago');
+    await restartToSheet();
+
+    await tap('Save FHR 104');
+
+    expect((await app.stored()).observations).toMatchObject([{ takenAt: iso('09:50') }]);
+  });
+
+  it('comes back in its own sheet if it was not the first', async () => {
+    await keyHeartRate('140', '4');
+    await tap('Skip');
+    await type({ Pulse: '124' });
+
+    await restartToSheet();
+
+    expect(screen.getByRole('button', { name: /^Save Pulse 124/ })).toBeVisible();
+  });
+
+  it('does not come back once it has saved itself', async () => {
+    await keyHeartRate('140', '4');
+
+    await restartToList();
+
+    expect(screen.queryByText(RESTORED)).toBeNull();
+  });
+
+  it('does not come back once she has left it with Undo', async () => {
+    await keyHeartRate('140', '4');
+    await tap('Skip');
+    await type({ Pulse: '124' });
+    await tap('Undo');
+
+    await restartToList();
+
+    expect(screen.queryByText(RESTORED)).toBeNull();
   });
 });

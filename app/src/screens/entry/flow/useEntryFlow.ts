@@ -28,7 +28,12 @@ interface Place {
 }
 
 /** Where she is in a flow of sheets, and what Save, Skip and Undo do there. */
-export function useEntryFlow(labour: LocalLabour, flow: EntryFlow, close: () => void) {
+export function useEntryFlow(
+  labour: LocalLabour,
+  flow: EntryFlow,
+  close: () => void,
+  reopenedId?: string,
+) {
   const { sync } = useSession();
   const { now } = useServices();
   const { words } = useLocale();
@@ -40,12 +45,18 @@ export function useEntryFlow(labour: LocalLabour, flow: EntryFlow, close: () => 
   const duplicates = useDuplicates(labour);
   const isRoutine = useIsRoutine(labour);
   const { time, ...flowTime } = useFlowTime(labour.case);
-  const unsavedEntry = useUnsavedEntry(labour.case.id, flow);
 
   const [liveSteps] = useState(() => stepsOf(flow, labour, assessment, now()));
   const [place, setPlace] = useState<Place>({ steps: liveSteps, index: 0, skipped: [] });
   const [sheetNumber, setSheetNumber] = useState(1);
   const [saves, setSaves] = useState<(Recorded & { place: Place })[]>([]);
+  const unsavedEntry = useUnsavedEntry({
+    caseId: labour.case.id,
+    step: place.steps[place.index],
+    reopenedId,
+    time,
+    restoreTime: flowTime.restoreTime,
+  });
   const lastSave = saves.at(-1);
   const isRoundOrExam = flow === 'round' || flow === 'fullExam';
 
@@ -81,7 +92,6 @@ export function useEntryFlow(labour: LocalLabour, flow: EntryFlow, close: () => 
   }
 
   async function moveOn(skipped: Due[], last: Recorded | undefined = lastSave): Promise<void> {
-    unsavedEntry.forget();
     if (place.index + 1 < place.steps.length) {
       goTo({ steps: place.steps, index: place.index + 1, skipped });
       return;
@@ -100,6 +110,7 @@ export function useEntryFlow(labour: LocalLabour, flow: EntryFlow, close: () => 
     if (!recorded) {
       return;
     }
+    unsavedEntry.forget();
     if (await duplicates.dropsAsDuplicate(recorded.first)) {
       await moveOn(place.skipped);
       return;
@@ -113,6 +124,7 @@ export function useEntryFlow(labour: LocalLabour, flow: EntryFlow, close: () => 
   }
 
   function skip({ kind, fetus = 1 }: Step): Promise<void> {
+    unsavedEntry.forget();
     const skipped = isObservationKind(kind) ? [{ type: kind, fetus, at: time ?? now() }] : [];
     return moveOn([...place.skipped, ...skipped]);
   }
@@ -120,6 +132,7 @@ export function useEntryFlow(labour: LocalLabour, flow: EntryFlow, close: () => 
   async function undo(): Promise<void> {
     if (lastSave) {
       await lastSave.undo();
+      unsavedEntry.forget();
       setSaves(saves.slice(0, -1));
       goTo({ ...lastSave.place, isRedo: true });
       if (time !== undefined) {

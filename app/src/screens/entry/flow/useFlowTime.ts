@@ -18,7 +18,7 @@ export function useFlowTime(caseRecord: Case) {
   const { now } = useServices();
   const dialogs = useDialogs();
   const { setCopiedCase } = useOverlays();
-  const [chosen, setChosen] = useState<{ time: number; chosenAt: number }>();
+  const [chosen, setChosen] = useState<{ time: number; chosenAt: number; isRestored?: boolean }>();
   // It stays true for the paper's last column, which may be only minutes old.
   const [hasCopied, setHasCopied] = useState(false);
   const subtitle = describeCase(caseRecord, words);
@@ -36,7 +36,7 @@ export function useFlowTime(caseRecord: Case) {
     if (chosen) {
       const { time, chosenAt } = chosen;
       const wasStamped = isFromClock(toIso(time), toIso(chosenAt));
-      setChosen({ time: wasStamped ? time + shift : time, chosenAt: chosenAt + shift });
+      setChosen({ ...chosen, time: wasStamped ? time + shift : time, chosenAt: chosenAt + shift });
     }
   });
 
@@ -45,8 +45,16 @@ export function useFlowTime(caseRecord: Case) {
     setHasCopied(time !== undefined && (hasCopied || isPaperTime(time, now())));
   }
 
+  /** The time of a reading that came back unsaved. However old, it needs no question. */
+  function restoreTime(time: number): void {
+    setChosen({ time, chosenAt: time, isRestored: true });
+  }
+
   function isPaused(): boolean {
-    return chosen !== undefined && !isCopying && now() - chosen.chosenAt > LONGEST_EXAM;
+    if (!chosen || chosen.isRestored || isCopying) {
+      return false;
+    }
+    return now() - chosen.chosenAt > LONGEST_EXAM;
   }
 
   /** The time for the next save, which she confirms after a pause. Undefined if she backs out. */
@@ -90,5 +98,13 @@ export function useFlowTime(caseRecord: Case) {
     return goesOn;
   }
 
-  return { time: chosen?.time, isCopying, chooseTime, isPaused, resume, offerNextColumn };
+  return {
+    time: chosen?.time,
+    isCopying,
+    chooseTime,
+    restoreTime,
+    isPaused,
+    resume,
+    offerNextColumn,
+  };
 }

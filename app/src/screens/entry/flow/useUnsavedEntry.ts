@@ -1,43 +1,92 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { toIso } from '@lahira/domain';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { v7 as uuid } from 'uuid';
+import { isFromClock } from '@clock/moveWrites';
+import { correctStamp, stampNow } from '@clock/stamp';
+import type { FormEdit } from '@db/unsavedForms';
 import { useSheetRoute } from '@hooks/queries/useSheetRoute';
 import { useUnsavedEdits } from '@hooks/queries/useUnsavedEdits';
 import { useOverlays } from '@hooks/useOverlays';
+import { useServices } from '@hooks/useServices';
 import type { InputValues } from '@observations/inputs';
-import type { EntryFlow } from '../steps';
+import type { Step } from '../steps';
+
+const TIME_PATH = 'time';
+
+interface Options {
+  caseId: string;
+  /** The sheet in hand. */
+  step?: Step;
+  reopenedId?: string;
+  /** Undefined means now. */
+  time?: number;
+  restoreTime(time: number): void;
+}
 
 /**
- * Keeps what she enters for a new note or drug on the phone, so that its sheet comes back if the
- * app is ended. A reading is not kept, since it is a few taps and soon stale.
+ * Keeps what she enters in a sheet on the phone, so that the sheet comes back if the app is ended.
+ * A reading is kept with its time, so that it cannot pass for a fresh one.
  */
-export function useUnsavedEntry(caseId: string, flow: EntryFlow) {
+export function useUnsavedEntry({ caseId, step, reopenedId, time, restoreTime }: Options) {
   const { showError } = useOverlays();
-  const keptKind = flow === 'note' || flow === 'drug' ? flow : undefined;
-  const id = `${keptKind}/${caseId}`;
-  const route = useSheetRoute(caseId, keptKind ? { id, kind: keptKind } : undefined);
-  const copy = useUnsavedEdits(id, route);
+  const { clock, now } = useServices();
+  const isNoteOrDrug = step?.kind === 'note' || step?.kind === 'drug';
+  // A new round starts empty, and must not overwrite a reading that still waits to come back.
+  const [id] = useState(() => reopenedId ?? (isNoteOrDrug ? `${step.kind}/${caseId}` : uuid()));
+  const copy = useUnsavedEdits(id, useSheetRoute(caseId, step ? { id, ...step } : undefined));
   const [restored, setRestored] = useState<InputValues>();
+  const entered = useRef<InputValues>(undefined);
+
+  function timeEdit(): FormEdit {
+    const stamp = { ...stampNow(clock), at: time ?? now() };
+    const to = toIso(stamp.at);
+    return {
+      path: TIME_PATH,
+      from: '',
+      to,
+      stamp: isFromClock(to, toIso(now())) ? stamp : undefined,
+    };
+  }
 
   function keep(values: InputValues): void {
-    if (keptKind) {
-      const filled = Object.entries(values).filter(([, value]) => value);
-      copy.replace(filled.map(([path, to]) => ({ path, from: '', to })));
-    }
+    entered.current = values;
+    const filled = Object.entries(values).filter(([, value]) => value);
+    const edits = filled.map(([path, to]) => ({ path, from: '', to }));
+    copy.replace(isNoteOrDrug || edits.length === 0 ? edits : [...edits, timeEdit()]);
+  }
+
+  function timeIn({ to, stamp }: FormEdit): number {
+    return stamp ? correctStamp(stamp, clock.state.getState(), now()).at : Date.parse(String(to));
   }
 
   const restore = useEffectEvent(async () => {
     const edits = await copy.take();
-    if (edits.length > 0) {
-      const values = Object.fromEntries(edits.map(({ path, to }) => [path, String(to)]));
-      setRestored(values);
-      keep(values);
+    if (edits.length === 0) {
+      return;
     }
+    const valueEdits = edits.filter(({ path }) => path !== TIME_PATH);
+    const keptTime = edits.find(({ path }) => path === TIME_PATH);
+    entered.current = Object.fromEntries(valueEdits.map(({ path, to }) => [path, String(to)]));
+    setRestored(entered.current);
+    if (keptTime) {
+      restoreTime(timeIn(keptTime));
+    }
+    copy.replace(edits);
   });
 
+  const mayHaveCopy = isNoteOrDrug || reopenedId !== undefined;
   useEffect(() => {
-    if (keptKind) {
+    if (mayHaveCopy) {
       restore().catch(showError);
     }
-  }, [keptKind, showError]);
+  }, [mayHaveCopy, showError]);
+
+  const keepWithNewTime = useEffectEvent(() => {
+    if (entered.current) {
+      keep(entered.current);
+    }
+  });
+  useEffect(() => keepWithNewTime(), [time]);
 
   return {
     restored,

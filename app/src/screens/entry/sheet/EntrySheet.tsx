@@ -36,6 +36,7 @@ interface Props extends PropsWithChildren {
   time?: number;
   /** Given in a round or an examination, where such a value is stored at its last key. */
   needsNoSave?(step: Step, values: InputValues): boolean;
+  /** Not called for values that are stored at once. */
   onChange?(values: InputValues): void;
   onChooseTime(time?: number): void;
   /** The step is the one that she ended on, which for oxytocin may not be the one given. */
@@ -78,9 +79,14 @@ export function EntrySheet({
   }
 
   function enter(changes: InputValues, gesture: InputGesture): void {
-    if (!save.isRunning) {
-      change(changes);
-      autoSave.afterChange({ ...values, ...changes }, gesture);
+    if (save.isRunning) {
+      return;
+    }
+    form.change(changes);
+    const entered = { ...values, ...changes };
+    const isBeingSaved = autoSave.afterChange(entered, gesture);
+    if (!isBeingSaved) {
+      onChange?.(entered);
     }
   }
 

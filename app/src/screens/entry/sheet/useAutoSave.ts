@@ -19,25 +19,27 @@ export function useAutoSave({ step, inputs, needsNoSave, save }: Options) {
   const { guardAgainstDoubleTap } = useOverlays();
   const [state, setState] = useState<'ready' | 'off' | 'held back'>('ready');
 
-  function afterChange(values: InputValues, gesture: InputGesture): void {
+  /** True if it began to save the values. */
+  function afterChange(values: InputValues, gesture: InputGesture): boolean {
     if (!needsNoSave || state !== 'ready' || gesture === 'first key') {
-      return;
+      return false;
     }
     if (gesture === 'typed or stepped') {
       setState('off');
-      return;
+      return false;
     }
     const isOffScale = Boolean(values.code) && !inputs.some(({ name }) => name === 'code');
     if (!isOffScale && !inputs.every(({ name }) => values[name])) {
-      return;
+      return false;
     }
     if (isOffScale || !needsNoSave(step, values)) {
       setState('held back');
-      return;
+      return false;
     }
     setState('off');
     guardAgainstDoubleTap();
     save(step, values);
+    return true;
   }
 
   return { afterChange, isHeldBack: state === 'held back' };

@@ -2,6 +2,7 @@ import { compact, deliveryFieldType, recordedAnswers, type DeliveryField } from 
 import type { Locale } from '@i18n/locale';
 import { describeField, describeFieldValue, labelOfField } from '@text/describeField';
 import type { DocumentData } from '../documentData';
+import { doubtAbout } from '../doubtAbout';
 import type { Fact } from '../html/blocks';
 import { labelOfPlace } from '../labelOfPlace';
 
@@ -27,10 +28,8 @@ export function withWhyNot(fact: Fact, answer: unknown, { words }: Locale): Fact
   return answer === false ? [fact, { label: words.printedForm.whyNot, value: '' }] : [fact];
 }
 
-export function answerTo(
-  field: DeliveryField,
-  { labour, assessment, locale }: DocumentData,
-): Fact[] {
+export function answerTo(field: DeliveryField, documentData: DocumentData): Fact[] {
+  const { labour, assessment, locale } = documentData;
   const label =
     field === 'place' ? labelOfPlace(labour, locale.words) : labelOfField(field, locale.words);
   const answer = labour.deliveryNotes?.[field] ?? recordedAnswers(labour, assessment)[field];
@@ -39,5 +38,7 @@ export function answerTo(
     question.kind === 'choice' || question.kind === 'checkboxes'
       ? ticked(label, question.options, answer, locale)
       : { label, value: describeField('deliveryNotes', field, answer, locale) };
-  return ROUTINE_CARE.includes(field) ? withWhyNot(fact, answer, locale) : [fact];
+  return ROUTINE_CARE.includes(field)
+    ? withWhyNot(fact, answer, locale)
+    : [fact, ...doubtAbout(field, documentData)];
 }

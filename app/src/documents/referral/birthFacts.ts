@@ -10,6 +10,7 @@ import { describeField, labelWithStage } from '@text/describeField';
 import { babyFacts } from '../babyFacts';
 import { describeAttendants } from '../describeAttendants';
 import type { DocumentData } from '../documentData';
+import { doubtAbout } from '../doubtAbout';
 import { fact, type Fact } from '../html/blocks';
 import { labelOfPlace } from '../labelOfPlace';
 import { drugEntriesOf, newbornDrugFacts } from './drugFacts';
@@ -18,20 +19,19 @@ import { drugEntriesOf, newbornDrugFacts } from './drugFacts';
 const LEFT_OUT: DeliveryField[] = ['placeAddress', 'companions', 'cordTraction', 'fundalMassage'];
 
 /** What these sections of the delivery notes say. */
-export function deliveryFacts(
-  sections: DeliverySection[],
-  { labour, locale }: DocumentData,
-): Fact[] {
+export function deliveryFacts(sections: DeliverySection[], documentData: DocumentData): Fact[] {
+  const { labour, locale } = documentData;
   const notes = labour.deliveryNotes;
   return DELIVERY_SECTIONS.filter(({ section }) => sections.includes(section))
     .flatMap(({ section, fields }) => [...unaskedAnswersIn(section, notes), ...fields])
     .filter((name) => !LEFT_OUT.includes(name))
-    .map((name) =>
+    .flatMap((name) => [
       fact(
         name === 'place' ? labelOfPlace(labour, locale.words) : labelWithStage(name, locale.words),
         describeField('deliveryNotes', name, notes?.[name], locale),
       ),
-    );
+      ...doubtAbout(name, documentData),
+    ]);
 }
 
 /** The mother's side of the birth, and then each baby. */

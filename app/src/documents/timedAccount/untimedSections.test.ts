@@ -1,4 +1,4 @@
-import { birth, closing, fhr, iso, placenta, referral } from '@lahira/domain/test/labours';
+import { birth, closing, fhr, iso, placenta, referral, uterus } from '@lahira/domain/test/labours';
 import { PAPER_SIZES } from '@services/paperSizes';
 import { documentDataOf } from '../../../test/documentDataOf';
 import { timedAccountHtml } from './timedAccountHtml';
@@ -21,6 +21,11 @@ it.each([
     'a shoulder dystocia',
     [birth('09:00'), placenta('09:10', { shoulderDystocia: true })],
     /Shoulder dystocia.*Yes/s,
+  ],
+  [
+    'a No to atony with the doubt about it',
+    [birth('09:00'), placenta('09:10', { atony: false }), uterus('09:45', 'soft')],
+    /Uterine atony.*No.*but her record has signs of.*Uterine atony/s,
   ],
   [
     'what was done in the third stage',

@@ -166,7 +166,7 @@ inEveryAppearance('letter-twin', async ({ clinic, open, shoot, keep }) => {
   await phone.tap(words.warnings.refer);
   await phone.type({ [words.fields.destination]: 'RSUD Kota' });
   await shoot(phone, 'form');
-  await phone.text(words.referralForm.nobody).scrollIntoViewIfNeeded();
+  await phone.text(words.referralForm.notNamed).scrollIntoViewIfNeeded();
   await shoot(phone, 'referrer');
   await keep('letter.pdf', await phone.shared(words.referral.sharePdf));
 });

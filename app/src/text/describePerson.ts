@@ -11,12 +11,13 @@ export function describePerson(
   person: string,
   nameOf: (userId: string) => string,
   words: Words,
+  typedName?: string,
 ): string {
-  // The code's own Indonesian word means "unattended".
+  // A birth can be unattended. Somebody always refers, so there the code only leaves her unnamed.
   if (person === 'nobody' && field !== 'attendedBy') {
-    return words.referralForm.nobody;
+    return words.referralForm.notNamed;
   }
-  return describeAttendant({ attendedBy: person }, nameOf, words);
+  return describeAttendant({ attendedBy: person, attendantName: typedName }, nameOf, words);
 }
 
 /** Like `describeField`, with a member's name in place of her id. */

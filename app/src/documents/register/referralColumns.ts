@@ -1,6 +1,6 @@
 import type { ReferralRow } from '@lahira/domain';
-import { describeAttendant } from '@text/describeBirth';
 import { describeDiagnosis } from '@text/describeCase';
+import { describePerson } from '@text/describePerson';
 import type { Column, ColumnContext } from './column';
 import { countColumn, motherColumns, resultColumns } from './motherColumns';
 
@@ -19,7 +19,7 @@ export function referralColumns({ locale, nameOf }: ColumnContext): Column<Refer
     {
       title: fields.referredBy,
       cellOf: ({ referredBy, referrerName }) =>
-        describeAttendant({ attendedBy: referredBy, attendantName: referrerName }, nameOf, words),
+        referredBy ? describePerson('referredBy', referredBy, nameOf, words, referrerName) : '',
     },
     { title: fields.leftAt, shows: 'dateTime', cellOf: ({ leftAt }) => leftAt },
     ...resultColumns(locale),

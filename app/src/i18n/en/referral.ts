@@ -33,6 +33,6 @@ export const referralWords = {
     details: 'Phone, blood and allergies',
     journey: 'Journey and referrer',
     resultHint: 'Add this when you hear, also after closing the case.',
-    nobody: 'Nobody',
+    notNamed: 'Not named',
   },
 };

@@ -35,6 +35,6 @@ export const referralWords: typeof english = {
     details: 'Telepon, darah, dan alergi',
     journey: 'Keberangkatan dan perujuk',
     resultHint: 'Isi saat ada kabar, juga setelah kasus ditutup.',
-    nobody: 'Tidak ada',
+    notNamed: 'Tidak disebutkan',
   },
 };

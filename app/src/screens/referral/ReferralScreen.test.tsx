@@ -113,6 +113,16 @@ it('signs with the referrer whom she chooses', async () => {
   expect(services.shared[0]).toMatch(/dr\. Adi, Puskesmas Melati$/);
 });
 
+it('leaves the signature without a name if she chooses so', async () => {
+  const { services } = await atBedside([severe], AS_MEMBER);
+  await tap('Refer');
+
+  await choose('Referred by', 'Not named');
+  await tap('As text');
+
+  expect(services.shared[0]).not.toContain('Sari');
+});
+
 it('takes a recent destination in one tap', async () => {
   const app = await atBedside([severe, birth('09:00', { destination: 'RS Anak' })], AS_MEMBER);
   await tap('Refer');

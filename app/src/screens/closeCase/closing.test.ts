@@ -3,6 +3,7 @@ import {
   caseAdmitted,
   changed,
   closing as closedAt,
+  handover,
   iso,
   labourWith,
   placenta,
@@ -133,5 +134,37 @@ describe('closing again', () => {
       mode: 'referred_out',
       motherCondition: '',
     });
+  });
+});
+
+describe('the outcome that is suggested after care went on', () => {
+  const BORN = birth('08:30', { mode: 'spontaneous_vaginal' });
+  const REFERRED = referral('08:45', {});
+  const suggestedAfter = (mode, ...entries) =>
+    closingValues(
+      labourWith(closedAt('09:00', mode), reopening('09:30', true), ...entries),
+      ENGLISH.format,
+    ).outcome.mode;
+
+  it.each([
+    ['referred_out', 'a referral after the birth', [BORN, REFERRED]],
+    ['referred_out', 'no letter', [BORN]],
+    ['not_in_labour', 'nothing new', []],
+    ['caesarean', 'a birth without a mode', [birth('08:30')]],
+  ])('stays %s with %s', (mode, _, entries) => {
+    expect(suggestedAfter(mode, ...entries)).toBe(mode);
+  });
+
+  it.each([
+    ['referred_out', 'it is called off', [BORN, handover('09:40', 'sari', 'referral_called_off')]],
+    ['referred_out', 'she gives birth here', [birth('10:00', { mode: 'spontaneous_vaginal' })]],
+    ['not_in_labour', 'she gives birth', [birth('10:00', { mode: 'spontaneous_vaginal' })]],
+    ['caesarean', "the baby's mode is corrected", [BORN]],
+  ])('changes from %s to the mode of birth once %s', (mode, _, entries) => {
+    expect(suggestedAfter(mode, ...entries)).toBe('spontaneous_vaginal');
+  });
+
+  it('is never her death', () => {
+    expect(suggestedAfter('died_undelivered')).toBe('');
   });
 });

@@ -8,6 +8,7 @@ import {
   unbornFetuses,
   type Fields,
   type Labour,
+  type Outcome,
 } from '@lahira/domain';
 import { z } from 'zod';
 import { formSchemaOf, toFormValues } from '@components/form/formValues';
@@ -86,14 +87,40 @@ export function closingSchema(labour: Labour, now: () => number, chosenOutcome: 
 
 export type Closing = z.output<ReturnType<typeof closingSchema>>;
 
+/** Whether what is recorded now still fits a closing that was taken back. */
+function stillFits({ mode, createdAt }: Outcome, labour: Labour): boolean {
+  const births = babiesOf(labour);
+  switch (mode) {
+    case 'referred_out': {
+      const callOffs = labour.handovers.filter(({ step }) => step === 'referral_called_off');
+      const hasStayed = [...births, ...callOffs].some((record) => record.createdAt > createdAt);
+      return isReferred(labour) || !hasStayed;
+    }
+    case 'not_in_labour':
+      return births.length === 0 && !isReferred(labour);
+    case 'died_undelivered':
+      return false;
+    default:
+      return births.length > 0 && (deliveryModeOf(labour) ?? mode) === mode;
+  }
+}
+
+function suggestedMode(labour: Labour): Outcome['mode'] | undefined {
+  const { reopenedOutcome } = labour;
+  if (reopenedOutcome && stillFits(reopenedOutcome, labour)) {
+    return reopenedOutcome.mode;
+  }
+  const isReferredUndelivered = babiesOf(labour).length === 0 && isReferred(labour);
+  return isReferredUndelivered ? 'referred_out' : deliveryModeOf(labour);
+}
+
 /** The form, filled from what is already recorded. */
 export function closingValues(labour: Labour, format: Format): ClosingValues {
   const births = babiesOf(labour);
-  const mode = births.length === 0 && isReferred(labour) ? 'referred_out' : deliveryModeOf(labour);
-  // If her care went on after a closing, how it ended then says nothing of how it ends now.
+  // If her care went on after a closing, her condition then says nothing of her condition now.
   const outcome = outcomeOfCare(labour) ?? {
     ...labour.reopenedOutcome,
-    mode,
+    mode: suggestedMode(labour),
     motherCondition: undefined,
   };
   return {

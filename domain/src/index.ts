@@ -18,6 +18,7 @@ export * from './groupBy';
 export * from './labour/afterBirthChecks';
 export * from './labour/assembleLabour';
 export * from './labour/assessLabour';
+export * from './labour/babiesLeftBehind';
 export { BLEEDING_SLOWS, CLOSER_INTERVALS, CLOSER_WATCH_LASTS } from './labour/closerWatches';
 export * from './labour/closings';
 export * from './labour/deliveryAnswers';

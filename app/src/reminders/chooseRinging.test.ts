@@ -1,11 +1,10 @@
 import {
   at,
-  babyCheck,
   birth,
   bp,
-  byDewi,
   caseAdmitted,
   changed,
+  handover,
   iso,
   referral,
 } from '@lahira/domain/test/labours';
@@ -15,38 +14,50 @@ import { emptyDatabase, pullInto, SARI } from '../../test/oldSqlite';
 import { chooseRinging } from './chooseRinging';
 import { createWatchedCases } from './createWatchedCases';
 
-describe('a midwife who checks a baby whose mother has left', () => {
+const DEWI = { id: 'dewi', name: 'Dewi', role: 'midwife', removed: false };
+
+describe('once Dewi has left with the mother, and without the baby', () => {
   let shared;
 
   beforeEach(async () => {
     shared = shareLabourReads(await emptyDatabase());
-    await pullInto(shared.db, [
-      caseAdmitted('08:00'),
-      birth('09:00'),
-      referral('09:10', { leftAt: iso('09:20') }),
-      changed(babyCheck('09:30', 'well'), { recordedBy: SARI.id }),
-      byDewi(bp('09:35', 80, 50)),
-      byDewi(babyCheck('09:40', 'blue')),
-    ]);
+    await pullInto(
+      shared.db,
+      [
+        caseAdmitted('08:00'),
+        birth('09:00', { apgar5: 5, recordedBy: 'rina' }),
+        referral('09:10', { leftAt: iso('09:20') }),
+        handover('09:15', DEWI.id, 'escort_started'),
+        changed(bp('09:10', 80, 50), { recordedBy: 'rina' }),
+      ],
+      { members: [{ ...SARI, removed: false }, DEWI] },
+    );
   });
 
-  async function ringing() {
+  async function ringingFor({ id }) {
     const watched = await createWatchedCases(shared, () => at('09:45')).read();
-    const [only] = await chooseRinging(shared.db, [SARI.id], watched);
+    const [only] = await chooseRinging(shared.db, [id], watched);
     return only;
   }
 
-  it("is reminded of the baby's checks alone", async () => {
-    expect((await ringing()).due).toMatchObject([{ type: 'baby_check' }]);
+  it("the ward is reminded of the baby's checks alone", async () => {
+    expect((await ringingFor(SARI)).due).toMatchObject([{ type: 'baby_check' }]);
   });
 
-  it("hears of the baby's urgent warnings alone", async () => {
-    expect((await ringing()).colleagueWarnings).toMatchObject([{ ruleCode: 'baby_danger' }]);
+  it("the ward hears of the baby's urgent warnings alone", async () => {
+    expect((await ringingFor(SARI)).colleagueWarnings).toMatchObject([{ ruleCode: 'apgar_low' }]);
   });
 
-  it('is reminded of nothing once she is off duty', async () => {
+  it("Dewi is reminded of the mother's checks alone", async () => {
+    const types = (await ringingFor(DEWI)).due.map(({ type }) => type);
+
+    expect(types).toContain('bp');
+    expect(types).not.toContain('baby_check');
+  });
+
+  it('a midwife who is off duty is reminded of nothing', async () => {
     await shared.db.batch([markOffDuty(SARI.id)]);
 
-    expect((await ringing()).due).toEqual([]);
+    expect((await ringingFor(SARI)).due).toEqual([]);
   });
 });

@@ -58,7 +58,12 @@ export function mayReopen(user: Pick<User, 'role'>, labour: Labour, now: number)
 export function closingFieldsOf(entity: Entity, labour: Labour): Fields {
   const { outcome, reopenedOutcome } = labour;
   if (entity === 'reopening') {
-    return { closingNumber: (outcome ?? reopenedOutcome)?.closingNumber };
+    const closing = outcome ?? reopenedOutcome;
+    return {
+      closingNumber: closing?.closingNumber,
+      closedBy: closing?.recordedBy,
+      closedAt: closing?.createdAt,
+    };
   }
   if (entity === 'outcome' && reopenedOutcome) {
     return { closingNumber: closingNumberOf(reopenedOutcome) + 1, careEndedAt: careEndOf(labour) };

@@ -5,6 +5,7 @@ import {
   OBSERVATIONS,
   type ObservationType,
 } from '../observations/observationTypes';
+import { MOTHER } from '../records/patient';
 import { isAhead, MINUTE } from '../time';
 import type { Warning } from '../warnings/warning';
 import { closerWatches, watchesAfterBleeding } from './closerWatches';
@@ -102,6 +103,7 @@ export function dueTimesOf(
   return compact(due).sort((a, b) => a.at - b.at);
 }
 
-export function isDueForBaby({ type }: Due): boolean {
-  return OBSERVATIONS[type].subject === 'baby';
+/** `MOTHER`, or the number of the born baby whose check it is. */
+export function patientOfDue({ type, fetus }: Due): number {
+  return OBSERVATIONS[type].subject === 'baby' ? fetus : MOTHER;
 }

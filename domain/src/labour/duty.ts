@@ -1,16 +1,11 @@
 import type { Member } from '../contract/facility';
-import { outcomeOfCare } from './closings';
+import { fetusNumbers } from '../records/case';
+import { MOTHER } from '../records/patient';
+import { babiesLeftBehind } from './babiesLeftBehind';
+import { isBeingCorrected, outcomeOfCare } from './closings';
 import { escortsOf, hasLeft } from './escorts';
 import type { Labour } from './labour';
 import { answerableFor, responsibilityOf } from './responsibility';
-
-/** Who looks after a woman just now. */
-export interface Care {
-  /** They cannot go off duty, and her reminders always ring for them. */
-  carerIds: string[];
-  /** Her reminders also ring for every colleague on duty. */
-  isOnWard: boolean;
-}
 
 function hasCareEnded(labour: Labour): boolean {
   return outcomeOfCare(labour) !== undefined || labour.case.deleted;
@@ -21,37 +16,62 @@ export function isDepartureMissing(labour: Labour): boolean {
   return !labour.referral?.leftAt && !hasCareEnded(labour) && escortsOf(labour).length > 0;
 }
 
-/** The user id of the colleague whose answer a handover waits for, while the woman is on the ward. */
+/** The woman is on the ward, or a baby whom she left there. Her case can then be handed over. */
+export function hasPatientOnWard(labour: Labour): boolean {
+  return !hasCareEnded(labour) && (!hasLeft(labour) || babiesLeftBehind(labour).length > 0);
+}
+
+/** The user id of the colleague whose answer a handover waits for. */
 export function offereeOf(labour: Labour): string | undefined {
-  if (hasCareEnded(labour) || hasLeft(labour)) {
-    return undefined;
-  }
-  return responsibilityOf(labour).offer?.offeredTo;
+  return hasPatientOnWard(labour) ? responsibilityOf(labour).offer?.offeredTo : undefined;
 }
 
-export function careOf(labour: Labour, members: Member[]): Care {
+function carersOf(labour: Labour, members: Member[]): string[] {
   if (hasCareEnded(labour)) {
-    return { carerIds: [], isOnWard: false };
+    return [];
   }
-  if (hasLeft(labour)) {
-    return { carerIds: escortsOf(labour), isOnWard: false };
-  }
-  return { carerIds: answerableFor(labour, members), isOnWard: true };
+  return hasLeft(labour) ? escortsOf(labour) : answerableFor(labour, members);
 }
 
-/** A woman in her care keeps her on duty, also if she had gone off duty before. */
-export function isOnDuty(userId: string, offDutyIds: string[], women: Care[]): boolean {
-  return !offDutyIds.includes(userId) || women.some(({ carerIds }) => carerIds.includes(userId));
+/** A woman or a baby is in her care, so she cannot go off duty. */
+export function hasPatients(userId: string, labours: Labour[], members: Member[]): boolean {
+  return labours.some((labour) => carersOf(labour, members).includes(userId));
 }
 
-/** The women whose reminders ring on a phone that these members are signed in to. */
-export function ringingFor<Woman extends Care>(
-  userIds: string[],
+/** A patient in her care keeps her on duty, also if she had gone off duty before. */
+export function isOnDuty(
+  userId: string,
   offDutyIds: string[],
-  women: Woman[],
-): Woman[] {
-  const onDuty = userIds.filter((userId) => isOnDuty(userId, offDutyIds, women));
-  return women.filter(({ carerIds, isOnWard }) =>
-    onDuty.some((userId) => isOnWard || carerIds.includes(userId)),
+  labours: Labour[],
+  members: Member[],
+): boolean {
+  return !offDutyIds.includes(userId) || hasPatients(userId, labours, members);
+}
+
+/**
+ * Whose reminders ring on a phone where these members are on duty: `MOTHER` and babies' numbers.
+ * A closed case rings for everyone, since it has no midwife to answer a warning that came late.
+ */
+export function patientsRingingFor(
+  onDutyIds: string[],
+  labour: Labour,
+  members: Member[],
+): number[] {
+  if (onDutyIds.length === 0 || isBeingCorrected(labour)) {
+    return [];
+  }
+  const patients = [MOTHER, ...fetusNumbers(labour.case)];
+  if (!hasLeft(labour)) {
+    return patients;
+  }
+
+  const escortIds = escortsOf(labour);
+  const isEscortPhone = onDutyIds.some((id) => escortIds.includes(id));
+  const isWardPhone = onDutyIds.some((id) => !escortIds.includes(id));
+  // A midwife who works alone has nobody to leave a baby with.
+  const isWardEmpty = members.every(({ id, removed }) => removed || escortIds.includes(id));
+  const leftBehind = babiesLeftBehind(labour);
+  return patients.filter((patient) =>
+    leftBehind.includes(patient) ? isWardPhone || isWardEmpty : isEscortPhone,
   );
 }

@@ -1,10 +1,10 @@
+import { compact } from '../compact';
 import { earliest } from '../earliest';
 import { OBSERVATIONS } from '../observations/observationTypes';
 import { isBornAfterLeaving, type Birth } from '../records/birth';
 import type { Handover } from '../records/handover';
-import type { Outcome } from '../records/outcome';
 import { minuteOf } from '../time';
-import { outcomeOfCare, reopeningsOf } from './closings';
+import { outcomeOfCare } from './closings';
 import { entriesOf, isReadingOrDrug, type ReadingOrDrug } from './entries';
 import { babiesOf, type Labour } from './labour';
 import { mayBeForBaby } from './newbornDrugs';
@@ -67,16 +67,6 @@ function isAboutBabyBornEarlier(entry: ReadingOrDrug, labour: Labour): boolean {
     .some((baby) => isAbout(baby, entry));
 }
 
-/** Who has looked after a baby who may have stayed behind. That baby's reminders ring for them. */
-export function babyCarersOf(labour: Labour): string[] {
-  if (!hasLeft(labour)) {
-    return [];
-  }
-  return entriesSinceLeaving(labour)
-    .filter((entry) => isAboutBabyBornEarlier(entry, labour))
-    .map(({ record }) => record.recordedBy);
-}
-
 function recordsOnTheWay(labour: Labour): ReadingOrDrug['record'][] {
   return entriesSinceLeaving(labour)
     .filter((entry) => !isAboutBabyBornEarlier(entry, labour))
@@ -102,28 +92,39 @@ function travellersOf(labour: Labour): string[] {
   );
 }
 
-/** An escort's own closing after they set off. It ends her escort, also if a colleague reopens the case. */
-function partingClosingOf(labour: Labour): Outcome | undefined {
-  const { reopenedOutcome: closing, reopenings, referral } = labour;
-  if (!closing || !referral?.leftAt || minuteOf(closing.createdAt) <= minuteOf(referral.leftAt)) {
+/** When her own closing after they set off ended her escort, which a colleague's reopening does not undo. */
+function closedOnTheWayAt(userId: string, labour: Labour): string | undefined {
+  const leftAt = labour.referral?.leftAt;
+  const ofHerClosings = labour.reopenings.filter(({ closedBy }) => closedBy === userId);
+  const closedAt = ofHerClosings
+    .map((reopening) => reopening.closedAt)
+    .sort()
+    .at(-1);
+  if (!closedAt || !leftAt || minuteOf(closedAt) <= minuteOf(leftAt)) {
     return undefined;
   }
   const signsOfCare = [
-    ...reopeningsOf(closing, reopenings).filter(({ careGoesOn }) => careGoesOn),
+    ...ofHerClosings.filter(({ careGoesOn }) => careGoesOn),
     ...escortStepsOf(labour),
     ...recordsOnTheWay(labour),
   ];
   const hasGoneOn = signsOfCare.some(
-    ({ recordedBy, createdAt }) =>
-      recordedBy === closing.recordedBy && createdAt > closing.createdAt,
+    ({ recordedBy, createdAt }) => recordedBy === userId && createdAt > closedAt,
   );
-  return travellersOf(labour).includes(closing.recordedBy) && !hasGoneOn ? closing : undefined;
+  return hasGoneOn ? undefined : closedAt;
 }
 
 /** Who goes with her now. */
 export function escortsOf(labour: Labour): string[] {
-  const parted = partingClosingOf(labour)?.recordedBy;
-  return travellersOf(labour).filter((userId) => userId !== parted);
+  return travellersOf(labour).filter((userId) => closedOnTheWayAt(userId, labour) === undefined);
+}
+
+/** The last entry for this baby since they set off is by someone who goes with the mother. */
+export function isWithEscort(baby: Birth, labour: Labour): boolean {
+  const last = entriesSinceLeaving(labour)
+    .filter((entry) => isAbout(baby, entry))
+    .at(-1);
+  return last !== undefined && escortsOf(labour).includes(last.record.recordedBy);
 }
 
 /** Who said that she goes with her, and is still with her or was for some of the way. */
@@ -160,6 +161,6 @@ export function partedAtOf(labour: Labour): number | undefined {
     return undefined;
   }
   const stepTimes = escortStepsOf(labour).map(({ createdAt }) => createdAt);
-  const closedOrLeftAt = partingClosingOf(labour)?.createdAt ?? leftAt;
-  return Math.max(...[closedOrLeftAt, ...stepTimes].map(minuteOf));
+  const closingTimes = travellersOf(labour).map((userId) => closedOnTheWayAt(userId, labour));
+  return Math.max(...compact([leftAt, ...closingTimes, ...stepTimes]).map(minuteOf));
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, requiredText } from './fields';
+import { idSchema, instantSchema, requiredText } from './fields';
 import type { EntryMetadata } from './metadata';
 import { closingNumberSchema } from './outcome';
 
@@ -7,6 +7,9 @@ import { closingNumberSchema } from './outcome';
 export const reopeningFieldsSchema = z.object({
   caseId: idSchema,
   closingNumber: closingNumberSchema,
+  /** Who made that closing and when. The next closing replaces its record. */
+  closedBy: idSchema.optional(),
+  closedAt: instantSchema.optional(),
   reason: requiredText('line'),
   /** False when only the record is corrected: nothing then falls due, and no time limit runs. */
   careGoesOn: z.boolean(),

@@ -107,7 +107,11 @@ describe('after she leaves on a referral at 10:30, in the second stage since 10:
   });
 
   it("the clock stays stopped at that midwife's closing when a colleague reopens the case", () => {
-    const reopened = [byDewi(closing('11:30', 'referred_out')), reopening('12:30', true)];
+    const closed = { closedBy: 'dewi', closedAt: iso('11:30') };
+    const reopened = [
+      byDewi(closing('11:30', 'referred_out')),
+      changed(reopening('12:30', true), closed),
+    ];
 
     expect(statusAt14('second_stage_prolonged', goesWithHer, ...reopened)).toBe('open');
   });

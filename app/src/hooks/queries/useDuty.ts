@@ -1,4 +1,4 @@
-import { careOf, isOnDuty, type Labour } from '@lahira/domain';
+import { hasPatients, isOnDuty, type Labour } from '@lahira/domain';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { queryKeys } from '@api/queryKeys';
 import { useSession } from '@context/SessionContext';
@@ -15,7 +15,6 @@ export function useDuty(labours: Labour[]) {
     queryKey: queryKeys.offDutyIds,
     queryFn: () => readOffDutyIds(db),
   });
-  const women = labours.map((labour) => careOf(labour, members));
 
   async function change(statement: Statement): Promise<void> {
     await db.batch([statement]);
@@ -24,8 +23,8 @@ export function useDuty(labours: Labour[]) {
   }
 
   return {
-    isOnDuty: isOnDuty(me.id, offDutyIds, women),
-    hasWomen: women.some(({ carerIds }) => carerIds.includes(me.id)),
+    isOnDuty: isOnDuty(me.id, offDutyIds, labours, members),
+    hasWomen: hasPatients(me.id, labours, members),
     goOff: () => change(markOffDuty(me.id)),
     goOn: () => change(markOnDuty(me.id)),
   };

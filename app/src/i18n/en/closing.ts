@@ -7,6 +7,8 @@ export const closingWords = {
   review: {
     replaces: 'This replaces what is recorded',
     modeDiffers: 'The outcome is not the mode of birth of any baby.',
+    endsBabyChecks:
+      "Her baby may still be on the ward, with checks due. Closing ends the baby's reminders.",
     doubtful: 'The delivery notes say No, but her record has signs of',
     changedMeanwhile: 'A colleague has just changed this record. Review it again.',
   },
@@ -32,6 +34,8 @@ export const closingWords = {
     lateWarning: (warnings: string) => `Entries came after closing. Still open: ${warnings}`,
     unseenEntries: (warnings: string) =>
       `Closed before a colleague's entries reached this phone. Still open: ${warnings}`,
+    babyChecksEnded:
+      "Her baby's checks no longer ring. If the baby is still here, reopen the case and say that care goes on.",
     open: 'Open case',
     seeWarning: 'See warning',
     dismiss: 'Dismiss',

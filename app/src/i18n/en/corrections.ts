@@ -8,6 +8,7 @@ export const correctionsWords = {
     nothingRings: 'Nothing will fall due or ring.',
     remindersResume: 'Due times and reminders start again.',
     ringsForEscort: 'She has left on a referral. She rings only for a midwife who is with her.',
+    ringsForBaby: 'A baby who stayed rings on the ward.',
     confirm: 'Reopen',
     beingCorrected: 'Reopened to correct',
     resumeCare: 'Resume care',

@@ -67,6 +67,8 @@ export const recordWords = {
     placentaBeforeArrival: 'Placenta out before arrival',
     motherCondition: "Mother's condition",
     closingNumber: 'Closing number',
+    closedBy: 'Closed by',
+    closedAt: 'Closed at',
     careEndedAt: 'Care ended at',
     reason: 'Reason',
     step: 'Step',

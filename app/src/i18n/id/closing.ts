@@ -9,6 +9,8 @@ export const closingWords: typeof english = {
   review: {
     replaces: 'Ini mengganti yang sudah tercatat',
     modeDiffers: 'Hasil akhir tidak sama dengan cara lahir bayi.',
+    endsBabyChecks:
+      'Bayinya mungkin masih di ruangan dan punya jadwal periksa. Menutup kasus menghentikan pengingat bayi.',
     doubtful: 'Lembar belakang diisi Tidak, tetapi tercatat tanda',
     changedMeanwhile: 'Rekan Anda baru saja mengubah data ini. Tinjau lagi.',
   },
@@ -34,6 +36,8 @@ export const closingWords: typeof english = {
     lateWarning: (warnings: string) => `Ada entri susulan. Belum ditanggapi: ${warnings}`,
     unseenEntries: (warnings: string) =>
       `Ditutup sebelum entri rekan sampai di ponsel ini. Belum teratasi: ${warnings}`,
+    babyChecksEnded:
+      'Pengingat bayinya berhenti. Bila bayi masih di sini, buka kembali kasus dan pilih asuhan berlanjut.',
     open: 'Buka kasus',
     seeWarning: 'Lihat peringatan',
     dismiss: 'Mengerti',

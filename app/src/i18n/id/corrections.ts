@@ -11,6 +11,7 @@ export const correctionsWords: typeof english = {
     remindersResume: 'Jadwal periksa dan pengingat berjalan lagi.',
     ringsForEscort:
       'Ibu sudah berangkat dirujuk. Pengingatnya hanya berbunyi untuk bidan yang mendampingi.',
+    ringsForBaby: 'Pengingat bayi yang tidak ikut berbunyi di ruangan.',
     confirm: 'Buka kembali',
     beingCorrected: 'Dibuka untuk koreksi',
     resumeCare: 'Lanjutkan asuhan',

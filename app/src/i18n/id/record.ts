@@ -69,6 +69,8 @@ export const recordWords: typeof english = {
     placentaBeforeArrival: 'Plasenta lahir sebelum tiba',
     motherCondition: 'Keadaan ibu',
     closingNumber: 'Penutupan ke',
+    closedBy: 'Ditutup oleh',
+    closedAt: 'Waktu ditutup',
     careEndedAt: 'Asuhan berakhir',
     reason: 'Alasan',
     step: 'Langkah',

@@ -1,4 +1,5 @@
 import {
+  closingEndsBabyChecks,
   DAY,
   isAhead,
   isUnresolved,
@@ -60,8 +61,12 @@ function LoadedCard({
   const unresolved = useAssessment(labour).warnings.filter(isUnresolved);
   const late = lateWarningsOf(labour, now);
 
+  const hasEndedBabyChecks =
+    labour.outcome !== undefined &&
+    closingEndsBabyChecks(labour, Date.parse(labour.outcome.createdAt));
   const concernsHer =
-    ending !== undefined && (unresolved.length > 0 || hasWorkedOn(labour, user.id));
+    ending !== undefined &&
+    (unresolved.length > 0 || hasEndedBabyChecks || hasWorkedOn(labour, user.id));
   // If she has closed it again since the notice came, she had those entries before her.
   const hasClosedUnaware =
     labour.outcome?.recordedBy === user.id &&
@@ -108,6 +113,7 @@ function LoadedCard({
       {worst && (
         <Notice {...warningAppearance(worst)} message={endedCase[MESSAGES[kind]](titles)} />
       )}
+      {hasEndedBabyChecks && <Notice icon="warning" message={endedCase.babyChecksEnded} />}
       {kind === 'late' ? (
         <Button
           size="sm"

@@ -1,4 +1,10 @@
-import { doubtfulAnswers, isBirthMode, twinNumberOf } from '@lahira/domain';
+import {
+  closingEndsBabyChecks,
+  doubtfulAnswers,
+  isBabyHere,
+  isBirthMode,
+  twinNumberOf,
+} from '@lahira/domain';
 import { DetailRow } from '@components/ui/DetailRow';
 import { Notice } from '@components/ui/Notice';
 import { Text } from '@components/ui/Text';
@@ -6,6 +12,7 @@ import type { LabourProps } from '@components/WithLabour';
 import { useColleagues } from '@hooks/queries/useColleagues';
 import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
+import { useNow } from '@hooks/useNow';
 import {
   describeAttendant,
   describeBabyDeath,
@@ -43,6 +50,8 @@ export function ClosingReview({ labour, closing }: LabourProps & { closing: Clos
     attendantName,
   }: (typeof babies)[number]) =>
     describeAttendant({ attendedBy, attendantName }, nameOf, words) || words.common.notRecorded;
+  const now = useNow();
+  const endsBabyChecks = babies.some(isBabyHere) && closingEndsBabyChecks(labour, now);
   const modeDiffers =
     isBirthMode(mode) && babies.every((baby) => baby.mode !== undefined && baby.mode !== mode);
 
@@ -54,6 +63,9 @@ export function ClosingReview({ labour, closing }: LabourProps & { closing: Clos
           icon="warning"
           message={`${words.closeCase.openWarnings}: ${openWarnings.join(', ')}`}
         />
+      )}
+      {endsBabyChecks && (
+        <Notice variant="danger" icon="warning" message={words.review.endsBabyChecks} />
       )}
       <DetailRow label={words.closeCase.outcome} value={words.codes[mode]} />
       <DetailRow

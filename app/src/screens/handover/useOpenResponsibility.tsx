@@ -1,4 +1,4 @@
-import { careOf, handoverNotesOf, responsibilityOf } from '@lahira/domain';
+import { handoverNotesOf, hasPatientOnWard, responsibilityOf } from '@lahira/domain';
 import { Button } from '@components/ui/Button';
 import { Sheet } from '@components/ui/Sheet';
 import { useOpenCaseSheet } from '@components/useOpenCaseSheet';
@@ -17,11 +17,11 @@ import { WomanSummary } from './WomanSummary';
 function ResponsibilitySheet({ labour, close }: LabourProps & { close(): void }) {
   const { words } = useLocale();
   const { showToast, guardAgainstDoubleTap } = useOverlays();
-  const { me, members } = useColleagues();
+  const { me } = useColleagues();
   const saveHandovers = useSaveHandovers();
   const midwifeName = useMidwifeName(labour);
   const { midwifeId, offer } = responsibilityOf(labour);
-  const canTakeOver = midwifeId !== me.id && careOf(labour, members).isOnWard;
+  const canTakeOver = midwifeId !== me.id && hasPatientOnWard(labour);
 
   const takeOver = useAction(async () => {
     const step = offer?.offeredTo === me.id ? 'accepted' : 'taken_over';

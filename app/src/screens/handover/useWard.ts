@@ -1,7 +1,7 @@
 import {
-  careOf,
   compareText,
   hasLostHerMidwife,
+  hasPatientOnWard,
   offereeOf,
   responsibilityOf,
 } from '@lahira/domain';
@@ -12,7 +12,7 @@ import { useColleagues } from '@hooks/queries/useColleagues';
 export function useWard(labours: LocalLabour[]) {
   const { me, members } = useColleagues();
   const onWard = labours
-    .filter((labour) => careOf(labour, members).isOnWard)
+    .filter(hasPatientOnWard)
     .sort((a, b) => compareText(a.case.admittedAt, b.case.admittedAt));
 
   return {

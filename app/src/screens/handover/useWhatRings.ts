@@ -1,4 +1,4 @@
-import { babyCarersOf, isDueForBaby } from '@lahira/domain';
+import { patientOfDue, patientsRingingFor } from '@lahira/domain';
 import type { LocalLabour } from '@db/localLabour';
 import { useColleagues } from '@hooks/queries/useColleagues';
 import { useDuty } from '@hooks/queries/useDuty';
@@ -14,11 +14,12 @@ export function useWhatRings(labour: LocalLabour): string {
   const locale = useLocale();
   const { escort } = locale.words;
   const now = useNow();
-  const { me } = useColleagues();
+  const { me, members } = useColleagues();
   const { isOnDuty } = useDuty(useActiveLabours().data ?? []);
-  const babysNext = useAssessment(labour).due.find(isDueForBaby);
+  const patients = patientsRingingFor(isOnDuty ? [me.id] : [], labour, members);
+  const babysNext = useAssessment(labour).due.find((due) => patients.includes(patientOfDue(due)));
 
-  if (babysNext && isOnDuty && babyCarersOf(labour).includes(me.id)) {
+  if (babysNext) {
     return joinParts([escort.babyOnly, describeDue(babysNext, labour.case, now, locale)]);
   }
   return escort.silent;

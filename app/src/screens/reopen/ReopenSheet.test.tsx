@@ -11,16 +11,14 @@ import {
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ENGLISH } from '../../../test/documentDataOf';
 import { SARI } from '../../../test/oldSqlite';
-import { atBedside, flush, renderApp, tap, type } from '../../../test/renderApp';
+import { atBedside, choose, flush, renderApp, tap, type } from '../../../test/renderApp';
+
+const COLLEAGUE_ID = '00000000-0000-4000-8000-0000000000de';
+const CLOSING = changed(closing('09:20'), { recordedBy: COLLEAGUE_ID });
 
 async function inMenuOfClosedCase(clock, ...entries) {
   const app = await renderApp({
-    entries: [
-      caseAdmitted('08:00', { status: 'closed' }),
-      birth('09:00'),
-      ...entries,
-      closing('09:20'),
-    ],
+    entries: [caseAdmitted('08:00', { status: 'closed' }), birth('09:00'), ...entries, CLOSING],
     user: { ...SARI, role: 'midwife' },
     clock,
   });
@@ -92,11 +90,20 @@ it('closes again with the outcome that it had', async () => {
 });
 
 it('resumes the care of a woman whose case was reopened only to correct it', async () => {
-  await atBedside([birth('09:00'), closing('09:20'), reopening('09:40')]);
+  await atBedside([birth('09:00'), CLOSING, reopening('09:40')]);
 
   await tap('Resume care');
   await type({ Reason: 'She is bleeding' });
   await tap('Resume care');
 
   expect(await screen.findByRole('button', { name: 'Emergency' })).toBeVisible();
+});
+
+it('says that a baby who stayed rings on the ward if care goes on', async () => {
+  await inMenuOfClosedCase('10:00', referral('09:10', { leftAt: iso('09:15') }));
+
+  await tap('Reopen to correct');
+  await choose('Is she still in your care?', 'Yes, care goes on');
+
+  expect(screen.getByText('A baby who stayed rings on the ward.')).toBeVisible();
 });

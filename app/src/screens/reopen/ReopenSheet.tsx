@@ -1,4 +1,5 @@
 import {
+  babiesLeftBehind,
   hasMotherDied,
   isBeingCorrected,
   isClosedAsReferred,
@@ -37,6 +38,7 @@ export function ReopenSheet({ labour, close }: { labour: LocalLabour; close(): v
   const { isDirty } = form.formState;
   const careGoesOn = useWatch({ control: form.control, name: 'careGoesOn' });
   const whatRings = labour.referral?.leftAt ? reopen.ringsForEscort : reopen.remindersResume;
+  const hasLeftBaby = labour.referral?.leftAt !== undefined && babiesLeftBehind(labour).length > 0;
 
   const submit = useSubmit(form, async (fields) => {
     await save({ entity: 'reopening', fields });
@@ -68,6 +70,11 @@ export function ReopenSheet({ labour, close }: { labour: LocalLabour; close(): v
       <Text variant="small" color="textSecondary">
         {careGoesOn ? whatRings : reopen.nothingRings}
       </Text>
+      {careGoesOn === true && hasLeftBaby && (
+        <Text variant="small" color="textSecondary">
+          {reopen.ringsForBaby}
+        </Text>
+      )}
     </Sheet>
   );
 }

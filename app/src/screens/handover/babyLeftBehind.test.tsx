@@ -1,0 +1,79 @@
+import {
+  birth,
+  caseAdmitted,
+  changed,
+  closing,
+  handover,
+  iso,
+  referral,
+} from '@lahira/domain/test/labours';
+import { screen } from '@testing-library/react-native';
+import { pullInto, SARI } from '../../../test/oldSqlite';
+import { DATABASE_NAME, flush, renderApp, tap } from '../../../test/renderApp';
+
+const DEWI = {
+  id: '00000000-0000-4000-8000-0000000000de',
+  name: 'Dewi',
+  role: 'midwife',
+  removed: false,
+};
+const HERS = caseAdmitted('08:00', { createdBy: SARI.id });
+const DEWIS = caseAdmitted('08:00', { createdBy: DEWI.id });
+const BABY = birth('09:50', { mode: 'spontaneous_vaginal', recordedBy: DEWI.id });
+const LEFT = referral('09:52', { leftAt: iso('09:55'), recordedBy: DEWI.id });
+
+/** Sari's Case List at 10:00, in a facility that also has Dewi. */
+function onWard(entries, laterEntries?) {
+  return renderApp({
+    entries,
+    laterEntries,
+    prepare: async ({ databases }) =>
+      pullInto(await databases.open(DATABASE_NAME), [], {
+        members: [{ ...SARI, removed: false }, DEWI],
+      }),
+  });
+}
+
+it("shows a colleague the baby's first check before anyone has recorded one", async () => {
+  await onWard([DEWIS, BABY, LEFT]);
+
+  expect(await screen.findByTestId('left-card')).toHaveTextContent(
+    /Rings for the baby only · Baby check in 5 min/,
+  );
+});
+
+it("offers the baby's midwife a handover", async () => {
+  await onWard([HERS, BABY, LEFT]);
+
+  expect(await screen.findByRole('button', { name: 'Hand over' })).toBeVisible();
+});
+
+it("tells the escort at the review that closing ends the baby's reminders", async () => {
+  await onWard([HERS, BABY, LEFT, handover('09:53', SARI.id, 'escort_started')]);
+
+  await tap('Close case', 'Review');
+
+  expect(await screen.findByText(/^Her baby may still be on the ward/)).toBeVisible();
+});
+
+describe("when the escort closes a case that is a colleague's", () => {
+  async function afterClosing(baby) {
+    const closed = changed(closing('09:59', 'referred_out'), { recordedBy: DEWI.id });
+    await onWard([DEWIS, baby, LEFT], [changed(DEWIS, { status: 'closed' }), closed]);
+    await flush();
+  }
+
+  it("the ward is told that the baby's reminders have stopped", async () => {
+    await afterClosing(BABY);
+
+    expect(await screen.findByTestId('case-notice')).toHaveTextContent(
+      /Closed by Dewi.*Her baby's checks no longer ring/,
+    );
+  });
+
+  it('the ward is told nothing if the baby was referred too', async () => {
+    await afterClosing(changed(BABY, { referredAt: iso('09:55') }));
+
+    expect(screen.queryByTestId('case-notice')).toBeNull();
+  });
+});

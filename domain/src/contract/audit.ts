@@ -26,6 +26,8 @@ export const auditEntrySchema = z.object({
   fields: fieldsSchema,
   /** The record's own fields before the write: as she saw them, if it was held back. A new record has none. */
   before: fieldsSchema.optional(),
+  /** What she saw in place of each value of `before` that she replaced unseen. Null if nothing. */
+  seen: fieldsSchema.optional(),
 });
 export type AuditEntry = z.output<typeof auditEntrySchema>;
 

@@ -1,5 +1,7 @@
 import {
   changesOf,
+  givenFields,
+  isSameValue,
   pickFields,
   withoutFields,
   type AuditEntry,
@@ -8,7 +10,7 @@ import {
 } from '@lahira/domain';
 import type { LoggedResult } from '../db/tables';
 
-type AuditPart = Pick<AuditEntry, 'fields' | 'before' | 'status' | 'reason'>;
+type AuditPart = Pick<AuditEntry, 'fields' | 'before' | 'seen' | 'status' | 'reason'>;
 
 type Change = Pick<AuditPart, 'fields' | 'before'>;
 
@@ -25,6 +27,26 @@ function asSheMadeIt({ entity, fields, base }: Write, names: string[], onServer:
   return { fields: pickFields(fields, entity === 'birth' ? ['fetus', ...names] : names) };
 }
 
+/** Undefined unless the applied fields replaced a value that her phone had not shown. */
+function seenInstead({ entity, base }: Write, { fields, before }: Change): Fields | undefined {
+  if (!base || !before) {
+    return undefined;
+  }
+  const standing = givenFields(entity, before);
+  const unseen = Object.keys(fields).filter(
+    (name) =>
+      name in standing &&
+      // Ticks are merged one by one, so hers replace none.
+      !Array.isArray(standing[name]) &&
+      !isSameValue(base[name], standing[name]),
+  );
+  return unseen.length > 0 ? pickFields(base, unseen) : undefined;
+}
+
+function asApplied(write: Write, change: Change): AuditPart {
+  return { ...change, seen: seenInstead(write, change), status: 'ok' };
+}
+
 /** What the write did to the record. One that was applied in part is told as two: applied, and held back. */
 export function auditParts(write: Write, before: Fields | null, result: LoggedResult): AuditPart[] {
   // As sent, it would seem to undo whatever a colleague had added meanwhile.
@@ -32,7 +54,7 @@ export function auditParts(write: Write, before: Fields | null, result: LoggedRe
   const onServer = { fields, before: before ?? undefined };
   const { status, overtakenFields = [] } = result;
   if (status === 'ok' && overtakenFields.length === 0) {
-    return [{ ...onServer, status }];
+    return [asApplied(write, onServer)];
   }
 
   const undecided = status === 'ok' ? [] : (result.heldFields ?? Object.keys(fields));
@@ -45,6 +67,6 @@ export function auditParts(write: Write, before: Fields | null, result: LoggedRe
   };
   const applied = before ? withoutFields(changesOf(write, before), heldFields) : {};
   return Object.keys(applied).length > 0
-    ? [{ ...onServer, fields: applied, status: 'ok' }, held]
+    ? [asApplied(write, { ...onServer, fields: applied }), held]
     : [held];
 }

@@ -3,7 +3,7 @@ import { gzipSync } from 'node:zlib';
 import { birthId, series, toIso } from '@lahira/domain';
 import { apiForTests } from '../../test/apiForTests';
 import { newColleague, newCoordinator } from '../../test/callers';
-import { admit, create, edit, observe } from '../../test/writes';
+import { admit, create, edit, minutesAgo, observe } from '../../test/writes';
 import { readAudit } from './readAudit';
 
 const api = apiForTests();
@@ -93,6 +93,20 @@ describe("a change by someone who had not seen a colleague's", () => {
     expect(await lastEntryAfter(moved, hers)).toMatchObject({ status: 'ok', before: { bed: '2' } });
   });
 
+  it('also gives the value that she saw, if it replaced another', async () => {
+    const moved = edit(newCase, { bed: '2' }, { editedAt: newCase.editedAt });
+    const hers = edit(newCase, { bed: '5', mrn: '77' }, { base: { ...newCase.fields, bed: '1' } });
+
+    expect((await lastEntryAfter(moved, hers)).seen).toEqual({ bed: '1' });
+  });
+
+  it("replaces none of a colleague's ticks", async () => {
+    const ticked = edit(newCase, { riskFactors: ['hypertension'] });
+    const hers = edit(newCase, { riskFactors: ['not_head_down'] }, { base: newCase.fields });
+
+    expect((await lastEntryAfter(ticked, hers)).seen).toBeUndefined();
+  });
+
   describe('a record that both of them began', () => {
     const begun = (entity, fields, id = newCase.id) =>
       create(entity, { caseId: newCase.id, ...fields }, { id, base: {} });
@@ -112,6 +126,21 @@ describe("a change by someone who had not seen a colleague's", () => {
 
       expect(entry.status).not.toBe('ok');
       expect(entry.before).toBeUndefined();
+    });
+
+    it('says that she saw no time of the placenta, if her earlier one stood', async () => {
+      const placentaAt = (minutes) => begun('deliveryNotes', { placentaAt: minutesAgo(minutes) });
+
+      expect(await lastEntryAfter(placentaAt(1), placentaAt(12))).toMatchObject({
+        status: 'ok',
+        seen: { placentaAt: null },
+      });
+    });
+
+    it('does not take a default for a value that she had not seen', async () => {
+      const entry = await lastEntryAfter(born({ babySex: 'unknown' }), born({ babySex: 'F' }));
+
+      expect([entry.fields, entry.seen]).toEqual([{ babySex: 'F' }, undefined]);
     });
 
     it('says which baby a refused value was for', async () => {

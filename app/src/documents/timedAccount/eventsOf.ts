@@ -8,19 +8,13 @@ import {
   type Handover,
   type Labour,
 } from '@lahira/domain';
+import { describeHandover } from '@text/describeHandover';
 import { flagged } from '@text/describeReading';
 import { describeEntry, describeRecord } from '@text/describeRecord';
-import { joinParts } from '@utils/joinParts';
 import type { DocumentData } from '../documentData';
 import { fieldEventsOf, formEvents, type KnownWrite } from './formEvents';
 import { eventAt, type TimedEvent } from './timedEvent';
 import { warningEvents } from './warningEvents';
-
-function describeStep(record: Handover, { labour, locale }: DocumentData): string {
-  const text = describeRecord({ entity: 'handover', record }, locale);
-  const isOvertaken = overtakenHandoversOf(labour).some(({ id }) => id === record.id);
-  return isOvertaken ? joinParts([text, locale.words.handover.tooLate]) : text;
-}
 
 /** Entries follow a reopening, unless the case was closed earlier in that same minute. */
 function startsItsMinute({ entity, record }: EntityRecord, { reopenedOutcome }: Labour): boolean {
@@ -30,8 +24,11 @@ function startsItsMinute({ entity, record }: EntityRecord, { reopenedOutcome }: 
   return !reopenedOutcome || minuteOf(reopenedOutcome.createdAt) !== minuteOf(record.createdAt);
 }
 
-function decisionEvents(records: EntityRecord[], documentData: DocumentData): TimedEvent[] {
-  const { labour, locale } = documentData;
+function decisionEvents(
+  records: EntityRecord[],
+  overtakenSteps: Handover[],
+  { labour, locale, nameOf }: DocumentData,
+): TimedEvent[] {
   // The records of one save share a time, and each phone holds them in its own order.
   const asEntered = [...records].sort(
     (a, b) =>
@@ -47,8 +44,11 @@ function decisionEvents(records: EntityRecord[], documentData: DocumentData): Ti
           describeRecord(entityRecord, locale, labour.case),
           record,
         );
-      case 'handover':
-        return eventAt(record.createdAt, describeStep(record, documentData), record);
+      case 'handover': {
+        const isTooLate = overtakenSteps.some(({ id }) => id === record.id);
+        const text = describeHandover(record, isTooLate, locale, nameOf);
+        return eventAt(record.createdAt, text, record);
+      }
       case 'outcome':
       case 'reopening':
         return eventAt(record.createdAt, describeRecord(entityRecord, locale), record);
@@ -76,14 +76,15 @@ export function eventsOf(documentData: DocumentData, writes: KnownWrite[]): Time
     ),
     record: entry.record,
   }));
+  const overtakenSteps = overtakenHandoversOf(labour);
   const first = recordsOf(labour).filter((record) => startsItsMinute(record, labour));
   const last = recordsOf(labour).filter((record) => !startsItsMinute(record, labour));
   return [
     ...admission,
-    ...decisionEvents(first, documentData),
+    ...decisionEvents(first, overtakenSteps, documentData),
     ...entries,
     ...warningEvents(documentData),
     ...formEvents(documentData, writes),
-    ...decisionEvents(last, documentData),
+    ...decisionEvents(last, overtakenSteps, documentData),
   ].sort((a, b) => a.at - b.at);
 }

@@ -206,6 +206,14 @@ it('says where a baby was referred to', () => {
   expect(accountOf(sent)).toContain('Baby referred · RSUD Kota');
 });
 
+it('says to whom a handover was offered', () => {
+  const offer = handover('09:00', 'sari', 'offered', { offeredTo: 'Dewi' });
+
+  expect(eventsOf({ ...documentDataOf(offer), nameOf: (userId) => userId }, [])).toContainEqual(
+    expect.objectContaining({ text: 'Handover offered to Dewi' }),
+  );
+});
+
 it('says that a handover was withdrawn too late', () => {
   const account = accountOf(
     handover('09:00', 'sari', 'offered', { offeredTo: 'dewi' }),

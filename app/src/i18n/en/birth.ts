@@ -88,6 +88,7 @@ export const birthWords = {
     deleted: 'Deleted',
     restored: 'Restored',
     putBackBy: (name: string) => `Put back by ${name} after a server restore`,
+    replacedUnseen: (value: string) => `Replaced a value that she had not seen (${value})`,
     measured: (time: string) => `Measured ${time}`,
     given: (time: string) => `Given ${time}`,
     born: (time: string) => `Born ${time}`,

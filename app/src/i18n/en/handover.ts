@@ -17,6 +17,7 @@ export const handoverWords = {
     stillYours: (count: number) => `Not accepted yet, so still yours: ${women(count)}`,
     notSent: 'Your handover is not sent yet. Tell your colleague, or share it as text.',
     declinedBy: (name: string) => `${name} declined your handover`,
+    offeredTo: (name: string) => `Handover offered to ${name}`,
     tooLate: 'Came too late, and changed nothing',
     withdraw: 'Withdraw',
     incomingTitle: 'Handed over to you',

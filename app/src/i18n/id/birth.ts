@@ -90,6 +90,7 @@ export const birthWords: typeof english = {
     deleted: 'Dihapus',
     restored: 'Dipulihkan',
     putBackBy: (name: string) => `Dikirim ulang oleh ${name} setelah server dipulihkan`,
+    replacedUnseen: (value: string) => `Menggantikan isian yang belum ia lihat (${value})`,
     measured: (time: string) => `Diukur ${time}`,
     given: (time: string) => `Diberikan ${time}`,
     born: (time: string) => `Lahir ${time}`,

@@ -15,6 +15,7 @@ export const handoverWords: typeof english = {
     stillYours: (count) => `${count} pasien belum diterima, jadi masih pada Anda`,
     notSent: 'Serah terima belum terkirim. Beri tahu rekan Anda, atau bagikan teksnya.',
     declinedBy: (name) => `${name} menolak serah terima Anda`,
+    offeredTo: (name) => `Serah terima diajukan kepada ${name}`,
     tooLate: 'Terlambat, tidak mengubah apa pun',
     withdraw: 'Batalkan',
     incomingTitle: 'Diserahkan ke Anda',

@@ -1,4 +1,4 @@
-import { HOUR } from '@lahira/domain';
+import { HOUR, overtakenHandoversOf, type Handover } from '@lahira/domain';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { iconOfFailure } from '@components/iconOfFailure';
 import { SyncMark } from '@components/SyncMark';
@@ -24,7 +24,12 @@ import { loggedLines, offlineLines, unsentLines, type AuditLine } from './auditL
 import { describeWrite } from './describeWrite';
 import { PrintAccountButton } from './PrintAccountButton';
 
-function AuditRow({ line, labour }: LabourProps & { line: AuditLine }) {
+interface RowProps extends LabourProps {
+  line: AuditLine;
+  overtakenSteps: Handover[];
+}
+
+function AuditRow({ line, labour, overtakenSteps }: RowProps) {
   const { nameOf } = useColleagues();
   const locale = useLocale();
   const { words, format } = locale;
@@ -32,6 +37,7 @@ function AuditRow({ line, labour }: LabourProps & { line: AuditLine }) {
   const { action, title, details } = describeWrite(line, locale, {
     caseRecord: labour.case,
     nameOf,
+    overtakenSteps,
   });
   return (
     <View
@@ -80,6 +86,7 @@ export function AuditScreen({ labour }: LabourProps) {
   } else if (log) {
     lines = [...loggedLines(log), ...unsentLines(labour, ['pending'])];
   }
+  const overtakenSteps = overtakenHandoversOf(labour);
   const failure = errorCodeOf(error);
   const retry = { label: words.common.retry, onPress: refetch };
 
@@ -101,7 +108,12 @@ export function AuditScreen({ labour }: LabourProps) {
                 summary={summariseHour(hour.lines, nameOf, locale)}
                 startsOpen={index === 0}>
                 {hour.lines.map((line) => (
-                  <AuditRow key={line.key + line.state} line={line} labour={labour} />
+                  <AuditRow
+                    key={line.key + line.state}
+                    line={line}
+                    labour={labour}
+                    overtakenSteps={overtakenSteps}
+                  />
                 ))}
               </FoldingSection>
             )}

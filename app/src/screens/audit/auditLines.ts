@@ -12,7 +12,16 @@ import type { LocalLabour, SyncState } from '@db/localLabour';
 /** One write, from the server's log or from the phone. */
 export interface AuditLine extends Pick<
   AuditEntry,
-  'entity' | 'id' | 'fields' | 'before' | 'userId' | 'editedAt' | 'reason' | 'sentBy' | 'putBackBy'
+  | 'entity'
+  | 'id'
+  | 'fields'
+  | 'before'
+  | 'seen'
+  | 'userId'
+  | 'editedAt'
+  | 'reason'
+  | 'sentBy'
+  | 'putBackBy'
 > {
   key: string;
   state: SyncState;

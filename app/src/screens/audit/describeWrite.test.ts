@@ -45,6 +45,29 @@ it('lists the changed fields of an admission, with her text as typed', () => {
   ).toEqual(['Bed: F → M', 'Record number: 17 → –', 'Membranes: Intact → Ruptured']);
 });
 
+describe("a write that replaced a colleague's value before she had seen it", () => {
+  const detailsOf = ({ entity, record }, fields, seen) =>
+    describeWrite({ entity, before: record, fields, seen }, ENGLISH, CONTEXT).details;
+
+  it('is not told as a change of that value', () => {
+    const label = ENGLISH.words.fields.placentaAt;
+
+    expect(
+      detailsOf(placenta('21:20'), { placentaAt: iso('21:08') }, { placentaAt: null }),
+    ).toEqual([
+      `${label}: 07/01/2027, 21:08`,
+      `Replaced a value that she had not seen (${label}: 07/01/2027, 21:20)`,
+    ]);
+  });
+
+  it('starts from the value that she saw', () => {
+    expect(detailsOf(caseAdmitted('08:00', { bed: '2' }), { bed: '5' }, { bed: '1' })).toEqual([
+      'Bed: 1 → 5',
+      'Replaced a value that she had not seen (Bed: 2)',
+    ]);
+  });
+});
+
 it('shows the values of a refused write that makes no valid record', () => {
   expect(changeTo(fhr('09:00', 140), { valueNum: 999 }).details).toEqual(['Value: 140 → 999']);
 });

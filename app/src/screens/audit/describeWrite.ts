@@ -11,21 +11,32 @@ import {
   type Entity,
   type EntityRecord,
   type Fields,
+  type Handover,
 } from '@lahira/domain';
 import { z } from 'zod';
 import type { Locale, Words } from '@i18n/locale';
 import { describeAttendant } from '@text/describeBirth';
 import { describeEntryTime } from '@text/describeEntryTime';
 import { labelWithStage } from '@text/describeField';
+import { describeHandover } from '@text/describeHandover';
 import { describeFieldWithNames } from '@text/describePerson';
 import { describeRecord } from '@text/describeRecord';
 import { changesNothing, type AuditLine } from './auditLines';
 
-type Written = Pick<AuditLine, 'entity' | 'fields' | 'before'>;
+type Written = Pick<AuditLine, 'entity' | 'fields' | 'before' | 'seen'> &
+  Partial<Pick<AuditLine, 'id'>>;
 
 interface WriteContext {
   caseRecord: CaseFields;
   nameOf(userId: string): string;
+  /** The handover steps that came too late. */
+  overtakenSteps?: Handover[];
+}
+
+interface Description {
+  action: string;
+  title: string;
+  details: string[];
 }
 
 function toRecord(entity: Entity, fields?: Fields): EntityRecord | undefined {
@@ -110,12 +121,7 @@ function describeBirthDetails(write: Written, locale: Locale, { nameOf }: WriteC
     : [...lines, `${words.fields.attendedBy}: ${oldAndNew(before, after)}`];
 }
 
-/** What a write did, with the old and the new value of whatever it changed. */
-export function describeWrite(
-  write: Written,
-  locale: Locale,
-  context: WriteContext,
-): { action: string; title: string; details: string[] } {
+function describeChange(write: Written, locale: Locale, context: WriteContext): Description {
   const { words, format } = locale;
   const action = actionOf(write, words);
   const { entity } = write;
@@ -133,12 +139,17 @@ export function describeWrite(
     };
   }
 
+  if (after.entity === 'handover') {
+    const isTooLate = context.overtakenSteps?.some(({ id }) => id === write.id) ?? false;
+    const title = describeHandover(after.record, isTooLate, locale, context.nameOf);
+    return { action, title, details: [] };
+  }
+
   const timeOf = (record?: EntityRecord) => {
     const at = record ? toEntry(record)?.at : undefined;
     return at === undefined ? '' : format.dateTime(at);
   };
   const entry = toEntry(after);
-  const offeredTo = after.entity === 'handover' ? after.record.offeredTo : undefined;
   const time = oldAndNew(timeOf(before), timeOf(after));
   return {
     action,
@@ -149,9 +160,23 @@ export function describeWrite(
     details: compact([
       entry ? describeEntryTime(entry, time, words) : undefined,
       ...(entity === 'birth' ? describeBirthDetails(write, locale, context) : []),
-      offeredTo ? `${words.handover.colleague}: ${context.nameOf(offeredTo)}` : undefined,
       write.fields.separateFrom ? words.fields.separateFrom : undefined,
       write.fields.duplicateOf ? words.fields.duplicateOf : undefined,
     ]),
+  };
+}
+
+/** What a write did: each value as she saw it and as she left it, and any that it replaced unseen. */
+export function describeWrite(write: Written, locale: Locale, context: WriteContext): Description {
+  const { entity, before, seen } = write;
+  if (!before || !seen || !isEntity(entity)) {
+    return describeChange(write, locale, context);
+  }
+  const hers = describeChange({ ...write, before: applyChanges(before, seen) }, locale, context);
+  const unseen = { entity, fields: pickFields(before, Object.keys(seen)) };
+  const replaced = describeEachField(entity, unseen, locale, context.nameOf);
+  return {
+    ...hers,
+    details: [...hers.details, ...replaced.map(locale.words.audit.replacedUnseen)],
   };
 }

@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
 import { gzipSync } from 'node:zlib';
-import { birthId, series, toIso } from '@lahira/domain';
+import { birthId, series } from '@lahira/domain';
 import { apiForTests } from '../../test/apiForTests';
 import { newColleague, newCoordinator } from '../../test/callers';
 import { admit, create, edit, minutesAgo, observe } from '../../test/writes';
@@ -41,7 +41,7 @@ it('holds a denied write, with the reason', async () => {
 it("does not tell a value that lost to a colleague's newer one as applied", async () => {
   const sari = await newCoordinator(api);
   const dewi = await newColleague(api, sari);
-  const earlier = { base: {}, editedAt: toIso(Date.now() - 600_000) };
+  const earlier = { base: {}, editedAt: minutesAgo(10) };
   await sari.push(newCase, edit(newCase, { bed: '2' }));
 
   await dewi.push(edit(newCase, { bed: '5', mrn: '77' }, earlier));
@@ -168,7 +168,7 @@ describe("a change by someone who had not seen a colleague's", () => {
 it("keeps the log's own notes out of the result of a push, and of its repeat", async () => {
   const sari = await newCoordinator(api);
   const dewi = await newColleague(api, sari);
-  const overtaken = edit(newCase, { bed: '5' }, { editedAt: toIso(Date.now() - 600_000) });
+  const overtaken = edit(newCase, { bed: '5' }, { editedAt: minutesAgo(10) });
   await sari.push(newCase, edit(newCase, { bed: '2' }));
 
   const results = [...(await dewi.push(overtaken)), ...(await dewi.push(overtaken))];

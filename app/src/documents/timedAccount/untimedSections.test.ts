@@ -1,10 +1,8 @@
 import { birth, closing, fhr, iso, placenta, referral, uterus } from '@lahira/domain/test/labours';
 import { PAPER_SIZES } from '@services/paperSizes';
-import { documentDataOf } from '../../../test/documentDataOf';
+import { documentDataOf, NO_CORRECTIONS } from '../../../test/documentDataOf';
 import { timedAccountHtml } from './timedAccountHtml';
 import { untimedSections } from './untimedSections';
-
-const NO_CORRECTIONS = { changes: [], writes: [], isPhoneCopy: false };
 
 it.each([
   [

@@ -106,6 +106,10 @@ describe("a baby who was born before Sari's woman left", () => {
     expect(babyRings([ESCORT], { on: ['rina'], offDuty: ['rina'] })).toBe(false);
   });
 
+  it('rings for the responsible midwife even if she had gone off duty', () => {
+    expect(babyRings([], { on: ['sari'], offDuty: ['sari'] })).toBe(true);
+  });
+
   it('does not ring for the escort', () => {
     expect(babyRings([ESCORT], { on: ['dewi'] })).toBe(false);
   });

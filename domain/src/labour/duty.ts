@@ -27,10 +27,9 @@ export function offereeOf(labour: Labour): string | undefined {
 }
 
 function carersOf(labour: Labour, members: Member[]): string[] {
-  if (hasCareEnded(labour)) {
-    return [];
-  }
-  return hasLeft(labour) ? escortsOf(labour) : answerableFor(labour, members);
+  const onWard = hasPatientOnWard(labour) ? answerableFor(labour, members) : [];
+  const onTheWay = hasLeft(labour) && !hasCareEnded(labour) ? escortsOf(labour) : [];
+  return [...onWard, ...onTheWay];
 }
 
 /** A woman or a baby is in her care, so she cannot go off duty. */

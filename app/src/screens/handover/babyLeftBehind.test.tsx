@@ -42,10 +42,11 @@ it("shows a colleague the baby's first check before anyone has recorded one", as
   );
 });
 
-it("offers the baby's midwife a handover", async () => {
+it("offers the baby's midwife a handover in place of going off duty", async () => {
   await onWard([HERS, BABY, LEFT]);
 
   expect(await screen.findByRole('button', { name: 'Hand over' })).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Go off duty' })).toBeNull();
 });
 
 it("tells the escort at the review that closing ends the baby's reminders", async () => {

@@ -193,10 +193,10 @@ it('shows a woman who has left as left, with closing in place of what is late', 
   );
 });
 
-describe('a midwife who has checked the baby of a woman who left', () => {
+describe("a midwife who has checked the baby of a colleague's woman who left", () => {
   beforeEach(() =>
     onWard([
-      HERS,
+      DEWIS,
       birth('09:30'),
       referral('09:40', { leftAt: iso('09:50') }),
       changed(babyCheck('09:55', 'well'), { recordedBy: SARI.id }),

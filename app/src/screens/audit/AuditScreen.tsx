@@ -1,8 +1,9 @@
 import { HOUR, overtakenHandoversOf, type Handover } from '@lahira/domain';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { iconOfFailure } from '@components/iconOfFailure';
 import { SyncMark } from '@components/SyncMark';
 import { Badge } from '@components/ui/Badge';
+import { CardList } from '@components/ui/CardList';
 import { FoldingSection } from '@components/ui/FoldingSection';
 import { Header } from '@components/ui/Header';
 import { Notice } from '@components/ui/Notice';
@@ -99,7 +100,7 @@ export function AuditScreen({ labour }: LabourProps) {
       header={<Header title={words.audit.title} subtitle={describeCase(labour.case, words)} />}>
       <QueryView query={{ data: lines, error: null, refetch }}>
         {(oldestFirst) => (
-          <FlatList
+          <CardList
             data={auditHours(oldestFirst)}
             keyExtractor={({ start }) => String(start)}
             renderItem={({ item: hour, index }) => (
@@ -127,7 +128,6 @@ export function AuditScreen({ labour }: LabourProps) {
                 />
               )
             }
-            contentContainerStyle={[layout.column, layout.page]}
           />
         )}
       </QueryView>

@@ -35,12 +35,13 @@ inEveryAppearance('demo', async ({ clinic, open, shoot }) => {
 
   const office = await open(coordinator);
   await office.button(/^AC/).waitFor();
-  await office.startRound();
-  await office.choose(office.words.types.fhr, '140');
-  await shoot(office, 'round');
-  await office.page.reload();
   await office.openTab(settings.title);
   await office.tap(report.title);
   await office.button(report.export).waitFor();
   await shoot(office, 'report');
+  await office.goBack();
+  await office.openTab(caseList.title);
+  await office.startRound();
+  await office.choose(office.words.types.fhr, '140');
+  await shoot(office, 'round');
 });

@@ -48,7 +48,8 @@ describe('once Dewi has left with the mother, and without the baby', () => {
     expect((await ringingFor(SARI)).colleagueWarnings).toMatchObject([{ ruleCode: 'apgar_low' }]);
   });
 
-  it("Dewi is reminded of the mother's checks alone", async () => {
+  it("Dewi is reminded of the mother's checks alone once Sari has taken over", async () => {
+    await pullInto(shared.db, [handover('09:25', SARI.id, 'taken_over')]);
     const types = (await ringingFor(DEWI)).due.map(({ type }) => type);
 
     expect(types).toContain('bp');

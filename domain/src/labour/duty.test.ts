@@ -19,9 +19,9 @@ import { isOnDuty, patientsRingingFor } from './duty';
 const LEFT = referral('09:00', { leftAt: iso('09:15') });
 const MEMBERS = ['sari', 'dewi', 'rina'].map((id) => ({ id, role: 'midwife', removed: false }));
 
-function patientsOf(woman, { on, offDuty = [], members = MEMBERS }) {
-  const onDutyIds = on.filter((userId) => isOnDuty(userId, offDuty, [woman], members));
-  return patientsRingingFor(onDutyIds, woman, members);
+function patientsOf(woman, { on, offDuty = [] }) {
+  const onDutyIds = on.filter((userId) => isOnDuty(userId, offDuty, [woman], MEMBERS));
+  return patientsRingingFor(onDutyIds, woman, MEMBERS);
 }
 const rings = (woman, phone) => patientsOf(woman, phone).includes(MOTHER);
 
@@ -110,12 +110,14 @@ describe("a baby who was born before Sari's woman left", () => {
     expect(babyRings([], { on: ['sari'], offDuty: ['sari'] })).toBe(true);
   });
 
-  it('does not ring for the escort', () => {
-    expect(babyRings([ESCORT], { on: ['dewi'] })).toBe(false);
+  it('rings for the escort while she is responsible, since all the others may be off duty', () => {
+    expect(babyRings([ESCORT], { on: ['dewi'] })).toBe(true);
   });
 
-  it('rings for an escort who has no colleague', () => {
-    expect(babyRings([ESCORT], { on: ['dewi'], members: [MEMBERS[1]] })).toBe(true);
+  it('does not ring for the escort once a colleague has taken over', () => {
+    const entries = [ESCORT, handover('09:20', 'rina', 'taken_over')];
+
+    expect(babyRings(entries, { on: ['dewi'] })).toBe(false);
   });
 
   it('rings for the escort alone once she checks the baby on the way', () => {

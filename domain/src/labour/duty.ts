@@ -67,10 +67,10 @@ export function patientsRingingFor(
   const escortIds = escortsOf(labour);
   const isEscortPhone = onDutyIds.some((id) => escortIds.includes(id));
   const isWardPhone = onDutyIds.some((id) => !escortIds.includes(id));
-  // A midwife who works alone has nobody to leave a baby with.
-  const isWardEmpty = members.every(({ id, removed }) => removed || escortIds.includes(id));
+  // Only the responsible midwife is sure to be on duty, so the baby rings for her even on the way.
+  const isResponsiblePhone = answerableFor(labour, members).some((id) => onDutyIds.includes(id));
   const leftBehind = babiesLeftBehind(labour);
   return patients.filter((patient) =>
-    leftBehind.includes(patient) ? isWardPhone || isWardEmpty : isEscortPhone,
+    leftBehind.includes(patient) ? isWardPhone || isResponsiblePhone : isEscortPhone,
   );
 }

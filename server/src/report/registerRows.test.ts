@@ -1,6 +1,7 @@
 import {
   assessed,
   birth,
+  bloodLoss,
   bp,
   caseAdmitted,
   closing,
@@ -89,4 +90,32 @@ it("does not claim the hospital's caesarean for a second twin", () => {
   const [row] = registerRowsOf(labour, countsOfCase(labour, assessed(labour)));
 
   expect(row.mother.deliveryMode).toBe('spontaneous_vaginal');
+});
+
+describe('her blood loss', () => {
+  const MIDNIGHT = iso('00:00+1');
+
+  /** Of each row, as if a month ended at midnight. */
+  function lossesByMonth(...entries) {
+    const labour = labourWith(...entries, bloodLoss('00:30+1', 500));
+    const events = countsOfCase(labour, assessed(labour));
+    return [
+      events.filter(({ at }) => at < MIDNIGHT),
+      events.filter(({ at }) => at >= MIDNIGHT),
+    ].map((ofMonth) => registerRowsOf(labour, ofMonth).map(({ bloodLossMl }) => bloodLossMl));
+  }
+
+  it('is not repeated for a twin who was born in the next month', () => {
+    const losses = lossesByMonth(birth('23:52'), birth('00:07+1', { fetus: 2 }));
+
+    expect(losses).toEqual([[500], [undefined]]);
+  });
+
+  it('is not also on her referral of the month before the birth', () => {
+    expect(lossesByMonth(referral('23:50'), birth('00:07+1'))).toEqual([[undefined], [500]]);
+  });
+
+  it('is on her own row if she has no birth', () => {
+    expect(lossesByMonth(referral('23:50'))).toEqual([[500], []]);
+  });
 });

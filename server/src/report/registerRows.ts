@@ -128,14 +128,17 @@ export function registerRowsOf(labour: Labour, events: CountedEvent[]): Register
     if (!dating) {
       return [];
     }
+    const countedIn = shown.map(({ tag }) => tag);
+    // She can have rows in two months, and her loss belongs to the one with her delivery.
+    const holdsLoss = countedIn.includes('deliveries') || babiesOf(labour).length === 0;
     return [
       {
         at: dating.at,
-        countedIn: shown.map(({ tag }) => tag),
+        countedIn,
         mother: motherOf(labour),
         ...courseOfReferral(labour),
         baby: birth ? babyOf(birth, labour) : undefined,
-        bloodLossMl: holdsMother ? timelineOf(labour).bloodLossMl : undefined,
+        bloodLossMl: holdsLoss ? timelineOf(labour).bloodLossMl : undefined,
       },
     ];
   }

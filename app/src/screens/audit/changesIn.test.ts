@@ -72,6 +72,28 @@ describe('an edit of a field that holds its default', () => {
   });
 });
 
+describe('an attendant who is first named after the birth was recorded', () => {
+  function changesByNaming(attendedBy, born) {
+    const { record } = born;
+    const edit = { ...line('birth', '11:00', { attendedBy }), id: record.id, before: record };
+    return changesIn([edit], documentDataOf(born));
+  }
+
+  it('is listed if she replaces its recorder', () => {
+    expect(changesByNaming('traditional_attendant', birth('09:00'))).toHaveLength(1);
+  });
+
+  it('is not listed if she is its recorder', () => {
+    const born = birth('09:00');
+
+    expect(changesByNaming(born.record.recordedBy, born)).toEqual([]);
+  });
+
+  it('is not listed for a birth before arrival, which named nobody', () => {
+    expect(changesByNaming('traditional_attendant', birth('07:00'))).toEqual([]);
+  });
+});
+
 it('lists a change of a sex that had been given', () => {
   const before = birth('09:00', { babySex: 'M' }).record;
   const edit = { ...line('birth', '11:00', { babySex: 'F' }), before };

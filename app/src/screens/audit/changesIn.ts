@@ -3,8 +3,10 @@ import {
   caseFieldsSchema,
   givenFields,
   isEntity,
+  knownAttendantOf,
   risksOf,
   type Fields,
+  type Labour,
 } from '@lahira/domain';
 import type { DocumentData } from '@documents/documentData';
 import type { FromAudit } from '@documents/timedAccount/timedAccountHtml';
@@ -44,6 +46,16 @@ function addsRisk({ entity, fields, before }: AuditLine): boolean {
   return countRisks(applyChanges(before, fields)) > countRisks(before);
 }
 
+/** Until someone is named, the papers give the birth's recorder, so that is no blank. */
+function replacesPresumedAttendant({ id, fields, before }: AuditLine, labour: Labour): boolean {
+  const birth = labour.births.find((record) => record.id === id);
+  if (!birth || !before || !('attendedBy' in fields)) {
+    return false;
+  }
+  const presumed = knownAttendantOf({ ...birth, attendedBy: undefined }, labour);
+  return presumed !== undefined && presumed !== fields.attendedBy;
+}
+
 /** The record holds only the latest closing. */
 function closingsTakenBack(lines: AuditLine[]): AuditLine[] {
   const accepted = lines.filter((line) => !isRefused(line));
@@ -66,6 +78,7 @@ export function changesIn(
         isRefused(line) ||
         isCorrection(line) ||
         addsRisk(line) ||
+        replacesPresumedAttendant(line, labour) ||
         line.late ||
         takenBack.includes(line),
     )

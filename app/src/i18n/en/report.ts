@@ -33,7 +33,10 @@ export const reportWords = {
     admissions: { title: 'Admissions', basis: 'By date of admission' },
     births: { title: 'Births', basis: 'By date of birth' },
     newbornCare: { title: 'Newborn care', basis: 'Live babies, by date of birth' },
-    complications: { title: 'Complications', basis: 'By date of birth, or of an earlier referral' },
+    complications: {
+      title: 'Complications',
+      basis: 'By date of birth, or of referral if no birth is recorded',
+    },
     referrals: { title: 'Referrals', basis: 'By date of the decision' },
     deaths: { title: 'Deaths', basis: 'By date of death' },
   },

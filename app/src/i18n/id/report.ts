@@ -38,7 +38,10 @@ export const reportWords: typeof english = {
       title: 'Asuhan bayi baru lahir',
       basis: 'Bayi lahir hidup, menurut tanggal lahir',
     },
-    complications: { title: 'Komplikasi', basis: 'Menurut tanggal lahir, atau rujukan sebelumnya' },
+    complications: {
+      title: 'Komplikasi',
+      basis: 'Menurut tanggal lahir, atau tanggal rujukan bila kelahiran tidak tercatat',
+    },
     referrals: { title: 'Rujukan', basis: 'Menurut tanggal keputusan' },
     deaths: { title: 'Kematian', basis: 'Menurut tanggal meninggal' },
   },

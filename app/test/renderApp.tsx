@@ -56,7 +56,8 @@ export async function renderApp({
   services.connectivity.set(false);
   await prepare(services);
 
-  render(<App app={createAppContext(services)} />);
+  let context = createAppContext(services);
+  render(<App app={context} />);
   await screen.findByText(firstText);
   await flush();
   return {
@@ -68,9 +69,12 @@ export async function renderApp({
     async restart(arriving = []) {
       screen.unmount();
       await pullInto(db, arriving, { serverTime: new Date(time.now).toISOString() });
-      render(<App app={createAppContext(services)} />);
+      context = createAppContext(services);
+      render(<App app={context} />);
       await flush();
     },
+    /** Corrects the true time with no question, as a sync does while a sheet is open. */
+    correctTimeTo: (trueTime) => flush(() => context.services.clock.answer(at(trueTime))),
     setClock(later) {
       time.now = at(later);
     },

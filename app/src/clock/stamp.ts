@@ -1,4 +1,4 @@
-import { isAhead } from '@lahira/domain';
+import { isAhead, startOfMinute } from '@lahira/domain';
 import { correctionOf, type ClockState } from './clockState';
 import type { Clock } from './createClock';
 
@@ -32,4 +32,17 @@ export function correctStamp({ at, mark }: Stamp, clock: ClockState, now: number
   // If she cannot have done it then, she did it before the clock went wrong.
   const isPossible = !isAhead(mark.notBefore, moved) && !isAhead(moved, now);
   return isPossible ? { at: moved, mark: { ...mark, correction } } : { at, mark };
+}
+
+/** Only the clock of the present period can still be corrected. */
+export function canBeCorrected({ period }: ClockMark, clock: ClockState): boolean {
+  return period === clock.period;
+}
+
+/**
+ * A time that was kept in an unsaved form. One that an earlier clock gave becomes a whole minute,
+ * like one that she picked, so that once it is saved a correction of today's clock leaves it alone.
+ */
+export function keptTimeOf(time: number, mark: ClockMark, clock: ClockState): number {
+  return canBeCorrected(mark, clock) ? time : startOfMinute(time);
 }

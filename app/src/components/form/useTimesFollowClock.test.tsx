@@ -3,7 +3,7 @@ import { birth, fhr, iso } from '@lahira/domain/test/labours';
 import { screen } from '@testing-library/react-native';
 import { corrected } from '@clock/clockState';
 import { AS_MEMBER } from '../../../test/oldSqlite';
-import { atBedside, renderApp, tap, type } from '../../../test/renderApp';
+import { atBedside, choose, renderApp, tap, type } from '../../../test/renderApp';
 import { correctTimeFromTenToOne, prepare } from '../../../test/settableClock';
 
 it('moves the admission time that an open form filled in', async () => {
@@ -67,8 +67,8 @@ describe('a half-filled form', () => {
     return app;
   }
 
-  async function beginReferral() {
-    const app = await atBedside([fhr('09:55', 90)], { ...AS_MEMBER, prepare });
+  async function beginReferral(clock = '10:00') {
+    const app = await atBedside([fhr('09:35', 90)], { ...AS_MEMBER, prepare, clock });
     await tap('Refer');
     await type({ Destination: 'RSUD Kota' });
     return app;
@@ -95,6 +95,30 @@ describe('a half-filled form', () => {
     await correctTimeFromTenToOne();
 
     expect(await screen.findByText(/10:00/)).toBeVisible();
+  });
+
+  it('keeps a time of birth from before the clock went wrong, once it is saved', async () => {
+    const app = await atBedside([], { ...AS_MEMBER, prepare, clock: '09:40:17' });
+    await tap('More', /^Birth, injection/);
+    await choose('Time of birth', '09:40');
+    app.setClock('10:00');
+    await restartWithClock(app, (clock) => ({ ...clock, period: 1 }));
+    await tap('Save');
+
+    await correctTimeFromTenToOne();
+
+    expect((await app.stored()).births).toMatchObject([{ birthAt: iso('09:40') }]);
+  });
+
+  it('keeps a decision to refer from before the clock went wrong, once it is saved', async () => {
+    const app = await beginReferral('09:40:17');
+    app.setClock('10:00');
+    await restartWithClock(app, (clock) => ({ ...clock, period: 1 }));
+    await tap('Save');
+
+    await correctTimeFromTenToOne();
+
+    expect((await app.stored()).referral.decidedAt).toBe(iso('09:40'));
   });
 
   it('dates a referral by a correction made while it was not open', async () => {

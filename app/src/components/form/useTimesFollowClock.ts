@@ -2,7 +2,7 @@ import { instantSchema, toIso } from '@lahira/domain';
 import { useRef } from 'react';
 import { get, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { isFromClock } from '@clock/moveWrites';
-import { correctStamp, stampNow, type Stamp } from '@clock/stamp';
+import { correctStamp, keptTimeOf, stampNow, type Stamp } from '@clock/stamp';
 import { useOnTimeCorrected } from '@hooks/useClock';
 import { useServices } from '@hooks/useServices';
 import { setValueAt } from './formPaths';
@@ -49,7 +49,8 @@ export function useTimesFollowClock<Values extends FieldValues, Checked>(
   /** The field's time as a right clock would have given it. */
   function follow(path: string, time: string, stamp: Stamp): string {
     const moved = corrected(stamp);
-    const trueTime = toIso(Date.parse(time) + moved.at - stamp.at);
+    const movedTime = Date.parse(time) + moved.at - stamp.at;
+    const trueTime = toIso(keptTimeOf(movedTime, stamp.mark, clock.state.getState()));
     followed.current.set(path, { time: trueTime, stamp: moved });
     return trueTime;
   }

@@ -4,7 +4,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useContext, useState } from 'react';
 import { useStore } from 'zustand';
 import { queryKeys } from '@api/queryKeys';
-import { correctStamp, markOf } from '@clock/stamp';
+import { correctStamp, keptTimeOf, markOf } from '@clock/stamp';
 import type { FormRoute, FormStart } from '@db/unsavedForms';
 import { useServices } from '../useServices';
 
@@ -30,7 +30,10 @@ export function useFormStart(caseId = ''): FormStart {
 export function useBegunAt(labour: Labour): number {
   const { clock, now } = useServices();
   const { begunAt, mark } = useFormStart(labour.case.id);
-  return useStore(clock.state, (state) => correctStamp({ at: begunAt, mark }, state, now()).at);
+  return useStore(clock.state, (state) => {
+    const { at } = correctStamp({ at: begunAt, mark }, state, now());
+    return keptTimeOf(at, mark, state);
+  });
 }
 
 /** A form that she began before the case was closed stays open, and saves as a late addition. */

@@ -42,6 +42,7 @@ export function EntryFlowSheet({ labour, flow, reopenedId, close }: Props) {
       needsNoSave={isRoundOrExam ? actions.needsNoSave : undefined}
       onChange={actions.keepTyped}
       onChooseTime={actions.chooseTime}
+      onOpenDrip={actions.openDrip}
       onSave={actions.save}
       onSkip={isRoundOrExam || hasSeveralSteps || lastSave ? actions.skip : undefined}
       onClose={() => actions.finish()}>

@@ -138,6 +138,75 @@ describe('a drug that she had typed when the app was ended', () => {
   });
 });
 
+it('brings back a drip that she had reached from the list of drugs, with its time', async () => {
+  app = await atBedside();
+  await tap('Add', 'Add Drug', 'Oxytocin', 'Drip');
+  await choose('Drops a minute', '8');
+  app.setClock('10:20');
+  await restartToSheet();
+
+  await tap(/^Save Oxytocin/);
+
+  expect((await app.stored()).medications).toMatchObject([
+    { kind: 'oxytocin', dropsPerMin: 8, givenAt: iso('10:00') },
+  ]);
+});
+
+describe('a kept reading when the clock is corrected', () => {
+  async function enterPulseAt(clock) {
+    app = await atBedside([], { clock });
+    await tap('Add', 'Add Pulse');
+    await type({ Pulse: '124' });
+    app.setClock('10:00');
+  }
+
+  /** After a reboot the clock may be out by another amount than before. */
+  async function rebootToSheet() {
+    const clock = JSON.parse(await app.services.settings.get('clock'));
+    await app.services.settings.set('clock', JSON.stringify({ ...clock, period: 1 }));
+    await restartToSheet();
+  }
+
+  it('moves with the clock that gave its time', async () => {
+    await enterPulseAt('09:40:17');
+    await restartToSheet();
+
+    await app.correctTimeTo('13:00');
+
+    expect(await screen.findByRole('button', { name: 'Time: 12:40' })).toBeVisible();
+  });
+
+  it('keeps a time from before the clock went wrong', async () => {
+    await enterPulseAt('09:58:17');
+    await rebootToSheet();
+
+    await app.correctTimeTo('13:00');
+
+    expect(await screen.findByRole('button', { name: 'Time: 09:58' })).toBeVisible();
+  });
+
+  it('keeps that time if she saved it before the correction', async () => {
+    await enterPulseAt('09:40:17');
+    await rebootToSheet();
+    await tap(/^Save Pulse 124/);
+
+    await app.correctTimeTo('13:00');
+
+    expect((await app.stored()).observations).toMatchObject([{ takenAt: iso('09:40') }]);
+  });
+
+  it('keeps a time that she had picked', async () => {
+    await enterPulseAt('10:00');
+    await tap(/^Time/, 'Pick a time');
+    await app.pick('09:15');
+    await restartToSheet();
+
+    await app.correctTimeTo('13:00');
+
+    expect(await screen.findByRole('button', { name: 'Time: 09:15' })).toBeVisible();
+  });
+});
+
 describe('a reading of a round when the app was ended', () => {
   async function keyHeartRate(tens, digit) {
     await choose('Fetal heart rate', tens);

@@ -55,6 +55,7 @@ export function useEntryFlow(
     step: place.steps[place.index],
     reopenedId,
     time,
+    followsClock: flowTime.followsClock,
     restoreTime: flowTime.restoreTime,
   });
   const lastSave = saves.at(-1);
@@ -152,6 +153,12 @@ export function useEntryFlow(
     }
   }
 
+  /** Oxytocin from the list of drugs leads to the drip's own sheet. */
+  function openDrip(): void {
+    unsavedEntry.forget();
+    goTo({ steps: [{ kind: 'oxytocin' }], index: 0, skipped: place.skipped });
+  }
+
   const needsNoSave = (step: Step, values: InputValues) =>
     !place.isRedo && !flowTime.isPaused() && isRoutine(step, values, time);
 
@@ -164,6 +171,7 @@ export function useEntryFlow(
     restored: unsavedEntry.restored,
     keepTyped: unsavedEntry.keep,
     chooseTime,
+    openDrip,
     needsNoSave,
     save,
     skip,

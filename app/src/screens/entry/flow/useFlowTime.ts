@@ -12,17 +12,26 @@ import { isPaperTime } from './paperColumns';
 /** An examination that takes longer than this was interrupted. */
 const LONGEST_EXAM = 15 * MINUTE;
 
+interface Chosen {
+  time: number;
+  chosenAt: number;
+  /** The clock gave it, so it moves when the clock is corrected. */
+  followsClock: boolean;
+  isRestored?: boolean;
+}
+
 /** The time that a flow of sheets shares, and the questions that move it on. Undefined means now. */
 export function useFlowTime(caseRecord: Case) {
   const { words, format } = useLocale();
   const { now } = useServices();
   const dialogs = useDialogs();
   const { setCopiedCase } = useOverlays();
-  const [chosen, setChosen] = useState<{ time: number; chosenAt: number; isRestored?: boolean }>();
+  const [chosen, setChosen] = useState<Chosen>();
   // It stays true for the paper's last column, which may be only minutes old.
   const [hasCopied, setHasCopied] = useState(false);
   const subtitle = describeCase(caseRecord, words);
-  const isCopying = chosen !== undefined && isPaperTime(chosen.time, chosen.chosenAt);
+  const isCopying =
+    chosen !== undefined && !chosen.isRestored && isPaperTime(chosen.time, chosen.chosenAt);
 
   useEffect(() => {
     if (!hasCopied) {
@@ -34,20 +43,28 @@ export function useFlowTime(caseRecord: Case) {
 
   useOnTimeCorrected((shift) => {
     if (chosen) {
-      const { time, chosenAt } = chosen;
-      const wasStamped = isFromClock(toIso(time), toIso(chosenAt));
-      setChosen({ ...chosen, time: wasStamped ? time + shift : time, chosenAt: chosenAt + shift });
+      const { time, chosenAt, followsClock } = chosen;
+      setChosen({
+        ...chosen,
+        time: followsClock ? time + shift : time,
+        chosenAt: chosenAt + shift,
+      });
     }
   });
 
   function chooseTime(time?: number): void {
-    setChosen(time === undefined ? undefined : { time, chosenAt: now() });
-    setHasCopied(time !== undefined && (hasCopied || isPaperTime(time, now())));
+    if (time === undefined) {
+      setChosen(undefined);
+      setHasCopied(false);
+      return;
+    }
+    setChosen({ time, chosenAt: now(), followsClock: isFromClock(toIso(time), toIso(now())) });
+    setHasCopied(hasCopied || isPaperTime(time, now()));
   }
 
   /** The time of a reading that came back unsaved. However old, it needs no question. */
-  function restoreTime(time: number): void {
-    setChosen({ time, chosenAt: time, isRestored: true });
+  function restoreTime(time: number, followsClock: boolean): void {
+    setChosen({ time, chosenAt: now(), followsClock, isRestored: true });
   }
 
   function isPaused(): boolean {
@@ -100,6 +117,7 @@ export function useFlowTime(caseRecord: Case) {
 
   return {
     time: chosen?.time,
+    followsClock: chosen?.followsClock ?? true,
     isCopying,
     chooseTime,
     restoreTime,

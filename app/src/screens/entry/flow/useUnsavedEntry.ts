@@ -1,8 +1,7 @@
 import { toIso } from '@lahira/domain';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { v7 as uuid } from 'uuid';
-import { isFromClock } from '@clock/moveWrites';
-import { correctStamp, stampNow } from '@clock/stamp';
+import { canBeCorrected, correctStamp, keptTimeOf, stampNow } from '@clock/stamp';
 import type { FormEdit } from '@db/unsavedForms';
 import { useSheetRoute } from '@hooks/queries/useSheetRoute';
 import { useUnsavedEdits } from '@hooks/queries/useUnsavedEdits';
@@ -20,31 +19,39 @@ interface Options {
   reopenedId?: string;
   /** Undefined means now. */
   time?: number;
-  restoreTime(time: number): void;
+  followsClock: boolean;
+  restoreTime(time: number, followsClock: boolean): void;
 }
 
 /**
  * Keeps what she enters in a sheet on the phone, so that the sheet comes back if the app is ended.
  * A reading is kept with its time, so that it cannot pass for a fresh one.
  */
-export function useUnsavedEntry({ caseId, step, reopenedId, time, restoreTime }: Options) {
+export function useUnsavedEntry({
+  caseId,
+  step,
+  reopenedId,
+  time,
+  followsClock,
+  restoreTime,
+}: Options) {
   const { showError } = useOverlays();
   const { clock, now } = useServices();
   const isNoteOrDrug = step?.kind === 'note' || step?.kind === 'drug';
   // A new round starts empty, and must not overwrite a reading that still waits to come back.
-  const [id] = useState(() => reopenedId ?? (isNoteOrDrug ? `${step.kind}/${caseId}` : uuid()));
+  const [readingId] = useState(() => uuid());
+  const id = reopenedId ?? (isNoteOrDrug ? `${step.kind}/${caseId}` : readingId);
   const copy = useUnsavedEdits(id, useSheetRoute(caseId, step ? { id, ...step } : undefined));
   const [restored, setRestored] = useState<InputValues>();
   const entered = useRef<InputValues>(undefined);
 
   function timeEdit(): FormEdit {
     const stamp = { ...stampNow(clock), at: time ?? now() };
-    const to = toIso(stamp.at);
     return {
       path: TIME_PATH,
       from: '',
-      to,
-      stamp: isFromClock(to, toIso(now())) ? stamp : undefined,
+      to: toIso(stamp.at),
+      stamp: followsClock ? stamp : undefined,
     };
   }
 
@@ -55,8 +62,14 @@ export function useUnsavedEntry({ caseId, step, reopenedId, time, restoreTime }:
     copy.replace(isNoteOrDrug || edits.length === 0 ? edits : [...edits, timeEdit()]);
   }
 
-  function timeIn({ to, stamp }: FormEdit): number {
-    return stamp ? correctStamp(stamp, clock.state.getState(), now()).at : Date.parse(String(to));
+  function restoreTimeIn({ to, stamp }: FormEdit): void {
+    if (!stamp) {
+      restoreTime(Date.parse(String(to)), false);
+      return;
+    }
+    const state = clock.state.getState();
+    const { at, mark } = correctStamp(stamp, state, now());
+    restoreTime(keptTimeOf(at, mark, state), canBeCorrected(mark, state));
   }
 
   const restore = useEffectEvent(async () => {
@@ -69,7 +82,7 @@ export function useUnsavedEntry({ caseId, step, reopenedId, time, restoreTime }:
     entered.current = Object.fromEntries(valueEdits.map(({ path, to }) => [path, String(to)]));
     setRestored(entered.current);
     if (keptTime) {
-      restoreTime(timeIn(keptTime));
+      restoreTimeIn(keptTime);
     }
     copy.replace(edits);
   });

@@ -39,7 +39,9 @@ interface Props extends PropsWithChildren {
   /** Not called for values that are stored at once. */
   onChange?(values: InputValues): void;
   onChooseTime(time?: number): void;
-  /** The step is the one that she ended on, which for oxytocin may not be the one given. */
+  /** Given for a new entry. */
+  onOpenDrip?(): void;
+  /** A drip after the birth is saved as a drug, so the step may not be the one given. */
   onSave(step: Step, values: InputValues): Promise<void>;
   onSkip?(step: Step): Promise<void>;
   onClose(): void;
@@ -47,7 +49,7 @@ interface Props extends PropsWithChildren {
 
 export function EntrySheet({
   labour,
-  step: firstStep,
+  step,
   correcting,
   restored,
   progress,
@@ -55,6 +57,7 @@ export function EntrySheet({
   needsNoSave,
   onChange,
   onChooseTime,
+  onOpenDrip,
   onSave,
   onSkip,
   onClose,
@@ -65,7 +68,6 @@ export function EntrySheet({
   const { dripChanges } = useAssessment(labour);
   const dialogs = useDialogs();
   const save = useAction(onSave);
-  const [step, setStep] = useState(firstStep);
   const [showsError, setShowsError] = useState(false);
   const form = useEntryForm(labour, step, time, correcting, restored);
   const { values, result } = form;
@@ -96,7 +98,6 @@ export function EntrySheet({
       : words.common.save;
   const canStop =
     step.kind === 'oxytocin' && !correcting && runningDripOf(dripChanges) !== undefined;
-  const canOpenDrip = form.isInLabour && !correcting;
 
   const footer = (
     <>
@@ -159,7 +160,7 @@ export function EntrySheet({
           values={values}
           onChange={change}
           patientChoice={form.patientChoice}
-          onOpenDrip={canOpenDrip ? () => setStep({ kind: 'oxytocin' }) : undefined}>
+          onOpenDrip={form.isInLabour ? onOpenDrip : undefined}>
           {!correcting && <BabyDrugs labour={labour} />}
         </DrugInputs>
       ) : (

@@ -1,18 +1,14 @@
-import { isBornAfterLeaving } from '../records/birth';
 import { assessLabour } from './assessLabour';
 import { patientOfDue } from './dueTimes';
-import { isWithEscort } from './escorts';
+import { isWithEscort, mayHaveStayed } from './escorts';
 import type { Labour } from './labour';
 import { isReferred } from './referralDecision';
 import { babiesHere } from './subjects';
 
-/**
- * The numbers of the babies who stay on the ward when their mother leaves. Nothing records that a
- * baby went along, so one stays unless she was born on the way or an escort is looking after her.
- */
+/** The numbers of the babies who stay on the ward when their mother leaves. */
 export function babiesLeftBehind(labour: Labour): number[] {
   return babiesHere(labour)
-    .filter((baby) => !isBornAfterLeaving(baby, labour.referral) && !isWithEscort(baby, labour))
+    .filter((baby) => mayHaveStayed(baby, labour) && !isWithEscort(baby, labour))
     .map(({ fetus }) => fetus);
 }
 

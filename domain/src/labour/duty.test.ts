@@ -133,6 +133,27 @@ describe("a baby who was born before Sari's woman left", () => {
   });
 });
 
+describe('a baby who goes along with her', () => {
+  const ESCORT = handover('09:10', 'dewi', 'escort_started');
+  const BOTH_LEFT = referral('09:00', { leftAt: iso('09:15'), babyGoesAlong: true });
+  const rungIds = (...entries) => {
+    const woman = labourWith(birth('08:30'), BOTH_LEFT, ...entries);
+    return ['sari', 'dewi', 'rina'].filter((id) => patientsOf(woman, { on: [id] }).includes(1));
+  };
+
+  it('rings for the escort alone', () => {
+    expect(rungIds(ESCORT)).toEqual(['dewi']);
+  });
+
+  it('rings for a midwife who checks the baby on the way', () => {
+    expect(rungIds(byDewi(babyCheck('09:30', 'well')))).toEqual(['dewi']);
+  });
+
+  it('does not ring on the ward once the escort has ended', () => {
+    expect(rungIds(ESCORT, handover('09:50', 'dewi', 'escort_ended'))).toEqual([]);
+  });
+});
+
 it('does not ring on the ward for a baby who was born on the way', () => {
   expect(patientsOf(labourWith(LEFT, birth('09:20')), { on: ['rina'] })).toEqual([]);
 });

@@ -60,16 +60,15 @@ function isAbout(baby: Birth, { entity, record }: ReadingOrDrug): boolean {
   return OBSERVATIONS[record.type].subject === 'baby' && (record.fetus ?? 1) === baby.fetus;
 }
 
-/** A baby who was born before she left may have stayed behind. */
-function isAboutBabyBornEarlier(entry: ReadingOrDrug, labour: Labour): boolean {
-  return babiesOf(labour)
-    .filter((baby) => !isBornAfterLeaving(baby, labour.referral))
-    .some((baby) => isAbout(baby, entry));
+/** Born before she left, and not recorded as going along. */
+export function mayHaveStayed(baby: Birth, { referral }: Labour): boolean {
+  return !referral?.babyGoesAlong && !isBornAfterLeaving(baby, referral);
 }
 
 function recordsOnTheWay(labour: Labour): ReadingOrDrug['record'][] {
+  const babiesOnWard = babiesOf(labour).filter((baby) => mayHaveStayed(baby, labour));
   return entriesSinceLeaving(labour)
-    .filter((entry) => !isAboutBabyBornEarlier(entry, labour))
+    .filter((entry) => !babiesOnWard.some((baby) => isAbout(baby, entry)))
     .map(({ record }) => record);
 }
 

@@ -46,6 +46,7 @@ export const referralFieldsSchema = z.object({
   decidedAt: instantSchema.optional(),
   leftAt: instantSchema.optional(),
   checklist: manyOf(REFERRAL_CHECKLIST).optional(),
+  babyGoesAlong: z.boolean().optional(),
 
   // What the form suggested and she left alone. Kept apart, so that it overwrites nothing typed.
   suggestedReason: text('paragraph').optional(),

@@ -47,6 +47,10 @@ function referralFacts(documentData: DocumentData): Fact[] {
     fact(fields.decidedAt, describeField('referral', 'decidedAt', referral?.decidedAt, locale)),
     fact(fields.leftAt, describeField('referral', 'leftAt', referral?.leftAt, locale)),
     fact(fields.escort, referral?.escort ?? describeEscorts(labour, nameOf)),
+    fact(
+      fields.babyGoesAlong,
+      describeField('referral', 'babyGoesAlong', referral?.babyGoesAlong, locale),
+    ),
     { label: fields.checklist, value: '', ticks },
   ];
 }

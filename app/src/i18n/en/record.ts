@@ -98,6 +98,7 @@ export const recordWords = {
     resultNote: 'News from the hospital',
     lastFeedAt: 'Last feed',
     babyTreatment: 'Other treatment of the baby, with times',
+    babyGoesAlong: 'Baby goes with her',
     checklist: 'BAKSOKUDA checklist',
     place: 'Place of birth',
     placeAddress: 'Address of the place',

@@ -100,6 +100,7 @@ export const recordWords: typeof english = {
     resultNote: 'Kabar dari tempat rujukan',
     lastFeedAt: 'Terakhir menyusu',
     babyTreatment: 'Terapi lain untuk bayi, dengan jamnya',
+    babyGoesAlong: 'Bayi ikut bersama ibu',
     checklist: 'Daftar tilik BAKSOKUDA',
     place: 'Tempat persalinan',
     placeAddress: 'Alamat tempat persalinan',

@@ -123,6 +123,16 @@ it('leaves the signature without a name if she chooses so', async () => {
   expect(services.shared[0]).not.toContain('Sari');
 });
 
+it('tells the hospital that her baby comes too', async () => {
+  const { services } = await atBedside([birth('09:30'), severe], AS_MEMBER);
+
+  await tap('Refer');
+  await choose('Baby goes with her', 'Yes');
+  await tap('As text');
+
+  expect(services.shared).toEqual([expect.stringContaining('Baby goes with her: Yes')]);
+});
+
 it('takes a recent destination in one tap', async () => {
   const app = await atBedside([severe, birth('09:00', { destination: 'RS Anak' })], AS_MEMBER);
   await tap('Refer');

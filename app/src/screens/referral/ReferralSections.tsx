@@ -1,4 +1,5 @@
 import {
+  babiesHere,
   BABY_RESULTS,
   BIRTH_MODES,
   BLOOD_GROUPS,
@@ -52,6 +53,14 @@ export function JourneyCard({ labour, onEscort }: LabourProps & { onEscort: () =
         placeholder={describeEscorts(labour, nameOf)}
         autoCapitalize="words"
       />
+      {babiesHere(labour).length > 0 && (
+        <ChoiceField
+          isOptional
+          name="babyGoesAlong"
+          label={fields.babyGoesAlong}
+          options={[true, false]}
+        />
+      )}
       <CheckboxField name="checklist" label={fields.checklist} options={REFERRAL_CHECKLIST} />
       <PersonFields name="referredBy" />
     </Card>

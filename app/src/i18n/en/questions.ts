@@ -25,6 +25,7 @@ export const questionWords = {
     takenTitle: 'When was this taken?',
     pausedMessage: (time: string) =>
       `This examination is set to ${time}, and time has passed since.`,
+    waitedMessage: (time: string) => `You entered this at ${time}, and it is not saved yet.`,
     at: (time: string) => `At ${time}`,
     nowAt: (time: string) => `Now, ${time}`,
     bornAt: (time: string) => `The baby was born at ${time}. Choose a time up to then.`,

@@ -26,6 +26,7 @@ export const questionWords: typeof english = {
     dayMessage: (clock: string) => `Pukul ${clock} pada tanggal berapa?`,
     takenTitle: 'Kapan ini diperiksa?',
     pausedMessage: (time: string) => `Pemeriksaan ini memakai waktu ${time}, dan sempat terjeda.`,
+    waitedMessage: (time: string) => `Nilai ini diisi pada ${time}, dan belum disimpan.`,
     at: (time: string) => `Pada ${time}`,
     nowAt: (time: string) => `Sekarang, ${time}`,
     bornAt: (time: string) => `Bayi lahir pada ${time}. Pilih waktu sampai saat itu.`,

@@ -50,9 +50,10 @@ export function useEntryFlow(
   const [place, setPlace] = useState<Place>({ steps: liveSteps, index: 0, skipped: [] });
   const [sheetNumber, setSheetNumber] = useState(1);
   const [saves, setSaves] = useState<(Recorded & { place: Place })[]>([]);
+  const stepInHand = place.steps[place.index];
   const unsavedEntry = useUnsavedEntry({
     caseId: labour.case.id,
-    step: place.steps[place.index],
+    step: stepInHand,
     reopenedId,
     time,
     followsClock: flowTime.followsClock,
@@ -63,6 +64,7 @@ export function useEntryFlow(
 
   function goTo(next: Place): void {
     guardAgainstDoubleTap();
+    flowTime.setEnteredAt(undefined);
     setPlace(next);
     setSheetNumber(sheetNumber + 1);
   }
@@ -153,6 +155,13 @@ export function useEntryFlow(
     }
   }
 
+  function keepTyped(values: InputValues): void {
+    unsavedEntry.keep(values);
+    if (stepInHand && isObservationKind(stepInHand.kind)) {
+      flowTime.setEnteredAt(now());
+    }
+  }
+
   /** Oxytocin from the list of drugs leads to the drip's own sheet. */
   function openDrip(): void {
     unsavedEntry.forget();
@@ -169,7 +178,7 @@ export function useEntryFlow(
     time,
     lastSave,
     restored: unsavedEntry.restored,
-    keepTyped: unsavedEntry.keep,
+    keepTyped,
     chooseTime,
     openDrip,
     needsNoSave,

@@ -1,5 +1,5 @@
 import { MINUTE, toIso, type Case } from '@lahira/domain';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { isFromClock } from '@clock/moveWrites';
 import { useDialogs } from '@components/ui/useDialogs';
 import { useOnTimeCorrected } from '@hooks/useClock';
@@ -9,8 +9,8 @@ import { useServices } from '@hooks/useServices';
 import { describeCase } from '@text/describeCase';
 import { isPaperTime } from './paperColumns';
 
-/** An examination that takes longer than this was interrupted. */
-const LONGEST_EXAM = 15 * MINUTE;
+/** She was interrupted if an examination takes longer than this, or a value waits longer for Save. */
+const LONGEST_PAUSE = 15 * MINUTE;
 
 interface Chosen {
   time: number;
@@ -29,6 +29,8 @@ export function useFlowTime(caseRecord: Case) {
   const [chosen, setChosen] = useState<Chosen>();
   // It stays true for the paper's last column, which may be only minutes old.
   const [hasCopied, setHasCopied] = useState(false);
+  // When she last changed the reading in hand.
+  const enteredAt = useRef<number>(undefined);
   const subtitle = describeCase(caseRecord, words);
   const isCopying =
     chosen !== undefined && !chosen.isRestored && isPaperTime(chosen.time, chosen.chosenAt);
@@ -42,6 +44,9 @@ export function useFlowTime(caseRecord: Case) {
   }, [hasCopied, caseRecord.id, setCopiedCase]);
 
   useOnTimeCorrected((shift) => {
+    if (enteredAt.current !== undefined) {
+      enteredAt.current += shift;
+    }
     if (chosen) {
       const { time, chosenAt, followsClock } = chosen;
       setChosen({
@@ -54,6 +59,7 @@ export function useFlowTime(caseRecord: Case) {
 
   function chooseTime(time?: number): void {
     if (time === undefined) {
+      enteredAt.current = undefined;
       setChosen(undefined);
       setHasCopied(false);
       return;
@@ -71,28 +77,41 @@ export function useFlowTime(caseRecord: Case) {
     if (!chosen || chosen.isRestored || isCopying) {
       return false;
     }
-    return now() - chosen.chosenAt > LONGEST_EXAM;
+    return now() - chosen.chosenAt > LONGEST_PAUSE;
   }
 
-  /** The time for the next save, which she confirms after a pause. Undefined if she backs out. */
-  async function resume(): Promise<{ time?: number } | undefined> {
-    if (!chosen || !isPaused()) {
-      return { time: chosen?.time };
-    }
-    const earlier = format.moment(chosen.time, now());
+  /** Asks whether it was taken now or at that earlier time. Undefined if she backs out. */
+  async function askWhenTaken(
+    earlier: number,
+    describe: (time: string) => string,
+  ): Promise<{ time: number } | undefined> {
+    const moment = format.moment(earlier, now());
     const isNow = await dialogs.ask({
       title: words.entryTime.takenTitle,
       subtitle,
-      message: words.entryTime.pausedMessage(earlier),
+      message: describe(moment),
       yes: words.entryTime.nowAt(format.clock(now())),
-      no: words.entryTime.at(earlier),
+      no: words.entryTime.at(moment),
     });
     if (isNow === undefined) {
       return undefined;
     }
-    const time = isNow ? now() : chosen.time;
-    chooseTime(time);
-    return { time };
+    return { time: isNow ? now() : earlier };
+  }
+
+  /** The time for the next save, which she confirms after a pause. Undefined if she backs out. */
+  async function resume(): Promise<{ time?: number } | undefined> {
+    if (chosen && isPaused()) {
+      const answer = await askWhenTaken(chosen.time, words.entryTime.pausedMessage);
+      if (answer) {
+        chooseTime(answer.time);
+      }
+      return answer;
+    }
+    if (!chosen && enteredAt.current !== undefined && now() - enteredAt.current > LONGEST_PAUSE) {
+      return askWhenTaken(enteredAt.current, words.entryTime.waitedMessage);
+    }
+    return { time: chosen?.time };
   }
 
   /** True if she goes on to the next column of her paper notes. */
@@ -121,6 +140,9 @@ export function useFlowTime(caseRecord: Case) {
     isCopying,
     chooseTime,
     restoreTime,
+    setEnteredAt(time?: number): void {
+      enteredAt.current = time;
+    },
     isPaused,
     resume,
     offerNextColumn,

@@ -80,6 +80,44 @@ it.each([
   expect(await timesOf(app)).toEqual([iso('10:00'), iso(clock)]);
 });
 
+describe('a value that has waited 40 minutes for Save', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await atBedside();
+    await tap('Round');
+    await choose('Fetal heart rate', '100');
+    await choose('Last digit', '4');
+    app.setClock('10:40');
+  });
+
+  it.each([
+    ['Now, 10:40', '10:40'],
+    ['At 10:00', '10:00'],
+  ])('is dated by her answer "%s"', async (answer, clock) => {
+    await tap('Save FHR 104', answer);
+
+    expect(await timesOf(app)).toEqual([iso(clock)]);
+  });
+
+  it('leaves the rest of the round at the present time', async () => {
+    await tap('Save FHR 104', 'At 10:00');
+
+    await choose('Count in 10 min', '0');
+    await tap('Save Contractions 0');
+
+    expect(await timesOf(app)).toEqual([iso('10:00'), iso('10:40')]);
+  });
+
+  it('needs no question once she has entered it afresh', async () => {
+    await choose('Last digit', '6');
+
+    await tap('Save FHR 106');
+
+    expect(await timesOf(app)).toEqual([iso('10:40')]);
+  });
+});
+
 it('says that nothing was saved for a column that she skipped', async () => {
   await openAt(await atBedside(), 'Add FHR', '08:00');
   await saveHeartRate();

@@ -1,4 +1,4 @@
-import { birth, caseAdmitted, iso } from '@lahira/domain/test/labours';
+import { birth, caseAdmitted, fhr, iso } from '@lahira/domain/test/labours';
 import { documentDataOf } from '../../../test/documentDataOf';
 import { changesIn } from './changesIn';
 
@@ -107,4 +107,45 @@ it('lists a change to a kind of entry that only a newer release knows', () => {
   const edit = { ...line('scan', '11:00', { depth: 2 }), before: { depth: 1 } };
 
   expect(changesIn([edit], documentDataOf())).toHaveLength(1);
+});
+
+describe('a write that was refused', () => {
+  const { id, type, takenAt, valueNum } = fhr('09:00', 90).record;
+  const added = {
+    ...line('observation', '09:00', { type, takenAt, valueNum }),
+    id,
+    userId: 'dewi',
+  };
+  const refused = { ...added, state: 'denied' };
+  const textsOf = (...lines) => changesIn(lines, documentDataOf()).map(({ text }) => text);
+  const NOT_ACCEPTED = expect.stringContaining('Not accepted into the record');
+
+  it('is listed as not accepted', () => {
+    expect(textsOf(refused)).toEqual([NOT_ACCEPTED]);
+  });
+
+  it('is not listed once a coordinator has taken it into the record', () => {
+    expect(textsOf(refused, { ...added, sentBy: 'sari' })).toEqual([]);
+  });
+
+  it('is listed only as her correction once she has kept hers', () => {
+    const { record } = birth('09:10');
+    const birthAt = iso('09:00');
+    const hers = { ...line('birth', '09:10', { fetus: 1, birthAt }), id: record.id };
+    const kept = { ...hers, fields: { birthAt }, before: record };
+
+    expect(textsOf({ ...hers, state: 'conflict' }, kept)).toEqual([
+      expect.stringMatching(/09:10 → .*09:00$/),
+    ]);
+  });
+
+  it('is still listed if what she sent later has another value', () => {
+    const other = { ...added, fields: { ...added.fields, valueNum: 140 } };
+
+    expect(textsOf(refused, other)).toEqual([NOT_ACCEPTED]);
+  });
+
+  it('is still listed if it only repeated an earlier write of hers', () => {
+    expect(textsOf(added, refused)).toEqual([NOT_ACCEPTED]);
+  });
 });

@@ -3,6 +3,7 @@ import {
   caseFieldsSchema,
   givenFields,
   isEntity,
+  isSameValue,
   knownAttendantOf,
   risksOf,
   type Fields,
@@ -20,6 +21,25 @@ const ANSWERED_BY_DEFAULT = ['deleted', 'liveBirth', 'riskNotes'];
 
 function isRefused({ state }: AuditLine): boolean {
   return state === 'denied' || state === 'conflict';
+}
+
+function repeats(line: AuditLine, refused: AuditLine): boolean {
+  const isHersAgain =
+    line.entity === refused.entity && line.id === refused.id && line.userId === refused.userId;
+  const record = applyChanges(line.before ?? {}, line.fields);
+  return (
+    isHersAgain &&
+    Object.entries(refused.fields).every(([name, value]) => isSameValue(record[name], value))
+  );
+}
+
+/** Keep mine, Send again and Take into the record each repeat a refused write as a new one. */
+function refusalsOverturned(lines: AuditLine[]): AuditLine[] {
+  return lines.filter(
+    (line, index) =>
+      isRefused(line) &&
+      lines.slice(index + 1).some((later) => !isRefused(later) && repeats(later, line)),
+  );
 }
 
 /** Filling in a blank, such as a sex that was unknown, corrects nothing. */
@@ -72,7 +92,9 @@ export function changesIn(
 ): FromAudit['changes'] {
   const { words } = locale;
   const takenBack = closingsTakenBack(lines);
+  const overturned = refusalsOverturned(lines);
   return lines
+    .filter((line) => !overturned.includes(line))
     .filter(
       (line) =>
         isRefused(line) ||

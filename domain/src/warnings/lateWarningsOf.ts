@@ -1,6 +1,6 @@
 import { compact } from '../compact';
 import { assessLabour } from '../labour/assessLabour';
-import { cameAfterCareEnded } from '../labour/closings';
+import { cameAfterCareEnded, outcomeOfCare } from '../labour/closings';
 import { recordsOf } from '../labour/entries';
 import type { Labour } from '../labour/labour';
 import { applyChanges } from '../records/changes';
@@ -36,9 +36,9 @@ function withoutLateEntries(labour: Labour): Labour {
 /** Without its time, which a late time for the birth or the placenta can move. */
 const keyOf = (finding: Finding) => findingKey(toStoredFinding({ ...finding, at: 0 }));
 
-/** A closed case's open warnings that whoever closed it could not have seen in full. */
+/** The open warnings that whoever closed the case could not have seen in full, until her care goes on. */
 export function lateWarningsOf(labour: Labour, now: number): Warning[] {
-  if (!labour.outcome || !recordsOf(labour).some(({ record }) => isLate(record))) {
+  if (!outcomeOfCare(labour) || !recordsOf(labour).some(({ record }) => isLate(record))) {
     return [];
   }
   const atClosing = assessLabour(withoutLateEntries(labour), now).warnings.flatMap(splitByBaby);

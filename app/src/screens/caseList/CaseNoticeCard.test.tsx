@@ -10,6 +10,7 @@ import {
   fhr,
   iso,
   late,
+  reopening,
 } from '@lahira/domain/test/labours';
 import { screen, waitFor } from '@testing-library/react-native';
 import { SARI } from '../../../test/oldSqlite';
@@ -99,6 +100,26 @@ describe('a warning from a late entry', () => {
 
   it('shows on the list', async () => {
     expect(await screen.findByText(/^Entries came after closing/)).toBeVisible();
+  });
+
+  it('leaves the list once it is acknowledged', async () => {
+    await tap('See warning', 'Acknowledge', 'Acknowledge', 'Back');
+
+    expect(screen.queryByTestId('case-notice')).toBeNull();
+  });
+});
+
+describe('a late warning in a case that is reopened only to correct it', () => {
+  beforeEach(() =>
+    listAfter([HERS, closing('09:30'), reopening('09:40')], [late(fhr('09:00', 80))]),
+  );
+
+  it('stays on the list', async () => {
+    expect(await screen.findByText(/^Entries came after closing/)).toBeVisible();
+  });
+
+  it('does not call the case closed', async () => {
+    expect(await screen.findByTestId('case-notice')).toHaveTextContent(/Reopened to correct/);
   });
 
   it('leaves the list once it is acknowledged', async () => {

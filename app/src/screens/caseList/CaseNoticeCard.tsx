@@ -2,6 +2,7 @@ import {
   closingEndsBabyChecks,
   DAY,
   isAhead,
+  isBeingCorrected,
   isUnresolved,
   lastWriterOf,
   lateWarningsOf,
@@ -98,6 +99,7 @@ function LoadedCard({
   const [worst] = warnings;
   const others = listed.map((other) => other.case).filter(({ id }) => id !== caseId);
   const titleOf = distinctTitles([labour.case, ...others], locale);
+  const status = isBeingCorrected(labour) ? words.reopen.beingCorrected : words.entities.outcome;
   const titles = warnings.map((warning) => titleOfWarning(warning, words)).join('; ');
 
   return (
@@ -107,7 +109,7 @@ function LoadedCard({
           {titleOf(labour.case)}
         </Text>
         <Text variant="small" color="textSecondary" aria-live="polite">
-          {ending ?? words.entities.outcome}
+          {ending ?? status}
         </Text>
       </View>
       {worst && (

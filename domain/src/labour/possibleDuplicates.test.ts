@@ -18,6 +18,12 @@ it.each([
   [0, 'two injections 11 minutes apart', injection('10:00'), byDewi(injection('10:11'))],
   [1, 'an injection also typed as a drug', injection('10:00'), byDewi(drug('10:01', 'Oksitosin'))],
   [0, 'two different drugs', injection('10:00'), byDewi(drug('10:01', 'RL'))],
+  [
+    1,
+    "a bag of magnesium also typed in a fluid's dose",
+    drug('10:00', 'MgSO4', '6 g drip'),
+    byDewi(drug('10:01', 'RL', '+ MgSO4 6 g drip')),
+  ],
   [0, "one midwife's two losses", bloodLoss('10:00', 100), bloodLoss('10:01', 100)],
   [0, 'two losses of nothing', bloodLoss('10:00', 0), byDewi(bloodLoss('10:01', 0))],
   [1, "two midwives' fits", sign('10:00', 'fit'), byDewi(sign('10:02', 'fit'))],

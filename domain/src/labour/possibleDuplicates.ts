@@ -1,6 +1,6 @@
 import { compareText, trueFirst } from '../compare';
 import { applyChanges } from '../records/changes';
-import { drugNamed } from '../records/drugNames';
+import { drugOf } from '../records/drugNames';
 import { routeIn } from '../records/drugRoutes';
 import type { EntityRecord } from '../records/entities';
 import { isDrugByDrip, isInfusion } from '../records/medication';
@@ -28,7 +28,7 @@ export function amountOf({ entity, record }: ReadingOrDrug): string | undefined 
   if (entity === 'observation') {
     return record.type === 'blood_loss' && record.valueNum !== 0 ? record.type : undefined;
   }
-  return isInfusion(record) ? undefined : (drugNamed(record.name) ?? record.name.toLowerCase());
+  return isInfusion(record) ? undefined : (drugOf(record) ?? record.name.toLowerCase());
 }
 
 const doseOf = ({ entity, record }: ReadingOrDrug) =>

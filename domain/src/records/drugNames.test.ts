@@ -22,6 +22,15 @@ it('takes the drug in a bag rather than its fluid', () => {
   expect(drugTyped('RL + MgSO4 6 g')).toBe('magnesium_sulfate');
 });
 
+it.each([
+  ["Ringer's lactate (RL)", '500 mL + MgSO4 6 g 28 tpm', 'magnesium_sulfate'],
+  ['Dextrose 5%', '+ oksitosin 5 IU drip', 'oxytocin'],
+  ['RL', '500 mL drip', 'ringer_lactate'],
+  ['Hydralazine', '5 mg IV after MgSO4', undefined],
+])('reads %s with the dose "%s" as %s', (name, dose, drug) => {
+  expect(drugOf({ kind: 'other', name, dose })).toBe(drug);
+});
+
 it('takes the first of two drugs', () => {
   expect(drugTyped('Ca glukonas (antidot MgSO4)')).toBe('calcium_gluconate');
 });

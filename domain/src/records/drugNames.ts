@@ -102,7 +102,15 @@ export function namesBabyDrug(typed: string): boolean {
   return drugs.length > 0 && drugs.every((drug) => BABY_DRUGS.includes(drug));
 }
 
-/** Undefined for a drug that is not on the list. */
-export function drugOf({ kind, name }: Pick<MedicationFields, 'kind' | 'name'>): Drug | undefined {
-  return kind === 'oxytocin' ? 'oxytocin' : drugNamed(name);
+/** Undefined for a drug that is not on the list. A fluid's dose may name what is in the bag. */
+export function drugOf({
+  kind,
+  name,
+  dose = '',
+}: Pick<MedicationFields, 'kind' | 'name' | 'dose'>): Drug | undefined {
+  if (kind === 'oxytocin') {
+    return 'oxytocin';
+  }
+  const named = drugNamed(name);
+  return named && FLUIDS.includes(named) ? drugNamed(`${name} ${dose}`) : named;
 }

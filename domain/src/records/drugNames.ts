@@ -93,6 +93,11 @@ export function drugNamed(typed: string): Drug | undefined {
   return drugs.find((drug) => !FLUIDS.includes(drug)) ?? drugs[0];
 }
 
+export function namesOxytocinInFluid(typed: string): boolean {
+  const drugs = drugsIn(typed);
+  return drugs.includes('oxytocin') && drugs.some((drug) => FLUIDS.includes(drug));
+}
+
 /** Not if the text also names a drug for the mother. An eye ointment may name its antibiotic. */
 export function namesBabyDrug(typed: string): boolean {
   const drugs = drugsIn(typed);

@@ -28,6 +28,6 @@ export function withRoute(dose: string, routeName: string): string {
   return named ? dose.replace(TYPED_ROUTES[named], routeName) : `${dose} ${routeName}`.trim();
 }
 
-export function isDripDose(dose = ''): boolean {
+export function isDripDose(dose: string): boolean {
   return routeIn(dose) === 'drip' || TYPED_RATE.test(dose);
 }

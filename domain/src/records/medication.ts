@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { isDripDose } from './drugRoutes';
+import { namesOxytocinInFluid } from './drugNames';
+import { isDripDose, routeIn } from './drugRoutes';
 import { entryFields } from './entryFields';
 import {
   deletedFlag,
@@ -42,9 +43,10 @@ export function isInfusion({ kind, dose }: MedicationFields): boolean {
   return kind === 'oxytocin' && !dose;
 }
 
-/** She may have said so in the dose, or in the name, as in `Drip oksitosin`. */
-export function isDrugByDrip({ name, dose }: MedicationFields): boolean {
-  return isDripDose(dose) || isDripDose(name);
+/** She may have said so in the dose or in the name, as in `Drip oksitosin` or `RL + oksitosin`. */
+export function isDrugByDrip({ name, dose = '' }: MedicationFields): boolean {
+  const typed = `${name} ${dose}`;
+  return isDripDose(typed) || (namesOxytocinInFluid(typed) && routeIn(typed) !== 'im');
 }
 
 export function isOxytocinInjection({ kind, dose }: MedicationFields): boolean {

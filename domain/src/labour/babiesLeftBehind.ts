@@ -5,10 +5,15 @@ import type { Labour } from './labour';
 import { isReferred } from './referralDecision';
 import { babiesHere } from './subjects';
 
-/** The numbers of the babies who stay on the ward when their mother leaves. */
+/**
+ * The numbers of the babies who stay on the ward when their mother leaves. An escort's entry shows
+ * that a baby went along only if the referral does not say.
+ */
 export function babiesLeftBehind(labour: Labour): number[] {
+  const isRecordedAsStaying = labour.referral?.babyGoesAlong === false;
   return babiesHere(labour)
-    .filter((baby) => mayHaveStayed(baby, labour) && !isWithEscort(baby, labour))
+    .filter((baby) => mayHaveStayed(baby, labour))
+    .filter((baby) => isRecordedAsStaying || !isWithEscort(baby, labour))
     .map(({ fetus }) => fetus);
 }
 

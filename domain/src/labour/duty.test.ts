@@ -133,6 +133,17 @@ describe("a baby who was born before Sari's woman left", () => {
   });
 });
 
+it('rings on the ward for a baby who is recorded as staying, also after an entry by the escort', () => {
+  const woman = labourWith(
+    birth('08:30'),
+    referral('09:00', { leftAt: iso('09:15'), babyGoesAlong: false }),
+    handover('09:10', 'dewi', 'escort_started'),
+    byDewi(babyCheck('09:30', 'well')),
+  );
+
+  expect(patientsOf(woman, { on: ['rina'] })).toEqual([1]);
+});
+
 describe('a baby who goes along with her', () => {
   const ESCORT = handover('09:10', 'dewi', 'escort_started');
   const BOTH_LEFT = referral('09:00', { leftAt: iso('09:15'), babyGoesAlong: true });

@@ -14,6 +14,7 @@ import { describeEscorts } from '@text/describeEscorts';
 import { describeField } from '@text/describeField';
 import { describePossibleDuplicates } from '@text/describePossibleDuplicates';
 import { describeUnknownRecords } from '@text/describeUnknownRecords';
+import { liveBirthsOf } from '../birthLetter/birthLetterFacts';
 import type { DocumentData } from '../documentData';
 import { fact, type Fact } from '../html/blocks';
 import { birthFacts } from './birthFacts';
@@ -39,6 +40,8 @@ function referralFacts(documentData: DocumentData): Fact[] {
     name: codes[item],
     isTicked: referral?.checklist?.includes(item) ?? false,
   }));
+  // The answer outlasts a birth that is taken back.
+  const babyGoesAlong = liveBirthsOf(labour).length > 0 ? referral?.babyGoesAlong : undefined;
   return [
     fact(fields.destination, referral?.destination),
     fact(fields.acceptedBy, referral?.acceptedBy),
@@ -47,10 +50,7 @@ function referralFacts(documentData: DocumentData): Fact[] {
     fact(fields.decidedAt, describeField('referral', 'decidedAt', referral?.decidedAt, locale)),
     fact(fields.leftAt, describeField('referral', 'leftAt', referral?.leftAt, locale)),
     fact(fields.escort, referral?.escort ?? describeEscorts(labour, nameOf)),
-    fact(
-      fields.babyGoesAlong,
-      describeField('referral', 'babyGoesAlong', referral?.babyGoesAlong, locale),
-    ),
+    fact(fields.babyGoesAlong, describeField('referral', 'babyGoesAlong', babyGoesAlong, locale)),
     { label: fields.checklist, value: '', ticks },
   ];
 }

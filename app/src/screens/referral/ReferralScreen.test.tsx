@@ -133,6 +133,29 @@ it('tells the hospital that her baby comes too', async () => {
   expect(services.shared).toEqual([expect.stringContaining('Baby goes with her: Yes')]);
 });
 
+describe('an answer that her baby comes too', () => {
+  const bothGo = referral('09:40', { babyGoesAlong: true });
+
+  it('is left out of the letter once the birth has been taken back', async () => {
+    const { services } = await atBedside([bothGo, severe], AS_MEMBER);
+
+    await tap('Refer', 'As text');
+
+    expect(services.shared).toEqual([expect.not.stringContaining('Baby goes with her')]);
+  });
+
+  it('can still be changed after the baby has been referred elsewhere', async () => {
+    const baby = birth('09:30', { referredAt: iso('09:45') });
+    const app = await atBedside([baby, bothGo, severe], AS_MEMBER);
+    await tap('Refer');
+
+    await choose('Baby goes with her', 'No');
+    await tap('Save');
+
+    expect((await app.stored()).referral.babyGoesAlong).toBe(false);
+  });
+});
+
 it('takes a recent destination in one tap', async () => {
   const app = await atBedside([severe, birth('09:00', { destination: 'RS Anak' })], AS_MEMBER);
   await tap('Refer');

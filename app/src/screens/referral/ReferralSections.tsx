@@ -42,6 +42,8 @@ export function DetailsCard() {
 export function JourneyCard({ labour, onEscort }: LabourProps & { onEscort: () => void }) {
   const { fields, referralForm } = useLocale().words;
   const { nameOf } = useColleagues();
+  const asksAboutBaby =
+    babiesHere(labour).length > 0 || labour.referral?.babyGoesAlong !== undefined;
   return (
     <Card title={referralForm.journey}>
       <TimeField name="decidedAt" label={fields.decidedAt} />
@@ -53,7 +55,7 @@ export function JourneyCard({ labour, onEscort }: LabourProps & { onEscort: () =
         placeholder={describeEscorts(labour, nameOf)}
         autoCapitalize="words"
       />
-      {babiesHere(labour).length > 0 && (
+      {asksAboutBaby && (
         <ChoiceField
           isOptional
           name="babyGoesAlong"

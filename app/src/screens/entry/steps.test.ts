@@ -5,10 +5,13 @@ import {
   caseAdmitted,
   drug,
   everythingAt,
+  handover,
+  iso,
   labourWith,
   placenta,
+  referral,
 } from '@lahira/domain/test/labours';
-import { stepsOf } from './steps';
+import { roundStepsFor, stepsOf } from './steps';
 
 function roundAt(clock, ...entries) {
   const labour = labourWith(...entries);
@@ -67,4 +70,36 @@ it('asks the last check of the two hours in the order of the others', () => {
     'temp',
     'baby_check',
   ]);
+});
+
+describe('after Dewi has left with the mother', () => {
+  function kindsFor(userId, babyGoesAlong) {
+    const labour = labourWith(
+      birth('08:30'),
+      placenta('08:40'),
+      referral('09:00', { leftAt: iso('09:15'), babyGoesAlong }),
+      handover('09:10', 'dewi', 'escort_started'),
+    );
+    const steps = roundStepsFor(userId, labour, assessed(labour, '09:20'), at('09:20'));
+    return steps.map(({ kind }) => kind);
+  }
+
+  it('asks the ward only about the baby who stayed', () => {
+    expect(kindsFor('sari', false)).toEqual(['baby_check']);
+  });
+
+  it('asks Dewi nothing about the baby who stayed', () => {
+    expect(kindsFor('dewi', false)).toEqual([
+      'bp',
+      'pulse',
+      'uterus',
+      'bladder',
+      'blood_loss',
+      'temp',
+    ]);
+  });
+
+  it.each([true, undefined])('asks Dewi about the baby if going along is %s', (goesAlong) => {
+    expect(kindsFor('dewi', goesAlong)).toContain('baby_check');
+  });
 });

@@ -1,12 +1,16 @@
 import {
   AFTER_BIRTH_TYPES,
+  babiesLeftBehind,
+  escortsOf,
   EVERY_CHECK_TYPES,
   fetusNumbers,
+  hasLeft,
   isAfterBirth,
   isInfusion,
   MINUTE,
   OBSERVATION_TYPES,
   OBSERVATIONS,
+  patientOfDue,
   POSTNATAL_TYPES,
   subjectsOf,
   twinNumberOf,
@@ -81,6 +85,25 @@ export function stepsOf(
     const fetuses = isLateEntry ? fetusNumbers(labour.case) : present;
     return fetuses.map((fetus) => stepFor(kind, fetus, labour));
   });
+}
+
+/** Where a referred mother has left her baby, a round asks only about whoever is with this midwife. */
+export function roundStepsFor(
+  userId: string,
+  labour: Labour,
+  assessment: Assessment,
+  now: number,
+): Step[] {
+  // With no answer the baby may be with either midwife.
+  const areApart = hasLeft(labour) && labour.referral?.babyGoesAlong === false;
+  const onWard = areApart ? babiesLeftBehind(labour) : [];
+  if (onWard.length > 0 && !escortsOf(labour).includes(userId)) {
+    return onWard.map((fetus) => stepFor('baby_check', fetus, labour));
+  }
+  const due = assessment.due.filter((check) => !onWard.includes(patientOfDue(check)));
+  return stepsOf('round', labour, { ...assessment, due }, now).filter(
+    ({ kind, fetus = 1 }) => !(kind === 'baby_check' && onWard.includes(fetus)),
+  );
 }
 
 /** The steps so far, and then those of `wanted` that are not among them. */

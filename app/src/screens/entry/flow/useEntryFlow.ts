@@ -11,7 +11,7 @@ import { useServices } from '@hooks/useServices';
 import type { InputValues } from '@observations/inputs';
 import { isObservationKind } from '../inputs';
 import { columnSteps, isPaperTime, nextColumn } from './paperColumns';
-import { stepsOf, withLaterSteps, type EntryFlow, type Step } from '../steps';
+import { roundStepsFor, stepsOf, withLaterSteps, type EntryFlow, type Step } from '../steps';
 import { useDuplicates } from '../questions/useDuplicates';
 import { useFlowTime } from './useFlowTime';
 import { useIsRoutine } from './useIsRoutine';
@@ -34,7 +34,7 @@ export function useEntryFlow(
   close: () => void,
   reopenedId?: string,
 ) {
-  const { sync } = useSession();
+  const { sync, user } = useSession();
   const { now } = useServices();
   const { words } = useLocale();
   const { guardAgainstDoubleTap } = useOverlays();
@@ -46,7 +46,11 @@ export function useEntryFlow(
   const isRoutine = useIsRoutine(labour);
   const { time, ...flowTime } = useFlowTime(labour.case);
 
-  const [liveSteps] = useState(() => stepsOf(flow, labour, assessment, now()));
+  const [liveSteps] = useState(() =>
+    flow === 'round'
+      ? roundStepsFor(user.id, labour, assessment, now())
+      : stepsOf(flow, labour, assessment, now()),
+  );
   const [place, setPlace] = useState<Place>({ steps: liveSteps, index: 0, skipped: [] });
   const [sheetNumber, setSheetNumber] = useState(1);
   const [saves, setSaves] = useState<(Recorded & { place: Place })[]>([]);

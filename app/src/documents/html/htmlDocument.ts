@@ -49,7 +49,7 @@ const DOCUMENT = `<!doctype html>
   .signature b { display: block; margin-top: 26pt; border-top: 0.5pt solid #000; }
   .signatures { display: flex; justify-content: flex-end; }
   .signatures .signature { width: 36%; margin: 0 0 0 10pt; }
-  .signatures .facts { flex: 1; }
+  .signatures .facts { flex: 1; min-width: 50%; }
   .signatures .label { width: auto; align-self: flex-end; }
   .form { font-size: 8pt; line-height: 1.2; }
   .form h1 { margin: 0; font-size: 12pt; }

@@ -82,6 +82,32 @@ it('does not ring for a heart rate once every baby is born', () => {
   expect(ringsFor(fhr('08:50', 80))).toEqual([false]);
 });
 
+describe("a baby's urgent warning that nobody has acknowledged", () => {
+  const notBreathing = babyCheck('09:20', 'not_breathing');
+  const diedAt = iso('09:40');
+
+  it('does not ring once the baby has died', () => {
+    expect(rungBy(birth('09:00', { diedAt }), notBreathing)).toEqual([]);
+  });
+
+  it('rings when only the other twin has died', () => {
+    const admission = caseAdmitted('08:00', { fetusCount: 2 });
+    const babies = [birth('09:00'), birth('09:10', { fetus: 2, diedAt })];
+
+    expect(rungBy(admission, ...babies, notBreathing)).toEqual(['dewi']);
+  });
+
+  it('rings for a referred baby, who may still be waiting for transport', () => {
+    expect(rungBy(birth('09:00', { referredAt: iso('09:25') }), notBreathing)).toEqual(['dewi']);
+  });
+});
+
+it("rings for the mother's urgent warning after her baby has died", () => {
+  const baby = birth('09:00', { diedAt: iso('09:10') });
+
+  expect(rungBy(baby, bloodLoss('09:20', 600))).toEqual(['dewi']);
+});
+
 it.each([
   ['sari', ['danger_sign']],
   ['dewi', []],

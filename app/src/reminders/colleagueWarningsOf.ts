@@ -1,9 +1,11 @@
 import {
+  babiesOf,
   babyOf,
   compact,
   equalCopyOf,
   isStillUrgent,
   minuteOf,
+  newbornOf,
   recorderOf,
   splitByBaby,
   urgentFindingsOf,
@@ -90,6 +92,11 @@ function keysOf(finding: Finding, ruleCode: RuleCode, labour: Labour): string[] 
   );
 }
 
+function isAboutBabyWhoDied(warning: Warning, labour: Labour): boolean {
+  const baby = babiesOf(labour).find(({ fetus }) => fetus === newbornOf(warning));
+  return baby?.diedAt !== undefined;
+}
+
 /** The open urgent warnings that hold news for these members. The clock's ring as deadlines. */
 export function colleagueWarningsOf(
   labour: Labour,
@@ -99,6 +106,7 @@ export function colleagueWarningsOf(
   return warnings
     .flatMap(splitByBaby)
     .filter((warning) => warning.state === 'open' && isStillUrgent(warning, labour))
+    .filter((warning) => !isAboutBabyWhoDied(warning, labour))
     .filter(({ latest }) => latest.type !== 'waiting')
     .flatMap((warning) => {
       const { ruleCode } = warning;

@@ -95,6 +95,15 @@ it('marks a birth with its time', () => {
   expect(textsIn(panelOf('cervix', [birth('13:20')]))).toEqual(['Born 13:20']);
 });
 
+it("writes a birth's label clear of the action line's name", () => {
+  const { shapes } = panelOf('cervix', [dilation('08:00', 4), birth('12:00')]);
+  const [action, born] = ['Action', 'Born 12:00'].map((name) =>
+    shapes.find(({ text }) => text === name),
+  );
+
+  expect(born.y - born.size).toBeGreaterThan(action.y);
+});
+
 it.each([
   ['right', '13:20', '13:35'],
   ['left', '07:30+1', '07:45+1'],

@@ -59,8 +59,11 @@ function latentShading({ axis, latentPhase, locale }: ChartModel, { yOf }: Graph
   ];
 }
 
-/** Each birth's label has a row of the grid to itself, which starts at this many centimetres. */
-const labelRowOf = (fetus: number) => 4 - fetus;
+/**
+ * Each birth's label has a row of the grid to itself, which starts at this many centimetres.
+ * The lines' names reach into the row from 3 cm, so only a fourth baby takes that one.
+ */
+const labelRowOf = (fetus: number) => (fetus <= 3 ? 3 - fetus : 3);
 
 function spans({ text, x, anchor }: TextShape, uprightX: number): boolean {
   const left = x - textWidth(text) * ANCHOR_SHIFT[anchor];

@@ -50,6 +50,23 @@ test("Close case keeps her weight and a colleague's length", async ({ clinic }) 
     .toMatchObject([{ weightGrams: 3100, lengthCm: 49 }]);
 });
 
+test("Close case does not take a colleague's outcome for her unsaved answer", async ({
+  clinic,
+}) => {
+  const caseId = await clinic.admit(birth('09:00'));
+  const dewi = await clinic.phoneOf(await clinic.newMidwife());
+  await dewi.openCase();
+  await dewi.tap('Close case');
+  await dewi.setOffline(true);
+  await clinic.sari.push(close(caseId));
+  await dewi.setOffline(false);
+  await expect(dewi.page.getByRole('combobox', { name: 'Outcome' })).not.toHaveValue('');
+
+  await dewi.goBack();
+
+  await expect(dewi.button('Papers')).toBeVisible();
+});
+
 test('the emergency page takes entries again only once she reopens what a colleague closed', async ({
   clinic,
 }) => {

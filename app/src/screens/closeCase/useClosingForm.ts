@@ -20,7 +20,11 @@ export function useClosingForm(labour: Labour) {
   const followed = useRef(stored);
 
   useEffect(() => {
-    followRecord(form, followed.current, stored);
+    if (!isSameValue(followed.current, stored)) {
+      followRecord(form, followed.current, stored);
+      // Otherwise a colleague's answers would count as her own unsaved ones.
+      form.resetDefaultValues(stored);
+    }
     followed.current = stored;
   });
 

@@ -59,7 +59,7 @@ export const labourWords = {
     noteText: 'What was done or seen',
     lossSinceLast: 'mL since the last entry',
     fifths: 'Fifths palpable',
-    fingersFromNavel: 'Fundus: fingers from the navel',
+    fingersFromNavel: 'Fingers: + above, − below navel',
     details: 'Entry',
     recordedBy: 'Recorded by',
     changedBy: 'Changed by',

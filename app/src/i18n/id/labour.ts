@@ -61,7 +61,7 @@ export const labourWords: typeof english = {
     noteText: 'Tindakan atau temuan',
     lossSinceLast: 'mL sejak entri terakhir',
     fifths: 'Perlimaan',
-    fingersFromNavel: 'TFU: jari dari pusat',
+    fingersFromNavel: 'TFU: + di atas, − di bawah pusat',
     details: 'Rincian entri',
     recordedBy: 'Dicatat oleh',
     changedBy: 'Diubah oleh',

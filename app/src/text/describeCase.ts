@@ -26,7 +26,8 @@ export function nameOfPatient(
 }
 
 export function describeBed({ bed }: CaseFields, words: Words): string | undefined {
-  return bed ? words.caseList.bed(bed) : undefined;
+  // She may type the word herself, as in `bed 3`.
+  return bed ? words.caseList.bed(bed.replace(/^bed(\s+|(?=\d))/i, '')) : undefined;
 }
 
 /** Keeps an entry off the wrong woman's chart. Her name is first, since a line is cut at its end. */

@@ -139,6 +139,10 @@ describe('a write that was refused', () => {
     ]);
   });
 
+  it('is not listed once a colleague on her phone has sent it again', () => {
+    expect(textsOf(refused, { ...added, userId: 'rina' })).toEqual([]);
+  });
+
   it('is still listed if what she sent later has another value', () => {
     const other = { ...added, fields: { ...added.fields, valueNum: 140 } };
 

@@ -24,16 +24,18 @@ function isRefused({ state }: AuditLine): boolean {
 }
 
 function repeats(line: AuditLine, refused: AuditLine): boolean {
-  const isHersAgain =
-    line.entity === refused.entity && line.id === refused.id && line.userId === refused.userId;
+  const isSameRecord = line.entity === refused.entity && line.id === refused.id;
   const record = applyChanges(line.before ?? {}, line.fields);
   return (
-    isHersAgain &&
+    isSameRecord &&
     Object.entries(refused.fields).every(([name, value]) => isSameValue(record[name], value))
   );
 }
 
-/** Keep mine, Send again and Take into the record each repeat a refused write as a new one. */
+/**
+ * Keep mine, Send again and Take into the record each repeat a refused write as a new one.
+ * On a shared phone, a colleague may be the one who repeats it.
+ */
 function refusalsOverturned(lines: AuditLine[]): AuditLine[] {
   return lines.filter(
     (line, index) =>

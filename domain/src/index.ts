@@ -112,4 +112,5 @@ export { abnormalAnswerSavedAt } from './warnings/rules/delivery';
 export { isSevereBp } from './warnings/rules/mother';
 export { fromStoredFinding, toStoredFinding } from './warnings/storedEpisodes';
 export * from './warnings/warning';
+export * from './warnings/warningsAbout';
 export * from './warnings/withUrgentTimes';

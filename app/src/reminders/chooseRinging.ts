@@ -1,10 +1,9 @@
 import {
   isOnDuty,
   MOTHER,
-  newbornOf,
   patientOfDue,
   patientsRingingFor,
-  splitByBaby,
+  warningsAbout,
   type Due,
 } from '@lahira/domain';
 import { readMembers } from '@db/members';
@@ -25,9 +24,7 @@ function shareOf(woman: WatchedLabour, patients: number[], userIds: string[]): W
   const isTheirs = (check: Due) => patients.includes(patientOfDue(check));
   const hasMother = patients.includes(MOTHER);
   const due = woman.due.filter(isTheirs);
-  const warnings = woman.warnings
-    .flatMap(splitByBaby)
-    .filter((warning) => patients.includes(newbornOf(warning) ?? MOTHER));
+  const warnings = warningsAbout(patients, woman.warnings);
   return {
     caseId,
     due,

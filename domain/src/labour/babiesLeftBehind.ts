@@ -1,4 +1,6 @@
-import { assessLabour } from './assessLabour';
+import { mostPressingFirst } from '../warnings/byPriority';
+import { warningsAbout } from '../warnings/warningsAbout';
+import { assessLabour, type Assessment } from './assessLabour';
 import { patientOfDue } from './dueTimes';
 import { isWithEscort, mayHaveStayed } from './escorts';
 import type { Labour } from './labour';
@@ -17,12 +19,21 @@ export function babiesLeftBehind(labour: Labour): number[] {
     .map(({ fetus }) => fetus);
 }
 
+/** What the ward can still act on once she has left: the warnings and checks of the babies who stay. */
+export function partLeftBehind(labour: Labour, assessment: Assessment): Assessment {
+  const babies = babiesLeftBehind(labour);
+  return {
+    ...assessment,
+    warnings: mostPressingFirst(warningsAbout(babies, assessment.warnings), labour),
+    due: assessment.due.filter((check) => babies.includes(patientOfDue(check))),
+  };
+}
+
 /** Whether closing a referred woman's case at that time ends the checks of a baby who stayed. */
 export function closingEndsBabyChecks(labour: Labour, time: number): boolean {
   if (!isReferred(labour)) {
     return false;
   }
-  const babies = babiesLeftBehind(labour);
-  const { due } = assessLabour({ ...labour, outcome: undefined }, time);
-  return due.some((check) => babies.includes(patientOfDue(check)));
+  const whileOpen = assessLabour({ ...labour, outcome: undefined }, time);
+  return partLeftBehind(labour, whileOpen).due.length > 0;
 }

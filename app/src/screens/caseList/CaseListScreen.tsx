@@ -30,7 +30,7 @@ function CaseList({ query }: { query: QueryState<LocalLabour[]> }) {
   const list = useRef<FlatList>(null);
   const { notices, remove } = useCaseNotices();
   const labours = query.data ?? [];
-  const { rows, wardAssessments, filter, setFilter, isOutOfOrder, sortAgain } =
+  const { rows, wardAssessments, womenCount, filter, setFilter, isOutOfOrder, sortAgain } =
     useListedLabours(labours);
 
   /** The cards move, so a tap that was on its way to one must not land on another. */
@@ -47,7 +47,7 @@ function CaseList({ query }: { query: QueryState<LocalLabour[]> }) {
         isTab
         scrollsItself
         header={
-          <HomeHeader assessments={wardAssessments}>
+          <HomeHeader assessments={wardAssessments} womenCount={womenCount}>
             {isOutOfOrder && (
               <Button
                 size="sm"

@@ -14,12 +14,13 @@ import { size, space } from '@theme/metrics';
 import { SwitcherButton } from '../switcher/SwitcherButton';
 
 interface Props {
-  /** One for each woman in the facility's care. */
+  /** One for each woman in the facility's care, and for each whose baby stayed when she left. */
   assessments: Assessment[];
+  womenCount: number;
 }
 
 /** All three counts always show, so that a change in one moves no card. */
-function WardSummary({ assessments }: Props) {
+function WardSummary({ assessments, womenCount }: Props) {
   const { home } = useLocale().words;
   const now = useNow();
   const inCare = assessments.filter(({ milestones }) => milestones.closedAt === undefined);
@@ -35,7 +36,7 @@ function WardSummary({ assessments }: Props) {
 
   return (
     <View accessible testID="ward-summary" style={[layout.wrap, styles.counts]}>
-      <Badge variant="soft" label={home.women(assessments.length)} />
+      <Badge variant="soft" label={home.women(womenCount)} />
       <Badge variant={warningVariant} label={home.warnings(unresolved.length)} />
       <Badge
         variant={overdue.length > 0 ? 'warning' : 'neutral'}
@@ -46,7 +47,7 @@ function WardSummary({ assessments }: Props) {
 }
 
 /** Who is signed in, where, and how the ward stands. Its children stand beside her name. */
-export function HomeHeader({ assessments, children }: PropsWithChildren<Props>) {
+export function HomeHeader({ assessments, womenCount, children }: PropsWithChildren<Props>) {
   const { home } = useLocale().words;
   const { me } = useColleagues();
   const facility = useFacility();
@@ -61,7 +62,7 @@ export function HomeHeader({ assessments, children }: PropsWithChildren<Props>) 
         {children}
         <SwitcherButton />
       </View>
-      {assessments.length > 0 && <WardSummary assessments={assessments} />}
+      {assessments.length > 0 && <WardSummary assessments={assessments} womenCount={womenCount} />}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { escortsOf } from '@lahira/domain';
+import { escortsOf, isBeingCorrected, isUnresolved, partLeftBehind } from '@lahira/domain';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Button } from '@components/ui/Button';
@@ -8,12 +8,14 @@ import { Text } from '@components/ui/Text';
 import { Touchable } from '@components/ui/Touchable';
 import type { LabourProps } from '@components/WithLabour';
 import { useColleagues } from '@hooks/queries/useColleagues';
+import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useNow } from '@hooks/useNow';
 import { layout } from '@theme/layout';
 import { joinParts } from '@utils/joinParts';
 import { EscortButton } from '../handover/EscortButton';
 import { useWhatRings } from '../handover/useWhatRings';
+import { WarningBand } from './card/WarningBand';
 import { CaseCard } from './CaseCard';
 
 /** A referred woman who has set off. Only a midwife who goes with her is shown what is due. */
@@ -26,6 +28,8 @@ export function LeftCard({ labour, title }: LabourProps & { title: string }) {
   const { leftAt, destination } = labour.referral ?? {};
   const escorts = escortsOf(labour);
   const whatRings = useWhatRings(labour);
+  const leftBehind = partLeftBehind(labour, useAssessment(labour));
+  const hasBabyWarning = !isBeingCorrected(labour) && leftBehind.warnings.some(isUnresolved);
 
   const buttons = (
     <View style={layout.wrap}>
@@ -50,22 +54,25 @@ export function LeftCard({ labour, title }: LabourProps & { title: string }) {
   }
   return (
     <Card testID="left-card" style={layout.stack}>
-      <Touchable onPress={() => navigate('Partograph', { caseId })} style={layout.row}>
-        <View style={layout.fill}>
-          <Text variant="heading" numberOfLines={1} ellipsizeMode="middle">
-            {title}
-          </Text>
-          <Text variant="label" numberOfLines={2}>
-            {joinParts([leftAt && words.escort.left(format.moment(leftAt, now)), destination])}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {joinParts([
-              escorts.length > 0 && words.escort.withHer(escorts.map(nameOf).join(', ')),
-              whatRings,
-            ])}
-          </Text>
+      <Touchable onPress={() => navigate('Partograph', { caseId })} style={layout.stack}>
+        <View style={layout.row}>
+          <View style={layout.fill}>
+            <Text variant="heading" numberOfLines={1} ellipsizeMode="middle">
+              {title}
+            </Text>
+            <Text variant="label" numberOfLines={2}>
+              {joinParts([leftAt && words.escort.left(format.moment(leftAt, now)), destination])}
+            </Text>
+            <Text variant="caption" color="textSecondary">
+              {joinParts([
+                escorts.length > 0 && words.escort.withHer(escorts.map(nameOf).join(', ')),
+                whatRings,
+              ])}
+            </Text>
+          </View>
+          <Icon name="refer" color="textSecondary" />
         </View>
-        <Icon name="refer" color="textSecondary" />
+        {hasBabyWarning && <WarningBand assessment={leftBehind} />}
       </Touchable>
       {buttons}
     </Card>

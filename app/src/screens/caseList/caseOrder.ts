@@ -45,15 +45,10 @@ function mostUrgentFirst(cases: AssessedCase[]): AssessedCase[] {
   );
 }
 
-/**
- * A part that holds an urgent warning goes first, so that a bleeding mother is never below the fold.
- * Women who have left stay last, since nobody here can act on their warnings.
- */
+/** A part that holds an urgent warning goes first, so that a bleeding mother is never below the fold. */
 export function inSections(cases: AssessedCase[]): ListedCase[] {
   const sorted = mostUrgentFirst(cases);
-  const urgent = sorted.filter(
-    (one) => one.section !== 'left' && highestSeverity(one) >= SEVERITY.urgent.acknowledged,
-  );
+  const urgent = sorted.filter((one) => highestSeverity(one) >= SEVERITY.urgent.acknowledged);
   const sections = [...new Set([...urgent.map(({ section }) => section), ...CASE_SECTIONS])];
   return sorted
     .sort((a, b) => sections.indexOf(a.section) - sections.indexOf(b.section))

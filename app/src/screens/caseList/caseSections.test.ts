@@ -1,5 +1,6 @@
 import {
   assessed,
+  babyTemp,
   birth,
   bloodLoss,
   dilation,
@@ -11,7 +12,7 @@ import {
   referral,
 } from '@lahira/domain/test/labours';
 import { appendNewCases, inSections } from './caseOrder';
-import { sectionOf } from './caseSections';
+import { listingOf } from './caseSections';
 
 const DELIVERED = [birth('08:20'), placenta('08:30')];
 
@@ -19,8 +20,7 @@ function listAt(clock, entriesByCase) {
   return inSections(
     Object.entries(entriesByCase).map(([caseId, entries]) => {
       const labour = labourWith(...entries);
-      const assessment = assessed(labour, clock);
-      return { caseId, labour, assessment, section: sectionOf(labour, assessment, 'sari') };
+      return { caseId, labour, ...listingOf(labour, assessed(labour, clock), 'sari') };
     }),
   );
 }
@@ -68,4 +68,13 @@ describe('a woman who left with an urgent warning', () => {
     });
     expect(first).toEqual({ caseId: 'siti', section: 'escorted' });
   });
+});
+
+it('puts a woman who has left first when the baby who stayed has an urgent warning', () => {
+  const [first] = listAt('09:00', {
+    maria: [dilation('09:00', 5)],
+    siti: [...DELIVERED, referral('08:35', { leftAt: iso('08:40') }), babyTemp('08:55', 35)],
+  });
+
+  expect(first).toEqual({ caseId: 'siti', section: 'left' });
 });

@@ -1,4 +1,10 @@
-import { answerableFor, escortsOf, responsibilityOf, type Labour } from '@lahira/domain';
+import {
+  answerableFor,
+  escortsOf,
+  hasPatientOnWard,
+  responsibilityOf,
+  type Labour,
+} from '@lahira/domain';
 import { useMemo, useState } from 'react';
 import type { LocalLabour } from '@db/localLabour';
 import { useColleagues } from '@hooks/queries/useColleagues';
@@ -6,7 +12,7 @@ import { assessmentOf } from '@hooks/useAssessment';
 import { useNow } from '@hooks/useNow';
 import type { CaseFilter } from '../handover/DutyBar';
 import { inSections } from './caseOrder';
-import { sectionOf, type CaseSection } from './caseSections';
+import { listingOf, type CaseSection } from './caseSections';
 import { useStableOrder } from './useStableOrder';
 
 export interface ListedLabour {
@@ -15,15 +21,18 @@ export interface ListedLabour {
 }
 
 function assessWard(labours: LocalLabour[], now: number, userId: string) {
-  const assessed = labours.map((labour) => {
-    const assessment = assessmentOf(labour, now);
-    const section = sectionOf(labour, assessment, userId);
-    return { caseId: labour.case.id, labour, assessment, section };
-  });
-  const onWard = assessed.filter(({ section }) => section !== 'left');
+  const assessed = labours.map((labour) => ({
+    caseId: labour.case.id,
+    labour,
+    ...listingOf(labour, assessmentOf(labour, now), userId),
+  }));
+  const inCare = assessed.filter(
+    ({ section, labour }) => section !== 'left' || hasPatientOnWard(labour),
+  );
   return {
     sorted: inSections(assessed),
-    wardAssessments: onWard.map(({ assessment }) => assessment),
+    wardAssessments: inCare.map(({ assessment }) => assessment),
+    womenCount: assessed.filter(({ section }) => section !== 'left').length,
   };
 }
 
@@ -32,7 +41,7 @@ export function useListedLabours(labours: LocalLabour[]) {
   const now = useNow();
   const { me, members } = useColleagues();
   const [filter, setFilter] = useState<CaseFilter>('everyone');
-  const { sorted, wardAssessments } = useMemo(
+  const { sorted, wardAssessments, womenCount } = useMemo(
     () => assessWard(labours, now, me.id),
     [labours, now, me.id],
   );
@@ -51,5 +60,5 @@ export function useListedLabours(labours: LocalLabour[]) {
     return labour ? [{ labour, section }] : [];
   });
 
-  return { rows, wardAssessments, filter, setFilter, isOutOfOrder, sortAgain };
+  return { rows, wardAssessments, womenCount, filter, setFilter, isOutOfOrder, sortAgain };
 }

@@ -1,5 +1,7 @@
 import {
+  babyTemp,
   birth,
+  bloodLoss,
   caseAdmitted,
   changed,
   closing,
@@ -40,6 +42,22 @@ it("shows a colleague the baby's first check before anyone has recorded one", as
   expect(await screen.findByTestId('left-card')).toHaveTextContent(
     /Rings for the baby only · Baby check in 5 min/,
   );
+});
+
+describe('a cold baby whose mother left with a haemorrhage', () => {
+  const ENTRIES = [DEWIS, BABY, bloodLoss('09:51', 800), LEFT, babyTemp('09:58', 35)];
+
+  it("has her warning on the ward's card", async () => {
+    await onWard(ENTRIES);
+
+    expect(await screen.findByTestId('left-card')).toHaveTextContent(/Danger sign in the baby/);
+  });
+
+  it("has her warning counted above the list, and her mother's is not", async () => {
+    await onWard(ENTRIES);
+
+    expect(await screen.findByTestId('ward-summary')).toHaveTextContent(/0 women.*1 warning/);
+  });
 });
 
 it("offers the baby's midwife a handover in place of going off duty", async () => {

@@ -5,16 +5,20 @@ import type { LabourProps } from '@components/WithLabour';
 import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import { useRefer } from '@hooks/useRefer';
+import { useEscort } from '../handover/useEscort';
 
-/** Refers the mother, unless a living baby is the only one who is still in danger. */
+/** Refers the mother, unless a living baby is the only one here who is still in danger. */
 export function ReferButton({ labour }: LabourProps) {
   const { words } = useLocale();
   const { navigate } = useNavigation();
   const { warnings } = useAssessment(labour);
+  const { hasLeftWithoutMe } = useEscort(labour);
   const urgent = warnings
     .flatMap(splitByBaby)
     .filter((warning) => isUnresolved(warning) && isStillUrgent(warning, labour));
-  const mothers = urgent.find((warning) => newbornOf(warning) === undefined);
+  const mothers = hasLeftWithoutMe
+    ? undefined
+    : urgent.find((warning) => newbornOf(warning) === undefined);
   const ofBabyHere = urgent.find((warning) =>
     babiesHere(labour).some(({ fetus }) => fetus === newbornOf(warning)),
   );

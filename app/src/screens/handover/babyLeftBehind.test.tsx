@@ -58,6 +58,22 @@ describe('a cold baby whose mother left with a haemorrhage', () => {
 
     expect(await screen.findByTestId('ward-summary')).toHaveTextContent(/0 women.*1 warning/);
   });
+
+  it("has her warning above the chart, before her mother's", async () => {
+    await onWard(ENTRIES);
+
+    await tap(/^SA/);
+
+    expect(await screen.findByRole('button', { name: /^Danger sign in the baby/ })).toBeVisible();
+  });
+
+  it("is the one whom the emergency page's Refer is for", async () => {
+    await onWard(ENTRIES);
+
+    await tap(/^SA/, 'Emergency', 'Refer');
+
+    expect(screen.getByRole('heading', { name: 'Newborn referral' })).toBeVisible();
+  });
 });
 
 it("offers the baby's midwife a handover in place of going off duty", async () => {

@@ -1,4 +1,12 @@
-import { isUnresolved, lateWarningsOf } from '@lahira/domain';
+import {
+  babiesLeftBehind,
+  isUnresolved,
+  lateWarningsOf,
+  trueFirst,
+  warningsAbout,
+  type Labour,
+  type Warning,
+} from '@lahira/domain';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@components/ui/Badge';
@@ -20,6 +28,15 @@ import { VARIANTS } from '@theme/colors';
 import { layout } from '@theme/layout';
 import { radius, space } from '@theme/metrics';
 import { joinParts } from '@utils/joinParts';
+import { useEscort } from '../handover/useEscort';
+
+/** Once she has left, the ward must first see an urgent warning about a baby who stayed. */
+function leftBehindFirst(warnings: Warning[], labour: Labour): Warning[] {
+  const babies = babiesLeftBehind(labour);
+  const goesFirst = (warning: Warning) =>
+    warningsAbout(babies, [warning]).some(({ urgent }) => urgent);
+  return [...warnings].sort((a, b) => trueFirst(goesFirst(a), goesFirst(b)));
+}
 
 function LiveWarnings({ labour }: LabourProps) {
   const locale = useLocale();
@@ -27,7 +44,9 @@ function LiveWarnings({ labour }: LabourProps) {
   const { colors } = useTheme();
   const { navigate } = useNavigation();
   const now = useNow();
-  const [top, ...others] = useAssessment(labour).warnings.filter(isUnresolved);
+  const { hasLeftWithoutMe } = useEscort(labour);
+  const unresolved = useAssessment(labour).warnings.filter(isUnresolved);
+  const [top, ...others] = hasLeftWithoutMe ? leftBehindFirst(unresolved, labour) : unresolved;
   const caseId = labour.case.id;
   const refer = useRefer(labour, top);
   // In large text a long list of findings would leave no room for her chart.

@@ -1,4 +1,4 @@
-import { emergencyStartOf, entriesOf, MINUTE } from '@lahira/domain';
+import { emergencyStartOf, entriesOf, MINUTE, partLeftBehind } from '@lahira/domain';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { SyncBanner } from '@components/SyncBanner';
 import { BarButton } from '@components/ui/BarButton';
@@ -15,6 +15,7 @@ import { space } from '@theme/metrics';
 import { DuplicateNotice } from '../entry/DuplicateNotice';
 import { stepFor } from '../entry/steps';
 import { useOpenEntry } from '../entry/useOpenEntry';
+import { useEscort } from '../handover/useEscort';
 import { eventRowOf, withMilestones } from '../partograph/table/eventRows';
 import { useShowEntries } from '../partograph/useShowEntries';
 import { useReopen } from '../reopen/useReopen';
@@ -42,6 +43,8 @@ export function EmergencyScreen({ labour }: LabourProps) {
   const isActive = !labour.outcome;
   useKeepScreenOn();
   const showEntries = useShowEntries(caseId);
+  const { hasLeftWithoutMe } = useEscort(labour);
+  const { due } = hasLeftWithoutMe ? partLeftBehind(labour, assessment) : assessment;
   const startedAt = emergencyStartOf(labour, assessment, now);
   const isRecent = ({ at }: { at: number }) => at >= (startedAt ?? now) - LEAD_UP;
   const log = entriesOf(labour).filter(isRecent);
@@ -56,7 +59,7 @@ export function EmergencyScreen({ labour }: LabourProps) {
         <>
           <SignTiles labour={labour} />
           <TileGrid title={words.emergency.vitals}>
-            {vitalsOf(labour, assessment, locale).map((vital) => (
+            {vitalsOf(labour, { ...assessment, due }, locale).map((vital) => (
               <VitalTile
                 key={vital.name}
                 vital={vital}

@@ -74,6 +74,15 @@ describe('a cold baby whose mother left with a haemorrhage', () => {
 
     expect(screen.getByRole('heading', { name: 'Newborn referral' })).toBeVisible();
   });
+
+  it("has the only check that the ward's emergency page calls due", async () => {
+    await onWard(ENTRIES);
+
+    await tap(/^SA/, 'Emergency');
+
+    expect(screen.getByRole('button', { name: /^Baby check.* min/ })).toBeVisible();
+    expect(screen.getByRole('button', { name: 'BP, Not recorded' })).toBeVisible();
+  });
 });
 
 it("offers the baby's midwife a handover in place of going off duty", async () => {

@@ -63,3 +63,9 @@ it('does not pass her worst blood pressure off as the present one', () => {
     'worst BP 170/115 · 09:00; latest BP 145/95 · 11:00',
   );
 });
+
+it('lists only the checks of the baby who stayed once her mother has left', () => {
+  const left = referral('10:05', { leftAt: iso('10:10'), babyGoesAlong: false });
+
+  expect(handoverText(documentDataOf(birth('10:00'), left))).toMatch(/^Due: 10:15: Baby check/m);
+});

@@ -6,10 +6,12 @@ import {
   entriesOf,
   fetusNumbers,
   groupBy,
+  hasLeft,
   isUnresolved,
   latestReading,
   OBSERVATION_TYPES,
   namesBaby,
+  partLeftBehind,
   referralDecisionOf,
   runningDripOf,
   twinNumberOf,
@@ -116,7 +118,8 @@ function describeLastMagnesium(source: Source): string {
 
 /** By the clock, so that it is still right when a message is read later. */
 function describeDueTimes({ labour, assessment, locale, now }: Source): string {
-  const lines = [...groupBy(assessment.due, ({ at }) => at)].map(([at, due]) => {
+  const onWard = hasLeft(labour) ? partLeftBehind(labour, assessment) : assessment;
+  const lines = [...groupBy(onWard.due, ({ at }) => at)].map(([at, due]) => {
     const names = due.map(({ type, fetus }) =>
       nameOfType(type, locale.words, twinNumberOf(labour.case, fetus)),
     );

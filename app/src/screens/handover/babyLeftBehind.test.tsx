@@ -1,3 +1,4 @@
+import { MOTHER } from '@lahira/domain';
 import {
   babyTemp,
   birth,
@@ -11,7 +12,7 @@ import {
 } from '@lahira/domain/test/labours';
 import { screen } from '@testing-library/react-native';
 import { pullInto, SARI } from '../../../test/oldSqlite';
-import { DATABASE_NAME, flush, renderApp, tap } from '../../../test/renderApp';
+import { choose, DATABASE_NAME, flush, renderApp, tap, type } from '../../../test/renderApp';
 
 const DEWI = {
   id: '00000000-0000-4000-8000-0000000000de',
@@ -82,6 +83,38 @@ describe('a cold baby whose mother left with a haemorrhage', () => {
 
     expect(screen.getByRole('button', { name: /^Baby check.* min/ })).toBeVisible();
     expect(screen.getByRole('button', { name: 'BP, Not recorded' })).toBeVisible();
+  });
+});
+
+describe('a drug entered once the mother has left without her baby', () => {
+  async function saveAmpicillin(...entries) {
+    const app = await onWard([DEWIS, BABY, LEFT, ...entries]);
+    await tap(/^SA/, 'Emergency', 'Drug');
+    await type({ 'Drug or fluid': 'Ampicillin' });
+    await tap(/^Save/);
+    return app;
+  }
+
+  it('is not saved on the ward until she says whom it is for', async () => {
+    const app = await saveAmpicillin();
+
+    expect((await app.stored()).medications).toEqual([]);
+    expect(screen.getByText('For: This is needed')).toBeVisible();
+  });
+
+  it("is the baby's once she says so", async () => {
+    const app = await saveAmpicillin();
+
+    await choose('For', 'Baby');
+    await tap(/^Save/);
+
+    expect((await app.stored()).medications).toMatchObject([{ patient: 1 }]);
+  });
+
+  it("is the mother's for the midwife who goes with her", async () => {
+    const app = await saveAmpicillin(handover('09:53', SARI.id, 'escort_started'));
+
+    expect((await app.stored()).medications).toMatchObject([{ patient: MOTHER }]);
   });
 });
 

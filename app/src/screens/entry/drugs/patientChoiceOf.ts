@@ -1,6 +1,10 @@
 import {
+  babiesLeftBehind,
   compact,
+  escortsOf,
+  hasLeft,
   likelyPatientOf,
+  MOTHER,
   parseNumber,
   possiblePatients,
   type Labour,
@@ -11,12 +15,21 @@ export interface PatientChoice {
   options: number[];
   /** Whom she picked, or else whom the drug's name suggests. */
   chosen?: number;
+  /** It cannot be saved until she picks. */
+  mustPick: boolean;
+}
+
+/** A drug for the mother would make this midwife her escort, and silence the baby on her phone. */
+function isLeftWithBaby(userId: string, labour: Labour): boolean {
+  const hasLeftWithoutHer = hasLeft(labour) && !escortsOf(labour).includes(userId);
+  return hasLeftWithoutHer && babiesLeftBehind(labour).length > 0;
 }
 
 /** Undefined while the drug can only be the mother's. An undefined `time` means now. */
 export function patientChoiceOf(
   { name = '', patient = '' }: InputValues,
   labour: Labour,
+  userId: string,
   time?: number,
 ): PatientChoice | undefined {
   const picked = parseNumber(patient);
@@ -26,5 +39,9 @@ export function patientChoiceOf(
   if (options.length === 1) {
     return undefined;
   }
-  return { options, chosen: picked ?? likelyPatientOf(name, possible) };
+  const likely = likelyPatientOf(name, possible);
+  if (picked === undefined && likely === MOTHER && isLeftWithBaby(userId, labour)) {
+    return { options, mustPick: true };
+  }
+  return { options, chosen: picked ?? likely, mustPick: false };
 }

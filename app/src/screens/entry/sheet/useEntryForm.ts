@@ -1,6 +1,7 @@
 import type { EntityRecord } from '@lahira/domain';
 import { useState } from 'react';
 import type { LocalLabour } from '@db/localLabour';
+import { useColleagues } from '@hooks/queries/useColleagues';
 import { useAssessment } from '@hooks/useAssessment';
 import { useLocale } from '@hooks/useLocale';
 import type { InputValues } from '@observations/inputs';
@@ -26,6 +27,7 @@ export function useEntryForm(
 ) {
   const locale = useLocale();
   const { words, format } = locale;
+  const { me } = useColleagues();
   const { infusions, milestones } = useAssessment(labour);
   const [entered, setEntered] = useState<InputValues>({});
   const changes = { ...restored, ...entered };
@@ -42,12 +44,16 @@ export function useEntryForm(
     .at(-1);
   const start = bag && isNewDrip && isInLabour ? bagValuesOf(bag, format) : correcting;
   const values = { ...start, ...changes };
-  const patientChoice = step.kind === 'drug' ? patientChoiceOf(values, labour, time) : undefined;
+  const patientChoice =
+    step.kind === 'drug' ? patientChoiceOf(values, labour, me.id, time) : undefined;
 
   function labelOfRefused({ field, error }: Refusal): string | undefined {
     // She enters the units in the bag, but the limit is for a litre.
     if (field === 'doseUnitsPerL') {
       return 'U/L';
+    }
+    if (field === 'patient') {
+      return words.fields.patient;
     }
     // This message names both of its fields.
     if (error === 'systolic_not_above_diastolic') {
@@ -69,7 +75,11 @@ export function useEntryForm(
   function check(): Result {
     // Correcting an entry that names nobody adds only a patient whom she picks.
     if (patientChoice && !correcting) {
-      return checkAs(step, { ...values, patient: patientChoice.chosen?.toString() });
+      const checked = checkAs(step, { ...values, patient: patientChoice.chosen?.toString() });
+      // The choice shows only once the drug has a name.
+      return checked.entry && patientChoice.mustPick
+        ? refuse({ field: 'patient', error: 'required' })
+        : checked;
     }
     if (!isDripAfterBirth) {
       return checkAs(step, values);

@@ -2,7 +2,7 @@ import { mostPressingFirst } from '../warnings/byPriority';
 import { warningsAbout } from '../warnings/warningsAbout';
 import { assessLabour, type Assessment } from './assessLabour';
 import { patientOfDue } from './dueTimes';
-import { isWithEscort, mayHaveStayed } from './escorts';
+import { escortsOf, hasLeft, isWithEscort, mayHaveStayed } from './escorts';
 import type { Labour } from './labour';
 import { isReferred } from './referralDecision';
 import { babiesHere } from './subjects';
@@ -17,6 +17,12 @@ export function babiesLeftBehind(labour: Labour): number[] {
     .filter((baby) => mayHaveStayed(baby, labour))
     .filter((baby) => isRecordedAsStaying || !isWithEscort(baby, labour))
     .map(({ fetus }) => fetus);
+}
+
+/** The mother has left without this member, and a baby of hers is still on the ward. */
+export function isLeftWithBaby(userId: string, labour: Labour): boolean {
+  const hasLeftWithoutHer = hasLeft(labour) && !escortsOf(labour).includes(userId);
+  return hasLeftWithoutHer && babiesLeftBehind(labour).length > 0;
 }
 
 /** What the ward can still act on once she has left: the warnings and checks of the babies who stay. */

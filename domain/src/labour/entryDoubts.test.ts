@@ -16,7 +16,7 @@ import { toEntry } from './entries';
 import { doubtsAbout } from './entryDoubts';
 
 const doubtsOf = (entry, others, replacedId?) =>
-  doubtsAbout(toEntry(entry), labourWith(...others), at('12:00'), replacedId).map(
+  doubtsAbout(toEntry(entry), 'sari', labourWith(...others), at('12:00'), replacedId).map(
     ({ code }) => code,
   );
 

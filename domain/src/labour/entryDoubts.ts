@@ -1,8 +1,10 @@
 import { compact } from '../compact';
 import { isSameValue } from '../records/changes';
 import { MOTHER } from '../records/patient';
-import { startOfMinute } from '../time';
+import { minuteOf, startOfMinute } from '../time';
+import { isLeftWithBaby } from './babiesLeftBehind';
 import { entriesOf, isReadingOrDrug, type ReadingOrDrug } from './entries';
+import { isOnTheWay } from './escorts';
 import type { Labour } from './labour';
 import { runningDripOf } from './oxytocin';
 import { amountOf } from './possibleDuplicates';
@@ -14,7 +16,11 @@ export type EntryDoubt =
   | { code: 'lower_than_earlier' | 'higher_than_later'; at: number; cm: number }
   | {
       code:
-        'already_recorded' | 'intact_after_rupture' | 'liquor_before_intact' | 'drip_runs_later';
+        | 'already_recorded'
+        | 'intact_after_rupture'
+        | 'liquor_before_intact'
+        | 'drip_runs_later'
+        | 'mother_has_left';
       at: number;
     };
 
@@ -89,9 +95,23 @@ function sequenceDoubt(
   return record.type === 'liquor' ? liquorDoubt(record.code === 'I', at, timeline) : undefined;
 }
 
+/** It may be meant for the baby. As the mother's, it would turn this phone's reminders over to her. */
+function departureDoubt(
+  entry: ReadingOrDrug,
+  userId: string,
+  labour: Labour,
+): EntryDoubt | undefined {
+  const leftAt = labour.referral?.leftAt;
+  if (leftAt && isOnTheWay(entry, labour) && isLeftWithBaby(userId, labour)) {
+    return { code: 'mother_has_left', at: minuteOf(leftAt) };
+  }
+  return undefined;
+}
+
 /** What to ask before an entry is saved. A correction is not compared with `replacedId`, its old self. */
 export function doubtsAbout(
   entry: ReadingOrDrug,
+  userId: string,
   labour: Labour,
   now: number,
   replacedId?: string,
@@ -101,5 +121,9 @@ export function doubtsAbout(
     observations: labour.observations.filter(({ id }) => id !== replacedId),
     medications: labour.medications.filter(({ id }) => id !== replacedId),
   };
-  return compact([repeatDoubt(entry, rest, now), sequenceDoubt(entry, timelineOf(rest))]);
+  return compact([
+    replacedId ? undefined : departureDoubt(entry, userId, labour),
+    repeatDoubt(entry, rest, now),
+    sequenceDoubt(entry, timelineOf(rest)),
+  ]);
 }

@@ -43,14 +43,17 @@ function escortStepsOf(labour: Labour): Handover[] {
   return since.filter(isEscortStep).filter((step) => hadHeard(step) || isAfterNewDecision(step));
 }
 
+function isSinceLeaving({ at }: ReadingOrDrug, { referral }: Labour): boolean {
+  return referral?.leftAt !== undefined && at > minuteOf(referral.leftAt);
+}
+
 function entriesSinceLeaving(labour: Labour): ReadingOrDrug[] {
-  const leftAt = labour.referral?.leftAt;
-  if (leftAt === undefined) {
+  if (labour.referral?.leftAt === undefined) {
     return [];
   }
   return entriesOf(labour)
     .filter(isReadingOrDrug)
-    .filter(({ at }) => at > minuteOf(leftAt));
+    .filter((entry) => isSinceLeaving(entry, labour));
 }
 
 function isAbout(baby: Birth, { entity, record }: ReadingOrDrug): boolean {
@@ -65,10 +68,15 @@ export function mayHaveStayed(baby: Birth, { referral }: Labour): boolean {
   return !referral?.babyGoesAlong && !isBornAfterLeaving(baby, referral);
 }
 
-function recordsOnTheWay(labour: Labour): ReadingOrDrug['record'][] {
+/** Only someone who goes with her can have taken or given it, so it makes its recorder an escort. */
+export function isOnTheWay(entry: ReadingOrDrug, labour: Labour): boolean {
   const babiesOnWard = babiesOf(labour).filter((baby) => mayHaveStayed(baby, labour));
+  return isSinceLeaving(entry, labour) && !babiesOnWard.some((baby) => isAbout(baby, entry));
+}
+
+function recordsOnTheWay(labour: Labour): ReadingOrDrug['record'][] {
   return entriesSinceLeaving(labour)
-    .filter((entry) => !babiesOnWard.some((baby) => isAbout(baby, entry)))
+    .filter((entry) => isOnTheWay(entry, labour))
     .map(({ record }) => record);
 }
 

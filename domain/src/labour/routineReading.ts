@@ -33,7 +33,7 @@ export function isRoutineReading(
   };
   const entry = { entity: 'observation', record, at: minuteOf(record.takenAt) } as const;
   if (
-    doubtsAbout(entry, labour, now).length > 0 ||
+    doubtsAbout(entry, recordedBy, labour, now).length > 0 ||
     possibleDuplicatesOf(entry, labour).length > 0
   ) {
     return false;

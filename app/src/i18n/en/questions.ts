@@ -10,6 +10,10 @@ export const questionWords = {
     dripTitle: 'The drip has a later entry',
     dripMessage: (time: string) =>
       `It was running at ${time}, so it will still count as running after this stop.`,
+    leftTitle: 'Are you with the mother?',
+    leftMessage: (what: string, time: string) =>
+      `This is an entry for the mother, who left at ${time}: ${what}. If you save it, she rings for you as her escort.`,
+    withHer: 'I am with her',
     isRight: 'It is right',
     parityTitle: (parity: string) => `Is ${parity} right?`,
     parityMessage:

@@ -12,6 +12,10 @@ export const questionWords: typeof english = {
     dripTitle: 'Ada entri drip sesudahnya',
     dripMessage: (time: string) =>
       `Drip tercatat berjalan pada ${time}, jadi tetap dianggap berjalan setelah ini.`,
+    leftTitle: 'Anda bersama ibu?',
+    leftMessage: (what: string, time: string) =>
+      `Ini entri untuk ibu, yang berangkat pada ${time}: ${what}. Bila disimpan, pengingat ibu berbunyi untuk Anda sebagai pendamping.`,
+    withHer: 'Saya bersama ibu',
     isRight: 'Sudah benar',
     parityTitle: (parity: string) => `Apakah ${parity} benar?`,
     parityMessage:

@@ -68,6 +68,14 @@ describe('a cold baby whose mother left with a haemorrhage', () => {
     expect(await screen.findByRole('button', { name: /^Danger sign in the baby/ })).toBeVisible();
   });
 
+  it('has her warning first on the emergency page', async () => {
+    await onWard(ENTRIES);
+
+    await tap(/^SA/, 'Emergency');
+
+    expect(screen.getByText(/^Danger sign in the baby · /)).toBeVisible();
+  });
+
   it("is the one whom the emergency page's Refer is for", async () => {
     await onWard(ENTRIES);
 
@@ -115,6 +123,39 @@ describe('a drug entered once the mother has left without her baby', () => {
     const app = await saveAmpicillin(handover('09:53', SARI.id, 'escort_started'));
 
     expect((await app.stored()).medications).toMatchObject([{ patient: MOTHER }]);
+  });
+});
+
+describe('a fit tapped once the mother has left', () => {
+  async function tapFit(...entries) {
+    const app = await onWard([DEWIS, ...entries]);
+    await tap(/^SA/, 'Emergency', 'Fit');
+    return app;
+  }
+
+  it("is not saved as the mother's by a midwife who has her baby", async () => {
+    const app = await tapFit(BABY, LEFT);
+
+    expect(screen.getByText('Are you with the mother?')).toBeVisible();
+    expect((await app.stored()).observations).toEqual([]);
+  });
+
+  it('is saved once she says that she is with her', async () => {
+    const app = await tapFit(BABY, LEFT);
+
+    await tap('I am with her');
+
+    expect((await app.stored()).observations).toMatchObject([{ code: 'fit' }]);
+  });
+
+  it.each([
+    ['by her escort', [BABY, LEFT, handover('09:53', SARI.id, 'escort_started')]],
+    ['if the baby went along', [BABY, changed(LEFT, { babyGoesAlong: true })]],
+    ['before the birth', [LEFT]],
+  ])('is saved at once %s', async (_, entries) => {
+    const app = await tapFit(...entries);
+
+    expect((await app.stored()).observations).toMatchObject([{ code: 'fit' }]);
   });
 });
 

@@ -1,12 +1,4 @@
-import {
-  babiesLeftBehind,
-  isUnresolved,
-  lateWarningsOf,
-  trueFirst,
-  warningsAbout,
-  type Labour,
-  type Warning,
-} from '@lahira/domain';
+import { isUnresolved, lateWarningsOf } from '@lahira/domain';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@components/ui/Badge';
@@ -28,15 +20,7 @@ import { VARIANTS } from '@theme/colors';
 import { layout } from '@theme/layout';
 import { radius, space } from '@theme/metrics';
 import { joinParts } from '@utils/joinParts';
-import { useEscort } from '../handover/useEscort';
-
-/** Once she has left, the ward must first see an urgent warning about a baby who stayed. */
-function leftBehindFirst(warnings: Warning[], labour: Labour): Warning[] {
-  const babies = babiesLeftBehind(labour);
-  const goesFirst = (warning: Warning) =>
-    warningsAbout(babies, [warning]).some(({ urgent }) => urgent);
-  return [...warnings].sort((a, b) => trueFirst(goesFirst(a), goesFirst(b)));
-}
+import { useUnresolvedWarnings } from '../handover/useUnresolvedWarnings';
 
 function LiveWarnings({ labour }: LabourProps) {
   const locale = useLocale();
@@ -44,9 +28,7 @@ function LiveWarnings({ labour }: LabourProps) {
   const { colors } = useTheme();
   const { navigate } = useNavigation();
   const now = useNow();
-  const { hasLeftWithoutMe } = useEscort(labour);
-  const unresolved = useAssessment(labour).warnings.filter(isUnresolved);
-  const [top, ...others] = hasLeftWithoutMe ? leftBehindFirst(unresolved, labour) : unresolved;
+  const [top, ...others] = useUnresolvedWarnings(labour);
   const caseId = labour.case.id;
   const refer = useRefer(labour, top);
   // In large text a long list of findings would leave no room for her chart.

@@ -1,8 +1,6 @@
 import {
-  babiesLeftBehind,
   compact,
-  escortsOf,
-  hasLeft,
+  isLeftWithBaby,
   likelyPatientOf,
   MOTHER,
   parseNumber,
@@ -17,12 +15,6 @@ export interface PatientChoice {
   chosen?: number;
   /** It cannot be saved until she picks. */
   mustPick: boolean;
-}
-
-/** A drug for the mother would make this midwife her escort, and silence the baby on her phone. */
-function isLeftWithBaby(userId: string, labour: Labour): boolean {
-  const hasLeftWithoutHer = hasLeft(labour) && !escortsOf(labour).includes(userId);
-  return hasLeftWithoutHer && babiesLeftBehind(labour).length > 0;
 }
 
 /** Undefined while the drug can only be the mother's. An undefined `time` means now. */

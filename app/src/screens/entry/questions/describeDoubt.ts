@@ -31,6 +31,12 @@ export function describeDoubt(
       return { title: doubts.intactTitle, message: doubts.intactAt(time), yes };
     case 'already_recorded':
       return { title: doubts.repeatTitle, message: doubts.repeatMessage(entry, time), yes };
+    case 'mother_has_left':
+      return {
+        title: doubts.leftTitle,
+        message: doubts.leftMessage(entry, time),
+        yes: doubts.withHer,
+      };
     case 'drip_runs_later':
       return { title: doubts.dripTitle, message: doubts.dripMessage(time), yes };
   }

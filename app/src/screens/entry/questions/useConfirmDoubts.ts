@@ -1,5 +1,6 @@
 import { doubtsAbout, isReadingOrDrug, toEntry, type Labour } from '@lahira/domain';
 import { useDialogs } from '@components/ui/useDialogs';
+import { useSession } from '@context/SessionContext';
 import type { Draft } from '@db/saveDrafts';
 import { useLocale } from '@hooks/useLocale';
 import { useServices } from '@hooks/useServices';
@@ -12,6 +13,7 @@ import { checkDraft } from '../entryDraft';
 export function useConfirmDoubts(labour: Labour, replacedId?: string) {
   const locale = useLocale();
   const { now } = useServices();
+  const { user } = useSession();
   const dialogs = useDialogs();
 
   return async (draft: Draft): Promise<boolean> => {
@@ -21,7 +23,7 @@ export function useConfirmDoubts(labour: Labour, replacedId?: string) {
       return true;
     }
     const subtitle = describeCase(labour.case, locale.words);
-    for (const doubt of doubtsAbout(entry, labour, now(), replacedId)) {
+    for (const doubt of doubtsAbout(entry, user.id, labour, now(), replacedId)) {
       const question = describeDoubt(doubt, describeRecord(entry, locale), now(), locale);
       if (!(await dialogs.confirm({ ...question, subtitle }))) {
         return false;

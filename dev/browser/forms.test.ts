@@ -14,6 +14,8 @@ test('160/100 typed key by key in one box fills both', async ({ clinic }) => {
   const phone = await clinic.atBedside();
   await phone.startEntry('bp');
   await phone.tap(phone.box('Systolic'));
+  // The preview selects a box's text on a timer, which would take a key that came first.
+  await phone.page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
 
   await phone.page.keyboard.type('160/100', { delay: 100 });
 

@@ -1,28 +1,34 @@
+import type { Birth } from '../records/birth';
 import { mostPressingFirst } from '../warnings/byPriority';
 import { warningsAbout } from '../warnings/warningsAbout';
 import { assessLabour, type Assessment } from './assessLabour';
 import { patientOfDue } from './dueTimes';
 import { escortsOf, hasLeft, isWithEscort, mayHaveStayed } from './escorts';
-import type { Labour } from './labour';
+import { babiesOf, type Labour } from './labour';
 import { isReferred } from './referralDecision';
 import { babiesHere } from './subjects';
 
-/**
- * The numbers of the babies who stay on the ward when their mother leaves. An escort's entry shows
- * that a baby went along only if the referral does not say.
- */
-export function babiesLeftBehind(labour: Labour): number[] {
+/** An escort's entry shows that a baby went along only if the referral does not say. */
+function hasStayed(baby: Birth, labour: Labour): boolean {
   const isRecordedAsStaying = labour.referral?.babyGoesAlong === false;
+  return mayHaveStayed(baby, labour) && (isRecordedAsStaying || !isWithEscort(baby, labour));
+}
+
+/** The numbers of the babies who stay on the ward when their mother leaves. */
+export function babiesLeftBehind(labour: Labour): number[] {
   return babiesHere(labour)
-    .filter((baby) => mayHaveStayed(baby, labour))
-    .filter((baby) => isRecordedAsStaying || !isWithEscort(baby, labour))
+    .filter((baby) => hasStayed(baby, labour))
     .map(({ fetus }) => fetus);
 }
 
-/** The mother has left without this member, and a baby of hers is still on the ward. */
+/**
+ * The mother has left without this member, and a baby of hers may be on the ward. That includes a
+ * referred baby, who is treated here until the transport comes.
+ */
 export function isLeftWithBaby(userId: string, labour: Labour): boolean {
   const hasLeftWithoutHer = hasLeft(labour) && !escortsOf(labour).includes(userId);
-  return hasLeftWithoutHer && babiesLeftBehind(labour).length > 0;
+  const livingBabies = babiesOf(labour).filter(({ liveBirth, diedAt }) => liveBirth && !diedAt);
+  return hasLeftWithoutHer && livingBabies.some((baby) => hasStayed(baby, labour));
 }
 
 /** What the ward can still act on once she has left: the warnings and checks of the babies who stay. */

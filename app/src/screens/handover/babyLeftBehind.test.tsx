@@ -126,6 +126,16 @@ describe('a drug entered once the mother has left without her baby', () => {
   });
 });
 
+it('asks whom a drug is for while a referred baby may still be waiting to leave', async () => {
+  await onWard([DEWIS, changed(BABY, { referredAt: iso('09:58') }), LEFT]);
+  await tap(/^SA/, 'Emergency', 'Drug');
+  await type({ 'Drug or fluid': 'Gentamicin' });
+
+  await tap(/^Save/);
+
+  expect(screen.getByText('For: This is needed')).toBeVisible();
+});
+
 describe('a fit tapped once the mother has left', () => {
   async function tapFit(...entries) {
     const app = await onWard([DEWIS, ...entries]);

@@ -1,5 +1,6 @@
 import {
   at,
+  birth,
   caseAdmitted,
   changed,
   deleted,
@@ -11,7 +12,9 @@ import {
   liquor,
   ofTwin,
   oxytocin,
+  referral,
 } from '../../test/labours';
+import { MOTHER } from '../records/patient';
 import { toEntry } from './entries';
 import { doubtsAbout } from './entryDoubts';
 
@@ -82,4 +85,21 @@ it('has no doubt about the same drug for each twin in one minute', () => {
   const vitaminK = (patient) => changed(drug('11:00', 'Vit K'), { patient });
 
   expect(doubtsOf(vitaminK(2), [vitaminK(1)])).toEqual([]);
+});
+
+describe("a baby's drug corrected to be the mother's, who left without her baby", () => {
+  function doubtsOfCorrecting(recordedBy) {
+    const left = referral('10:00', { leftAt: iso('10:10') });
+    const given = changed(drug('11:00', 'Ampicillin'), { patient: 1, recordedBy });
+    const corrected = changed(given, { patient: MOTHER });
+    return doubtsOf(corrected, [birth('09:00'), left, given], toEntry(given).record.id);
+  }
+
+  it('is doubted for its recorder, whom it would make an escort', () => {
+    expect(doubtsOfCorrecting('sari')).toEqual(['mother_has_left']);
+  });
+
+  it('is not doubted for a colleague, whom it would not', () => {
+    expect(doubtsOfCorrecting('dewi')).toEqual([]);
+  });
 });

@@ -108,6 +108,14 @@ function departureDoubt(
   return undefined;
 }
 
+/** A correction keeps its recorder, so only her own can make her an escort. */
+function canMakeEscort(userId: string, labour: Labour, replacedId?: string): boolean {
+  const replaced = entriesOf(labour)
+    .filter(isReadingOrDrug)
+    .find(({ record }) => record.id === replacedId);
+  return !replaced || (replaced.record.recordedBy === userId && !isOnTheWay(replaced, labour));
+}
+
 /** What to ask before an entry is saved. A correction is not compared with `replacedId`, its old self. */
 export function doubtsAbout(
   entry: ReadingOrDrug,
@@ -122,7 +130,7 @@ export function doubtsAbout(
     medications: labour.medications.filter(({ id }) => id !== replacedId),
   };
   return compact([
-    replacedId ? undefined : departureDoubt(entry, userId, labour),
+    canMakeEscort(userId, labour, replacedId) ? departureDoubt(entry, userId, labour) : undefined,
     repeatDoubt(entry, rest, now),
     sequenceDoubt(entry, timelineOf(rest)),
   ]);

@@ -1,5 +1,6 @@
-import { queryOptions, useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { queryOptions, replaceEqualDeep, useQueries, useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
+import { shallow } from 'zustand/vanilla/shallow';
 import { queryKeys } from '@api/queryKeys';
 import { useSession } from '@context/SessionContext';
 import { openCaseIds } from '@db/caseIndex';
@@ -11,21 +12,14 @@ function labourQuery(labourOf: LabourReader, caseId: string) {
   return queryOptions({
     queryKey: queryKeys.labour(caseId),
     queryFn: async () => (await labourOf(caseId)) ?? null,
+    // By default a changed labour is copied, and `assessmentOf` would judge each copy anew.
+    structuralSharing: (old, read) => (replaceEqualDeep(old, read) === old ? old : read),
   });
 }
 
 /** Null where the phone does not have the case. */
 export function useLabour(caseId: string) {
   return useQuery(labourQuery(useSession().labourOf, caseId));
-}
-
-function combineLabours(results: UseQueryResult<LocalLabour | null>[]) {
-  const labours = results.map(({ data }) => data);
-  const isLoaded = labours.every((labour) => labour !== undefined);
-  return {
-    labours: isLoaded ? labours.filter((labour) => labour !== null) : undefined,
-    failed: results.find(({ error }) => error),
-  };
 }
 
 /** Each is its own query, so a save reads one. */
@@ -35,7 +29,14 @@ export function useLabours(caseIds: string[] | undefined) {
     () => (caseIds ?? []).map((id) => labourQuery(labourOf, id)),
     [labourOf, caseIds],
   );
-  return useQueries({ queries, combine: combineLabours });
+  // Its `combine` option would copy each changed labour too.
+  const results = useQueries({ queries });
+  const labours = results.map(({ data }) => data);
+  const isLoaded = labours.every((labour) => labour !== undefined);
+  return {
+    labours: isLoaded ? labours.filter((labour) => labour !== null) : undefined,
+    failed: results.find(({ error }) => error),
+  };
 }
 
 /** Active labours and those with unsynced writes. */
@@ -46,7 +47,7 @@ export function useOpenLabours(): QueryState<LocalLabour[]> {
 
   // While a newly arrived case is being read, the others stay on screen.
   const [shown, setShown] = useState<LocalLabour[]>();
-  if (ids.data && labours && labours !== shown) {
+  if (ids.data && labours && !shallow(labours, shown)) {
     setShown(labours);
   }
   const { error, refetch } = failed ?? ids;

@@ -199,6 +199,14 @@ describe("when the escort closes a case that is a colleague's", () => {
     );
   });
 
+  it('reopening it suggests that care goes on', async () => {
+    await afterClosing(BABY);
+
+    await tap('Open case', 'More', /^Reopen to correct/);
+
+    expect(screen.getByRole('radio', { name: /^Yes/ })).toBeChecked();
+  });
+
   it('the ward is told nothing if the baby was referred too', async () => {
     await afterClosing(changed(BABY, { referredAt: iso('09:55') }));
 

@@ -1,5 +1,6 @@
 import {
   babiesLeftBehind,
+  closingEndsBabyChecks,
   hasMotherDied,
   isBeingCorrected,
   isClosedAsReferred,
@@ -32,9 +33,11 @@ export function ReopenSheet({ labour, close }: { labour: LocalLabour; close(): v
   const assessment = useAssessment(labour);
   const now = useNow();
   const isResuming = isBeingCorrected(labour);
-  const mayBeHere = !hasMotherDied(labour.outcome) && !isClosedAsReferred(labour);
+  const hasDied = hasMotherDied(labour.outcome);
+  const mayBeHere = !hasDied && !isClosedAsReferred(labour);
   const needsCare = mayBeHere && isInEmergency(labour, assessment, now);
-  const form = useRecordForm(schema, { careGoesOn: isResuming || needsCare });
+  const babyNeedsCare = !hasDied && closingEndsBabyChecks(labour, now);
+  const form = useRecordForm(schema, { careGoesOn: isResuming || needsCare || babyNeedsCare });
   const { isDirty } = form.formState;
   const careGoesOn = useWatch({ control: form.control, name: 'careGoesOn' });
   const whatRings = labour.referral?.leftAt ? reopen.ringsForEscort : reopen.remindersResume;

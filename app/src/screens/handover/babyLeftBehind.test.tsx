@@ -11,31 +11,14 @@ import {
   referral,
 } from '@lahira/domain/test/labours';
 import { screen } from '@testing-library/react-native';
-import { pullInto, SARI } from '../../../test/oldSqlite';
-import { choose, DATABASE_NAME, flush, renderApp, tap, type } from '../../../test/renderApp';
+import { SARI } from '../../../test/oldSqlite';
+import { DEWI, onWard } from '../../../test/onWard';
+import { choose, flush, tap, type } from '../../../test/renderApp';
 
-const DEWI = {
-  id: '00000000-0000-4000-8000-0000000000de',
-  name: 'Dewi',
-  role: 'midwife',
-  removed: false,
-};
 const HERS = caseAdmitted('08:00', { createdBy: SARI.id });
 const DEWIS = caseAdmitted('08:00', { createdBy: DEWI.id });
 const BABY = birth('09:50', { mode: 'spontaneous_vaginal', recordedBy: DEWI.id });
 const LEFT = referral('09:52', { leftAt: iso('09:55'), recordedBy: DEWI.id });
-
-/** Sari's Case List at 10:00, in a facility that also has Dewi. */
-function onWard(entries, laterEntries?) {
-  return renderApp({
-    entries,
-    laterEntries,
-    prepare: async ({ databases }) =>
-      pullInto(await databases.open(DATABASE_NAME), [], {
-        members: [{ ...SARI, removed: false }, DEWI],
-      }),
-  });
-}
 
 it("shows a colleague the baby's first check before anyone has recorded one", async () => {
   await onWard([DEWIS, BABY, LEFT]);
@@ -187,7 +170,9 @@ it("tells the escort at the review that closing ends the baby's reminders", asyn
 describe("when the escort closes a case that is a colleague's", () => {
   async function afterClosing(baby) {
     const closed = changed(closing('09:59', 'referred_out'), { recordedBy: DEWI.id });
-    await onWard([DEWIS, baby, LEFT], [changed(DEWIS, { status: 'closed' }), closed]);
+    await onWard([DEWIS, baby, LEFT], {
+      laterEntries: [changed(DEWIS, { status: 'closed' }), closed],
+    });
     await flush();
   }
 

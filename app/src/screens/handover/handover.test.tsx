@@ -12,29 +12,13 @@ import {
   referral,
 } from '@lahira/domain/test/labours';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { pullInto, SARI } from '../../../test/oldSqlite';
-import { choose, DATABASE_NAME, flush, renderApp, tap, type } from '../../../test/renderApp';
+import { SARI } from '../../../test/oldSqlite';
+import { DEWI, onWard } from '../../../test/onWard';
+import { choose, flush, tap, type } from '../../../test/renderApp';
 
-const DEWI = {
-  id: '00000000-0000-4000-8000-0000000000de',
-  name: 'Dewi',
-  role: 'midwife',
-  removed: false,
-};
 const HERS = caseAdmitted('08:00');
 const DEWIS = caseAdmitted('08:00', { createdBy: DEWI.id });
 const OFFER = handover('09:50', DEWI.id, 'offered', { offeredTo: SARI.id, note: 'Wants to walk' });
-
-/** Sari's Case List, with no signal, in a facility that also has this colleague. */
-function onWard(entries, colleague = DEWI) {
-  return renderApp({
-    entries,
-    prepare: async ({ databases }) =>
-      pullInto(await databases.open(DATABASE_NAME), [], {
-        members: [{ ...SARI, removed: false }, colleague],
-      }),
-  });
-}
 
 const stepsOf = async (app) => (await app.stored()).handovers.map(({ step }) => step);
 
@@ -47,7 +31,7 @@ async function sharedText(...entries) {
 }
 
 it('shows a midwife who works alone nothing of handover or duty', async () => {
-  await onWard([HERS], { ...DEWI, removed: true });
+  await onWard([HERS], { colleague: { ...DEWI, removed: true } });
   await screen.findByTestId('case-card');
   expect(screen.queryByText(/Hand over|duty|Mine|With /)).toBeNull();
 });
@@ -168,7 +152,7 @@ it("lets her take over a colleague's woman unasked", async () => {
 });
 
 it('asks her to take over a woman whose midwife was removed', async () => {
-  const app = await onWard([DEWIS], { ...DEWI, removed: true });
+  const app = await onWard([DEWIS], { colleague: { ...DEWI, removed: true } });
   await tap(/her midwife is no longer a member/, 'Take over');
   expect(await stepsOf(app)).toEqual(['taken_over']);
 });

@@ -95,25 +95,28 @@ function sequenceDoubt(
   return record.type === 'liquor' ? liquorDoubt(record.code === 'I', at, timeline) : undefined;
 }
 
-/** It may be meant for the baby. As the mother's, it would turn this phone's reminders over to her. */
-function departureDoubt(
-  entry: ReadingOrDrug,
-  userId: string,
-  labour: Labour,
-): EntryDoubt | undefined {
-  const leftAt = labour.referral?.leftAt;
-  if (leftAt && isOnTheWay(entry, labour) && isLeftWithBaby(userId, labour)) {
-    return { code: 'mother_has_left', at: minuteOf(leftAt) };
-  }
-  return undefined;
-}
-
 /** A correction keeps its recorder, so only her own can make her an escort. */
 function canMakeEscort(userId: string, labour: Labour, replacedId?: string): boolean {
   const replaced = entriesOf(labour)
     .filter(isReadingOrDrug)
     .find(({ record }) => record.id === replacedId);
   return !replaced || (replaced.record.recordedBy === userId && !isOnTheWay(replaced, labour));
+}
+
+/** It may be meant for the baby. As the mother's, it would turn this phone's reminders over to her. */
+function departureDoubt(
+  entry: ReadingOrDrug,
+  userId: string,
+  labour: Labour,
+  replacedId?: string,
+): EntryDoubt | undefined {
+  const leftAt = labour.referral?.leftAt;
+  if (!leftAt || !isOnTheWay(entry, labour) || !isLeftWithBaby(userId, labour)) {
+    return undefined;
+  }
+  return canMakeEscort(userId, labour, replacedId)
+    ? { code: 'mother_has_left', at: minuteOf(leftAt) }
+    : undefined;
 }
 
 /** What to ask before an entry is saved. A correction is not compared with `replacedId`, its old self. */
@@ -130,7 +133,7 @@ export function doubtsAbout(
     medications: labour.medications.filter(({ id }) => id !== replacedId),
   };
   return compact([
-    canMakeEscort(userId, labour, replacedId) ? departureDoubt(entry, userId, labour) : undefined,
+    departureDoubt(entry, userId, labour, replacedId),
     repeatDoubt(entry, rest, now),
     sequenceDoubt(entry, timelineOf(rest)),
   ]);

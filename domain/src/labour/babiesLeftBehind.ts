@@ -3,7 +3,7 @@ import { mostPressingFirst } from '../warnings/byPriority';
 import { warningsAbout } from '../warnings/warningsAbout';
 import { assessLabour, type Assessment } from './assessLabour';
 import { patientOfDue } from './dueTimes';
-import { escortsOf, hasLeft, isWithEscort, mayHaveStayed } from './escorts';
+import { hasLeftWithout, isWithEscort, mayHaveStayed } from './escorts';
 import { babiesOf, type Labour } from './labour';
 import { isReferred } from './referralDecision';
 import { babiesHere } from './subjects';
@@ -26,9 +26,8 @@ export function babiesLeftBehind(labour: Labour): number[] {
  * referred baby, who is treated here until the transport comes.
  */
 export function isLeftWithBaby(userId: string, labour: Labour): boolean {
-  const hasLeftWithoutHer = hasLeft(labour) && !escortsOf(labour).includes(userId);
   const livingBabies = babiesOf(labour).filter(({ liveBirth, diedAt }) => liveBirth && !diedAt);
-  return hasLeftWithoutHer && livingBabies.some((baby) => hasStayed(baby, labour));
+  return hasLeftWithout(userId, labour) && livingBabies.some((baby) => hasStayed(baby, labour));
 }
 
 /** What the ward can still act on once she has left: the warnings and checks of the babies who stay. */

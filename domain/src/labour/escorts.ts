@@ -126,6 +126,11 @@ export function escortsOf(labour: Labour): string[] {
   return travellersOf(labour).filter((userId) => closedOnTheWayAt(userId, labour) === undefined);
 }
 
+/** She has set off, and this member does not go with her. */
+export function hasLeftWithout(userId: string, labour: Labour): boolean {
+  return hasLeft(labour) && !escortsOf(labour).includes(userId);
+}
+
 /** The last entry for this baby since they set off is by someone who goes with the mother. */
 export function isWithEscort(baby: Birth, labour: Labour): boolean {
   const last = entriesSinceLeaving(labour)

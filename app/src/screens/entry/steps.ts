@@ -1,10 +1,10 @@
 import {
   AFTER_BIRTH_TYPES,
   babiesLeftBehind,
-  escortsOf,
   EVERY_CHECK_TYPES,
   fetusNumbers,
   hasLeft,
+  hasLeftWithout,
   isAfterBirth,
   isInfusion,
   MINUTE,
@@ -97,7 +97,7 @@ export function roundStepsFor(
   // With no answer the baby may be with either midwife.
   const areApart = hasLeft(labour) && labour.referral?.babyGoesAlong === false;
   const onWard = areApart ? babiesLeftBehind(labour) : [];
-  if (onWard.length > 0 && !escortsOf(labour).includes(userId)) {
+  if (onWard.length > 0 && hasLeftWithout(userId, labour)) {
     return onWard.map((fetus) => stepFor('baby_check', fetus, labour));
   }
   const due = assessment.due.filter((check) => !onWard.includes(patientOfDue(check)));

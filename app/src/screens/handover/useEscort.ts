@@ -1,4 +1,4 @@
-import { escortsOf, hasLeft, type Labour } from '@lahira/domain';
+import { escortsOf, hasLeftWithout, type Labour } from '@lahira/domain';
 import { useColleagues } from '@hooks/queries/useColleagues';
 import { useSaveHandovers } from '@hooks/queries/useSaveHandovers';
 import { useAction } from '@hooks/useAction';
@@ -18,5 +18,5 @@ export function useEscort(labour: Labour) {
     guardAgainstDoubleTap();
   });
 
-  return { isEscort, hasLeftWithoutMe: hasLeft(labour) && !isEscort, toggle: toggle.run };
+  return { isEscort, hasLeftWithoutMe: hasLeftWithout(me.id, labour), toggle: toggle.run };
 }
